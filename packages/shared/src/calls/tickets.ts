@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import { instant } from './envelope';
+
+export const issuedTicket = z.object({
+  /** The same for an operator's ticket whenever and by whomever it is imported. */
+  id: z.uuid(),
+  operatorTicketId: z.string(),
+  product: z.string(),
+  /** Station names, as the operator prints them. */
+  origin: z.string(),
+  destination: z.string(),
+  riders: z.int(),
+  status: z.enum(['Ready', 'Active', 'Expired', 'Used', 'Refunded']),
+  activatedAt: instant.nullable(),
+  activeUntil: instant.nullable(),
+  expiresAt: instant,
+  /** How long the ticket stays Active once activated. */
+  activeMinutes: z.int(),
+  /** The barcode's exact bytes, in base64. */
+  barcodePayload: z.base64(),
+  barcodeFormat: z.enum(['Aztec', 'QR', 'PDF417']),
+  source: z.enum(['Purchase', 'AutoImport', 'Recovery']),
+  /** True for a ticket that is not valid for travel. */
+  sample: z.boolean(),
+});
+export type IssuedTicket = z.infer<typeof issuedTicket>;
+
+/** GET /v1/tickets/{id} and POST /v1/tickets/{id}/activate */
+export const ticketReply = issuedTicket.extend({
+  /** An activation may still take effect, so `Ready` is not yet an answer. */
+  activationPending: z.boolean(),
+});
+export type TicketReply = z.infer<typeof ticketReply>;
+
+/** GET /v1/tickets, GET /v1/tickets/import and POST /v1/checkout/finalize */
+export const ticketsReply = z.object({ tickets: z.array(ticketReply) });
+export type TicketsReply = z.infer<typeof ticketsReply>;
+
+/** The longest that an activation stays open after it was asked for. */
+export const ACTIVATION_DEADLINE_MS = 20_000;
+
+/**
+ * POST /v1/tickets/{id}/activate. No activation starts after `deadline`, so a `Ready` that was
+ * read from the office after that time, with `activationPending` false, is final.
+ */
+export const activationRequest = z.object({ deadline: instant.optional() });
+
+/** POST /v1/tickets/{id}/pass-link: a short-lived path that serves one pass with no token. */
+export const passLinkReply = z.object({ path: z.string(), expiresAt: instant });
+
+/** GET /v1/ticketing. Needs no token. */
+export const ticketingReply = z.object({
+  /** False when the deployment has no ticket office. */
+  connected: z.boolean(),
+  /** False when the deployment has no pass certificate. */
+  wallet: z.boolean(),
+});
+export type TicketingReply = z.infer<typeof ticketingReply>;

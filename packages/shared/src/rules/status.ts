@@ -1,0 +1,27 @@
+import type { TrainStatus } from '../calls/departures';
+
+export const LATE_FROM_MIN = 5;
+
+export interface CallFacts {
+  scheduledMs: number;
+  /** Null when the operator has said nothing about this call. */
+  estimatedMs: number | null;
+  cancelled: boolean;
+  departed: boolean;
+  announcement: 'Boarding' | 'AllAboard' | null;
+}
+
+/** Whole minutes behind the timetable, rounded down, so that 4:59 is not late. */
+export function minutesLate(scheduledMs: number, estimatedMs: number | null): number {
+  return estimatedMs === null ? 0 : Math.max(0, Math.floor((estimatedMs - scheduledMs) / 60_000));
+}
+
+/** The one place that decides what a train's status and delay are, for every screen. */
+export function judgeCall(facts: CallFacts): { status: TrainStatus; delayMin: number } {
+  if (facts.cancelled) return { status: 'Cancelled', delayMin: 0 };
+  const delayMin = minutesLate(facts.scheduledMs, facts.estimatedMs);
+  if (facts.departed) return { status: 'Departed', delayMin };
+  if (facts.announcement) return { status: facts.announcement, delayMin };
+  if (facts.estimatedMs === null) return { status: 'Scheduled', delayMin };
+  return { status: delayMin >= LATE_FROM_MIN ? 'Late' : 'OnTime', delayMin };
+}
