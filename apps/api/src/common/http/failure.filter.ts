@@ -1,0 +1,44 @@
+import { STATUS_CODES } from 'node:http';
+import { Catch, HttpException, type ArgumentsHost, type ExceptionFilter } from '@nestjs/common';
+import type { Request, Response } from 'express';
+import { ZodValidationException } from 'nestjs-zod';
+import type { ZodError } from 'zod';
+import { errorFields, Log } from '../log';
+import { Refusal } from './refusal';
+
+function refusalFor(error: unknown): Refusal {
+  if (error instanceof Refusal) return error;
+  if (error instanceof ZodValidationException) {
+    const { issues } = error.getZodError() as ZodError;
+    const causes = issues.map(({ path, message }) => `${path.join('.') || 'body'}: ${message}`);
+    return new Refusal(400, 'invalid_request', causes.join('; '));
+  }
+  // The framework's own messages can quote the request, so only the status is kept.
+  const status =
+    error instanceof HttpException ? error.getStatus() : (Object(error).status as number);
+  const name = STATUS_CODES[status];
+  if (name && status < 500) return new Refusal(status, name.toLowerCase().replace(/ /g, '_'), name);
+  return new Refusal(500, 'internal_error', 'The server met an unexpected fault.');
+}
+
+/** Turns every failure into `{ error: { code, message } }`. */
+@Catch()
+export class FailureFilter implements ExceptionFilter {
+  constructor(private readonly log: Log) {}
+
+  catch(error: unknown, host: ArgumentsHost): void {
+    const request = host.switchToHttp().getRequest<Request>();
+    const response = host.switchToHttp().getResponse<Response>();
+    const { status, code, message } = refusalFor(error);
+    if (status >= 500) {
+      this.log.write('error', 'request_failed', {
+        requestId: response.get('x-request-id'),
+        method: request.method,
+        route: request.route?.path,
+        status,
+        ...errorFields(error),
+      });
+    }
+    response.status(status).set('cache-control', 'no-store').json({ error: { code, message } });
+  }
+}

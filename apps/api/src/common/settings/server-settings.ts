@@ -1,0 +1,16 @@
+import { z } from 'zod';
+
+export const serverSettings = z.object({
+  NODE_ENV: z.string().default('development'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z.string().default('.data'),
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
+  CLOCK_START: z.iso.datetime({ offset: true }).optional(),
+  /** The app's web build, served beside the API. */
+  WEB_DIR: z.string().optional(),
+  /** Many riders share one carrier address, so the default is generous. */
+  RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(6000),
+  /** How many proxies stand in front, each adding to `X-Forwarded-For`. */
+  TRUST_PROXY_HOPS: z.coerce.number().int().nonnegative().default(0),
+});

@@ -1,0 +1,41 @@
+import type { PlannedCall, PlannedRun, Timetable } from '../timetable/timetable';
+
+/** A stop of a run: the plan, and apart from it what the operator says. Unknown is null. */
+export interface Call extends PlannedCall {
+  /** False for a stop that the day's timetable did not list. */
+  listed: boolean;
+  liveArrival: number | null;
+  liveDeparture: number | null;
+  /** The operator says that the train does not stop here today. */
+  skipped: boolean;
+  /** The train is beyond this stop, by report or by the clock. */
+  passed: boolean;
+  /**
+   * What the live feed shows to have happened, once the train is beyond this stop. A guess from
+   * the clock, a gap in the feed and GPS alone all leave it `unknown`.
+   */
+  outcome: 'served' | 'skipped' | 'unknown';
+  /** Posted by the live feed, never taken from the timetable. */
+  track: string | null;
+  previousTrack: string | null;
+  announcement: 'Boarding' | 'AllAboard' | null;
+}
+
+/** One train on one service date. Every operator profile yields this shape. */
+export interface Run extends Omit<PlannedRun, 'calls'> {
+  calls: readonly Call[];
+  cancelled: boolean;
+  /** A train that is not in the timetable. */
+  extra: boolean;
+  /** The last position that the operator reported. */
+  fix: { lat: number; lon: number; at: number } | null;
+}
+
+/** All that is known after one poll. It never changes; the next poll makes a new one. */
+export interface Snapshot {
+  timetable: Timetable;
+  /** The live feed's own time, or null when none has been read. */
+  feedAt: number | null;
+  /** The runs that the live feed has spoken of, by id. Every other run follows the timetable. */
+  liveRuns: ReadonlyMap<string, Run>;
+}
