@@ -1,0 +1,16 @@
+import type { Reading } from '../domain/runs/reading';
+import type { Snapshot } from '../domain/runs/run';
+
+export interface PollContext {
+  /** The last snapshot, on the current timetable. */
+  snapshot: Snapshot;
+  now: number;
+  /** Aborted when the poll has taken too long, or the server is stopping. */
+  signal: AbortSignal;
+}
+
+/** An operator's live data. Only one `read` runs at a time, and one that throws is backed off. */
+export interface LiveSource {
+  /** A source that asks for only part each time keeps the rest, and gives it again with its age. */
+  read(context: PollContext): Promise<Reading>;
+}
