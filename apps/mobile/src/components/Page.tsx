@@ -1,0 +1,112 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { router } from 'expo-router';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCramped } from '@/theme/presets';
+import { useRoles } from '@/theme/roles';
+import { COLUMN_WIDTH, space } from '@/theme/scales';
+import { GlyphButton } from './Button';
+import { Words } from './Words';
+
+/** The height of what floats over the foot of a tab's page. Null outside the tabs. */
+export const DockHeight = createContext<number | null>(null);
+
+/** How much room the end of a page must leave for the tab bar or the home bar. */
+export function useFootRoom(): number {
+  const { bottom } = useSafeAreaInsets();
+  return (use(DockHeight) ?? bottom) + space.xl;
+}
+
+/** Goes back, or to the first tab when this page was opened by a link. */
+export function leavePage(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+interface PageProps extends Pick<ScrollViewProps, 'refreshControl'> {
+  title: string;
+  /** Controls at the end of the title's line. */
+  actions?: ReactNode;
+  /** Stays in view at the foot of a page outside the tabs. */
+  footer?: ReactNode;
+  /** The children scroll by themselves, as a long list does, and keep their own gutters. */
+  fixed?: boolean;
+  children: ReactNode;
+}
+
+/** The canvas, safe areas, title and back button of every screen. */
+export function Page({
+  title,
+  actions,
+  footer,
+  fixed,
+  refreshControl,
+  children,
+}: PageProps): ReactElement {
+  const { t } = useTranslation();
+  const { canvas } = useRoles();
+  const { top } = useSafeAreaInsets();
+  const inTabs = use(DockHeight) !== null;
+  const footRoom = useFootRoom();
+  const cramped = useCramped();
+  return (
+    <LinearGradient colors={canvas} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.fill}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View role="main" style={[styles.column, { paddingTop: top }]}>
+          <View style={styles.top}>
+            {!inTabs && (
+              <GlyphButton raised icon="chevron-back" label={t('back')} onPress={leavePage} />
+            )}
+            <Words
+              preset={cramped ? 'bodyStrong' : inTabs ? 'title' : 'heading'}
+              role="heading"
+              aria-level={1}
+              style={styles.fill}
+            >
+              {title}
+            </Words>
+            {actions}
+          </View>
+          {fixed ? (
+            <View style={styles.fill}>{children}</View>
+          ) : (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              refreshControl={refreshControl}
+              contentContainerStyle={[
+                styles.content,
+                { paddingBottom: footer ? space.xl : footRoom },
+              ]}
+            >
+              {children}
+            </ScrollView>
+          )}
+          {footer && <View style={[styles.content, { paddingBottom: footRoom }]}>{footer}</View>}
+        </View>
+      </KeyboardAvoidingView>
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  top: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 68,
+    paddingHorizontal: space.xl,
+    paddingVertical: space.md,
+  },
+  content: { gap: space.lg, paddingHorizontal: space.xl, paddingTop: space.xs },
+});

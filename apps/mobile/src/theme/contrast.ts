@@ -1,0 +1,21 @@
+import { absolute } from './roles';
+
+function luminance(hex: string): number {
+  const [red = 0, green = 0, blue = 0] = [1, 3, 5].map((at) => {
+    const channel = parseInt(hex.slice(at, at + 2), 16) / 255;
+    return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
+  });
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+}
+
+/** WCAG's contrast ratio between two `#RRGGBB` colours. */
+export function contrastOf(a: string, b: string): number {
+  const ratio = (luminance(a) + 0.05) / (luminance(b) + 0.05);
+  return Math.max(ratio, 1 / ratio);
+}
+
+/** Black or white, whichever reads better on an operator's colour. One always reaches 4.5:1. */
+export function inkOn(fill: string): string {
+  const { black, white } = absolute;
+  return contrastOf(fill, white) >= contrastOf(fill, black) ? white : black;
+}
