@@ -1,0 +1,30 @@
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
+
+/** Each file in test/device stands in for one native module. */
+const device = readdirSync(join(__dirname, 'test/device')).map(
+  (file) => `<rootDir>/test/device/${file}`,
+);
+
+/** Packages whose files Node cannot load as they are. */
+const UNBUILT = ['@?react-native', '@?expo', 'standard-navigation', 'pretendard-std'];
+
+module.exports = {
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '1500MB',
+  projects: ['ios', 'android'].map((platform) => ({
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
+    setupFiles: device,
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNBUILT.join('|')})`,
+      '/@react-native/babel-preset/',
+    ],
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      // Node has no XMLHttpRequest, so calls go over axios's HTTP adapter.
+      '^axios$': require.resolve('axios'),
+    },
+  })),
+};

@@ -1,0 +1,3 @@
+export function AccountUpkeep(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function JourneyUpkeep(): null {
+  return null;
+}

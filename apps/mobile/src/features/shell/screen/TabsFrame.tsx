@@ -1,0 +1,49 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { DockHeight } from '@/components/Page';
+import { ActiveTicketBar } from '@/features/tickets/components/ActiveTicketBar';
+import { COLUMN_WIDTH, space } from '@/theme/scales';
+import { FloatingTabs, TAB_ICONS } from '../components/FloatingTabs';
+
+/** The five tabs, under a dock that holds the tab bar and any Active ticket. */
+export function TabsFrame(): ReactElement {
+  const { t } = useTranslation();
+  const [dockHeight, setDockHeight] = useState(80);
+  return (
+    <DockHeight value={dockHeight}>
+      <Tabs
+        screenOptions={{ headerShown: false }}
+        tabBar={({ state, navigation, insets }) => (
+          <View
+            role="navigation"
+            aria-label={t('tabs.label')}
+            onLayout={({ nativeEvent }) => setDockHeight(nativeEvent.layout.height)}
+            style={[styles.dock, { paddingBottom: Math.max(insets.bottom, space.md) }]}
+          >
+            <ActiveTicketBar />
+            <FloatingTabs state={state} navigation={navigation} />
+          </View>
+        )}
+      >
+        {Object.keys(TAB_ICONS).map((name) => (
+          <Tabs.Screen key={name} name={name} />
+        ))}
+      </Tabs>
+    </DockHeight>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: {
+    position: 'absolute',
+    bottom: 0,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    pointerEvents: 'box-none',
+  },
+});

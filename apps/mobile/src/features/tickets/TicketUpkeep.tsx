@@ -1,0 +1,3 @@
+export function TicketUpkeep(): null {
+  return null;
+}

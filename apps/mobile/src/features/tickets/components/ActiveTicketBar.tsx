@@ -1,0 +1,3 @@
+export function ActiveTicketBar(): null {
+  return null;
+}

@@ -1,0 +1,25 @@
+export const common = {
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  done: 'Done',
+  tryAgain: 'Try again',
+  tabs: {
+    label: 'Sections',
+    index: 'Departures',
+    radar: 'Radar',
+    tickets: 'Tickets',
+    passport: 'Passport',
+    settings: 'Settings',
+  },
+  failure: {
+    unreachable: 'The server could not be reached. Check your connection and try again.',
+    unavailable: 'The service is having trouble. Try again in a moment.',
+    unexpected: 'Something went wrong on this phone. Try again.',
+  },
+  lost: {
+    title: 'Page not found',
+    text: 'This link leads nowhere in the app.',
+    home: 'Go to Departures',
+  },
+} as const;

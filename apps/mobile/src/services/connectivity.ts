@@ -1,0 +1,25 @@
+import NetInfo from '@react-native-community/netinfo';
+import { create } from 'zustand';
+import { SERVER_URL } from './serverAddress';
+
+/**
+ * Offline means that the phone has no network at all, and no call has been answered since. The
+ * reachability flag is ignored: it reads false or null for a while after the phone wakes.
+ */
+export const useConnectivity = create(() => ({ offline: false }));
+
+export function noteAnswer(): void {
+  if (useConnectivity.getState().offline) useConnectivity.setState({ offline: false });
+}
+
+/** Follows the phone's network until the returned function is called. */
+export function watchConnectivity(): () => void {
+  // Left alone, the library probes a third party's address.
+  NetInfo.configure({
+    reachabilityUrl: `${SERVER_URL}/health`,
+    reachabilityShouldRun: () => false,
+  });
+  return NetInfo.addEventListener(({ isConnected }) =>
+    useConnectivity.setState({ offline: isConnected === false }),
+  );
+}

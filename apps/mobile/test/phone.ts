@@ -1,0 +1,80 @@
+import { join } from 'node:path';
+import { network } from './hardware';
+
+let running;
+
+/** Ends the app as the system would. What it stored stays. */
+export function closeApp() {
+  running?.();
+  running = undefined;
+}
+
+/** A phone with nothing stored on it. */
+export function newPhone() {
+  closeApp();
+  globalThis.phoneHardware = {};
+}
+
+afterEach(newPhone);
+
+/** Records each call, and fails it while the phone has no network. */
+function wireToNetwork() {
+  const axios = require('axios');
+  const overHttp = axios.getAdapter('http');
+  const radio = network();
+  let closed = false;
+  require('@/services/backend').backend.defaults.adapter = (config) => {
+    // A closed app hears nothing more, and so writes nothing more.
+    const unlessClosed = (outcome) => (closed ? new Promise(() => {}) : outcome);
+    radio.requests.push(config);
+    const reply = radio.online ? overHttp(config) : Promise.reject(new Error('Network Error'));
+    return reply.then(
+      () => unlessClosed(reply),
+      () => unlessClosed(reply),
+    );
+  };
+  return () => (closed = true);
+}
+
+/**
+ * Starts the whole app afresh against a real server, and gives the testing library that draws it.
+ * The app's modules are new each time, so `require` any that a test needs after this call.
+ */
+export function openApp(serverUrl, location = '/') {
+  closeApp();
+  jest.resetModules();
+  jest.doMock('@/services/serverAddress', () => ({ SERVER_URL: serverUrl }));
+  const library = require('@testing-library/react-native/pure');
+  require('expo-router/build/testing-library/mocks');
+  const { ExpoRoot } = require('expo-router');
+  const { getMockContext } = require('expo-router/build/testing-library/mock-config');
+  const unwire = wireToNetwork();
+
+  // Replies come over real sockets, at moments that no `act` can enclose.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  library.configure({ asyncUtilTimeout: 20_000 });
+  const context = getMockContext(join(__dirname, '../app'));
+  const screen = library.render(require('react').createElement(ExpoRoot, { context, location }));
+  const { queries } = require('@/services/queries');
+  running = () => {
+    unwire();
+    screen.unmount();
+    queries.clear();
+  };
+
+  return {
+    ...library,
+    screen,
+    /** Taps the control with this accessible name, once it is there. */
+    tap: async (name, role = 'button') =>
+      library.fireEvent.press(await screen.findByRole(role, { name })),
+    type: async (label, text) =>
+      library.fireEvent.changeText(await screen.findByLabelText(label), text),
+  };
+}
+
+/** Airplane mode, off or on. */
+export function setOnline(online) {
+  network().online = online;
+  network().listeners.forEach((listener) => listener({ isConnected: online }));
+}
