@@ -1,0 +1,74 @@
+import type { Run } from '../runs/run';
+import type { Timetable } from '../timetable/timetable';
+import { TrainPast } from './train-past';
+import { mergeRecords, recordOf, saysTheSame, type RunRecord } from './run-record';
+
+/** Twice the 20 that a track prediction reads, since some runs are cancelled or post no track. */
+export const RUNS_IN_MEMORY = 40;
+
+interface Train {
+  /** Newest first. */
+  records: RunRecord[];
+  /** By the service date that each looks back from. */
+  pasts: Map<string, TrainPast>;
+}
+
+/** A database key can hold nothing else, and one refused row would hold up every other. */
+const STORABLE_NUMBER = /^[^\p{Cc}\p{Cs}]{1,200}$/u;
+const NO_PAST = new TrainPast([]);
+/** Yesterday's, today's and tomorrow's runs can be on one board. Other dates come and go. */
+const PASTS_KEPT = 4;
+
+/** The latest runs of every train, in memory. */
+export class Logbook {
+  private readonly trains = new Map<string, Train>();
+
+  /** Records what the feed shows of these runs, and returns the records that changed. */
+  observe(runs: Iterable<Run>, seenAt: number, timetable: Timetable): RunRecord[] {
+    const stationIds = new Set(timetable.stations.map(({ id }) => id));
+    return [...runs]
+      .filter((run) => STORABLE_NUMBER.test(run.number))
+      .flatMap((run) => this.enter(recordOf(run, seenAt, stationIds)) ?? []);
+  }
+
+  /** Merges a record in. Returns the result, or null when it told nothing new. */
+  enter(record: RunRecord): RunRecord | null {
+    const train: Train = this.trains.get(record.number) ?? { records: [], pasts: new Map() };
+    this.trains.set(record.number, train);
+    const { records, pasts } = train;
+    const at = records.findLastIndex((it) => it.serviceDate > record.serviceDate) + 1;
+    const known = records[at]?.serviceDate === record.serviceDate ? records[at] : undefined;
+    const merged = known ? mergeRecords(known, record) : record;
+    records.splice(at, known ? 1 : 0, merged);
+    records.splice(RUNS_IN_MEMORY);
+    if (known && saysTheSame(known, merged)) return null;
+    for (const date of pasts.keys()) if (date > record.serviceDate) pasts.delete(date);
+    return merged;
+  }
+
+  /** A train's runs before a service date. */
+  pastOf({ number, serviceDate }: { number: string; serviceDate: string }): TrainPast {
+    const train = this.trains.get(number);
+    if (!train) return NO_PAST;
+    let past = train.pasts.get(serviceDate);
+    if (!past) {
+      if (train.pasts.size >= PASTS_KEPT) train.pasts.clear();
+      past = new TrainPast(train.records.filter((it) => it.serviceDate < serviceDate));
+      train.pasts.set(serviceDate, past);
+    }
+    return past;
+  }
+
+  /** Each train's records, newest first. */
+  everyTrain(): (readonly RunRecord[])[] {
+    return [...this.trains.values()].map(({ records }) => records);
+  }
+
+  forgetBefore(serviceDate: string): void {
+    for (const [number, { records }] of this.trains) {
+      const kept = records.filter((it) => it.serviceDate >= serviceDate);
+      if (kept.length === 0) this.trains.delete(number);
+      else this.trains.set(number, { records: kept, pasts: new Map() });
+    }
+  }
+}

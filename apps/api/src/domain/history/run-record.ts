@@ -1,0 +1,113 @@
+import type { Call, Run } from '../runs/run';
+import type { PlannedCall } from '../timetable/timetable';
+
+/** What one run did at one station. Times are seconds since 1970, and unknown is null. */
+export interface RecordedStop {
+  stationId: string;
+  /** Whether that day's timetable listed the stop. */
+  listed: boolean;
+  outcome: Call['outcome'];
+  /** The operator's last word on a skip while the stop was still ahead. It can be taken back. */
+  toldSkip: boolean | null;
+  scheduled: number;
+  arrived: number | null;
+  left: number | null;
+  /** The last track that was posted. */
+  track: string | null;
+}
+
+/** What one train did on one service date. */
+export interface RunRecord {
+  number: string;
+  serviceDate: string;
+  /** The feed's time when this was seen, in milliseconds. Of two records, the later is believed. */
+  seenAt: number;
+  cancelled: boolean;
+  /** In the order of travel. Staff stops are left out. */
+  stops: RecordedStop[];
+}
+
+const seconds = (ms: number | null): number | null => (ms === null ? null : Math.floor(ms / 1000));
+
+export const isForRiders = (call: PlannedCall): boolean => call.pickUp || call.setDown;
+
+export function recordOf(run: Run, seenAt: number, stationIds: ReadonlySet<string>): RunRecord {
+  const stops = run.calls
+    .filter((call) => isForRiders(call) && stationIds.has(call.stationId))
+    .map((call): RecordedStop => {
+      const served = call.outcome === 'served';
+      return {
+        stationId: call.stationId,
+        // An extra train has no timetable to differ from: its own list is the official one.
+        listed: call.listed || run.extra,
+        // A cancellation skips nothing, and can be reversed.
+        outcome: run.cancelled && !served ? 'unknown' : call.outcome,
+        toldSkip: run.cancelled || (call.passed && !call.skipped) ? null : call.skipped,
+        scheduled: seconds(call.departure)!,
+        arrived: served ? seconds(call.liveArrival) : null,
+        left: served ? seconds(call.liveDeparture) : null,
+        track: call.track,
+      };
+    });
+  const { number, serviceDate, cancelled } = run;
+  return { number, serviceDate, seenAt, cancelled, stops };
+}
+
+/** What happened at a stop. The operator's SKIPPED stands even if the feed then went silent. */
+export function outcomeOf(stop: RecordedStop): Call['outcome'] {
+  return stop.outcome === 'unknown' && stop.toldSkip ? 'skipped' : stop.outcome;
+}
+
+/** False for a cancelled run, and for one that the feed never showed at or past any stop. */
+export function wasSeenRunning(record: RunRecord): boolean {
+  return !record.cancelled && record.stops.some((stop) => outcomeOf(stop) !== 'unknown');
+}
+
+function mergeStops(older: RecordedStop, newer: RecordedStop): RecordedStop {
+  return {
+    stationId: newer.stationId,
+    listed: newer.listed || older.listed,
+    outcome: newer.outcome === 'unknown' ? older.outcome : newer.outcome,
+    toldSkip: newer.toldSkip ?? older.toldSkip,
+    scheduled: newer.scheduled,
+    arrived: newer.arrived ?? older.arrived,
+    left: newer.left ?? older.left,
+    track: newer.track ?? older.track,
+  };
+}
+
+/**
+ * Joins two views of one run. The later view wins wherever it knows something, and erases nothing,
+ * so a repeat, a restart or a second writer neither loses nor doubles a fact.
+ */
+export function mergeRecords(a: RunRecord, b: RunRecord): RunRecord {
+  const [older, newer] = a.seenAt <= b.seenAt ? [a, b] : [b, a];
+  const stops = [...newer.stops];
+  // Both lists are in the order of travel, which pairs up the visits of a loop.
+  let next = 0;
+  for (const stop of older.stops) {
+    const at = stops.findIndex((it, index) => index >= next && it.stationId === stop.stationId);
+    if (at >= 0) {
+      stops[at] = mergeStops(stop, stops[at]!);
+      next = at + 1;
+    } else if (outcomeOf(stop) !== 'unknown' && !stops.some(atStation(stop.stationId))) {
+      stops.splice(next, 0, stop);
+      next += 1;
+    }
+  }
+  return { ...newer, stops };
+}
+
+export const atStation =
+  (stationId: string) =>
+  (stop: { stationId: string }): boolean =>
+    stop.stationId === stationId;
+
+export function saysTheSame(a: RunRecord, b: RunRecord): boolean {
+  const fields = Object.keys(a.stops[0] ?? {}) as (keyof RecordedStop)[];
+  return (
+    a.cancelled === b.cancelled &&
+    a.stops.length === b.stops.length &&
+    a.stops.every((stop, index) => fields.every((name) => stop[name] === b.stops[index]![name]))
+  );
+}

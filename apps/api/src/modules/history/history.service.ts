@@ -1,0 +1,85 @@
+import { Inject, Injectable, type OnModuleDestroy } from '@nestjs/common';
+import type { InsightsReply } from '@rail/shared/calls/history';
+import { Clock } from '../../common/clock';
+import { Refusal } from '../../common/http/refusal';
+import { errorFields, Log } from '../../common/log';
+import { SETTINGS, type Settings } from '../../common/settings/settings';
+import type { Outlook } from '../../domain/history/outlook';
+import { SnapshotOutlook } from '../../domain/history/snapshot-outlook';
+import type { Snapshot } from '../../domain/runs/run';
+import { HistoryRepository } from './history.repository';
+import { railwayOf, Recorder } from './recorder';
+
+/** Records each snapshot, and answers from memory: no request waits for the database. */
+@Injectable()
+export class HistoryService implements OnModuleDestroy {
+  /** True once the first read of the database has ended, well or badly. */
+  loaded = false;
+  private recorder?: Recorder;
+  private latest?: SnapshotOutlook;
+  private work = Promise.resolve();
+  private queued = false;
+
+  constructor(
+    private readonly repository: HistoryRepository,
+    private readonly clock: Clock,
+    private readonly log: Log,
+    @Inject(SETTINGS) private readonly settings: Settings,
+  ) {}
+
+  record(snapshot: Snapshot): void {
+    this.recorderOf(snapshot).observe(snapshot);
+    this.look(snapshot);
+    if (this.queued) return;
+    this.queued = true;
+    this.work = this.work.then(() => this.synchronize());
+  }
+
+  outlook(snapshot: Snapshot): Outlook {
+    return this.latest?.snapshot === snapshot ? this.latest : this.look(snapshot);
+  }
+
+  insights(stationId: string): InsightsReply {
+    if (!this.latest) throw new Refusal(503, 'not_ready', 'The timetable is not loaded yet.');
+    if (!this.latest.snapshot.timetable.stations.some(({ id }) => id === stationId)) {
+      throw new Refusal(404, 'unknown_station', 'There is no such station.');
+    }
+    return this.latest.insightsAt(stationId);
+  }
+
+  /** Resolves once every snapshot so far has been written, or has failed to be. */
+  settled(): Promise<void> {
+    return this.work;
+  }
+
+  onModuleDestroy(): Promise<void> {
+    return this.settled();
+  }
+
+  private look(snapshot: Snapshot): SnapshotOutlook {
+    return (this.latest = new SnapshotOutlook(snapshot, this.recorderOf(snapshot).logbook));
+  }
+
+  private recorderOf({ timetable }: Snapshot): Recorder {
+    const railway = railwayOf(this.settings, timetable);
+    if (this.recorder?.railway !== railway) {
+      this.recorder = new Recorder(railway, this.repository, this.log);
+    }
+    return this.recorder;
+  }
+
+  private async synchronize(): Promise<void> {
+    this.queued = false;
+    const recorder = this.recorder!;
+    try {
+      await recorder.refreshIfDue(this.clock.now()).finally(() => {
+        this.look(this.latest!.snapshot);
+        this.loaded = true;
+      });
+      await recorder.save();
+    } catch (error) {
+      // The next poll tries again.
+      this.log.write('warn', 'history_not_saved', errorFields(error));
+    }
+  }
+}

@@ -1,0 +1,79 @@
+import { setImmediate as yieldToRequests } from 'node:timers/promises';
+import type { Log } from '../../common/log';
+import type { Settings } from '../../common/settings/settings';
+import { Logbook, RUNS_IN_MEMORY } from '../../domain/history/logbook';
+import { mergeRecords, type RunRecord } from '../../domain/history/run-record';
+import type { Snapshot } from '../../domain/runs/run';
+import type { Timetable } from '../../domain/timetable/timetable';
+import { keyOf, type HistoryRepository } from './history.repository';
+
+const DAY_MS = 86_400_000;
+const RETENTION_DAYS = 400;
+/** Long enough for 20 runs of a train that runs once a week. */
+const MEMORY_DAYS = 180;
+/** About four weeks of a large railway. */
+const MOST_UNSAVED = 20_000;
+/** The embedded database shares the request thread, so each write is kept short. */
+const RUNS_A_WRITE = 100;
+
+const daysBefore = (ms: number, days: number): string =>
+  new Date(ms - days * DAY_MS).toISOString().slice(0, 10);
+
+/** Whose history this is. Any railway can be behind the `gtfs` profile, so its agency is named. */
+export function railwayOf({ OPERATOR }: Settings, timetable: Timetable): string {
+  return OPERATOR === 'gtfs' ? `gtfs:${timetable.agencyName}` : OPERATOR;
+}
+
+/** One railway's history: in memory at once, and in the database as soon as that answers. */
+export class Recorder {
+  readonly logbook = new Logbook();
+  private readonly unsaved = new Map<string, RunRecord>();
+  private refreshedAt = -Infinity;
+
+  constructor(
+    readonly railway: string,
+    private readonly repository: HistoryRepository,
+    private readonly log: Log,
+  ) {}
+
+  observe({ timetable, feedAt, liveRuns }: Snapshot): void {
+    if (feedAt === null) return;
+    for (const record of this.logbook.observe(liveRuns.values(), feedAt, timetable)) {
+      const waiting = this.unsaved.get(keyOf(record));
+      this.unsaved.set(keyOf(record), waiting ? mergeRecords(waiting, record) : record);
+    }
+    const excess = this.unsaved.size - MOST_UNSAVED;
+    if (excess <= 0) return;
+    for (const key of [...this.unsaved.keys()].slice(0, excess)) this.unsaved.delete(key);
+    this.log.write('error', 'history_dropped', { count: excess });
+  }
+
+  /** Writes what is waiting, and returns how many rows changed. After a failure it still waits. */
+  async save(): Promise<number> {
+    const waiting = [...this.unsaved.values()];
+    let changed = 0;
+    while (waiting.length > 0) {
+      const batch = waiting.splice(0, RUNS_A_WRITE);
+      changed += await this.repository.merge(this.railway, batch);
+      for (const record of batch) {
+        // A poll may have brought a later view of the run meanwhile.
+        if (this.unsaved.get(keyOf(record)) === record) this.unsaved.delete(keyOf(record));
+      }
+      await yieldToRequests();
+    }
+    return changed;
+  }
+
+  /** Once a day, reads in what other processes have recorded, and applies the retention. */
+  async refreshIfDue(now: number): Promise<void> {
+    if (now - this.refreshedAt < DAY_MS) return;
+    const since = daysBefore(now, MEMORY_DAYS);
+    this.logbook.forgetBefore(since);
+    for await (const records of this.repository.trains(this.railway, since, RUNS_IN_MEMORY)) {
+      for (const record of records) this.logbook.enter(record);
+      await yieldToRequests();
+    }
+    await this.repository.deleteBefore(this.railway, daysBefore(now, RETENTION_DAYS));
+    this.refreshedAt = now;
+  }
+}
