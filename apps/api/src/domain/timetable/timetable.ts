@@ -21,7 +21,7 @@ export interface PlannedRun {
   id: string;
   /** `YYYY-MM-DD`. */
   serviceDate: string;
-  /** The train number, which is what history is keyed on. */
+  /** The train number, or the feed's `trip_id` where it gives none. It can repeat in a day. */
   number: string;
   /** The feed's `trip_id`, which lasts for one edition only. */
   feedTripId: string;
@@ -38,6 +38,8 @@ export interface Timetable {
   readonly edition: string;
   readonly agencyName: string;
   readonly timeZone: string;
+  /** The first and last service dates on which a train runs. */
+  readonly firstDate: string;
   readonly lastDate: string;
   /** How many service dates back a run that is still moving can have started. */
   readonly lookBackDays: number;

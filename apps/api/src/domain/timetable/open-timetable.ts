@@ -1,0 +1,114 @@
+import { LRUCache } from 'lru-cache';
+import { NONE, PICK_UP, SET_DOWN, serviceRuns, type PackedTimetable } from './packed';
+import { runId } from './run-id';
+import type { PlannedCall, PlannedRun, Timetable } from './timetable';
+import { DAY_MS, serviceDayOrigin } from './zone';
+
+const DAYS_KEPT = 12;
+
+/** Serves a packed timetable. A day's runs become objects when that day is first asked for. */
+export function openTimetable(packed: PackedTimetable): Timetable {
+  const stops = new Map(packed.stops.map(({ id, ...stop }) => [id, stop]));
+  const lineIds = new Map(packed.routes.map(({ id, lineId }) => [id, lineId]));
+  const days = new LRUCache<string, PlannedRun[]>({
+    max: DAYS_KEPT,
+    memoMethod: (serviceDate) => unpackDay(packed, serviceDate),
+  });
+  const { edition, agencyName, timeZone, firstDate, lastDate, lookBackDays } = packed;
+  return {
+    edition,
+    agencyName,
+    timeZone,
+    firstDate,
+    lastDate,
+    lookBackDays,
+    stations: packed.stations,
+    lines: packed.lines,
+    stop: (stopId) => stops.get(stopId),
+    lineOfRoute: (routeId) => lineIds.get(routeId),
+    runsOn: (serviceDate) => days.memo(serviceDate),
+    shape(shapeId): Float32Array | undefined {
+      const bounds = packed.shapeBounds.get(shapeId);
+      return bounds && packed.shapePoints.subarray(...bounds);
+    },
+    shapeIdsOf: (lineId) => packed.shapeIdsByLine.get(lineId) ?? [],
+  };
+}
+
+function unpackDay(packed: PackedTimetable, serviceDate: string): PlannedRun[] {
+  const day = Date.parse(serviceDate) / DAY_MS;
+  const running = packed.services.map((service) => serviceRuns(service, day));
+  if (!running.includes(true)) return [];
+
+  const { trips } = packed;
+  const origin = serviceDayOrigin(serviceDate, packed.timeZone);
+  const runs: PlannedRun[] = [];
+  for (let trip = 0; trip < trips.service.length; trip += 1) {
+    if (!running[trips.service[trip]!]) continue;
+    const route = packed.routes[trips.route[trip]!]!;
+    const feedTripId = textAt(packed, trips.feedId[trip]!)!;
+    const number = textAt(packed, trips.number[trip]!);
+    const calls = unpackCalls(packed, trip, origin + trips.shift[trip]! * 1000);
+    runs.push({
+      // Trip ids change between editions, so a train with no number is known by its journey.
+      id: runId(serviceDate, ...(number ? [number] : journeyOf(calls, origin))),
+      serviceDate,
+      number: number ?? feedTripId,
+      feedTripId,
+      routeId: route.id,
+      directionId: trips.direction[trip] === NONE ? null : trips.direction[trip]!,
+      lineId: route.lineId,
+      destination: textAt(packed, trips.destination[trip]!)!,
+      shapeId: textAt(packed, trips.shape[trip]!),
+      calls,
+    });
+  }
+  for (const twins of sharingAnId(runs)) {
+    for (const run of twins) {
+      run.id = runId(serviceDate, run.number, ...journeyOf(run.calls, origin));
+    }
+  }
+  for (const twins of sharingAnId(runs)) twins.forEach((run, at) => (run.id += `.${at + 1}`));
+  return runs;
+}
+
+function unpackCalls(packed: PackedTimetable, trip: number, origin: number): PlannedCall[] {
+  const { calls, trips } = packed;
+  const unpacked: PlannedCall[] = [];
+  const end = trips.firstCall[trip]! + trips.callCount[trip]!;
+  for (let row = trips.firstCall[trip]!; row < end; row += 1) {
+    const stop = packed.stops[calls.stop[row]!]!;
+    unpacked.push({
+      seq: calls.seq[row]!,
+      stopId: stop.id,
+      stationId: stop.stationId,
+      arrival: origin + calls.arrival[row]! * 1000,
+      departure: origin + calls.departure[row]! * 1000,
+      pickUp: !!(calls.access[row]! & PICK_UP),
+      setDown: !!(calls.access[row]! & SET_DOWN),
+      headsign: textAt(packed, calls.headsign[row]!),
+    });
+  }
+  return unpacked;
+}
+
+const utf8 = new TextDecoder();
+
+function textAt({ texts: { bytes, bounds } }: PackedTimetable, index: number): string | null {
+  return index === NONE ? null : utf8.decode(bytes.subarray(bounds[index], bounds[index + 1]));
+}
+
+/** Where and when a run starts, and where it ends. */
+function journeyOf(calls: readonly PlannedCall[], origin: number): string[] {
+  const [first, last] = [calls[0]!, calls.at(-1)!];
+  return [first.stationId, String((first.departure - origin) / 1000), last.stationId];
+}
+
+function sharingAnId(runs: PlannedRun[]): PlannedRun[][] {
+  const byId = new Map<string, PlannedRun[]>();
+  for (const run of runs) {
+    if (!byId.has(run.id)) byId.set(run.id, []);
+    byId.get(run.id)!.push(run);
+  }
+  return [...byId.values()].filter((group) => group.length > 1);
+}

@@ -1,0 +1,77 @@
+import { tzOffset } from '@date-fns/tz';
+
+const MINUTE_MS = 60_000;
+const HOUR_MS = 3_600_000;
+export const DAY_MS = 86_400_000;
+
+/** Clocks change only on a quarter of an hour, so one look-up serves the whole quarter. */
+const QUARTER_MS = 15 * MINUTE_MS;
+const QUARTERS_KEPT = 10_000;
+
+interface Quarter {
+  offsetMs: number;
+  /** `YYYY-MM-DD`. */
+  date: string;
+  /** Such as `-05:00`. */
+  suffix: string;
+}
+
+const quartersByZone = new Map<string, Map<number, Quarter>>();
+const TWO_DIGITS = Array.from({ length: 60 }, (_, value) => String(value).padStart(2, '0'));
+
+function quarterAt(ms: number, zone: string): Quarter {
+  let quarters = quartersByZone.get(zone);
+  if (!quarters || quarters.size > QUARTERS_KEPT) quartersByZone.set(zone, (quarters = new Map()));
+  const index = Math.floor(ms / QUARTER_MS);
+  let quarter = quarters.get(index);
+  if (!quarter) {
+    const minutes = Math.round(tzOffset(zone, new Date(ms)));
+    const size = Math.abs(minutes);
+    quarter = {
+      offsetMs: minutes * MINUTE_MS,
+      date: utcDate(ms + minutes * MINUTE_MS),
+      suffix: `${minutes < 0 ? '-' : '+'}${TWO_DIGITS[Math.floor(size / 60)]}:${TWO_DIGITS[size % 60]}`,
+    };
+    quarters.set(index, quarter);
+  }
+  return quarter;
+}
+
+function utcDate(ms: number): string {
+  return new Date(ms).toISOString().slice(0, 10);
+}
+
+/** A moment as the zone's clocks show it, to the second: `2027-01-06T08:00:00-05:00`. */
+export function isoInZone(ms: number, zone: string): string {
+  const { offsetMs, date, suffix } = quarterAt(ms, zone);
+  const seconds = Math.floor(((ms + offsetMs) % DAY_MS) / 1000);
+  const hh = TWO_DIGITS[Math.floor(seconds / 3600)];
+  const mm = TWO_DIGITS[Math.floor(seconds / 60) % 60];
+  return `${date}T${hh}:${mm}:${TWO_DIGITS[seconds % 60]}${suffix}`;
+}
+
+/** The zone's calendar date at a moment, as `YYYY-MM-DD`. */
+export function localDate(ms: number, zone: string): string {
+  return quarterAt(ms, zone).date;
+}
+
+export function shiftDate(date: string, days: number): string {
+  return utcDate(Date.parse(date) + days * DAY_MS);
+}
+
+/**
+ * The moment at which the zone's clocks read `reading`, given as if it were UTC. In the hour that
+ * repeats in autumn it is the one closer to `near`.
+ */
+export function momentOfReading(reading: number, zone: string, near = reading): number {
+  const candidates = [reading - DAY_MS, reading + DAY_MS].map(
+    (around) => reading - quarterAt(around, zone).offsetMs,
+  );
+  const real = candidates.filter((ms) => ms + quarterAt(ms, zone).offsetMs === reading);
+  return real.sort((a, b) => Math.abs(a - near) - Math.abs(b - near))[0] ?? candidates[0]!;
+}
+
+/** The moment that a service date's GTFS times count from: twelve hours before local noon. */
+export function serviceDayOrigin(serviceDate: string, zone: string): number {
+  return momentOfReading(Date.parse(serviceDate) + 12 * HOUR_MS, zone) - 12 * HOUR_MS;
+}

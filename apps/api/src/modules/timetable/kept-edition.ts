@@ -1,0 +1,46 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { dirname, join, resolve } from 'node:path';
+import { promisify } from 'node:util';
+import { deserialize, serialize } from 'node:v8';
+import { gunzip, gzip } from 'node:zlib';
+import { isUrl } from '../../common/read-source';
+import type { PackedTimetable } from '../../domain/timetable/packed';
+import type { TimetableSource } from './load-timetable';
+
+/** Raise this with any change to `PackedTimetable`. A copy in another format is then ignored. */
+const FORMAT = 1;
+
+/** The last good edition of one operator and source, on disk. */
+export class KeptEdition {
+  private readonly path: string;
+
+  constructor(dataDir: string, operator: string, { source, innerZip }: TimetableSource) {
+    const origin = JSON.stringify([FORMAT, isUrl(source) ? source : resolve(source), innerZip]);
+    const key = createHash('sha256').update(origin).digest('hex').slice(0, 16);
+    this.path = join(dataDir, 'timetables', `${operator}-${key}.gz`);
+  }
+
+  /** Null when there is none. Gzip's checksum makes a damaged copy fail. */
+  async read(): Promise<PackedTimetable | null> {
+    try {
+      return deserialize(await promisify(gunzip)(await readFile(this.path))) as PackedTimetable;
+    } catch (error) {
+      if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
+      throw error;
+    }
+  }
+
+  /** The old copy stays until the new one is whole, so a crash or a full disk cannot spoil it. */
+  async write(packed: PackedTimetable): Promise<void> {
+    const bytes = await promisify(gzip)(serialize(packed), { level: 1 });
+    const draft = `${this.path}.${randomUUID()}`;
+    await mkdir(dirname(this.path), { recursive: true });
+    try {
+      await writeFile(draft, bytes, { flush: true });
+      await rename(draft, this.path);
+    } finally {
+      await rm(draft, { force: true });
+    }
+  }
+}

@@ -1,0 +1,24 @@
+import { openTimetable } from '../../domain/timetable/open-timetable';
+import type { PackedTimetable } from '../../domain/timetable/packed';
+import type { Timetable } from '../../domain/timetable/timetable';
+import { dialects, type DialectName } from '../../operators/timetable-dialects';
+import { openFeed } from './reading/feed-files';
+import { packFeed } from './reading/pack-feed';
+import { Tables } from './reading/tables';
+
+export interface TimetableSource {
+  /** A zip, a folder or a URL. */
+  source: string;
+  dialect?: DialectName;
+  innerZip?: string;
+}
+
+export async function readTimetable(from: TimetableSource): Promise<PackedTimetable> {
+  const tables = new Tables(await openFeed(from.source, from.innerZip));
+  return packFeed(tables, dialects[from.dialect ?? 'standard']);
+}
+
+/** Loads a timetable on this thread, for commands. A server uses `TimetableService`. */
+export async function loadTimetable(from: TimetableSource): Promise<Timetable> {
+  return openTimetable(await readTimetable(from));
+}

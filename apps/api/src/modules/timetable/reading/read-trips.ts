@@ -1,0 +1,64 @@
+import type { Dialect } from '../../../domain/timetable/dialect';
+import { NONE, type Service } from '../../../domain/timetable/packed';
+import { LIMITS } from './limits';
+import type { FeedRoute } from './read-routes';
+import type { Tables } from './tables';
+
+export interface FeedTrip {
+  index: number;
+  id: string;
+  route: FeedRoute;
+  /** A trip whose service has no dates never runs. */
+  service: Service | undefined;
+  direction: number;
+  number: string;
+  headsign: string;
+  shapeId: string;
+  /** When it leaves its first stop, for a trip that `frequencies.txt` repeats. */
+  starts: number[] | null;
+}
+
+/** Every trip by id. One that is not rail is null. */
+export async function readTrips(
+  tables: Tables,
+  dialect: Dialect,
+  routes: Map<string, FeedRoute | null>,
+  services: Map<string, Service>,
+): Promise<Map<string, FeedTrip | null>> {
+  const trips = new Map<string, FeedTrip | null>();
+  await tables.read('trips.txt', ['route_id', 'service_id', 'trip_id'], (row) => {
+    const id = row.newId('trip_id', trips);
+    const route = row.reference('route_id', routes, 'routes.txt');
+    const labels = { shortName: row.text('trip_short_name'), blockId: row.text('block_id') };
+    trips.set(
+      id,
+      route && {
+        index: trips.size,
+        id,
+        route,
+        service: services.get(row.required('service_id')),
+        direction: row.whole('direction_id', 1, NONE),
+        number: dialect.trainNumber(labels),
+        headsign: row.text('trip_headsign'),
+        shapeId: row.text('shape_id'),
+        starts: null,
+      },
+    );
+  });
+
+  let repeats = 0;
+  const columns = ['trip_id', 'start_time', 'end_time', 'headway_secs'];
+  await tables.readIfPresent('frequencies.txt', columns, (row) => {
+    const trip = row.reference('trip_id', trips, 'trips.txt');
+    if (!trip) return;
+    const [from, until] = [row.time('start_time'), row.time('end_time')];
+    const headway = row.whole('headway_secs', LIMITS.hours * 3600);
+    if (headway === 0) throw row.misfit('headway_secs', 'above 0');
+    if (until < from) throw row.fault('end_time is before start_time');
+    repeats += (until - from) / headway;
+    if (repeats > LIMITS.tableLines) throw row.fault(`the limit is ${LIMITS.tableLines} trips`);
+    trip.starts ??= [];
+    for (let start = from; start < until; start += headway) trip.starts.push(start);
+  });
+  return trips;
+}

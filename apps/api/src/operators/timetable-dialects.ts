@@ -1,0 +1,7 @@
+import { standardDialect } from '../domain/timetable/dialect';
+import { njtDialect } from './njt/timetable-dialect';
+
+/** Profiles refer to these by name, since a name can be sent to the thread that reads the feed. */
+export const dialects = { standard: standardDialect, njt: njtDialect };
+
+export type DialectName = keyof typeof dialects;
