@@ -1,0 +1,33 @@
+#!/usr/bin/env node
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
+import { HELP } from './help';
+
+const APPS = join(__dirname, '../..');
+const load = createRequire(__filename);
+
+const STAND_IN = 'stand-in/dist/main.js';
+const PROGRAMS = new Map([
+  [undefined, process.env.OPERATOR?.trim() ? 'api/dist/main.js' : STAND_IN],
+  ['stand-in', STAND_IN],
+  ['backfill', 'api/dist/backfill.command.js'],
+  ['backtest', 'api/dist/backtest.command.js'],
+]);
+
+const asked = (...flags: string[]): boolean => flags.some((flag) => process.argv.includes(flag));
+const command = process.argv[2];
+const program = PROGRAMS.get(command);
+
+if (asked('-h', '--help')) {
+  console.log(HELP);
+} else if (asked('-v', '--version')) {
+  console.log(load(join(APPS, '../package.json')).version);
+} else if (program) {
+  process.env.WEB_DIR ??= join(APPS, 'mobile/dist/web');
+  // The program runs in this process, and reads its own arguments from where the command stood.
+  process.argv.splice(2, 1);
+  load(join(APPS, program));
+} else {
+  console.error(`There is no command "${command}". Try --help.`);
+  process.exitCode = 2;
+}
