@@ -1,1 +1,31 @@
-export const paywall = {} as const;
+export const paywall = {
+  title: 'Subscription',
+  pitch: 'Follow every train, and keep every ticket',
+  perMonth: 'a month',
+  renews: 'Renews each month until you cancel it in your app store.',
+  notBilled: 'Nothing is charged in this version. The subscription lasts until the app closes.',
+  faresSeparate:
+    'Fares are separate. The operator charges them, and the subscription does not include, waive or discount any fare.',
+  subscribe: 'Subscribe',
+  restore: 'Restore subscription',
+  asking: 'Asking the store for the price',
+  noOffer: 'The store gave no price.',
+  storeFailed: 'The store could not finish that. Try again.',
+  nothingToRestore: 'The store has no subscription to restore.',
+  unlocks: 'What it unlocks',
+  alwaysFree:
+    'Always free: schedules, alerts, your tickets, recovery from a receipt, activation and the wallet.',
+  features: {
+    radar: { name: 'Radar of every train', pitch: 'See every train on one live map' },
+    journeyMap: { name: 'Live journey maps', pitch: 'Follow your train on the map' },
+    reminders: { name: 'Arrival reminders', pitch: 'Get a reminder before your stop' },
+    explain: { name: 'Journey explanations', pitch: 'Have your journey put in plain words' },
+    insights: { name: 'Service-pattern insights', pitch: 'Know how your train usually runs' },
+    passport: { name: 'Rail passport', pitch: 'Collect your rides, stations and lines' },
+    departed: { name: 'Recently departed trains', pitch: 'See the trains that just left' },
+    buy: { name: 'In-app ticket purchase', pitch: 'Buy from the operator without leaving the app' },
+    autoImport: { name: 'Automatic ticket import', pitch: 'Have new tickets arrive by themselves' },
+    purchaseRecovery: { name: 'Purchase recovery', pitch: 'Find past purchases with no receipt' },
+    backup: { name: 'Private ticket backup', pitch: 'Keep a copy that only you can read' },
+  },
+} as const;

@@ -1,0 +1,3 @@
+export function PendingOrderNotice(): null {
+  return null;
+}

@@ -1,0 +1,35 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { entitlements, type Offer } from '@/services/entitlements';
+import { useEntitlement } from './useUnlocked';
+
+export interface PaywallModel {
+  /** Undefined while the store is being asked, and null when it gave none. */
+  offer: Offer | null | undefined;
+  busy: 'subscribe' | 'restore' | undefined;
+  problem: 'storeFailed' | 'nothingToRestore' | undefined;
+  subscribe: () => void;
+  restore: () => void;
+  askAgain: () => void;
+}
+
+export function usePaywall(onUnlocked?: () => void): PaywallModel {
+  const offers = useQuery({ queryKey: ['offers'], queryFn: () => entitlements.getOffers() });
+  const offer = offers.isPending ? undefined : (offers.data?.[0] ?? null);
+  const store = useMutation({
+    mutationFn: (action: 'subscribe' | 'restore') =>
+      action === 'subscribe' && offer ? entitlements.purchase(offer.id) : entitlements.restore(),
+    onSuccess: (entitlement) => {
+      useEntitlement.setState(entitlement);
+      if (entitlement.pro) onUnlocked?.();
+    },
+  });
+  const foundNothing = store.variables === 'restore' && store.data?.pro === false;
+  return {
+    offer,
+    busy: store.isPending ? store.variables : undefined,
+    problem: store.isError ? 'storeFailed' : foundNothing ? 'nothingToRestore' : undefined,
+    subscribe: () => store.mutate('subscribe'),
+    restore: () => store.mutate('restore'),
+    askAgain: () => void offers.refetch(),
+  };
+}

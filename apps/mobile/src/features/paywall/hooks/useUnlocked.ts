@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+import { create } from 'zustand';
+import { entitlements, type Entitlement } from '@/services/entitlements';
+import { LOCKED, type LockedFeature } from '../model/locks';
+
+/** What the store last said. Null until it has been asked. */
+export const useEntitlement = create<Entitlement | null>(() => null);
+
+/** A store that cannot be asked leaves its last answer standing. */
+export function checkEntitlement(): Promise<void> {
+  return entitlements.current().then(useEntitlement.setState, () => {});
+}
+
+function unlocks(entitlement: Entitlement | null, feature: LockedFeature): boolean {
+  return entitlement?.pro === true && feature in LOCKED;
+}
+
+export function isUnlocked(feature: LockedFeature): boolean {
+  return unlocks(useEntitlement.getState(), feature);
+}
+
+export function useUnlocked(feature: LockedFeature): boolean {
+  return useEntitlement((entitlement) => unlocks(entitlement, feature));
+}
+
+/** For a locked action. The paywall goes back by itself once the rider subscribes. */
+export function openPaywall(feature: LockedFeature): void {
+  router.push({ pathname: '/paywall', params: { feature } });
+}

@@ -1,0 +1,19 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { leavePage } from '@/components/Page';
+import { PaywallView } from '../components/PaywallView';
+import { usePaywall } from '../hooks/usePaywall';
+import { LOCKED_FEATURES } from '../model/locks';
+
+export function PaywallScreen(): ReactElement {
+  const { t } = useTranslation('paywall');
+  const { feature } = useLocalSearchParams();
+  return (
+    <PaywallView
+      title={t('title')}
+      feature={LOCKED_FEATURES.find((name) => name === feature)}
+      {...usePaywall(leavePage)}
+    />
+  );
+}
