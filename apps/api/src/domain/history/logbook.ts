@@ -1,4 +1,5 @@
 import type { Run } from '../runs/run';
+import { trainKey } from '../timetable/run-id';
 import type { Timetable } from '../timetable/timetable';
 import { TrainPast } from './train-past';
 import { mergeRecords, recordOf, saysTheSame, type RunRecord } from './run-record';
@@ -33,8 +34,8 @@ export class Logbook {
 
   /** Merges a record in. Returns the result, or null when it told nothing new. */
   enter(record: RunRecord): RunRecord | null {
-    const train: Train = this.trains.get(record.number) ?? { records: [], pasts: new Map() };
-    this.trains.set(record.number, train);
+    const train: Train = this.trains.get(record.train) ?? { records: [], pasts: new Map() };
+    this.trains.set(record.train, train);
     const { records, pasts } = train;
     const at = records.findLastIndex((it) => it.serviceDate > record.serviceDate) + 1;
     const known = records[at]?.serviceDate === record.serviceDate ? records[at] : undefined;
@@ -47,8 +48,8 @@ export class Logbook {
   }
 
   /** A train's runs before a service date. */
-  pastOf({ number, serviceDate }: { number: string; serviceDate: string }): TrainPast {
-    const train = this.trains.get(number);
+  pastOf({ id, serviceDate }: Pick<Run, 'id' | 'serviceDate'>): TrainPast {
+    const train = this.trains.get(trainKey(id));
     if (!train) return NO_PAST;
     let past = train.pasts.get(serviceDate);
     if (!past) {
@@ -65,10 +66,10 @@ export class Logbook {
   }
 
   forgetBefore(serviceDate: string): void {
-    for (const [number, { records }] of this.trains) {
+    for (const [key, { records }] of this.trains) {
       const kept = records.filter((it) => it.serviceDate >= serviceDate);
-      if (kept.length === 0) this.trains.delete(number);
-      else this.trains.set(number, { records: kept, pasts: new Map() });
+      if (kept.length === 0) this.trains.delete(key);
+      else this.trains.set(key, { records: kept, pasts: new Map() });
     }
   }
 }

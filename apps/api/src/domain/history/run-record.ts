@@ -1,4 +1,5 @@
 import type { Call, Run } from '../runs/run';
+import { trainKey } from '../timetable/run-id';
 import type { PlannedCall } from '../timetable/timetable';
 
 /** What one run did at one station. Times are seconds since 1970, and unknown is null. */
@@ -18,6 +19,8 @@ export interface RecordedStop {
 
 /** What one train did on one service date. */
 export interface RunRecord {
+  /** The train number, with more where a number repeats in a day or is missing. */
+  train: string;
   number: string;
   serviceDate: string;
   /** The feed's time when this was seen, in milliseconds. Of two records, the later is believed. */
@@ -50,7 +53,7 @@ export function recordOf(run: Run, seenAt: number, stationIds: ReadonlySet<strin
       };
     });
   const { number, serviceDate, cancelled } = run;
-  return { number, serviceDate, seenAt, cancelled, stops };
+  return { train: trainKey(run.id), number, serviceDate, seenAt, cancelled, stops };
 }
 
 /** What happened at a stop. The operator's SKIPPED stands even if the feed then went silent. */

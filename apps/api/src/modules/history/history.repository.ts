@@ -7,7 +7,7 @@ import { recordedRuns } from './history.tables';
 const { railway: railwayColumn, ...RECORD } = getTableColumns(recordedRuns);
 const WRITERS_LOCK = 7_245_002;
 
-export const keyOf = ({ serviceDate, number }: RunRecord): string => serviceDate + number;
+export const keyOf = ({ serviceDate, train }: RunRecord): string => serviceDate + train;
 
 @Injectable()
 export class HistoryRepository {
@@ -18,7 +18,7 @@ export class HistoryRepository {
     const among = and(
       eq(railwayColumn, railway),
       inArray(RECORD.serviceDate, [...new Set(records.map((it) => it.serviceDate))]),
-      inArray(RECORD.number, [...new Set(records.map((it) => it.number))]),
+      inArray(RECORD.train, [...new Set(records.map((it) => it.train))]),
     );
     return this.database.run((db) =>
       db.transaction(async (tx) => {
@@ -36,7 +36,7 @@ export class HistoryRepository {
           .insert(recordedRuns)
           .values(changed)
           .onConflictDoUpdate({
-            target: [railwayColumn, RECORD.number, RECORD.serviceDate],
+            target: [railwayColumn, RECORD.train, RECORD.serviceDate],
             set: {
               seenAt: sql`excluded.seen_at`,
               cancelled: sql`excluded.cancelled`,
@@ -52,14 +52,14 @@ export class HistoryRepository {
   async *trains(railway: string, since: string, runsEach: number): AsyncGenerator<RunRecord[]> {
     const recent = and(eq(railwayColumn, railway), gte(RECORD.serviceDate, since));
     const trains = await this.database.run((db) =>
-      db.selectDistinct({ number: RECORD.number }).from(recordedRuns).where(recent),
+      db.selectDistinct({ train: RECORD.train }).from(recordedRuns).where(recent),
     );
-    for (const { number } of trains) {
+    for (const { train } of trains) {
       yield await this.database.run((db) =>
         db
           .select(RECORD)
           .from(recordedRuns)
-          .where(and(recent, eq(RECORD.number, number)))
+          .where(and(recent, eq(RECORD.train, train)))
           .orderBy(desc(RECORD.serviceDate))
           .limit(runsEach),
       );

@@ -6,6 +6,7 @@ export const recordedRuns = pgTable(
   'recorded_runs',
   {
     railway: text().notNull(),
+    train: text().notNull(),
     number: text().notNull(),
     serviceDate: date().notNull(),
     seenAt: bigint({ mode: 'number' }).notNull(),
@@ -13,7 +14,7 @@ export const recordedRuns = pgTable(
     stops: json().$type<RecordedStop[]>().notNull(),
   },
   (table) => [
-    primaryKey({ columns: [table.railway, table.number, table.serviceDate] }),
+    primaryKey({ columns: [table.railway, table.train, table.serviceDate] }),
     index('recorded_runs_by_date').on(table.railway, table.serviceDate),
   ],
 );

@@ -5,9 +5,9 @@ import { Logbook, RUNS_IN_MEMORY } from '../../domain/history/logbook';
 import { mergeRecords, type RunRecord } from '../../domain/history/run-record';
 import type { Snapshot } from '../../domain/runs/run';
 import type { Timetable } from '../../domain/timetable/timetable';
+import { DAY_MS } from '../../domain/timetable/zone';
 import { keyOf, type HistoryRepository } from './history.repository';
 
-const DAY_MS = 86_400_000;
 const RETENTION_DAYS = 400;
 /** Long enough for 20 runs of a train that runs once a week. */
 const MEMORY_DAYS = 180;
