@@ -1,0 +1,23 @@
+import type { Line } from '@rail/shared/calls/stations';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Pill } from '@/components/Pill';
+import { space } from '@/theme/scales';
+import type { Label } from '../model/labels';
+
+export function Badge({ label }: { label: Label | null }): ReactElement | null {
+  return label && <Pill label={label.text} tone={label.tone} />;
+}
+
+export function LineBadge({ line }: { line: Line | undefined }): ReactElement | null {
+  return line ? <Pill label={line.name} lineColor={line.color} /> : null;
+}
+
+/** Lays badges side by side, on as many lines as they need. */
+export function Badges({ children }: Pick<ViewProps, 'children'>): ReactElement {
+  return <View style={styles.badges}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  badges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
+});

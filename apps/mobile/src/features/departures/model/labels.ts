@@ -1,0 +1,56 @@
+import type { StationCall, TrainStatus } from '@rail/shared/calls/departures';
+import { LATE_FROM_MIN } from '@rail/shared/rules/status';
+import i18next from 'i18next';
+import type { Tone } from '@/theme/roles';
+
+const t = i18next.getFixedT(null, 'departures');
+
+/** A badge's words, and the same as a screen reader should say them. */
+export interface Label {
+  text: string;
+  spoken: string;
+  tone: Tone;
+}
+
+export type StatusFacts = Pick<StationCall, 'status' | 'delayMin'> & { skipped?: boolean };
+
+const TONES: Record<TrainStatus, Tone> = {
+  Scheduled: 'neutral',
+  OnTime: 'accent',
+  Late: 'warning',
+  Boarding: 'accent',
+  AllAboard: 'warning',
+  Departed: 'neutral',
+  Cancelled: 'danger',
+};
+
+export function plainLabel(text: string, tone: Tone): Label {
+  return { text, spoken: text, tone };
+}
+
+export function statusLabel({ status, delayMin, skipped }: StatusFacts): Label {
+  if (skipped && status !== 'Cancelled') return plainLabel(t('status.skipped'), 'danger');
+  if (status === 'Late' || (status === 'Departed' && delayMin >= LATE_FROM_MIN)) {
+    const count = delayMin;
+    return {
+      text: t(`delay.${status}`, { count }),
+      spoken: t(`delay.spoken${status}`, { count }),
+      tone: 'warning',
+    };
+  }
+  return plainLabel(t(`status.${status}`), TONES[status]);
+}
+
+/** Null when there is no track to speak of. A predicted one always says so. */
+export function trackLabel(call: StationCall): Label | null {
+  const { track, previousTrack } = call;
+  if (track === null || call.skipped || call.status === 'Cancelled') return null;
+  if (call.trackPredicted) return plainLabel(t('track.predicted', { track }), 'hint');
+  if (previousTrack === null) return plainLabel(t('track.posted', { track }), 'neutral');
+  return plainLabel(t('track.changed', { track, previousTrack }), 'warning');
+}
+
+/** Joins what there is to say into one sentence. */
+export function sentence(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(', ');
+}

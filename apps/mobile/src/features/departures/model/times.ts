@@ -1,0 +1,36 @@
+import { clockText, daysAhead } from '@rail/shared/rules/wall-clock';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import i18next from 'i18next';
+import type { Label } from './labels';
+
+const t = i18next.getFixedT(null, 'departures');
+
+/** `Wed 6 Jan`, for the date that a date or a time begins with. */
+export function dateText(iso: string): string {
+  return format(parseISO(iso.slice(0, 10)), 'EEE d MMM');
+}
+
+/** The day of a time that is not today's. */
+export function otherDayText(iso: string, nowMs: number): string | undefined {
+  const days = daysAhead(iso, nowMs);
+  if (days === 0) return undefined;
+  return days === 1 ? t('day.tomorrow') : dateText(iso);
+}
+
+/** `hh:mm`, after the date when that is not today's. */
+export function momentText(iso: string, nowMs: number): string {
+  return daysAhead(iso, nowMs) === 0 ? clockText(iso) : `${dateText(iso)}, ${clockText(iso)}`;
+}
+
+/** Further off, the time itself says more than a countdown. */
+const LONGEST_COUNTDOWN_MIN = 99;
+
+export function countdownLabel(minutes: number | null): Omit<Label, 'tone'> | null {
+  if (minutes === null || minutes > LONGEST_COUNTDOWN_MIN) return null;
+  if (minutes === 0) return { text: t('countdown.now'), spoken: t('countdown.spokenNow') };
+  return {
+    text: t('countdown.minutes', { count: minutes }),
+    spoken: t('countdown.spokenMinutes', { count: minutes }),
+  };
+}
