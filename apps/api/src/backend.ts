@@ -6,7 +6,7 @@ import type { NestExpressApplication } from '@nestjs/platform-express';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 import { SERVER_TIME_HEADER } from '@rail/shared/calls/envelope';
 import compression from 'compression';
-import type { NextFunction, Request, RequestHandler, Response } from 'express';
+import { json, type NextFunction, type Request, type RequestHandler, type Response } from 'express';
 import helmet from 'helmet';
 import { cleanupOpenApiDoc, ZodValidationPipe } from 'nestjs-zod';
 import { Clock } from './common/clock';
@@ -55,6 +55,7 @@ export async function createBackend(options: BackendOptions): Promise<NestExpres
   );
   if (routes) app.use(routes);
   if (settings.WEB_DIR) app.use(webBuild(settings.WEB_DIR));
+  app.use('/v1/explain', json({ limit: '48kb' }));
   app.useBodyParser('json', { limit: '2100kb' });
   app.useGlobalPipes(new ZodValidationPipe());
   app.useGlobalFilters(new FailureFilter(app.get(Log)));

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { ExplainController } from './explain.controller';
 
-@Module({})
+@Module({ controllers: [ExplainController] })
 export class ExplainModule {}
