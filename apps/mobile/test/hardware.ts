@@ -14,3 +14,4 @@ export const network = hardware('network', () => ({
   listeners: new Set(),
   requests: [],
 }));
+export const disk = hardware('disk', () => require('./sqlite').newDisk());

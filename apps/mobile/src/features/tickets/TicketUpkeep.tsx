@@ -1,3 +1,6 @@
+import { useTicketSync } from './hooks/useTicketSync';
+
 export function TicketUpkeep(): null {
+  useTicketSync();
   return null;
 }

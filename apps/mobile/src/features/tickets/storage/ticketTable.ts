@@ -1,0 +1,76 @@
+import type { Database } from '@/services/database';
+import { ticketRecord, type TicketRecord } from '../model/heldTicket';
+
+/** Entry N takes the file from `user_version` N to N + 1. Released entries never change. */
+const MIGRATIONS = [
+  `CREATE TABLE tickets (
+    operator_ticket_id TEXT PRIMARY KEY NOT NULL,
+    record TEXT NOT NULL,
+    key_id TEXT,
+    barcode BLOB
+  )`,
+];
+
+export interface SealedBarcode {
+  keyId: string;
+  bytes: Uint8Array;
+}
+
+export interface TicketRow {
+  record: TicketRecord;
+  sealed: SealedBarcode | null;
+}
+
+interface Columns {
+  operator_ticket_id: string;
+  record: string;
+  key_id: string | null;
+  barcode: Uint8Array | null;
+}
+
+export async function migrate(db: Database): Promise<void> {
+  const [pragma] = await db.getAllAsync<{ user_version: number }>('PRAGMA user_version');
+  const version = pragma!.user_version;
+  if (version > MIGRATIONS.length) throw new Error('A newer app wrote the ticket database');
+  for (const [step, sql] of MIGRATIONS.slice(version).entries()) {
+    await db.withTransactionAsync(() =>
+      db.execAsync(`${sql}; PRAGMA user_version = ${version + step + 1}`),
+    );
+  }
+}
+
+/** Every row that can be read, and the operator's ids of those that cannot. */
+export async function readRows(db: Database): Promise<{ rows: TicketRow[]; damaged: string[] }> {
+  const rows: TicketRow[] = [];
+  const damaged: string[] = [];
+  for (const columns of await db.getAllAsync<Columns>('SELECT * FROM tickets')) {
+    const { key_id: keyId, barcode: bytes } = columns;
+    try {
+      const record = ticketRecord.parse(JSON.parse(columns.record));
+      rows.push({ record, sealed: keyId && bytes ? { keyId, bytes } : null });
+    } catch {
+      damaged.push(columns.operator_ticket_id);
+    }
+  }
+  return { rows, damaged };
+}
+
+/** Writes the rows in one transaction, and gives those that reached the disk. */
+export async function writeRows<Row extends TicketRow>(db: Database, rows: Row[]): Promise<Row[]> {
+  const written: Row[] = [];
+  await db.withTransactionAsync(async () => {
+    for (const row of rows) {
+      const { record, sealed } = row;
+      await db
+        .runAsync('INSERT OR REPLACE INTO tickets VALUES (?, ?, ?, ?)', [
+          record.operatorTicketId,
+          JSON.stringify(record),
+          sealed?.keyId ?? null,
+          sealed?.bytes ?? null,
+        ])
+        // The caller reports a row that is left out.
+        .then(() => written.push(row), Boolean);
+    }
+  });
+  return written;
+}

@@ -1,0 +1,33 @@
+import { SERVER_TIME_HEADER } from '@rail/shared/calls/envelope';
+import { ticketReply, ticketsReply } from '@rail/shared/calls/tickets';
+import type { ZodType } from 'zod';
+import { send } from '@/services/backend';
+import { CallFailure } from '@/services/failure';
+import type { StatusReading } from './storage/ticketStore';
+
+/** Longer than the backend waits for the office, so that its own answer comes first. */
+const TIMEOUT_MS = 12_000;
+
+const oneTicket = ticketReply.transform((ticket) => ({ tickets: [ticket] }));
+
+async function read(
+  schema: ZodType<Pick<StatusReading, 'tickets'>>,
+  request: Parameters<typeof send>[0],
+): Promise<StatusReading> {
+  const { data, headers, status } = await send({ ...request, signedIn: true, timeout: TIMEOUT_MS });
+  const reply = schema.safeParse(data?.data);
+  if (!reply.success) throw new CallFailure('unavailable', status);
+  return { ...reply.data, readAt: Date.parse(headers[SERVER_TIME_HEADER]) };
+}
+
+/** The calls that give a ticket's status, each with the server's time of that very reply. */
+export const ticketCalls = {
+  readAll: () => read(ticketsReply, { url: '/v1/tickets' }),
+  readOne: (id: string) => read(oneTicket, { url: `/v1/tickets/${id}` }),
+  activate: (id: string, deadlineMs: number) =>
+    read(oneTicket, {
+      method: 'POST',
+      url: `/v1/tickets/${id}/activate`,
+      data: { deadline: new Date(deadlineMs).toISOString() },
+    }),
+};

@@ -1,0 +1,3 @@
+jest.mock('expo-sqlite', () => ({
+  openDatabaseAsync: (file) => require('../sqlite').openOn(require('../hardware').disk(), file),
+}));

@@ -1,0 +1,137 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { NotSavedError, TicketStore } from '@/features/tickets/storage/ticketStore';
+import { cipher } from '@/services/cipher';
+import { openDatabase } from '@/services/database';
+import { keychain } from '@/services/keychain';
+import { disk, secureStore } from '../hardware';
+import { ACTIVE, bytesOf, ticket } from './samples';
+
+beforeEach(() => (globalThis.phoneHardware = {}));
+
+/** The store as a newly started app finds it. */
+async function launch() {
+  const store = new TicketStore({ openDatabase, keychain, cipher });
+  await store.open();
+  return store;
+}
+async function launchHolding(...tickets) {
+  await (await launch()).receive(tickets);
+  return launch();
+}
+const held = (store) => store.state.getState().tickets;
+const opened = (n) => ({ kind: 'open', payload: ticket(n).barcodePayload });
+const reading = (...tickets) => ({ tickets, readAt: 0 });
+const tamper = async (sql) => (await openDatabase('tickets.db')).execAsync(sql);
+
+test('a ticket is stored once, and its exact bytes outlast a restart', async () => {
+  const store = await launch();
+  expect(await store.receive([ticket(1), ticket(1)])).toEqual([ticket(1)]);
+  expect(await store.receive([ticket(1), ticket(2)])).toEqual([ticket(2)]);
+  const again = await launch();
+  expect(held(again).map(({ operatorTicketId }) => operatorTicketId)).toEqual(['T1', 'T2']);
+  expect(await again.openBarcode('T2')).toEqual(opened(2));
+});
+
+test('the first version of the database file still opens', async () => {
+  disk().files.set('tickets.db', readFileSync(join(__dirname, 'tickets-v1.db')));
+  secureStore().entries.set('ticket-key', `fixture.${Buffer.alloc(32, 7).toString('base64')}`);
+  const store = await launch();
+  expect(held(store)).toMatchObject([
+    { ...ACTIVE, walletAdded: true },
+    { status: 'Ready', intentDeadline: 1_799_240_420_000 },
+  ]);
+  expect(await store.openBarcode('T1')).toEqual(opened(1));
+});
+
+test('a file from a newer app is left as it is', async () => {
+  await launchHolding(ticket(1));
+  await tamper('PRAGMA user_version = 99');
+  const before = disk().files.get('tickets.db');
+  const store = await launch();
+  await expect(store.receive([ticket(2)])).rejects.toThrow(NotSavedError);
+  expect(store.state.getState().phase).toBe('unreadable');
+  expect(await store.openBarcode('T2')).toEqual(opened(2));
+  expect(disk().files.get('tickets.db')).toBe(before);
+});
+
+test('Field case 21: with the key gone, the cards stay and fetching returns the barcodes', async () => {
+  await launchHolding(ticket(1, ACTIVE), ticket(2));
+  secureStore().entries.clear();
+  const store = await launch();
+  expect(held(store)).toMatchObject([{ ...ACTIVE, barcodeLost: true }, { barcodeLost: true }]);
+  expect(await store.openBarcode('T1')).toEqual({ kind: 'lost' });
+
+  await store.consult(async () => reading(ticket(1, ACTIVE)));
+  const again = await launch();
+  expect(held(again).map(({ barcodeLost }) => barcodeLost)).toEqual([true, false]);
+  expect(await again.openBarcode('T1')).toEqual(opened(1));
+});
+
+test('Field case 22: a locked keychain is waited for, and never gets a new key', async () => {
+  await launchHolding(ticket(1));
+  const key = secureStore().entries.get('ticket-key');
+  secureStore().locked = true;
+  const store = await launch();
+  expect(held(store)).toMatchObject([{ barcodeLost: false }]);
+  expect(await store.openBarcode('T1')).toEqual({ kind: 'locked' });
+  await expect(store.withBarcodes()).rejects.toThrow('key cannot be read');
+  await expect(store.receive([ticket(2)])).rejects.toThrow(NotSavedError);
+
+  secureStore().locked = false;
+  await store.open();
+  expect(secureStore().entries.get('ticket-key')).toBe(key);
+  const again = await launch();
+  expect([await again.openBarcode('T1'), await again.openBarcode('T2')]).toEqual(
+    [1, 2].map(opened),
+  );
+});
+
+test('a corrupt row or a barcode in the wrong row costs only itself, until it is fetched', async () => {
+  await launchHolding(ticket(1), ticket(2), ticket(3));
+  await tamper(`
+    UPDATE tickets SET record = '{"id' WHERE operator_ticket_id = 'T1';
+    UPDATE tickets SET barcode = (SELECT barcode FROM tickets WHERE operator_ticket_id = 'T3')`);
+  const store = await launch();
+  expect(store.state.getState().damaged).toBe(1);
+  expect(await store.openBarcode('T2')).toEqual({ kind: 'lost' });
+  expect(await store.openBarcode('T3')).toEqual(opened(3));
+
+  await store.consult(async () => reading(ticket(1), ticket(2)));
+  const again = await launch();
+  expect(again.state.getState().damaged).toBe(0);
+  expect(await again.withBarcodes()).toHaveLength(3);
+});
+
+test('a failed write costs only its own row, is marked, and is made good later', async () => {
+  const store = await launch();
+  disk().fails = (_, values) => values?.[0] === 'T2';
+  await expect(store.receive([1, 2, 3].map((n) => ticket(n)))).rejects.toThrow(NotSavedError);
+  expect(held(store).map(({ unsaved }) => unsaved)).toEqual([false, true, false]);
+  expect(await store.openBarcode('T2')).toEqual(opened(2));
+
+  disk().fails = () => false;
+  await store.open();
+  expect(await (await launch()).openBarcode('T2')).toEqual(opened(2));
+});
+
+test('a reply that was overtaken never turns an Active ticket back, but a fresh one is obeyed', async () => {
+  const store = await launchHolding(ticket(1));
+  await store.consult(async () => {
+    await store.consult(async () => reading(ticket(1, ACTIVE)));
+    return reading(ticket(1));
+  });
+  expect(held(store)).toMatchObject([ACTIVE]);
+  await store.consult(async () => reading(ticket(1)));
+  expect(held(store)).toMatchObject([{ status: 'Ready' }]);
+});
+
+test('a restore adds and advances tickets, and overrides no newer status or open intent', async () => {
+  const store = await launchHolding(ticket(1, { status: 'Refunded' }), ticket(2), ticket(3));
+  await store.amend('T3', { intentDeadline: 5 });
+  const added = await store.restore([ticket(1, ACTIVE), ticket(2, ACTIVE), ticket(3), ticket(4)]);
+  expect(added).toEqual([ticket(4)]);
+  expect(held(store)).toMatchObject([{ status: 'Refunded' }, ACTIVE, { intentDeadline: 5 }, {}]);
+  const { barcodePayload } = (await store.withBarcodes())[3];
+  expect([...Buffer.from(barcodePayload, 'base64')]).toEqual([...bytesOf(4)]);
+});
