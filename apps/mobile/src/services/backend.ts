@@ -2,6 +2,7 @@ import { failureReply, SERVER_TIME_HEADER } from '@rail/shared/calls/envelope';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type { ZodType } from 'zod';
 import { noteAnswer } from './connectivity';
+import { noteCall } from './diagnostics';
 import { CallFailure } from './failure';
 import { SERVER_URL } from './serverAddress';
 import { noteServerTime } from './serverClock';
@@ -19,9 +20,10 @@ interface BackendRequest extends AxiosRequestConfig {
 export async function send({ signedIn, ...request }: BackendRequest): Promise<AxiosResponse> {
   const token = signedIn ? await sessionToken() : null;
   const headers = token ? { Authorization: `Bearer ${token}` } : {};
-  const response = await backend.request({ ...request, headers }).catch(() => {
-    throw new CallFailure('unreachable');
-  });
+  const started = performance.now();
+  const response = await backend.request({ ...request, headers }).catch(() => null);
+  noteCall(request, response?.status ?? null, performance.now() - started);
+  if (!response) throw new CallFailure('unreachable');
 
   const { status } = response;
   const serverMs = Date.parse(response.headers[SERVER_TIME_HEADER]);
@@ -33,7 +35,8 @@ export async function send({ signedIn, ...request }: BackendRequest): Promise<Ax
 
   // A late 401 for an old token must not end a newer session.
   if (status === 401 && token && token === useSession.getState().token)
-    await endSession({ lapsed: true });
+    // A token that cannot be removed is dead all the same, and the caller must hear of the 401.
+    await endSession({ lapsed: true }).catch(() => {});
   const reason = failureReply.safeParse(response.data).data?.error;
   throw new CallFailure(status < 500 ? 'refused' : 'unavailable', status, reason);
 }

@@ -25,3 +25,8 @@ export function failureText(error: unknown): string {
   if (error.reason) return error.reason.message;
   return i18next.t(error.kind === 'unreachable' ? 'failure.unreachable' : 'failure.unavailable');
 }
+
+/** The API's code for why it said no, when `error` is such a refusal. */
+export function refusalCode(error: unknown): string | undefined {
+  return error instanceof CallFailure && error.kind === 'refused' ? error.reason?.code : undefined;
+}

@@ -1,0 +1,35 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { Platform, StyleSheet, Switch, View } from 'react-native';
+import { absolute, useRoles } from '@/theme/roles';
+import { Row } from './Row';
+
+interface SwitchRowProps extends Pick<ComponentProps<typeof Row>, 'title' | 'caption' | 'icon'> {
+  on: boolean;
+  onSwitch: (on: boolean) => void;
+}
+
+/** A row that is one large switch. */
+export function SwitchRow({ on, onSwitch, ...row }: SwitchRowProps): ReactElement {
+  const { accent, outline } = useRoles();
+  return (
+    <Row
+      {...row}
+      role="switch"
+      aria-checked={on}
+      onPress={() => onSwitch(!on)}
+      trailing={
+        <View aria-hidden style={styles.picture}>
+          <Switch
+            value={on}
+            // In a browser the switch is an input, which would take the keyboard's focus.
+            disabled={Platform.OS === 'web'}
+            trackColor={{ true: accent, false: outline }}
+            thumbColor={absolute.white}
+          />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ picture: { pointerEvents: 'none' } });
