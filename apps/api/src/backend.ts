@@ -1,16 +1,14 @@
 import 'reflect-metadata';
-import { randomUUID } from 'node:crypto';
 import { Module } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
-import { SERVER_TIME_HEADER } from '@rail/shared/calls/envelope';
 import compression from 'compression';
-import { json, type NextFunction, type Request, type RequestHandler, type Response } from 'express';
-import helmet from 'helmet';
+import { json, type RequestHandler } from 'express';
 import { cleanupOpenApiDoc, ZodValidationPipe } from 'nestjs-zod';
-import { Clock } from './common/clock';
 import { FailureFilter } from './common/http/failure.filter';
+import { FrontDoor } from './common/http/front-door';
+import { FrontDoorModule } from './common/http/front-door.module';
 import { webBuild } from './common/http/web-build';
 import { Log } from './common/log';
 import { SurroundingsModule, type Surroundings } from './common/surroundings';
@@ -18,7 +16,7 @@ import { ExplainModule } from './modules/explain/explain.module';
 import { TicketingModule } from './modules/ticketing.module';
 import { TrackingModule } from './modules/tracking.module';
 
-@Module({ imports: [TrackingModule, TicketingModule, ExplainModule] })
+@Module({ imports: [FrontDoorModule, TrackingModule, TicketingModule, ExplainModule] })
 class BackendModule {}
 
 interface BackendOptions extends Surroundings {
@@ -33,30 +31,16 @@ export async function createBackend(options: BackendOptions): Promise<NestExpres
     { module: BackendModule, imports: [SurroundingsModule.of(options)] },
     { logger: false, bodyParser: false, abortOnError: false, forceCloseConnections: true },
   );
-  const clock = app.get(Clock);
+  const server = app.getHttpServer();
+  const entrance = app.get(FrontDoor).before(app.getHttpAdapter().getInstance());
+  server.removeAllListeners('request').on('request', entrance);
+  // Longer than a proxy keeps an idle connection, so that it never reuses one that is closing.
+  server.keepAliveTimeout = 65_000;
 
-  app.set('trust proxy', settings.TRUST_PROXY_HOPS);
-  app.use(
-    helmet({
-      contentSecurityPolicy: {
-        directives: { scriptSrc: ["'self'", "'wasm-unsafe-eval'"], upgradeInsecureRequests: null },
-      },
-    }),
-    compression(),
-    (_request: Request, response: Response, next: NextFunction) => {
-      response.set({
-        'x-request-id': randomUUID(),
-        [SERVER_TIME_HEADER]: new Date(clock.now()).toISOString(),
-        // Public reads opt in to caching.
-        'cache-control': 'no-store',
-      });
-      next();
-    },
-  );
+  app.set('trust proxy', settings.TRUST_PROXY_HOPS).disable('x-powered-by').use(compression());
   if (routes) app.use(routes);
   if (settings.WEB_DIR) app.use(webBuild(settings.WEB_DIR));
-  app.use('/v1/explain', json({ limit: '48kb' }));
-  app.useBodyParser('json', { limit: '2100kb' });
+  app.use('/v1/backup', json({ limit: '2100kb' })).use(json({ limit: '48kb' }));
   app.useGlobalPipes(new ZodValidationPipe());
   app.useGlobalFilters(new FailureFilter(app.get(Log)));
 

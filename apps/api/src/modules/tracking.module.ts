@@ -1,4 +1,19 @@
 import { Module } from '@nestjs/common';
+import { AlertsModule } from './alerts/alerts.module';
+import { DeparturesModule } from './departures/departures.module';
+import { HealthModule } from './health/health.module';
+import { HistoryModule } from './history/history.module';
+import { StationsModule } from './stations/stations.module';
+import { TripsModule } from './trips/trips.module';
 
-@Module({})
+@Module({
+  imports: [
+    StationsModule,
+    DeparturesModule,
+    TripsModule,
+    AlertsModule,
+    HistoryModule,
+    HealthModule,
+  ],
+})
 export class TrackingModule {}

@@ -1,14 +1,52 @@
+import type { Clock } from '../common/clock';
+import type { Database } from '../common/database/database';
+import type { Log } from '../common/log';
 import type { Settings } from '../common/settings/settings';
+import { LiveFeeds } from './gtfs/live-feeds';
+import { standardRealtime, type RealtimeDialect } from './gtfs/realtime-trains';
+import type { LiveSource } from './live-source';
+import { MNR_FEEDS, mnrRealtime } from './mnr/realtime-dialect';
 import type { DialectName } from './timetable-dialects';
+
+export interface SourceNeeds {
+  settings: Settings;
+  log: Log;
+  clock: Clock;
+  database: Database;
+}
 
 /** Where an operator's data is, and which of its quirks apply. */
 export interface Profile {
   timetableUrl?: string;
   dialect: DialectName;
+  feedUrls?: string[];
+  realtime: RealtimeDialect;
+  /** A live service other than GTFS-Realtime, or null where the settings give no access to it. */
+  liveSource?: (needs: SourceNeeds) => LiveSource | null;
 }
 
 export const profiles: Record<Settings['OPERATOR'], Profile> = {
-  gtfs: { dialect: 'standard' },
-  mnr: { timetableUrl: 'https://rrgtfsfeeds.s3.amazonaws.com/gtfsmnr.zip', dialect: 'standard' },
-  njt: { timetableUrl: 'https://www.njtransit.com/rail_data.zip', dialect: 'njt' },
+  gtfs: { dialect: 'standard', realtime: standardRealtime },
+  mnr: {
+    timetableUrl: 'https://rrgtfsfeeds.s3.amazonaws.com/gtfsmnr.zip',
+    dialect: 'standard',
+    feedUrls: MNR_FEEDS,
+    realtime: mnrRealtime,
+  },
+  njt: {
+    timetableUrl: 'https://www.njtransit.com/rail_data.zip',
+    dialect: 'njt',
+    realtime: standardRealtime,
+  },
 };
+
+/** Null for a deployment that serves only the timetable. */
+export function liveSourceOf(needs: SourceNeeds): LiveSource | null {
+  const { OPERATOR, GTFS_SOURCE, GTFS_RT_SOURCES } = needs.settings;
+  const { feedUrls = [], realtime, liveSource } = profiles[OPERATOR];
+  // The operator's own feeds go only with its own timetable.
+  const feeds = GTFS_RT_SOURCES ?? (GTFS_SOURCE ? [] : feedUrls);
+  return feeds.length > 0
+    ? new LiveFeeds(feeds, realtime, needs.log)
+    : (liveSource?.(needs) ?? null);
+}

@@ -7,6 +7,8 @@ export const serviceAlert = z.object({
   stationIds: z.array(z.string()),
   /** Plain text. The first line is the headline. */
   text: z.string(),
+  /** The operator's wording for screen readers, where it gives one. */
+  spokenText: z.string().optional(),
   startsAt: instant.nullable(),
   endsAt: instant.nullable(),
 });

@@ -1,6 +1,6 @@
-import { STATUS_CODES } from 'node:http';
+import { STATUS_CODES, type ServerResponse } from 'node:http';
 import { Catch, HttpException, type ArgumentsHost, type ExceptionFilter } from '@nestjs/common';
-import type { Request, Response } from 'express';
+import type { Response } from 'express';
 import { ZodValidationException } from 'nestjs-zod';
 import type { ZodError } from 'zod';
 import { errorFields, Log } from '../log';
@@ -21,24 +21,36 @@ function refusalFor(error: unknown): Refusal {
   return new Refusal(500, 'internal_error', 'The server met an unexpected fault.');
 }
 
-/** Turns every failure into `{ error: { code, message } }`. */
+/** Answers a failure as `{ error: { code, message } }`. `route` is the pattern, not the address. */
+export function sendFailure(
+  response: ServerResponse,
+  error: unknown,
+  log: Log,
+  route?: string,
+): void {
+  const { status, code, message } = refusalFor(error);
+  if (status >= 500) {
+    log.write('error', 'request_failed', {
+      requestId: String(response.getHeader('x-request-id')),
+      method: response.req.method,
+      route,
+      status,
+      ...errorFields(error),
+    });
+  }
+  response.statusCode = status;
+  response
+    .setHeader('cache-control', 'no-store')
+    .setHeader('content-type', 'application/json; charset=utf-8')
+    .end(JSON.stringify({ error: { code, message } }));
+}
+
 @Catch()
 export class FailureFilter implements ExceptionFilter {
   constructor(private readonly log: Log) {}
 
   catch(error: unknown, host: ArgumentsHost): void {
-    const request = host.switchToHttp().getRequest<Request>();
     const response = host.switchToHttp().getResponse<Response>();
-    const { status, code, message } = refusalFor(error);
-    if (status >= 500) {
-      this.log.write('error', 'request_failed', {
-        requestId: response.get('x-request-id'),
-        method: request.method,
-        route: request.route?.path,
-        status,
-        ...errorFields(error),
-      });
-    }
-    response.status(status).set('cache-control', 'no-store').json({ error: { code, message } });
+    sendFailure(response, error, this.log, response.req.route?.path);
   }
 }

@@ -1,15 +1,21 @@
+import type { Alert } from '../alerts/alerts';
 import type { PlannedCall, PlannedRun, Timetable } from '../timetable/timetable';
 
 /** A stop of a run: the plan, and apart from it what the operator says. Unknown is null. */
 export interface Call extends PlannedCall {
   /** False for a stop that the day's timetable did not list. */
   listed: boolean;
+  /** The last poll said that the train calls here, as against a delay carried from before. */
+  reported: boolean;
+  /** At a skipped stop these say when the train goes by. */
   liveArrival: number | null;
   liveDeparture: number | null;
   /** The operator says that the train does not stop here today. */
   skipped: boolean;
   /** The train is beyond this stop, by report or by the clock. */
   passed: boolean;
+  /** The operator says that the train has not left here, whatever the clock says. */
+  held: boolean;
   /**
    * What the live feed shows to have happened, once the train is beyond this stop. A guess from
    * the clock, a gap in the feed and GPS alone all leave it `unknown`.
@@ -25,10 +31,24 @@ export interface Call extends PlannedCall {
 export interface Run extends Omit<PlannedRun, 'calls'> {
   calls: readonly Call[];
   cancelled: boolean;
+  /** Cancelled, and the operator asks that riders do not see it. */
+  hidden: boolean;
+  /** When the live feed last spoke of this run. */
+  heardAt: number | null;
   /** A train that is not in the timetable. */
   extra: boolean;
   /** The last position that the operator reported. */
   fix: { lat: number; lon: number; at: number } | null;
+}
+
+/** What became of the trains and entities of one poll. */
+export interface Tally {
+  matched: number;
+  added: number;
+  unmatched: number;
+  /** Runs from days that are over, or too far ahead. */
+  outdated: number;
+  rejected: number;
 }
 
 /** All that is known after one poll. It never changes; the next poll makes a new one. */
@@ -38,4 +58,6 @@ export interface Snapshot {
   feedAt: number | null;
   /** The runs that the live feed has spoken of, by id. Every other run follows the timetable. */
   liveRuns: ReadonlyMap<string, Run>;
+  alerts: readonly Alert[];
+  tally: Tally;
 }

@@ -1,0 +1,102 @@
+import { randomUUID } from 'node:crypto';
+import { IncomingMessage, ServerResponse, type RequestListener } from 'node:http';
+import { Socket } from 'node:net';
+import { Inject, Injectable } from '@nestjs/common';
+import { DiscoveryService } from '@nestjs/core';
+import { SERVER_TIME_HEADER } from '@rail/shared/calls/envelope';
+import helmet from 'helmet';
+import { Clock } from '../clock';
+import { Log } from '../log';
+import { SETTINGS, type Settings } from '../settings/settings';
+import { sendFailure } from './failure.filter';
+import { clientAddress, RateLimit } from './rate-limit';
+import { findReadRoutes, parametersOf, type ReadRoute } from './read-routes';
+import { Refusal } from './refusal';
+import { ReplyCache, type EncodedReply } from './reply-cache';
+
+/**
+ * A CDN may keep a public read for five seconds, and says so in `Age`. A browser or a phone must
+ * ask every time, or the server's time in the reply would be an old one.
+ */
+const PUBLIC_CACHING = 'public, max-age=0, s-maxage=5, must-revalidate';
+const TAKES_GZIP = /(?:^|,)\s*gzip\s*(?:$|,|;\s*q=(?!0(?:\.0*)?\s*(?:$|,)))/i;
+
+/** Helmet's headers never vary, so they are worked out once, as `name, value, name, …`. */
+function securityHeaders(): string[] {
+  const request = new IncomingMessage(new Socket());
+  const response = new ServerResponse(request);
+  const directives = { scriptSrc: ["'self'", "'wasm-unsafe-eval'"], upgradeInsecureRequests: null };
+  helmet({ contentSecurityPolicy: { directives } })(request, response, () => {});
+  return Object.entries(response.getHeaders()).flat().map(String);
+}
+
+function setHeaders(response: ServerResponse, headers: string[]): void {
+  for (let at = 0; at < headers.length; at += 2) response.setHeader(headers[at]!, headers[at + 1]!);
+}
+
+function send(response: ServerResponse, headers: string[], reply: EncodedReply): void {
+  const { 'if-none-match': known, 'accept-encoding': encodings = '' } = response.req.headers;
+  headers.push('cache-control', PUBLIC_CACHING, 'vary', 'accept-encoding', 'etag', reply.etag);
+  if (known?.includes(reply.etag.slice('W/'.length)))
+    return void response.writeHead(304, headers).end();
+  const zipped = TAKES_GZIP.test(encodings);
+  const body = zipped ? reply.gzip : reply.json;
+  if (zipped) headers.push('content-encoding', 'gzip');
+  headers.push('content-type', 'application/json; charset=utf-8');
+  headers.push('content-length', String(Buffer.byteLength(body)));
+  response.writeHead(200, headers).end(body);
+}
+
+/**
+ * Every request passes here first and gets the common headers. Public reads are answered here too,
+ * since Express and NestJS would cost several times what the answer does.
+ */
+@Injectable()
+export class FrontDoor {
+  private readonly security = securityHeaders();
+  private readonly limit: RateLimit;
+
+  constructor(
+    private readonly discovery: DiscoveryService,
+    private readonly cache: ReplyCache,
+    private readonly clock: Clock,
+    private readonly log: Log,
+    @Inject(SETTINGS) private readonly settings: Settings,
+  ) {
+    this.limit = new RateLimit(settings.RATE_LIMIT_PER_MINUTE);
+  }
+
+  before(rest: RequestListener): RequestListener {
+    const routes = findReadRoutes(this.discovery);
+    return (request, response) => {
+      const now = this.clock.now();
+      const time = new Date(now).toISOString();
+      const headers = [...this.security, 'x-request-id', randomUUID(), SERVER_TIME_HEADER, time];
+      const reads = request.method === 'GET' || request.method === 'HEAD';
+      const route = reads ? routes.find(({ pattern }) => pattern.test(request.url!)) : undefined;
+      if (route) return this.answer(route, response, headers, now);
+      setHeaders(response, [...headers, 'cache-control', 'no-store']);
+      rest(request, response);
+    };
+  }
+
+  private answer(route: ReadRoute, response: ServerResponse, headers: string[], now: number): void {
+    const url = response.req.url!;
+    let reply: EncodedReply;
+    try {
+      const wait = this.limit.take(
+        clientAddress(response.req, this.settings.TRUST_PROXY_HOPS),
+        now,
+      );
+      if (wait > 0) {
+        headers.push('retry-after', String(wait));
+        throw new Refusal(429, 'too_many_requests', 'Too many requests. Try again in a minute.');
+      }
+      reply = this.cache.replyTo(url, now, () => route.handler(parametersOf(route, url)));
+    } catch (error) {
+      setHeaders(response, headers);
+      return sendFailure(response, error, this.log, route.path);
+    }
+    send(response, headers, reply);
+  }
+}

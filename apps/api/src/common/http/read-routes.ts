@@ -1,0 +1,40 @@
+import { DiscoveryService, MetadataScanner } from '@nestjs/core';
+import { PUBLIC_READ, type PublicReadRoute } from './public-read';
+import { Refusal } from './refusal';
+
+type Parameters = Record<string, string>;
+
+export interface ReadRoute extends PublicReadRoute {
+  pattern: RegExp;
+  handler: (parameters: Parameters) => unknown;
+}
+
+/** Every handler marked `@PublicRead`, matching paths as Express would. */
+export function findReadRoutes(discovery: DiscoveryService): ReadRoute[] {
+  return discovery.getControllers().flatMap(({ instance }) =>
+    new MetadataScanner().getAllMethodNames(Object.getPrototypeOf(instance)).flatMap((name) => {
+      const route: PublicReadRoute | undefined = Reflect.getMetadata(PUBLIC_READ, instance[name]);
+      if (!route) return [];
+      const source = route.path.replace(/:(\w+)/g, '(?<$1>[^/?]+)');
+      const pattern = new RegExp(`^${source}/?(?:\\?|$)`, 'i');
+      return { ...route, pattern, handler: instance[name].bind(instance) };
+    }),
+  );
+}
+
+/** A blank query parameter counts as absent. */
+export function parametersOf(route: ReadRoute, url: string): Parameters {
+  const match = route.pattern.exec(url)!;
+  const query = new URLSearchParams(url.slice(match[0].length));
+  const parameters: Parameters = {};
+  for (const name of route.query) {
+    const value = query.get(name)?.trim();
+    if (value) parameters[name] = value;
+  }
+  try {
+    for (const name in match.groups) parameters[name] = decodeURIComponent(match.groups[name]!);
+  } catch {
+    throw new Refusal(400, 'invalid_request', 'The address has a broken percent escape.');
+  }
+  return parameters;
+}

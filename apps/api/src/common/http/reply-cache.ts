@@ -1,0 +1,55 @@
+import { hash } from 'node:crypto';
+import { gzipSync } from 'node:zlib';
+import { Injectable } from '@nestjs/common';
+import { LRUCache } from 'lru-cache';
+
+const MAX_CHARS = 32_000_000;
+const ENTRY_OVERHEAD = 500;
+
+/** A reply's body, encoded at most once in each form. */
+export class EncodedReply {
+  readonly etag: string;
+  private zipped?: Buffer;
+
+  constructor(readonly json: string) {
+    // Weak, since the plain and the compressed body share it.
+    this.etag = `W/"${hash('sha1', json, 'base64url')}"`;
+  }
+
+  get gzip(): Buffer {
+    // The copy lets go of zlib's 16 kB buffer.
+    return (this.zipped ??= Buffer.from(gzipSync(this.json, { level: 4, memLevel: 6 })));
+  }
+}
+
+interface Entry {
+  reply: EncodedReply;
+  second: number;
+  generation: number;
+}
+
+/** Replies by address. One is worked out again each second, and encoded again only if it changed. */
+@Injectable()
+export class ReplyCache {
+  private generation = 0;
+  private readonly entries = new LRUCache<string, Entry>({
+    maxSize: MAX_CHARS,
+    sizeCalculation: ({ reply }, url) => reply.json.length + url.length + ENTRY_OVERHEAD,
+  });
+
+  /** Call it when the data behind the replies has changed. */
+  expire(): void {
+    this.generation += 1;
+  }
+
+  replyTo(url: string, now: number, answer: () => unknown): EncodedReply {
+    const { generation } = this;
+    const second = Math.floor(now / 1000);
+    const entry = this.entries.get(url);
+    if (entry?.second === second && entry.generation === generation) return entry.reply;
+    const json = JSON.stringify({ data: answer() });
+    const reply = json === entry?.reply.json ? entry.reply : new EncodedReply(json);
+    this.entries.set(url, { reply, second, generation });
+    return reply;
+  }
+}

@@ -1,0 +1,75 @@
+import { isStale } from '../runs/freshness';
+import { isWithinReach, matchRun } from '../runs/match';
+import type { AlertReport, AlertScope } from '../runs/reading';
+import { stationNamedBy, stationsOf } from '../runs/stations';
+import type { PlannedRun, Timetable } from '../timetable/timetable';
+
+/** Every field that is present must match. */
+interface Scope {
+  lineId?: string;
+  stationId?: string;
+  directionId?: number;
+  run?: PlannedRun;
+}
+
+/** An alert, with its scopes in the timetable's terms. */
+export interface Alert extends Omit<AlertReport, 'scopes'> {
+  scopes: Scope[];
+}
+
+/** Undefined for a scope that names something outside this railway, such as a bus route. */
+function resolveScope(timetable: Timetable, given: AlertScope, now: number): Scope | undefined {
+  const { routeId, stopId, train, directionId } = given;
+  const run =
+    train && isWithinReach(timetable, train, now) ? matchRun(timetable, train, now) : undefined;
+  const lineId = routeId === undefined ? given.lineId : timetable.lineOfRoute(routeId);
+  const stationId = stationNamedBy(timetable, given);
+  if ((train && !run) || (routeId !== undefined && lineId === undefined)) return undefined;
+  const namesStation = (stopId ?? stationId) !== undefined;
+  if (namesStation && !stationsOf(timetable).has(stationId ?? '')) return undefined;
+  return { lineId: lineId ?? run?.lineId, stationId, directionId, run };
+}
+
+export function resolveAlerts(timetable: Timetable, reports: AlertReport[], now: number): Alert[] {
+  const once = new Map(reports.map((report) => [report.id, report]));
+  return [...once.values()].flatMap((report) => {
+    const given = report.scopes.length > 0 ? report.scopes : [{}];
+    const scopes = given.flatMap((scope) => resolveScope(timetable, scope, now) ?? []);
+    return scopes.length > 0 ? [{ ...report, scopes }] : [];
+  });
+}
+
+/** The period that holds now. While the feed is down, only one with a stated end goes on. */
+export function currentPeriod(alert: Alert, now: number): Alert['periods'][number] | undefined {
+  const periods = alert.periods.length > 0 ? alert.periods : [{}];
+  return periods.find(
+    ({ start = -Infinity, end }) =>
+      start <= now && (end === undefined ? !isStale(alert.seenAt, now) : now < end),
+  );
+}
+
+/** `runIds` are the trains on that station's board. `to` adds the rider's other station. */
+export function touchesBoard(
+  alert: Alert,
+  stations: { id: string; lineIds: string[] }[],
+  runIds: ReadonlySet<string>,
+): boolean {
+  return alert.scopes.some(
+    ({ lineId, stationId, run }) =>
+      (!run || runIds.has(run.id)) &&
+      (stationId === undefined ? stations.slice(0, 1) : stations).some(
+        ({ id, lineIds }) =>
+          (stationId ?? id) === id && (lineId === undefined || lineIds.includes(lineId)),
+      ),
+  );
+}
+
+export function touchesRun(alert: Alert, run: PlannedRun): boolean {
+  return alert.scopes.some(
+    (scope) =>
+      (scope.run ?? run).id === run.id &&
+      (scope.lineId ?? run.lineId) === run.lineId &&
+      (scope.directionId ?? run.directionId) === run.directionId &&
+      (scope.stationId === undefined || run.calls.some((c) => c.stationId === scope.stationId)),
+  );
+}

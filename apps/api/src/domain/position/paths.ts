@@ -1,0 +1,71 @@
+import type { ShapesReply, TripShapeReply } from '@rail/shared/calls/stations';
+import { LRUCache } from 'lru-cache';
+import simplify from 'simplify-js';
+import { perObject } from '../per-object';
+import { dayIndex, DAYS_AHEAD } from '../runs/day-index';
+import { isForRiders } from '../runs/progress';
+import { stationsOf } from '../runs/stations';
+import type { PlannedRun, Timetable } from '../timetable/timetable';
+import { shiftDate } from '../timetable/zone';
+import { cutShape, rounded, type Point } from './geometry';
+
+/** A station or a train further than this from a shape is not on it. */
+export const SHAPE_REACH_METRES = 1000;
+/** About ten metres. */
+const SIMPLIFY_DEGREES = 0.0001;
+const LINE_SHAPES_TRIED = 4;
+
+const legsOf = perObject<Timetable, LRUCache<string, Point[]>>(
+  () => new LRUCache({ maxSize: 500_000, sizeCalculation: (path) => path.length }),
+);
+
+/** A run's way between two stations: along its shape, else its line's, else straight. */
+export function legPath(timetable: Timetable, run: PlannedRun, from: string, to: string): Point[] {
+  const key = [run.shapeId, run.lineId, from, to].join('\n');
+  const known = legsOf(timetable).get(key);
+  if (known) return known;
+  const [start, end] = [stationsOf(timetable).get(from)!, stationsOf(timetable).get(to)!];
+  const shapeIds = [run.shapeId, ...timetable.shapeIdsOf(run.lineId).slice(0, LINE_SHAPES_TRIED)];
+  let path: Point[] | null = null;
+  for (const id of shapeIds) {
+    const shape = id === null ? undefined : timetable.shape(id);
+    if (shape) path ??= cutShape(shape, start, end, SHAPE_REACH_METRES);
+  }
+  legsOf(timetable).set(key, (path ??= [start, end]));
+  return path;
+}
+
+export function riderCalls<R extends PlannedRun>(
+  timetable: Timetable,
+  run: R,
+): R['calls'][number][] {
+  const stations = stationsOf(timetable);
+  return run.calls.filter((call) => isForRiders(call) && stations.has(call.stationId));
+}
+
+/** A run's whole way, simplified for a map. */
+export function runPath(timetable: Timetable, run: PlannedRun): TripShapeReply['points'] {
+  const ids = riderCalls(timetable, run).map((call) => call.stationId);
+  const points = ids
+    .slice(1)
+    .flatMap((to, index) => legPath(timetable, run, ids[index]!, to))
+    .map(({ lat, lon }) => ({ x: lon, y: lat }));
+  return simplify(points, SIMPLIFY_DEGREES).map(({ x, y }) => [rounded(y), rounded(x)]);
+}
+
+/** For each line, the ways of as few trains as reach all its stations in the week from `date`. */
+export function railwayPaths(timetable: Timetable, date: string): ShapesReply['shapes'] {
+  const { firstDate, lastDate } = timetable;
+  const latest = shiftDate(lastDate, 1 - DAYS_AHEAD);
+  const start = [firstDate, date < latest ? date : latest].sort()[1]!;
+  const runs = Array.from({ length: DAYS_AHEAD }, (_, day) => shiftDate(start, day))
+    .flatMap((day) => dayIndex(timetable, day).runs)
+    .sort((a, b) => b.calls.length - a.calls.length);
+  const reached = new Map(timetable.lines.map(({ id }) => [id, new Set<string>()]));
+  return runs.flatMap((run) => {
+    const stations = reached.get(run.lineId)!;
+    const before = stations.size;
+    for (const call of run.calls) if (isForRiders(call)) stations.add(call.stationId);
+    return stations.size > before ? { lineId: run.lineId, points: runPath(timetable, run) } : [];
+  });
+}

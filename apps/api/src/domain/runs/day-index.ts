@@ -1,0 +1,98 @@
+import { perObject } from '../per-object';
+import type { PlannedRun, Timetable } from '../timetable/timetable';
+import { shiftDate, localDate } from '../timetable/zone';
+
+/** How many days ahead live reports are matched and next trains are looked for. */
+export const DAYS_AHEAD = 7;
+const JOURNEYS_KEPT = 20_000;
+
+/** One run's call at a station. */
+export interface Visit<R extends PlannedRun = PlannedRun> {
+  run: R;
+  index: number;
+  departure: number;
+}
+
+function groupBy<T, K>(items: Iterable<T>, keyOf: (item: T) => K): Map<K, T[]> {
+  const groups = new Map<K, T[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+/** The calls at which riders can board, by station. A last stop is never one. */
+function boardingVisits<R extends PlannedRun>(runs: Iterable<R>): Map<string, Visit<R>[]> {
+  const visits: Visit<R>[] = [];
+  for (const run of runs) {
+    const last = run.calls.findLastIndex((call) => call.setDown);
+    for (let index = 0; index < last; index += 1) {
+      const { pickUp, departure } = run.calls[index]!;
+      if (pickUp) visits.push({ run, index, departure });
+    }
+  }
+  return groupBy(visits, ({ run, index }) => run.calls[index]!.stationId);
+}
+
+export function inTimetableOrder(a: Visit, b: Visit): number {
+  return a.departure - b.departure || (a.run.id < b.run.id ? -1 : 1);
+}
+
+/** The call at which a rider who boards at `visit` can get off at a station. */
+export function alightingCall<R extends PlannedRun>(
+  { run, index }: Visit<R>,
+  stationId: string,
+): R['calls'][number] | undefined {
+  return run.calls.find((call, at) => at > index && call.stationId === stationId && call.setDown);
+}
+
+/** Look-ups over a set of runs. Each is built when it is first needed. */
+export class RunIndex<R extends PlannedRun = PlannedRun> {
+  private readonly groups: Partial<Record<string, Map<string, R[]>>> = {};
+  private visits?: Map<string, Visit<R>[]>;
+  private journeys = new Map<string, Visit<R>[]>();
+
+  constructor(readonly runs: readonly R[]) {}
+
+  runsWith(field: 'id' | 'feedTripId' | 'number' | 'routeId', value: string): R[] {
+    this.groups[field] ??= groupBy(this.runs, (run) => run[field]);
+    return this.groups[field].get(value) ?? [];
+  }
+
+  /** Where riders can board at `from`, for `to` if it is given, in timetable order. */
+  departures(from: string, to?: string): readonly Visit<R>[] {
+    const key = to === undefined ? from : `${from}\n${to}`;
+    let found = this.journeys.get(key);
+    if (found) return found;
+    this.visits ??= boardingVisits(this.runs);
+    found =
+      to === undefined
+        ? (this.visits.get(from) ?? []).sort(inTimetableOrder)
+        : this.departures(from).filter((visit) => alightingCall(visit, to));
+    if (this.journeys.size >= JOURNEYS_KEPT) this.journeys = new Map();
+    this.journeys.set(key, found);
+    return found;
+  }
+}
+
+const indexOfRuns = perObject((runs: readonly PlannedRun[]) => new RunIndex(runs));
+const NO_RUNS: PlannedRun[] = [];
+
+export function dayIndex(timetable: Timetable, date: string): RunIndex {
+  const covered = date >= timetable.firstDate && date <= timetable.lastDate;
+  return indexOfRuns(covered ? timetable.runsOn(date) : NO_RUNS);
+}
+
+/**
+ * The service dates whose runs can be moving at `at`, oldest first. Tomorrow's is among them,
+ * since a run can start at, or on a clock change before, midnight.
+ */
+export function datesAround(timetable: Timetable, at: number): string[] {
+  const { lookBackDays, timeZone } = timetable;
+  const today = localDate(at, timeZone);
+  const back = Math.max(1, lookBackDays);
+  return Array.from({ length: back + 2 }, (_, index) => shiftDate(today, index - back));
+}

@@ -1,0 +1,58 @@
+import { Controller, Get } from '@nestjs/common';
+import { freshness } from '@rail/shared/calls/departures';
+import { z } from 'zod';
+import { Clock } from '../../common/clock';
+import { Refusal } from '../../common/http/refusal';
+import { Replies } from '../../common/http/replies';
+import { feedState } from '../../domain/runs/freshness';
+import { HistoryService } from '../history/history.service';
+import { LiveService } from '../live/live.service';
+import { Poller } from '../live/poller';
+
+const healthReply = z.object({
+  timetable: z.object({ edition: z.string(), lastDate: z.string() }).nullable(),
+  feed: freshness.shape.feed,
+  feedAgeSeconds: z.number().nullable(),
+  failedPolls: z.number(),
+  /** Of the last poll's current trains, the share found in the timetable. */
+  matchedShare: z.number().nullable(),
+  trains: z.record(z.string(), z.number()),
+});
+
+const readyReply = z.object({ ready: z.literal(true) });
+
+@Controller()
+export class HealthController {
+  constructor(
+    private readonly live: LiveService,
+    private readonly poller: Poller,
+    private readonly history: HistoryService,
+    private readonly clock: Clock,
+  ) {}
+
+  @Get('health')
+  @Replies('The process is up; the feed’s age and how well it matches', healthReply)
+  health(): z.infer<typeof healthReply> {
+    const { timetable, feedAt = null, tally } = this.live.snapshot ?? {};
+    const now = this.clock.now();
+    const current = tally ? tally.matched + tally.added + tally.unmatched : 0;
+    return {
+      timetable: timetable ? { edition: timetable.edition, lastDate: timetable.lastDate } : null,
+      feed: feedState(feedAt, now),
+      feedAgeSeconds: feedAt === null ? null : Math.max(0, Math.round((now - feedAt) / 1000)),
+      failedPolls: this.poller.failures,
+      matchedShare: current > 0 ? tally!.matched / current : null,
+      trains: { ...tally },
+    };
+  }
+
+  @Get('ready')
+  @Replies('The timetable is loaded and the first poll has ended', readyReply)
+  ready(): z.infer<typeof readyReply> {
+    if (this.poller.hasPolled && this.history.loaded) return { ready: true };
+    const waitingFor = this.live.snapshot
+      ? 'The first poll has not ended'
+      : 'No timetable is loaded';
+    throw new Refusal(503, 'not_ready', `${waitingFor} yet.`);
+  }
+}

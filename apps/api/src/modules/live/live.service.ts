@@ -1,0 +1,62 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { BehaviorSubject, filter, type Observable } from 'rxjs';
+import { Clock } from '../../common/clock';
+import { ReplyCache } from '../../common/http/reply-cache';
+import { Moment } from '../../domain/boards/moment';
+import { advance, emptySnapshot, isNews } from '../../domain/runs/advance';
+import type { Reading } from '../../domain/runs/reading';
+import type { Snapshot } from '../../domain/runs/run';
+import type { Timetable } from '../../domain/timetable/timetable';
+import { HistoryService } from '../history/history.service';
+import { TimetableService } from '../timetable/timetable.service';
+
+/** Holds the current snapshot. It applies readings, wherever they were fetched. */
+@Injectable()
+export class LiveService implements OnModuleInit {
+  private readonly latest = new BehaviorSubject<Snapshot | null>(null);
+  private lastReading?: Reading;
+
+  /** The current snapshot, then each new one. The first comes with the timetable. */
+  readonly snapshots$: Observable<Snapshot> = this.latest.pipe(filter((one) => one !== null));
+
+  constructor(
+    private readonly timetables: TimetableService,
+    private readonly history: HistoryService,
+    private readonly replies: ReplyCache,
+    private readonly clock: Clock,
+  ) {}
+
+  /** Null until the timetable is loaded. */
+  get snapshot(): Snapshot | null {
+    return this.latest.value;
+  }
+
+  onModuleInit(): void {
+    this.timetables.editions.subscribe({
+      next: (timetable) => this.step(timetable, this.lastReading),
+      complete: () => this.latest.complete(),
+    });
+  }
+
+  apply(reading: Reading): void {
+    this.step(this.timetables.require(), reading);
+  }
+
+  /** The railway as it stands now, or a 503 while there is no timetable. */
+  moment(): Moment {
+    const snapshot = this.snapshot ?? emptySnapshot(this.timetables.require());
+    return new Moment(snapshot, this.history.outlook(snapshot), this.clock.now());
+  }
+
+  private step(timetable: Timetable, reading: Reading | undefined): void {
+    const now = this.clock.now();
+    const previous = this.snapshot ?? emptySnapshot(timetable);
+    const next = reading ? advance(previous, timetable, reading, now) : emptySnapshot(timetable);
+    // Kept so that a new edition can be matched to it at once.
+    if (reading?.at === null || isNews(previous, reading?.at ?? null, now))
+      this.lastReading = reading;
+    this.history.record(next);
+    this.replies.expire();
+    this.latest.next(next);
+  }
+}

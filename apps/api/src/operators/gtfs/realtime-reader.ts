@@ -1,0 +1,93 @@
+import { Reader } from 'protobufjs';
+import type { Reading } from '../../domain/runs/reading';
+import { alertReport } from './realtime-alerts';
+import { decodeMessage, type FeedHeader } from './realtime-messages';
+import { standardRealtime, trainReports, type RealtimeDialect } from './realtime-trains';
+
+export const MAX_FEED_BYTES = 10_000_000;
+const MAX_ENTITY_BYTES = 200_000;
+const MAX_ENTITIES = 20_000;
+const MAX_STOP_UPDATES = 200_000;
+
+const HEADER_TAG = (1 << 3) | 2;
+const ENTITY_TAG = (2 << 3) | 2;
+
+export interface FeedReading extends Reading {
+  /** The header's time, which `at` repeats unless the feed holds only alerts. */
+  publishedAt: number;
+  hasTripUpdates: boolean;
+}
+
+/** Cuts a feed into undecoded entities, so that a bad one costs only itself. */
+function splitFeed(bytes: Uint8Array): { header: FeedHeader; entities: Uint8Array[] } {
+  const reader = Reader.create(bytes);
+  const entities: Uint8Array[] = [];
+  let header: FeedHeader | undefined;
+  try {
+    while (reader.pos < reader.len && entities.length <= MAX_ENTITIES) {
+      const tag = reader.uint32();
+      if (tag === HEADER_TAG) header = decodeMessage('Header', reader.bytes());
+      else if (tag === ENTITY_TAG) entities.push(reader.bytes());
+      else reader.skipType(tag & 7);
+    }
+  } catch {
+    header = undefined;
+  }
+  if (entities.length > MAX_ENTITIES) throw new Error(`It has over ${MAX_ENTITIES} entities.`);
+  if (!header?.gtfsRealtimeVersion) throw new Error('It is not GTFS-Realtime, or it is cut short.');
+  if (header.incrementality) throw new Error('It is differential, and only full feeds are read.');
+  return { header, entities };
+}
+
+/** Reads one GTFS-Realtime file. It throws, with the reason, when the file as a whole is unusable. */
+export function readFeed(
+  bytes: Uint8Array,
+  now: number,
+  dialect: RealtimeDialect = standardRealtime,
+): FeedReading {
+  const { header, entities } = splitFeed(bytes);
+  const publishedAt = header.timestamp ? header.timestamp * 1000 : now;
+  const reading: FeedReading = {
+    at: publishedAt,
+    publishedAt,
+    hasTripUpdates: false,
+    trains: [],
+    alerts: [],
+    rejected: 0,
+  };
+  let stopUpdates = 0;
+  for (const entityBytes of entities) {
+    try {
+      if (entityBytes.length > MAX_ENTITY_BYTES) throw new Error('The entity is too large.');
+      const entity = decodeMessage('Entity', entityBytes);
+      if (entity.isDeleted) continue;
+      stopUpdates += entity.tripUpdate?.stopTimeUpdate?.length ?? 0;
+      reading.trains.push(...trainReports(entity, publishedAt, dialect));
+      reading.hasTripUpdates ||= entity.tripUpdate !== undefined;
+      if (entity.alert) reading.alerts.push(...alertReport(entity.id, entity.alert, now));
+    } catch {
+      reading.rejected += 1;
+    }
+    if (stopUpdates > MAX_STOP_UPDATES) {
+      throw new Error(`It has over ${MAX_STOP_UPDATES} stop updates.`);
+    }
+  }
+  if (reading.trains.length === 0 && reading.alerts.length > 0) reading.at = null;
+  return reading;
+}
+
+/** Several feeds as one reading, which is as old as its oldest trip updates. */
+export function mergeFeeds(feeds: FeedReading[]): Reading {
+  const timesOf = (some: FeedReading[]): number[] => some.flatMap(({ at }) => at ?? []);
+  const updates = timesOf(feeds.filter((feed) => feed.hasTripUpdates));
+  const others = timesOf(feeds);
+  const newestOther = others.length > 0 ? Math.max(...others) : null;
+  // Trip updates go first, since only they can bring an added train into being.
+  const ordered = feeds.toSorted((a, b) => Number(b.hasTripUpdates) - Number(a.hasTripUpdates));
+  return {
+    at: updates.length > 0 ? Math.min(...updates) : newestOther,
+    trains: ordered.flatMap((feed) => feed.trains),
+    alerts: feeds.flatMap((feed) => feed.alerts),
+    rejected: feeds.reduce((sum, feed) => sum + feed.rejected, 0),
+  };
+}

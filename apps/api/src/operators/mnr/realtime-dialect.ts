@@ -1,0 +1,27 @@
+import type { TrainKey } from '../../domain/runs/reading';
+import { momentOfReading } from '../../domain/timetable/zone';
+import { present, text, type RealtimeDialect } from '../gtfs/realtime-trains';
+
+const ZONE = 'America/New_York';
+
+export const MNR_FEEDS = [
+  'https://api-endpoint.mta.info/Dataservice/mtagtfsfeeds/mnr%2Fgtfs-mnr',
+  'https://api-endpoint.mta.info/Dataservice/mtagtfsfeeds/camsys%2Fmnr-alerts',
+];
+
+/** The feed's start date is the calendar day of the first departure, not the service date. */
+function startOf({ serviceDate, startSeconds, near }: TrainKey): number | undefined {
+  if (serviceDate === undefined || startSeconds === undefined) return near;
+  return momentOfReading(Date.parse(serviceDate) + startSeconds * 1000, ZONE);
+}
+
+/**
+ * Metro-North's live trip ids never match its timetable; the entity's id is the train number.
+ * Runs from earlier weeks linger under the same numbers, and their start tells them apart.
+ */
+export const mnrRealtime: RealtimeDialect = (report, entity) => ({
+  ...report,
+  key: present({ number: text(entity.id), routeId: report.key.routeId, near: startOf(report.key) }),
+  mayBeExtra: true,
+  listsEveryStop: true,
+});
