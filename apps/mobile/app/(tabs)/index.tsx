@@ -1,1 +1,1 @@
-export { LostScreen as default } from '@/features/shell/screen/LostScreen';
+export { DeparturesScreen as default } from '@/features/departures/screen/DeparturesScreen';

@@ -3,6 +3,7 @@ import { useIsFocused } from 'expo-router';
 import type { ZodType } from 'zod';
 import { ask } from './backend';
 import { keepReply, keptReply, type Shelf } from './keptReplies';
+import { queries } from './queries';
 import { serverNow } from './serverClock';
 
 export const REFRESH_MS = 30_000;
@@ -73,4 +74,9 @@ export function useReply<Reply>(resource: Resource<Reply>): Fetched<Reply> {
     error: kept.isLoading ? null : error,
     refresh: refetch,
   };
+}
+
+/** Asks again for everything that the screen in view shows. Never rejects. */
+export function refreshInView(): Promise<void> {
+  return queries.refetchQueries({ queryKey: ['reply'], type: 'active' });
 }

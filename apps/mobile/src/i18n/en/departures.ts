@@ -24,7 +24,7 @@ export const departures = {
     posted: 'Track {{track}}',
     predicted: 'Track {{track}} predicted',
     changed: 'Track {{track}}, was {{previousTrack}}',
-    announcement: 'Track change for the {{time}} to {{destination}}: {{change}}',
+    announcement: 'Track change for the {{time}} to {{destination}}: {{change}}.',
   },
   day: { today: 'Today', tomorrow: 'Tomorrow' },
   countdown: {
@@ -48,6 +48,8 @@ export const departures = {
     to: 'To',
     choose: 'Choose a station',
     anywhere: 'Anywhere',
+    find: 'Find a station',
+    unset: 'Not chosen',
     spoken: '{{end}}: {{station}}',
     swap: 'Swap From and To',
   },
@@ -76,7 +78,6 @@ export const departures = {
     spoken: '{{time}} to {{destination}}',
     train: 'Train {{number}}',
     expected: 'expected at {{time}}',
-    scheduled: 'Scheduled {{time}}',
     arrives: 'Arrives {{time}}',
     spokenArrives: 'arrives at {{station}} at {{time}}',
     arrivalSkipped: 'Not stopping at {{station}}',
@@ -89,7 +90,7 @@ export const departures = {
     badge: 'May also stop – Unconfirmed',
     train: 'About {{time}} to {{destination}}',
     evidence:
-      'Train {{number}} stopped here on {{count}} of its last {{runs}} runs. It is not an official stop.',
+      'It stopped here on {{count}} of its last {{runs, number}} runs. This is not an official stop.',
   },
   timetable: {
     title: 'Timetable',
@@ -103,7 +104,6 @@ export const departures = {
   },
   departed: {
     title: 'Recently departed',
-    short: 'Departed',
     locked: 'Recently departed, needs a subscription',
     from: 'From {{station}}, in the last 60 minutes',
     none: 'No recent trains',
@@ -116,11 +116,11 @@ export const departures = {
     failed: 'No alerts to show',
     banner_one: 'Service alert',
     banner_other: '{{count}} service alerts',
-    all: 'All service alerts',
     from: 'From {{time}}',
     until: 'Until {{time}}',
     none: 'No service alerts',
-    noneText: 'The operator has posted nothing.',
+    noneText: 'None has come from the operator.',
+    kept: 'These are the last alerts that were known.',
     noFeed: 'There is no live data for this railway, so alerts do not show here.',
   },
 } as const;

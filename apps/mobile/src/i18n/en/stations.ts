@@ -1,1 +1,15 @@
-export const stations = {} as const;
+export const stations = {
+  title: { from: 'Leaving from', to: 'Going to' },
+  search: 'Search stations',
+  placeholder: 'Station name',
+  loading: 'Loading stations',
+  failed: 'No stations to show',
+  favorites: 'Favorites',
+  all: 'Stations',
+  matches: 'Matches',
+  anywhere: 'Clear destination',
+  star: 'Add {{name}} to favorites',
+  unstar: 'Remove {{name}} from favorites',
+  none: 'No station by that name',
+  noneText: 'Check the spelling, or type less of it.',
+} as const;

@@ -14,8 +14,19 @@ export function LineBadge({ line }: { line: Line | undefined }): ReactElement | 
 }
 
 /** Lays badges side by side, on as many lines as they need. */
-export function Badges({ children }: Pick<ViewProps, 'children'>): ReactElement {
-  return <View style={styles.badges}>{children}</View>;
+export function Badges({
+  labels = [],
+  children,
+  style,
+}: ViewProps & { labels?: Label[] }): ReactElement {
+  return (
+    <View style={[styles.badges, style]}>
+      {labels.map((label) => (
+        <Badge key={label.text} label={label} />
+      ))}
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

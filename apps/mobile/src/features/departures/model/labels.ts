@@ -54,3 +54,8 @@ export function trackLabel(call: StationCall): Label | null {
 export function sentence(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(', ');
 }
+
+/** Joins short facts into one caption. */
+export function dotted(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

@@ -1,0 +1,1 @@
+export { DepartedScreen as default } from '@/features/departures/screen/DepartedScreen';

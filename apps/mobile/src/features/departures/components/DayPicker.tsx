@@ -1,0 +1,43 @@
+import { addDays } from 'date-fns/addDays';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Choices } from '@/components/Choices';
+import { space } from '@/theme/scales';
+import { dateText } from '../model/times';
+
+const MOST_DAYS = 90;
+
+interface DayPickerProps {
+  today: string;
+  /** The last day that the timetable covers. */
+  last: string;
+  chosen: string;
+  onChoose: (date: string) => void;
+}
+
+export function DayPicker({ today, last, ...choice }: DayPickerProps): ReactElement {
+  const { t } = useTranslation('departures');
+  const names = [t('day.today'), t('day.tomorrow')];
+  const options = Array.from({ length: MOST_DAYS }, (_, ahead) => {
+    const value = formatISO(addDays(parseISO(today), ahead), { representation: 'date' });
+    return { value, label: names[ahead] ?? dateText(value) };
+  }).filter(({ value }) => value === today || value <= last);
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.days}
+    >
+      <Choices label={t('timetable.days')} options={options} {...choice} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0 },
+  days: { paddingHorizontal: space.xl, paddingBottom: space.sm },
+});

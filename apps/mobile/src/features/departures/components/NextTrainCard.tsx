@@ -1,0 +1,80 @@
+import type { Departure } from '@rail/shared/calls/departures';
+import { clockText } from '@rail/shared/rules/wall-clock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Panel } from '@/components/Panel';
+import { Touch } from '@/components/Touch';
+import { Words } from '@/components/Words';
+import { useRoles } from '@/theme/roles';
+import { space } from '@/theme/scales';
+import type { Moment } from '../hooks/useStanding';
+import { dotted, sentence, statusLabel } from '../model/labels';
+import { expectedAt, minutesUntil } from '../model/standing';
+import { countdownLabel, otherDayText } from '../model/times';
+import { arrivalSkippedLabel, trainName, trainWords, type BoardTrain } from '../model/trainWords';
+import { openTrip } from '../openTrip';
+import { Badges, LineBadge } from './Badges';
+import { BigTime } from './BigTime';
+
+interface NextTrainProps extends BoardTrain {
+  moment: Moment;
+  /** Earlier trains that a rider may have come for, and that are of no use today. */
+  passedOver: Departure[];
+}
+
+export function NextTrainCard({ moment, passedOver, ...facts }: NextTrainProps): ReactElement {
+  const { t } = useTranslation('departures');
+  const { tones } = useRoles();
+  const { train, railway, toId } = facts;
+  const day = otherDayText(expectedAt(train), moment.nowMs);
+  const { labels, arrival, spoken } = trainWords({ ...facts, day });
+  const countdown = countdownLabel(minutesUntil(expectedAt(train), moment, moment.nowMs));
+  const title = t(moment.trouble ? 'board.nextKept' : 'board.next');
+  const warnings = passedOver.map((other) => {
+    const stopsHere = other.status !== 'Cancelled' && !other.skipped;
+    const reason =
+      stopsHere && toId ? arrivalSkippedLabel(railway.stationName(toId)) : statusLabel(other);
+    const time = clockText(other.scheduledAt);
+    return t('board.passedOver', { time, destination: other.destination, reason: reason.text });
+  });
+  return (
+    <Touch
+      aria-label={sentence(title, countdown?.spoken, spoken, ...warnings)}
+      onPress={() => openTrip(train, toId)}
+    >
+      <Panel style={styles.card}>
+        <View style={styles.top}>
+          <Words preset="captionStrong" soft>
+            {dotted(title, day)}
+          </Words>
+          <LineBadge line={railway.line(train.lineId)} />
+        </View>
+        <View>
+          <BigTime call={train} countdown={countdown?.text} />
+          <Words preset="subheading">{train.destination}</Words>
+          <Words preset="caption" soft figures>
+            {dotted(arrival, trainName(train))}
+          </Words>
+        </View>
+        <Badges labels={labels} />
+        {warnings.length > 0 && (
+          <Words preset="caption" color={tones.danger.ink}>
+            {warnings.join('\n')}
+          </Words>
+        )}
+      </Panel>
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.xs,
+  },
+});

@@ -1,0 +1,19 @@
+import type { BoardReply } from '@rail/shared/calls/departures';
+import { useBoard } from '@/services/boards';
+import type { Fetched } from '@/services/replies';
+import { arrangeBoard, type Board } from '../model/board';
+import { useStanding, type Moment } from './useStanding';
+import { useTrackAnnouncements } from './useTrackAnnouncements';
+
+interface LiveBoardModel extends Fetched<BoardReply> {
+  board: Board | undefined;
+  moment: Moment;
+}
+
+export function useLiveBoard(fromId: string, toId: string | undefined): LiveBoardModel {
+  const fetched = useBoard(fromId, toId);
+  const moment = useStanding(fetched);
+  const { reply } = fetched;
+  useTrackAnnouncements(reply?.departures ?? []);
+  return { ...fetched, moment, board: reply && arrangeBoard(reply, moment, moment.nowMs) };
+}

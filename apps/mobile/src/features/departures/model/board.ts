@@ -1,0 +1,50 @@
+import type { BoardReply, Departure, PossibleStop } from '@rail/shared/calls/departures';
+import { aged, expectedAt, type Standing } from './standing';
+
+/** A board, in the groups that the screen shows. Every train is in exactly one of them. */
+export interface Board {
+  /** The first train that the rider can really take. */
+  next: Departure | undefined;
+  /** The others of the next 90 minutes, in timetable order. */
+  soon: Departure[];
+  later: Departure[];
+  /** On a kept board, the trains whose time has passed since. */
+  past: Departure[];
+  mayAlsoStop: PossibleStop[];
+}
+
+function expectedMs(train: Departure): number {
+  return Date.parse(expectedAt(train));
+}
+
+export function canBeTaken({ status, skipped, arrivalSkipped }: Departure): boolean {
+  return status !== 'Cancelled' && status !== 'Departed' && !skipped && !arrivalSkipped;
+}
+
+export function arrangeBoard(reply: BoardReply, standing: Standing, nowMs: number): Board {
+  const [soon, later] = [reply.departures, reply.later].map((trains) =>
+    trains.map((train) => aged(train, standing)),
+  ) as [Departure[], Departure[]];
+  // While the board is refreshed, the server alone decides that a train has left.
+  const isPast = (ms: number): boolean => standing.kept && ms < nowMs;
+  const all = [...soon, ...later];
+  const past = all.filter((train) => isPast(expectedMs(train)));
+  const [next] = all
+    .filter((train) => canBeTaken(train) && !past.includes(train))
+    .sort((a, b) => expectedMs(a) - expectedMs(b));
+  const isListed = (train: Departure): boolean => train !== next && !past.includes(train);
+  return {
+    next,
+    soon: soon.filter(isListed),
+    later: later.filter(isListed),
+    past,
+    mayAlsoStop: reply.mayAlsoStop.filter(({ aroundAt }) => !isPast(Date.parse(aroundAt))),
+  };
+}
+
+/** The trains due before the next one that will not take the rider there. */
+export function passedOver({ next, soon }: Board): Departure[] {
+  return soon.filter(
+    (train) => next && !canBeTaken(train) && expectedMs(train) <= expectedMs(next),
+  );
+}

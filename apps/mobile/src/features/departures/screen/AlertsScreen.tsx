@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LoadFailure } from '@/components/LoadFailure';
+import { Notice } from '@/components/Notice';
+import { Page } from '@/components/Page';
+import { Panel } from '@/components/Panel';
+import { Vacancy, Waiting } from '@/components/Vacancy';
+import { useAlerts } from '@/services/alerts';
+import { useRailway } from '@/services/railway';
+import { refreshInView } from '@/services/replies';
+import { AlertText } from '../components/AlertText';
+import { DemoNote } from '../components/FreshnessLine';
+import { useRefresh } from '../hooks/useRefresh';
+
+function Alerts(): ReactElement {
+  const { t } = useTranslation('departures');
+  const { railway, error: railwayError } = useRailway();
+  const { reply, error } = useAlerts();
+  if (!reply || !railway) {
+    const failure = error ?? railwayError;
+    if (!failure) return <Waiting label={t('alerts.loading')} />;
+    return <LoadFailure title={t('alerts.failed')} error={failure} onRetry={refreshInView} />;
+  }
+  return (
+    <>
+      {railway.operator.demo && <DemoNote />}
+      {error && (
+        <Notice
+          tone="warning"
+          icon="cloud-offline"
+          title={t('freshness.unreachable')}
+          text={t('alerts.kept')}
+        />
+      )}
+      {reply.alerts.map((alert) => (
+        <Panel key={alert.id}>
+          <AlertText alert={alert} railway={railway} />
+        </Panel>
+      ))}
+      {reply.alerts.length === 0 && (
+        <Vacancy
+          icon="megaphone"
+          title={t('alerts.none')}
+          text={t(railway.operator.live ? 'alerts.noneText' : 'alerts.noFeed')}
+        />
+      )}
+    </>
+  );
+}
+
+export function AlertsScreen(): ReactElement {
+  const { t } = useTranslation('departures');
+  return (
+    <Page title={t('alerts.title')} {...useRefresh()}>
+      <Alerts />
+    </Page>
+  );
+}
