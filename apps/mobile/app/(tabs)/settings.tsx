@@ -1,1 +1,1 @@
-export { LostScreen as default } from '@/features/shell/screen/LostScreen';
+export { SettingsScreen as default } from '@/features/settings/screen/SettingsScreen';

@@ -16,6 +16,9 @@ interface BackendRequest extends AxiosRequestConfig {
   signedIn?: boolean;
 }
 
+/** For a call that reaches the ticket office. It outwaits the backend, whose answer says more. */
+export const OFFICE_CALL = { signedIn: true, timeout: 12_000 };
+
 /** Makes a call and gives its successful response, or rejects with a `CallFailure`. */
 export async function send({ signedIn, ...request }: BackendRequest): Promise<AxiosResponse> {
   const token = signedIn ? await sessionToken() : null;

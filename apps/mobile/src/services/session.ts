@@ -13,7 +13,11 @@ interface SessionState {
   lapsed: boolean;
 }
 
-export const useSession = create<SessionState>(() => ({ token: undefined, account: null, lapsed: false }));
+export const useSession = create<SessionState>(() => ({
+  token: undefined,
+  account: null,
+  lapsed: false,
+}));
 
 export function useSignedIn(): boolean {
   return useSession(({ token }) => Boolean(token));

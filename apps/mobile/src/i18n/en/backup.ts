@@ -1,1 +1,55 @@
-export const backup = {} as const;
+export const backup = {
+  title: 'Ticket backup',
+  switch: 'Back up my tickets',
+  whySignIn: 'A backup belongs to your account, so that a new phone can find it.',
+  about:
+    'Tickets are encrypted on this phone, and the server cannot read the copy. On a new phone, sign in, turn backup on and enter your recovery code.',
+  working: 'Reading your backup',
+  restoreNow: 'Restore from the backup',
+  restored_zero: 'Every ticket in the backup is already on this phone.',
+  restored_one: '{{count}} ticket restored.',
+  restored_other: '{{count}} tickets restored.',
+  status: {
+    off: 'Off',
+    lapsed: 'Paused: no subscription',
+    signedOut: 'Paused: signed out',
+    working: 'Backing up',
+    failed: 'Not up to date',
+    current_one: 'Up to date, with {{count}} ticket',
+    current_other: 'Up to date, with {{count}} tickets',
+  },
+  lapsed: {
+    text: 'Your copy is kept, but it is not updated or restored without a subscription.',
+    renew: 'See the subscription',
+  },
+  code: {
+    title: 'Your recovery code',
+    guidance:
+      'Keep it away from this phone, on paper or in a password manager. A new phone needs it, and nobody can look it up for you.',
+    copy: 'Copy the code',
+    copied: 'Copied',
+    saved: 'I have saved it',
+    show: 'Show recovery code',
+  },
+  restore: {
+    title: 'This account has a backup',
+    guidance: 'Enter its recovery code. The tickets in it are added to those on this phone.',
+    label: 'Recovery code',
+    invalid: 'A recovery code has 24 letters and digits, and no U.',
+    submit: 'Restore',
+    lost: 'I have lost the code',
+  },
+  erase: {
+    title: 'Delete the backup?',
+    goes: 'The copy on the server is deleted for good, and backup stops on all your phones.',
+    stays: 'Tickets on this phone stay. You can turn backup on again, with a new code.',
+    verb: 'Delete the backup',
+  },
+  problems: {
+    wrongCode: 'That code does not open this backup. It may have been made again with a new code.',
+    noCode: 'This phone no longer has the recovery code. Try again to enter it.',
+    newerFormat: 'A newer version of the app made this backup. Update the app to use it.',
+    gone: 'This account has no backup now: it may have been deleted on another phone. Try again to make a new one.',
+    tooLarge: 'There are too many tickets for one backup. The last copy is unchanged.',
+  },
+} as const;

@@ -1,3 +1,22 @@
-export function PendingOrderNotice(): null {
-  return null;
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { useOrders, usePendingOrderId } from '../orders';
+
+export function PendingOrderNotice(): ReactElement | null {
+  const { t } = useTranslation('checkout');
+  const unpaid = useOrders(({ outcome }) => outcome?.kind === 'unpaid');
+  if (!usePendingOrderId()) return null;
+  return (
+    <Notice tone="warning" icon="hourglass" text={t(unpaid ? 'pending.unpaid' : 'pending.unknown')}>
+      <Button
+        compact
+        kind="outline"
+        label={t('pending.show')}
+        onPress={() => router.push('/buy')}
+      />
+    </Notice>
+  );
 }

@@ -12,6 +12,7 @@ import { watchConnectivity } from '@/services/connectivity';
 import { queries, refreshOnReturn } from '@/services/queries';
 import { useRoles } from '@/theme/roles';
 import { FONT_FILES } from '@/theme/typeface';
+import { PurchaseUpkeep } from '../components/PurchaseUpkeep';
 
 /** What surrounds every screen: providers, the navigation stack and the background work. */
 export function RootFrame(): ReactElement | null {
@@ -28,6 +29,7 @@ export function RootFrame(): ReactElement | null {
       <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: canvas[0] } }} />
       <TicketUpkeep />
       <AccountUpkeep />
+      <PurchaseUpkeep />
       <JourneyUpkeep />
     </QueryClientProvider>
   );

@@ -1,0 +1,49 @@
+import { emailField } from '@rail/shared/calls/account';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { KEYPADS, OneFieldForm } from '@/components/OneFieldForm';
+import { Page } from '@/components/Page';
+import { Step } from '@/components/Step';
+import type { SignInModel } from '../hooks/useSignIn';
+import { CodeEntry } from './CodeEntry';
+import { DemoMailNotice } from './DemoMailNotice';
+
+export function SignInView(model: SignInModel): ReactElement {
+  const { t } = useTranslation('account');
+  const { sentTo, skipSending } = model;
+  return (
+    <Page title={t('signIn')}>
+      {sentTo === null ? (
+        <Step title={t('email.title')} guidance={t('email.guidance')}>
+          <OneFieldForm
+            {...KEYPADS.email}
+            label={t('email.label')}
+            defaultValue={model.typedEmail}
+            onChangeText={model.type}
+            rule={emailField}
+            invalid={t('email.invalid')}
+            error={model.sendFailure}
+            verb={t('email.send')}
+            busy={model.sending}
+            onSubmit={model.send}
+          />
+          {skipSending && (
+            <Button compact kind="plain" label={t('email.haveCode')} onPress={skipSending} />
+          )}
+        </Step>
+      ) : (
+        <Step title={t('code.title')} guidance={t('code.guidance', { email: sentTo })}>
+          <CodeEntry
+            {...model}
+            label={t('code.label')}
+            verb={t('signIn')}
+            resend={() => model.send(sentTo)}
+          />
+          <Button compact kind="plain" label={t('code.change')} onPress={model.changeAddress} />
+        </Step>
+      )}
+      <DemoMailNotice />
+    </Page>
+  );
+}

@@ -1,0 +1,53 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useUnlocked } from '@/features/paywall/hooks/useUnlocked';
+import { ticketStore } from '@/features/tickets/storedTickets';
+import { usePreferences } from '@/services/preferences';
+import { queries } from '@/services/queries';
+import { useSignedIn } from '@/services/session';
+import { updateBackup } from '../backupCalls';
+
+const queryKey = ['backup'];
+
+/** Activating several tickets changes them one by one, and one write covers them all. */
+const QUIET_MS = 1500;
+
+export type BackupStatus =
+  | { kind: 'off' | 'lapsed' | 'signedOut' | 'working' }
+  | { kind: 'failed'; error: Error }
+  | { kind: 'current'; count: number };
+
+export const refreshBackup = (): Promise<void> => queries.invalidateQueries({ queryKey });
+
+/** While backup is on, updates it now and on each return to the app. */
+export function useBackupStatus(): BackupStatus {
+  const on = usePreferences((preferences) => preferences.backup);
+  const unlocked = useUnlocked('backup');
+  const signedIn = useSignedIn();
+  const { data, error, isFetching } = useQuery({
+    queryKey,
+    queryFn: () => updateBackup(),
+    enabled: on && unlocked && signedIn,
+  });
+  if (!on) return { kind: 'off' };
+  if (!signedIn) return { kind: 'signedOut' };
+  if (!unlocked) return { kind: 'lapsed' };
+  if (error && !isFetching) return { kind: 'failed', error };
+  return data === undefined || isFetching ? { kind: 'working' } : { kind: 'current', count: data };
+}
+
+/** Also updates the backup soon after a ticket changes. */
+export function useBackupUpkeep(): void {
+  useBackupStatus();
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+    const stop = ticketStore.state.subscribe(({ phase }) => {
+      clearTimeout(timer);
+      if (phase === 'open') timer = setTimeout(refreshBackup, QUIET_MS);
+    });
+    return () => {
+      stop();
+      clearTimeout(timer);
+    };
+  }, []);
+}

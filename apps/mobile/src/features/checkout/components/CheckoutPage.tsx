@@ -1,0 +1,60 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { WebView } from 'react-native-webview';
+import { Notice } from '@/components/Notice';
+import { space } from '@/theme/scales';
+import { verdictOn, type Bounds } from '../model/bounds';
+
+export interface CheckoutPageProps {
+  bounds: Bounds;
+  /** The page is done with, whether or not it was paid. */
+  onEnd: () => void;
+}
+
+/** The operator's checkout, kept within its bounds. */
+export function CheckoutPage({ bounds, onEnd }: CheckoutPageProps): ReactElement {
+  const { t } = useTranslation('checkout');
+  const [refused, setRefused] = useState(false);
+  const view = useRef<WebView>(null);
+  return (
+    <>
+      {refused && (
+        <View style={styles.notice}>
+          <Notice tone="warning" icon="shield" text={t('page.refused')} />
+        </View>
+      )}
+      <WebView
+        ref={view}
+        testID="checkout-page"
+        source={{ uri: bounds.start.href }}
+        // The library's own list matches by prefix, and opens what it refuses in another app. So
+        // it passes everything, and the decision is made below.
+        originWhitelist={['*']}
+        onShouldStartLoadWithRequest={({ url, isTopFrame }) => {
+          const verdict = verdictOn(url, bounds);
+          if (verdict === 'return') onEnd();
+          if (verdict === 'refuse' && isTopFrame !== false) setRefused(true);
+          return verdict === 'load';
+        }}
+        // Android asks nothing before a form's POST, and loads anyway if the answer is slow.
+        onNavigationStateChange={({ url }) => {
+          if (!url || verdictOn(url, bounds) === 'load') return;
+          view.current?.stopLoading();
+          onEnd();
+        }}
+        setSupportMultipleWindows={false}
+        startInLoadingState
+        renderError={() => (
+          <View style={[StyleSheet.absoluteFill, styles.notice]}>
+            <Notice tone="danger" icon="alert-circle" text={t('page.failed')} />
+          </View>
+        )}
+        onContentProcessDidTerminate={onEnd}
+        onRenderProcessGone={onEnd}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ notice: { padding: space.md } });

@@ -1,0 +1,35 @@
+import type { CSSProperties, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { Button } from '@/components/Button';
+import { Vacancy } from '@/components/Vacancy';
+import { absolute } from '@/theme/roles';
+import { verdictOn } from '../model/bounds';
+import type { CheckoutPageProps } from './CheckoutPage';
+
+/** The backend's content security policy lets only its own origin into a frame. */
+export function CheckoutPage({ bounds, onEnd }: CheckoutPageProps): ReactElement {
+  const { t } = useTranslation('checkout');
+  const { href, origin } = bounds.start;
+  if (origin !== location.origin)
+    return (
+      <Vacancy icon="open-outline" title={t('page.elsewhere')} text={t('page.comeBack')}>
+        <Button label={t('page.open')} onPress={() => void Linking.openURL(href)} />
+      </Vacancy>
+    );
+  return (
+    <iframe
+      title={t('page.title')}
+      src={href}
+      sandbox="allow-forms allow-scripts allow-same-origin"
+      onLoad={({ currentTarget }) => {
+        // A frame that has left this origin gives no document.
+        const address = currentTarget.contentDocument?.URL;
+        if (!address || verdictOn(address, bounds) !== 'load') onEnd();
+      }}
+      style={frame}
+    />
+  );
+}
+
+const frame: CSSProperties = { flex: 1, border: 0, background: absolute.white };

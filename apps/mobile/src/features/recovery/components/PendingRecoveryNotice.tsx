@@ -1,0 +1,23 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { useAttempt } from '../attempt';
+
+/** Leads back to a recovery that the rider left, as they do to read their mail. */
+export function PendingRecoveryNotice(): ReactElement | null {
+  const { t } = useTranslation('recovery');
+  const { id, receiptNumber } = useAttempt();
+  if (!id) return null;
+  return (
+    <Notice tone="accent" icon="mail" text={t('pending.text', { receiptNumber })}>
+      <Button
+        compact
+        kind="outline"
+        label={t('pending.resume')}
+        onPress={() => router.push('/recover')}
+      />
+    </Notice>
+  );
+}

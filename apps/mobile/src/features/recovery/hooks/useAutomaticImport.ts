@@ -1,0 +1,15 @@
+import { useQuery } from '@tanstack/react-query';
+import { useUnlocked } from '@/features/paywall/hooks/useUnlocked';
+import { useSignedIn } from '@/services/session';
+import { importPurchases } from '../recoveryCalls';
+
+/** Brings a subscriber's new tickets in at launch and on each return to the app. */
+export function useAutomaticImport(): void {
+  const unlocked = useUnlocked('autoImport');
+  const signedIn = useSignedIn();
+  useQuery({
+    queryKey: ['automatic-import'],
+    queryFn: () => importPurchases().then(() => null),
+    enabled: unlocked && signedIn,
+  });
+}

@@ -1,0 +1,74 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { recoveryRequest } from '@rail/shared/calls/recoveries';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTypedEmail } from '@/features/account/typedEmail';
+import { classifyPaste, type FieldName, type Paste } from '../model/paste';
+
+export const FIELD_NAMES = ['receiptNumber', 'email'] as const;
+
+type Receipt = Record<FieldName, string>;
+
+export interface ReceiptFormModel {
+  values: Receipt;
+  invalid: Record<FieldName, boolean>;
+  /** What became of the last paste that was more than a field's value. */
+  paste: Paste | undefined;
+  type: (field: FieldName, text: string) => void;
+  choose: (field: FieldName, value: string) => void;
+  submit: () => void;
+  /** Makes ready for another receipt of the same rider. */
+  clearNumber: () => void;
+}
+
+export function useReceiptForm(
+  receiptNumber: string,
+  onSubmit: (receipt: Receipt) => void,
+): ReceiptFormModel {
+  const { watch, getValues, setValue, handleSubmit, reset, formState } = useForm<Receipt>({
+    resolver: zodResolver(recoveryRequest),
+    defaultValues: { receiptNumber, email: useTypedEmail.getState() },
+  });
+  const [paste, setPaste] = useState<Paste>();
+
+  const choose = (field: FieldName, value: string): void => {
+    setValue(field, value, { shouldValidate: formState.isSubmitted });
+    if (field === 'email') useTypedEmail.setState(value);
+  };
+  const absorb = (field: FieldName, text: string): boolean => {
+    const found = classifyPaste(field, text);
+    if (found.kind === 'value') return false;
+    setPaste(found);
+    if (found.kind !== 'receipt') return true;
+    for (const name of FIELD_NAMES) {
+      const { sure, candidates } = found.reading[name];
+      // What was typed stays, unless the receipt names something else.
+      const typed = recoveryRequest.shape[name].safeParse(getValues(name)).data;
+      if (candidates.length > 0) choose(name, sure ?? candidates.find((c) => c === typed) ?? '');
+    }
+    return true;
+  };
+
+  return {
+    values: watch(),
+    invalid: {
+      receiptNumber: formState.errors.receiptNumber !== undefined,
+      email: formState.errors.email !== undefined,
+    },
+    paste,
+    type: (field, text) => {
+      const oneKey = Math.abs(text.length - getValues(field).length) === 1;
+      if (oneKey || !absorb(field, text)) choose(field, text);
+    },
+    choose,
+    submit: () => {
+      // A label that was typed key by key is dropped here.
+      for (const name of FIELD_NAMES) absorb(name, getValues(name));
+      void handleSubmit(onSubmit)();
+    },
+    clearNumber: () => {
+      reset({ receiptNumber: '', email: getValues('email') });
+      setPaste(undefined);
+    },
+  };
+}

@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Page } from '@/components/Page';
+import { NotConnected } from '@/features/account/components/NotConnected';
+import { useUnlocked } from '@/features/paywall/hooks/useUnlocked';
+import { useSignedIn } from '@/services/session';
+import { useTicketing } from '@/services/ticketing';
+import { useAttempt } from '../attempt';
+import { RecoveryView } from '../components/RecoveryView';
+import { useReceiptForm } from '../hooks/useReceiptForm';
+import { useRecovery } from '../hooks/useRecovery';
+
+export function RecoveryScreen(): ReactElement {
+  const { t } = useTranslation('recovery');
+  const loaded = useAttempt((attempt) => attempt.loaded);
+  const connected = useTicketing()?.connected !== false;
+  return <Page title={t('title')}>{connected ? loaded && <Steps /> : <NotConnected />}</Page>;
+}
+
+function Steps(): ReactElement {
+  const recovery = useRecovery();
+  const form = useReceiptForm(recovery.receiptNumber, recovery.lookUp);
+  return (
+    <RecoveryView
+      {...recovery}
+      form={form}
+      signedIn={useSignedIn()}
+      subscriber={useUnlocked('purchaseRecovery')}
+      startOver={() => {
+        if (recovery.step.kind === 'imported') form.clearNumber();
+        recovery.startOver();
+      }}
+      showTickets={() => router.dismissTo('/tickets?show=Ready')}
+    />
+  );
+}

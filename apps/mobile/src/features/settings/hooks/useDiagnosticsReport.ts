@@ -1,0 +1,26 @@
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import { useEntitlement } from '@/features/paywall/hooks/useUnlocked';
+import { useStoredTickets } from '@/features/tickets/storedTickets';
+import { useConnectivity } from '@/services/connectivity';
+import { useDiagnostics } from '@/services/diagnostics';
+import { usePreferences } from '@/services/preferences';
+import { useSignedIn } from '@/services/session';
+
+/** The whole report, exactly as it is shown and shared. A field that is not named here is not in it. */
+export function useDiagnosticsReport(): string {
+  const facts = {
+    app: Constants.expoConfig?.version,
+    system: `${Platform.OS} ${Platform.Version}`,
+    offline: useConnectivity().offline,
+    signedIn: useSignedIn(),
+    subscribed: useEntitlement()?.pro === true,
+    backup: usePreferences().backup,
+    ticketStorage: useStoredTickets().phase,
+  };
+  const calls = useDiagnostics().calls.map(
+    ({ at, method, route, status, ms }) =>
+      `${at} ${method} ${route} ${status ?? 'no reply'} ${ms} ms`,
+  );
+  return [...Object.entries(facts).map((fact) => fact.join(': ')), '', ...calls].join('\n');
+}

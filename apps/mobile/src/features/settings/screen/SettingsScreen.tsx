@@ -1,0 +1,68 @@
+import Constants from 'expo-constants';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Page } from '@/components/Page';
+import { RowGroup } from '@/components/Panel';
+import { Row } from '@/components/Row';
+import { SwitchRow } from '@/components/SwitchRow';
+import { AccountRows } from '@/features/account/components/AccountRows';
+import { useBackupStatus } from '@/features/backup/hooks/useBackupStatus';
+import { useEntitlement } from '@/features/paywall/hooks/useUnlocked';
+import { switchDiagnostics } from '@/services/diagnostics';
+import { usePreferences } from '@/services/preferences';
+import { useRailway } from '@/services/railway';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation(['settings', 'backup']);
+  const entitlement = useEntitlement();
+  const backup = useBackupStatus();
+  const diagnostics = usePreferences((preferences) => preferences.diagnostics);
+  const operator = useRailway().railway?.operator.name ?? t('about.theOperator');
+  return (
+    <Page title={t('title')}>
+      <AccountRows />
+      <RowGroup title={t('subscription.group')}>
+        {entitlement?.pro ? (
+          <Row icon="sparkles" title={t('subscription.on')} caption={t('subscription.onCaption')} />
+        ) : (
+          <Row
+            icon="sparkles"
+            title={t('subscription.off')}
+            caption={t('subscription.offCaption')}
+            onPress={() => router.push('/paywall')}
+          />
+        )}
+        <Row
+          icon="cloud-upload"
+          tone={backup.kind === 'failed' ? 'warning' : 'accent'}
+          title={t('backup:title')}
+          caption={t(`backup:status.${backup.kind}`, {
+            count: 'count' in backup ? backup.count : 0,
+          })}
+          onPress={() => router.push('/backup')}
+        />
+      </RowGroup>
+      <RowGroup title={t('privacy')}>
+        <SwitchRow
+          icon="pulse"
+          title={t('diagnostics.title')}
+          caption={t('diagnostics.caption')}
+          on={diagnostics}
+          onSwitch={switchDiagnostics}
+        />
+        {diagnostics && (
+          <Row
+            icon="document-text"
+            title={t('diagnostics.view')}
+            onPress={() => router.push('/diagnostics')}
+          />
+        )}
+      </RowGroup>
+      <RowGroup title={t('about.group')}>
+        <Row title={t('about.independent')} caption={t('about.notice', { operator })} />
+        <Row title={t('about.version')} caption={Constants.expoConfig?.version} />
+      </RowGroup>
+    </Page>
+  );
+}
