@@ -24,7 +24,7 @@ interface Mention {
 
 // Every repeat is bounded, so that no text makes the search slow.
 const LABEL =
-  /\b(?:receipt|confirmation|order|booking|reference|transaction|invoice)(?: ?(?:number|num|no|nr|ref|id|code|is)\b\.?){0,2}(?![a-z])[\s:#=|*"'(°-]{0,12}/gi;
+  /\b(?:receipt|confirmation|order|booking|reference|transaction|invoice)(?: ?(?:number|num|no|nr|ref|id|code|is)(?!-?\w)\.?){0,2}(?!-?\w)[\s:#=|*>"'(°-]{0,12}/gi;
 const NUMBER = /^((?:[A-Z]{1,4} )?[A-Za-z0-9][A-Za-z0-9-]{1,39})(?![\w@-]|[.,:/]\w)/;
 const FURTHER_GROUPS = /^(?: (?=[A-Z]{0,5}\d)[A-Z0-9]{3,6}(?![\w@-]|[.,:/]\w)){1,6}/;
 const UNLABELLED =

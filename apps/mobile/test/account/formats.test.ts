@@ -1,0 +1,105 @@
+import fc from 'fast-check';
+import { openBackup, sealBackup } from '@/features/backup/backupFormat';
+import { mergeTickets } from '@/features/backup/model/merge';
+import { codeFrom, grouped, recoveryCodeField } from '@/features/backup/model/recoveryCode';
+import { loadOrders } from '@/features/checkout/orders';
+import { useAttempt } from '@/features/recovery/attempt';
+import { noteCall, switchDiagnostics, useDiagnostics } from '@/services/diagnostics';
+import { usePreferences } from '@/services/preferences';
+import { storage } from '../hardware';
+import backup from './fixtures/backup-v1.json';
+import stored from './fixtures/storage-v1.json';
+
+test('settings, a recovery and an order stored in format 1 are read back', async () => {
+  for (const [key, value] of Object.entries(stored)) storage().set(key, JSON.stringify(value));
+  await usePreferences.persist.rehydrate();
+  await useAttempt.persist.rehydrate();
+  expect(usePreferences.getState()).toEqual({
+    reminderLeadMin: 10,
+    backup: true,
+    diagnostics: true,
+  });
+  expect(useAttempt.getState()).toMatchObject({ receiptNumber: 'R-7K2M-9QX4', loaded: true });
+  expect(await loadOrders()).toEqual(stored['pending-orders']);
+});
+
+test('a damaged setting takes its default, which is off, and the rest are kept', async () => {
+  const state = { reminderLeadMin: 15, backup: 'yes' };
+  storage().set('preferences', JSON.stringify({ state, version: 1 }));
+  await usePreferences.persist.rehydrate();
+  expect(usePreferences.getState()).toEqual({
+    reminderLeadMin: 15,
+    backup: false,
+    diagnostics: false,
+  });
+});
+
+test('a backup in format 1 opens with its barcode’s exact bytes', async () => {
+  const [ticket] = await openBackup(backup.ciphertext, backup.code);
+  expect([...Buffer.from(ticket.barcodePayload, 'base64')]).toEqual([0, 127, 128, 255, 195, 40]);
+  const renamed = [{ ...ticket, origin: 'Zürich 🚆' }];
+  expect(await openBackup(await sealBackup(renamed, backup.code), backup.code)).toEqual(renamed);
+});
+
+test('a wrong code and a newer format are told apart', async () => {
+  await expect(openBackup(backup.ciphertext, '0'.repeat(24))).rejects.toThrow('wrongCode');
+  const newer = backup.ciphertext.replace('RTB1', 'RTB2');
+  await expect(openBackup(newer, backup.code)).rejects.toThrow('newerFormat');
+});
+
+test('a recovery code reads the same however it is typed', () => {
+  const habits = [
+    (code) => code.toLowerCase(),
+    (code) => code.replaceAll('0', 'O').replaceAll('1', 'l'),
+    (code) => code.replaceAll(' ', '–'),
+    (code) => code.replaceAll(' ', '\u00a0\n'),
+    (code) => `Recovery code: ${code}. `,
+  ];
+  fc.assert(
+    fc.property(
+      fc.uint8Array({ minLength: 32, maxLength: 32 }),
+      fc.subarray(habits),
+      (bytes, some) => {
+        const code = codeFrom(bytes);
+        const typed = some.reduce((text, habit) => habit(text), grouped(code));
+        expect(recoveryCodeField.parse(typed)).toBe(code);
+        expect(recoveryCodeField.safeParse(code.slice(1)).success).toBe(false);
+      },
+    ),
+    { seed: 5 },
+  );
+});
+
+test('merging into a backup drops no ticket, doubles none and turns no status back', () => {
+  const LIFE = ['Ready', 'Active', 'Expired', 'Used', 'Refunded'];
+  const tickets = fc.uniqueArray(
+    fc.record({ operatorTicketId: fc.constantFrom(...'abcde'), status: fc.constantFrom(...LIFE) }),
+    { selector: (ticket) => ticket.operatorTicketId },
+  );
+  fc.assert(
+    fc.property(tickets, tickets, (backedUp, onPhone) => {
+      const merged = mergeTickets(backedUp, onPhone);
+      for (const { operatorTicketId, status } of [...backedUp, ...onPhone]) {
+        const kept = merged.filter((ticket) => ticket.operatorTicketId === operatorTicketId);
+        expect(kept).toHaveLength(1);
+        expect(LIFE.indexOf(kept[0].status)).toBeGreaterThanOrEqual(LIFE.indexOf(status));
+      }
+    }),
+    { seed: 5 },
+  );
+});
+
+test('diagnostics keep the last 100 calls, and of a path only the API’s own words', () => {
+  switchDiagnostics(true);
+  for (let call = 0; call <= 100; call += 1)
+    noteCall({ url: '/v1/recoveries/R-1234/confirm?to=ann@example.com' }, 200, call);
+  const { calls } = useDiagnostics.getState();
+  expect(calls).toHaveLength(100);
+  expect(calls[0]).toEqual({
+    at: expect.any(String),
+    method: 'GET',
+    route: '/v1/recoveries/{id}/confirm',
+    status: 200,
+    ms: 100,
+  });
+});
