@@ -1,4 +1,25 @@
 import { Module } from '@nestjs/common';
+import { AccountsModule } from './accounts/accounts.module';
+import { AllowancesModule } from './allowances/allowances.module';
+import { BackupModule } from './backup/backup.module';
+import { CheckoutModule } from './checkout/checkout.module';
+import { PassesModule } from './passes/passes.module';
+import { RecoveriesModule } from './recoveries/recoveries.module';
+import { Sweeper } from './sweeper/sweeper';
+import { TicketsModule } from './tickets/tickets.module';
+import { VaultModule } from './vault/vault.module';
 
-@Module({})
+@Module({
+  imports: [
+    VaultModule,
+    AllowancesModule,
+    AccountsModule,
+    TicketsModule,
+    RecoveriesModule,
+    PassesModule,
+    CheckoutModule,
+    BackupModule,
+  ],
+  providers: [Sweeper],
+})
 export class TicketingModule {}

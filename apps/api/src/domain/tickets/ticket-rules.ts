@@ -1,0 +1,20 @@
+import { createHash } from 'node:crypto';
+import type { IssuedTicket } from '@rail/shared/calls/tickets';
+
+/** A version 8 UUID made from the operator's id alone, so it needs no row or secret to last. */
+export function ticketIdOf(operatorTicketId: string): string {
+  const hex = createHash('sha256').update(operatorTicketId).digest('hex');
+  return hex.replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-a$4-$5');
+}
+
+type Validity = Pick<IssuedTicket, 'status' | 'activeUntil' | 'expiresAt'>;
+
+/** When the ticket stops being valid: its expiry, or the end of its window if that is sooner. */
+export function endOf({ activeUntil, expiresAt }: Validity): string {
+  return activeUntil && Date.parse(activeUntil) < Date.parse(expiresAt) ? activeUntil : expiresAt;
+}
+
+export function statusAt(ticket: Validity, now: number): IssuedTicket['status'] {
+  const live = ticket.status === 'Ready' || ticket.status === 'Active';
+  return live && now >= Date.parse(endOf(ticket)) ? 'Expired' : ticket.status;
+}

@@ -1,0 +1,38 @@
+import { Inject, Injectable } from '@nestjs/common';
+import { createTransport } from 'nodemailer';
+import { Refusal } from '../../common/http/refusal';
+import { errorFields, Log } from '../../common/log';
+import { SETTINGS, type Settings } from '../../common/settings/settings';
+
+const TIMEOUTS = { connectionTimeout: 5000, greetingTimeout: 5000, socketTimeout: 10_000 };
+
+function unavailable(message: string): Refusal {
+  return new Refusal(503, 'mail_unavailable', message);
+}
+
+@Injectable()
+export class CodeMailer {
+  constructor(
+    @Inject(SETTINGS) private readonly settings: Settings,
+    private readonly log: Log,
+  ) {}
+
+  async send(address: string, code: string, minutes: number): Promise<void> {
+    const { SMTP_URL, MAIL_FROM = 'no-reply@localhost' } = this.settings;
+    if (!SMTP_URL) throw unavailable('Sign-in is not set up on this server.');
+    const url = new URL(SMTP_URL);
+    // Given a URL, nodemailer takes its options from the query alone.
+    for (const [name, ms] of Object.entries(TIMEOUTS)) url.searchParams.set(name, String(ms));
+    try {
+      await createTransport(url.href).sendMail({
+        from: MAIL_FROM,
+        to: { name: '', address },
+        subject: 'Your Rail Ticket Departures sign-in code',
+        text: `Your sign-in code is ${code}.\n\nIt works once, for ${minutes} minutes. If you did not ask for it, ignore this message.\n`,
+      });
+    } catch (error) {
+      this.log.write('error', 'mail_failed', errorFields(error));
+      throw unavailable('The code could not be sent. Check the address, or try again shortly.');
+    }
+  }
+}

@@ -1,0 +1,8 @@
+import { bigint, integer, pgTable, text } from 'drizzle-orm/pg-core';
+
+export const allowances = pgTable('allowances', {
+  /** A keyed hash of the limit's name and of whom it counts. */
+  key: text().primaryKey(),
+  spent: integer().notNull(),
+  expiresAt: bigint({ mode: 'number' }).notNull(),
+});

@@ -1,0 +1,56 @@
+import { Injectable } from '@nestjs/common';
+import type { BackupReply } from '@rail/shared/calls/backup';
+import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
+import { Database } from '../../common/database/database';
+import { backups } from './backup.tables';
+
+const COPY = { ciphertext: backups.ciphertext, version: backups.version };
+
+@Injectable()
+export class BackupRepository {
+  constructor(private readonly database: Database) {}
+
+  async read(accountId: string): Promise<BackupReply> {
+    const [backup] = await this.database.run((db) =>
+      db
+        .select(COPY)
+        .from(backups)
+        .where(and(eq(backups.accountId, accountId), isNotNull(backups.ciphertext))),
+    );
+    return backup ?? { ciphertext: null, version: 0 };
+  }
+
+  /** Writes only if the backup is still at `version`, where 0 means that there is none. */
+  async replace(
+    accountId: string,
+    ciphertext: string,
+    version: number,
+  ): Promise<BackupReply | undefined> {
+    const set = { ciphertext, version: sql`${backups.version} + 1` };
+    const current = sql`${backups.version} = ${version}::bigint`;
+    const [backup] = await this.database.run((db) =>
+      version === 0
+        ? db
+            .insert(backups)
+            .values({ accountId, ciphertext, version: 1 })
+            .onConflictDoUpdate({
+              target: backups.accountId,
+              set,
+              setWhere: isNull(backups.ciphertext),
+            })
+            .returning(COPY)
+        : db
+            .update(backups)
+            .set(set)
+            .where(and(eq(backups.accountId, accountId), isNotNull(backups.ciphertext), current))
+            .returning(COPY),
+    );
+    return backup;
+  }
+
+  async remove(accountId: string): Promise<void> {
+    await this.database.run((db) =>
+      db.update(backups).set({ ciphertext: null }).where(eq(backups.accountId, accountId)),
+    );
+  }
+}

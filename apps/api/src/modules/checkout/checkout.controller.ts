@@ -1,0 +1,30 @@
+import { Body, Controller, HttpCode, Post } from '@nestjs/common';
+import { checkoutReply, orderRequest, type CheckoutReply } from '@rail/shared/calls/checkout';
+import { ticketsReply, type TicketsReply } from '@rail/shared/calls/tickets';
+import { createZodDto } from 'nestjs-zod';
+import { Replies } from '../../common/http/replies';
+import type { Rider } from '../accounts/accounts.service';
+import { Caller, SignedIn } from '../accounts/signed-in';
+import { CheckoutService } from './checkout.service';
+
+class OrderBody extends createZodDto(orderRequest) {}
+
+@Controller('v1/checkout')
+@SignedIn()
+export class CheckoutController {
+  constructor(private readonly checkout: CheckoutService) {}
+
+  @Post()
+  @HttpCode(200)
+  @Replies('Open an order at the operator’s checkout', checkoutReply)
+  open(@Caller() rider: Rider, @Body() body: OrderBody): Promise<CheckoutReply> {
+    return this.checkout.open(rider, body.orderId);
+  }
+
+  @Post('finalize')
+  @HttpCode(200)
+  @Replies('Import a paid order’s tickets. Safe to repeat', ticketsReply)
+  async finalize(@Caller() rider: Rider, @Body() body: OrderBody): Promise<TicketsReply> {
+    return { tickets: await this.checkout.finalize(rider, body.orderId) };
+  }
+}

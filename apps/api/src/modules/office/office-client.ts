@@ -1,0 +1,58 @@
+import { Inject, Injectable } from '@nestjs/common';
+import axios from 'axios';
+import { Refusal } from '../../common/http/refusal';
+import { errorFields, Log } from '../../common/log';
+import { SETTINGS, type Settings } from '../../common/settings/settings';
+import {
+  OFFICE_CALLS,
+  type OfficePath,
+  type OfficeReply,
+  type OfficeRequest,
+} from './office-contract';
+
+const MAX_REPLY_BYTES = 16 * 2 ** 20;
+
+/** The office gave no usable answer, so whether it acted is not known. */
+export class OfficeSilent extends Refusal {
+  constructor() {
+    super(503, 'office_unavailable', 'The operator’s ticket service is not answering.');
+  }
+}
+
+@Injectable()
+export class OfficeClient {
+  constructor(
+    @Inject(SETTINGS) private readonly settings: Settings,
+    private readonly log: Log,
+  ) {}
+
+  get connected(): boolean {
+    return this.settings.TICKET_OFFICE_URL !== undefined;
+  }
+
+  requireConnected(): void {
+    if (this.connected) return;
+    throw new Refusal(409, 'tickets_not_connected', 'Tickets are not connected for this railway.');
+  }
+
+  /** Sends one request and never repeats it. */
+  async call<P extends OfficePath>(path: P, body: OfficeRequest<P>): Promise<OfficeReply<P>> {
+    this.requireConnected();
+    const { TICKET_OFFICE_URL, TICKET_OFFICE_KEY, TICKET_OFFICE_TIMEOUT_MS } = this.settings;
+    try {
+      const { data } = await axios.post<unknown>(path, body, {
+        baseURL: TICKET_OFFICE_URL,
+        headers: { authorization: TICKET_OFFICE_KEY && `Bearer ${TICKET_OFFICE_KEY}` },
+        signal: AbortSignal.timeout(TICKET_OFFICE_TIMEOUT_MS),
+        maxContentLength: MAX_REPLY_BYTES,
+        maxRedirects: 0,
+        proxy: false,
+      });
+      return OFFICE_CALLS[path].reply.parse(data) as OfficeReply<P>;
+    } catch (error) {
+      const status = axios.isAxiosError(error) ? error.status : undefined;
+      this.log.write('warn', 'office_failed', { route: path, status, ...errorFields(error) });
+      throw new OfficeSilent();
+    }
+  }
+}

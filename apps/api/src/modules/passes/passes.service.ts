@@ -1,0 +1,82 @@
+import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
+import { atOffsetOf } from '@rail/shared/rules/wall-clock';
+import { Clock } from '../../common/clock';
+import { Refusal } from '../../common/http/refusal';
+import { Log } from '../../common/log';
+import { SETTINGS, type Settings } from '../../common/settings/settings';
+import { Allowances } from '../allowances/allowances';
+import { TicketsService } from '../tickets/tickets.service';
+import { Vault } from '../vault/vault';
+import { signPass } from './pass-file';
+import { readPassIdentity, type PassIdentity } from './pass-identity';
+
+const LINK_MS = 5 * 60_000;
+
+type Link = [accountId: string, ticketId: string, expiresAt: number];
+
+@Injectable()
+export class PassesService implements OnModuleInit {
+  private identity?: PassIdentity;
+
+  constructor(
+    private readonly tickets: TicketsService,
+    private readonly allowances: Allowances,
+    private readonly vault: Vault,
+    private readonly clock: Clock,
+    private readonly log: Log,
+    @Inject(SETTINGS) private readonly settings: Settings,
+  ) {}
+
+  /** A bad certificate turns Wallet off and no more: boards and activation must still start. */
+  onModuleInit(): void {
+    const { PASS_CERTIFICATE, PASS_KEY, PASS_INTERMEDIATE } = this.settings;
+    if (!PASS_CERTIFICATE && !PASS_KEY && !PASS_INTERMEDIATE) return;
+    try {
+      this.identity = readPassIdentity(this.settings, this.clock.now());
+    } catch (error) {
+      this.log.write('error', 'wallet_unavailable', { reason: (error as Error).message });
+    }
+  }
+
+  get available(): boolean {
+    return this.identity !== undefined && this.clock.now() < this.identity.validUntil;
+  }
+
+  async file(accountId: string, ticketId: string): Promise<Buffer> {
+    const identity = this.signer();
+    await this.allowances.spend({ what: 'passes', subject: accountId, most: 30, minutes: 1 });
+    return signPass(await this.tickets.read(accountId, ticketId), identity);
+  }
+
+  async link(accountId: string, ticketId: string): Promise<{ path: string; expiresAt: string }> {
+    this.signer();
+    const ticket = await this.tickets.holding(accountId, ticketId);
+    const link: Link = [accountId, ticket.id, this.clock.now() + LINK_MS];
+    return {
+      path: `/v1/passes/${this.vault.seal(['pass-link'], link)}`,
+      expiresAt: atOffsetOf(ticket.expiresAt, link[2]),
+    };
+  }
+
+  /** A link works more than once, since a browser may fetch it ahead of the tap. */
+  async fileByLink(sealed: string): Promise<Buffer> {
+    const link = this.openLink(sealed);
+    if (!link || this.clock.now() >= link[2]) {
+      throw new Refusal(404, 'link_expired', 'This link has expired. Ask the app for a new one.');
+    }
+    return this.file(link[0], link[1]);
+  }
+
+  private openLink(sealed: string): Link | undefined {
+    try {
+      return this.vault.open<Link>(['pass-link'], sealed);
+    } catch {
+      return undefined;
+    }
+  }
+
+  private signer(): PassIdentity {
+    if (this.available) return this.identity!;
+    throw new Refusal(409, 'wallet_unavailable', 'Wallet passes are unavailable on this server.');
+  }
+}

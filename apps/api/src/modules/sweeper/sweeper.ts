@@ -1,0 +1,44 @@
+import { Injectable, type OnApplicationBootstrap, type OnModuleDestroy } from '@nestjs/common';
+import { lt } from 'drizzle-orm';
+import { Clock } from '../../common/clock';
+import { Database } from '../../common/database/database';
+import { sessions, signInCodes } from '../accounts/accounts.tables';
+import { allowances } from '../allowances/allowances.tables';
+import { recoveries } from '../recoveries/recoveries.tables';
+import { activationIntents } from '../tickets/tickets.tables';
+
+const HOUR_MS = 3_600_000;
+
+const ENDS = [
+  sessions.expiresAt,
+  signInCodes.expiresAt,
+  allowances.expiresAt,
+  recoveries.expiresAt,
+  activationIntents.deadline,
+];
+
+/** Deletes rows an hour after their end, which is far more than any two clocks should differ. */
+@Injectable()
+export class Sweeper implements OnApplicationBootstrap, OnModuleDestroy {
+  private timer?: NodeJS.Timeout;
+
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+  ) {}
+
+  onApplicationBootstrap(): void {
+    // The database logs its own failure, and the next round tries again.
+    this.timer = setInterval(() => void this.sweep().catch(() => undefined), HOUR_MS).unref();
+  }
+
+  onModuleDestroy(): void {
+    clearInterval(this.timer);
+  }
+
+  sweep(): Promise<void> {
+    return this.database.run(async (db) => {
+      for (const end of ENDS) await db.delete(end.table).where(lt(end, this.clock.now() - HOUR_MS));
+    });
+  }
+}

@@ -1,0 +1,117 @@
+import { randomBytes } from 'node:crypto';
+import { TZDate } from '@date-fns/tz';
+import type { Clock } from '@rail/api/common/clock';
+import { statusAt } from '@rail/api/domain/tickets/ticket-rules';
+import type { OfficeTicket, Reading } from '@rail/api/modules/office/office-contract';
+import { issuedTicket } from '@rail/shared/calls/tickets';
+import { format } from 'date-fns';
+import type { Inbox } from '../mail/inbox';
+import { PRODUCTS, type Sale } from './sale';
+
+const FORMATS = issuedTicket.shape.barcodeFormat.options;
+
+export interface Railway {
+  timeZone: string;
+  /** Station names. The first two are the route of a sale that names none. */
+  stations: readonly string[];
+}
+
+export interface Receipt {
+  receiptNumber: string;
+  email: string;
+  confirm: boolean;
+  operatorTicketIds: string[];
+}
+
+const serial = (prefix: string): string =>
+  `${prefix}-${randomBytes(5).toString('hex').toUpperCase()}`;
+
+/** Its bytes are not UTF-8, so any step that treats them as text spoils them visibly. */
+function sampleBarcode(operatorTicketId: string): string {
+  const words = Buffer.from(`Sample, not valid for travel ${operatorTicketId} `);
+  return Buffer.concat([words, Buffer.of(0x80, 0xe9, 0xff), randomBytes(16)]).toString('base64');
+}
+
+/** Every ticket that the office has sold, and what has become of it. */
+export class TicketBook {
+  readonly receipts = new Map<string, Receipt>();
+  /** How often each ticket's window was started. */
+  readonly activations = new Map<string, number>();
+  private readonly tickets = new Map<string, OfficeTicket>();
+
+  constructor(
+    private readonly clock: Clock,
+    private readonly railway: Railway,
+    private readonly inbox: Inbox,
+  ) {}
+
+  sell(sale: Sale): Receipt {
+    const operatorTicketIds = Array.from({ length: sale.tickets }, (_, n) => this.issue(sale, n));
+    const { email, confirm } = sale;
+    const receipt = { receiptNumber: serial('R'), email, confirm, operatorTicketIds };
+    this.receipts.set(receipt.receiptNumber, receipt);
+    this.inbox.deliver(
+      email,
+      `Sample receipt, not valid for travel\nReceipt number: ${receipt.receiptNumber}\n` +
+        `E-mail: ${email}\n${sale.tickets} x ${PRODUCTS[sale.product].name}\n`,
+    );
+    return receipt;
+  }
+
+  read(operatorTicketIds: string[]): Reading {
+    const now = this.clock.now();
+    const tickets = operatorTicketIds
+      .flatMap((id) => this.tickets.get(id) ?? [])
+      .map((ticket) => ({ ...ticket, status: statusAt(ticket, now) }));
+    return { tickets, asOf: new Date(now).toISOString() };
+  }
+
+  boughtBy(email: string): Reading {
+    const own = [...this.receipts.values()].filter((receipt) => receipt.email === email);
+    return this.read(own.flatMap((receipt) => receipt.operatorTicketIds));
+  }
+
+  /** Starts the window of a Ready ticket, and leaves any other as it is. */
+  activate(operatorTicketId: string): void {
+    const now = this.clock.now();
+    const ticket = this.tickets.get(operatorTicketId);
+    if (!ticket || statusAt(ticket, now) !== 'Ready') return;
+    const end = Math.min(now + ticket.activeMinutes * 60_000, Date.parse(ticket.expiresAt));
+    const window = { activatedAt: this.local(now), activeUntil: this.local(end) };
+    this.change(operatorTicketId, { status: 'Active', ...window });
+    this.activations.set(operatorTicketId, this.activations.get(operatorTicketId)! + 1);
+  }
+
+  change(operatorTicketId: string, fields: Partial<OfficeTicket>): void {
+    const ticket = this.tickets.get(operatorTicketId)!;
+    this.tickets.set(operatorTicketId, { ...ticket, ...fields, revision: ticket.revision + 1 });
+  }
+
+  private issue(sale: Sale, position: number): string {
+    const operatorTicketId = serial('T');
+    const product = PRODUCTS[sale.product];
+    const lifeMinutes = sale.expiresInMinutes ?? product.expiresInMinutes;
+    this.activations.set(operatorTicketId, 0);
+    this.tickets.set(operatorTicketId, {
+      operatorTicketId,
+      product: product.name,
+      origin: sale.origin ?? this.railway.stations[0]!,
+      destination: sale.destination ?? this.railway.stations[1]!,
+      riders: sale.riders,
+      status: 'Ready',
+      activatedAt: null,
+      activeUntil: null,
+      expiresAt: this.local(this.clock.now() + lifeMinutes * 60_000),
+      activeMinutes: sale.activeMinutes ?? product.activeMinutes,
+      barcodePayload: sampleBarcode(operatorTicketId),
+      barcodeFormat: sale.barcodeFormat ?? FORMATS[position % FORMATS.length]!,
+      sample: true,
+      revision: 1,
+    });
+    return operatorTicketId;
+  }
+
+  private local(ms: number): string {
+    return format(new TZDate(ms, this.railway.timeZone), "yyyy-MM-dd'T'HH:mm:ssxxx");
+  }
+}

@@ -1,0 +1,83 @@
+import { connectMemory } from '@rail/api/common/database/connections';
+import { HeldClock, startBackend } from '@rail/api/test/harness';
+import { startTicketOffice } from '../src/office/start-office';
+
+/**
+ * The real backend and the stand-in's office in this process, on one held clock. The office and
+ * the database outlive any backend.
+ */
+export async function startTicketRig(env = {}) {
+  const clock = new HeldClock('2027-01-06T08:00:00-05:00');
+  const [office, database] = await Promise.all([
+    startTicketOffice({ clock, timeZone: 'America/New_York', stations: ['Alder', 'Birch & <Co>'] }),
+    connectMemory(),
+  ]);
+  const running = new Set();
+  let riders = 0;
+
+  const rig = {
+    clock,
+    office,
+    database,
+    /** `url`, `http`, `app`, `logLines` and `stop` are those of the current backend. */
+    async restart() {
+      await rig.stop?.();
+      Object.assign(rig, await rig.anotherBackend());
+    },
+    async anotherBackend(moreEnv = {}, options = {}) {
+      const { close, ...backend } = await startBackend(
+        { GTFS_SOURCE: 'no-such-timetable.zip', ...office.env, ...env, ...moreEnv },
+        {
+          clock,
+          routes: office.routes,
+          connect: async () => ({ sql: database.sql, close: async () => {} }),
+          ...options,
+        },
+      );
+      const stop = async () => running.delete(stop) && close();
+      running.add(stop);
+      return { ...backend, stop };
+    },
+    async control(name, body) {
+      return (await rig.http.post(`/stand-in/${name}`).send(body).expect(200)).body.data;
+    },
+    async ledger() {
+      return (await rig.http.get('/stand-in/ledger').expect(200)).body.data;
+    },
+    newestCode: (email) => office.sample.inbox.read(email)[0].code,
+    async signIn(email = `rider${(riders += 1)}@example.com`) {
+      await rig.http.post('/v1/sign-in/code').send({ email }).expect(200);
+      const code = rig.newestCode(email);
+      const reply = await rig.http.post('/v1/sign-in').send({ email, code }).expect(200);
+      return riderOf(rig, email, reply.body.data.token);
+    },
+    async close() {
+      await Promise.all([...running].map((stop) => stop()));
+      await Promise.all([office.close(), database.close()]);
+    },
+  };
+  await rig.restart();
+  return rig;
+}
+
+function riderOf(backend, email, token) {
+  const call = (method) => (path, body) =>
+    backend.http[method](`/v1/${path}`).auth(token, { type: 'bearer' }).send(body);
+  const rider = {
+    email,
+    token,
+    get: call('get'),
+    post: call('post'),
+    put: call('put'),
+    delete: call('delete'),
+    /** The same rider, served by another backend. */
+    via: (other) => riderOf(other, email, token),
+    /** Sells tickets and recovers them. */
+    async buy(sale = {}) {
+      const { receiptNumber } = await backend.control('receipts', { email, ...sale });
+      return (await rider.post('recoveries', { receiptNumber, email }).expect(200)).body.data
+        .tickets;
+    },
+  };
+  return rider;
+}
