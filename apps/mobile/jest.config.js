@@ -1,5 +1,6 @@
 const { readdirSync } = require('node:fs');
 const { join } = require('node:path');
+const barcodeLibrary = require('./barcode-library');
 
 /** Each file in test/device stands in for one native module. */
 const device = readdirSync(join(__dirname, 'test/device')).map(
@@ -20,8 +21,10 @@ module.exports = {
     transformIgnorePatterns: [
       `/node_modules/(?!${UNBUILT.join('|')})`,
       '/@react-native/babel-preset/',
+      '/\\.cache/bwip-js/',
     ],
     moduleNameMapper: {
+      [barcodeLibrary.name]: barcodeLibrary.file,
       '^@/(.*)$': '<rootDir>/src/$1',
       // Node has no XMLHttpRequest, so calls go over axios's HTTP adapter.
       '^axios$': require.resolve('axios'),

@@ -15,3 +15,6 @@ export const network = hardware('network', () => ({
   requests: [],
 }));
 export const disk = hardware('disk', () => require('./sqlite').newDisk());
+export const display = hardware('display', () => ({ system: 0.4, brightness: 0.4, awake: false }));
+export const cacheFiles = hardware('cacheFiles', () => new Map());
+export const shareSheet = hardware('shareSheet', () => []);

@@ -1,1 +1,1 @@
-export { LostScreen as default } from '@/features/shell/screen/LostScreen';
+export { TicketsScreen as default } from '@/features/tickets/screen/TicketsScreen';

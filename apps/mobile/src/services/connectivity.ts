@@ -23,3 +23,8 @@ export function watchConnectivity(): () => void {
     useConnectivity.setState({ offline: isConnected === false }),
   );
 }
+
+/** Has the system look at its networks afresh. Any change arrives through `watchConnectivity`. */
+export async function recheckNetwork(): Promise<void> {
+  await NetInfo.refresh();
+}

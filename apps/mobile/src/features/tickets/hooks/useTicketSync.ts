@@ -1,25 +1,33 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFetching, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { send } from '@/services/backend';
 import { queries } from '@/services/queries';
 import { sessionToken } from '@/services/session';
 import { ticketStore } from '../storedTickets';
 import { ticketCalls } from '../ticketCalls';
 
-/** It caches nothing: tickets go to the store alone. */
-const SYNC = {
-  queryKey: ['ticket-sync'],
-  queryFn: async (): Promise<null> => {
-    await ticketStore.open();
-    if (await sessionToken()) await ticketStore.consult(ticketCalls.readAll);
-    return null;
-  },
-};
+const queryKey = ['ticket-sync'];
+
+/** Tickets go to the store alone, never to the query cache. */
+async function sync(): Promise<null> {
+  await ticketStore.open();
+  if (await sessionToken()) await ticketStore.consult(ticketCalls.readAll);
+  // With no session there is no status to ask for, but any reply confirms the time.
+  else if (ticketStore.state.getState().tickets.length > 0) await send({ url: '/health' });
+  return null;
+}
 
 /** Brings the stored tickets in line with the office, now and on each return to the app. */
 export function useTicketSync(): UseQueryResult<null> {
-  return useQuery(SYNC);
+  return useQuery({ queryKey, queryFn: sync });
 }
 
-/** Reads the office's status of every ticket. A failure shows on the Tickets screen. */
-export function syncTickets(): Promise<void> {
-  return queries.refetchQueries({ queryKey: SYNC.queryKey });
+export function useSyncing(): boolean {
+  return useIsFetching({ queryKey }) > 0;
+}
+
+/** Reads the office's status of every ticket afresh. A failure shows on the Tickets screen. */
+export async function syncTickets(): Promise<void> {
+  // A sync that began before a sign-in or a restore would not see it.
+  await queries.cancelQueries({ queryKey });
+  await queries.refetchQueries({ queryKey });
 }

@@ -1,0 +1,67 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { absolute } from '@/theme/roles';
+import { corner } from '@/theme/scales';
+import { FetchAgain } from '../components/FetchAgain';
+import type { HeldTicket } from '../model/heldTicket';
+import { Modules } from './Modules';
+import { knownDrawing, prepareBarcode, type BarcodeResult } from './prepareBarcode';
+
+/** The white margin that a scanner needs on each side, in modules. */
+const QUIET_ZONE = 4;
+
+interface BarcodeProps {
+  ticket: HeldTicket;
+  maxWidth: number;
+  maxHeight: number;
+}
+
+/** A ticket's barcode, black on white in both themes, or why it cannot be shown. */
+export function Barcode({ ticket, maxWidth, maxHeight }: BarcodeProps): ReactElement {
+  const { t } = useTranslation(['tickets', 'common']);
+  const [tries, setTries] = useState(0);
+  const [last, setLast] = useState<{ id: string; result: BarcodeResult }>();
+  useEffect(() => {
+    let current = true;
+    void prepareBarcode(ticket).then((result) => current && setLast({ id: ticket.id, result }));
+    return () => void (current = false);
+  }, [ticket, tries]);
+
+  const result = knownDrawing(ticket) ?? (last?.id === ticket.id ? last.result : undefined);
+  if (!result) return <View style={{ height: Math.min(maxWidth, maxHeight) }} />;
+  if (typeof result === 'string') {
+    return (
+      <Notice tone="danger" icon="alert-circle" text={t(`barcode.${result}`)}>
+        {result === 'lost' ? (
+          <FetchAgain />
+        ) : (
+          <Button compact label={t('common:tryAgain')} onPress={() => setTries(tries + 1)} />
+        )}
+      </Notice>
+    );
+  }
+
+  const fit = Math.min(
+    maxWidth / (result.width + 2 * QUIET_ZONE),
+    maxHeight / (result.height + 2 * QUIET_ZONE),
+  );
+  // Whole pixels keep every module the same size.
+  const unit = Math.max(1, Math.floor(fit * PixelRatio.get())) / PixelRatio.get();
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('barcode.label', { format: ticket.barcodeFormat })}
+      style={[styles.paper, { padding: QUIET_ZONE * unit }]}
+    >
+      <Modules {...result} unit={unit} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  paper: { alignSelf: 'center', borderRadius: corner.sm / 2, backgroundColor: absolute.white },
+});

@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Choices } from '@/components/Choices';
+import { PendingOrderNotice } from '@/features/checkout/components/PendingOrderNotice';
+import { space } from '@/theme/scales';
+import type { TicketList } from '../hooks/useTicketList';
+import { FILTERS } from '../model/standing';
+import { TicketsNotice } from './TicketsNotice';
+
+/** What stands above the cards: ways to get tickets, notices and the filters. */
+export function TicketsHeader({ all, notices, filter, setFilter }: TicketList): ReactElement {
+  const { t } = useTranslation('tickets');
+  return (
+    <View style={styles.header}>
+      <View style={styles.ways}>
+        <Button
+          compact
+          kind="outline"
+          icon="receipt-outline"
+          label={t('recover')}
+          onPress={() => router.navigate('/recover')}
+          style={styles.way}
+        />
+        <Button
+          compact
+          kind="outline"
+          icon="card-outline"
+          label={t('buy')}
+          onPress={() => router.navigate('/buy')}
+          style={styles.way}
+        />
+      </View>
+      <PendingOrderNotice />
+      {notices.map((notice) => (
+        <TicketsNotice key={notice.kind} notice={notice} />
+      ))}
+      {Boolean(all?.length) && (
+        <Choices
+          label={t('filters.label')}
+          options={(['All', ...FILTERS] as const).map((value) => ({
+            value,
+            label: t(`filters.${value}`),
+          }))}
+          chosen={filter}
+          onChoose={setFilter}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.md },
+  ways: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  way: { flexGrow: 1, minWidth: 120 },
+});

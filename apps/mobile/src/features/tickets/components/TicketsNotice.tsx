@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { failureText } from '@/services/failure';
+import type { ListNotice } from '../hooks/useTicketList';
+import { syncTickets } from '../hooks/useTicketSync';
+import { FetchAgain } from './FetchAgain';
+import { OfflineNotice } from './OfflineNotice';
+
+/** One thing that the rider should know about the tickets as a whole. */
+export function TicketsNotice({ notice }: { notice: ListNotice }): ReactElement {
+  const { t } = useTranslation(['tickets', 'common']);
+  switch (notice.kind) {
+    case 'offline':
+      return <OfflineNotice />;
+    case 'notConnected':
+      return <Notice text={t('notice.notConnected')} />;
+    case 'syncFailed':
+      return (
+        <Notice
+          tone="warning"
+          icon="cloud-offline"
+          title={t('notice.syncFailed')}
+          text={t('notice.syncFailedText', { reason: failureText(notice.error) })}
+        />
+      );
+    case 'signedOut':
+      return (
+        <Notice icon="person-circle" text={t('notice.signedOut')}>
+          <Button
+            compact
+            kind="outline"
+            label={t('signIn')}
+            onPress={() => router.push('/sign-in')}
+          />
+        </Notice>
+      );
+    case 'unreadable':
+      return (
+        <Notice tone="danger" icon="alert-circle" text={t('notice.unreadable')}>
+          <Button compact label={t('common:tryAgain')} onPress={syncTickets} />
+        </Notice>
+      );
+    case 'damaged':
+      return (
+        <Notice tone="danger" icon="alert-circle" text={t('notice.damaged', notice)}>
+          <FetchAgain />
+        </Notice>
+      );
+    case 'expiring':
+      return <Notice tone="warning" icon="time" text={t('notice.expiring', notice)} />;
+  }
+}

@@ -1,0 +1,75 @@
+import { useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useCallback, useEffect, useState } from 'react';
+import { useConnectivity } from '@/services/connectivity';
+import { useSession } from '@/services/session';
+import { useTicketing } from '@/services/ticketing';
+import { filterOf, FILTERS, type Filter, type JudgedTicket } from '../model/standing';
+import { useStoredTickets } from '../storedTickets';
+import { useJudgedTickets } from './useJudgedTickets';
+import { useTicketSync } from './useTicketSync';
+
+export type ListNotice =
+  | { kind: 'offline' | 'notConnected' | 'signedOut' | 'unreadable' }
+  | { kind: 'syncFailed'; error: unknown }
+  | { kind: 'damaged' | 'expiring'; count: number };
+
+export interface TicketList {
+  /** Null while there may be tickets that have not been read yet. */
+  all: JudgedTicket[] | null;
+  shown: JudgedTicket[];
+  filter: Filter;
+  setFilter: (filter: Filter) => void;
+  /** Ids of the selected tickets that are in view and still Ready, in display order. */
+  selected: string[];
+  toggle: (id: string) => void;
+  clearSelection: () => void;
+  offline: boolean;
+  notices: ListNotice[];
+}
+
+export function useTicketList(): TicketList {
+  const all = useJudgedTickets(({ judged }) => judged);
+  const { phase, damaged } = useStoredTickets();
+  const offline = useConnectivity((state) => state.offline);
+  const signedOut = useSession(({ token }) => token === null);
+  const connected = useTicketing().data?.connected ?? true;
+  const { error, isPending, refetch } = useTicketSync();
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+
+  const { show } = useLocalSearchParams<{ show?: string }>();
+  const [filter, setFilter] = useState<Filter>('All');
+  useEffect(() => setFilter(FILTERS.find((name) => name === show) ?? 'All'), [show]);
+  const shown = (all ?? []).filter((judged) => filter === 'All' || filterOf(judged) === filter);
+
+  const [picked, setPicked] = useState<string[]>([]);
+  const toggle = useCallback(
+    (id: string) =>
+      setPicked((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id])),
+    [],
+  );
+
+  const usable = all?.filter((judged) => filterOf(judged) !== 'Expired') ?? [];
+  const expiring = usable.filter(({ caveat }) => caveat === 'expiresSoon').length;
+  const notices: ListNotice[] = [];
+  if (phase === 'unreadable') notices.push({ kind: 'unreadable' });
+  if (damaged > 0) notices.push({ kind: 'damaged', count: damaged });
+  if (offline) notices.push({ kind: 'offline' });
+  else if (!connected) notices.push({ kind: 'notConnected' });
+  else if (signedOut && usable.length > 0) notices.push({ kind: 'signedOut' });
+  else if (error && !signedOut) notices.push({ kind: 'syncFailed', error });
+  if (expiring > 0) notices.push({ kind: 'expiring', count: expiring });
+
+  return {
+    all: all?.length === 0 && isPending && !offline ? null : all,
+    shown,
+    filter,
+    setFilter,
+    selected: shown
+      .filter(({ ticket, standing }) => standing === 'Ready' && picked.includes(ticket.id))
+      .map(({ ticket }) => ticket.id),
+    toggle,
+    clearSelection: () => setPicked([]),
+    offline,
+    notices,
+  };
+}

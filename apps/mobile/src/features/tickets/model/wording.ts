@@ -1,0 +1,86 @@
+import { clockText } from '@rail/shared/rules/wall-clock';
+import i18next from 'i18next';
+import { momentText } from '@/features/departures/model/times';
+import type { Tone } from '@/theme/roles';
+import type { HeldTicket } from './heldTicket';
+import type { JudgedTicket } from './standing';
+
+const t = i18next.getFixedT(null, 'tickets');
+
+const MINUTE_MS = 60_000;
+const DAY_MS = 86_400_000;
+
+/** From here up, time is counted in days. */
+const DAYS_FROM_MS = 2 * DAY_MS;
+
+export function routeText({ origin, destination }: HeldTicket): string {
+  return t('route', { origin, destination });
+}
+
+export function productText({ product, riders }: HeldTicket): string {
+  return `${product} · ${t('riders', { count: riders })}`;
+}
+
+/** `2 hours 45 minutes` or `30 days`, rounded down so that it never promises too much. */
+export function spanText(ms: number): string {
+  if (ms >= DAYS_FROM_MS) return t('span.days', { count: Math.floor(ms / DAY_MS) });
+  const whole = Math.floor(ms / MINUTE_MS);
+  const [hours, minutes] = [Math.floor(whole / 60), whole % 60];
+  return [
+    hours > 0 && t('span.hours', { count: hours }),
+    (minutes > 0 || hours === 0) && t('span.minutes', { count: minutes }),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** An Active ticket's time left. Where the time is in doubt, only its end is stated. */
+export function countdownOf(
+  { endsAt, endsMs, caveat }: JudgedTicket,
+  nowMs: number,
+): { text: string; spoken: string } {
+  if (caveat === 'maybeOver') {
+    const text = t('span.until', { time: clockText(endsAt) });
+    return { text, spoken: text };
+  }
+  const leftMs = Math.max(0, endsMs - nowMs);
+  const spoken = t('span.left', { span: spanText(leftMs) });
+  if (leftMs >= DAYS_FROM_MS) return { text: spanText(leftMs), spoken };
+  const hours = Math.floor(leftMs / (60 * MINUTE_MS));
+  const rest = new Date(leftMs).toISOString().slice(14, 19);
+  return { text: hours > 0 ? `${hours}:${rest}` : rest, spoken };
+}
+
+/** When the ticket ends, or how it ended. */
+export function endText({ ticket, standing, endsAt }: JudgedTicket, nowMs: number): string {
+  const moment = momentText(endsAt, nowMs);
+  if (standing === 'Used' || standing === 'Refunded') return t(`end.${standing}`);
+  if (standing === 'Active') return t('end.until', { moment });
+  if (standing !== 'Expired') return t('end.expires', { moment });
+  const unused = !ticket.activatedAt && ticket.intentDeadline === null;
+  return t(unused ? 'end.unused' : 'end.ended', { moment });
+}
+
+export interface TicketNote {
+  tone: Tone;
+  text: string;
+}
+
+/** What the rider should know of this ticket beyond its status. */
+export function notesOf(judged: JudgedTicket, nowMs: number): TicketNote[] {
+  const { ticket, standing, caveat, endsMs } = judged;
+  const notes: TicketNote[] = [];
+  if (standing === 'Checking') notes.push({ tone: 'warning', text: t('note.checking') });
+  if (standing === 'Ready' && ticket.setback) {
+    const { setback } = ticket;
+    const text = setback.kind === 'refused' ? t('note.refused', setback) : t('note.lapsed');
+    notes.push({ tone: 'danger', text });
+  }
+  if (caveat)
+    notes.push({
+      tone: 'warning',
+      text: t(`caveat.${caveat}`, { span: spanText(endsMs - nowMs) }),
+    });
+  if (ticket.unsaved) notes.push({ tone: 'danger', text: t('note.unsaved') });
+  return notes;
+}

@@ -1,0 +1,84 @@
+import { router, Stack, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, GlyphButton } from '@/components/Button';
+import { Page } from '@/components/Page';
+import { Vacancy, Waiting } from '@/components/Vacancy';
+import { useConnectivity } from '@/services/connectivity';
+import { OfflineNotice } from '../components/OfflineNotice';
+import { Swipe } from '../components/Swipe';
+import { TicketFace } from '../components/TicketFace';
+import { TicketNotes } from '../components/TicketNotes';
+import { WalletActions } from '../components/WalletActions';
+import { useShownTicket } from '../hooks/useShownTicket';
+import { openActivation } from '../links';
+import { filterOf } from '../model/standing';
+
+/** A swipe across the ticket turns the page; only one from the screen's edge goes back. */
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
+
+export function TicketScreen(): ReactElement {
+  const { t } = useTranslation('tickets');
+  const shown = useShownTicket(useLocalSearchParams<{ id: string }>().id);
+  const offline = useConnectivity((state) => state.offline);
+
+  if (shown.kind !== 'shown') {
+    return (
+      <Page title={t('show.title')}>
+        {shown.kind === 'opening' ? (
+          <Waiting label={t('opening')} />
+        ) : (
+          <Vacancy icon="ticket-outline" title={t('show.missing')}>
+            <Button label={t('show.all')} onPress={() => router.dismissTo('/tickets')} />
+          </Vacancy>
+        )}
+      </Page>
+    );
+  }
+
+  const { judged, place, count, turn } = shown;
+  const { ticket, standing } = judged;
+  return (
+    <Page
+      title={count > 1 ? t('show.position', { place, count }) : t('show.title')}
+      actions={
+        count > 1 && (
+          <>
+            <GlyphButton
+              icon="arrow-back"
+              label={t('show.previous')}
+              disabled={place === 1}
+              onPress={() => turn(-1)}
+            />
+            <GlyphButton
+              icon="arrow-forward"
+              label={t('show.next')}
+              disabled={place === count}
+              onPress={() => turn(1)}
+            />
+          </>
+        )
+      }
+      footer={
+        standing === 'Ready' && (
+          <Button
+            label={t('card.activate')}
+            disabled={offline}
+            onPress={() => openActivation([ticket.id])}
+          />
+        )
+      }
+    >
+      <Stack.Screen options={EDGE_SWIPE_ONLY} />
+      {standing === 'Ready' && offline && <OfflineNotice />}
+      <TicketNotes judged={judged} />
+      <Swipe onTurn={turn}>
+        <TicketFace key={ticket.id} judged={judged} />
+      </Swipe>
+      {/* A pass that was sent can be sent again once the ticket has ended, which voids it. */}
+      {(filterOf(judged) !== 'Expired' || ticket.walletAdded) && (
+        <WalletActions key={ticket.id} ticket={ticket} />
+      )}
+    </Page>
+  );
+}

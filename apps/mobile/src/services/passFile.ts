@@ -1,0 +1,31 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+
+let lateDiscard: ReturnType<typeof setTimeout> | undefined;
+
+const passFile = (): File => new File(Paths.cache, 'Ticket.pkpass');
+
+/** A pass holds its barcode in the clear, so the file is not left lying. */
+export function discardPassFile(): void {
+  const file = passFile();
+  if (file.exists) file.delete();
+}
+
+/** Offers a pass through the share sheet, which never says what the rider did with it. */
+export async function handOverPass(bytes: Uint8Array): Promise<void> {
+  const file = passFile();
+  clearTimeout(lateDiscard);
+  try {
+    file.create({ overwrite: true });
+    file.write(bytes);
+    await shareAsync(file.uri, {
+      UTI: 'com.apple.pkpass',
+      mimeType: 'application/vnd.apple.pkpass',
+    });
+  } finally {
+    // Android's chooser can return before the chosen app has read the file.
+    if (Platform.OS === 'android') lateDiscard = setTimeout(discardPassFile, 60_000);
+    else discardPassFile();
+  }
+}
