@@ -1,1 +1,1 @@
-export { TicketsScreen as default } from '@/features/tickets/screen/TicketsScreen';
+export { TicketsTab as default } from '@/features/shell/screen/TicketsTab';

@@ -1,12 +1,9 @@
 import { SERVER_TIME_HEADER } from '@rail/shared/calls/envelope';
 import { ticketReply, ticketsReply } from '@rail/shared/calls/tickets';
 import type { ZodType } from 'zod';
-import { send } from '@/services/backend';
+import { OFFICE_CALL, send } from '@/services/backend';
 import { CallFailure } from '@/services/failure';
 import type { StatusReading } from './storage/ticketStore';
-
-/** Longer than the backend waits for the office, so that its own answer comes first. */
-const TIMEOUT_MS = 12_000;
 
 const oneTicket = ticketReply.transform((ticket) => ({ tickets: [ticket] }));
 
@@ -14,7 +11,7 @@ async function read(
   schema: ZodType<Pick<StatusReading, 'tickets'>>,
   request: Parameters<typeof send>[0],
 ): Promise<StatusReading> {
-  const { data, headers, status } = await send({ ...request, signedIn: true, timeout: TIMEOUT_MS });
+  const { data, headers, status } = await send({ ...request, ...OFFICE_CALL });
   const reply = schema.safeParse(data?.data);
   if (!reply.success) throw new CallFailure('unavailable', status);
   return { ...reply.data, readAt: Date.parse(headers[SERVER_TIME_HEADER]) };

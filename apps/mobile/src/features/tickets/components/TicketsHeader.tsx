@@ -1,18 +1,24 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Choices } from '@/components/Choices';
-import { PendingOrderNotice } from '@/features/checkout/components/PendingOrderNotice';
 import { space } from '@/theme/scales';
 import type { TicketList } from '../hooks/useTicketList';
 import { FILTERS } from '../model/standing';
 import { TicketsNotice } from './TicketsNotice';
 
 /** What stands above the cards: ways to get tickets, notices and the filters. */
-export function TicketsHeader({ all, notices, filter, setFilter }: TicketList): ReactElement {
+export function TicketsHeader({
+  list,
+  children,
+}: {
+  list: TicketList;
+  children: ReactNode;
+}): ReactElement {
   const { t } = useTranslation('tickets');
+  const { all, notices, filter, setFilter } = list;
   return (
     <View style={styles.header}>
       <View style={styles.ways}>
@@ -33,7 +39,7 @@ export function TicketsHeader({ all, notices, filter, setFilter }: TicketList): 
           style={styles.way}
         />
       </View>
-      <PendingOrderNotice />
+      {children}
       {notices.map((notice) => (
         <TicketsNotice key={notice.kind} notice={notice} />
       ))}

@@ -24,7 +24,7 @@ export function WalletActions({ ticket, onLeave }: WalletActionsProps): ReactEle
   const { t } = useTranslation('tickets');
   const offline = useConnectivity((state) => state.offline);
   const signedOut = useSession(({ token }) => token === null);
-  const available = useTicketing().data?.wallet ?? true;
+  const available = useTicketing()?.wallet ?? true;
   const { mutate, isPending, variables: route, error } = useWalletPass(ticket);
   // The pass is asked for as bytes, so a refusal is known by its status alone.
   const status = error instanceof CallFailure ? error.status : undefined;

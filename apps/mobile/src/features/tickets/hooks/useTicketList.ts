@@ -32,7 +32,7 @@ export function useTicketList(): TicketList {
   const { phase, damaged } = useStoredTickets();
   const offline = useConnectivity((state) => state.offline);
   const signedOut = useSession(({ token }) => token === null);
-  const connected = useTicketing().data?.connected ?? true;
+  const connected = useTicketing()?.connected ?? true;
   const { error, isPending, refetch } = useTicketSync();
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
 

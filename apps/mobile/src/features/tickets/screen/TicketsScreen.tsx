@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Button, GlyphButton } from '@/components/Button';
@@ -18,7 +18,8 @@ import { openActivation } from '../links';
 /** Room at the end of the list for the selection's bar. */
 const SELECTION_ROOM = 96;
 
-export function TicketsScreen(): ReactElement {
+/** `notices` come from other features, and stand above the cards. */
+export function TicketsScreen({ notices }: { notices?: ReactNode }): ReactElement {
   const { t } = useTranslation('tickets');
   const list = useTicketList();
   const { all, shown, filter, selected, offline } = list;
@@ -62,7 +63,7 @@ export function TicketsScreen(): ReactElement {
           styles.cards,
           { paddingBottom: footRoom + (selected.length > 0 ? SELECTION_ROOM : 0) },
         ]}
-        ListHeaderComponent={<TicketsHeader {...list} />}
+        ListHeaderComponent={<TicketsHeader list={list}>{notices}</TicketsHeader>}
         ListEmptyComponent={
           all ? (
             <Vacancy
