@@ -1,9 +1,8 @@
 import type { HintKind, StopChangeHint } from '@rail/shared/calls/history';
-import type { Call as LiveCall, Run as LiveRun } from '../runs/run';
-import type { PlannedCall, PlannedRun } from '../timetable/timetable';
+import { isForRiders, leavesAt } from '../runs/progress';
+import type { Call, Run } from '../runs/run';
 import {
   atStation,
-  isForRiders,
   outcomeOf,
   wasSeenRunning,
   type RecordedStop,
@@ -12,10 +11,6 @@ import {
 
 const RUNS_COUNTED = 5;
 const RUNS_NEEDED = 3;
-
-/** A run that the feed has not spoken of yet has only its plan. */
-type Call = PlannedCall & Partial<LiveCall>;
-type Run = Omit<PlannedRun, 'calls'> & Partial<Omit<LiveRun, 'calls'>> & { calls: readonly Call[] };
 
 type Verdict = StopChangeHint['runs'][number]['outcome'];
 
@@ -71,12 +66,11 @@ interface Place {
   around: number;
 }
 
-const expectedAt = (call: Call): number => call.liveDeparture ?? call.liveArrival ?? call.departure;
 const timeAt = (stop: RecordedStop): number => (stop.left ?? stop.arrived ?? stop.scheduled) * 1000;
 
 function placeSkip({ stationId }: StopPattern, official: Call[]): Place | null {
   const call = official.find((it) => it.stationId === stationId && !it.passed && !it.skipped);
-  return call ? { seq: call.seq, around: expectedAt(call) } : null;
+  return call ? { seq: call.seq, around: leavesAt(call) } : null;
 }
 
 /** Puts an added stop where the latest run made it, timed from the nearest stop that it served. */
@@ -96,13 +90,13 @@ function placeAddition({ stationId, evidence }: StopPattern, official: Call[]): 
   const seq = before[0]?.call.seq ?? official[0]!.seq - 1;
   const following = official.find((call) => call.seq > seq) ?? official.at(-1)!;
   if (following.passed) return null;
-  return { seq, around: expectedAt(anchor.call) + timeAt(stops[at]!) - timeAt(anchor.stop) };
+  return { seq, around: leavesAt(anchor.call) + timeAt(stops[at]!) - timeAt(anchor.stop) };
 }
 
 /** The patterns that are still open questions for a run: today's own facts close them. */
 export function hintsOn(run: Run, patterns: readonly StopPattern[]): TimedHint[] {
   if (run.cancelled || run.extra || patterns.length === 0) return [];
-  const official = run.calls.filter((call) => call.listed !== false && isForRiders(call));
+  const official = run.calls.filter((call) => call.listed && isForRiders(call));
   return patterns
     .flatMap((pattern) => {
       const { stationId, kind, runs, evidence } = pattern;

@@ -17,7 +17,7 @@ function delaysAt(records: readonly RunRecord[], stationId: string): number[] {
     .slice(0, RUNS_COUNTED);
 }
 
-function median(values: number[]): number {
+export function median(values: number[]): number {
   const sorted = values.toSorted((a, b) => a - b);
   const middle = (sorted.length - 1) / 2;
   return (sorted[Math.floor(middle)]! + sorted[Math.ceil(middle)]!) / 2;

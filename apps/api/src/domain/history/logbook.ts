@@ -26,10 +26,9 @@ export class Logbook {
 
   /** Records what the feed shows of these runs, and returns the records that changed. */
   observe(runs: Iterable<Run>, seenAt: number, timetable: Timetable): RunRecord[] {
-    const stationIds = new Set(timetable.stations.map(({ id }) => id));
     return [...runs]
       .filter((run) => STORABLE_NUMBER.test(run.number))
-      .flatMap((run) => this.enter(recordOf(run, seenAt, stationIds)) ?? []);
+      .flatMap((run) => this.enter(recordOf(run, seenAt, timetable)) ?? []);
   }
 
   /** Merges a record in. Returns the result, or null when it told nothing new. */

@@ -1,6 +1,8 @@
+import { isForRiders } from '../runs/progress';
 import type { Call, Run } from '../runs/run';
+import { stationsOf } from '../runs/stations';
 import { trainKey } from '../timetable/run-id';
-import type { PlannedCall } from '../timetable/timetable';
+import type { Timetable } from '../timetable/timetable';
 
 /** What one run did at one station. Times are seconds since 1970, and unknown is null. */
 export interface RecordedStop {
@@ -32,11 +34,10 @@ export interface RunRecord {
 
 const seconds = (ms: number | null): number | null => (ms === null ? null : Math.floor(ms / 1000));
 
-export const isForRiders = (call: PlannedCall): boolean => call.pickUp || call.setDown;
-
-export function recordOf(run: Run, seenAt: number, stationIds: ReadonlySet<string>): RunRecord {
+export function recordOf(run: Run, seenAt: number, timetable: Timetable): RunRecord {
+  const stations = stationsOf(timetable);
   const stops = run.calls
-    .filter((call) => isForRiders(call) && stationIds.has(call.stationId))
+    .filter((call) => isForRiders(call) && stations.has(call.stationId))
     .map((call): RecordedStop => {
       const served = call.outcome === 'served';
       return {

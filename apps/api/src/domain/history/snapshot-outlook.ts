@@ -1,6 +1,6 @@
-import { TZDate } from '@date-fns/tz';
 import type { InsightsReply, StopChangeHint } from '@rail/shared/calls/history';
-import { eachDayOfInterval, format, subDays } from 'date-fns';
+import { datesAround } from '../runs/day-index';
+import { quietRun } from '../runs/progress';
 import type { Call, Run, Snapshot } from '../runs/run';
 import { hintsOn } from './hints';
 import { insightsAt } from './insights';
@@ -50,10 +50,8 @@ export class SnapshotOutlook implements Outlook {
   }
 
   mayAlsoStop(stationId: string, from: number, until: number): LikelyCall[] {
-    const { timeZone, lookBackDays } = this.snapshot.timetable;
-    const start = subDays(new TZDate(from, timeZone), lookBackDays);
-    return eachDayOfInterval({ start, end: new TZDate(until, timeZone) })
-      .flatMap((day) => this.additionsOn(format(day, 'yyyy-MM-dd')))
+    return datesAround(this.snapshot.timetable, from)
+      .flatMap((date) => this.additionsOn(date))
       .filter(
         ({ hint, around }) => hint.stationId === stationId && around >= from && around <= until,
       )
@@ -80,11 +78,14 @@ export class SnapshotOutlook implements Outlook {
   private additionsOn(serviceDate: string): LikelyCall[] {
     const { timetable, liveRuns } = this.snapshot;
     return remembered(this.additions, serviceDate, () =>
-      timetable.runsOn(serviceDate).flatMap((planned) =>
-        hintsOn(liveRuns.get(planned.id) ?? planned, this.logbook.pastOf(planned).patterns)
-          .filter(({ hint }) => hint.kind === 'MayAdd')
-          .map((timed) => ({ runId: planned.id, ...timed })),
-      ),
+      timetable.runsOn(serviceDate).flatMap((planned) => {
+        const additions = this.logbook
+          .pastOf(planned)
+          .patterns.filter(({ kind }) => kind === 'MayAdd');
+        if (additions.length === 0) return [];
+        const run = liveRuns.get(planned.id) ?? quietRun(planned);
+        return hintsOn(run, additions).map((timed) => ({ runId: run.id, ...timed }));
+      }),
     );
   }
 

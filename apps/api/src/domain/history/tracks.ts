@@ -1,4 +1,5 @@
 import type { TrackHistoryRow, TrackSpread } from '@rail/shared/calls/history';
+import { leavesAt } from '../runs/progress';
 import type { Call } from '../runs/run';
 import { atStation, outcomeOf, type RunRecord } from './run-record';
 
@@ -54,7 +55,7 @@ export interface Occupation {
 }
 
 export function occupationOf(call: Call, isFirstStop: boolean): Occupation {
-  const until = call.liveDeparture ?? call.liveArrival ?? call.departure;
+  const until = leavesAt(call);
   const standing = Math.max(call.departure - call.arrival, isFirstStop ? BOARDING_MS : 0);
   return { from: until - standing, until };
 }

@@ -2,11 +2,13 @@ import { Inject, Injectable, type OnModuleDestroy } from '@nestjs/common';
 import type { InsightsReply } from '@rail/shared/calls/history';
 import { Clock } from '../../common/clock';
 import { Refusal } from '../../common/http/refusal';
+import { ReplyCache } from '../../common/http/reply-cache';
 import { errorFields, Log } from '../../common/log';
 import { SETTINGS, type Settings } from '../../common/settings/settings';
 import type { Outlook } from '../../domain/history/outlook';
 import { SnapshotOutlook } from '../../domain/history/snapshot-outlook';
 import type { Snapshot } from '../../domain/runs/run';
+import { stationsOf } from '../../domain/runs/stations';
 import { HistoryRepository } from './history.repository';
 import { railwayOf, Recorder } from './recorder';
 
@@ -22,6 +24,7 @@ export class HistoryService implements OnModuleDestroy {
 
   constructor(
     private readonly repository: HistoryRepository,
+    private readonly replies: ReplyCache,
     private readonly clock: Clock,
     private readonly log: Log,
     @Inject(SETTINGS) private readonly settings: Settings,
@@ -40,8 +43,9 @@ export class HistoryService implements OnModuleDestroy {
   }
 
   insights(stationId: string): InsightsReply {
-    if (!this.latest) throw new Refusal(503, 'not_ready', 'The timetable is not loaded yet.');
-    if (!this.latest.snapshot.timetable.stations.some(({ id }) => id === stationId)) {
+    if (!this.latest)
+      throw new Refusal(503, 'timetable_unavailable', 'The timetable is not loaded yet.');
+    if (!stationsOf(this.latest.snapshot.timetable).has(stationId)) {
       throw new Refusal(404, 'unknown_station', 'There is no such station.');
     }
     return this.latest.insightsAt(stationId);
@@ -74,6 +78,7 @@ export class HistoryService implements OnModuleDestroy {
     try {
       await recorder.refreshIfDue(this.clock.now()).finally(() => {
         this.look(this.latest!.snapshot);
+        this.replies.expire();
         this.loaded = true;
       });
       await recorder.save();

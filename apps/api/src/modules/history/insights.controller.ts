@@ -1,15 +1,18 @@
-import { Controller, Get, Param } from '@nestjs/common';
+import { Controller } from '@nestjs/common';
 import { insightsReply, type InsightsReply } from '@rail/shared/calls/history';
-import { Replies } from '../../common/http/replies';
+import { PublicRead } from '../../common/http/public-read';
 import { HistoryService } from './history.service';
 
-@Controller('v1/stations')
+@Controller()
 export class InsightsController {
   constructor(private readonly history: HistoryService) {}
 
-  @Get(':id/insights')
-  @Replies('Typical lateness by train, and track use, at a station', insightsReply)
-  insights(@Param('id') id: string): InsightsReply {
+  @PublicRead(
+    '/v1/stations/:id/insights',
+    'Typical lateness by train, and track use, at a station',
+    insightsReply,
+  )
+  insights({ id }: { id: string }): InsightsReply {
     return this.history.insights(id);
   }
 }

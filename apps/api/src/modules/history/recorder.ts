@@ -8,7 +8,7 @@ import type { Timetable } from '../../domain/timetable/timetable';
 import { DAY_MS } from '../../domain/timetable/zone';
 import { keyOf, type HistoryRepository } from './history.repository';
 
-const RETENTION_DAYS = 400;
+export const RETENTION_DAYS = 400;
 /** Long enough for 20 runs of a train that runs once a week. */
 const MEMORY_DAYS = 180;
 /** About four weeks of a large railway. */

@@ -1,0 +1,87 @@
+import { join } from 'node:path';
+import { alongPath, metresBetween, type Point } from '../../../domain/position/geometry';
+import { positionOf } from '../../../domain/position/position';
+import { advance, emptySnapshot } from '../../../domain/runs/advance';
+import { stationsOf } from '../../../domain/runs/stations';
+import type { PlannedRun, Timetable } from '../../../domain/timetable/timetable';
+import { momentOfReading, shiftDate } from '../../../domain/timetable/zone';
+import { encodeFeed } from '../../../operators/gtfs/realtime-messages';
+import { readFeed } from '../../../operators/gtfs/realtime-reader';
+import { loadTimetable } from '../../timetable/load-timetable';
+import { readRows } from './rows';
+
+type Column = 'trip_id' | 'stop_id' | 'vehicle_lat' | 'vehicle_lon' | 'timestamp';
+
+interface Sighting extends Point {
+  run: PlannedRun;
+  stopId: string;
+  at: number;
+}
+
+export interface PositionErrors {
+  /** Metres from each hidden fix to the backend's position, and to the baseline's. */
+  backend: number[];
+  baseline: number[];
+  /** Hidden fixes at which the backend gave no position. */
+  unplaced: number;
+}
+
+/** The baseline: where the timetable alone puts a train, on straight lines between stations. */
+function byTimetable(timetable: Timetable, { calls }: PlannedRun, now: number): Point {
+  const next = calls.findIndex((call) => call.arrival > now);
+  const [from, to] =
+    next < 0 ? [calls.at(-1)!, calls.at(-1)!] : [calls[next - 1] ?? calls[0]!, calls[next]!];
+  const share = (now - from.departure) / Math.max(1, to.arrival - from.departure);
+  const ends = [from, to].map(({ stationId }) => stationsOf(timetable).get(stationId)!);
+  return alongPath(ends, Math.min(1, Math.max(0, share)));
+}
+
+async function readSightings(path: string, timetable: Timetable): Promise<Sighting[]> {
+  return (await readRows<Column>(path)).flatMap((row) => {
+    const at = momentOfReading(Date.parse(`${row.timestamp}Z`), timetable.timeZone);
+    const date = shiftDate(row.timestamp.slice(0, 10), row.timestamp.slice(11) < '03' ? -1 : 0);
+    const run = timetable.runsOn(date).find(({ feedTripId }) => feedTripId === row.trip_id);
+    const point = { lat: Number(row.vehicle_lat), lon: Number(row.vehicle_lon) };
+    return run ? { ...point, run, stopId: row.stop_id, at } : [];
+  });
+}
+
+/** Replays Caltrain's log. At each new fix the backend is told all but that fix, and is scored. */
+export async function scorePositions(data: string, withFix = true): Promise<PositionErrors> {
+  const timetable = await loadTimetable({ source: join(data, 'caltrain/ct_2024-09.zip') });
+  const sightings = await readSightings(join(data, 'caltrain/positions_2024-10.csv'), timetable);
+  const errors: PositionErrors = { backend: [], baseline: [], unplaced: 0 };
+  for (const { id } of new Set(sightings.map(({ run }) => run))) {
+    const log = sightings.filter(({ run }) => run.id === id);
+    let snapshot = emptySnapshot(timetable);
+    let known: Sighting | undefined;
+    for (const sighting of log.sort((a, b) => a.at - b.at)) {
+      const { run, stopId, at } = sighting;
+      const vehicle = {
+        trip: { tripId: run.feedTripId, startDate: run.serviceDate.replaceAll('-', '') },
+        currentStopSequence: run.calls.find((call) => call.stopId === stopId)?.seq,
+      };
+      const fix = known &&
+        withFix && {
+          trip: vehicle.trip,
+          position: { latitude: known.lat, longitude: known.lon },
+          timestamp: known.at / 1000,
+        };
+      const feed = encodeFeed({ timestamp: at / 1000 }, [
+        ...(fix ? [{ vehicle: fix }] : []),
+        { vehicle },
+      ]);
+      snapshot = advance(snapshot, timetable, readFeed(feed, at), at);
+      // The log repeats a fix until the next one comes.
+      if (known?.lat === sighting.lat && known.lon === sighting.lon) continue;
+      const live = snapshot.liveRuns.get(run.id);
+      const position = live && positionOf(timetable, live, at);
+      if (known && position) {
+        errors.backend.push(metresBetween(position, sighting));
+        errors.baseline.push(metresBetween(byTimetable(timetable, run, at), sighting));
+      } else if (known) errors.unplaced += 1;
+      known = sighting;
+    }
+  }
+  return errors;
+}

@@ -1,0 +1,89 @@
+import { createHash } from 'node:crypto';
+import { join } from 'node:path';
+import type { PlannedRun, Timetable } from '../../../domain/timetable/timetable';
+import { loadTimetable } from '../../timetable/load-timetable';
+import { simulatedFeed, STYLES, type Journey, type Style } from './simulated-feed';
+import { Replay, type FoundHint } from './replay';
+import { readRows } from './rows';
+
+const [OFFICIAL_DATE, ACTUAL_DATE] = ['2023-10-18', '2025-10-15'];
+const POLL_MS = 60_000;
+const MOST_DELAY_MS = 20 * 60_000;
+
+interface Conditions {
+  /** Days played, lost runs included. */
+  days: number;
+  pollsLost: number;
+  runsLost: number;
+}
+
+export const LOSSLESS: Conditions = { days: 3, pollsLost: 0, runsLost: 0 };
+export const LOSSY: Conditions = { days: 5, pollsLost: 0.2, runsLost: 0.1 };
+
+/** After each day: how many of the real changes have a hint, and every hint that is not one. */
+export type Progress = { found: number; falseHints: string[] }[];
+
+/** A repeatable draw from 0 up to 1. */
+const draw = (...keys: (string | number)[]): number =>
+  createHash('sha256').update(keys.join()).digest().readUInt32BE() / 2 ** 32;
+
+const labelOf = ({ number, kind, stationId }: FoundHint): string =>
+  `${number} ${kind} ${stationId}`;
+
+/** NJ TRANSIT's 2023 timetable as a stale official list, for trains that follow the 2025 one. */
+export class ChangeTrial {
+  private constructor(
+    private readonly official: Timetable,
+    readonly trains: { plan: PlannedRun; actual: PlannedRun }[],
+    /** The real changes, from a list made apart from this code. */
+    readonly changes: ReadonlySet<string>,
+  ) {}
+
+  /** `everyNth` keeps only a share of the trains that did not change, for a quick trial. */
+  static async load(data: string, everyNth = 1): Promise<ChangeTrial> {
+    const load = (file: string): Promise<Timetable> =>
+      loadTimetable({ source: join(data, 'njt', file), dialect: 'njt' });
+    const [official, newer] = [await load('rail_2023-10.zip'), await load('rail_2025-10.zip')];
+    const rows = await readRows<'train' | 'change' | 'stop_id'>(
+      join(data, 'njt/stop_changes_2023_to_2025.csv'),
+    );
+    const changes = rows.map((row): FoundHint => ({
+      number: String(Number(row.train)),
+      kind: row.change === 'added' ? 'MayAdd' : 'MaySkip',
+      stationId: official.stop(row.stop_id)?.stationId ?? row.stop_id,
+    }));
+    const actuals = new Map(newer.runsOn(ACTUAL_DATE).map((run) => [run.number, run]));
+    const trains = official
+      .runsOn(OFFICIAL_DATE)
+      .filter((plan, at) => at % everyNth === 0 || changes.some((it) => it.number === plan.number))
+      .flatMap((plan) =>
+        actuals.has(plan.number) ? { plan, actual: actuals.get(plan.number)! } : [],
+      );
+    return new ChangeTrial(official, trains, new Set(changes.map(labelOf)));
+  }
+
+  run(style: Style, { days, pollsLost, runsLost }: Conditions): Progress {
+    const replay = new Replay(this.official, STYLES[style]);
+    return Array.from({ length: days }, (_, day) => {
+      const journeys = this.trains
+        .filter(({ plan }) => draw('run', day, plan.number) >= runsLost)
+        .map(({ plan, actual }): Journey => {
+          const delay = Math.round(draw('delay', day, plan.number) ** 4 * MOST_DELAY_MS);
+          const shift = Date.parse(OFFICIAL_DATE) - Date.parse(ACTUAL_DATE) + delay;
+          return {
+            plan,
+            stops: actual.calls.map((call) => ({ ...call, at: call.departure + shift })),
+          };
+        });
+      const times = journeys.flatMap(({ stops }) => [stops[0]!.at, stops.at(-1)!.at]);
+      const end = Math.max(...times) + 10 * POLL_MS;
+      for (let now = Math.min(...times) - 10 * POLL_MS; now < end; now += POLL_MS) {
+        if (draw('poll', day, now) < pollsLost) continue;
+        replay.poll(simulatedFeed(style, journeys, now), now);
+      }
+      const hints = replay.endDay(this.trains.map(({ plan }) => plan)).map(labelOf);
+      const falseHints = hints.filter((label) => !this.changes.has(label));
+      return { found: hints.length - falseHints.length, falseHints };
+    });
+  }
+}
