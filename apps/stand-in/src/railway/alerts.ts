@@ -1,0 +1,59 @@
+import type { FeedAlert, FeedEntity } from '@rail/api/operators/gtfs/realtime-messages';
+import { pick } from './chance';
+import { seconds } from './feed';
+import { MINUTE, type Journey } from './journey';
+import { ROUTES } from './network';
+
+const NOTICE_MS = 6 * 60 * MINUTE;
+const NOTABLE_DELAY_MIN = 15;
+const CAUSES = ['a signal fault', 'a mechanical problem', 'slippery rails', 'a bridge opening'];
+
+function alertEntity(id: string, headline: string, detail: string, rest: FeedAlert): FeedEntity {
+  const [headerText, descriptionText] = [headline, detail].map((text) => ({
+    translation: [{ text, language: 'en' }],
+  }));
+  return { id, alert: { headerText, descriptionText, ...rest } };
+}
+
+/** One notice for a line and one for a station, which change every six hours. */
+function notices(now: number): FeedEntity[] {
+  const slot = Math.floor(now / NOTICE_MS);
+  const activePeriod = [{ start: seconds(slot * NOTICE_MS), end: seconds((slot + 1) * NOTICE_MS) }];
+  const route = pick(ROUTES, 'works', slot);
+  const [near, far] = route.places.slice(-3);
+  const station = pick(pick(ROUTES, 'lift', slot).places.slice(1), 'lift at', slot);
+  return [
+    alertEntity(
+      `works-${slot}`,
+      `${route.name}: track work between ${near!.name} and ${far!.name}`,
+      'Trains may board from the opposite platform. Listen for announcements and allow 5 more minutes.',
+      { activePeriod, informedEntity: [{ routeId: route.id }] },
+    ),
+    alertEntity(
+      `elevator-${slot}`,
+      `The elevator at ${station.name} is out of service`,
+      'For step-free access, use the ramp at the north end of the platform.',
+      { activePeriod, informedEntity: [{ stopId: station.id }] },
+    ),
+  ];
+}
+
+function troubleWith({ planned, halts, cancelled }: Journey, now: number): FeedEntity[] {
+  const { number, serviceDate, destination, routeId, calls } = planned;
+  const next = halts.find(({ plan, departure }) => plan && departure > now);
+  if (!next || calls[0]!.departure > now + 45 * MINUTE) return [];
+  const lateMin = Math.floor((next.departure - next.plan!.departure) / MINUTE);
+  if (!cancelled && lateMin < NOTABLE_DELAY_MIN) return [];
+  return [
+    alertEntity(
+      `trouble-${serviceDate}-${number}`,
+      `Train ${number} to ${destination} is ${cancelled ? 'cancelled' : `about ${lateMin} minutes late`}`,
+      `The cause is ${pick(CAUSES, 'cause', number, serviceDate)}.`,
+      { informedEntity: [{ routeId }] },
+    ),
+  ];
+}
+
+export function alertsOn(journeys: Journey[], now: number): FeedEntity[] {
+  return [...journeys.flatMap((journey) => troubleWith(journey, now)), ...notices(now)];
+}

@@ -1,0 +1,153 @@
+import { chance } from './chance';
+
+export const AGENCY = 'Larkhaven Regional Rail';
+export const TIME_ZONE = 'America/New_York';
+
+export type Point = readonly [lat: number, lon: number];
+
+export interface Place {
+  id: string;
+  name: string;
+  point: Point;
+  /** The track from the station before it on the way out, both ends included. */
+  approach: Point[];
+  /** The running time over that track. */
+  minutes: number;
+}
+
+export interface Route {
+  id: string;
+  name: string;
+  color: string;
+  /** From the terminal outward. */
+  places: Place[];
+  /** The terminal's tracks that this line's trains leave from. */
+  terminalTracks: string[];
+}
+
+const KM_A_DEGREE = 111.2;
+const STEP_KM = 0.2;
+const CRUISE_KM_A_MINUTE = 1.4;
+
+function idOf(name: string): string {
+  return name
+    .normalize('NFD')
+    .replace(/[^\w ]/g, '')
+    .toLowerCase()
+    .replace(/ /g, '-');
+}
+
+/** Lays a winding track from the end of `trunk`, turning from one compass bearing to another. */
+function extend(trunk: Place[], [from, to]: [number, number], names: string[]): Place[] {
+  const places = [...trunk];
+  const phase = chance('bends', names[0]!) * 2 * Math.PI;
+  let km = 0;
+  for (const name of names) {
+    const steps = Math.round((2 + 0.25 * places.length + 2.5 * chance('gap', name)) / STEP_KM);
+    const approach = [places.at(-1)!.point];
+    for (let step = 0; step < steps; step += 1, km += STEP_KM) {
+      const bends = 24 * Math.sin(km / 3.1 + phase) + 14 * Math.sin(km / 1.1 + 2 * phase);
+      const degrees = to + (from - to) * Math.exp(-km / 2) + bends * Math.min(1, km / 2);
+      const radians = (degrees * Math.PI) / 180;
+      const [lat, lon] = approach.at(-1)!;
+      const north = (STEP_KM * Math.cos(radians)) / KM_A_DEGREE;
+      const east = (STEP_KM * Math.sin(radians)) / KM_A_DEGREE / Math.cos((lat * Math.PI) / 180);
+      approach.push([lat + north, lon + east]);
+    }
+    const minutes = Math.ceil((steps * STEP_KM) / CRUISE_KM_A_MINUTE);
+    places.push({ id: idOf(name), name, point: approach.at(-1)!, approach, minutes });
+  }
+  return places;
+}
+
+const TERMINAL_NAME = 'Larkhaven Union';
+export const TERMINAL: Place = {
+  id: idOf(TERMINAL_NAME),
+  name: TERMINAL_NAME,
+  point: [40.92, -77.62],
+  approach: [],
+  minutes: 0,
+};
+
+const NORTH = extend([TERMINAL], [20, 10], ['Canal Street', 'Foundry Junction']);
+const SOUTH = extend([TERMINAL], [170, 160], ['Market St', 'Tanner’s Cross']);
+
+const names = (list: string): string[] => list.split(', ');
+const tracks = (first: number, count: number): string[] =>
+  Array.from({ length: count }, (_, index) => String(first + index));
+
+export const ROUTES: Route[] = [
+  {
+    id: 'RIV',
+    name: 'River Line',
+    color: '1F6FD0',
+    terminalTracks: tracks(1, 4),
+    places: extend(
+      NORTH,
+      [10, 48],
+      names(
+        'Millrace, Otter Bend, Pellam Ferry, Wrenfield, Sable Falls, Dunmore Locks, Heron Point, Ashby Mills, Port Calloway',
+      ),
+    ),
+  },
+  {
+    id: 'HLD',
+    name: 'Highland Line',
+    color: '2E8B3D',
+    terminalTracks: tracks(5, 4),
+    places: extend(
+      NORTH,
+      [10, -32],
+      names(
+        'Quarry Street, Bellwether, Montclaré, Fox Hollow, Tamarack, Greyling Gap, St. Alban’s Hill, Mount Corliss',
+      ),
+    ),
+  },
+  {
+    id: 'LAK',
+    name: 'Lakeshore Line',
+    color: 'D1342F',
+    terminalTracks: tracks(9, 4),
+    places: extend(
+      SOUTH,
+      [160, 118],
+      names(
+        'Ropewalk, Eastmere, Juniper Beach, Gull Harbor, Lantern Bay, Westerly Sands, Marlow Cove, Cape Ansel',
+      ),
+    ),
+  },
+  {
+    id: 'ORC',
+    name: 'Orchard Line',
+    color: 'F0A31A',
+    terminalTracks: tracks(13, 4),
+    places: extend(
+      SOUTH,
+      [160, 208],
+      names(
+        'College Ave, Pippin Green, Harrowgate, Cider Mill, Linden Corners, North Thistledown, Thistledown',
+      ),
+    ),
+  },
+  {
+    id: 'AIR',
+    name: 'Airport Line',
+    color: '7B45B5',
+    terminalTracks: tracks(17, 1),
+    places: extend(
+      [TERMINAL],
+      [250, 275],
+      names('14th Street, Fairgrounds, Kestrel Park, Brickyard Road, Larkhaven Regional Airport'),
+    ),
+  },
+];
+
+export const PLACES = new Map(ROUTES.flatMap(({ places }) => places.map((it) => [it.id, it])));
+
+/** The track between two stations of a route, in the order of travel. */
+export function trackBetween({ places }: Route, fromId: string, toId: string): Point[] {
+  const [from = 0, to = 0] = [fromId, toId].map((id) => places.findIndex((it) => it.id === id));
+  const outward = places.slice(Math.min(from, to), Math.max(from, to) + 1);
+  const points = outward.flatMap((it, index) => (index === 0 ? [it.point] : it.approach.slice(1)));
+  return from < to ? points : points.reverse();
+}

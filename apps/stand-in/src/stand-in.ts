@@ -1,0 +1,46 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createBackend } from '@rail/api/backend';
+import { connectMemory } from '@rail/api/common/database/connections';
+import { readSettings } from '@rail/api/common/settings/settings';
+import { Router } from 'express';
+import { controlPage } from './page/page';
+import { railwayControls } from './railway/controls';
+import { startFeedServer } from './railway/feed-server';
+import { Simulation } from './railway/simulation';
+import { timetableZip } from './railway/timetable-zip';
+
+const POLL_SECONDS = '5';
+
+/** Starts the real backend on a made-up railway and ticket office, and gives its address. */
+export async function startStandIn(env: NodeJS.ProcessEnv): Promise<string> {
+  // Nothing else is taken over, so a real operator's addresses and keys are never used here.
+  const { NODE_ENV, PORT, HOST, CLOCK_START, WEB_DIR, RATE_LIMIT_PER_MINUTE } = env;
+  if (NODE_ENV?.trim() === 'production') {
+    throw new Error('The stand-in has test controls, and never runs with NODE_ENV=production.');
+  }
+  const given = { OPERATOR: 'gtfs', PORT, HOST, CLOCK_START, WEB_DIR, RATE_LIMIT_PER_MINUTE };
+  const simulation = new Simulation(readSettings(given).CLOCK_START);
+  const { clock } = simulation;
+  const feeds = await startFeedServer(timetableZip(clock.now()), () => simulation.feed());
+
+  const DATA_DIR = await mkdtemp(join(tmpdir(), 'rail-stand-in-'));
+  try {
+    const settings = readSettings({ ...given, ...feeds.env, DATA_DIR, POLL_SECONDS });
+    const backend = await createBackend({
+      settings,
+      clock,
+      connect: connectMemory,
+      demo: true,
+      routes: Router().use(controlPage(), railwayControls(simulation)),
+    });
+    await backend.init();
+    await simulation.join(backend);
+    await backend.listen(settings.PORT, settings.HOST);
+    return await backend.getUrl();
+  } finally {
+    // The backend keeps a copy of its timetable for a restart, which a stand-in never has.
+    await rm(DATA_DIR, { recursive: true, force: true });
+  }
+}
