@@ -2,9 +2,11 @@ import { LRUCache } from 'lru-cache';
 import { NONE, PICK_UP, SET_DOWN, serviceRuns, type PackedTimetable } from './packed';
 import { runId } from './run-id';
 import type { PlannedCall, PlannedRun, Timetable } from './timetable';
-import { DAY_MS, serviceDayOrigin } from './zone';
+import { DAY_MS, serviceDayOrigin, shiftDate } from './zone';
 
 const DAYS_KEPT = 12;
+/** The next service day starts no sooner than this, even when the clocks change. */
+const LATE_EVENING_SECONDS = 23 * 3600;
 
 /** Serves a packed timetable. A day's runs become objects when that day is first asked for. */
 export function openTimetable(packed: PackedTimetable): Timetable {
@@ -36,15 +38,32 @@ export function openTimetable(packed: PackedTimetable): Timetable {
 }
 
 function unpackDay(packed: PackedTimetable, serviceDate: string): PlannedRun[] {
+  const runs = unpackRuns(packed, serviceDate, 0);
+  giveTwinsOwnIds(runs, serviceDayOrigin(serviceDate, packed.timeZone));
+  // Some feeds list a night train both at 24:08 and at 00:08 on the next day. It is one train.
+  const lastNight = unpackRuns(packed, shiftDate(serviceDate, -1), LATE_EVENING_SECONDS);
+  const starts = new Map(lastNight.map(({ number, calls }) => [number, calls[0]!]));
+  return runs.filter(({ number, calls: [first] }) => {
+    const other = starts.get(number);
+    return other?.departure !== first!.departure || other.stationId !== first!.stationId;
+  });
+}
+
+/** The date's runs that start at `fromSeconds` or later. */
+function unpackRuns(
+  packed: PackedTimetable,
+  serviceDate: string,
+  fromSeconds: number,
+): PlannedRun[] {
   const day = Date.parse(serviceDate) / DAY_MS;
   const running = packed.services.map((service) => serviceRuns(service, day));
-  if (!running.includes(true)) return [];
-
   const { trips } = packed;
   const origin = serviceDayOrigin(serviceDate, packed.timeZone);
   const runs: PlannedRun[] = [];
   for (let trip = 0; trip < trips.service.length; trip += 1) {
     if (!running[trips.service[trip]!]) continue;
+    if (packed.calls.departure[trips.firstCall[trip]!]! + trips.shift[trip]! < fromSeconds)
+      continue;
     const route = packed.routes[trips.route[trip]!]!;
     const feedTripId = textAt(packed, trips.feedId[trip]!)!;
     const number = textAt(packed, trips.number[trip]!);
@@ -63,13 +82,16 @@ function unpackDay(packed: PackedTimetable, serviceDate: string): PlannedRun[] {
       calls,
     });
   }
+  return runs;
+}
+
+function giveTwinsOwnIds(runs: PlannedRun[], origin: number): void {
   for (const twins of sharingAnId(runs)) {
     for (const run of twins) {
-      run.id = runId(serviceDate, run.number, ...journeyOf(run.calls, origin));
+      run.id = runId(run.serviceDate, run.number, ...journeyOf(run.calls, origin));
     }
   }
   for (const twins of sharingAnId(runs)) twins.forEach((run, at) => (run.id += `.${at + 1}`));
-  return runs;
 }
 
 function unpackCalls(packed: PackedTimetable, trip: number, origin: number): PlannedCall[] {

@@ -3,13 +3,19 @@ import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { deserialize, serialize } from 'node:v8';
-import { gunzip, gzip } from 'node:zlib';
+import { gunzip, gzipSync } from 'node:zlib';
 import { isUrl } from '../../common/read-source';
 import type { PackedTimetable } from '../../domain/timetable/packed';
 import type { TimetableSource } from './load-timetable';
 
 /** Raise this with any change to `PackedTimetable`. A copy in another format is then ignored. */
 const FORMAT = 1;
+
+/** What `KeptEdition` writes. Making it blocks, so the worker does it. */
+export function copyOf(packed: PackedTimetable): Uint8Array {
+  // Small buffers share their memory, and so cannot be handed to another thread.
+  return new Uint8Array(gzipSync(serialize(packed), { level: 1 }));
+}
 
 /** The last good edition of one operator and source, on disk. */
 export class KeptEdition {
@@ -32,12 +38,11 @@ export class KeptEdition {
   }
 
   /** The old copy stays until the new one is whole, so a crash or a full disk cannot spoil it. */
-  async write(packed: PackedTimetable): Promise<void> {
-    const bytes = await promisify(gzip)(serialize(packed), { level: 1 });
+  async write(copy: Uint8Array): Promise<void> {
     const draft = `${this.path}.${randomUUID()}`;
     await mkdir(dirname(this.path), { recursive: true });
     try {
-      await writeFile(draft, bytes, { flush: true });
+      await writeFile(draft, copy, { flush: true });
       await rename(draft, this.path);
     } finally {
       await rm(draft, { force: true });

@@ -10,14 +10,14 @@ const WORKER_HEAP_MB = 1024;
 export async function readInWorker(
   from: TimetableSource,
   signal?: AbortSignal,
-): Promise<PackedTimetable> {
+): Promise<{ packed: PackedTimetable; copy: Uint8Array }> {
   const worker = new Worker(require.resolve('./timetable.worker.js'), {
     workerData: from,
     resourceLimits: { maxOldGenerationSizeMb: WORKER_HEAP_MB },
   });
   try {
-    const [packed] = await once(worker, 'message', { signal });
-    return packed as PackedTimetable;
+    const [edition] = await once(worker, 'message', { signal });
+    return edition;
   } finally {
     // An error that races with a shutdown has no one left to hear it.
     void worker.on('error', () => {}).terminate();

@@ -7,7 +7,6 @@ import { errorFields, Log } from '../../common/log';
 import { SETTINGS, type Settings } from '../../common/settings/settings';
 import { daysLeft, mustWait } from '../../domain/timetable/editions';
 import { openTimetable } from '../../domain/timetable/open-timetable';
-import type { PackedTimetable } from '../../domain/timetable/packed';
 import type { Timetable } from '../../domain/timetable/timetable';
 import { DAY_MS } from '../../domain/timetable/zone';
 import { KeptEdition } from './kept-edition';
@@ -85,14 +84,14 @@ export class TimetableService implements OnApplicationBootstrap, OnModuleDestroy
     const fallBack = (): void => this.use(lastGood);
     const patience = setTimeout(fallBack, START_PATIENCE_MS);
     try {
-      const offered = await readInWorker(this.from, this.stopping.signal);
+      const { packed: offered, copy } = await readInWorker(this.from, this.stopping.signal);
       clearTimeout(patience);
       const isNew = offered.edition !== lastGood?.edition;
       if (isNew && lastGood && mustWait(offered, lastGood, this.clock.now())) {
         throw new Error(`The new edition covers only ${offered.firstDate} to ${offered.lastDate}.`);
       }
       // Kept first, so that an edition that riders have seen outlives a crash.
-      await this.keep(offered);
+      await this.keep(offered.edition, copy);
       this.problem = null;
       this.use(openTimetable(offered));
     } catch (error) {
@@ -122,11 +121,11 @@ export class TimetableService implements OnApplicationBootstrap, OnModuleDestroy
     }
   }
 
-  private async keep(packed: PackedTimetable): Promise<void> {
-    if (packed.edition === this.keptEdition) return;
+  private async keep(edition: string, copy: Uint8Array): Promise<void> {
+    if (edition === this.keptEdition) return;
     try {
-      await this.kept.write(packed);
-      this.keptEdition = packed.edition;
+      await this.kept.write(copy);
+      this.keptEdition = edition;
     } catch (error) {
       this.log.write('warn', 'timetable_not_kept', errorFields(error));
     }

@@ -1,11 +1,13 @@
 import { parentPort, workerData } from 'node:worker_threads';
+import { copyOf } from './kept-edition';
 import { readTimetable, type TimetableSource } from './load-timetable';
 
 // A failure reaches the parent as the worker's `error` event.
 void readTimetable(workerData as TimetableSource).then((packed) => {
+  const copy = copyOf(packed);
   const arrays = [packed.trips, packed.calls, packed.texts].flatMap(Object.values);
   parentPort!.postMessage(
-    packed,
-    [...arrays, packed.shapePoints].map(({ buffer }) => buffer),
+    { packed, copy },
+    [...arrays, packed.shapePoints, copy].map(({ buffer }) => buffer),
   );
 });
