@@ -1,0 +1,9 @@
+const onNode = require('@rail/config/jest-node');
+
+module.exports = {
+  ...onNode,
+  moduleNameMapper: {
+    ...onNode.moduleNameMapper,
+    '^@/(.*)$': '<rootDir>/../../apps/mobile/src/$1',
+  },
+};

@@ -1,0 +1,157 @@
+import { startTicketRig } from '@rail/stand-in/test/ticket-rig';
+import fc from 'fast-check';
+import { beginSession } from '@/services/session';
+import { Phone } from './phone';
+import { CALL_FAULTS, wireUp } from './wire';
+
+// The parts of the app's one way to the backend that need a phone.
+jest.mock('@/services/connectivity', () => ({ noteAnswer() {} }));
+jest.mock('@/services/diagnostics', () => ({ noteCall() {} }));
+jest.mock('@/services/serverClock', () => ({ noteServerTime() {} }));
+jest.mock('@/services/keychain', () => ({ keychain: { write() {}, async remove() {} } }));
+
+const SEQUENCES = Number(process.env.FAULT_SEQUENCES ?? 100);
+const SEED = Number(process.env.FAULT_SEED ?? 1);
+const TICKETS = 3;
+
+const weighted = (weights) =>
+  fc.oneof(
+    ...Object.entries(weights).map(([name, weight]) => ({ weight, arbitrary: fc.constant(name) })),
+  );
+
+const action = fc.record({
+  does: weighted({
+    activate: 8,
+    doubleTap: 2,
+    settle: 3,
+    sync: 2,
+    lateArrival: 3,
+    otherPhone: 1,
+    refund: 1,
+  }),
+  which: fc.uniqueArray(fc.nat(TICKETS - 1), { minLength: 1 }),
+  // The first call of an activation is its read, so a fault that is rarer there reaches its POST.
+  faults: fc.tuple(
+    ...[80, 10, 40, 10, 40, 10].map((none) =>
+      weighted({
+        ...Object.fromEntries(Object.keys(CALL_FAULTS).map((name) => [name, 3])),
+        serverRestarts: 1,
+        none,
+      }),
+    ),
+  ),
+  killAfter: fc.oneof(fc.constant(Infinity), fc.constant(Infinity), fc.nat(24)),
+  diskFailsAt: fc.oneof({ weight: 5, arbitrary: fc.constant(-1) }, fc.nat(8)),
+  thenWaitMs: fc.constantFrom(0, 0, 2000, 19_000, 20_500, 22_000),
+});
+
+let rig;
+let rider;
+beforeAll(async () => {
+  rig = await startTicketRig();
+});
+afterAll(() => rig.close());
+
+const tally = {};
+const met = (what, times = 1) => (tally[what] = (tally[what] ?? 0) + times);
+
+async function playOut(actions) {
+  const { book } = rig.office.sample;
+  rig.clock.advance(3_600_000);
+  if (met('sequences') % 100 === 1) rider = await rig.signIn();
+  await rig.database.sql.execute('DELETE FROM tickets');
+  const bought = await rider.buy({ tickets: TICKETS });
+  const wire = wireUp(rig, bought, met);
+  const phone = new Phone(rig.clock);
+  await phone.launch();
+  await phone.store.receive(bought);
+
+  const confirmed = new Set();
+  const touchedElsewhere = new Set();
+  const atOffice = ({ operatorTicketId }) => book.read([operatorTicketId]).tickets[0];
+  const activate = (chosen) => {
+    chosen.forEach(({ id }) => confirmed.add(id));
+    return phone.desk.activate(
+      chosen.map(({ id }) => id),
+      () => {},
+    );
+  };
+  const elsewhere =
+    (change) =>
+    async ([{ id, operatorTicketId }]) => {
+      touchedElsewhere.add(id);
+      change(operatorTicketId);
+    };
+  const deeds = {
+    activate,
+    doubleTap: (chosen) => Promise.all([activate(chosen), activate(chosen)]),
+    settle: () => phone.desk.settle(),
+    sync: () => phone.sync(),
+    lateArrival: async () => Promise.all(wire.late.splice(0).map((deliver) => deliver())),
+    otherPhone: elsewhere((id) => book.activate(id)),
+    refund: elsewhere((id) => book.change(id, { status: 'Refunded' })),
+  };
+
+  /** At every moment: no ticket is missing, and none claims a status that the office denies. */
+  function expectNoLie() {
+    expect(phone.tickets).toHaveLength(TICKETS);
+    for (const ticket of phone.tickets) {
+      const starts = book.activations.get(ticket.operatorTicketId);
+      const allowed = confirmed.has(ticket.id) || touchedElsewhere.has(ticket.id);
+      expect(starts).toBeLessThanOrEqual(allowed ? 1 : 0);
+      if (ticket.status === 'Active') expect(ticket.activeUntil).toBe(atOffice(ticket).activeUntil);
+      if (ticket.status === 'Ready' && ticket.intentDeadline === null) {
+        if (!touchedElsewhere.has(ticket.id)) expect(starts).toBe(0);
+        // The rider has been told that it is unused, so only a new confirmation may start it.
+        confirmed.delete(ticket.id);
+      }
+    }
+  }
+
+  for (const { does, which, faults, killAfter, diskFailsAt, thenWaitMs } of actions) {
+    await beginSession(rider.token, rider.email);
+    wire.faults = [...faults];
+    let statements = 0;
+    phone.disk.fails = (sql) => /^(BEGIN|INSERT|COMMIT)/.test(sql) && statements++ === diskFailsAt;
+    await phone.run(() => deeds[does](which.map((index) => bought[index])), killAfter);
+    await Promise.allSettled(wire.inFlight);
+    expectNoLie();
+    rig.clock.advance(thenWaitMs);
+  }
+
+  wire.faults = [];
+  phone.disk.fails = () => false;
+  await beginSession(rider.token, rider.email);
+  await phone.launch();
+  expectNoLie();
+  rig.clock.advance(22_000);
+  await phone.desk.settle();
+  await deeds.lateArrival();
+  expectNoLie();
+  await phone.sync();
+  await phone.launch();
+  for (const ticket of phone.tickets) {
+    const { status, activeUntil, barcodePayload: payload } = atOffice(ticket);
+    expect(ticket).toMatchObject({ status, activeUntil, intentDeadline: null, unsaved: false });
+    expect(await phone.store.openBarcode(ticket.operatorTicketId)).toEqual({
+      kind: 'open',
+      payload,
+    });
+    met(`ended ${status}`);
+  }
+  met('kills', phone.kills);
+}
+
+test(
+  `no ticket is lost, wasted or misreported in ${SEQUENCES} sequences of faults`,
+  async () => {
+    const sequence = fc.array(action, { minLength: 2, maxLength: 6 });
+    const run = { seed: SEED, numRuns: SEQUENCES, unbiased: true, endOnFailure: true };
+    await fc.assert(fc.asyncProperty(sequence, playOut), run);
+
+    const everyFault = Object.keys(CALL_FAULTS).flatMap((name) => [`get ${name}`, `post ${name}`]);
+    expect(Object.keys(tally)).toEqual(expect.arrayContaining([...everyFault, 'ended Active']));
+    if (process.env.FAULT_SEQUENCES) process.stdout.write(`${JSON.stringify(tally, null, 2)}\n`);
+  },
+  SEQUENCES * 3000,
+);
