@@ -1,6 +1,7 @@
 import { connectMemory } from '@rail/api/common/database/connections';
 import { HeldClock, startBackend } from '@rail/api/test/harness';
 import { startTicketOffice } from '../src/office/start-office';
+import { giveTickets, openAccount } from './customer';
 
 /**
  * The real backend and the stand-in's office in this process, on one held clock. The office and
@@ -13,7 +14,6 @@ export async function startTicketRig(env = {}) {
     connectMemory(),
   ]);
   const running = new Set();
-  let riders = 0;
 
   const rig = {
     clock,
@@ -44,12 +44,9 @@ export async function startTicketRig(env = {}) {
     async ledger() {
       return (await rig.http.get('/stand-in/ledger').expect(200)).body.data;
     },
-    newestCode: (email) => office.sample.inbox.read(email)[0].code,
-    async signIn(email = `rider${(riders += 1)}@example.com`) {
-      await rig.http.post('/v1/sign-in/code').send({ email }).expect(200);
-      const code = rig.newestCode(email);
-      const reply = await rig.http.post('/v1/sign-in').send({ email, code }).expect(200);
-      return riderOf(rig, email, reply.body.data.token);
+    async signIn(address) {
+      const { email, token } = await openAccount(rig, address);
+      return riderOf(rig, email, token);
     },
     async close() {
       await Promise.all([...running].map((stop) => stop()));
@@ -73,11 +70,13 @@ function riderOf(backend, email, token) {
     /** The same rider, served by another backend. */
     via: (other) => riderOf(other, email, token),
     /** Sells tickets and recovers them. */
-    async buy(sale = {}) {
-      const { receiptNumber } = await backend.control('receipts', { email, ...sale });
-      return (await rider.post('recoveries', { receiptNumber, email }).expect(200)).body.data
-        .tickets;
-    },
+    buy: (sale) => giveTickets(backend, rider, sale),
   };
   return rider;
 }
+
+/** The error code of a call that must fail with `status`. */
+export const codeOf = async (call, status) => (await call.expect(status)).body.error.code;
+
+/** The `data` of a call that must succeed. */
+export const dataOf = async (call) => (await call.expect(200)).body.data;

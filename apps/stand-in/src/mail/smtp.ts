@@ -17,7 +17,8 @@ export async function startSmtp(inbox: Inbox): Promise<{ url: string; close(): P
         .then(({ text = '' }) => {
           for (const { address } of envelope.rcptTo) inbox.deliver(address, text);
           done();
-        }, done);
+        })
+        .catch(done);
     },
   });
   // A sender that hangs up sees its own failure.

@@ -1,7 +1,7 @@
 import { ACTIVATION_DEADLINE_MS, ticketReply } from '@rail/shared/calls/tickets';
 import { HeldClock } from '@rail/api/test/harness';
 import { TicketsRepository } from '@rail/api/modules/tickets/tickets.repository';
-import { startTicketRig } from '../ticket-rig';
+import { codeOf, startTicketRig } from '../ticket-rig';
 
 let rig, rider, ticket;
 beforeAll(async () => {
@@ -23,7 +23,6 @@ const fault = (fault) =>
 const event = (event) =>
   rig.control('tickets', { operatorTicketId: ticket.operatorTicketId, event });
 const inMs = (ms) => new Date(rig.clock.now() + ms).toISOString();
-const codeOf = async (call, status) => (await call.expect(status)).body.error.code;
 
 /** Leaves an intent open: the office takes the call and never answers. */
 async function hang(body) {

@@ -1,0 +1,150 @@
+import { Sweeper } from '@rail/api/modules/sweeper/sweeper';
+import { freshEmail, latestCode } from '../customer';
+import { codeOf, dataOf, startTicketRig } from '../ticket-rig';
+
+let rig, email;
+beforeAll(async () => {
+  rig = await startTicketRig();
+});
+beforeEach(() => {
+  email = freshEmail();
+});
+afterAll(() => rig.close());
+
+const ask = (backend = rig, address = email) =>
+  backend.http.post('/v1/sign-in/code').send({ email: address });
+const enter = (code, backend = rig) => backend.http.post('/v1/sign-in').send({ email, code });
+const other = (code) => String((Number(code) + 1) % 1e6).padStart(6, '0');
+async function newCode() {
+  await ask().expect(200);
+  return latestCode(rig, email);
+}
+
+test('an address and code as people type them sign in to the same account', async () => {
+  const [ticket] = await (await rig.signIn(email)).buy();
+  await ask(rig, `  ${email.toUpperCase()} `).expect(200);
+  const code = await latestCode(rig, email);
+  const { token } = await dataOf(enter(` ${code.slice(0, 3)} ${code.slice(3)}`));
+  const { tickets } = await dataOf(rig.http.get('/v1/tickets').auth(token, { type: 'bearer' }));
+  expect(tickets).toEqual([ticket]);
+});
+
+test('replies are the same whether or not the address has an account', async () => {
+  const replies = async () => {
+    const unasked = await enter('000000');
+    const asked = await ask();
+    const wrong = await enter(other(await latestCode(rig, email)));
+    return [unasked, asked, wrong].map(({ status, body }) => [status, body]);
+  };
+  const stranger = await replies();
+  await rig.signIn(email);
+  expect(await replies()).toEqual(stranger);
+});
+
+test('a code works once, even when it is sent twice at the same moment', async () => {
+  const code = await newCode();
+  const replies = await Promise.all([enter(code), enter(code)]);
+  expect(replies.map(({ status }) => status).sort()).toEqual([200, 400]);
+  expect(await codeOf(enter(code), 400)).toBe('wrong_code');
+});
+
+test('a code expires after ten minutes', async () => {
+  const code = await newCode();
+  rig.clock.advance(600_000);
+  expect(await codeOf(enter(code), 400)).toBe('expired_code');
+});
+
+test('five wrong tries, through any backend, end a code', async () => {
+  const second = await rig.anotherBackend();
+  const code = await newCode();
+  await Promise.all(
+    [rig, second, rig, second, rig].map((via) => enter(other(code), via).expect(400)),
+  );
+  expect(await codeOf(enter(code), 400)).toBe('too_many_tries');
+  await enter(await newCode()).expect(200);
+});
+
+test('unused codes for one address are limited across backends, and spare its neighbours', async () => {
+  const second = await rig.anotherBackend();
+  await Promise.all([rig, second, rig, second, rig].map((via) => ask(via).expect(200)));
+  expect((await ask(second).expect(429)).body.error.message).toContain('Wait 15 min');
+  await ask(rig, freshEmail()).expect(200);
+  rig.clock.advance(15 * 60_000);
+  await ask().expect(200);
+});
+
+test('codes that were used, or that could not be sent, do not count', async () => {
+  const noMail = await rig.anotherBackend({ SMTP_URL: '' });
+  for (let round = 0; round < 6; round += 1) {
+    expect(await codeOf(ask(noMail), 503)).toBe('mail_unavailable');
+    await enter(await newCode()).expect(200);
+  }
+});
+
+test('behind a proxy each network has its own limit, which a forged header cannot move', async () => {
+  const proxied = await rig.anotherBackend({
+    TRUST_PROXY_HOPS: '1',
+    SIGN_IN_LIMIT_PER_MINUTE: '1',
+  });
+  const from = (chain) => enter('000000', proxied).set('x-forwarded-for', chain);
+  await from('192.0.2.1').expect(400);
+  await from('192.0.2.9, 192.0.2.1').expect(429);
+  await from('192.0.2.2').expect(400);
+});
+
+test('bad input names its field', async () => {
+  const { body } = await ask(rig, 'a@example.com\r\nBcc: b@example.com').expect(400);
+  expect(body.error.message).toMatch(/^email: /);
+  expect((await enter('12345').expect(400)).body.error.message).toContain('six digits');
+});
+
+test('every private call needs a live token', async () => {
+  const { paths } = (await rig.http.get('/v1/openapi.json')).body;
+  const calls = Object.entries(paths)
+    .filter(([path]) => /^\/v1\/(tickets|recoveries|checkout|backup|account|sign-out)\b/.test(path))
+    .flatMap(([path, methods]) => Object.keys(methods).map((method) => [method, path]));
+  expect(calls).toHaveLength(17);
+  for (const [method, path] of calls) {
+    expect(await codeOf(rig.http[method](path), 401)).toBe('signed_out');
+    await rig.http[method](path).auth('made-up', { type: 'bearer' }).expect(401);
+  }
+});
+
+test('signing out ends that session alone', async () => {
+  const [phone, tablet] = [await rig.signIn(email), await rig.signIn(email)];
+  await phone.post('sign-out').expect(200);
+  await phone.get('tickets').expect(401);
+  await tablet.get('tickets').expect(200);
+});
+
+test('deleting the account removes its data, and a ticket comes back with the same id', async () => {
+  const [phone, tablet] = [await rig.signIn(email), await rig.signIn(email)];
+  const [{ id }] = await phone.buy();
+  const { activeUntil } = await dataOf(phone.post(`tickets/${id}/activate`));
+  const link = await dataOf(phone.post(`tickets/${id}/pass-link`));
+  await phone.put('backup', { ciphertext: 'AAAA', version: 0 }).expect(200);
+  await phone.delete('account').expect(200);
+  await tablet.get('tickets').expect(401);
+  await rig.http.get(link.path).expect(404);
+
+  const again = await rig.signIn(email);
+  expect(await dataOf(again.get('tickets'))).toEqual({ tickets: [] });
+  expect(await dataOf(again.get('backup'))).toEqual({ ciphertext: null, version: 0 });
+  expect((await dataOf(again.get('tickets/import'))).tickets).toMatchObject([{ id, activeUntil }]);
+});
+
+test('a session ends after a year, and the sweep removes only what has ended', async () => {
+  const old = await rig.signIn();
+  await old.buy();
+  await newCode();
+  rig.clock.advance(366 * 86_400_000);
+  await old.get('tickets').expect(401);
+  const fresh = await rig.signIn();
+  await rig.app.get(Sweeper).sweep();
+  const { rows } = await rig.database.sql.execute(`select
+    (select count(*) from sessions) as sessions,
+    (select count(*) from sign_in_codes) + (select count(*) from recoveries) +
+      (select count(*) from activation_intents) as others`);
+  expect(rows).toEqual([{ sessions: 1, others: 0 }]);
+  await fresh.get('tickets').expect(200);
+});
