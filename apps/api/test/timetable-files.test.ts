@@ -35,6 +35,8 @@ describe('Files as they are really saved load like a clean feed', () => {
     ['Blank rows', (text) => `\n${text.replaceAll('\n', '\n\n , ,\n')}`],
     ['No last line break', (text) => text.trimEnd()],
     ['Trailing commas', (text) => text.replaceAll('\n', ',,\n')],
+    ['Whole numbers written as 2.0', (text) => text.replace(/,(\d),/g, ',$1.0,')],
+    ['No-break spaces', (text) => text.replace(/(Station|Line) /g, '$1\u00A0')],
     ['Headings in capitals', (text) => text.replace(/.*/, (header) => header.toUpperCase())],
   ])('%s', async (_, change) => {
     expect(await contentOf(gtfsZip(eachFile((name, text) => [name, change(text)])))).toEqual(clean);
@@ -118,6 +120,7 @@ describe('A broken feed is refused by file and line', () => {
     ['A repeated id', 'stops.txt', '\nC,', '\nA,', 'line 4: stop_id "A" is not unique'],
     ['A latitude off the globe', 'stops.txt', '40.2', '140.2', 'line 4: stop_lat "140.2"'],
     ['An unknown route', 'trips.txt', 'R,', 'Q,', 'line 2: route_id "Q" is not in routes.txt'],
+    ['An unknown service', 'trips.txt', 'daily', 'Daily', 'line 2: service_id "Daily" is not in'],
     ['An unknown stop', 'stop_times.txt', ',B', ',Z', 'line 3: stop_id "Z" is not in stops.txt'],
     [
       'An impossible time',

@@ -1,5 +1,16 @@
+import type { Clock } from '../common/clock';
+import type { Database } from '../common/database/database';
+import type { Log } from '../common/log';
+import type { Settings } from '../common/settings/settings';
 import type { Reading } from '../domain/runs/reading';
 import type { Snapshot } from '../domain/runs/run';
+
+export interface SourceNeeds {
+  settings: Settings;
+  log: Log;
+  clock: Clock;
+  database: Database;
+}
 
 export interface PollContext {
   /** The last snapshot, on the current timetable. */

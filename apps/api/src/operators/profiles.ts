@@ -1,19 +1,10 @@
-import type { Clock } from '../common/clock';
-import type { Database } from '../common/database/database';
-import type { Log } from '../common/log';
 import type { Settings } from '../common/settings/settings';
 import { LiveFeeds } from './gtfs/live-feeds';
 import { standardRealtime, type RealtimeDialect } from './gtfs/realtime-trains';
-import type { LiveSource } from './live-source';
+import type { LiveSource, SourceNeeds } from './live-source';
 import { MNR_FEEDS, mnrRealtime } from './mnr/realtime-dialect';
+import { njtLiveSource } from './njt/live-source';
 import type { DialectName } from './timetable-dialects';
-
-export interface SourceNeeds {
-  settings: Settings;
-  log: Log;
-  clock: Clock;
-  database: Database;
-}
 
 /** Where an operator's data is, and which of its quirks apply. */
 export interface Profile {
@@ -37,6 +28,7 @@ export const profiles: Record<Settings['OPERATOR'], Profile> = {
     timetableUrl: 'https://www.njtransit.com/rail_data.zip',
     dialect: 'njt',
     realtime: standardRealtime,
+    liveSource: njtLiveSource,
   },
 };
 

@@ -10,4 +10,9 @@ export const operatorSettings = z.object({
     .transform((list) => list.split(',').flatMap((source) => source.trim() || []))
     .optional(),
   POLL_SECONDS: z.coerce.number().positive().default(15),
+  NJT_USERNAME: z.string().optional(),
+  NJT_PASSWORD: z.string().optional(),
+  NJT_RAILDATA_URL: z
+    .url({ protocol: /^https?$/ })
+    .default('https://raildata.njtransit.com/api/TrainData'),
 });

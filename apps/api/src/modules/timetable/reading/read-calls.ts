@@ -29,7 +29,7 @@ export async function readCalls(tables: Tables, known: Known): Promise<FeedCalls
     if (!trip) return;
     const arrival = row.time('arrival_time', NONE);
     const departure = row.time('departure_time', arrival);
-    const headsign = row.text('stop_headsign');
+    const headsign = row.name('stop_headsign');
     table.add(
       row.whole('stop_sequence', 2 ** 31 - 1),
       row.reference('stop_id', stops, 'stops.txt as a stop').index,

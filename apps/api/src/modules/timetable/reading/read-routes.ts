@@ -17,11 +17,11 @@ export async function readRoutes(
   const routes = new Map<string, FeedRoute | null>();
   await tables.read('routes.txt', ['route_id', 'route_type'], (row) => {
     const id = row.newId('route_id', routes);
-    const shortName = row.text('route_short_name');
+    const shortName = row.name('route_short_name');
     const lineId = dialect.lineId({ id, shortName, type: row.whole('route_type', 9999) });
     if (lineId === null) return void routes.set(id, null);
 
-    const name = ordinaryCase(row.text('route_long_name')) || shortName || id;
+    const name = ordinaryCase(row.name('route_long_name')) || shortName || id;
     const color = row.text('route_color').replace(/^#/, '').toUpperCase() || 'FFFFFF';
     if (!/^[0-9A-F]{6}$/.test(color)) throw row.misfit('route_color', 'a colour like 0039A6');
     const line = { id: lineId, name, shortName: shortName || name, color: `#${color}` };

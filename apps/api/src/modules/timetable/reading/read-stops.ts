@@ -27,10 +27,11 @@ export async function readStops(tables: Tables, dialect: Dialect): Promise<Map<s
     if (row.whole('location_type', 4, 0) > STATION_TYPE) return;
     const id = row.newId('stop_id', rows);
     const parentId = row.text('parent_station');
+    // A platform goes by its station's name.
+    if (!parentId) row.required('stop_name');
     rows.set(id, {
       id,
-      // A platform goes by its station's name.
-      name: parentId ? '' : row.required('stop_name').replace(/\s+/g, ' '),
+      name: row.name('stop_name'),
       lat: row.degrees('stop_lat', 90),
       lon: row.degrees('stop_lon', 180),
       parentId,

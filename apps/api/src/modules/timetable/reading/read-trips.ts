@@ -26,6 +26,8 @@ export async function readTrips(
   services: Map<string, Service>,
 ): Promise<Map<string, FeedTrip | null>> {
   const trips = new Map<string, FeedTrip | null>();
+  // Where every date is listed, a service with no dates left has no row at all.
+  const datesOnly = [...services.values()].every(({ to }) => to === 0);
   await tables.read('trips.txt', ['route_id', 'service_id', 'trip_id'], (row) => {
     const id = row.newId('trip_id', trips);
     const route = row.reference('route_id', routes, 'routes.txt');
@@ -36,10 +38,12 @@ export async function readTrips(
         index: trips.size,
         id,
         route,
-        service: services.get(row.required('service_id')),
+        service: datesOnly
+          ? services.get(row.required('service_id'))
+          : row.reference('service_id', services, 'a calendar file'),
         direction: row.whole('direction_id', 1, NONE),
         number: dialect.trainNumber(labels),
-        headsign: row.text('trip_headsign'),
+        headsign: row.name('trip_headsign'),
         shapeId: row.text('shape_id'),
         starts: null,
       },

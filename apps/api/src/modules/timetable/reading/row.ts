@@ -30,6 +30,11 @@ export class Row {
     return at === undefined ? '' : (this.fields[at] ?? '').trim();
   }
 
+  /** Text for riders, on one line. */
+  name(column: string): string {
+    return this.text(column).replace(/\s+/g, ' ');
+  }
+
   required(column: string): string {
     const text = this.text(column);
     if (!text) throw this.fault(`${column} is empty`);
@@ -54,7 +59,9 @@ export class Row {
   whole(column: string, max: number, byDefault?: number): number {
     const text = this.text(column);
     if (!text && byDefault !== undefined) return byDefault;
-    if (/^\d+$/.test(text) && Number(text) <= max) return Number(text);
+    // Data tools write 1 as 1.0 in a column that has gaps.
+    const value = text ? Number(text) : NaN;
+    if (Number.isInteger(value) && value >= 0 && value <= max) return value;
     throw this.misfit(column, `a whole number from 0 to ${max}`);
   }
 

@@ -1,0 +1,75 @@
+import { isStale } from '../../domain/runs/freshness';
+import type { StopReport } from '../../domain/runs/reading';
+import type { BoardRow } from './replies';
+import { readStatus } from './status';
+import { plainTrainNumber } from './timetable-dialect';
+import { trainTime } from './times';
+
+/** Where RailData's value is not what the platform's sign says, by station code. */
+const SIGNS = new Map(
+  Object.entries({
+    'TS 1': 'G',
+    'TS 2': 'F',
+    'TS 3': 'H',
+    'TS 4': 'E',
+    'NA 0': 'A',
+    'MP 2': '1',
+    'ST Single': 'S',
+    'UV B': '2',
+    'UV Single': '1',
+    'ON Single': '1',
+  }),
+);
+
+/** One train on one station's board. */
+export interface Posting {
+  number: string;
+  at: number;
+  planned: number;
+  stop: StopReport;
+}
+
+export interface Board {
+  code: string;
+  stationId: string;
+}
+
+/** A is Amtrak, S is SEPTA and X carries no riders. */
+export function isOwnTrain(number: string): boolean {
+  return !/^[ASX]\d/i.test(number);
+}
+
+function readRow({ code, stationId }: Board, row: BoardRow, at: number): Posting[] {
+  const planned = trainTime(row.SCHED_DEP_DATE, at);
+  if (!planned || !isOwnTrain(row.TRAIN_ID)) return [];
+  // A train that has not started reads -60, which is no estimate.
+  const estimated = row.SEC_LATE !== undefined && (row.SEC_LATE >= 0 || row.STATUS !== '');
+  const stop: StopReport = {
+    stationId,
+    ...readStatus(row.STATUS),
+    ...(row.TRACK && { track: SIGNS.get(`${code} ${row.TRACK}`) ?? row.TRACK.slice(0, 12) }),
+    ...(estimated && { departure: { time: planned + Math.max(0, row.SEC_LATE!) * 1000, planned } }),
+  };
+  return [{ number: plainTrainNumber(row.TRAIN_ID), at, planned, stop }];
+}
+
+/** A board never says that a train has left. Its row goes, once its time has come. */
+export function readBoard(
+  board: Board,
+  rows: BoardRow[],
+  before: Posting[],
+  at: number,
+): Posting[] {
+  const postings = rows.flatMap((row) => readRow(board, row, at));
+  // A board that comes back empty is more likely broken than clear.
+  const gone = before.filter(
+    ({ number }) => rows.length > 0 && !postings.some((now) => now.number === number),
+  );
+  const left = gone.flatMap((posting): Posting[] => {
+    const { state, progress, track, departure } = posting.stop;
+    if (state || isStale(posting.at, at) || (departure?.time ?? posting.planned) > at) return [];
+    const stop: StopReport = { stationId: board.stationId, track, progress: 'departed' };
+    return [progress ? posting : { ...posting, at, stop }];
+  });
+  return [...postings, ...left];
+}

@@ -1,0 +1,135 @@
+import type { Clock } from '../../common/clock';
+import { postForm } from '../../common/read-source';
+import { localDate } from '../../domain/timetable/zone';
+import type { Ledger } from './ledger';
+import { errorReply, REPLIES, tokenReply, type Method, type Reply } from './replies';
+import { EASTERN } from './times';
+import { mayAskForToken, TOKENS_A_DAY } from './usage';
+
+export interface Credentials {
+  url: string;
+  username: string;
+  password: string;
+}
+
+const LIMITS = { maxBytes: 2_000_000, timeoutMs: 5000 };
+
+class TokenRefused extends Error {}
+class LimitReached extends Error {}
+
+/** Calls RailData within its daily limits. No failure's message holds the token or the password. */
+export class RailData {
+  private token?: Promise<string>;
+  private refusedToken?: string;
+  /** The day on which a method was refused. It is not known whether methods share one limit. */
+  private readonly refusedOn = new Map<Method, string>();
+
+  constructor(
+    private readonly credentials: Credentials,
+    private readonly ledger: Ledger,
+    private readonly clock: Clock,
+  ) {}
+
+  async call<M extends Method>(
+    method: M,
+    fields: Record<string, string>,
+    signal: AbortSignal,
+  ): Promise<Reply<M>> {
+    const send = (): Promise<unknown> => this.send(method, fields, signal);
+    const reply = await send().catch((error: unknown) => {
+      if (error instanceof TokenRefused) return send();
+      throw error;
+    });
+    const { data } = REPLIES[method].safeParse(reply);
+    if (!data) throw new Error(`RailData's ${method} sent a reply of an unknown form.`);
+    return data as Reply<M>;
+  }
+
+  private async send(
+    method: Method,
+    fields: Record<string, string>,
+    signal: AbortSignal,
+  ): Promise<unknown> {
+    const today = localDate(this.clock.now(), EASTERN);
+    const pending = (this.token ??= this.findToken());
+    const forget = (): void => void (this.token === pending && (this.token = undefined));
+    const token = await pending.catch((error: unknown) => {
+      forget();
+      throw error;
+    });
+    if (this.refusedOn.get(method) === today || !(await this.ledger.takeCall())) {
+      throw new LimitReached(`RailData's ${method} is used up until midnight.`);
+    }
+    try {
+      return await this.post(method, { token, ...fields }, signal);
+    } catch (error) {
+      if (error instanceof LimitReached) this.refusedOn.set(method, today);
+      if (error instanceof TokenRefused && this.token === pending) {
+        this.refusedToken = token;
+        forget();
+      }
+      throw error;
+    }
+  }
+
+  /** The stored token, or a new one. Asking is booked first, so only one backend asks. */
+  private async findToken(): Promise<string> {
+    const now = this.clock.now();
+    const { before, after } = await this.ledger.change((usage) =>
+      (usage.token && usage.token !== this.refusedToken) || !mayAskForToken(usage, now)
+        ? usage
+        : { ...usage, token: null, tokens: usage.tokens + 1, askedAt: now },
+    );
+    if (after.token && after.token !== this.refusedToken) return after.token;
+    if (after.tokens === before.tokens) {
+      throw new Error(
+        `Waiting to ask RailData for a token: ${after.tokens} of today's ${TOKENS_A_DAY} are used.`,
+      );
+    }
+
+    const { username, password } = this.credentials;
+    // Not tied to the poll's signal: a token that is asked for is spent, so it is worth waiting for.
+    const reply = await this.post('getToken', { username, password }).catch(async (error) => {
+      if (error instanceof LimitReached) {
+        await this.ledger.change((usage) => ({ ...usage, tokens: TOKENS_A_DAY }));
+      }
+      throw error;
+    });
+    const token = tokenReply.safeParse(reply).data?.UserToken;
+    if (!token) throw new Error('RailData refused NJT_USERNAME and NJT_PASSWORD.');
+    this.refusedToken = undefined;
+    await this.ledger.change((usage) => ({ ...usage, token }));
+    return token;
+  }
+
+  /** An error can come with any status, so the body is judged first. */
+  private async post(
+    method: string,
+    fields: Record<string, string>,
+    signal?: AbortSignal,
+  ): Promise<unknown> {
+    const url = `${this.credentials.url.replace(/\/$/, '')}/${method}`;
+    const { status, body } = await postForm(url, fields, { ...LIMITS, signal });
+    const reply = parseJson(body);
+    const complaint = errorReply.safeParse(reply).data?.errorMessage;
+    if (/invalid token/i.test(complaint ?? ''))
+      throw new TokenRefused('RailData refused the token.');
+    if (/usage limit/i.test(complaint ?? '')) {
+      throw new LimitReached(`RailData's daily limit for ${method} is reached.`);
+    }
+    if (complaint || status !== 200 || reply === null) {
+      const what = complaint ? 'an error message' : 'no data';
+      throw new Error(`RailData's ${method} answered HTTP ${status} with ${what}.`);
+    }
+    return reply;
+  }
+}
+
+/** Null for an empty body, for RailData's `Null`, and for anything else that is not JSON. */
+function parseJson(body: Buffer): unknown {
+  try {
+    return JSON.parse(new TextDecoder().decode(body));
+  } catch {
+    return null;
+  }
+}

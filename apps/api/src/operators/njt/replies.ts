@@ -1,0 +1,82 @@
+import { z } from 'zod';
+
+/** RailData sends numbers as text too, and null or a space for nothing. */
+const text = z
+  .string()
+  .max(20_000)
+  .nullish()
+  .transform((value) => value?.trim() ?? '');
+const name = z.string().trim().min(1).max(200);
+const amount = text.transform((value) => (value && Number.isFinite(+value) ? +value : undefined));
+
+/** One bad item costs only itself. */
+function listOf<T>(item: z.ZodType<T>): z.ZodType<{ items: T[]; rejected: number }> {
+  return z
+    .array(z.unknown())
+    .max(1000)
+    .transform((all) => {
+      const items = all.flatMap((one) => item.safeParse(one).data ?? []);
+      return { items, rejected: all.length - items.length };
+    });
+}
+
+const stop = z.object({
+  STATIONNAME: name,
+  TIME: text,
+  DEP_TIME: text,
+  PICKUP: text,
+  DROPOFF: text,
+  DEPARTED: text,
+  STOP_STATUS: text,
+});
+export type Stop = z.infer<typeof stop>;
+
+/** For a train that RailData does not know, every field is null. A bad stop spoils the list. */
+const stopList = z.object({
+  LINECODE: text,
+  DESTINATION: text,
+  STOPS: z.array(stop).max(200).nullable(),
+});
+export type StopList = z.infer<typeof stopList>;
+
+const boardRow = z.object({
+  TRAIN_ID: name,
+  SCHED_DEP_DATE: name,
+  TRACK: text,
+  STATUS: text,
+  SEC_LATE: amount,
+});
+export type BoardRow = z.infer<typeof boardRow>;
+
+const vehicle = z.object({
+  ID: name,
+  LAST_MODIFIED: name,
+  SEC_LATE: amount,
+  NEXT_STOP: text,
+  LATITUDE: amount,
+  LONGITUDE: amount,
+});
+export type Vehicle = z.infer<typeof vehicle>;
+
+const message = z.object({
+  MSG_TEXT: text,
+  MSG_PUBDATE_UTC: text,
+  MSG_STATION_SCOPE: text,
+  MSG_LINE_SCOPE: text,
+});
+export type Message = z.infer<typeof message>;
+
+/** The fields that are read from each data method's reply. */
+export const REPLIES = {
+  getStationList: listOf(z.object({ STATION_2CHAR: name, STATIONNAME: name })),
+  getStationMSG: listOf(message),
+  getTrainSchedule19Rec: z.object({ ITEMS: listOf(boardRow).nullable() }),
+  getTrainStopList: stopList,
+  getVehicleData: listOf(vehicle),
+};
+export type Method = keyof typeof REPLIES;
+export type Reply<M extends Method> = z.infer<(typeof REPLIES)[M]>;
+
+/** A wrong password gives an empty token. */
+export const tokenReply = z.object({ UserToken: text });
+export const errorReply = z.object({ errorMessage: z.string().min(1) });

@@ -1,0 +1,31 @@
+import { parse } from 'date-fns';
+import { momentOfReading } from '../../domain/timetable/zone';
+
+export const EASTERN = 'America/New_York';
+
+const MONTHS = 'JanFebMarAprMayJunJulAugSepOctNovDec';
+const TRAIN_TIME = /^(\d\d)-([A-Z][a-z]{2})-(\d{4}) (\d\d):(\d\d):(\d\d) ([AP])M$/;
+
+/**
+ * Reads `26-Oct-2024 06:27:46 PM`, which is Eastern time with no offset. In the hour that repeats
+ * in autumn it is the moment closer to `near`.
+ */
+export function trainTime(text: string, near: number): number | undefined {
+  const [, day, month = '?', year, hour, minute, second, half] = TRAIN_TIME.exec(text) ?? [];
+  const reading = Date.UTC(
+    Number(year),
+    MONTHS.indexOf(month) / 3,
+    Number(day),
+    (Number(hour) % 12) + (half === 'P' ? 12 : 0),
+    Number(minute),
+    Number(second),
+  );
+  return MONTHS.includes(month) && reading > 0
+    ? momentOfReading(reading, EASTERN, near)
+    : undefined;
+}
+
+/** Reads a message's UTC time, such as `9/13/2024 9:31:00 AM`. */
+export function messageTime(text: string): number | undefined {
+  return parse(`${text} Z`, 'M/d/yyyy h:mm:ss a X', 0).getTime() || undefined;
+}

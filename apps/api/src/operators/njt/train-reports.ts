@@ -1,0 +1,73 @@
+import { matchRun } from '../../domain/runs/match';
+import type { StopReport, TrainReport } from '../../domain/runs/reading';
+import type { Timetable } from '../../domain/timetable/timetable';
+import type { Posting } from './boards';
+import { lineIn } from './lines';
+import type { ListedTrain } from './stop-lists';
+import type { Sighting } from './vehicles';
+
+/** A boarding call that has not been heard again for this long is over. */
+const CALL_LASTS_MS = 2 * 60_000;
+/** A board row further than this from a stop list is about another day's run. */
+const SAME_RUN_MS = 8 * 3_600_000;
+
+export function listReport(
+  timetable: Timetable,
+  number: string,
+  list: ListedTrain,
+  postings: Posting[],
+  now: number,
+): TrainReport {
+  const { at, near } = list;
+  const key = { number, near };
+  const plan = matchRun(timetable, key, at);
+  const stops = list.stops.map((stop): StopReport => {
+    const { announcement, arrival, departure, progress, ...rest } = stop;
+    const isHere = ({ stationId }: StopReport): boolean => stationId === stop.stationId;
+    const boardIsNewer = postings.some((posting) => posting.at >= at && isHere(posting.stop));
+    return {
+      ...rest,
+      ...(list.tracked && { progress }),
+      // A stop that the timetable lacks has no other time to go by.
+      ...((list.tracked || !plan?.calls.some(isHere)) && { arrival, departure }),
+      ...(now - at < CALL_LASTS_MS && !boardIsNewer && { announcement }),
+    };
+  });
+  const lineId = lineIn(timetable, list.lineCode);
+  const state = stops.every((stop) => stop.state) ? 'cancelled' : undefined;
+  const listsEveryStop = list.whole;
+  return { key, at, state, stops, listsEveryStop, mayBeExtra: !!lineId, lineId };
+}
+
+/** A board row adds its track. Of the rest, it gives only what a later stop list has not replaced. */
+export function postingReport(
+  { number, at, planned, stop }: Posting,
+  latest: ListedTrain | undefined,
+  now: number,
+): TrainReport[] {
+  const list = latest && Math.abs(latest.near - planned) < SAME_RUN_MS ? latest : undefined;
+  const listed = list?.stops.find(({ stationId }) => stationId === stop.stationId);
+  const replaced = list !== undefined && list.at > at;
+  if (replaced && list.whole && !listed) return [];
+
+  const { stationId, track, state, departure, announcement, progress } = stop;
+  const stillToCome = replaced && (listed?.departure?.time ?? 0) > list.at;
+  const timed = list?.tracked && (replaced || listed?.progress === 'departed');
+  const said: StopReport = {
+    stationId,
+    ...(track && { track }),
+    ...(state && !replaced && { state }),
+    ...(departure && !timed && { departure }),
+    ...(announcement && now - at < CALL_LASTS_MS && { announcement }),
+    ...(progress && !stillToCome && { progress }),
+  };
+  return [{ key: { number, near: list?.near ?? planned }, at, stops: [said] }];
+}
+
+export function sightingReport(timetable: Timetable, sighting: Sighting): TrainReport {
+  const { number, at, delayMs, fix, nextStationId } = sighting;
+  const key = { number, near: at };
+  const calls = matchRun(timetable, key, at)?.calls;
+  const nextSeq = calls?.find(({ stationId }) => stationId === nextStationId)?.seq;
+  return { key, at, stops: [], delayMs, nextSeq, fix };
+}

@@ -1,0 +1,43 @@
+import { localDate } from '../../domain/timetable/zone';
+import { EASTERN } from './times';
+
+/** RailData allows 40,000. The rest is a margin for its count differing from ours. */
+export const CALLS_A_DAY = 39_500;
+export const TOKENS_A_DAY = 10;
+
+const FIRST_TOKEN_GAP_MS = 60_000;
+
+/** An account's token, and what it has used of one day's limits. */
+export interface Usage {
+  day: string;
+  calls: number;
+  tokens: number;
+  token: string | null;
+  /** When a token was last asked for. */
+  askedAt: number;
+}
+
+export const UNUSED: Usage = { day: '', calls: 0, tokens: 0, token: null, askedAt: 0 };
+
+/** The counts start again at Eastern midnight. The token lives on. */
+export function usageAt(usage: Usage, now: number): Usage {
+  const day = localDate(now, EASTERN);
+  return day > usage.day ? { ...usage, day, calls: 0, tokens: 0 } : usage;
+}
+
+/** Joins two views of one day, such as the stored one and one kept while the database was down. */
+export function joinUsage(a: Usage, b: Usage): Usage {
+  const [older, newer] = a.askedAt <= b.askedAt ? [a, b] : [b, a];
+  return {
+    ...newer,
+    calls: Math.max(a.calls, b.calls),
+    tokens: Math.max(a.tokens, b.tokens),
+    token: newer.token ?? (older.askedAt === newer.askedAt ? older.token : null),
+  };
+}
+
+/** The gap doubles each time, so that a wrong password cannot use up the day's tokens in minutes. */
+export function mayAskForToken({ tokens, askedAt }: Usage, now: number): boolean {
+  const gapMs = FIRST_TOKEN_GAP_MS * 2 ** Math.max(0, tokens - 1);
+  return tokens < TOKENS_A_DAY && Math.abs(now - askedAt) >= gapMs;
+}
