@@ -53,7 +53,13 @@ export class Heard {
     const byTrain = groupBy(postings, ({ number }) => number);
     const trains = [
       ...[...this.lists].map(([number, list]) =>
-        listReport(timetable, number, list, byTrain.get(number) ?? [], now),
+        listReport(
+          timetable,
+          number,
+          list,
+          { postings: byTrain.get(number) ?? [], sighting: this.sightings.get(number) },
+          now,
+        ),
       ),
       ...postings.flatMap((posting) => postingReport(posting, this.lists.get(posting.number), now)),
       ...[...this.sightings.values()].map((sighting) => sightingReport(timetable, sighting)),

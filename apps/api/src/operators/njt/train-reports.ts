@@ -15,19 +15,22 @@ export function listReport(
   timetable: Timetable,
   number: string,
   list: ListedTrain,
-  postings: Posting[],
+  { postings, sighting }: { postings: Posting[]; sighting?: Sighting },
   now: number,
 ): TrainReport {
   const { at, near } = list;
   const key = { number, near };
   const plan = matchRun(timetable, key, at);
-  const stops = list.stops.map((stop): StopReport => {
+  // A train that is seen further on no longer waits at a stop, though only its list can say that it called there.
+  const seenBefore = sighting && sighting.at > at ? sighting.nextStationId : undefined;
+  const next = list.stops.findIndex(({ stationId }) => stationId === seenBefore);
+  const stops = list.stops.map((stop, index): StopReport => {
     const { announcement, arrival, departure, progress, ...rest } = stop;
-    const isHere = ({ stationId }: StopReport): boolean => stationId === stop.stationId;
+    const isHere = ({ stationId }: { stationId?: string }): boolean => stationId === stop.stationId;
     const boardIsNewer = postings.some((posting) => posting.at >= at && isHere(posting.stop));
     return {
       ...rest,
-      ...(list.tracked && { progress }),
+      ...(list.tracked && (index >= next || progress === 'departed') && { progress }),
       // A stop that the timetable lacks has no other time to go by.
       ...((list.tracked || !plan?.calls.some(isHere)) && { arrival, departure }),
       ...(now - at < CALL_LASTS_MS && !boardIsNewer && { announcement }),
