@@ -1,0 +1,164 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { pauseMs, Poller } from '../../src/modules/live/poller';
+import { encodeFeed } from '../../src/operators/gtfs/realtime-messages';
+import { profiles } from '../../src/operators/profiles';
+import { gtfsFiles, gtfsFolder, zipBytes } from '../gtfs-files';
+import { HeldClock, startBackend } from '../harness';
+import { startReady } from './backend';
+import { FOUR_STOPS, late, leaves, ms, says, seconds, update } from './railway';
+
+const GTFS_SOURCE = gtfsFolder(gtfsFiles(FOUR_STOPS));
+const clock = new HeldClock('2027-01-05T09:30:00-05:00');
+const feedAt = (time, entities) => encodeFeed({ timestamp: seconds(time) }, entities);
+const ALERT = { id: 'works', alert: { headerText: { translation: [{ text: 'Works' }] } } };
+
+let answers, origin, backend;
+const operator = createServer((request, response) => {
+  const answer = answers[request.url.split('?')[0]] ?? 503;
+  if (typeof answer === 'function') answer(response);
+  else if (typeof answer === 'number') response.writeHead(answer).end();
+  else response.end(answer);
+});
+
+beforeAll(async () => {
+  await once(operator.listen(0, '127.0.0.1'), 'listening');
+  origin = `http://127.0.0.1:${operator.address().port}`;
+});
+beforeEach(() => {
+  clock.ms = ms('09:30');
+  answers = { '/trips': feedAt('09:30', [update([late(1, 600)])]) };
+});
+afterEach(() => backend?.close().then(() => (backend = undefined)));
+afterAll(() => operator.close().closeAllConnections());
+
+async function start(...paths) {
+  const GTFS_RT_SOURCES = paths.map((path) => `${origin}${path}?key=secret`).join();
+  backend = await startReady({ GTFS_SOURCE, GTFS_RT_SOURCES }, clock);
+}
+const poll = () => backend.app.get(Poller).pollNow();
+const get = async (path) => (await backend.http.get(path).expect(200)).body.data;
+async function seen() {
+  const { feed, departures } = await get('/v1/stations/A/departures');
+  return `${feed} ${departures[0].status} ${departures[0].delayMin}`;
+}
+
+test('Field case 15: while the operator is down the clock alone ages the board', async () => {
+  await start('/trips');
+  expect(await seen()).toBe('Live Late 10');
+  answers = {};
+  await poll();
+  clock.ms = ms('09:32');
+  expect(await seen()).toBe('Delayed Late 10');
+  clock.ms = ms('09:41');
+  expect(await seen()).toBe('Timetable Scheduled 0');
+  expect(await get('/health')).toMatchObject({
+    feed: 'Timetable',
+    feedAgeSeconds: 660,
+    failedPolls: 1,
+  });
+  answers = { '/trips': feedAt('09:41', [update([late(1, 60)])]) };
+  await poll();
+  expect(await seen()).toBe('Live OnTime 1');
+  expect(await get('/health')).toMatchObject({ failedPolls: 0, matchedShare: 1 });
+});
+
+test('rubbish, oversized, future and older feeds leave the last good one, and leak no key', async () => {
+  await start('/trips');
+  const endless = (response) =>
+    response.on('drain', () => response.write(Buffer.alloc(1e6))).write(Buffer.alloc(1e6));
+  const faults = [
+    ['<html>', 'not GTFS-Realtime'],
+    [endless, 'over the limit of 10 MB'],
+    [feedAt('23:00', []), 'dated in the future'],
+    [feedAt('09:29', []), ''],
+  ];
+  for (const [answer, reason] of faults) {
+    answers = { '/trips': answer };
+    await poll();
+    expect(await seen()).toBe('Live Late 10');
+    expect(backend.logLines.join()).toContain(reason);
+  }
+  expect(backend.logLines.join()).not.toContain('secret');
+});
+
+test('boards are served while the first poll hangs, and it is ready once that times out', async () => {
+  const asked = new Promise((resolve) => (answers = { '/trips': resolve }));
+  backend = await startBackend({ GTFS_SOURCE, GTFS_RT_SOURCES: `${origin}/trips` }, { clock });
+  await asked;
+  await backend.http.get('/ready').expect(503);
+  expect(await seen()).toBe('Timetable Scheduled 0');
+  answers = {};
+  await poll();
+  expect(backend.logLines.join()).toContain('it took over 8 s');
+  expect(backend.app.get(Poller).hasPolled).toBe(true);
+});
+
+test('one failing source costs only itself, and fresh alerts do not hide frozen trains', async () => {
+  await start('/alerts', '/trips');
+  expect(await seen()).toBe('Live Late 10');
+  clock.ms = ms('09:33');
+  answers = { '/alerts': feedAt('09:33', [ALERT]) };
+  await poll();
+  expect(await seen()).toBe('Delayed Late 10');
+  expect((await get('/v1/alerts')).alerts).toMatchObject([{ text: 'Works' }]);
+});
+
+test('it polls by itself, again and again', async () => {
+  let count = 0;
+  const third = new Promise((resolve) => {
+    answers = {
+      '/trips': (response) => response.end(feedAt('09:30', []), () => ++count === 3 && resolve()),
+    };
+  });
+  backend = await startReady(
+    { GTFS_SOURCE, GTFS_RT_SOURCES: `${origin}/trips`, POLL_SECONDS: '0.05' },
+    clock,
+  );
+  await third;
+  expect(await seen()).toBe('Live Scheduled 0');
+});
+
+test('repeated failures are backed off, up to two minutes', () => {
+  expect([0, 1, 2, 3, 4, 50].map((failures) => pauseMs(15_000, failures) / 1000)).toEqual([
+    15, 15, 30, 60, 120, 120,
+  ]);
+});
+
+test('OPERATOR=mnr needs no other setting', async () => {
+  const train = {
+    ...update([leaves('A', '10:06', says('Late', '27')), leaves('D', '10:36')], { tripId: '5' }),
+    id: '101',
+  };
+  answers = {
+    '/rrgtfsfeeds.s3.amazonaws.com/gtfsmnr.zip': zipBytes(gtfsFiles(FOUR_STOPS)),
+    '/api-endpoint.mta.info/Dataservice/mtagtfsfeeds/mnr%2Fgtfs-mnr': feedAt('09:30', [train]),
+    '/api-endpoint.mta.info/Dataservice/mtagtfsfeeds/camsys%2Fmnr-alerts': feedAt('09:30', [ALERT]),
+  };
+  const toLoopback = (url) => url.replace('https://', `${origin}/`);
+  const realFetch = fetch;
+  const spy = jest
+    .spyOn(globalThis, 'fetch')
+    .mockImplementation((url, init) => realFetch(toLoopback(url), init));
+  // The timetable is read in a worker, which the spy cannot reach.
+  const timetable = jest.replaceProperty(
+    profiles.mnr,
+    'timetableUrl',
+    toLoopback(profiles.mnr.timetableUrl),
+  );
+  try {
+    backend = await startReady({ OPERATOR: 'mnr' }, clock);
+    expect(await get('/v1/stations/A/departures')).toMatchObject({
+      departures: [{ status: 'Late', track: '27' }],
+      alerts: [{ text: 'Works' }],
+    });
+  } finally {
+    spy.mockRestore();
+    timetable.restore();
+  }
+});
+
+test('with its own timetable given, Metro-North’s feeds are not read', async () => {
+  backend = await startReady({ OPERATOR: 'mnr', GTFS_SOURCE }, clock);
+  expect((await get('/v1/stations')).operator).toMatchObject({ live: false, demo: false });
+});
