@@ -1,14 +1,17 @@
 import 'reflect-metadata';
 import { Module } from '@nestjs/common';
-import { NestFactory } from '@nestjs/core';
+import { DiscoveryService, NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 import compression from 'compression';
 import { json, type RequestHandler } from 'express';
 import { cleanupOpenApiDoc, ZodValidationPipe } from 'nestjs-zod';
+import { Clock } from './common/clock';
 import { FailureFilter } from './common/http/failure.filter';
-import { FrontDoor } from './common/http/front-door';
+import { frontDoor } from './common/http/front-door';
 import { FrontDoorModule } from './common/http/front-door.module';
+import { findReadRoutes } from './common/http/read-routes';
+import { ReplyCache } from './common/http/reply-cache';
 import { webBuild } from './common/http/web-build';
 import { Log } from './common/log';
 import { SurroundingsModule, type Surroundings } from './common/surroundings';
@@ -32,7 +35,16 @@ export async function createBackend(options: BackendOptions): Promise<NestExpres
     { logger: false, bodyParser: false, abortOnError: false, forceCloseConnections: true },
   );
   const server = app.getHttpServer();
-  const entrance = app.get(FrontDoor).before(app.getHttpAdapter().getInstance());
+  const entrance = frontDoor(
+    {
+      routes: findReadRoutes(app.get(DiscoveryService)),
+      cache: app.get(ReplyCache),
+      clock: app.get(Clock),
+      log: app.get(Log),
+      settings,
+    },
+    app.getHttpAdapter().getInstance(),
+  );
   server.removeAllListeners('request').on('request', entrance);
   // Longer than a proxy keeps an idle connection, so that it never reuses one that is closing.
   server.keepAliveTimeout = 65_000;

@@ -1,18 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { IncomingMessage, ServerResponse, type RequestListener } from 'node:http';
 import { Socket } from 'node:net';
-import { Inject, Injectable } from '@nestjs/common';
-import { DiscoveryService } from '@nestjs/core';
 import { SERVER_TIME_HEADER } from '@rail/shared/calls/envelope';
 import helmet from 'helmet';
-import { Clock } from '../clock';
-import { Log } from '../log';
-import { SETTINGS, type Settings } from '../settings/settings';
+import type { Clock } from '../clock';
+import type { Log } from '../log';
+import type { Settings } from '../settings/settings';
 import { sendFailure } from './failure.filter';
 import { clientAddress, RateLimit } from './rate-limit';
-import { findReadRoutes, parametersOf, type ReadRoute } from './read-routes';
+import { parametersOf, type ReadRoute } from './read-routes';
 import { Refusal } from './refusal';
-import { ReplyCache, type EncodedReply } from './reply-cache';
+import type { EncodedReply, ReplyCache } from './reply-cache';
 
 /**
  * A CDN may keep a public read for five seconds, and says so in `Age`. A browser or a phone must
@@ -47,56 +45,53 @@ function send(response: ServerResponse, headers: string[], reply: EncodedReply):
   response.writeHead(200, headers).end(body);
 }
 
+interface DoorParts {
+  routes: ReadRoute[];
+  cache: ReplyCache;
+  clock: Clock;
+  log: Log;
+  settings: Settings;
+}
+
 /**
  * Every request passes here first and gets the common headers. Public reads are answered here too,
- * since Express and NestJS would cost several times what the answer does.
+ * since Express and NestJS would cost several times what the answer does. `rest` gets the others.
  */
-@Injectable()
-export class FrontDoor {
-  private readonly security = securityHeaders();
-  private readonly limit: RateLimit;
+export function frontDoor(parts: DoorParts, rest: RequestListener): RequestListener {
+  const { routes, cache, clock, log, settings } = parts;
+  const security = securityHeaders();
+  const limit = new RateLimit(settings.RATE_LIMIT_PER_MINUTE);
 
-  constructor(
-    private readonly discovery: DiscoveryService,
-    private readonly cache: ReplyCache,
-    private readonly clock: Clock,
-    private readonly log: Log,
-    @Inject(SETTINGS) private readonly settings: Settings,
-  ) {
-    this.limit = new RateLimit(settings.RATE_LIMIT_PER_MINUTE);
-  }
-
-  before(rest: RequestListener): RequestListener {
-    const routes = findReadRoutes(this.discovery);
-    return (request, response) => {
-      const now = this.clock.now();
-      const time = new Date(now).toISOString();
-      const headers = [...this.security, 'x-request-id', randomUUID(), SERVER_TIME_HEADER, time];
-      const reads = request.method === 'GET' || request.method === 'HEAD';
-      const route = reads ? routes.find(({ pattern }) => pattern.test(request.url!)) : undefined;
-      if (route) return this.answer(route, response, headers, now);
-      setHeaders(response, [...headers, 'cache-control', 'no-store']);
-      rest(request, response);
-    };
-  }
-
-  private answer(route: ReadRoute, response: ServerResponse, headers: string[], now: number): void {
+  function answer(
+    route: ReadRoute,
+    response: ServerResponse,
+    headers: string[],
+    now: number,
+  ): void {
     const url = response.req.url!;
     let reply: EncodedReply;
     try {
-      const wait = this.limit.take(
-        clientAddress(response.req, this.settings.TRUST_PROXY_HOPS),
-        now,
-      );
+      const wait = limit.take(clientAddress(response.req, settings.TRUST_PROXY_HOPS), now);
       if (wait > 0) {
         headers.push('retry-after', String(wait));
         throw new Refusal(429, 'too_many_requests', 'Too many requests. Try again in a minute.');
       }
-      reply = this.cache.replyTo(url, now, () => route.handler(parametersOf(route, url)));
+      reply = cache.replyTo(url, now, () => route.handler(parametersOf(route, url)));
     } catch (error) {
       setHeaders(response, headers);
-      return sendFailure(response, error, this.log, route.path);
+      return sendFailure(response, error, log, route.path);
     }
     send(response, headers, reply);
   }
+
+  return (request, response) => {
+    const now = clock.now();
+    const time = new Date(now).toISOString();
+    const headers = [...security, 'x-request-id', randomUUID(), SERVER_TIME_HEADER, time];
+    const reads = request.method === 'GET' || request.method === 'HEAD';
+    const route = reads ? routes.find(({ pattern }) => pattern.test(request.url!)) : undefined;
+    if (route) return answer(route, response, headers, now);
+    setHeaders(response, [...headers, 'cache-control', 'no-store']);
+    rest(request, response);
+  };
 }

@@ -1,4 +1,4 @@
-import { DiscoveryService, MetadataScanner } from '@nestjs/core';
+import { MetadataScanner, type DiscoveryService } from '@nestjs/core';
 import { PUBLIC_READ, type PublicReadRoute } from './public-read';
 import { Refusal } from './refusal';
 
@@ -9,15 +9,18 @@ export interface ReadRoute extends PublicReadRoute {
   handler: (parameters: Parameters) => unknown;
 }
 
-/** Every handler marked `@PublicRead`, matching paths as Express would. */
+/** The path is matched as Express would: in any case, and with or without a last slash. */
+export function readRoute(route: PublicReadRoute, handler: ReadRoute['handler']): ReadRoute {
+  const source = route.path.replace(/:(\w+)/g, '(?<$1>[^/?]+)');
+  return { ...route, pattern: new RegExp(`^${source}/?(?:\\?|$)`, 'i'), handler };
+}
+
+/** Every handler marked `@PublicRead`. */
 export function findReadRoutes(discovery: DiscoveryService): ReadRoute[] {
   return discovery.getControllers().flatMap(({ instance }) =>
     new MetadataScanner().getAllMethodNames(Object.getPrototypeOf(instance)).flatMap((name) => {
       const route: PublicReadRoute | undefined = Reflect.getMetadata(PUBLIC_READ, instance[name]);
-      if (!route) return [];
-      const source = route.path.replace(/:(\w+)/g, '(?<$1>[^/?]+)');
-      const pattern = new RegExp(`^${source}/?(?:\\?|$)`, 'i');
-      return { ...route, pattern, handler: instance[name].bind(instance) };
+      return route ? readRoute(route, instance[name].bind(instance)) : [];
     }),
   );
 }

@@ -1,6 +1,5 @@
 import { hash } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
-import { Injectable } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
 
 const MAX_CHARS = 32_000_000;
@@ -29,7 +28,6 @@ interface Entry {
 }
 
 /** Replies by address. One is worked out again each second, and encoded again only if it changed. */
-@Injectable()
 export class ReplyCache {
   private generation = 0;
   private readonly entries = new LRUCache<string, Entry>({

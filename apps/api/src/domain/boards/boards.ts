@@ -68,7 +68,7 @@ function plannedVisits(
 function laterVisits(moment: Moment, journey: Journey, dates: string[], since: number): Visit[] {
   const found = plannedVisits(moment, journey, dates, [since, Infinity], LATER_ROWS);
   let date = [dates.at(-1)!, shiftDate(moment.timetable.firstDate, -1)].sort()[1]!;
-  for (let days = 1; days < DAYS_AHEAD && found.length < LATER_ROWS; days += 1) {
+  for (let days = 0; days < DAYS_AHEAD && found.length < LATER_ROWS; days += 1) {
     date = shiftDate(date, 1);
     found.push(...plannedVisits(moment, journey, [date], [since, Infinity], LATER_ROWS));
   }

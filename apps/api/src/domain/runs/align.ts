@@ -61,13 +61,11 @@ function findSlot(free: Slot[], stop: StopReport, stationId: string | undefined)
 }
 
 function addedCall(stop: StopReport, stationId: string, seq: number, delay: number): PlannedCall {
-  const planOf = (event?: TimeReport): number | undefined =>
-    event?.time === undefined
-      ? undefined
-      : (reportedTime({ time: event.planned, delayMs: -(event.delayMs ?? delay) }, event.time) ??
-        event.time);
-  const departure = (planOf(stop.departure) ?? planOf(stop.arrival))!;
-  const arrival = planOf(stop.arrival) ?? departure;
+  const time = timeOf(stop)!;
+  const { planned, delayMs = delay } = (stop.departure?.time ? stop.departure : stop.arrival)!;
+  const departure = reportedTime({ time: planned, delayMs: -delayMs }, time) ?? time;
+  const dwell = time - (reportedTime({ time: stop.arrival?.time }, time) ?? time);
+  const arrival = departure - Math.max(0, dwell);
   const { stopId = stationId } = stop;
   return {
     seq,

@@ -99,7 +99,8 @@ function rememberPassed(calls: Call[], slots: Slot[], news: RunNews): void {
     if (said || !before || ahead) return;
     const leading = firstSaid < 0 || index < firstSaid;
     const settled = before.outcome !== 'unknown';
-    const due = before.liveDeparture !== null && (before.passed || before.liveDeparture <= dueBy);
+    const known = before.skipped || before.liveDeparture !== null;
+    const due = known && (before.passed || leavesAt(before) <= dueBy);
     // A delay for the whole trip can undo a guess that the train had left.
     const guessed = !before.reported && news.delayMs !== undefined && !call.passed;
     const dropped = leading && (settled || (due && !guessed));

@@ -1,11 +1,11 @@
 import { plainText } from '../../domain/alerts/plain-text';
 import type { AlertReport, AlertScope } from '../../domain/runs/reading';
 import type { FeedAlert, FeedText } from './realtime-messages';
-import { millis, present, text, trainKeyOf } from './realtime-trains';
+import { LONG_AGO, millis, present, text, trainKeyOf } from './realtime-trains';
 
 const MAX_SCOPES = 1000;
-/** The year 9999: a later bound cannot be written as a time. */
-const LAST_SECOND = 253_402_214_400;
+/** Feeds write an open bound as a time far off, or as `LONG_AGO`. */
+const FAR_OFF = Date.UTC(2200, 0);
 
 /** The app speaks English, so: English, then unlabelled text, then whatever there is. */
 function wording(given: FeedText | undefined): string {
@@ -26,8 +26,12 @@ function isRailType(routeType = 2): boolean {
   return routeType === 2 || (routeType >= 100 && routeType < 200);
 }
 
-function bound(seconds: number | undefined): number | undefined {
-  return seconds !== undefined && seconds < LAST_SECOND ? millis(seconds) : undefined;
+function periodOf(given: { start?: number; end?: number }): AlertReport['periods'][number] {
+  const [start = LONG_AGO, end = FAR_OFF] = [millis(given.start), millis(given.end)];
+  return present({
+    start: start > LONG_AGO ? start : undefined,
+    end: end < FAR_OFF ? end : undefined,
+  });
 }
 
 /** None for an alert about other modes. It throws for one with no id or no words. */
@@ -58,9 +62,7 @@ export function alertReport(id: string | undefined, alert: FeedAlert, now: numbe
       id: text(id)!,
       text: written,
       spokenText: spoken === written ? undefined : spoken,
-      periods: activePeriod.map(({ start, end }) =>
-        present({ start: millis(start), end: bound(end) }),
-      ),
+      periods: activePeriod.map(periodOf),
       scopes,
       seenAt: now,
     }),

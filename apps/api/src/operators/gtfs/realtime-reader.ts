@@ -2,7 +2,7 @@ import { Reader } from 'protobufjs';
 import type { Reading } from '../../domain/runs/reading';
 import { alertReport } from './realtime-alerts';
 import { decodeMessage, type FeedHeader } from './realtime-messages';
-import { standardRealtime, trainReports, type RealtimeDialect } from './realtime-trains';
+import { LONG_AGO, standardRealtime, trainReports, type RealtimeDialect } from './realtime-trains';
 
 export const MAX_FEED_BYTES = 10_000_000;
 const MAX_ENTITY_BYTES = 200_000;
@@ -47,6 +47,7 @@ export function readFeed(
 ): FeedReading {
   const { header, entities } = splitFeed(bytes);
   const publishedAt = header.timestamp ? header.timestamp * 1000 : now;
+  if (publishedAt < LONG_AGO) throw new Error('It is dated before the year 2000.');
   const reading: FeedReading = {
     at: publishedAt,
     publishedAt,
