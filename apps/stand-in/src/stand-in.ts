@@ -5,9 +5,11 @@ import { createBackend } from '@rail/api/backend';
 import { connectMemory } from '@rail/api/common/database/connections';
 import { readSettings } from '@rail/api/common/settings/settings';
 import { Router } from 'express';
+import { startTicketOffice } from './office/start-office';
 import { controlPage } from './page/page';
 import { railwayControls } from './railway/controls';
 import { startFeedServer } from './railway/feed-server';
+import { ROUTES, TIME_ZONE } from './railway/network';
 import { Simulation } from './railway/simulation';
 import { timetableZip } from './railway/timetable-zip';
 
@@ -23,17 +25,28 @@ export async function startStandIn(env: NodeJS.ProcessEnv): Promise<string> {
   const given = { OPERATOR: 'gtfs', PORT, HOST, CLOCK_START, WEB_DIR, RATE_LIMIT_PER_MINUTE };
   const simulation = new Simulation(readSettings(given).CLOCK_START);
   const { clock } = simulation;
-  const feeds = await startFeedServer(timetableZip(clock.now()), () => simulation.feed());
+  const stations = ROUTES.flatMap(({ places }) => [places[0]!.name, places.at(-1)!.name]);
+  const [feeds, office, database] = await Promise.all([
+    startFeedServer(timetableZip(clock.now()), () => simulation.feed()),
+    startTicketOffice({ clock, timeZone: TIME_ZONE, stations: [...new Set(stations)] }),
+    connectMemory(),
+  ]);
 
   const DATA_DIR = await mkdtemp(join(tmpdir(), 'rail-stand-in-'));
   try {
-    const settings = readSettings({ ...given, ...feeds.env, DATA_DIR, POLL_SECONDS });
+    const settings = readSettings({
+      ...given,
+      ...feeds.env,
+      ...office.env,
+      DATA_DIR,
+      POLL_SECONDS,
+    });
     const backend = await createBackend({
       settings,
       clock,
-      connect: connectMemory,
+      connect: async () => database,
       demo: true,
-      routes: Router().use(controlPage(), railwayControls(simulation)),
+      routes: Router().use(controlPage(), office.routes, railwayControls(simulation)),
     });
     await backend.init();
     await simulation.join(backend);

@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import { OFFICE_PANEL } from '../office/panel';
 import { AGENCY } from '../railway/network';
 import { RAILWAY_PANEL, RAILWAY_SCRIPT, RAILWAY_SCRIPT_PATH } from './railway-panel';
 
@@ -21,6 +22,7 @@ const PAGE = `<!doctype html>
 <style>${STYLE}</style>
 <h1>Stand-in controls</h1>
 <p>${AGENCY} and its ticket office are made up. <a href="/">Open the app</a>.</p>
+${OFFICE_PANEL}
 ${RAILWAY_PANEL}
 </html>`;
 

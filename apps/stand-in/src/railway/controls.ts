@@ -1,6 +1,6 @@
 import { json, Router } from 'express';
-import { ZodValidationException } from 'nestjs-zod';
 import { z } from 'zod';
+import { failures } from '../office/failures';
 import { examplesAmong } from './examples';
 import { MINUTE, type Orders } from './journey';
 import type { Simulation } from './simulation';
@@ -22,9 +22,7 @@ export function railwayControls(simulation: Simulation): Router {
 
   function control<T>(name: string, schema: z.ZodType<T>, act: (body: T) => unknown): void {
     router.post(`/stand-in/${name}`, json(), async (request, response) => {
-      const body = schema.safeParse(request.body);
-      if (!body.success) throw new ZodValidationException(body.error);
-      act(body.data);
+      act(schema.parse(request.body));
       await simulation.publish();
       response.json({ data: state() });
     });
@@ -50,9 +48,10 @@ export function railwayControls(simulation: Simulation): Router {
     simulation.skipAhead(minutes * MINUTE),
   );
 
-  return router.get('/stand-in/examples', (_request, response) => {
+  router.get('/stand-in/examples', (_request, response) => {
     const now = clock.now();
     const examples = examplesAmong(simulation.railway.journeysAt(now), now);
     response.json({ data: { ...examples, ...state() } });
   });
+  return router.use(failures);
 }

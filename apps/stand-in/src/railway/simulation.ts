@@ -1,4 +1,4 @@
-import type { INestApplication } from '@nestjs/common';
+import type { createBackend } from '@rail/api/backend';
 import { Clock } from '@rail/api/common/clock';
 import { DAY_MS } from '@rail/api/domain/timetable/zone';
 import { HistoryService } from '@rail/api/modules/history/history.service';
@@ -38,7 +38,7 @@ export class Simulation {
   }
 
   /** Gives a started backend four weeks of history and its first live reading. */
-  async join(backend: INestApplication): Promise<void> {
+  async join(backend: Awaited<ReturnType<typeof createBackend>>): Promise<void> {
     const timetables = backend.get(TimetableService);
     await timetables.check();
     this.joined = {
