@@ -21,6 +21,8 @@ export function RecoveryScreen(): ReactElement {
 function Steps(): ReactElement {
   const recovery = useRecovery();
   const form = useReceiptForm(recovery.receiptNumber, recovery.lookUp);
+  const { step } = recovery;
+  const anyReady = step.kind === 'imported' && step.tickets.some((t) => t.status === 'Ready');
   return (
     <RecoveryView
       {...recovery}
@@ -28,10 +30,10 @@ function Steps(): ReactElement {
       signedIn={useSignedIn()}
       subscriber={useUnlocked('purchaseRecovery')}
       startOver={() => {
-        if (recovery.step.kind === 'imported') form.clearNumber();
+        if (step.kind === 'imported') form.clearNumber();
         recovery.startOver();
       }}
-      showTickets={() => router.dismissTo('/tickets?show=Ready')}
+      showTickets={() => router.dismissTo(`/tickets?show=${anyReady ? 'Ready' : 'All'}`)}
     />
   );
 }

@@ -1,8 +1,18 @@
 import type { ReactElement } from 'react';
 import { PendingOrderNotice } from '@/features/checkout/components/PendingOrderNotice';
+import { PendingRecoveryNotice } from '@/features/recovery/components/PendingRecoveryNotice';
 import { TicketsScreen } from '@/features/tickets/screen/TicketsScreen';
 
-/** Joined here because checkout imports the ticket store, and so tickets cannot import checkout. */
+/** Joined here because checkout and recovery import the ticket store, so tickets cannot import them. */
 export function TicketsTab(): ReactElement {
-  return <TicketsScreen notices={<PendingOrderNotice />} />;
+  return (
+    <TicketsScreen
+      notices={
+        <>
+          <PendingOrderNotice />
+          <PendingRecoveryNotice />
+        </>
+      }
+    />
+  );
 }
