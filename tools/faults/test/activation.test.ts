@@ -42,6 +42,8 @@ const action = fc.record({
   ),
   killAfter: fc.oneof(fc.constant(Infinity), fc.constant(Infinity), fc.nat(24)),
   diskFailsAt: fc.oneof({ weight: 5, arbitrary: fc.constant(-1) }, fc.nat(8)),
+  /** The worst order: a status read comes back, and only then does a late request arrive. */
+  thenOvertake: fc.boolean(),
   thenWaitMs: fc.constantFrom(0, 0, 2000, 19_000, 20_500, 22_000),
 });
 
@@ -108,7 +110,7 @@ async function playOut(actions) {
     }
   }
 
-  for (const { does, which, faults, killAfter, diskFailsAt, thenWaitMs } of actions) {
+  for (const { does, which, faults, killAfter, diskFailsAt, thenWaitMs, thenOvertake } of actions) {
     await beginSession(rider.token, rider.email);
     wire.faults = [...faults];
     let statements = 0;
@@ -117,6 +119,11 @@ async function playOut(actions) {
     await Promise.allSettled(wire.inFlight);
     expectNoLie();
     rig.clock.advance(thenWaitMs);
+    if (!thenOvertake || wire.late.length === 0) continue;
+    wire.faults = [];
+    await phone.run(deeds.settle);
+    await deeds.lateArrival();
+    expectNoLie();
   }
 
   wire.faults = [];
