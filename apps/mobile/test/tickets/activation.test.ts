@@ -1,0 +1,94 @@
+import { disk, network, secureStore } from '../hardware';
+import { openApp, setOnline } from '../phone';
+import { activationsSent, cards, withRailway } from './railway';
+
+const railway = withRailway();
+
+test('Acceptance check 7: of three tickets, the one that fails stays Ready with its reason', async () => {
+  const tickets = await railway.riderWith({ tickets: 3 });
+  const { operatorTicketId } = tickets[1];
+  await railway.control('faults', { operatorTicketId, fault: 'refuse' });
+  const { screen, tap, fireEvent, waitFor } = openApp(railway.url, '/tickets');
+  await waitFor(() => expect(screen.getAllByRole('checkbox')).toHaveLength(3));
+  screen.getAllByRole('checkbox').forEach((box) => fireEvent.press(box));
+  await tap('Activate 3 tickets');
+
+  await screen.findByText('3 tickets for 3 riders');
+  screen.getByText('This cannot be undone');
+  expect(activationsSent()).toEqual([]);
+  const confirm = screen.getByRole('button', { name: 'Confirm 3 activations' });
+  fireEvent.press(confirm);
+  fireEvent.press(confirm);
+  await screen.findByText('2 of 3 tickets active');
+  expect(await railway.activations(tickets)).toEqual([1, 0, 1]);
+  expect(activationsSent()).toHaveLength(3);
+
+  await tap('Done');
+  expect(await screen.findAllByRole('button', cards('Active'))).toHaveLength(2);
+  screen.getByRole('button', cards('Ready'));
+  screen.getByText(/^Not activated\. \w+/);
+
+  await tap('Activate');
+  await screen.findByText(/^You already have an active ticket for/);
+});
+
+test('an activation whose reply is lost is Checking, also after a restart, until a read settles it', async () => {
+  const tickets = await railway.riderWith({ tickets: 1 });
+  const first = openApp(railway.url, `/activate?ids=${tickets[0].id}`);
+  require('@/services/backend').backend.interceptors.response.use((response) => {
+    if (!response.config.url.endsWith('/activate')) return response;
+    setOnline(false);
+    throw new Error('Network Error');
+  });
+  await first.tap('Confirm activation');
+  await first.screen.findByText('0 active, 1 being checked');
+
+  const { screen } = openApp(railway.url, '/tickets');
+  await screen.findByRole('button', cards('Checking activation'));
+  expect(screen.queryByRole('button', { name: 'Activate' })).toBeNull();
+  setOnline(true);
+  await screen.findByRole('button', cards('Active'));
+  expect(activationsSent()).toHaveLength(1);
+  expect(await railway.activations(tickets)).toEqual([1]);
+});
+
+test('nothing is sent when the office is down, the disk is full or the rider is signed out', async () => {
+  const [ticket] = await railway.riderWith({ tickets: 1 });
+  const { screen, tap } = openApp(railway.url, '/tickets');
+  await tap('Activate');
+  await railway.control('office', { state: 'down' });
+  await tap('Confirm activation');
+  await screen.findByText(/service.* This ticket was not activated\.$/);
+  screen.getByText('Not sent');
+  await railway.control('office', { state: 'up' });
+
+  await tap('Done');
+  await tap('Activate');
+  disk().fails = (sql) => sql.startsWith('INSERT');
+  await tap('Confirm activation');
+  await screen.findByText(/could not write to its storage, so nothing was sent/);
+  disk().fails = () => false;
+
+  secureStore().entries.delete('session-token');
+  const signedOut = openApp(railway.url, `/activate?ids=${ticket.id}`);
+  await signedOut.tap('Sign in to activate');
+  await signedOut.screen.findByRole('heading', { name: 'Sign in' });
+  expect(activationsSent()).toEqual([]);
+});
+
+test('Field case 29: a call that is answered overrides a phone that says it is offline', async () => {
+  await railway.riderWith({ tickets: 1 });
+  const { screen, tap, waitFor } = openApp(railway.url, '/tickets');
+  const activateIs = (disabled) => screen.findByRole('button', { name: 'Activate', disabled });
+  const report = (state) => network().listeners.forEach((listener) => listener(state));
+  await activateIs(false);
+  await waitFor(() => expect(require('@/services/queries').queries.isFetching()).toBe(0));
+
+  report({ isConnected: false });
+  await activateIs(true);
+  report({ isConnected: null, isInternetReachable: false });
+  await activateIs(false);
+  report({ isConnected: false });
+  await tap('Check again');
+  await activateIs(false);
+});
