@@ -1,1 +1,1 @@
-export { LostScreen as default } from '@/features/shell/screen/LostScreen';
+export { RadarScreen as default } from '@/features/radar/screen/RadarScreen';

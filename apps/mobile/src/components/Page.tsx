@@ -84,6 +84,7 @@ export function Page({
               refreshControl={refreshControl}
               contentContainerStyle={[
                 styles.content,
+                styles.tall,
                 { paddingBottom: footer ? space.xl : footRoom },
               ]}
             >
@@ -109,4 +110,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   content: { gap: space.lg, paddingHorizontal: space.xl, paddingTop: space.xs },
+  // Lets a child with `flex`, such as a map, take the room that is left.
+  tall: { flexGrow: 1 },
 });

@@ -1,0 +1,71 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useFootRoom } from '@/components/Page';
+import { Touch } from '@/components/Touch';
+import { useRoles } from '@/theme/roles';
+import { corner, space } from '@/theme/scales';
+
+/** The shares of the screen's height at which the sheet rests. */
+export const RESTS = [0.38, 0.6, 0.88] as const;
+const SNAP_POINTS = RESTS.map((share) => `${share * 100}%`);
+const TALLEST = RESTS.length - 1;
+
+interface StopsSheetProps {
+  screenHeight: number;
+  children: ReactNode;
+}
+
+/** The sheet moves by its handle, dragged or tapped, so that its stops scroll at any height. */
+export function StopsSheet({ screenHeight, children }: StopsSheetProps): ReactElement {
+  const { t } = useTranslation('maps');
+  const { canvas, outline, shadowOverMap } = useRoles();
+  const [rest, setRest] = useState(0);
+  const belowScreen = (RESTS[TALLEST]! - RESTS[rest]!) * screenHeight;
+
+  const handle = useCallback(
+    () => (
+      <Touch
+        aria-label={t(rest === TALLEST ? 'sheet.shrink' : 'sheet.grow')}
+        onPress={() => setRest((rest + 1) % RESTS.length)}
+        style={styles.handle}
+      >
+        <View style={[styles.grip, { backgroundColor: outline }]} />
+      </Touch>
+    ),
+    [t, rest, outline],
+  );
+
+  return (
+    <BottomSheet
+      index={rest}
+      onChange={(index) => setRest(Math.max(0, index))}
+      snapPoints={SNAP_POINTS}
+      animateOnMount={false}
+      enableDynamicSizing={false}
+      enableContentPanningGesture={false}
+      // By default the whole sheet is one slider, which hides its content from a screen reader.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      backgroundComponent={null}
+      handleComponent={handle}
+      style={[styles.sheet, { backgroundColor: canvas[1], boxShadow: shadowOverMap }]}
+    >
+      <ScrollView
+        tabIndex={0}
+        contentContainerStyle={[styles.content, { paddingBottom: useFootRoom() + belowScreen }]}
+      >
+        {children}
+      </ScrollView>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { borderTopLeftRadius: corner.lead, borderTopRightRadius: corner.lead },
+  handle: { alignItems: 'center' },
+  grip: { width: 40, height: 5, borderRadius: corner.pill },
+  content: { gap: space.lg, paddingHorizontal: space.xl },
+});

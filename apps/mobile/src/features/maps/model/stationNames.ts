@@ -1,0 +1,42 @@
+import type { Frame, Spot } from './camera';
+
+export const NAME_SIZE = 11;
+
+/** A generous average for the typeface, since SVG text cannot be measured before it is drawn. */
+const LETTER_WIDTH = NAME_SIZE * 0.6;
+const GAP = 9;
+
+type Named = Spot & { id: string; name: string };
+type Box = Spot & { width: number };
+
+const overlap = (a: Box, b: Box): boolean =>
+  a.x < b.x + b.width + GAP && b.x < a.x + a.width + GAP && Math.abs(a.y - b.y) < NAME_SIZE + 4;
+
+/**
+ * The middle of each station's name: to its right, to its left, or beneath it. A name that would
+ * leave the frame, or cover another name or station, is left out until the rider zooms in.
+ */
+export function placeNames(stations: readonly Named[], frame: Frame): Named[] {
+  const inFrame = ({ x, y, width }: Box): boolean =>
+    x >= 0 && x + width <= frame.width && y >= frame.top && y <= frame.top + frame.height;
+  const visible = stations.filter((station) => inFrame({ ...station, width: 0 }));
+  const placed: (Named & Box)[] = [];
+  for (const station of visible) {
+    const { x, y, name } = station;
+    const width = name.length * LETTER_WIDTH;
+    const covers = (box: Box, other: Spot): boolean =>
+      other.x > box.x && other.x < box.x + width && Math.abs(other.y - box.y) < NAME_SIZE - 1;
+    const free = [
+      { x: x + GAP, y, width },
+      { x: x - GAP - width, y, width },
+      { x: x - width / 2, y: y + NAME_SIZE + 4, width },
+    ].find(
+      (box) =>
+        inFrame(box) &&
+        !placed.some((other) => overlap(box, other)) &&
+        !visible.some((other) => covers(box, other)),
+    );
+    if (free) placed.push({ ...station, ...free });
+  }
+  return placed.map(({ width, ...named }) => ({ ...named, x: named.x + width / 2 }));
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LoadFailure } from '@/components/LoadFailure';
+import { Page } from '@/components/Page';
+import { Waiting } from '@/components/Vacancy';
+import { useRefresh } from '@/features/departures/hooks/useRefresh';
+import { openTrip } from '@/features/departures/openTrip';
+import { Gate } from '@/features/paywall/components/Gate';
+import { refreshInView } from '@/services/replies';
+import { useScreenReader } from '@/services/screenReader';
+import { RadarView } from '../components/RadarView';
+import { useRadar } from '../hooks/useRadar';
+
+const open = (tripId: string): void => openTrip({ tripId });
+
+function Radar(): ReactElement {
+  const { t } = useTranslation('maps');
+  const { sweep, error } = useRadar();
+  const listFirst = useScreenReader();
+  return (
+    // A pull to refresh would take the map's downward drags.
+    <Page title={t('radar.title')} actions={useRefresh().actions}>
+      {sweep ? (
+        <RadarView sweep={sweep} listFirst={listFirst} onOpen={open} />
+      ) : error ? (
+        <LoadFailure title={t('radar.failed')} error={error} onRetry={refreshInView} />
+      ) : (
+        <Waiting label={t('radar.loading')} />
+      )}
+    </Page>
+  );
+}
+
+export function RadarScreen(): ReactElement {
+  const { t } = useTranslation('maps');
+  return (
+    <Gate feature="radar" title={t('radar.title')}>
+      <Radar />
+    </Gate>
+  );
+}
