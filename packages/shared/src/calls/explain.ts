@@ -20,7 +20,7 @@ const stopFacts = z.strictObject({
   added: z.boolean(),
   track: name.nullable(),
   trackPredicted: z.boolean(),
-  /** The stop from which the rider opened the train. */
+  /** The stop that the screen features. */
   highlighted: z.boolean(),
 });
 export type StopFacts = z.infer<typeof stopFacts>;

@@ -1,0 +1,3 @@
+import type { deviceModel as phoneModel } from './deviceModel';
+
+export const deviceModel: typeof phoneModel = () => null;
