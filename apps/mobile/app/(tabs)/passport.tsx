@@ -1,1 +1,1 @@
-export { LostScreen as default } from '@/features/shell/screen/LostScreen';
+export { PassportScreen as default } from '@/features/passport/screen/PassportScreen';
