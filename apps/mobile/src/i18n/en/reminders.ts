@@ -1,1 +1,46 @@
-export const reminders = {} as const;
+export const reminders = {
+  channel: 'Arrival reminders',
+  action: 'Remind me',
+  title: 'Reminders',
+  lead: 'How long before arrival',
+  defaultLead: 'Remind me before arrival',
+  minutes: '{{count}} min',
+  choose: 'Choose a stop',
+  unavailable: 'Not available',
+  noneOpen: 'There is no stop left on this train to be reminded of.',
+  offer: 'Arrives {{arrival}}, reminder at {{time}}',
+  barred: {
+    cancelled: 'This train is cancelled',
+    passed: 'Already passed',
+    skipped: 'The train will not stop here',
+    next: 'This is the next stop',
+    noSetDown: 'Boarding only',
+    tooLate: 'The reminder’s time has already passed',
+  },
+  notSet: 'No reminder was set',
+  whileOpen: 'A reminder’s time follows delays only while the app is open.',
+  denied: {
+    title: 'Notifications are off',
+    text: 'A reminder is a notification, so none was saved. Allow notifications for this app in the system settings, then try again.',
+    row: 'Reminders cannot reach you. Allow them in the system settings.',
+    open: 'Open settings',
+  },
+  exact: {
+    title: 'Allow alarms and reminders',
+    text: 'Android can deliver a reminder late unless this app is allowed in “Alarms & reminders”.',
+  },
+  row: {
+    title: '{{stop}}, train {{number}}',
+    Scheduled: 'Scheduled for {{time}}, {{count}} min before arrival',
+    Fired: 'Was due at {{time}}',
+    Stale: 'Withdrawn. {{reason}}.',
+    cancel: 'Cancel the reminder for {{stop}}',
+    dismiss: 'Dismiss the reminder for {{stop}}',
+  },
+  notification: {
+    title: '{{stop}} is coming up',
+    body: 'Train {{number}} is due at {{time}}, as last known.',
+    withdrawn: 'Reminder withdrawn: {{stop}}',
+    reason: 'Train {{number}}: {{reason}}.',
+  },
+} as const;
