@@ -13,6 +13,7 @@ export const departures = {
     Departed: 'Departed',
     Cancelled: 'Cancelled',
     skipped: 'Not stopping here',
+    presumed: 'Due to have left',
   },
   delay: {
     Late: 'Late {{count}} min',

@@ -38,10 +38,12 @@ export function AlertText({
           ))}
         </Badges>
       )}
-      <Words preset={headline.length > HEADLINE_CHARACTERS ? 'body' : 'bodyStrong'} selectable>
-        {headline}
-      </Words>
-      {body !== '' && <Words selectable>{body}</Words>}
+      <View accessible role="article" aria-label={alert.spokenText} style={styles.alert}>
+        <Words preset={headline.length > HEADLINE_CHARACTERS ? 'body' : 'bodyStrong'} selectable>
+          {headline}
+        </Words>
+        {body !== '' && <Words selectable>{body}</Words>}
+      </View>
       {scope !== '' && (
         <Words preset="caption" soft>
           {scope}

@@ -10,19 +10,21 @@ import { movedTime } from '../model/trainWords';
 
 interface BigTimeProps {
   call: StationCall;
+  /** Shown in place of the departure, at the station where the rider gets off. */
+  arrivesAt?: string;
   countdown: string | undefined;
 }
 
 /** A screen's focus: when the train is expected, and how long that is from now. */
-export function BigTime({ call, countdown }: BigTimeProps): ReactElement {
+export function BigTime({ call, arrivesAt, countdown }: BigTimeProps): ReactElement {
   const { accent } = useRoles();
-  const off = call.skipped || call.status === 'Cancelled';
+  const off = call.status === 'Cancelled';
   return (
     <View style={styles.times}>
       <Words preset="display" figures soft={off} style={off && styles.struck}>
-        {clockText(expectedAt(call))}
+        {clockText(arrivesAt ?? expectedAt(call))}
       </Words>
-      {movedTime(call) && (
+      {!arrivesAt && movedTime(call) && (
         <Words soft figures style={styles.struck}>
           {clockText(call.scheduledAt)}
         </Words>

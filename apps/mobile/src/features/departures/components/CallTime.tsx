@@ -20,7 +20,7 @@ export function CallTime({ call, faded }: CallTimeProps): ReactElement {
   const { tones } = useRoles();
   const moved = movedTime(call);
   const late = moved !== undefined && call.delayMin >= LATE_FROM_MIN;
-  const struck = late || call.skipped || call.status === 'Cancelled';
+  const struck = late || call.status === 'Cancelled';
   return (
     <View style={useCramped() && styles.beside}>
       <Words

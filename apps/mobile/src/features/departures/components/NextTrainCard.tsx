@@ -32,7 +32,7 @@ export function NextTrainCard({ moment, passedOver, ...facts }: NextTrainProps):
   const countdown = countdownLabel(minutesUntil(expectedAt(train), moment, moment.nowMs));
   const title = t(moment.trouble ? 'board.nextKept' : 'board.next');
   const warnings = passedOver.map((other) => {
-    const stopsHere = other.status !== 'Cancelled' && !other.skipped;
+    const stopsHere = other.status !== 'Cancelled';
     const reason =
       stopsHere && toId ? arrivalSkippedLabel(railway.stationName(toId)) : statusLabel(other);
     const time = clockText(other.scheduledAt);

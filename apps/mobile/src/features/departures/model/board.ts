@@ -17,8 +17,8 @@ function expectedMs(train: Departure): number {
   return Date.parse(expectedAt(train));
 }
 
-export function canBeTaken({ status, skipped, arrivalSkipped }: Departure): boolean {
-  return status !== 'Cancelled' && status !== 'Departed' && !skipped && !arrivalSkipped;
+export function canBeTaken({ status, arrivalSkipped }: Departure): boolean {
+  return status !== 'Cancelled' && status !== 'Departed' && !arrivalSkipped;
 }
 
 export function arrangeBoard(reply: BoardReply, standing: Standing, nowMs: number): Board {

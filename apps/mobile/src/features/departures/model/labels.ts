@@ -12,7 +12,7 @@ export interface Label {
   tone: Tone;
 }
 
-export type StatusFacts = Pick<StationCall, 'status' | 'delayMin'> & { skipped?: boolean };
+type StatusFacts = Pick<StationCall, 'status' | 'delayMin'> & Partial<StationCall>;
 
 const TONES: Record<TrainStatus, Tone> = {
   Scheduled: 'neutral',
@@ -28,8 +28,11 @@ export function plainLabel(text: string, tone: Tone): Label {
   return { text, spoken: text, tone };
 }
 
-export function statusLabel({ status, delayMin, skipped }: StatusFacts): Label {
-  if (skipped && status !== 'Cancelled') return plainLabel(t('status.skipped'), 'danger');
+export function statusLabel({ status, delayMin, skipped, estimatedAt }: StatusFacts): Label {
+  if (skipped) return plainLabel(t('status.skipped'), 'danger');
+  // With no word from the operator, that it has left is only the timetable's guess.
+  if (status === 'Departed' && estimatedAt === null)
+    return plainLabel(t('status.presumed'), 'neutral');
   if (status === 'Late' || (status === 'Departed' && delayMin >= LATE_FROM_MIN)) {
     const count = delayMin;
     return {
@@ -44,7 +47,7 @@ export function statusLabel({ status, delayMin, skipped }: StatusFacts): Label {
 /** Null when there is no track to speak of. A predicted one always says so. */
 export function trackLabel(call: StationCall): Label | null {
   const { track, previousTrack } = call;
-  if (track === null || call.skipped || call.status === 'Cancelled') return null;
+  if (track === null) return null;
   if (call.trackPredicted) return plainLabel(t('track.predicted', { track }), 'hint');
   if (previousTrack === null) return plainLabel(t('track.posted', { track }), 'neutral');
   return plainLabel(t('track.changed', { track, previousTrack }), 'warning');

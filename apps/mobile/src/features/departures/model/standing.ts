@@ -44,10 +44,9 @@ export function aged<Call extends StationCall>(call: Call, { feed }: Standing): 
     : { ...call, ...verdict };
 }
 
-/** The estimate, or the timetable's time where there is none or the train will not call. */
+/** The estimate, or the timetable's time where there is none. */
 export function expectedAt(call: StationCall): string {
-  const calls = call.status !== 'Cancelled' && !call.skipped;
-  return (calls && call.estimatedAt) || call.scheduledAt;
+  return call.estimatedAt ?? call.scheduledAt;
 }
 
 /** Whole minutes to `at`, or null when no countdown can be vouched for. */

@@ -7,8 +7,8 @@ import type { Label } from './labels';
 const t = i18next.getFixedT(null, 'departures');
 
 /** `Wed 6 Jan`, for the date that a date or a time begins with. */
-export function dateText(iso: string): string {
-  return format(parseISO(iso.slice(0, 10)), 'EEE d MMM');
+export function dateText(iso: string, pattern = 'EEE d MMM'): string {
+  return format(parseISO(iso.slice(0, 10)), pattern);
 }
 
 /** The day of a time that is not today's. */

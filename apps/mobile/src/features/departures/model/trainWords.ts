@@ -38,7 +38,7 @@ export function arrivalSkippedLabel(station: string): Label {
 }
 
 function labelsOf({ train, railway, toId }: BoardTrain): Label[] {
-  const runs = train.status !== 'Cancelled' && !train.skipped;
+  const runs = train.status !== 'Cancelled';
   return [
     statusLabel(train),
     trackLabel(train),

@@ -1,0 +1,91 @@
+import { lazy, Suspense, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Glyph } from '@/components/Glyph';
+import { Page } from '@/components/Page';
+import { RowGroup } from '@/components/Panel';
+import { Pill } from '@/components/Pill';
+import { Row } from '@/components/Row';
+import { AlertBanner } from '@/features/departures/components/AlertBanner';
+import { Badges, LineBadge } from '@/features/departures/components/Badges';
+import { FreshnessLine } from '@/features/departures/components/FreshnessLine';
+import { useRefresh } from '@/features/departures/hooks/useRefresh';
+import type { Moment } from '@/features/departures/hooks/useStanding';
+import { trainName } from '@/features/departures/model/trainWords';
+import { openPaywall, useUnlocked } from '@/features/paywall/hooks/useUnlocked';
+import type { Railway } from '@/services/railway';
+import { refreshInView } from '@/services/replies';
+import type { Journey } from '../model/journey';
+import { JourneyActions } from './JourneyActions';
+import { StatusCard } from './StatusCard';
+import { Timeline } from './Timeline';
+import { TrackHistory } from './TrackHistory';
+
+const JourneyMapLayout = lazy(() => import('@/features/maps/components/JourneyMapLayout'));
+
+interface JourneyViewProps {
+  journey: Journey;
+  railway: Railway;
+  moment: Moment;
+}
+
+/** A subscriber sees the parts over a map. Anyone else sees the same parts on a plain page. */
+export function JourneyView({ journey, railway, moment }: JourneyViewProps): ReactElement {
+  const { t } = useTranslation('journey');
+  const mapped = useUnlocked('journeyMap');
+  const refresh = useRefresh();
+  const { trip, boarding, alighting, focus } = journey;
+  const title = t('title', { destination: trip.destination });
+  const number = trainName(trip);
+  const trackStop = boarding ?? focus;
+
+  const summary = <StatusCard journey={journey} railway={railway} moment={moment} />;
+  const details = (
+    <>
+      <Badges>
+        <LineBadge line={railway.line(trip.lineId)} />
+        {number && <Pill label={number} />}
+        {trip.extra && <Pill label={t('stop.added')} />}
+      </Badges>
+      <FreshnessLine moment={moment} demo={railway.operator.demo} like={focus.scheduledAt} />
+      <AlertBanner alerts={trip.alerts} railway={railway} />
+      <JourneyActions trip={trip} boardingSeq={boarding?.seq} alightingSeq={alighting?.seq} />
+      <Timeline journey={journey} railway={railway} />
+      <TrackHistory
+        trip={trip}
+        stop={trackStop}
+        station={railway.stationName(trackStop.stationId)}
+      />
+    </>
+  );
+  const plain = (
+    <Page title={title} {...refresh}>
+      {summary}
+      {details}
+      {!mapped && (
+        <RowGroup>
+          <Row
+            icon="map"
+            title={t('map.title')}
+            caption={t('map.locked')}
+            trailing={<Glyph name="lock-closed" size={18} />}
+            onPress={() => openPaywall('journeyMap')}
+          />
+        </RowGroup>
+      )}
+    </Page>
+  );
+  if (!mapped) return plain;
+  return (
+    <Suspense fallback={plain}>
+      <JourneyMapLayout
+        trip={trip}
+        title={title}
+        summary={summary}
+        actions={refresh.actions}
+        onRefresh={refreshInView}
+      >
+        {details}
+      </JourneyMapLayout>
+    </Suspense>
+  );
+}

@@ -1,0 +1,93 @@
+import { clockText } from '@rail/shared/rules/wall-clock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Panel } from '@/components/Panel';
+import { Words } from '@/components/Words';
+import { Badges } from '@/features/departures/components/Badges';
+import { BigTime } from '@/features/departures/components/BigTime';
+import type { Moment } from '@/features/departures/hooks/useStanding';
+import {
+  dotted,
+  plainLabel,
+  sentence,
+  statusLabel,
+  trackLabel,
+} from '@/features/departures/model/labels';
+import { expectedAt, minutesUntil } from '@/features/departures/model/standing';
+import { countdownLabel, otherDayText } from '@/features/departures/model/times';
+import { arrivalSkippedLabel } from '@/features/departures/model/trainWords';
+import type { Railway } from '@/services/railway';
+import { space } from '@/theme/scales';
+import { whereaboutsOf, type Journey } from '../model/journey';
+
+interface StatusCardProps {
+  journey: Journey;
+  railway: Railway;
+  moment: Moment;
+}
+
+/** The time, status and track at the one stop that matters most, and where the train is. */
+export function StatusCard({ journey, railway, moment }: StatusCardProps): ReactElement {
+  const { t } = useTranslation('journey');
+  const { focus, alighting } = journey;
+  const arriving = focus === alighting || !focus.pickUp;
+  const at = arriving ? focus.arrivesAt : expectedAt(focus);
+  const runs = focus.status !== 'Cancelled';
+  const coming = runs && !focus.passed;
+  const countdown = coming ? countdownLabel(minutesUntil(at, moment, moment.nowMs)) : null;
+  const station = railway.stationName(focus.stationId);
+  const place = t(arriving ? 'card.to' : 'card.from', { station });
+  const day = otherDayText(at, moment.nowMs);
+
+  const onward = alighting !== focus && runs ? alighting : undefined;
+  const destination = onward ? railway.stationName(onward.stationId) : '';
+  const arrival =
+    onward?.status !== 'Cancelled' &&
+    onward &&
+    t('card.arrives', { station: destination, time: clockText(onward.arrivesAt) });
+  const labels = [
+    arriving && focus.status === 'Departed' && focus.estimatedAt
+      ? plainLabel(t('card.arrived'), 'neutral')
+      : statusLabel(focus),
+    trackLabel(focus),
+    onward?.skipped ? arrivalSkippedLabel(destination) : null,
+  ].filter((label) => label !== null);
+
+  const where = whereaboutsOf(journey, moment);
+  const progress = t(`where.${where.kind}`, {
+    station: 'stationId' in where ? railway.stationName(where.stationId) : '',
+  });
+  const spoken = labels.map((label) => label.spoken);
+  return (
+    <Panel
+      accessible
+      role="summary"
+      aria-label={sentence(
+        place,
+        day,
+        clockText(at),
+        countdown?.spoken,
+        ...spoken,
+        arrival,
+        progress,
+      )}
+      style={styles.card}
+    >
+      <Words preset="captionStrong" soft>
+        {dotted(place, day)}
+      </Words>
+      <BigTime
+        call={focus}
+        arrivesAt={focus === alighting ? at : undefined}
+        countdown={countdown?.text}
+      />
+      <Badges labels={labels} />
+      <Words preset="caption" soft figures style={styles.foot}>
+        {[arrival, progress].filter(Boolean).join('\n')}
+      </Words>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: space.xs }, foot: { marginTop: space.xs } });
