@@ -6,7 +6,7 @@ const SHELF_LENGTH = { stations: 1, alerts: 1, board: 6, trip: 12 } as const;
 export type Shelf = keyof typeof SHELF_LENGTH;
 
 /** Android cannot read back an entry of more than 2 MB. */
-export const SHELF_CHARACTERS = 500_000;
+const SHELF_CHARACTERS = 500_000;
 
 const shelfEntries = z.array(
   z.object({ id: z.string(), receivedMs: z.number(), json: z.string() }),
@@ -33,11 +33,13 @@ export async function keepReply(
   reply: unknown,
   receivedMs: number,
 ): Promise<void> {
+  const json = JSON.stringify(reply);
+  if (json.length > SHELF_CHARACTERS) return;
   const updated = entriesOf(shelf).then((entries) => {
     let room = SHELF_CHARACTERS;
-    return [{ id, receivedMs, json: JSON.stringify(reply) }, ...entries.filter((e) => e.id !== id)]
+    return [{ id, receivedMs, json }, ...entries.filter((e) => e.id !== id)]
       .slice(0, SHELF_LENGTH[shelf])
-      .filter(({ json }) => (room -= json.length) >= 0);
+      .filter((entry) => (room -= entry.json.length) >= 0);
   });
   shelves.set(shelf, updated);
   // A full disk costs only the offline copy.

@@ -6,7 +6,7 @@ import { keepReply, keptReply, type Shelf } from './keptReplies';
 import { queries } from './queries';
 import { serverNow } from './serverClock';
 
-export const REFRESH_MS = 30_000;
+const REFRESH_MS = 30_000;
 
 /** A public read of the backend. */
 export interface Resource<Reply> {

@@ -1,14 +1,11 @@
 import type { Departure } from '@rail/shared/calls/departures';
-import { dateText } from './times';
+import { clockText } from '@rail/shared/rules/wall-clock';
 
-/** A day's trains under their hours. An hour after midnight says which date it belongs to. */
-export function byHour(trains: Departure[], date: string): { title: string; items: Departure[] }[] {
-  const hours = new Map<string, Departure[]>();
-  for (const train of trains) {
-    const at = train.scheduledAt;
-    const hour = `${at.slice(11, 13)}:00`;
-    const title = at.startsWith(date) ? hour : `${dateText(at)}, ${hour}`;
-    hours.set(title, [...(hours.get(title) ?? []), train]);
-  }
-  return [...hours].map(([title, items]) => ({ title, items }));
+/** One day's trains under their hours. */
+export function byHour(trains: Departure[]): { title: string; items: Departure[] }[] {
+  const hourOf = (train: Departure): string => clockText(train.scheduledAt).replace(/\d\d$/, '00');
+  return [...new Set(trains.map(hourOf))].map((title) => ({
+    title,
+    items: trains.filter((train) => hourOf(train) === title),
+  }));
 }

@@ -26,7 +26,7 @@ function DayTrains({ railway, from, to, day }: Route & { day: DayTimetableReply 
   const earlier = day.departures.length - trains.length;
   return (
     <CardList
-      groups={byHour(trains, day.date)}
+      groups={byHour(trains)}
       keyOf={callKey}
       ListHeaderComponent={
         <View style={styles.head}>

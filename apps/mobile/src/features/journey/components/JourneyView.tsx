@@ -13,7 +13,6 @@ import type { Moment } from '@/features/departures/hooks/useStanding';
 import { trainName } from '@/features/departures/model/trainWords';
 import { openPaywall, useUnlocked } from '@/features/paywall/hooks/useUnlocked';
 import type { Railway } from '@/services/railway';
-import { refreshInView } from '@/services/replies';
 import type { Journey } from '../model/journey';
 import { JourneyActions } from './JourneyActions';
 import { StatusCard } from './StatusCard';
@@ -77,13 +76,7 @@ export function JourneyView({ journey, railway, moment }: JourneyViewProps): Rea
   if (!mapped) return plain;
   return (
     <Suspense fallback={plain}>
-      <JourneyMapLayout
-        trip={trip}
-        title={title}
-        summary={summary}
-        actions={refresh.actions}
-        onRefresh={refreshInView}
-      >
+      <JourneyMapLayout trip={trip} title={title} summary={summary} actions={refresh.actions}>
         {details}
       </JourneyMapLayout>
     </Suspense>

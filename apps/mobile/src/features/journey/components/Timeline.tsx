@@ -8,17 +8,13 @@ import { focusOn } from '@/services/announce';
 import type { Railway } from '@/services/railway';
 import { useRoles } from '@/theme/roles';
 import { space } from '@/theme/scales';
-import type { Journey, TimelineEntry } from '../model/journey';
+import { placeOf, type Journey } from '../model/journey';
 import { Axis } from './Axis';
 import { EvidenceSheet } from './EvidenceSheet';
 import { TimelineRow } from './TimelineRow';
 
 /** A screen reader puts its cursor on a new screen's title first; this waits until it has. */
 const FOCUS_AFTER_MS = 600;
-
-function placeOf(entry: TimelineEntry): { stationId: string; seq: number } {
-  return entry.kind === 'stop' ? entry.stop : entry.hint;
-}
 
 /** Every stop in order. It opens one stop before the rider's, with earlier ones a tap away. */
 export const Timeline = memo(function Timeline({

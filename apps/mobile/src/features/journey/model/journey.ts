@@ -47,18 +47,25 @@ function callAt(stops: TripStop[], { stationId, seq }: RiderEnds): TripStop | un
 }
 
 function timelineOf({ stops, hints }: TripReply, next: TripStop | undefined): TimelineEntry[] {
-  return stops.flatMap((stop, index): TimelineEntry[] => {
-    const until = stops[index + 1]?.seq ?? Infinity;
-    const between = hints.filter(
-      ({ kind, seq }) => kind === 'MayAdd' && seq < until && (index === 0 || seq >= stop.seq),
-    );
-    const hint = hints.find(({ kind, seq }) => kind === 'MaySkip' && seq === stop.seq);
-    const progress = stop.passed ? 'passed' : stop === next ? 'next' : 'upcoming';
-    return [
-      { kind: 'stop', stop, progress, hint },
-      ...between.map((possible) => ({ kind: 'possible' as const, hint: possible })),
-    ];
-  });
+  const official = stops.map((stop): TimelineEntry => ({
+    kind: 'stop',
+    stop,
+    progress: stop.passed ? 'passed' : stop === next ? 'next' : 'upcoming',
+    hint: hints.find(({ kind, seq }) => kind === 'MaySkip' && seq === stop.seq),
+  }));
+  const possible = hints
+    .filter(({ kind }) => kind === 'MayAdd')
+    .map((hint): TimelineEntry => ({ kind: 'possible', hint }));
+  // A possible stop has the `seq` of the stop before it, and so sorts after that one.
+  return [...official, ...possible].sort(
+    (a, b) =>
+      placeOf(a).seq - placeOf(b).seq ||
+      Number(a.kind === 'possible') - Number(b.kind === 'possible'),
+  );
+}
+
+export function placeOf(entry: TimelineEntry): { stationId: string; seq: number } {
+  return entry.kind === 'stop' ? entry.stop : entry.hint;
 }
 
 /** Undefined for a train that has no stop for riders. */

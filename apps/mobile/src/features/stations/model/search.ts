@@ -20,12 +20,22 @@ const SPELLINGS = [
   ['west', 'w'],
 ];
 
+/** Letters whose stroke Unicode does not treat as an accent. */
+const PLAIN_LETTERS: Record<string, string> = {
+  ł: 'l',
+  ø: 'o',
+  đ: 'd',
+  ß: 'ss',
+  æ: 'ae',
+  '&': ' and ',
+};
+
 function wordsOf(text: string): string[] {
   const bare = text
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\p{M}'’]/gu, '')
-    .replace(/&/g, ' and ');
+    .replace(/./g, (letter) => PLAIN_LETTERS[letter] ?? letter);
   return bare.match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 

@@ -1,0 +1,69 @@
+import { entryWords } from '@/features/journey/model/entryWords';
+import { journeyOf, whereaboutsOf } from '@/features/journey/model/journey';
+import { call, LIVE } from './samples';
+
+/** A train over one-letter stations, of which it has passed the first few. */
+function tripOver(stations, passed, { hints = [], status = 'OnTime', ...facts } = {}) {
+  const stops = [...stations].map((stationId, index) =>
+    call({
+      stationId,
+      seq: index + 1,
+      due: index * 10,
+      passed: index < passed,
+      official: true,
+      pickUp: true,
+      setDown: true,
+      ...facts,
+    }),
+  );
+  return { status, stops, hints, position: { lat: 1, lon: 1 } };
+}
+const drawn = ({ entries }) =>
+  entries.map(({ stop, hint }) => stop?.stationId ?? `(${hint.stationId})`).join('');
+
+test('a hint takes its place in the timeline and leaves the official list as it is', () => {
+  const hints = [
+    { kind: 'MaySkip', seq: 3, stationId: 'C' },
+    { kind: 'MayAdd', seq: 2, stationId: 'X' },
+    { kind: 'MayAdd', seq: 0, stationId: 'W' },
+  ];
+  const trip = tripOver('ABCD', 0, { hints });
+  const journey = journeyOf(trip, { stationId: 'X' }, LIVE);
+  expect(drawn(journey)).toBe('(W)AB(X)CD');
+  expect(journey.trip.stops).toEqual(trip.stops);
+  expect(journey.boarding).toBeUndefined();
+  expect(entryWords(journey.entries[journey.opensAt], journey, 'Oak').spoken).toBe(
+    'Oak, May also stop – Unconfirmed, Not an official stop',
+  );
+  expect(entryWords(journey.entries[4], journey, 'Cedar').spoken).toBe(
+    'Cedar, scheduled at 08:20, May skip – Unconfirmed',
+  );
+});
+
+test('the focus is the rider’s station until the train has left it, and then their destination', () => {
+  const focus = (passed, ends) => journeyOf(tripOver('ABCD', passed), ends, LIVE).focus.stationId;
+  expect(focus(1, { stationId: 'B', toId: 'D' })).toBe('B');
+  expect(focus(2, { stationId: 'B', toId: 'D' })).toBe('D');
+  expect(focus(2, { stationId: 'B' })).toBe('B');
+  expect(focus(2, {})).toBe('C');
+  expect(focus(4, {})).toBe('D');
+});
+
+test('on a loop, the detail opens at the visit that was tapped', () => {
+  const journey = journeyOf(tripOver('ABCAB', 0), { stationId: 'A', seq: 4, toId: 'B' }, LIVE);
+  expect([journey.boarding.seq, journey.alighting.seq, journey.opensAt]).toEqual([4, 5, 3]);
+});
+
+test('where the train is says on whose word, and a kept trip has no position and no Boarding', () => {
+  const where = (trip, standing = LIVE) =>
+    whereaboutsOf(journeyOf(trip, {}, standing), standing).kind;
+  const kept = { kept: true, feed: 'Delayed' };
+  expect(where(tripOver('ABC', 0))).toBe('waiting');
+  expect(where(tripOver('ABC', 1))).toBe('seen');
+  expect(where(tripOver('ABC', 1), kept)).toBe('lastSeen');
+  expect(where(tripOver('ABC', 1, { late: null }))).toBe('planned');
+  expect(where(tripOver('ABC', 3))).toBe('finished');
+  expect(where(tripOver('ABC', 0, { cancelled: true, status: 'Cancelled' }))).toBe('cancelled');
+  const boarding = tripOver('ABC', 0, { announcement: 'Boarding', status: 'Boarding' });
+  expect(journeyOf(boarding, {}, kept).trip).toMatchObject({ status: 'OnTime', position: null });
+});

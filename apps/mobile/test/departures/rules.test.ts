@@ -1,0 +1,136 @@
+import fc from 'fast-check';
+import { arrangeBoard, canBeTaken, passedOver } from '@/features/departures/model/board';
+import { byHour } from '@/features/departures/model/hours';
+import { statusLabel } from '@/features/departures/model/labels';
+import { aged, expectedAt, minutesUntil, standingOf } from '@/features/departures/model/standing';
+import { countdownLabel, momentText } from '@/features/departures/model/times';
+import { trainWords } from '@/features/departures/model/trainWords';
+import { at, boardOf, call, LIVE, msAt, railway, train } from './samples';
+
+const anyTrain = fc
+  .record({
+    due: fc.integer({ min: -30, max: 90 }),
+    late: fc.option(fc.integer({ min: 0, max: 40 })),
+    announcement: fc.constantFrom(null, 'Boarding', 'AllAboard'),
+    cancelled: fc.boolean(),
+    arrivalSkipped: fc.boolean(),
+  })
+  .map(train);
+
+/** A board that came at 08:00, as it is shown some minutes later. */
+const anyShowing = fc
+  .record({
+    trains: fc.uniqueArray(anyTrain, { selector: ({ tripId }) => tripId, maxLength: 8 }),
+    feed: fc.constantFrom('Live', 'Delayed'),
+    cutOff: fc.boolean(),
+    minutes: fc.oneof(fc.constant(0), fc.integer({ min: -1500, max: 1500 }), fc.nat(20)),
+  })
+  .map(({ trains, feed, cutOff, minutes }) => {
+    const [reply, nowMs] = [boardOf(trains, { feed }), msAt(minutes)];
+    const standing = standingOf(reply, { receivedMs: msAt(0), cutOff }, nowMs);
+    const board = arrangeBoard(reply, standing, nowMs);
+    const shown = [board.next ?? [], board.soon, board.later, board.past].flat();
+    return {
+      trains,
+      minutes,
+      nowMs,
+      standing,
+      board,
+      shown,
+      current: feed === 'Live' && !cutOff && !minutes,
+    };
+  });
+const holds = (rule) => fc.assert(fc.property(anyShowing, rule), { seed: 2, numRuns: 400 });
+
+test('a kept or stale board never says Boarding and counts no old train down', () =>
+  holds(({ current, shown, standing, nowMs }) => {
+    for (const one of current ? [] : shown) {
+      expect(['Boarding', 'AllAboard']).not.toContain(one.status);
+      if (Date.parse(expectedAt(one)) < nowMs)
+        expect(minutesUntil(expectedAt(one), standing, nowMs)).toBeNull();
+    }
+  }));
+
+test('a board kept for over ten minutes calls no train on time, and forgets no cancellation', () =>
+  holds(({ trains, shown, minutes }) => {
+    const having = (status, list) => list.filter((one) => one.status === status).length;
+    if (Math.abs(minutes) > 10) expect(having('OnTime', shown)).toBe(0);
+    expect(having('Cancelled', shown)).toBe(having('Cancelled', trains));
+  }));
+
+test('every train shows once, rows keep their order, and a current board is left as it came', () =>
+  holds(({ trains, shown, board, current }) => {
+    const ids = (list) => list.map(({ tripId }) => tripId);
+    expect(ids(shown).sort()).toEqual(ids(trains).sort());
+    expect(ids(board.soon)).toEqual(ids(trains).filter((id) => ids(board.soon).includes(id)));
+    if (current) expect(new Set(shown)).toEqual(new Set(trains));
+  }));
+
+test('the focus is the first train that can really be taken', () =>
+  holds(({ board: { next, soon } }) => {
+    if (next)
+      expect(next).toMatchObject({
+        status: expect.not.stringMatching('Cancelled'),
+        arrivalSkipped: false,
+      });
+    for (const other of soon.filter(canBeTaken))
+      expect(expectedAt(other) >= expectedAt(next)).toBe(true);
+  }));
+
+test('the focus names the earlier trains that are of no use', () => {
+  const trains = [
+    train({ due: 2, cancelled: true }),
+    train({ due: 4, late: 30 }),
+    train({ due: 9 }),
+    train({ due: 20, skipped: true }),
+  ];
+  const board = arrangeBoard(boardOf(trains), LIVE, msAt(0));
+  expect(board.next).toBe(trains[2]);
+  expect(passedOver(board)).toEqual([trains[0]]);
+});
+
+test('a long delay outlasts the feed, and a train that nobody saw leave is only due to have left', () => {
+  const old = { kept: true, feed: 'Timetable' };
+  expect(statusLabel(aged(call({ late: 12, announcement: 'Boarding' }), old)).text).toBe(
+    'Late 12 min',
+  );
+  expect(statusLabel(call({ passed: true, late: null })).text).toBe('Due to have left');
+  expect(statusLabel(call({ passed: true, late: 7 })).text).toBe('Departed 7 min late');
+  expect(statusLabel(call({ skipped: true })).text).toBe('Not stopping here');
+});
+
+test('Field case 31: a row is one sentence, and its minutes are spoken as minutes', () => {
+  const hints = [{ stationId: 'B', kind: 'MaySkip' }];
+  const late = train({ late: 11, track: '7', previousTrack: '5', arrivesAt: at(45), hints });
+  expect(trainWords({ train: late, railway, toId: 'B' }).spoken).toBe(
+    '08:10 to Cedar, expected at 08:21, Late by 11 minutes, Track 7, was 5, ' +
+      'May skip Birch – Unconfirmed, arrives at Birch at 08:45, River Line, Train 101',
+  );
+  expect(countdownLabel(minutesUntil(at(11.9), LIVE, msAt(0)))).toEqual({
+    text: '11 min',
+    spoken: 'in 11 minutes',
+  });
+});
+
+test('a train that skips the destination says so and promises no arrival', () => {
+  const words = trainWords({
+    train: train({ arrivesAt: at(45), arrivalSkipped: true }),
+    railway,
+    toId: 'B',
+  });
+  expect(words.arrival).toBeUndefined();
+  expect(words.spoken).toContain('Not stopping at Birch');
+});
+
+test('a stamp carries its date once the operator’s day has changed', () => {
+  expect(momentText(at(0), msAt(959))).toBe('08:00');
+  expect(momentText(at(0), msAt(960))).toBe('Wed 6 Jan, 08:00');
+});
+
+test('the timetable is grouped by the hour on the station clock', () => {
+  const groups = byHour([5, 50, 70].map((due) => train({ due })));
+  expect(groups.map(({ title, items }) => [title, items.length])).toEqual([
+    ['08:00', 2],
+    ['09:00', 1],
+  ]);
+});
