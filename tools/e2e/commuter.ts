@@ -1,0 +1,31 @@
+/** Opens the board of a station, chosen in the picker as a rider would. */
+export async function openBoard(page, station, url = '/') {
+  await page.goto(url);
+  await choose(page, 'From', station);
+}
+
+export async function choose(page, end, station) {
+  await page.getByRole('button', { name: new RegExp(`^${end}: `) }).click();
+  await page.getByLabel('Search stations').fill(station);
+  await page.getByRole('button', { name: new RegExp(`^${station}(,|$)`) }).click();
+}
+
+/** A train's row, or its card when it is the next train. */
+export function rowOf(page, { tripNumber }) {
+  return page.getByRole('button', { name: new RegExp(`Train ${tripNumber}\\b`) });
+}
+
+/** The text that runs past the side of the screen, or is cut short. */
+export function cutOffText(page) {
+  return page
+    .locator('[role=main] [dir=auto]:visible')
+    .evaluateAll((texts) =>
+      texts
+        .filter(
+          (text) =>
+            text.getBoundingClientRect().right > innerWidth ||
+            text.scrollWidth > text.clientWidth + 1,
+        )
+        .map((text) => text.textContent),
+    );
+}

@@ -1,0 +1,187 @@
+import { choose, cutOffText, openBoard, rowOf } from '../commuter';
+import { doubleTextSize, expect, inspect, test } from '../fixtures';
+import { subscribe } from '../rider';
+
+test.use({ serverEnv: { CLOCK_START: '2027-01-06T13:00:00Z' } });
+
+const read = async (server, path) => (await server.http.get(path).expect(200)).body.data;
+const examples = (server) => read(server, '/stand-in/examples');
+const control = (server, name, body) =>
+  server.http.post(`/stand-in/${name}`).send(body).expect(200);
+const button = (page, name) => page.getByRole('button', { name });
+
+test('Acceptance check 1: a starred station is at the top of the picker, also after a restart', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await expect(page.getByRole('heading', { name: 'Choose a station' })).toBeVisible();
+  await expect(page.getByText('Demo data')).toBeVisible();
+  await button(page, 'Find a station').click();
+  await page.getByLabel('Search stations').fill('market street');
+  await button(page, 'Add Market St to favorites').click();
+  await page.getByLabel('Search stations').fill('');
+  const top = button(page, /favorites$/).first();
+  await expect(top).toHaveAccessibleName('Remove Market St from favorites');
+  await page.reload();
+  await expect(top).toHaveAccessibleName('Remove Market St from favorites');
+  await inspect(page, 'station-picker');
+});
+
+test('Acceptance check 2: 15 of 20 runs on track 3 show as Track 3 predicted', async ({
+  page,
+  server,
+}) => {
+  const { predictedTrack: train } = await examples(server);
+  await openBoard(page, train.stationName);
+  await expect(rowOf(page, train)).toContainText('Track 3 predicted');
+  await inspect(page, 'board');
+  await rowOf(page, train).click();
+  await expect(page.getByRole('list', { name: 'Stops' })).toBeVisible();
+  await inspect(page, 'trip');
+  await page.getByText('Track 3: 15 of the last 20').scrollIntoViewIfNeeded();
+  await expect(
+    page.getByRole('list', { name: 'Tracks of the latest runs' }).getByRole('listitem'),
+  ).toHaveCount(10);
+  await inspect(page, 'track-history');
+});
+
+test('Acceptance check 3: a posted track replaces the prediction, and a change is announced', async ({
+  page,
+  server,
+}) => {
+  const { predictedTrack: train } = await examples(server);
+  const post = async (track) => {
+    await control(server, 'tracks', { tripId: train.tripId, stationId: train.stationId, track });
+    await button(page, 'Refresh').click();
+  };
+  await openBoard(page, train.stationName);
+  await expect(rowOf(page, train)).toContainText('Track 3 predicted');
+  await post('5');
+  await expect(rowOf(page, train).getByText('Track 5', { exact: true })).toBeVisible();
+  await expect(rowOf(page, train)).not.toContainText('predicted');
+  await post('7');
+  await expect(rowOf(page, train)).toContainText('Track 7, was 5');
+  await expect(page.locator('body > [aria-live]')).toContainText('Track 7, was 5');
+});
+
+test('Acceptance check 11: a stop skipped on 4 of 5 runs is marked Unconfirmed in an unchanged list', async ({
+  page,
+  server,
+}) => {
+  const { maySkip: train } = await examples(server);
+  const { stops } = await read(server, `/v1/trips/${train.tripId}`);
+  const { stations } = await read(server, '/v1/stations');
+  await page.goto(`/trip/${train.tripId}?stationId=${stops[0].stationId}`);
+  await expect(page.getByLabel(/, scheduled at /)).toContainText(
+    stops.map((stop) => stations.find(({ id }) => id === stop.stationId).name),
+  );
+  await expect(page.getByLabel(/, scheduled at /)).toHaveCount(stops.length);
+  const stop = button(page, new RegExp(`^${train.stationName},`));
+  await expect(stop).toContainText('May skip – Unconfirmed');
+  await stop.click();
+  const sheet = page.getByRole('dialog');
+  await expect(sheet.getByRole('listitem')).toHaveCount(5);
+  await expect(sheet.getByText('Did not stop')).toHaveCount(4);
+  await expect(sheet).toContainText('The operator has not confirmed this');
+  await inspect(page, 'hint-evidence');
+});
+
+test('a train that may also stop is listed apart from the board, and between its official stops', async ({
+  page,
+  server,
+}) => {
+  const { mayAdd: train } = await examples(server);
+  await openBoard(page, train.stationName);
+  const possible = button(
+    page,
+    new RegExp(`^May also stop – Unconfirmed, .* to ${train.destination}`),
+  ).first();
+  await possible.scrollIntoViewIfNeeded();
+  await expect(rowOf(page, train)).toHaveCount(0);
+  await inspect(page, 'may-also-stop');
+  await possible.click();
+  await expect(
+    button(page, `${train.stationName}, May also stop – Unconfirmed, Not an official stop`),
+  ).toBeInViewport();
+  await inspect(page, 'trip-may-also-stop');
+});
+
+test('From and To are remembered and can be swapped, and a pair with no direct train says so', async ({
+  page,
+  server,
+}) => {
+  const { stations } = await read(server, '/v1/stations');
+  await openBoard(page, 'Canal Street');
+  await choose(page, 'To', 'Larkhaven Union');
+  await expect(
+    button(page, /^Next train, .*arrives at Larkhaven Union at \d\d:\d\d/),
+  ).toBeVisible();
+  await button(page, 'Swap From and To').click();
+  await page.reload();
+  await expect(button(page, /^Next train, .*arrives at Canal Street/)).toBeVisible();
+  await inspect(page, 'board-from-to');
+
+  const [from, ...others] = stations.filter(({ lineIds }) => lineIds.length === 1);
+  await choose(page, 'From', from.name);
+  await choose(page, 'To', others.find(({ lineIds }) => lineIds[0] !== from.lineIds[0]).name);
+  await expect(page.getByRole('heading', { name: 'No direct train' })).toBeVisible();
+  await inspect(page, 'no-direct-train');
+  await button(page, 'Show all trains').click();
+  await expect(button(page, /^Next train, /)).toBeVisible();
+});
+
+test('the timetable shows a chosen day, and Recently departed opens with a subscription', async ({
+  page,
+}) => {
+  await openBoard(page, 'Canal Street');
+  await button(page, 'Timetable').click();
+  await expect(button(page, /^Show \d+ earlier trains/)).toBeVisible();
+  await expect(page.getByRole('heading', { level: 2 }).first()).toHaveText('08:00');
+  await inspect(page, 'timetable');
+  await page.getByRole('radio', { name: 'Fri 8 Jan' }).click();
+  await expect(page.getByRole('heading', { level: 2 }).first()).toHaveText('00:00');
+  await button(page, 'Back').click();
+
+  await button(page, 'Recently departed, needs a subscription').click();
+  await subscribe(page);
+  await expect(button(page, /, Departed/).first()).toBeVisible();
+  await inspect(page, 'recently-departed');
+});
+
+test('the last board and trip reopen without the server, stamped, and count nothing down', async ({
+  page,
+  server,
+}) => {
+  const { enRoute: train } = await examples(server);
+  await openBoard(page, train.stationName);
+  await rowOf(page, train).click();
+  await expect(page.getByRole('list', { name: 'Stops' })).toBeVisible();
+  await button(page, 'Back').click();
+
+  await page.route('**/v1/**', (route) => route.abort());
+  await page.reload();
+  await expect(page.getByText('Could not refresh')).toBeVisible();
+  await expect(page.getByText(/^Updated 08:\d\d$/)).toBeVisible();
+  await expect(page.getByText(/^(Boarding|All aboard|Live|Now|\d+ min)$/)).toHaveCount(0);
+  await inspect(page, 'board-offline');
+  await rowOf(page, train).click();
+  await expect(page.getByText(/Next stop, as last known/)).toBeVisible();
+});
+
+test('at 200% text on a narrow screen, in the dark, nothing is cut off', async ({
+  page,
+  server,
+}) => {
+  const { maySkip: train } = await examples(server);
+  await doubleTextSize(page);
+  await page.setViewportSize({ width: 320, height: 844 });
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await openBoard(page, train.stationName);
+  await rowOf(page, train).scrollIntoViewIfNeeded();
+  expect(await cutOffText(page)).toEqual([]);
+  await inspect(page, 'board-large-dark');
+  await rowOf(page, train).click();
+  await page.getByText('May skip – Unconfirmed').scrollIntoViewIfNeeded();
+  expect(await cutOffText(page)).toEqual([]);
+  await inspect(page, 'trip-large-dark');
+});
