@@ -6,7 +6,9 @@ import { CheckoutModule } from './checkout/checkout.module';
 import { PassesModule } from './passes/passes.module';
 import { RecoveriesModule } from './recoveries/recoveries.module';
 import { Sweeper } from './sweeper/sweeper';
+import { TicketingController } from './ticketing.controller';
 import { TicketsModule } from './tickets/tickets.module';
+import { TimetableModule } from './timetable/timetable.module';
 import { VaultModule } from './vault/vault.module';
 
 @Module({
@@ -19,7 +21,9 @@ import { VaultModule } from './vault/vault.module';
     PassesModule,
     CheckoutModule,
     BackupModule,
+    TimetableModule,
   ],
+  controllers: [TicketingController],
   providers: [Sweeper],
 })
 export class TicketingModule {}

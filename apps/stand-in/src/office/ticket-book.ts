@@ -1,10 +1,9 @@
 import { randomBytes } from 'node:crypto';
-import { TZDate } from '@date-fns/tz';
 import type { Clock } from '@rail/api/common/clock';
 import { statusAt } from '@rail/api/domain/tickets/ticket-rules';
+import { isoInZone } from '@rail/api/domain/timetable/zone';
 import type { OfficeTicket, Reading } from '@rail/api/modules/office/office-contract';
 import { issuedTicket } from '@rail/shared/calls/tickets';
-import { format } from 'date-fns';
 import type { Inbox } from '../mail/inbox';
 import { PRODUCTS, type Sale } from './sale';
 
@@ -112,6 +111,6 @@ export class TicketBook {
   }
 
   private local(ms: number): string {
-    return format(new TZDate(ms, this.railway.timeZone), "yyyy-MM-dd'T'HH:mm:ssxxx");
+    return isoInZone(ms, this.railway.timeZone);
   }
 }

@@ -143,6 +143,7 @@ test.each([
   expect(await dataOf(backend.http.get('/v1/ticketing'))).toEqual({
     connected: true,
     wallet: false,
+    localTime: null,
   });
   const there = rider.via(backend);
   expect(await codeOf(there.get(`tickets/${ticket.id}/pass`), 409)).toBe('wallet_unavailable');

@@ -54,5 +54,7 @@ export const ticketingReply = z.object({
   connected: z.boolean(),
   /** False when the deployment has no pass certificate. */
   wallet: z.boolean(),
+  /** The time now, with the operator's UTC offset. Null until a timetable is loaded. */
+  localTime: instant.nullable(),
 });
 export type TicketingReply = z.infer<typeof ticketingReply>;

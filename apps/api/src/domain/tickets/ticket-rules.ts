@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import type { IssuedTicket } from '@rail/shared/calls/tickets';
+import { endOf } from '@rail/shared/rules/ticket-end';
 
 /** A version 8 UUID made from the operator's id alone, so it needs no row or secret to last. */
 export function ticketIdOf(operatorTicketId: string): string {
@@ -8,11 +9,6 @@ export function ticketIdOf(operatorTicketId: string): string {
 }
 
 type Validity = Pick<IssuedTicket, 'status' | 'activeUntil' | 'expiresAt'>;
-
-/** When the ticket stops being valid: its expiry, or the end of its window if that is sooner. */
-export function endOf({ activeUntil, expiresAt }: Validity): string {
-  return activeUntil && Date.parse(activeUntil) < Date.parse(expiresAt) ? activeUntil : expiresAt;
-}
 
 export function statusAt(ticket: Validity, now: number): IssuedTicket['status'] {
   const live = ticket.status === 'Ready' || ticket.status === 'Active';

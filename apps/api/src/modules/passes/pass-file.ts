@@ -1,9 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { TicketReply } from '@rail/shared/calls/tickets';
+import { endOf } from '@rail/shared/rules/ticket-end';
 import { atOffsetOf } from '@rail/shared/rules/wall-clock';
 import { PKPass } from 'passkit-generator';
-import { endOf } from '../../domain/tickets/ticket-rules';
 import type { PassIdentity } from './pass-identity';
 
 const ICONS = join(__dirname, 'pass-assets');

@@ -1,11 +1,10 @@
 import { Controller, Get, HttpCode, Param, Post, StreamableFile } from '@nestjs/common';
 import { ApiOperation, ApiProduces } from '@nestjs/swagger';
-import { passLinkReply, ticketingReply, type TicketingReply } from '@rail/shared/calls/tickets';
+import { passLinkReply } from '@rail/shared/calls/tickets';
 import type { z } from 'zod';
 import { Replies } from '../../common/http/replies';
 import type { Rider } from '../accounts/accounts.service';
 import { Caller, SignedIn } from '../accounts/signed-in';
-import { OfficeClient } from '../office/office-client';
 import { PassesService } from './passes.service';
 
 const PKPASS = {
@@ -15,16 +14,7 @@ const PKPASS = {
 
 @Controller('v1')
 export class PassesController {
-  constructor(
-    private readonly passes: PassesService,
-    private readonly office: OfficeClient,
-  ) {}
-
-  @Get('ticketing')
-  @Replies('Whether this server has tickets and Wallet passes', ticketingReply)
-  offered(): TicketingReply {
-    return { connected: this.office.connected, wallet: this.passes.available };
-  }
+  constructor(private readonly passes: PassesService) {}
 
   @Get('tickets/:id/pass')
   @SignedIn()

@@ -1,0 +1,29 @@
+import { Controller, Get } from '@nestjs/common';
+import { ticketingReply, type TicketingReply } from '@rail/shared/calls/tickets';
+import { Clock } from '../common/clock';
+import { Replies } from '../common/http/replies';
+import { isoInZone } from '../domain/timetable/zone';
+import { OfficeClient } from './office/office-client';
+import { PassesService } from './passes/passes.service';
+import { TimetableService } from './timetable/timetable.service';
+
+@Controller('v1/ticketing')
+export class TicketingController {
+  constructor(
+    private readonly office: OfficeClient,
+    private readonly passes: PassesService,
+    private readonly timetable: TimetableService,
+    private readonly clock: Clock,
+  ) {}
+
+  @Get()
+  @Replies('Whether this server has tickets and Wallet passes', ticketingReply)
+  offered(): TicketingReply {
+    const zone = this.timetable.current?.timeZone;
+    return {
+      connected: this.office.connected,
+      wallet: this.passes.available,
+      localTime: zone ? isoInZone(this.clock.now(), zone) : null,
+    };
+  }
+}
