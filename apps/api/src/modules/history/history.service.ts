@@ -30,6 +30,11 @@ export class HistoryService implements OnModuleDestroy {
     @Inject(SETTINGS) private readonly settings: Settings,
   ) {}
 
+  /** How many runs wait for the database. A crash now would lose their latest changes. */
+  get unsavedRuns(): number {
+    return this.recorder?.unsavedRuns ?? 0;
+  }
+
   record(snapshot: Snapshot): void {
     this.recorderOf(snapshot).observe(snapshot);
     this.look(snapshot);

@@ -36,6 +36,10 @@ export class Recorder {
     private readonly log: Log,
   ) {}
 
+  get unsavedRuns(): number {
+    return this.unsaved.size;
+  }
+
   observe({ timetable, feedAt, liveRuns }: Snapshot): void {
     if (feedAt === null) return;
     for (const record of this.logbook.observe(liveRuns.values(), feedAt, timetable)) {
