@@ -57,7 +57,7 @@ export async function startTicketRig(env = {}) {
   return rig;
 }
 
-function riderOf(backend, email, token) {
+export function riderOf(backend, email, token) {
   const call = (method) => (path, body) =>
     backend.http[method](`/v1/${path}`).auth(token, { type: 'bearer' }).send(body);
   const rider = {

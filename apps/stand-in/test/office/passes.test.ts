@@ -2,6 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { createHash, createPrivateKey } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { PassSigner } from '@rail/api/modules/passes/pass-signer';
 import { HeldClock, scratchFolder } from '@rail/api/test/harness';
 import { unzipSync } from 'fflate';
 import { makePassChain } from '../../src/office/pass-chain';
@@ -159,4 +160,12 @@ test('Field case 33: a certificate that has expired, before or after start, sign
   const late = await rig.anotherBackend({}, { clock });
   expect([await wallet(early), await wallet(late)]).toEqual([false, false]);
   expect(late.logLines.join()).toContain('PASS_CERTIFICATE is valid only from');
+});
+
+test('a pass that cannot be signed fails alone, and passes asked together are not mixed up', async () => {
+  const signer = rig.app.get(PassSigner);
+  await expect(signer.sign(ticket, { certificates: {} })).rejects.toThrow('not signed');
+  const tickets = await rider.buy({ tickets: 3 });
+  const got = await Promise.all(tickets.map(({ id }) => download(rider.get(`tickets/${id}/pass`))));
+  expect(got.map(({ pass }) => pass.serialNumber)).toEqual(tickets.map(({ id }) => id));
 });

@@ -6,6 +6,7 @@ import { issuedTicket } from '@rail/shared/calls/tickets';
 import { z } from 'zod';
 
 export const officeTicket = issuedTicket.omit({ id: true, source: true }).extend({
+  barcodePayload: z.base64().min(1).describe('The barcode’s exact bytes.'),
   revision: z.int32().nonnegative().describe('Rises whenever the office changes the ticket.'),
 });
 export type OfficeTicket = z.infer<typeof officeTicket>;

@@ -7,8 +7,8 @@ import { SETTINGS, type Settings } from '../../common/settings/settings';
 import { Allowances } from '../allowances/allowances';
 import { TicketsService } from '../tickets/tickets.service';
 import { Vault } from '../vault/vault';
-import { signPass } from './pass-file';
 import { readPassIdentity, type PassIdentity } from './pass-identity';
+import { PassSigner } from './pass-signer';
 
 const LINK_MS = 5 * 60_000;
 
@@ -20,6 +20,7 @@ export class PassesService implements OnModuleInit {
 
   constructor(
     private readonly tickets: TicketsService,
+    private readonly signer: PassSigner,
     private readonly allowances: Allowances,
     private readonly vault: Vault,
     private readonly clock: Clock,
@@ -42,14 +43,14 @@ export class PassesService implements OnModuleInit {
     return this.identity !== undefined && this.clock.now() < this.identity.validUntil;
   }
 
-  async file(accountId: string, ticketId: string): Promise<Buffer> {
-    const identity = this.signer();
+  async file(accountId: string, ticketId: string): Promise<Uint8Array> {
+    const identity = this.requireIdentity();
     await this.allowances.spend({ what: 'passes', subject: accountId, most: 30, minutes: 1 });
-    return signPass(await this.tickets.read(accountId, ticketId), identity);
+    return this.signer.sign(await this.tickets.read(accountId, ticketId), identity);
   }
 
   async link(accountId: string, ticketId: string): Promise<{ path: string; expiresAt: string }> {
-    this.signer();
+    this.requireIdentity();
     const ticket = await this.tickets.holding(accountId, ticketId);
     const link: Link = [accountId, ticket.id, this.clock.now() + LINK_MS];
     return {
@@ -59,7 +60,7 @@ export class PassesService implements OnModuleInit {
   }
 
   /** A link works more than once, since a browser may fetch it ahead of the tap. */
-  async fileByLink(sealed: string): Promise<Buffer> {
+  async fileByLink(sealed: string): Promise<Uint8Array> {
     const link = this.openLink(sealed);
     if (!link || this.clock.now() >= link[2]) {
       throw new Refusal(404, 'link_expired', 'This link has expired. Ask the app for a new one.');
@@ -75,7 +76,7 @@ export class PassesService implements OnModuleInit {
     }
   }
 
-  private signer(): PassIdentity {
+  private requireIdentity(): PassIdentity {
     if (this.available) return this.identity!;
     throw new Refusal(409, 'wallet_unavailable', 'Wallet passes are unavailable on this server.');
   }
