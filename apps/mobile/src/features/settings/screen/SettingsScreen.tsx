@@ -8,7 +8,9 @@ import { Row } from '@/components/Row';
 import { SwitchRow } from '@/components/SwitchRow';
 import { AccountRows } from '@/features/account/components/AccountRows';
 import { useBackupStatus } from '@/features/backup/hooks/useBackupStatus';
+import { LocationRow } from '@/features/maps/components/LocationRow';
 import { useEntitlement } from '@/features/paywall/hooks/useUnlocked';
+import { ReminderRows } from '@/features/reminders/components/ReminderRows';
 import { switchDiagnostics } from '@/services/diagnostics';
 import { usePreferences } from '@/services/preferences';
 import { useRailway } from '@/services/railway';
@@ -43,7 +45,9 @@ export function SettingsScreen(): ReactElement {
           onPress={() => router.push('/backup')}
         />
       </RowGroup>
+      <ReminderRows />
       <RowGroup title={t('privacy')}>
+        <LocationRow />
         <SwitchRow
           icon="pulse"
           title={t('diagnostics.title')}
