@@ -8,7 +8,7 @@ jest.mock('react-native-maps', () => {
     default: ({ ref, ...props }) => createElement('GoogleMapView', props),
     Polyline: 'GooglePolyline',
     Marker: (props) => {
-      googleMap().drawings.push(props.testID);
+      googleMap().drawings.push(props);
       return createElement('GoogleMarker', props);
     },
   };

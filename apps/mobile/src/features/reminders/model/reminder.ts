@@ -81,7 +81,7 @@ export function review(held: Reminder, trip: TripReply | undefined, nowMs: numbe
   if (reason) return { kind: 'withdraw', reason };
   // When the feed drops out, the last estimate is still better than the timetable.
   const moved =
-    trip.feed !== 'Timetable' &&
+    stop.estimatedAt !== null &&
     Math.abs(Date.parse(stop.arrivesAt) - Date.parse(held.arrivesAt)) >= MOVES_FROM_MS;
   return moved ? { kind: 'move', arrivesAt: stop.arrivesAt } : { kind: 'keep' };
 }

@@ -1,0 +1,59 @@
+import fc from 'fast-check';
+import { cameraOver, onScreen, riderSpot, steered } from '@/features/maps/model/camera';
+import { mapTrain } from '@/features/maps/model/scene';
+import { placeNames } from '@/features/maps/model/stationNames';
+import { at, msAt } from '../departures/samples';
+
+const frame = { top: 100, width: 390, height: 300 };
+const degrees = (most) => fc.double({ min: -most, max: most, noNaN: true });
+const inFrame = ({ x, y }) => x >= 0 && x <= 390 && y >= 100 && y <= 400;
+const camera = cameraOver([{ lat: 40, lon: -75 }, { lat: 41, lon: -74 }], frame);
+
+test('a fitted map shows every station, also when there is only one', () => {
+  const nearby = fc.record({ lat: degrees(5).map((lat) => lat + 45), lon: degrees(5) });
+  fc.assert(
+    fc.property(fc.array(nearby, { minLength: 1 }), (places) =>
+      places.every((place) => inFrame(onScreen(place, cameraOver(places, frame), frame))),
+    ),
+    { seed: 10 },
+  );
+});
+
+test('the rider’s mark stays in the frame from anywhere, and is a dot only where they are', () => {
+  fc.assert(
+    fc.property(fc.record({ lat: degrees(89), lon: degrees(180) }), (rider) => {
+      const spot = riderSpot(rider, camera, frame);
+      expect(inFrame(spot)).toBe(true);
+      expect(spot.kind).toBe(inFrame(onScreen(rider, camera, frame)) ? 'dot' : 'pointer');
+    }),
+    { seed: 10, examples: [[{ lat: 40.5, lon: -74.5 }]] },
+  );
+});
+
+test('the pointer sits on the side of the rider, and points at them', () => {
+  expect(riderSpot({ lat: 60, lon: -74.5 }, camera, frame)).toMatchObject({ y: expect.closeTo(120), degrees: expect.closeTo(0) });
+  expect(riderSpot({ lat: 40.5, lon: 0 }, camera, frame)).toMatchObject({ x: expect.closeTo(370), degrees: expect.closeTo(90, 1) });
+});
+
+test('a drag moves the map by as much as the finger', () => {
+  const place = { lat: 40.2, lon: -74.1 };
+  const { x, y } = onScreen(place, camera, frame);
+  expect(onScreen(place, steered(camera, { x: 30, y: -12 }, 1), frame)).toEqual({
+    x: expect.closeTo(x + 30),
+    y: expect.closeTo(y - 12),
+  });
+});
+
+test('a train is filled only while its reported fix is under two minutes old', () => {
+  const mark = (source, minutes, delayMin = 0) =>
+    mapTrain({ source, reportedAt: at(0), delayMin }, undefined, msAt(minutes));
+  expect(mark('Reported', 1.9).reported).toBe(true);
+  expect(mark('Reported', 2).reported).toBe(false);
+  expect(mark('Estimated', 0).reported).toBe(false);
+  expect([4, 5].map((late) => mark('Reported', 0, late).lateMin)).toEqual([null, 5]);
+});
+
+test('names that would cover each other are left out, the later ones first', () => {
+  const crowd = [...'ABCDEF'].map((id) => ({ id, name: `Station ${id}`, x: 200, y: 200 }));
+  expect(placeNames(crowd, frame).map(({ id }) => id)).toEqual(['A', 'B', 'C']);
+});
