@@ -1,0 +1,150 @@
+import { doubleTextSize, expect, inspect, test } from '../fixtures';
+import { openAsSubscriber, signIn } from '../rider';
+import { button, openJourney, read, tab } from '../traveller';
+
+test.use({ serverEnv: { CLOCK_START: '2027-01-06T13:02:00Z' } });
+
+const rider = (page) => page.getByRole('img', { name: /^You are/ });
+
+async function openRadar(page) {
+  await openAsSubscriber(page);
+  await tab(page, 'Radar').click();
+  await expect(page.getByTestId(/^train-/).first()).toBeVisible();
+}
+
+/** Every byte that the page has stored: local and session storage, cookies and the database's files. */
+function storedText(page) {
+  return page.evaluate(async () => {
+    const texts = [JSON.stringify([localStorage, sessionStorage, document.cookie])];
+    const folders = [await navigator.storage.getDirectory()];
+    for (const folder of folders) {
+      for await (const entry of folder.values()) {
+        if (entry.kind === 'directory') folders.push(entry);
+        else texts.push(await (await entry.getFile()).text());
+      }
+    }
+    return texts.join();
+  });
+}
+
+test('Acceptance check 10: with location denied the map has no dot, and the question is not repeated', async ({ page, server }) => {
+  const questions = [];
+  await page.exposeFunction('noteQuestion', (call) => questions.push(call));
+  await page.addInitScript(() => {
+    for (const call of ['getCurrentPosition', 'watchPosition']) {
+      navigator.geolocation[call] = (_onFix, onFailure) => {
+        window.noteQuestion(call);
+        onFailure?.({ code: 1, PERMISSION_DENIED: 1 });
+      };
+    }
+  });
+  await openJourney(page, server);
+  await expect.poll(() => questions).toEqual(['getCurrentPosition']);
+  await expect(rider(page)).toHaveCount(0);
+  await inspect(page, 'journey-map');
+  await button(page, 'Show more of the stops').click();
+  await button(page, 'Show more of the stops').click();
+  await expect(button(page, 'Show more of the map')).toBeVisible();
+  await expect(button(page, 'Remind me')).toBeInViewport();
+
+  await openRadar(page);
+  await expect(rider(page)).toHaveCount(0);
+  await tab(page, 'Settings').click();
+  await expect(page.getByText(/^Not allowed\. Maps work without your dot/)).toBeVisible();
+  expect(questions).toHaveLength(1);
+});
+
+test('the radar pans and zooms, shows a delay, and opens a train from the map or the list', async ({ page, server }) => {
+  const { enRoute } = await read(server, '/stand-in/examples');
+  await server.http.post('/stand-in/delays').send({ tripId: enRoute.tripId, minutes: 9 }).expect(200);
+  await openRadar(page);
+  await expect(page.getByTestId(`train-${enRoute.tripId}`)).toContainText(/\+[89] min/);
+  await inspect(page, 'radar');
+
+  // Positions are compared on a station, which a refresh does not move.
+  const station = page.getByTestId('drawn-map').locator('circle').first();
+  const start = await station.boundingBox();
+  const map = await page.getByTestId('drawn-map').boundingBox();
+  await page.mouse.move(map.x + 10, map.y + 30);
+  await page.mouse.down();
+  await page.mouse.move(map.x + 50, map.y + 60, { steps: 4 });
+  await page.mouse.up();
+  await expect.poll(async () => (await station.boundingBox()).x).toBeCloseTo(start.x + 40, 0);
+  await button(page, 'Zoom in').click();
+  await expect.poll(async () => (await station.boundingBox()).y).not.toBeCloseTo(start.y + 30, 0);
+  await inspect(page, 'radar-zoomed');
+  await button(page, 'Fit the map').click();
+  await expect.poll(async () => (await station.boundingBox()).x).toBeCloseTo(start.x, 0);
+
+  await page.getByTestId(/^train-/).last().click();
+  await expect(page.getByRole('list', { name: 'Stops' })).toBeAttached();
+  await button(page, 'Back').click();
+  await page.getByRole('radio', { name: 'List' }).click();
+  await inspect(page, 'radar-list');
+  await button(page, new RegExp(`^Train ${enRoute.tripNumber},.*Late by`)).click();
+  await expect(page).toHaveURL(new RegExp(enRoute.tripId));
+});
+
+test('the radar fits a small dark screen with large text, and says when it is offline', async ({ page }) => {
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await page.setViewportSize({ width: 320, height: 844 });
+  await doubleTextSize(page);
+  await openRadar(page);
+  await inspect(page, 'radar-large-text');
+  await page.context().setOffline(true);
+  await expect(page.getByText('You are offline').filter({ visible: true })).toBeVisible();
+});
+
+test('the rider’s position is drawn, and is in no request or stored byte', async ({ page, context, server }) => {
+  const { stations } = await read(server, '/v1/stations');
+  const far = { latitude: 12.3456789, longitude: -98.7654321 };
+  const near = { latitude: stations[5].lat + 0.02371234, longitude: stations[5].lon + 0.02374321 };
+  const requests = [];
+  context.on('request', (request) => requests.push([request.url(), request.headers(), request.postData()]));
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation(far);
+  await signIn(page, server);
+
+  await openJourney(page, server);
+  await expect(rider(page)).toHaveAccessibleName('You are off the map, this way');
+  await expect(rider(page)).toBeInViewport({ ratio: 0.9 });
+  await inspect(page, 'journey-pointer');
+  await button(page, 'Explain').click();
+  await expect(page.getByText('Cloud', { exact: true })).toBeVisible();
+  await button(page, 'Close').click();
+  await button(page, 'Back').click();
+  await context.setGeolocation(near);
+  await tab(page, 'Radar').click();
+  await expect(rider(page)).toHaveAccessibleName('You are here');
+  await inspect(page, 'radar-dot');
+
+  const trace = JSON.stringify([requests, await storedText(page), server.logLines]);
+  expect(trace).toMatch(/v1\/trains.*kept\.trip/s);
+  for (const degrees of [far, near].flatMap(Object.values)) {
+    expect(trace).not.toContain(Math.abs(degrees).toFixed(8).slice(0, -3));
+  }
+});
+
+test('on every tab, a map and the checkout, the app calls no host but the backend', async ({ page, context, server }) => {
+  const addresses = [];
+  context.on('request', (request) => addresses.push(request.url()));
+  // The page's security policy would stop a call elsewhere before it became a request.
+  await page.exposeFunction('noteBlocked', (address) => addresses.push(address));
+  await page.addInitScript(() =>
+    addEventListener('securitypolicyviolation', ({ blockedURI }) => window.noteBlocked(blockedURI)),
+  );
+  await signIn(page, server);
+  await openJourney(page, server);
+  await button(page, 'Back').click();
+  for (const name of ['Radar', 'Passport', 'Settings', 'Tickets']) {
+    await tab(page, name).click();
+    await expect(page.getByRole('heading', { name, exact: true, level: 1 })).toBeVisible();
+  }
+  await button(page, /^Buy/).first().click();
+  await button(page, 'Open checkout').click();
+  await page.frameLocator('iframe').getByRole('button', { name: 'Pay' }).click();
+  await expect(page.getByText(/tickets? added/)).toBeVisible();
+
+  const origins = addresses.filter((address) => /^(http|ws)/.test(address)).map((address) => new URL(address).origin);
+  expect(new Set(origins)).toEqual(new Set([server.url]));
+});
