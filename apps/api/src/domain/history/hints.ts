@@ -1,13 +1,7 @@
 import type { HintKind, StopChangeHint } from '@rail/shared/calls/history';
 import { isForRiders, leavesAt } from '../runs/progress';
 import type { Call, Run } from '../runs/run';
-import {
-  atStation,
-  outcomeOf,
-  wasSeenRunning,
-  type RecordedStop,
-  type RunRecord,
-} from './run-record';
+import { atStation, outcomeOf, type RecordedStop, type RunRecord } from './run-record';
 
 const RUNS_COUNTED = 5;
 const RUNS_NEEDED = 3;
@@ -45,7 +39,8 @@ function verdictOn(record: RunRecord, stationId: string, kind: HintKind): Verdic
 
 /** The changes that at least 3 of the last 5 runs show. `records` are newest first. */
 export function findPatterns(records: readonly RunRecord[]): StopPattern[] {
-  const counted = records.filter(wasSeenRunning).slice(0, RUNS_COUNTED);
+  // A run that the feed never spoke of has no record, and so is not among the five either.
+  const counted = records.filter(({ cancelled }) => !cancelled).slice(0, RUNS_COUNTED);
   const suspects = counted
     .flatMap(({ stops }) => stops)
     .filter((stop) => outcomeOf(stop) === (stop.listed ? 'skipped' : 'served'));

@@ -62,11 +62,6 @@ export function outcomeOf(stop: RecordedStop): Call['outcome'] {
   return stop.outcome === 'unknown' && stop.toldSkip ? 'skipped' : stop.outcome;
 }
 
-/** False for a cancelled run, and for one that the feed never showed at or past any stop. */
-export function wasSeenRunning(record: RunRecord): boolean {
-  return !record.cancelled && record.stops.some((stop) => outcomeOf(stop) !== 'unknown');
-}
-
 function mergeStops(older: RecordedStop, newer: RecordedStop): RecordedStop {
   return {
     stationId: newer.stationId,

@@ -67,14 +67,15 @@ async function testHints(data: string): Promise<void> {
 }
 
 async function testPositions(data: string): Promise<void> {
-  const { backend, baseline, unplaced } = await scorePositions(data);
-  const [ours, theirs] = [median(backend), median(baseline)];
-  console.log(
-    `Position, against ${backend.length} hidden Caltrain fixes (${unplaced} more unplaced)`,
-  );
-  console.log(`  Median error: ${ours.toFixed(0)} m`);
-  console.log(`  By straight lines on the timetable: ${theirs.toFixed(0)} m`);
-  console.log(`  Ratio: ${(ours / theirs).toFixed(2)}`);
+  console.log('Position: median error against each Caltrain fix, with that fix hidden');
+  for (const given of ['earlier fixes', 'no fixes'] as const) {
+    const { backend, baseline, unplaced } = await scorePositions(data, given);
+    const [ours, theirs] = [median(backend), median(baseline)];
+    console.log(
+      `  Given ${given}: ${ours.toFixed(0)} m, against ${theirs.toFixed(0)} m by the timetable;`,
+      `ratio ${(ours / theirs).toFixed(2)} (${backend.length} fixes, ${unplaced} with no position)`,
+    );
+  }
 }
 
 runProgram(async () => {

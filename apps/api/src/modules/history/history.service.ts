@@ -80,16 +80,16 @@ export class HistoryService implements OnModuleDestroy {
   private async synchronize(): Promise<void> {
     this.queued = false;
     const recorder = this.recorder!;
-    try {
-      await recorder.refreshIfDue(this.clock.now()).finally(() => {
-        this.look(this.latest!.snapshot);
-        this.replies.expire();
-        this.loaded = true;
-      });
-      await recorder.save();
-    } catch (error) {
-      // The next poll tries again.
-      this.log.write('warn', 'history_not_saved', errorFields(error));
+    const now = this.clock.now();
+    // The next poll tries again.
+    const failed = (event: string) => (error: unknown) =>
+      this.log.write('warn', event, errorFields(error));
+    if (recorder.isRefreshDue(now)) {
+      await recorder.refresh(now).catch(failed('history_not_read'));
+      this.look(this.latest!.snapshot);
+      this.replies.expire();
+      this.loaded = true;
     }
+    await recorder.save().catch(failed('history_not_saved'));
   }
 }

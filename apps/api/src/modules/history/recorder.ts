@@ -68,9 +68,12 @@ export class Recorder {
     return changed;
   }
 
-  /** Once a day, reads in what other processes have recorded, and applies the retention. */
-  async refreshIfDue(now: number): Promise<void> {
-    if (now - this.refreshedAt < DAY_MS) return;
+  isRefreshDue(now: number): boolean {
+    return now - this.refreshedAt >= DAY_MS;
+  }
+
+  /** Reads in what other processes have recorded, and applies the retention. */
+  async refresh(now: number): Promise<void> {
     const since = daysBefore(now, MEMORY_DAYS);
     this.logbook.forgetBefore(since);
     for await (const records of this.repository.trains(this.railway, since, RUNS_IN_MEMORY)) {

@@ -46,8 +46,11 @@ async function readSightings(path: string, timetable: Timetable): Promise<Sighti
   });
 }
 
-/** Replays Caltrain's log. At each new fix the backend is told all but that fix, and is scored. */
-export async function scorePositions(data: string, withFix = true): Promise<PositionErrors> {
+/** Replays Caltrain's log. The backend is told each next stop, and is scored at each new fix. */
+export async function scorePositions(
+  data: string,
+  given: 'earlier fixes' | 'no fixes',
+): Promise<PositionErrors> {
   const timetable = await loadTimetable({ source: join(data, 'caltrain/ct_2024-09.zip') });
   const sightings = await readSightings(join(data, 'caltrain/positions_2024-10.csv'), timetable);
   const errors: PositionErrors = { backend: [], baseline: [], unplaced: 0 };
@@ -62,7 +65,7 @@ export async function scorePositions(data: string, withFix = true): Promise<Posi
         currentStopSequence: run.calls.find((call) => call.stopId === stopId)?.seq,
       };
       const fix = known &&
-        withFix && {
+        given === 'earlier fixes' && {
           trip: vehicle.trip,
           position: { latitude: known.lat, longitude: known.lon },
           timestamp: known.at / 1000,

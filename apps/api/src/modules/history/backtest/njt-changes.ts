@@ -1,6 +1,8 @@
 import { createHash } from 'node:crypto';
 import { join } from 'node:path';
+import { HOUR_MS } from '../../../domain/runs/freshness';
 import type { PlannedRun, Timetable } from '../../../domain/timetable/timetable';
+import { serviceDayOrigin } from '../../../domain/timetable/zone';
 import { loadTimetable } from '../../timetable/load-timetable';
 import { simulatedFeed, STYLES, type Journey, type Style } from './simulated-feed';
 import { Replay, type FoundHint } from './replay';
@@ -39,8 +41,8 @@ export class ChangeTrial {
     readonly changes: ReadonlySet<string>,
   ) {}
 
-  /** `everyNth` keeps only a share of the trains that did not change, for a quick trial. */
-  static async load(data: string, everyNth = 1): Promise<ChangeTrial> {
+  /** `hours` keeps only the trains that start between two hours of the day, for a quick trial. */
+  static async load(data: string, hours = { from: 0, until: Infinity }): Promise<ChangeTrial> {
     const load = (file: string): Promise<Timetable> =>
       loadTimetable({ source: join(data, 'njt', file), dialect: 'njt' });
     const [official, newer] = [await load('rail_2023-10.zip'), await load('rail_2025-10.zip')];
@@ -53,13 +55,22 @@ export class ChangeTrial {
       stationId: official.stop(row.stop_id)?.stationId ?? row.stop_id,
     }));
     const actuals = new Map(newer.runsOn(ACTUAL_DATE).map((run) => [run.number, run]));
+    const origin = serviceDayOrigin(OFFICIAL_DATE, official.timeZone);
+    const inHours = ({ calls }: PlannedRun): boolean => {
+      const hour = (calls[0]!.departure - origin) / HOUR_MS;
+      return hour >= hours.from && hour < hours.until;
+    };
     const trains = official
       .runsOn(OFFICIAL_DATE)
-      .filter((plan, at) => at % everyNth === 0 || changes.some((it) => it.number === plan.number))
+      .filter(inHours)
       .flatMap((plan) =>
         actuals.has(plan.number) ? { plan, actual: actuals.get(plan.number)! } : [],
       );
-    return new ChangeTrial(official, trains, new Set(changes.map(labelOf)));
+    const leftOut = official.runsOn(OFFICIAL_DATE).filter((plan) => !inHours(plan));
+    const kept = changes.filter(
+      (change) => !leftOut.some(({ number }) => number === change.number),
+    );
+    return new ChangeTrial(official, trains, new Set(kept.map(labelOf)));
   }
 
   run(style: Style, { days, pollsLost, runsLost }: Conditions): Progress {

@@ -1,0 +1,123 @@
+import fc from 'fast-check';
+import { timetableOf } from '../gtfs-files';
+import { daysAgo, RAILWAY, runsOf, SKIPPED, TODAY, UNSEEN } from './runs';
+
+let timetable, upcoming, finished, adding, outlookAfter;
+beforeAll(async () => {
+  ({ timetable, upcoming, finished, adding, outlookAfter } = runsOf(await timetableOf(RAILWAY)));
+});
+
+/** One past run for each letter, yesterday's first. */
+const pastOf = (letters) =>
+  [...letters].flatMap((letter, index) => {
+    const days = index + 1;
+    return {
+      '.': () => finished(days),
+      s: () => finished(days, { B: SKIPPED }),
+      a: () => adding(finished(days), 'X', 2),
+      '?': () => finished(days, { B: UNSEEN }),
+      c: () => finished(days, { B: SKIPPED }, { cancelled: true }),
+      n: () => finished(days, { A: UNSEEN, B: UNSEEN, C: UNSEEN, D: UNSEEN }),
+      '-': () => [],
+    }[letter]();
+  });
+const hintsAfter = (letters, today = upcoming()) => outlookAfter(pastOf(letters)).hintsFor(today);
+
+test('Acceptance check 11: a stop skipped on 4 of the last 5 runs may be skipped', () => {
+  const outcomes = ['Skipped', 'Skipped', 'Served', 'Skipped', 'Skipped'];
+  expect(hintsAfter('ss.ss.')).toEqual([
+    {
+      tripId: upcoming().id,
+      stationId: 'B',
+      kind: 'MaySkip',
+      seq: 2,
+      evidenceCount: 4,
+      confidence: 0.8,
+      runs: outcomes.map((outcome, index) => ({ date: daysAgo(index + 1), outcome })),
+    },
+  ]);
+});
+
+test('there is a hint exactly when 3 of the last 5 runs that were seen and not cancelled show the change', () => {
+  const letters = fc.string({ unit: fc.constantFrom(...'.ssaa?cn-'), maxLength: 12, size: 'max' });
+  const property = fc.property(letters, (past) => {
+    const five = [...past.replace(/[c-]/g, '').slice(0, 5)];
+    const expected = Object.entries({ MaySkip: 's', MayAdd: 'a' })
+      .map(([kind, letter]) => [kind, five.filter((it) => it === letter).length])
+      .filter(([, count]) => count >= 3);
+    expect(hintsAfter(past).map((hint) => [hint.kind, hint.evidenceCount])).toEqual(expected);
+  });
+  fc.assert(property, { seed: 3, numRuns: 300 });
+});
+
+test('today’s run is not one of the five', () => {
+  const today = finished(0, { B: SKIPPED });
+  expect(outlookAfter(pastOf('ss'), [today]).hintsFor(upcoming())).toEqual([]);
+});
+
+test('the operator’s SKIPPED counts even if the feed went silent before the train got there', () => {
+  const told = (days) => upcoming({ B: { skipped: true } }, { date: daysAgo(days) });
+  expect(outlookAfter([1, 2, 3].map(told)).hintsFor(upcoming())).toHaveLength(1);
+});
+
+test.each([
+  ['the operator confirms the skip', { B: { skipped: true } }, {}],
+  ['the train has served the stop', { B: { passed: true, outcome: 'served' } }, {}],
+  ['the run is cancelled', {}, { cancelled: true }],
+  ['a new edition makes it a staff stop', { B: { pickUp: false, setDown: false } }, {}],
+])('a skip hint goes when %s', (_why, changes, options) => {
+  expect(hintsAfter('sssss', upcoming(changes, options))).toEqual([]);
+});
+
+test('a hint goes when a new edition adopts the change', () => {
+  const today = upcoming();
+  expect(hintsAfter('sssss', { ...today, calls: today.calls.toSpliced(1, 1) })).toEqual([]);
+  expect(hintsAfter('aaaaa', adding(today, 'X', 2, { listed: true, passed: false }))).toEqual([]);
+});
+
+test('a run whose own timetable differed at the stop is no evidence', () => {
+  const listedThen = [1, 2, 3].map((days) => adding(finished(days), 'X', 2, { listed: true }));
+  expect(outlookAfter(listedThen).hintsFor(upcoming())).toEqual([]);
+
+  const unlistedThen = [1, 2, 3].map((days) =>
+    finished(days, { B: { ...SKIPPED, listed: false } }),
+  );
+  expect(outlookAfter(unlistedThen).hintsFor(upcoming())).toEqual([]);
+});
+
+test('a staff stop, and a stop that was announced but not seen served, are no additions', () => {
+  const staff = [1, 2, 3].map((days) => adding(finished(days), 'Y', 2));
+  const unseen = [1, 2, 3].map((days) => adding(finished(days), 'X', 2, UNSEEN));
+  expect(outlookAfter(staff).hintsFor(upcoming())).toEqual([]);
+  expect(outlookAfter(unseen).hintsFor(upcoming())).toEqual([]);
+});
+
+test('an addition has its place between official stops, and goes once today’s facts settle it', () => {
+  expect(hintsAfter('a.a?a')).toMatchObject([{ stationId: 'X', kind: 'MayAdd', seq: 2 }]);
+  expect(hintsAfter('a.a?a')[0].runs.map((run) => run.outcome)).toEqual([
+    'Served',
+    'Skipped',
+    'Served',
+    'Unknown',
+    'Served',
+  ]);
+  expect(hintsAfter('aaa', upcoming({ B: { passed: true } }))).toHaveLength(1);
+  expect(hintsAfter('aaa', upcoming({ C: { passed: true } }))).toEqual([]);
+  expect(hintsAfter('aaa', adding(upcoming(), 'X', 2, { passed: false }))).toEqual([]);
+});
+
+test('an addition before the first stop comes before every official one', () => {
+  const past = [1, 2, 3].map((days) => adding(finished(days), 'W', 0));
+  expect(outlookAfter(past).hintsFor(upcoming())).toMatchObject([{ stationId: 'W', seq: 0 }]);
+});
+
+test('a station lists the trains that may also stop, moved by today’s delay', () => {
+  const at = (time) => Date.parse(`${TODAY}T${time}:00-05:00`);
+  const late = upcoming({ B: { liveDeparture: at('10:30') } });
+  const listed = (live, from, until) =>
+    outlookAfter(pastOf('aaa'), live).mayAlsoStop('X', at(from), at(until));
+  expect(listed([], '09:00', '10:30')).toMatchObject([{ runId: late.id, around: at('10:18') }]);
+  expect(listed([], '10:19', '11:49')).toEqual([]);
+  expect(listed([late], '10:19', '11:49')).toMatchObject([{ around: at('10:38') }]);
+  expect(timetable.runsOn(TODAY)[0].calls).toHaveLength(4);
+});

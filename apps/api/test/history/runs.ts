@@ -1,0 +1,64 @@
+import { Logbook } from '../../src/domain/history/logbook';
+import { SnapshotOutlook } from '../../src/domain/history/snapshot-outlook';
+import { emptySnapshot } from '../../src/domain/runs/advance';
+import { quietCall, quietRun } from '../../src/domain/runs/progress';
+import { shiftDate } from '../../src/domain/timetable/zone';
+
+export const TODAY = '2027-01-29';
+export const daysAgo = (days) => shiftDate(TODAY, -days);
+
+/** Train 101 runs through X, which 103 serves. Y is a staff stop of 101. */
+export const RAILWAY = {
+  trips: [
+    { trip_id: 'T1', trip_short_name: '101', calls: ['A 10:00', 'B 10:10', 'C 10:30', 'D 10:40'] },
+    {
+      trip_id: 'T3',
+      trip_short_name: '103',
+      calls: ['A 10:03', 'X 10:25', ['Y 10:30', { pickup_type: 1, drop_off_type: 1 }], 'D 10:50'],
+    },
+    { trip_id: 'T5', trip_short_name: '105', calls: ['A 11:00', 'W 11:30'] },
+  ],
+};
+
+const SERVED = { passed: true, outcome: 'served' };
+export const SKIPPED = { passed: true, outcome: 'skipped', skipped: true };
+export const UNSEEN = { passed: true, outcome: 'unknown' };
+
+/** Builds runs of a timetable, and the outlook that follows from recording them. */
+export function runsOf(timetable) {
+  const upcoming = (changes = {}, { number = '101', date = TODAY, ...rest } = {}) => {
+    const run = quietRun(timetable.runsOn(date).find((it) => it.number === number));
+    const calls = run.calls.map((call) => ({ ...call, ...changes[call.stationId] }));
+    return { ...run, calls, ...rest };
+  };
+
+  /** A run that served every stop on time, but for `changes` by station. */
+  const finished = (days, changes = {}, options = {}) => {
+    const run = upcoming({}, { date: daysAgo(days), ...options });
+    const calls = run.calls.map((call) => ({
+      ...call,
+      ...SERVED,
+      liveArrival: call.arrival,
+      liveDeparture: call.departure,
+      ...changes[call.stationId],
+    }));
+    return { ...run, calls };
+  };
+
+  /** The run with an unlisted stop put in at `index`, 8 minutes from its neighbour. */
+  const adding = (run, stationId, index, changes = {}) => {
+    const time = run.calls[Math.max(0, index - 1)].departure + (index > 0 ? 480_000 : -480_000);
+    const plan = { ...run.calls[0], seq: index + 0.5, stationId, arrival: time, departure: time };
+    const call = { ...quietCall(plan, false), ...SERVED, liveDeparture: time, ...changes };
+    return { ...run, calls: run.calls.toSpliced(index, 0, call) };
+  };
+
+  const outlookAfter = (past, live = []) => {
+    const logbook = new Logbook();
+    logbook.observe([...past, ...live], 1, timetable);
+    const liveRuns = new Map(live.map((run) => [run.id, run]));
+    return new SnapshotOutlook({ ...emptySnapshot(timetable), liveRuns }, logbook);
+  };
+
+  return { timetable, upcoming, finished, adding, outlookAfter };
+}
