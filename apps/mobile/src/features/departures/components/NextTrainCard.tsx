@@ -40,7 +40,7 @@ export function NextTrainCard({ moment, passedOver, ...facts }: NextTrainProps):
   });
   return (
     <Touch
-      aria-label={sentence(title, countdown?.spoken, spoken, ...warnings)}
+      sentence={sentence(title, countdown?.spoken, spoken, ...warnings)}
       onPress={() => openTrip(train, toId)}
     >
       <Panel style={styles.card}>

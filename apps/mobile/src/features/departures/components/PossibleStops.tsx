@@ -28,7 +28,7 @@ export function PossibleStops({ stops }: { stops: PossibleStop[] }): ReactElemen
         return (
           <Touch
             key={stop.tripId}
-            aria-label={sentence(badge, train, evidence)}
+            sentence={sentence(badge, train, evidence)}
             onPress={() => openTrip(stop)}
             style={styles.row}
           >

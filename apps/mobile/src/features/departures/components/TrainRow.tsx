@@ -16,7 +16,7 @@ function PlainTrainRow(facts: BoardTrain): ReactElement {
   const { labels, arrival, spoken } = trainWords(facts);
   const line = railway.line(train.lineId);
   return (
-    <Touch aria-label={spoken} onPress={() => openTrip(train, toId)} style={styles.row}>
+    <Touch sentence={spoken} onPress={() => openTrip(train, toId)} style={styles.row}>
       <View style={[styles.stripe, { backgroundColor: line?.color }]} />
       <View style={[styles.body, !useCramped() && styles.beside]}>
         <CallTime call={train} />

@@ -73,7 +73,7 @@ export function TimelineRow({
     <View role="listitem">
       <Touch
         ref={ref}
-        aria-label={spoken}
+        sentence={spoken}
         accessibilityHint={t('hint.open')}
         onPress={() => onEvidence(hint)}
         style={look}
