@@ -23,7 +23,7 @@ function page(content: string): string {
   return `<!doctype html><html lang="en"><meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>Sample checkout</title><style>${STYLE}</style>
-<main><h1>Sample checkout</h1>${content}</main></html>`;
+<main aria-label="Sample checkout"><h1>Sample checkout</h1>${content}</main></html>`;
 }
 
 function choice(label: string, name: string, options: [string, string][], chosen = 0): string {
