@@ -7,22 +7,19 @@ import { startTicketOffice } from '../../src/office/start-office';
 import { saleRequest } from '../../src/office/sale';
 import { timetableZip } from '../../src/railway/timetable-zip';
 import { launchServer } from '../launch';
+import { describeWithPostgres, startPostgres } from '../postgres';
 import { dataOf, riderOf } from '../ticket-rig';
 
-const { TEST_DATABASE_URL } = process.env;
-if (!TEST_DATABASE_URL) {
-  process.stderr.write('Skipped, because TEST_DATABASE_URL is not set: tickets on PostgreSQL\n');
-}
-
-(TEST_DATABASE_URL ? describe : describe.skip)('two processes on one PostgreSQL', () => {
-  let office, servers, riders, tickets;
+describeWithPostgres('two processes on one PostgreSQL', () => {
+  let postgres, office, servers, riders, tickets;
 
   beforeAll(async () => {
+    postgres = await startPostgres();
     const stations = ['Alder', 'Birch'];
     office = await startTicketOffice({ clock: new Clock(), timeZone: 'UTC', stations });
     const GTFS_SOURCE = join(scratchFolder(), 'timetable.zip');
     writeFileSync(GTFS_SOURCE, timetableZip(Date.now()));
-    const env = { ...office.env, OPERATOR: 'gtfs', GTFS_SOURCE, DATABASE_URL: TEST_DATABASE_URL };
+    const env = { ...office.env, OPERATOR: 'gtfs', GTFS_SOURCE, DATABASE_URL: postgres.url };
     servers = await Promise.all([launchServer(env), launchServer(env)]);
 
     const email = `${randomUUID()}@example.com`;
@@ -33,7 +30,10 @@ if (!TEST_DATABASE_URL) {
     office.sample.book.sell(saleRequest.parse({ email, tickets: 21 }));
     [{ tickets }] = await race((rider) => dataOf(rider.get('tickets/import')));
   });
-  afterAll(() => Promise.all([...servers.map((server) => server.stop()), office.close()]));
+  afterAll(async () => {
+    await Promise.all([...(servers ?? []).map((server) => server.stop()), office?.close()]);
+    postgres?.stop();
+  });
 
   const race = (call) => Promise.all([...riders, ...riders].map(call));
 
