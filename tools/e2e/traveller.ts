@@ -9,8 +9,11 @@ export const read = async (server, path) => (await server.http.get(path).expect(
 /** Opens the stand-in's train that is under way, as a subscriber, and gives its example. */
 export async function openJourney(page, server) {
   const { enRoute } = await read(server, '/stand-in/examples');
+  const { stops } = await read(server, `/v1/trips/${enRoute.tripId}`);
+  const { stations } = await read(server, '/v1/stations');
+  const lastBoarding = stops.findLast(({ pickUp }) => pickUp);
   await openAsSubscriber(page);
-  await choose(page, 'From', enRoute.stationName);
+  await choose(page, 'From', stations.find(({ id }) => id === lastBoarding.stationId).name);
   await rowOf(page, enRoute).click();
   await expect(page.getByTestId(`train-${enRoute.tripId}`)).toBeAttached();
   return enRoute;

@@ -27,7 +27,7 @@ test('Acceptance check 10: with location denied the map has no dot, and the ques
   const { screen, tap } = await openRadar();
   expect(screen.queryByLabelText(/^You are/, ON_MAP)).toBeNull();
   await tap('Settings', 'tab');
-  await tap(/^Location.*Not allowed/);
+  await tap(/^Not allowed/);
   expect(require('react-native').Linking.openSettings).toHaveBeenCalled();
   expect(gps().questions).toBe(1);
 });

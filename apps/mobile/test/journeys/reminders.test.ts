@@ -16,7 +16,7 @@ async function openSheet() {
   return app;
 }
 
-const chooseStop = (app) => app.tap(new RegExp(`^${railway.examples.enRoute.stationName}.*reminder at`));
+const chooseStop = (app) => app.tap(railway.examples.enRoute.stationName);
 
 async function withReminder() {
   const app = await openSheet();
