@@ -14,7 +14,11 @@ test('the app names no host but the backend’s', () => {
 });
 
 test('the only ways out of the app are the backend’s client and the checkout’s web view', () => {
-  expect(filesWith(/\bfetch\(|XMLHttpRequest|WebSocket|sendBeacon|downloadFile|PushToken/)).toEqual([]);
+  expect(filesWith(/\bfetch\(|XMLHttpRequest|WebSocket|sendBeacon|downloadFile|PushToken/)).toEqual(
+    [],
+  );
   expect(filesWith(/^import axios/m)).toEqual(['services/backend.ts']);
-  expect(filesWith(/'react-native-webview'/)).toEqual(['features/checkout/components/CheckoutPage.tsx']);
+  expect(filesWith(/'react-native-webview'/)).toEqual([
+    'features/checkout/components/CheckoutPage.tsx',
+  ]);
 });

@@ -21,7 +21,10 @@ function notificationCentre(page, permission) {
   }, permission);
 }
 
-test('Acceptance check 4: a reminder for a future stop is Scheduled, and comes 5 minutes before arrival', async ({ page, server }) => {
+test('Acceptance check 4: a reminder for a future stop is Scheduled, and comes 5 minutes before arrival', async ({
+  page,
+  server,
+}) => {
   await notificationCentre(page, 'granted');
   await page.clock.install();
   const train = await openJourney(page, server);
@@ -44,7 +47,10 @@ test('Acceptance check 4: a reminder for a future stop is Scheduled, and comes 5
   expect(await page.evaluate('shown')).toEqual([`${train.stationName} is coming up`]);
 });
 
-test('Acceptance check 5: a stop that is already passed is disabled, and says why', async ({ page, server }) => {
+test('Acceptance check 5: a stop that is already passed is disabled, and says why', async ({
+  page,
+  server,
+}) => {
   await notificationCentre(page, 'denied');
   const train = await openJourney(page, server);
   const { stations } = await read(server, '/v1/stations');
@@ -58,7 +64,10 @@ test('Acceptance check 5: a stop that is already passed is disabled, and says wh
   expect(await savedReminders(page)).toEqual([]);
 });
 
-test('Acceptance check 12: offline with no on-device model, the explanation is unavailable', async ({ page, server }) => {
+test('Acceptance check 12: offline with no on-device model, the explanation is unavailable', async ({
+  page,
+  server,
+}) => {
   await openJourney(page, server);
   await page.context().setOffline(true);
   await button(page, 'Explain').click();
@@ -81,29 +90,36 @@ test('with large text a journey is one page, whose actions all fit', async ({ pa
   await inspect(page, 'remind-large-text');
 });
 
-  test('a tracked ride enters the passport on arrival, and can be deleted', async ({ page, server }) => {
-    await page.emulateMedia({ colorScheme: 'dark' });
-    const train = await openJourney(page, server);
-    await inspect(page, 'journey-map-dark');
-    await button(page, 'I’m on this train').click();
-    await button(page, /Change where you boarded/).click();
-    await page.getByRole('dialog').getByRole('button', { name: /\d\d:\d\d/ }).first().click();
-    await inspect(page, 'ride-dark');
-    await page.getByRole('dialog').getByRole('button', { name: train.stationName }).click();
-    await button(page, 'Back').click();
-    await tab(page, 'Passport').click();
-    await expect(page.getByText(`Riding to ${train.stationName}`)).toBeVisible();
-    await expect(page.getByText(/recorded runs$/).first()).toBeVisible();
-    await inspect(page, 'passport-empty-dark');
+test('a tracked ride enters the passport on arrival, and can be deleted', async ({
+  page,
+  server,
+}) => {
+  await page.emulateMedia({ colorScheme: 'dark' });
+  const train = await openJourney(page, server);
+  await inspect(page, 'journey-map-dark');
+  await button(page, 'I’m on this train').click();
+  await button(page, /Change where you boarded/).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /\d\d:\d\d/ })
+    .first()
+    .click();
+  await inspect(page, 'ride-dark');
+  await page.getByRole('dialog').getByRole('button', { name: train.stationName }).click();
+  await button(page, 'Back').click();
+  await tab(page, 'Passport').click();
+  await expect(page.getByText(`Riding to ${train.stationName}`)).toBeVisible();
+  await expect(page.getByText(/recorded runs$/).first()).toBeVisible();
+  await inspect(page, 'passport-empty-dark');
 
-    await server.http.post('/stand-in/clock').send({ minutes: 60 }).expect(200);
-    await page.reload();
-    await button(page, /^Subscribe$/).click();
-    await expect(page.getByText('1 completed ride')).toBeVisible();
-    await page.emulateMedia({ colorScheme: 'light' });
-    await inspect(page, 'passport');
-    await button(page, /^Delete the ride/).click();
-    await inspect(page, 'passport-delete');
-    await button(page, 'Delete ride').click();
-    await expect(page.getByText('No rides yet')).toBeVisible();
-  });
+  await server.http.post('/stand-in/clock').send({ minutes: 60 }).expect(200);
+  await page.reload();
+  await button(page, /^Subscribe$/).click();
+  await expect(page.getByText('1 completed ride')).toBeVisible();
+  await page.emulateMedia({ colorScheme: 'light' });
+  await inspect(page, 'passport');
+  await button(page, /^Delete the ride/).click();
+  await inspect(page, 'passport-delete');
+  await button(page, 'Delete ride').click();
+  await expect(page.getByText('No rides yet')).toBeVisible();
+});

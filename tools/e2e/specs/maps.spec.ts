@@ -27,7 +27,10 @@ function storedText(page) {
   });
 }
 
-test('Acceptance check 10: with location denied the map has no dot, and the question is not repeated', async ({ page, server }) => {
+test('Acceptance check 10: with location denied the map has no dot, and the question is not repeated', async ({
+  page,
+  server,
+}) => {
   const questions = [];
   await page.exposeFunction('noteQuestion', (call) => questions.push(call));
   await page.addInitScript(() => {
@@ -54,9 +57,15 @@ test('Acceptance check 10: with location denied the map has no dot, and the ques
   expect(questions).toHaveLength(1);
 });
 
-test('the radar pans and zooms, shows a delay, and opens a train from the map or the list', async ({ page, server }) => {
+test('the radar pans and zooms, shows a delay, and opens a train from the map or the list', async ({
+  page,
+  server,
+}) => {
   const { enRoute } = await read(server, '/stand-in/examples');
-  await server.http.post('/stand-in/delays').send({ tripId: enRoute.tripId, minutes: 9 }).expect(200);
+  await server.http
+    .post('/stand-in/delays')
+    .send({ tripId: enRoute.tripId, minutes: 9 })
+    .expect(200);
   await openRadar(page);
   await expect(page.getByTestId(`train-${enRoute.tripId}`)).toContainText(/\+[89] min/);
   await inspect(page, 'radar');
@@ -76,7 +85,10 @@ test('the radar pans and zooms, shows a delay, and opens a train from the map or
   await button(page, 'Fit the map').click();
   await expect.poll(async () => (await station.boundingBox()).x).toBeCloseTo(start.x, 0);
 
-  await page.getByTestId(/^train-/).last().click();
+  await page
+    .getByTestId(/^train-/)
+    .last()
+    .click();
   await expect(page.getByRole('list', { name: 'Stops' })).toBeAttached();
   await button(page, 'Back').click();
   await page.getByRole('radio', { name: 'List' }).click();
@@ -85,7 +97,9 @@ test('the radar pans and zooms, shows a delay, and opens a train from the map or
   await expect(page).toHaveURL(new RegExp(enRoute.tripId));
 });
 
-test('the radar fits a small dark screen with large text, and says when it is offline', async ({ page }) => {
+test('the radar fits a small dark screen with large text, and says when it is offline', async ({
+  page,
+}) => {
   await page.emulateMedia({ colorScheme: 'dark' });
   await page.setViewportSize({ width: 320, height: 844 });
   await doubleTextSize(page);
@@ -95,12 +109,18 @@ test('the radar fits a small dark screen with large text, and says when it is of
   await expect(page.getByText('You are offline').filter({ visible: true })).toBeVisible();
 });
 
-test('the rider’s position is drawn, and is in no request or stored byte', async ({ page, context, server }) => {
+test('the rider’s position is drawn, and is in no request or stored byte', async ({
+  page,
+  context,
+  server,
+}) => {
   const { stations } = await read(server, '/v1/stations');
   const far = { latitude: 12.3456789, longitude: -98.7654321 };
   const near = { latitude: stations[5].lat + 0.02371234, longitude: stations[5].lon + 0.02374321 };
   const requests = [];
-  context.on('request', (request) => requests.push([request.url(), request.headers(), request.postData()]));
+  context.on('request', (request) =>
+    requests.push([request.url(), request.headers(), request.postData()]),
+  );
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation(far);
   await signIn(page, server);
@@ -125,7 +145,11 @@ test('the rider’s position is drawn, and is in no request or stored byte', asy
   }
 });
 
-test('on every tab, a map and the checkout, the app calls no host but the backend', async ({ page, context, server }) => {
+test('on every tab, a map and the checkout, the app calls no host but the backend', async ({
+  page,
+  context,
+  server,
+}) => {
   const addresses = [];
   context.on('request', (request) => addresses.push(request.url()));
   // The page's security policy would stop a call elsewhere before it became a request.
@@ -145,6 +169,8 @@ test('on every tab, a map and the checkout, the app calls no host but the backen
   await page.frameLocator('iframe').getByRole('button', { name: 'Pay' }).click();
   await expect(page.getByText(/tickets? added/)).toBeVisible();
 
-  const origins = addresses.filter((address) => /^(http|ws)/.test(address)).map((address) => new URL(address).origin);
+  const origins = addresses
+    .filter((address) => /^(http|ws)/.test(address))
+    .map((address) => new URL(address).origin);
   expect(new Set(origins)).toEqual(new Set([server.url]));
 });

@@ -10,9 +10,13 @@ const explainCalls = () => network().requests.filter(({ url }) => url === '/v1/e
 
 /** Gives the running app Apple's model, which always answers the same. */
 function modelSays(text) {
-  jest.spyOn(require('react-native').TurboModuleRegistry, 'get').mockImplementation((name) =>
-    name === 'NativeAppleLLM' ? { isAvailable: () => true, generateText: async () => [{ type: 'text', text }] } : null,
-  );
+  jest
+    .spyOn(require('react-native').TurboModuleRegistry, 'get')
+    .mockImplementation((name) =>
+      name === 'NativeAppleLLM'
+        ? { isAvailable: () => true, generateText: async () => [{ type: 'text', text }] }
+        : null,
+    );
 }
 
 test('Acceptance check 12: offline with no on-device model, the explanation is unavailable', async () => {
@@ -42,7 +46,9 @@ test('the on-device model answers offline, and an answer that strays from the fa
   const { hints } = await railway.read(`/v1/trips/${tripId}`);
   const { stations } = await railway.read('/v1/stations');
   const hinted = hints.map(({ stationId }) => stations.find(({ id }) => id === stationId).name);
-  const answer = ['It is on its way.', ...hinted.map((name) => `${name} is unconfirmed.`)].join(' ');
+  const answer = ['It is on its way.', ...hinted.map((name) => `${name} is unconfirmed.`)].join(
+    ' ',
+  );
   const { screen, tap } = await openJourney(railway, { tripId });
   modelSays(answer);
   setOnline(false);

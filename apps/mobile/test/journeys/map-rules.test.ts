@@ -7,7 +7,13 @@ import { at, msAt } from '../departures/samples';
 const frame = { top: 100, width: 390, height: 300 };
 const degrees = (most) => fc.double({ min: -most, max: most, noNaN: true });
 const inFrame = ({ x, y }) => x >= 0 && x <= 390 && y >= 100 && y <= 400;
-const camera = cameraOver([{ lat: 40, lon: -75 }, { lat: 41, lon: -74 }], frame);
+const camera = cameraOver(
+  [
+    { lat: 40, lon: -75 },
+    { lat: 41, lon: -74 },
+  ],
+  frame,
+);
 
 test('a fitted map shows every station, also when there is only one', () => {
   const nearby = fc.record({ lat: degrees(5).map((lat) => lat + 45), lon: degrees(5) });
@@ -31,8 +37,14 @@ test('the rider’s mark stays in the frame from anywhere, and is a dot only whe
 });
 
 test('the pointer sits on the side of the rider, and points at them', () => {
-  expect(riderSpot({ lat: 60, lon: -74.5 }, camera, frame)).toMatchObject({ y: expect.closeTo(120), degrees: expect.closeTo(0) });
-  expect(riderSpot({ lat: 40.5, lon: 0 }, camera, frame)).toMatchObject({ x: expect.closeTo(370), degrees: expect.closeTo(90, 1) });
+  expect(riderSpot({ lat: 60, lon: -74.5 }, camera, frame)).toMatchObject({
+    y: expect.closeTo(120),
+    degrees: expect.closeTo(0),
+  });
+  expect(riderSpot({ lat: 40.5, lon: 0 }, camera, frame)).toMatchObject({
+    x: expect.closeTo(370),
+    degrees: expect.closeTo(90, 1),
+  });
 });
 
 test('a drag moves the map by as much as the finger', () => {

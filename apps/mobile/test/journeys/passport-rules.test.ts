@@ -10,7 +10,10 @@ const stations = [
   { id: 'D', name: 'Damson', lineIds: ['R'] },
 ];
 const ticket = (id, minute, origin = 'ST ALDER', destination = 'Damson', status = 'Active') =>
-  ticketRide({ id, origin, destination, status, activatedAt: minute === null ? null : at(minute) }, stations);
+  ticketRide(
+    { id, origin, destination, status, activatedAt: minute === null ? null : at(minute) },
+    stations,
+  );
 
 const { stops } = sampleTrip();
 const riding = boarded('ride', sampleTrip(), stops[0], stops[3]);
@@ -18,8 +21,15 @@ const tracked = followed(riding, sampleTrip({ passed: 4 }), msAt(31));
 
 test('a tracked ride is completed when the train has reached the stop, and not by the clock', () => {
   expect(followed(riding, sampleTrip({ late: 20 }), msAt(45)).state).toBe('riding');
-  expect(tracked).toMatchObject({ state: 'completed', fromStationId: 'A', toStationId: 'D', date: '2027-01-06' });
-  expect(followed(riding, sampleTrip({ changes: { D: { status: 'Cancelled' } } }), msAt(9))).toBeNull();
+  expect(tracked).toMatchObject({
+    state: 'completed',
+    fromStationId: 'A',
+    toStationId: 'D',
+    date: '2027-01-06',
+  });
+  expect(
+    followed(riding, sampleTrip({ changes: { D: { status: 'Cancelled' } } }), msAt(9)),
+  ).toBeNull();
 });
 
 test('a ride whose train the server has forgotten counts once its time is over', () => {
@@ -37,16 +47,27 @@ test('a ticket gives a ride once it is activated, and a line only when no other 
 
 test('a ride counts once, however many tickets were activated for it', () => {
   fc.assert(
-    fc.property(fc.array(fc.integer({ min: -15, max: 15 }), { minLength: 1 }), fc.boolean(), (minutes, onBoard) => {
-      const entries = [...minutes.map((minute, id) => ticket(`${id}`, minute)), ...(onBoard ? [tracked] : [])];
-      expect(ridesOf(entries).map(({ entryIds }) => entryIds.length)).toEqual([entries.length]);
-    }),
+    fc.property(
+      fc.array(fc.integer({ min: -15, max: 15 }), { minLength: 1 }),
+      fc.boolean(),
+      (minutes, onBoard) => {
+        const entries = [
+          ...minutes.map((minute, id) => ticket(`${id}`, minute)),
+          ...(onBoard ? [tracked] : []),
+        ];
+        expect(ridesOf(entries).map(({ entryIds }) => entryIds.length)).toEqual([entries.length]);
+      },
+    ),
     { seed: 3 },
   );
 });
 
 test('the way back, and the same way later, are rides of their own', () => {
-  const rides = ridesOf([ticket('out', 0), ticket('back', 25, 'Damson', 'St. Alder'), ticket('later', 240)]);
+  const rides = ridesOf([
+    ticket('out', 0),
+    ticket('back', 25, 'Damson', 'St. Alder'),
+    ticket('later', 240),
+  ]);
   expect(rides.map(({ id }) => id)).toEqual(['later', 'back', 'out']);
   expect(visitedBy(rides)).toEqual({ stationIds: ['A', 'D'], lineIds: ['R'] });
 });

@@ -33,7 +33,9 @@ test('insights give typical lateness and track use, each with its sample size', 
   remember(stationId);
   const { screen } = await openPassport();
   await screen.findByText(`Train ${latest.tripNumber}: ${latest.medianDelayMin} min behind`);
-  expect(screen.getAllByText(`5 min or more late on ${latest.lateRuns} of ${latest.runs} recorded runs`)).not.toEqual([]);
+  expect(
+    screen.getAllByText(`5 min or more late on ${latest.lateRuns} of ${latest.runs} recorded runs`),
+  ).not.toEqual([]);
   expect(screen.getAllByText(`${tracks[0].count} of ${total} recorded runs`)).not.toEqual([]);
 });
 
@@ -45,7 +47,11 @@ test('a tracked ride and its three tickets count once, and stay deleted after a 
   await journey.tap(new RegExp(`^${enRoute.stationName}`));
   await journey.screen.findByText(`Riding to ${enRoute.stationName}`);
   for (const { id } of await giveTickets(railway.server, account, { tickets: 3 })) {
-    await railway.server.http.post(`/v1/tickets/${id}/activate`).auth(account.token, { type: 'bearer' }).send({}).expect(200);
+    await railway.server.http
+      .post(`/v1/tickets/${id}/activate`)
+      .auth(account.token, { type: 'bearer' })
+      .send({})
+      .expect(200);
   }
 
   await railway.control('clock', { minutes: 90 });
@@ -64,7 +70,9 @@ test('a tracked ride and its three tickets count once, and stay deleted after a 
   const again = openApp(railway.url, '/tickets');
   await subscribe();
   await again.waitFor(() =>
-    expect(require('@/features/tickets/storedTickets').ticketStore.state.getState().tickets).toHaveLength(3),
+    expect(
+      require('@/features/tickets/storedTickets').ticketStore.state.getState().tickets,
+    ).toHaveLength(3),
   );
   await again.tap('Passport', 'tab');
   await again.screen.findByText('No rides yet');

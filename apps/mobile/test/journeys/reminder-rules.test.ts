@@ -6,7 +6,14 @@ import { sampleTrip } from './rides';
 const bars = (trip, leadMin = 5) => trip.stops.map((stop) => barAt(trip, stop, leadMin, msAt(6)));
 
 /** Five minutes before D, which the train reaches at 08:30. */
-const held = { tripId: 'run', stopStationId: 'D', stopSeq: 4, leadMin: 5, state: 'Scheduled', arrivesAt: at(30) };
+const held = {
+  tripId: 'run',
+  stopStationId: 'D',
+  stopSeq: 4,
+  leadMin: 5,
+  state: 'Scheduled',
+  arrivesAt: at(30),
+};
 
 test('only a stop after the next one can have a reminder, and each other stop has its reason', () => {
   expect(bars(sampleTrip())).toEqual(['passed', 'next', null, null, null]);

@@ -13,7 +13,16 @@ export function sampleTrip({ late = 0, passed = 1, changes = {}, ...rest } = {})
     ...changes[stationId],
   }));
   const train = { tripId: 'run', tripNumber: '101', lineId: 'R', destination: 'E' };
-  return { ...train, status: 'OnTime', delayMin: 0, feed: 'Live', hints: [], alerts: [], stops, ...rest };
+  return {
+    ...train,
+    status: 'OnTime',
+    delayMin: 0,
+    feed: 'Live',
+    hints: [],
+    alerts: [],
+    stops,
+    ...rest,
+  };
 }
 
 /** Opens a train's detail as a subscriber, and waits for the map. */

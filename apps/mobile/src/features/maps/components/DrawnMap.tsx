@@ -12,15 +12,11 @@ import { RiderOverlay, TrainMark } from './Marks';
 
 const STILL = { x: 0, y: 0 };
 
+/** On a journey, the controls share the line of the map's key, clear of the route. */
+const KEY_HEIGHT = 36;
+
 /** The map with no tiles, for a browser and for a build with no Maps key. */
-export function DrawnMap({
-  network,
-  trains,
-  rider,
-  frame,
-  coveredBelow,
-  onOpenTrain,
-}: MapProps): ReactElement {
+export function DrawnMap({ network, trains, rider, frame, onOpenTrain }: MapProps): ReactElement {
   const { t } = useTranslation('maps');
   const fitted = useMemo(() => cameraOver(network.stations, frame), [network, frame]);
   const [moved, setMoved] = useState<Camera | null>(null);
@@ -48,14 +44,14 @@ export function DrawnMap({
               tabIndex={-1}
               disabled={!onOpenTrain}
               onPress={() => onOpenTrain?.(train.tripId)}
-              style={[styles.train, { left: x, top: y }]}
+              style={[styles.train, { left: x, top: y, zIndex: train.lateMin ? 1 : 0 }]}
             >
               <TrainMark {...train} />
             </Touch>
           );
         })}
       </View>
-      <View style={[styles.controls, { bottom: coveredBelow + space.md }]}>
+      <View style={[styles.controls, { top: Math.max(space.md, frame.top - KEY_HEIGHT) }]}>
         {moved && (
           <GlyphButton raised icon="scan" label={t('fit')} onPress={() => setMoved(null)} />
         )}

@@ -90,7 +90,7 @@ export function GoogleMap({
           <TrainPin key={train.tripId} {...train} onOpen={onOpenTrain} />
         ))}
         {rider && (
-          <Pin {...rider} zIndex={3}>
+          <Pin {...rider} zIndex={4}>
             <RiderMark />
           </Pin>
         )}

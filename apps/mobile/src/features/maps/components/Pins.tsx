@@ -49,7 +49,7 @@ export const TrainPin = memo(function TrainPin({
       lat={lat}
       lon={lon}
       look={JSON.stringify(look)}
-      zIndex={2}
+      zIndex={look.lateMin ? 3 : 2}
       testID={`train-${tripId}`}
       onPress={() => onOpen?.(tripId)}
     >

@@ -22,7 +22,7 @@ function TrainRow({ blip, onOpen }: OpensTrains & { blip: Blip }): ReactElement 
   const position = t(blip.mark.reported ? 'reported' : 'estimated');
   return (
     <Touch
-      aria-label={sentence(trainName(blip), heading, status.spoken, position)}
+      sentence={sentence(trainName(blip), heading, status.spoken, position)}
       onPress={() => onOpen(blip.tripId)}
       style={styles.row}
     >
