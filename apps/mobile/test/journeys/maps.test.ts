@@ -93,7 +93,7 @@ test('Field case 32: Google’s markers stop tracking, and only a new delay redr
   const { screen, tap, waitFor, within, mark } = await openRadar({ withKey: true });
   const markers = () => screen.UNSAFE_getAllByType('GoogleMarker');
   const settled = () =>
-    waitFor(() => expect(markers().filter(({ props }) => props.tracksViewChanges)).toEqual([]));
+    waitFor(() => expect(markers().some(({ props }) => props.tracksViewChanges)).toBe(false));
   expect(screen.UNSAFE_getByType('GoogleMapView').props).toMatchObject({ provider: 'google' });
   await settled();
 

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/Row';
 import { openSystemSettings } from '@/services/permission';
-import { locationPermission } from '../locationPermission';
+import { locationPermission } from '../askOnce';
 
 /** The state of the location permission, for Settings. It never asks. */
 export function LocationRow(): ReactElement {

@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useInFront } from '@/services/inFront';
 import { locator, type Place } from '@/services/location';
-import { mayLocate } from '../locationPermission';
+import { mayLocate } from '../askOnce';
 
 /** Where the rider is, for as long as this map is in view. This state is its only copy. */
 export function useRiderPlace(): Place | null {
