@@ -4,13 +4,13 @@ import { DeparturesModule } from './departures/departures.module';
 import { HealthModule } from './health/health.module';
 import { HistoryModule } from './history/history.module';
 import { StationsModule } from './stations/stations.module';
-import { TripsModule } from './trips/trips.module';
+import { TrainsModule } from './trains/trains.module';
 
 @Module({
   imports: [
     StationsModule,
     DeparturesModule,
-    TripsModule,
+    TrainsModule,
     AlertsModule,
     HistoryModule,
     HealthModule,

@@ -1,5 +1,5 @@
 import { clockText } from '@rail/shared/rules/wall-clock';
-import { estimates, late, leaves, railway, says, skips, update } from './railway';
+import { estimates, late, leaves, ms, railway, says, skips, update } from './railway';
 
 const train = (number, calls, more = {}) => ({
   trip_id: `T${number}`,
@@ -175,4 +175,21 @@ test('a day’s timetable shows the plan alone, and nothing outside the edition'
     today: '2027-01-05',
     departures: [],
   });
+});
+
+test('an operator’s clock that runs fast sends no train off early', async () => {
+  const line = await railway();
+  line.poll('09:58', [update([late(1, 0)])], '10:02');
+  expect(line.rows('09:58', 'A')).toMatchObject([{ status: 'OnTime' }]);
+});
+
+test('a week of polls keeps only the runs of the last hours', async () => {
+  const line = await railway();
+  const kept = Array.from({ length: 7 * 24 }, (_, hour) => {
+    const time = new Date(ms('00:00') + hour * 3_600_000).toISOString();
+    const running = update([late(1, 60)], { startDate: undefined });
+    line.poll(time, hour % 24 === 10 ? [running] : []);
+    return line.snapshot.liveRuns.size;
+  });
+  expect([Math.max(...kept), kept.at(-1)]).toEqual([1, 0]);
 });

@@ -1,10 +1,9 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { pauseMs, Poller } from '../../src/modules/live/poller';
 import { encodeFeed } from '../../src/operators/gtfs/realtime-messages';
 import { profiles } from '../../src/operators/profiles';
 import { gtfsFiles, gtfsFolder, zipBytes } from '../gtfs-files';
 import { HeldClock, startBackend } from '../harness';
+import { serveOnLoopback } from '../loopback';
 import { startReady } from './backend';
 import { FOUR_STOPS, late, leaves, ms, says, seconds, update } from './railway';
 
@@ -14,23 +13,21 @@ const feedAt = (time, entities) => encodeFeed({ timestamp: seconds(time) }, enti
 const ALERT = { id: 'works', alert: { headerText: { translation: [{ text: 'Works' }] } } };
 
 let answers, origin, backend;
-const operator = createServer((request, response) => {
+function operator(request, response) {
   const answer = answers[request.url.split('?')[0]] ?? 503;
   if (typeof answer === 'function') answer(response);
   else if (typeof answer === 'number') response.writeHead(answer).end();
   else response.end(answer);
-});
+}
 
 beforeAll(async () => {
-  await once(operator.listen(0, '127.0.0.1'), 'listening');
-  origin = `http://127.0.0.1:${operator.address().port}`;
+  origin = await serveOnLoopback(operator);
 });
 beforeEach(() => {
   clock.ms = ms('09:30');
   answers = { '/trips': feedAt('09:30', [update([late(1, 600)])]) };
 });
 afterEach(() => backend?.close().then(() => (backend = undefined)));
-afterAll(() => operator.close().closeAllConnections());
 
 async function start(...paths) {
   const GTFS_RT_SOURCES = paths.map((path) => `${origin}${path}?key=secret`).join();

@@ -97,6 +97,7 @@ test('with no live source and no shape, a Scheduled train is placed on the strai
   expect(line.trains('10:05', false)).toMatchObject([
     { ...near(40.05, -74, 'Estimated'), status: 'Scheduled' },
   ]);
+  line.poll('10:05', []);
   expect(line.trains('10:05', true)).toEqual([]);
 });
 

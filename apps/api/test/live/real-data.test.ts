@@ -58,7 +58,7 @@ describeWithRealData('Metro-North’s recording', () => {
       new Set(['2026-06-20', '2026-06-21']),
     );
     const { trains } = await get('/v1/trains', trainsReply);
-    expect(trains.length).toBeGreaterThan(15);
+    expect(trains.map((train) => train.source)).toEqual(Array(23).fill('Reported'));
     expect(
       trains.filter((train) => /^(979|983|992|891|1797|6873|6849)$/.test(train.tripNumber)),
     ).toEqual([]);

@@ -30,7 +30,7 @@ export function sendFailure(
 ): void {
   const { status, code, message } = refusalFor(error);
   if (status >= 500) {
-    log.write('error', 'request_failed', {
+    log.write(error instanceof Refusal ? 'warn' : 'error', 'request_failed', {
       requestId: String(response.getHeader('x-request-id')),
       method: response.req.method,
       route,

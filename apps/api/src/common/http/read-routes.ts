@@ -9,10 +9,14 @@ export interface ReadRoute extends PublicReadRoute {
   handler: (parameters: Parameters) => unknown;
 }
 
-/** The path is matched as Express would: in any case, and with or without a last slash. */
+/** The path is matched as Express would: in any case, with or without a host or a last slash. */
 export function readRoute(route: PublicReadRoute, handler: ReadRoute['handler']): ReadRoute {
-  const source = route.path.replace(/:(\w+)/g, '(?<$1>[^/?]+)');
-  return { ...route, pattern: new RegExp(`^${source}/?(?:\\?|$)`, 'i'), handler };
+  const source = route.path.replace(/:(\w+)/g, '(?<$1>[^/?#]+)');
+  return {
+    ...route,
+    pattern: new RegExp(`^(?:https?://[^/]+)?${source}/?(?:[?#]|$)`, 'i'),
+    handler,
+  };
 }
 
 /** Every handler marked `@PublicRead`. */

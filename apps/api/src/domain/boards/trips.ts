@@ -18,9 +18,9 @@ function summary(moment: Moment, run: Run): Omit<RadarTrain, keyof TrainPosition
   return { tripNumber: run.number, lineId: run.lineId, destination, status, delayMin };
 }
 
-/** With its live feed down, a railway shows no trains rather than the timetable's ghosts. */
+/** Where there is a live feed, a train that it does not vouch for has likely arrived, or never ran. */
 function trainPosition(moment: Moment, run: Run, hasLiveSource: boolean): TrainPosition | null {
-  if (hasLiveSource && moment.freshness.feed === 'Timetable') return null;
+  if (hasLiveSource && run.heardAt === null) return null;
   const position = positionOf(moment.timetable, run, moment.now);
   if (!position) return null;
   const { lat, lon, at, source } = position;

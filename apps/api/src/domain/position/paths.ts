@@ -43,18 +43,23 @@ export function riderCalls<R extends PlannedRun>(
   return run.calls.filter((call) => isForRiders(call) && stations.has(call.stationId));
 }
 
-/** A run's whole way, simplified for a map. */
-export function runPath(timetable: Timetable, run: PlannedRun): TripShapeReply['points'] {
+export function runLegs(timetable: Timetable, run: PlannedRun): Point[][] {
   const ids = riderCalls(timetable, run).map((call) => call.stationId);
-  const points = ids
-    .slice(1)
-    .flatMap((to, index) => legPath(timetable, run, ids[index]!, to))
-    .map(({ lat, lon }) => ({ x: lon, y: lat }));
-  return simplify(points, SIMPLIFY_DEGREES).map(({ x, y }) => [rounded(y), rounded(x)]);
+  return ids.slice(1).map((to, index) => legPath(timetable, run, ids[index]!, to));
 }
 
-/** For each line, the ways of as few trains as reach all its stations in the week from `date`. */
-export function railwayPaths(timetable: Timetable, date: string): ShapesReply['shapes'] {
+const drawn = perObject<PlannedRun, Partial<TripShapeReply>>(() => ({}));
+
+/** A run's whole way, simplified for a map. */
+export function runPath(timetable: Timetable, run: PlannedRun): TripShapeReply['points'] {
+  return (drawn(run).points ??= simplify(
+    runLegs(timetable, run).flatMap((leg) => leg.map(({ lat, lon }) => ({ x: lon, y: lat }))),
+    SIMPLIFY_DEGREES,
+  ).map(({ x, y }) => [rounded(y), rounded(x)]));
+}
+
+/** For each line, as few trains as reach all its stations in the week from `date`. */
+export function mapRuns(timetable: Timetable, date: string): PlannedRun[] {
   const { firstDate, lastDate } = timetable;
   const latest = shiftDate(lastDate, 1 - DAYS_AHEAD);
   const start = [firstDate, date < latest ? date : latest].sort()[1]!;
@@ -62,10 +67,17 @@ export function railwayPaths(timetable: Timetable, date: string): ShapesReply['s
     .flatMap((day) => dayIndex(timetable, day).runs)
     .sort((a, b) => b.calls.length - a.calls.length);
   const reached = new Map(timetable.lines.map(({ id }) => [id, new Set<string>()]));
-  return runs.flatMap((run) => {
+  return runs.filter((run) => {
     const stations = reached.get(run.lineId)!;
     const before = stations.size;
     for (const call of run.calls) if (isForRiders(call)) stations.add(call.stationId);
-    return stations.size > before ? { lineId: run.lineId, points: runPath(timetable, run) } : [];
+    return stations.size > before;
   });
+}
+
+export function railwayPaths(timetable: Timetable, date: string): ShapesReply['shapes'] {
+  return mapRuns(timetable, date).map((run) => ({
+    lineId: run.lineId,
+    points: runPath(timetable, run),
+  }));
 }

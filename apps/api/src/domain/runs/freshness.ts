@@ -3,7 +3,7 @@ import type { Freshness } from '@rail/shared/calls/departures';
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 
-export const DELAYED_AFTER_MS = MINUTE_MS;
+export const DELAYED_AFTER_MS = 60_000;
 export const FIX_FRESH_MS = 2 * MINUTE_MS;
 const STALE_AFTER_MS = 10 * MINUTE_MS;
 /** How far the operator's clock may run ahead of ours. */

@@ -55,7 +55,8 @@ export function liveRun(
   const reports = input.reports.map((report) => withoutStaleClaims(report, now));
   const slots = alignStops(timetable, plan.calls, before?.calls ?? [], reports);
   const heardAt = reports.length > 0 ? Math.max(...reports.map(({ at }) => at)) : before!.heardAt!;
-  const at = reports.length === 0 || isStale(heardAt, now) ? feedAt : heardAt;
+  // An operator's clock that runs fast must not send trains off early.
+  const at = Math.min(now, reports.length === 0 || isStale(heardAt, now) ? feedAt : heardAt);
 
   // Feeds drop a cancelled or cut-short train once it is under way. That does not reinstate it.
   const dropped = reports.length === 0 && before!.calls[0]!.passed ? before : undefined;

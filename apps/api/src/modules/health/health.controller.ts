@@ -17,6 +17,8 @@ const healthReply = z.object({
   /** Of the last poll's current trains, the share found in the timetable. */
   matchedShare: z.number().nullable(),
   trains: z.record(z.string(), z.number()),
+  /** Runs that wait to be written. It grows while the database is down. */
+  unsavedRuns: z.number(),
 });
 
 const readyReply = z.object({ ready: z.literal(true) });
@@ -43,6 +45,7 @@ export class HealthController {
       failedPolls: this.poller.failures,
       matchedShare: current > 0 ? tally!.matched / current : null,
       trains: { ...tally },
+      unsavedRuns: this.history.unsavedRuns,
     };
   }
 

@@ -3,18 +3,21 @@ import { BehaviorSubject, filter, type Observable } from 'rxjs';
 import { Clock } from '../../common/clock';
 import { ReplyCache } from '../../common/http/reply-cache';
 import { Moment } from '../../domain/boards/moment';
+import { readyForBoards, readyForTheRest } from '../../domain/boards/warm-up';
 import { advance, emptySnapshot, isNews } from '../../domain/runs/advance';
 import type { Reading } from '../../domain/runs/reading';
 import type { Snapshot } from '../../domain/runs/run';
 import type { Timetable } from '../../domain/timetable/timetable';
 import { HistoryService } from '../history/history.service';
 import { TimetableService } from '../timetable/timetable.service';
+import { inSlices } from './in-slices';
 
 /** Holds the current snapshot. It applies readings, wherever they were fetched. */
 @Injectable()
 export class LiveService implements OnModuleInit {
   private readonly latest = new BehaviorSubject<Snapshot | null>(null);
   private lastReading?: Reading;
+  private stopped = false;
 
   /** The current snapshot, then each new one. The first comes with the timetable. */
   readonly snapshots$: Observable<Snapshot> = this.latest.pipe(filter((one) => one !== null));
@@ -33,19 +36,31 @@ export class LiveService implements OnModuleInit {
 
   onModuleInit(): void {
     this.timetables.editions.subscribe({
-      next: (timetable) => this.step(timetable, this.lastReading),
-      complete: () => this.latest.complete(),
+      next: (timetable) => this.adopt(timetable),
+      complete: () => {
+        this.stopped = true;
+        this.latest.complete();
+      },
     });
   }
 
   apply(reading: Reading): void {
-    this.step(this.timetables.require(), reading);
+    this.step(this.snapshot?.timetable ?? this.timetables.require(), reading);
   }
 
   /** The railway as it stands now, or a 503 while there is no timetable. */
   moment(): Moment {
     const snapshot = this.snapshot ?? emptySnapshot(this.timetables.require());
     return new Moment(snapshot, this.history.outlook(snapshot), this.clock.now());
+  }
+
+  /** The last edition goes on serving until the new one can answer without a stall. */
+  private adopt(timetable: Timetable): void {
+    const isWanted = (): boolean => !this.stopped && this.timetables.current === timetable;
+    inSlices(readyForBoards(timetable, this.clock.now()), isWanted, () => {
+      this.step(timetable, this.lastReading);
+      setImmediate(inSlices, readyForTheRest(timetable, this.clock.now()), isWanted);
+    });
   }
 
   private step(timetable: Timetable, reading: Reading | undefined): void {

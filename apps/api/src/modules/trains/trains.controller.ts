@@ -17,7 +17,7 @@ function runOf(moment: Moment, tripId: string): Run {
 }
 
 @Controller()
-export class TripsController {
+export class TrainsController {
   constructor(
     private readonly live: LiveService,
     private readonly poller: Poller,
