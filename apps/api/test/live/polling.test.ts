@@ -1,4 +1,7 @@
+import { firstValueFrom, skip } from 'rxjs';
+import { LiveService } from '../../src/modules/live/live.service';
 import { pauseMs, Poller } from '../../src/modules/live/poller';
+import { TimetableService } from '../../src/modules/timetable/timetable.service';
 import { encodeFeed } from '../../src/operators/gtfs/realtime-messages';
 import { profiles } from '../../src/operators/profiles';
 import { gtfsFiles, gtfsFolder, zipBytes } from '../gtfs-files';
@@ -99,6 +102,20 @@ test('one failing source costs only itself, and fresh alerts do not hide frozen 
   await poll();
   expect(await seen()).toBe('Delayed Late 10');
   expect((await get('/v1/alerts')).alerts).toMatchObject([{ text: 'Works' }]);
+});
+
+test('a new edition reaches the board with the last reading already applied', async () => {
+  const folder = gtfsFolder(gtfsFiles(FOUR_STOPS));
+  backend = await startReady({ GTFS_SOURCE: folder, GTFS_RT_SOURCES: `${origin}/trips` }, clock);
+  answers = {};
+  const next = firstValueFrom(backend.app.get(LiveService).snapshots$.pipe(skip(1)));
+  gtfsFolder(
+    gtfsFiles({ trips: [{ ...FOUR_STOPS.trips[0], calls: ['A 10:03', 'D 10:30'] }] }),
+    folder,
+  );
+  await Promise.all([backend.app.get(TimetableService).check(), next]);
+  const [row] = (await get('/v1/stations/A/departures')).departures;
+  expect(row.estimatedAt).toBe('2027-01-05T10:13:00-05:00');
 });
 
 test('it polls by itself, again and again', async () => {
