@@ -1,4 +1,5 @@
 import { tzOffset } from '@date-fns/tz';
+import { LRUCache } from 'lru-cache';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 3_600_000;
@@ -55,8 +56,13 @@ export function localDate(ms: number, zone: string): string {
   return quarterAt(ms, zone).date;
 }
 
+/** Matching each live report shifts the same few dates, and parsing them is most of its cost. */
+const shiftsByDate = new LRUCache<string, Map<number, string>>({ max: 1000 });
+
 export function shiftDate(date: string, days: number): string {
-  return utcDate(Date.parse(date) + days * DAY_MS);
+  const shifts = shiftsByDate.get(date) ?? shiftsByDate.set(date, new Map()).get(date)!;
+  if (!shifts.has(days)) shifts.set(days, utcDate(Date.parse(date) + days * DAY_MS));
+  return shifts.get(days)!;
 }
 
 /**

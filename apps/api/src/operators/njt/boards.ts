@@ -21,6 +21,9 @@ const SIGNS = new Map(
   }),
 );
 
+/** A quiet station's 19 rows reach into tomorrow. Further off than this, only a cancellation is news. */
+const HORIZON_MS = 90 * 60_000;
+
 /** One train on one station's board. */
 export interface Posting {
   number: string;
@@ -50,6 +53,7 @@ function readRow({ code, stationId }: Board, row: BoardRow, at: number): Posting
     ...(row.TRACK && { track: SIGNS.get(`${code} ${row.TRACK}`) ?? row.TRACK.slice(0, 12) }),
     ...(estimated && { departure: { time: planned + Math.max(0, row.SEC_LATE!) * 1000, planned } }),
   };
+  if (planned > at + HORIZON_MS && !stop.state) return [];
   return [{ number: plainTrainNumber(row.TRAIN_ID), at, planned, stop }];
 }
 

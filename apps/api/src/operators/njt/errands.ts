@@ -12,13 +12,13 @@ export const EVERY_MS = {
   messages: 115_000,
   stationList: 24 * 60 * MINUTE_MS,
   /** Runs that go unheard for five minutes are not trusted as history. */
-  stopList: 235_000,
+  stopList: 265_000,
   /** A stop list whose train is cancelled on a board, or whose delay has moved. */
   changedStopList: 55_000,
   terminalBoard: 25_000,
-  junctionBoard: 85_000,
+  junctionBoard: 115_000,
   /** Live claims are dropped after ten minutes. */
-  board: 475_000,
+  board: 535_000,
 };
 
 /** Tracks are posted late at these, and boarding calls last only minutes. */
@@ -26,9 +26,12 @@ const TERMINALS = ['new-york-penn', 'hoboken'];
 const JUNCTIONS = ['newark-penn', 'secaucus-junction', 'trenton'];
 
 /** How long before a train leaves that its stop list, and that station's board, are read. */
-const LEAD_MS = 15 * MINUTE_MS;
+const LEAD_MS = 12 * MINUTE_MS;
 /** How long after its end a run is still worth reading, as after a restart. */
 const CATCH_UP_MS = 30 * MINUTE_MS;
+/** For trains that run late, and for trains that the timetable lacks. */
+const LATENESS_MS = 15 * MINUTE_MS;
+const SPARE_CALLS = 500;
 
 export function endOf({ calls }: Run): number {
   return calls.at(-1)!.liveArrival ?? calls.at(-1)!.arrival;
@@ -64,8 +67,13 @@ export function callsToKeep(timetable: Timetable, now: number): number {
   let lists = 0;
   for (const { calls } of datesAround(timetable, now).flatMap((date) => timetable.runsOn(date))) {
     const from = Math.max(now, calls[0]!.departure - LEAD_MS);
-    const until = Math.min(midnight, calls.at(-1)!.arrival + CATCH_UP_MS);
+    const until = Math.min(midnight, calls.at(-1)!.arrival + LATENESS_MS);
     lists += Math.max(0, Math.ceil((until - from) / EVERY_MS.stopList));
   }
-  return lists + (midnight - now) / EVERY_MS.vehicles + (midnight - now) / EVERY_MS.messages;
+  return (
+    SPARE_CALLS +
+    lists +
+    (midnight - now) / EVERY_MS.vehicles +
+    (midnight - now) / EVERY_MS.messages
+  );
 }

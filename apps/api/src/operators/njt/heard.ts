@@ -1,5 +1,6 @@
 import { groupBy } from '../../domain/runs/day-index';
 import { isStale, MINUTE_MS } from '../../domain/runs/freshness';
+import { matchRun } from '../../domain/runs/match';
 import type { AlertReport, Reading } from '../../domain/runs/reading';
 import type { Timetable } from '../../domain/timetable/timetable';
 import type { Board, Posting } from './boards';
@@ -14,6 +15,7 @@ const DRIFT_MS = 2 * MINUTE_MS;
 export class Heard {
   /** When RailData last spoke of trains. */
   at: number | null = null;
+  frozen = false;
   rejected = 0;
   boards: Board[] = [];
   alerts: AlertReport[] = [];
@@ -23,21 +25,32 @@ export class Heard {
   sightings = new Map<string, Sighting>();
   readonly lists = new Map<string, ListedTrain & { delayMs?: number }>();
 
-  /** The vehicle list holds trains that moved in the last five minutes, unless it has stuck. */
-  isFrozen(now: number): boolean {
-    const sightings = [...this.sightings.values()];
-    return sightings.length > 0 && sightings.every(({ at }) => isStale(at, now));
+  /** The vehicle list holds trains that moved in the last five minutes, unless RailData has stuck. */
+  takeSightings(sightings: Sighting[], now: number): void {
+    this.sightings = new Map(sightings.map((one) => [one.number, one]));
+    this.frozen = sightings.length > 0 && sightings.every(({ at }) => isStale(at, now));
+    this.at = now;
+  }
+
+  /** The numbers on boards that the timetable has no train for. */
+  unplanned(timetable: Timetable, now: number): string[] {
+    return [...this.postings.values()]
+      .flat()
+      .filter(
+        ({ number, at, planned }) => !isStale(at, now) && !matchRun(timetable, { number }, planned),
+      )
+      .map(({ number }) => number);
   }
 
   /** The trains of which a board or the vehicle list says something that their stop list does not. */
-  changedTrains(): Set<string> {
+  changedTrains(now: number): Set<string> {
     const drifted = [...this.sightings.values()].filter(
       ({ number, delayMs = 0 }) =>
         Math.abs(delayMs - (this.lists.get(number)?.delayMs ?? 0)) >= DRIFT_MS,
     );
     const disputed = [...this.postings.values()].flat().filter(({ number, at, stop }) => {
       const list = this.lists.get(number);
-      if (!list) return stop.state !== undefined;
+      if (!list) return stop.state !== undefined && !isStale(at, now);
       const listed = list.stops.find(({ stationId }) => stationId === stop.stationId);
       return at > list.at && !stop.progress && listed?.state !== stop.state;
     });
@@ -45,7 +58,9 @@ export class Heard {
   }
 
   reading(timetable: Timetable, now: number): Reading {
-    for (const [number, { at }] of this.lists) if (isStale(at, now)) this.lists.delete(number);
+    for (const byNumber of [this.lists, this.sightings]) {
+      for (const [number, { at }] of byNumber) if (isStale(at, now)) byNumber.delete(number);
+    }
     // A cancellation stands until the board is read again, or the train's time has gone by.
     const postings = [...this.postings.values()]
       .flat()

@@ -1,7 +1,5 @@
 import type { Clock } from '../../common/clock';
 import type { Log } from '../../common/log';
-import { isStale } from '../../domain/runs/freshness';
-import { matchRun } from '../../domain/runs/match';
 import type { Reading } from '../../domain/runs/reading';
 import type { Run } from '../../domain/runs/run';
 import type { LiveSource, PollContext, SourceNeeds } from '../live-source';
@@ -63,7 +61,7 @@ class RailDataSource implements LiveSource {
     ]);
     const [failure] = failures;
     if (failure && done === 0) throw failure;
-    if (this.heard.isFrozen(now)) throw new Error('RailData has stopped moving its trains.');
+    if (this.heard.frozen) throw new Error('RailData has stopped moving its trains.');
     if (failure) {
       this.log.write('warn', 'raildata_failed', {
         count: failures.length,
@@ -76,17 +74,9 @@ class RailDataSource implements LiveSource {
   private wholeRailway({ snapshot, now, signal }: PollContext): Errand[] {
     const { heard, railData } = this;
     const vehicles = async (): Promise<void> => {
-      // Positions that cannot be renewed must not be mistaken for a frozen feed.
-      const { items, rejected } = await railData
-        .call('getVehicleData', {}, signal)
-        .catch((error) => {
-          for (const [number, { at }] of heard.sightings)
-            if (isStale(at, now)) heard.sightings.delete(number);
-          throw error;
-        });
-      heard.sightings = new Map(readVehicles(items, now).map((one) => [one.number, one]));
+      const { items, rejected } = await railData.call('getVehicleData', {}, signal);
+      heard.takeSightings(readVehicles(items, now), now);
       heard.rejected += rejected;
-      heard.at = now;
     };
     const messages = async (): Promise<void> => {
       const { items } = await railData.call('getStationMSG', { station: '', line: '' }, signal);
@@ -111,13 +101,17 @@ class RailDataSource implements LiveSource {
     const { snapshot, now } = poll;
     const { heard } = this;
     const keyOf = (number: string): string => `train ${number}`;
-    const changed = canSpare ? heard.changedTrains() : new Set<string>();
-    const unplanned = [...heard.sightings.values(), ...[...heard.postings.values()].flat()].filter(
-      ({ number, at }) => !isStale(at, now) && !matchRun(snapshot.timetable, { number }, at),
-    );
-    const unfinished = runs.filter((run) => this.rounds.doneAt(keyOf(run.number)) <= endOf(run));
-    const named = [...unfinished, ...heard.sightings.values(), ...(canSpare ? unplanned : [])];
-    return [...new Set([...named.map(({ number }) => number), ...changed])].map((number) => ({
+    const changed = canSpare ? heard.changedTrains(now) : new Set<string>();
+    const isOver = (run: Run): boolean => this.rounds.doneAt(keyOf(run.number)) > endOf(run);
+    // A train can be heard of outside its plan: it is early, very late or not in the timetable.
+    const strays = [
+      ...heard.sightings.keys(),
+      ...(canSpare ? heard.unplanned(snapshot.timetable, now) : []),
+    ];
+    const numbers = new Set([...strays, ...changed]);
+    for (const run of runs) if (isOver(run)) numbers.delete(run.number);
+    for (const run of runs) if (!isOver(run)) numbers.add(run.number);
+    return [...numbers].map((number) => ({
       key: keyOf(number),
       everyMs: changed.has(number) ? EVERY_MS.changedStopList : EVERY_MS.stopList,
       run: async (): Promise<void> => {

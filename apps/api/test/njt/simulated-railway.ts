@@ -1,0 +1,84 @@
+import { datesAround, groupBy } from '../../src/domain/runs/day-index';
+import { stationNamed } from '../../src/operators/njt/stations';
+import { railData, railTime, UNKNOWN_TRAIN } from './raildata-server';
+
+const MINUTE = 60_000;
+
+export const isCancelled = ({ number }) => number % 53 === 0;
+/** One train in five runs late, by up to 27 minutes, and loses the time as it goes. */
+const delayOf = ({ number, calls }, index) =>
+  number % 5 === 0 ? ((number % 28) * MINUTE * (index + 1)) / calls.length : 0;
+
+/** A `railData` whose trains follow a timetable around the clock's day. */
+export function simulatedRailway(timetable, stationList, clock) {
+  const names = new Map(timetable.stations.map(({ id, name }) => [id, name]));
+  const trains = datesAround(timetable, clock.now())
+    .flatMap((date) => timetable.runsOn(date))
+    .map((run) => ({
+      ...run,
+      calls: run.calls.map((call, index) => ({
+        ...call,
+        run,
+        leaves: call.departure + delayOf(run, index),
+      })),
+    }));
+  for (const run of trains) [run.leaves, run.ends] = [run.calls[0].leaves, run.calls.at(-1).leaves];
+  const byNumber = groupBy(trains, ({ number }) => number);
+  const departures = trains
+    .flatMap(({ calls }) => calls.slice(0, -1))
+    .sort((a, b) => a.leaves - b.leaves);
+  const byStation = groupBy(departures, ({ stationId }) => stationId);
+  const stationIds = new Map(
+    stationList.map((one) => [one.STATION_2CHAR, stationNamed(one.STATIONNAME).id]),
+  );
+  const lateness = (call) => String(Math.round((call.leaves - call.departure) / 1000));
+
+  const isMoving = (run) =>
+    run.leaves <= clock.now() && clock.now() <= run.ends + 5 * MINUTE && !isCancelled(run);
+
+  return railData({
+    getStationList: () => stationList,
+    getVehicleData: () =>
+      trains.filter(isMoving).map(({ number, calls }) => {
+        const now = clock.now();
+
+        const next = calls.find(({ leaves }) => leaves > now) ?? calls.at(-1);
+        return {
+          ID: number,
+          LAST_MODIFIED: railTime(now),
+          SEC_LATE: lateness(next),
+          NEXT_STOP: names.get(next.stationId),
+        };
+      }),
+    getTrainSchedule19Rec: ({ station }) => ({
+      ITEMS: byStation
+        .get(stationIds.get(station))
+        .filter(({ leaves }) => leaves > clock.now())
+        .slice(0, 19)
+        .map((call) => ({
+          TRAIN_ID: call.run.number.padStart(4, '0'),
+          SCHED_DEP_DATE: railTime(call.departure),
+          SEC_LATE: lateness(call),
+          STATUS: isCancelled(call.run) ? 'CANCELLED' : ' ',
+          TRACK: call.leaves - clock.now() < 10 * MINUTE || station !== 'NY' ? '7' : '',
+        })),
+    }),
+    getTrainStopList({ train }) {
+      const run = byNumber
+        .get(train.replace(/^0+/, ''))
+        ?.find(({ calls }) => calls.at(-1).leaves > clock.now() - 60 * MINUTE);
+      if (!run) return UNKNOWN_TRAIN;
+      const STOPS = run.calls.map(({ stationId, departure, leaves }, index) => ({
+        STATIONNAME: names.get(stationId),
+        TIME: railTime(index === 0 ? departure : leaves),
+        DEP_TIME: railTime(index === 0 ? leaves : departure),
+        DEPARTED:
+          index > 0 && index < run.calls.length - 1 && leaves <= clock.now() && !isCancelled(run)
+            ? 'YES'
+            : 'NO',
+        STOP_STATUS: isCancelled(run) ? 'CANCELLED' : 'OnTime',
+      }));
+      return { LINECODE: run.lineId, DESTINATION: STOPS.at(-1).STATIONNAME, STOPS };
+    },
+  });
+}
