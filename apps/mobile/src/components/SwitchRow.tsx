@@ -8,6 +8,9 @@ interface SwitchRowProps extends Pick<ComponentProps<typeof Row>, 'title' | 'cap
   onSwitch: (on: boolean) => void;
 }
 
+/** There the switch is an input, which would take the keyboard's focus from its row. */
+const IN_BROWSER = { disabled: true, activeThumbColor: absolute.white };
+
 /** A row that is one large switch. */
 export function SwitchRow({ on, onSwitch, ...row }: SwitchRowProps): ReactElement {
   const { accent, outline } = useRoles();
@@ -21,8 +24,7 @@ export function SwitchRow({ on, onSwitch, ...row }: SwitchRowProps): ReactElemen
         <View aria-hidden style={styles.picture}>
           <Switch
             value={on}
-            // In a browser the switch is an input, which would take the keyboard's focus.
-            disabled={Platform.OS === 'web'}
+            {...(Platform.OS === 'web' && IN_BROWSER)}
             trackColor={{ true: accent, false: outline }}
             thumbColor={absolute.white}
           />

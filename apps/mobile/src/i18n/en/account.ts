@@ -29,7 +29,7 @@ export const account = {
   },
   demo: {
     title: 'Demo railway',
-    text: 'No real mail is sent. Codes arrive on the /stand-in page, which also sells sample tickets.',
+    text: 'Codes arrive on the /stand-in page, not by real mail. It also sells sample tickets.',
     open: 'Open the demo inbox',
   },
   notConnected: {
@@ -40,7 +40,7 @@ export const account = {
     row: 'Sign out',
     title: 'Sign out?',
     stays:
-      'Your tickets stay on this phone, and Active ones still show. So do your favorites, passport, subscription and backup.',
+      'Your tickets stay on this phone, and you can still show Active ones. Your favorites, passport, subscription and backup are kept too.',
     goes: 'Until you sign in again, tickets cannot be activated, updated or backed up.',
     verb: 'Sign out now',
   },

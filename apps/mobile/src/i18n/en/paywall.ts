@@ -1,7 +1,7 @@
 export const paywall = {
   title: 'Subscription',
   pitch: 'Follow every train, and keep every ticket',
-  perMonth: 'a month',
+  perMonth: 'a\u00a0month',
   renews: 'Renews each month until you cancel it in your app store.',
   notBilled: 'Nothing is charged in this version. The subscription lasts until the app closes.',
   faresSeparate:

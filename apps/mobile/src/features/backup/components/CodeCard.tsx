@@ -9,7 +9,7 @@ import { grouped } from '../model/recoveryCode';
 
 export function CodeCard({ code, children }: { code: string; children: ReactNode }): ReactElement {
   const { t } = useTranslation('backup');
-  const { mutate, data: copied } = useMutation({ mutationFn: () => setStringAsync(grouped(code)) });
+  const { mutate, data: copied } = useMutation({ mutationFn: () => setStringAsync(code) });
   return (
     <Step title={t('code.title')} guidance={t('code.guidance')}>
       <Words testID="recovery-code" preset="title" selectable centered figures>

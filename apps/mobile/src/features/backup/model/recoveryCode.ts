@@ -10,9 +10,9 @@ export function codeFrom(randomBytes: Uint8Array): string {
   return Array.from(randomBytes.slice(0, LENGTH), (byte) => ALPHABET[byte % 32]).join('');
 }
 
-/** In groups of four, to be read out or written down. */
+/** In two lines of three groups, to be read out or written down. */
 export function grouped(code: string): string {
-  return code.replace(/.{4}(?=.)/g, '$& ');
+  return code.replace(/.{4}(?=.)/g, (group, at) => group + (at === 8 ? '\n' : ' '));
 }
 
 /** Takes a code in any letter case and with any separators, and reads O as 0, and I or L as 1. */

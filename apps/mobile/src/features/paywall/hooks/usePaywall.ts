@@ -18,18 +18,18 @@ export function usePaywall(onUnlocked?: () => void): PaywallModel {
   const store = useMutation({
     mutationFn: (action: 'subscribe' | 'restore') =>
       action === 'subscribe' && offer ? entitlements.purchase(offer.id) : entitlements.restore(),
-    onSuccess: (entitlement) => {
-      useEntitlement.setState(entitlement);
-      if (entitlement.pro) onUnlocked?.();
-    },
+    onSuccess: (entitlement) => useEntitlement.setState(entitlement),
   });
+  // Given here, the callback is dropped if the rider has left the paywall meanwhile.
+  const askStore = (action: 'subscribe' | 'restore'): void =>
+    store.mutate(action, { onSuccess: ({ pro }) => pro && onUnlocked?.() });
   const foundNothing = store.variables === 'restore' && store.data?.pro === false;
   return {
     offer,
     busy: store.isPending ? store.variables : undefined,
     problem: store.isError ? 'storeFailed' : foundNothing ? 'nothingToRestore' : undefined,
-    subscribe: () => store.mutate('subscribe'),
-    restore: () => store.mutate('restore'),
+    subscribe: () => askStore('subscribe'),
+    restore: () => askStore('restore'),
     askAgain: () => void offers.refetch(),
   };
 }

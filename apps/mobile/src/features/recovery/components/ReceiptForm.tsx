@@ -15,10 +15,9 @@ const KEYPAD_OF = { receiptNumber: KEYPADS.capitals, email: KEYPADS.email };
 interface ReceiptFormProps {
   form: ReceiptFormModel;
   signedIn: boolean;
-  failure: string | undefined;
 }
 
-export function ReceiptForm({ form, signedIn, failure }: ReceiptFormProps): ReactElement {
+export function ReceiptForm({ form, signedIn }: ReceiptFormProps): ReactElement {
   const { t } = useTranslation('recovery');
   const { paste } = form;
   return (
@@ -29,7 +28,6 @@ export function ReceiptForm({ form, signedIn, failure }: ReceiptFormProps): Reac
       {FIELD_NAMES.map((name) => (
         <ReceiptField key={name} name={name} form={form} />
       ))}
-      {failure && <Notice tone="danger" icon="alert-circle" text={failure} />}
       <Button icon="search" label={t('form.submit')} onPress={form.submit} />
       {!signedIn && (
         <Words preset="caption" soft centered>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
 import { RowGroup } from '@/components/Panel';
 import { Row } from '@/components/Row';
 import { Step } from '@/components/Step';
@@ -27,7 +28,8 @@ export function RecoveryView(props: RecoveryViewProps): ReactElement {
       if (last.busy) return <Waiting label={t('lookingUp')} />;
       return (
         <>
-          <ReceiptForm form={props.form} signedIn={props.signedIn} failure={last.failure} />
+          {last.failure && <Notice tone="danger" icon="alert-circle" text={last.failure} />}
+          <ReceiptForm form={props.form} signedIn={props.signedIn} />
           <RowGroup title={t('purchases.group')}>
             <Row
               icon={props.subscriber ? 'search' : 'lock-closed'}

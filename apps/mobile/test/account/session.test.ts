@@ -1,0 +1,102 @@
+import { freshEmail, giveTickets, latestCode, sell } from '@rail/stand-in/test/customer';
+import { secureStore, storage } from '../hardware';
+import { openApp } from '../phone';
+import { signIn } from '../rider';
+import { enterSignInCode, goTo, returnToApp, standIn, ticketsOnPhone } from './steps';
+
+const server = standIn();
+
+const asRider = (call, token) => call.auth(token, { type: 'bearer' });
+const token = () => secureStore().entries.get('session-token');
+
+test('a 401 leads to Settings sign-in only once the open ticket is closed, and tickets stay', async () => {
+  const account = await signIn(server);
+  const [{ id }] = await giveTickets(server, account);
+  await asRider(server.http.post(`/v1/tickets/${id}/activate`), account.token).send({});
+  const app = openApp(server.url, `/ticket/${id}`);
+  const { screen, waitFor } = app;
+  await waitFor(async () => expect(await ticketsOnPhone()).toHaveLength(1));
+  const { useTicketOnShow } = require('@/features/tickets/ticketOnShow');
+  await waitFor(() => expect(useTicketOnShow.getState().open).toBe(true));
+
+  await asRider(server.http.post('/v1/sign-out'), account.token);
+  returnToApp();
+  await waitFor(() => expect(token()).toBeUndefined());
+  expect(screen.queryByText('You were signed out')).toBeNull();
+  await app.tap(/^(Back|Close)/);
+  await screen.findByRole('tab', { name: 'Settings', selected: true });
+  await screen.findByText('You were signed out');
+
+  await app.tap(/^Sign in/);
+  await app.type('E-mail address', account.email);
+  await enterSignInCode(app, server, account.email);
+  await screen.findByText('ri•••@example.com');
+  expect(screen.queryByText('You were signed out')).toBeNull();
+  expect(await ticketsOnPhone()).toHaveLength(1);
+});
+
+test('a rider signs in with a code from before a restart, and leaving the account keeps the tickets', async () => {
+  const email = freshEmail();
+  await server.http.post('/v1/sign-in/code').send({ email });
+  const code = await latestCode(server, email);
+  const app = openApp(server.url, '/settings');
+  const { screen, tap, type, waitFor } = app;
+  await tap(/^Sign in/);
+  await type('E-mail address', 'not an address');
+  await tap('Send code');
+  await screen.findByText(/Enter an address such as/);
+  await type('E-mail address', ` ${email.toUpperCase()} `);
+  await tap('I already have a code');
+  await type('Sign-in code', code === '000000' ? '111111' : '000000');
+  await tap('Sign in');
+  await screen.findByRole('alert');
+  await type('Sign-in code', code);
+  await tap('Sign in');
+  await screen.findByText('Signed in');
+  const first = token();
+  await giveTickets(server, { email, token: first });
+  returnToApp();
+  await waitFor(async () => expect(await ticketsOnPhone()).toHaveLength(1));
+
+  await tap('Sign out');
+  await screen.findByText(/Your tickets stay on this phone/);
+  await tap('Sign out now');
+  await tap(/^Sign in/);
+  await asRider(server.http.get('/v1/tickets'), first).expect(401);
+  await type('E-mail address', email);
+  await enterSignInCode(app, server, email);
+  await tap('Delete account');
+  const second = token();
+  await tap('Delete for good');
+  await screen.findByRole('button', { name: /^Sign in/ });
+  await asRider(server.http.get('/v1/tickets'), second).expect(401);
+  expect(await ticketsOnPhone()).toHaveLength(1);
+});
+
+test('diagnostics start off, share nothing private, and are erased when turned off', async () => {
+  const account = await signIn(server);
+  const { receiptNumber } = await sell(server, account.email);
+  const { screen, tap, type, waitFor } = openApp(server.url, '/settings');
+  await screen.findByText(/It is not made, endorsed or run by (?!the rail operator)/);
+  expect(storage().get('diagnostics') ?? '').not.toContain('/v1');
+  await tap(/Diagnostics/, 'switch');
+  goTo('/recover');
+  await type('Receipt number', `Receipt ${receiptNumber} for ${account.email}`);
+  await tap('Find tickets');
+  await screen.findByText('1 ticket imported');
+  await tap('Back');
+
+  const share = jest.spyOn(require('react-native').Share, 'share').mockResolvedValue({});
+  await tap('View and share diagnostics');
+  await tap('Share');
+  await waitFor(() => expect(share).toHaveBeenCalled());
+  const [[{ message }]] = share.mock.calls;
+  expect(message).toMatch(/POST \/v1\/recoveries 20\d/);
+  const [{ barcodePayload, id }] = await ticketsOnPhone();
+  for (const secret of [receiptNumber, account.email, account.token, barcodePayload, id])
+    expect(message + storage().get('diagnostics')).not.toContain(secret);
+
+  await tap('Back');
+  await tap(/Diagnostics/, 'switch');
+  await waitFor(() => expect(storage().get('diagnostics')).not.toContain('/v1'));
+});

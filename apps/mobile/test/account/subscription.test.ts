@@ -1,0 +1,51 @@
+import { giveTickets, sell } from '@rail/stand-in/test/customer';
+import { openApp } from '../phone';
+import { lapse, signIn, subscribe } from '../rider';
+import { goTo, standIn } from './steps';
+
+const server = standIn();
+
+test('Acceptance check 6: a free rider who taps Radar gets the paywall, with fares separate', async () => {
+  const { screen, tap, waitFor } = openApp(server.url);
+  await tap('Radar', 'tab');
+  await screen.findByText(/^Fares are separate/);
+  await screen.findByText('$2.99');
+  await screen.findByText(/^Nothing is charged/);
+  await tap('Restore subscription');
+  await screen.findByText('The store has no subscription to restore.');
+  await tap('Subscribe');
+  await waitFor(() => expect(screen.queryByText(/^Fares are separate/)).toBeNull());
+
+  // The local store sells one month.
+  const { entitlements } = require('@/services/entitlements');
+  const { expiresAt } = await entitlements.current();
+  jest.useFakeTimers({ now: Date.parse(expiresAt) });
+  const checked = require('@/features/paywall/hooks/useUnlocked').checkEntitlement();
+  jest.useRealTimers();
+  await checked;
+  await screen.findByText(/^Fares are separate/);
+});
+
+test('a lapse locks buying, and leaves tickets, activation, the wallet and recovery alone', async () => {
+  const account = await signIn(server);
+  const [{ id }] = await giveTickets(server, account);
+  const { screen, tap, type } = openApp(server.url, '/buy');
+  await subscribe();
+  await screen.findByRole('button', { name: 'Open checkout' });
+  await lapse();
+  await screen.findByRole('button', { name: 'Subscribe' });
+
+  const { receiptNumber } = await sell(server, account.email);
+  goTo('/recover');
+  await type('Receipt number', receiptNumber);
+  await type('Purchase e-mail', account.email);
+  await tap('Find tickets');
+  await screen.findByText('1 ticket imported');
+
+  goTo(`/ticket/${id}`);
+  await tap('Add to Wallet');
+  await screen.findByText('Sent to Wallet');
+  await tap('Activate');
+  await tap('Confirm activation');
+  await screen.findByText('1 of 1 ticket active');
+});
