@@ -1,24 +1,14 @@
 import { launchServer } from '@rail/stand-in/test/launch';
-import { giveTickets } from '@rail/stand-in/test/customer';
+import { activationsOf, control, holdTickets } from '@rail/stand-in/test/ticket-holder';
 import { network } from '../hardware';
 import { signIn } from '../rider';
 
 /** A stand-in for one test file. */
 export function withRailway() {
   const railway = {
-    control: (name, body) => railway.http.post(`/stand-in/${name}`).send(body).expect(200),
-    async activations(tickets) {
-      const { activations } = (await railway.http.get('/stand-in/ledger')).body.data;
-      return tickets.map(({ operatorTicketId }) => activations[operatorTicketId]);
-    },
-    /** Signs in with tickets, in the order of their cards. The first `active` are activated. */
-    async riderWith({ active = 0, ...order }) {
-      const tickets = await giveTickets(railway, await signIn(railway), order);
-      tickets.sort((one, other) => (one.operatorTicketId < other.operatorTicketId ? -1 : 1));
-      for (const { operatorTicketId } of tickets.slice(0, active))
-        await railway.control('tickets', { operatorTicketId, event: 'activate' });
-      return tickets;
-    },
+    control: (name, body) => control(railway, name, body),
+    activations: (tickets) => activationsOf(railway, tickets),
+    riderWith: async (order) => holdTickets(railway, await signIn(railway), order),
   };
   beforeAll(async () => Object.assign(railway, await launchServer()));
   afterAll(() => railway.stop());

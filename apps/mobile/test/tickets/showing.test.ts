@@ -1,4 +1,4 @@
-import { giveTickets } from '@rail/stand-in/test/customer';
+import { holdTickets } from '@rail/stand-in/test/ticket-holder';
 import { Platform } from 'react-native';
 import { cacheFiles, disk, display, secureStore, shareSheet, storage } from '../hardware';
 import { openApp, setOnline } from '../phone';
@@ -111,10 +111,8 @@ test('a pass goes to the share sheet, its file is deleted, and the button stays'
 
 test('Field case 28: a day either way on the phone’s clock ends no ticket and revives none', async () => {
   const account = await signIn(railway);
-  for (const activeMinutes of [1, 165]) {
-    const [{ operatorTicketId }] = await giveTickets(railway, account, { activeMinutes });
-    await railway.control('tickets', { operatorTicketId, event: 'activate' });
-  }
+  for (const activeMinutes of [1, 165])
+    await holdTickets(railway, account, { activeMinutes, active: 1 });
   const first = openApp(railway.url, '/tickets');
   await first.waitFor(() =>
     expect(first.screen.getAllByRole('button', cards('Active'))).toHaveLength(2),

@@ -1,0 +1,196 @@
+import { readFileSync } from 'node:fs';
+import { activationsOf, control, holdTickets } from '@rail/stand-in/test/ticket-holder';
+import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
+import { doubleTextSize, expect, inspect, test } from '../fixtures';
+import { signIn } from '../rider';
+
+// Left alone, the decoder would fetch its WebAssembly from a CDN.
+prepareZXingModule({
+  overrides: { wasmBinary: readFileSync(require.resolve('zxing-wasm/reader/zxing_reader.wasm')) },
+});
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const cards = (page, standing) => page.getByRole('button', { name: new RegExp(`^${standing}:`) });
+const barcode = (page) => page.getByRole('img', { name: /barcode of this ticket/ });
+const heading = (page, name) => page.getByRole('heading', { name, exact: true });
+
+async function openWith(page, server, ...orders) {
+  const account = await signIn(page, server);
+  const tickets = [];
+  for (const order of orders) tickets.push(...(await holdTickets(server, account, order)));
+  await page.goto('/tickets', { waitUntil: 'networkidle' });
+  await expect(cards(page, '(Active|Ready)').first()).toBeVisible();
+  return tickets;
+}
+
+test('Acceptance check 7: of three tickets, the one that fails stays Ready with its reason', async ({
+  page,
+  server,
+}) => {
+  const tickets = await openWith(page, server, { tickets: 3 });
+  await control(server, 'faults', {
+    operatorTicketId: tickets[1].operatorTicketId,
+    fault: 'refuse',
+  });
+  for (const box of await page.getByRole('checkbox').all()) await box.click();
+  await inspect(page, 'tickets-selected');
+  await button(page, 'Activate 3 tickets').click();
+  await expect(heading(page, '3 tickets for 3 riders')).toBeVisible();
+  await inspect(page, 'activate-confirm');
+  expect(await activationsOf(server, tickets)).toEqual([0, 0, 0]);
+
+  await button(page, 'Confirm 3 activations').dblclick();
+  await expect(page.getByText('2 of 3 tickets active')).toBeVisible();
+  await inspect(page, 'activate-results');
+  expect(await activationsOf(server, tickets)).toEqual([1, 0, 1]);
+  await button(page, 'Done').click();
+  await expect(cards(page, 'Active')).toHaveCount(2);
+  await page.getByRole('radio', { name: 'Ready' }).click();
+  await expect(cards(page, '\\w+')).toHaveCount(1);
+  await expect(page.getByRole('alert')).toHaveText(/Not activated\. \w+/);
+  await inspect(page, 'tickets-refused');
+});
+
+test('Acceptance check 8: in airplane mode the barcode and countdown show, and Activate is disabled', async ({
+  page,
+  context,
+  server,
+}) => {
+  await openWith(page, server, { tickets: 2, active: 1 });
+  await page.goto('/', { waitUntil: 'networkidle' });
+  await expect(page.getByRole('timer')).toBeVisible();
+  await page.waitForFunction(() =>
+    ['drawing', 'tickets', 'activate', 'id'].every((chunk) =>
+      performance.getEntriesByType('resource').some(({ name }) => name.includes(chunk)),
+    ),
+  );
+  await context.setOffline(true);
+  await page.getByRole('tab', { name: 'Tickets' }).click();
+  await expect(barcode(page)).toBeVisible();
+  await expect(button(page, 'Activate')).toBeDisabled();
+  await expect(page.getByText('Activating needs a connection')).toBeVisible();
+  await inspect(page, 'tickets-offline');
+
+  await page.getByRole('button', { name: /^Show active ticket/ }).click();
+  await expect(heading(page, 'Ticket')).toBeVisible();
+  await expect(barcode(page)).toBeVisible();
+  const countdown = page.getByRole('timer');
+  await expect(countdown).toHaveText(/^2:4\d:\d\d$/);
+  await expect(countdown).not.toHaveText(await countdown.innerText());
+  await inspect(page, 'ticket-active');
+
+  await page.clock.setSystemTime(Date.now() + 86_400_000);
+  await expect(countdown).not.toHaveText(await countdown.innerText());
+  await expect(countdown).toHaveText(/^2:4\d:\d\d$/);
+});
+
+test('Field case 27: a decoder reads the exact bytes of each format from the screen, in the dark theme', async ({
+  page,
+  server,
+}) => {
+  await page.emulateMedia({ colorScheme: 'dark' });
+  const tickets = await openWith(page, server, { tickets: 3, active: 3 });
+  await inspect(page, 'tickets-dark');
+  await page.getByRole('button', { name: /^Show 3 active tickets/ }).click();
+
+  const formats = [];
+  for (let place = 1; place <= 3; place += 1) {
+    await expect(heading(page, `${place} of 3`)).toBeVisible();
+    await expect(barcode(page).locator('path')).toBeVisible();
+    await inspect(page, `ticket-dark-${place}`);
+    const number = await page.getByText(/^Ticket \S+ ·/).innerText();
+    const ticket = tickets.find(({ operatorTicketId }) => number.includes(operatorTicketId));
+    const [found] = await readBarcodes(await page.screenshot(), { tryInvert: false });
+    expect(Buffer.from(found.bytes).toString('base64')).toBe(ticket.barcodePayload);
+    expect(Math.max(...found.bytes)).toBeGreaterThan(0x7f);
+    formats.push(found.format);
+
+    await page.mouse.move(320, 400);
+    await page.mouse.down();
+    await page.mouse.move(80, 410, { steps: 8 });
+    await page.mouse.up();
+  }
+  expect(formats.sort().join()).toMatch(/^Aztec\w*,PDF417,QRCode$/);
+});
+
+test('a lost reply reads Checking activation until the office’s status settles it', async ({
+  page,
+  server,
+}) => {
+  const [ticket] = await openWith(page, server, { product: 'monthly' });
+  await button(page, 'Activate').click();
+  await page.route('**/activate', async (route) => {
+    await route.fetch();
+    await page.route('**/v1/tickets**', (read) => read.abort());
+    await page.route('**/v1/tickets/*', (read) => read.abort());
+    await route.abort();
+  });
+  await button(page, 'Confirm activation').click();
+  await expect(page.getByText('0 active, 1 being checked')).toBeVisible();
+  await inspect(page, 'activate-checking');
+
+  await page.goto(`/ticket/${ticket.id}`);
+  await expect(page.getByText('Not confirmed')).toBeVisible();
+  await inspect(page, 'ticket-checking');
+  await page.unrouteAll();
+  await expect(page.getByRole('timer')).toHaveText('29 days');
+  expect(await activationsOf(server, [ticket])).toEqual([1]);
+});
+
+test('a pass downloads, and a refund at the office shows on the next refresh', async ({
+  page,
+  server,
+}) => {
+  const [{ operatorTicketId }] = await openWith(page, server, { expiresInMinutes: 600 });
+  await expect(page.getByText('1 unused ticket expires within 3 days.')).toBeVisible();
+  await inspect(page, 'tickets-expiring');
+  await button(page, 'Add to Wallet').click();
+  const download = page.waitForEvent('download');
+  await page.getByRole('dialog').getByRole('button', { name: 'Add to Wallet' }).click();
+  expect(readFileSync(await (await download).path(), 'latin1')).toMatch(/^PK.*pass\.json/s);
+  await expect(page.getByText('Sent to Wallet')).toBeVisible();
+  await inspect(page, 'wallet-sheet');
+  await button(page, 'Close').click();
+
+  await cards(page, 'Ready').click();
+  await expect(page.getByText('Not activated')).toBeVisible();
+  await inspect(page, 'ticket-ready');
+  await button(page, 'Back').click();
+  await control(server, 'tickets', { operatorTicketId, event: 'refund' });
+  await button(page, 'Refresh tickets').click();
+  await cards(page, 'Refunded').click();
+  await expect(page.getByText('Not valid for travel', { exact: true })).toBeVisible();
+  await expect(barcode(page)).toBeHidden();
+  await inspect(page, 'ticket-refunded');
+});
+
+test('every ticket screen fits a small phone with text at 200%', async ({ page, server }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await doubleTextSize(page);
+  await page.goto('/tickets');
+  await expect(heading(page, 'No tickets yet')).toBeVisible();
+  await inspect(page, 'tickets-empty-large');
+
+  const origin = 'Newark Liberty International Airport';
+  await openWith(page, server, { tickets: 2, active: 1, origin, riders: 2 });
+  const steps = {
+    'tickets-large': () => cards(page, 'Active').scrollIntoViewIfNeeded(),
+    'ticket-large': () => cards(page, 'Ready').click(),
+    'activate-large': () => button(page, 'Activate').click(),
+    'activate-results-large': () => button(page, 'Confirm activation').click(),
+    'ticket-active-large': () => button(page, 'Show ticket').click(),
+  };
+  for (const [name, step] of Object.entries(steps)) {
+    await step();
+    await inspect(page, name);
+    const widest = await page.evaluate(() =>
+      Math.max(
+        ...[...document.querySelectorAll('[dir=auto]')].map(
+          (text) => text.getBoundingClientRect().right,
+        ),
+      ),
+    );
+    expect(widest).toBeLessThanOrEqual(320);
+  }
+  await expect(page.getByRole('timer')).toBeVisible();
+});
