@@ -137,7 +137,7 @@ test('a lost reply reads Checking activation until the office’s status settles
   expect(await activationsOf(server, [ticket])).toEqual([1]);
 });
 
-test('a pass downloads, and a refund at the office shows on the next refresh', async ({
+test('a pass downloads, a double tap on Activate confirms nothing, and a refund shows', async ({
   page,
   server,
 }) => {
@@ -155,6 +155,10 @@ test('a pass downloads, and a refund at the office shows on the next refresh', a
   await cards(page, 'Ready').click();
   await expect(page.getByText('Not activated')).toBeVisible();
   await inspect(page, 'ticket-ready');
+  await button(page, 'Activate').dblclick({ delay: 50 });
+  await expect(button(page, 'Confirm activation')).toBeEnabled();
+  await button(page, 'Back').click();
+  await expect(heading(page, 'Ticket')).toBeVisible();
   await button(page, 'Back').click();
   await control(server, 'tickets', { operatorTicketId, event: 'refund' });
   await button(page, 'Refresh tickets').click();

@@ -4,6 +4,9 @@ import { activationsSent, cards, withRailway } from './railway';
 
 const railway = withRailway();
 
+const tapOnceArmed = async ({ screen, fireEvent }, name) =>
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+
 test('Acceptance check 7: of three tickets, the one that fails stays Ready with its reason', async () => {
   const tickets = await railway.riderWith({ tickets: 3 });
   const { operatorTicketId } = tickets[1];
@@ -16,7 +19,10 @@ test('Acceptance check 7: of three tickets, the one that fails stays Ready with 
   await screen.findByText('3 tickets for 3 riders');
   screen.getByText('This cannot be undone');
   expect(activationsSent()).toEqual([]);
-  const confirm = screen.getByRole('button', { name: 'Confirm 3 activations' });
+  const confirm = await screen.findByRole('button', {
+    name: 'Confirm 3 activations',
+    disabled: false,
+  });
   fireEvent.press(confirm);
   fireEvent.press(confirm);
   await screen.findByText('2 of 3 tickets active');
@@ -40,7 +46,7 @@ test('an activation whose reply is lost is Checking, also after a restart, until
     setOnline(false);
     throw new Error('Network Error');
   });
-  await first.tap('Confirm activation');
+  await tapOnceArmed(first, 'Confirm activation');
   await first.screen.findByText('0 active, 1 being checked');
 
   const { screen } = openApp(railway.url, '/tickets');
@@ -54,10 +60,11 @@ test('an activation whose reply is lost is Checking, also after a restart, until
 
 test('nothing is sent when the office is down, the disk is full or the rider is signed out', async () => {
   const [ticket] = await railway.riderWith({ tickets: 1 });
-  const { screen, tap } = openApp(railway.url, '/tickets');
+  const app = openApp(railway.url, '/tickets');
+  const { screen, tap } = app;
   await tap('Activate');
   await railway.control('office', { state: 'down' });
-  await tap('Confirm activation');
+  await tapOnceArmed(app, 'Confirm activation');
   await screen.findByText(/service.* This ticket was not activated\.$/);
   screen.getByText('Not sent');
   await railway.control('office', { state: 'up' });
@@ -65,13 +72,13 @@ test('nothing is sent when the office is down, the disk is full or the rider is 
   await tap('Done');
   await tap('Activate');
   disk().fails = (sql) => sql.startsWith('INSERT');
-  await tap('Confirm activation');
+  await tapOnceArmed(app, 'Confirm activation');
   await screen.findByText(/could not write to its storage, so nothing was sent/);
   disk().fails = () => false;
 
   secureStore().entries.delete('session-token');
   const signedOut = openApp(railway.url, `/activate?ids=${ticket.id}`);
-  await signedOut.tap('Sign in to activate');
+  await tapOnceArmed(signedOut, 'Sign in to activate');
   await signedOut.screen.findByRole('heading', { name: 'Sign in' });
   expect(activationsSent()).toEqual([]);
 });

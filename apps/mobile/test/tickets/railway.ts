@@ -11,6 +11,7 @@ export function withRailway() {
     riderWith: async (order) => holdTickets(railway, await signIn(railway), order),
   };
   beforeAll(async () => Object.assign(railway, await launchServer()));
+  afterEach(() => railway.control('office', { state: 'up' }));
   afterAll(() => railway.stop());
   return railway;
 }

@@ -67,7 +67,6 @@ test('Field case 25: stored tickets open at once while every ticket call hangs',
   await railway.control('office', { state: 'down' });
   await tap('Refresh tickets');
   await screen.findByText(/service.* The tickets on this phone still open\.$/);
-  await railway.control('office', { state: 'up' });
 });
 
 test('a 401 waits until the open ticket is closed, and leaves the tickets stored', async () => {

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, PixelRatio, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { absolute } from '@/theme/roles';
@@ -31,7 +31,8 @@ export function Barcode({ ticket, maxWidth, maxHeight }: BarcodeProps): ReactEle
   }, [ticket, tries]);
 
   const result = knownDrawing(ticket) ?? (last?.id === ticket.id ? last.result : undefined);
-  if (!result) return <View style={{ height: Math.min(maxWidth, maxHeight) }} />;
+  if (!result)
+    return <ActivityIndicator aria-hidden style={{ height: Math.min(maxWidth, maxHeight) }} />;
   if (typeof result === 'string') {
     return (
       <Notice tone="danger" icon="alert-circle" text={t(`barcode.${result}`)}>

@@ -1,6 +1,7 @@
 import type { HeldTicket } from '../model/heldTicket';
 import { ticketStore } from '../storedTickets';
 import type { Drawing } from './drawing';
+import { loadEncoder } from './loadEncoder';
 
 export type BarcodeResult = Drawing | 'locked' | 'lost' | 'undrawable';
 
@@ -14,8 +15,7 @@ export async function prepareBarcode(ticket: HeldTicket): Promise<BarcodeResult>
   const barcode = await ticketStore.openBarcode(ticket.operatorTicketId);
   if (barcode.kind !== 'open') return barcode.kind;
   try {
-    // The encoder is large, so a browser fetches it apart from the app.
-    const { drawBarcode } = await import('./drawing');
+    const { drawBarcode } = await loadEncoder();
     const drawing = drawn.get(ticket) ?? drawBarcode(ticket.barcodeFormat, barcode.payload);
     drawn.set(ticket, drawing);
     return drawing;

@@ -7,6 +7,7 @@ import { Row } from '@/components/Row';
 import { Words } from '@/components/Words';
 import { momentText } from '@/features/departures/model/times';
 import { useServerNow } from '@/services/serverClock';
+import { useTicketing } from '@/services/ticketing';
 import { useRoles } from '@/theme/roles';
 import { planOf, windowOf } from '../model/activationPlan';
 import type { JudgedTicket } from '../model/standing';
@@ -22,11 +23,12 @@ export function ActivationQuestion({ ready, all }: ActivationQuestionProps): Rea
   const { t } = useTranslation('tickets');
   const { accent } = useRoles();
   const nowMs = useServerNow(1000);
+  const localTime = useTicketing()?.localTime;
   const tickets = ready.map(({ ticket }) => ticket);
   const { riders, mixedRoutes, running } = planOf(tickets, all);
   const windows = tickets.map((ticket) => ({
     ticket,
-    ...windowOf(ticket, nowMs, ticket.expiresAt),
+    ...windowOf(ticket, nowMs, localTime ?? ticket.expiresAt),
   }));
   const soonest = windows.reduce((one, other) =>
     Date.parse(other.endsAt) < Date.parse(one.endsAt) ? other : one,

@@ -29,7 +29,6 @@ export function ActiveTicketBar(): ReactElement | null {
   const title = active ? t('bar.show', { count }) : t('standing.Checking');
   return (
     <Touch
-      aria-label={`${title}, ${routeText(first.ticket)}`}
       onPress={() => openTicket(first.ticket.id)}
       style={[styles.bar, { backgroundColor: fill, boxShadow: shadowOverMap }]}
     >

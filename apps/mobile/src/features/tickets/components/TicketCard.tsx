@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Button, GlyphButton } from '@/components/Button';
 import { Glyph } from '@/components/Glyph';
 import { Hairline, Panel } from '@/components/Panel';
@@ -44,6 +44,7 @@ export const TicketCard = memo(function TicketCard({
   const name = `${productText(ticket)}, ${routeText(ticket)}`;
   const end = endText(judged, serverNow());
   const caption = standing === 'Ready' ? `${t('card.beforeBoarding')} · ${end}` : end;
+  const sample = ticket.sample ? t('sample') : '';
   const showsBarcode =
     filterOf(judged) !== 'Expired' && (ticket.barcodeLost || (leading && standing === 'Active'));
   const wallet = (
@@ -57,7 +58,7 @@ export const TicketCard = memo(function TicketCard({
   return (
     <Panel flush style={[styles.card, { borderColor: selected ? accent : card }]}>
       <Touch
-        aria-label={`${t(`standing.${standing}`)}: ${name}. ${caption}`}
+        aria-label={`${t(`standing.${standing}`)}: ${name}. ${caption}. ${sample}`}
         onPress={() => openTicket(ticket.id)}
         style={styles.face}
       >
@@ -68,14 +69,18 @@ export const TicketCard = memo(function TicketCard({
         />
         {ticket.sample && (
           <Words preset="small" soft>
-            {t('sample')}
+            {sample}
           </Words>
         )}
       </Touch>
       {(showsBarcode || notesOf(judged, serverNow()).length > 0) && (
         <View style={styles.middle}>
           <TicketNotes judged={judged} />
-          {showsBarcode && <Barcode ticket={ticket} maxWidth={width} maxHeight={180} />}
+          {showsBarcode && (
+            <Pressable accessible={false} tabIndex={-1} onPress={() => openTicket(ticket.id)}>
+              <Barcode ticket={ticket} maxWidth={width} maxHeight={180} />
+            </Pressable>
+          )}
         </View>
       )}
       {(standing === 'Active' || standing === 'Ready') && <Hairline />}

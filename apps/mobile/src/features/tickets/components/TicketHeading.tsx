@@ -16,10 +16,10 @@ export function TicketHeading({ ticket, badge, caption }: TicketHeadingProps): R
   return (
     <View style={styles.heading}>
       <View style={styles.top}>
+        {badge}
         <Words preset="captionStrong" soft>
           {productText(ticket)}
         </Words>
-        {badge}
       </View>
       <Words preset="subheading">{routeText(ticket)}</Words>
       {caption && (
@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space.xs,
+    columnGap: space.sm,
+    rowGap: space.xs,
   },
 });

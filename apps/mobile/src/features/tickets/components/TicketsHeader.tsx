@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Choices } from '@/components/Choices';
+import { useCramped } from '@/theme/presets';
 import { space } from '@/theme/scales';
 import type { TicketList } from '../hooks/useTicketList';
 import { FILTERS } from '../model/standing';
@@ -19,6 +20,7 @@ export function TicketsHeader({
 }): ReactElement {
   const { t } = useTranslation('tickets');
   const { all, notices, filter, setFilter } = list;
+  const wayStyle = useCramped() ? styles.whole : styles.half;
   return (
     <View style={styles.header}>
       <View style={styles.ways}>
@@ -28,7 +30,7 @@ export function TicketsHeader({
           icon="receipt-outline"
           label={t('recover')}
           onPress={() => router.navigate('/recover')}
-          style={styles.way}
+          style={wayStyle}
         />
         <Button
           compact
@@ -36,7 +38,7 @@ export function TicketsHeader({
           icon="card-outline"
           label={t('buy')}
           onPress={() => router.navigate('/buy')}
-          style={styles.way}
+          style={wayStyle}
         />
       </View>
       {children}
@@ -61,5 +63,6 @@ export function TicketsHeader({
 const styles = StyleSheet.create({
   header: { gap: space.md },
   ways: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  way: { flexGrow: 1, minWidth: 120 },
+  half: { flex: 1 },
+  whole: { flexGrow: 1 },
 });

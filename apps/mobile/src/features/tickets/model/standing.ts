@@ -1,3 +1,4 @@
+import { endOf } from '@rail/shared/rules/ticket-end';
 import type { ServerTime } from '@/services/reckoning';
 import type { HeldTicket } from './heldTicket';
 
@@ -27,9 +28,8 @@ const EXPIRY_WARNING_MS = 3 * 86_400_000;
 
 /** Only a time that is certain ends a ticket, so the phone's clock alone never does. */
 export function judge(ticket: HeldTicket, time: ServerTime): JudgedTicket {
-  const { status, activeUntil, expiresAt, intentDeadline } = ticket;
-  const endsAt =
-    activeUntil && Date.parse(activeUntil) < Date.parse(expiresAt) ? activeUntil : expiresAt;
+  const { status, intentDeadline } = ticket;
+  const endsAt = endOf(ticket);
   const endsMs = Date.parse(endsAt);
   const verdict = (standing: Standing, caveat: Caveat = null): JudgedTicket => ({
     ticket,

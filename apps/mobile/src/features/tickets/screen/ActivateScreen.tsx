@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { leavePage, Page } from '@/components/Page';
@@ -10,6 +10,9 @@ import { ActivationQuestion } from '../components/ActivationQuestion';
 import { ActivationResults } from '../components/ActivationResults';
 import { OfflineNotice } from '../components/OfflineNotice';
 import { useActivation, type ActivationStep } from '../hooks/useActivation';
+
+/** Confirm appears where Activate was, so the second half of a double tap must not reach it. */
+const ARMING_MS = 500;
 
 function AfterActivation({ steps }: { steps: ActivationStep[] }): ReactElement {
   const { t } = useTranslation(['tickets', 'common']);
@@ -35,6 +38,11 @@ export function ActivateScreen(): ReactElement {
   const activation = useActivation(String(ids).split(','));
   const offline = useConnectivity((state) => state.offline);
   const signedOut = useSession(({ token }) => token === null);
+  const [armed, setArmed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setArmed(true), ARMING_MS);
+    return () => clearTimeout(timer);
+  }, []);
   const title = t('activate.title');
 
   if (activation.kind === 'confirmed') {
@@ -66,7 +74,7 @@ export function ActivateScreen(): ReactElement {
       footer={
         <Button
           label={signedOut ? t('activate.signIn') : t('activate.confirm', { count: ready.length })}
-          disabled={offline}
+          disabled={offline || !armed}
           onPress={signedOut ? () => router.navigate('/sign-in') : confirm}
         />
       }
