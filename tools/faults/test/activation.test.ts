@@ -147,6 +147,8 @@ async function playOut(actions) {
     met(`ended ${status}`);
   }
   met('kills', phone.kills);
+  // sql.js can hold only about 4,000 files open.
+  phone.disk.connection.close();
 }
 
 test(

@@ -23,7 +23,7 @@ export const tickets = {
     Refunded: 'Refunded',
   },
   end: {
-    until: 'Active until {{moment}}',
+    until: 'Valid until {{moment}}',
     expires: 'Expires {{moment}}',
     ended: 'Ended {{moment}}',
     unused: 'Expired unused {{moment}}',
@@ -135,7 +135,8 @@ export const tickets = {
     signIn: 'Sign in to activate',
     none: 'Nothing to activate',
     noneText: 'Only a Ready ticket can be activated.',
-    working: 'Activating {{place, number}} of {{count}}',
+    working_one: 'Activating your ticket',
+    working_other: 'Activating {{place, number}} of {{count}}',
     outcome_one: '{{active, number}} of {{count}} ticket active',
     outcome_other: '{{active, number}} of {{count}} tickets active',
     unsettled: '{{active, number}} active, {{checking, number}} being checked',

@@ -1,7 +1,6 @@
 import type { HeldTicket } from '../model/heldTicket';
 import { ticketStore } from '../storedTickets';
 import type { Drawing } from './drawing';
-import { loadEncoder } from './loadEncoder';
 
 export type BarcodeResult = Drawing | 'locked' | 'lost' | 'undrawable';
 
@@ -15,7 +14,8 @@ export async function prepareBarcode(ticket: HeldTicket): Promise<BarcodeResult>
   const barcode = await ticketStore.openBarcode(ticket.operatorTicketId);
   if (barcode.kind !== 'open') return barcode.kind;
   try {
-    const { drawBarcode } = await loadEncoder();
+    // The encoder is large, so it is kept out of what runs at launch.
+    const { drawBarcode } = await import('./drawing');
     const drawing = drawn.get(ticket) ?? drawBarcode(ticket.barcodeFormat, barcode.payload);
     drawn.set(ticket, drawing);
     return drawing;

@@ -58,7 +58,7 @@ export const TicketCard = memo(function TicketCard({
   return (
     <Panel flush style={[styles.card, { borderColor: selected ? accent : card }]}>
       <Touch
-        aria-label={`${t(`standing.${standing}`)}: ${name}. ${caption}. ${sample}`}
+        sentence={`${t(`standing.${standing}`)}: ${name}. ${caption}. ${sample}`}
         onPress={() => openTicket(ticket.id)}
         style={styles.face}
       >
