@@ -36,7 +36,7 @@ describeWithRealData('back-tests', () => {
   });
 
   test('positions are at most half as far from Caltrain’s fixes as the timetable is', async () => {
-    const { backend, baseline } = await scorePositions(realData(''), 'earlier fixes');
+    const { backend, baseline } = await scorePositions(realData(''), 'earlier fixes', 100);
     expect(median(backend)).toBeLessThanOrEqual(median(baseline) / 2);
   });
 });

@@ -1,5 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { outcomeOf } from '../../src/domain/history/run-record';
 import { encodeFeed, STOP_RELATION } from '../../src/operators/gtfs/realtime-messages';
 import { scratchFolder } from '../harness';
 import { daysAgo } from './runs';
@@ -30,7 +31,7 @@ export const POLLS = ['09:59', '10:01', '10:09', '10:11', '10:29', '10:31', '10:
 export const WHOLE_RUN = ['A served 3', 'B skipped', 'C served', 'D served'];
 
 export const summaryOf = ({ stops }) =>
-  stops.map(({ stationId, outcome, track }) => `${stationId} ${outcome} ${track ?? ''}`.trim());
+  stops.map((stop) => `${stop.stationId} ${outcomeOf(stop)} ${stop.track ?? ''}`.trim());
 
 /** A file that a backend polls, and a way to put a new feed in it. */
 export function liveFile() {

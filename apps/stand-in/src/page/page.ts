@@ -10,6 +10,7 @@ const STYLE = `
   form { display: flex; flex-wrap: wrap; align-items: end; gap: .75rem; margin-block: .75rem; }
   label { display: grid; max-width: 100%; font-size: .875rem; }
   input, select, button { min-height: 44px; max-width: 100%; box-sizing: border-box; padding: 0 .75rem; font: inherit; }
+  label:has([type='checkbox']) { display: flex; align-items: center; gap: .5rem; }
   button { border: 0; border-radius: 12px; background: #0f766e; color: #fff; cursor: pointer; }
   output, pre { display: block; white-space: pre-wrap; overflow-wrap: anywhere; }
 `;

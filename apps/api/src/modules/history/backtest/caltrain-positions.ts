@@ -50,11 +50,13 @@ async function readSightings(path: string, timetable: Timetable): Promise<Sighti
 export async function scorePositions(
   data: string,
   given: 'earlier fixes' | 'no fixes',
+  mostRuns = Infinity,
 ): Promise<PositionErrors> {
   const timetable = await loadTimetable({ source: join(data, 'caltrain/ct_2024-09.zip') });
   const sightings = await readSightings(join(data, 'caltrain/positions_2024-10.csv'), timetable);
   const errors: PositionErrors = { backend: [], baseline: [], unplaced: 0 };
-  for (const { id } of new Set(sightings.map(({ run }) => run))) {
+  const runIds = new Set(sightings.map(({ run }) => run.id));
+  for (const id of [...runIds].slice(0, mostRuns)) {
     const log = sightings.filter(({ run }) => run.id === id);
     let snapshot = emptySnapshot(timetable);
     let known: Sighting | undefined;
