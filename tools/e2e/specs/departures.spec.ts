@@ -148,24 +148,34 @@ test('the timetable shows a chosen day, and Recently departed opens with a subsc
   await inspect(page, 'recently-departed');
 });
 
-test('the last board and trip reopen without the server, stamped, and count nothing down', async ({
+test('the last board and trip reopen offline, stamped, and count nothing down', async ({
   page,
+  context,
   server,
 }) => {
-  const { enRoute: train } = await examples(server);
+  const { maySkip: train } = await examples(server);
   await openBoard(page, train.stationName);
   await rowOf(page, train).click();
   await expect(page.getByRole('list', { name: 'Stops' })).toBeVisible();
   await button(page, 'Back').click();
 
+  // A browser needs the server for the page itself, so at first only the API is out of reach.
   await page.route('**/v1/**', (route) => route.abort());
   await page.reload();
   await expect(page.getByText('Could not refresh')).toBeVisible();
   await expect(page.getByText(/^Updated 08:\d\d$/)).toBeVisible();
   await expect(page.getByText(/^(Boarding|All aboard|Live|Now|\d+ min)$/)).toHaveCount(0);
   await inspect(page, 'board-offline');
+  await context.setOffline(true);
   await rowOf(page, train).click();
-  await expect(page.getByText(/Next stop, as last known/)).toBeVisible();
+  await expect(page.getByRole('list', { name: 'Stops' })).toContainText(train.stationName);
+  await inspect(page, 'trip-offline');
+});
+
+test('a link to a train that does not exist says so', async ({ page }) => {
+  await page.goto('/trip/no-such-train');
+  await expect(page.getByRole('heading', { name: 'No train to show' })).toBeVisible();
+  await inspect(page, 'trip-failed');
 });
 
 test('at 200% text on a narrow screen, in the dark, nothing is cut off', async ({

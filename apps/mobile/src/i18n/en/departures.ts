@@ -70,6 +70,8 @@ export const departures = {
     passedOver: 'The {{time}} to {{destination}}: {{reason}}',
     noTrains: 'No trains',
     noTrainsText: 'The timetable has no departures from {{from}} in the coming days.',
+    ended: 'The timetable has run out',
+    endedText: 'Its last day is {{date}}. Check with the operator for later trains.',
     noDirect: 'No direct train',
     noDirectText:
       'No train goes from {{from}} to {{to}} in the coming days. You may need to change trains.',

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Pill } from '@/components/Pill';
 import { space } from '@/theme/scales';
+import { useLineColor } from '../hooks/useLineColor';
 import type { Label } from '../model/labels';
 
 export function Badge({ label }: { label: Label | null }): ReactElement | null {
@@ -10,7 +11,8 @@ export function Badge({ label }: { label: Label | null }): ReactElement | null {
 }
 
 export function LineBadge({ line }: { line: Line | undefined }): ReactElement | null {
-  return line ? <Pill label={line.name} lineColor={line.color} /> : null;
+  const color = useLineColor(line);
+  return line ? <Pill label={line.name} lineColor={color} /> : null;
 }
 
 /** Lays badges side by side, on as many lines as they need. */

@@ -22,7 +22,7 @@ export function CallTime({ call, faded }: CallTimeProps): ReactElement {
   const late = moved !== undefined && call.delayMin >= LATE_FROM_MIN;
   const struck = late || call.status === 'Cancelled';
   return (
-    <View style={useCramped() && styles.beside}>
+    <View style={useCramped() ? styles.beside : styles.column}>
       <Words
         preset={struck ? 'body' : 'bodyStrong'}
         soft={struck || faded}
@@ -46,6 +46,7 @@ export function CallTime({ call, faded }: CallTimeProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  column: { minWidth: 48, alignItems: 'flex-end' },
   beside: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
   struck: { textDecorationLine: 'line-through' },
 });

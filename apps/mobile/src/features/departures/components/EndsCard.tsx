@@ -20,6 +20,7 @@ interface EndsCardProps {
 export function EndsCard({ names, onPick, onSwap }: EndsCardProps): ReactElement {
   const { t } = useTranslation('departures');
   const cramped = useCramped();
+  const swappable = Boolean(names.from && names.to);
   const row = (end: End): ReactElement => {
     const station = names[end] ?? t(end === 'from' ? 'ends.unset' : 'ends.anywhere');
     return (
@@ -37,7 +38,7 @@ export function EndsCard({ names, onPick, onSwap }: EndsCardProps): ReactElement
             {station}
           </Words>
         </View>
-        {!cramped && <Glyph name="chevron-forward" size={18} />}
+        {!cramped && !swappable && <Glyph name="chevron-forward" size={18} />}
       </Touch>
     );
   };
@@ -48,7 +49,7 @@ export function EndsCard({ names, onPick, onSwap }: EndsCardProps): ReactElement
         <Hairline />
         {row('to')}
       </View>
-      {names.from && names.to && (
+      {swappable && (
         <GlyphButton
           icon="swap-vertical"
           label={t('ends.swap')}

@@ -12,7 +12,7 @@ import { momentText } from '../model/times';
 interface FreshnessProps {
   moment: Moment;
   demo: boolean;
-  /** Any of the operator's times. It lends its UTC offset to a reply that has no feed time. */
+  /** Any of the operator's times. It lends its UTC offset to a kept reply that has no feed time. */
   like?: string;
 }
 
@@ -33,7 +33,7 @@ export function FreshnessLine({ moment, demo, like }: FreshnessProps): ReactElem
   const { t } = useTranslation('departures');
   const { accent } = useRoles();
   const { updatedAt, receivedMs, nowMs, feed } = moment;
-  const stamp = updatedAt ?? (like && atOffsetOf(like, receivedMs));
+  const stamp = updatedAt ?? (moment.kept && like && atOffsetOf(like, receivedMs));
   return (
     <View style={styles.freshness}>
       <View style={styles.line}>
@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
     columnGap: space.md,
     paddingHorizontal: space.xs,
   },
-  stamp: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: space.xs },
+  stamp: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: space.sm },
 });

@@ -5,8 +5,11 @@ import { LoadFailure } from '@/components/LoadFailure';
 import { Notice } from '@/components/Notice';
 import { Vacancy, Waiting } from '@/components/Vacancy';
 import { chooseStation } from '@/features/stations/hooks/useMyStations';
+import { refreshInView } from '@/services/replies';
+import { serverNow } from '@/services/serverClock';
 import { useLiveBoard } from '../hooks/useLiveBoard';
 import { passedOver } from '../model/board';
+import { dateText } from '../model/times';
 import { AlertBanner } from './AlertBanner';
 import type { Route } from './CommuteGate';
 import { FreshnessLine } from './FreshnessLine';
@@ -15,8 +18,14 @@ import { PossibleStops } from './PossibleStops';
 import { Shortcuts } from './Shortcuts';
 import { TrainGroup } from './TrainGroup';
 
-function NoTrains({ from, to }: Route): ReactElement {
+function NoTrains({ railway, from, to }: Route): ReactElement {
   const { t } = useTranslation('departures');
+  const { timetableEnds } = railway.operator;
+  // An empty board then says nothing about the trains themselves.
+  if (Date.parse(timetableEnds) < serverNow()) {
+    const text = t('board.endedText', { date: dateText(timetableEnds, 'd MMMM y') });
+    return <Vacancy icon="calendar" tone="warning" title={t('board.ended')} text={text} />;
+  }
   if (!to) {
     const text = t('board.noTrainsText', { from: from.name });
     return <Vacancy icon="moon" title={t('board.noTrains')} text={text} />;
@@ -33,9 +42,9 @@ function NoTrains({ from, to }: Route): ReactElement {
 export function LiveBoard(route: Route): ReactElement {
   const { t } = useTranslation('departures');
   const { railway, from, to } = route;
-  const { reply, board, moment, error, refresh } = useLiveBoard(from.id, to?.id);
+  const { reply, board, moment, error } = useLiveBoard(from.id, to?.id);
   if (!reply || !board) {
-    if (error) return <LoadFailure title={t('failed')} error={error} onRetry={refresh} />;
+    if (error) return <LoadFailure title={t('failed')} error={error} onRetry={refreshInView} />;
     return <Waiting label={t('loading')} />;
   }
 

@@ -14,8 +14,9 @@ import { expectedAt, minutesUntil } from '../model/standing';
 import { countdownLabel, otherDayText } from '../model/times';
 import { arrivalSkippedLabel, trainName, trainWords, type BoardTrain } from '../model/trainWords';
 import { openTrip } from '../openTrip';
-import { Badges, LineBadge } from './Badges';
+import { Badges } from './Badges';
 import { BigTime } from './BigTime';
+import { CardHeading } from './CardHeading';
 
 interface NextTrainProps extends BoardTrain {
   moment: Moment;
@@ -44,12 +45,7 @@ export function NextTrainCard({ moment, passedOver, ...facts }: NextTrainProps):
       onPress={() => openTrip(train, toId)}
     >
       <Panel style={styles.card}>
-        <View style={styles.top}>
-          <Words preset="captionStrong" soft>
-            {dotted(title, day)}
-          </Words>
-          <LineBadge line={railway.line(train.lineId)} />
-        </View>
+        <CardHeading text={dotted(title, day)} line={railway.line(train.lineId)} />
         <View>
           <BigTime call={train} countdown={countdown?.text} />
           <Words preset="subheading">{train.destination}</Words>
@@ -68,13 +64,4 @@ export function NextTrainCard({ moment, passedOver, ...facts }: NextTrainProps):
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: space.sm },
-  top: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space.xs,
-  },
-});
+const styles = StyleSheet.create({ card: { gap: space.sm } });

@@ -5,6 +5,7 @@ import { Touch } from '@/components/Touch';
 import { Words } from '@/components/Words';
 import { useCramped } from '@/theme/presets';
 import { corner, space } from '@/theme/scales';
+import { useLineColor } from '../hooks/useLineColor';
 import { dotted } from '../model/labels';
 import { trainName, trainWords, type BoardTrain } from '../model/trainWords';
 import { openTrip } from '../openTrip';
@@ -17,7 +18,7 @@ function PlainTrainRow(facts: BoardTrain): ReactElement {
   const line = railway.line(train.lineId);
   return (
     <Touch sentence={spoken} onPress={() => openTrip(train, toId)} style={styles.row}>
-      <View style={[styles.stripe, { backgroundColor: line?.color }]} />
+      <View style={[styles.stripe, { backgroundColor: useLineColor(line) }]} />
       <View style={[styles.body, !useCramped() && styles.beside]}>
         <CallTime call={train} />
         <View style={styles.words}>

@@ -1,7 +1,9 @@
 import type { BoardReply } from '@rail/shared/calls/departures';
+import { useEffect } from 'react';
 import { useBoard } from '@/services/boards';
 import type { Fetched } from '@/services/replies';
 import { arrangeBoard, type Board } from '../model/board';
+import { preloadTrip } from '../preloadTrip';
 import { useStanding, type Moment } from './useStanding';
 import { useTrackAnnouncements } from './useTrackAnnouncements';
 
@@ -14,6 +16,10 @@ export function useLiveBoard(fromId: string, toId: string | undefined): LiveBoar
   const fetched = useBoard(fromId, toId);
   const moment = useStanding(fetched);
   const { reply } = fetched;
+  const shown = reply !== undefined;
+  useEffect(() => {
+    if (shown) preloadTrip();
+  }, [shown]);
   useTrackAnnouncements(reply?.departures ?? []);
   return { ...fetched, moment, board: reply && arrangeBoard(reply, moment, moment.nowMs) };
 }

@@ -3,14 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Glyph } from '@/components/Glyph';
 import { Page } from '@/components/Page';
 import { RowGroup } from '@/components/Panel';
-import { Pill } from '@/components/Pill';
 import { Row } from '@/components/Row';
 import { AlertBanner } from '@/features/departures/components/AlertBanner';
-import { Badges, LineBadge } from '@/features/departures/components/Badges';
 import { FreshnessLine } from '@/features/departures/components/FreshnessLine';
 import { useRefresh } from '@/features/departures/hooks/useRefresh';
 import type { Moment } from '@/features/departures/hooks/useStanding';
-import { trainName } from '@/features/departures/model/trainWords';
 import { openPaywall, useUnlocked } from '@/features/paywall/hooks/useUnlocked';
 import type { Railway } from '@/services/railway';
 import type { Journey } from '../model/journey';
@@ -19,7 +16,19 @@ import { StatusCard } from './StatusCard';
 import { Timeline } from './Timeline';
 import { TrackHistory } from './TrackHistory';
 
-const JourneyMapLayout = lazy(() => import('@/features/maps/components/JourneyMapLayout'));
+type MapLayout = typeof import('@/features/maps/components/JourneyMapLayout').default;
+
+const WithoutMap: MapLayout = ({ title, actions, summary, children }) => (
+  <Page title={title} actions={actions}>
+    {summary}
+    {children}
+  </Page>
+);
+
+/** A browser that is offline cannot fetch the map's code. The stops then show without it. */
+const JourneyMapLayout = lazy(() =>
+  import('@/features/maps/components/JourneyMapLayout').catch(() => ({ default: WithoutMap })),
+);
 
 interface JourneyViewProps {
   journey: Journey;
@@ -34,17 +43,11 @@ export function JourneyView({ journey, railway, moment }: JourneyViewProps): Rea
   const refresh = useRefresh();
   const { trip, boarding, alighting, focus } = journey;
   const title = t('title', { destination: trip.destination });
-  const number = trainName(trip);
   const trackStop = boarding ?? focus;
 
   const summary = <StatusCard journey={journey} railway={railway} moment={moment} />;
   const details = (
     <>
-      <Badges>
-        <LineBadge line={railway.line(trip.lineId)} />
-        {number && <Pill label={number} />}
-        {trip.extra && <Pill label={t('stop.added')} />}
-      </Badges>
       <FreshnessLine moment={moment} demo={railway.operator.demo} like={focus.scheduledAt} />
       <AlertBanner alerts={trip.alerts} railway={railway} />
       <JourneyActions trip={trip} boardingSeq={boarding?.seq} alightingSeq={alighting?.seq} />

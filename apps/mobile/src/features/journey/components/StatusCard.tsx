@@ -6,6 +6,7 @@ import { Panel } from '@/components/Panel';
 import { Words } from '@/components/Words';
 import { Badges } from '@/features/departures/components/Badges';
 import { BigTime } from '@/features/departures/components/BigTime';
+import { CardHeading } from '@/features/departures/components/CardHeading';
 import type { Moment } from '@/features/departures/hooks/useStanding';
 import {
   dotted,
@@ -16,7 +17,7 @@ import {
 } from '@/features/departures/model/labels';
 import { expectedAt, minutesUntil } from '@/features/departures/model/standing';
 import { countdownLabel, otherDayText } from '@/features/departures/model/times';
-import { arrivalSkippedLabel } from '@/features/departures/model/trainWords';
+import { arrivalSkippedLabel, trainName } from '@/features/departures/model/trainWords';
 import type { Railway } from '@/services/railway';
 import { space } from '@/theme/scales';
 import { whereaboutsOf, type Journey } from '../model/journey';
@@ -30,7 +31,8 @@ interface StatusCardProps {
 /** The time, status and track at the one stop that matters most, and where the train is. */
 export function StatusCard({ journey, railway, moment }: StatusCardProps): ReactElement {
   const { t } = useTranslation('journey');
-  const { focus, alighting } = journey;
+  const { trip, focus, alighting } = journey;
+  const line = railway.line(trip.lineId);
   const arriving = focus === alighting || !focus.pickUp;
   const at = arriving ? focus.arrivesAt : expectedAt(focus);
   const runs = focus.status !== 'Cancelled';
@@ -51,6 +53,7 @@ export function StatusCard({ journey, railway, moment }: StatusCardProps): React
       ? plainLabel(t('card.arrived'), 'neutral')
       : statusLabel(focus),
     trackLabel(focus),
+    trip.extra ? plainLabel(t('stop.added'), 'neutral') : null,
     onward?.skipped ? arrivalSkippedLabel(destination) : null,
   ].filter((label) => label !== null);
 
@@ -71,12 +74,12 @@ export function StatusCard({ journey, railway, moment }: StatusCardProps): React
         ...spoken,
         arrival,
         progress,
+        line?.name,
+        trainName(trip),
       )}
       style={styles.card}
     >
-      <Words preset="captionStrong" soft>
-        {dotted(place, day)}
-      </Words>
+      <CardHeading text={dotted(place, day)} line={line} />
       <BigTime
         call={focus}
         arrivesAt={focus === alighting ? at : undefined}
@@ -84,7 +87,7 @@ export function StatusCard({ journey, railway, moment }: StatusCardProps): React
       />
       <Badges labels={labels} />
       <Words preset="caption" soft figures style={styles.foot}>
-        {[arrival, progress].filter(Boolean).join('\n')}
+        {[arrival, dotted(trainName(trip), progress)].filter(Boolean).join('\n')}
       </Words>
     </Panel>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Panel } from '@/components/Panel';
+import { useLineColor } from '@/features/departures/hooks/useLineColor';
 import { focusOn } from '@/services/announce';
 import type { Railway } from '@/services/railway';
 import { useRoles } from '@/theme/roles';
@@ -25,7 +26,7 @@ export const Timeline = memo(function Timeline({
   railway: Railway;
 }): ReactElement {
   const { t } = useTranslation('journey');
-  const { outline, inkSoft } = useRoles();
+  const { outline } = useRoles();
   const { trip, entries, opensAt } = journey;
   const [folded, setFolded] = useState(opensAt > 2 ? opensAt - 1 : 0);
   const [evidence, setEvidence] = useState<StopChangeHint>();
@@ -35,7 +36,9 @@ export const Timeline = memo(function Timeline({
     return () => clearTimeout(timer);
   }, []);
 
-  const lineColor = (trip.status !== 'Cancelled' && railway.line(trip.lineId)?.color) || inkSoft;
+  const lineColor = useLineColor(
+    trip.status === 'Cancelled' ? undefined : railway.line(trip.lineId),
+  );
   const travelled = entries.findLastIndex((entry) => entry.kind === 'stop' && entry.stop.passed);
   const railInto = (index: number): string | undefined =>
     index === 0 || index === entries.length ? undefined : index <= travelled ? outline : lineColor;
