@@ -12,7 +12,7 @@ export async function choose(page, end, station) {
 
 /** A train's row, or its card when it is the next train. */
 export function rowOf(page, { tripNumber }) {
-  return page.getByRole('button', { name: new RegExp(`Train ${tripNumber}\\b`) });
+  return page.getByRole('button', { name: new RegExp(`, Train ${tripNumber}\\b`) });
 }
 
 /** The text that runs past the side of the screen, or is cut short. */

@@ -23,5 +23,5 @@ export function remember(fromId, toId) {
 
 /** The accessible name of a train's row, or of its card when it is the next train. */
 export function rowOf({ tripNumber }) {
-  return new RegExp(`Train ${tripNumber}\\b`);
+  return new RegExp(`, Train ${tripNumber}\\b`);
 }

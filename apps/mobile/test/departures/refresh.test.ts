@@ -83,3 +83,19 @@ test('with nothing kept and no network, the board says why and recovers when the
   setOnline(true);
   await screen.findByRole('button', { name: /^Next train, / });
 });
+
+test('a silent feed is first said to be delayed, and then the board is the timetable alone', async () => {
+  remember(STATION);
+  const { screen, tap } = openApp(railway.url);
+  await screen.findByText('Live');
+  await railway.control('feed', { up: false });
+  await railway.control('clock', { minutes: 2 });
+  await tap('Refresh');
+  await screen.findByText(/^Live data is delayed/);
+  expect(screen.queryByText(/^(Boarding|All aboard|Live)$/)).toBeNull();
+
+  await railway.control('clock', { minutes: 10 });
+  await tap('Refresh');
+  await screen.findByText(/^Timetable only/);
+  expect(screen.queryByText('On time')).toBeNull();
+});

@@ -37,6 +37,13 @@ export function arrivalSkippedLabel(station: string): Label {
   return plainLabel(t('row.arrivalSkipped', { station }), 'danger');
 }
 
+export function hintLabel(
+  { kind, stationId }: Departure['hints'][number],
+  railway: Railway,
+): Label {
+  return plainLabel(t(`row.${kind}`, { station: railway.stationName(stationId) }), 'hint');
+}
+
 function labelsOf({ train, railway, toId }: BoardTrain): Label[] {
   const runs = train.status !== 'Cancelled';
   return [
@@ -44,9 +51,7 @@ function labelsOf({ train, railway, toId }: BoardTrain): Label[] {
     trackLabel(train),
     runs && train.arrivalSkipped && toId ? arrivalSkippedLabel(railway.stationName(toId)) : null,
     train.extra ? plainLabel(t('row.extra'), 'neutral') : null,
-    ...(canBeTaken(train) ? train.hints : []).map(({ kind, stationId }) =>
-      plainLabel(t(`row.${kind}`, { station: railway.stationName(stationId) }), 'hint'),
-    ),
+    ...(canBeTaken(train) ? train.hints : []).map((hint) => hintLabel(hint, railway)),
   ].filter((label) => label !== null);
 }
 

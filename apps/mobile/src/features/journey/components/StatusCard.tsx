@@ -17,7 +17,7 @@ import {
 } from '@/features/departures/model/labels';
 import { expectedAt, minutesUntil } from '@/features/departures/model/standing';
 import { countdownLabel, otherDayText } from '@/features/departures/model/times';
-import { arrivalSkippedLabel, trainName } from '@/features/departures/model/trainWords';
+import { arrivalSkippedLabel, hintLabel, trainName } from '@/features/departures/model/trainWords';
 import type { Railway } from '@/services/railway';
 import { space } from '@/theme/scales';
 import { whereaboutsOf, type Journey } from '../model/journey';
@@ -55,6 +55,9 @@ export function StatusCard({ journey, railway, moment }: StatusCardProps): React
     trackLabel(focus),
     trip.extra ? plainLabel(t('stop.added'), 'neutral') : null,
     onward?.skipped ? arrivalSkippedLabel(destination) : null,
+    ...trip.hints
+      .filter(({ kind, seq }) => kind === 'MaySkip' && (seq === focus.seq || seq === onward?.seq))
+      .map((hint) => hintLabel(hint, railway)),
   ].filter((label) => label !== null);
 
   const where = whereaboutsOf(journey, moment);

@@ -62,7 +62,7 @@ export function TimelineRow({
             key={text}
             label={text}
             tone={tone}
-            icon={tone === 'hint' ? 'help-circle' : undefined}
+            icon={tone === 'hint' && !cramped ? 'help-circle' : undefined}
           />
         ))}
       </View>
