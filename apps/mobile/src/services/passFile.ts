@@ -8,8 +8,12 @@ const passFile = (): File => new File(Paths.cache, 'Ticket.pkpass');
 
 /** A pass holds its barcode in the clear, so the file is not left lying. */
 export function discardPassFile(): void {
-  const file = passFile();
-  if (file.exists) file.delete();
+  try {
+    const file = passFile();
+    if (file.exists) file.delete();
+  } catch {
+    // This runs at launch, where it must not keep a ticket from opening. The next launch tries again.
+  }
 }
 
 /** Offers a pass through the share sheet, which never says what the rider did with it. */

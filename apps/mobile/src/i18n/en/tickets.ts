@@ -45,7 +45,7 @@ export const tickets = {
       'By this phone’s clock this ticket has ended. The time cannot be confirmed without a connection.',
     clockSetBack:
       'This phone’s clock has changed, so less time may be left than shown. The end time is exact.',
-    expiresSoon: 'Expires unused in {{span}}.',
+    expiresSoon: 'This ticket expires soon. Use it by {{moment}}.',
   },
   note: {
     checking:

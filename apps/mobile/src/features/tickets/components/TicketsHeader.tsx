@@ -10,6 +10,11 @@ import type { TicketList } from '../hooks/useTicketList';
 import { FILTERS } from '../model/standing';
 import { TicketsNotice } from './TicketsNotice';
 
+const WAYS = [
+  { name: 'recover', icon: 'receipt-outline' },
+  { name: 'buy', icon: 'card-outline' },
+] as const;
+
 /** What stands above the cards: ways to get tickets, notices and the filters. */
 export function TicketsHeader({
   list,
@@ -24,22 +29,17 @@ export function TicketsHeader({
   return (
     <View style={styles.header}>
       <View style={styles.ways}>
-        <Button
-          compact
-          kind="outline"
-          icon="receipt-outline"
-          label={t('recover')}
-          onPress={() => router.navigate('/recover')}
-          style={wayStyle}
-        />
-        <Button
-          compact
-          kind="outline"
-          icon="card-outline"
-          label={t('buy')}
-          onPress={() => router.navigate('/buy')}
-          style={wayStyle}
-        />
+        {WAYS.map(({ name, icon }) => (
+          <Button
+            key={name}
+            compact
+            kind="outline"
+            icon={icon}
+            label={t(name)}
+            onPress={() => router.navigate(`/${name}`)}
+            style={wayStyle}
+          />
+        ))}
       </View>
       {children}
       {notices.map((notice) => (

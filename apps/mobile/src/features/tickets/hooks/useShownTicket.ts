@@ -5,7 +5,7 @@ import { filterOf, type JudgedTicket } from '../model/standing';
 import { useTicketOnShow } from '../ticketOnShow';
 import { useJudgedTickets } from './useJudgedTickets';
 
-export type ShownTicket =
+type ShownTicket =
   | { kind: 'opening' | 'missing' }
   | {
       kind: 'shown';

@@ -2,13 +2,13 @@ import { atOffsetOf } from '@rail/shared/rules/wall-clock';
 import type { HeldTicket } from './heldTicket';
 import { filterOf, type JudgedTicket } from './standing';
 
-export interface PlannedWindow {
+interface PlannedWindow {
   endsAt: string;
   /** The ticket expires before its whole window has run. */
   cutShort: boolean;
 }
 
-export interface ActivationPlan {
+interface ActivationPlan {
   riders: number;
   mixedRoutes: boolean;
   /** A ticket for one of the same routes that is Active, or may be. */

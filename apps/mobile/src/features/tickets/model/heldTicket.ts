@@ -25,7 +25,7 @@ export interface HeldTicket extends TicketRecord {
 }
 
 /** What is known of a report of a ticket's status. */
-export interface Provenance {
+interface Provenance {
   /** The server's time before it asked the office. Without it, a report settles no intent. */
   readAt?: number;
   /** It was asked for after the phone's record last changed, so it cannot be the older. */

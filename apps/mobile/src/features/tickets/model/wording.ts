@@ -61,14 +61,14 @@ export function endText({ ticket, standing, endsAt }: JudgedTicket, nowMs: numbe
   return t(unused ? 'end.unused' : 'end.ended', { moment });
 }
 
-export interface TicketNote {
+interface TicketNote {
   tone: Tone;
   text: string;
 }
 
 /** What the rider should know of this ticket beyond its status. */
 export function notesOf(judged: JudgedTicket, nowMs: number): TicketNote[] {
-  const { ticket, standing, caveat, endsMs } = judged;
+  const { ticket, standing, caveat, endsAt } = judged;
   const notes: TicketNote[] = [];
   if (standing === 'Checking') notes.push({ tone: 'warning', text: t('note.checking') });
   if (standing === 'Ready' && ticket.setback) {
@@ -79,7 +79,7 @@ export function notesOf(judged: JudgedTicket, nowMs: number): TicketNote[] {
   if (caveat)
     notes.push({
       tone: 'warning',
-      text: t(`caveat.${caveat}`, { span: spanText(endsMs - nowMs) }),
+      text: t(`caveat.${caveat}`, { moment: momentText(endsAt, nowMs) }),
     });
   if (ticket.unsaved) notes.push({ tone: 'danger', text: t('note.unsaved') });
   return notes;

@@ -9,7 +9,7 @@ export interface KeyPorts {
   cipher: typeof phoneCipher;
 }
 
-export interface TicketKey extends Sealer {
+interface TicketKey extends Sealer {
   /** Stored beside each barcode, so that one sealed under a lost key is known without trying. */
   id: string;
 }

@@ -11,7 +11,7 @@ const MIGRATIONS = [
   )`,
 ];
 
-export interface SealedBarcode {
+interface SealedBarcode {
   keyId: string;
   bytes: Uint8Array;
 }
