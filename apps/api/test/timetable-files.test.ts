@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import { join } from 'node:path';
+import { Worker } from 'node:worker_threads';
 import fc from 'fast-check';
 import { zipSync } from 'fflate';
 import { loadTimetable } from '../src/modules/timetable/load-timetable';
@@ -217,6 +219,17 @@ describe('A hostile or damaged zip is refused before it is unpacked', () => {
     ['A path that climbs out', () => zipBytes({ ...CLEAN, '../x.txt': '' }), 'not a usable zip'],
   ])('%s', async (_, bytes, message) => {
     await expect(load(asZip(bytes()))).rejects.toThrow(message);
+  });
+
+  test('A table of 50 MB in one row is refused by a worker with a 32 MB heap', async () => {
+    const source = gtfsFolder({ ...CLEAN, 'stop_times.txt': Buffer.alloc(50e6, 'x') });
+    const worker = new Worker(require.resolve('./timetable.worker.js'), {
+      workerData: { source },
+      resourceLimits: { maxOldGenerationSizeMb: 32 },
+    });
+    await expect(once(worker, 'message')).rejects.toMatchObject({
+      message: expect.stringContaining('stop_times.txt line 1'),
+    });
   });
 
   test('One changed byte fails the checksum', async () => {

@@ -13,6 +13,7 @@ import { KeptEdition } from './kept-edition';
 import type { TimetableSource } from './load-timetable';
 import { readInWorker } from './read-in-worker';
 import { timetableSourceOf } from './timetable-source';
+import { warmUp } from './warm-up';
 
 const HOUR_MS = 3_600_000;
 const FIRST_RETRY_MS = 2000;
@@ -92,8 +93,9 @@ export class TimetableService implements OnApplicationBootstrap, OnModuleDestroy
       }
       // Kept first, so that an edition that riders have seen outlives a crash.
       await this.keep(offered.edition, copy);
+      const timetable = await warmUp(openTimetable(offered), this.clock.now());
       this.problem = null;
-      this.use(openTimetable(offered));
+      this.use(timetable);
     } catch (error) {
       clearTimeout(patience);
       if (this.stopping.signal.aborted) return;
