@@ -1,4 +1,6 @@
+import { BrokenScreen } from '@/features/shell/screen/BrokenScreen';
+
 export { RootFrame as default } from '@/features/shell/screen/RootFrame';
 
-/** A page opened by a link still has the tabs behind it. */
-export const unstable_settings = { anchor: '(tabs)' };
+/** With the anchor, a page opened by a link still has the tabs behind it. */
+export const unstable_settings = { anchor: '(tabs)', screenErrorBoundary: BrokenScreen };

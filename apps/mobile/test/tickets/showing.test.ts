@@ -69,6 +69,19 @@ test('Field case 25: stored tickets open at once while every ticket call hangs',
   await screen.findByText(/service.* The tickets on this phone still open\.$/);
 });
 
+test('an Active ticket opens when the first screen throws', async () => {
+  await storeTickets({ tickets: 1, active: 1 });
+  const departures = '@/features/departures/screen/DeparturesScreen';
+  const complaints = jest.spyOn(console, 'error').mockImplementation(() => {});
+  jest.doMock(departures, () => ({ DeparturesScreen: () => JSON.parse('{') }));
+  const { screen, tap } = openApp(railway.url, '/');
+  await screen.findByText('This screen could not be shown.');
+  await tap(/^Show active ticket/);
+  await screen.findByRole('img', BARCODE);
+  jest.dontMock(departures);
+  complaints.mockRestore();
+});
+
 test('a 401 waits until the open ticket is closed, and leaves the tickets stored', async () => {
   const { tickets } = await storeTickets({ tickets: 1, active: 1 });
   secureStore().entries.set('session-token', 'no-longer-valid');

@@ -17,6 +17,11 @@ export const common = {
     unavailable: 'The service is having trouble. Try again in a moment.',
     unexpected: 'Something went wrong on this phone. Try again.',
   },
+  broken: {
+    title: 'Something went wrong',
+    text: 'This screen could not be shown.',
+    tickets: 'Go to Tickets',
+  },
   lost: {
     title: 'Page not found',
     text: 'This link leads nowhere in the app.',
