@@ -57,10 +57,12 @@ test('Acceptance check 8: in airplane mode the barcode and countdown show, and A
   server,
 }) => {
   await openWith(page, server, { tickets: 2, active: 1 });
+  // After the restart, a barcode can come only from the browser's own store.
+  await page.route('**/v1/**', (route) => route.abort());
   await page.goto('/', { waitUntil: 'networkidle' });
   await expect(page.getByRole('timer')).toBeVisible();
   await page.waitForFunction(() =>
-    ['drawing', 'tickets', 'activate', 'id'].every((chunk) =>
+    ['drawing', 'tickets', 'activate', '[id]'].every((chunk) =>
       performance.getEntriesByType('resource').some(({ name }) => name.includes(chunk)),
     ),
   );

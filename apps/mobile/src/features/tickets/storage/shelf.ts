@@ -112,7 +112,9 @@ export class Shelf {
     if (!slot?.sealed || slot.shown.barcodeLost) return { kind: 'lost' };
     const key = await this.key.find().catch(() => undefined);
     if (key === undefined) return { kind: 'locked' };
-    const bytes = await key?.open(slot.sealed.bytes, labelOf(slot.record)).catch(() => undefined);
+    const unseal = async ({ base64 }: { base64: string }): Promise<Uint8Array | undefined> =>
+      key?.open(toByteArray(base64), labelOf(slot.record));
+    const bytes = await unseal(slot.sealed).catch(() => undefined);
     if (bytes) return { kind: 'open', payload: (slot.payload = fromByteArray(bytes)) };
     slot.shown = { ...slot.shown, barcodeLost: true };
     this.publish();
@@ -122,7 +124,7 @@ export class Shelf {
   private async seal(slot: Slot): Promise<void> {
     const key = await this.key.findOrMake();
     const bytes = await key.seal(toByteArray(slot.payload!), labelOf(slot.record));
-    slot.sealed = { keyId: key.id, bytes };
+    slot.sealed = { keyId: key.id, base64: fromByteArray(bytes) };
     slot.unsealed = false;
   }
 

@@ -7,13 +7,14 @@ const MIGRATIONS = [
     operator_ticket_id TEXT PRIMARY KEY NOT NULL,
     record TEXT NOT NULL,
     key_id TEXT,
-    barcode BLOB
+    barcode TEXT
   )`,
 ];
 
 interface SealedBarcode {
   keyId: string;
-  bytes: Uint8Array;
+  /** Not a BLOB: on the web, expo-sqlite reads one from memory that the next row overwrites. */
+  base64: string;
 }
 
 export interface TicketRow {
@@ -25,7 +26,7 @@ interface Columns {
   operator_ticket_id: string;
   record: string;
   key_id: string | null;
-  barcode: Uint8Array | null;
+  barcode: string | null;
 }
 
 export async function migrate(db: Database): Promise<void> {
@@ -44,10 +45,10 @@ export async function readRows(db: Database): Promise<{ rows: TicketRow[]; damag
   const rows: TicketRow[] = [];
   const damaged: string[] = [];
   for (const columns of await db.getAllAsync<Columns>('SELECT * FROM tickets')) {
-    const { key_id: keyId, barcode: bytes } = columns;
+    const { key_id: keyId, barcode: base64 } = columns;
     try {
       const record = ticketRecord.parse(JSON.parse(columns.record));
-      rows.push({ record, sealed: keyId && bytes ? { keyId, bytes } : null });
+      rows.push({ record, sealed: keyId && base64 ? { keyId, base64 } : null });
     } catch {
       damaged.push(columns.operator_ticket_id);
     }
@@ -66,7 +67,7 @@ export async function writeRows<Row extends TicketRow>(db: Database, rows: Row[]
           record.operatorTicketId,
           JSON.stringify(record),
           sealed?.keyId ?? null,
-          sealed?.bytes ?? null,
+          sealed?.base64 ?? null,
         ])
         // The caller reports a row that is left out.
         .then(() => written.push(row), Boolean);
