@@ -1,6 +1,7 @@
 import { router, Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { Button, GlyphButton } from '@/components/Button';
 import { Page } from '@/components/Page';
 import { Vacancy, Waiting } from '@/components/Vacancy';
@@ -69,7 +70,8 @@ export function TicketScreen(): ReactElement {
         )
       }
     >
-      <Stack.Screen options={EDGE_SWIPE_ONLY} />
+      {/* Setting an option draws the whole stack again, and only iOS has this gesture. */}
+      {Platform.OS === 'ios' && <Stack.Screen options={EDGE_SWIPE_ONLY} />}
       {standing === 'Ready' && offline && <OfflineNotice />}
       <TicketNotes judged={judged} />
       <Swipe onTurn={turn}>
