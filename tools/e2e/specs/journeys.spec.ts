@@ -14,7 +14,9 @@ function notificationCentre(page, permission) {
     window.Notification = class {
       static permission = answer;
       static requestPermission = async () => answer;
+      title;
       constructor(title) {
+        this.title = title;
         window.shown.push(title);
       }
     };
