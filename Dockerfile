@@ -1,0 +1,13 @@
+FROM node:20-bookworm AS build
+WORKDIR /source
+COPY . .
+RUN npm pack --pack-destination /tmp
+
+FROM node:20-bookworm-slim
+COPY --from=build /tmp/rail-ticket-departures-*.tgz /tmp/package.tgz
+RUN npm install --global --ignore-scripts /tmp/package.tgz && install -d -o node /data
+USER node
+ENV NODE_ENV=production HOST=0.0.0.0 DATA_DIR=/data
+VOLUME /data
+EXPOSE 3000
+CMD ["rail-ticket-departures"]
