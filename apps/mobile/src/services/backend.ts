@@ -1,7 +1,7 @@
 import { failureReply, SERVER_TIME_HEADER } from '@rail/shared/calls/envelope';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type { ZodType } from 'zod';
-import { noteAnswer } from './connectivity';
+import { noteAnswer, noteSilence } from './connectivity';
 import { noteCall } from './diagnostics';
 import { CallFailure } from './failure';
 import { SERVER_URL } from './serverAddress';
@@ -26,7 +26,8 @@ export async function send({ signedIn, ...request }: BackendRequest): Promise<Ax
   const started = performance.now();
   const response = await backend.request({ ...request, headers }).catch(() => null);
   noteCall(request, response?.status ?? null, performance.now() - started);
-  if (!response) throw new CallFailure('unreachable');
+  if (!response) noteSilence();
+  throw new CallFailure('unreachable');
 
   const { status } = response;
   const serverMs = Date.parse(response.headers[SERVER_TIME_HEADER]);

@@ -8,6 +8,13 @@ import { SERVER_URL } from './serverAddress';
  */
 export const useConnectivity = create(() => ({ offline: false }));
 
+let noNetwork = false;
+
+/** A reply can arrive just after the network goes, so a call that gets none restores the flag. */
+export function noteSilence(): void {
+  if (noNetwork) useConnectivity.setState({ offline: true });
+}
+
 export function noteAnswer(): void {
   if (useConnectivity.getState().offline) useConnectivity.setState({ offline: false });
 }
@@ -19,9 +26,10 @@ export function watchConnectivity(): () => void {
     reachabilityUrl: `${SERVER_URL}/health`,
     reachabilityShouldRun: () => false,
   });
-  return NetInfo.addEventListener(({ isConnected }) =>
-    useConnectivity.setState({ offline: isConnected === false }),
-  );
+  return NetInfo.addEventListener(({ isConnected }) => {
+    noNetwork = isConnected === false;
+    useConnectivity.setState({ offline: noNetwork });
+  });
 }
 
 /** Has the system look at its networks afresh. Any change arrives through `watchConnectivity`. */
