@@ -46,6 +46,7 @@ test('a lapse locks buying, and leaves tickets, activation, the wallet and recov
   await tap('Add to Wallet');
   await screen.findByText('Sent to Wallet');
   await tap('Activate');
+  await screen.findByRole('button', { name: 'Confirm activation', disabled: false });
   await tap('Confirm activation');
   await screen.findByText('1 of 1 ticket active');
 });
