@@ -26,8 +26,10 @@ export async function send({ signedIn, ...request }: BackendRequest): Promise<Ax
   const started = performance.now();
   const response = await backend.request({ ...request, headers }).catch(() => null);
   noteCall(request, response?.status ?? null, performance.now() - started);
-  if (!response) noteSilence();
-  throw new CallFailure('unreachable');
+  if (!response) {
+    noteSilence();
+    throw new CallFailure('unreachable');
+  }
 
   const { status } = response;
   const serverMs = Date.parse(response.headers[SERVER_TIME_HEADER]);
