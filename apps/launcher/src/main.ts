@@ -17,17 +17,24 @@ const PROGRAMS = new Map([
 const asked = (...flags: string[]): boolean => flags.some((flag) => process.argv.includes(flag));
 const command = process.argv[2];
 const program = PROGRAMS.get(command);
+const option = process.argv.slice(2).find((argument) => argument.startsWith('-'));
+
+function refuse(reason: string): void {
+  console.error(reason);
+  process.exitCode = 2;
+}
 
 if (asked('-h', '--help')) {
   console.log(HELP);
 } else if (asked('-v', '--version')) {
   console.log(load(join(APPS, '../package.json')).version);
+} else if (option) {
+  refuse(`There is no option "${option}". Settings are environment variables: try --help.`);
 } else if (program) {
   process.env.WEB_DIR ??= join(APPS, 'mobile/dist/web');
   // The program runs in this process, and reads its own arguments from where the command stood.
   process.argv.splice(2, 1);
   load(join(APPS, program));
 } else {
-  console.error(`There is no command "${command}". Try --help.`);
-  process.exitCode = 2;
+  refuse(`There is no command "${command}". Try --help.`);
 }

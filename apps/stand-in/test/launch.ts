@@ -9,13 +9,14 @@ import supertest from 'supertest';
 
 export const WEB_DIR = join(__dirname, '../../mobile/dist/web');
 
+const built = (env) => join(__dirname, '../..', env.OPERATOR ? 'api' : 'stand-in', 'dist/main.js');
+
 /**
  * Starts a built server as its own process on a loopback port, and waits until it is ready. It is
  * the stand-in, or the real backend when `env.OPERATOR` is set.
  */
-export async function launchServer(env = {}) {
+export async function launchServer(env = {}, program = built(env)) {
   const scratch = mkdtempSync(join(tmpdir(), 'rail-server-'));
-  const program = join(__dirname, '../..', env.OPERATOR ? 'api' : 'stand-in', 'dist/main.js');
   const child = spawn(process.execPath, [program], {
     env: { PATH: process.env.PATH, PORT: '0', DATA_DIR: scratch, ...env },
   });
