@@ -33,17 +33,7 @@ export async function inspect(page, name) {
     animations: 'disabled',
   });
   const { violations } = await new AxeBuilder({ page }).analyze();
-  const faults = [];
-  for (const { id, nodes } of violations) {
-    for (const { html, target } of nodes) {
-      // That rule wants a name to quote the screen, but a row's sentence must say "minutes" for "min".
-      const excused =
-        id === 'label-content-name-mismatch' &&
-        (await page.evaluate((css) => document.querySelector(css)?.dataset.testid, target[0])) ===
-          'sentence';
-      if (!excused) faults.push(`${id}: ${html}`);
-    }
-  }
+  const faults = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
   expect(faults).toEqual([]);
 
   const small = await page

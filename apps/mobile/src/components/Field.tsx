@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { presets } from '@/theme/presets';
 import { useRoles } from '@/theme/roles';
 import { corner, space } from '@/theme/scales';
+import { Alarm } from './Alarm';
 import { Words } from './Words';
 
 interface FieldProps extends ComponentPropsWithRef<typeof TextInput> {
@@ -33,9 +34,11 @@ export function Field({ label, help, error, style, ...input }: FieldProps): Reac
         ]}
       />
       {error ? (
-        <Words preset="caption" role="alert" color={tones.danger.ink}>
-          {error}
-        </Words>
+        <Alarm says={error}>
+          <Words preset="caption" color={tones.danger.ink}>
+            {error}
+          </Words>
+        </Alarm>
       ) : (
         help && (
           <Words preset="caption" soft>

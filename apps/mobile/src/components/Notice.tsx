@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRoles, type Tone } from '@/theme/roles';
 import { corner, space } from '@/theme/scales';
+import { Alarm } from './Alarm';
 import { Glyph, type GlyphName } from './Glyph';
 import { Words } from './Words';
 
@@ -23,11 +24,8 @@ export function Notice({
   children,
 }: NoticeProps): ReactElement {
   const { ink, fill } = useRoles().tones[tone];
-  return (
-    <View
-      role={tone === 'danger' ? 'alert' : undefined}
-      style={[styles.notice, { backgroundColor: fill }]}
-    >
+  const banner = (
+    <View style={[styles.notice, { backgroundColor: fill }]}>
       <Glyph name={icon} size={20} color={ink} />
       <View style={styles.words}>
         {title && (
@@ -42,6 +40,8 @@ export function Notice({
       </View>
     </View>
   );
+  if (tone !== 'danger') return banner;
+  return <Alarm says={title ? `${title}. ${text}` : text}>{banner}</Alarm>;
 }
 
 const styles = StyleSheet.create({

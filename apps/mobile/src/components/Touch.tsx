@@ -1,26 +1,46 @@
-import type { ComponentPropsWithRef, ReactElement } from 'react';
-import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import type { ComponentPropsWithRef, ReactElement, ReactNode } from 'react';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { TOUCH_SIZE } from '@/theme/scales';
 
 export interface TouchProps extends Omit<ComponentPropsWithRef<typeof Pressable>, 'style'> {
   style?: StyleProp<ViewStyle>;
   /** For a row of several facts: the one sentence that a screen reader says in their place. */
   sentence?: string;
+  children?: ReactNode;
 }
 
 /** Anything that can be tapped: large enough for a thumb, and visibly pressed. */
-export function Touch({ style, sentence, ...rest }: TouchProps): ReactElement {
+export function Touch({ style, sentence, children, ...rest }: TouchProps): ReactElement {
+  // In a browser a button's own label must quote its text, and a sentence says "minutes" for "min".
+  // So there the sentence is the text alternative of the content, which names the button.
+  const namedByContent = sentence !== undefined && Platform.OS === 'web';
   return (
     <Pressable
       role="button"
-      {...(sentence && { 'aria-label': sentence, testID: 'sentence' })}
+      aria-label={namedByContent ? undefined : sentence}
       {...rest}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
-    />
+    >
+      {namedByContent ? (
+        <View role="group" aria-label={sentence} style={styles.boxless}>
+          {children}
+        </View>
+      ) : (
+        children
+      )}
+    </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, justifyContent: 'center' },
   pressed: { opacity: 0.8, transform: [{ scale: 0.98 }] },
+  boxless: { display: 'contents' },
 });
