@@ -11,37 +11,57 @@ export const WEB_DIR = join(__dirname, '../../mobile/dist/web');
 
 const built = (env) => join(__dirname, '../..', env.OPERATOR ? 'api' : 'stand-in', 'dist/main.js');
 
+/** Repeats a check until it stops throwing, and gives its result. */
+export async function until(check, patienceMs = 40_000) {
+  const deadline = performance.now() + patienceMs;
+  for (;;) {
+    try {
+      return await check();
+    } catch (error) {
+      if (performance.now() > deadline) throw error;
+      await sleep(50);
+    }
+  }
+}
+
 /**
- * Starts a built server as its own process on a loopback port, and waits until it is ready. It is
- * the stand-in, or the real backend when `env.OPERATOR` is set.
+ * Starts a built server as its own process on a loopback port. It is the stand-in, or the real
+ * backend when `env.OPERATOR` is set. `exited` gives its exit code.
  */
-export async function launchServer(env = {}, program = built(env)) {
+export function spawnServer(env = {}, program = built(env)) {
   const scratch = mkdtempSync(join(tmpdir(), 'rail-server-'));
   const child = spawn(process.execPath, [program], {
     env: { PATH: process.env.PATH, PORT: '0', DATA_DIR: scratch, ...env },
   });
-  const exited = once(child, 'exit').then(() => rmSync(scratch, { recursive: true, force: true }));
+  const exited = once(child, 'close').then(([code]) => {
+    rmSync(scratch, { recursive: true, force: true });
+    return code;
+  });
   const logLines = [];
-  const url = await new Promise((resolve, reject) => {
+  const listening = new Promise((resolve) => {
     for (const input of [child.stdout, child.stderr]) {
       createInterface({ input }).on('line', (line) => {
         logLines.push(line);
         if (line.includes('"listening"')) resolve(JSON.parse(line).url);
       });
     }
-    exited.then(() => reject(new Error(`The server exited:\n${logLines.join('\n')}`)));
   });
-  const http = supertest(url);
-  const stop = async (signal = 'SIGKILL') => {
+  const stop = (signal = 'SIGKILL') => {
     child.kill(signal);
-    await exited;
+    return exited;
   };
-  for (let tries = 0; (await http.get('/ready')).status !== 200; tries += 1) {
-    if (tries === 600) {
-      await stop();
-      throw new Error(`The server never became ready:\n${logLines.join('\n')}`);
-    }
-    await sleep(100);
-  }
-  return { url, http, logLines, pid: child.pid, stop };
+  return { logLines, pid: child.pid, listening, exited, stop };
+}
+
+/** Starts a server as `spawnServer` does, and waits until it is ready. */
+export async function launchServer(env, program) {
+  const { listening, exited, ...server } = spawnServer(env, program);
+  const failure = (what) => new Error(`The server ${what}:\n${server.logLines.join('\n')}`);
+  const url = await Promise.race([listening, exited.then(() => Promise.reject(failure('exited')))]);
+  const http = supertest(url);
+  await until(() => http.get('/ready').expect(200), 60_000).catch(async () => {
+    await server.stop();
+    throw failure('never became ready');
+  });
+  return { ...server, url, http };
 }

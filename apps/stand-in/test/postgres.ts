@@ -1,19 +1,22 @@
-import { execFileSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { once } from 'node:events';
 import { chmodSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
 
 const VERSIONS = '/usr/lib/postgresql';
 const BIN = (existsSync(VERSIONS) ? readdirSync(VERSIONS) : [])
   .map((version) => join(VERSIONS, version, 'bin'))
   .find((folder) => existsSync(join(folder, 'initdb')));
 
-/** `describe`, skipped with a reason where Debian's PostgreSQL is not installed. */
+/** `describe`. Without Debian's PostgreSQL it skips with a reason, except in CI, where it fails. */
 export function describeWithPostgres(name, tests) {
   if (BIN) return describe(name, tests);
-  process.stderr.write(`Skipped, because PostgreSQL is not in ${VERSIONS}: ${name}\n`);
+  const reason = `PostgreSQL is not in ${VERSIONS}`;
+  if (process.env.CI === 'true') return test(name, () => Promise.reject(new Error(reason)));
+  process.stderr.write(`Skipped, because ${reason}: ${name}\n`);
   describe.skip(name, tests);
 }
 
@@ -32,24 +35,32 @@ export async function startPostgres() {
   // PostgreSQL refuses to run as root.
   const asUser = process.getuid() === 0 ? ['runuser', '-u', 'postgres', '--'] : [];
   const run = (program, ...args) => {
-    const [command, ...rest] = [...asUser, join(BIN, program), '-D', 'data', ...args];
-    execFileSync(command, rest, { cwd, stdio: 'pipe' });
+    const [command, ...rest] = [...asUser, join(BIN, program), ...args];
+    return promisify(execFile)(command, rest, { cwd });
   };
   const port = await freePort();
-  run(
-    'initdb',
-    '--auth=trust',
-    '--username=postgres',
-    '--no-sync',
-    '--encoding=UTF8',
-    '--no-locale',
-  );
-  run('pg_ctl', 'start', '--log=log', `--options=-h 127.0.0.1 -p ${port} -k ${cwd}`);
-  return {
-    url: `postgres://postgres@127.0.0.1:${port}/postgres`,
-    stop() {
-      run('pg_ctl', 'stop', '--mode=immediate');
+  const url = `postgres://postgres@127.0.0.1:${port}/postgres`;
+  const options = `--options=-h 127.0.0.1 -p ${port} -k ${cwd}`;
+  let running = false;
+  const postgres = {
+    url,
+    port,
+    execute: (sql) => run('psql', url, '--set=ON_ERROR_STOP=1', `--command=${sql}`),
+    async start() {
+      await run('pg_ctl', 'start', '-D', 'data', '--log=log', options);
+      running = true;
+    },
+    /** Ends it with no checkpoint, so that the next start has to recover as after a crash. */
+    async crash() {
+      await run('pg_ctl', 'stop', '-D', 'data', '--mode=immediate');
+      running = false;
+    },
+    async stop() {
+      if (running) await postgres.crash();
       rmSync(cwd, { recursive: true, force: true });
     },
   };
+  await run('initdb', 'data', '-A', 'trust', '-U', 'postgres', '-E', 'UTF8', '-N', '--no-locale');
+  await postgres.start();
+  return postgres;
 }

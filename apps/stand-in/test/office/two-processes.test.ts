@@ -32,7 +32,7 @@ describeWithPostgres('two processes on one PostgreSQL', () => {
   });
   afterAll(async () => {
     await Promise.all([...(servers ?? []).map((server) => server.stop()), office?.close()]);
-    postgres?.stop();
+    await postgres?.stop();
   });
 
   const race = (call) => Promise.all([...riders, ...riders].map(call));
