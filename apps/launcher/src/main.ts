@@ -6,9 +6,12 @@ import { HELP } from './help';
 const APPS = join(__dirname, '../..');
 const load = createRequire(__filename);
 
+// In production a missing operator is a mistake, which the backend names.
+const forReal = process.env.OPERATOR?.trim() || process.env.NODE_ENV?.trim() === 'production';
+
 const STAND_IN = 'stand-in/dist/main.js';
 const PROGRAMS = new Map([
-  [undefined, process.env.OPERATOR?.trim() ? 'api/dist/main.js' : STAND_IN],
+  [undefined, forReal ? 'api/dist/main.js' : STAND_IN],
   ['stand-in', STAND_IN],
   ['backfill', 'api/dist/backfill.command.js'],
   ['backtest', 'api/dist/backtest.command.js'],

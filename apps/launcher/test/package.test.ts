@@ -35,6 +35,14 @@ test.each([
   await expect(run(command, [argument])).rejects.toMatchObject({ code: 2, stderr: `${reason}\n` });
 });
 
+test('in production with no operator, the installed command says so', async () => {
+  const env = { PATH: process.env.PATH, NODE_ENV: 'production' };
+  await expect(run(command, { env })).rejects.toMatchObject({
+    code: 1,
+    stderr: expect.stringMatching(/missing or wrong:.+OPERATOR/s),
+  });
+});
+
 test('the installed command serves boards and every file of the web build', async () => {
   const { http, stop } = await launchServer({}, command);
   try {
