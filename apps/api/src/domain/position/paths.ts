@@ -1,8 +1,9 @@
 import type { ShapesReply, TripShapeReply } from '@rail/shared/calls/stations';
 import { LRUCache } from 'lru-cache';
 import simplify from 'simplify-js';
+import { atOnce, type Chores } from '../chores';
 import { perObject } from '../per-object';
-import { dayIndex, DAYS_AHEAD } from '../runs/day-index';
+import { DAYS_AHEAD } from '../runs/day-index';
 import { isForRiders } from '../runs/progress';
 import { stationsOf } from '../runs/stations';
 import type { PlannedRun, Timetable } from '../timetable/timetable';
@@ -59,25 +60,42 @@ export function runPath(timetable: Timetable, run: PlannedRun): TripShapeReply['
 }
 
 /** For each line, as few trains as reach all its stations in the week from `date`. */
-export function mapRuns(timetable: Timetable, date: string): PlannedRun[] {
+function* mapRuns(timetable: Timetable, date: string): Chores<PlannedRun[]> {
   const { firstDate, lastDate } = timetable;
   const latest = shiftDate(lastDate, 1 - DAYS_AHEAD);
   const start = [firstDate, date < latest ? date : latest].sort()[1]!;
-  const runs = Array.from({ length: DAYS_AHEAD }, (_, day) => shiftDate(start, day))
-    .flatMap((day) => dayIndex(timetable, day).runs)
-    .sort((a, b) => b.calls.length - a.calls.length);
+  const byLength: PlannedRun[][] = [];
+  for (let day = 0; day < DAYS_AHEAD; day += 1) {
+    for (const run of yield* timetable.unpack(shiftDate(start, day))) {
+      (byLength[run.calls.length] ??= []).push(run);
+    }
+    yield;
+  }
   const reached = new Map(timetable.lines.map(({ id }) => [id, new Set<string>()]));
-  return runs.filter((run) => {
+  const chosen: PlannedRun[] = [];
+  for (const run of byLength.reverse().flat()) {
     const stations = reached.get(run.lineId)!;
     const before = stations.size;
     for (const call of run.calls) if (isForRiders(call)) stations.add(call.stationId);
-    return stations.size > before;
-  });
+    if (stations.size > before) chosen.push(run);
+    yield;
+  }
+  return chosen;
 }
 
+const railways = new WeakMap<Timetable, ShapesReply['shapes']>();
+
+/** Draws the whole railway afresh, as it runs in the week from `date`. */
+export function* drawRailway(timetable: Timetable, date: string): Chores<ShapesReply['shapes']> {
+  const shapes: ShapesReply['shapes'] = [];
+  for (const run of yield* mapRuns(timetable, date)) {
+    yield void shapes.push({ lineId: run.lineId, points: runPath(timetable, run) });
+  }
+  railways.set(timetable, shapes);
+  return shapes;
+}
+
+/** The railway as it was last drawn. */
 export function railwayPaths(timetable: Timetable, date: string): ShapesReply['shapes'] {
-  return mapRuns(timetable, date).map((run) => ({
-    lineId: run.lineId,
-    points: runPath(timetable, run),
-  }));
+  return railways.get(timetable) ?? atOnce(drawRailway(timetable, date));
 }

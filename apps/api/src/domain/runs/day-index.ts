@@ -1,3 +1,4 @@
+import { atOnce, type Chores } from '../chores';
 import { perObject } from '../per-object';
 import type { PlannedRun, Timetable } from '../timetable/timetable';
 import { shiftDate, localDate } from '../timetable/zone';
@@ -13,28 +14,30 @@ export interface Visit<R extends PlannedRun = PlannedRun> {
   departure: number;
 }
 
+function addTo<K, T>(groups: Map<K, T[]>, key: K, item: T): void {
+  const group = groups.get(key);
+  if (group) group.push(item);
+  else groups.set(key, [item]);
+}
+
 export function groupBy<T, K>(items: Iterable<T>, keyOf: (item: T) => K): Map<K, T[]> {
   const groups = new Map<K, T[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
+  for (const item of items) addTo(groups, keyOf(item), item);
   return groups;
 }
 
 /** The calls at which riders can board, by station. A last stop is never one. */
-function boardingVisits<R extends PlannedRun>(runs: Iterable<R>): Map<string, Visit<R>[]> {
-  const visits: Visit<R>[] = [];
+function* boardingVisits<R extends PlannedRun>(runs: Iterable<R>): Chores<Map<string, Visit<R>[]>> {
+  const visits = new Map<string, Visit<R>[]>();
   for (const run of runs) {
     const last = run.calls.findLastIndex((call) => call.setDown);
     for (let index = 0; index < last; index += 1) {
-      const { pickUp, departure } = run.calls[index]!;
-      if (pickUp) visits.push({ run, index, departure });
+      const { pickUp, departure, stationId } = run.calls[index]!;
+      if (pickUp) addTo(visits, stationId, { run, index, departure });
     }
+    yield;
   }
-  return groupBy(visits, ({ run, index }) => run.calls[index]!.stationId);
+  return visits;
 }
 
 export function inTimetableOrder(a: Visit, b: Visit): number {
@@ -62,15 +65,18 @@ export class RunIndex<R extends PlannedRun = PlannedRun> {
     return this.groups[field].get(value) ?? [];
   }
 
+  *indexStations(): Chores<Map<string, Visit<R>[]>> {
+    return (this.visits ??= yield* boardingVisits(this.runs));
+  }
+
   /** Where riders can board at `from`, for `to` if it is given, in timetable order. */
   departures(from: string, to?: string): readonly Visit<R>[] {
     const key = to === undefined ? from : `${from}\n${to}`;
     let found = this.journeys.get(key);
     if (found) return found;
-    this.visits ??= boardingVisits(this.runs);
     found =
       to === undefined
-        ? (this.visits.get(from) ?? []).sort(inTimetableOrder)
+        ? (atOnce(this.indexStations()).get(from) ?? []).sort(inTimetableOrder)
         : this.departures(from).filter((visit) => alightingCall(visit, to));
     if (this.journeys.size >= JOURNEYS_KEPT) this.journeys = new Map();
     this.journeys.set(key, found);

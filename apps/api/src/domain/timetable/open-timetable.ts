@@ -1,4 +1,5 @@
 import { LRUCache } from 'lru-cache';
+import { atOnce, type Chores } from '../chores';
 import { NONE, PICK_UP, SET_DOWN, serviceRuns, type PackedTimetable } from './packed';
 import { runId } from './run-id';
 import type { PlannedCall, PlannedRun, Timetable } from './timetable';
@@ -12,10 +13,12 @@ const LATE_EVENING_SECONDS = 23 * 3600;
 export function openTimetable(packed: PackedTimetable): Timetable {
   const stops = new Map(packed.stops.map(({ id, ...stop }) => [id, stop]));
   const lineIds = new Map(packed.routes.map(({ id, lineId }) => [id, lineId]));
-  const days = new LRUCache<string, PlannedRun[]>({
-    max: DAYS_KEPT,
-    memoMethod: (serviceDate) => unpackDay(packed, serviceDate),
-  });
+  const days = new LRUCache<string, PlannedRun[]>({ max: DAYS_KEPT });
+  function* unpack(serviceDate: string): Chores<PlannedRun[]> {
+    const runs = days.get(serviceDate) ?? (yield* unpackDay(packed, serviceDate));
+    days.set(serviceDate, runs);
+    return runs;
+  }
   const { edition, agencyName, timeZone, firstDate, lastDate, lookBackDays } = packed;
   return {
     edition,
@@ -28,7 +31,8 @@ export function openTimetable(packed: PackedTimetable): Timetable {
     lines: packed.lines,
     stop: (stopId) => stops.get(stopId),
     lineOfRoute: (routeId) => lineIds.get(routeId),
-    runsOn: (serviceDate) => days.memo(serviceDate),
+    runsOn: (serviceDate) => days.get(serviceDate) ?? atOnce(unpack(serviceDate)),
+    unpack,
     shape(shapeId): Float32Array | undefined {
       const bounds = packed.shapeBounds.get(shapeId);
       return bounds && packed.shapePoints.subarray(...bounds);
@@ -37,11 +41,11 @@ export function openTimetable(packed: PackedTimetable): Timetable {
   };
 }
 
-function unpackDay(packed: PackedTimetable, serviceDate: string): PlannedRun[] {
-  const runs = unpackRuns(packed, serviceDate, 0);
+function* unpackDay(packed: PackedTimetable, serviceDate: string): Chores<PlannedRun[]> {
+  const runs = yield* unpackRuns(packed, serviceDate, 0);
   giveTwinsOwnIds(runs, serviceDayOrigin(serviceDate, packed.timeZone));
   // Some feeds list a night train both at 24:08 and at 00:08 on the next day. It is one train.
-  const lastNight = unpackRuns(packed, shiftDate(serviceDate, -1), LATE_EVENING_SECONDS);
+  const lastNight = yield* unpackRuns(packed, shiftDate(serviceDate, -1), LATE_EVENING_SECONDS);
   const starts = new Map(lastNight.map(({ number, calls }) => [number, calls[0]!]));
   return runs.filter(({ number, calls: [first] }) => {
     const other = starts.get(number);
@@ -50,11 +54,11 @@ function unpackDay(packed: PackedTimetable, serviceDate: string): PlannedRun[] {
 }
 
 /** The date's runs that start at `fromSeconds` or later. */
-function unpackRuns(
+function* unpackRuns(
   packed: PackedTimetable,
   serviceDate: string,
   fromSeconds: number,
-): PlannedRun[] {
+): Chores<PlannedRun[]> {
   const day = Date.parse(serviceDate) / DAY_MS;
   const running = packed.services.map((service) => serviceRuns(service, day));
   const { trips } = packed;
@@ -81,6 +85,7 @@ function unpackRuns(
       shapeId: textAt(packed, trips.shape[trip]!),
       calls,
     });
+    yield;
   }
   return runs;
 }

@@ -1,4 +1,5 @@
 import type { Line, Station } from '@rail/shared/calls/stations';
+import type { Chores } from '../chores';
 
 /** One planned stop of one run. Times are milliseconds since 1970. */
 export interface PlannedCall {
@@ -51,6 +52,8 @@ export interface Timetable {
   lineOfRoute(routeId: string): string | undefined;
   /** Every run of a service date. The same array comes back while the date is in recent use. */
   runsOn(serviceDate: string): readonly PlannedRun[];
+  /** The same, a piece at a time. */
+  unpack(serviceDate: string): Chores<readonly PlannedRun[]>;
   /** A shape as `lat, lon, lat, lon, …`. */
   shape(shapeId: string): Float32Array | undefined;
   /** The shapes that each line's trains follow, most used first. */

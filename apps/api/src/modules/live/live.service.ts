@@ -3,21 +3,18 @@ import { BehaviorSubject, filter, type Observable } from 'rxjs';
 import { Clock } from '../../common/clock';
 import { ReplyCache } from '../../common/http/reply-cache';
 import { Moment } from '../../domain/boards/moment';
-import { readyForBoards, readyForTheRest } from '../../domain/boards/warm-up';
 import { advance, emptySnapshot, isNews } from '../../domain/runs/advance';
 import type { Reading } from '../../domain/runs/reading';
 import type { Snapshot } from '../../domain/runs/run';
 import type { Timetable } from '../../domain/timetable/timetable';
 import { HistoryService } from '../history/history.service';
 import { TimetableService } from '../timetable/timetable.service';
-import { inSlices } from './in-slices';
 
 /** Holds the current snapshot. It applies readings, wherever they were fetched. */
 @Injectable()
 export class LiveService implements OnModuleInit {
   private readonly latest = new BehaviorSubject<Snapshot | null>(null);
   private lastReading?: Reading;
-  private stopped = false;
 
   /** The current snapshot, then each new one. The first comes with the timetable. */
   readonly snapshots$: Observable<Snapshot> = this.latest.pipe(filter((one) => one !== null));
@@ -36,11 +33,8 @@ export class LiveService implements OnModuleInit {
 
   onModuleInit(): void {
     this.timetables.editions.subscribe({
-      next: (timetable) => this.adopt(timetable),
-      complete: () => {
-        this.stopped = true;
-        this.latest.complete();
-      },
+      next: (timetable) => this.step(timetable, this.lastReading),
+      complete: () => this.latest.complete(),
     });
   }
 
@@ -52,15 +46,6 @@ export class LiveService implements OnModuleInit {
   moment(): Moment {
     const snapshot = this.snapshot ?? emptySnapshot(this.timetables.require());
     return new Moment(snapshot, this.history.outlook(snapshot), this.clock.now());
-  }
-
-  /** The last edition goes on serving until the new one can answer without a stall. */
-  private adopt(timetable: Timetable): void {
-    const isWanted = (): boolean => !this.stopped && this.timetables.current === timetable;
-    inSlices(readyForBoards(timetable, this.clock.now()), isWanted, () => {
-      this.step(timetable, this.lastReading);
-      setImmediate(inSlices, readyForTheRest(timetable, this.clock.now()), isWanted);
-    });
   }
 
   private step(timetable: Timetable, reading: Reading | undefined): void {

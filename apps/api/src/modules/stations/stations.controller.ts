@@ -4,19 +4,13 @@ import type { ShapesReply, StationsReply } from '@rail/shared/calls/stations';
 import { Clock } from '../../common/clock';
 import { PublicRead } from '../../common/http/public-read';
 import { DEMO } from '../../common/surroundings';
-import { perObject } from '../../domain/per-object';
 import { railwayPaths } from '../../domain/position/paths';
-import type { Timetable } from '../../domain/timetable/timetable';
 import { localDate } from '../../domain/timetable/zone';
 import { Poller } from '../live/poller';
 import { TimetableService } from '../timetable/timetable.service';
 
 @Controller()
 export class StationsController {
-  private readonly pathsOf = perObject((timetable: Timetable) =>
-    railwayPaths(timetable, localDate(this.clock.now(), timetable.timeZone)),
-  );
-
   constructor(
     private readonly timetables: TimetableService,
     private readonly poller: Poller,
@@ -38,6 +32,7 @@ export class StationsController {
 
   @PublicRead('/v1/shapes', 'The whole railway, simplified for a map', shapesReply)
   shapes(): ShapesReply {
-    return { shapes: this.pathsOf(this.timetables.require()) };
+    const timetable = this.timetables.require();
+    return { shapes: railwayPaths(timetable, localDate(this.clock.now(), timetable.timeZone)) };
   }
 }

@@ -93,7 +93,8 @@ export class TimetableService implements OnApplicationBootstrap, OnModuleDestroy
       }
       // Kept first, so that an edition that riders have seen outlives a crash.
       await this.keep(offered.edition, copy);
-      const timetable = await warmUp(openTimetable(offered), this.clock.now());
+      // An edition that has not changed is still prepared for the days that have come into view.
+      const timetable = await warmUp(isNew ? openTimetable(offered) : lastGood!, this.clock.now());
       this.problem = null;
       this.use(timetable);
     } catch (error) {
@@ -116,7 +117,7 @@ export class TimetableService implements OnApplicationBootstrap, OnModuleDestroy
     try {
       const packed = await this.kept.read();
       this.keptEdition = packed?.edition;
-      return packed && openTimetable(packed);
+      return packed && (await warmUp(openTimetable(packed), this.clock.now()));
     } catch (error) {
       this.log.write('warn', 'kept_timetable_unreadable', errorFields(error));
       return null;

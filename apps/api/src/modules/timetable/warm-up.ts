@@ -1,12 +1,16 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { datesAround } from '../../domain/runs/day-index';
+import { readyToServe } from '../../domain/boards/warm-up';
 import type { Timetable } from '../../domain/timetable/timetable';
 
-/** Unpacks the days that boards are about to ask for, and lets requests through between them. */
+const SLICE_MS = 4;
+
+/** Prepares an edition a slice at a time, and lets requests through in between. */
 export async function warmUp(timetable: Timetable, now: number): Promise<Timetable> {
-  for (const date of datesAround(timetable, now)) {
+  const chores = readyToServe(timetable, now);
+  for (let until = 0; !chores.next().done;) {
+    if (performance.now() < until) continue;
     await nextTurn();
-    timetable.runsOn(date);
+    until = performance.now() + SLICE_MS;
   }
   return timetable;
 }
