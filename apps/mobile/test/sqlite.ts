@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import initSqlJs from 'sql.js/dist/sql-wasm.js';
 
-/** `files` holds what is committed. A statement fails when `fails(sql, values)` says so. */
+/** `files` holds what is committed. A statement fails when `fails(sql, values)` says so, with `failure`. */
 export const newDisk = () => ({ files: new Map(), fails: () => false, connection: undefined });
 
 /** The part of expo-sqlite that the app uses, on real SQLite. Opening ends the last connection. */
@@ -17,7 +17,7 @@ export async function openOn(disk, file) {
     (work, { writes }) =>
     async (sql, values) => {
       if (disk.connection !== db) return new Promise(() => {});
-      if (disk.fails(sql, values)) throw new Error('database or disk is full');
+      if (disk.fails(sql, values)) throw new Error(disk.failure ?? 'database or disk is full');
       const result = work(sql, values);
       inTransaction = sql === 'BEGIN' || (inTransaction && !/^(COMMIT|ROLLBACK)$/.test(sql));
       if (writes && !inTransaction) disk.files.set(file, db.export());

@@ -28,6 +28,7 @@ const never = () => new Promise(() => {});
 export class Phone {
   disk = newDisk();
   secrets = new Map();
+  notes = new Map();
   kills = 0;
 
   constructor(clock) {
@@ -61,6 +62,10 @@ export class Phone {
     this.store = new TicketStore({
       cipher,
       openDatabase: async (file) => mortal(await openOn(this.disk, file)),
+      notes: mortal({
+        getItem: (name) => this.notes.get(name) ?? null,
+        setItem: (name, text) => this.notes.set(name, text),
+      }),
       keychain: mortal({
         read: (name) => this.secrets.get(name) ?? null,
         write: (name, value) => this.secrets.set(name, value),

@@ -99,3 +99,16 @@ test('Field case 29: a call that is answered overrides a phone that says it is o
   await tap('Check again');
   await activateIs(false);
 });
+
+test('with the ticket database ruined, the app says so, fetches the tickets again and activates', async () => {
+  const tickets = await railway.riderWith({ tickets: 1 });
+  disk().files.set('tickets.db', Buffer.alloc(8192, 'rubbish'));
+  const app = openApp(railway.url, '/tickets');
+  await app.screen.findByText('The ticket storage on this phone was damaged');
+  await app.tap('Dismiss');
+  await app.waitFor(() => expect(app.screen.queryByText(/was damaged/)).toBeNull());
+  await app.tap('Activate');
+  await tapOnceArmed(app, 'Confirm activation');
+  await app.screen.findByRole('button', { name: 'Show ticket' });
+  expect(await railway.activations(tickets)).toEqual([1]);
+});

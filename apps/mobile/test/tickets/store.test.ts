@@ -1,17 +1,18 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NotSavedError, TicketStore } from '@/features/tickets/storage/ticketStore';
 import { cipher } from '@/services/cipher';
 import { openDatabase } from '@/services/database';
 import { keychain } from '@/services/keychain';
-import { disk, secureStore } from '../hardware';
+import { disk, secureStore, storage } from '../hardware';
 import { ACTIVE, bytesOf, ticket } from './samples';
 
 beforeEach(() => (globalThis.phoneHardware = {}));
 
 /** The store as a newly started app finds it. */
 async function launch() {
-  const store = new TicketStore({ openDatabase, keychain, cipher });
+  const store = new TicketStore({ openDatabase, keychain, cipher, notes: AsyncStorage });
   await store.open();
   return store;
 }
@@ -54,6 +55,59 @@ test('a file from a newer app is left as it is', async () => {
   expect(await store.openBarcode('T2')).toEqual(opened(2));
   expect(disk().files.get('tickets.db')).toBe(before);
 });
+
+test.each([
+  ['header', 0],
+  ['table', 4096],
+])('a file with a ruined %s is kept, and a new one takes the fetched tickets', async (_, at) => {
+  await launchHolding(ticket(1));
+  const ruined = Buffer.from(
+    disk()
+      .files.get('tickets.db')
+      .fill(0xab, at, at + 100),
+  );
+  const store = await launch();
+  expect(store.state.getState()).toMatchObject({ phase: 'open', startedOver: true, tickets: [] });
+  await store.consult(async () => reading(ticket(1)));
+  expect(await store.amend('T1', { intentDeadline: 5 })).toBe(true);
+
+  const again = await launch();
+  expect(again.state.getState()).toMatchObject({
+    startedOver: true,
+    tickets: [{ intentDeadline: 5 }],
+  });
+  await again.dismissStartOver();
+  expect((await launch()).state.getState().startedOver).toBe(false);
+  storage().clear();
+  expect(await (await launch()).openBarcode('T1')).toEqual(opened(1));
+  expect(ruined.equals(disk().files.get('tickets.db'))).toBe(true);
+});
+
+test('damage that shows only on a write moves every ticket to a new file', async () => {
+  const store = await launchHolding(ticket(1), ticket(2));
+  const { connection } = disk();
+  disk().failure = 'database disk image is malformed';
+  disk().fails = (sql) => disk().connection === connection && sql.startsWith('INSERT');
+  expect(await store.amend('T2', { intentDeadline: 5 })).toBe(true);
+  const again = await launch();
+  expect(again.state.getState().startedOver).toBe(false);
+  expect(held(again).map(({ intentDeadline }) => intentDeadline)).toEqual([null, 5]);
+  expect(await again.openBarcode('T1')).toEqual(opened(1));
+});
+
+test.each(['database is locked', 'disk I/O error', 'database or disk is full', 'out of memory'])(
+  'a file that answers "%s" is waited for, and never set aside',
+  async (failure) => {
+    await launchHolding(ticket(1));
+    Object.assign(disk(), { failure, fails: () => true });
+    const store = await launch();
+    expect(store.state.getState().phase).toBe('unreadable');
+    disk().fails = () => false;
+    await store.open();
+    expect(await store.openBarcode('T1')).toEqual(opened(1));
+    expect([...disk().files.keys()]).toEqual(['tickets.db']);
+  },
+);
 
 test('Field case 21: with the key gone, the cards stay and fetching returns the barcodes', async () => {
   await launchHolding(ticket(1, ACTIVE), ticket(2));

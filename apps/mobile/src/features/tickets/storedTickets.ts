@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useStore } from 'zustand';
 import { cipher } from '@/services/cipher';
 import { openDatabase } from '@/services/database';
@@ -6,7 +7,7 @@ import type { ShelfState } from './storage/shelf';
 import { TicketStore } from './storage/ticketStore';
 
 /** The tickets on this phone. */
-export const ticketStore = new TicketStore({ openDatabase, keychain, cipher });
+export const ticketStore = new TicketStore({ openDatabase, keychain, cipher, notes: AsyncStorage });
 
 export function useStoredTickets(): ShelfState {
   return useStore(ticketStore.state);

@@ -68,7 +68,11 @@ export const tickets = {
     syncFailedText: '{{reason}} The tickets on this phone still open.',
     signedOut: 'Sign in to activate tickets and keep their status up to date.',
     unreadable:
-      'The ticket storage on this phone cannot be opened. Nothing has been deleted, and tickets from the server still show.',
+      'The ticket storage on this phone cannot be opened just now. Nothing has been deleted, and tickets from the server still show. Check that the phone has free storage.',
+    startedOver: 'The ticket storage on this phone was damaged',
+    startedOverText:
+      'A new one was started. Your account’s tickets come back once you are online and signed in. Recover any other from its receipt or your backup.',
+    dismiss: 'Dismiss',
     damaged_one: '{{count}} stored ticket cannot be read and must be fetched again.',
     damaged_other: '{{count}} stored tickets cannot be read and must be fetched again.',
     expiring_one: '{{count}} unused ticket expires within 3 days.',
@@ -123,6 +127,9 @@ export const tickets = {
     summary: '{{tickets}} for {{riders}}',
     until: 'Active until',
     firstEnds: 'The first ends at',
+    lasts: 'Active for',
+    startsNow: 'Starts now',
+    for: 'For {{span}}',
     window: 'Starts now and lasts {{span}}',
     cutShort: 'Starts now and ends early, when the ticket expires',
     irreversible: 'This cannot be undone',

@@ -6,6 +6,7 @@ import { Notice } from '@/components/Notice';
 import { failureText } from '@/services/failure';
 import type { ListNotice } from '../hooks/useTicketList';
 import { syncTickets } from '../hooks/useTicketSync';
+import { ticketStore } from '../storedTickets';
 import { FetchAgain } from './FetchAgain';
 import { OfflineNotice } from './OfflineNotice';
 
@@ -41,6 +42,22 @@ export function TicketsNotice({ notice }: { notice: ListNotice }): ReactElement 
       return (
         <Notice tone="danger" icon="alert-circle" text={t('notice.unreadable')}>
           <Button compact label={t('common:tryAgain')} onPress={syncTickets} />
+        </Notice>
+      );
+    case 'startedOver':
+      return (
+        <Notice
+          tone="warning"
+          icon="alert-circle"
+          title={t('notice.startedOver')}
+          text={t('notice.startedOverText')}
+        >
+          <Button
+            compact
+            kind="outline"
+            label={t('notice.dismiss')}
+            onPress={() => ticketStore.dismissStartOver()}
+          />
         </Notice>
       );
     case 'damaged':

@@ -9,7 +9,7 @@ import { useJudgedTickets } from './useJudgedTickets';
 import { useTicketSync } from './useTicketSync';
 
 export type ListNotice =
-  | { kind: 'offline' | 'notConnected' | 'signedOut' | 'unreadable' }
+  | { kind: 'offline' | 'notConnected' | 'signedOut' | 'unreadable' | 'startedOver' }
   | { kind: 'syncFailed'; error: unknown }
   | { kind: 'damaged' | 'expiring'; count: number };
 
@@ -29,7 +29,7 @@ export interface TicketList {
 
 export function useTicketList(): TicketList {
   const all = useJudgedTickets(({ judged }) => judged);
-  const { phase, damaged } = useStoredTickets();
+  const { phase, damaged, startedOver } = useStoredTickets();
   const offline = useConnectivity((state) => state.offline);
   const signedOut = useSession(({ token }) => token === null);
   const connected = useTicketing()?.connected ?? true;
@@ -52,10 +52,11 @@ export function useTicketList(): TicketList {
   const expiring = usable.filter(({ caveat }) => caveat === 'expiresSoon').length;
   const notices: ListNotice[] = [];
   if (phase === 'unreadable') notices.push({ kind: 'unreadable' });
+  if (startedOver) notices.push({ kind: 'startedOver' });
   if (damaged > 0) notices.push({ kind: 'damaged', count: damaged });
   if (offline) notices.push({ kind: 'offline' });
   else if (!connected) notices.push({ kind: 'notConnected' });
-  else if (signedOut && usable.length > 0) notices.push({ kind: 'signedOut' });
+  else if (signedOut && (usable.length > 0 || startedOver)) notices.push({ kind: 'signedOut' });
   else if (error && !signedOut) notices.push({ kind: 'syncFailed', error });
   if (expiring > 0) notices.push({ kind: 'expiring', count: expiring });
 

@@ -1,13 +1,11 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Database } from '@/services/database';
 import type { HeldTicket, TicketRecord } from '../model/heldTicket';
+import { TicketFile, type FilePorts } from './ticketFile';
 import { keepTicketKey, type KeyPorts } from './ticketKey';
-import { migrate, readRows, writeRows, type TicketRow } from './ticketTable';
+import type { TicketRow } from './ticketTable';
 
-export interface ShelfPorts extends KeyPorts {
-  openDatabase(file: string): Promise<Database>;
-}
+export type ShelfPorts = KeyPorts & FilePorts;
 
 export interface ShelfState {
   /** While the database is `unreadable`, `tickets` holds only what the server has sent. */
@@ -15,6 +13,8 @@ export interface ShelfState {
   tickets: HeldTicket[];
   /** How many stored rows cannot be read. */
   damaged: number;
+  /** A damaged database was set aside, so tickets may be missing. */
+  startedOver: boolean;
 }
 
 /** `locked` passes once the keychain can be read; `lost` only by fetching the ticket again. */
@@ -40,13 +40,15 @@ export class Shelf {
     phase: 'opening',
     tickets: [],
     damaged: 0,
+    startedOver: false,
   }));
   private readonly slots = new Map<string, Slot>();
   private readonly key: ReturnType<typeof keepTicketKey>;
+  private readonly file: TicketFile;
   private damaged: string[] = [];
-  private db?: Database;
 
-  constructor(private readonly ports: ShelfPorts) {
+  constructor(ports: ShelfPorts) {
+    this.file = new TicketFile(ports);
     this.key = keepTicketKey(ports);
   }
 
@@ -56,11 +58,9 @@ export class Shelf {
 
   /** Reads the disk, unless that has been done. A failure shows in `state`. */
   async load(): Promise<void> {
-    if (this.db) return;
+    if (this.file.isOpen) return;
     try {
-      const db = await this.ports.openDatabase('tickets.db');
-      await migrate(db);
-      const { rows, damaged } = await readRows(db);
+      const { rows, damaged } = await this.file.open();
       // Undefined: the keychain cannot be read for now, which says nothing about the barcodes.
       const key = await this.key.find().catch(() => undefined);
       for (const row of rows) {
@@ -72,7 +72,6 @@ export class Shelf {
         else if (received.status === 'Ready' && intentDeadline !== null)
           this.put({ ...received, intentDeadline });
       }
-      this.db = db;
       this.damaged = damaged;
     } catch {
       // `publish` reports that there is no database.
@@ -100,10 +99,15 @@ export class Shelf {
     if (waiting.length === 0) return [];
     // With no key the record is still written: a status must not wait for its barcode.
     for (const slot of waiting) if (slot.unsealed) await this.seal(slot).catch(Boolean);
-    const written = this.db ? await writeRows(this.db, waiting).catch(() => []) : [];
+    const written = await this.file.write(waiting, [...this.slots.values()]);
     for (const slot of written) if (!slot.unsealed) slot.shown = { ...slot.shown, unsaved: false };
     this.publish();
     return unsaved().map(({ record }) => record.operatorTicketId);
+  }
+
+  async dismissStartOver(): Promise<void> {
+    await this.file.dismissNews();
+    this.publish();
   }
 
   async openBarcode(operatorTicketId: string): Promise<OpenedBarcode> {
@@ -130,9 +134,10 @@ export class Shelf {
 
   private publish(): void {
     this.state.setState({
-      phase: this.db ? 'open' : 'unreadable',
+      phase: this.file.isOpen ? 'open' : 'unreadable',
       tickets: Array.from(this.slots.values(), ({ shown }) => shown),
       damaged: this.damaged.filter((id) => !this.slots.has(id)).length,
+      startedOver: this.file.startedOver,
     });
   }
 }

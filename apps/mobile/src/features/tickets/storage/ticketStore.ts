@@ -122,6 +122,11 @@ export class TicketStore {
     });
   }
 
+  /** The rider has read that a damaged database was set aside. If this fails, the news stays. */
+  async dismissStartOver(): Promise<void> {
+    await this.inTurn(() => this.shelf.dismissStartOver()).catch(Boolean);
+  }
+
   private async change(record: TicketRecord | null, payload?: string): Promise<void> {
     if (!record) return;
     const id = record.operatorTicketId;

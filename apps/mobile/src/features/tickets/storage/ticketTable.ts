@@ -22,6 +22,12 @@ export interface TicketRow {
   sealed: SealedBarcode | null;
 }
 
+export interface StoredRows {
+  rows: TicketRow[];
+  /** The operator's ids of the rows that cannot be read. */
+  damaged: string[];
+}
+
 interface Columns {
   operator_ticket_id: string;
   record: string;
@@ -40,8 +46,7 @@ export async function migrate(db: Database): Promise<void> {
   }
 }
 
-/** Every row that can be read, and the operator's ids of those that cannot. */
-export async function readRows(db: Database): Promise<{ rows: TicketRow[]; damaged: string[] }> {
+export async function readRows(db: Database): Promise<StoredRows> {
   const rows: TicketRow[] = [];
   const damaged: string[] = [];
   for (const columns of await db.getAllAsync<Columns>('SELECT * FROM tickets')) {
@@ -56,22 +61,30 @@ export async function readRows(db: Database): Promise<{ rows: TicketRow[]; damag
   return { rows, damaged };
 }
 
-/** Writes the rows in one transaction, and gives those that reached the disk. */
-export async function writeRows<Row extends TicketRow>(db: Database, rows: Row[]): Promise<Row[]> {
+/** Writes the rows in one transaction. Gives those that reached the disk, and why others did not. */
+export async function writeRows<Row extends TicketRow>(
+  db: Database,
+  rows: Row[],
+): Promise<{ written: Row[]; failures: unknown[] }> {
   const written: Row[] = [];
-  await db.withTransactionAsync(async () => {
-    for (const row of rows) {
-      const { record, sealed } = row;
-      await db
-        .runAsync('INSERT OR REPLACE INTO tickets VALUES (?, ?, ?, ?)', [
-          record.operatorTicketId,
-          JSON.stringify(record),
-          sealed?.keyId ?? null,
-          sealed?.base64 ?? null,
-        ])
-        // The caller reports a row that is left out.
-        .then(() => written.push(row), Boolean);
-    }
-  });
-  return written;
+  const failures: unknown[] = [];
+  const write = ({ record, sealed }: Row): Promise<unknown> =>
+    db.runAsync('INSERT OR REPLACE INTO tickets VALUES (?, ?, ?, ?)', [
+      record.operatorTicketId,
+      JSON.stringify(record),
+      sealed?.keyId ?? null,
+      sealed?.base64 ?? null,
+    ]);
+  try {
+    await db.withTransactionAsync(async () => {
+      for (const row of rows)
+        await write(row).then(
+          () => written.push(row),
+          (failure) => failures.push(failure),
+        );
+    });
+    return { written, failures };
+  } catch (failure) {
+    return { written: [], failures: [...failures, failure] };
+  }
 }
