@@ -2,6 +2,7 @@ import { Controller, Get } from '@nestjs/common';
 import { ticketingReply, type TicketingReply } from '@rail/shared/calls/tickets';
 import { Clock } from '../common/clock';
 import { Replies } from '../common/http/replies';
+import { clockChangesAfter } from '../domain/tickets/clock-changes';
 import { isoInZone } from '../domain/timetable/zone';
 import { OfficeClient } from './office/office-client';
 import { PassesService } from './passes/passes.service';
@@ -20,10 +21,12 @@ export class TicketingController {
   @Replies('Whether this server has tickets and Wallet passes', ticketingReply)
   offered(): TicketingReply {
     const zone = this.timetable.current?.timeZone;
+    const now = this.clock.now();
     return {
       connected: this.office.connected,
       wallet: this.passes.available,
-      localTime: zone ? isoInZone(this.clock.now(), zone) : null,
+      localTime: zone ? isoInZone(now, zone) : null,
+      clockChanges: zone ? clockChangesAfter(now, zone) : [],
     };
   }
 }

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import '@/i18n/setup';
 import fc from 'fast-check';
 import { ActivationDesk } from '@/features/tickets/activation/activationDesk';
@@ -100,10 +101,11 @@ test('cards run from Active to ended, the most urgent first', () => {
 });
 
 test('Confirm states the real end, and notices mixed routes and a like ticket running', () => {
+  const zone = { localTime: ACTIVE.activatedAt, clockChanges: [] };
   const summerExpiry = held(1, { expiresAt: '2027-04-01T08:00:00-04:00' });
-  expect(windowOf(summerExpiry, EIGHT, ACTIVE.activatedAt).endsAt).toBe(ACTIVE.activeUntil);
+  expect(windowOf(summerExpiry, EIGHT, zone).endsAt).toBe(ACTIVE.activeUntil);
   const expiresAt = '2027-01-06T08:30:00-05:00';
-  expect(windowOf(held(1, { expiresAt }), EIGHT, expiresAt)).toEqual({
+  expect(windowOf(held(1, { expiresAt }), EIGHT, zone)).toMatchObject({
     cutShort: true,
     endsAt: expiresAt,
   });
@@ -118,8 +120,21 @@ test('Confirm states the real end, and notices mixed routes and a like ticket ru
   expect(planOf([elsewhere], [homeward])).toEqual({ riders: 2, mixedRoutes: false });
 });
 
+test('a window across a clock change ends by the new clock, and an unknown offset gives no time', () => {
+  const zone = {
+    localTime: '2027-03-14T00:00:00-05:00',
+    clockChanges: ['2027-03-14T03:00:00-04:00', '2027-11-07T01:00:00-05:00'],
+  };
+  const lasting = held(1, { expiresAt: '2028-01-01T00:00:00-05:00' });
+  const endFrom = (now) => windowOf(lasting, Date.parse(now), zone).endsAt;
+  expect(endFrom('2027-03-13T23:14:00-05:00')).toBe('2027-03-14T01:59:00-05:00');
+  expect(endFrom('2027-03-14T00:30:00-05:00')).toBe('2027-03-14T04:15:00-04:00');
+  expect(endFrom('2027-11-07T00:30:00-04:00')).toBe('2027-11-07T02:15:00-05:00');
+  expect(windowOf(lasting, EIGHT, undefined).endsAt).toBeNull();
+});
+
 test('a phone that sleeps in the middle of a batch does not send the rest on waking', async () => {
-  const store = new TicketStore({ openDatabase, keychain, cipher });
+  const store = new TicketStore({ openDatabase, keychain, cipher, notes: AsyncStorage });
   const tickets = [ticket(1), ticket(2)];
   await store.receive(tickets);
   let nowMs = EIGHT;

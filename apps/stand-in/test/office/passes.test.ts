@@ -145,6 +145,7 @@ test.each([
     connected: true,
     wallet: false,
     localTime: null,
+    clockChanges: [],
   });
   const there = rider.via(backend);
   expect(await codeOf(there.get(`tickets/${ticket.id}/pass`), 409)).toBe('wallet_unavailable');

@@ -56,5 +56,7 @@ export const ticketingReply = z.object({
   wallet: z.boolean(),
   /** The time now, with the operator's UTC offset. Null until a timetable is loaded. */
   localTime: instant.nullable(),
+  /** The first moment of each new offset in the next 400 days, since a phone may know no zones. */
+  clockChanges: z.array(instant).default([]),
 });
 export type TicketingReply = z.infer<typeof ticketingReply>;

@@ -23,17 +23,16 @@ export function ActivationQuestion({ ready, all }: ActivationQuestionProps): Rea
   const { t } = useTranslation('tickets');
   const { accent } = useRoles();
   const nowMs = useServerNow(1000);
-  const localTime = useTicketing()?.localTime;
+  const zone = useTicketing();
   const tickets = ready.map(({ ticket }) => ticket);
   const { riders, mixedRoutes, running } = planOf(tickets, all);
   const windows = tickets.map((ticket) => ({
     ticket,
-    ...windowOf(ticket, nowMs, localTime ?? ticket.expiresAt),
+    ...windowOf(ticket, nowMs, zone),
+    span: spanText(ticket.activeMinutes * 60_000),
   }));
-  const soonest = windows.reduce((one, other) =>
-    Date.parse(other.endsAt) < Date.parse(one.endsAt) ? other : one,
-  );
-  const endTogether = windows.every(({ endsAt }) => endsAt === soonest.endsAt);
+  const soonest = windows.reduce((one, other) => (other.endsMs < one.endsMs ? other : one));
+  const endTogether = windows.every(({ endsMs }) => endsMs === soonest.endsMs);
 
   return (
     <>
@@ -46,15 +45,19 @@ export function ActivationQuestion({ ready, all }: ActivationQuestionProps): Rea
         </Words>
         <View accessible>
           <Words preset="captionStrong" soft>
-            {t(endTogether ? 'activate.until' : 'activate.firstEnds')}
+            {soonest.endsAt
+              ? t(endTogether ? 'activate.until' : 'activate.firstEnds')
+              : t('activate.lasts')}
           </Words>
           <Words preset="display" color={accent} figures>
-            {momentText(soonest.endsAt, nowMs)}
+            {soonest.endsAt ? momentText(soonest.endsAt, nowMs) : soonest.span}
           </Words>
           <Words preset="caption" soft>
             {soonest.cutShort
               ? t('activate.cutShort')
-              : t('activate.window', { span: spanText(soonest.ticket.activeMinutes * 60_000) })}
+              : t(soonest.endsAt ? 'activate.window' : 'activate.startsNow', {
+                  span: soonest.span,
+                })}
           </Words>
         </View>
       </Panel>
@@ -77,12 +80,12 @@ export function ActivationQuestion({ ready, all }: ActivationQuestionProps): Rea
       )}
       {mixedRoutes && <Notice tone="warning" icon="warning" text={t('activate.mixedRoutes')} />}
       <RowGroup>
-        {windows.map(({ ticket, endsAt }) => (
+        {windows.map(({ ticket, endsAt, span }) => (
           <Row
             key={ticket.id}
             icon="ticket-outline"
             title={routeText(ticket)}
-            caption={`${productText(ticket)} · ${t('span.until', { time: momentText(endsAt, nowMs) })}`}
+            caption={`${productText(ticket)} · ${endsAt ? t('span.until', { time: momentText(endsAt, nowMs) }) : t('activate.for', { span })}`}
           />
         ))}
       </RowGroup>

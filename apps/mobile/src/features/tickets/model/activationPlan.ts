@@ -1,9 +1,12 @@
+import type { TicketingReply } from '@rail/shared/calls/tickets';
 import { atOffsetOf } from '@rail/shared/rules/wall-clock';
 import type { HeldTicket } from './heldTicket';
 import { filterOf, type JudgedTicket } from './standing';
 
 interface PlannedWindow {
-  endsAt: string;
+  endsMs: number;
+  /** Null while the operator's UTC offset is unknown. */
+  endsAt: string | null;
   /** The ticket expires before its whole window has run. */
   cutShort: boolean;
 }
@@ -19,11 +22,18 @@ interface ActivationPlan {
 const routeOf = ({ origin, destination }: HeldTicket): string =>
   JSON.stringify([origin, destination].sort());
 
-/** The window that a ticket would get now. `localTime` is any time at the operator's offset. */
-export function windowOf(ticket: HeldTicket, nowMs: number, localTime: string): PlannedWindow {
-  const endsMs = nowMs + ticket.activeMinutes * 60_000;
-  const cutShort = Date.parse(ticket.expiresAt) < endsMs;
-  return { cutShort, endsAt: cutShort ? ticket.expiresAt : atOffsetOf(localTime, endsMs) };
+/** The window that a ticket would get now, with its end as the station's clock will show it. */
+export function windowOf(
+  { activeMinutes, expiresAt }: HeldTicket,
+  nowMs: number,
+  zone: Pick<TicketingReply, 'localTime' | 'clockChanges'> | undefined,
+): PlannedWindow {
+  const endsMs = nowMs + activeMinutes * 60_000;
+  const expiresMs = Date.parse(expiresAt);
+  if (expiresMs < endsMs) return { cutShort: true, endsMs: expiresMs, endsAt: expiresAt };
+  const like =
+    zone?.clockChanges.filter((change) => Date.parse(change) <= endsMs).pop() ?? zone?.localTime;
+  return { cutShort: false, endsMs, endsAt: like ? atOffsetOf(like, endsMs) : null };
 }
 
 export function planOf(chosen: HeldTicket[], all: JudgedTicket[]): ActivationPlan {
