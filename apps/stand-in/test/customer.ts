@@ -11,6 +11,12 @@ export async function latestCode({ http }, email) {
   return body.data.messages.find(({ code }) => code)?.code;
 }
 
+/** The long code in the newest sign-in mail to this address. */
+export async function latestLongCode({ http }, email) {
+  const { body } = await http.get('/stand-in/mail').query({ to: email }).expect(200);
+  return /\d{4}( \d{4}){3}/.exec(body.data.messages[0].text)[0];
+}
+
 /** Signs in over HTTP, and gives what the app's keychain would then hold. */
 export async function openAccount(server, email = freshEmail()) {
   await server.http.post('/v1/sign-in/code').send({ email });

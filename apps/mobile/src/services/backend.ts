@@ -22,7 +22,7 @@ export const OFFICE_CALL = { signedIn: true, timeout: 12_000 };
 /** Makes a call and gives its successful response, or rejects with a `CallFailure`. */
 export async function send({ signedIn, ...request }: BackendRequest): Promise<AxiosResponse> {
   const token = signedIn ? await sessionToken() : null;
-  const headers = token ? { Authorization: `Bearer ${token}` } : {};
+  const headers = token ? { Authorization: `Bearer ${token}` } : request.headers;
   const started = performance.now();
   const response = await backend.request({ ...request, headers }).catch(() => null);
   noteCall(request, response?.status ?? null, performance.now() - started);

@@ -1,6 +1,12 @@
-import { freshEmail, giveTickets, latestCode, sell } from '@rail/stand-in/test/customer';
+import {
+  freshEmail,
+  giveTickets,
+  latestCode,
+  latestLongCode,
+  sell,
+} from '@rail/stand-in/test/customer';
 import { secureStore, storage } from '../hardware';
-import { openApp } from '../phone';
+import { openApp, setOnline } from '../phone';
 import { signIn } from '../rider';
 import { enterSignInCode, goTo, returnToApp, standIn, ticketsOnPhone } from './steps';
 
@@ -62,7 +68,7 @@ test('a rider signs in with a code from before a restart, and leaving the accoun
   await screen.findByText(/Your tickets stay on this phone/);
   await tap('Sign out now');
   await tap(/^Sign in/);
-  await asRider(server.http.get('/v1/tickets'), first).expect(401);
+  await waitFor(() => asRider(server.http.get('/v1/tickets'), first).expect(401));
   await type('E-mail address', email);
   await enterSignInCode(app, server, email);
   await tap('Delete account');
@@ -71,6 +77,32 @@ test('a rider signs in with a code from before a restart, and leaving the accoun
   await screen.findByRole('button', { name: /^Sign in/ });
   await asRider(server.http.get('/v1/tickets'), second).expect(401);
   expect(await ticketsOnPhone()).toHaveLength(1);
+});
+
+test('a sign-out with no network ends the session on the server later, and a stranger cannot block the next sign-in', async () => {
+  const account = await signIn(server);
+  setOnline(false);
+  const offline = openApp(server.url, '/settings');
+  await offline.tap('Sign out');
+  await offline.tap('Sign out now');
+  await offline.screen.findByRole('button', { name: /^Sign in/ });
+  expect(token()).toBeUndefined();
+  await asRider(server.http.get('/v1/tickets'), account.token).expect(200);
+
+  const { screen, tap, type, waitFor } = openApp(server.url, '/settings');
+  await tap(/^Sign in/);
+  setOnline(true);
+  await waitFor(() => expect([...secureStore().entries.values()]).not.toContain(account.token));
+  await asRider(server.http.get('/v1/tickets'), account.token).expect(401);
+
+  for (let asked = 0; asked < 5; asked += 1)
+    await server.http.post('/v1/sign-in/code').send({ email: account.email });
+  await type('E-mail address', account.email);
+  await tap('Send code');
+  await screen.findByText(/no new one was sent\. Enter the long code/);
+  await type('Sign-in code', await latestLongCode(server, account.email));
+  await tap('Sign in');
+  await screen.findByText('Signed in');
 });
 
 test('diagnostics start off, share nothing private, and are erased when turned off', async () => {

@@ -1,5 +1,5 @@
 import { Sweeper } from '@rail/api/modules/sweeper/sweeper';
-import { freshEmail, latestCode } from '../customer';
+import { freshEmail, latestCode, latestLongCode } from '../customer';
 import { codeOf, dataOf, startTicketRig } from '../ticket-rig';
 
 let rig, email;
@@ -67,10 +67,48 @@ test('five wrong tries, through any backend, end a code', async () => {
 test('unused codes for one address are limited across backends, and spare its neighbours', async () => {
   const second = await rig.anotherBackend();
   await Promise.all([rig, second, rig, second, rig].map((via) => ask(via).expect(200)));
-  expect((await ask(second).expect(429)).body.error.message).toContain('Wait 15 min');
+  expect(await codeOf(ask(second), 429)).toBe('code_already_sent');
   await ask(rig, freshEmail()).expect(200);
   rig.clock.advance(15 * 60_000);
   await ask().expect(200);
+});
+
+test('a stranger who uses up an address’s mails and guesses never shuts its owner out', async () => {
+  const second = await rig.anotherBackend();
+  await newCode();
+  let [mails, judged] = [1, 0];
+  async function pester() {
+    const asked = await Promise.all([rig, second, rig, second, rig, second].map((via) => ask(via)));
+    mails += asked.filter(({ status }) => status === 200).length;
+    const wrong = other(await latestCode(rig, email));
+    for (const via of [rig, second, rig, second, rig, second])
+      if ((await codeOf(enter(wrong, via), 400)) === 'wrong_code') judged += 1;
+  }
+  for (let halfHour = 0; halfHour < 10; halfHour += 1) {
+    rig.clock.advance(30 * 60_000);
+    await pester();
+  }
+  // Past the day's 20, a mail goes out only when the last one's long code has run out.
+  expect({ mails, judged }).toEqual({ mails: 20 + 3, judged: 20 });
+  expect(await codeOf(enter(await latestCode(rig, email)), 400)).toBe('too_many_tries');
+
+  for (let phone = 1; phone <= 2; phone += 1) {
+    rig.clock.advance(60_000);
+    await pester();
+    const long = await latestLongCode(rig, email);
+    await enter(long, second).expect(200);
+    await enter(long).expect(400);
+  }
+});
+
+test('a long code must be the newest mail’s, and expires after an hour', async () => {
+  await newCode();
+  const replaced = await latestLongCode(rig, email);
+  await newCode();
+  rig.clock.advance(59 * 60_000);
+  expect(await codeOf(enter(replaced), 400)).toBe('wrong_code');
+  rig.clock.advance(60_000);
+  expect(await codeOf(enter(await latestLongCode(rig, email)), 400)).toBe('expired_code');
 });
 
 test('codes that were used, or that could not be sent, do not count', async () => {

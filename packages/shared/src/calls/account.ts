@@ -2,18 +2,26 @@ import { z } from 'zod';
 
 export const emailField = z.string().max(320).trim().toLowerCase().pipe(z.email());
 
-/** Six digits; spaces and dashes between them are dropped. */
-export const codeField = z
+/** Spaces and dashes between a code's digits are dropped. */
+const digits = z
   .string()
   .max(32)
-  .overwrite((typed) => typed.replace(/[\s-]/g, ''))
-  .regex(/^\d{6}$/, 'A code has six digits');
+  .overwrite((typed) => typed.replace(/[\s-]/g, ''));
+
+export const codeField = digits.regex(/^\d{6}$/, 'A code has six digits');
+
+/** A sign-in mail has two codes. The long one cannot be guessed, so no limit ever blocks it. */
+export const LONG_CODE_DIGITS = 16;
+export const signInCodeField = digits.regex(
+  /^(\d{6}|\d{16})$/,
+  'A code has six digits, and a long code 16',
+);
 
 /** POST /v1/sign-in/code. The reply is the same whether or not the address has an account. */
 export const signInCodeRequest = z.object({ email: emailField });
 
 /** POST /v1/sign-in */
-export const signInRequest = z.object({ email: emailField, code: codeField });
+export const signInRequest = z.object({ email: emailField, code: signInCodeField });
 export const signInReply = z.object({ token: z.string() });
 
 /** The reply to POST /v1/sign-in/code, POST /v1/sign-out, DELETE /v1/account and /v1/backup. */

@@ -3,7 +3,7 @@ import { and, eq, gt, sql } from 'drizzle-orm';
 import { Database } from '../../common/database/database';
 import { accounts, sessions, signInCodes } from './accounts.tables';
 
-type CodeRow = typeof signInCodes.$inferSelect;
+export type CodeRow = typeof signInCodes.$inferSelect;
 type SessionRow = typeof sessions.$inferSelect;
 
 @Injectable()
@@ -18,6 +18,13 @@ export class AccountsRepository {
         .values(code)
         .onConflictDoUpdate({ target: signInCodes.emailHash, set: code }),
     );
+  }
+
+  async findCode(emailHash: string): Promise<CodeRow | undefined> {
+    const [code] = await this.database.run((db) =>
+      db.select().from(signInCodes).where(eq(signInCodes.emailHash, emailHash)),
+    );
+    return code;
   }
 
   /** Counts the try before it is judged, so that guesses sent together are all counted. */

@@ -1,15 +1,12 @@
-import { randomBytes, randomInt } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { Inject, Injectable } from '@nestjs/common';
 import { Clock } from '../../common/clock';
-import { Refusal } from '../../common/http/refusal';
 import { SETTINGS, type Settings } from '../../common/settings/settings';
 import { Allowances, type Allowance } from '../allowances/allowances';
 import { Vault } from '../vault/vault';
 import { AccountsRepository } from './accounts.repository';
-import { CodeMailer } from './code-mailer';
+import { SignInCodes, wrongCode } from './sign-in-codes';
 
-const CODE_MINUTES = 10;
-const TRIES_PER_CODE = 5;
 const SESSION_MS = 365 * 86_400_000;
 
 export interface Rider {
@@ -19,23 +16,12 @@ export interface Rider {
   tokenHash: string;
 }
 
-function unusedCodes(email: string): Allowance[] {
-  const what = 'sign-in codes for this e-mail address';
-  return [
-    { what, subject: email, most: 5, minutes: 15 },
-    { what, subject: email, most: 20, minutes: 24 * 60 },
-  ];
-}
-
-const wrongCode = (): Refusal =>
-  new Refusal(400, 'wrong_code', 'That code is not right. Use the one in the newest e-mail.');
-
 @Injectable()
 export class AccountsService {
   constructor(
     private readonly repository: AccountsRepository,
     private readonly allowances: Allowances,
-    private readonly mailer: CodeMailer,
+    private readonly codes: SignInCodes,
     private readonly vault: Vault,
     private readonly clock: Clock,
     @Inject(SETTINGS) private readonly settings: Settings,
@@ -44,32 +30,13 @@ export class AccountsService {
   /** Never looks at accounts, so neither the reply nor its timing says who has one. */
   async sendCode(email: string, network: string): Promise<void> {
     await this.allowances.spend(this.callsFrom(network));
-    await this.allowances.spendOn(unusedCodes(email), async () => {
-      const code = String(randomInt(1_000_000)).padStart(6, '0');
-      // Sent first: a code that was never counted against the limit must not be open to guesses.
-      await this.mailer.send(email, code, CODE_MINUTES);
-      await this.repository.putCode({
-        emailHash: this.vault.hash(['email', email]),
-        codeHash: this.vault.hash(['code', email, code]),
-        tries: 0,
-        expiresAt: this.clock.now() + CODE_MINUTES * 60_000,
-      });
-    });
+    await this.codes.send(email);
   }
 
-  /** Gives a new token. A refusal is a 400, since a 401 tells the app that its session ended. */
+  /** Gives a new token. */
   async signIn(email: string, code: string, network: string): Promise<string> {
     await this.allowances.spend(this.callsFrom(network));
-    const sent = await this.repository.countTry(this.vault.hash(['email', email]));
-    if (!sent) throw wrongCode();
-    if (sent.tries > TRIES_PER_CODE) {
-      throw new Refusal(400, 'too_many_tries', 'Too many wrong codes. Ask for a new one.');
-    }
-    if (sent.expiresAt <= this.clock.now()) {
-      throw new Refusal(400, 'expired_code', 'That code has expired. Ask for a new one.');
-    }
-    if (sent.codeHash !== this.vault.hash(['code', email, code])) throw wrongCode();
-
+    const sent = await this.codes.check(email, code);
     const token = randomBytes(32).toString('base64url');
     const redeemed = await this.repository.redeem(sent, {
       tokenHash: this.vault.hash(['token', token]),
@@ -77,7 +44,7 @@ export class AccountsService {
       expiresAt: this.clock.now() + SESSION_MS,
     });
     if (!redeemed) throw wrongCode();
-    await this.allowances.giveBack(...unusedCodes(email));
+    await this.codes.forgive(email);
     return token;
   }
 

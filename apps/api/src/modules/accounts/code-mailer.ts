@@ -6,6 +6,20 @@ import { SETTINGS, type Settings } from '../../common/settings/settings';
 
 const TIMEOUTS = { connectionTimeout: 5000, greetingTimeout: 5000, socketTimeout: 10_000 };
 
+interface MailedCode {
+  digits: string;
+  minutes: number;
+}
+
+function mailText(code: MailedCode, long: MailedCode): string {
+  return `Your sign-in code is ${code.digits}.
+
+It works once, for ${code.minutes} minutes. If you did not ask for it, ignore this message.
+
+If the app asks for the long code, enter ${long.digits.match(/.{4}/g)!.join(' ')} instead. That one lasts ${long.minutes} minutes.
+`;
+}
+
 function unavailable(message: string): Refusal {
   return new Refusal(503, 'mail_unavailable', message);
 }
@@ -17,7 +31,7 @@ export class CodeMailer {
     private readonly log: Log,
   ) {}
 
-  async send(address: string, code: string, minutes: number): Promise<void> {
+  async send(address: string, code: MailedCode, long: MailedCode): Promise<void> {
     const { SMTP_URL, MAIL_FROM = 'no-reply@localhost' } = this.settings;
     if (!SMTP_URL) throw unavailable('Sign-in is not set up on this server.');
     const url = new URL(SMTP_URL);
@@ -28,7 +42,7 @@ export class CodeMailer {
         from: MAIL_FROM,
         to: { name: '', address },
         subject: 'Your Rail Ticket Departures sign-in code',
-        text: `Your sign-in code is ${code}.\n\nIt works once, for ${minutes} minutes. If you did not ask for it, ignore this message.\n`,
+        text: mailText(code, long),
       });
     } catch (error) {
       this.log.write('error', 'mail_failed', errorFields(error));

@@ -4,6 +4,7 @@ import { useEffect, useRef } from 'react';
 import { checkEntitlement } from '@/features/paywall/hooks/useUnlocked';
 import { useTicketOnShow } from '@/features/tickets/ticketOnShow';
 import { sessionToken, useSession } from '@/services/session';
+import { useRevocations } from './revocations';
 
 /** Keeps the session and the subscription current, and leads to sign-in when the session ends. */
 export function AccountUpkeep(): null {
@@ -13,6 +14,7 @@ export function AccountUpkeep(): null {
     queryFn: () => Promise.all([checkEntitlement(), sessionToken()]).then(() => null),
     refetchInterval: 60_000,
   });
+  useRevocations();
 
   const lapsed = useSession((session) => session.lapsed);
   const ticketOpen = useTicketOnShow((ticket) => ticket.open);

@@ -1,7 +1,8 @@
 import { doneReply, signInReply } from '@rail/shared/calls/account';
 import { ask } from '@/services/backend';
 import { usePreferences } from '@/services/preferences';
-import { beginSession, endSession } from '@/services/session';
+import { beginSession, endSession, sessionToken } from '@/services/session';
+import { queueRevocation, revokeNow } from './revocations';
 import { useTypedEmail } from './typedEmail';
 
 export async function requestSignInCode(email: string): Promise<void> {
@@ -19,11 +20,12 @@ function forgetRider(): Promise<void> {
   return endSession({ lapsed: false });
 }
 
-/** Works offline too: the phone forgets the token whether or not the server hears of it. */
+/** Works offline too: the server is told now, or else when it can next be reached. */
 export async function signOut(): Promise<void> {
-  const request = { method: 'POST', url: '/v1/sign-out', signedIn: true, timeout: 3000 };
-  await ask(doneReply, request).catch(() => {});
+  const token = await sessionToken();
+  if (token) await queueRevocation(token);
   await forgetRider();
+  void revokeNow();
 }
 
 export async function deleteAccount(): Promise<void> {

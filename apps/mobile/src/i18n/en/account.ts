@@ -41,7 +41,7 @@ export const account = {
     title: 'Sign out?',
     stays:
       'Your tickets stay on this phone, and you can still show Active ones. Your favorites, passport, subscription and backup are kept too.',
-    goes: 'Until you sign in again, tickets cannot be activated, updated or backed up.',
+    goes: 'Until you sign in again, tickets cannot be activated, updated or backed up. With no connection, the session on the server ends when this app is next online.',
     verb: 'Sign out now',
   },
   deleteAccount: {

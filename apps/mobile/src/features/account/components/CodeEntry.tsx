@@ -1,12 +1,13 @@
-import { codeField } from '@rail/shared/calls/account';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ZodType } from 'zod';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { KEYPADS, OneFieldForm } from '@/components/OneFieldForm';
 
 interface CodeEntryProps {
   label: string;
+  rule: ZodType<string, string>;
   verb: string;
   checking: boolean;
   codeFailure: string | undefined;
@@ -17,7 +18,7 @@ interface CodeEntryProps {
   resend: () => void;
 }
 
-/** Takes a six-digit code that came by mail, and offers to send another. */
+/** Takes a code that came by mail, and offers to send another. */
 export function CodeEntry(props: CodeEntryProps): ReactElement {
   const { t } = useTranslation('account');
   return (
@@ -27,7 +28,7 @@ export function CodeEntry(props: CodeEntryProps): ReactElement {
         autoFocus
         label={props.label}
         help={t('code.help')}
-        rule={codeField}
+        rule={props.rule}
         invalid={t('code.invalid')}
         error={props.codeFailure}
         verb={props.verb}

@@ -1,4 +1,4 @@
-import { emailField } from '@rail/shared/calls/account';
+import { emailField, signInCodeField } from '@rail/shared/calls/account';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
@@ -37,6 +37,7 @@ export function SignInView(model: SignInModel): ReactElement {
           <CodeEntry
             {...model}
             label={t('code.label')}
+            rule={signInCodeField}
             verb={t('signIn')}
             resend={() => model.send(sentTo)}
           />

@@ -1,7 +1,7 @@
 import { emailField } from '@rail/shared/calls/account';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { failureText } from '@/services/failure';
+import { failureText, refusalCode } from '@/services/failure';
 import { requestSignInCode, signInWithCode } from '../accountCalls';
 import { useTypedEmail } from '../typedEmail';
 
@@ -34,6 +34,8 @@ export function useSignIn(onSignedIn: () => void): SignInModel {
       setSentTo(email);
       check.reset();
     },
+    // The last mail is still good, so the rider goes on to enter its code.
+    onError: (error, email) => refusalCode(error) === 'code_already_sent' && setSentTo(email),
   });
   const goTo = (email: string | null): void => {
     send.reset();

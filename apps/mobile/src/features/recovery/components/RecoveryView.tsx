@@ -1,3 +1,4 @@
+import { codeField } from '@rail/shared/calls/account';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
@@ -48,6 +49,7 @@ export function RecoveryView(props: RecoveryViewProps): ReactElement {
           <Step title={t('confirm.title')} guidance={t('confirm.guidance', { receiptNumber })}>
             <CodeEntry
               label={t('confirm.label')}
+              rule={codeField}
               verb={t('confirm.submit')}
               checking={last.verb === 'confirm' && last.busy}
               codeFailure={last.verb === 'confirm' ? (last.failure ?? refusal) : undefined}
