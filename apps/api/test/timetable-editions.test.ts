@@ -32,7 +32,7 @@ function start(env) {
     new Log((line) => events.push(JSON.parse(line))),
   );
   started.push(service);
-  service.onApplicationBootstrap();
+  void service.check();
   const train = () => service.current?.runsOn(service.current.firstDate)[0].number;
   return { service, clock, events, train };
 }

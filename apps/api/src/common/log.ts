@@ -12,9 +12,10 @@ const LOGGABLE = [
   'count',
   'ms',
   'url',
+  'role',
 ] as const;
 
-type LogFields = Partial<Record<(typeof LOGGABLE)[number], string | number>>;
+export type LogFields = Partial<Record<(typeof LOGGABLE)[number], string | number>>;
 type LogLevel = 'info' | 'warn' | 'error';
 
 /** Writes one JSON line for each event, built from an allow-list of fields. */

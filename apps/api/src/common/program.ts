@@ -1,7 +1,20 @@
+const LISTEN_FAULTS: Record<string, string> = {
+  EADDRINUSE: 'it is in use. Stop what uses it, or set PORT.',
+  EACCES: 'this user may not use that port. Set PORT.',
+  EADDRNOTAVAIL: 'this machine has no such address. Set HOST.',
+};
+
+type SystemError = NodeJS.ErrnoException & { address?: string; port?: number };
+
+function explained({ syscall, code = '', address, port = 0, message }: SystemError): string {
+  const fault = syscall === 'listen' && LISTEN_FAULTS[code];
+  return fault ? `Cannot listen on ${address}:${port}: ${fault}` : message;
+}
+
 /** Runs a command. A failure ends it with the message alone, which names the cause. */
 export function runProgram(program: () => Promise<void>): void {
   program().catch((error: Error) => {
-    console.error(error.message);
+    console.error(explained(error));
     process.exit(1);
   });
 }

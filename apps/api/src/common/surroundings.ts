@@ -1,7 +1,8 @@
 import { Module, type DynamicModule } from '@nestjs/common';
 import { Clock } from './clock';
-import { connectFolder, connectPostgres, type Connection } from './database/connections';
+import { connectFolder, type Connection } from './database/connections';
 import { Database } from './database/database';
+import { connectPostgres } from './database/postgres';
 import { Log } from './log';
 import { SETTINGS, type Settings } from './settings/settings';
 

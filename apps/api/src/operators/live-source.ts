@@ -22,6 +22,8 @@ export interface PollContext {
 
 /** An operator's live data. Only one `read` runs at a time, and one that throws is backed off. */
 export interface LiveSource {
+  /** Plain data that the source keeps between polls. It is handed to a backend that takes over. */
+  memory?: unknown;
   /** A source that asks for only part each time keeps the rest, and gives it again with its age. */
   read(context: PollContext): Promise<Reading>;
 }

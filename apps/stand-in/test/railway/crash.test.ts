@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { connectFolder, connectPostgres } from '@rail/api/common/database/connections';
+import { connectFolder } from '@rail/api/common/database/connections';
+import { connectPostgres } from '@rail/api/common/database/postgres';
 import { recordedRuns } from '@rail/api/modules/history/history.tables';
 import { gtfsFiles, gtfsFolder } from '@rail/api/test/gtfs-files';
 import { scratchFolder } from '@rail/api/test/harness';
@@ -56,9 +57,9 @@ describeWithPostgres('history on PostgreSQL', () => {
   beforeAll(async () => (postgres = await startPostgres()));
   afterAll(() => postgres?.stop());
 
-  test('two backends that write one run at once, and are killed, leave all of it, once', async () => {
+  test('a poller killed in mid-run, and the one after it, leave all of the run, once', async () => {
     const database = { DATABASE_URL: postgres.url };
-    await Promise.all([FIRST_HALF, SECOND_HALF].map((half) => watch(half, database, 'SIGKILL')));
+    for (const half of [FIRST_HALF, SECOND_HALF]) await watch(half, database, 'SIGKILL');
     expect(await storedIn(await connectPostgres(postgres.url))).toEqual([BOTH_HALVES]);
   }, 180_000);
 });

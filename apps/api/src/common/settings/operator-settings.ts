@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 export const operatorSettings = z.object({
-  OPERATOR: z.enum(['gtfs', 'mnr', 'njt']),
+  OPERATOR: z.enum(['gtfs', 'mnr', 'njt'], 'required; one of gtfs, mnr, njt'),
   GTFS_SOURCE: z.string().optional(),
   /** The zip to use when the timetable is a zip of several zips. */
   GTFS_INNER_ZIP: z.string().optional(),

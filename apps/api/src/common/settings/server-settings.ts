@@ -11,6 +11,8 @@ export const serverSettings = z.object({
   WEB_DIR: z.string().optional(),
   /** Many riders share one carrier address, so the default is generous. */
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(6000),
+  /** How long requests are still taken after `/ready` has begun to fail at shutdown. */
+  DRAIN_SECONDS: z.coerce.number().min(0).max(600).optional(),
   /** How many proxies stand in front, each adding to `X-Forwarded-For`. */
   TRUST_PROXY_HOPS: z.coerce.number().int().nonnegative().default(0),
 });

@@ -11,6 +11,10 @@ test('production names everything that it lacks, at once', () => {
   expect(() => readSettings({ ...production, TICKET_OFFICE_URL: 'http://127.0.0.1' })).toThrow(
     /DATABASE_URL[^]*TICKET_SECRET[^]*TICKET_OFFICE_KEY[^]*SMTP_URL[^]*MAIL_FROM/,
   );
+  expect(() => readSettings({ NODE_ENV: 'production' })).toThrow(
+    /OPERATOR: required; one of gtfs, mnr, njt[^]*DATABASE_URL[^]*TICKET_SECRET/,
+  );
+  expect(() => readSettings({ ...complete, OPERATOR: 'gtfs' })).toThrow('GTFS_SOURCE: required');
 });
 
 test('production starts with PostgreSQL and its secret, but never on a shifted clock', () => {

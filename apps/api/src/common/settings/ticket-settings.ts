@@ -21,7 +21,9 @@ export const ticketSettings = z.object({
 type TicketSettings = z.infer<typeof ticketSettings>;
 
 /** The names of the ticket settings that a production server must have and lacks. */
-export function ticketSettingsMissing(settings: TicketSettings): string[] {
+export function ticketSettingsMissing(
+  settings: Partial<Record<keyof TicketSettings, unknown>>,
+): string[] {
   const needed: (keyof TicketSettings)[] = ['TICKET_SECRET'];
   if (settings.TICKET_OFFICE_URL) needed.push('TICKET_OFFICE_KEY', 'SMTP_URL', 'MAIL_FROM');
   return needed.filter((name) => !settings[name]);

@@ -5,11 +5,15 @@ import { Clock } from '../../common/clock';
 import { Refusal } from '../../common/http/refusal';
 import { Replies } from '../../common/http/replies';
 import { feedState } from '../../domain/runs/freshness';
+import { Cluster, ROLES } from '../cluster/cluster';
 import { HistoryService } from '../history/history.service';
 import { LiveService } from '../live/live.service';
 import { Poller } from '../live/poller';
 
 const healthReply = z.object({
+  role: z.enum(ROLES),
+  /** True while PostgreSQL cannot be reached to publish or to follow. */
+  cutOff: z.boolean(),
   timetable: z.object({ edition: z.string(), lastDate: z.string() }).nullable(),
   feed: freshness.shape.feed,
   feedAgeSeconds: z.number().nullable(),
@@ -26,6 +30,7 @@ const readyReply = z.object({ ready: z.literal(true) });
 @Controller()
 export class HealthController {
   constructor(
+    private readonly cluster: Cluster,
     private readonly live: LiveService,
     private readonly poller: Poller,
     private readonly history: HistoryService,
@@ -33,12 +38,14 @@ export class HealthController {
   ) {}
 
   @Get('health')
-  @Replies('The process is up; the feed’s age and how well it matches', healthReply)
+  @Replies('The process is up: its role, the feed’s age and how well it matches', healthReply)
   health(): z.infer<typeof healthReply> {
     const { timetable, feedAt = null, tally } = this.live.snapshot ?? {};
     const now = this.clock.now();
     const current = tally ? tally.matched + tally.added + tally.unmatched : 0;
     return {
+      role: this.cluster.role,
+      cutOff: this.cluster.cutOff,
       timetable: timetable ? { edition: timetable.edition, lastDate: timetable.lastDate } : null,
       feed: feedState(feedAt, now),
       feedAgeSeconds: feedAt === null ? null : Math.max(0, Math.round((now - feedAt) / 1000)),
@@ -52,6 +59,7 @@ export class HealthController {
   @Get('ready')
   @Replies('The timetable is loaded and the first poll has ended', readyReply)
   ready(): z.infer<typeof readyReply> {
+    if (this.cluster.leaving) throw new Refusal(503, 'not_ready', 'The server is shutting down.');
     if (this.poller.hasPolled && this.history.loaded) return { ready: true };
     const waitingFor = this.live.snapshot
       ? 'The first poll has not ended'

@@ -38,9 +38,14 @@ export class HistoryService implements OnModuleDestroy {
   record(snapshot: Snapshot): void {
     this.recorderOf(snapshot).observe(snapshot);
     this.look(snapshot);
-    if (this.queued) return;
-    this.queued = true;
-    this.work = this.work.then(() => this.synchronize());
+    this.synchronizeSoon();
+  }
+
+  /** Takes in a snapshot that another backend has recorded. */
+  follow(snapshot: Snapshot): void {
+    this.recorderOf(snapshot).overhear(snapshot);
+    this.look(snapshot);
+    this.synchronizeSoon();
   }
 
   outlook(snapshot: Snapshot): Outlook {
@@ -62,6 +67,7 @@ export class HistoryService implements OnModuleDestroy {
   }
 
   onModuleDestroy(): Promise<void> {
+    if (this.unsavedRuns > 0) this.synchronizeSoon();
     return this.settled();
   }
 
@@ -75,6 +81,12 @@ export class HistoryService implements OnModuleDestroy {
       this.recorder = new Recorder(railway, this.repository, this.log);
     }
     return this.recorder;
+  }
+
+  private synchronizeSoon(): void {
+    if (this.queued) return;
+    this.queued = true;
+    this.work = this.work.then(() => this.synchronize());
   }
 
   private async synchronize(): Promise<void> {

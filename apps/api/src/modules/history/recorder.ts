@@ -3,6 +3,7 @@ import type { Log } from '../../common/log';
 import type { Settings } from '../../common/settings/settings';
 import { Logbook, RUNS_IN_MEMORY } from '../../domain/history/logbook';
 import { mergeRecords, type RunRecord } from '../../domain/history/run-record';
+import { isStale } from '../../domain/runs/freshness';
 import type { Snapshot } from '../../domain/runs/run';
 import type { Timetable } from '../../domain/timetable/timetable';
 import { DAY_MS } from '../../domain/timetable/zone';
@@ -29,6 +30,7 @@ export class Recorder {
   readonly logbook = new Logbook();
   private readonly unsaved = new Map<string, RunRecord>();
   private refreshedAt = -Infinity;
+  private overheardAt = Infinity;
 
   constructor(
     readonly railway: string,
@@ -50,6 +52,14 @@ export class Recorder {
     if (excess <= 0) return;
     for (const key of [...this.unsaved.keys()].slice(0, excess)) this.unsaved.delete(key);
     this.log.write('error', 'history_dropped', { count: excess });
+  }
+
+  /** Notes what another backend saves. After a gap, what was missed is read from the database. */
+  overhear({ timetable, feedAt, liveRuns }: Snapshot): void {
+    if (feedAt === null) return;
+    if (isStale(this.overheardAt, feedAt)) this.refreshedAt = -Infinity;
+    this.overheardAt = feedAt;
+    this.logbook.observe(liveRuns.values(), feedAt, timetable);
   }
 
   /** Writes what is waiting, and returns how many rows changed. After a failure it still waits. */

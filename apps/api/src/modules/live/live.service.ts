@@ -4,13 +4,14 @@ import { Clock } from '../../common/clock';
 import { ReplyCache } from '../../common/http/reply-cache';
 import { Moment } from '../../domain/boards/moment';
 import { advance, emptySnapshot, isNews } from '../../domain/runs/advance';
+import { isFromTheFuture } from '../../domain/runs/freshness';
 import type { Reading } from '../../domain/runs/reading';
 import type { Snapshot } from '../../domain/runs/run';
 import type { Timetable } from '../../domain/timetable/timetable';
 import { HistoryService } from '../history/history.service';
 import { TimetableService } from '../timetable/timetable.service';
 
-/** Holds the current snapshot. It applies readings, wherever they were fetched. */
+/** Holds the current snapshot. It comes from a reading, or from the backend that polls. */
 @Injectable()
 export class LiveService implements OnModuleInit {
   private readonly latest = new BehaviorSubject<Snapshot | null>(null);
@@ -42,6 +43,20 @@ export class LiveService implements OnModuleInit {
     this.step(this.snapshot?.timetable ?? this.timetables.require(), reading);
   }
 
+  /** False when another backend's snapshot would take the boards back, or is wrongly dated. */
+  wouldFollow({ feedAt }: Pick<Snapshot, 'feedAt'>): boolean {
+    const at = feedAt ?? 0;
+    return at >= (this.snapshot?.feedAt ?? 0) && !isFromTheFuture(at, this.clock.now());
+  }
+
+  /** Serves another backend's snapshot, which must have been made on the edition in use. */
+  follow(published: Omit<Snapshot, 'timetable'>): void {
+    const next = { ...published, timetable: this.timetables.require() };
+    this.lastReading = undefined;
+    this.history.follow(next);
+    this.show(next);
+  }
+
   /** The railway as it stands now, or a 503 while there is no timetable. */
   moment(): Moment {
     const snapshot = this.snapshot ?? emptySnapshot(this.timetables.require());
@@ -51,11 +66,15 @@ export class LiveService implements OnModuleInit {
   private step(timetable: Timetable, reading: Reading | undefined): void {
     const now = this.clock.now();
     const previous = this.snapshot ?? emptySnapshot(timetable);
-    const next = reading ? advance(previous, timetable, reading, now) : emptySnapshot(timetable);
+    const next = reading ? advance(previous, timetable, reading, now) : { ...previous, timetable };
     // Kept so that a new edition can be matched to it at once.
     if (reading?.at === null || isNews(previous, reading?.at ?? null, now))
       this.lastReading = reading;
     this.history.record(next);
+    this.show(next);
+  }
+
+  private show(next: Snapshot): void {
     this.replies.expire();
     this.latest.next(next);
   }

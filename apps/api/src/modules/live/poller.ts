@@ -19,15 +19,23 @@ export function pauseMs(pollMs: number, failures: number): number {
   return Math.max(pollMs, Math.min(pollMs * 2 ** doublings, SLOWEST_RETRY_MS));
 }
 
+/** What another backend needs to go on where this one stopped. */
+export interface PollerState {
+  failures: number;
+  memory: unknown;
+}
+
 /** Fetches readings from the operator, one at a time, and hands them to `LiveService`. */
 @Injectable()
 export class Poller implements OnModuleInit, OnModuleDestroy {
-  /** True once the first poll has ended, well or badly. */
+  /** True once the first poll has ended, well or badly, here or on the backend that is followed. */
   hasPolled = false;
   /** Failed polls in a row. */
   failures = 0;
   private readonly source: LiveSource | null;
-  private readonly stopping = new AbortController();
+  /** Present from `start` until `stop`. */
+  private duty?: { beforePoll: () => Promise<void> };
+  private reading?: AbortController;
   private polling = Promise.resolve();
   private timer?: NodeJS.Timeout;
 
@@ -45,14 +53,35 @@ export class Poller implements OnModuleInit, OnModuleDestroy {
     return this.source !== null;
   }
 
+  get state(): PollerState {
+    return { failures: this.failures, memory: this.source?.memory };
+  }
+
+  resume({ failures, memory }: PollerState): void {
+    this.failures = failures;
+    this.hasPolled = true;
+    if (this.source && memory) this.source.memory = memory;
+  }
+
   onModuleInit(): void {
     this.live.snapshots$.pipe(take(1)).subscribe(() => void this.pollNow());
   }
 
-  async onModuleDestroy(): Promise<void> {
-    this.stopping.abort();
-    await this.polling;
+  /** Polls from now on, or from when there is a timetable. `beforePoll` may still call `stop`. */
+  start(beforePoll: () => Promise<void>): void {
+    this.duty = { beforePoll };
+    void this.pollNow();
+  }
+
+  stop(): void {
+    this.duty = undefined;
+    this.reading?.abort();
     clearTimeout(this.timer);
+  }
+
+  async onModuleDestroy(): Promise<void> {
+    this.stop();
+    await this.polling;
   }
 
   /** Polls afresh, after any poll that is under way. It never fails. */
@@ -61,25 +90,28 @@ export class Poller implements OnModuleInit, OnModuleDestroy {
   }
 
   private async poll(): Promise<void> {
+    const { duty, source } = this;
+    await duty?.beforePoll();
     const { snapshot } = this.live;
-    if (!snapshot || this.stopping.signal.aborted) return;
-    clearTimeout(this.timer);
-    if (this.source) {
-      const reading = new AbortController();
-      const abort = (): void => reading.abort();
-      const timeout = setTimeout(abort, POLL_TIMEOUT_MS);
-      this.stopping.signal.addEventListener('abort', abort);
+    const onDuty = (): boolean => duty !== undefined && duty === this.duty;
+    if (!snapshot || !onDuty()) return;
+    if (source) {
+      clearTimeout(this.timer);
+      const reading = (this.reading = new AbortController());
+      const timeout = setTimeout(() => reading.abort(), POLL_TIMEOUT_MS);
       try {
-        const context = { snapshot, now: this.clock.now(), signal: reading.signal };
-        this.live.apply(await this.source.read(context));
+        const news = await source.read({ snapshot, now: this.clock.now(), signal: reading.signal });
+        if (!onDuty()) return;
+        this.live.apply(news);
         this.failures = 0;
       } catch (error) {
+        if (!onDuty()) return;
         this.failures += 1;
         const reason = (error as Error).message;
         this.log.write('warn', 'poll_failed', { reason, count: this.failures });
+      } finally {
+        clearTimeout(timeout);
       }
-      clearTimeout(timeout);
-      this.stopping.signal.removeEventListener('abort', abort);
       const pause = pauseMs(this.settings.POLL_SECONDS * 1000, this.failures);
       this.timer = setTimeout(() => void this.pollNow(), pause).unref();
     }

@@ -9,7 +9,7 @@ import type { PackedTimetable } from '../../domain/timetable/packed';
 import type { TimetableSource } from './load-timetable';
 
 /** Raise this with any change to `PackedTimetable`. A copy in another format is then ignored. */
-const FORMAT = 1;
+export const EDITION_FORMAT = 1;
 
 /** What `KeptEdition` writes. Making it blocks, so the worker does it. */
 export function copyOf(packed: PackedTimetable): Uint8Array {
@@ -17,20 +17,29 @@ export function copyOf(packed: PackedTimetable): Uint8Array {
   return new Uint8Array(gzipSync(serialize(packed), { level: 1 }));
 }
 
+/** Gzip's checksum makes a damaged copy fail. */
+export async function fromCopy(copy: Uint8Array): Promise<PackedTimetable> {
+  return deserialize(await promisify(gunzip)(copy)) as PackedTimetable;
+}
+
 /** The last good edition of one operator and source, on disk. */
 export class KeptEdition {
   private readonly path: string;
 
   constructor(dataDir: string, operator: string, { source, innerZip }: TimetableSource) {
-    const origin = JSON.stringify([FORMAT, isUrl(source) ? source : resolve(source), innerZip]);
+    const origin = JSON.stringify([
+      EDITION_FORMAT,
+      isUrl(source) ? source : resolve(source),
+      innerZip,
+    ]);
     const key = createHash('sha256').update(origin).digest('hex').slice(0, 16);
     this.path = join(dataDir, 'timetables', `${operator}-${key}.gz`);
   }
 
-  /** Null when there is none. Gzip's checksum makes a damaged copy fail. */
-  async read(): Promise<PackedTimetable | null> {
+  /** Null when there is none. */
+  async read(): Promise<Uint8Array | null> {
     try {
-      return deserialize(await promisify(gunzip)(await readFile(this.path))) as PackedTimetable;
+      return await readFile(this.path);
     } catch (error) {
       if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
       throw error;

@@ -1,5 +1,4 @@
-import { Inject, Injectable } from '@nestjs/common';
-import type { OnApplicationBootstrap, OnModuleDestroy } from '@nestjs/common';
+import { Inject, Injectable, type OnModuleDestroy } from '@nestjs/common';
 import { BehaviorSubject, filter, type Observable } from 'rxjs';
 import { Clock } from '../../common/clock';
 import { Refusal } from '../../common/http/refusal';
@@ -7,9 +6,10 @@ import { errorFields, Log } from '../../common/log';
 import { SETTINGS, type Settings } from '../../common/settings/settings';
 import { daysLeft, mustWait } from '../../domain/timetable/editions';
 import { openTimetable } from '../../domain/timetable/open-timetable';
+import type { PackedTimetable } from '../../domain/timetable/packed';
 import type { Timetable } from '../../domain/timetable/timetable';
 import { DAY_MS } from '../../domain/timetable/zone';
-import { KeptEdition } from './kept-edition';
+import { fromCopy, KeptEdition } from './kept-edition';
 import type { TimetableSource } from './load-timetable';
 import { readInWorker } from './read-in-worker';
 import { timetableSourceOf } from './timetable-source';
@@ -24,9 +24,12 @@ const WARNING_DAYS = 7;
 
 /** Holds the edition in use, and swaps in each new one whole. */
 @Injectable()
-export class TimetableService implements OnApplicationBootstrap, OnModuleDestroy {
+export class TimetableService implements OnModuleDestroy {
   private readonly inUse = new BehaviorSubject<Timetable | null>(null);
-  private readonly stopping = new AbortController();
+  private readonly copies = new WeakMap<Timetable, Uint8Array>();
+  /** Aborted while the source is not this backend's to read. */
+  private reading = new AbortController();
+  private stopped = false;
   private readonly from: TimetableSource;
   private readonly kept: KeptEdition;
   private keptEdition?: string;
@@ -58,12 +61,35 @@ export class TimetableService implements OnApplicationBootstrap, OnModuleDestroy
     throw new Refusal(503, 'timetable_unavailable', 'The timetable is not loaded yet.');
   }
 
-  onApplicationBootstrap(): void {
-    void this.check();
+  /** The bytes from which another backend can `adopt` an edition. */
+  copyOf(timetable: Timetable): Uint8Array {
+    return this.copies.get(timetable)!;
+  }
+
+  /** Reads the source, now and then daily. */
+  async lead(): Promise<void> {
+    this.reading = new AbortController();
+    await this.checking;
+    await this.check();
+  }
+
+  /** Leaves the source to another backend. */
+  follow(): void {
+    this.reading.abort();
+  }
+
+  async adopt(copy: Uint8Array): Promise<void> {
+    this.follow();
+    const timetable = await this.open(await fromCopy(copy), copy);
+    await this.keep(timetable.edition, copy);
+    this.problem = null;
+    this.use(timetable);
+    this.checkLater();
   }
 
   async onModuleDestroy(): Promise<void> {
-    this.stopping.abort();
+    this.stopped = true;
+    this.reading.abort();
     await this.checking;
     clearTimeout(this.timer);
     this.inUse.complete();
@@ -74,18 +100,30 @@ export class TimetableService implements OnApplicationBootstrap, OnModuleDestroy
     this.checking ??= this.refresh().then(() => {
       this.checking = undefined;
       this.warnOfTheEnd();
-      clearTimeout(this.timer);
-      this.timer = setTimeout(() => void this.check(), this.pauseMs()).unref();
+      this.checkLater();
     });
     return this.checking;
   }
 
+  private checkLater(): void {
+    clearTimeout(this.timer);
+    this.timer = setTimeout(() => void this.check(), this.pauseMs()).unref();
+  }
+
   private async refresh(): Promise<void> {
+    const { signal } = this.reading;
+    if (this.stopped) return;
+    if (!signal.aborted) await this.readSource(signal);
+    // An edition that has not changed is still prepared for the days that have come into view.
+    if (this.current) await warmUp(this.current, this.clock.now());
+  }
+
+  private async readSource(signal: AbortSignal): Promise<void> {
     const lastGood = this.current ?? (await this.restore());
     const fallBack = (): void => this.use(lastGood);
     const patience = setTimeout(fallBack, START_PATIENCE_MS);
     try {
-      const { packed: offered, copy } = await readInWorker(this.from, this.stopping.signal);
+      const { packed: offered, copy } = await readInWorker(this.from, signal);
       clearTimeout(patience);
       const isNew = offered.edition !== lastGood?.edition;
       if (isNew && lastGood && mustWait(offered, lastGood, this.clock.now())) {
@@ -93,17 +131,22 @@ export class TimetableService implements OnApplicationBootstrap, OnModuleDestroy
       }
       // Kept first, so that an edition that riders have seen outlives a crash.
       await this.keep(offered.edition, copy);
-      // An edition that has not changed is still prepared for the days that have come into view.
-      const timetable = await warmUp(isNew ? openTimetable(offered) : lastGood!, this.clock.now());
+      const timetable = isNew ? await this.open(offered, copy) : lastGood;
       this.problem = null;
       this.use(timetable);
     } catch (error) {
       clearTimeout(patience);
-      if (this.stopping.signal.aborted) return;
+      if (signal.aborted) return;
       this.problem = (error as Error).message;
       this.log.write('error', 'timetable_refused', { reason: this.problem });
       fallBack();
     }
+  }
+
+  private open(packed: PackedTimetable, copy: Uint8Array): Promise<Timetable> {
+    const timetable = openTimetable(packed);
+    this.copies.set(timetable, copy);
+    return warmUp(timetable, this.clock.now());
   }
 
   private use(timetable: Timetable | null): void {
@@ -115,9 +158,10 @@ export class TimetableService implements OnApplicationBootstrap, OnModuleDestroy
 
   private async restore(): Promise<Timetable | null> {
     try {
-      const packed = await this.kept.read();
-      this.keptEdition = packed?.edition;
-      return packed && (await warmUp(openTimetable(packed), this.clock.now()));
+      const copy = await this.kept.read();
+      const timetable = copy && (await this.open(await fromCopy(copy), copy));
+      this.keptEdition = timetable?.edition;
+      return timetable;
     } catch (error) {
       this.log.write('warn', 'kept_timetable_unreadable', errorFields(error));
       return null;

@@ -1,6 +1,7 @@
 import { Global, Module } from '@nestjs/common';
+import { SecretCheck } from './secret-check';
 import { Vault } from './vault';
 
 @Global()
-@Module({ providers: [Vault], exports: [Vault] })
+@Module({ providers: [Vault, SecretCheck], exports: [Vault] })
 export class VaultModule {}

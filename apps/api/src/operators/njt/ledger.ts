@@ -2,21 +2,31 @@ import { eq } from 'drizzle-orm';
 import type { Clock } from '../../common/clock';
 import type { Database } from '../../common/database/database';
 import { raildataAccounts } from './raildata.tables';
-import { CALLS_A_DAY, joinUsage, UNUSED, usageAt, type Usage } from './usage';
+import { CALLS_A_DAY, joinUsage, MARGIN_CALLS, UNUSED, usageAt, type Usage } from './usage';
 
 /** Calls are booked before they are made, this many at a time, so a crash can only overcount. */
 const BLOCK = 50;
 
-/** Keeps an account's `Usage` in the database, and in memory while the database is down. */
+interface Change {
+  before: Usage;
+  after: Usage;
+}
+
+/**
+ * Keeps an account's `Usage` in the database, and in memory while the database is down. Where
+ * that is `shared`, another backend may be spending meanwhile, so only the margin is used then.
+ */
 export class Ledger {
   private usage = UNUSED;
   private booked = { day: '', calls: 0 };
   private booking?: Promise<void>;
+  private unstoredCalls = 0;
 
   constructor(
     private readonly account: string,
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly shared = false,
   ) {}
 
   private get today(): Usage {
@@ -42,9 +52,9 @@ export class Ledger {
   }
 
   /** Applies a change with the row locked, and gives the usage on both sides of it. */
-  async change(edit: (usage: Usage) => Usage): Promise<{ before: Usage; after: Usage }> {
+  async change(edit: (usage: Usage) => Usage): Promise<Change> {
     const { account } = this;
-    const from = (before: Usage): { before: Usage; after: Usage } => ({
+    const from = (before: Usage): Change => ({
       before,
       after: edit(before),
     });
@@ -64,9 +74,26 @@ export class Ledger {
           return changed;
         }),
       )
-      .catch(() => from(this.today));
+      .then(
+        (stored) => {
+          this.unstoredCalls = 0;
+          return stored;
+        },
+        () => this.allowUnstored(from(this.today)),
+      );
     this.usage = result.after;
     return result;
+  }
+
+  private allowUnstored(change: Change): Change {
+    const { before, after } = change;
+    this.unstoredCalls += after.calls - before.calls;
+    if (this.shared && (after.tokens > before.tokens || this.unstoredCalls > MARGIN_CALLS)) {
+      throw new Error(
+        'RailData is not asked until the database, which counts its limits, is back.',
+      );
+    }
+    return change;
   }
 
   private async book(): Promise<void> {

@@ -17,6 +17,11 @@ import { readVehicles } from './vehicles';
 /** Secaucus's concourse board repeats those of its two levels. */
 const CONCOURSE = 'SC';
 
+interface Memory {
+  heard: Heard;
+  last: Rounds['last'];
+}
+
 /** Null without credentials, which leaves the timetable alone. */
 export function njtLiveSource({ settings, database, clock, log }: SourceNeeds): LiveSource | null {
   const { NJT_RAILDATA_URL: url, NJT_USERNAME: username, NJT_PASSWORD: password } = settings;
@@ -25,7 +30,8 @@ export function njtLiveSource({ settings, database, clock, log }: SourceNeeds): 
     log.write('warn', 'timetable_only', { reason });
     return null;
   }
-  const ledger = new Ledger(`${username} at ${new URL(url).hostname}`, database, clock);
+  const account = `${username} at ${new URL(url).hostname}`;
+  const ledger = new Ledger(account, database, clock, settings.DATABASE_URL !== undefined);
   return new RailDataSource(
     new RailData({ url, username, password }, ledger, clock),
     ledger,
@@ -36,7 +42,7 @@ export function njtLiveSource({ settings, database, clock, log }: SourceNeeds): 
 
 /** Asks RailData on a schedule that the timetable sets, so riders' requests cost it nothing. */
 class RailDataSource implements LiveSource {
-  private readonly heard = new Heard();
+  private heard = new Heard();
   private readonly rounds: Rounds;
   private padsNumbers = true;
 
@@ -47,6 +53,16 @@ class RailDataSource implements LiveSource {
     private readonly log: Log,
   ) {
     this.rounds = new Rounds(clock);
+  }
+
+  /** Without it a new poller would drop tracks and cancellations until it had asked everything. */
+  get memory(): Memory {
+    return { heard: this.heard, last: this.rounds.last };
+  }
+
+  set memory({ heard, last }: Memory) {
+    this.heard = Object.assign(new Heard(), heard);
+    this.rounds.last = last;
   }
 
   async read(poll: PollContext): Promise<Reading> {

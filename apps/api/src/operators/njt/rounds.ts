@@ -17,7 +17,7 @@ const FORGET_MS = 48 * 3_600_000;
 
 /** Runs the errands that are due, and remembers when each last ran. */
 export class Rounds {
-  private readonly last = new Map<string, { at: number; failed: boolean }>();
+  last = new Map<string, { at: number; failed: boolean }>();
 
   constructor(private readonly clock: Clock) {}
 

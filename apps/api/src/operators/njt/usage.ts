@@ -1,8 +1,9 @@
 import { localDate } from '../../domain/timetable/zone';
 import { EASTERN } from './times';
 
-/** RailData allows 40,000. The rest is a margin for its count differing from ours. */
-export const CALLS_A_DAY = 39_500;
+/** Of RailData's 40,000, these are left for its count differing from ours, and for an outage. */
+export const MARGIN_CALLS = 500;
+export const CALLS_A_DAY = 40_000 - MARGIN_CALLS;
 export const TOKENS_A_DAY = 10;
 
 const FIRST_TOKEN_GAP_MS = 60_000;

@@ -1,0 +1,68 @@
+import { sql } from 'drizzle-orm';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { Client, Pool } from 'pg';
+import { ConnectionFailure, MIGRATIONS, NAMING, type Connection, type Sql } from './connections';
+
+const LIMITS = { connectionTimeoutMillis: 3000, query_timeout: 5000 };
+const MIGRATION_TIMEOUT_MS = 60_000;
+const MIGRATION_LOCK = 7_245_001;
+
+/** The refusals that waiting cannot cure: an unknown user, a wrong password, no such database. */
+const WRONG_SETTINGS = ['28000', '28P01', '3D000'];
+
+/** A connection of the caller's own. A loss of it shows at its next query. */
+export async function openSession(
+  connectionString: string,
+  query_timeout = LIMITS.query_timeout,
+): Promise<{ client: Client; sql: Sql }> {
+  const client = new Client({ ...LIMITS, connectionString, query_timeout }).on('error', () => {});
+  await client.connect().catch(({ code, message }: NodeJS.ErrnoException) => {
+    void client.end();
+    const lasting = WRONG_SETTINGS.includes(code ?? '');
+    const what = lasting ? 'refused DATABASE_URL' : 'cannot be reached';
+    const where = `PostgreSQL at ${client.host}:${client.port}`;
+    throw new ConnectionFailure(`${where} ${what}: ${message || code}.`, lasting);
+  });
+  return { client, sql: drizzle(client, NAMING) };
+}
+
+/**
+ * After a timeout, Drizzle would put a connection back in the pool with its transaction open, and
+ * later writes on it would never be committed. So a failed transaction's connection is closed.
+ */
+function transactionsOn(pool: Pool): Sql['transaction'] {
+  return async (work) => {
+    const client = await pool.connect();
+    let failed = true;
+    try {
+      const result = await drizzle(client, NAMING).transaction(async (tx) => {
+        // A process that freezes here must not keep its row locks.
+        await tx.execute(sql`set local idle_in_transaction_session_timeout = '10s'`);
+        return work(tx);
+      });
+      failed = false;
+      return result;
+    } finally {
+      client.release(failed);
+    }
+  };
+}
+
+export async function connectPostgres(connectionString: string): Promise<Connection> {
+  const { client } = await openSession(connectionString, MIGRATION_TIMEOUT_MS);
+  try {
+    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
+    await migrate(drizzle(client, NAMING), MIGRATIONS);
+  } finally {
+    // Ending the session frees the lock.
+    void client.end();
+  }
+  const pool = new Pool({ ...LIMITS, connectionString });
+  // A dropped connection also fails its next query, which is where it is reported.
+  pool.on('error', () => {}).on('connect', (pooled) => pooled.on('error', () => {}));
+  return {
+    sql: Object.assign(drizzle(pool, NAMING), { transaction: transactionsOn(pool) }),
+    close: () => pool.end(),
+  };
+}
