@@ -50,14 +50,22 @@ export class Database implements OnApplicationShutdown {
     await connection?.close();
   }
 
-  private connected(): Promise<Connection> {
-    return (this.connection ??= this.connectChecked().catch((error: unknown) => {
+  private async connected(): Promise<Connection> {
+    const pending = this.connection ?? this.reconnect();
+    const connection = await pending;
+    if (!connection.isDead?.()) return connection;
+    return pending === this.connection ? this.reconnect(connection) : this.connected();
+  }
+
+  private reconnect(dead?: Connection): Promise<Connection> {
+    return (this.connection = this.connectChecked(dead).catch((error: unknown) => {
       this.connection = undefined;
       throw error;
     }));
   }
 
-  private async connectChecked(): Promise<Connection> {
+  private async connectChecked(dead?: Connection): Promise<Connection> {
+    await dead?.close();
     const connection = await this.connect();
     try {
       for (const check of this.checks) await check(connection.sql);
