@@ -142,6 +142,16 @@ test('Field case 25: with the office down a stored Ready is never given as the a
   expect(await codeOf(activate(), 503)).toBe('activation_unknown');
 });
 
+test('with the office down a Ready ticket does not keep an Active one from a new phone', async () => {
+  await rider.buy();
+  const active = (await activate().expect(200)).body.data;
+  await rig.control('office', { state: 'down' });
+  expect((await rider.get('tickets?partial=true').expect(200)).body.data).toMatchObject({
+    tickets: [active],
+    withheld: { code: 'office_unavailable' },
+  });
+});
+
 test('with the office down an Active ticket is still served, and still runs out', async () => {
   const active = (await activate().expect(200)).body.data;
   await rig.control('office', { state: 'down' });

@@ -32,9 +32,17 @@ export const ticketReply = issuedTicket.extend({
 });
 export type TicketReply = z.infer<typeof ticketReply>;
 
-/** GET /v1/tickets, GET /v1/tickets/import and POST /v1/checkout/finalize */
+/** GET /v1/tickets/import and POST /v1/checkout/finalize */
 export const ticketsReply = z.object({ tickets: z.array(ticketReply) });
 export type TicketsReply = z.infer<typeof ticketsReply>;
+
+/** GET /v1/tickets */
+export const ticketListReply = z.object({
+  ...ticketsReply.shape,
+  /** Only with `?partial=true`: why the Ready tickets, for which only the office can vouch, are left out. */
+  withheld: z.optional(z.object({ code: z.string(), message: z.string() })),
+});
+export type TicketListReply = z.infer<typeof ticketListReply>;
 
 /** The longest that an activation stays open after it was asked for. */
 export const ACTIVATION_DEADLINE_MS = 20_000;

@@ -1,8 +1,11 @@
-import { Body, Controller, Get, HttpCode, Param, Post } from '@nestjs/common';
+import { Body, Controller, Get, HttpCode, Param, Post, Query } from '@nestjs/common';
+import { ApiQuery } from '@nestjs/swagger';
 import {
   activationRequest,
+  ticketListReply,
   ticketReply,
   ticketsReply,
+  type TicketListReply,
   type TicketReply,
   type TicketsReply,
 } from '@rail/shared/calls/tickets';
@@ -24,9 +27,10 @@ export class TicketsController {
   ) {}
 
   @Get()
-  @Replies('The account’s tickets, as the office has them now', ticketsReply)
-  async list(@Caller() rider: Rider): Promise<TicketsReply> {
-    return { tickets: await this.tickets.list(rider.accountId) };
+  @Replies('The account’s tickets, as the office has them now', ticketListReply)
+  @ApiQuery({ name: 'partial', type: Boolean, required: false })
+  list(@Caller() rider: Rider, @Query('partial') partial?: string): Promise<TicketListReply> {
+    return this.tickets.list(rider.accountId, partial === 'true');
   }
 
   @Get('import')

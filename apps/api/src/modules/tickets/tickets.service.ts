@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type { IssuedTicket, TicketReply } from '@rail/shared/calls/tickets';
+import type { IssuedTicket, TicketListReply, TicketReply } from '@rail/shared/calls/tickets';
 import { z } from 'zod';
 import { Clock } from '../../common/clock';
 import { Refusal } from '../../common/http/refusal';
@@ -34,15 +34,16 @@ export class TicketsService {
     private readonly clock: Clock,
   ) {}
 
-  async list(accountId: string): Promise<TicketReply[]> {
+  /** With `partial`, an office that is down costs the rider only the tickets that were Ready. */
+  async list(accountId: string, partial: boolean): Promise<TicketListReply> {
     this.office.requireConnected();
     const held = (await this.repository.held(accountId)).map((row) => this.opened(row));
-    return held.length === 0 ? [] : this.refresh(accountId, held);
+    return held.length === 0 ? { tickets: [] } : this.refresh(accountId, held, partial);
   }
 
   async read(accountId: string, id: string): Promise<TicketReply> {
-    const [ticket] = await this.refresh(accountId, [await this.holding(accountId, id)]);
-    return ticket!;
+    const { tickets } = await this.refresh(accountId, [await this.holding(accountId, id)], false);
+    return tickets[0]!;
   }
 
   /** The stored copy. Another rider's ticket is no different from one that does not exist. */
@@ -97,18 +98,23 @@ export class TicketsService {
     return { ...ticket, status, activationPending: unsure && status === 'Ready' };
   }
 
-  private async refresh(accountId: string, held: Holding[]): Promise<TicketReply[]> {
+  private async refresh(
+    accountId: string,
+    held: Holding[],
+    partial: boolean,
+  ): Promise<TicketListReply> {
     const operatorTicketIds = held.map((ticket) => ticket.operatorTicketId);
     try {
       const reading = await this.office.call('/tickets/status', { operatorTicketIds });
-      return await this.settle(accountId, held, reading);
+      return { tickets: await this.settle(accountId, held, reading) };
     } catch (error) {
+      if (!(error instanceof OfficeSilent)) throw error;
       // A stored Ready may have been activated since, so only the office can vouch for it.
       const stored = held.map((ticket) => this.shown(ticket, true));
-      if (error instanceof OfficeSilent && !stored.some((each) => each.activationPending)) {
-        return stored;
-      }
-      throw error;
+      const tickets = stored.filter((ticket) => !ticket.activationPending);
+      if (tickets.length === stored.length) return { tickets };
+      if (!partial) throw error;
+      return { tickets, withheld: { code: error.code, message: error.message } };
     }
   }
 

@@ -1,5 +1,5 @@
 import { SERVER_TIME_HEADER } from '@rail/shared/calls/envelope';
-import { ticketReply, ticketsReply } from '@rail/shared/calls/tickets';
+import { ticketListReply, ticketReply, type TicketListReply } from '@rail/shared/calls/tickets';
 import type { ZodType } from 'zod';
 import { OFFICE_CALL, send } from '@/services/backend';
 import { CallFailure } from '@/services/failure';
@@ -8,7 +8,7 @@ import type { StatusReading } from './storage/ticketStore';
 const oneTicket = ticketReply.transform((ticket) => ({ tickets: [ticket] }));
 
 async function read(
-  schema: ZodType<Pick<StatusReading, 'tickets'>>,
+  schema: ZodType<TicketListReply>,
   request: Parameters<typeof send>[0],
 ): Promise<StatusReading> {
   const { data, headers, status } = await send({ ...request, ...OFFICE_CALL });
@@ -19,7 +19,7 @@ async function read(
 
 /** The calls that give a ticket's status, each with the server's time of that very reply. */
 export const ticketCalls = {
-  readAll: () => read(ticketsReply, { url: '/v1/tickets' }),
+  readAll: () => read(ticketListReply, { url: '/v1/tickets', params: { partial: true } }),
   readOne: (id: string) => read(oneTicket, { url: `/v1/tickets/${id}` }),
   activate: (id: string, deadlineMs: number) =>
     read(oneTicket, {

@@ -1,5 +1,6 @@
 import { useIsFetching, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { send } from '@/services/backend';
+import { CallFailure } from '@/services/failure';
 import { queries } from '@/services/queries';
 import { sessionToken } from '@/services/session';
 import { ticketStore } from '../storedTickets';
@@ -10,9 +11,13 @@ const queryKey = ['ticket-sync'];
 /** Tickets go to the store alone, never to the query cache. */
 async function sync(): Promise<null> {
   await ticketStore.open();
-  if (await sessionToken()) await ticketStore.consult(ticketCalls.readAll);
-  // With no session there is no status to ask for, but any reply confirms the time.
-  else if (ticketStore.state.getState().tickets.length > 0) await send({ url: '/health' });
+  if (await sessionToken()) {
+    const { withheld } = await ticketStore.consult(ticketCalls.readAll);
+    if (withheld) throw new CallFailure('unavailable', 503, withheld);
+  } else if (ticketStore.state.getState().tickets.length > 0) {
+    // With no session there is no status to ask for, but any reply confirms the time.
+    await send({ url: '/health' });
+  }
   return null;
 }
 

@@ -1,4 +1,9 @@
-import { issuedTicket, type IssuedTicket, type TicketReply } from '@rail/shared/calls/tickets';
+import {
+  issuedTicket,
+  type IssuedTicket,
+  type TicketListReply,
+  type TicketReply,
+} from '@rail/shared/calls/tickets';
 import type { StoreApi } from 'zustand/vanilla';
 import { afterReport, progressOver, type TicketRecord } from '../model/heldTicket';
 import { Shelf, type OpenedBarcode, type ShelfPorts, type ShelfState } from './shelf';
@@ -7,8 +12,7 @@ import { Shelf, type OpenedBarcode, type ShelfPorts, type ShelfState } from './s
 export class NotSavedError extends Error {}
 
 /** What the server said when asked for the status of tickets. */
-export interface StatusReading {
-  tickets: TicketReply[];
+export interface StatusReading extends TicketListReply {
   /** The server's time before it asked the office. */
   readAt: number;
 }
