@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { failureText } from '@/services/failure';
+import { refreshInView } from '@/services/replies';
 import { Button } from './Button';
-import { Vacancy } from './Vacancy';
+import { Vacancy, Waiting } from './Vacancy';
 
 interface LoadFailureProps {
   title: string;
@@ -18,4 +19,17 @@ export function LoadFailure({ title, error, onRetry }: LoadFailureProps): ReactE
       <Button kind="tinted" icon="refresh" label={t('tryAgain')} onPress={onRetry} />
     </Vacancy>
   );
+}
+
+interface AwaitedProps {
+  error: Error | null;
+  /** The title over an error. */
+  failed: string;
+  loading: string;
+}
+
+/** Stands where a reply from the backend is on its way, or has failed to come. */
+export function Awaited({ error, failed, loading }: AwaitedProps): ReactElement {
+  if (error) return <LoadFailure title={failed} error={error} onRetry={refreshInView} />;
+  return <Waiting label={loading} />;
 }

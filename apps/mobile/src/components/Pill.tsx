@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { inkOn } from '@/theme/contrast';
 import { useRoles, type Tone } from '@/theme/roles';
 import { corner, space } from '@/theme/scales';
 import { Glyph, type GlyphName } from './Glyph';
@@ -10,19 +9,18 @@ interface PillProps {
   label: string;
   tone?: Tone;
   icon?: GlyphName;
-  /** An operator's line colour, in place of a tone. */
-  lineColor?: string;
+  /** The words alone, for what is routine. */
+  bare?: boolean;
 }
 
 /** A badge. A hint's border is dashed, so that colour is not its only signal. */
-export function Pill({ label, tone = 'neutral', icon, lineColor }: PillProps): ReactElement {
-  const { tones } = useRoles();
-  const { ink, fill } = lineColor ? { ink: inkOn(lineColor), fill: lineColor } : tones[tone];
+export function Pill({ label, tone = 'neutral', icon, bare }: PillProps): ReactElement {
+  const { ink, fill } = useRoles().tones[tone];
   return (
     <View
       style={[
         styles.pill,
-        { backgroundColor: fill, borderColor: ink },
+        bare ? styles.bare : { backgroundColor: fill, borderColor: ink },
         tone === 'hint' && styles.dashed,
       ]}
     >
@@ -40,10 +38,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignSelf: 'flex-start',
     gap: space.xs,
-    minHeight: 28,
     maxWidth: '100%',
-    paddingHorizontal: space.md,
-    borderRadius: corner.md,
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    borderRadius: corner.sm,
   },
+  bare: { paddingHorizontal: 0 },
   dashed: { borderWidth: 1, borderStyle: 'dashed' },
 });

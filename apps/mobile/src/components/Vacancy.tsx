@@ -45,5 +45,10 @@ export function Waiting({ label }: { label: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  vacancy: { alignItems: 'center', gap: space.md, paddingVertical: space.xxxl },
+  vacancy: {
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.xxxl,
+    paddingHorizontal: space.lg,
+  },
 });

@@ -18,7 +18,7 @@ export function useBoard(stationId: string, to?: string): Fetched<BoardReply> {
 }
 
 export function useDeparted(stationId: string): Fetched<DepartedReply> {
-  return useReply({ schema: departedReply, url: at(stationId, 'departed') });
+  return useReply({ schema: departedReply, url: at(stationId, 'departed'), shelf: 'departed' });
 }
 
 /** One day's plan: today's, when no date is given. */
@@ -27,5 +27,5 @@ export function useDayTimetable(
   params: { to?: string; date?: string },
 ): Fetched<DayTimetableReply> {
   const url = at(stationId, 'timetable');
-  return useReply({ schema: dayTimetableReply, url, params, lastsMs: 60_000 });
+  return useReply({ schema: dayTimetableReply, url, params, shelf: 'timetable', lastsMs: 60_000 });
 }

@@ -2,7 +2,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z, type ZodType } from 'zod';
 
 /** The only replies that reach the disk, and how many of each. Tickets have their own store. */
-const SHELF_LENGTH = { stations: 1, alerts: 1, board: 6, trip: 12 } as const;
+const SHELF_LENGTH = {
+  stations: 1,
+  alerts: 1,
+  board: 6,
+  trip: 12,
+  timetable: 6,
+  departed: 2,
+} as const;
 export type Shelf = keyof typeof SHELF_LENGTH;
 
 /** Android cannot read back an entry of more than 2 MB. */

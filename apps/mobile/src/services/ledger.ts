@@ -5,43 +5,64 @@ import { create } from 'zustand';
 /** Records that the rider made, kept on this phone. The screen shows only what the disk holds. */
 export interface Ledger<Entry> {
   useEntries(): readonly Entry[];
+  /** True while the disk's copy cannot be read. Every change is then refused. */
+  useUnread(): boolean;
+  /** Reads the disk, if that is still to do. Never rejects. */
+  open(): Promise<void>;
+  /** Gives up whatever the disk holds. */
+  erase(): Promise<void>;
   /** Changes run one at a time. One that cannot be saved rejects, and leaves the entries as they were. */
   change(
     edit: (entries: readonly Entry[]) => readonly Entry[] | Promise<readonly Entry[]>,
   ): Promise<void>;
 }
 
-/** Nothing is read until the first `change`. */
+/** Nothing is read until the first `open` or `change`. */
 export function openLedger<Entry>(name: string, schema: ZodType<Entry>): Ledger<Entry> {
-  const useStore = create<{ entries: readonly Entry[]; read: boolean }>(() => ({
-    entries: [],
-    read: false,
-  }));
+  const useStore = create(() => ({ entries: [] as readonly Entry[], unread: false }));
+  /** Rows that this version cannot read. They are written back as they were. Unset before a read. */
+  let foreign: unknown[] | undefined;
   let queue: Promise<unknown> = Promise.resolve();
 
-  async function current(): Promise<readonly Entry[]> {
-    if (!useStore.getState().read) {
-      const stored = await AsyncStorage.getItem(name);
-      const rows = z.array(z.unknown()).parse(JSON.parse(stored ?? '[]'));
-      const entries = rows.flatMap((row) => schema.safeParse(row).data ?? []);
-      useStore.setState({ entries, read: true });
+  function inTurn(task: () => Promise<void>): Promise<void> {
+    const done = queue.then(task);
+    queue = done.catch(() => {});
+    return done;
+  }
+
+  async function read(): Promise<void> {
+    if (foreign) return;
+    try {
+      const rows = z
+        .array(z.unknown())
+        .parse(JSON.parse((await AsyncStorage.getItem(name)) ?? '[]'));
+      const entries = rows.map((row) => schema.safeParse(row).data);
+      foreign = rows.filter((_, at) => entries[at] === undefined);
+      useStore.setState({ entries: entries.filter((entry) => entry !== undefined), unread: false });
+    } catch (failure) {
+      useStore.setState({ unread: true });
+      throw failure;
     }
-    return useStore.getState().entries;
   }
 
   return {
     useEntries: () => useStore(({ entries }) => entries),
-    change(edit) {
-      const changed = queue.then(async () => {
-        const before = await current();
+    useUnread: () => useStore(({ unread }) => unread),
+    open: () => inTurn(read).catch(() => {}),
+    erase: () =>
+      inTurn(async () => {
+        await AsyncStorage.removeItem(name);
+        foreign = undefined;
+        await read();
+      }),
+    change: (edit) =>
+      inTurn(async () => {
+        await read();
+        const before = useStore.getState().entries;
         const entries = await edit(before);
-        const text = JSON.stringify(entries);
-        if (text === JSON.stringify(before)) return;
-        await AsyncStorage.setItem(name, text);
+        if (JSON.stringify(entries) === JSON.stringify(before)) return;
+        await AsyncStorage.setItem(name, JSON.stringify([...entries, ...foreign!]));
         useStore.setState({ entries });
-      });
-      queue = changed.catch(() => {});
-      return changed;
-    },
+      }),
   };
 }

@@ -1,4 +1,4 @@
-import { absolute } from './roles';
+import { absolute, useRoles } from './roles';
 
 function luminance(hex: string): number {
   const [red = 0, green = 0, blue = 0] = [1, 3, 5].map((at) => {
@@ -14,8 +14,13 @@ export function contrastOf(a: string, b: string): number {
   return Math.max(ratio, 1 / ratio);
 }
 
-/** Black or white, whichever reads better on an operator's colour. One always reaches 4.5:1. */
+/** For an icon on an operator's colour: white where it reaches WCAG's 3:1, and otherwise black. */
 export function inkOn(fill: string): string {
-  const { black, white } = absolute;
-  return contrastOf(fill, white) >= contrastOf(fill, black) ? white : black;
+  return contrastOf(fill, absolute.white) >= 3 ? absolute.white : absolute.black;
+}
+
+/** An operator's colour, or grey where it would vanish into a card, as GTFS's default white does. */
+export function useLineColor(color: string | undefined): string {
+  const { card, outline } = useRoles();
+  return color && contrastOf(color, card) >= 1.2 ? color : outline;
 }

@@ -6,7 +6,7 @@ import { CallFailure } from '@/services/failure';
 import { useRailway } from '@/services/railway';
 import { tripQuery } from '@/services/trips';
 import { ticketRide, type Riding } from './model/entry';
-import { addRides, followRide, useRiding } from './passportBook';
+import { addRides, followRide, passportLedger, useRiding } from './passportBook';
 
 /** A write that fails is made again at the next refresh, or at the next launch. */
 const later = (): void => {};
@@ -23,17 +23,18 @@ function RideWatch({ id, tripId }: Pick<Riding, 'id' | 'tripId'>): null {
 function TicketWatch(): null {
   const { tickets } = useStoredTickets();
   const { railway } = useRailway();
+  const unread = passportLedger.useUnread();
   useEffect(() => {
-    if (railway)
+    if (railway && !unread)
       addRides(tickets.flatMap((held) => ticketRide(held, railway.stations) ?? [])).catch(later);
-  }, [tickets, railway]);
+  }, [tickets, railway, unread]);
   return null;
 }
 
 /** Tickets are noted only for a subscriber, since nobody else could see or delete the entries. */
 export function PassportUpkeep(): ReactElement {
   const riding = useRiding();
-  useEffect(() => void addRides([]).catch(later), []);
+  useEffect(() => void passportLedger.open(), []);
   return (
     <>
       {riding && <RideWatch id={riding.id} tripId={riding.tripId} />}

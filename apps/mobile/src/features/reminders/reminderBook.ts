@@ -9,9 +9,9 @@ import { barAt, dueMs, outlived, reminder, review, type Reminder } from './model
 
 const t = i18next.getFixedT(null, 'reminders');
 
-const ledger = openLedger('reminders', reminder);
+export const reminderLedger = openLedger('reminders', reminder);
 
-export const useReminders = ledger.useEntries;
+export const useReminders = reminderLedger.useEntries;
 
 /** A reminder keeps one notification id for life, so scheduling it again can never add a second. */
 async function notified(held: Reminder): Promise<Reminder> {
@@ -50,7 +50,7 @@ async function reviewed(held: Reminder, trip: TripReply | undefined): Promise<Re
 
 /** Brings the reminders up to date with the clock, and with the latest word on one train. */
 export function reviewReminders(trip?: TripReply): Promise<void> {
-  return ledger.change((all) => Promise.all(all.map((held) => reviewed(held, trip))));
+  return reminderLedger.change((all) => Promise.all(all.map((held) => reviewed(held, trip))));
 }
 
 /**
@@ -60,7 +60,7 @@ export function reviewReminders(trip?: TripReply): Promise<void> {
 export async function reconcileReminders(): Promise<void> {
   await clockRestored;
   await reviewReminders();
-  await ledger.change(async (all) => {
+  await reminderLedger.change(async (all) => {
     const kept = all.filter((held) => !outlived(held, serverNow()));
     const orphans = (await scheduler.pending()).filter((id) =>
       kept.every(({ notificationId }) => notificationId !== id),
@@ -103,7 +103,7 @@ export async function setReminder({
     arrivesAt: stop.arrivesAt,
   };
   try {
-    await ledger.change(async (all) => [
+    await reminderLedger.change(async (all) => [
       ...all.filter((held) => held.notificationId !== notificationId),
       await notified(added),
     ]);
@@ -115,7 +115,7 @@ export async function setReminder({
 }
 
 export function cancelReminder({ id, notificationId }: Reminder): Promise<void> {
-  return ledger.change(async (all) => {
+  return reminderLedger.change(async (all) => {
     await scheduler.cancel(notificationId);
     return all.map((held) => (held.id === id ? { ...held, state: 'Cancelled' } : held));
   });

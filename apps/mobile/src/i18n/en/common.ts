@@ -17,6 +17,12 @@ export const common = {
     unavailable: 'The service is having trouble. Try again in a moment.',
     unexpected: 'Something went wrong on this phone. Try again.',
   },
+  unread: {
+    text: 'They are still on this phone, untouched. Nothing can be added until they open.',
+    afresh: 'Start afresh',
+    warning: 'What could not be read is deleted for good. Tickets are not affected.',
+    verb: 'Delete and start afresh',
+  },
   broken: {
     title: 'Something went wrong',
     text: 'This screen could not be shown.',

@@ -99,6 +99,7 @@ export const departures = {
     title: 'Timetable',
     route: '{{from}} to {{to}}',
     note: 'Planned times. Delays and cancellations show in Departures.',
+    kept: 'This is the copy on your phone. The timetable may have changed.',
     days: 'Day',
     earlier_one: 'Show {{count}} earlier train',
     earlier_other: 'Show {{count}} earlier trains',
@@ -109,7 +110,9 @@ export const departures = {
     title: 'Recently departed',
     locked: 'Recently departed, needs a subscription',
     from: 'From {{station}}, in the last 60 minutes',
+    fromKept: 'From {{station}}, as last known',
     none: 'No recent trains',
+    noneKept: 'At the last update, nothing had left {{station}} for 60 minutes.',
     noneText: 'Nothing has left {{station}} in the last 60 minutes.',
   },
   alerts: {

@@ -17,8 +17,10 @@ export const journey = {
     finished: 'This run is over',
     cancelled: 'The operator has cancelled this train',
   },
+  locked: 'Needs a subscription',
   stops: 'Stops',
-  earlier: 'Show {{count}} earlier stops',
+  earlier_one: 'Show {{count}} earlier stop',
+  earlier_other: 'Show {{count}} earlier stops',
   stop: {
     scheduled: 'scheduled at {{time}}',
     expected: 'expected at {{time}}',
@@ -27,6 +29,7 @@ export const journey = {
     next: 'Next stop',
     boarding: 'Your station',
     alighting: 'Your destination',
+    arrives: 'Arrives {{time}}',
     setDownOnly: 'Drop-off only',
     pickUpOnly: 'Pick-up only',
     added: 'Added today',
@@ -36,9 +39,13 @@ export const journey = {
     MaySkip: 'May skip – Unconfirmed',
     MayAdd: 'May also stop – Unconfirmed',
     open: 'Shows the recent runs',
+    basis: 'It did on {{count}} of its last {{runs, number}} runs',
+    others_one: 'and {{count}} more possible stop change',
+    others_other: 'and {{count}} more possible stop changes',
   },
   evidence: {
     title: { MaySkip: 'May skip {{station}}', MayAdd: 'May also stop at {{station}}' },
+    several: 'Possible stop changes',
     summary: {
       MaySkip: 'This train skipped the stop on {{count}} of its last {{runs, number}} runs.',
       MayAdd: 'This train stopped here on {{count}} of its last {{runs, number}} runs.',

@@ -2,6 +2,7 @@ export const passport = {
   title: 'Passport',
   loading: 'Loading your passport',
   failed: 'The passport cannot be shown',
+  unread: 'Your rides could not be read',
   count: {
     rides_one: '{{count}} completed ride',
     rides_other: '{{count}} completed rides',
@@ -45,8 +46,8 @@ export const passport = {
     failed: 'No insights to show',
     none: 'No runs have been recorded at {{station}} yet.',
     lateness: 'Typical lateness at {{station}}',
-    usuallyLate: 'Train {{number}}: {{count}} min behind',
-    usuallyPunctual: 'Train {{number}}: no delay',
+    usuallyLate: 'Train {{number}}: usually {{count}} min behind',
+    usuallyPunctual: 'Train {{number}}: usually no delay',
     sample_one: '5 min or more late on {{late}} of {{count}} recorded run',
     sample_other: '5 min or more late on {{late}} of {{count}} recorded runs',
     moreTrains: 'Show more trains',

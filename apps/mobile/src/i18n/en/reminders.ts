@@ -17,6 +17,7 @@ export const reminders = {
     noSetDown: 'Boarding only',
     tooLate: 'The reminder’s time has already passed',
   },
+  unread: 'Your reminders could not be read',
   notSet: 'No reminder was set',
   whileOpen: 'A reminder’s time follows delays only while the app is open.',
   denied: {

@@ -10,6 +10,14 @@ export const stations = {
   anywhere: 'Clear destination',
   star: 'Add {{name}} to favorites',
   unstar: 'Remove {{name}} from favorites',
+  unsaved: {
+    title: 'Your stations were not saved',
+    text: 'The phone’s storage may be full. This change lasts only until the app closes.',
+  },
+  unread: {
+    title: 'Your saved stations could not be read',
+    text: 'They are untouched. What you choose now lasts only until the app closes.',
+  },
   none: 'No station by that name',
   noneText: 'Check the spelling, or type less of it.',
 } as const;

@@ -2,17 +2,25 @@ import type { Line } from '@rail/shared/calls/stations';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Pill } from '@/components/Pill';
-import { space } from '@/theme/scales';
-import { useLineColor } from '../hooks/useLineColor';
+import { Words } from '@/components/Words';
+import { useLineColor } from '@/theme/contrast';
+import { corner, space } from '@/theme/scales';
 import type { Label } from '../model/labels';
 
 export function Badge({ label }: { label: Label | null }): ReactElement | null {
-  return label && <Pill label={label.text} tone={label.tone} />;
+  return label && <Pill label={label.text} tone={label.tone} bare={label.routine} />;
 }
 
+/** The name stays in ink on a wash of the colour, since neither black nor white suits every line's. */
 export function LineBadge({ line }: { line: Line | undefined }): ReactElement | null {
-  const color = useLineColor(line);
-  return line ? <Pill label={line.name} lineColor={color} /> : null;
+  const color = useLineColor(line?.color);
+  if (!line) return null;
+  return (
+    <View style={[styles.line, { backgroundColor: `${color}24` }]}>
+      <View style={[styles.dot, { backgroundColor: color }]} />
+      <Words preset="captionStrong">{line.name}</Words>
+    </View>
+  );
 }
 
 /** Lays badges side by side, on as many lines as they need. */
@@ -31,6 +39,22 @@ export function Badges({
   );
 }
 
+/** Two things at either end of a line, or one over the other where they do not fit. */
+export function Apart({ children }: ViewProps): ReactElement {
+  return <Badges style={styles.apart}>{children}</Badges>;
+}
+
 const styles = StyleSheet.create({
   badges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
+  apart: { justifyContent: 'space-between' },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    maxWidth: '100%',
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    borderRadius: corner.sm,
+  },
+  dot: { width: 10, height: 10, borderRadius: corner.pill },
 });

@@ -4,25 +4,25 @@ import { clockText } from '@rail/shared/rules/wall-clock';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Words } from '@/components/Words';
-import { useCramped } from '@/theme/presets';
 import { useRoles } from '@/theme/roles';
 import { space } from '@/theme/scales';
 import { movedTime } from '../model/trainWords';
 
 interface CallTimeProps {
   call: StationCall;
+  /** The two times share a line. */
+  beside: boolean;
   /** The train has been and gone. */
   faded?: boolean;
 }
 
-/** The planned time, struck out when it no longer holds, over the expected one. */
-export function CallTime({ call, faded }: CallTimeProps): ReactElement {
+/** The planned time, struck out when it no longer holds, and then the expected one. */
+export function CallTime({ call, beside, faded }: CallTimeProps): ReactElement {
   const { tones } = useRoles();
   const moved = movedTime(call);
-  const late = moved !== undefined && call.delayMin >= LATE_FROM_MIN;
-  const struck = late || call.status === 'Cancelled';
+  const struck = moved !== undefined || call.status === 'Cancelled';
   return (
-    <View style={useCramped() ? styles.beside : styles.column}>
+    <View style={beside ? styles.beside : styles.column}>
       <Words
         preset={struck ? 'body' : 'bodyStrong'}
         soft={struck || faded}
@@ -33,9 +33,9 @@ export function CallTime({ call, faded }: CallTimeProps): ReactElement {
       </Words>
       {moved && (
         <Words
-          preset={late ? 'bodyStrong' : 'body'}
-          soft
-          color={late ? tones.warning.ink : undefined}
+          preset="bodyStrong"
+          soft={faded}
+          color={call.delayMin >= LATE_FROM_MIN ? tones.warning.ink : undefined}
           figures
         >
           {moved}
@@ -46,7 +46,7 @@ export function CallTime({ call, faded }: CallTimeProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  column: { minWidth: 48, alignItems: 'flex-end' },
-  beside: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
+  column: { minWidth: 48, alignItems: 'flex-end', gap: space.xs },
+  beside: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   struck: { textDecorationLine: 'line-through' },
 });

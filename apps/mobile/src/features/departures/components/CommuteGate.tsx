@@ -2,7 +2,7 @@ import type { Station } from '@rail/shared/calls/stations';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
-import { LoadFailure } from '@/components/LoadFailure';
+import { Awaited } from '@/components/LoadFailure';
 import { Vacancy, Waiting } from '@/components/Vacancy';
 import { useMyStations } from '@/features/stations/hooks/useMyStations';
 import { openPicker } from '@/features/stations/openPicker';
@@ -22,10 +22,10 @@ export function CommuteGate({
   children: (route: Route) => ReactElement;
 }): ReactElement {
   const { t } = useTranslation('departures');
-  const { railway, error, refresh } = useRailway();
+  const { railway, error } = useRailway();
   const mine = useMyStations();
-  if (!railway && error) return <LoadFailure title={t('failed')} error={error} onRetry={refresh} />;
-  if (!railway || !mine.loaded) return <Waiting label={t('loading')} />;
+  if (!railway) return <Awaited error={error} failed={t('failed')} loading={t('loading')} />;
+  if (!mine.loaded) return <Waiting label={t('loading')} />;
 
   const commute = commuteOf(mine, railway);
   if (commute.kind === 'chosen') return children({ railway, from: commute.from, to: commute.to });

@@ -29,7 +29,7 @@ export function EndsCard({ names, onPick, onSwap }: EndsCardProps): ReactElement
         onPress={() => onPick(end)}
         style={styles.end}
       >
-        {!cramped && <GlyphTile name={end === 'from' ? 'train' : 'flag'} size={40} />}
+        {!cramped && <GlyphTile name={end === 'from' ? 'train' : 'flag'} size={36} />}
         <View style={styles.fill}>
           <Words preset="small" soft>
             {t(`ends.${end}`)}
@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.md,
     paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
+    paddingVertical: 6,
   },
   swap: { marginLeft: -space.sm, marginRight: space.sm },
 });

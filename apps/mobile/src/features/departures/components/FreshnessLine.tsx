@@ -16,7 +16,8 @@ interface FreshnessProps {
   like?: string;
 }
 
-function Caveat({ trouble, kept, feed }: Moment): ReactElement | null {
+/** Warns when what is on screen is not live. */
+export function Caveat({ trouble, kept, feed }: Moment): ReactElement | null {
   const { t } = useTranslation('departures');
   if (trouble) {
     const title = t(`freshness.${trouble}`);
@@ -29,29 +30,35 @@ function Caveat({ trouble, kept, feed }: Moment): ReactElement | null {
 }
 
 /** Says when the data is from, whether it is live, and whether the railway is the made-up one. */
-export function FreshnessLine({ moment, demo, like }: FreshnessProps): ReactElement {
+export function Stamp({ moment, demo, like }: FreshnessProps): ReactElement {
   const { t } = useTranslation('departures');
   const { accent } = useRoles();
   const { updatedAt, receivedMs, nowMs, feed } = moment;
   const stamp = updatedAt ?? (moment.kept && like && atOffsetOf(like, receivedMs));
   return (
-    <View style={styles.freshness}>
-      <View style={styles.line}>
-        <View style={styles.stamp}>
-          {feed === 'Live' && (
-            <Words preset="small" color={accent}>
-              {t('freshness.live')}
-            </Words>
-          )}
-          {stamp && (
-            <Words preset="small" soft figures>
-              {t('freshness.updated', { time: momentText(stamp, nowMs) })}
-            </Words>
-          )}
-        </View>
-        {demo && <DemoNote />}
+    <View style={styles.line}>
+      <View style={styles.stamp}>
+        {feed === 'Live' && (
+          <Words preset="small" color={accent}>
+            {t('freshness.live')}
+          </Words>
+        )}
+        {stamp && (
+          <Words preset="small" soft figures>
+            {t('freshness.updated', { time: momentText(stamp, nowMs) })}
+          </Words>
+        )}
       </View>
-      <Caveat {...moment} />
+      {demo && <DemoNote />}
+    </View>
+  );
+}
+
+export function FreshnessLine(freshness: FreshnessProps): ReactElement {
+  return (
+    <View style={styles.freshness}>
+      <Stamp {...freshness} />
+      <Caveat {...freshness.moment} />
     </View>
   );
 }

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
-import { LoadFailure } from '@/components/LoadFailure';
+import { Awaited } from '@/components/LoadFailure';
 import { Notice } from '@/components/Notice';
-import { Vacancy, Waiting } from '@/components/Vacancy';
+import { Vacancy } from '@/components/Vacancy';
 import { chooseStation } from '@/features/stations/hooks/useMyStations';
-import { refreshInView } from '@/services/replies';
 import { serverNow } from '@/services/serverClock';
 import { useLiveBoard } from '../hooks/useLiveBoard';
-import { passedOver } from '../model/board';
+import { alertsOnRoute, passedOver } from '../model/board';
 import { dateText } from '../model/times';
 import { AlertBanner } from './AlertBanner';
 import type { Route } from './CommuteGate';
@@ -43,10 +42,8 @@ export function LiveBoard(route: Route): ReactElement {
   const { t } = useTranslation('departures');
   const { railway, from, to } = route;
   const { reply, board, moment, error } = useLiveBoard(from.id, to?.id);
-  if (!reply || !board) {
-    if (error) return <LoadFailure title={t('failed')} error={error} onRetry={refreshInView} />;
-    return <Waiting label={t('loading')} />;
-  }
+  if (!reply || !board)
+    return <Awaited error={error} failed={t('failed')} loading={t('loading')} />;
 
   const first = reply.departures[0] ?? reply.later[0];
   const shared = { railway, toId: to?.id };
@@ -54,7 +51,7 @@ export function LiveBoard(route: Route): ReactElement {
   return (
     <>
       <FreshnessLine moment={moment} demo={railway.operator.demo} like={first?.scheduledAt} />
-      <AlertBanner alerts={reply.alerts} railway={railway} />
+      <AlertBanner alerts={alertsOnRoute(reply.alerts, from, to)} railway={railway} />
       {!first && <NoTrains {...route} />}
       {first && reply.departures.length === 0 && !moment.kept && (
         <Notice icon="moon" text={t('board.quiet')} />

@@ -2,7 +2,7 @@ import type { Departure } from '@rail/shared/calls/departures';
 import { clockText } from '@rail/shared/rules/wall-clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Panel } from '@/components/Panel';
 import { Touch } from '@/components/Touch';
 import { Words } from '@/components/Words';
@@ -14,9 +14,9 @@ import { expectedAt, minutesUntil } from '../model/standing';
 import { countdownLabel, otherDayText } from '../model/times';
 import { arrivalSkippedLabel, trainName, trainWords, type BoardTrain } from '../model/trainWords';
 import { openTrip } from '../openTrip';
-import { Badges } from './Badges';
+import { Apart, Badges, LineBadge } from './Badges';
 import { BigTime } from './BigTime';
-import { CardHeading } from './CardHeading';
+import { TrainLines } from './TrainLines';
 
 interface NextTrainProps extends BoardTrain {
   moment: Moment;
@@ -29,7 +29,7 @@ export function NextTrainCard({ moment, passedOver, ...facts }: NextTrainProps):
   const { tones } = useRoles();
   const { train, railway, toId } = facts;
   const day = otherDayText(expectedAt(train), moment.nowMs);
-  const { labels, arrival, spoken } = trainWords({ ...facts, day });
+  const { arrival, spoken, notes, ...labels } = trainWords({ ...facts, day });
   const countdown = countdownLabel(minutesUntil(expectedAt(train), moment, moment.nowMs));
   const title = t(moment.trouble ? 'board.nextKept' : 'board.next');
   const warnings = passedOver.map((other) => {
@@ -45,15 +45,20 @@ export function NextTrainCard({ moment, passedOver, ...facts }: NextTrainProps):
       onPress={() => openTrip(train, toId)}
     >
       <Panel style={styles.card}>
-        <CardHeading text={dotted(title, day)} line={railway.line(train.lineId)} />
-        <View>
-          <BigTime call={train} countdown={countdown?.text} />
-          <Words preset="subheading">{train.destination}</Words>
-          <Words preset="caption" soft figures>
-            {dotted(arrival, trainName(train))}
+        <Apart>
+          <Words preset="captionStrong" soft>
+            {dotted(title, day)}
           </Words>
-        </View>
-        <Badges labels={labels} />
+          <LineBadge line={railway.line(train.lineId)} />
+        </Apart>
+        <BigTime call={train} countdown={countdown?.text} />
+        <TrainLines
+          {...labels}
+          large
+          title={train.destination}
+          caption={dotted(arrival, trainName(train))}
+        />
+        {notes.length > 0 && <Badges labels={notes} style={styles.notes} />}
         {warnings.length > 0 && (
           <Words preset="caption" color={tones.danger.ink}>
             {warnings.join('\n')}
@@ -64,4 +69,7 @@ export function NextTrainCard({ moment, passedOver, ...facts }: NextTrainProps):
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: space.sm } });
+const styles = StyleSheet.create({
+  card: { gap: space.xs, paddingVertical: space.lg },
+  notes: { marginTop: space.xs },
+});

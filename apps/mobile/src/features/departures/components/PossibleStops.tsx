@@ -32,8 +32,8 @@ export function PossibleStops({ stops }: { stops: PossibleStop[] }): ReactElemen
             onPress={() => openTrip(stop)}
             style={styles.row}
           >
-            <Pill tone="hint" label={badge} />
             <Words preset="bodyStrong">{train}</Words>
+            <Pill tone="hint" label={badge} />
             <Words preset="caption" soft>
               {evidence}
             </Words>

@@ -1,4 +1,6 @@
+import type { ServiceAlert } from '@rail/shared/calls/alerts';
 import type { BoardReply, Departure, PossibleStop } from '@rail/shared/calls/departures';
+import type { Station } from '@rail/shared/calls/stations';
 import { aged, expectedAt, type Standing } from './standing';
 
 /** A board, in the groups that the screen shows. Every train is in exactly one of them. */
@@ -46,5 +48,17 @@ export function arrangeBoard(reply: BoardReply, standing: Standing, nowMs: numbe
 export function passedOver({ next, soon }: Board): Departure[] {
   return soon.filter(
     (train) => next && !canBeTaken(train) && expectedMs(train) <= expectedMs(next),
+  );
+}
+
+/** With a destination, leaves out the alerts that are only about lines which do not go there. */
+export function alertsOnRoute(alerts: ServiceAlert[], from: Station, to?: Station): ServiceAlert[] {
+  const direct = from.lineIds.filter((id) => to?.lineIds.includes(id));
+  if (direct.length === 0) return alerts;
+  return alerts.filter(
+    ({ lineIds, stationIds }) =>
+      lineIds.length === 0 ||
+      lineIds.some((id) => direct.includes(id)) ||
+      stationIds.some((id) => id === from.id || id === to?.id),
   );
 }

@@ -1,4 +1,5 @@
 import type { Station } from '@rail/shared/calls/stations';
+import type { TripStop } from '@rail/shared/calls/trips';
 import type { Railway } from '@/services/railway';
 import type { End, MyStations } from '../../stations/model/myStations';
 
@@ -14,4 +15,9 @@ export function commuteOf({ fromId, toId }: MyStations, railway: Railway): Commu
   if (!from) return { kind: 'gone', end: 'from' };
   if (toId && !to) return { kind: 'gone', end: 'to' };
   return { kind: 'chosen', from, to };
+}
+
+/** A train's stops to choose from, with the rider's own moved to the top. */
+export function ownFirst(stops: TripStop[], ownSeq: number | undefined): TripStop[] {
+  return [...stops].sort((a, b) => Number(b.seq === ownSeq) - Number(a.seq === ownSeq));
 }

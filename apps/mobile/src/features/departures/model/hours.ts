@@ -1,5 +1,5 @@
-import type { Departure } from '@rail/shared/calls/departures';
-import { clockText } from '@rail/shared/rules/wall-clock';
+import type { DayTimetableReply, Departure } from '@rail/shared/calls/departures';
+import { atOffsetOf, clockText } from '@rail/shared/rules/wall-clock';
 
 /** One day's trains under their hours. */
 export function byHour(trains: Departure[]): { title: string; items: Departure[] }[] {
@@ -8,4 +8,10 @@ export function byHour(trains: Departure[]): { title: string; items: Departure[]
     title,
     items: trains.filter((train) => hourOf(train) === title),
   }));
+}
+
+/** The operator's date now. A kept reply's own `today` may be long past. */
+export function todayBy({ today, departures }: DayTimetableReply, nowMs: number): string {
+  const last = departures.at(-1);
+  return last ? atOffsetOf(last.scheduledAt, nowMs).slice(0, 10) : today;
 }

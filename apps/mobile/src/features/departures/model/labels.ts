@@ -10,6 +10,8 @@ export interface Label {
   text: string;
   spoken: string;
   tone: Tone;
+  /** Nothing to act on, so it needs no badge to catch the eye. */
+  routine?: boolean;
 }
 
 type StatusFacts = Pick<StationCall, 'status' | 'delayMin'> & Partial<StationCall>;
@@ -32,7 +34,7 @@ export function statusLabel({ status, delayMin, skipped, estimatedAt }: StatusFa
   if (skipped) return plainLabel(t('status.skipped'), 'danger');
   // With no word from the operator, that it has left is only the timetable's guess.
   if (status === 'Departed' && estimatedAt === null)
-    return plainLabel(t('status.presumed'), 'neutral');
+    return { ...plainLabel(t('status.presumed'), 'neutral'), routine: true };
   if (status === 'Late' || (status === 'Departed' && delayMin >= LATE_FROM_MIN)) {
     const count = delayMin;
     return {
@@ -41,7 +43,8 @@ export function statusLabel({ status, delayMin, skipped, estimatedAt }: StatusFa
       tone: 'warning',
     };
   }
-  return plainLabel(t(`status.${status}`), TONES[status]);
+  const routine = ['Scheduled', 'OnTime', 'Departed'].includes(status);
+  return { ...plainLabel(t(`status.${status}`), TONES[status]), routine };
 }
 
 /** Null when there is no track to speak of. A predicted one always says so. */

@@ -20,8 +20,10 @@ export interface BoardTrain {
 }
 
 export interface TrainWords {
-  /** Status, track, and whatever else the rider must know before boarding. */
-  labels: Label[];
+  status: Label | null;
+  track: Label | null;
+  /** Whatever else the rider must know before boarding. */
+  notes: Label[];
   arrival: string | undefined;
   /** All of it, as one sentence for a screen reader. */
   spoken: string;
@@ -44,11 +46,9 @@ export function hintLabel(
   return plainLabel(t(`row.${kind}`, { station: railway.stationName(stationId) }), 'hint');
 }
 
-function labelsOf({ train, railway, toId }: BoardTrain): Label[] {
+function notesOf({ train, railway, toId }: BoardTrain): Label[] {
   const runs = train.status !== 'Cancelled';
   return [
-    statusLabel(train),
-    trackLabel(train),
     runs && train.arrivalSkipped && toId ? arrivalSkippedLabel(railway.stationName(toId)) : null,
     train.extra ? plainLabel(t('row.extra'), 'neutral') : null,
     ...(canBeTaken(train) ? train.hints : []).map((hint) => hintLabel(hint, railway)),
@@ -57,17 +57,20 @@ function labelsOf({ train, railway, toId }: BoardTrain): Label[] {
 
 export function trainWords(facts: BoardTrain): TrainWords {
   const { train, railway, toId, day, planned } = facts;
-  const labels = planned ? [] : labelsOf(facts);
+  const [status, track] = planned ? [null, null] : [statusLabel(train), trackLabel(train)];
+  const notes = planned ? [] : notesOf(facts);
   const moved = movedTime(train);
   const arrives = toId && train.arrivesAt && canBeTaken(train) && clockText(train.arrivesAt);
   return {
-    labels,
+    status,
+    track,
+    notes,
     arrival: arrives ? t('row.arrives', { time: arrives }) : undefined,
     spoken: sentence(
       day,
       t('row.spoken', { time: clockText(train.scheduledAt), destination: train.destination }),
       moved && t('row.expected', { time: moved }),
-      ...labels.map((label) => label.spoken),
+      ...[status, track, ...notes].map((label) => label?.spoken),
       arrives && t('row.spokenArrives', { station: railway.stationName(toId), time: arrives }),
       railway.line(train.lineId)?.name,
       trainName(train),

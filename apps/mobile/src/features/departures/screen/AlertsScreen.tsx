@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LoadFailure } from '@/components/LoadFailure';
+import { Awaited } from '@/components/LoadFailure';
 import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { Panel } from '@/components/Panel';
-import { Vacancy, Waiting } from '@/components/Vacancy';
+import { Vacancy } from '@/components/Vacancy';
 import { useAlerts } from '@/services/alerts';
 import { useRailway } from '@/services/railway';
-import { refreshInView } from '@/services/replies';
 import { AlertText } from '../components/AlertText';
 import { DemoNote } from '../components/FreshnessLine';
 import { useRefresh } from '../hooks/useRefresh';
@@ -16,11 +15,14 @@ function Alerts(): ReactElement {
   const { t } = useTranslation('departures');
   const { railway, error: railwayError } = useRailway();
   const { reply, error } = useAlerts();
-  if (!reply || !railway) {
-    const failure = error ?? railwayError;
-    if (!failure) return <Waiting label={t('alerts.loading')} />;
-    return <LoadFailure title={t('alerts.failed')} error={failure} onRetry={refreshInView} />;
-  }
+  if (!reply || !railway)
+    return (
+      <Awaited
+        error={error ?? railwayError}
+        failed={t('alerts.failed')}
+        loading={t('alerts.loading')}
+      />
+    );
   return (
     <>
       {railway.operator.demo && <DemoNote />}

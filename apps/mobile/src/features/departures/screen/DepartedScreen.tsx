@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LoadFailure } from '@/components/LoadFailure';
+import { Awaited } from '@/components/LoadFailure';
 import { Page } from '@/components/Page';
-import { Vacancy, Waiting } from '@/components/Vacancy';
+import { Vacancy } from '@/components/Vacancy';
 import { Gate } from '@/features/paywall/components/Gate';
 import { useDeparted } from '@/services/boards';
 import { CommuteGate, type Route } from '../components/CommuteGate';
@@ -15,15 +15,14 @@ function DepartedTrains({ railway, from }: Route): ReactElement {
   const { t } = useTranslation('departures');
   const fetched = useDeparted(from.id);
   const moment = useStanding(fetched);
-  const { reply, error, refresh } = fetched;
-  if (!reply && error) return <LoadFailure title={t('failed')} error={error} onRetry={refresh} />;
-  if (!reply) return <Waiting label={t('loading')} />;
+  const { reply, error } = fetched;
+  if (!reply) return <Awaited error={error} failed={t('failed')} loading={t('loading')} />;
   const [station, trains] = [from.name, reply.departures];
   return (
     <>
       <FreshnessLine moment={moment} demo={railway.operator.demo} like={trains[0]?.scheduledAt} />
       <TrainGroup
-        title={t('departed.from', { station })}
+        title={t(moment.kept ? 'departed.fromKept' : 'departed.from', { station })}
         trains={trains}
         railway={railway}
         nowMs={moment.nowMs}
@@ -32,7 +31,7 @@ function DepartedTrains({ railway, from }: Route): ReactElement {
         <Vacancy
           icon="time"
           title={t('departed.none')}
-          text={t('departed.noneText', { station })}
+          text={t(moment.kept ? 'departed.noneKept' : 'departed.noneText', { station })}
         />
       )}
     </>

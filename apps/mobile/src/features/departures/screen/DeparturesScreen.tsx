@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '@/components/Page';
+import { StorageNotice } from '@/features/stations/components/StorageNotice';
 import { swapEnds, useMyStations } from '@/features/stations/hooks/useMyStations';
 import { openPicker } from '@/features/stations/openPicker';
 import { useRailway } from '@/services/railway';
@@ -18,6 +19,7 @@ export function DeparturesScreen(): ReactElement {
   return (
     <Page title={t('title')} {...useRefresh()}>
       {railway && <EndsCard names={names} onPick={openPicker} onSwap={swapEnds} />}
+      <StorageNotice />
       {railway?.operator.demo && !names.from && <DemoNote />}
       <CommuteGate>{(route) => <LiveBoard {...route} />}</CommuteGate>
     </Page>

@@ -4,22 +4,29 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { CardList } from '@/components/CardList';
-import { LoadFailure } from '@/components/LoadFailure';
+import { Awaited } from '@/components/LoadFailure';
+import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
-import { Vacancy, Waiting } from '@/components/Vacancy';
+import { Vacancy } from '@/components/Vacancy';
 import { Words } from '@/components/Words';
-import { useDayTimetable } from '@/services/boards';
 import { serverNow } from '@/services/serverClock';
 import { space } from '@/theme/scales';
 import { CommuteGate, type Route } from '../components/CommuteGate';
 import { DayPicker } from '../components/DayPicker';
 import { DemoNote } from '../components/FreshnessLine';
 import { TrainRow } from '../components/TrainRow';
+import { useTimetableDay } from '../hooks/useTimetableDay';
 import { byHour } from '../model/hours';
 import { callKey } from '../model/trainWords';
 
+interface DayTrainsProps extends Route {
+  day: DayTimetableReply;
+  /** It could not be refreshed. */
+  stale: boolean;
+}
+
 /** One day's trains. Today's starts at the present time, with the earlier ones a tap away. */
-function DayTrains({ railway, from, to, day }: Route & { day: DayTimetableReply }): ReactElement {
+function DayTrains({ railway, from, to, day, stale }: DayTrainsProps): ReactElement {
   const { t } = useTranslation('departures');
   const [sinceMs, setSinceMs] = useState(serverNow);
   const trains = day.departures.filter(({ scheduledAt }) => Date.parse(scheduledAt) >= sinceMs);
@@ -37,6 +44,14 @@ function DayTrains({ railway, from, to, day }: Route & { day: DayTimetableReply 
             {t('timetable.note')}
           </Words>
           {railway.operator.demo && <DemoNote />}
+          {stale && (
+            <Notice
+              tone="warning"
+              icon="cloud-offline"
+              title={t('freshness.unreachable')}
+              text={t('timetable.kept')}
+            />
+          )}
           {earlier > 0 && (
             <Button
               compact
@@ -60,26 +75,12 @@ function DayTrains({ railway, from, to, day }: Route & { day: DayTimetableReply 
 
 function Timetable(route: Route): ReactElement {
   const { t } = useTranslation('departures');
-  const [chosen, setChosen] = useState<{ today: string; date: string }>();
-  const { reply, error, refresh } = useDayTimetable(route.from.id, {
-    to: route.to?.id,
-    date: chosen?.date,
-  });
-  // Only the server knows the operator's date, so the days appear with its first reply.
-  const days = chosen ?? reply;
+  const { days, reply, error } = useTimetableDay(route.from.id, route.to?.id);
   return (
     <>
-      {days && (
-        <DayPicker
-          today={days.today}
-          last={route.railway.operator.timetableEnds}
-          chosen={days.date}
-          onChoose={(date) => setChosen({ today: days.today, date })}
-        />
-      )}
-      {reply && <DayTrains key={reply.date} {...route} day={reply} />}
-      {!reply && error && <LoadFailure title={t('failed')} error={error} onRetry={refresh} />}
-      {!reply && !error && <Waiting label={t('loading')} />}
+      {days && <DayPicker {...days} last={route.railway.operator.timetableEnds} />}
+      {reply && <DayTrains key={reply.date} {...route} day={reply} stale={error !== null} />}
+      {!reply && <Awaited error={error} failed={t('failed')} loading={t('loading')} />}
     </>
   );
 }

@@ -12,7 +12,6 @@ export function factsOf(
   stationName: (id: string) => string,
   highlightedSeq: number | undefined,
 ): JourneyFacts {
-  const ahead = (seq: number): boolean => !trip.stops.some((stop) => stop.passed && stop.seq > seq);
   return {
     destination: clip(trip.destination),
     status: trip.status,
@@ -30,7 +29,6 @@ export function factsOf(
       highlighted: stop.seq === highlightedSeq,
     })),
     hints: trip.hints
-      .filter(({ seq }) => ahead(seq))
       .slice(0, FACT_LIMITS.hints)
       .map(({ stationId, kind, evidenceCount, runs }) => ({
         station: clip(stationName(stationId)),

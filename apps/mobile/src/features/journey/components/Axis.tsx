@@ -40,7 +40,7 @@ export function Axis({ above, below, mark, lineColor }: AxisProps): ReactElement
 }
 
 /** Level with the middle of a row's first line of text. */
-const MARK_DEPTH = 24;
+const MARK_DEPTH = 22;
 
 const styles = StyleSheet.create({
   axis: { width: 34, alignItems: 'center' },

@@ -2,23 +2,20 @@ import type { TripReply } from '@rail/shared/calls/trips';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/Button';
-import type { GlyphName } from '@/components/Glyph';
 import { ExplainSheet } from '@/features/explain/components/ExplainSheet';
 import { factsOf } from '@/features/explain/model/facts';
 import { RideSheet } from '@/features/passport/components/RideSheet';
 import { RidingRow } from '@/features/passport/components/RidingRow';
 import { useRiding } from '@/features/passport/passportBook';
-import { isUnlocked, openPaywall } from '@/features/paywall/hooks/useUnlocked';
 import { ReminderList } from '@/features/reminders/components/ReminderList';
 import { RemindSheet } from '@/features/reminders/components/RemindSheet';
-import { useRailway } from '@/services/railway';
+import type { Railway } from '@/services/railway';
 import { space } from '@/theme/scales';
-
-type Action = 'reminders' | 'explain' | 'passport';
+import { ActionTile, type Action } from './ActionTile';
 
 interface JourneyActionsProps {
   trip: TripReply;
+  railway: Railway;
   /** The rider's stops, where they are known. */
   boardingSeq?: number;
   alightingSeq?: number;
@@ -27,36 +24,41 @@ interface JourneyActionsProps {
 /** What a subscriber can do with a train, and the reminders and ride that are under way on it. */
 export function JourneyActions({
   trip,
+  railway,
   boardingSeq,
   alightingSeq,
-}: JourneyActionsProps): ReactElement | null {
+}: JourneyActionsProps): ReactElement {
   const { t } = useTranslation(['reminders', 'explain', 'passport']);
-  const { railway } = useRailway();
   const [open, setOpen] = useState<Action>();
   const riding = useRiding();
-  if (!railway) return null;
-
   const aboard = riding?.tripId === trip.tripId;
   const ownStop = trip.stops.find(
     ({ seq, passed }) => !passed && [boardingSeq, alightingSeq].includes(seq),
   );
-  const sheet = { trip, railway, onClose: () => setOpen(undefined) };
-  const button = (action: Action, icon: GlyphName, label: string): ReactElement => (
-    <Button
-      compact
-      kind="tinted"
-      icon={icon}
-      label={label}
-      onPress={() => (isUnlocked(action) ? setOpen(action) : openPaywall(action))}
-      style={styles.button}
-    />
-  );
+  const sheet = { trip, railway, alightingSeq, onClose: () => setOpen(undefined) };
   return (
     <>
       <View style={styles.buttons}>
-        {button('reminders', 'notifications-outline', t('reminders:action'))}
-        {button('explain', 'chatbubble-ellipses-outline', t('explain:action'))}
-        {!aboard && button('passport', 'train-outline', t('passport:track.action'))}
+        <ActionTile
+          action="reminders"
+          icon="notifications-outline"
+          label={t('reminders:action')}
+          onOpen={setOpen}
+        />
+        <ActionTile
+          action="explain"
+          icon="chatbubble-ellipses-outline"
+          label={t('explain:action')}
+          onOpen={setOpen}
+        />
+        {!aboard && (
+          <ActionTile
+            action="passport"
+            icon="train-outline"
+            label={t('passport:track.action')}
+            onOpen={setOpen}
+          />
+        )}
       </View>
       {aboard && <RidingRow riding={riding} railway={railway} />}
       <ReminderList tripId={trip.tripId} />
@@ -74,5 +76,4 @@ export function JourneyActions({
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  button: { flexGrow: 1 },
 });

@@ -5,7 +5,7 @@ import { Page } from '@/components/Page';
 import { RowGroup } from '@/components/Panel';
 import { Row } from '@/components/Row';
 import { AlertBanner } from '@/features/departures/components/AlertBanner';
-import { FreshnessLine } from '@/features/departures/components/FreshnessLine';
+import { Caveat, Stamp } from '@/features/departures/components/FreshnessLine';
 import { useRefresh } from '@/features/departures/hooks/useRefresh';
 import type { Moment } from '@/features/departures/hooks/useStanding';
 import { openPaywall, useUnlocked } from '@/features/paywall/hooks/useUnlocked';
@@ -45,12 +45,22 @@ export function JourneyView({ journey, railway, moment }: JourneyViewProps): Rea
   const title = t('title', { destination: trip.destination });
   const trackStop = boarding ?? focus;
 
-  const summary = <StatusCard journey={journey} railway={railway} moment={moment} />;
+  const summary = (
+    <>
+      <StatusCard journey={journey} railway={railway} moment={moment} />
+      <Caveat {...moment} />
+    </>
+  );
   const details = (
     <>
-      <FreshnessLine moment={moment} demo={railway.operator.demo} like={focus.scheduledAt} />
+      <Stamp moment={moment} demo={railway.operator.demo} like={focus.scheduledAt} />
       <AlertBanner alerts={trip.alerts} railway={railway} />
-      <JourneyActions trip={trip} boardingSeq={boarding?.seq} alightingSeq={alighting?.seq} />
+      <JourneyActions
+        trip={trip}
+        railway={railway}
+        boardingSeq={boarding?.seq}
+        alightingSeq={alighting?.seq}
+      />
       <Timeline journey={journey} railway={railway} />
       <TrackHistory
         trip={trip}

@@ -1,12 +1,11 @@
 import { clockText } from '@rail/shared/rules/wall-clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Panel } from '@/components/Panel';
 import { Words } from '@/components/Words';
-import { Badges } from '@/features/departures/components/Badges';
+import { Apart, Badges, LineBadge } from '@/features/departures/components/Badges';
 import { BigTime } from '@/features/departures/components/BigTime';
-import { CardHeading } from '@/features/departures/components/CardHeading';
 import type { Moment } from '@/features/departures/hooks/useStanding';
 import {
   dotted,
@@ -17,10 +16,11 @@ import {
 } from '@/features/departures/model/labels';
 import { expectedAt, minutesUntil } from '@/features/departures/model/standing';
 import { countdownLabel, otherDayText } from '@/features/departures/model/times';
-import { arrivalSkippedLabel, hintLabel, trainName } from '@/features/departures/model/trainWords';
+import { arrivalSkippedLabel, trainName } from '@/features/departures/model/trainWords';
 import type { Railway } from '@/services/railway';
 import { space } from '@/theme/scales';
 import { whereaboutsOf, type Journey } from '../model/journey';
+import { HintBanner } from './HintBanner';
 
 interface StatusCardProps {
   journey: Journey;
@@ -55,9 +55,6 @@ export function StatusCard({ journey, railway, moment }: StatusCardProps): React
     trackLabel(focus),
     trip.extra ? plainLabel(t('stop.added'), 'neutral') : null,
     onward?.skipped ? arrivalSkippedLabel(destination) : null,
-    ...trip.hints
-      .filter(({ kind, seq }) => kind === 'MaySkip' && (seq === focus.seq || seq === onward?.seq))
-      .map((hint) => hintLabel(hint, railway)),
   ].filter((label) => label !== null);
 
   const where = whereaboutsOf(journey, moment);
@@ -66,34 +63,45 @@ export function StatusCard({ journey, railway, moment }: StatusCardProps): React
   });
   const spoken = labels.map((label) => label.spoken);
   return (
-    <Panel
-      accessible
-      role="summary"
-      aria-label={sentence(
-        place,
-        day,
-        clockText(at),
-        countdown?.spoken,
-        ...spoken,
-        arrival,
-        progress,
-        line?.name,
-        trainName(trip),
-      )}
-      style={styles.card}
-    >
-      <CardHeading text={dotted(place, day)} line={line} />
-      <BigTime
-        call={focus}
-        arrivesAt={focus === alighting ? at : undefined}
-        countdown={countdown?.text}
-      />
-      <Badges labels={labels} />
-      <Words preset="caption" soft figures style={styles.foot}>
-        {[arrival, dotted(trainName(trip), progress)].filter(Boolean).join('\n')}
-      </Words>
+    <Panel style={styles.card}>
+      <View
+        accessible
+        role="summary"
+        aria-label={sentence(
+          place,
+          day,
+          clockText(at),
+          countdown?.spoken,
+          ...spoken,
+          arrival,
+          progress,
+          line?.name,
+          trainName(trip),
+        )}
+        style={styles.facts}
+      >
+        <Apart>
+          <Words preset="captionStrong" soft>
+            {dotted(place, day)}
+          </Words>
+          <LineBadge line={line} />
+        </Apart>
+        <BigTime
+          call={focus}
+          arrivesAt={focus === alighting ? at : undefined}
+          countdown={countdown?.text}
+        />
+        <Badges labels={labels.map((label) => ({ ...label, routine: false }))} />
+        <Words preset="caption" soft figures>
+          {[arrival, dotted(trainName(trip), progress)].filter(Boolean).join('\n')}
+        </Words>
+      </View>
+      <HintBanner hints={journey.hints} railway={railway} />{' '}
     </Panel>
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: space.xs }, foot: { marginTop: space.xs } });
+const styles = StyleSheet.create({
+  card: { gap: space.sm, padding: space.lg },
+  facts: { gap: space.xs, paddingHorizontal: space.xs },
+});

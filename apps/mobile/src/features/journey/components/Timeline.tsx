@@ -1,12 +1,13 @@
 import type { StopChangeHint } from '@rail/shared/calls/history';
-import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
+import { memo, use, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Panel } from '@/components/Panel';
-import { useLineColor } from '@/features/departures/hooks/useLineColor';
+import { Reveal } from '@/components/Reveal';
 import { focusOn } from '@/services/announce';
 import type { Railway } from '@/services/railway';
+import { useLineColor } from '@/theme/contrast';
 import { useRoles } from '@/theme/roles';
 import { space } from '@/theme/scales';
 import { placeOf, type Journey } from '../model/journey';
@@ -31,13 +32,18 @@ export const Timeline = memo(function Timeline({
   const [folded, setFolded] = useState(opensAt > 2 ? opensAt - 1 : 0);
   const [evidence, setEvidence] = useState<StopChangeHint>();
   const opening = useRef<View>(null);
+  const reveal = use(Reveal);
   useEffect(() => {
-    const timer = setTimeout(() => opening.current && focusOn(opening.current), FOCUS_AFTER_MS);
+    const timer = setTimeout(() => {
+      if (!opening.current) return;
+      focusOn(opening.current);
+      reveal(opening.current);
+    }, FOCUS_AFTER_MS);
     return () => clearTimeout(timer);
-  }, []);
+  }, [reveal]);
 
   const lineColor = useLineColor(
-    trip.status === 'Cancelled' ? undefined : railway.line(trip.lineId),
+    trip.status === 'Cancelled' ? undefined : railway.line(trip.lineId)?.color,
   );
   const travelled = entries.findLastIndex((entry) => entry.kind === 'stop' && entry.stop.passed);
   const railInto = (index: number): string | undefined =>
@@ -81,8 +87,8 @@ export const Timeline = memo(function Timeline({
       </View>
       {evidence && (
         <EvidenceSheet
-          hint={evidence}
-          station={railway.stationName(evidence.stationId)}
+          hints={[evidence]}
+          railway={railway}
           onClose={() => setEvidence(undefined)}
         />
       )}

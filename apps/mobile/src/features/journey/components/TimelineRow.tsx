@@ -55,7 +55,7 @@ export function TimelineRow({
               </Words>
             )}
           </View>
-          {stop && <CallTime call={stop} faded={stop.passed} />}
+          {stop && <CallTime call={stop} beside={cramped || !caption} faded={stop.passed} />}
         </View>
         {labels.map(({ text, tone }) => (
           <Pill
@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
     paddingRight: space.md,
     borderRadius: corner.md,
   },
-  body: { flex: 1, gap: space.xs, paddingVertical: space.md },
+  body: { flex: 1, gap: space.xs, paddingVertical: 10 },
   beside: { flexDirection: 'row', gap: space.sm },
   name: { flexGrow: 1, flexShrink: 1 },
   possible: {

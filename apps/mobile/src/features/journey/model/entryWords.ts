@@ -8,6 +8,7 @@ import {
   trackLabel,
   type Label,
 } from '@/features/departures/model/labels';
+import { expectedAt } from '@/features/departures/model/standing';
 import { movedTime } from '@/features/departures/model/trainWords';
 import type { Journey, TimelineEntry } from './journey';
 
@@ -30,10 +31,16 @@ export function entryWords(entry: TimelineEntry, journey: Journey, station: stri
   const { stop, progress } = entry;
   const { stops, status } = journey.trip;
   const midway = stop !== stops[0] && stop !== stops.at(-1);
+  const arrival = clockText(stop.arrivesAt);
   const notes = [
     progress === 'next' && stop !== stops[0] && t('stop.next'),
     stop === journey.boarding && t('stop.boarding'),
     stop === journey.alighting && t('stop.alighting'),
+    // The row's own time is the departure, which can be minutes later.
+    stop === journey.alighting &&
+      !stop.skipped &&
+      arrival !== clockText(expectedAt(stop)) &&
+      t('stop.arrives', { time: arrival }),
     midway && !stop.pickUp && t('stop.setDownOnly'),
     midway && !stop.setDown && t('stop.pickUpOnly'),
     !stop.official && t('stop.added'),

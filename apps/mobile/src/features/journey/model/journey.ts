@@ -25,6 +25,8 @@ export interface Journey {
   next: TripStop | undefined;
   /** The stop whose time matters most to the rider now. */
   focus: TripStop;
+  /** Those about the rider's own stations come first. */
+  hints: StopChangeHint[];
   entries: TimelineEntry[];
   /** The entry at which the timeline opens. */
   opensAt: number;
@@ -94,7 +96,10 @@ export function journeyOf(
     hinted >= 0
       ? hinted
       : entries.findIndex((entry) => entry.kind === 'stop' && entry.stop === (boarding ?? focus));
-  return { trip, boarding, alighting, next, focus, entries, opensAt };
+  const isOwn = ({ stationId }: StopChangeHint): number =>
+    Number(stationId === ends.stationId || stationId === ends.toId);
+  const hints = [...trip.hints].sort((a, b) => isOwn(b) - isOwn(a));
+  return { trip, boarding, alighting, next, focus, hints, entries, opensAt };
 }
 
 export type Whereabouts =

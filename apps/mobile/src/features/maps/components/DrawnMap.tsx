@@ -13,7 +13,7 @@ import { RiderOverlay, TrainMark } from './Marks';
 const STILL = { x: 0, y: 0 };
 
 /** On a journey, the controls share the line of the map's key, clear of the route. */
-const KEY_HEIGHT = 36;
+const KEY_HEIGHT = 26;
 
 /** The map with no tiles, for a browser and for a build with no Maps key. */
 export function DrawnMap({ network, trains, rider, frame, onOpenTrain }: MapProps): ReactElement {
@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
   // `touchAction` keeps a browser from scrolling or zooming the page instead.
   drawing: { flex: 1, userSelect: 'none', touchAction: 'none' },
   train: { position: 'absolute', margin: -TOUCH_SIZE / 2 },
-  controls: { position: 'absolute', right: space.md, flexDirection: 'row', gap: space.sm },
+  controls: { position: 'absolute', right: space.xl, flexDirection: 'row', gap: space.sm },
 });

@@ -1,8 +1,9 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useFootRoom } from '@/components/Page';
+import { Reveal } from '@/components/Reveal';
 import { Touch } from '@/components/Touch';
 import { useRoles } from '@/theme/roles';
 import { corner, space } from '@/theme/scales';
@@ -11,6 +12,9 @@ import { corner, space } from '@/theme/scales';
 export const RESTS = [0.38, 0.6, 0.88] as const;
 const SNAP_POINTS = RESTS.map((share) => `${share * 100}%`);
 const TALLEST = RESTS.length - 1;
+
+/** To show a focused row that is below the screen, a browser would shift the whole layout. */
+const ENDS_AT_SCREEN = Platform.OS === 'web';
 
 interface StopsSheetProps {
   screenHeight: number;
@@ -23,6 +27,18 @@ export function StopsSheet({ screenHeight, children }: StopsSheetProps): ReactEl
   const { canvas, outline, shadowOverMap } = useRoles();
   const [rest, setRest] = useState(0);
   const belowScreen = (RESTS[TALLEST]! - RESTS[rest]!) * screenHeight;
+  const footRoom = useFootRoom();
+
+  const list = useRef<ScrollView>(null);
+  const touched = useRef(false);
+  const reveal = useCallback(
+    (view: View) =>
+      view.measureInWindow((_left, top, _width, height) => {
+        const hidden = top + height + footRoom - screenHeight;
+        if (hidden > 0 && !touched.current) list.current?.scrollTo({ y: hidden });
+      }),
+    [footRoom, screenHeight],
+  );
 
   const handle = useCallback(
     () => (
@@ -54,10 +70,16 @@ export function StopsSheet({ screenHeight, children }: StopsSheetProps): ReactEl
       style={[styles.sheet, { backgroundColor: canvas[1], boxShadow: shadowOverMap }]}
     >
       <ScrollView
+        ref={list}
         tabIndex={0}
-        contentContainerStyle={[styles.content, { paddingBottom: useFootRoom() + belowScreen }]}
+        onScrollBeginDrag={() => (touched.current = true)}
+        style={ENDS_AT_SCREEN && { marginBottom: belowScreen }}
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: footRoom + (ENDS_AT_SCREEN ? 0 : belowScreen) },
+        ]}
       >
-        {children}
+        <Reveal value={reveal}>{children}</Reveal>
       </ScrollView>
     </BottomSheet>
   );
@@ -67,5 +89,5 @@ const styles = StyleSheet.create({
   sheet: { borderTopLeftRadius: corner.lead, borderTopRightRadius: corner.lead },
   handle: { alignItems: 'center' },
   grip: { width: 40, height: 5, borderRadius: corner.pill },
-  content: { gap: space.lg, paddingHorizontal: space.xl },
+  content: { gap: space.md, paddingHorizontal: space.xl },
 });

@@ -3,10 +3,9 @@ import type { Station } from '@rail/shared/calls/stations';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Choices } from '@/components/Choices';
-import { LoadFailure } from '@/components/LoadFailure';
+import { Awaited } from '@/components/LoadFailure';
 import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
-import { Waiting } from '@/components/Vacancy';
 import { Words } from '@/components/Words';
 import { useMyStations } from '@/features/stations/hooks/useMyStations';
 import type { Railway } from '@/services/railway';
@@ -15,18 +14,12 @@ import { LongGroup } from './LongGroup';
 
 function StationInsights({ id, name: station }: Pick<Station, 'id' | 'name'>): ReactElement {
   const { t } = useTranslation('passport', { keyPrefix: 'insights' });
-  const { reply, error, refresh } = useReply({
+  const { reply, error } = useReply({
     schema: insightsReply,
     url: `/v1/stations/${encodeURIComponent(id)}/insights`,
     lastsMs: 600_000,
   });
-  if (!reply) {
-    return error ? (
-      <LoadFailure title={t('failed')} error={error} onRetry={refresh} />
-    ) : (
-      <Waiting label={t('loading')} />
-    );
-  }
+  if (!reply) return <Awaited error={error} failed={t('failed')} loading={t('loading')} />;
   const { trains, tracks } = reply;
   const runsWithTrack = tracks.reduce((sum, { count }) => sum + count, 0);
   return (

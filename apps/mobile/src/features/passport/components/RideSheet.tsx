@@ -8,6 +8,7 @@ import { RowGroup } from '@/components/Panel';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { Words } from '@/components/Words';
+import { ownFirst } from '@/features/departures/model/commute';
 import { failureText } from '@/services/failure';
 import type { Railway } from '@/services/railway';
 import { startRide } from '../passportBook';
@@ -15,13 +16,20 @@ import { startRide } from '../passportBook';
 interface RideSheetProps {
   trip: TripReply;
   railway: Railway;
-  /** The rider's station, where it is known. */
+  /** The rider's stops, where they are known. */
   boardingSeq: number | undefined;
+  alightingSeq: number | undefined;
   onClose: () => void;
 }
 
 /** Asks for the two ends of a ride, and starts to track it. */
-export function RideSheet({ trip, railway, boardingSeq, onClose }: RideSheetProps): ReactElement {
+export function RideSheet({
+  trip,
+  railway,
+  boardingSeq,
+  alightingSeq,
+  onClose,
+}: RideSheetProps): ReactElement {
   const { t } = useTranslation('passport');
   const [fromSeq, setFromSeq] = useState(boardingSeq);
   const served = trip.stops.filter((stop) => !stop.skipped && stop.status !== 'Cancelled');
@@ -52,9 +60,10 @@ export function RideSheet({ trip, railway, boardingSeq, onClose }: RideSheetProp
       )}
       {starts.length > 0 && (
         <RowGroup title={t(from ? 'track.leaving' : 'track.boarded')}>
-          {(from ? after(from) : starts).map((stop) => (
+          {(from ? ownFirst(after(from), alightingSeq) : starts).map((stop) => (
             <Row
               key={stop.seq}
+              icon={from && stop.seq === alightingSeq ? 'flag' : undefined}
               title={railway.stationName(stop.stationId)}
               caption={clockText(stop.arrivesAt)}
               onPress={() => (from ? mutate(stop) : setFromSeq(stop.seq))}

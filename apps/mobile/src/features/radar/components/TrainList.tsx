@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { RowGroup } from '@/components/Panel';
 import { Touch } from '@/components/Touch';
-import { Words } from '@/components/Words';
-import { Badges } from '@/features/departures/components/Badges';
+import { TrainLines } from '@/features/departures/components/TrainLines';
 import { dotted, sentence, statusLabel } from '@/features/departures/model/labels';
 import { trainName } from '@/features/departures/model/trainWords';
 import { TrainDisc } from '@/features/maps/components/Marks';
@@ -27,13 +26,12 @@ function TrainRow({ blip, onOpen }: OpensTrains & { blip: Blip }): ReactElement 
       style={styles.row}
     >
       <TrainDisc {...blip.mark} />
-      <View style={styles.words}>
-        <Words preset="bodyStrong">{heading}</Words>
-        <Words preset="caption" soft>
-          {dotted(trainName(blip), position)}
-        </Words>
-        <Badges labels={[status]} />
-      </View>
+      <TrainLines
+        title={heading}
+        caption={dotted(trainName(blip), position)}
+        status={status}
+        track={null}
+      />
     </Touch>
   );
 }
@@ -53,6 +51,11 @@ export function TrainList({ sweep, onOpen }: OpensTrains & { sweep: Sweep }): Re
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.lg },
-  words: { flex: 1, gap: space.xs },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
 });

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LoadFailure } from '@/components/LoadFailure';
+import { Awaited } from '@/components/LoadFailure';
 import { Page } from '@/components/Page';
-import { Waiting } from '@/components/Vacancy';
 import { useRefresh } from '@/features/departures/hooks/useRefresh';
 import { openTrip } from '@/features/departures/openTrip';
 import { Gate } from '@/features/paywall/components/Gate';
-import { refreshInView } from '@/services/replies';
 import { useScreenReader } from '@/services/screenReader';
 import { RadarView } from '../components/RadarView';
 import { useRadar } from '../hooks/useRadar';
@@ -22,10 +20,8 @@ function Radar(): ReactElement {
     <Page title={t('radar.title')} actions={useRefresh().actions}>
       {sweep ? (
         <RadarView sweep={sweep} listFirst={listFirst} onOpen={open} />
-      ) : error ? (
-        <LoadFailure title={t('radar.failed')} error={error} onRetry={refreshInView} />
       ) : (
-        <Waiting label={t('radar.loading')} />
+        <Awaited error={error} failed={t('radar.failed')} loading={t('radar.loading')} />
       )}
     </Page>
   );

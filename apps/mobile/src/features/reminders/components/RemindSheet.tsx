@@ -9,6 +9,7 @@ import { RowGroup } from '@/components/Panel';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { Words } from '@/components/Words';
+import { ownFirst } from '@/features/departures/model/commute';
 import { failureText } from '@/services/failure';
 import { openSystemSettings } from '@/services/permission';
 import { usePreferences } from '@/services/preferences';
@@ -21,11 +22,18 @@ import { LeadChoices } from './LeadChoices';
 interface RemindSheetProps {
   trip: TripReply;
   railway: Railway;
+  /** The rider's destination, where it is known. */
+  alightingSeq: number | undefined;
   onClose: () => void;
 }
 
 /** Sets a reminder with one tap on a stop. A stop that cannot have one says why. */
-export function RemindSheet({ trip, railway, onClose }: RemindSheetProps): ReactElement {
+export function RemindSheet({
+  trip,
+  railway,
+  alightingSeq,
+  onClose,
+}: RemindSheetProps): ReactElement {
   const { t } = useTranslation('reminders');
   const [leadMin, setLeadMin] = useState(usePreferences.getState().reminderLeadMin);
   const nowMs = useServerNow(5000);
@@ -54,7 +62,10 @@ export function RemindSheet({ trip, railway, onClose }: RemindSheetProps): React
     );
   }
 
-  const stops = trip.stops.map((stop) => ({ stop, bar: barAt(trip, stop, leadMin, nowMs) }));
+  const stops = ownFirst(trip.stops, alightingSeq).map((stop) => ({
+    stop,
+    bar: barAt(trip, stop, leadMin, nowMs),
+  }));
   const rows = (barred: boolean): ReactElement[] =>
     stops
       .filter(({ bar }) => barred === (bar !== null))
@@ -65,6 +76,7 @@ export function RemindSheet({ trip, railway, onClose }: RemindSheetProps): React
           <Row
             key={stop.seq}
             title={stopName}
+            icon={stop.seq === alightingSeq ? 'flag' : undefined}
             caption={bar ? t(`barred.${bar}`) : t('offer', times)}
             disabled={barred}
             onPress={() => mutate({ trip, stop, stopName, leadMin })}

@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { GlyphButton } from '@/components/Button';
 import { RowGroup } from '@/components/Panel';
 import { Row } from '@/components/Row';
+import { UnreadLedger } from '@/components/UnreadLedger';
 import { Words } from '@/components/Words';
 import { openExactAlarmSettings } from '@/services/exactAlarms';
 import { failureText } from '@/services/failure';
 import { openSystemSettings } from '@/services/permission';
 import { scheduler } from '@/services/scheduler';
 import { dueText, type Reminder } from '../model/reminder';
-import { cancelReminder, useReminders } from '../reminderBook';
+import { cancelReminder, reminderLedger, useReminders } from '../reminderBook';
 
 function ReminderRow({ held }: { held: Reminder }): ReactElement {
   const { t } = useTranslation('reminders');
@@ -49,6 +50,8 @@ export function ReminderList({ tripId }: { tripId?: string }): ReactElement | nu
     queryFn: () => scheduler.permission({ ask: false }),
     enabled: waiting,
   });
+  if (reminderLedger.useUnread())
+    return <UnreadLedger ledger={reminderLedger} title={t('unread')} />;
   if (listed.length === 0) return null;
   return (
     <>

@@ -1,4 +1,4 @@
-import type { Station } from '@rail/shared/calls/stations';
+import type { Line, Station } from '@rail/shared/calls/stations';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +6,7 @@ import { GlyphButton } from '@/components/Button';
 import { Touch } from '@/components/Touch';
 import { Words } from '@/components/Words';
 import type { Railway } from '@/services/railway';
+import { useLineColor } from '@/theme/contrast';
 import { corner, space } from '@/theme/scales';
 
 interface StationRowProps {
@@ -14,6 +15,17 @@ interface StationRowProps {
   starred: boolean;
   onChoose: (stationId: string) => void;
   onStar: (stationId: string) => void;
+}
+
+function LineName({ name, color }: Line): ReactElement {
+  return (
+    <View style={styles.line}>
+      <View style={[styles.dot, { backgroundColor: useLineColor(color) }]} />
+      <Words preset="caption" soft>
+        {name}
+      </Words>
+    </View>
+  );
 }
 
 export const StationRow = memo(function StationRow({
@@ -35,12 +47,7 @@ export const StationRow = memo(function StationRow({
         <Words preset="bodyStrong">{name}</Words>
         <View style={styles.lines}>
           {lines.map((line) => (
-            <View key={line.id} style={styles.line}>
-              <View style={[styles.dot, { backgroundColor: line.color }]} />
-              <Words preset="caption" soft>
-                {line.name}
-              </Words>
-            </View>
+            <LineName key={line.id} {...line} />
           ))}
         </View>
       </Touch>

@@ -5,12 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { CardList } from '@/components/CardList';
 import { Field } from '@/components/Field';
-import { LoadFailure } from '@/components/LoadFailure';
+import { Awaited } from '@/components/LoadFailure';
 import { leavePage, Page } from '@/components/Page';
-import { Vacancy, Waiting } from '@/components/Vacancy';
+import { Vacancy } from '@/components/Vacancy';
 import { useRailway, type Railway } from '@/services/railway';
 import { space } from '@/theme/scales';
 import { StationRow } from '../components/StationRow';
+import { StorageNotice } from '../components/StorageNotice';
 import { chooseStation, toggleFavorite, useMyStations } from '../hooks/useMyStations';
 import type { End } from '../model/myStations';
 import { searchStations } from '../model/search';
@@ -45,6 +46,7 @@ function Picker({ end, railway }: { end: End; railway: Railway }): ReactElement 
           value={search}
           onChangeText={setSearch}
         />
+        <StorageNotice />
       </View>
       <CardList
         groups={[
@@ -83,17 +85,19 @@ function Picker({ end, railway }: { end: End; railway: Railway }): ReactElement 
 export function StationsScreen(): ReactElement {
   const { t } = useTranslation('stations');
   const end = useLocalSearchParams().end === 'to' ? 'to' : 'from';
-  const { railway, error, refresh } = useRailway();
+  const { railway, error } = useRailway();
   return (
     <Page fixed title={t(`title.${end}`)}>
-      {railway && <Picker end={end} railway={railway} />}
-      {!railway && error && <LoadFailure title={t('failed')} error={error} onRetry={refresh} />}
-      {!railway && !error && <Waiting label={t('loading')} />}
+      {railway ? (
+        <Picker end={end} railway={railway} />
+      ) : (
+        <Awaited error={error} failed={t('failed')} loading={t('loading')} />
+      )}
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: space.xl, paddingBottom: space.sm },
+  search: { gap: space.sm, paddingHorizontal: space.xl, paddingBottom: space.sm },
   clear: { marginTop: space.sm },
 });
