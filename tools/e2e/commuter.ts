@@ -14,18 +14,3 @@ export async function choose(page, end, station) {
 export function rowOf(page, { tripNumber }) {
   return page.getByRole('button', { name: new RegExp(`, Train ${tripNumber}\\b`) });
 }
-
-/** The text that runs past the side of the screen, or is cut short. */
-export function cutOffText(page) {
-  return page
-    .locator('[role=main] [dir=auto]:visible')
-    .evaluateAll((texts) =>
-      texts
-        .filter(
-          (text) =>
-            text.getBoundingClientRect().right > innerWidth ||
-            text.scrollWidth > text.clientWidth + 1,
-        )
-        .map((text) => text.textContent),
-    );
-}

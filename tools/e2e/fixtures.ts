@@ -25,14 +25,18 @@ export async function doubleTextSize(page) {
   await devtools.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
 }
 
-/** Checks the screen with axe and for 44-point targets, and keeps a picture in `.cache/screens`. */
+/** Checks the screen with axe, for 44-point targets and for text cut off at the side. Keeps a picture in `.cache/screens`. */
 export async function inspect(page, name) {
   await page.evaluate(() => document.fonts.ready);
   await page.screenshot({
     path: join(__dirname, `../../.cache/screens/${name}.png`),
     animations: 'disabled',
   });
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // Every rule runs. These settings only skip a second tab, and the details of what passed.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
   const faults = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
   expect(faults).toEqual([]);
 
@@ -47,4 +51,17 @@ export async function inspect(page, name) {
         .map((target) => target.outerHTML.slice(0, 200)),
     );
   expect(small).toEqual([]);
+
+  const cutOff = await page.locator('[dir=auto]:visible').evaluateAll((texts) =>
+    texts
+      // A map and a strip of chips may run past the side: they are there to be moved.
+      .filter((text) => !text.closest('[aria-hidden=true], [data-testid=strip]'))
+      .filter(
+        (text) =>
+          text.getBoundingClientRect().right > innerWidth ||
+          text.scrollWidth > text.clientWidth + 1,
+      )
+      .map((text) => text.textContent),
+  );
+  expect(cutOff).toEqual([]);
 }

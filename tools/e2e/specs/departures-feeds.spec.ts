@@ -138,6 +138,19 @@ test('Field case 30: a phone in another zone, with a wrong clock, shows the stat
   await expect(page.getByRole('listitem', { name: /^Ahorn, scheduled at 23:37/ })).toBeVisible();
 });
 
+test('a timetable that has run out says so, and not that there are no trains', async ({
+  page,
+  serve,
+}) => {
+  await openBoard(page, 'Ahorn', await serve(nightLine('2027-01-12T09:00:00+01:00')));
+  await expect(page.getByRole('heading', { name: 'The timetable has run out' })).toBeVisible();
+  await expect(page.getByText(/^Its last day is 7 January 2027/)).toBeVisible();
+  await inspect(page, 'timetable-ended');
+  await page.getByRole('button', { name: 'Timetable' }).click();
+  await expect(page.getByRole('radio', { name: 'Today' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'The timetable has run out' })).toBeVisible();
+});
+
 test('Field case 20: an alert is plain text, and a long one scrolls', async ({ page, serve }) => {
   const text = (html) => ({ translation: [{ text: html }] });
   const alert = {

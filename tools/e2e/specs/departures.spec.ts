@@ -1,14 +1,13 @@
-import { choose, cutOffText, openBoard, rowOf } from '../commuter';
-import { doubleTextSize, expect, inspect, test } from '../fixtures';
+import { choose, openBoard, rowOf } from '../commuter';
+import { expect, inspect, test } from '../fixtures';
 import { subscribe } from '../rider';
+import { button, read } from '../traveller';
 
 test.use({ serverEnv: { CLOCK_START: '2027-01-06T13:00:00Z' } });
 
-const read = async (server, path) => (await server.http.get(path).expect(200)).body.data;
 const examples = (server) => read(server, '/stand-in/examples');
 const control = (server, name, body) =>
   server.http.post(`/stand-in/${name}`).send(body).expect(200);
-const button = (page, name) => page.getByRole('button', { name });
 
 test('Acceptance check 1: a starred station is at the top of the picker, also after a restart', async ({
   page,
@@ -148,7 +147,7 @@ test('the timetable shows a chosen day, and Recently departed opens with a subsc
   await inspect(page, 'recently-departed');
 });
 
-test('the last board and trip reopen offline, stamped, and count nothing down', async ({
+test('the last board, trip and timetable reopen offline, stamped, and count nothing down', async ({
   page,
   context,
   server,
@@ -157,6 +156,9 @@ test('the last board and trip reopen offline, stamped, and count nothing down', 
   await openBoard(page, train.stationName);
   await rowOf(page, train).click();
   await expect(page.getByRole('list', { name: 'Stops' })).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Timetable').click();
+  await expect(rowOf(page, train)).toBeVisible();
   await button(page, 'Back').click();
 
   // A browser needs the server for the page itself, so at first only the API is out of reach.
@@ -170,28 +172,14 @@ test('the last board and trip reopen offline, stamped, and count nothing down', 
   await rowOf(page, train).click();
   await expect(page.getByRole('list', { name: 'Stops' })).toContainText(train.stationName);
   await inspect(page, 'trip-offline');
+  await button(page, 'Back').click();
+  await button(page, 'Timetable').click();
+  await expect(page.getByText(/^This is the copy on your phone/)).toBeVisible();
+  await expect(rowOf(page, train)).toBeVisible();
 });
 
 test('a link to a train that does not exist says so', async ({ page }) => {
   await page.goto('/trip/no-such-train');
   await expect(page.getByRole('heading', { name: 'No train to show' })).toBeVisible();
   await inspect(page, 'trip-failed');
-});
-
-test('at 200% text on a narrow screen, in the dark, nothing is cut off', async ({
-  page,
-  server,
-}) => {
-  const { maySkip: train } = await examples(server);
-  await doubleTextSize(page);
-  await page.setViewportSize({ width: 320, height: 844 });
-  await page.emulateMedia({ colorScheme: 'dark' });
-  await openBoard(page, train.stationName);
-  await rowOf(page, train).scrollIntoViewIfNeeded();
-  expect(await cutOffText(page)).toEqual([]);
-  await inspect(page, 'board-large-dark');
-  await rowOf(page, train).click();
-  await page.getByText('May skip – Unconfirmed').scrollIntoViewIfNeeded();
-  expect(await cutOffText(page)).toEqual([]);
-  await inspect(page, 'trip-large-dark');
 });

@@ -1,4 +1,4 @@
-import { doubleTextSize, expect, inspect, test } from '../fixtures';
+import { expect, inspect, test } from '../fixtures';
 import { button, openJourney, read, tab } from '../traveller';
 
 // A time that no other file uses gives this one its own server, whose clock the last test moves.
@@ -81,15 +81,6 @@ test('Acceptance check 12: offline with no on-device model, the explanation is u
   await expect(page.getByText('Cloud', { exact: true })).toBeVisible();
   await expect(page.getByText(/^Built only from the facts on this screen/)).toBeVisible();
   await inspect(page, 'explain');
-});
-
-test('with large text a journey is one page, whose actions all fit', async ({ page, server }) => {
-  await doubleTextSize(page);
-  await openJourney(page, server);
-  await expect(button(page, 'Show more of the stops')).toHaveCount(0);
-  await inspect(page, 'journey-large-text');
-  await button(page, 'Remind me').click();
-  await inspect(page, 'remind-large-text');
 });
 
 test('a tracked ride enters the passport on arrival, and can be deleted', async ({

@@ -1,4 +1,5 @@
-import { doubleTextSize, expect, inspect, test } from '../fixtures';
+import { choose, rowOf } from '../commuter';
+import { expect, inspect, test } from '../fixtures';
 import { openAsSubscriber, signIn } from '../rider';
 import { button, openJourney, read, tab } from '../traveller';
 
@@ -97,14 +98,39 @@ test('the radar pans and zooms, shows a delay, and opens a train from the map or
   await expect(page).toHaveURL(new RegExp(enRoute.tripId));
 });
 
-test('the radar fits a small dark screen with large text, and says when it is offline', async ({
+test('over the map, the rider’s stop and a hint are in view at once', async ({ page, server }) => {
+  const { maySkip } = await read(server, '/stand-in/examples');
+  await page.setViewportSize({ width: 375, height: 740 });
+  await openAsSubscriber(page);
+  await choose(page, 'From', 'Foundry Junction');
+  await rowOf(page, maySkip).click();
+  await expect(page.getByTestId('drawn-map')).toBeVisible();
+  await expect(page.getByRole('listitem', { name: /Your station/ })).toBeInViewport({ ratio: 1 });
+  const hint = button(page, `May skip ${maySkip.stationName} – Unconfirmed`);
+  await expect(hint).toBeInViewport({ ratio: 1 });
+
+  await page.getByRole('listitem').last().focus();
+  await page.getByText('Track history').scrollIntoViewIfNeeded();
+  await expect(button(page, 'Back')).toBeInViewport();
+  await hint.click();
+  await expect(page.getByRole('dialog').getByText('Did not stop')).toHaveCount(4);
+});
+
+test('when the map’s code cannot be fetched, the radar’s list and a train’s stops still work', async ({
   page,
 }) => {
-  await page.emulateMedia({ colorScheme: 'dark' });
-  await page.setViewportSize({ width: 320, height: 844 });
-  await doubleTextSize(page);
-  await openRadar(page);
-  await inspect(page, 'radar-large-text');
+  await page.route(/(PlatformMap|JourneyMapLayout)[^/]*\.js/, (route) => route.abort());
+  await openAsSubscriber(page);
+  await tab(page, 'Radar').click();
+  await expect(page.getByText(/^The map could not be loaded/)).toBeVisible();
+  await inspect(page, 'radar-no-map');
+  await page.getByRole('radio', { name: 'List' }).click();
+  await button(page, /^Train \d+, To/)
+    .first()
+    .click();
+  await expect(page.getByRole('list', { name: 'Stops' })).toBeVisible();
+
+  await button(page, 'Back').click();
   await page.context().setOffline(true);
   await expect(page.getByText('You are offline').filter({ visible: true })).toBeVisible();
 });

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCramped } from '@/theme/presets';
 import { useRoles } from '@/theme/roles';
 import { COLUMN_WIDTH, corner, space } from '@/theme/scales';
 import { GlyphButton } from './Button';
@@ -30,7 +31,12 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={[styles.sheet, { backgroundColor: card }]} onAccessibilityEscape={onClose}>
           <View style={styles.top}>
-            <Words preset="heading" role="heading" aria-level={1} style={styles.title}>
+            <Words
+              preset={useCramped() ? 'bodyStrong' : 'heading'}
+              role="heading"
+              aria-level={1}
+              style={styles.title}
+            >
               {title}
             </Words>
             <GlyphButton icon="close" label={t('close')} onPress={onClose} />

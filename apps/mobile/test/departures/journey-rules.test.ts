@@ -1,6 +1,6 @@
 import { entryWords } from '@/features/journey/model/entryWords';
 import { journeyOf, whereaboutsOf } from '@/features/journey/model/journey';
-import { call, LIVE } from './samples';
+import { at, call, LIVE } from './samples';
 
 /** A train over one-letter stations, of which it has passed the first few. */
 function tripOver(stations, passed, { hints = [], status = 'OnTime', ...facts } = {}) {
@@ -9,6 +9,7 @@ function tripOver(stations, passed, { hints = [], status = 'OnTime', ...facts } 
       stationId,
       seq: index + 1,
       due: index * 10,
+      arrivesAt: at(index * 10),
       passed: index < passed,
       official: true,
       pickUp: true,
@@ -66,4 +67,22 @@ test('where the train is says on whose word, and a kept trip has no position and
   expect(where(tripOver('ABC', 0, { cancelled: true, status: 'Cancelled' }))).toBe('cancelled');
   const boarding = tripOver('ABC', 0, { announcement: 'Boarding', status: 'Boarding' });
   expect(journeyOf(boarding, {}, kept).trip).toMatchObject({ status: 'OnTime', position: null });
+});
+
+test('a hint about the rider’s own station leads the card, however far down the line it is', () => {
+  const hints = [...'BC'].map((stationId, index) => ({
+    kind: 'MaySkip',
+    seq: index + 2,
+    stationId,
+  }));
+  const journey = journeyOf(tripOver('ABCD', 0, { hints }), { stationId: 'A', toId: 'C' }, LIVE);
+  expect(journey.hints.map(({ stationId }) => stationId)).toEqual(['C', 'B']);
+});
+
+test('the destination’s row gives the arrival when the train waits there', () => {
+  const journey = journeyOf(tripOver('ABC', 0), { stationId: 'A', toId: 'B' }, LIVE);
+  journey.alighting.arrivesAt = at(7);
+  expect(entryWords(journey.entries[1], journey, 'Birch').caption).toBe(
+    'Your destination · Arrives 08:07',
+  );
 });

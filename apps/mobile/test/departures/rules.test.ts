@@ -1,5 +1,10 @@
 import fc from 'fast-check';
-import { arrangeBoard, canBeTaken, passedOver } from '@/features/departures/model/board';
+import {
+  alertsOnRoute,
+  arrangeBoard,
+  canBeTaken,
+  passedOver,
+} from '@/features/departures/model/board';
 import { byHour } from '@/features/departures/model/hours';
 import { statusLabel } from '@/features/departures/model/labels';
 import { aged, expectedAt, minutesUntil, standingOf } from '@/features/departures/model/standing';
@@ -133,4 +138,17 @@ test('the timetable is grouped by the hour on the station clock', () => {
     ['08:00', 2],
     ['09:00', 1],
   ]);
+});
+
+test('with a destination, only an alert about lines that do not go there is left out', () => {
+  const [hub, halt, apart] = ['RG', 'R', 'B'].map((id) => ({ id, lineIds: [...id] }));
+  const alerts = [
+    { id: 'everywhere', lineIds: [], stationIds: [] },
+    { id: 'own line', lineIds: ['R'], stationIds: [] },
+    { id: 'own station', lineIds: ['G'], stationIds: ['RG'] },
+    { id: 'other line', lineIds: ['G'], stationIds: [] },
+  ];
+  expect(alertsOnRoute(alerts, hub, halt)).toEqual(alerts.slice(0, 3));
+  expect(alertsOnRoute(alerts, hub, apart)).toEqual(alerts);
+  expect(alertsOnRoute(alerts, hub)).toEqual(alerts);
 });

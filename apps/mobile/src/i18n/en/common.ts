@@ -4,6 +4,7 @@ export const common = {
   cancel: 'Cancel',
   done: 'Done',
   tryAgain: 'Try again',
+  locked: '{{label}}, needs a subscription',
   tabs: {
     label: 'Sections',
     index: 'Departures',

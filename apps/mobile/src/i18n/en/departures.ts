@@ -40,7 +40,7 @@ export const departures = {
     updated: 'Updated {{time}}',
     offline: 'You are offline',
     unreachable: 'Could not refresh',
-    kept: 'This is the last that was known. Times and tracks may have changed.',
+    kept: 'Times and tracks may have changed.',
     delayed: 'Live data is delayed. Times and tracks may have changed.',
     timetable: 'Timetable only. There is no live data, so delays and cancellations do not show.',
   },
@@ -108,7 +108,6 @@ export const departures = {
   },
   departed: {
     title: 'Recently departed',
-    locked: 'Recently departed, needs a subscription',
     from: 'From {{station}}, in the last 60 minutes',
     fromKept: 'From {{station}}, as last known',
     none: 'No recent trains',

@@ -17,7 +17,6 @@ export const journey = {
     finished: 'This run is over',
     cancelled: 'The operator has cancelled this train',
   },
-  locked: 'Needs a subscription',
   stops: 'Stops',
   earlier_one: 'Show {{count}} earlier stop',
   earlier_other: 'Show {{count}} earlier stops',

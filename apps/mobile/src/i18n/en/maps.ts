@@ -4,7 +4,7 @@ export const maps = {
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   fit: 'Fit the map to the route',
-  failed: 'The map could not be loaded.',
+  failed: 'The map could not be loaded. Reload the page to try again.',
   delay: '+{{count}} min',
   reported: 'Reported position',
   estimated: 'Estimated position',

@@ -28,6 +28,7 @@ export function DayPicker({ today, last, ...choice }: DayPickerProps): ReactElem
   return (
     <ScrollView
       horizontal
+      testID="strip"
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
       contentContainerStyle={styles.days}

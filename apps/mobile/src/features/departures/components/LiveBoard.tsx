@@ -8,23 +8,19 @@ import { chooseStation } from '@/features/stations/hooks/useMyStations';
 import { serverNow } from '@/services/serverClock';
 import { useLiveBoard } from '../hooks/useLiveBoard';
 import { alertsOnRoute, passedOver } from '../model/board';
-import { dateText } from '../model/times';
 import { AlertBanner } from './AlertBanner';
 import type { Route } from './CommuteGate';
 import { FreshnessLine } from './FreshnessLine';
 import { NextTrainCard } from './NextTrainCard';
 import { PossibleStops } from './PossibleStops';
 import { Shortcuts } from './Shortcuts';
+import { TimetableEnded } from './TimetableEnded';
 import { TrainGroup } from './TrainGroup';
 
 function NoTrains({ railway, from, to }: Route): ReactElement {
   const { t } = useTranslation('departures');
   const { timetableEnds } = railway.operator;
-  // An empty board then says nothing about the trains themselves.
-  if (Date.parse(timetableEnds) < serverNow()) {
-    const text = t('board.endedText', { date: dateText(timetableEnds, 'd MMMM y') });
-    return <Vacancy icon="calendar" tone="warning" title={t('board.ended')} text={text} />;
-  }
+  if (Date.parse(timetableEnds) < serverNow()) return <TimetableEnded lastDay={timetableEnds} />;
   if (!to) {
     const text = t('board.noTrainsText', { from: from.name });
     return <Vacancy icon="moon" title={t('board.noTrains')} text={text} />;

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useBoard } from '@/services/boards';
 import type { Fetched } from '@/services/replies';
 import { arrangeBoard, type Board } from '../model/board';
-import { preloadTrip } from '../preloadTrip';
+import { preloadScreens } from '../preloadScreens';
 import { useStanding, type Moment } from './useStanding';
 import { useTrackAnnouncements } from './useTrackAnnouncements';
 
@@ -18,7 +18,7 @@ export function useLiveBoard(fromId: string, toId: string | undefined): LiveBoar
   const { reply } = fetched;
   const shown = reply !== undefined;
   useEffect(() => {
-    if (shown) preloadTrip();
+    if (shown) preloadScreens();
   }, [shown]);
   useTrackAnnouncements(reply?.departures ?? []);
   return { ...fetched, moment, board: reply && arrangeBoard(reply, moment, moment.nowMs) };

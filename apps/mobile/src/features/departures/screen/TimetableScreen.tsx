@@ -14,6 +14,7 @@ import { space } from '@/theme/scales';
 import { CommuteGate, type Route } from '../components/CommuteGate';
 import { DayPicker } from '../components/DayPicker';
 import { DemoNote } from '../components/FreshnessLine';
+import { TimetableEnded } from '../components/TimetableEnded';
 import { TrainRow } from '../components/TrainRow';
 import { useTimetableDay } from '../hooks/useTimetableDay';
 import { byHour } from '../model/hours';
@@ -30,6 +31,7 @@ function DayTrains({ railway, from, to, day, stale }: DayTrainsProps): ReactElem
   const { t } = useTranslation('departures');
   const [sinceMs, setSinceMs] = useState(serverNow);
   const trains = day.departures.filter(({ scheduledAt }) => Date.parse(scheduledAt) >= sinceMs);
+  const { timetableEnds } = railway.operator;
   const earlier = day.departures.length - trains.length;
   return (
     <CardList
@@ -62,9 +64,12 @@ function DayTrains({ railway, from, to, day, stale }: DayTrainsProps): ReactElem
               style={styles.earlier}
             />
           )}
-          {day.departures.length === 0 && (
-            <Vacancy icon="calendar" title={t('timetable.none')} text={t('timetable.noneText')} />
-          )}
+          {day.departures.length === 0 &&
+            (day.date > timetableEnds ? (
+              <TimetableEnded lastDay={timetableEnds} />
+            ) : (
+              <Vacancy icon="calendar" title={t('timetable.none')} text={t('timetable.noneText')} />
+            ))}
         </View>
       }
     >

@@ -1,17 +1,31 @@
 import type { TripReply } from '@rail/shared/calls/trips';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import type { GlyphName } from '@/components/Glyph';
+import { Tile, Tiles } from '@/components/Tiles';
 import { ExplainSheet } from '@/features/explain/components/ExplainSheet';
 import { factsOf } from '@/features/explain/model/facts';
 import { RideSheet } from '@/features/passport/components/RideSheet';
 import { RidingRow } from '@/features/passport/components/RidingRow';
 import { useRiding } from '@/features/passport/passportBook';
+import { openPaywall, useUnlocked } from '@/features/paywall/hooks/useUnlocked';
 import { ReminderList } from '@/features/reminders/components/ReminderList';
 import { RemindSheet } from '@/features/reminders/components/RemindSheet';
 import type { Railway } from '@/services/railway';
-import { space } from '@/theme/scales';
-import { ActionTile, type Action } from './ActionTile';
+
+type Action = 'reminders' | 'explain' | 'passport';
+
+interface ActionTileProps {
+  action: Action;
+  icon: GlyphName;
+  label: string;
+  onOpen: (action: Action) => void;
+}
+
+function ActionTile({ action, onOpen, ...look }: ActionTileProps): ReactElement {
+  const locked = !useUnlocked(action);
+  return <Tile {...look} locked={locked} onPress={() => (locked ? openPaywall : onOpen)(action)} />;
+}
 
 interface JourneyActionsProps {
   trip: TripReply;
@@ -38,7 +52,7 @@ export function JourneyActions({
   const sheet = { trip, railway, alightingSeq, onClose: () => setOpen(undefined) };
   return (
     <>
-      <View style={styles.buttons}>
+      <Tiles>
         <ActionTile
           action="reminders"
           icon="notifications-outline"
@@ -59,7 +73,7 @@ export function JourneyActions({
             onOpen={setOpen}
           />
         )}
-      </View>
+      </Tiles>
       {aboard && <RidingRow riding={riding} railway={railway} />}
       <ReminderList tripId={trip.tripId} />
       {open === 'reminders' && <RemindSheet {...sheet} />}
@@ -73,7 +87,3 @@ export function JourneyActions({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-});

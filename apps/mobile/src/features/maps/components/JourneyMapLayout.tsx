@@ -16,8 +16,11 @@ import { MapKey } from './MapKey';
 import { RailMap } from './RailMap';
 import { RESTS, StopsSheet } from './StopsSheet';
 
-/** On a lower screen, the card and the sheet would leave nothing of the map between them. */
-const LEAST_HEIGHT = 700;
+/** On a smaller screen, the card and the sheet would leave nothing of the map between them. */
+const LEAST = { width: 360, height: 740 };
+
+/** Under a tall card the route keeps this height and is partly covered, so as not to shrink to a dot. */
+const LEAST_MAP_HEIGHT = 140;
 
 interface JourneyMapLayoutProps {
   trip: TripReply;
@@ -30,7 +33,7 @@ interface JourneyMapLayoutProps {
 
 /**
  * A subscriber's departure detail: map behind, status above, stops in a sheet. With a screen reader,
- * large text or a low screen it is one scrolling page, with the map as a card.
+ * large text or a small screen it is one scrolling page, with the map as a card.
  */
 export default function JourneyMapLayout({
   trip,
@@ -42,10 +45,11 @@ export default function JourneyMapLayout({
   const { t } = useTranslation(['maps', 'common']);
   const { card, canvas } = useRoles();
   const { top } = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const [headHeight, setHeadHeight] = useState(0);
   const scene = useJourneyScene(trip);
-  const plain = [useScreenReader(), useCramped(), height < LEAST_HEIGHT].some(Boolean);
+  const small = width < LEAST.width || height < LEAST.height;
+  const plain = [useScreenReader(), useCramped(), small].some(Boolean);
   const [train] = scene.trains;
   const key = train ? (
     <MapKey {...train} />
@@ -73,7 +77,7 @@ export default function JourneyMapLayout({
         <RailMap
           {...scene}
           label={t('journeyMap')}
-          coveredAbove={headHeight}
+          coveredAbove={Math.min(headHeight, height - sheetHeight - LEAST_MAP_HEIGHT)}
           coveredBelow={sheetHeight}
           style={StyleSheet.absoluteFill}
         />

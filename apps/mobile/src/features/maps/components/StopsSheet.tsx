@@ -6,7 +6,7 @@ import { useFootRoom } from '@/components/Page';
 import { Reveal } from '@/components/Reveal';
 import { Touch } from '@/components/Touch';
 import { useRoles } from '@/theme/roles';
-import { corner, space } from '@/theme/scales';
+import { corner, space, TOUCH_SIZE } from '@/theme/scales';
 
 /** The shares of the screen's height at which the sheet rests. */
 export const RESTS = [0.38, 0.6, 0.88] as const;
@@ -31,13 +31,15 @@ export function StopsSheet({ screenHeight, children }: StopsSheetProps): ReactEl
 
   const list = useRef<ScrollView>(null);
   const touched = useRef(false);
+  const content = useRef<View>(null);
+  const room = RESTS[0] * screenHeight - TOUCH_SIZE - footRoom;
   const reveal = useCallback(
     (view: View) =>
-      view.measureInWindow((_left, top, _width, height) => {
-        const hidden = top + height + footRoom - screenHeight;
+      view.measureLayout(content.current!, (_left, top, _width, height) => {
+        const hidden = top + height - room;
         if (hidden > 0 && !touched.current) list.current?.scrollTo({ y: hidden });
       }),
-    [footRoom, screenHeight],
+    [room],
   );
 
   const handle = useCallback(
@@ -74,12 +76,11 @@ export function StopsSheet({ screenHeight, children }: StopsSheetProps): ReactEl
         tabIndex={0}
         onScrollBeginDrag={() => (touched.current = true)}
         style={ENDS_AT_SCREEN && { marginBottom: belowScreen }}
-        contentContainerStyle={[
-          styles.content,
-          { paddingBottom: footRoom + (ENDS_AT_SCREEN ? 0 : belowScreen) },
-        ]}
+        contentContainerStyle={{ paddingBottom: footRoom + (ENDS_AT_SCREEN ? 0 : belowScreen) }}
       >
-        <Reveal value={reveal}>{children}</Reveal>
+        <View ref={content} collapsable={false} style={styles.content}>
+          <Reveal value={reveal}>{children}</Reveal>
+        </View>
       </ScrollView>
     </BottomSheet>
   );

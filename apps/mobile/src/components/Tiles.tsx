@@ -1,39 +1,35 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Glyph, type GlyphName } from '@/components/Glyph';
-import { Touch } from '@/components/Touch';
-import { Words } from '@/components/Words';
-import { openPaywall, useUnlocked } from '@/features/paywall/hooks/useUnlocked';
 import { useRoles } from '@/theme/roles';
 import { corner, space } from '@/theme/scales';
+import { Glyph, type GlyphName } from './Glyph';
+import { Touch } from './Touch';
+import { Words } from './Words';
 
-export type Action = 'reminders' | 'explain' | 'passport';
-
-interface ActionTileProps {
-  action: Action;
+interface TileProps {
   icon: GlyphName;
   label: string;
-  onOpen: (action: Action) => void;
+  /** It needs the subscription, which the rider has not. */
+  locked?: boolean;
+  onPress: () => void;
 }
 
-/** An icon over its label, so that three fit on one line. A locked one leads to the paywall. */
-export function ActionTile({ action, icon, label, onOpen }: ActionTileProps): ReactElement {
-  const { t } = useTranslation('journey');
+/** An icon over its label, so that three fit side by side on the narrowest phone. */
+export function Tile({ icon, label, locked, onPress }: TileProps): ReactElement {
+  const { t } = useTranslation();
   const { ink, fill } = useRoles().tones.accent;
-  const unlocked = useUnlocked(action);
   return (
     <Touch
-      aria-label={label}
-      accessibilityHint={unlocked ? undefined : t('locked')}
-      onPress={() => (unlocked ? onOpen : openPaywall)(action)}
+      aria-label={locked ? t('locked', { label }) : label}
+      onPress={onPress}
       style={[styles.tile, { backgroundColor: fill }]}
     >
       <Glyph name={icon} size={20} color={ink} />
       <Words preset="small" color={ink} centered>
         {label}
       </Words>
-      {!unlocked && (
+      {locked && (
         <View style={styles.lock}>
           <Glyph name="lock-closed" size={12} color={ink} />
         </View>
@@ -42,7 +38,12 @@ export function ActionTile({ action, icon, label, onOpen }: ActionTileProps): Re
   );
 }
 
+export function Tiles({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.tiles}>{children}</View>;
+}
+
 const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   tile: {
     flexGrow: 1,
     alignItems: 'center',

@@ -1,2 +1,2 @@
 /** A phone has every screen in its bundle. */
-export function preloadTrip(): void {}
+export function preloadScreens(): void {}

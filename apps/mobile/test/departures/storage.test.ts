@@ -1,0 +1,104 @@
+import { storage } from '../hardware';
+import { openApp, setOnline } from '../phone';
+import { subscribe } from '../rider';
+import { remember, withStandIn } from './commuter';
+import stored from './storage-v1.json';
+
+const railway = withStandIn();
+
+/** Has one of the storage's calls fail for one key, until the returned function is called. */
+function breakStorage(method, key) {
+  const disk = storage();
+  disk[method] = (...call) => {
+    if (call[0] === key) throw new Error('I/O error');
+    return Map.prototype[method].apply(disk, call);
+  };
+  return () => delete disk[method];
+}
+
+/** Opens the app offline, on a phone that holds the fixture, when the server's clock says `time`. */
+function openStoredAt(time, location) {
+  for (const [key, text] of Object.entries(stored)) storage().set(key, text);
+  const atLeast = Date.parse(time);
+  storage().set('server-clock', JSON.stringify({ offsetMs: atLeast - Date.now(), atLeast }));
+  setOnline(false);
+  return openApp(railway.url, location);
+}
+
+test('every screen opens offline from what version 1 stored', async () => {
+  const { screen, tap } = openStoredAt('2027-01-06T08:01:00-05:00');
+  await subscribe();
+  const visit = async (opener, expected) => {
+    await tap(opener);
+    await screen.findAllByText(expected);
+    await tap('Back');
+  };
+  await visit(/^Next train, as last known, 08:04 to Port Calloway/, /^Your station/);
+  await visit('From: Larkhaven Union', 'Favorites');
+  await visit('Timetable', '23:15');
+  await visit('Recently departed', '07:48');
+  await visit('Alerts', /^Orchard Line: track work/);
+  await tap('Passport', 'tab');
+  await screen.findByText('Riding to Canal Street');
+  await tap('Settings', 'tab');
+  await screen.findByText('Withdrawn. This train is cancelled.');
+  await screen.findByText(/^Not allowed\. Maps work without your dot/);
+});
+
+test('yesterday’s kept timetable is not shown as today’s', async () => {
+  const { screen } = openStoredAt('2027-01-07T06:00:00-05:00', '/timetable');
+  await screen.findByRole('radio', { name: 'Today', checked: true });
+  await screen.findByText(/The server could not be reached/);
+  expect(screen.queryByText(/23:15|earlier train/)).toBeNull();
+  expect(screen.queryByRole('radio', { name: 'Fri 8 Jan' })).toBeNull();
+});
+
+test('a favorite that cannot be saved is said aloud, still shows, and is saved on another try', async () => {
+  const mend = breakStorage('set', 'my-stations');
+  const { screen, tap, waitFor } = openApp(railway.url, '/stations');
+  await tap('Add Canal Street to favorites');
+  await screen.findByText('Your stations were not saved');
+  expect(screen.getByRole('button', { name: 'Remove Canal Street from favorites' })).toBeTruthy();
+  const { announceForAccessibilityWithOptions: said } = require('react-native').AccessibilityInfo;
+  await waitFor(() => expect(said.mock.lastCall[0]).toMatch(/^Your stations were not saved\. /));
+
+  mend();
+  await tap('Try again');
+  await waitFor(() => expect(screen.queryByText('Your stations were not saved')).toBeNull());
+  expect(storage().get('my-stations')).toContain('canal-street');
+});
+
+test('stations that could not be read are not written over', async () => {
+  remember('canal-street');
+  const mend = breakStorage('get', 'my-stations');
+  const { screen, tap } = openApp(railway.url);
+  await screen.findByText('Your saved stations could not be read');
+  await tap('Find a station');
+  await tap(/^Bellwether/);
+  await screen.findByRole('button', { name: 'From: Bellwether' });
+  mend();
+  await tap('Try again');
+  await screen.findByRole('button', { name: 'From: Canal Street' });
+});
+
+test('an unreadable passport says so, and is written over only at the rider’s word', async () => {
+  storage().set('passport', '[{"state":"comple');
+  const { screen, tap } = openApp(railway.url, '/passport');
+  await tap('Subscribe');
+  await screen.findByText('Your rides could not be read');
+  expect(screen.queryByText('No rides yet')).toBeNull();
+  const { addRides } = require('@/features/passport/passportBook');
+  await expect(addRides([{ id: 'new' }])).rejects.toThrow();
+  expect(storage().get('passport')).toBe('[{"state":"comple');
+
+  await tap('Start afresh');
+  await tap('Delete and start afresh');
+  await screen.findByText('No rides yet');
+});
+
+test('an entry that this version cannot read outlasts a change to the others', async () => {
+  storage().set('ledger', '[1,"later format"]');
+  const ledger = require('@/services/ledger').openLedger('ledger', require('zod').z.number());
+  await ledger.change((entries) => [...entries, 2]);
+  expect(storage().get('ledger')).toBe('[1,2,"later format"]');
+});
