@@ -26,11 +26,12 @@ export async function until(check, patienceMs = 40_000) {
 
 /**
  * Starts a built server as its own process on a loopback port. It is the stand-in, or the real
- * backend when `env.OPERATOR` is set. `exited` gives its exit code.
+ * backend when `env.OPERATOR` is set. `wrapper` is a command that runs it, and `exited` gives its code.
  */
-export function spawnServer(env = {}, program = built(env)) {
+export function spawnServer(env = {}, program = built(env), wrapper = []) {
   const scratch = mkdtempSync(join(tmpdir(), 'rail-server-'));
-  const child = spawn(process.execPath, [program], {
+  const [command, ...args] = [...wrapper, process.execPath, program];
+  const child = spawn(command, args, {
     env: { PATH: process.env.PATH, PORT: '0', DATA_DIR: scratch, ...env },
   });
   const exited = once(child, 'close').then(([code]) => {
@@ -54,8 +55,8 @@ export function spawnServer(env = {}, program = built(env)) {
 }
 
 /** Starts a server as `spawnServer` does, and waits until it is ready. */
-export async function launchServer(env, program) {
-  const { listening, exited, ...server } = spawnServer(env, program);
+export async function launchServer(env, program, wrapper) {
+  const { listening, exited, ...server } = spawnServer(env, program, wrapper);
   const failure = (what) => new Error(`The server ${what}:\n${server.logLines.join('\n')}`);
   const url = await Promise.race([listening, exited.then(() => Promise.reject(failure('exited')))]);
   const http = supertest(url);

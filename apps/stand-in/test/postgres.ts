@@ -28,31 +28,32 @@ async function freePort() {
   return port;
 }
 
-/** Starts an empty PostgreSQL of the test's own on a loopback port. */
-export async function startPostgres() {
+/** Starts an empty PostgreSQL of the test's own on a loopback port, and on `disk` if given. */
+export async function startPostgres(disk) {
   const cwd = mkdtempSync(join(tmpdir(), 'rail-postgres-'));
   chmodSync(cwd, 0o777);
   // PostgreSQL refuses to run as root.
   const asUser = process.getuid() === 0 ? ['runuser', '-u', 'postgres', '--'] : [];
   const run = (program, ...args) => {
-    const [command, ...rest] = [...asUser, join(BIN, program), ...args];
+    const [command, ...rest] = [...(disk?.enter ?? []), ...asUser, join(BIN, program), ...args];
     return promisify(execFile)(command, rest, { cwd });
   };
   const port = await freePort();
   const url = `postgres://postgres@127.0.0.1:${port}/postgres`;
   const options = `--options=-h 127.0.0.1 -p ${port} -k ${cwd}`;
+  const data = join(disk?.path ?? cwd, 'postgres');
   let running = false;
   const postgres = {
     url,
     port,
     execute: (sql) => run('psql', url, '--set=ON_ERROR_STOP=1', `--command=${sql}`),
     async start() {
-      await run('pg_ctl', 'start', '-D', 'data', '--log=log', options);
+      await run('pg_ctl', 'start', '-D', data, `--log=${cwd}/log`, options);
       running = true;
     },
     /** Ends it with no checkpoint, so that the next start has to recover as after a crash. */
     async crash() {
-      await run('pg_ctl', 'stop', '-D', 'data', '--mode=immediate');
+      await run('pg_ctl', 'stop', '-D', data, '--mode=immediate');
       running = false;
     },
     async stop() {
@@ -60,7 +61,7 @@ export async function startPostgres() {
       rmSync(cwd, { recursive: true, force: true });
     },
   };
-  await run('initdb', 'data', '-A', 'trust', '-U', 'postgres', '-E', 'UTF8', '-N', '--no-locale');
+  await run('initdb', data, '-A', 'trust', '-U', 'postgres', '-E', 'UTF8', '-N', '--no-locale');
   await postgres.start();
   return postgres;
 }

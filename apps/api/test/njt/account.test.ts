@@ -20,8 +20,8 @@ beforeEach(async () => {
 });
 
 /** One process's client. Another call is a restart, or a second backend. */
-function backend({ password = PASSWORD, database = shared } = {}) {
-  const ledger = new Ledger(expect.getState().currentTestName, database, clock);
+function backend({ password = PASSWORD, database = shared, isShared } = {}) {
+  const ledger = new Ledger(expect.getState().currentTestName, database, clock, isShared);
   const client = new RailData({ url, username: 'rider', password }, ledger, clock);
   return { ledger, ask: (method = 'getVehicleData') => client.call(method, {}) };
 }
@@ -112,6 +112,21 @@ test('With the database down, calls go on, and the token is stored once it is ba
   await restarted.ask();
   expect(service.count('getToken')).toBe(1);
   expect(restarted.ledger.callsLeft).toBeLessThanOrEqual(CALLS_A_DAY - 52);
+});
+
+test('Cut off from a database that others use, it spends only the margin, and takes no token', async () => {
+  let down = false;
+  const database = { run: (work) => (down ? Promise.reject(new Error('down')) : shared.run(work)) };
+  const { ask, ledger } = backend({ database, isShared: true });
+  await ask();
+  down = true;
+  await expect(backend({ database, isShared: true }).ask()).rejects.toThrow('until the database');
+  let calls = 1;
+  while (await ledger.takeCall().catch(() => false)) calls += 1;
+  // The first 50 had been booked.
+  expect([calls, service.count('getToken')]).toEqual([50 + 40_000 - CALLS_A_DAY, 1]);
+  down = false;
+  await ask();
 });
 
 test.each([

@@ -1,0 +1,27 @@
+import { Clock } from '@rail/api/common/clock';
+import { gtfsFiles, gtfsFolder } from '@rail/api/test/gtfs-files';
+import { RAILWAY } from '@rail/api/test/history/runs';
+import { saleRequest } from '../src/office/sale';
+import { startTicketOffice } from '../src/office/start-office';
+import { freshEmail } from './customer';
+import { dataOf, riderOf } from './ticket-rig';
+
+/** A timetable and a ticket office for real backends, which have none of the office's controls. */
+export async function startDeployment(clock = new Clock()) {
+  const stations = ['Alder', 'Birch'];
+  const { env, sample, close } = await startTicketOffice({ clock, timeZone: 'UTC', stations });
+  return {
+    env: { ...env, OPERATOR: 'gtfs', GTFS_SOURCE: gtfsFolder(gtfsFiles(RAILWAY)) },
+    office: sample,
+    close,
+    /** A new rider, who has bought some tickets and not yet imported them. */
+    async signIn(server, tickets = 1) {
+      const email = freshEmail();
+      await server.http.post('/v1/sign-in/code').send({ email }).expect(200);
+      const [{ code }] = sample.inbox.read(email);
+      const { token } = await dataOf(server.http.post('/v1/sign-in').send({ email, code }));
+      sample.book.sell(saleRequest.parse({ email, tickets }));
+      return riderOf(server, email, token);
+    },
+  };
+}
