@@ -49,7 +49,8 @@ export function Choices<Value extends string | number>({
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   chip: {
-    paddingHorizontal: space.lg,
+    flexGrow: 1,
+    paddingHorizontal: space.md,
     borderRadius: corner.pill,
     borderWidth: 1,
     maxWidth: '100%',

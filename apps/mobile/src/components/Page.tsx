@@ -52,7 +52,7 @@ export function Page({
   children,
 }: PageProps): ReactElement {
   const { t } = useTranslation();
-  const { canvas } = useRoles();
+  const { canvas, hairline } = useRoles();
   const { top } = useSafeAreaInsets();
   const inTabs = use(DockHeight) !== null;
   const footRoom = useFootRoom();
@@ -91,7 +91,17 @@ export function Page({
               {children}
             </ScrollView>
           )}
-          {footer && <View style={[styles.content, { paddingBottom: footRoom }]}>{footer}</View>}
+          {footer && (
+            <View
+              style={[
+                styles.content,
+                styles.footer,
+                { paddingBottom: footRoom, borderColor: hairline },
+              ]}
+            >
+              {footer}
+            </View>
+          )}
         </View>
       </KeyboardAvoidingView>
     </LinearGradient>
@@ -110,6 +120,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   content: { gap: space.lg, paddingHorizontal: space.xl, paddingTop: space.xs },
+  footer: { paddingTop: space.md, borderTopWidth: 1 },
   // Lets a child with `flex`, such as a map, take the room that is left.
   tall: { flexGrow: 1 },
 });

@@ -8,7 +8,7 @@ import {
 import { byHour } from '@/features/departures/model/hours';
 import { statusLabel } from '@/features/departures/model/labels';
 import { aged, expectedAt, minutesUntil, standingOf } from '@/features/departures/model/standing';
-import { countdownLabel, momentText } from '@/features/departures/model/times';
+import { countdownLabel, momentText, otherDayText } from '@/features/departures/model/times';
 import { trainWords } from '@/features/departures/model/trainWords';
 import { at, boardOf, call, LIVE, msAt, railway, train } from './samples';
 
@@ -151,4 +151,10 @@ test('with a destination, only an alert about lines that do not go there is left
   expect(alertsOnRoute(alerts, hub, halt)).toEqual(alerts.slice(0, 3));
   expect(alertsOnRoute(alerts, hub, apart)).toEqual(alerts);
   expect(alertsOnRoute(alerts, hub)).toEqual(alerts);
+});
+
+test('just before midnight, the first morning train is tomorrow’s and the last night train is not', () => {
+  const [lateEvening, lastTrain, firstTrain] = [950, 980, 1260];
+  expect(otherDayText(at(lastTrain), msAt(lateEvening))).toBeUndefined();
+  expect(otherDayText(at(firstTrain), msAt(lateEvening))).toBe('Tomorrow');
 });

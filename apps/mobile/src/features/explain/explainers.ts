@@ -3,7 +3,7 @@ import { ask } from '@/services/backend';
 import { deviceModel } from '@/services/deviceModel';
 import { faithful } from './model/faithful';
 
-export interface Explanation {
+interface Explanation {
   text: string;
   source: 'device' | 'cloud';
 }

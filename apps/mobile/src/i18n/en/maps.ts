@@ -24,7 +24,7 @@ export const maps = {
     map: 'Map',
     list: 'List',
     loading: 'Finding trains',
-    failed: 'No trains to show',
+    failed: 'Trains could not be loaded',
     count_one: '{{count}} train running',
     count_other: '{{count}} trains running',
     to: 'To {{destination}}',

@@ -43,7 +43,7 @@ export const passport = {
     station: 'Station',
     choose: 'Choose or star a station in Departures to see how its trains usually run.',
     loading: 'Loading insights',
-    failed: 'No insights to show',
+    failed: 'Insights could not be loaded',
     none: 'No runs have been recorded at {{station}} yet.',
     lateness: 'Typical lateness at {{station}}',
     usuallyLate: 'Train {{number}}: usually {{count}} min behind',

@@ -3,7 +3,7 @@ export const stations = {
   search: 'Search stations',
   placeholder: 'Station name',
   loading: 'Loading stations',
-  failed: 'No stations to show',
+  failed: 'Stations could not be loaded',
   favorites: 'Favorites',
   all: 'Stations',
   matches: 'Matches',

@@ -54,6 +54,14 @@ export function Stamp({ moment, demo, like }: FreshnessProps): ReactElement {
   );
 }
 
+/** Says that a list which does not change by the minute could not be refreshed. */
+export function KeptNotice({ text }: { text: string }): ReactElement {
+  const { t } = useTranslation('departures');
+  return (
+    <Notice tone="warning" icon="cloud-offline" title={t('freshness.unreachable')} text={text} />
+  );
+}
+
 export function FreshnessLine(freshness: FreshnessProps): ReactElement {
   return (
     <View style={styles.freshness}>

@@ -50,7 +50,7 @@ export function LiveBoard(route: Route): ReactElement {
       <AlertBanner alerts={alertsOnRoute(reply.alerts, from, to)} railway={railway} />
       {!first && <NoTrains {...route} />}
       {first && reply.departures.length === 0 && !moment.kept && (
-        <Notice icon="moon" text={t('board.quiet')} />
+        <Notice icon="moon" text={t(to ? 'board.quietDirect' : 'board.quiet')} />
       )}
       {board.next && (
         <NextTrainCard

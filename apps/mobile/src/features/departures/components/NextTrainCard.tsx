@@ -56,7 +56,7 @@ export function NextTrainCard({ moment, passedOver, ...facts }: NextTrainProps):
           {...labels}
           large
           title={train.destination}
-          caption={dotted(arrival, trainName(train))}
+          facts={[arrival, trainName(train)]}
         />
         {notes.length > 0 && <Badges labels={notes} style={styles.notes} />}
         {warnings.length > 0 && (

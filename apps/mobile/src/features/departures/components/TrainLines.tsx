@@ -18,7 +18,8 @@ function Line({ label, children }: { label: Label | null; children: ReactNode })
 
 interface TrainLinesProps {
   title: string;
-  caption: string;
+  /** A line breaks between these before it breaks within one. */
+  facts: (string | false | undefined)[];
   status: Label | null;
   track: Label | null;
   /** On the next train's card. */
@@ -33,9 +34,13 @@ export function TrainLines(train: TrainLinesProps): ReactElement {
         <Words preset={train.large ? 'subheading' : 'bodyStrong'}>{train.title}</Words>
       </Line>
       <Line label={train.track}>
-        <Words preset="caption" soft figures style={styles.caption}>
-          {train.caption}
-        </Words>
+        <View style={styles.facts}>
+          {train.facts.filter(Boolean).map((fact, index) => (
+            <Words key={index} preset="caption" soft figures>
+              {fact}
+            </Words>
+          ))}
+        </View>
       </Line>
     </View>
   );
@@ -47,5 +52,5 @@ const styles = StyleSheet.create({
   stacked: { gap: space.xs },
   // A badge that would leave the words less than this goes beneath them.
   words: { flexBasis: 96, flexGrow: 1 },
-  caption: { paddingVertical: 2 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, paddingVertical: 2 },
 });

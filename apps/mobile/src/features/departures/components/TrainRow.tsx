@@ -5,7 +5,6 @@ import { Touch } from '@/components/Touch';
 import { useLineColor } from '@/theme/contrast';
 import { useCramped } from '@/theme/presets';
 import { corner, space } from '@/theme/scales';
-import { dotted } from '../model/labels';
 import { trainName, trainWords, type BoardTrain } from '../model/trainWords';
 import { openTrip } from '../openTrip';
 import { Badges } from './Badges';
@@ -26,7 +25,7 @@ function PlainTrainRow(facts: BoardTrain): ReactElement {
           <TrainLines
             {...labels}
             title={train.destination}
-            caption={dotted(day, arrival, line?.name, !arrival && trainName(train))}
+            facts={[day, line?.name, arrival ?? trainName(train)]}
           />
         </View>
         {notes.length > 0 && <Badges labels={notes} />}

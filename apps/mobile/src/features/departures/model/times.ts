@@ -11,10 +11,13 @@ export function dateText(iso: string, pattern = 'EEE d MMM'): string {
   return format(parseISO(iso.slice(0, 10)), pattern);
 }
 
+/** Just before midnight, a train at 00:10 is tonight's to a rider, and "Tomorrow" would mislead. */
+const SAME_NIGHT_MS = 90 * 60_000;
+
 /** The day of a time that is not today's. */
 export function otherDayText(iso: string, nowMs: number): string | undefined {
   const days = daysAhead(iso, nowMs);
-  if (days === 0) return undefined;
+  if (days === 0 || Math.abs(Date.parse(iso) - nowMs) <= SAME_NIGHT_MS) return undefined;
   return days === 1 ? t('day.tomorrow') : dateText(iso);
 }
 

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Awaited } from '@/components/LoadFailure';
-import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { Panel } from '@/components/Panel';
 import { Vacancy } from '@/components/Vacancy';
 import { useAlerts } from '@/services/alerts';
 import { useRailway } from '@/services/railway';
 import { AlertText } from '../components/AlertText';
-import { DemoNote } from '../components/FreshnessLine';
+import { DemoNote, KeptNotice } from '../components/FreshnessLine';
 import { useRefresh } from '../hooks/useRefresh';
 
 function Alerts(): ReactElement {
@@ -26,14 +25,7 @@ function Alerts(): ReactElement {
   return (
     <>
       {railway.operator.demo && <DemoNote />}
-      {error && (
-        <Notice
-          tone="warning"
-          icon="cloud-offline"
-          title={t('freshness.unreachable')}
-          text={t('alerts.kept')}
-        />
-      )}
+      {error && <KeptNotice text={t('alerts.kept')} />}
       {reply.alerts.map((alert) => (
         <Panel key={alert.id}>
           <AlertText alert={alert} railway={railway} />

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { CardList } from '@/components/CardList';
 import { Awaited } from '@/components/LoadFailure';
-import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { Vacancy } from '@/components/Vacancy';
 import { Words } from '@/components/Words';
@@ -13,7 +12,7 @@ import { serverNow } from '@/services/serverClock';
 import { space } from '@/theme/scales';
 import { CommuteGate, type Route } from '../components/CommuteGate';
 import { DayPicker } from '../components/DayPicker';
-import { DemoNote } from '../components/FreshnessLine';
+import { DemoNote, KeptNotice } from '../components/FreshnessLine';
 import { TimetableEnded } from '../components/TimetableEnded';
 import { TrainRow } from '../components/TrainRow';
 import { useTimetableDay } from '../hooks/useTimetableDay';
@@ -46,14 +45,7 @@ function DayTrains({ railway, from, to, day, stale }: DayTrainsProps): ReactElem
             {t('timetable.note')}
           </Words>
           {railway.operator.demo && <DemoNote />}
-          {stale && (
-            <Notice
-              tone="warning"
-              icon="cloud-offline"
-              title={t('freshness.unreachable')}
-              text={t('timetable.kept')}
-            />
-          )}
+          {stale && <KeptNotice text={t('timetable.kept')} />}
           {earlier > 0 && (
             <Button
               compact

@@ -27,7 +27,7 @@ const between = (value: number, least: number, most: number): number =>
   Math.min(most, Math.max(least, value));
 
 /** Web Mercator, as Google's map uses it: the world is the unit square. */
-export function flatten({ lat, lon }: Place): Spot {
+function flatten({ lat, lon }: Place): Spot {
   return {
     x: lon / 360 + 0.5,
     y: 0.5 - Math.asinh(Math.tan((lat * Math.PI) / 180)) / (2 * Math.PI),

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { RowGroup } from '@/components/Panel';
 import { Touch } from '@/components/Touch';
 import { TrainLines } from '@/features/departures/components/TrainLines';
-import { dotted, sentence, statusLabel } from '@/features/departures/model/labels';
+import { sentence, statusLabel } from '@/features/departures/model/labels';
 import { trainName } from '@/features/departures/model/trainWords';
 import { TrainDisc } from '@/features/maps/components/Marks';
 import { space } from '@/theme/scales';
@@ -28,7 +28,7 @@ function TrainRow({ blip, onOpen }: OpensTrains & { blip: Blip }): ReactElement 
       <TrainDisc {...blip.mark} />
       <TrainLines
         title={heading}
-        caption={dotted(trainName(blip), position)}
+        facts={[trainName(blip), position]}
         status={status}
         track={null}
       />
