@@ -16,6 +16,8 @@ export async function readCsv(
   bytes: AsyncIterable<Buffer>,
   onRow: (fields: string[], line: number) => void,
 ): Promise<void> {
+  // One parser for the file: `Papa.parse` makes a new one each time, whose rows outlive their use.
+  const parser = new Papa.Parser({ delimiter: ',', newline: '\n' });
   let line = 1;
 
   function parse(rows: string): void {
@@ -28,7 +30,7 @@ export async function readCsv(
           const problem = 'a quote is out of place. Quote the whole field and double the quote';
           throw lineFault(file, line + count(rows.slice(0, at), '\n'), problem);
         });
-    const { data } = Papa.parse<string[]>(unpadded, { delimiter: ',', newline: '\n' });
+    const { data } = parser.parse(unpadded, 0, false) as Papa.ParseResult<string[]>;
     for (const fields of data) {
       onRow(fields, line);
       line += quoted ? 1 + count(fields.join(''), '\n') : 1;

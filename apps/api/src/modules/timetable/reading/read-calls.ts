@@ -24,8 +24,10 @@ interface Known {
 export async function readCalls(tables: Tables, known: Known): Promise<FeedCalls> {
   const { dialect, trips, stops, texts } = known;
   const table = new NumberTable(COLUMNS);
+  let trip: FeedTrip | null = null;
   await tables.read(FILE, ['trip_id', 'stop_id', 'stop_sequence'], (row) => {
-    const trip = row.reference('trip_id', trips, 'trips.txt');
+    // A trip's rows usually follow each other, and a look-up among very many trips is slow.
+    if (row.text('trip_id') !== trip?.id) trip = row.reference('trip_id', trips, 'trips.txt');
     if (!trip) return;
     const arrival = row.time('arrival_time', NONE);
     const departure = row.time('departure_time', arrival);
