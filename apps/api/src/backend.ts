@@ -4,12 +4,13 @@ import { DiscoveryService, NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 import compression from 'compression';
-import { json, type RequestHandler } from 'express';
+import type { RequestHandler } from 'express';
 import { cleanupOpenApiDoc, ZodValidationPipe } from 'nestjs-zod';
 import { Clock } from './common/clock';
 import { FailureFilter } from './common/http/failure.filter';
 import { frontDoor } from './common/http/front-door';
 import { FrontDoorModule } from './common/http/front-door.module';
+import { jsonBodies } from './common/http/json-body';
 import { findReadRoutes } from './common/http/read-routes';
 import { ReplyCache } from './common/http/reply-cache';
 import { webBuild } from './common/http/web-build';
@@ -52,7 +53,7 @@ export async function createBackend(options: BackendOptions): Promise<NestExpres
   app.set('trust proxy', settings.TRUST_PROXY_HOPS).disable('x-powered-by').use(compression());
   if (routes) app.use(routes);
   if (settings.WEB_DIR) app.use(webBuild(settings.WEB_DIR));
-  app.use('/v1/backup', json({ limit: '2100kb' })).use(json({ limit: '48kb' }));
+  app.use(jsonBodies());
   app.useGlobalPipes(new ZodValidationPipe());
   app.useGlobalFilters(new FailureFilter(app.get(Log)));
 

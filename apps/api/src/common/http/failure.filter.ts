@@ -6,11 +6,15 @@ import type { ZodError } from 'zod';
 import { errorFields, Log } from '../log';
 import { Refusal } from './refusal';
 
+const CAUSES_TOLD = 10;
+
 function refusalFor(error: unknown): Refusal {
   if (error instanceof Refusal) return error;
   if (error instanceof ZodValidationException) {
     const { issues } = error.getZodError() as ZodError;
-    const causes = issues.map(({ path, message }) => `${path.join('.') || 'body'}: ${message}`);
+    const causes = issues
+      .slice(0, CAUSES_TOLD)
+      .map(({ path, message }) => `${path.join('.') || 'body'}: ${message}`);
     return new Refusal(400, 'invalid_request', causes.join('; '));
   }
   // The framework's own messages can quote the request, so only the status is kept.
