@@ -6,7 +6,7 @@ type Parameters = Record<string, string>;
 
 export interface ReadRoute extends PublicReadRoute {
   pattern: RegExp;
-  handler: (parameters: Parameters) => unknown;
+  handler: (parameters: Parameters) => object;
 }
 
 /** The path is matched as Express would: in any case, with or without a host or a last slash. */

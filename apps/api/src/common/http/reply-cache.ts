@@ -1,9 +1,16 @@
 import { hash } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
 import { LRUCache } from 'lru-cache';
+import { replyJson } from './reply-json';
 
 const MAX_CHARS = 32_000_000;
 const ENTRY_OVERHEAD = 500;
+
+/** For a board, setting zlib up costs as much as compressing, so it gets no more room than needed. */
+function compress(json: string): Buffer {
+  const windowBits = Math.min(15, Math.max(9, Math.ceil(Math.log2(json.length))));
+  return gzipSync(json, { level: 3, memLevel: 5, windowBits, chunkSize: 1024 });
+}
 
 /** A reply's body, encoded at most once in each form. */
 export class EncodedReply {
@@ -16,8 +23,7 @@ export class EncodedReply {
   }
 
   get gzip(): Buffer {
-    // The copy lets go of zlib's 16 kB buffer.
-    return (this.zipped ??= Buffer.from(gzipSync(this.json, { level: 4, memLevel: 6 })));
+    return (this.zipped ??= compress(this.json));
   }
 }
 
@@ -40,12 +46,12 @@ export class ReplyCache {
     this.generation += 1;
   }
 
-  replyTo(url: string, now: number, answer: () => unknown): EncodedReply {
+  replyTo(url: string, now: number, answer: () => object): EncodedReply {
     const { generation } = this;
     const second = Math.floor(now / 1000);
     const entry = this.entries.get(url);
     if (entry?.second === second && entry.generation === generation) return entry.reply;
-    const json = JSON.stringify({ data: answer() });
+    const json = replyJson(answer());
     const reply = json === entry?.reply.json ? entry.reply : new EncodedReply(json);
     this.entries.set(url, { reply, second, generation });
     return reply;

@@ -48,15 +48,15 @@ export function currentPeriod(alert: Alert, now: number): Alert['periods'][numbe
   );
 }
 
-/** `runIds` are the trains on that station's board. `to` adds the rider's other station. */
+/** `stations` are the board's own, then the rider's other one. `shows` knows the board's trains. */
 export function touchesBoard(
   alert: Alert,
   stations: { id: string; lineIds: string[] }[],
-  runIds: ReadonlySet<string>,
+  shows: (runId: string) => boolean,
 ): boolean {
   return alert.scopes.some(
     ({ lineId, stationId, run }) =>
-      (!run || runIds.has(run.id)) &&
+      (!run || shows(run.id)) &&
       (stationId === undefined ? stations.slice(0, 1) : stations).some(
         ({ id, lineIds }) =>
           (stationId ?? id) === id && (lineId === undefined || lineIds.includes(lineId)),

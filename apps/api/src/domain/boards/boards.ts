@@ -14,7 +14,7 @@ import { leavesAt, quietRun } from '../runs/progress';
 import type { Run } from '../runs/run';
 import { DAY_MS, localDate, momentOfReading, shiftDate } from '../timetable/zone';
 import { Moment } from './moment';
-import { departureRow, destinationOf } from './rows';
+import { departureRow, destinationOf, sharedRow } from './rows';
 import { currentAlerts } from './service-alerts';
 
 const BOARD_SPAN_MS = 90 * MINUTE_MS;
@@ -67,7 +67,8 @@ function plannedVisits(
 
 function laterVisits(moment: Moment, journey: Journey, dates: string[], since: number): Visit[] {
   const found = plannedVisits(moment, journey, dates, [since, Infinity], LATER_ROWS);
-  let date = [dates.at(-1)!, shiftDate(moment.timetable.firstDate, -1)].sort()[1]!;
+  const eve = shiftDate(moment.timetable.firstDate, -1);
+  let date = dates.at(-1)! > eve ? dates.at(-1)! : eve;
   for (let days = 0; days < DAYS_AHEAD && found.length < LATER_ROWS; days += 1) {
     date = shiftDate(date, 1);
     found.push(...plannedVisits(moment, journey, [date], [since, Infinity], LATER_ROWS));
@@ -123,12 +124,13 @@ export function board(moment: Moment, journey: Journey): BoardReply {
     .sort(inTimetableOrder)
     .slice(0, LATER_ROWS)
     .map((visit) => asOfNow(moment, visit));
-  const runIds = new Set([...coming, ...later].map(({ run }) => run.id));
+  const shows = (runId: string): boolean =>
+    [...coming, ...later].some(({ run }) => run.id === runId);
   return {
-    departures: coming.map((visit) => departureRow(moment, visit, to?.id)),
-    later: later.map((visit) => departureRow(moment, visit, to?.id)),
+    departures: coming.map((visit) => sharedRow(moment, visit, to?.id)),
+    later: later.map((visit) => sharedRow(moment, visit, to?.id)),
     mayAlsoStop: possibleStops(moment, journey),
-    alerts: currentAlerts(moment, (alert) => touchesBoard(alert, to ? [from, to] : [from], runIds)),
+    alerts: currentAlerts(moment, (alert) => touchesBoard(alert, to ? [from, to] : [from], shows)),
     ...moment.freshness,
   };
 }
@@ -142,7 +144,7 @@ export function recentlyDeparted(moment: Moment, from: Station): DepartedReply {
     .map((visit) => asOfNow(moment, visit))
     .filter((visit) => hasLeft(visit) && leftAt(visit) >= since)
     .sort((a, b) => leftAt(b) - leftAt(a))
-    .map((visit) => departureRow(moment, visit));
+    .map((visit) => sharedRow(moment, visit));
   return { departures, ...moment.freshness };
 }
 

@@ -1,5 +1,7 @@
 import type { Departure, StationCall } from '@rail/shared/calls/departures';
 import { judgeCall } from '@rail/shared/rules/status';
+import type { Outlook } from '../history/outlook';
+import { perObject } from '../per-object';
 import { alightingCall, type Visit } from '../runs/day-index';
 import type { Call, Run } from '../runs/run';
 import { stationsOf } from '../runs/stations';
@@ -76,4 +78,19 @@ export function departureRow(moment: Moment, visit: Visit<Run>, to?: string): De
     row.arrivalSkipped = alighting.skipped;
   }
   return row;
+}
+
+/** By outlook, run, the station that the rider is bound for, and the index of the call. */
+const rowsOf = perObject<Outlook, (run: Run) => Map<string | undefined, Departure[]>>(() =>
+  perObject(() => new Map()),
+);
+
+/**
+ * A row changes only with its run, which is new whenever the train passes a stop, and with the
+ * outlook, which is new at each poll. Until then every reply that shows it shares it.
+ */
+export function sharedRow(moment: Moment, visit: Visit<Run>, to?: string): Departure {
+  const byStation = rowsOf(moment.outlook)(visit.run);
+  const rows = byStation.get(to) ?? byStation.set(to, []).get(to)!;
+  return (rows[visit.index] ??= Object.freeze(departureRow(moment, visit, to)));
 }

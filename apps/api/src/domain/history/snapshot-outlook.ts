@@ -1,5 +1,5 @@
 import type { InsightsReply, StopChangeHint } from '@rail/shared/calls/history';
-import { datesAround } from '../runs/day-index';
+import { datesAround, groupBy } from '../runs/day-index';
 import { quietRun } from '../runs/progress';
 import type { Call, Run, Snapshot } from '../runs/run';
 import { hintsOn } from './hints';
@@ -26,7 +26,7 @@ const stillToCall = (run: Run, call: Call): boolean =>
 /** Reads the logbook for one snapshot. Whatever takes a scan is worked out once. */
 export class SnapshotOutlook implements Outlook {
   private postings?: Map<string, Posting[]>;
-  private readonly additions = new Map<string, LikelyCall[]>();
+  private readonly additions = new Map<string, Map<string, LikelyCall[]>>();
   private readonly insights = new Map<string, InsightsReply>();
 
   constructor(
@@ -51,10 +51,8 @@ export class SnapshotOutlook implements Outlook {
 
   mayAlsoStop(stationId: string, from: number, until: number): LikelyCall[] {
     return datesAround(this.snapshot.timetable, from)
-      .flatMap((date) => this.additionsOn(date))
-      .filter(
-        ({ hint, around }) => hint.stationId === stationId && around >= from && around <= until,
-      )
+      .flatMap((date) => this.additionsOn(date).get(stationId) ?? [])
+      .filter(({ around }) => around >= from && around <= until)
       .sort((a, b) => a.around - b.around);
   }
 
@@ -75,18 +73,20 @@ export class SnapshotOutlook implements Outlook {
     );
   }
 
-  private additionsOn(serviceDate: string): LikelyCall[] {
+  /** By station. */
+  private additionsOn(serviceDate: string): Map<string, LikelyCall[]> {
     const { timetable, liveRuns } = this.snapshot;
-    return remembered(this.additions, serviceDate, () =>
-      timetable.runsOn(serviceDate).flatMap((planned) => {
+    return remembered(this.additions, serviceDate, () => {
+      const likely = timetable.runsOn(serviceDate).flatMap((planned) => {
         const additions = this.logbook
           .pastOf(planned)
           .patterns.filter(({ kind }) => kind === 'MayAdd');
         if (additions.length === 0) return [];
         const run = liveRuns.get(planned.id) ?? quietRun(planned);
         return hintsOn(run, additions).map((timed) => ({ runId: run.id, ...timed }));
-      }),
-    );
+      });
+      return groupBy(likely, ({ hint }) => hint.stationId);
+    });
   }
 
   private postingsAt(stationId: string): Posting[] {

@@ -99,6 +99,8 @@ export function dayIndex(timetable: Timetable, date: string): RunIndex {
 export function datesAround(timetable: Timetable, at: number): string[] {
   const { lookBackDays, timeZone } = timetable;
   const today = localDate(at, timeZone);
-  const back = Math.max(1, lookBackDays);
-  return Array.from({ length: back + 2 }, (_, index) => shiftDate(today, index - back));
+  const dates: string[] = [];
+  for (let days = -Math.max(1, lookBackDays); days <= 1; days += 1)
+    dates.push(shiftDate(today, days));
+  return dates;
 }

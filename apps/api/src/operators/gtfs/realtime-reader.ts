@@ -19,7 +19,7 @@ export interface FeedReading extends Reading {
 }
 
 /** Cuts a feed into undecoded entities, so that a bad one costs only itself. */
-function splitFeed(bytes: Uint8Array): { header: FeedHeader; entities: Uint8Array[] } {
+export function splitFeed(bytes: Uint8Array): { header: FeedHeader; entities: Uint8Array[] } {
   const reader = Reader.create(bytes);
   const entities: Uint8Array[] = [];
   let header: FeedHeader | undefined;
