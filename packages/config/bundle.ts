@@ -31,15 +31,16 @@ interface BundleInput {
   entries: string[];
   /** Files and folders that the code reads from beside itself. */
   assets: string[];
+  outdir?: string;
 }
 
-/** Bundles Node programs into `dist/`, one file for each entry. */
-export async function bundle({ entries, assets }: BundleInput): Promise<void> {
-  await rm('dist', { recursive: true, force: true });
+/** Bundles Node programs into `outdir`, one file for each entry. */
+export async function bundle({ entries, assets, outdir = 'dist' }: BundleInput): Promise<void> {
+  await rm(outdir, { recursive: true, force: true });
   await build({
     entryPoints: entries,
     entryNames: '[name]',
-    outdir: 'dist',
+    outdir,
     bundle: true,
     platform: 'node',
     target: 'node20',
@@ -48,5 +49,5 @@ export async function bundle({ entries, assets }: BundleInput): Promise<void> {
     plugins: [decoratorMetadata],
     logLevel: 'warning',
   });
-  for (const asset of assets) await cp(asset, join('dist', basename(asset)), { recursive: true });
+  for (const asset of assets) await cp(asset, join(outdir, basename(asset)), { recursive: true });
 }
