@@ -13,6 +13,26 @@ describe('in a feed that drops passed stops', () => {
     expect(line.outcomes()).toBe('A served, B skipped, C unknown, D unknown');
   });
 
+  test.each([
+    ['an estimate puts the train beyond it', [update([leaves('C', '10:15')])], 'skipped'],
+    [
+      'its position is beyond it',
+      [update([leaves('C', '10:20')]), { id: 'v', vehicle: { trip: T1, currentStopSequence: 3 } }],
+      'skipped',
+    ],
+    ['the train has yet to reach it', [update([leaves('C', '10:20')])], 'unknown'],
+    ['an earlier stop is still listed', [update([late(1, 0), leaves('C', '10:15')])], 'unknown'],
+  ])(
+    'a SKIPPED stop that is dropped early stands only if passed: %s',
+    async (_, entities, outcome) => {
+      const line = await railway();
+      line.poll('10:01', [update([late(1, 0), skips('B'), leaves('C', '10:20')])]);
+      line.poll('10:06', entities);
+      expect(line.outcomes()).toContain(`B ${outcome}`);
+      expect(line.trip('10:06').stops[1].skipped).toBe(outcome === 'skipped');
+    },
+  );
+
   test('a stop that was dropped before the run was first seen is no evidence', async () => {
     const line = await railway();
     line.poll('10:15', [update([leaves('C', '10:20')])]);

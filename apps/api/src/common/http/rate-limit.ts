@@ -25,11 +25,18 @@ export class RateLimit {
   take(address: string, now: number): number {
     let window = this.windows.get(address);
     if (!window || now >= window.endsAt) {
+      this.forgetOneEnded(now);
       window = { endsAt: now + WINDOW_MS, count: 0 };
       // A part of a header would keep the whole header in memory; the copy does not.
       this.windows.set(Buffer.from(address).toString(), window);
     }
     window.count += 1;
     return window.count > this.perMinute ? Math.ceil((window.endsAt - now) / 1000) : 0;
+  }
+
+  /** One out for each one in, so memory follows the busiest minute and not every address ever seen. */
+  private forgetOneEnded(now: number): void {
+    const [oldest] = this.windows.rvalues();
+    if (oldest && now >= oldest.endsAt) this.windows.pop();
   }
 }

@@ -30,12 +30,10 @@ export class EncodedReply {
 interface Entry {
   reply: EncodedReply;
   second: number;
-  generation: number;
 }
 
 /** Replies by address. One is worked out again each second, and encoded again only if it changed. */
 export class ReplyCache {
-  private generation = 0;
   private readonly entries = new LRUCache<string, Entry>({
     maxSize: MAX_CHARS,
     sizeCalculation: ({ reply }, url) => reply.json.length + url.length + ENTRY_OVERHEAD,
@@ -43,17 +41,16 @@ export class ReplyCache {
 
   /** Call it when the data behind the replies has changed. */
   expire(): void {
-    this.generation += 1;
+    this.entries.clear();
   }
 
   replyTo(url: string, now: number, answer: () => object): EncodedReply {
-    const { generation } = this;
     const second = Math.floor(now / 1000);
     const entry = this.entries.get(url);
-    if (entry?.second === second && entry.generation === generation) return entry.reply;
+    if (entry?.second === second) return entry.reply;
     const json = replyJson(answer());
     const reply = json === entry?.reply.json ? entry.reply : new EncodedReply(json);
-    this.entries.set(url, { reply, second, generation });
+    this.entries.set(url, { reply, second });
     return reply;
   }
 }

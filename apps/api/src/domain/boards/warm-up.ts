@@ -14,5 +14,5 @@ export function* readyToServe(timetable: Timetable, now: number): Chores {
     yield* dayIndex(timetable, date).indexStations();
   }
   yield* drawRailway(timetable, today);
-  for (const run of dayIndex(timetable, today).runs) yield void runLegs(timetable, run);
+  for (const run of dayIndex(timetable, today).runs) yield* runLegs(timetable, run);
 }

@@ -25,37 +25,49 @@ function pointOf(shape: Float32Array, index: number): Point {
   return { lat: shape[2 * index]!, lon: shape[2 * index + 1]! };
 }
 
-/** The nearest place on one segment of a shape. */
-interface Foot {
-  segment: number;
-  share: number;
-  metresOff: number;
-  segmentMetres: number;
-}
+/** The nearest place to a point on one segment of a shape. */
+class Foot {
+  segment = 0;
+  share = NaN;
+  metresOff = NaN;
+  segmentMetres = NaN;
 
-function footOn(shape: Float32Array, segment: number, to: Point, width: number): Foot {
-  const lat = shape[2 * segment]!;
-  const lon = shape[2 * segment + 1]!;
-  const north = shape[2 * segment + 2]! - lat;
-  const east = (shape[2 * segment + 3]! - lon) * width;
-  const toNorth = to.lat - lat;
-  const toEast = (to.lon - lon) * width;
-  const squared = north * north + east * east;
-  const share = Math.min(1, Math.max(0, (toNorth * north + toEast * east) / squared || 0));
-  const off = (toNorth - share * north) ** 2 + (toEast - share * east) ** 2;
-  return {
-    segment,
-    share,
-    metresOff: Math.sqrt(off) * METRES_PER_DEGREE,
-    segmentMetres: Math.sqrt(squared) * METRES_PER_DEGREE,
-  };
+  constructor(
+    private readonly shape: Float32Array,
+    private readonly to: Point,
+    private readonly width = widthAt(to.lat),
+  ) {}
+
+  /** It is moved along, not made anew, since one railway's map takes millions of these steps. */
+  moveTo(segment: number): this {
+    const { shape, to, width } = this;
+    const lat = shape[2 * segment]!;
+    const lon = shape[2 * segment + 1]!;
+    const north = shape[2 * segment + 2]! - lat;
+    const east = (shape[2 * segment + 3]! - lon) * width;
+    const toNorth = to.lat - lat;
+    const toEast = (to.lon - lon) * width;
+    const squared = north * north + east * east;
+    const share = Math.min(1, Math.max(0, (toNorth * north + toEast * east) / squared || 0));
+    const off = (toNorth - share * north) ** 2 + (toEast - share * east) ** 2;
+    this.segment = segment;
+    this.share = share;
+    this.metresOff = Math.sqrt(off) * METRES_PER_DEGREE;
+    this.segmentMetres = Math.sqrt(squared) * METRES_PER_DEGREE;
+    return this;
+  }
+
+  get point(): Point {
+    const { shape, segment, share } = this;
+    return between(pointOf(shape, segment), pointOf(shape, segment + 1), share);
+  }
 }
 
 export function metresFromShape(shape: Float32Array, point: Point): number {
-  const width = widthAt(point.lat);
+  const foot = new Foot(shape, point);
   let least = Infinity;
   for (let segment = 0; segment < shape.length / 2 - 1; segment += 1) {
-    least = Math.min(least, footOn(shape, segment, point, width).metresOff);
+    least = Math.min(least, foot.moveTo(segment).metresOff);
   }
   return least;
 }
@@ -67,29 +79,34 @@ export function cutShape(
   to: Point,
   reach: number,
 ): Point[] | null {
-  const width = widthAt(from.lat);
-  let start: Foot | undefined;
-  let best: [Foot, Foot] | undefined;
-  let [startCost, bestCost, travelled] = [Infinity, Infinity, 0];
+  const [on, off] = [new Foot(shape, from), new Foot(shape, to, widthAt(from.lat))];
+  const best = { cost: Infinity, first: 0, last: 0 };
+  const start = { cost: Infinity, segment: 0 };
+  let travelled = 0;
   for (let segment = 0; segment < shape.length / 2 - 1; segment += 1) {
-    const on = footOn(shape, segment, from, width);
-    const off = footOn(shape, segment, to, width);
+    on.moveTo(segment);
+    off.moveTo(segment);
     const onCost = on.metresOff - LENGTH_PENALTY * (travelled + on.share * on.segmentMetres);
     const offCost = off.metresOff + LENGTH_PENALTY * (travelled + off.share * on.segmentMetres);
-    const startsHere = onCost < startCost;
+    const startsHere = onCost < start.cost;
     const usable = startsHere && on.share <= off.share;
-    const cost = (usable ? onCost : startCost) + offCost;
-    if (cost < bestCost) [best, bestCost] = [[usable ? on : start!, off], cost];
-    if (startsHere) [start, startCost] = [on, onCost];
+    const cost = (usable ? onCost : start.cost) + offCost;
+    if (cost < best.cost) {
+      best.cost = cost;
+      best.first = usable ? segment : start.segment;
+      best.last = segment;
+    }
+    if (startsHere) {
+      start.cost = onCost;
+      start.segment = segment;
+    }
     travelled += on.segmentMetres;
   }
-  if (!best || best.some((foot) => foot.metresOff > reach)) return null;
-  const [first, last] = best.map(({ segment, share }) =>
-    between(pointOf(shape, segment), pointOf(shape, segment + 1), share),
-  );
-  const path = [first!];
-  for (let at = best[0].segment + 1; at <= best[1].segment; at += 1) path.push(pointOf(shape, at));
-  return [...path, last!];
+  const ends = [on.moveTo(best.first), off.moveTo(best.last)];
+  if (best.cost === Infinity || ends.some((foot) => foot.metresOff > reach)) return null;
+  const path = [on.point];
+  for (let at = best.first + 1; at <= best.last; at += 1) path.push(pointOf(shape, at));
+  return [...path, off.point];
 }
 
 /** The place that lies the given share of the way along a path. */

@@ -44,9 +44,13 @@ export function riderCalls<R extends PlannedRun>(
   return run.calls.filter((call) => isForRiders(call) && stations.has(call.stationId));
 }
 
-export function runLegs(timetable: Timetable, run: PlannedRun): Point[][] {
+export function* runLegs(timetable: Timetable, run: PlannedRun): Chores<Point[][]> {
   const ids = riderCalls(timetable, run).map((call) => call.stationId);
-  return ids.slice(1).map((to, index) => legPath(timetable, run, ids[index]!, to));
+  const legs: Point[][] = [];
+  for (let at = 1; at < ids.length; at += 1) {
+    yield void legs.push(legPath(timetable, run, ids[at - 1]!, ids[at]!));
+  }
+  return legs;
 }
 
 const drawn = perObject<PlannedRun, Partial<TripShapeReply>>(() => ({}));
@@ -54,7 +58,9 @@ const drawn = perObject<PlannedRun, Partial<TripShapeReply>>(() => ({}));
 /** A run's whole way, simplified for a map. */
 export function runPath(timetable: Timetable, run: PlannedRun): TripShapeReply['points'] {
   return (drawn(run).points ??= simplify(
-    runLegs(timetable, run).flatMap((leg) => leg.map(({ lat, lon }) => ({ x: lon, y: lat }))),
+    atOnce(runLegs(timetable, run)).flatMap((leg) =>
+      leg.map(({ lat, lon }) => ({ x: lon, y: lat })),
+    ),
     SIMPLIFY_DEGREES,
   ).map(({ x, y }) => [rounded(y), rounded(x)]));
 }
@@ -89,7 +95,8 @@ const railways = new WeakMap<Timetable, ShapesReply['shapes']>();
 export function* drawRailway(timetable: Timetable, date: string): Chores<ShapesReply['shapes']> {
   const shapes: ShapesReply['shapes'] = [];
   for (const run of yield* mapRuns(timetable, date)) {
-    yield void shapes.push({ lineId: run.lineId, points: runPath(timetable, run) });
+    yield* runLegs(timetable, run);
+    shapes.push({ lineId: run.lineId, points: runPath(timetable, run) });
   }
   railways.set(timetable, shapes);
   return shapes;

@@ -92,6 +92,8 @@ function markProgress(calls: Call[], slots: Slot[], news: RunNews): void {
 function rememberPassed(calls: Call[], slots: Slot[], news: RunNews): void {
   const firstSaid = slots.findIndex((slot) => slot.said);
   const dueBy = news.at + (firstSaid < 0 ? 0 : EARLY_MS);
+  const timed = calls.find((call) => call.reported && call.liveArrival !== null);
+  const delay = timed ? timed.liveArrival! - timed.arrival : Infinity;
   let ahead = false;
   slots.forEach(({ said, before }, index) => {
     const call = calls[index]!;
@@ -100,7 +102,9 @@ function rememberPassed(calls: Call[], slots: Slot[], news: RunNews): void {
     const leading = firstSaid < 0 || index < firstSaid;
     const settled = before.outcome !== 'unknown';
     const known = before.skipped || before.liveDeparture !== null;
-    const due = known && (before.passed || leavesAt(before) <= dueBy);
+    // A train gains time by skipping, so this poll's word counts, not only the last one's estimate.
+    const wentBy = before.skipped && (call.passed || call.departure + delay <= dueBy);
+    const due = wentBy || (known && (before.passed || leavesAt(before) <= dueBy));
     // A delay for the whole trip can undo a guess that the train had left.
     const guessed = !before.reported && news.delayMs !== undefined && !call.passed;
     const dropped = leading && (settled || (due && !guessed));

@@ -1,9 +1,10 @@
+import { inSlices } from '../../common/in-slices';
 import type { Log } from '../../common/log';
 import { readSource, sourceLabel } from '../../common/read-source';
 import { isFromTheFuture } from '../../domain/runs/freshness';
 import type { Reading } from '../../domain/runs/reading';
 import type { LiveSource, PollContext } from '../live-source';
-import { MAX_FEED_BYTES, mergeFeeds, readFeed, type FeedReading } from './realtime-reader';
+import { MAX_FEED_BYTES, mergeFeeds, readingOf, type FeedReading } from './realtime-reader';
 import type { RealtimeDialect } from './realtime-trains';
 
 const TIMEOUT_MS = 8000;
@@ -32,7 +33,7 @@ export class LiveFeeds implements LiveSource {
     const limits = { maxBytes: MAX_FEED_BYTES, timeoutMs: TIMEOUT_MS, signal };
     const bytes = await readSource(source, limits);
     try {
-      const feed = readFeed(bytes, now, this.dialect);
+      const feed = await inSlices(readingOf(bytes, now, this.dialect));
       // Accepting such a time would make every later feed look like an old one.
       if (isFromTheFuture(feed.at ?? now, now)) throw new Error('It is dated in the future.');
       const last = this.lastGood.get(source)?.publishedAt ?? 0;

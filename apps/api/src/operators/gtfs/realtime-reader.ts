@@ -1,13 +1,17 @@
 import { Reader } from 'protobufjs';
+import { atOnce, type Chores } from '../../domain/chores';
 import type { Reading } from '../../domain/runs/reading';
 import { alertReport } from './realtime-alerts';
-import { decodeMessage, type FeedHeader } from './realtime-messages';
+import { decodeMessage, type FeedEntity, type FeedHeader } from './realtime-messages';
 import { LONG_AGO, standardRealtime, trainReports, type RealtimeDialect } from './realtime-trains';
 
 export const MAX_FEED_BYTES = 10_000_000;
 const MAX_ENTITY_BYTES = 200_000;
 const MAX_ENTITIES = 20_000;
-const MAX_STOP_UPDATES = 200_000;
+/** Stop updates, and alerts' periods and selectors. Two bytes can make one. */
+const MAX_PARTS = 200_000;
+/** Stripping their markup is slow. */
+const MAX_ALERT_BYTES = 2_000_000;
 
 const HEADER_TAG = (1 << 3) | 2;
 const ENTITY_TAG = (2 << 3) | 2;
@@ -39,12 +43,17 @@ export function splitFeed(bytes: Uint8Array): { header: FeedHeader; entities: Ui
   return { header, entities };
 }
 
+function partsOf({ tripUpdate, alert }: FeedEntity): number {
+  const lists = [tripUpdate?.stopTimeUpdate, alert?.activePeriod, alert?.informedEntity];
+  return lists.reduce((sum, list) => sum + (list?.length ?? 0), 0);
+}
+
 /** Reads one GTFS-Realtime file. It throws, with the reason, when the file as a whole is unusable. */
-export function readFeed(
+export function* readingOf(
   bytes: Uint8Array,
   now: number,
-  dialect: RealtimeDialect = standardRealtime,
-): FeedReading {
+  dialect: RealtimeDialect,
+): Chores<FeedReading> {
   const { header, entities } = splitFeed(bytes);
   const publishedAt = header.timestamp ? header.timestamp * 1000 : now;
   if (publishedAt < LONG_AGO) throw new Error('It is dated before the year 2000.');
@@ -56,25 +65,35 @@ export function readFeed(
     alerts: [],
     rejected: 0,
   };
-  let stopUpdates = 0;
+  let [parts, alertBytes] = [0, 0];
   for (const entityBytes of entities) {
+    yield;
     try {
       if (entityBytes.length > MAX_ENTITY_BYTES) throw new Error('The entity is too large.');
       const entity = decodeMessage('Entity', entityBytes);
       if (entity.isDeleted) continue;
-      stopUpdates += entity.tripUpdate?.stopTimeUpdate?.length ?? 0;
+      parts += partsOf(entity);
+      if (entity.alert) alertBytes += entityBytes.length;
       reading.trains.push(...trainReports(entity, publishedAt, dialect));
       reading.hasTripUpdates ||= entity.tripUpdate !== undefined;
       if (entity.alert) reading.alerts.push(...alertReport(entity.id, entity.alert, now));
     } catch {
       reading.rejected += 1;
     }
-    if (stopUpdates > MAX_STOP_UPDATES) {
-      throw new Error(`It has over ${MAX_STOP_UPDATES} stop updates.`);
+    if (parts > MAX_PARTS) {
+      throw new Error(`It has over ${MAX_PARTS} stop updates, alert periods and selectors.`);
+    }
+    if (alertBytes > MAX_ALERT_BYTES) {
+      throw new Error(`It has over ${MAX_ALERT_BYTES / 1e6} MB of alerts.`);
     }
   }
   if (reading.trains.length === 0 && reading.alerts.length > 0) reading.at = null;
   return reading;
+}
+
+/** The same with no break, for commands. */
+export function readFeed(bytes: Uint8Array, now: number, dialect = standardRealtime): FeedReading {
+  return atOnce(readingOf(bytes, now, dialect));
 }
 
 /** Several feeds as one reading, which is as old as its oldest trip updates. */
