@@ -100,7 +100,10 @@ test('Field case 27: a decoder reads the exact bytes of each format from the scr
     await expect(heading(page, `${place} of 3`)).toBeVisible();
     await expect(barcode(page).locator('path')).toBeVisible();
     await inspect(page, `ticket-dark-${place}`);
-    const number = await page.getByText(/^Ticket \S+ ·/).innerText();
+    const number = await page
+      .getByText(/^Ticket T-\S+$/)
+      .filter({ visible: true })
+      .innerText();
     const ticket = tickets.find(({ operatorTicketId }) => number.includes(operatorTicketId));
     const [found] = await readBarcodes(await page.screenshot(), { tryInvert: false });
     expect(Buffer.from(found.bytes).toString('base64')).toBe(ticket.barcodePayload);
@@ -128,7 +131,7 @@ test('a lost reply reads Checking activation until the office’s status settles
     await route.abort();
   });
   await button(page, 'Confirm activation').click();
-  await expect(page.getByText('0 active, 1 being checked')).toBeVisible();
+  await expect(page.getByText('Checking the activation')).toBeVisible();
   await inspect(page, 'activate-checking');
 
   await page.goto(`/ticket/${ticket.id}`);
@@ -144,7 +147,7 @@ test('a pass downloads, a double tap on Activate confirms nothing, and a refund 
   server,
 }) => {
   const [{ operatorTicketId }] = await openWith(page, server, { expiresInMinutes: 600 });
-  await expect(page.getByText('1 unused ticket expires within 3 days.')).toBeVisible();
+  await expect(page.getByText(/^Use it soon: it expires/)).toBeVisible();
   await inspect(page, 'tickets-expiring');
   await button(page, 'Add to Wallet').click();
   const download = page.waitForEvent('download');
@@ -199,4 +202,43 @@ test('every ticket screen fits a small phone with text at 200%', async ({ page, 
     expect(widest).toBeLessThanOrEqual(320);
   }
   await expect(page.getByRole('timer')).toBeVisible();
+});
+
+test('in a tunnel nothing is sent, Try again asks anew, and a ticket that may be over says so', async ({
+  page,
+  server,
+}) => {
+  const tickets = await openWith(page, server, {});
+  const tunnel = () => page.route('**/v1/**', (route) => route.abort());
+  await button(page, 'Activate').click();
+  await tunnel();
+  await button(page, 'Confirm activation').click();
+  await expect(page.getByText('Not sent')).toBeVisible();
+  await inspect(page, 'activate-not-sent');
+  await page.unrouteAll();
+  await button(page, 'Try again').click();
+  await expect(button(page, 'Confirm activation')).toBeEnabled();
+  expect(await activationsOf(server, tickets)).toEqual([0]);
+  await button(page, 'Confirm activation').click();
+  await expect(page.getByText('Your ticket is active')).toBeVisible();
+
+  await page.goto('/health');
+  await tunnel();
+  await page.clock.setSystemTime(Date.now() + 86_400_000);
+  await page.goto('/tickets');
+  await expect(page.getByText('Statuses may be out of date')).toBeVisible();
+  await inspect(page, 'tickets-unconfirmed');
+  await cards(page, 'Active, time unconfirmed').click();
+  await expect(barcode(page)).toBeVisible();
+  await expect(page.getByText(/^Until \w{3} \d+ \w{3}, \d\d:\d\d$/)).toBeVisible();
+  await inspect(page, 'ticket-unconfirmed');
+
+  for (const [path, text] of [
+    ['/ticket/none', 'This ticket is not on this phone'],
+    ['/activate?ids=none', 'Nothing to activate'],
+  ]) {
+    await page.goto(path);
+    await expect(heading(page, text)).toBeVisible();
+    await inspect(page, text.toLowerCase().replaceAll(' ', '-'));
+  }
 });

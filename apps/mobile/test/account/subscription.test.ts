@@ -48,5 +48,5 @@ test('a lapse locks buying, and leaves tickets, activation, the wallet and recov
   await tap('Activate');
   await screen.findByRole('button', { name: 'Confirm activation', disabled: false });
   await tap('Confirm activation');
-  await screen.findByText('1 of 1 ticket active');
+  await screen.findByText('Your ticket is active');
 });

@@ -47,7 +47,7 @@ test('an activation whose reply is lost is Checking, also after a restart, until
     throw new Error('Network Error');
   });
   await tapOnceArmed(first, 'Confirm activation');
-  await first.screen.findByText('0 active, 1 being checked');
+  await first.screen.findByText('Checking the activation');
 
   const { screen } = openApp(railway.url, '/tickets');
   await screen.findByRole('button', cards('Checking activation'));
@@ -69,8 +69,8 @@ test('nothing is sent when the office is down, the disk is full or the rider is 
   screen.getByText('Not sent');
   await railway.control('office', { state: 'up' });
 
-  await tap('Done');
-  await tap('Activate');
+  await tap('Try again');
+  await screen.findByText('This cannot be undone');
   disk().fails = (sql) => sql.startsWith('INSERT');
   await tapOnceArmed(app, 'Confirm activation');
   await screen.findByText(/could not write to its storage, so nothing was sent/);

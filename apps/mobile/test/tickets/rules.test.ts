@@ -2,8 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import '@/i18n/setup';
 import fc from 'fast-check';
 import { ActivationDesk } from '@/features/tickets/activation/activationDesk';
-import { planOf, windowOf } from '@/features/tickets/model/activationPlan';
+import { batchesOf, planOf, windowOf } from '@/features/tickets/model/activationPlan';
 import { afterReport } from '@/features/tickets/model/heldTicket';
+import { lookOf } from '@/features/tickets/model/look';
+import { outcomeOf } from '@/features/tickets/model/outcome';
 import { inDisplayOrder, judge } from '@/features/tickets/model/standing';
 import { countdownOf, endText } from '@/features/tickets/model/wording';
 import { TicketStore } from '@/features/tickets/storage/ticketStore';
@@ -57,7 +59,7 @@ describe('the clock', () => {
     const late = after(synced, { asleep: 3 * HOUR });
     const doubted = judge(held(1, ACTIVE), timeOf(late));
     expect(doubted).toMatchObject({ standing: 'Active', caveat: 'maybeOver' });
-    expect(countdownOf(doubted, timeOf(late).likely).text).toBe('Until 10:45');
+    expect(lookOf(doubted)).toMatchObject({ label: 'Active, time unconfirmed', tone: 'warning' });
     expect(judge(held(1, ACTIVE), timeOf(toldBy(late, EIGHT + 3 * HOUR))).standing).toBe('Expired');
   });
 
@@ -70,11 +72,11 @@ describe('the clock', () => {
 test('a ticket ends at its expiry or the end of its window, whichever is first', () => {
   const cutShort = held(1, { ...ACTIVE, expiresAt: '2027-01-06T09:00:00-05:00' });
   expect(judge(cutShort, at(EIGHT + HOUR - 1)).standing).toBe('Active');
-  expect(endText(judge(cutShort, at(EIGHT + HOUR)), EIGHT)).toBe('Ended 09:00');
+  expect(endText(judge(cutShort, at(EIGHT + HOUR)), EIGHT)).toBe('Ended today, 09:00');
   const expiry = Date.parse(ticket(2).expiresAt);
   expect(judge(held(2), at(expiry - 73 * HOUR)).caveat).toBeNull();
   expect(judge(held(2), at(expiry - 72 * HOUR)).caveat).toBe('expiresSoon');
-  expect(endText(judge(held(2), at(expiry)), expiry)).toBe('Expired unused 08:00');
+  expect(endText(judge(held(2), at(expiry)), expiry)).toBe('Expired unused today, 08:00');
 });
 
 test('a countdown ticks in seconds, is spoken in words, and reads as days for a pass', () => {
@@ -118,6 +120,25 @@ test('Confirm states the real end, and notices mixed routes and a like ticket ru
     running: homeward,
   });
   expect(planOf([elsewhere], [homeward])).toEqual({ riders: 2, mixedRoutes: false });
+});
+
+test('Confirm counts like tickets together, the first to end on top', () => {
+  const chosen = [held(1, { activeMinutes: 600 }), held(2), held(3, { riders: 2 }), held(4)];
+  const batches = batchesOf(chosen, EIGHT, undefined);
+  expect(batches.map(({ ticket, count }) => [ticket.activeMinutes, ticket.riders, count])).toEqual([
+    [165, 1, 2],
+    [165, 2, 1],
+    [600, 1, 1],
+  ]);
+});
+
+test.each([
+  [['Active', 'Ready'], 1, 'Activating 2 of 2'],
+  [['Active', 'Active'], -1, '2 tickets are active'],
+  [['Active', 'Checking'], -1, '1 active, 1 being checked'],
+  [['Ready', 'Refunded'], -1, 'None of these tickets is active'],
+])('a batch of %j at turn %d reads "%s"', (standings, current, label) => {
+  expect(outcomeOf(standings, current).label).toBe(label);
 });
 
 test('a window across a clock change ends by the new clock, and an unknown offset gives no time', () => {

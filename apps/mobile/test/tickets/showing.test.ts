@@ -135,14 +135,14 @@ test('Field case 28: a day either way on the phone’s clock ends no ticket and 
   await openApp(railway.url, '/tickets').screen.findByRole('button', cards('Expired'));
 
   setOnline(false);
-  for (const [byMs, words] of [
-    [DAY_MS, /cannot be confirmed without a connection/],
-    [-DAY_MS, /less time may be left than shown/],
+  for (const [byMs, words, standing] of [
+    [DAY_MS, /cannot be confirmed without a connection/, 'Active, time unconfirmed'],
+    [-DAY_MS, /less time may be left than shown/, 'Active'],
   ]) {
     movePhoneClock(byMs);
     const { screen } = openApp(railway.url, '/tickets');
     await screen.findByText(words);
-    screen.getByRole('button', cards('Active'));
+    screen.getByRole('button', cards(standing));
     screen.getByRole('button', cards('Expired'));
     await screen.findByRole('img', BARCODE);
   }

@@ -1,14 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GlyphTile } from '@/components/Glyph';
 import { Notice } from '@/components/Notice';
-import { Panel } from '@/components/Panel';
+import { RowGroup } from '@/components/Panel';
 import { Pill } from '@/components/Pill';
 import { Words } from '@/components/Words';
 import { failureText } from '@/services/failure';
 import { serverNow } from '@/services/serverClock';
+import { useCramped } from '@/theme/presets';
+import { space } from '@/theme/scales';
 import type { ActivationStep } from '../hooks/useActivation';
+import { lookOf } from '../model/look';
+import { outcomeOf } from '../model/outcome';
 import { endText } from '../model/wording';
-import { StandingPill } from './StandingPill';
 import { TicketHeading } from './TicketHeading';
 import { TicketNotes } from './TicketNotes';
 
@@ -16,14 +21,13 @@ function StepResult({ judged, attempt }: Required<ActivationStep>): ReactElement
   const { t } = useTranslation('tickets');
   const { ticket, standing } = judged;
   const notSent = attempt.kind !== 'decided' && standing === 'Ready';
+  const unstarted = standing === 'Ready' || standing === 'Checking';
   return (
-    <Panel>
+    <>
       <TicketHeading
         ticket={ticket}
-        badge={
-          notSent ? <Pill label={t('activate.notSent')} /> : <StandingPill standing={standing} />
-        }
-        caption={endText(judged, serverNow())}
+        badge={notSent ? <Pill label={t('activate.notSent')} /> : <Pill {...lookOf(judged)} />}
+        caption={unstarted ? undefined : endText(judged, serverNow())}
       />
       {notSent ? (
         <Notice
@@ -38,43 +42,48 @@ function StepResult({ judged, attempt }: Required<ActivationStep>): ReactElement
       ) : (
         <TicketNotes judged={judged} />
       )}
-    </Panel>
+    </>
   );
 }
 
 /** Each ticket's result. It follows the store, so one that is being checked settles in place. */
 export function ActivationResults({ steps }: { steps: ActivationStep[] }): ReactElement {
   const { t } = useTranslation('tickets');
-  const count = steps.length;
+  const cramped = useCramped();
   const current = steps.findIndex(({ attempt }) => !attempt);
-  const standings = steps.map(({ judged }) => judged.standing);
-  const active = standings.filter((standing) => standing === 'Active').length;
-  const checking = standings.filter((standing) => standing === 'Checking').length;
+  const { icon, tone, label } = outcomeOf(
+    steps.map(({ judged }) => judged.standing),
+    current,
+  );
   return (
     <>
-      <Words preset="heading" role="status" aria-live="polite">
-        {current >= 0
-          ? t('activate.working', { place: current + 1, count })
-          : t(checking > 0 ? 'activate.unsettled' : 'activate.outcome', {
-              active,
-              checking,
-              count,
-            })}
-      </Words>
-      {steps.map(({ judged, attempt }, index) =>
-        attempt ? (
-          <StepResult key={judged.ticket.id} judged={judged} attempt={attempt} />
-        ) : (
-          <Panel key={judged.ticket.id}>
-            <TicketHeading
-              ticket={judged.ticket}
-              badge={
-                <Pill label={t(index === current ? 'activate.sending' : 'activate.waiting')} />
-              }
-            />
-          </Panel>
-        ),
-      )}
+      <View style={styles.outcome}>
+        {!cramped && <GlyphTile name={icon} tone={tone} />}
+        <Words preset={cramped ? 'subheading' : 'heading'} role="status" aria-live="polite">
+          {label}
+        </Words>
+      </View>
+      <RowGroup>
+        {steps.map(({ judged, attempt }, index) => (
+          <View key={judged.ticket.id} style={styles.step}>
+            {attempt ? (
+              <StepResult judged={judged} attempt={attempt} />
+            ) : (
+              <TicketHeading
+                ticket={judged.ticket}
+                badge={
+                  <Pill label={t(index === current ? 'activate.sending' : 'activate.waiting')} />
+                }
+              />
+            )}
+          </View>
+        ))}
+      </RowGroup>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  outcome: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  step: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+});

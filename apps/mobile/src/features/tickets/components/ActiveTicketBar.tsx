@@ -9,6 +9,7 @@ import { useRoles } from '@/theme/roles';
 import { corner, space } from '@/theme/scales';
 import { useJudgedTickets } from '../hooks/useJudgedTickets';
 import { openTicket } from '../links';
+import { isRunning, lookOf } from '../model/look';
 import { filterOf } from '../model/standing';
 import { routeText } from '../model/wording';
 import { Countdown } from './Countdown';
@@ -16,34 +17,36 @@ import { Countdown } from './Countdown';
 /** Sits over the tab bar while a ticket is Active or being checked, and opens it in one tap. */
 export function ActiveTicketBar(): ReactElement | null {
   const { t } = useTranslation('tickets');
-  const { button, onButton, tones, shadowOverMap } = useRoles();
+  const { button, onButton, card, tones, shadowOverMap } = useRoles();
   const cramped = useCramped();
   const judged = useJudgedTickets((state) => state.judged) ?? [];
   const [first] = judged;
   if (!first || filterOf(first) !== 'Active') return null;
 
-  const count = judged.filter(({ standing }) => standing === 'Active').length;
+  const count = judged.filter(
+    (each) => each.standing === 'Active' && isRunning(each) === isRunning(first),
+  ).length;
   const active = first.standing === 'Active';
+  const running = isRunning(first);
   const { ink, fill } =
     active && !first.caveat ? { ink: onButton, fill: button[0] } : tones.warning;
-  const title = active ? t('bar.show', { count }) : t('standing.Checking');
   return (
     <Touch
       onPress={() => openTicket(first.ticket.id)}
-      style={[styles.bar, { backgroundColor: fill, boxShadow: shadowOverMap }]}
+      style={[styles.bar, { backgroundColor: fill, borderColor: card, boxShadow: shadowOverMap }]}
     >
       <Glyph name={active ? 'qr-code' : 'hourglass-outline'} color={ink} />
       <View style={styles.words}>
         <Words preset="captionStrong" color={ink}>
-          {active && cramped ? t('standing.Active') : title}
+          {cramped || !active ? lookOf(first).label : t('bar.show', { count })}
         </Words>
         {!cramped && (
           <Words preset="caption" color={ink} numberOfLines={1}>
-            {routeText(first.ticket)}
+            {active && !running ? t('bar.unconfirmed') : routeText(first.ticket)}
           </Words>
         )}
       </View>
-      {active && (
+      {running && (
         <Countdown judged={first} preset={cramped ? 'captionStrong' : 'subheading'} color={ink} />
       )}
     </Touch>
@@ -56,7 +59,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.md,
     paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
+    paddingVertical: space.sm - 2,
+    // Parts it from an Active card's band, which scrolls under it in the same colour.
+    borderWidth: 2,
     borderRadius: corner.button,
   },
   words: { flex: 1 },

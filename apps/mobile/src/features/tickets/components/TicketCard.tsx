@@ -1,139 +1,109 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Button, GlyphButton } from '@/components/Button';
 import { Glyph } from '@/components/Glyph';
-import { Hairline, Panel } from '@/components/Panel';
+import { Panel } from '@/components/Panel';
+import { Pill } from '@/components/Pill';
 import { Touch } from '@/components/Touch';
 import { Words } from '@/components/Words';
 import { serverNow } from '@/services/serverClock';
 import { useRoles } from '@/theme/roles';
-import { space } from '@/theme/scales';
+import { corner, space } from '@/theme/scales';
 import { Barcode } from '../barcode/Barcode';
 import { useTicketWidth } from '../hooks/useTicketWidth';
-import { openActivation, openTicket } from '../links';
+import { openTicket } from '../links';
+import { isRunning, lookOf } from '../model/look';
 import { filterOf, type JudgedTicket } from '../model/standing';
-import { endText, notesOf, productText, routeText } from '../model/wording';
+import { cardCaption, nameText, notesOf } from '../model/wording';
+import { CardStub, type CardStubProps } from './CardStub';
 import { Countdown } from './Countdown';
-import { StandingPill } from './StandingPill';
 import { TicketHeading } from './TicketHeading';
 import { TicketNotes } from './TicketNotes';
 
-interface TicketCardProps {
-  judged: JudgedTicket;
+interface TicketCardProps extends CardStubProps {
   /** The first Active card shows its barcode. */
   leading: boolean;
-  selected: boolean;
-  offline: boolean;
-  onToggle: (id: string) => void;
-  onWallet: (id: string) => void;
+}
+
+function RunningBand({ judged }: { judged: JudgedTicket }): ReactElement {
+  const { button, onButton } = useRoles();
+  const { icon, label } = lookOf(judged);
+  return (
+    <View style={[styles.band, { backgroundColor: button[0] }]}>
+      <Glyph name={icon} size={20} color={onButton} />
+      <Words preset="bodyStrong" color={onButton} style={styles.grow}>
+        {label}
+      </Words>
+      <Countdown labelled judged={judged} preset="heading" color={onButton} />
+    </View>
+  );
 }
 
 export const TicketCard = memo(function TicketCard({
-  judged,
   leading,
-  selected,
-  offline,
-  onToggle,
-  onWallet,
+  ...stub
 }: TicketCardProps): ReactElement {
   const { t } = useTranslation('tickets');
-  const { accent, card } = useRoles();
-  const width = useTicketWidth() - 2 * space.xl;
+  const { accent } = useRoles();
+  const width = useTicketWidth() - 2 * space.lg;
+  const { judged, selected } = stub;
   const { ticket, standing } = judged;
-  const name = `${productText(ticket)}, ${routeText(ticket)}`;
-  const end = endText(judged, serverNow());
-  const caption = standing === 'Ready' ? `${t('card.beforeBoarding')} · ${end}` : end;
+  const look = lookOf(judged);
+  const running = isRunning(judged);
+  const ended = filterOf(judged) === 'Expired';
+  const caption = cardCaption(judged, serverNow());
   const sample = ticket.sample ? t('sample') : '';
-  const showsBarcode =
-    filterOf(judged) !== 'Expired' && (ticket.barcodeLost || (leading && standing === 'Active'));
-  const wallet = (
-    <GlyphButton
-      icon="wallet-outline"
-      label={t('wallet.add')}
-      onPress={() => onWallet(ticket.id)}
-    />
-  );
+  const showsBarcode = !ended && (ticket.barcodeLost || (leading && standing === 'Active'));
 
   return (
-    <Panel flush style={[styles.card, { borderColor: selected ? accent : card }]}>
+    <Panel flush style={selected && { boxShadow: `0 0 0 2px ${accent}` }}>
       <Touch
-        sentence={`${t(`standing.${standing}`)}: ${name}. ${caption}. ${sample}`}
+        sentence={`${look.label}: ${nameText(ticket)}. ${caption}. ${sample}`}
         onPress={() => openTicket(ticket.id)}
-        style={styles.face}
       >
-        <TicketHeading
-          ticket={ticket}
-          badge={<StandingPill standing={standing} />}
-          caption={caption}
-        />
-        {ticket.sample && (
-          <Words preset="small" soft>
-            {sample}
-          </Words>
-        )}
+        {running && <RunningBand judged={judged} />}
+        <View style={styles.face}>
+          <TicketHeading
+            ticket={ticket}
+            badge={!running && <Pill {...look} />}
+            caption={caption}
+            faded={ended}
+          />
+          {ticket.sample && (
+            <Words preset="small" soft>
+              {sample}
+            </Words>
+          )}
+        </View>
       </Touch>
       {(showsBarcode || notesOf(judged, serverNow()).length > 0) && (
         <View style={styles.middle}>
-          <TicketNotes judged={judged} />
           {showsBarcode && (
             <Pressable accessible={false} tabIndex={-1} onPress={() => openTicket(ticket.id)}>
               <Barcode ticket={ticket} maxWidth={width} maxHeight={180} />
             </Pressable>
           )}
+          <TicketNotes judged={judged} />
         </View>
       )}
-      {(standing === 'Active' || standing === 'Ready') && <Hairline />}
-      {standing === 'Active' && (
-        <View style={styles.foot}>
-          <View style={styles.start}>
-            <Countdown judged={judged} preset="title" color={accent} />
-          </View>
-          {wallet}
-        </View>
-      )}
-      {standing === 'Ready' && (
-        <View style={styles.foot}>
-          <Touch
-            role="checkbox"
-            aria-checked={selected}
-            aria-label={t('card.selectThis', { ticket: name })}
-            onPress={() => onToggle(ticket.id)}
-            style={styles.start}
-          >
-            <Glyph name={selected ? 'checkbox' : 'square-outline'} size={24} color={accent} />
-            <Words preset="captionStrong">{t('card.select')}</Words>
-          </Touch>
-          {wallet}
-          <Button
-            compact
-            label={t('card.activate')}
-            disabled={offline}
-            onPress={() => openActivation([ticket.id])}
-          />
-        </View>
-      )}
+      {(standing === 'Active' || standing === 'Ready') && <CardStub {...stub} />}
     </Panel>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { borderWidth: 2 },
-  face: { gap: space.xs, padding: space.lg, paddingBottom: space.md },
-  middle: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
-  foot: {
+  band: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.sm,
+    columnGap: space.xs,
     paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
+    paddingVertical: space.md,
+    marginBottom: -space.xs,
+    borderTopLeftRadius: corner.card,
+    borderTopRightRadius: corner.card,
   },
-  start: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-start',
-    gap: space.sm,
-  },
+  grow: { flexGrow: 1 },
+  face: { gap: space.xs, padding: space.lg, paddingBottom: space.md },
+  middle: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
 });

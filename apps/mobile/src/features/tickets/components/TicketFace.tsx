@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
-import { Hairline, Panel } from '@/components/Panel';
+import { Panel } from '@/components/Panel';
 import { Words } from '@/components/Words';
 import { momentText } from '@/features/departures/model/times';
 import { serverNow } from '@/services/serverClock';
@@ -12,6 +12,7 @@ import { Barcode } from '../barcode/Barcode';
 import { useTicketWidth } from '../hooks/useTicketWidth';
 import { filterOf, type JudgedTicket } from '../model/standing';
 import { endText, productText } from '../model/wording';
+import { Perforation } from './Perforation';
 import { StatusBand } from './StatusBand';
 
 /** The share of the screen's height that a square barcode may take. */
@@ -30,7 +31,7 @@ export function TicketFace({ judged }: { judged: JudgedTicket }): ReactElement {
     ticket.activatedAt &&
       t('show.activated', { moment: momentText(ticket.activatedAt, serverNow()) }),
     standing === 'Ready' && endText(judged, serverNow()),
-  ];
+  ].filter((detail) => typeof detail === 'string');
 
   return (
     <Panel flush>
@@ -47,7 +48,7 @@ export function TicketFace({ judged }: { judged: JudgedTicket }): ReactElement {
           </Words>
         )}
       </View>
-      <Hairline />
+      <Perforation />
       <View style={styles.facts}>
         <View style={[styles.stations, !cramped && styles.sideBySide]}>
           {(['origin', 'destination'] as const).map((end) => (
@@ -61,9 +62,13 @@ export function TicketFace({ judged }: { judged: JudgedTicket }): ReactElement {
         </View>
         <View>
           <Words preset="bodyStrong">{productText(ticket)}</Words>
-          <Words preset="caption" soft figures>
-            {details.filter(Boolean).join(' · ')}
-          </Words>
+          <View style={styles.details}>
+            {details.map((detail) => (
+              <Words key={detail} preset="caption" soft figures>
+                {detail}
+              </Words>
+            ))}
+          </View>
         </View>
       </View>
     </Panel>
@@ -75,5 +80,6 @@ const styles = StyleSheet.create({
   facts: { gap: space.md, padding: space.lg },
   stations: { gap: space.md },
   sideBySide: { flexDirection: 'row' },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg },
   half: { flex: 1 },
 });

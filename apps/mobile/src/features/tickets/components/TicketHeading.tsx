@@ -9,10 +9,12 @@ interface TicketHeadingProps {
   ticket: HeldTicket;
   badge?: ReactNode;
   caption?: string;
+  /** For a ticket that is no use any more. */
+  faded?: boolean;
 }
 
 /** Which ticket this is: its product, riders and route. */
-export function TicketHeading({ ticket, badge, caption }: TicketHeadingProps): ReactElement {
+export function TicketHeading({ ticket, badge, caption, faded }: TicketHeadingProps): ReactElement {
   return (
     <View style={styles.heading}>
       <View style={styles.top}>
@@ -21,7 +23,9 @@ export function TicketHeading({ ticket, badge, caption }: TicketHeadingProps): R
           {productText(ticket)}
         </Words>
       </View>
-      <Words preset="subheading">{routeText(ticket)}</Words>
+      <Words preset="subheading" soft={faded}>
+        {routeText(ticket)}
+      </Words>
       {caption && (
         <Words preset="caption" soft figures>
           {caption}

@@ -25,7 +25,7 @@ export function TicketsHeader({
 }): ReactElement {
   const { t } = useTranslation('tickets');
   const { all, notices, filter, setFilter } = list;
-  const wayStyle = useCramped() ? styles.whole : styles.half;
+  const cramped = useCramped();
   return (
     <View style={styles.header}>
       <View style={styles.ways}>
@@ -34,10 +34,10 @@ export function TicketsHeader({
             key={name}
             compact
             kind="outline"
-            icon={icon}
+            icon={cramped ? undefined : icon}
             label={t(name)}
             onPress={() => router.navigate(`/${name}`)}
-            style={wayStyle}
+            style={cramped ? styles.whole : styles.half}
           />
         ))}
       </View>

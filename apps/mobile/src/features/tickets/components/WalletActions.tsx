@@ -49,6 +49,7 @@ export function WalletActions({ ticket, onLeave }: WalletActionsProps): ReactEle
         <Notice tone="accent" icon="wallet" title={t('wallet.sent')} text={t('wallet.sentText')} />
       )}
       <Button
+        compact
         kind="outline"
         icon="wallet-outline"
         label={t(signedOut ? 'wallet.signIn' : 'wallet.add')}

@@ -10,10 +10,17 @@ export interface ActivationStep {
   attempt?: Attempt;
 }
 
-export type Activation =
+export interface Confirmed {
+  kind: 'confirmed';
+  steps: ActivationStep[];
+  /** Returns to the question, for the tickets that are still Ready. */
+  askAgain: () => void;
+}
+
+type Activation =
   | { kind: 'opening' }
   | { kind: 'asking'; ready: JudgedTicket[]; all: JudgedTicket[]; confirm: () => void }
-  | { kind: 'confirmed'; steps: ActivationStep[] };
+  | Confirmed;
 
 /** Nothing is sent before `confirm`, and then only the tickets that were on screen. */
 export function useActivation(ids: string[]): Activation {
@@ -29,7 +36,12 @@ export function useActivation(ids: string[]): Activation {
       judged: all.find(({ ticket }) => ticket.id === id)!,
       attempt: attempts[id],
     }));
-    return { kind: 'confirmed', steps };
+    const askAgain = (): void => {
+      tapped.current = false;
+      setAttempts({});
+      setConfirmedIds(undefined);
+    };
+    return { kind: 'confirmed', steps, askAgain };
   }
 
   const ready = all.filter(

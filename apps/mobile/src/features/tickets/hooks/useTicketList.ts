@@ -55,10 +55,12 @@ export function useTicketList(): TicketList {
   if (startedOver) notices.push({ kind: 'startedOver' });
   if (damaged > 0) notices.push({ kind: 'damaged', count: damaged });
   if (offline) notices.push({ kind: 'offline' });
-  else if (!connected) notices.push({ kind: 'notConnected' });
-  else if (signedOut && (usable.length > 0 || startedOver)) notices.push({ kind: 'signedOut' });
-  else if (error && !signedOut) notices.push({ kind: 'syncFailed', error });
-  if (expiring > 0) notices.push({ kind: 'expiring', count: expiring });
+  else if (!connected && all?.length) notices.push({ kind: 'notConnected' });
+  else if (signedOut && usable.length > 0) notices.push({ kind: 'signedOut' });
+  else if (error && !signedOut && connected) notices.push({ kind: 'syncFailed', error });
+  // The top card gives its own warning.
+  if (expiring > (shown[0]?.caveat === 'expiresSoon' ? 1 : 0))
+    notices.push({ kind: 'expiring', count: expiring });
 
   return {
     all: all?.length === 0 && isPending && !offline ? null : all,

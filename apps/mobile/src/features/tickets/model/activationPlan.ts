@@ -11,6 +11,14 @@ interface PlannedWindow {
   cutShort: boolean;
 }
 
+/** Tickets that are alike, and would end together. */
+export interface Batch extends PlannedWindow {
+  ticket: HeldTicket;
+  count: number;
+}
+
+type Zone = Pick<TicketingReply, 'localTime' | 'clockChanges'> | undefined;
+
 interface ActivationPlan {
   riders: number;
   mixedRoutes: boolean;
@@ -26,7 +34,7 @@ const routeOf = ({ origin, destination }: HeldTicket): string =>
 export function windowOf(
   { activeMinutes, expiresAt }: HeldTicket,
   nowMs: number,
-  zone: Pick<TicketingReply, 'localTime' | 'clockChanges'> | undefined,
+  zone: Zone,
 ): PlannedWindow {
   const endsMs = nowMs + activeMinutes * 60_000;
   const expiresMs = Date.parse(expiresAt);
@@ -34,6 +42,18 @@ export function windowOf(
   const like =
     zone?.clockChanges.filter((change) => Date.parse(change) <= endsMs).pop() ?? zone?.localTime;
   return { cutShort: false, endsMs, endsAt: like ? atOffsetOf(like, endsMs) : null };
+}
+
+/** The chosen tickets with the like ones counted together, the first to end on top. */
+export function batchesOf(chosen: HeldTicket[], nowMs: number, zone: Zone): Batch[] {
+  const batches = new Map<string, Batch>();
+  for (const ticket of chosen) {
+    const window = windowOf(ticket, nowMs, zone);
+    const { product, riders, origin, destination } = ticket;
+    const kind = JSON.stringify([product, riders, origin, destination, window.endsMs]);
+    batches.set(kind, { ...window, ticket, count: (batches.get(kind)?.count ?? 0) + 1 });
+  }
+  return [...batches.values()].sort((one, other) => one.endsMs - other.endsMs);
 }
 
 export function planOf(chosen: HeldTicket[], all: JudgedTicket[]): ActivationPlan {

@@ -1,6 +1,6 @@
-import { clockText } from '@rail/shared/rules/wall-clock';
+import { clockText, daysAhead } from '@rail/shared/rules/wall-clock';
 import i18next from 'i18next';
-import { momentText } from '@/features/departures/model/times';
+import { dateText, momentText } from '@/features/departures/model/times';
 import type { Tone } from '@/theme/roles';
 import type { HeldTicket } from './heldTicket';
 import type { JudgedTicket } from './standing';
@@ -21,6 +21,10 @@ export function productText({ product, riders }: HeldTicket): string {
   return `${product} · ${t('riders', { count: riders })}`;
 }
 
+export function nameText(ticket: HeldTicket): string {
+  return `${productText(ticket)}, ${routeText(ticket)}`;
+}
+
 /** `2 hours 45 minutes` or `30 days`, rounded down so that it never promises too much. */
 export function spanText(ms: number): string {
   if (ms >= DAYS_FROM_MS) return t('span.days', { count: Math.floor(ms / DAY_MS) });
@@ -34,15 +38,11 @@ export function spanText(ms: number): string {
     .join(' ');
 }
 
-/** An Active ticket's time left. Where the time is in doubt, only its end is stated. */
+/** A running ticket's time left. */
 export function countdownOf(
-  { endsAt, endsMs, caveat }: JudgedTicket,
+  { endsMs }: JudgedTicket,
   nowMs: number,
 ): { text: string; spoken: string } {
-  if (caveat === 'maybeOver') {
-    const text = t('span.until', { time: clockText(endsAt) });
-    return { text, spoken: text };
-  }
   const leftMs = Math.max(0, endsMs - nowMs);
   const spoken = t('span.left', { span: spanText(leftMs) });
   if (leftMs >= DAYS_FROM_MS) return { text: spanText(leftMs), spoken };
@@ -51,14 +51,28 @@ export function countdownOf(
   return { text: hours > 0 ? `${hours}:${rest}` : rest, spoken };
 }
 
+/** A moment that always names its day, for where `23:07` alone would leave a doubt. */
+function dayAndTime(iso: string, nowMs: number): string {
+  return daysAhead(iso, nowMs) === 0
+    ? t('today', { time: clockText(iso) })
+    : momentText(iso, nowMs);
+}
+
 /** When the ticket ends, or how it ended. */
 export function endText({ ticket, standing, endsAt }: JudgedTicket, nowMs: number): string {
-  const moment = momentText(endsAt, nowMs);
   if (standing === 'Used' || standing === 'Refunded') return t(`end.${standing}`);
-  if (standing === 'Active') return t('end.until', { moment });
+  if (standing === 'Active') return t('end.until', { moment: momentText(endsAt, nowMs) });
+  const moment = dayAndTime(endsAt, nowMs);
   if (standing !== 'Expired') return t('end.expires', { moment });
   const unused = !ticket.activatedAt && ticket.intentDeadline === null;
   return t(unused ? 'end.unused' : 'end.ended', { moment });
+}
+
+/** A card's line about time. The hour of a Ready ticket's expiry is in its note, once that is near. */
+export function cardCaption(judged: JudgedTicket, nowMs: number): string {
+  if (judged.standing !== 'Ready') return endText(judged, nowMs);
+  const moment = dateText(judged.endsAt).replaceAll(' ', '\u00a0');
+  return `${t('card.beforeBoarding')} · ${t('end.expires', { moment })}`;
 }
 
 interface TicketNote {
@@ -79,7 +93,7 @@ export function notesOf(judged: JudgedTicket, nowMs: number): TicketNote[] {
   if (caveat)
     notes.push({
       tone: 'warning',
-      text: t(`caveat.${caveat}`, { moment: momentText(endsAt, nowMs) }),
+      text: t(`caveat.${caveat}`, { moment: dayAndTime(endsAt, nowMs) }),
     });
   if (ticket.unsaved) notes.push({ tone: 'danger', text: t('note.unsaved') });
   return notes;

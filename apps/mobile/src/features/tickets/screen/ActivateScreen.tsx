@@ -1,34 +1,78 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { leavePage, Page } from '@/components/Page';
 import { Vacancy, Waiting } from '@/components/Vacancy';
+import { Words } from '@/components/Words';
 import { useConnectivity } from '@/services/connectivity';
 import { useSession } from '@/services/session';
+import { space } from '@/theme/scales';
 import { ActivationQuestion } from '../components/ActivationQuestion';
 import { ActivationResults } from '../components/ActivationResults';
 import { OfflineNotice } from '../components/OfflineNotice';
-import { useActivation, type ActivationStep } from '../hooks/useActivation';
+import { useActivation, type Confirmed } from '../hooks/useActivation';
 
 /** Confirm appears where Activate was, so the second half of a double tap must not reach it. */
 const ARMING_MS = 500;
 
-function AfterActivation({ steps }: { steps: ActivationStep[] }): ReactElement {
-  const { t } = useTranslation(['tickets', 'common']);
-  const active = steps.filter(({ judged }) => judged.standing === 'Active');
-  if (steps.some(({ attempt }) => !attempt)) return <Button busy label={t('activate.sending')} />;
+/** The warning goes with the button, so that no text size can push it out of view. */
+function ConfirmButton({ count, confirm }: { count: number; confirm: () => void }): ReactElement {
+  const { t } = useTranslation('tickets');
+  const offline = useConnectivity((state) => state.offline);
+  const signedOut = useSession(({ token }) => token === null);
+  const [armed, setArmed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setArmed(true), ARMING_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
-    <>
+    <View style={styles.confirm}>
+      <Words preset="captionStrong" centered>
+        {t('activate.irreversible')}
+      </Words>
+      <Button
+        label={signedOut ? t('activate.signIn') : t('activate.confirm', { count })}
+        disabled={offline || !armed}
+        onPress={signedOut ? () => router.navigate('/sign-in') : confirm}
+      />
+    </View>
+  );
+}
+
+function AfterActivation({ steps, askAgain }: Confirmed): ReactElement {
+  const { t } = useTranslation(['tickets', 'common']);
+  if (steps.some(({ attempt }) => !attempt)) return <Button busy label={t('activate.sending')} />;
+  const active = steps.filter(({ judged }) => judged.standing === 'Active');
+  const retry = steps.some(({ judged }) => judged.standing === 'Ready');
+  return (
+    <View style={styles.actions}>
       {active[0] && (
         <Button
           icon="qr-code"
           label={t('activate.show', { count: active.length })}
           onPress={() => router.dismissTo(`/ticket/${active[0]!.judged.ticket.id}`)}
+          style={styles.whole}
         />
       )}
-      <Button kind="tinted" label={t('common:done')} onPress={leavePage} />
-    </>
+      {retry && (
+        <Button
+          compact
+          kind={active[0] ? 'tinted' : 'filled'}
+          label={t('common:tryAgain')}
+          onPress={askAgain}
+          style={styles.share}
+        />
+      )}
+      <Button
+        compact
+        kind="tinted"
+        label={t('common:done')}
+        onPress={leavePage}
+        style={styles.share}
+      />
+    </View>
   );
 }
 
@@ -37,17 +81,11 @@ export function ActivateScreen(): ReactElement {
   const { ids = '' } = useLocalSearchParams();
   const activation = useActivation(String(ids).split(','));
   const offline = useConnectivity((state) => state.offline);
-  const signedOut = useSession(({ token }) => token === null);
-  const [armed, setArmed] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setArmed(true), ARMING_MS);
-    return () => clearTimeout(timer);
-  }, []);
   const title = t('activate.title');
 
   if (activation.kind === 'confirmed') {
     return (
-      <Page title={title} footer={<AfterActivation steps={activation.steps} />}>
+      <Page key="results" title={title} footer={<AfterActivation {...activation} />}>
         <ActivationResults steps={activation.steps} />
       </Page>
     );
@@ -69,18 +107,16 @@ export function ActivateScreen(): ReactElement {
 
   const { ready, all, confirm } = activation;
   return (
-    <Page
-      title={title}
-      footer={
-        <Button
-          label={signedOut ? t('activate.signIn') : t('activate.confirm', { count: ready.length })}
-          disabled={offline || !armed}
-          onPress={signedOut ? () => router.navigate('/sign-in') : confirm}
-        />
-      }
-    >
+    <Page title={title} footer={<ConfirmButton count={ready.length} confirm={confirm} />}>
       {offline && <OfflineNotice />}
       <ActivationQuestion ready={ready} all={all} />
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  confirm: { gap: space.sm, paddingTop: space.xs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  whole: { width: '100%' },
+  share: { flexGrow: 1 },
+});

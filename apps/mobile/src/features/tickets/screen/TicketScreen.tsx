@@ -2,7 +2,7 @@ import { router, Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { Button, GlyphButton } from '@/components/Button';
+import { Button } from '@/components/Button';
 import { Page } from '@/components/Page';
 import { Vacancy, Waiting } from '@/components/Vacancy';
 import { useConnectivity } from '@/services/connectivity';
@@ -10,6 +10,7 @@ import { OfflineNotice } from '../components/OfflineNotice';
 import { Swipe } from '../components/Swipe';
 import { TicketFace } from '../components/TicketFace';
 import { TicketNotes } from '../components/TicketNotes';
+import { TicketPager } from '../components/TicketPager';
 import { WalletActions } from '../components/WalletActions';
 import { useShownTicket } from '../hooks/useShownTicket';
 import { openActivation } from '../links';
@@ -38,45 +39,38 @@ export function TicketScreen(): ReactElement {
   }
 
   const { judged, place, count, turn } = shown;
-  const { ticket, standing } = judged;
+  const { ticket } = judged;
+  const ready = judged.standing === 'Ready';
+  const activate = ready && (
+    <Button
+      compact={count > 1}
+      label={t('card.activate')}
+      disabled={offline}
+      onPress={() => openActivation([ticket.id])}
+    />
+  );
   return (
     <Page
       title={count > 1 ? t('show.position', { place, count }) : t('show.title')}
-      actions={
-        count > 1 && (
-          <>
-            <GlyphButton
-              icon="arrow-back"
-              label={t('show.previous')}
-              disabled={place === 1}
-              onPress={() => turn(-1)}
-            />
-            <GlyphButton
-              icon="arrow-forward"
-              label={t('show.next')}
-              disabled={place === count}
-              onPress={() => turn(1)}
-            />
-          </>
-        )
-      }
       footer={
-        standing === 'Ready' && (
-          <Button
-            label={t('card.activate')}
-            disabled={offline}
-            onPress={() => openActivation([ticket.id])}
-          />
+        count > 1 ? (
+          <TicketPager place={place} count={count} turn={turn}>
+            {activate}
+          </TicketPager>
+        ) : (
+          activate
         )
       }
     >
       {/* Setting an option draws the whole stack again, and only iOS has this gesture. */}
       {Platform.OS === 'ios' && <Stack.Screen options={EDGE_SWIPE_ONLY} />}
-      {standing === 'Ready' && offline && <OfflineNotice />}
-      <TicketNotes judged={judged} />
+      {ready && offline && <OfflineNotice />}
+      {/* Nothing stands over a barcode that a conductor may be about to scan. */}
+      {ready && <TicketNotes judged={judged} />}
       <Swipe onTurn={turn}>
         <TicketFace key={ticket.id} judged={judged} />
       </Swipe>
+      {!ready && <TicketNotes judged={judged} />}
       {/* A pass that was sent can be sent again once the ticket has ended, which voids it. */}
       {(filterOf(judged) !== 'Expired' || ticket.walletAdded) && (
         <WalletActions key={ticket.id} ticket={ticket} />

@@ -5,8 +5,9 @@ import { Button, GlyphButton } from '@/components/Button';
 import { Page, useFootRoom } from '@/components/Page';
 import { Panel } from '@/components/Panel';
 import { Sheet } from '@/components/Sheet';
-import { Vacancy, Waiting } from '@/components/Vacancy';
+import { Waiting } from '@/components/Vacancy';
 import { space } from '@/theme/scales';
+import { NoTickets } from '../components/NoTickets';
 import { TicketCard } from '../components/TicketCard';
 import { TicketHeading } from '../components/TicketHeading';
 import { TicketsHeader } from '../components/TicketsHeader';
@@ -66,11 +67,7 @@ export function TicketsScreen({ notices }: { notices?: ReactNode }): ReactElemen
         ListHeaderComponent={<TicketsHeader list={list}>{notices}</TicketsHeader>}
         ListEmptyComponent={
           all ? (
-            <Vacancy
-              icon="ticket-outline"
-              title={t(`empty.${filter}`)}
-              text={t(`empty.${filter}Text`)}
-            />
+            <NoTickets filter={all.length > 0 ? filter : 'All'} />
           ) : (
             <Waiting label={t('opening')} />
           )
@@ -80,6 +77,7 @@ export function TicketsScreen({ notices }: { notices?: ReactNode }): ReactElemen
             judged={item}
             leading={index === 0}
             selected={selected.includes(item.ticket.id)}
+            selecting={selected.length > 0}
             offline={offline}
             onToggle={list.toggle}
             onWallet={setWalletId}

@@ -1,0 +1,27 @@
+import i18next from 'i18next';
+import type { Look } from './look';
+import type { Standing } from './standing';
+
+const t = i18next.getFixedT(null, 'tickets', 'activate');
+
+/** A batch in one line. `current` is the index of the ticket being sent, or -1 after the last. */
+export function outcomeOf(standings: Standing[], current: number): Look {
+  const count = standings.length;
+  const active = standings.filter((standing) => standing === 'Active').length;
+  const checking = standings.filter((standing) => standing === 'Checking').length;
+  if (current >= 0)
+    return {
+      icon: 'hourglass',
+      tone: 'neutral',
+      label: t('working', { place: current + 1, count }),
+    };
+  if (checking > 0)
+    return {
+      icon: 'hourglass',
+      tone: 'warning',
+      label: t('unsettled', { active, checking, count }),
+    };
+  if (active === count) return { icon: 'checkmark', tone: 'accent', label: t('all', { count }) };
+  if (active === 0) return { icon: 'close', tone: 'danger', label: t('notOne', { count }) };
+  return { icon: 'alert', tone: 'warning', label: t('some', { active, count }) };
+}
