@@ -23,7 +23,7 @@ test('Acceptance check 6: a free rider who taps Radar gets the paywall, with far
   await expect(page.getByText('Fares are separate')).toBeInViewport();
   await inspect(page, 'paywall');
   await tap(page, 'Restore subscription');
-  await see(page, 'no subscription to restore');
+  await see(page, 'no subscription to restore', 'paywall-failed');
   await subscribe(page);
   await expect(page.getByText('Fares are separate')).toBeHidden();
 });
@@ -42,7 +42,7 @@ test('Acceptance check 9: a confirmed recovery imports the ticket once, and agai
   await page.goto('/recover');
   await see(page, 'Demo railway', 'recover');
   await field(page, 'Receipt number').fill(
-    `From: tickets@rail.example\nTo: ${email}\nReceipt number:\u00a0${receiptNumber}`,
+    `From: jo@rail.example\nTo: ${email}\nReceipt number:\u00a0${receiptNumber}`,
   );
   await page.getByRole('radio', { name: email }).click();
   await inspect(page, 'recover-pasted');
@@ -66,7 +66,7 @@ test('Acceptance check 9: a confirmed recovery imports the ticket once, and agai
   await field(page, 'Receipt number').fill(receiptNumber.toLowerCase());
   await tap(page, 'Find tickets');
   await confirm();
-  await see(page, 'Already on this phone');
+  await see(page, 'Already on this phone', 'recover-nothing-new');
   await tap(page, 'Show my tickets');
   await expect(page.getByRole('button', { name: /^Ready:/ })).toHaveCount(1);
 });
@@ -98,6 +98,32 @@ test('Field case 26: a paid order that fails to finalize is shown and resumed, w
   await tap(page, 'Check again');
   await see(page, '2 tickets added', 'buy-paid');
   expect((await server.http.get('/stand-in/ledger')).body.data.charges[email]).toBe(1);
+});
+
+test('a checkout on another origin opens in a new tab, and its tickets arrive on return', async ({
+  page,
+  context,
+  server,
+}) => {
+  await signIn(page, server);
+  const elsewhere = 'https://checkout.example';
+  await context.route(`${elsewhere}/**`, (route) => route.fulfill({ body: 'Checkout' }));
+  await page.route('**/v1/checkout', async (route) => {
+    const response = await route.fetch();
+    const { data } = await response.json();
+    await route.fulfill({ response, json: { data: { ...data, url: elsewhere + data.url } } });
+  });
+  await page.goto('/buy');
+  await subscribe(page);
+  await tap(page, 'Open checkout');
+  await see(page, 'The checkout opens in a new tab', 'buy-new-tab');
+  const [tab] = await Promise.all([context.waitForEvent('page'), tap(page, 'Open the tab')]);
+  await tab.waitForURL(`${elsewhere}/**`);
+  const order = new URL(tab.url()).pathname;
+  await server.http.post(order).type('form').send({ action: 'pay' }).expect(303);
+  await tab.close();
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await see(page, '1 ticket added');
 });
 
 test('a backup made in one browser restores in an empty one', async ({ page, browser, server }) => {

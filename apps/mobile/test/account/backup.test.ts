@@ -2,6 +2,7 @@ import { giveTickets, sell } from '@rail/stand-in/test/customer';
 import { network } from '../hardware';
 import { newPhone, openApp } from '../phone';
 import { lapse, signIn } from '../rider';
+import { ticket } from '../tickets/samples';
 import { returnToApp, setOffice, standIn, ticketsOnPhone } from './steps';
 
 const server = standIn();
@@ -77,4 +78,29 @@ test('a backup that was deleted on another phone is not made again unasked', asy
   returnToApp();
   await screen.findByText(/This account has no backup now/);
   expect((await copyOf(account)).ciphertext).toBeNull();
+});
+
+test('an update that another phone overtakes keeps both phones’ tickets, and one too large changes nothing', async () => {
+  const account = await signIn(server);
+  const { screen, tap } = await turnOn();
+  await tap('I have saved it');
+  await screen.findByText('Up to date, with 0 tickets');
+  const { ticketStore } = require('@/features/tickets/storedTickets');
+  const code = await require('@/features/backup/backupCalls').storedCode();
+  const ciphertext = await require('@/features/backup/backupFormat').sealBackup([ticket(1)], code);
+  const { interceptors } = require('@/services/backend').backend;
+  const otherPhone = interceptors.request.use(async (request) => {
+    if (request.method !== 'put') return request;
+    interceptors.request.eject(otherPhone);
+    const write = server.http.put('/v1/backup').auth(account.token, { type: 'bearer' });
+    await write.send({ ciphertext, version: request.data.version }).expect(200);
+    return request;
+  });
+  await ticketStore.receive([ticket(2)]);
+  await screen.findByText('Up to date, with 2 tickets');
+
+  const copy = await copyOf(account);
+  await ticketStore.receive([ticket(3, { status: 'Used', product: 'x'.repeat(1_500_000) })]);
+  await screen.findByText(/too many tickets for one backup/);
+  expect(await copyOf(account)).toEqual(copy);
 });

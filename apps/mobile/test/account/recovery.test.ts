@@ -1,5 +1,5 @@
 import { freshEmail, latestCode, sell } from '@rail/stand-in/test/customer';
-import { storage } from '../hardware';
+import { network, storage } from '../hardware';
 import { openApp, setOnline } from '../phone';
 import { signIn, subscribe } from '../rider';
 import { enterSignInCode, returnToApp, standIn, storedText, ticketsOnPhone } from './steps';
@@ -81,6 +81,27 @@ test('a recovery that fails says why, and keeps what was typed', async () => {
   await tap('Confirm');
   await screen.findByText('Too many wrong codes');
   expect(await ticketsOnPhone()).toEqual([]);
+});
+
+test('a look-up that the office is slow with is asked after until it ends', async () => {
+  const { email } = await signIn(server);
+  const { receiptNumber } = await sell(server, email);
+  const { screen, tap, type, waitFor } = openApp(server.url, '/recover');
+  let slow = true;
+  require('@/services/backend').backend.interceptors.response.use((response) => {
+    if (slow && response.config.url.startsWith('/v1/recoveries'))
+      Object.assign(response.data.data, { state: 'LookingUp', tickets: [] });
+    return response;
+  });
+  const calls = () => network().requests.filter(({ url }) => url.startsWith('/v1/recoveries'));
+  await type('Receipt number', `Receipt ${receiptNumber} for ${email}`);
+  await tap('Find tickets');
+  await waitFor(() => expect(calls().length).toBeGreaterThan(1));
+  screen.getByText(/^Looking up/);
+  expect(JSON.parse(storage().get('recovery-attempt')).state.id).toBeNull();
+  slow = false;
+  await screen.findByText('1 ticket imported');
+  expect(calls().filter(({ method }) => method === 'post')).toHaveLength(1);
 });
 
 test('a subscriber’s purchases arrive with no receipt, each once, and a free rider’s do not', async () => {

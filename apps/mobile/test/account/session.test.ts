@@ -55,7 +55,7 @@ test('a rider signs in with a code from before a restart, and leaving the accoun
   await tap('I already have a code');
   await type('Sign-in code', code === '000000' ? '111111' : '000000');
   await tap('Sign in');
-  await screen.findByRole('alert');
+  await screen.findByText(/That code is not right/);
   await type('Sign-in code', code);
   await tap('Sign in');
   await screen.findByText('Signed in');

@@ -6,7 +6,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 /** The address is not here: the server keeps a keyed hash of it, and the phone nothing. */
 const storedAttempt = z.object({
   receiptNumber: z.string(),
-  /** The server's id for a recovery that has not ended. */
+  /** The server's id for a recovery that waits for its code. */
   id: z.string().nullable(),
 });
 type Attempt = z.infer<typeof storedAttempt>;

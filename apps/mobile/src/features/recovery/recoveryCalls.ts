@@ -18,7 +18,6 @@ async function advance(method: 'GET' | 'POST', path: string, data?: object): Pro
       url: `/v1/recoveries${path}`,
       data,
     });
-    useAttempt.setState({ id: reply.id });
     for (let polls = 0; reply.state === 'LookingUp'; polls += 1) {
       if (polls === MAX_POLLS) throw new CallFailure('unavailable');
       await new Promise((resolve) => setTimeout(resolve, POLL_MS));
@@ -26,7 +25,7 @@ async function advance(method: 'GET' | 'POST', path: string, data?: object): Pro
     }
     const added = await ticketStore.receive(reply.tickets);
     if (reply.state === 'Imported') useAttempt.setState(NO_ATTEMPT);
-    if (reply.state === 'Failed') useAttempt.setState({ id: null });
+    else useAttempt.setState({ id: reply.state === 'Failed' ? null : reply.id });
     return stepAfter(reply, added.length);
   } catch (error) {
     if (refusalCode(error) !== 'recovery_not_found') throw error;

@@ -12,7 +12,7 @@ export function BackupScreen(): ReactElement {
   const { t } = useTranslation('backup');
   const backup = useBackup();
   const page = (
-    <Page title={t('title')}>
+    <Page key={backup.step.kind} title={t('title')}>
       {useSignedIn() ? (
         <BackupView {...backup} subscribe={() => openPaywall('backup')} />
       ) : (

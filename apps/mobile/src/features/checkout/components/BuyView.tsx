@@ -4,10 +4,17 @@ import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { Vacancy, Waiting } from '@/components/Vacancy';
-import { Words } from '@/components/Words';
 import { failureText } from '@/services/failure';
 import type { BuyModel } from '../hooks/useBuy';
 import { CheckoutPage } from './CheckoutPage';
+
+const LOOKS = {
+  start: { icon: 'card-outline' },
+  unpaid: { icon: 'hourglass', tone: 'warning' },
+  unknown: { icon: 'hourglass', tone: 'warning' },
+  closed: { icon: 'close', tone: 'neutral' },
+  paid: { icon: 'checkmark' },
+} as const;
 
 interface BuyViewProps extends BuyModel {
   showTickets: () => void;
@@ -31,49 +38,36 @@ export function BuyView({
     );
   }
   const checkAgain = <Button kind="tinted" icon="refresh" label={t('check')} onPress={finalize} />;
+  const toCheckout = (label: string): ReactElement => (
+    <Button icon="lock-closed" label={label} busy={opening} onPress={open} />
+  );
+  const actions = {
+    start: toCheckout(t('start.open')),
+    finalizing: null,
+    unpaid: (
+      <>
+        {toCheckout(t('unpaid.resume'))}
+        {checkAgain}
+      </>
+    ),
+    unknown: checkAgain,
+    closed: toCheckout(t('closed.again')),
+    paid: <Button label={t('paid.show')} onPress={showTickets} />,
+  };
   return (
-    <Page title={t('title')}>
-      {step.kind === 'start' && (
-        <Vacancy icon="card-outline" title={t('start.title')} text={t('start.text')}>
-          <Button icon="lock-closed" label={t('start.open')} busy={opening} onPress={open} />
-          <Words preset="caption" soft centered>
-            {t('start.fares')}
-          </Words>
-        </Vacancy>
-      )}
-      {step.kind === 'finalizing' && <Waiting label={t('finalizing')} />}
-      {step.kind === 'unpaid' && (
-        <Vacancy icon="hourglass" tone="warning" title={t('unpaid.title')} text={t('unpaid.text')}>
-          <Button label={t('unpaid.resume')} busy={opening} onPress={open} />
-          {checkAgain}
-        </Vacancy>
-      )}
-      {step.kind === 'unknown' && (
-        <Vacancy
-          icon="hourglass"
-          tone="warning"
-          title={t('unknown.title')}
-          text={t('unknown.text')}
-        >
-          <Notice text={failureText(step.error)} />
-          {checkAgain}
-        </Vacancy>
-      )}
-      {step.kind === 'closed' && (
-        <Vacancy icon="close" tone="neutral" title={t('closed.title')} text={t('closed.text')}>
-          <Button label={t('closed.again')} busy={opening} onPress={open} />
-        </Vacancy>
-      )}
-      {step.kind === 'paid' && (
-        <Vacancy
-          icon="checkmark"
-          title={t('paid.title', { count: step.count })}
-          text={t('paid.text')}
-        >
-          <Button label={t('paid.show')} onPress={showTickets} />
-        </Vacancy>
-      )}
+    <Page key={step.kind} title={t('title')} footer={actions[step.kind]}>
       {failure && <Notice tone="danger" icon="alert-circle" text={failure} />}
+      {step.kind === 'finalizing' ? (
+        <Waiting label={t('finalizing')} />
+      ) : (
+        <Vacancy
+          {...LOOKS[step.kind]}
+          title={t(`${step.kind}.title`, { count: step.kind === 'paid' ? step.count : 0 })}
+          text={t(`${step.kind}.text`)}
+        />
+      )}
+      {step.kind === 'start' && <Notice icon="card" text={t('start.fares')} />}
+      {step.kind === 'unknown' && <Notice text={failureText(step.error)} />}
     </Page>
   );
 }

@@ -15,7 +15,7 @@ interface ImportedTicketsProps {
 }
 
 export function ImportedTickets({ tickets, added, children }: ImportedTicketsProps): ReactElement {
-  const { t } = useTranslation('recovery');
+  const { t } = useTranslation(['recovery', 'tickets']);
   const held = tickets.length - added;
   return (
     <>
@@ -32,8 +32,8 @@ export function ImportedTickets({ tickets, added, children }: ImportedTicketsPro
             key={id}
             icon="ticket"
             tone={status === 'Ready' || status === 'Active' ? 'accent' : 'neutral'}
-            title={t('imported.route', { origin, destination })}
-            caption={`${product} · ${t(`imported.status.${status}`)}`}
+            title={t('tickets:route', { origin, destination })}
+            caption={`${product} · ${t(`tickets:standing.${status}`)}`}
           />
         ))}
         {tickets.length > LISTED && (

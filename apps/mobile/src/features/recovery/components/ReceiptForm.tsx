@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Alarm } from '@/components/Alarm';
 import { Button } from '@/components/Button';
 import { Choices } from '@/components/Choices';
 import { Field } from '@/components/Field';
@@ -43,6 +44,7 @@ function ReceiptField({ name, form }: { name: FieldName; form: ReceiptFormModel 
   const value = form.values[name];
   const finding = form.paste?.kind === 'receipt' ? form.paste.reading[name] : undefined;
   const candidates = finding?.candidates ?? [];
+  const question = t(`${name}.which`, { count: candidates.length });
   const missed = finding && candidates.length === 0 && value === '';
   return (
     <>
@@ -58,9 +60,9 @@ function ReceiptField({ name, form }: { name: FieldName; form: ReceiptFormModel 
       />
       {candidates.length > 0 && !finding?.sure && (
         <>
-          <Words preset="caption" role="alert">
-            {t(`${name}.which`, { count: candidates.length })}
-          </Words>
+          <Alarm says={question}>
+            <Words preset="caption">{question}</Words>
+          </Alarm>
           <Choices
             label={t(`${name}.found`)}
             options={candidates.map((candidate) => ({ value: candidate, label: candidate }))}

@@ -80,12 +80,15 @@ function receiptNumbers(text: string): Mention[] {
 }
 
 function addresses(text: string): Mention[] {
-  return [...text.matchAll(ADDRESS)].flatMap(({ 0: written, index }) => {
+  const mentions = [...text.matchAll(ADDRESS)].flatMap(({ 0: written, index }) => {
     const value = emailField.safeParse(written).data;
     if (!value || NOBODY.test(value)) return [];
     const before = text.slice(Math.max(0, index - 60), index);
     return [{ value, doubtful: DESK.test(value) || SENDER_OR_HELP.test(before) }];
   });
+  // Nearly every receipt names the operator's desk, which casts no doubt on the rider's address.
+  const others = mentions.filter(({ value }) => !DESK.test(value));
+  return settle(others).sure ? others : mentions;
 }
 
 /** Finds the receipt number and the purchase address in pasted text. Null when it is too long. */

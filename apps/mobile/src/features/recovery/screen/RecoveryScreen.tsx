@@ -15,25 +15,29 @@ export function RecoveryScreen(): ReactElement {
   const { t } = useTranslation('recovery');
   const loaded = useAttempt((attempt) => attempt.loaded);
   const connected = useTicketing()?.connected !== false;
-  return <Page title={t('title')}>{connected ? loaded && <Steps /> : <NotConnected />}</Page>;
+  if (connected && loaded) return <Steps title={t('title')} />;
+  return <Page title={t('title')}>{!connected && <NotConnected />}</Page>;
 }
 
-function Steps(): ReactElement {
+function Steps({ title }: { title: string }): ReactElement {
   const recovery = useRecovery();
   const form = useReceiptForm(recovery.receiptNumber, recovery.lookUp);
   const { step } = recovery;
   const anyReady = step.kind === 'imported' && step.tickets.some((t) => t.status === 'Ready');
   return (
-    <RecoveryView
-      {...recovery}
-      form={form}
-      signedIn={useSignedIn()}
-      subscriber={useUnlocked('purchaseRecovery')}
-      startOver={() => {
-        if (step.kind === 'imported') form.clearNumber();
-        recovery.startOver();
-      }}
-      showTickets={() => router.dismissTo(`/tickets?show=${anyReady ? 'Ready' : 'All'}`)}
-    />
+    // Each step is a new page, so that it starts at the top.
+    <Page key={step.kind} title={title}>
+      <RecoveryView
+        {...recovery}
+        form={form}
+        signedIn={useSignedIn()}
+        subscriber={useUnlocked('purchaseRecovery')}
+        startOver={() => {
+          if (step.kind === 'imported') form.clearNumber();
+          recovery.startOver();
+        }}
+        showTickets={() => router.dismissTo(`/tickets?show=${anyReady ? 'Ready' : 'All'}`)}
+      />
+    </Page>
   );
 }
