@@ -13,7 +13,7 @@ function breakStorage(method, key) {
     if (call[0] === key) throw new Error('I/O error');
     return Map.prototype[method].apply(disk, call);
   };
-  return () => delete disk[method];
+  return () => Reflect.deleteProperty(disk, method);
 }
 
 /** Opens the app offline, on a phone that holds the fixture, when the server's clock says `time`. */

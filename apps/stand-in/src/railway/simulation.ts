@@ -5,6 +5,7 @@ import { HistoryService } from '@rail/api/modules/history/history.service';
 import { Poller } from '@rail/api/modules/live/poller';
 import { TimetableService } from '@rail/api/modules/timetable/timetable.service';
 import { encodeFeed } from '@rail/api/operators/gtfs/realtime-messages';
+import { seconds } from './feed';
 import { Railway } from './railway';
 
 const HISTORY_MS = 28 * DAY_MS;
@@ -34,7 +35,9 @@ export class Simulation {
   /** The trains run to the timetable as the backend read it, so the feed is empty until then. */
   feed(): Buffer | null {
     if (!this.feedUp) return null;
-    return this.joined?.railway.feedAt(this.clock.now()) ?? encodeFeed({}, []);
+    const now = this.clock.now();
+    // Undated, the empty feed could seem newer than a first real one in the same second.
+    return this.joined?.railway.feedAt(now) ?? encodeFeed({ timestamp: seconds(now) }, []);
   }
 
   /** Gives a started backend four weeks of history and its first live reading. */
