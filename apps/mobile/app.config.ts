@@ -19,6 +19,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
+    icon: { light: './assets/icon.png', dark: './assets/icon-dark.png' },
     infoPlist: {
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },
@@ -43,6 +44,7 @@ const config: ExpoConfig = {
   web: {
     output: 'single',
     name: 'Rail Ticket Departures',
+    description: 'Live rail departures, and your tickets.',
     lang: 'en',
     favicon: './assets/favicon.png',
   },

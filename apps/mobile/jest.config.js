@@ -1,6 +1,6 @@
 const { readdirSync } = require('node:fs');
 const { join } = require('node:path');
-const barcodeLibrary = require('./barcode-library');
+const trimmedLibraries = require('./bundling/trimmed-libraries');
 
 /** Each file in test/device stands in for one native module. */
 const device = readdirSync(join(__dirname, 'test/device')).map(
@@ -21,10 +21,10 @@ module.exports = {
     transformIgnorePatterns: [
       `/node_modules/(?!${UNBUILT.join('|')})`,
       '/@react-native/babel-preset/',
-      '/\\.cache/bwip-js/',
+      '/\\.cache/trimmed/',
     ],
     moduleNameMapper: {
-      [barcodeLibrary.name]: barcodeLibrary.file,
+      ...Object.fromEntries([...trimmedLibraries].map(([name, file]) => [`^${name}$`, file])),
       '^@/(.*)$': '<rootDir>/src/$1',
       // Node has no XMLHttpRequest, so calls go over axios's HTTP adapter.
       '^axios$': require.resolve('axios'),

@@ -9,9 +9,11 @@ const TEAL = 'background: linear-gradient(135deg, #14B8A6, #0F766E 55%, #115E59)
 /** `zoom` sizes the mark. Android's launcher shows only the middle two thirds of its icon. */
 const PICTURES = [
   { name: 'icon', size: 1024, zoom: 1.1, ground: TEAL },
-  { name: 'adaptive-icon', size: 1024, zoom: 0.8, ground: '' },
+  { name: 'icon-dark', size: 1024, zoom: 1.1, ground: '' },
+  { name: 'adaptive-icon', size: 1024, zoom: 0.72, ground: '' },
   { name: 'notification-icon', size: 96, zoom: 1.45, ground: '' },
   { name: 'splash', size: 512, zoom: 1, ground: `${TEAL}; border-radius: 50%` },
+  { name: '../public/mark', size: 480, zoom: 1, ground: '' },
   { name: 'favicon', size: 64, zoom: 1.3, ground: `${TEAL}; border-radius: 22%` },
 ];
 

@@ -62,7 +62,7 @@ test('Acceptance check 8: in airplane mode the barcode and countdown show, and A
   await page.goto('/', { waitUntil: 'networkidle' });
   await expect(page.getByRole('timer')).toBeVisible();
   await page.waitForFunction(() =>
-    ['drawing', 'tickets', 'activate', '[id]'].every((chunk) =>
+    ['drawing', 'tickets', 'activate'].every((chunk) =>
       performance.getEntriesByType('resource').some(({ name }) => name.includes(chunk)),
     ),
   );

@@ -1,8 +1,12 @@
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import type { SQLiteDatabase } from 'expo-sqlite';
 
 export type Database = Pick<
   SQLiteDatabase,
   'execAsync' | 'runAsync' | 'getAllAsync' | 'withTransactionAsync'
 >;
 
-export const openDatabase: (file: string) => Promise<Database> = openDatabaseAsync;
+/** The library is fetched apart, so that a browser's first board does not wait for it. */
+export async function openDatabase(file: string): Promise<Database> {
+  const { openDatabaseAsync } = await import('expo-sqlite');
+  return openDatabaseAsync(file);
+}

@@ -2,9 +2,5 @@
 
 /** A browser fetches a route on first use, which in a tunnel is too late. */
 export function preloadTicketScreens(): void {
-  void Promise.allSettled([
-    import('../../../app/ticket/[id]'),
-    import('../../../app/(tabs)/tickets'),
-    import('../../../app/activate'),
-  ]);
+  void Promise.allSettled([import('../../../app/(tabs)/tickets'), import('../../../app/activate')]);
 }

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { recoveryRequest } from '@rail/shared/calls/recoveries';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -26,7 +26,7 @@ export function useReceiptForm(
   onSubmit: (receipt: Receipt) => void,
 ): ReceiptFormModel {
   const { watch, getValues, setValue, handleSubmit, reset, formState } = useForm<Receipt>({
-    resolver: zodResolver(recoveryRequest),
+    resolver: standardSchemaResolver(recoveryRequest),
     defaultValues: { receiptNumber, email: useTypedEmail.getState() },
   });
   const [paste, setPaste] = useState<Paste>();

@@ -1,4 +1,5 @@
 import '@/i18n/setup';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
@@ -17,7 +18,7 @@ import { PurchaseUpkeep } from '../components/PurchaseUpkeep';
 /** What surrounds every screen: providers, the navigation stack and the background work. */
 export function RootFrame(): ReactElement | null {
   const { canvas } = useRoles();
-  const [fontsLoaded, fontFailure] = useFonts(FONT_FILES);
+  const [fontsLoaded, fontFailure] = useFonts({ ...FONT_FILES, ...Ionicons.font });
   useEffect(watchConnectivity, []);
   useEffect(refreshOnReturn, []);
 
