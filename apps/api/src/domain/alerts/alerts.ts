@@ -1,8 +1,12 @@
-import { isStale } from '../runs/freshness';
+import { isStale, LONG_AGO } from '../runs/freshness';
 import { isWithinReach, matchRun } from '../runs/match';
 import type { AlertReport, AlertScope } from '../runs/reading';
 import { stationNamedBy, stationsOf } from '../runs/stations';
 import type { PlannedRun, Timetable } from '../timetable/timetable';
+
+const FAR_OFF = Date.UTC(2200, 0);
+
+type Period = AlertReport['periods'][number];
 
 /** Every field that is present must match. */
 interface Scope {
@@ -30,17 +34,24 @@ function resolveScope(timetable: Timetable, given: AlertScope, now: number): Sco
   return { lineId: lineId ?? run?.lineId, stationId, directionId, run };
 }
 
+/** Feeds write an open bound as a time far off, such as the year 1 or 9999. */
+function withOpenBounds({ start = LONG_AGO, end = FAR_OFF }: Period): Period {
+  return { start: start > LONG_AGO ? start : undefined, end: end < FAR_OFF ? end : undefined };
+}
+
 export function resolveAlerts(timetable: Timetable, reports: AlertReport[], now: number): Alert[] {
   const once = new Map(reports.map((report) => [report.id, report]));
   return [...once.values()].flatMap((report) => {
     const given = report.scopes.length > 0 ? report.scopes : [{}];
     const scopes = given.flatMap((scope) => resolveScope(timetable, scope, now) ?? []);
-    return scopes.length > 0 ? [{ ...report, scopes }] : [];
+    return scopes.length > 0
+      ? [{ ...report, scopes, periods: report.periods.map(withOpenBounds) }]
+      : [];
   });
 }
 
 /** The period that holds now. While the feed is down, only one with a stated end goes on. */
-export function currentPeriod(alert: Alert, now: number): Alert['periods'][number] | undefined {
+export function currentPeriod(alert: Alert, now: number): Period | undefined {
   const periods = alert.periods.length > 0 ? alert.periods : [{}];
   return periods.find(
     ({ start = -Infinity, end }) =>

@@ -3,6 +3,9 @@ import type { Freshness } from '@rail/shared/calls/departures';
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 
+/** No feed has a real time before this. */
+export const LONG_AGO = Date.UTC(2000, 0);
+
 export const DELAYED_AFTER_MS = 60_000;
 export const FIX_FRESH_MS = 2 * MINUTE_MS;
 const STALE_AFTER_MS = 10 * MINUTE_MS;

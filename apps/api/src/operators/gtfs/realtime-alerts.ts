@@ -1,11 +1,9 @@
 import { plainText } from '../../domain/alerts/plain-text';
 import type { AlertReport, AlertScope } from '../../domain/runs/reading';
 import type { FeedAlert, FeedText } from './realtime-messages';
-import { LONG_AGO, millis, present, text, trainKeyOf } from './realtime-trains';
+import { millis, present, text, trainKeyOf } from './realtime-trains';
 
 const MAX_SCOPES = 1000;
-/** Feeds write an open bound as a time far off, or as `LONG_AGO`. */
-const FAR_OFF = Date.UTC(2200, 0);
 
 /** The app speaks English, so: English, then unlabelled text, then whatever there is. */
 function wording(given: FeedText | undefined): string {
@@ -24,14 +22,6 @@ function joined(headline: string, body: string): string {
 
 function isRailType(routeType = 2): boolean {
   return routeType === 2 || (routeType >= 100 && routeType < 200);
-}
-
-function periodOf(given: { start?: number; end?: number }): AlertReport['periods'][number] {
-  const [start = LONG_AGO, end = FAR_OFF] = [millis(given.start), millis(given.end)];
-  return present({
-    start: start > LONG_AGO ? start : undefined,
-    end: end < FAR_OFF ? end : undefined,
-  });
 }
 
 /** None for an alert about other modes. It throws for one with no id or no words. */
@@ -62,7 +52,9 @@ export function alertReport(id: string | undefined, alert: FeedAlert, now: numbe
       id: text(id)!,
       text: written,
       spokenText: spoken === written ? undefined : spoken,
-      periods: activePeriod.map(periodOf),
+      periods: activePeriod.map(({ start, end }) =>
+        present({ start: millis(start), end: millis(end) }),
+      ),
       scopes,
       seenAt: now,
     }),

@@ -1,9 +1,10 @@
 import { Reader } from 'protobufjs';
 import { atOnce, type Chores } from '../../domain/chores';
+import { LONG_AGO } from '../../domain/runs/freshness';
 import type { Reading } from '../../domain/runs/reading';
 import { alertReport } from './realtime-alerts';
 import { decodeMessage, type FeedEntity, type FeedHeader } from './realtime-messages';
-import { LONG_AGO, standardRealtime, trainReports, type RealtimeDialect } from './realtime-trains';
+import { standardRealtime, trainReports, type RealtimeDialect } from './realtime-trains';
 
 export const MAX_FEED_BYTES = 10_000_000;
 const MAX_ENTITY_BYTES = 200_000;

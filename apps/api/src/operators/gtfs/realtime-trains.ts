@@ -16,9 +16,6 @@ export type RealtimeDialect = (report: TrainReport, entity: FeedEntity) => Train
 
 export const standardRealtime: RealtimeDialect = (report) => report;
 
-/** No feed has a real time before this. */
-export const LONG_AGO = Date.UTC(2000, 0);
-
 const MAX_STOPS = 300;
 const MAX_ID_CHARS = 200;
 const MAX_TRACK_CHARS = 12;

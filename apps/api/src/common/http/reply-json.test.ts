@@ -1,0 +1,18 @@
+import fc from 'fast-check';
+import { replyJson } from './reply-json';
+
+test('a reply reads as JSON.stringify would write it, with shared rows or without', () => {
+  const row = fc.dictionary(fc.string(), fc.jsonValue({ maxDepth: 1 }));
+  const rows = fc.array(fc.oneof(row, row.map(Object.freeze), fc.jsonValue({ maxDepth: 0 })));
+  const reply = fc.record({
+    rows,
+    later: rows,
+    other: fc.option(fc.jsonValue(), { nil: undefined }),
+  });
+  fc.assert(
+    fc.property(reply, (data) => {
+      expect([replyJson(data), replyJson(data)]).toEqual(Array(2).fill(JSON.stringify({ data })));
+    }),
+    { seed: 1 },
+  );
+});
