@@ -90,12 +90,12 @@ export function gtfsFolder(files = gtfsFiles(), folder = scratchFolder()) {
   return folder;
 }
 
-export function zipBytes(files = gtfsFiles()) {
+export function zipBytes(files = gtfsFiles(), options = {}) {
   const entries = Object.entries(files).map(([name, content]) => [
     name,
     typeof content === 'string' ? strToU8(content) : content,
   ]);
-  return Buffer.from(zipSync(Object.fromEntries(entries)));
+  return Buffer.from(zipSync(Object.fromEntries(entries), options));
 }
 
 /** Writes files as a zip and gives its path. */

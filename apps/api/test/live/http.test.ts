@@ -110,6 +110,18 @@ test('the rate limit forgets quiet addresses before busy ones, so its memory is 
   expect([limit.take('quiet', 0), limit.take('busy', 0)]).toEqual([0, 60]);
 });
 
+test('the rate limit lets go of an address whose minute is over when a new one comes', () => {
+  const limit = new RateLimit(1);
+  for (let second = 0; second < 1000; second += 1) limit.take(`${second}`, second * 1000);
+  expect(limit.windows.size).toBe(60);
+});
+
+test('a body with thousands of faults is told only the first', async () => {
+  const { body } = await backend.http.post('/v1/explain').send({ stops: Array(2000).fill({}) });
+  expect(body.error.code).toBe('invalid_request');
+  expect(body.error.message.length).toBeLessThan(2000);
+});
+
 test('only a backup may have a large body', async () => {
   const body = { filler: 'x'.repeat(1_000_000) };
   await backend.http.post('/v1/sign-in').send(body).expect(413);

@@ -63,6 +63,18 @@ test('Field case 15: while the operator is down the clock alone ages the board',
   expect(await get('/health')).toMatchObject({ failedPolls: 0, matchedShare: 1 });
 });
 
+test('a frozen feed that still answers ages the board just the same', async () => {
+  await start('/trips');
+  const states = [];
+  for (const time of ['09:31', '09:32', '09:41']) {
+    clock.ms = ms(time);
+    await poll();
+    states.push(await seen());
+  }
+  expect(states).toEqual(['Live Late 10', 'Delayed Late 10', 'Timetable Scheduled 0']);
+  expect(await get('/health')).toMatchObject({ feedAgeSeconds: 660, failedPolls: 0 });
+});
+
 test('rubbish, oversized, future and older feeds leave the last good one, and leak no key', async () => {
   await start('/trips');
   const endless = (response) =>
