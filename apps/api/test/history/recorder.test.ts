@@ -1,6 +1,7 @@
 import { connectMemory } from '../../src/common/database/connections';
 import { HistoryService } from '../../src/modules/history/history.service';
 import { recordedRuns } from '../../src/modules/history/history.tables';
+import { LiveService } from '../../src/modules/live/live.service';
 import { Poller } from '../../src/modules/live/poller';
 import { TimetableService } from '../../src/modules/timetable/timetable.service';
 import { gtfsFiles, gtfsFolder } from '../gtfs-files';
@@ -78,6 +79,26 @@ test('with the database down, boards and hints work, and the runs are stored onc
   databaseUp = true;
   await backend.watch(1, ['10:50']);
   expect((await stored()).map(summaryOf)).toEqual([WHOLE_RUN, WHOLE_RUN, WHOLE_RUN]);
+});
+
+test('runs that wait for the database get one more try at shutdown', async () => {
+  databaseUp = false;
+  await (await start(1)).watch(1);
+  databaseUp = true;
+  await backends.pop().close();
+  expect((await stored()).map(summaryOf)).toEqual([WHOLE_RUN]);
+});
+
+test('a follower that was cut off reads in the runs that it missed', async () => {
+  const [poller, follower] = [await start(3), await start(3)];
+  const catchUp = async () => {
+    follower.app.get(LiveService).follow(poller.app.get(LiveService).snapshot);
+    await follower.app.get(HistoryService).settled();
+  };
+  await catchUp();
+  for (const day of [3, 2, 1]) await poller.watch(day);
+  await catchUp();
+  expect((await follower.tomorrow(1)).hints).toMatchObject([{ stationId: 'B', evidenceCount: 3 }]);
 });
 
 test('a restarted backend has its own railway’s history, and no other’s', async () => {

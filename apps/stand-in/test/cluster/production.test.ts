@@ -125,7 +125,9 @@ describeWithPostgres('two production processes on one PostgreSQL', () => {
   });
 
   test('a start that cannot work ends with one line that names the cause', async () => {
+    await postgres.execute('create user guest');
     const cases = [
+      [{ DATABASE_URL: postgres.url.replace('postgres@', 'guest@') }, /may not make tables/],
       [{ PORT: new URL(servers[0].url).port }, /^Cannot listen on 127.0.0.1:\d+: it is in use/],
       [{ DATABASE_URL: `${postgres.url}x` }, /refused DATABASE_URL: .*"postgresx" does not exist/],
       [{ TICKET_SECRET: 'x'.repeat(32) }, /^TICKET_SECRET is not the one/],

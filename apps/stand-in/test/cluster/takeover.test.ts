@@ -164,4 +164,13 @@ describeWithPostgres('several backends on one PostgreSQL', () => {
     });
     expect(await whoPolls()).toHaveLength(1);
   });
+
+  test('after all have stopped, the next is ready only on the newest edition and feed', async () => {
+    await Promise.all(servers.map((server) => server.stop()));
+    timetable = zipBytes(gtfsFiles({ ...RAILWAY, stops: [{ stop_id: 'A', stop_name: 'Ash' }] }));
+    show('10:04', leaves('C', '10:40', '7'));
+    const next = await start();
+    expect((await read(next, 'stations')).stations[0].name).toBe('Ash');
+    expect((await read(next, 'trains')).updatedAt).toBe(moment(0, '10:04'));
+  });
 });

@@ -10,6 +10,7 @@ const MIGRATION_LOCK = 7_245_001;
 
 /** The refusals that waiting cannot cure: an unknown user, a wrong password, no such database. */
 const WRONG_SETTINGS = ['28000', '28P01', '3D000'];
+const NOT_PERMITTED = '42501';
 
 /** A connection of the caller's own. A loss of it shows at its next query. */
 export async function openSession(
@@ -54,6 +55,10 @@ export async function connectPostgres(connectionString: string): Promise<Connect
   try {
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
     await migrate(drizzle(client, NAMING), MIGRATIONS);
+  } catch (error) {
+    const { code, message } = Object((error as Error).cause);
+    if (code !== NOT_PERMITTED) throw error;
+    throw new ConnectionFailure(`The user in DATABASE_URL may not make tables: ${message}.`, true);
   } finally {
     // Ending the session frees the lock.
     void client.end();

@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Inject, Injectable } from '@nestjs/common';
 import type { OnApplicationBootstrap, OnModuleDestroy } from '@nestjs/common';
 import { Database, failureFields } from '../../common/database/database';
@@ -6,7 +7,7 @@ import { Log } from '../../common/log';
 import { SETTINGS, type Settings } from '../../common/settings/settings';
 import { Poller } from '../live/poller';
 import { EDITION_FORMAT } from '../timetable/kept-edition';
-import { TimetableService } from '../timetable/timetable.service';
+import { START_PATIENCE_MS, TimetableService } from '../timetable/timetable.service';
 import { BULLETIN_FORMAT, Relay } from './relay';
 import { Seat, SILENCE_MS } from './seat';
 
@@ -124,13 +125,21 @@ export class Cluster implements OnApplicationBootstrap, OnModuleDestroy {
     if (role === this.role || this.stopped) return;
     this.role = role;
     if (this.seat) this.log.write('info', 'role_changed', { role });
-    if (role === 'poller') {
-      void this.timetables.lead();
-      this.poller.start(() => this.checkRole());
-    } else {
-      this.timetables.follow();
-      this.poller.stop();
-    }
+    if (role === 'poller') return this.lead();
+    this.timetables.follow();
+    this.poller.stop();
+  }
+
+  private lead(): void {
+    const checked = this.timetables.lead();
+    // An edition inherited at a start, like a kept one, gives the source a chance to replace it.
+    const inherited = this.timetables.current && !this.poller.hasPolled;
+    const begun =
+      inherited && Promise.race([checked, sleep(START_PATIENCE_MS, null, { ref: false })]);
+    this.poller.start(async () => {
+      await begun;
+      await this.checkRole();
+    });
   }
 
   /** A process that was frozen has been replaced, and must learn that before it polls. */

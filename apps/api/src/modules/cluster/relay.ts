@@ -63,6 +63,8 @@ export class Relay {
       }
       this.live.follow(snapshot);
       this.poller.resume(poller);
+      // A backend that starts as the poller may find a bulletin days old, and is not ready on that.
+      if (!seat.holdsLock) this.poller.hasPolled = true;
     }
     this.version = version;
     this.made = undefined;

@@ -59,7 +59,6 @@ export class Poller implements OnModuleInit, OnModuleDestroy {
 
   resume({ failures, memory }: PollerState): void {
     this.failures = failures;
-    this.hasPolled = true;
     if (this.source && memory) this.source.memory = memory;
   }
 

@@ -19,7 +19,7 @@ const HOUR_MS = 3_600_000;
 const FIRST_RETRY_MS = 2000;
 const SLOWEST_RETRY_MS = 60_000;
 /** How long a start waits for the source before it serves the kept edition. */
-const START_PATIENCE_MS = 5000;
+export const START_PATIENCE_MS = 5000;
 const WARNING_DAYS = 7;
 
 /** Holds the edition in use, and swaps in each new one whole. */
