@@ -13,6 +13,11 @@ export function* readyToServe(timetable: Timetable, now: number): Chores {
     yield* timetable.unpack(date);
     yield* dayIndex(timetable, date).indexStations();
   }
+  for (const date of around) {
+    for (const field of ['id', 'feedTripId', 'number'] as const) {
+      yield void dayIndex(timetable, date).runsWith(field, '');
+    }
+  }
   yield* drawRailway(timetable, today);
   for (const run of dayIndex(timetable, today).runs) yield* runLegs(timetable, run);
 }

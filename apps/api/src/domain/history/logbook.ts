@@ -23,6 +23,8 @@ const PASTS_KEPT = 4;
 /** The latest runs of every train, in memory. */
 export class Logbook {
   private readonly trains = new Map<string, Train>();
+  /** The few trains seen at a stop that their timetable lacked: only they can have a MayAdd hint. */
+  readonly strays = new Set<string>();
 
   /** Records what the feed shows of these runs, and returns the records that changed. */
   observe(runs: Iterable<Run>, seenAt: number, timetable: Timetable): RunRecord[] {
@@ -35,6 +37,7 @@ export class Logbook {
   enter(record: RunRecord): RunRecord | null {
     const train: Train = this.trains.get(record.train) ?? { records: [], pasts: new Map() };
     this.trains.set(record.train, train);
+    if (record.stops.some(({ listed }) => !listed)) this.strays.add(record.train);
     const { records, pasts } = train;
     const at = records.findLastIndex((it) => it.serviceDate > record.serviceDate) + 1;
     const known = records[at]?.serviceDate === record.serviceDate ? records[at] : undefined;
@@ -70,5 +73,6 @@ export class Logbook {
       if (kept.length === 0) this.trains.delete(key);
       else this.trains.set(key, { records: kept, pasts: new Map() });
     }
+    for (const key of this.strays) if (!this.trains.has(key)) this.strays.delete(key);
   }
 }

@@ -1,7 +1,8 @@
 import type { InsightsReply, StopChangeHint } from '@rail/shared/calls/history';
-import { datesAround, groupBy } from '../runs/day-index';
+import { datesAround, dayIndex, groupBy } from '../runs/day-index';
 import { quietRun } from '../runs/progress';
 import type { Call, Run, Snapshot } from '../runs/run';
+import { runOfTrain } from '../timetable/run-id';
 import { hintsOn } from './hints';
 import { insightsAt } from './insights';
 import type { Logbook } from './logbook';
@@ -77,7 +78,11 @@ export class SnapshotOutlook implements Outlook {
   private additionsOn(serviceDate: string): Map<string, LikelyCall[]> {
     const { timetable, liveRuns } = this.snapshot;
     return remembered(this.additions, serviceDate, () => {
-      const likely = timetable.runsOn(serviceDate).flatMap((planned) => {
+      const day = dayIndex(timetable, serviceDate);
+      const strays = [...this.logbook.strays].flatMap((train) =>
+        day.runsWith('id', runOfTrain(serviceDate, train)),
+      );
+      const likely = strays.flatMap((planned) => {
         const additions = this.logbook
           .pastOf(planned)
           .patterns.filter(({ kind }) => kind === 'MayAdd');

@@ -63,13 +63,12 @@ class Foot {
   }
 }
 
-export function metresFromShape(shape: Float32Array, point: Point): number {
+export function isNearShape(shape: Float32Array, point: Point, reach: number): boolean {
   const foot = new Foot(shape, point);
-  let least = Infinity;
   for (let segment = 0; segment < shape.length / 2 - 1; segment += 1) {
-    least = Math.min(least, foot.moveTo(segment).metresOff);
+    if (foot.moveTo(segment).metresOff <= reach) return true;
   }
-  return least;
+  return false;
 }
 
 /** The part of a shape that leads from one place to another, if both lie within `reach` of it. */

@@ -3,7 +3,7 @@ import { FIX_FRESH_MS, isStale, MINUTE_MS } from '../runs/freshness';
 import { leavesAt } from '../runs/progress';
 import type { Run } from '../runs/run';
 import type { Timetable } from '../timetable/timetable';
-import { alongPath, metresFromShape, type Point } from './geometry';
+import { alongPath, isNearShape, type Point } from './geometry';
 import { legPath, riderCalls, SHAPE_REACH_METRES } from './paths';
 
 /** Earlier than this before its start, a vehicle is likely still on its previous run. */
@@ -15,13 +15,13 @@ export interface Position extends Point {
   source: 'Reported' | 'Estimated';
 }
 
-const offShape = perObject<NonNullable<Run['fix']>, { metres?: number }>(() => ({}));
+const checked = perObject<NonNullable<Run['fix']>, { onShape?: boolean }>(() => ({}));
 
 function freshFix(timetable: Timetable, { fix, shapeId }: Run, now: number): Position | null {
   if (!fix || now - fix.at >= FIX_FRESH_MS) return null;
   const shape = shapeId === null ? undefined : timetable.shape(shapeId);
-  const metres = shape ? (offShape(fix).metres ??= metresFromShape(shape, fix)) : 0;
-  return metres > SHAPE_REACH_METRES ? null : { ...fix, source: 'Reported' };
+  const onShape = !shape || (checked(fix).onShape ??= isNearShape(shape, fix, SHAPE_REACH_METRES));
+  return onShape ? { ...fix, source: 'Reported' } : null;
 }
 
 /** Where a train is. `run` must be as of `now`. Finished, cancelled and stale runs have none. */

@@ -107,7 +107,7 @@ function applyReport(timetable: Timetable, slots: Slot[], { stops, at }: TrainRe
     const slot = findSlot(free, stop, stationNamedBy(timetable, stop));
     if (!slot) return undefined;
     free.splice(free.indexOf(slot), 1);
-    slot.said = { ...slot.said, ...stop, at };
+    slot.said = Object.assign({}, slot.said, stop, { at });
     return slot;
   });
   if (!found.includes(undefined)) return;

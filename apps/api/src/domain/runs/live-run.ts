@@ -79,8 +79,8 @@ export function liveRun(
       });
   if (calls.length < 2) return undefined;
 
-  return {
-    ...plan,
+  // A spread with further fields is several times slower, and this is done for each train in a poll.
+  return Object.assign({}, plan, {
     destination: plan.destination || stationsOf(timetable).get(calls.at(-1)!.stationId)?.name || '',
     calls,
     cancelled,
@@ -88,5 +88,5 @@ export function liveRun(
     heardAt,
     extra,
     fix: latest(reports, 'fix') ?? before?.fix ?? null,
-  };
+  });
 }

@@ -8,7 +8,12 @@ function urlSafe(text: string): string {
 
 /** A run's id: its service date, then the parts that tell it from the day's other trains. */
 export function runId(serviceDate: string, ...parts: string[]): string {
-  return [serviceDate.replaceAll('-', ''), ...parts.map(urlSafe)].join('-');
+  return runOfTrain(serviceDate, parts.map(urlSafe).join('-'));
+}
+
+/** The id of a train's run on a date, given its `trainKey`. */
+export function runOfTrain(serviceDate: string, train: string): string {
+  return `${serviceDate.replaceAll('-', '')}-${train}`;
 }
 
 /** What a train's runs share from day to day and edition to edition: their id without its date. */
