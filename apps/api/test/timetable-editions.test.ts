@@ -3,6 +3,9 @@ import { join } from 'node:path';
 import { firstValueFrom } from 'rxjs';
 import { Log } from '../src/common/log';
 import { readSettings } from '../src/common/settings/settings';
+import { board, NO_OUTLOOK } from '../src/domain/boards/boards';
+import { Moment } from '../src/domain/boards/moment';
+import { emptySnapshot } from '../src/domain/runs/advance';
 import { TimetableService } from '../src/modules/timetable/timetable.service';
 import { gtfsFiles, gtfsFolder, zipBytes } from './gtfs-files';
 import { HeldClock, scratchFolder } from './harness';
@@ -11,9 +14,9 @@ import { serveOnLoopback } from './loopback';
 const HOUR = 3_600_000;
 const started = [];
 
-function edition(number, from = 20270101, to = 20271231) {
+function edition(number, from = 20270101, to = 20271231, calls = ['A 10:00', 'B 10:10']) {
   const files = gtfsFiles({
-    trips: [{ trip_id: 'T', trip_short_name: number, calls: ['A 10:00', 'B 10:10'] }],
+    trips: [{ trip_id: 'T', trip_short_name: number, calls }],
   });
   return {
     ...files,
@@ -164,6 +167,28 @@ test('An edition published early waits for its first day, and for the night’s 
   }
   expect(trains).toEqual(['1', '1', '2']);
 });
+
+test.each([
+  ['the next day', edition('2', 20270110, 20271231, ['A 01:10', 'B 01:20']), ['1', '2']],
+  [
+    'the next day, with the same train',
+    edition('1', 20270110, 20271231, ['A 01:00', 'B 01:30']),
+    ['1'],
+  ],
+  ['two days later', edition('2', 20270111), ['1']],
+])(
+  'An edition’s trains after its last midnight stay when the next starts %s',
+  async (_, next, numbers) => {
+    const GTFS_SOURCE = gtfsFolder(edition('1', 20270101, 20270109, ['A 25:00', 'B 25:30']));
+    const { service, clock } = await startChecked({ GTFS_SOURCE });
+    gtfsFolder(next, GTFS_SOURCE);
+    clock.set('2027-01-10T00:30-05:00');
+    await service.check();
+    const moment = new Moment(emptySnapshot(service.current), NO_OUTLOOK, clock.now());
+    const { departures } = board(moment, { from: service.current.stations[0] });
+    expect(departures.map(({ tripNumber }) => tripNumber)).toEqual(numbers);
+  },
+);
 
 test('The log warns in the week before the timetable runs out', async () => {
   const { service, clock, events } = await startChecked({

@@ -9,22 +9,25 @@ const DAYS_KEPT = 12;
 /** The next service day starts no sooner than this, even when the clocks change. */
 const LATE_EVENING_SECONDS = 23 * 3600;
 
-/** Serves a packed timetable. A day's runs become objects when that day is first asked for. */
-export function openTimetable(packed: PackedTimetable): Timetable {
+/**
+ * Serves a packed timetable. A day's runs become objects when that day is first asked for.
+ * `inherited` are another edition's runs, of the day before this one's first.
+ */
+export function openTimetable(packed: PackedTimetable, inherited: PlannedRun[] = []): Timetable {
   const stops = new Map(packed.stops.map(({ id, ...stop }) => [id, stop]));
   const lineIds = new Map(packed.routes.map(({ id, lineId }) => [id, lineId]));
   const days = new LRUCache<string, PlannedRun[]>({ max: DAYS_KEPT });
   function* unpack(serviceDate: string): Chores<PlannedRun[]> {
-    const runs = days.get(serviceDate) ?? (yield* unpackDay(packed, serviceDate));
+    const runs = days.get(serviceDate) ?? (yield* unpackDay(packed, serviceDate, inherited));
     days.set(serviceDate, runs);
     return runs;
   }
-  const { edition, agencyName, timeZone, firstDate, lastDate, lookBackDays } = packed;
+  const { edition, agencyName, timeZone, lastDate, lookBackDays } = packed;
   return {
     edition,
     agencyName,
     timeZone,
-    firstDate,
+    firstDate: inherited[0]?.serviceDate ?? packed.firstDate,
     lastDate,
     lookBackDays,
     stations: packed.stations,
@@ -41,12 +44,19 @@ export function openTimetable(packed: PackedTimetable): Timetable {
   };
 }
 
-function* unpackDay(packed: PackedTimetable, serviceDate: string): Chores<PlannedRun[]> {
+function* unpackDay(
+  packed: PackedTimetable,
+  serviceDate: string,
+  inherited: PlannedRun[],
+): Chores<PlannedRun[]> {
+  if (serviceDate === inherited[0]?.serviceDate) return inherited;
   const runs = yield* unpackRuns(packed, serviceDate, 0);
   giveTwinsOwnIds(runs, serviceDayOrigin(serviceDate, packed.timeZone));
   // Some feeds list a night train both at 24:08 and at 00:08 on the next day. It is one train.
   const lastNight = yield* unpackRuns(packed, shiftDate(serviceDate, -1), LATE_EVENING_SECONDS);
-  const starts = new Map(lastNight.map(({ number, calls }) => [number, calls[0]!]));
+  const starts = new Map(
+    [...inherited, ...lastNight].map(({ number, calls }) => [number, calls[0]!]),
+  );
   return runs.filter(({ number, calls: [first] }) => {
     const other = starts.get(number);
     return other?.departure !== first!.departure || other.stationId !== first!.stationId;

@@ -4,7 +4,7 @@ import { Clock } from '../../common/clock';
 import { Refusal } from '../../common/http/refusal';
 import { errorFields, Log } from '../../common/log';
 import { SETTINGS, type Settings } from '../../common/settings/settings';
-import { daysLeft, mustWait } from '../../domain/timetable/editions';
+import { daysLeft, lastNightOf, mustWait } from '../../domain/timetable/editions';
 import { openTimetable } from '../../domain/timetable/open-timetable';
 import type { PackedTimetable } from '../../domain/timetable/packed';
 import type { Timetable } from '../../domain/timetable/timetable';
@@ -131,7 +131,7 @@ export class TimetableService implements OnModuleDestroy {
       }
       // Kept first, so that an edition that riders have seen outlives a crash.
       await this.keep(offered.edition, copy);
-      const timetable = isNew ? await this.open(offered, copy) : lastGood;
+      const timetable = isNew ? await this.open(offered, copy, lastGood) : lastGood;
       this.problem = null;
       this.use(timetable);
     } catch (error) {
@@ -143,8 +143,8 @@ export class TimetableService implements OnModuleDestroy {
     }
   }
 
-  private open(packed: PackedTimetable, copy: Uint8Array): Promise<Timetable> {
-    const timetable = openTimetable(packed);
+  private open(packed: PackedTimetable, copy: Uint8Array, last = this.current): Promise<Timetable> {
+    const timetable = openTimetable(packed, lastNightOf(last, packed, this.clock.now()));
     this.copies.set(timetable, copy);
     return warmUp(timetable, this.clock.now());
   }
