@@ -35,8 +35,16 @@ interface Columns {
   barcode: string | null;
 }
 
+/** On the web a failed query hides SQLite's reason, which only `execAsync` passes on. */
+function select<Row>(db: Database, sql: string): Promise<Row[]> {
+  return db.getAllAsync<Row>(sql).catch(async (failure) => {
+    await db.execAsync(sql);
+    throw failure;
+  });
+}
+
 export async function migrate(db: Database): Promise<void> {
-  const [pragma] = await db.getAllAsync<{ user_version: number }>('PRAGMA user_version');
+  const [pragma] = await select<{ user_version: number }>(db, 'PRAGMA user_version');
   const version = pragma!.user_version;
   if (version > MIGRATIONS.length) throw new Error('A newer app wrote the ticket database');
   for (const [step, sql] of MIGRATIONS.slice(version).entries()) {
@@ -49,7 +57,7 @@ export async function migrate(db: Database): Promise<void> {
 export async function readRows(db: Database): Promise<StoredRows> {
   const rows: TicketRow[] = [];
   const damaged: string[] = [];
-  for (const columns of await db.getAllAsync<Columns>('SELECT * FROM tickets')) {
+  for (const columns of await select<Columns>(db, 'SELECT * FROM tickets')) {
     const { key_id: keyId, barcode: base64 } = columns;
     try {
       const record = ticketRecord.parse(JSON.parse(columns.record));
