@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Glyph } from '@/components/Glyph';
 import { Touch } from '@/components/Touch';
 import { Words } from '@/components/Words';
+import { serverNow } from '@/services/serverClock';
 import { useCramped } from '@/theme/presets';
 import { useRoles } from '@/theme/roles';
 import { corner, space } from '@/theme/scales';
@@ -11,7 +12,7 @@ import { useJudgedTickets } from '../hooks/useJudgedTickets';
 import { openTicket } from '../links';
 import { isRunning, lookOf } from '../model/look';
 import { filterOf } from '../model/standing';
-import { routeText } from '../model/wording';
+import { endText } from '../model/wording';
 import { Countdown } from './Countdown';
 
 /** Sits over the tab bar while a ticket is Active or being checked, and opens it in one tap. */
@@ -40,9 +41,9 @@ export function ActiveTicketBar(): ReactElement | null {
         <Words preset="captionStrong" color={ink}>
           {cramped || !active ? lookOf(first).label : t('bar.show', { count })}
         </Words>
-        {!cramped && (
-          <Words preset="caption" color={ink} numberOfLines={1}>
-            {active && !running ? t('bar.unconfirmed') : routeText(first.ticket)}
+        {!cramped && active && (
+          <Words preset="caption" color={ink}>
+            {running ? endText(first, serverNow()) : t('bar.unconfirmed')}
           </Words>
         )}
       </View>
