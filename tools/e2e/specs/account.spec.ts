@@ -150,6 +150,8 @@ test('a backup made in one browser restores in an empty one', async ({ page, bro
   await see(other, '2 tickets restored');
   await other.getByRole('switch').click();
   await see(other, 'Delete the backup?', 'backup-delete');
+  await other.reload();
+  await see(other, 'Paused: no subscription', 'backup-lapsed');
   await other.context().close();
 });
 
@@ -176,7 +178,17 @@ test('Settings keeps its switches, shares diagnostics and says what leaving keep
   await tap(page, 'Sign out');
   await see(page, 'Your tickets stay on this phone', 'sign-out');
   await tap(page, 'Sign out now');
-  await see(page, 'To recover, activate and buy tickets');
+  await see(page, 'To recover, activate and buy tickets', 'settings-signed-out');
+  await page.getByRole('switch', { name: /Diagnostics/ }).click();
+  await page.goto('/diagnostics');
+  await see(page, 'Diagnostics are off', 'diagnostics-off');
+
+  await page.evaluate(() => localStorage.setItem('keychain.session-token', 'ended'));
+  await page.goto('/tickets');
+  await see(page, 'You were signed out', 'settings-lapsed');
+  await page.getByRole('button', { name: /Ticket backup/ }).click();
+  await subscribe(page);
+  await see(page, 'Sign in first', 'sign-in-first');
 });
 
 test('with no ticket office, Recover and Buy say that tickets are not connected', async ({

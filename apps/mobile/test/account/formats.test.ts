@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { storedCode } from '@/features/backup/backupCalls';
 import { openBackup, sealBackup } from '@/features/backup/backupFormat';
 import { mergeTickets } from '@/features/backup/model/merge';
 import { codeFrom, grouped, recoveryCodeField } from '@/features/backup/model/recoveryCode';
@@ -6,8 +7,10 @@ import { loadOrders } from '@/features/checkout/orders';
 import { useAttempt } from '@/features/recovery/attempt';
 import { noteCall, switchDiagnostics, useDiagnostics } from '@/services/diagnostics';
 import { usePreferences } from '@/services/preferences';
-import { storage } from '../hardware';
+import { sessionToken, useSession } from '@/services/session';
+import { secureStore, storage } from '../hardware';
 import backup from './fixtures/backup-v1.json';
+import session from './fixtures/session-v1.json';
 import stored from './fixtures/storage-v1.json';
 
 test('settings, a recovery and an order stored in format 1 are read back', async () => {
@@ -21,6 +24,25 @@ test('settings, a recovery and an order stored in format 1 are read back', async
   });
   expect(useAttempt.getState()).toMatchObject({ receiptNumber: 'R-7K2M-9QX4', loaded: true });
   expect(await loadOrders()).toEqual(stored['pending-orders']);
+});
+
+test('a session, a recovery code, the clock and diagnostics stored in format 1 are read back', async () => {
+  for (const [key, value] of Object.entries(session.storage))
+    storage().set(key, JSON.stringify(value));
+  secureStore().entries = new Map(Object.entries(session.keychain));
+  expect(await sessionToken()).toBe('a-token');
+  expect(useSession.getState().account).toBe('an•••@example.com');
+  expect(await storedCode()).toBe(session.keychain['backup-code']);
+  await useDiagnostics.persist.rehydrate();
+  expect(useDiagnostics.getState()).toEqual(session.storage.diagnostics.state);
+
+  // The clock reads its entry once, as its module loads.
+  let clock;
+  jest.isolateModules(() => (clock = require('@/services/serverClock')));
+  await clock.clockRestored;
+  expect(clock.serverTime().atLeast).toBeGreaterThanOrEqual(
+    session.storage['server-clock'].atLeast,
+  );
 });
 
 test('a damaged setting takes its default, which is off, and the rest are kept', async () => {

@@ -20,6 +20,11 @@ async function launchHolding(...tickets) {
   await (await launch()).receive(tickets);
   return launch();
 }
+function launchOn(fixture) {
+  disk().files.set('tickets.db', readFileSync(join(__dirname, fixture)));
+  secureStore().entries.set('ticket-key', `fixture.${Buffer.alloc(32, 7).toString('base64')}`);
+  return launch();
+}
 const held = (store) => store.state.getState().tickets;
 const opened = (n) => ({ kind: 'open', payload: ticket(n).barcodePayload });
 const reading = (...tickets) => ({ tickets, readAt: 0 });
@@ -35,14 +40,27 @@ test('a ticket is stored once, and its exact bytes outlast a restart', async () 
 });
 
 test('the first version of the database file still opens', async () => {
-  disk().files.set('tickets.db', readFileSync(join(__dirname, 'tickets-v1.db')));
-  secureStore().entries.set('ticket-key', `fixture.${Buffer.alloc(32, 7).toString('base64')}`);
-  const store = await launch();
+  const store = await launchOn('tickets-v1.db');
   expect(held(store)).toMatchObject([
     { ...ACTIVE, walletAdded: true },
     { status: 'Ready', intentDeadline: 1_799_240_420_000 },
   ]);
   expect(await store.openBarcode('T1')).toEqual(opened(1));
+});
+
+test('every status, setback, source and barcode format of the first version is read back', async () => {
+  const store = await launchOn('tickets-v1-every-state.db');
+  expect(store.state.getState()).toMatchObject({ damaged: 0, startedOver: false });
+  const byNumber = (one, other) => one.operatorTicketId.localeCompare(other.operatorTicketId);
+  expect([...held(store)].sort(byNumber)).toMatchObject([
+    { barcodeFormat: 'QR', source: 'Purchase', sample: false, setback: { kind: 'refused' } },
+    { barcodeFormat: 'PDF417', source: 'AutoImport', setback: { kind: 'lapsed' } },
+    { status: 'Expired' },
+    { status: 'Used' },
+    { status: 'Refunded', origin: 'Zürich' },
+    { barcodeLost: true },
+  ]);
+  for (const n of [1, 2, 3, 4, 5]) expect(await store.openBarcode(`T${n}`)).toEqual(opened(n));
 });
 
 test('a file from a newer app is left as it is', async () => {

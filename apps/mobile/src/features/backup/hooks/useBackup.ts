@@ -6,7 +6,7 @@ import { beginBackup, createBackup, deleteBackup, restoreBackup, storedCode } fr
 import { BackupProblem } from '../backupFormat';
 import { refreshBackup, useBackupStatus, type BackupStatus } from './useBackupStatus';
 
-export type BackupStep =
+type BackupStep =
   | { kind: 'overview'; restored?: number }
   | { kind: 'askCode' }
   | { kind: 'newCode' | 'showCode'; code: string };

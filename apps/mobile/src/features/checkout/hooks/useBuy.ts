@@ -15,7 +15,7 @@ import {
 } from '../orders';
 import { useOrderUpkeep } from './useOrderUpkeep';
 
-export type BuyStep = { kind: 'start' } | { kind: 'checkout'; bounds: Bounds } | OrderOutcome;
+type BuyStep = { kind: 'start' } | { kind: 'checkout'; bounds: Bounds } | OrderOutcome;
 
 export interface BuyModel {
   step: BuyStep;

@@ -100,6 +100,13 @@ test('whatever parts a receipt’s words, the same number and address come out',
   );
 });
 
+function expectSound(text) {
+  for (const [field, { sure, candidates }] of Object.entries(readReceipt(text))) {
+    for (const value of candidates) expect(recoveryRequest.shape[field].parse(value)).toBe(value);
+    if (sure) expect(candidates).toEqual([sure]);
+  }
+}
+
 test('no text breaks the reader, and the server accepts every candidate as it is', () => {
   const scrap = fc.oneof(
     gap,
@@ -107,13 +114,33 @@ test('no text breaks the reader, and the server accepts every candidate as it is
     fc.constantFrom('receipt', 'order #', '@', 'a.b', '.com', '<', '>', '&#xD800;', 'R-1', '2345'),
   );
   fc.assert(
-    fc.property(fc.array(scrap, { maxLength: 60, size: 'max' }), (scraps) => {
-      for (const [field, { sure, candidates }] of Object.entries(readReceipt(scraps.join('')))) {
-        for (const value of candidates)
-          expect(recoveryRequest.shape[field].parse(value)).toBe(value);
-        if (sure) expect(candidates).toEqual([sure]);
-      }
-    }),
+    fc.property(fc.array(scrap, { maxLength: 60, size: 'max' }), (scraps) =>
+      expectSound(scraps.join('')),
+    ),
     { seed: 4, numRuns: 500 },
   );
 });
+
+test('a real receipt that is cut, spliced or garbled never breaks the reader', () => {
+  const edit = fc.record({
+    at: fc.nat(400),
+    drop: fc.nat(12),
+    put: fc.string({ unit: 'binary', maxLength: 4 }),
+  });
+  fc.assert(
+    fc.property(fc.constantFrom(FORWARDED, HTML), fc.array(edit), (receipt, edits) =>
+      expectSound(
+        edits.reduce(
+          (text, { at, drop, put }) => text.slice(0, at) + put + text.slice(at + drop),
+          receipt,
+        ),
+      ),
+    ),
+    { seed: 4, numRuns: 1000 },
+  );
+});
+
+test.each(['a', 'a@', 'a.', '<a ', '&#', 'receipt ', 'order 1234 ', '\n>', 'A-1 ', 'a@b.cd '])(
+  'the longest text, all of it %j, is read to its end',
+  (piece) => expectSound(piece.repeat(MAX_RECEIPT_CHARS / piece.length)),
+);

@@ -6,7 +6,7 @@ export const MAX_RECEIPT_CHARS = 100_000;
 const MAX_CANDIDATES = 6;
 
 /** `sure` is set only when the text leaves no doubt. Otherwise the rider picks a candidate. */
-export interface Finding {
+interface Finding {
   sure?: string;
   candidates: string[];
 }

@@ -10,7 +10,7 @@ export type Standing = HeldTicket['status'] | 'Checking';
  * - `clockSetBack`: less time may be left than the countdown shows.
  * - `expiresSoon`: a Ready ticket will soon expire unused.
  */
-export type Caveat = 'maybeOver' | 'clockSetBack' | 'expiresSoon' | null;
+type Caveat = 'maybeOver' | 'clockSetBack' | 'expiresSoon' | null;
 
 export interface JudgedTicket {
   ticket: HeldTicket;
