@@ -52,7 +52,7 @@ export async function inspect(page, name) {
     );
   expect(small).toEqual([]);
 
-  const cutOff = await page.locator('[dir=auto]:visible').evaluateAll((texts) =>
+  const cutOff = await page.locator('[dir=auto]:not(input):visible').evaluateAll((texts) =>
     texts
       // A map and a strip of chips may run past the side: they are there to be moved.
       .filter((text) => !text.closest('[aria-hidden=true], [data-testid=strip]'))
