@@ -5,6 +5,9 @@
 const NEVER_RUN = {
   // Calls go over XMLHttpRequest.
   axios: /^\.\/fetch\.js$/,
+  // Reminders are local.
+  'expo-notifications':
+    /^\.\/(\w*(Push|Categor|ChannelGroup|Badge|Task)\w*Async|topicSubscription|DevicePush\w+\.fx)$/,
   'expo-router': /^\.\/(views\/Sitemap|toolbar|stack-utils\/toolbar\/StackToolbar)$/,
   'expo-sqlite': /^expo\/devtools$/,
   'react-native-gesture-handler': /^\.\/components\/(Swipeable|DrawerLayout|Pressable)$/,

@@ -47,6 +47,9 @@ const PARTS = [
   [ICON_NAMES, iconNames()],
 ];
 
+/** bwip-js loads two fonts as it starts, for the text under a barcode. A ticket's has none. */
+const BARCODE_FONTS = /[\w$]+\.loadFont\("OCR-[AB]",[^)]*\)/g;
+
 function trim(name, contents) {
   const { outputFiles } = buildSync({
     stdin: { contents, resolveDir: __dirname },
@@ -59,7 +62,7 @@ function trim(name, contents) {
   const file = join(FOLDER, `${name.replace(/\W/g, '-')}.js`);
   // A build and a test run may start together, so neither may see half a file.
   mkdirSync(FOLDER, { recursive: true });
-  writeFileSync(`${file}.${process.pid}`, outputFiles[0].contents);
+  writeFileSync(`${file}.${process.pid}`, outputFiles[0].text.replace(BARCODE_FONTS, '0'));
   renameSync(`${file}.${process.pid}`, file);
   return file;
 }

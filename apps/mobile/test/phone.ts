@@ -4,7 +4,7 @@ import { network } from './hardware';
 let running;
 
 /** Ends the app as the system would. What it stored stays. */
-export function closeApp() {
+function closeApp() {
   running?.();
   running = undefined;
 }

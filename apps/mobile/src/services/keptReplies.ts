@@ -20,18 +20,21 @@ const shelfEntries = z.array(
 );
 type Entry = z.infer<typeof shelfEntries>[number];
 
-const shelves = new Map<Shelf, Promise<Entry[]>>();
+/** The shelves that have been read, newest entry first. */
+const shelves = new Map<Shelf, Entry[]>();
 
-/** Newest first. A shelf that cannot be read is an empty one, since the server has it all. */
-function entriesOf(shelf: Shelf): Promise<Entry[]> {
-  const entries =
-    shelves.get(shelf) ??
-    AsyncStorage.getItem(`kept.${shelf}`)
-      .then((stored) => shelfEntries.parse(JSON.parse(stored ?? '[]')))
-      .catch(() => []);
-  shelves.set(shelf, entries);
-  return entries;
+/** A shelf that cannot be read is an empty one, since the server has it all. */
+async function readShelf(shelf: Shelf): Promise<void> {
+  if (shelves.has(shelf)) return;
+  const entries = await AsyncStorage.getItem(`kept.${shelf}`)
+    .then((stored) => shelfEntries.parse(JSON.parse(stored ?? '[]')))
+    .catch(() => []);
+  if (!shelves.has(shelf)) shelves.set(shelf, entries);
 }
+
+// Read while the app starts, so that its first frame can hold the board.
+void readShelf('stations');
+void readShelf('board');
 
 /** Saves a reply, and drops the oldest ones that no longer fit. Never rejects. */
 export async function keepReply(
@@ -42,15 +45,33 @@ export async function keepReply(
 ): Promise<void> {
   const json = JSON.stringify(reply);
   if (json.length > SHELF_CHARACTERS) return;
-  const updated = entriesOf(shelf).then((entries) => {
-    let room = SHELF_CHARACTERS;
-    return [{ id, receivedMs, json }, ...entries.filter((e) => e.id !== id)]
-      .slice(0, SHELF_LENGTH[shelf])
-      .filter((entry) => (room -= entry.json.length) >= 0);
-  });
-  shelves.set(shelf, updated);
+  await readShelf(shelf);
+  let room = SHELF_CHARACTERS;
+  const entries = [{ id, receivedMs, json }, ...shelves.get(shelf)!.filter((e) => e.id !== id)]
+    .slice(0, SHELF_LENGTH[shelf])
+    .filter((entry) => (room -= entry.json.length) >= 0);
+  shelves.set(shelf, entries);
   // A full disk costs only the offline copy.
-  await AsyncStorage.setItem(`kept.${shelf}`, JSON.stringify(await updated)).catch(() => {});
+  await AsyncStorage.setItem(`kept.${shelf}`, JSON.stringify(entries)).catch(() => {});
+}
+
+interface Kept<Reply> {
+  reply: Reply;
+  receivedMs: number;
+}
+
+/** The saved reply, if its shelf has been read and this version of the app understands it. */
+export function keptInMemory<Reply>(
+  shelf: Shelf,
+  id: string,
+  schema: ZodType<Reply>,
+): Kept<Reply> | undefined {
+  const entry = shelves.get(shelf)?.find((kept) => kept.id === id);
+  try {
+    return entry && { reply: schema.parse(JSON.parse(entry.json)), receivedMs: entry.receivedMs };
+  } catch {
+    return undefined;
+  }
 }
 
 /** The saved reply, or null when there is none that this version of the app can read. */
@@ -58,8 +79,7 @@ export async function keptReply<Reply>(
   shelf: Shelf,
   id: string,
   schema: ZodType<Reply>,
-): Promise<{ reply: Reply; receivedMs: number } | null> {
-  const entry = (await entriesOf(shelf)).find((kept) => kept.id === id);
-  const reply = entry && schema.safeParse(JSON.parse(entry.json)).data;
-  return entry && reply ? { reply, receivedMs: entry.receivedMs } : null;
+): Promise<Kept<Reply> | null> {
+  await readShelf(shelf);
+  return keptInMemory(shelf, id, schema) ?? null;
 }

@@ -2,7 +2,7 @@ import { queryOptions, useQuery, type UseQueryOptions } from '@tanstack/react-qu
 import { useIsFocused } from 'expo-router';
 import type { ZodType } from 'zod';
 import { ask } from './backend';
-import { keepReply, keptReply, type Shelf } from './keptReplies';
+import { keepReply, keptInMemory, keptReply, type Shelf } from './keptReplies';
 import { queries } from './queries';
 import { serverNow } from './serverClock';
 
@@ -27,7 +27,6 @@ export interface Fetched<Reply> {
   restored: boolean;
   /** Why the latest try failed, if it did. */
   error: Error | null;
-  refresh: () => Promise<unknown>;
 }
 
 function idOf({ url, params }: Resource<unknown>): string {
@@ -52,19 +51,23 @@ export function queryOf<Reply>(resource: Resource<Reply>): UseQueryOptions<Reply
 /** The latest reply, or the copy on disk until one comes. Only the screen in view polls. */
 export function useReply<Reply>(resource: Resource<Reply>): Fetched<Reply> {
   const { shelf, schema } = resource;
-  const { data, dataUpdatedAt, error, refetch } = useQuery({
+  const { data, dataUpdatedAt, error } = useQuery({
     ...queryOf(resource),
     enabled: useIsFocused(),
   });
+  const wanted = shelf !== undefined && data === undefined;
   // The copy has a key of its own, so that nothing else can take it for a fresh reply.
   const kept = useQuery({
     queryKey: ['kept', idOf(resource)],
     queryFn: () => keptReply(shelf!, idOf(resource), schema),
-    enabled: shelf !== undefined && data === undefined,
+    initialData: () => (wanted ? keptInMemory(shelf, idOf(resource), schema) : undefined),
+    // Only a fresh reply changes the copy, and then that reply is shown.
+    staleTime: Infinity,
+    enabled: wanted,
   });
   if (data !== undefined) {
     const receivedMs = serverNow() - (Date.now() - dataUpdatedAt);
-    return { reply: data, receivedMs, restored: false, error, refresh: refetch };
+    return { reply: data, receivedMs, restored: false, error };
   }
   return {
     reply: undefined,
@@ -72,7 +75,6 @@ export function useReply<Reply>(resource: Resource<Reply>): Fetched<Reply> {
     ...kept.data,
     restored: true,
     error: kept.isLoading ? null : error,
-    refresh: refetch,
   };
 }
 

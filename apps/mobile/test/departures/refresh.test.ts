@@ -7,37 +7,61 @@ const STATION = 'larkhaven-union';
 const boardCalls = () => network().requests.filter(({ url }) => url.endsWith('/departures')).length;
 afterEach(() => jest.restoreAllMocks());
 
-/** Gives a function that fires the 30 s timers now set, since fake time would stall real sockets. */
-function watchHalfMinutes() {
+/** Gives a function that fires the timers of one period, since fake time would stall real sockets. */
+function watchTimers() {
   const [set, cleared] = ['setInterval', 'clearInterval'].map((name) =>
     jest.spyOn(globalThis, name),
   );
-  return () =>
+  return (periodMs) =>
     set.mock.calls
       .filter(
         ([, ms], at) =>
-          ms === 30_000 && !cleared.mock.calls.flat().includes(set.mock.results[at].value),
+          ms === periodMs && !cleared.mock.calls.flat().includes(set.mock.results[at].value),
       )
       .forEach(([fire]) => fire());
 }
 
-test('a refresh redraws only the rows that changed, and polling stops in the background', async () => {
-  const passHalfMinute = watchHalfMinutes();
+test('the countdown ticks with no row redrawn', async () => {
+  const fireTimers = watchTimers();
   const { departures } = await railway.read(`/v1/stations/${STATION}/departures`);
-  const [delayed, untouched] = departures.filter(({ status }) => status !== 'Cancelled').slice(-4);
+  const last = departures.findLast(({ status }) => status !== 'Cancelled');
+  remember(STATION);
+  const { screen, waitFor } = openApp(railway.url);
+  await screen.findByRole('button', { name: rowOf(last) });
+  const countdown = () => screen.getByLabelText(/^Next train, (in|due)/).props.accessibilityLabel;
+  // A row that is drawn again gets new props, even when they are equal.
+  const rows = () =>
+    screen.getAllByRole('button', { name: /^\d\d:\d\d to / }).map(({ props }) => props);
+  const drawn = rows();
+  expect(drawn.length).toBeGreaterThan(5);
+
+  // Backwards, since a countdown that is already at Now cannot fall.
+  const before = countdown();
+  const { noteServerTime, serverNow } = require('@/services/serverClock');
+  noteServerTime(serverNow() - 600_000);
+  fireTimers(5000);
+  await waitFor(() => expect(countdown()).not.toBe(before));
+  expect(rows().filter((props) => !drawn.includes(props))).toHaveLength(0);
+});
+
+test('a refresh redraws only the rows that changed, and polling stops in the background', async () => {
+  const fireTimers = watchTimers();
+  const { departures } = await railway.read(`/v1/stations/${STATION}/departures`);
+  const running = departures.filter(({ status }) => status !== 'Cancelled');
+  const [delayed, ...untouched] = running.slice(-4);
   remember(STATION);
   const { screen, within, waitFor } = openApp(railway.url);
   const row = (train) => screen.getByRole('button', { name: rowOf(train) });
-  await waitFor(() => row(untouched));
-  const drawn = [delayed, untouched].map((train) => row(train).props);
+  await waitFor(() => row(running.at(-1)));
+  const drawn = [delayed, ...untouched].map((train) => row(train).props);
 
   // Five minutes on, earlier trains have left and every row has moved up the list.
   await railway.control('clock', { minutes: 5 });
   await railway.control('delays', { tripId: delayed.tripId, minutes: 25 });
-  passHalfMinute();
+  fireTimers(30_000);
   await within(row(delayed)).findByText(/^Late 2\d min/);
   expect(row(delayed).props).not.toBe(drawn[0]);
-  expect(row(untouched).props).toBe(drawn[1]);
+  expect(untouched.filter((train) => !drawn.includes(row(train).props))).toEqual([]);
 
   const turn = (state) =>
     require('react-native')
@@ -45,7 +69,7 @@ test('a refresh redraws only the rows that changed, and polling stops in the bac
       .forEach(([, hear]) => hear(state));
   const before = boardCalls();
   turn('background');
-  passHalfMinute();
+  fireTimers(30_000);
   await railway.read('/v1/alerts');
   expect(boardCalls()).toBe(before);
   turn('active');

@@ -88,13 +88,17 @@ test('Field case 29: a call that is answered overrides a phone that says it is o
   const { screen, tap, waitFor } = openApp(railway.url, '/tickets');
   const activateIs = (disabled) => screen.findByRole('button', { name: 'Activate', disabled });
   const report = (state) => network().listeners.forEach((listener) => listener(state));
+  // A reply still on its way would itself show that the phone is online.
+  const quiet = () =>
+    waitFor(() => expect(require('@/services/queries').queries.isFetching()).toBe(0));
   await activateIs(false);
-  await waitFor(() => expect(require('@/services/queries').queries.isFetching()).toBe(0));
+  await quiet();
 
   report({ isConnected: false });
   await activateIs(true);
   report({ isConnected: null, isInternetReachable: false });
   await activateIs(false);
+  await quiet();
   report({ isConnected: false });
   await tap('Check again');
   await activateIs(false);

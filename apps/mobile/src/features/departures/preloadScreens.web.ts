@@ -8,5 +8,9 @@ export function preloadScreens(): void {
     import('../../../app/timetable'),
     import('../../../app/departed'),
     import('../../../app/alerts'),
+    import('../../../app/(tabs)/tickets'),
+    import('../../../app/(tabs)/radar'),
+    import('../../../app/(tabs)/passport'),
+    import('../../../app/(tabs)/settings'),
   ]);
 }

@@ -1,9 +1,12 @@
 import type { Departure } from '@rail/shared/calls/departures';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { RowGroup } from '@/components/Panel';
 import { otherDayText } from '../model/times';
 import { callKey, type BoardTrain } from '../model/trainWords';
 import { TrainRow } from './TrainRow';
+
+/** As many as a tall phone shows under the next train. The rest are drawn after the first frame. */
+const FIRST_ROWS = 3;
 
 interface TrainGroupProps extends Pick<BoardTrain, 'railway' | 'toId'> {
   title: string;
@@ -12,10 +15,11 @@ interface TrainGroupProps extends Pick<BoardTrain, 'railway' | 'toId'> {
 }
 
 export function TrainGroup({ title, trains, nowMs, ...row }: TrainGroupProps): ReactElement | null {
+  const rows = useDeferredValue(Infinity, FIRST_ROWS);
   if (trains.length === 0) return null;
   return (
     <RowGroup title={title}>
-      {trains.map((train) => (
+      {trains.slice(0, rows).map((train) => (
         <TrainRow
           key={callKey(train)}
           train={train}

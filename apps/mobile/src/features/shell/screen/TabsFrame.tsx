@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,9 +9,14 @@ import { COLUMN_WIDTH, space } from '@/theme/scales';
 import { FloatingTabs, TAB_ICONS } from '../components/FloatingTabs';
 
 /** The five tabs, under a dock that holds the tab bar and any Active ticket. */
-export function TabsFrame(): ReactElement {
+export function TabsFrame(): ReactElement | null {
   const { t } = useTranslation();
   const [dockHeight, setDockHeight] = useState(80);
+  const focused = useIsFocused();
+  const [seen, setSeen] = useState(focused);
+  if (focused && !seen) setSeen(true);
+  // A page opened by a link does not wait for a board that lies unseen behind it.
+  if (!seen) return null;
   return (
     <DockHeight value={dockHeight}>
       <Tabs
