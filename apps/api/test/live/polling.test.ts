@@ -3,6 +3,7 @@ import { LiveService } from '../../src/modules/live/live.service';
 import { pauseMs, Poller } from '../../src/modules/live/poller';
 import { TimetableService } from '../../src/modules/timetable/timetable.service';
 import { encodeFeed } from '../../src/operators/gtfs/realtime-messages';
+import { readFeed } from '../../src/operators/gtfs/realtime-reader';
 import { profiles } from '../../src/operators/profiles';
 import { gtfsFiles, gtfsFolder, zipBytes } from '../gtfs-files';
 import { HeldClock, startBackend } from '../harness';
@@ -128,6 +129,17 @@ test('a new edition reaches the board with the last reading already applied', as
   await Promise.all([backend.app.get(TimetableService).check(), next]);
   const [row] = (await get('/v1/stations/A/departures')).departures;
   expect(row.estimatedAt).toBe('2027-01-05T10:13:00-05:00');
+});
+
+test('of two readings that are applied at once, neither is lost', async () => {
+  await start('/trips');
+  const live = backend.app.get(LiveService);
+  const apply = (entities) => live.apply(readFeed(feedAt('09:30', entities), clock.now()));
+  await Promise.all([apply([update([late(1, 900)]), ALERT]), apply([ALERT])]);
+  expect(await get('/v1/stations/A/departures')).toMatchObject({
+    departures: [{ delayMin: 15 }],
+    alerts: [{ text: 'Works' }],
+  });
 });
 
 test('it polls by itself, again and again', async () => {

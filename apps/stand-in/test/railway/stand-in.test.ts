@@ -115,6 +115,12 @@ test('a delay and a cancellation are on the boards when their call returns', asy
   expect(await tripOf({ tripId })).toMatchObject({ status: 'Cancelled', position: null });
 });
 
+test('the bundled server’s OpenAPI document names each schema as the source does', async () => {
+  const names = Object.keys((await server.http.get('/v1/openapi.json')).body.components.schemas);
+  expect(names).toContain('SignInBody');
+  expect(names.filter((name) => /\d$/.test(name))).toEqual([]);
+});
+
 test('a control names what is wrong with its input', async () => {
   const { tripId } = examples.maySkip;
   await control('tracks', { tripId }).expect(400, /stationId/);

@@ -1,4 +1,5 @@
 import { resolveAlerts } from '../alerts/alerts';
+import { atOnce, type Chores } from '../chores';
 import type { Timetable } from '../timetable/timetable';
 import { dayIndex } from './day-index';
 import { extraPlan } from './extra-run';
@@ -34,12 +35,12 @@ function findPlan(known: Snapshot, report: TrainReport): Omit<RunInput, 'reports
 }
 
 /** Gathers the reports of each run, and counts the trains that have none. */
-function gather(
+function* gather(
   known: Snapshot,
   reading: Reading,
   now: number,
   tally: Tally,
-): Map<string, RunInput> {
+): Chores<Map<string, RunInput>> {
   const inputs = new Map<string, RunInput>();
   const take = (report: TrainReport): boolean => {
     const found = findPlan(known, report);
@@ -55,7 +56,12 @@ function gather(
   tally.outdated = names(
     reading.trains.filter(({ key }) => !isWithinReach(known.timetable, key, now)),
   );
-  tally.unmatched = names(current.filter((report) => !take(report)));
+  const unmatched: TrainReport[] = [];
+  for (const report of current) {
+    if (!take(report)) unmatched.push(report);
+    yield;
+  }
+  tally.unmatched = names(unmatched);
   return inputs;
 }
 
@@ -74,18 +80,18 @@ export function isNews(previous: Snapshot, at: number | null, now: number): at i
 }
 
 /** The snapshot that follows from one more reading. It changes none of its arguments. */
-export function advance(
+export function* advancing(
   previous: Snapshot,
   timetable: Timetable,
   reading: Reading,
   now: number,
-): Snapshot {
+): Chores<Snapshot> {
   const known = { ...previous, timetable, alerts: resolveAlerts(timetable, reading.alerts, now) };
   const feedAt = reading.at;
   if (!isNews(previous, feedAt, now)) return known;
 
   const tally = { ...NO_TRAINS, rejected: reading.rejected };
-  const inputs = gather(known, reading, now, tally);
+  const inputs = yield* gather(known, reading, now, tally);
   for (const [id, run] of previous.liveRuns) {
     const input = inputs.get(id) ?? unreported(timetable, run);
     if (input) inputs.set(id, input);
@@ -93,6 +99,7 @@ export function advance(
 
   const liveRuns = new Map<string, Run>();
   for (const [id, input] of inputs) {
+    yield;
     const run = liveRun(timetable, input, previous.liveRuns.get(id), feedAt, now);
     const over = run && now - leavesAt(run.calls.at(-1)!) > KEPT_AFTER_END_MS;
     if (run && !over) liveRuns.set(id, run);
@@ -100,4 +107,9 @@ export function advance(
     tally[!run ? 'rejected' : over ? 'outdated' : run.extra ? 'added' : 'matched'] += 1;
   }
   return { ...known, feedAt, liveRuns, tally };
+}
+
+/** The same with no break, for commands. */
+export function advance(...given: Parameters<typeof advancing>): Snapshot {
+  return atOnce(advancing(...given));
 }

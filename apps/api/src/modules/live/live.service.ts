@@ -2,8 +2,9 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { BehaviorSubject, filter, type Observable } from 'rxjs';
 import { Clock } from '../../common/clock';
 import { ReplyCache } from '../../common/http/reply-cache';
+import { inSlices } from '../../common/in-slices';
 import { Moment } from '../../domain/boards/moment';
-import { advance, emptySnapshot, isNews } from '../../domain/runs/advance';
+import { advancing, emptySnapshot, isNews } from '../../domain/runs/advance';
 import { isFromTheFuture } from '../../domain/runs/freshness';
 import type { Reading } from '../../domain/runs/reading';
 import type { Snapshot } from '../../domain/runs/run';
@@ -34,13 +35,13 @@ export class LiveService implements OnModuleInit {
 
   onModuleInit(): void {
     this.timetables.editions.subscribe({
-      next: (timetable) => this.step(timetable, this.lastReading),
+      next: (timetable) => this.adopt(timetable),
       complete: () => this.latest.complete(),
     });
   }
 
-  apply(reading: Reading): void {
-    this.step(this.snapshot?.timetable ?? this.timetables.require(), reading);
+  async apply(reading: Reading): Promise<void> {
+    if (!(await this.tryToApply(reading))) await this.apply(reading);
   }
 
   /** False when another backend's snapshot would take the boards back, or is wrongly dated. */
@@ -63,13 +64,26 @@ export class LiveService implements OnModuleInit {
     return new Moment(snapshot, this.history.outlook(snapshot), this.clock.now());
   }
 
-  private step(timetable: Timetable, reading: Reading | undefined): void {
-    const now = this.clock.now();
-    const previous = this.snapshot ?? emptySnapshot(timetable);
-    const next = reading ? advance(previous, timetable, reading, now) : { ...previous, timetable };
-    // Kept so that a new edition can be matched to it at once.
-    if (reading?.at === null || isNews(previous, reading?.at ?? null, now))
-      this.lastReading = reading;
+  /** The last edition goes on serving until the last reading has been matched to the new one. */
+  private adopt(timetable: Timetable): void {
+    // Whatever overtakes this is on the new edition already.
+    if (this.lastReading) return void this.tryToApply(this.lastReading);
+    this.record({ ...(this.snapshot ?? emptySnapshot(timetable)), timetable });
+  }
+
+  /** Lets requests through as it works. False when another snapshot or edition came meanwhile. */
+  private async tryToApply(reading: Reading): Promise<boolean> {
+    const [shown, timetable, now] = [this.snapshot, this.timetables.require(), this.clock.now()];
+    const previous = shown ?? emptySnapshot(timetable);
+    const next = await inSlices(advancing(previous, timetable, reading, now));
+    if (shown !== this.snapshot || timetable !== this.timetables.current) return false;
+    // Kept so that a new edition can be matched to it without waiting for a poll.
+    if (reading.at === null || isNews(previous, reading.at, now)) this.lastReading = reading;
+    this.record(next);
+    return true;
+  }
+
+  private record(next: Snapshot): void {
     this.history.record(next);
     this.show(next);
   }

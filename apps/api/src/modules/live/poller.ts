@@ -101,7 +101,7 @@ export class Poller implements OnModuleInit, OnModuleDestroy {
       try {
         const news = await source.read({ snapshot, now: this.clock.now(), signal: reading.signal });
         if (!onDuty()) return;
-        this.live.apply(news);
+        await this.live.apply(news);
         this.failures = 0;
       } catch (error) {
         if (!onDuty()) return;
