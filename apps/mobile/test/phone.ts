@@ -1,18 +1,23 @@
 import { join } from 'node:path';
+import { validateStringsRenderedWithinText } from '@testing-library/react-native/build/helpers/string-validation';
 import { network } from './hardware';
 
 let running;
 
 /** Ends the app as the system would. What it stored stays. */
 function closeApp() {
-  running?.();
+  const close = running;
   running = undefined;
+  close?.();
 }
 
 /** A phone with nothing stored on it. */
 export function newPhone() {
-  closeApp();
-  globalThis.phoneHardware = {};
+  try {
+    closeApp();
+  } finally {
+    globalThis.phoneHardware = {};
+  }
 }
 
 afterEach(newPhone);
@@ -58,9 +63,12 @@ export function openApp(serverUrl, location = '/') {
   const screen = library.render(require('react').createElement(ExpoRoot, { context, location }));
   const { queries } = require('@/services/queries');
   running = () => {
+    const lastDrawn = screen.toJSON();
     unwire();
     screen.unmount();
     queries.clear();
+    // A phone cannot draw text outside `Text`, and a browser hides that mistake.
+    validateStringsRenderedWithinText(lastDrawn);
   };
 
   return {

@@ -96,7 +96,7 @@ export function StatusCard({ journey, railway, moment }: StatusCardProps): React
           {[arrival, dotted(trainName(trip), progress)].filter(Boolean).join('\n')}
         </Words>
       </View>
-      <HintBanner hints={journey.hints} railway={railway} />{' '}
+      <HintBanner hints={journey.hints} railway={railway} />
     </Panel>
   );
 }
