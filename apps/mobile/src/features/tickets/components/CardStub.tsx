@@ -5,6 +5,7 @@ import { Button, GlyphButton } from '@/components/Button';
 import { Glyph } from '@/components/Glyph';
 import { Touch } from '@/components/Touch';
 import { Words } from '@/components/Words';
+import { useCramped } from '@/theme/presets';
 import { useRoles } from '@/theme/roles';
 import { space } from '@/theme/scales';
 import { openActivation } from '../links';
@@ -26,6 +27,7 @@ export interface CardStubProps {
 export function CardStub(props: CardStubProps): ReactElement {
   const { t } = useTranslation('tickets');
   const { accent } = useRoles();
+  const cramped = useCramped();
   const { judged, selected, selecting } = props;
   const { ticket } = judged;
   const ready = judged.standing === 'Ready';
@@ -62,6 +64,7 @@ export function CardStub(props: CardStubProps): ReactElement {
             label={t('card.activate')}
             disabled={props.offline}
             onPress={() => openActivation([ticket.id])}
+            style={cramped && styles.whole}
           />
         )}
       </View>
@@ -86,5 +89,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-start',
     gap: space.sm,
   },
+  whole: { width: '100%' },
   number: { flex: 1 },
 });

@@ -35,5 +35,5 @@ export function Countdown({ judged, preset, color, labelled }: CountdownProps): 
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'baseline', gap: space.xs },
+  line: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
 });

@@ -17,7 +17,8 @@ import { Countdown } from './Countdown';
 export function StatusBand({ judged }: { judged: JudgedTicket }): ReactElement {
   const { t } = useTranslation('tickets');
   const { button, onButton, tones } = useRoles();
-  const preset = useCramped() ? 'subheading' : 'display';
+  const cramped = useCramped();
+  const preset = cramped ? 'subheading' : 'display';
   const { standing, endsAt } = judged;
   const { label, icon } = lookOf(judged);
   const ended = filterOf(judged) === 'Expired';
@@ -34,15 +35,15 @@ export function StatusBand({ judged }: { judged: JudgedTicket }): ReactElement {
   return (
     <View style={[styles.band, { backgroundColor: fill }]}>
       <View style={styles.status}>
-        <Glyph name={icon} size={20} color={ink} />
-        <Words preset="bodyStrong" color={ink}>
+        {!cramped && <Glyph name={icon} size={20} color={ink} />}
+        <Words preset="bodyStrong" color={ink} centered>
           {ended ? t('show.notValid') : label}
         </Words>
       </View>
       {running ? (
         <Countdown labelled judged={judged} preset={preset} color={ink} />
       ) : standing === 'Active' ? (
-        <Words preset={preset === 'display' ? 'title' : preset} color={ink} centered figures>
+        <Words preset={cramped ? preset : 'title'} color={ink} centered figures>
           {t('span.until', { time: momentText(endsAt, serverNow()) })}
         </Words>
       ) : (
