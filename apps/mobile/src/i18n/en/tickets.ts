@@ -111,7 +111,7 @@ export const tickets = {
   },
   show: {
     title: 'Ticket',
-    position: '{{place, number}} of {{count}}',
+    position: '{{place}} of {{count}}',
     previous: 'Previous ticket',
     next: 'Next ticket',
     origin: 'From',

@@ -51,7 +51,7 @@ export function TicketScreen(): ReactElement {
   );
   return (
     <Page
-      title={count > 1 ? t('show.position', { place, count }) : t('show.title')}
+      title={count > 1 ? t('show.position', { place: String(place), count }) : t('show.title')}
       footer={
         count > 1 ? (
           <TicketPager place={place} count={count} turn={turn}>
