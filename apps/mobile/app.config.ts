@@ -13,7 +13,7 @@ const config: ExpoConfig = {
   name: 'Departures',
   slug: 'rail-ticket-departures',
   scheme: 'railticketdepartures',
-  version: '0.1.0',
+  version: '0.2.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
