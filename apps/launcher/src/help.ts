@@ -20,4 +20,4 @@ Settings are environment variables:
   DATA_DIR         The embedded database and the last good timetable (.data)
   DATABASE_URL     PostgreSQL, in place of the embedded database
 
-The package's docs/running.md lists the rest.`;
+The package's docs/running.md lists the rest, and docs/deployment.md those for production.`;
