@@ -32,7 +32,9 @@ test('insights give typical lateness and track use, each with its sample size', 
   const total = tracks.reduce((sum, { count }) => sum + count, 0);
   remember(stationId);
   const { screen } = await openPassport();
-  await screen.findByText(`Train ${latest.tripNumber}: usually ${latest.medianDelayMin} min behind`);
+  await screen.findByText(
+    `Train ${latest.tripNumber}: usually ${latest.medianDelayMin} min behind`,
+  );
   expect(
     screen.getAllByText(`5 min or more late on ${latest.lateRuns} of ${latest.runs} recorded runs`),
   ).not.toEqual([]);
