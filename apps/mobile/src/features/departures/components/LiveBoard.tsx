@@ -63,8 +63,8 @@ export function LiveBoard(route: Route): ReactElement {
       <Shortcuts />
       <TrainGroup {...group} title={t('board.soon')} trains={board.soon} />
       <PossibleStops stops={board.mayAlsoStop} />
-      <TrainGroup {...group} title={t('board.later')} trains={board.later} />
-      <TrainGroup {...group} title={t('board.past')} trains={board.past} />
+      <TrainGroup {...group} title={t('board.later')} trains={board.later} below />
+      <TrainGroup {...group} title={t('board.past')} trains={board.past} below />
     </>
   );
 }

@@ -12,11 +12,19 @@ interface TrainGroupProps extends Pick<BoardTrain, 'railway' | 'toId'> {
   title: string;
   trains: Departure[];
   nowMs: number;
+  /** It stands under another group, so none of it is in the first frame. */
+  below?: boolean;
 }
 
-export function TrainGroup({ title, trains, nowMs, ...row }: TrainGroupProps): ReactElement | null {
-  const rows = useDeferredValue(Infinity, FIRST_ROWS);
-  if (trains.length === 0) return null;
+export function TrainGroup({
+  title,
+  trains,
+  nowMs,
+  below,
+  ...row
+}: TrainGroupProps): ReactElement | null {
+  const rows = useDeferredValue(Infinity, below ? 0 : FIRST_ROWS);
+  if (trains.length === 0 || rows === 0) return null;
   return (
     <RowGroup title={title}>
       {trains.slice(0, rows).map((train) => (
