@@ -1,13 +1,11 @@
 /**
- * Imports that a release build leaves out, by the library that makes them. Each leads to a large
+ * Imports that the web build leaves out, by the library that makes them. Each leads to a large
  * part that only development uses, or that the library exports and nothing here takes.
+ * The phone builds keep them all: the browser tests run this build, and no test runs those.
  */
 const NEVER_RUN = {
   // Calls go over XMLHttpRequest.
   axios: /^\.\/fetch\.js$/,
-  // Reminders are local.
-  'expo-notifications':
-    /^\.\/(\w*(Push|Categor|ChannelGroup|Badge|Task)\w*Async|topicSubscription|DevicePush\w+\.fx)$/,
   'expo-router': /^\.\/(views\/Sitemap|toolbar|stack-utils\/toolbar\/StackToolbar)$/,
   'expo-sqlite': /^expo\/devtools$/,
   'react-native-gesture-handler': /^\.\/components\/(Swipeable|DrawerLayout|Pressable)$/,
