@@ -1,7 +1,7 @@
 import { queryOptions, useQuery, type UseQueryOptions } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import type { ZodType } from 'zod';
 import { ask } from './backend';
+import { useInView } from './inView';
 import { keepReply, keptInMemory, keptReply, type Shelf } from './keptReplies';
 import { queries } from './queries';
 import { serverNow } from './serverClock';
@@ -53,7 +53,7 @@ export function useReply<Reply>(resource: Resource<Reply>): Fetched<Reply> {
   const { shelf, schema } = resource;
   const { data, dataUpdatedAt, error } = useQuery({
     ...queryOf(resource),
-    enabled: useIsFocused(),
+    enabled: useInView(),
   });
   const wanted = shelf !== undefined && data === undefined;
   // The copy has a key of its own, so that nothing else can take it for a fresh reply.

@@ -1,8 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import { router, useFocusEffect } from 'expo-router';
+import { router } from 'expo-router';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { isUnlocked, openPaywall } from '@/features/paywall/hooks/useUnlocked';
 import { failureText } from '@/services/failure';
+import { useWhileInView } from '@/services/inView';
 import { useSession } from '@/services/session';
 import { useAttempt } from '../attempt';
 import type { RecoveryStep } from '../model/steps';
@@ -49,7 +50,7 @@ export function useRecovery(): RecoveryModel {
 
   // What a signed-out rider asked for is done on their return, if they did sign in.
   const deferred = useRef<Errand>(undefined);
-  useFocusEffect(
+  useWhileInView(
     useCallback(() => {
       if (deferred.current && useSession.getState().token) perform(deferred.current);
       deferred.current = undefined;

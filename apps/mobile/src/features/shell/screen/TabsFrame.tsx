@@ -1,10 +1,11 @@
-import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import { useState, type ReactElement } from 'react';
+import { useNavigation } from 'expo-router/react-navigation';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DockHeight } from '@/components/Page';
 import { ActiveTicketBar } from '@/features/tickets/components/ActiveTicketBar';
+import { useWhileInView } from '@/services/inView';
 import { COLUMN_WIDTH, space } from '@/theme/scales';
 import { FloatingTabs, TAB_ICONS } from '../components/FloatingTabs';
 
@@ -12,9 +13,8 @@ import { FloatingTabs, TAB_ICONS } from '../components/FloatingTabs';
 export function TabsFrame(): ReactElement | null {
   const { t } = useTranslation();
   const [dockHeight, setDockHeight] = useState(80);
-  const focused = useIsFocused();
-  const [seen, setSeen] = useState(focused);
-  if (focused && !seen) setSeen(true);
+  const [seen, setSeen] = useState(useNavigation().isFocused);
+  useWhileInView(useCallback(() => setSeen(true), []));
   // A page opened by a link does not wait for a board that lies unseen behind it.
   if (!seen) return null;
   return (
@@ -25,7 +25,8 @@ export function TabsFrame(): ReactElement | null {
           <View
             role="navigation"
             aria-label={t('tabs.label')}
-            onLayout={({ nativeEvent }) => setDockHeight(nativeEvent.layout.height)}
+            // Under another screen, a browser gives it no height.
+            onLayout={({ nativeEvent }) => setDockHeight(nativeEvent.layout.height || dockHeight)}
             style={[styles.dock, { paddingBottom: Math.max(insets.bottom, space.md) }]}
           >
             <ActiveTicketBar />

@@ -24,13 +24,15 @@ export function Barcode({ ticket, maxWidth, maxHeight }: BarcodeProps): ReactEle
   const { t } = useTranslation(['tickets', 'common']);
   const [tries, setTries] = useState(0);
   const [last, setLast] = useState<{ id: string; result: BarcodeResult }>();
+  const known = knownDrawing(ticket);
   useEffect(() => {
+    if (known) return;
     let current = true;
     void prepareBarcode(ticket).then((result) => current && setLast({ id: ticket.id, result }));
     return () => void (current = false);
-  }, [ticket, tries]);
+  }, [ticket, tries, known]);
 
-  const result = knownDrawing(ticket) ?? (last?.id === ticket.id ? last.result : undefined);
+  const result = known ?? (last?.id === ticket.id ? last.result : undefined);
   if (!result)
     return <ActivityIndicator aria-hidden style={{ height: Math.min(maxWidth, maxHeight) }} />;
   if (typeof result === 'string') {

@@ -1,6 +1,6 @@
-import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
 import { holdScreenBright } from '@/services/brightScreen';
+import { useWhileInView } from '@/services/inView';
 import { filterOf, type JudgedTicket } from '../model/standing';
 import { useTicketOnShow } from '../ticketOnShow';
 import { useJudgedTickets } from './useJudgedTickets';
@@ -27,7 +27,7 @@ function holdOnShow(): () => void {
 
 /** The ticket in view stays in view when its status changes; only its neighbours change. */
 export function useShownTicket(openedId: string): ShownTicket {
-  useFocusEffect(holdOnShow);
+  useWhileInView(holdOnShow);
   const all = useJudgedTickets(({ judged }) => judged);
   const [turned, setTurned] = useState({ from: openedId, to: openedId });
   const id = turned.from === openedId ? turned.to : openedId;

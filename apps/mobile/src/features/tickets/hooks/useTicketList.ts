@@ -1,6 +1,7 @@
-import { useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import { useConnectivity } from '@/services/connectivity';
+import { useWhileInView } from '@/services/inView';
 import { useSession } from '@/services/session';
 import { useTicketing } from '@/services/ticketing';
 import { filterOf, FILTERS, type Filter, type JudgedTicket } from '../model/standing';
@@ -34,7 +35,7 @@ export function useTicketList(): TicketList {
   const signedOut = useSession(({ token }) => token === null);
   const connected = useTicketing()?.connected ?? true;
   const { error, isPending, refetch } = useTicketSync();
-  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+  useWhileInView(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
 
   const { show } = useLocalSearchParams<{ show?: string }>();
   const [filter, setFilter] = useState<Filter>('All');

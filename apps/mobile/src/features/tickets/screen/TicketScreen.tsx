@@ -1,5 +1,5 @@
 import { router, Stack, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Button } from '@/components/Button';
@@ -23,6 +23,8 @@ export function TicketScreen(): ReactElement {
   const { t } = useTranslation('tickets');
   const shown = useShownTicket(useLocalSearchParams<{ id: string }>().id);
   const offline = useConnectivity((state) => state.offline);
+  // The first frame is the barcode's; what lies under it can follow.
+  const pastFirstFrame = useDeferredValue(true, false);
 
   if (shown.kind !== 'shown') {
     return (
@@ -72,7 +74,7 @@ export function TicketScreen(): ReactElement {
       </Swipe>
       {!ready && <TicketNotes judged={judged} />}
       {/* A pass that was sent can be sent again once the ticket has ended, which voids it. */}
-      {(filterOf(judged) !== 'Expired' || ticket.walletAdded) && (
+      {pastFirstFrame && (filterOf(judged) !== 'Expired' || ticket.walletAdded) && (
         <WalletActions key={ticket.id} ticket={ticket} />
       )}
     </Page>
