@@ -38,17 +38,21 @@ test('a CDN may keep a public read, a browser must ask again, and nothing else i
   expect(headers).toMatchObject({
     'cache-control': 'public, max-age=0, s-maxage=5, must-revalidate',
     vary: 'accept-encoding',
+    'x-content-type-options': 'nosniff',
+    'strict-transport-security': expect.stringContaining('max-age='),
+    'cross-origin-resource-policy': 'same-origin',
   });
   for (const path of ['/health', '/v1/stations/nowhere/departures', '/v1/tickets']) {
     const other = (await backend.http.get(path)).headers;
     expect(other['cache-control']).toBe('no-store');
-    expect(other['content-security-policy']).toBe(headers['content-security-policy']);
     expect([other['x-content-type-options'], other['x-powered-by']]).toEqual([
       'nosniff',
       undefined,
     ]);
     expect(other['x-request-id']).not.toBe(headers['x-request-id']);
   }
+  const { headers: ofPage } = await backend.http.get('/any-page');
+  expect(ofPage['content-security-policy']).toContain("script-src 'self'");
 });
 
 test.each([

@@ -19,13 +19,20 @@ import type { EncodedReply, ReplyCache } from './reply-cache';
 const PUBLIC_CACHING = 'public, max-age=0, s-maxage=5, must-revalidate';
 const TAKES_GZIP = /(?:^|,)\s*gzip\s*(?:$|,|;\s*q=(?!0(?:\.0*)?\s*(?:$|,)))/i;
 
+/** The rest of Helmet's headers govern pages, and would outweigh a board. */
+const FOR_DATA =
+  /^(x-content-type-options|strict-transport-security|cross-origin-resource-policy)$/;
+
 /** Helmet's headers never vary, so they are worked out once, as `name, value, name, …`. */
-function securityHeaders(): string[] {
+function securityHeaders(wanted = /./): string[] {
   const request = new IncomingMessage(new Socket());
   const response = new ServerResponse(request);
   const directives = { scriptSrc: ["'self'", "'wasm-unsafe-eval'"], upgradeInsecureRequests: null };
   helmet({ contentSecurityPolicy: { directives } })(request, response, () => {});
-  return Object.entries(response.getHeaders()).flat().map(String);
+  return Object.entries(response.getHeaders())
+    .filter(([name]) => wanted.test(name))
+    .flat()
+    .map(String);
 }
 
 function setHeaders(response: ServerResponse, headers: string[]): void {
@@ -59,7 +66,7 @@ interface DoorParts {
  */
 export function frontDoor(parts: DoorParts, rest: RequestListener): RequestListener {
   const { routes, cache, clock, log, settings } = parts;
-  const security = securityHeaders();
+  const [forPages, forData] = [securityHeaders(), securityHeaders(FOR_DATA)];
   const limit = new RateLimit(settings.RATE_LIMIT_PER_MINUTE);
 
   function answer(
@@ -87,9 +94,10 @@ export function frontDoor(parts: DoorParts, rest: RequestListener): RequestListe
   return (request, response) => {
     const now = clock.now();
     const time = new Date(now).toISOString();
-    const headers = [...security, 'x-request-id', randomUUID(), SERVER_TIME_HEADER, time];
     const reads = request.method === 'GET' || request.method === 'HEAD';
     const route = reads ? routes.find(({ pattern }) => pattern.test(request.url!)) : undefined;
+    const headers = ['x-request-id', randomUUID(), SERVER_TIME_HEADER, time];
+    headers.push(...(route ? forData : forPages));
     if (route) return answer(route, response, headers, now);
     setHeaders(response, [...headers, 'cache-control', 'no-store']);
     rest(request, response);

@@ -56,7 +56,9 @@ export function alightingCall<R extends PlannedRun>(
 export class RunIndex<R extends PlannedRun = PlannedRun> {
   private readonly groups: Partial<Record<string, Map<string, R[]>>> = {};
   private visits?: Map<string, Visit<R>[]>;
-  private journeys = new Map<string, Visit<R>[]>();
+  /** By the station left, and then the one that the rider is bound for. */
+  private readonly journeys = new Map<string, Map<string | undefined, Visit<R>[]>>();
+  private journeyCount = 0;
 
   constructor(readonly runs: readonly R[]) {}
 
@@ -71,15 +73,14 @@ export class RunIndex<R extends PlannedRun = PlannedRun> {
 
   /** Where riders can board at `from`, for `to` if it is given, in timetable order. */
   departures(from: string, to?: string): readonly Visit<R>[] {
-    const key = to === undefined ? from : `${from}\n${to}`;
-    let found = this.journeys.get(key);
+    let found = this.journeys.get(from)?.get(to);
     if (found) return found;
     found =
       to === undefined
         ? (atOnce(this.indexStations()).get(from) ?? []).sort(inTimetableOrder)
         : this.departures(from).filter((visit) => alightingCall(visit, to));
-    if (this.journeys.size >= JOURNEYS_KEPT) this.journeys = new Map();
-    this.journeys.set(key, found);
+    if ((this.journeyCount += 1) % JOURNEYS_KEPT === 0) this.journeys.clear();
+    this.journeys.set(from, (this.journeys.get(from) ?? new Map()).set(to, found));
     return found;
   }
 }
