@@ -9,7 +9,7 @@ const ENTRY_OVERHEAD = 500;
 /** For a board, setting zlib up costs as much as compressing, so it gets no more room than needed. */
 function compress(json: string): Buffer {
   const windowBits = Math.min(15, Math.max(9, Math.ceil(Math.log2(json.length))));
-  return gzipSync(json, { level: 3, memLevel: 5, windowBits, chunkSize: 1024 });
+  return gzipSync(json, { level: 2, memLevel: 5, windowBits, chunkSize: 1024 });
 }
 
 /** A reply's body, encoded at most once in each form. */
