@@ -112,6 +112,9 @@ test('over the map, the rider’s stop and a hint are in view at once', async ({
   await page.getByRole('listitem').last().focus();
   await page.getByText('Track history').scrollIntoViewIfNeeded();
   await expect(button(page, 'Back')).toBeInViewport();
+  const handle = button(page, 'Show more of the stops');
+  await handle.evaluate((node) => node.scrollIntoView({ block: 'start' }));
+  await expect.poll(async () => (await handle.boundingBox()).y).toBeCloseTo(740 * (1 - 0.38), 0);
   await hint.click();
   await expect(page.getByRole('dialog').getByText('Did not stop')).toHaveCount(4);
 });

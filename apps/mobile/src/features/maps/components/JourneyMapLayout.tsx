@@ -1,7 +1,7 @@
 import type { TripReply } from '@rail/shared/calls/trips';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GlyphButton } from '@/components/Button';
@@ -112,7 +112,8 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: COLUMN_WIDTH,
     alignSelf: 'center',
-    overflow: 'hidden',
+    // Unlike `hidden`, this is never scrolled by a browser that wants to show a focused row.
+    overflow: (Platform.OS === 'web' ? 'clip' : 'hidden') as 'hidden',
   },
   head: { gap: space.sm, paddingHorizontal: space.xl, pointerEvents: 'box-none' },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: space.sm },

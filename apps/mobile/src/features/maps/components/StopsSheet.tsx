@@ -13,7 +13,10 @@ export const RESTS = [0.38, 0.6, 0.88] as const;
 const SNAP_POINTS = RESTS.map((share) => `${share * 100}%`);
 const TALLEST = RESTS.length - 1;
 
-/** To show a focused row that is below the screen, a browser would shift the whole layout. */
+/**
+ * To show a focused row that is below the screen, a browser scrolls whatever hides it, and the sheet
+ * would end up over the title. So there the list ends at the screen, and the sheet hides nothing.
+ */
 const ENDS_AT_SCREEN = Platform.OS === 'web';
 
 interface StopsSheetProps {
@@ -61,6 +64,7 @@ export function StopsSheet({ screenHeight, children }: StopsSheetProps): ReactEl
       onChange={(index) => setRest(Math.max(0, index))}
       snapPoints={SNAP_POINTS}
       animateOnMount={false}
+      detached={ENDS_AT_SCREEN}
       enableDynamicSizing={false}
       enableContentPanningGesture={false}
       // By default the whole sheet is one slider, which hides its content from a screen reader.
