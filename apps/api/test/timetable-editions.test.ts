@@ -25,8 +25,8 @@ function edition(number, from = 20270101, to = 20271231, calls = ['A 10:00', 'B 
 }
 const BROKEN = { ...edition('0'), 'stop_times.txt': 'trip_id,stop_id,stop_sequence\nT,Nowhere,1' };
 
-function start(env) {
-  const clock = new HeldClock('2027-01-06T12:00:00-05:00');
+function start(env, now = '2027-01-06T12:00:00-05:00') {
+  const clock = new HeldClock(now);
   const events = [];
   const settings = readSettings({ OPERATOR: 'gtfs', DATA_DIR: scratchFolder(), ...env });
   const service = new TimetableService(
@@ -40,8 +40,8 @@ function start(env) {
   return { service, clock, events, train };
 }
 
-async function startChecked(env) {
-  const backend = start(env);
+async function startChecked(env, now) {
+  const backend = start(env, now);
   await backend.service.check();
   return backend;
 }
@@ -180,13 +180,19 @@ test.each([
   'An edition’s trains after its last midnight stay when the next starts %s',
   async (_, next, numbers) => {
     const GTFS_SOURCE = gtfsFolder(edition('1', 20270101, 20270109, ['A 25:00', 'B 25:30']));
-    const { service, clock } = await startChecked({ GTFS_SOURCE });
+    const [env, night] = [{ GTFS_SOURCE, DATA_DIR: scratchFolder() }, '2027-01-10T00:30-05:00'];
+    const { service, clock } = await startChecked(env);
     gtfsFolder(next, GTFS_SOURCE);
-    clock.set('2027-01-10T00:30-05:00');
+    clock.set(night);
     await service.check();
-    const moment = new Moment(emptySnapshot(service.current), NO_OUTLOOK, clock.now());
-    const { departures } = board(moment, { from: service.current.stations[0] });
-    expect(departures.map(({ tripNumber }) => tripNumber)).toEqual(numbers);
+    const restarted = await startChecked(env, night);
+    const follower = await startChecked({ GTFS_SOURCE: gtfsFolder(BROKEN) }, night);
+    await follower.service.adopt(service.copyOf(service.current));
+    for (const { current } of [service, restarted.service, follower.service]) {
+      const moment = new Moment(emptySnapshot(current), NO_OUTLOOK, clock.now());
+      const { departures } = board(moment, { from: current.stations[0] });
+      expect(departures.map(({ tripNumber }) => tripNumber)).toEqual(numbers);
+    }
   },
 );
 

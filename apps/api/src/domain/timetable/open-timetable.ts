@@ -9,16 +9,13 @@ const DAYS_KEPT = 12;
 /** The next service day starts no sooner than this, even when the clocks change. */
 const LATE_EVENING_SECONDS = 23 * 3600;
 
-/**
- * Serves a packed timetable. A day's runs become objects when that day is first asked for.
- * `inherited` are another edition's runs, of the day before this one's first.
- */
-export function openTimetable(packed: PackedTimetable, inherited: PlannedRun[] = []): Timetable {
+/** Serves a packed timetable. A day's runs become objects when that day is first asked for. */
+export function openTimetable(packed: PackedTimetable): Timetable {
   const stops = new Map(packed.stops.map(({ id, ...stop }) => [id, stop]));
   const lineIds = new Map(packed.routes.map(({ id, lineId }) => [id, lineId]));
   const days = new LRUCache<string, PlannedRun[]>({ max: DAYS_KEPT });
   function* unpack(serviceDate: string): Chores<PlannedRun[]> {
-    const runs = days.get(serviceDate) ?? (yield* unpackDay(packed, serviceDate, inherited));
+    const runs = days.get(serviceDate) ?? (yield* unpackDay(packed, serviceDate));
     days.set(serviceDate, runs);
     return runs;
   }
@@ -27,7 +24,7 @@ export function openTimetable(packed: PackedTimetable, inherited: PlannedRun[] =
     edition,
     agencyName,
     timeZone,
-    firstDate: inherited[0]?.serviceDate ?? packed.firstDate,
+    firstDate: packed.inherited?.[0]?.serviceDate ?? packed.firstDate,
     lastDate,
     lookBackDays,
     stations: packed.stations,
@@ -44,11 +41,8 @@ export function openTimetable(packed: PackedTimetable, inherited: PlannedRun[] =
   };
 }
 
-function* unpackDay(
-  packed: PackedTimetable,
-  serviceDate: string,
-  inherited: PlannedRun[],
-): Chores<PlannedRun[]> {
+function* unpackDay(packed: PackedTimetable, serviceDate: string): Chores<PlannedRun[]> {
+  const { inherited = [] } = packed;
   if (serviceDate === inherited[0]?.serviceDate) return inherited;
   const runs = yield* unpackRuns(packed, serviceDate, 0);
   giveTwinsOwnIds(runs, serviceDayOrigin(serviceDate, packed.timeZone));

@@ -1,4 +1,5 @@
 import type { Line, Station } from '@rail/shared/calls/stations';
+import type { PlannedRun } from './timetable';
 
 /** Stands for "none" in a column of indexes. */
 export const NONE = -1;
@@ -64,6 +65,8 @@ export interface PackedTimetable {
   shapePoints: Float32Array;
   shapeBounds: Map<string, [start: number, end: number]>;
   shapeIdsByLine: Map<string, string[]>;
+  /** Another edition's runs, of the day before this one's first. */
+  inherited?: PlannedRun[];
 }
 
 export function serviceRuns({ weekdays, from, to, exceptions }: Service, day: number): boolean {

@@ -3,18 +3,18 @@ import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { deserialize, serialize } from 'node:v8';
-import { gunzip, gzipSync } from 'node:zlib';
+import { gunzip, gzip } from 'node:zlib';
 import { isUrl } from '../../common/read-source';
 import type { PackedTimetable } from '../../domain/timetable/packed';
 import type { TimetableSource } from './load-timetable';
 
-/** Raise this with any change to `PackedTimetable`. A copy in another format is then ignored. */
+/** Raise this when an older copy is no longer a `PackedTimetable`. Such a copy is then ignored. */
 export const EDITION_FORMAT = 1;
 
-/** What `KeptEdition` writes. Making it blocks, so the worker does it. */
-export function copyOf(packed: PackedTimetable): Uint8Array {
+/** What `KeptEdition` writes, and what one backend hands to another. */
+export async function copyOf(packed: PackedTimetable): Promise<Uint8Array> {
   // Small buffers share their memory, and so cannot be handed to another thread.
-  return new Uint8Array(gzipSync(serialize(packed), { level: 1 }));
+  return new Uint8Array(await promisify(gzip)(serialize(packed), { level: 1 }));
 }
 
 /** Gzip's checksum makes a damaged copy fail. */

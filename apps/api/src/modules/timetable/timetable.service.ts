@@ -9,7 +9,7 @@ import { openTimetable } from '../../domain/timetable/open-timetable';
 import type { PackedTimetable } from '../../domain/timetable/packed';
 import type { Timetable } from '../../domain/timetable/timetable';
 import { DAY_MS } from '../../domain/timetable/zone';
-import { fromCopy, KeptEdition } from './kept-edition';
+import { copyOf, fromCopy, KeptEdition } from './kept-edition';
 import type { TimetableSource } from './load-timetable';
 import { readInWorker } from './read-in-worker';
 import { timetableSourceOf } from './timetable-source';
@@ -81,7 +81,7 @@ export class TimetableService implements OnModuleDestroy {
   async adopt(copy: Uint8Array): Promise<void> {
     this.follow();
     const timetable = await this.open(await fromCopy(copy), copy);
-    await this.keep(timetable.edition, copy);
+    await this.keep(timetable);
     this.problem = null;
     this.use(timetable);
     this.checkLater();
@@ -129,9 +129,9 @@ export class TimetableService implements OnModuleDestroy {
       if (isNew && lastGood && mustWait(offered, lastGood, this.clock.now())) {
         throw new Error(`The new edition covers only ${offered.firstDate} to ${offered.lastDate}.`);
       }
+      const timetable = isNew ? await this.openAfter(lastGood, offered, copy) : lastGood!;
       // Kept first, so that an edition that riders have seen outlives a crash.
-      await this.keep(offered.edition, copy);
-      const timetable = isNew ? await this.open(offered, copy, lastGood) : lastGood;
+      await this.keep(timetable);
       this.problem = null;
       this.use(timetable);
     } catch (error) {
@@ -143,8 +143,19 @@ export class TimetableService implements OnModuleDestroy {
     }
   }
 
-  private open(packed: PackedTimetable, copy: Uint8Array, last = this.current): Promise<Timetable> {
-    const timetable = openTimetable(packed, lastNightOf(last, packed, this.clock.now()));
+  /** What it takes over from `last` goes into its copy, for a restart and for other backends. */
+  private async openAfter(
+    last: Timetable | null,
+    offered: PackedTimetable,
+    copy: Uint8Array,
+  ): Promise<Timetable> {
+    const inherited = lastNightOf(last, offered, this.clock.now());
+    const packed = { ...offered, inherited };
+    return this.open(packed, inherited.length > 0 ? await copyOf(packed) : copy);
+  }
+
+  private open(packed: PackedTimetable, copy: Uint8Array): Promise<Timetable> {
+    const timetable = openTimetable(packed);
     this.copies.set(timetable, copy);
     return warmUp(timetable, this.clock.now());
   }
@@ -168,11 +179,11 @@ export class TimetableService implements OnModuleDestroy {
     }
   }
 
-  private async keep(edition: string, copy: Uint8Array): Promise<void> {
-    if (edition === this.keptEdition) return;
+  private async keep(timetable: Timetable): Promise<void> {
+    if (timetable.edition === this.keptEdition) return;
     try {
-      await this.kept.write(copy);
-      this.keptEdition = edition;
+      await this.kept.write(this.copyOf(timetable));
+      this.keptEdition = timetable.edition;
     } catch (error) {
       this.log.write('warn', 'timetable_not_kept', errorFields(error));
     }

@@ -3,8 +3,8 @@ import { copyOf } from './kept-edition';
 import { readTimetable, type TimetableSource } from './load-timetable';
 
 // A failure reaches the parent as the worker's `error` event.
-void readTimetable(workerData as TimetableSource).then((packed) => {
-  const copy = copyOf(packed);
+void readTimetable(workerData as TimetableSource).then(async (packed) => {
+  const copy = await copyOf(packed);
   const arrays = [packed.trips, packed.calls, packed.texts].flatMap(Object.values);
   parentPort!.postMessage(
     { packed, copy },
