@@ -5,6 +5,9 @@ import { replyJson } from './reply-json';
 
 const MAX_CHARS = 32_000_000;
 const ENTRY_OVERHEAD = 500;
+/** Replies are renewed no faster than this, after a first burst, so that no queue builds up. */
+const RENEWAL_MS = 1;
+const BURST_MS = 50;
 
 /** For a board, setting zlib up costs as much as compressing, so it gets no more room than needed. */
 function compress(json: string): Buffer {
@@ -30,27 +33,45 @@ export class EncodedReply {
 interface Entry {
   reply: EncodedReply;
   second: number;
+  generation: number;
 }
 
-/** Replies by address. One is worked out again each second, and encoded again only if it changed. */
+/**
+ * Replies by address. One is worked out again each second, and encoded again only if it changed.
+ * In a rush all fall due at once, so there a reply of the second before may wait its turn.
+ */
 export class ReplyCache {
   private readonly entries = new LRUCache<string, Entry>({
     maxSize: MAX_CHARS,
     sizeCalculation: ({ reply }, url) => reply.json.length + url.length + ENTRY_OVERHEAD,
   });
+  private generation = 0;
+  /** When the renewals so far would end, had each taken `RENEWAL_MS`. */
+  private renewedBy = 0;
 
   /** Call it when the data behind the replies has changed. */
   expire(): void {
-    this.entries.clear();
+    this.generation += 1;
   }
 
   replyTo(url: string, now: number, answer: () => object): EncodedReply {
     const second = Math.floor(now / 1000);
     const entry = this.entries.get(url);
-    if (entry?.second === second) return entry.reply;
+    const { generation } = this;
+    const sameData = entry?.generation === generation;
+    if (sameData && entry.second === second) return entry.reply;
+    const recent = entry?.second === second || entry?.second === second - 1;
+    if (recent && !this.takeTurn()) return entry.reply;
     const json = replyJson(answer());
-    const reply = json === entry?.reply.json ? entry.reply : new EncodedReply(json);
-    this.entries.set(url, { reply, second });
+    const reply = sameData && json === entry.reply.json ? entry.reply : new EncodedReply(json);
+    this.entries.set(url, { reply, second, generation });
     return reply;
+  }
+
+  private takeTurn(): boolean {
+    const now = performance.now();
+    if (this.renewedBy > now + BURST_MS) return false;
+    this.renewedBy = Math.max(this.renewedBy, now) + RENEWAL_MS;
+    return true;
   }
 }

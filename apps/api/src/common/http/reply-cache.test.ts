@@ -1,0 +1,30 @@
+import { ReplyCache } from './reply-cache';
+
+const BOARDS = Array.from({ length: 500 }, (_, at) => `/board/${at}`);
+
+function rush() {
+  const cache = new ReplyCache();
+  /** How many of the boards show `track` when all are asked for at once. */
+  const showing = (track, now) =>
+    BOARDS.filter((url) => cache.replyTo(url, now, () => ({ track })).json.includes(track)).length;
+  expect(showing('old', 10_000)).toBe(BOARDS.length);
+  cache.expire();
+  return showing;
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test('After a poll in a rush, boards are renewed in turn, and all within the second', () => {
+  const showing = rush();
+  const renewed = [];
+  for (let ms = 0; ms <= 450; ms += 50) {
+    renewed.push(showing('new', 10_000 + ms));
+    jest.advanceTimersByTime(50);
+  }
+  expect(renewed).toEqual([51, 101, 151, 201, 251, 301, 351, 401, 451, 500]);
+});
+
+test.each([12_000, 9000])('No rush serves a reply of 10,000 ms at %i ms', (now) => {
+  expect(rush()('new', now)).toBe(BOARDS.length);
+});
