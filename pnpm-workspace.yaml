@@ -2,8 +2,6 @@ packages:
   - apps/*
   - packages/*
   - tools/*
-nodeLinker: hoisted
-verifyDepsBeforeRun: install
 confirmModulesPurge: false
 ignoredBuiltDependencies:
   - '@nestjs/core'
@@ -12,3 +10,7 @@ ignoredBuiltDependencies:
   - esbuild
   - protobufjs
   - unrs-resolver
+nodeLinker: hoisted
+patchedDependencies:
+  expo-router: patches/expo-router.patch
+verifyDepsBeforeRun: install

@@ -39,6 +39,11 @@ test('the scripts that the board needs come to less than 470 kB gzipped', async 
   expect(sizes.reduce((sum, size) => sum + size)).toBeLessThan(470_000);
 });
 
+test('scripts are sent compressed', async ({ server }) => {
+  const entry = (await server.http.get('/')).text.match(/[^"]+entry-\w+\.js/)[0];
+  await server.http.get(entry).set('accept-encoding', 'gzip').expect('content-encoding', 'gzip');
+});
+
 test('until its scripts have run, the page shows the splash screen in the rider’s theme', async ({
   page,
 }) => {

@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import compression from 'compression';
 import express, { Router } from 'express';
 
 const API_PATH = /^\/(v1|health|ready)(\/|$)/;
@@ -7,6 +8,8 @@ const API_PATH = /^\/(v1|health|ready)(\/|$)/;
 export function webBuild(folder: string): Router {
   const root = resolve(folder);
   return Router()
+    .use((request, _response, next) => next(API_PATH.test(request.path) ? 'router' : undefined))
+    .use(compression())
     .use(
       express.static(root, {
         dotfiles: 'allow',
@@ -18,7 +21,7 @@ export function webBuild(folder: string): Router {
     )
     .use((request, response, next) => {
       const wantsPage = request.method === 'GET' && request.get('accept')?.includes('text/html');
-      if (!wantsPage || API_PATH.test(request.path)) return next();
+      if (!wantsPage) return next();
       response.set('cache-control', 'no-cache').sendFile('index.html', { root });
     });
 }
