@@ -3,14 +3,18 @@ const neverRun = require('./bundling/never-run');
 const ownFiles = require('./bundling/own-files');
 const trimmedLibraries = require('./bundling/trimmed-libraries');
 
+const SHELL = /[\\/]features[\\/]shell[\\/]/;
+
 const config = getDefaultConfig(__dirname);
 
 // The web build loads SQLite as WebAssembly, and its fonts as WOFF2.
 config.resolver.assetExts.push('wasm', 'woff2');
 
 // On the web, a library runs its parts on first use. The app's own imports still run at once, since
-// stores start reading the disk when they are imported.
-const blockList = Object.fromEntries(ownFiles.map((file) => [file, true]));
+// stores start reading the disk when they are imported. The shell's wait, as it imports every feature.
+const blockList = Object.fromEntries(
+  ownFiles.filter((file) => !SHELL.test(file)).map((file) => [file, true]),
+);
 const { getTransformOptions } = config.transformer;
 config.transformer.getTransformOptions = async (entries, options, ...rest) => {
   const { transform } = await getTransformOptions(entries, options, ...rest);

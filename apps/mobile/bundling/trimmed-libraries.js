@@ -1,10 +1,13 @@
 const { mkdirSync, readFileSync, renameSync, writeFileSync } = require('node:fs');
 const { join } = require('node:path');
 const { buildSync } = require('esbuild');
+const neverRun = require('./never-run');
 const ownFiles = require('./own-files');
 
 const FOLDER = join(__dirname, '../.cache/trimmed');
-const ICON_NAMES = './vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
+const WEB_INDEX = 'react-native-web/dist/index';
+const ICON_NAMES =
+  '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
 
 const source = ownFiles.map((file) => readFileSync(file, 'utf8')).join('\n');
 
@@ -25,10 +28,22 @@ function zodMembers() {
 /** Each icon whose name is a string somewhere, filled and in outline. */
 function iconNames() {
   const used = new Set(source.match(/(?<=['"])[\w-]+(?=['"])/g));
-  const icons = Object.entries(require(`@expo/vector-icons/build/${ICON_NAMES}`)).filter(
+  const icons = Object.entries(require(ICON_NAMES)).filter(
     ([name]) => used.has(name) || used.has(name.replace(/-outline$/, '')),
   );
   return `module.exports = ${JSON.stringify(Object.fromEntries(icons))}`;
+}
+
+/** React Native's index runs each part on first use. Its web twin's runs them all at once. */
+function webIndex() {
+  const index = readFileSync(require.resolve(WEB_INDEX), 'utf8');
+  const parts = [...index.matchAll(/default as (\w+) } from '\.(.+)'/g)]
+    .filter(([, , path]) => !neverRun('react-native-web', `.${path}`))
+    .map(
+      ([, name, path]) =>
+        `get ${name}() { return require('react-native-web/dist${path}').default }`,
+    );
+  return `module.exports = { __esModule: true, ${parts} }`;
 }
 
 const BY_IMPORT = [
@@ -45,6 +60,7 @@ const PARTS = [
   ['react-hook-form', `${imported('react-hook-form')}; export { get, set } from 'react-hook-form'`],
   ['zod', zodMembers()],
   [ICON_NAMES, iconNames()],
+  [WEB_INDEX, webIndex()],
 ];
 
 /** bwip-js loads two fonts as it starts, for the text under a barcode. A ticket's has none. */
@@ -56,7 +72,7 @@ function trim(name, contents) {
     bundle: true,
     format: 'cjs',
     minify: true,
-    external: ['react', 'use-sync-external-store'],
+    external: ['i18next', 'react', 'react-native-web', 'use-sync-external-store'],
     write: false,
   });
   const file = join(FOLDER, `${name.replace(/\W/g, '-')}.js`);

@@ -1,9 +1,9 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import codePoints from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
 import { useRoles, type Tone } from '@/theme/roles';
 
-export type GlyphName = ComponentProps<typeof Ionicons>['name'];
+export type GlyphName = keyof typeof codePoints;
 
 interface GlyphProps {
   name: GlyphName;
@@ -16,7 +16,12 @@ export function Glyph({ name, size = 22, color }: GlyphProps): ReactElement {
   const roles = useRoles();
   return (
     <View aria-hidden style={{ width: size, height: size }}>
-      <Ionicons name={name} size={size} color={color ?? roles.inkSoft} />
+      <Text
+        allowFontScaling={false}
+        style={[styles.icon, { fontSize: size, color: color ?? roles.inkSoft }]}
+      >
+        {String.fromCodePoint(codePoints[name])}
+      </Text>
     </View>
   );
 }
@@ -40,4 +45,7 @@ export function GlyphTile({ name, size = 48, tone = 'accent' }: GlyphTileProps):
   );
 }
 
-const styles = StyleSheet.create({ tile: { alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  icon: { fontFamily: 'Ionicons', userSelect: 'none' },
+  tile: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,7 +1,15 @@
-export const FONT_FILES = {
+import { useFonts } from 'expo-font';
+
+const FONT_FILES = {
+  Ionicons: require('@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf'),
   'Pretendard-Regular': require('pretendard-std/dist/public/static/PretendardStd-Regular.otf'),
   'Pretendard-Bold': require('pretendard-std/dist/public/static/PretendardStd-Bold.otf'),
 };
+
+/** Loads the fonts. False until text can be drawn, since a phone would keep the system's font. */
+export function useTypeface(): boolean {
+  return useFonts(FONT_FILES).some(Boolean);
+}
 
 export const FAMILIES = { regular: 'Pretendard-Regular', bold: 'Pretendard-Bold' };
 

@@ -57,6 +57,26 @@ test('Acceptance check 8: offline and signed out, the barcode and countdown show
     expect(everything.includes(form)).toBe(false);
 });
 
+test('the next launch shows the first barcode without the encoder, and never for another ticket', async () => {
+  const ENCODER = '@/features/tickets/barcode/drawing';
+  const { tickets, waitFor } = await storeTickets({ tickets: 2, active: 1 });
+  await waitFor(() => expect(storage().has('barcode-drawing')).toBe(true));
+  const pathOf = async ({ id }) => {
+    const { screen } = openApp(railway.url, `/ticket/${id}`);
+    const barcode = await screen.findByRole('img', BARCODE);
+    return barcode.find(({ props }) => props.d).props.d;
+  };
+  const { drawBarcode } = require(ENCODER);
+  const [active, ready] = tickets.map((one) => drawBarcode(one.barcodeFormat, one.barcodePayload));
+  expect(await pathOf(tickets[1])).toBe(ready.path);
+  expect(atob(storage().get('barcode-drawing'))).not.toContain(active.path.slice(0, 12));
+
+  jest.doMock(ENCODER, () => ({}));
+  expect(await pathOf(tickets[0]).finally(() => jest.dontMock(ENCODER))).toBe(active.path);
+  storage().set('barcode-drawing', 'damaged');
+  expect(await pathOf(tickets[0])).toBe(active.path);
+});
+
 test('Field case 25: stored tickets open at once while every ticket call hangs', async () => {
   await storeTickets({ tickets: 2, active: 1 });
   await railway.control('office', { state: 'hanging' });

@@ -36,8 +36,7 @@ export function TicketUpkeep(): null {
   const first = useJudgedTickets(({ judged }) => judged?.[0]?.ticket);
   useEffect(() => {
     if (!first) return;
-    void prepareBarcode(first);
-    preloadTicketScreens();
+    void prepareBarcode(first, { likeliest: true }).then(preloadTicketScreens);
   }, [first]);
   return null;
 }

@@ -9,7 +9,7 @@ import { ticketStore } from '../storedTickets';
  */
 export const useJudgedTickets = create<{ judged: JudgedTicket[] | null }>(() => ({ judged: null }));
 
-function judgeAgain(): void {
+export function judgeAgain(): void {
   const { phase, tickets } = ticketStore.state.getState();
   if (phase === 'opening') return;
   const before = useJudgedTickets.getState().judged;
