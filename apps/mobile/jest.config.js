@@ -8,7 +8,7 @@ const device = readdirSync(join(__dirname, 'test/device')).map(
 );
 
 /** Packages whose files Node cannot load as they are. */
-const UNBUILT = ['@?react-native', '@?expo', 'standard-navigation', 'pretendard-std'];
+const UNBUILT = ['@?react-native', '@?expo', '@gorhom', 'standard-navigation', 'pretendard-std'];
 
 module.exports = {
   testTimeout: 360_000,
@@ -18,6 +18,7 @@ module.exports = {
     displayName: platform,
     testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
     setupFiles: device,
+    resolver: '<rootDir>/bundling/jest-resolver.js',
     transformIgnorePatterns: [
       `/node_modules/(?!${UNBUILT.join('|')})`,
       '/@react-native/babel-preset/',

@@ -38,7 +38,7 @@ function iconNames() {
 function webIndex() {
   const index = readFileSync(require.resolve(WEB_INDEX), 'utf8');
   const parts = [...index.matchAll(/default as (\w+) } from '\.(.+)'/g)]
-    .filter(([, , path]) => !neverRun('react-native-web', `.${path}`))
+    .filter(([, , path]) => !neverRun('react-native-web', `.${path}`, 'web'))
     .map(
       ([, name, path]) =>
         `get ${name}() { return require('react-native-web/dist${path}').default }`,
@@ -87,4 +87,6 @@ function trim(name, contents) {
  * Metro keeps all of a library. These are copies with only the parts that the source names, each
  * under the name that imports it, for release builds and Jest to load in the library's place.
  */
-module.exports = new Map(PARTS.map(([name, contents]) => [name, trim(name, contents)]));
+module.exports = new Map(PARTS.map(([name, contents]) => [name, trim(name, contents)]))
+  // The copies `require` it and the app imports it, which would load two builds of it.
+  .set('i18next', require.resolve('i18next'));
