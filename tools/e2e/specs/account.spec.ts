@@ -105,6 +105,8 @@ test('a checkout on another origin opens in a new tab, and its tickets arrive on
   context,
   server,
 }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await doubleTextSize(page);
   await signIn(page, server);
   const elsewhere = 'https://checkout.example';
   await context.route(`${elsewhere}/**`, (route) => route.fulfill({ body: 'Checkout' }));

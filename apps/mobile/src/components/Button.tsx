@@ -1,6 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useCramped } from '@/theme/presets';
 import { useRoles } from '@/theme/roles';
 import { corner, space } from '@/theme/scales';
 import { Glyph, type GlyphName } from './Glyph';
@@ -10,6 +11,7 @@ import { Words } from './Words';
 interface ButtonProps extends Omit<TouchProps, 'children'> {
   label: string;
   kind?: 'filled' | 'tinted' | 'outline' | 'plain' | 'danger';
+  /** Gives way to the label when text is large. */
   icon?: GlyphName;
   /** 44 high instead of 56. */
   compact?: boolean;
@@ -28,6 +30,7 @@ export function Button({
   ...rest
 }: ButtonProps): ReactElement {
   const { tones, accent, onButton, button } = useRoles();
+  const cramped = useCramped();
   const looks = {
     filled: { ink: onButton, fill: button[0] },
     tinted: tones.accent,
@@ -56,7 +59,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={ink} />
       ) : (
-        icon && <Glyph name={icon} size={20} color={ink} />
+        icon && !cramped && <Glyph name={icon} size={20} color={ink} />
       )}
       <Words preset={compact ? 'captionStrong' : 'bodyStrong'} color={ink} centered>
         {label}

@@ -36,7 +36,7 @@ export function Notice({
         <Words preset="caption" color={ink}>
           {text}
         </Words>
-        {children}
+        {children && <View style={styles.actions}>{children}</View>}
       </View>
     </View>
   );
@@ -47,4 +47,5 @@ export function Notice({
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: space.sm, padding: space.md, borderRadius: corner.md },
   words: { flex: 1, alignItems: 'flex-start', gap: space.xs },
+  actions: { maxWidth: '100%', alignItems: 'flex-start', gap: space.xs, marginTop: space.xs },
 });

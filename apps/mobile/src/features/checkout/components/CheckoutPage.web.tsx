@@ -1,6 +1,6 @@
 import type { CSSProperties, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
+import { Linking, ScrollView } from 'react-native';
 import { Button } from '@/components/Button';
 import { Vacancy } from '@/components/Vacancy';
 import { absolute } from '@/theme/roles';
@@ -13,9 +13,11 @@ export function CheckoutPage({ bounds, onEnd }: CheckoutPageProps): ReactElement
   const { href, origin } = bounds.start;
   if (origin !== location.origin)
     return (
-      <Vacancy icon="open-outline" title={t('page.elsewhere')} text={t('page.comeBack')}>
-        <Button label={t('page.open')} onPress={() => void Linking.openURL(href)} />
-      </Vacancy>
+      <ScrollView>
+        <Vacancy icon="open-outline" title={t('page.elsewhere')} text={t('page.comeBack')}>
+          <Button label={t('page.open')} onPress={() => void Linking.openURL(href)} />
+        </Vacancy>
+      </ScrollView>
     );
   return (
     <iframe

@@ -52,6 +52,7 @@ export function PaywallView({
           </>
         )}
         <Notice icon="ticket" text={t('faresSeparate')} />
+        {problem && <Notice tone="danger" text={t(problem)} />}
         <Button
           label={t('subscribe')}
           disabled={!offer}
@@ -65,7 +66,6 @@ export function PaywallView({
           busy={busy === 'restore'}
           onPress={restore}
         />
-        {problem && <Notice tone="danger" text={t(problem)} />}
       </Panel>
       <RowGroup title={t('unlocks')}>
         {LOCKED_FEATURES.map((name) => (

@@ -33,6 +33,7 @@ export function ActiveTicketBar(): ReactElement | null {
     active && !first.caveat ? { ink: onButton, fill: button[0] } : tones.warning;
   return (
     <Touch
+      accessibilityHint={cramped && active ? t('bar.show', { count }) : undefined}
       onPress={() => openTicket(first.ticket.id)}
       style={[styles.bar, { backgroundColor: fill, borderColor: card, boxShadow: shadowOverMap }]}
     >

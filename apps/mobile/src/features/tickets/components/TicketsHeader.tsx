@@ -34,7 +34,7 @@ export function TicketsHeader({
             key={name}
             compact
             kind="outline"
-            icon={cramped ? undefined : icon}
+            icon={icon}
             label={t(name)}
             onPress={() => router.navigate(`/${name}`)}
             style={cramped ? styles.whole : styles.half}
