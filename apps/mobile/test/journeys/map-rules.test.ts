@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { withLegibleBadges } from '@/features/maps/model/badges';
 import { cameraOver, onScreen, riderSpot, steered } from '@/features/maps/model/camera';
 import { mapTrain } from '@/features/maps/model/scene';
 import { placeNames } from '@/features/maps/model/stationNames';
@@ -68,4 +69,14 @@ test('a train is filled only while its reported fix is under two minutes old', (
 test('names that would cover each other are left out, the later ones first', () => {
   const crowd = [...'ABCDEF'].map((id) => ({ id, name: `Station ${id}`, x: 200, y: 200 }));
   expect(placeNames(crowd, frame).map(({ id }) => id)).toEqual(['A', 'B', 'C']);
+});
+
+test('of badges that would cover each other, only the longest delay shows', () => {
+  const trains = [
+    { x: 100, y: 100, lateMin: 10 },
+    { x: 130, y: 110, lateMin: 13 },
+    { x: 135, y: 110, lateMin: null },
+    { x: 200, y: 110, lateMin: 6 },
+  ];
+  expect(withLegibleBadges(trains).map(({ lateMin }) => lateMin)).toEqual([null, 13, null, 6]);
 });

@@ -5,6 +5,7 @@ import { GlyphButton } from '@/components/Button';
 import { Touch } from '@/components/Touch';
 import { space, TOUCH_SIZE } from '@/theme/scales';
 import { useSteering } from '../hooks/useSteering';
+import { withLegibleBadges } from '../model/badges';
 import { cameraOver, onScreen, riderSpot, steered, type Camera, type Spot } from '../model/camera';
 import type { MapProps } from '../model/scene';
 import { DrawnNetwork } from './DrawnNetwork';
@@ -21,6 +22,7 @@ export function DrawnMap({ network, trains, rider, frame, onOpenTrain }: MapProp
   const fitted = useMemo(() => cameraOver(network.stations, frame), [network, frame]);
   const [moved, setMoved] = useState<Camera | null>(null);
   const camera = moved ?? fitted;
+  const placed = trains.map((train) => ({ ...train, ...onScreen(train, camera, frame) }));
 
   // A refresh in the middle of a drag must not replace the gesture's handlers.
   const start = useRef(fitted);
@@ -35,21 +37,18 @@ export function DrawnMap({ network, trains, rider, frame, onOpenTrain }: MapProp
     <>
       <View aria-hidden testID="drawn-map" style={styles.drawing} {...useSteering(steer)}>
         <DrawnNetwork network={network} camera={camera} frame={frame} />
-        {trains.map((train) => {
-          const { x, y } = onScreen(train, camera, frame);
-          return (
-            <Touch
-              key={train.tripId}
-              testID={`train-${train.tripId}`}
-              tabIndex={-1}
-              disabled={!onOpenTrain}
-              onPress={() => onOpenTrain?.(train.tripId)}
-              style={[styles.train, { left: x, top: y, zIndex: train.lateMin ? 1 : 0 }]}
-            >
-              <TrainMark {...train} />
-            </Touch>
-          );
-        })}
+        {withLegibleBadges(placed).map(({ x, y, ...train }) => (
+          <Touch
+            key={train.tripId}
+            testID={`train-${train.tripId}`}
+            tabIndex={-1}
+            disabled={!onOpenTrain}
+            onPress={() => onOpenTrain?.(train.tripId)}
+            style={[styles.train, { left: x, top: y, zIndex: train.lateMin ? 1 : 0 }]}
+          >
+            <TrainMark {...train} />
+          </Touch>
+        ))}
       </View>
       <View style={[styles.controls, { top: Math.max(space.md, frame.top - KEY_HEIGHT) }]}>
         {moved && (
