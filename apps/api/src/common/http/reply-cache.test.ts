@@ -18,13 +18,13 @@ afterEach(() => jest.useRealTimers());
 test('After a poll in a rush, boards are renewed in turn, and all within the second', () => {
   const showing = rush();
   const renewed = [];
-  for (let ms = 0; ms <= 450; ms += 50) {
+  for (let ms = 0; ms <= 900; ms += 100) {
     renewed.push(showing('new', 10_000 + ms));
-    jest.advanceTimersByTime(50);
+    jest.advanceTimersByTime(100);
   }
   expect(renewed).toEqual([51, 101, 151, 201, 251, 301, 351, 401, 451, 500]);
 });
 
-test.each([12_000, 9000])('No rush serves a reply of 10,000 ms at %i ms', (now) => {
+test.each([15_000, 9000])('No rush serves a reply of 10,000 ms at %i ms', (now) => {
   expect(rush()('new', now)).toBe(BOARDS.length);
 });

@@ -6,8 +6,10 @@ import { replyJson } from './reply-json';
 const MAX_CHARS = 32_000_000;
 const ENTRY_OVERHEAD = 500;
 /** Replies are renewed no faster than this, after a first burst, so that no queue builds up. */
-const RENEWAL_MS = 1;
-const BURST_MS = 50;
+const RENEWAL_MS = 2;
+const BURST_MS = 100;
+/** No reply waits longer than a CDN may keep it. */
+const OLDEST_SECONDS = 5;
 
 /** For a board, setting zlib up costs as much as compressing, so it gets no more room than needed. */
 function compress(json: string): Buffer {
@@ -38,7 +40,7 @@ interface Entry {
 
 /**
  * Replies by address. One is worked out again each second, and encoded again only if it changed.
- * In a rush all fall due at once, so there a reply of the second before may wait its turn.
+ * In a rush all fall due at once, so there a recent one may wait its turn.
  */
 export class ReplyCache {
   private readonly entries = new LRUCache<string, Entry>({
@@ -60,7 +62,7 @@ export class ReplyCache {
     const { generation } = this;
     const sameData = entry?.generation === generation;
     if (sameData && entry.second === second) return entry.reply;
-    const recent = entry?.second === second || entry?.second === second - 1;
+    const recent = entry && second >= entry.second && second < entry.second + OLDEST_SECONDS;
     if (recent && !this.takeTurn()) return entry.reply;
     const json = replyJson(answer());
     const reply = sameData && json === entry.reply.json ? entry.reply : new EncodedReply(json);
