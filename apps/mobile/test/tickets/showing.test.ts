@@ -75,6 +75,13 @@ test('the next launch shows the first barcode without the encoder, and never for
   expect(await pathOf(tickets[0]).finally(() => jest.dontMock(ENCODER))).toBe(active.path);
   storage().set('barcode-drawing', 'damaged');
   expect(await pathOf(tickets[0])).toBe(active.path);
+
+  await waitFor(() => expect(storage().get('barcode-drawing')).not.toBe('damaged'));
+  const { keptDrawing } = require('@/features/tickets/barcode/keptDrawing');
+  const kept = await Promise.all(
+    tickets.map((one) => keptDrawing(one.barcodeFormat, one.barcodePayload)),
+  );
+  expect(kept).toEqual([active, undefined]);
 });
 
 test('Field case 25: stored tickets open at once while every ticket call hangs', async () => {

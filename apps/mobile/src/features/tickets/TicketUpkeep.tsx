@@ -36,7 +36,7 @@ export function TicketUpkeep(): null {
   const first = useJudgedTickets(({ judged }) => judged?.[0]?.ticket);
   useEffect(() => {
     if (!first) return;
-    void prepareBarcode(first, { likeliest: true }).then(preloadTicketScreens);
+    void prepareBarcode(first).then(preloadTicketScreens);
   }, [first]);
   return null;
 }
