@@ -17,18 +17,15 @@ function compress(json: string): Buffer {
   return gzipSync(json, { level: 2, memLevel: 5, windowBits, chunkSize: 1024 });
 }
 
-/** A reply's body, encoded at most once in each form. */
+/** A reply's body in both its forms. */
 export class EncodedReply {
+  readonly gzip: Buffer;
   readonly etag: string;
-  private zipped?: Buffer;
 
   constructor(readonly json: string) {
-    // Weak, since the plain and the compressed body share it.
-    this.etag = `W/"${hash('sha1', json, 'base64url')}"`;
-  }
-
-  get gzip(): Buffer {
-    return (this.zipped ??= compress(this.json));
+    this.gzip = compress(json);
+    // Weak, since both forms share it. The compressed one is an eighth as much to hash.
+    this.etag = `W/"${hash('sha1', this.gzip, 'base64url')}"`;
   }
 }
 
