@@ -35,6 +35,9 @@ interface Entry {
   generation: number;
 }
 
+const isRecent = (entry: Entry, second: number): boolean =>
+  second >= entry.second && second < entry.second + OLDEST_SECONDS;
+
 /**
  * Replies by address. One is worked out again each second, and encoded again only if it changed.
  * In a rush all fall due at once, so there a recent one may wait its turn.
@@ -45,22 +48,24 @@ export class ReplyCache {
     sizeCalculation: ({ reply }, url) => reply.json.length + url.length + ENTRY_OVERHEAD,
   });
   private generation = 0;
+  private lastAsked = 0;
   /** When the renewals so far would end, had each taken `RENEWAL_MS`. */
   private renewedBy = 0;
 
-  /** Call it when the data behind the replies has changed. */
+  /** Call it when the data behind the replies has changed. Only recent replies stay. */
   expire(): void {
     this.generation += 1;
+    for (const [url, entry] of [...this.entries])
+      if (!isRecent(entry, this.lastAsked)) this.entries.delete(url);
   }
 
   replyTo(url: string, now: number, answer: () => object): EncodedReply {
-    const second = Math.floor(now / 1000);
+    const second = (this.lastAsked = Math.floor(now / 1000));
     const entry = this.entries.get(url);
     const { generation } = this;
     const sameData = entry?.generation === generation;
     if (sameData && entry.second === second) return entry.reply;
-    const recent = entry && second >= entry.second && second < entry.second + OLDEST_SECONDS;
-    if (recent && !this.takeTurn()) return entry.reply;
+    if (entry && isRecent(entry, second) && !this.takeTurn()) return entry.reply;
     const json = replyJson(answer());
     const reply = sameData && json === entry.reply.json ? entry.reply : new EncodedReply(json);
     this.entries.set(url, { reply, second, generation });
