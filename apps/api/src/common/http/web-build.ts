@@ -1,5 +1,4 @@
 import { resolve } from 'node:path';
-import compression from 'compression';
 import express, { Router } from 'express';
 
 const API_PATH = /^\/(v1|health|ready)(\/|$)/;
@@ -8,8 +7,6 @@ const API_PATH = /^\/(v1|health|ready)(\/|$)/;
 export function webBuild(folder: string): Router {
   const root = resolve(folder);
   return Router()
-    .use((request, _response, next) => next(API_PATH.test(request.path) ? 'router' : undefined))
-    .use(compression())
     .use(
       express.static(root, {
         dotfiles: 'allow',
@@ -21,7 +18,7 @@ export function webBuild(folder: string): Router {
     )
     .use((request, response, next) => {
       const wantsPage = request.method === 'GET' && request.get('accept')?.includes('text/html');
-      if (!wantsPage) return next();
+      if (!wantsPage || API_PATH.test(request.path)) return next();
       response.set('cache-control', 'no-cache').sendFile('index.html', { root });
     });
 }
