@@ -2,7 +2,7 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { ctx } from 'expo-router/_ctx';
-import { readyTicket } from '@/features/tickets/readyTicket';
+import { preloadTicket } from '@/features/tickets/preloadTicket';
 // A route is fetched on first use, unless this file names it. These four are named, since a route
 // that must be fetched suspends, and React then holds the screen back for 300 ms.
 import './app/_layout';
@@ -19,7 +19,7 @@ if (ticketId) {
   // more than the wait.
   setTimeout(() => require('./app/ticket/[id]'));
   const patience = new Promise((resolve) => setTimeout(resolve, TICKET_PATIENCE_MS));
-  void Promise.race([readyTicket(ticketId), patience]).finally(draw);
+  void Promise.race([preloadTicket(ticketId), patience]).finally(draw);
 } else {
   require('./app/(tabs)/index');
   draw();

@@ -3,7 +3,7 @@ const neverRun = require('./bundling/never-run');
 const ownFiles = require('./bundling/own-files');
 const trimmedLibraries = require('./bundling/trimmed-libraries');
 
-const SHELL = /[\\/]features[\\/]shell[\\/]/;
+const SHELL = /[\\/]src[\\/]shell[\\/]/;
 
 const config = getDefaultConfig(__dirname);
 

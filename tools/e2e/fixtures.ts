@@ -26,7 +26,7 @@ export async function doubleTextSize(page) {
 }
 
 /** Checks the screen with axe, for 44-point targets and for text cut off at the side. Keeps a picture in `.cache/screens`. */
-export async function inspect(page, name) {
+export async function auditScreen(page, name) {
   await page.evaluate(() => document.fonts.ready);
   await page.screenshot({
     path: join(__dirname, `../../.cache/screens/${name}.png`),

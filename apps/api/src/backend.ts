@@ -7,23 +7,23 @@ import compression from 'compression';
 import type { RequestHandler } from 'express';
 import { cleanupOpenApiDoc, ZodValidationPipe } from 'nestjs-zod';
 import { Clock } from './common/clock';
-import { FailureFilter } from './common/http/failure.filter';
-import { frontDoor } from './common/http/front-door';
-import { FrontDoorModule } from './common/http/front-door.module';
+import { ErrorFilter } from './common/http/error.filter';
+import { publicReadRouter } from './common/http/public-read-router';
+import { PublicReadModule } from './common/http/public-read.module';
 import { jsonBodies } from './common/http/json-body';
 import { findReadRoutes } from './common/http/read-routes';
 import { ReplyCache } from './common/http/reply-cache';
-import { webBuild } from './common/http/web-build';
+import { serveWebBuild } from './common/http/web-build';
 import { Log } from './common/log';
-import { SurroundingsModule, type Surroundings } from './common/surroundings';
+import { InfraModule, type InfraOptions } from './common/infra.module';
 import { ExplainModule } from './modules/explain/explain.module';
 import { TicketingModule } from './modules/ticketing.module';
 import { TrackingModule } from './modules/tracking.module';
 
-@Module({ imports: [FrontDoorModule, TrackingModule, TicketingModule, ExplainModule] })
+@Module({ imports: [PublicReadModule, TrackingModule, TicketingModule, ExplainModule] })
 class BackendModule {}
 
-interface BackendOptions extends Surroundings {
+interface BackendOptions extends InfraOptions {
   /** Further routes on the same port. They parse their own bodies. */
   routes?: RequestHandler;
 }
@@ -32,11 +32,11 @@ interface BackendOptions extends Surroundings {
 export async function createBackend(options: BackendOptions): Promise<NestExpressApplication> {
   const { settings, routes } = options;
   const app = await NestFactory.create<NestExpressApplication>(
-    { module: BackendModule, imports: [SurroundingsModule.of(options)] },
+    { module: BackendModule, imports: [InfraModule.forRoot(options)] },
     { logger: false, bodyParser: false, abortOnError: false, forceCloseConnections: true },
   );
   const server = app.getHttpServer();
-  const entrance = frontDoor(
+  const router = publicReadRouter(
     {
       routes: findReadRoutes(app.get(DiscoveryService)),
       cache: app.get(ReplyCache),
@@ -46,16 +46,16 @@ export async function createBackend(options: BackendOptions): Promise<NestExpres
     },
     app.getHttpAdapter().getInstance(),
   );
-  server.removeAllListeners('request').on('request', entrance);
+  server.removeAllListeners('request').on('request', router);
   // Longer than a proxy keeps an idle connection, so that it never reuses one that is closing.
   server.keepAliveTimeout = 65_000;
 
   app.set('trust proxy', settings.TRUST_PROXY_HOPS).disable('x-powered-by').use(compression());
   if (routes) app.use(routes);
-  if (settings.WEB_DIR) app.use(webBuild(settings.WEB_DIR));
+  if (settings.WEB_DIR) app.use(serveWebBuild(settings.WEB_DIR));
   app.use(jsonBodies());
   app.useGlobalPipes(new ZodValidationPipe());
-  app.useGlobalFilters(new FailureFilter(app.get(Log)));
+  app.useGlobalFilters(new ErrorFilter(app.get(Log)));
 
   const about = new DocumentBuilder().setTitle('Rail Ticket Departures').addBearerAuth().build();
   SwaggerModule.setup(

@@ -6,14 +6,14 @@ import { createBackend } from './backend';
 import { Database } from './common/database/database';
 import { Log } from './common/log';
 import type { Settings } from './common/settings/settings';
-import { Cluster } from './modules/cluster/cluster';
+import { ClusterService } from './modules/cluster/cluster.service';
 
 /** Longer than an activation waits for the office by default. */
-const REQUEST_PATIENCE_MS = 15_000;
-const CLOSE_PATIENCE_MS = 8000;
+const DRAIN_TIMEOUT_MS = 15_000;
+const CLOSE_TIMEOUT_MS = 8000;
 const IDLE_CHECK_MS = 50;
 
-const within = (ms: number, work: Promise<unknown>): Promise<boolean> =>
+const finishesWithin = (ms: number, work: Promise<unknown>): Promise<boolean> =>
   Promise.race([work.then(() => true), sleep(ms, false)]);
 
 /** Serves on while a proxy notices that `/ready` fails, and then finishes what is in flight. */
@@ -24,16 +24,16 @@ async function drain(server: Server, noticeMs: number): Promise<boolean> {
   await sleep(noticeMs);
   // A request that began before this leaves its connection open when it ends.
   setInterval(() => server.closeIdleConnections(), IDLE_CHECK_MS);
-  return within(REQUEST_PATIENCE_MS, once(server.close(), 'close'));
+  return finishesWithin(DRAIN_TIMEOUT_MS, once(server.close(), 'close'));
 }
 
 async function shutDown(app: NestExpressApplication, noticeMs: number): Promise<void> {
   const log = app.get(Log);
   log.write('info', 'stopping');
-  app.get(Cluster).leave();
+  app.get(ClusterService).leave();
   const drained = await drain(app.getHttpServer(), noticeMs);
   if (!drained) log.write('warn', 'requests_cut_off');
-  if (!(await within(CLOSE_PATIENCE_MS, app.close()))) {
+  if (!(await finishesWithin(CLOSE_TIMEOUT_MS, app.close()))) {
     throw new Error('The database did not answer at shutdown, so the latest history may be lost.');
   }
   log.write('info', 'stopped');

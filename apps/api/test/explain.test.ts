@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { narrate } from '../src/domain/explain/narrate';
+import { writeExplanation } from '../src/domain/explain/write-explanation';
 import { startBackend } from './harness';
 
 const stop = (name, scheduled, more) => ({
@@ -39,7 +39,7 @@ const facts = {
 
 describe('the sentences', () => {
   test('tell the delay, the stops that matter, and how sure each claim is', () => {
-    expect(narrate(facts).split('\n\n')).toEqual([
+    expect(writeExplanation(facts).split('\n\n')).toEqual([
       'The train to Eastgate is running 7 minutes late.',
       'Its next stop is Birch, expected at 08:17 instead of 08:10. ' +
         'At Cedar it is expected at 08:27 instead of 08:20. ' +
@@ -52,13 +52,18 @@ describe('the sentences', () => {
   });
 
   test('give no time or track for a cancelled train', () => {
-    expect(narrate({ ...facts, status: 'Cancelled', alerts: [] })).toBe(
+    expect(writeExplanation({ ...facts, status: 'Cancelled', alerts: [] })).toBe(
       'The train to Eastgate is cancelled.',
     );
   });
 
   test('never call a train on time when it has no live report', () => {
-    const text = narrate({ ...facts, status: 'Scheduled', delayMin: 0, feed: 'Timetable' });
+    const text = writeExplanation({
+      ...facts,
+      status: 'Scheduled',
+      delayMin: 0,
+      feed: 'Timetable',
+    });
     expect(text).toContain('has no live report');
     expect(text).not.toContain('on time');
   });
@@ -76,7 +81,7 @@ describe('the sentences', () => {
       .map((more) => stop('Fir', '', { ...more, track: '9', trackPredicted: true }));
     fc.assert(
       fc.property(fc.array(anyStop), (stops) => {
-        const text = narrate({ ...facts, stops });
+        const text = writeExplanation({ ...facts, stops });
         const known = stops.flatMap(({ scheduled, estimated }) => [scheduled, estimated]);
         expect(known).toEqual(expect.arrayContaining(text.match(/\d\d:\d\d/g) ?? []));
         expect(text).not.toMatch(/track 9(?! at Fir is predicted)/i);
@@ -96,7 +101,7 @@ describe('POST /v1/explain', () => {
 
   test('answers with no token, may not be cached, and logs none of the facts', async () => {
     const reply = await explain(facts).expect(200).expect('cache-control', 'no-store');
-    expect(reply.body.data.text).toBe(narrate(facts));
+    expect(reply.body.data.text).toBe(writeExplanation(facts));
     await explain({ ...facts, delayMin: 'Eastgate' }).expect(400);
     expect(backend.logLines.join()).not.toMatch(/Eastgate|Birch|explain/);
   });

@@ -3,7 +3,7 @@ import { dirname, join } from 'node:path';
 import { strToU8, zipSync } from 'fflate';
 import Papa from 'papaparse';
 import { loadTimetable } from '../src/modules/timetable/load-timetable';
-import { scratchFolder } from './harness';
+import { makeTempDir } from './harness';
 
 /** Rows as CSV, with a column for every key that any of them has. */
 export function csv(rows) {
@@ -12,7 +12,7 @@ export function csv(rows) {
 }
 
 /** `'A 10:00'`, `'A 10:00 10:02'` (arrives, leaves), `'A'` (no time), or one of those and more columns. */
-function stopTime(call) {
+function stopTimeRow(call) {
   const [text, columns] = [call].flat();
   const [stop_id, ...times] = text.split(' ');
   const [arrival_time = '', departure_time = arrival_time] = times.map((time) =>
@@ -44,25 +44,25 @@ export function gtfsFiles({
     ...trip,
   }));
   const stopTimes = trips.flatMap(({ trip_id, calls }) =>
-    calls.map((call, at) => ({ trip_id, stop_sequence: at + 1, ...stopTime(call) })),
+    calls.map((call, at) => ({ trip_id, stop_sequence: at + 1, ...stopTimeRow(call) })),
   );
-  const named = (key, users, given, madeUp) =>
-    [...new Set([...users, ...given].map((row) => row[key]))].map((id, at) => ({
+  const rowsWithDefaults = (key, referencingRows, given, defaultsFor) =>
+    [...new Set([...referencingRows, ...given].map((row) => row[key]))].map((id, at) => ({
       [key]: id,
-      ...madeUp(id, at),
+      ...defaultsFor(id, at),
       ...given.find((row) => row[key] === id),
     }));
   const tables = {
     'agency.txt': [
       { agency_name: 'Test Railway', agency_url: 'https://example.com', agency_timezone: timeZone },
     ],
-    'routes.txt': named('route_id', tripRows, routes, (id) => ({
+    'routes.txt': rowsWithDefaults('route_id', tripRows, routes, (id) => ({
       route_short_name: id,
       route_long_name: `Line ${id}`,
       route_type: 2,
       route_color: '0039A6',
     })),
-    'stops.txt': named('stop_id', stopTimes, stops, (id, at) => ({
+    'stops.txt': rowsWithDefaults('stop_id', stopTimes, stops, (id, at) => ({
       stop_name: `Station ${id}`,
       stop_lat: (400 + at) / 10,
       stop_lon: -74,
@@ -82,7 +82,7 @@ export function gtfsFiles({
 }
 
 /** Writes files into a folder, a new one unless given, and gives its path. */
-export function gtfsFolder(files = gtfsFiles(), folder = scratchFolder()) {
+export function gtfsFolder(files = gtfsFiles(), folder = makeTempDir()) {
   for (const [name, content] of Object.entries(files)) {
     mkdirSync(dirname(join(folder, name)), { recursive: true });
     writeFileSync(join(folder, name), content);

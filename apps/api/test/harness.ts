@@ -10,7 +10,7 @@ import { readSettings } from '../src/common/settings/settings';
 
 const SHARED_DATA = join(__dirname, '../../../../shared/data');
 
-export const realData = (path) => join(SHARED_DATA, path);
+export const realDataPath = (path) => join(SHARED_DATA, path);
 
 /** `describe`, skipped with a reason where the real timetables and recordings are absent. */
 export function describeWithRealData(name, tests) {
@@ -20,7 +20,7 @@ export function describeWithRealData(name, tests) {
 }
 
 /** A clock that moves only when it is told to. */
-export class HeldClock extends Clock {
+export class FakeClock extends Clock {
   constructor(iso) {
     super();
     this.set(iso);
@@ -36,20 +36,20 @@ export class HeldClock extends Clock {
   }
 }
 
-const scratchFolders = [];
+const tempDirs = [];
 
-export function scratchFolder() {
-  scratchFolders.push(mkdtempSync(join(tmpdir(), 'rail-test-')));
-  return scratchFolders.at(-1);
+export function makeTempDir() {
+  tempDirs.push(mkdtempSync(join(tmpdir(), 'rail-test-')));
+  return tempDirs.at(-1);
 }
 
-afterAll(() => scratchFolders.forEach((path) => rmSync(path, { recursive: true, force: true })));
+afterAll(() => tempDirs.forEach((path) => rmSync(path, { recursive: true, force: true })));
 
 /** Starts the real backend on a loopback port, with an in-memory database and a captured log. */
 export async function startBackend(env, options = {}) {
   const logLines = [];
   const app = await createBackend({
-    settings: readSettings({ OPERATOR: 'gtfs', DATA_DIR: scratchFolder(), ...env }),
+    settings: readSettings({ OPERATOR: 'gtfs', DATA_DIR: makeTempDir(), ...env }),
     log: new Log((line) => logLines.push(line)),
     connect: connectMemory,
     ...options,

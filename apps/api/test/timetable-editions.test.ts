@@ -3,12 +3,12 @@ import { join } from 'node:path';
 import { firstValueFrom } from 'rxjs';
 import { Log } from '../src/common/log';
 import { readSettings } from '../src/common/settings/settings';
-import { board, NO_OUTLOOK } from '../src/domain/boards/boards';
-import { Moment } from '../src/domain/boards/moment';
-import { emptySnapshot } from '../src/domain/runs/advance';
+import { buildBoard, NO_PREDICTIONS } from '../src/domain/boards/boards';
+import { BoardContext } from '../src/domain/boards/board-context';
+import { emptySnapshot } from '../src/domain/runs/build-snapshot';
 import { TimetableService } from '../src/modules/timetable/timetable.service';
 import { gtfsFiles, gtfsFolder, zipBytes } from './gtfs-files';
-import { HeldClock, scratchFolder } from './harness';
+import { FakeClock, makeTempDir } from './harness';
 import { serveOnLoopback } from './loopback';
 
 const HOUR = 3_600_000;
@@ -26,9 +26,9 @@ function edition(number, from = 20270101, to = 20271231, calls = ['A 10:00', 'B 
 const BROKEN = { ...edition('0'), 'stop_times.txt': 'trip_id,stop_id,stop_sequence\nT,Nowhere,1' };
 
 function start(env, now = '2027-01-06T12:00:00-05:00') {
-  const clock = new HeldClock(now);
+  const clock = new FakeClock(now);
   const events = [];
-  const settings = readSettings({ OPERATOR: 'gtfs', DATA_DIR: scratchFolder(), ...env });
+  const settings = readSettings({ OPERATOR: 'gtfs', DATA_DIR: makeTempDir(), ...env });
   const service = new TimetableService(
     settings,
     clock,
@@ -46,7 +46,7 @@ async function startChecked(env, now) {
   return backend;
 }
 
-const holdTimers = () =>
+const useFakeTimers = () =>
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
 
 afterEach(async () => {
@@ -57,7 +57,7 @@ afterEach(async () => {
 test('A URL is checked daily, and each new edition is announced once', async () => {
   let published = edition('1');
   const url = await serveOnLoopback((_, response) => response.end(zipBytes(published)));
-  holdTimers();
+  useFakeTimers();
   const { service, train } = await startChecked({ GTFS_SOURCE: `${url}/feed.zip` });
   const announced = [];
   service.editions.subscribe(() => announced.push(train()));
@@ -73,7 +73,7 @@ test('A URL is checked daily, and each new edition is announced once', async () 
 });
 
 test('Field case 8: a broken or empty edition leaves the last good one, also after a restart', async () => {
-  const env = { GTFS_SOURCE: gtfsFolder(edition('1')), DATA_DIR: scratchFolder() };
+  const env = { GTFS_SOURCE: gtfsFolder(edition('1')), DATA_DIR: makeTempDir() };
   const { service, train } = await startChecked(env);
   const good = service.current;
   gtfsFolder(BROKEN, env.GTFS_SOURCE);
@@ -91,10 +91,10 @@ test('Field case 8: a broken or empty edition leaves the last good one, also aft
 });
 
 test('After a restart with a new edition waiting, the old one is never served', async () => {
-  const env = { GTFS_SOURCE: gtfsFolder(edition('1')), DATA_DIR: scratchFolder() };
+  const env = { GTFS_SOURCE: gtfsFolder(edition('1')), DATA_DIR: makeTempDir() };
   await startChecked(env);
   gtfsFolder(edition('2'), env.GTFS_SOURCE);
-  holdTimers();
+  useFakeTimers();
   const { service, train } = start(env);
   await firstValueFrom(service.editions);
   expect(train()).toBe('2');
@@ -103,9 +103,9 @@ test('After a restart with a new edition waiting, the old one is never served', 
 test('A source that hangs at a restart does not hold back the kept edition', async () => {
   let onRequest = (response) => response.end(zipBytes(edition('1')));
   const url = await serveOnLoopback((_, response) => onRequest(response));
-  const env = { GTFS_SOURCE: url, DATA_DIR: scratchFolder() };
+  const env = { GTFS_SOURCE: url, DATA_DIR: makeTempDir() };
   await startChecked(env);
-  holdTimers();
+  useFakeTimers();
   const { train } = start(env);
   await new Promise((resolve) => (onRequest = resolve));
   jest.advanceTimersByTime(5000);
@@ -113,7 +113,7 @@ test('A source that hangs at a restart does not hold back the kept edition', asy
 });
 
 test('The edition kept for another operator or source is never used', async () => {
-  const env = { GTFS_SOURCE: gtfsFolder(edition('1')), DATA_DIR: scratchFolder() };
+  const env = { GTFS_SOURCE: gtfsFolder(edition('1')), DATA_DIR: makeTempDir() };
   await startChecked(env);
   gtfsFolder(BROKEN, env.GTFS_SOURCE);
   for (const other of [{ OPERATOR: 'mnr' }, { GTFS_SOURCE: gtfsFolder(BROKEN) }]) {
@@ -123,7 +123,7 @@ test('The edition kept for another operator or source is never used', async () =
 });
 
 test('A damaged copy on disk is ignored and replaced', async () => {
-  const env = { GTFS_SOURCE: gtfsFolder(edition('1')), DATA_DIR: scratchFolder() };
+  const env = { GTFS_SOURCE: gtfsFolder(edition('1')), DATA_DIR: makeTempDir() };
   await startChecked(env);
   const folder = join(env.DATA_DIR, 'timetables');
   const copy = join(folder, readdirSync(folder)[0]);
@@ -145,8 +145,8 @@ test('A disk that cannot be written does not stop an edition being served', asyn
 });
 
 test('With nothing loaded, the source is tried again within seconds', async () => {
-  const GTFS_SOURCE = join(scratchFolder(), 'later');
-  holdTimers();
+  const GTFS_SOURCE = join(makeTempDir(), 'later');
+  useFakeTimers();
   const { service, train } = await startChecked({ GTFS_SOURCE });
   expect(service.problem).toContain('there is no such file');
   gtfsFolder(edition('1'), GTFS_SOURCE);
@@ -180,17 +180,17 @@ test.each([
   'An edition’s trains after its last midnight stay when the next starts %s',
   async (_, next, numbers) => {
     const GTFS_SOURCE = gtfsFolder(edition('1', 20270101, 20270109, ['A 25:00', 'B 25:30']));
-    const [env, night] = [{ GTFS_SOURCE, DATA_DIR: scratchFolder() }, '2027-01-10T00:30-05:00'];
+    const [env, night] = [{ GTFS_SOURCE, DATA_DIR: makeTempDir() }, '2027-01-10T00:30-05:00'];
     const { service, clock } = await startChecked(env);
     gtfsFolder(next, GTFS_SOURCE);
     clock.set(night);
     await service.check();
     const restarted = await startChecked(env, night);
     const follower = await startChecked({ GTFS_SOURCE: gtfsFolder(BROKEN) }, night);
-    await follower.service.adopt(service.copyOf(service.current));
+    await follower.service.adopt(service.serialized(service.current));
     for (const { current } of [service, restarted.service, follower.service]) {
-      const moment = new Moment(emptySnapshot(current), NO_OUTLOOK, clock.now());
-      const { departures } = board(moment, { from: current.stations[0] });
+      const moment = new BoardContext(emptySnapshot(current), NO_PREDICTIONS, clock.now());
+      const { departures } = buildBoard(moment, { from: current.stations[0] });
       expect(departures.map(({ tripNumber }) => tripNumber)).toEqual(numbers);
     }
   },

@@ -4,7 +4,7 @@ import { Worker } from 'node:worker_threads';
 import fc from 'fast-check';
 import { zipSync } from 'fflate';
 import { loadTimetable } from '../src/modules/timetable/load-timetable';
-import { readCsv } from '../src/modules/timetable/reading/csv';
+import { readCsv } from '../src/modules/timetable/gtfs/csv';
 import { csv, gtfsFiles, gtfsFolder, gtfsZip, zipBytes } from './gtfs-files';
 
 const CLEAN = gtfsFiles({ stops: [{ stop_id: 'B', stop_name: 'Union, "Main" Hall' }] });
@@ -191,21 +191,23 @@ describe('A broken feed is refused by file and line', () => {
 
 describe('A hostile or damaged zip is refused before it is unpacked', () => {
   /** Makes the zip's directory give another unpacked size for one file. */
-  function claiming(file, size) {
+  function zipWithDeclaredSize(file, size) {
     const bytes = zipBytes(CLEAN);
     bytes.writeUInt32LE(size, bytes.lastIndexOf(file) - 22);
     return bytes;
   }
   const nested = (depth) =>
     depth === 0 ? zipBytes(CLEAN) : zipBytes({ 'inner.zip': nested(depth - 1) });
-  const crowded = Object.fromEntries(Array.from({ length: 1001 }, (_, at) => [`${at}.txt`, '']));
+  const tooManyEntries = Object.fromEntries(
+    Array.from({ length: 1001 }, (_, at) => [`${at}.txt`, '']),
+  );
 
   test.each([
     ['A web page', () => '<html>Not found</html>', 'not a usable zip'],
     ['Half a zip', () => zipBytes(CLEAN).subarray(0, 400), 'not a usable zip'],
     [
       'A table of 4 GB',
-      () => claiming('stop_times.txt', 4e9),
+      () => zipWithDeclaredSize('stop_times.txt', 4e9),
       'stop_times.txt is over the limit of 1000 MB',
     ],
     [
@@ -213,9 +215,13 @@ describe('A hostile or damaged zip is refused before it is unpacked', () => {
       () => zipBytes({ ...CLEAN, 'shapes.txt': new Uint8Array(11e6) }),
       'shapes.txt unpacks to over 200 times',
     ],
-    ['A size that lies', () => claiming('stop_times.txt', 10), 'stop_times.txt is damaged'],
+    [
+      'A size that lies',
+      () => zipWithDeclaredSize('stop_times.txt', 10),
+      'stop_times.txt is damaged',
+    ],
     ['Zips three deep', () => nested(2), 'There is no GTFS feed here'],
-    ['Too many entries', () => zipBytes(crowded), 'over 1000 entries'],
+    ['Too many entries', () => zipBytes(tooManyEntries), 'over 1000 entries'],
     ['A path that climbs out', () => zipBytes({ ...CLEAN, '../x.txt': '' }), 'not a usable zip'],
   ])('%s', async (_, bytes, message) => {
     await expect(load(asZip(bytes()))).rejects.toThrow(message);

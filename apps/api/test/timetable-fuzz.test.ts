@@ -1,9 +1,9 @@
 import { join } from 'node:path';
-import { stationsReply } from '@rail/shared/calls/stations';
+import { stationsReply } from '@rail/shared/schemas/stations';
 import fc from 'fast-check';
 import { loadTimetable } from '../src/modules/timetable/load-timetable';
 import { gtfsFiles, gtfsFolder, zipBytes } from './gtfs-files';
-import { scratchFolder } from './harness';
+import { makeTempDir } from './harness';
 
 const FEED = gtfsFiles({
   trips: [
@@ -62,7 +62,7 @@ const tryLoading = (source) =>
   });
 
 test('Mangled tables give either a sound timetable or an error that names a file', async () => {
-  const folder = scratchFolder();
+  const folder = makeTempDir();
   const edit = fc.tuple(fc.constantFrom(...Object.keys(FEED)), fc.nat(), fc.constantFrom(...JUNK));
   let loaded = 0;
   await fc.assert(
@@ -90,7 +90,7 @@ test('Mangled tables give either a sound timetable or an error that names a file
 });
 
 test('A zip with a changed byte is refused, or else gives the same trains', async () => {
-  const folder = scratchFolder();
+  const folder = makeTempDir();
   const files = gtfsFiles();
   const clean = contentOf(await loadTimetable({ source: gtfsFolder(files) }));
   await fc.assert(

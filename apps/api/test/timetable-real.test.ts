@@ -1,13 +1,13 @@
 import { readFileSync } from 'node:fs';
 import Papa from 'papaparse';
-import { isoInZone, localDate, shiftDate } from '../src/domain/timetable/zone';
+import { isoInZone, localDate, shiftDate } from '../src/domain/timetable/time-zone';
 import { loadTimetable } from '../src/modules/timetable/load-timetable';
-import { stationNamed } from '../src/operators/njt/stations';
-import { describeWithRealData, realData } from './harness';
+import { stationFromName } from '../src/operators/njt/stations';
+import { describeWithRealData, realDataPath } from './harness';
 
 describeWithRealData('Real timetables', () => {
   test('Metro-North has six lines, and its yard is no station', async () => {
-    const timetable = await loadTimetable({ source: realData('mnr/gtfsmnr_2026-06-18.zip') });
+    const timetable = await loadTimetable({ source: realDataPath('mnr/gtfsmnr_2026-06-18.zip') });
     const ids = timetable.stations.map(({ id }) => id);
     expect([timetable.lines.length, ids.includes('1'), ids.includes('184')]).toEqual([
       6,
@@ -23,7 +23,7 @@ describeWithRealData('Real timetables', () => {
   });
 
   test('Caltrain’s two platforms are one station', async () => {
-    const timetable = await loadTimetable({ source: realData('caltrain/ct_2024-09.zip') });
+    const timetable = await loadTimetable({ source: realDataPath('caltrain/ct_2024-09.zip') });
     expect(timetable.stop('70011').stationId).toBe(timetable.stop('70012').stationId);
   });
 });
@@ -38,7 +38,7 @@ describeWithRealData('NJ TRANSIT’s timetables', () => {
   const njt = {};
   beforeAll(async () => {
     for (const [name, file] of Object.entries(FILES)) {
-      njt[name] = await loadTimetable({ source: realData(`njt/${file}`), dialect: 'njt' });
+      njt[name] = await loadTimetable({ source: realDataPath(`njt/${file}`), dialect: 'njt' });
     }
   });
 
@@ -71,11 +71,11 @@ describeWithRealData('NJ TRANSIT’s timetables', () => {
   );
 
   test('A station has one id in every edition, in both dialects and in RailData, and shares it with no other', () => {
-    const crosswalk = Papa.parse(readFileSync(realData('njt/station_codes.csv'), 'utf8'), {
+    const crosswalk = Papa.parse(readFileSync(realDataPath('njt/station_codes.csv'), 'utf8'), {
       header: true,
       skipEmptyLines: true,
     }).data;
-    const ids = crosswalk.map((row) => stationNamed(row.raildata_name).id);
+    const ids = crosswalk.map((row) => stationFromName(row.raildata_name).id);
     crosswalk.forEach((row, at) => {
       const found = [
         ...[njt[2023], njt.october, njt.december].map(({ stop }) => stop(row.public_stop_id)),
@@ -91,9 +91,9 @@ describeWithRealData('NJ TRANSIT’s timetables', () => {
 
   test('Of RailData’s own stations, only Secaucus’s three share an id', () => {
     const list = JSON.parse(
-      readFileSync(realData('njt/raildata/recorded-2024-10-26/getStationList.json'), 'utf8'),
+      readFileSync(realDataPath('njt/raildata/recorded-2024-10-26/getStationList.json'), 'utf8'),
     );
-    expect(new Set(list.map(({ STATIONNAME }) => stationNamed(STATIONNAME).id)).size).toBe(
+    expect(new Set(list.map(({ STATIONNAME }) => stationFromName(STATIONNAME).id)).size).toBe(
       list.length - 2,
     );
   });

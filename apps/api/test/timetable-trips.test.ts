@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { runId, trainKey } from '../src/domain/timetable/run-id';
-import { isoInZone } from '../src/domain/timetable/zone';
+import { isoInZone } from '../src/domain/timetable/time-zone';
 import { timetableOf } from './gtfs-files';
 
 const DAY = '2027-01-06';
-const CALLS = ['A 10:00', 'B 10:10'];
-const WEEK =
+const STOP_TIMES = ['A 10:00', 'B 10:10'];
+const CALENDAR_HEADER =
   'service_id,monday,tuesday,wednesday,thursday,friday,saturday,sunday,start_date,end_date\n';
 
 const local = (ms) => isoInZone(ms, 'America/New_York');
@@ -21,7 +21,7 @@ describe('Days', () => {
         { trip_id: 'early', service_id: 'tue', calls: ['A 1:10', 'B 1:20'] },
       ],
       files: {
-        'calendar.txt': `${WEEK}mon,1,0,0,0,0,0,0,20270101,20270131\ntue,0,1,0,0,0,0,0,20270101,20270131`,
+        'calendar.txt': `${CALENDAR_HEADER}mon,1,0,0,0,0,0,0,20270101,20270131\ntue,0,1,0,0,0,0,0,20270101,20270131`,
       },
     });
     const leaving = (date) => timetable.runsOn(date).map((run) => local(run.calls[0].departure));
@@ -51,7 +51,7 @@ describe('Days', () => {
   test('A calendar includes its end date, and exceptions add and remove days', async () => {
     const timetable = await timetableOf({
       files: {
-        'calendar.txt': `${WEEK}daily,1,1,1,1,1,0,0,20270102,20270108`,
+        'calendar.txt': `${CALENDAR_HEADER}daily,1,1,1,1,1,0,0,20270102,20270108`,
         'calendar_dates.txt': 'service_id,date,exception_type\ndaily,20270104,2\ndaily,20270110,1',
       },
     });
@@ -148,7 +148,7 @@ describe('Trips', () => {
 
   test('Frequencies expand up to, and not including, their end', async () => {
     const runs = await runsOf({
-      trips: [{ trip_id: 'T', trip_short_name: 'S', calls: CALLS }],
+      trips: [{ trip_id: 'T', trip_short_name: 'S', calls: STOP_TIMES }],
       files: {
         'frequencies.txt': 'trip_id,start_time,end_time,headway_secs\nT,06:00:00,07:00:00,1800',
       },
@@ -165,7 +165,7 @@ describe('Trips', () => {
       trips: ['rare', 'usual', 'usual', 'lost'].map((shape_id, trip_id) => ({
         trip_id,
         shape_id,
-        calls: CALLS,
+        calls: STOP_TIMES,
       })),
       files: {
         'shapes.txt':
@@ -179,9 +179,9 @@ describe('Trips', () => {
 
   test('A run keeps its id in an edition that renumbers and reorders its trips', async () => {
     const trains = [
-      { trip_short_name: '101', calls: CALLS },
-      { trip_short_name: '7/B é', calls: CALLS },
-      { trip_short_name: 'twice', calls: CALLS },
+      { trip_short_name: '101', calls: STOP_TIMES },
+      { trip_short_name: '7/B é', calls: STOP_TIMES },
+      { trip_short_name: 'twice', calls: STOP_TIMES },
       { trip_short_name: 'twice', calls: ['B 10:15', 'C 10:30'] },
       { calls: ['A 11:00', 'B 11:10'] },
       { calls: ['A 12:00', 'B 12:10'] },
@@ -213,7 +213,7 @@ describe('Trips', () => {
 
   test('Trips that are alike in every way still get ids of their own', async () => {
     const runs = await runsOf({
-      trips: [1, 2, 3].map((trip_id) => ({ trip_id, trip_short_name: '5', calls: CALLS })),
+      trips: [1, 2, 3].map((trip_id) => ({ trip_id, trip_short_name: '5', calls: STOP_TIMES })),
     });
     expect(new Set(runs.map(({ id }) => id)).size).toBe(3);
   });

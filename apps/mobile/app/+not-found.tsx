@@ -1,1 +1,1 @@
-export { LostScreen as default } from '@/features/shell/screen/LostScreen';
+export { NotFoundScreen as default } from '@/shell/NotFoundScreen';

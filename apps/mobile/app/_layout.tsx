@@ -1,6 +1,6 @@
-import { BrokenScreen } from '@/features/shell/screen/BrokenScreen';
+import { ErrorScreen } from '@/shell/ErrorScreen';
 
-export { RootFrame as default } from '@/features/shell/screen/RootFrame';
+export { RootLayout as default } from '@/shell/RootLayout';
 
 /** With the anchor, a page opened by a link still has the tabs behind it. */
-export const unstable_settings = { anchor: '(tabs)', screenErrorBoundary: BrokenScreen };
+export const unstable_settings = { anchor: '(tabs)', screenErrorBoundary: ErrorScreen };

@@ -10,14 +10,14 @@ const filesWith = (pattern) =>
     .filter((file) => pattern.test(readFileSync(join(SOURCE, file), 'utf8')));
 
 test('the app names no host but the backend’s', () => {
-  expect(filesWith(/\b(https?|wss?):\/\/\w/)).toEqual(['services/serverAddress.ts']);
+  expect(filesWith(/\b(https?|wss?):\/\/\w/)).toEqual(['platform/serverAddress.ts']);
 });
 
 test('the only ways out of the app are the backend’s client and the checkout’s web view', () => {
   expect(filesWith(/\bfetch\(|XMLHttpRequest|WebSocket|sendBeacon|downloadFile|PushToken/)).toEqual(
     [],
   );
-  expect(filesWith(/^import axios/m)).toEqual(['services/backend.ts']);
+  expect(filesWith(/^import axios/m)).toEqual(['api/client.ts']);
   expect(filesWith(/'react-native-webview'/)).toEqual([
     'features/checkout/components/CheckoutPage.tsx',
   ]);

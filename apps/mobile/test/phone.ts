@@ -23,16 +23,16 @@ export function newPhone() {
 afterEach(newPhone);
 
 /** Records each call, and fails it while the phone has no network. */
-function wireToNetwork() {
+function interceptRequests() {
   const axios = require('axios');
   const overHttp = axios.getAdapter('http');
-  const radio = network();
+  const connection = network();
   let closed = false;
-  require('@/services/backend').backend.defaults.adapter = (config) => {
+  require('@/api/client').httpClient.defaults.adapter = (config) => {
     // A closed app hears nothing more, and so writes nothing more.
     const unlessClosed = (outcome) => (closed ? new Promise(() => {}) : outcome);
-    radio.requests.push(config);
-    const reply = radio.online ? overHttp(config) : Promise.reject(new Error('Network Error'));
+    connection.requests.push(config);
+    const reply = connection.online ? overHttp(config) : Promise.reject(new Error('Network Error'));
     return reply.then(
       () => unlessClosed(reply),
       () => unlessClosed(reply),
@@ -48,12 +48,12 @@ function wireToNetwork() {
 export function openApp(serverUrl, location = '/') {
   closeApp();
   jest.resetModules();
-  jest.doMock('@/services/serverAddress', () => ({ SERVER_URL: serverUrl }));
+  jest.doMock('@/platform/serverAddress', () => ({ SERVER_URL: serverUrl }));
   const library = require('@testing-library/react-native/pure');
   require('expo-router/build/testing-library/mocks');
   const { ExpoRoot } = require('expo-router');
   const { getMockContext } = require('expo-router/build/testing-library/mock-config');
-  const unwire = wireToNetwork();
+  const stopIntercepting = interceptRequests();
 
   // Replies come over real sockets, at moments that no `act` can enclose.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
@@ -61,12 +61,12 @@ export function openApp(serverUrl, location = '/') {
   library.configure({ asyncUtilTimeout: 120_000 });
   const context = getMockContext(join(__dirname, '../app'));
   const screen = library.render(require('react').createElement(ExpoRoot, { context, location }));
-  const { queries } = require('@/services/queries');
+  const { queryClient } = require('@/api/queryClient');
   running = () => {
     const lastDrawn = screen.toJSON();
-    unwire();
+    stopIntercepting();
     screen.unmount();
-    queries.clear();
+    queryClient.clear();
     // A phone cannot draw text outside `Text`, and a browser hides that mistake.
     validateStringsRenderedWithinText(lastDrawn);
   };

@@ -11,7 +11,7 @@ import { railwayControls } from './railway/controls';
 import { startFeedServer } from './railway/feed-server';
 import { ROUTES, TIME_ZONE } from './railway/network';
 import { Simulation } from './railway/simulation';
-import { timetableZip } from './railway/timetable-zip';
+import { buildTimetableZip } from './railway/timetable-zip';
 
 const POLL_SECONDS = '5';
 
@@ -22,12 +22,12 @@ export async function startStandIn(env: NodeJS.ProcessEnv): Promise<string> {
   if (NODE_ENV?.trim() === 'production') {
     throw new Error('The stand-in has test controls, and never runs with NODE_ENV=production.');
   }
-  const given = { OPERATOR: 'gtfs', PORT, HOST, CLOCK_START, WEB_DIR, RATE_LIMIT_PER_MINUTE };
-  const simulation = new Simulation(readSettings(given).CLOCK_START);
+  const baseEnv = { OPERATOR: 'gtfs', PORT, HOST, CLOCK_START, WEB_DIR, RATE_LIMIT_PER_MINUTE };
+  const simulation = new Simulation(readSettings(baseEnv).CLOCK_START);
   const { clock } = simulation;
-  const stations = ROUTES.flatMap(({ places }) => [places[0]!.name, places.at(-1)!.name]);
+  const stations = ROUTES.flatMap(({ stations: places }) => [places[0]!.name, places.at(-1)!.name]);
   const [feeds, office, database] = await Promise.all([
-    startFeedServer(timetableZip(clock.now()), () => simulation.feed()),
+    startFeedServer(buildTimetableZip(clock.now()), () => simulation.feed()),
     startTicketOffice({ clock, timeZone: TIME_ZONE, stations: [...new Set(stations)] }),
     connectMemory(),
   ]);
@@ -35,7 +35,7 @@ export async function startStandIn(env: NodeJS.ProcessEnv): Promise<string> {
   const DATA_DIR = await mkdtemp(join(tmpdir(), 'rail-stand-in-'));
   try {
     const settings = readSettings({
-      ...given,
+      ...baseEnv,
       ...feeds.env,
       ...office.env,
       DATA_DIR,
@@ -49,7 +49,7 @@ export async function startStandIn(env: NodeJS.ProcessEnv): Promise<string> {
       routes: Router().use(controlPage(), office.routes, railwayControls(simulation)),
     });
     await backend.init();
-    await simulation.join(backend);
+    await simulation.attach(backend);
     await backend.listen(settings.PORT, settings.HOST);
     return await backend.getUrl();
   } finally {

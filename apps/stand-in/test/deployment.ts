@@ -3,8 +3,8 @@ import { gtfsFiles, gtfsFolder } from '@rail/api/test/gtfs-files';
 import { RAILWAY } from '@rail/api/test/history/runs';
 import { saleRequest } from '../src/office/sale';
 import { startTicketOffice } from '../src/office/start-office';
-import { freshEmail } from './customer';
-import { dataOf, riderOf } from './ticket-rig';
+import { uniqueEmail } from './accounts';
+import { dataOf, riderClient } from './ticket-harness';
 
 /** A timetable and a ticket office for real backends, which have none of the office's controls. */
 export async function startDeployment(clock = new Clock()) {
@@ -16,12 +16,12 @@ export async function startDeployment(clock = new Clock()) {
     close,
     /** A new rider, who has bought some tickets and not yet imported them. */
     async signIn(server, tickets = 1) {
-      const email = freshEmail();
+      const email = uniqueEmail();
       await server.http.post('/v1/sign-in/code').send({ email }).expect(200);
       const [{ code }] = sample.inbox.read(email);
       const { token } = await dataOf(server.http.post('/v1/sign-in').send({ email, code }));
-      sample.book.sell(saleRequest.parse({ email, tickets }));
-      return riderOf(server, email, token);
+      sample.tickets.sell(saleRequest.parse({ email, tickets }));
+      return riderClient(server, email, token);
     },
   };
 }

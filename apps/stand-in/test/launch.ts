@@ -9,11 +9,12 @@ import supertest from 'supertest';
 
 export const WEB_DIR = join(__dirname, '../../mobile/dist/web');
 
-const built = (env) => join(__dirname, '../..', env.OPERATOR ? 'api' : 'stand-in', 'dist/main.js');
+const builtProgram = (env) =>
+  join(__dirname, '../..', env.OPERATOR ? 'api' : 'stand-in', 'dist/main.js');
 
 /** Repeats a check until it stops throwing, and gives its result. */
-export async function until(check, patienceMs = 40_000) {
-  const deadline = performance.now() + patienceMs;
+export async function retryUntilPasses(check, timeoutMs = 40_000) {
+  const deadline = performance.now() + timeoutMs;
   for (;;) {
     try {
       return await check();
@@ -28,7 +29,7 @@ export async function until(check, patienceMs = 40_000) {
  * Starts a built server as its own process on a loopback port. It is the stand-in, or the real
  * backend when `env.OPERATOR` is set. `wrapper` is a command that runs it, and `exited` gives its code.
  */
-export function spawnServer(env = {}, program = built(env), wrapper = []) {
+export function spawnServer(env = {}, program = builtProgram(env), wrapper = []) {
   const scratch = mkdtempSync(join(tmpdir(), 'rail-server-'));
   const [command, ...args] = [...wrapper, process.execPath, program];
   const child = spawn(command, args, {
@@ -60,7 +61,7 @@ export async function launchServer(env, program, wrapper) {
   const failure = (what) => new Error(`The server ${what}:\n${server.logLines.join('\n')}`);
   const url = await Promise.race([listening, exited.then(() => Promise.reject(failure('exited')))]);
   const http = supertest(url);
-  await until(() => http.get('/ready').expect(200), 60_000).catch(async () => {
+  await retryUntilPasses(() => http.get('/ready').expect(200), 60_000).catch(async () => {
     await server.stop();
     throw failure('never became ready');
   });

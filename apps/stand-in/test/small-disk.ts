@@ -2,9 +2,9 @@ import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { chmodSync, readdirSync, rmSync, statfsSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { scratchFolder } from '@rail/api/test/harness';
+import { makeTempDir } from '@rail/api/test/harness';
 
-const mounting = (path, megabytes, then) => [
+const mountArgs = (path, megabytes, then) => [
   '--mount',
   'sh',
   '-c',
@@ -14,7 +14,7 @@ const mounting = (path, megabytes, then) => [
 
 /** `describe`, skipped with a reason where this user may not mount a file system. */
 export function describeWithSmallDisk(name, tests) {
-  if (spawnSync('unshare', mounting(tmpdir(), 1, 'true')).status === 0)
+  if (spawnSync('unshare', mountArgs(tmpdir(), 1, 'true')).status === 0)
     return describe(name, tests);
   process.stderr.write(`Skipped, because a tmpfs cannot be mounted here: ${name}\n`);
   describe.skip(name, tests);
@@ -22,9 +22,9 @@ export function describeWithSmallDisk(name, tests) {
 
 /** A tmpfs at `path` that only programs run behind `enter` see. It goes when this process does. */
 export async function smallDisk(megabytes) {
-  const path = scratchFolder();
+  const path = makeTempDir();
   chmodSync(path, 0o755);
-  const holder = spawn('unshare', mounting(path, megabytes, 'echo && exec cat'));
+  const holder = spawn('unshare', mountArgs(path, megabytes, 'echo && exec cat'));
   await once(holder.stdout, 'data');
   const fromOutside = `/proc/${holder.pid}/root${path}`;
   const filler = `${fromOutside}/filler`;

@@ -1,13 +1,18 @@
-import { freshEmail, giveTickets, latestCode, sell } from '@rail/stand-in/test/customer';
-import { doubleTextSize, expect, inspect, test } from '../fixtures';
-import { signIn, subscribe } from '../rider';
+import {
+  uniqueEmail,
+  sellAndRecoverTickets,
+  latestCode,
+  sellTickets,
+} from '@rail/stand-in/test/accounts';
+import { doubleTextSize, expect, auditScreen, test } from '../fixtures';
+import { signIn, subscribe } from '../account-helpers';
 
 const tap = (page, name) => page.getByRole('button', { name, exact: true }).click();
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 async function see(page, text, screen) {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  if (screen) await inspect(page, screen);
+  if (screen) await auditScreen(page, screen);
 }
 
 const setOffice = ({ http }, state) => http.post('/stand-in/office').send({ state });
@@ -21,7 +26,7 @@ test('Acceptance check 6: a free rider who taps Radar gets the paywall, with far
   await see(page, '$2.99');
   await see(page, 'Nothing is charged');
   await expect(page.getByText('Fares are separate')).toBeInViewport();
-  await inspect(page, 'paywall');
+  await auditScreen(page, 'paywall');
   await tap(page, 'Restore subscription');
   await see(page, 'no subscription to restore', 'paywall-failed');
   await subscribe(page);
@@ -32,8 +37,8 @@ test('Acceptance check 9: a confirmed recovery imports the ticket once, and agai
   page,
   server,
 }) => {
-  const email = freshEmail();
-  const { receiptNumber } = await sell(server, email, { confirm: true });
+  const email = uniqueEmail();
+  const { receiptNumber } = await sellTickets(server, email, { confirm: true });
   const confirm = async () => {
     await see(page, 'Confirm that it is yours');
     await field(page, 'Confirmation code').fill(await latestCode(server, email));
@@ -45,7 +50,7 @@ test('Acceptance check 9: a confirmed recovery imports the ticket once, and agai
     `From: jo@rail.example\nTo: ${email}\nReceipt number:\u00a0${receiptNumber}`,
   );
   await page.getByRole('radio', { name: email }).click();
-  await inspect(page, 'recover-pasted');
+  await auditScreen(page, 'recover-pasted');
   await tap(page, 'Find tickets');
   await see(page, 'No password needed', 'sign-in');
   await tap(page, 'Send code');
@@ -85,7 +90,7 @@ test('Field case 26: a paid order that fails to finalize is shown and resumed, w
   await tap(page, 'Continue checkout');
   const checkout = page.frameLocator('iframe');
   await checkout.getByLabel('How many').selectOption('2');
-  await inspect(page, 'buy-checkout');
+  await auditScreen(page, 'buy-checkout');
   await page.route('**/v1/checkout/finalize', (route) => route.abort('timedout'));
   await tap(checkout, 'Pay');
   await see(page, 'Your order is still finalizing', 'buy-finalizing');
@@ -135,7 +140,7 @@ test('a backup made in one browser restores in an empty one', async ({ page, bro
     await phone.getByRole('switch').click();
   };
   const account = await signIn(page, server);
-  await giveTickets(server, account, { tickets: 2 });
+  await sellAndRecoverTickets(server, account, { tickets: 2 });
   await turnOn(page);
   await see(page, 'Your recovery code', 'backup-code');
   const code = await page.getByTestId('recovery-code').innerText();
@@ -147,7 +152,7 @@ test('a backup made in one browser restores in an empty one', async ({ page, bro
   await setOffice(server, 'down');
   await turnOn(other);
   await field(other, 'Recovery code').fill(code.toLowerCase());
-  await inspect(other, 'backup-restore');
+  await auditScreen(other, 'backup-restore');
   await tap(other, 'Restore');
   await see(other, '2 tickets restored');
   await other.getByRole('switch').click();
@@ -168,7 +173,7 @@ test('Settings keeps its switches, shares diagnostics and says what leaving keep
   await page.getByRole('switch', { name: /Diagnostics/, checked: false }).click();
   await page.reload();
   await page.getByText('An independent app').scrollIntoViewIfNeeded();
-  await inspect(page, 'settings-end');
+  await auditScreen(page, 'settings-end');
   await tap(page, 'View and share diagnostics');
   await see(page, 'signedIn: true', 'diagnostics');
   const [download] = await Promise.all([page.waitForEvent('download'), tap(page, 'Share')]);
@@ -223,7 +228,7 @@ test('the account’s screens hold up in the dark, at 200% text on a small phone
   await see(page, 'Back up my tickets', 'backup-large');
   await page.getByRole('switch', { name: /Back up/ }).click();
   await page.getByTestId('recovery-code').scrollIntoViewIfNeeded();
-  await inspect(page, 'backup-code-large');
+  await auditScreen(page, 'backup-code-large');
 
   await page.goto('/recover');
   await field(page, 'Receipt number').fill('Order 12345 for ann@example.com, bo@example.com');

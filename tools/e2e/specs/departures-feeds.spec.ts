@@ -3,8 +3,8 @@ import { join } from 'node:path';
 import { encodeFeed } from '@rail/api/operators/gtfs/realtime-messages';
 import { launchServer, WEB_DIR } from '@rail/stand-in/test/launch';
 import { test as plainTest } from '@playwright/test';
-import { openBoard, rowOf } from '../commuter';
-import { expect, inspect } from '../fixtures';
+import { openBoard, departureRow } from '../board-helpers';
+import { expect, auditScreen } from '../fixtures';
 
 /** Each test starts the real backend on a feed of its own. */
 const test = plainTest.extend({
@@ -30,20 +30,20 @@ test('Grand Central’s board shows the Metro-North recording, and opens a train
     CLOCK_START: '2026-06-21T01:51:32Z',
   });
   await openBoard(page, 'Grand Central', url);
-  await expect(rowOf(page, { tripNumber: 8863 })).toContainText(/21:56.*Track 35/);
-  await expect(rowOf(page, { tripNumber: 6566 })).toContainText(/22:06.*Track 16/);
+  await expect(departureRow(page, { tripNumber: 8863 })).toContainText(/21:56.*Track 35/);
+  await expect(departureRow(page, { tripNumber: 6566 })).toContainText(/22:06.*Track 16/);
   await expect(page.getByText('Updated 21:51')).toBeVisible();
   await expect(page.getByText('Demo data')).toHaveCount(0);
-  await inspect(page, 'grand-central');
+  await auditScreen(page, 'grand-central');
 
-  await rowOf(page, { tripNumber: 8863 }).click();
+  await departureRow(page, { tripNumber: 8863 }).click();
   const stops = page.getByRole('list', { name: 'Stops' }).getByRole('listitem');
   await expect(stops.first()).toHaveAccessibleName(
     /^Grand Central, scheduled at 21:56, Your station, Track 35/,
   );
   await expect(stops.nth(1)).toContainText('Harlem-125 St');
   await expect(stops.filter({ hasText: 'Highbridge Yard' })).toHaveCount(0);
-  await inspect(page, 'grand-central-trip');
+  await auditScreen(page, 'grand-central-trip');
 });
 
 const NIGHT_STOPS = ['Ahorn', 'Birke', 'Eiche', 'Erle', 'Linde', 'Ulme', 'Weide'];
@@ -99,7 +99,7 @@ test('Field case 2: the last train opens as the run now moving, not tomorrow’s
   await openBoard(page, 'Linde', await serve(nightLine(LATE_NIGHT, [RUNNING_LATE])));
   await nextTrain(page).click();
   await expect(page.getByLabel(/^From Linde, 00:48, .*Late by 11 minutes/)).toBeVisible();
-  await inspect(page, 'trip-late');
+  await auditScreen(page, 'trip-late');
 });
 
 test('Field case 31: minutes are spoken as minutes, and focus starts at the rider’s station', async ({
@@ -132,7 +132,7 @@ test('Field case 30: a phone in another zone, with a wrong clock, shows the stat
     /^Next train, in 3\d minutes, 23:37 to Weide, Scheduled/,
   );
   await expect(page.getByText(/^Timetable only/)).toBeVisible();
-  await inspect(page, 'board-timetable-only');
+  await auditScreen(page, 'board-timetable-only');
   await page.getByRole('button', { name: 'Timetable' }).click();
   await page.getByRole('button', { name: /^23:37 to Weide/ }).click();
   await expect(page.getByRole('listitem', { name: /^Ahorn, scheduled at 23:37/ })).toBeVisible();
@@ -145,7 +145,7 @@ test('a timetable that has run out says so, and not that there are no trains', a
   await openBoard(page, 'Ahorn', await serve(nightLine('2027-01-12T09:00:00+01:00')));
   await expect(page.getByRole('heading', { name: 'The timetable has run out' })).toBeVisible();
   await expect(page.getByText(/^Its last day is 7 January 2027/)).toBeVisible();
-  await inspect(page, 'timetable-ended');
+  await auditScreen(page, 'timetable-ended');
   await page.getByRole('button', { name: 'Timetable' }).click();
   await expect(page.getByRole('radio', { name: 'Today' })).toBeVisible();
   await expect(page.getByRole('heading', { name: 'The timetable has run out' })).toBeVisible();
@@ -163,7 +163,7 @@ test('Field case 20: an alert is plain text, and a long one scrolls', async ({ p
   const sheet = page.getByRole('dialog');
   await expect(sheet.getByText('Works', { exact: true })).toBeInViewport();
   await expect(sheet).toContainText('See plan & allow <5 min');
-  await inspect(page, 'alert-sheet');
+  await auditScreen(page, 'alert-sheet');
   await sheet.getByRole('article').hover({ position: { x: 50, y: 50 } });
   await page.mouse.wheel(0, 5000);
   await expect(sheet.getByText('Works', { exact: true })).not.toBeInViewport();
@@ -171,5 +171,5 @@ test('Field case 20: an alert is plain text, and a long one scrolls', async ({ p
   await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('button', { name: 'Alerts', exact: true }).click();
   await expect(page.getByRole('article')).toContainText('See plan & allow <5 min');
-  await inspect(page, 'alerts');
+  await auditScreen(page, 'alerts');
 });

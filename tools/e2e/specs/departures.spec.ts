@@ -1,11 +1,11 @@
-import { choose, openBoard, rowOf } from '../commuter';
-import { expect, inspect, test } from '../fixtures';
-import { subscribe } from '../rider';
-import { button, read } from '../traveller';
+import { chooseStation, openBoard, departureRow } from '../board-helpers';
+import { expect, auditScreen, test } from '../fixtures';
+import { subscribe } from '../account-helpers';
+import { button, getData } from '../page-helpers';
 
 test.use({ serverEnv: { CLOCK_START: '2027-01-06T13:00:00Z' } });
 
-const examples = (server) => read(server, '/stand-in/examples');
+const examples = (server) => getData(server, '/stand-in/examples');
 const control = (server, name, body) =>
   server.http.post(`/stand-in/${name}`).send(body).expect(200);
 
@@ -23,7 +23,7 @@ test('Acceptance check 1: a starred station is at the top of the picker, also af
   await expect(top).toHaveAccessibleName('Remove Market St from favorites');
   await page.reload();
   await expect(top).toHaveAccessibleName('Remove Market St from favorites');
-  await inspect(page, 'station-picker');
+  await auditScreen(page, 'station-picker');
 });
 
 test('Acceptance check 2: 15 of 20 runs on track 3 show as Track 3 predicted', async ({
@@ -32,16 +32,16 @@ test('Acceptance check 2: 15 of 20 runs on track 3 show as Track 3 predicted', a
 }) => {
   const { predictedTrack: train } = await examples(server);
   await openBoard(page, train.stationName);
-  await expect(rowOf(page, train)).toContainText('Track 3 predicted');
-  await inspect(page, 'board');
-  await rowOf(page, train).click();
+  await expect(departureRow(page, train)).toContainText('Track 3 predicted');
+  await auditScreen(page, 'board');
+  await departureRow(page, train).click();
   await expect(page.getByRole('list', { name: 'Stops' })).toBeVisible();
-  await inspect(page, 'trip');
+  await auditScreen(page, 'trip');
   await page.getByText('Track 3: 15 of the last 20').scrollIntoViewIfNeeded();
   await expect(
     page.getByRole('list', { name: 'Tracks of the latest runs' }).getByRole('listitem'),
   ).toHaveCount(10);
-  await inspect(page, 'track-history');
+  await auditScreen(page, 'track-history');
 });
 
 test('Acceptance check 3: a posted track replaces the prediction, and a change is announced', async ({
@@ -54,12 +54,12 @@ test('Acceptance check 3: a posted track replaces the prediction, and a change i
     await button(page, 'Refresh').click();
   };
   await openBoard(page, train.stationName);
-  await expect(rowOf(page, train)).toContainText('Track 3 predicted');
+  await expect(departureRow(page, train)).toContainText('Track 3 predicted');
   await post('5');
-  await expect(rowOf(page, train).getByText('Track 5', { exact: true })).toBeVisible();
-  await expect(rowOf(page, train)).not.toContainText('predicted');
+  await expect(departureRow(page, train).getByText('Track 5', { exact: true })).toBeVisible();
+  await expect(departureRow(page, train)).not.toContainText('predicted');
   await post('7');
-  await expect(rowOf(page, train)).toContainText('Track 7, was 5');
+  await expect(departureRow(page, train)).toContainText('Track 7, was 5');
   await expect(page.locator('body > [aria-live]')).toContainText('Track 7, was 5');
 });
 
@@ -68,8 +68,8 @@ test('Acceptance check 11: a stop skipped on 4 of 5 runs is marked Unconfirmed i
   server,
 }) => {
   const { maySkip: train } = await examples(server);
-  const { stops } = await read(server, `/v1/trips/${train.tripId}`);
-  const { stations } = await read(server, '/v1/stations');
+  const { stops } = await getData(server, `/v1/trips/${train.tripId}`);
+  const { stations } = await getData(server, '/v1/stations');
   await page.goto(`/trip/${train.tripId}?stationId=${stops[0].stationId}`);
   await expect(page.getByLabel(/, scheduled at /)).toContainText(
     stops.map((stop) => stations.find(({ id }) => id === stop.stationId).name),
@@ -82,7 +82,7 @@ test('Acceptance check 11: a stop skipped on 4 of 5 runs is marked Unconfirmed i
   await expect(sheet.getByRole('listitem')).toHaveCount(5);
   await expect(sheet.getByText('Did not stop')).toHaveCount(4);
   await expect(sheet).toContainText('The operator has not confirmed this');
-  await inspect(page, 'hint-evidence');
+  await auditScreen(page, 'hint-evidence');
 });
 
 test('a train that may also stop is listed apart from the board, and between its official stops', async ({
@@ -96,35 +96,39 @@ test('a train that may also stop is listed apart from the board, and between its
     new RegExp(`^May also stop – Unconfirmed, .* to ${train.destination}`),
   ).first();
   await possible.scrollIntoViewIfNeeded();
-  await expect(rowOf(page, train)).toHaveCount(0);
-  await inspect(page, 'may-also-stop');
+  await expect(departureRow(page, train)).toHaveCount(0);
+  await auditScreen(page, 'may-also-stop');
   await possible.click();
   await expect(
     button(page, `${train.stationName}, May also stop – Unconfirmed, Not an official stop`),
   ).toBeInViewport();
-  await inspect(page, 'trip-may-also-stop');
+  await auditScreen(page, 'trip-may-also-stop');
 });
 
 test('From and To are remembered and can be swapped, and a pair with no direct train says so', async ({
   page,
   server,
 }) => {
-  const { stations } = await read(server, '/v1/stations');
+  const { stations } = await getData(server, '/v1/stations');
   await openBoard(page, 'Canal Street');
-  await choose(page, 'To', 'Larkhaven Union');
+  await chooseStation(page, 'To', 'Larkhaven Union');
   await expect(
     button(page, /^Next train, .*arrives at Larkhaven Union at \d\d:\d\d/),
   ).toBeVisible();
   await button(page, 'Swap From and To').click();
   await page.reload();
   await expect(button(page, /^Next train, .*arrives at Canal Street/)).toBeVisible();
-  await inspect(page, 'board-from-to');
+  await auditScreen(page, 'board-from-to');
 
   const [from, ...others] = stations.filter(({ lineIds }) => lineIds.length === 1);
-  await choose(page, 'From', from.name);
-  await choose(page, 'To', others.find(({ lineIds }) => lineIds[0] !== from.lineIds[0]).name);
+  await chooseStation(page, 'From', from.name);
+  await chooseStation(
+    page,
+    'To',
+    others.find(({ lineIds }) => lineIds[0] !== from.lineIds[0]).name,
+  );
   await expect(page.getByRole('heading', { name: 'No direct train' })).toBeVisible();
-  await inspect(page, 'no-direct-train');
+  await auditScreen(page, 'no-direct-train');
   await button(page, 'Show all trains').click();
   await expect(button(page, /^Next train, /)).toBeVisible();
 });
@@ -136,7 +140,7 @@ test('the timetable shows a chosen day, and Recently departed opens with a subsc
   await button(page, 'Timetable').click();
   await expect(button(page, /^Show \d+ earlier trains/)).toBeVisible();
   await expect(page.getByRole('heading', { level: 2 }).first()).toHaveText('08:00');
-  await inspect(page, 'timetable');
+  await auditScreen(page, 'timetable');
   await page.getByRole('radio', { name: 'Fri 8 Jan' }).click();
   await expect(page.getByRole('heading', { level: 2 }).first()).toHaveText('00:00');
   await button(page, 'Back').click();
@@ -144,7 +148,7 @@ test('the timetable shows a chosen day, and Recently departed opens with a subsc
   await button(page, 'Recently departed, needs a subscription').click();
   await subscribe(page);
   await expect(button(page, /, Departed/).first()).toBeVisible();
-  await inspect(page, 'recently-departed');
+  await auditScreen(page, 'recently-departed');
 });
 
 test('the last board, trip and timetable reopen offline, stamped, and count nothing down', async ({
@@ -154,11 +158,11 @@ test('the last board, trip and timetable reopen offline, stamped, and count noth
 }) => {
   const { maySkip: train } = await examples(server);
   await openBoard(page, train.stationName);
-  await rowOf(page, train).click();
+  await departureRow(page, train).click();
   await expect(page.getByRole('list', { name: 'Stops' })).toBeVisible();
   await button(page, 'Back').click();
   await button(page, 'Timetable').click();
-  await expect(rowOf(page, train)).toBeVisible();
+  await expect(departureRow(page, train)).toBeVisible();
   await button(page, 'Back').click();
 
   // A browser needs the server for the page itself, so at first only the API is out of reach.
@@ -167,19 +171,19 @@ test('the last board, trip and timetable reopen offline, stamped, and count noth
   await expect(page.getByText('Could not refresh')).toBeVisible();
   await expect(page.getByText(/^Updated 08:\d\d$/)).toBeVisible();
   await expect(page.getByText(/^(Boarding|All aboard|Live|Now|\d+ min)$/)).toHaveCount(0);
-  await inspect(page, 'board-offline');
+  await auditScreen(page, 'board-offline');
   await context.setOffline(true);
-  await rowOf(page, train).click();
+  await departureRow(page, train).click();
   await expect(page.getByRole('list', { name: 'Stops' })).toContainText(train.stationName);
-  await inspect(page, 'trip-offline');
+  await auditScreen(page, 'trip-offline');
   await button(page, 'Back').click();
   await button(page, 'Timetable').click();
   await expect(page.getByText(/^This is the copy on your phone/)).toBeVisible();
-  await expect(rowOf(page, train)).toBeVisible();
+  await expect(departureRow(page, train)).toBeVisible();
 });
 
 test('a link to a train that does not exist says so', async ({ page }) => {
   await page.goto('/trip/no-such-train');
   await expect(page.getByRole('heading', { name: 'No train to show' })).toBeVisible();
-  await inspect(page, 'trip-failed');
+  await auditScreen(page, 'trip-failed');
 });

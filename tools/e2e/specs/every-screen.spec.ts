@@ -1,5 +1,5 @@
-import { doubleTextSize, inspect, test } from '../fixtures';
-import { tourTrains } from '../tour';
+import { doubleTextSize, auditScreen, test } from '../fixtures';
+import { visitTrainScreens } from '../visit-screens';
 
 test.use({
   serverEnv: { CLOCK_START: '2027-01-06T13:00:00Z' },
@@ -9,7 +9,7 @@ test.slow();
 
 // Contrast does not depend on the size of the text, nor fit on its colour, so two tours cover all four.
 test('every screen about trains fits 320 points', async ({ page, server }) => {
-  await tourTrains(page, server, (name) => inspect(page, `${name}-narrow`));
+  await visitTrainScreens(page, server, (name) => auditScreen(page, `${name}-narrow`));
 });
 
 test('every screen about trains fits 320 points in the dark, at 200% text', async ({
@@ -18,5 +18,5 @@ test('every screen about trains fits 320 points in the dark, at 200% text', asyn
 }) => {
   await page.emulateMedia({ colorScheme: 'dark' });
   await doubleTextSize(page);
-  await tourTrains(page, server, (name) => inspect(page, `${name}-large-dark`));
+  await visitTrainScreens(page, server, (name) => auditScreen(page, `${name}-large-dark`));
 });

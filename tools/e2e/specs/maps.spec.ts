@@ -1,7 +1,7 @@
-import { choose, rowOf } from '../commuter';
-import { expect, inspect, test } from '../fixtures';
-import { openAsSubscriber, signIn } from '../rider';
-import { button, openJourney, read, tab } from '../traveller';
+import { chooseStation, departureRow } from '../board-helpers';
+import { expect, auditScreen, test } from '../fixtures';
+import { openAsSubscriber, signIn } from '../account-helpers';
+import { button, openTripDetail, getData, tab } from '../page-helpers';
 
 test.use({ serverEnv: { CLOCK_START: '2027-01-06T13:02:00Z' } });
 
@@ -32,8 +32,8 @@ test('Acceptance check 10: with location denied the map has no dot, and the ques
   page,
   server,
 }) => {
-  const questions = [];
-  await page.exposeFunction('noteQuestion', (call) => questions.push(call));
+  const permissionRequests = [];
+  await page.exposeFunction('noteQuestion', (call) => permissionRequests.push(call));
   await page.addInitScript(() => {
     for (const call of ['getCurrentPosition', 'watchPosition']) {
       navigator.geolocation[call] = (_onFix, onFailure) => {
@@ -42,10 +42,10 @@ test('Acceptance check 10: with location denied the map has no dot, and the ques
       };
     }
   });
-  await openJourney(page, server);
-  await expect.poll(() => questions).toEqual(['getCurrentPosition']);
+  await openTripDetail(page, server);
+  await expect.poll(() => permissionRequests).toEqual(['getCurrentPosition']);
   await expect(rider(page)).toHaveCount(0);
-  await inspect(page, 'journey-map');
+  await auditScreen(page, 'journey-map');
   await button(page, 'Show more of the stops').click();
   await button(page, 'Show more of the stops').click();
   await expect(button(page, 'Show more of the map')).toBeVisible();
@@ -55,21 +55,21 @@ test('Acceptance check 10: with location denied the map has no dot, and the ques
   await expect(rider(page)).toHaveCount(0);
   await tab(page, 'Settings').click();
   await expect(page.getByText(/^Not allowed\. Maps work without your dot/)).toBeVisible();
-  expect(questions).toHaveLength(1);
+  expect(permissionRequests).toHaveLength(1);
 });
 
 test('the radar pans and zooms, shows a delay, and opens a train from the map or the list', async ({
   page,
   server,
 }) => {
-  const { enRoute } = await read(server, '/stand-in/examples');
+  const { enRoute } = await getData(server, '/stand-in/examples');
   await server.http
     .post('/stand-in/delays')
     .send({ tripId: enRoute.tripId, minutes: 9 })
     .expect(200);
   await openRadar(page);
   await expect(page.getByTestId(`train-${enRoute.tripId}`)).toContainText(/\+[89] min/);
-  await inspect(page, 'radar');
+  await auditScreen(page, 'radar');
 
   // Positions are compared on a station, which a refresh does not move.
   const station = page.getByTestId('drawn-map').locator('circle').first();
@@ -82,7 +82,7 @@ test('the radar pans and zooms, shows a delay, and opens a train from the map or
   await expect.poll(async () => (await station.boundingBox()).x).toBeCloseTo(start.x + 40, 0);
   await button(page, 'Zoom in').click();
   await expect.poll(async () => (await station.boundingBox()).y).not.toBeCloseTo(start.y + 30, 0);
-  await inspect(page, 'radar-zoomed');
+  await auditScreen(page, 'radar-zoomed');
   await button(page, 'Fit the map').click();
   await expect.poll(async () => (await station.boundingBox()).x).toBeCloseTo(start.x, 0);
 
@@ -93,17 +93,17 @@ test('the radar pans and zooms, shows a delay, and opens a train from the map or
   await expect(page.getByRole('list', { name: 'Stops' })).toBeAttached();
   await button(page, 'Back').click();
   await page.getByRole('radio', { name: 'List' }).click();
-  await inspect(page, 'radar-list');
+  await auditScreen(page, 'radar-list');
   await button(page, new RegExp(`^Train ${enRoute.tripNumber},.*Late by`)).click();
   await expect(page).toHaveURL(new RegExp(enRoute.tripId));
 });
 
 test('over the map, the rider’s stop and a hint are in view at once', async ({ page, server }) => {
-  const { maySkip } = await read(server, '/stand-in/examples');
+  const { maySkip } = await getData(server, '/stand-in/examples');
   await page.setViewportSize({ width: 375, height: 740 });
   await openAsSubscriber(page);
-  await choose(page, 'From', 'Foundry Junction');
-  await rowOf(page, maySkip).click();
+  await chooseStation(page, 'From', 'Foundry Junction');
+  await departureRow(page, maySkip).click();
   await expect(page.getByTestId('drawn-map')).toBeVisible();
   await expect(page.getByRole('listitem', { name: /Your station/ })).toBeInViewport({ ratio: 1 });
   const hint = button(page, `May skip ${maySkip.stationName} – Unconfirmed`);
@@ -126,7 +126,7 @@ test('when the map’s code cannot be fetched, the radar’s list and a train’
   await openAsSubscriber(page);
   await tab(page, 'Radar').click();
   await expect(page.getByText(/^The map could not be loaded/)).toBeVisible();
-  await inspect(page, 'radar-no-map');
+  await auditScreen(page, 'radar-no-map');
   await page.getByRole('radio', { name: 'List' }).click();
   await button(page, /^Train \d+, To/)
     .first()
@@ -143,7 +143,7 @@ test('the rider’s position is drawn, and is in no request or stored byte', asy
   context,
   server,
 }) => {
-  const { stations } = await read(server, '/v1/stations');
+  const { stations } = await getData(server, '/v1/stations');
   const far = { latitude: 12.3456789, longitude: -98.7654321 };
   const near = { latitude: stations[5].lat + 0.02371234, longitude: stations[5].lon + 0.02374321 };
   const requests = [];
@@ -154,10 +154,10 @@ test('the rider’s position is drawn, and is in no request or stored byte', asy
   await context.setGeolocation(far);
   await signIn(page, server);
 
-  await openJourney(page, server);
+  await openTripDetail(page, server);
   await expect(rider(page)).toHaveAccessibleName('You are off the map, this way');
   await expect(rider(page)).toBeInViewport({ ratio: 0.9 });
-  await inspect(page, 'journey-pointer');
+  await auditScreen(page, 'journey-pointer');
   await button(page, 'Explain').click();
   await expect(page.getByText('Cloud', { exact: true })).toBeVisible();
   await button(page, 'Close').click();
@@ -165,7 +165,7 @@ test('the rider’s position is drawn, and is in no request or stored byte', asy
   await context.setGeolocation(near);
   await tab(page, 'Radar').click();
   await expect(rider(page)).toHaveAccessibleName('You are here');
-  await inspect(page, 'radar-dot');
+  await auditScreen(page, 'radar-dot');
 
   const trace = JSON.stringify([requests, await storedText(page), server.logLines]);
   expect(trace).toMatch(/v1\/trains.*kept\.trip/s);
@@ -187,7 +187,7 @@ test('on every tab, a map and the checkout, the app calls no host but the backen
     addEventListener('securitypolicyviolation', ({ blockedURI }) => window.noteBlocked(blockedURI)),
   );
   await signIn(page, server);
-  await openJourney(page, server);
+  await openTripDetail(page, server);
   await button(page, 'Back').click();
   for (const name of ['Radar', 'Passport', 'Settings', 'Tickets']) {
     await tab(page, name).click();

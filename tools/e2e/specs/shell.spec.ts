@@ -2,13 +2,13 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { WEB_DIR } from '@rail/stand-in/test/launch';
-import { openBoard } from '../commuter';
-import { expect, inspect, test } from '../fixtures';
+import { openBoard } from '../board-helpers';
+import { expect, auditScreen, test } from '../fixtures';
 
 test('a link that leads nowhere offers the way back to the five tabs', async ({ page }) => {
   await page.goto('/no-such-page');
   await expect(page.getByRole('heading', { name: 'Page not found' })).toBeVisible();
-  await inspect(page, 'not-found');
+  await auditScreen(page, 'not-found');
   await page.getByRole('button', { name: 'Go to Departures' }).click();
   await expect(page.getByRole('tab')).toHaveText([
     /Departures/,
@@ -17,7 +17,7 @@ test('a link that leads nowhere offers the way back to the five tabs', async ({ 
     /Passport/,
     /Settings/,
   ]);
-  await inspect(page, 'first-launch');
+  await auditScreen(page, 'first-launch');
 });
 
 test('the scripts that the board needs come to less than 470 kB gzipped', async ({

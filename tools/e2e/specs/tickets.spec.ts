@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
-import { activationsOf, control, holdTickets } from '@rail/stand-in/test/ticket-holder';
+import { activationsOf, postControl, seedTickets } from '@rail/stand-in/test/seed-tickets';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
-import { doubleTextSize, expect, inspect, test } from '../fixtures';
-import { signIn } from '../rider';
+import { doubleTextSize, expect, auditScreen, test } from '../fixtures';
+import { signIn } from '../account-helpers';
 
 // Left alone, the decoder would fetch its WebAssembly from a CDN.
 prepareZXingModule({
@@ -10,14 +10,14 @@ prepareZXingModule({
 });
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
-const cards = (page, standing) => page.getByRole('button', { name: new RegExp(`^${standing}:`) });
+const cards = (page, status) => page.getByRole('button', { name: new RegExp(`^${status}:`) });
 const barcode = (page) => page.getByRole('img', { name: /barcode of this ticket/ });
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 
 async function openWith(page, server, ...orders) {
   const account = await signIn(page, server);
   const tickets = [];
-  for (const order of orders) tickets.push(...(await holdTickets(server, account, order)));
+  for (const order of orders) tickets.push(...(await seedTickets(server, account, order)));
   await page.goto('/tickets', { waitUntil: 'networkidle' });
   await expect(cards(page, '(Active|Ready)').first()).toBeVisible();
   return tickets;
@@ -28,27 +28,27 @@ test('Acceptance check 7: of three tickets, the one that fails stays Ready with 
   server,
 }) => {
   const tickets = await openWith(page, server, { tickets: 3 });
-  await control(server, 'faults', {
+  await postControl(server, 'faults', {
     operatorTicketId: tickets[1].operatorTicketId,
     fault: 'refuse',
   });
   for (const box of await page.getByRole('checkbox').all()) await box.click();
-  await inspect(page, 'tickets-selected');
+  await auditScreen(page, 'tickets-selected');
   await button(page, 'Activate 3 tickets').click();
   await expect(heading(page, '3 tickets for 3 riders')).toBeVisible();
-  await inspect(page, 'activate-confirm');
+  await auditScreen(page, 'activate-confirm');
   expect(await activationsOf(server, tickets)).toEqual([0, 0, 0]);
 
   await button(page, 'Confirm 3 activations').dblclick();
   await expect(page.getByText('2 of 3 tickets active')).toBeVisible();
-  await inspect(page, 'activate-results');
+  await auditScreen(page, 'activate-results');
   expect(await activationsOf(server, tickets)).toEqual([1, 0, 1]);
   await button(page, 'Done').click();
   await expect(cards(page, 'Active')).toHaveCount(2);
   await page.getByRole('radio', { name: 'Ready' }).click();
   await expect(cards(page, '\\w+')).toHaveCount(1);
   await expect(page.getByRole('alert')).toHaveText(/Not activated\. \w+/);
-  await inspect(page, 'tickets-refused');
+  await auditScreen(page, 'tickets-refused');
 });
 
 test('Acceptance check 8: in airplane mode the barcode and countdown show, and Activate is disabled', async ({
@@ -71,7 +71,7 @@ test('Acceptance check 8: in airplane mode the barcode and countdown show, and A
   await expect(barcode(page)).toBeVisible();
   await expect(button(page, 'Activate')).toBeDisabled();
   await expect(page.getByText('Activating needs a connection')).toBeVisible();
-  await inspect(page, 'tickets-offline');
+  await auditScreen(page, 'tickets-offline');
 
   await page.getByRole('button', { name: /^Show active ticket/ }).click();
   await expect(heading(page, 'Ticket')).toBeVisible();
@@ -79,7 +79,7 @@ test('Acceptance check 8: in airplane mode the barcode and countdown show, and A
   const countdown = page.getByRole('timer');
   await expect(countdown).toHaveText(/^2:4\d:\d\d$/);
   await expect(countdown).not.toHaveText(await countdown.innerText());
-  await inspect(page, 'ticket-active');
+  await auditScreen(page, 'ticket-active');
 
   await page.clock.setSystemTime(Date.now() + 86_400_000);
   await expect(countdown).not.toHaveText(await countdown.innerText());
@@ -92,14 +92,14 @@ test('Field case 27: a decoder reads the exact bytes of each format from the scr
 }) => {
   await page.emulateMedia({ colorScheme: 'dark' });
   const tickets = await openWith(page, server, { tickets: 3, active: 3 });
-  await inspect(page, 'tickets-dark');
+  await auditScreen(page, 'tickets-dark');
   await page.getByRole('button', { name: /^Show 3 active tickets/ }).click();
 
   const formats = [];
   for (let place = 1; place <= 3; place += 1) {
     await expect(heading(page, `${place} of 3`)).toBeVisible();
     await expect(barcode(page).locator('path')).toBeVisible();
-    await inspect(page, `ticket-dark-${place}`);
+    await auditScreen(page, `ticket-dark-${place}`);
     const number = await page
       .getByText(/^Ticket T-\S+$/)
       .filter({ visible: true })
@@ -132,11 +132,11 @@ test('a lost reply reads Checking activation until the office’s status settles
   });
   await button(page, 'Confirm activation').click();
   await expect(page.getByText('Checking the activation')).toBeVisible();
-  await inspect(page, 'activate-checking');
+  await auditScreen(page, 'activate-checking');
 
   await page.goto(`/ticket/${ticket.id}`);
   await expect(page.getByText('Not confirmed')).toBeVisible();
-  await inspect(page, 'ticket-checking');
+  await auditScreen(page, 'ticket-checking');
   await page.unrouteAll();
   await expect(page.getByRole('timer')).toHaveText('29 days');
   expect(await activationsOf(server, [ticket])).toEqual([1]);
@@ -148,29 +148,29 @@ test('a pass downloads, a double tap on Activate confirms nothing, and a refund 
 }) => {
   const [{ operatorTicketId }] = await openWith(page, server, { expiresInMinutes: 600 });
   await expect(page.getByText(/^Use it soon: it expires/)).toBeVisible();
-  await inspect(page, 'tickets-expiring');
+  await auditScreen(page, 'tickets-expiring');
   await button(page, 'Add to Wallet').click();
   const download = page.waitForEvent('download');
   await page.getByRole('dialog').getByRole('button', { name: 'Add to Wallet' }).click();
   expect(readFileSync(await (await download).path(), 'latin1')).toMatch(/^PK.*pass\.json/s);
   await expect(page.getByText('Sent to Wallet')).toBeVisible();
-  await inspect(page, 'wallet-sheet');
+  await auditScreen(page, 'wallet-sheet');
   await button(page, 'Close').click();
 
   await cards(page, 'Ready').click();
   await expect(page.getByText('Not activated')).toBeVisible();
-  await inspect(page, 'ticket-ready');
+  await auditScreen(page, 'ticket-ready');
   await button(page, 'Activate').dblclick({ delay: 50 });
   await expect(button(page, 'Confirm activation')).toBeEnabled();
   await button(page, 'Back').click();
   await expect(heading(page, 'Ticket')).toBeVisible();
   await button(page, 'Back').click();
-  await control(server, 'tickets', { operatorTicketId, event: 'refund' });
+  await postControl(server, 'tickets', { operatorTicketId, event: 'refund' });
   await button(page, 'Refresh tickets').click();
   await cards(page, 'Refunded').click();
   await expect(page.getByText('Not valid for travel', { exact: true })).toBeVisible();
   await expect(barcode(page)).toBeHidden();
-  await inspect(page, 'ticket-refunded');
+  await auditScreen(page, 'ticket-refunded');
 });
 
 test('every ticket screen fits a small phone with text at 200%', async ({ page, server }) => {
@@ -178,7 +178,7 @@ test('every ticket screen fits a small phone with text at 200%', async ({ page, 
   await doubleTextSize(page);
   await page.goto('/tickets');
   await expect(heading(page, 'No tickets yet')).toBeVisible();
-  await inspect(page, 'tickets-empty-large');
+  await auditScreen(page, 'tickets-empty-large');
 
   const origin = 'Newark Liberty International Airport';
   await openWith(page, server, { tickets: 2, active: 1, origin, riders: 2 });
@@ -191,7 +191,7 @@ test('every ticket screen fits a small phone with text at 200%', async ({ page, 
   };
   for (const [name, step] of Object.entries(steps)) {
     await step();
-    await inspect(page, name);
+    await auditScreen(page, name);
   }
   await expect(page.getByRole('timer')).toBeVisible();
 });
@@ -201,12 +201,12 @@ test('in a tunnel nothing is sent, Try again asks anew, and a ticket that may be
   server,
 }) => {
   const tickets = await openWith(page, server, {});
-  const tunnel = () => page.route('**/v1/**', (route) => route.abort());
+  const blockApi = () => page.route('**/v1/**', (route) => route.abort());
   await button(page, 'Activate').click();
-  await tunnel();
+  await blockApi();
   await button(page, 'Confirm activation').click();
   await expect(page.getByText('Not sent')).toBeVisible();
-  await inspect(page, 'activate-not-sent');
+  await auditScreen(page, 'activate-not-sent');
   await page.unrouteAll();
   await button(page, 'Try again').click();
   await expect(button(page, 'Confirm activation')).toBeEnabled();
@@ -215,15 +215,15 @@ test('in a tunnel nothing is sent, Try again asks anew, and a ticket that may be
   await expect(page.getByText('Your ticket is active')).toBeVisible();
 
   await page.goto('/health');
-  await tunnel();
+  await blockApi();
   await page.clock.setSystemTime(Date.now() + 86_400_000);
   await page.goto('/tickets');
   await expect(page.getByText('Statuses may be out of date')).toBeVisible();
-  await inspect(page, 'tickets-unconfirmed');
+  await auditScreen(page, 'tickets-unconfirmed');
   await cards(page, 'Active, time unconfirmed').click();
   await expect(barcode(page)).toBeVisible();
   await expect(page.getByText(/^Until \w{3} \d+ \w{3}, \d\d:\d\d$/)).toBeVisible();
-  await inspect(page, 'ticket-unconfirmed');
+  await auditScreen(page, 'ticket-unconfirmed');
 
   for (const [path, text] of [
     ['/ticket/none', 'This ticket is not on this phone'],
@@ -231,7 +231,7 @@ test('in a tunnel nothing is sent, Try again asks anew, and a ticket that may be
   ]) {
     await page.goto(path);
     await expect(heading(page, text)).toBeVisible();
-    await inspect(page, text.toLowerCase().replaceAll(' ', '-'));
+    await auditScreen(page, text.toLowerCase().replaceAll(' ', '-'));
   }
 });
 
@@ -241,7 +241,7 @@ test('a ruined ticket database is set aside, and the tickets are fetched again',
 }) => {
   await openWith(page, server, { active: 1 });
   await page.goto('/health');
-  const ruin = () =>
+  const corruptDatabase = () =>
     page.evaluate(async () => {
       const folder = await (
         await navigator.storage.getDirectory()
@@ -255,9 +255,9 @@ test('a ruined ticket database is set aside, and the tickets are fetched again',
       }
     });
   // The closed page's worker holds the files for a moment.
-  await expect(ruin).toPass();
+  await expect(corruptDatabase).toPass();
   await page.goto('/tickets');
   await expect(page.getByText('The ticket storage on this phone was damaged')).toBeVisible();
   await expect(barcode(page)).toBeVisible();
-  await inspect(page, 'tickets-started-over');
+  await auditScreen(page, 'tickets-started-over');
 });

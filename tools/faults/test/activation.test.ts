@@ -1,14 +1,14 @@
-import { startTicketRig } from '@rail/stand-in/test/ticket-rig';
+import { startTicketHarness } from '@rail/stand-in/test/ticket-harness';
 import fc from 'fast-check';
-import { beginSession } from '@/services/session';
-import { Phone } from './phone';
-import { CALL_FAULTS, wireUp } from './wire';
+import { beginSession } from '@/storage/session';
+import { SimulatedPhone } from './simulated-phone';
+import { REQUEST_FAULTS, injectNetworkFaults } from './network-faults';
 
 // The parts of the app's one way to the backend that need a phone.
-jest.mock('@/services/connectivity', () => ({ noteAnswer() {} }));
-jest.mock('@/services/diagnostics', () => ({ noteCall() {} }));
-jest.mock('@/services/serverClock', () => ({ noteServerTime() {} }));
-jest.mock('@/services/keychain', () => ({ keychain: { write() {}, async remove() {} } }));
+jest.mock('@/platform/connectivity', () => ({ noteAnswer() {} }));
+jest.mock('@/storage/diagnostics', () => ({ noteCall() {} }));
+jest.mock('@/storage/serverClock', () => ({ noteServerTime() {} }));
+jest.mock('@/platform/keychain', () => ({ keychain: { write() {}, async remove() {} } }));
 
 const SEQUENCES = Number(process.env.FAULT_SEQUENCES ?? 100);
 const SEED = Number(process.env.FAULT_SEED ?? 1);
@@ -34,7 +34,7 @@ const action = fc.record({
   faults: fc.tuple(
     ...[80, 10, 40, 10, 40, 10].map((none) =>
       weighted({
-        ...Object.fromEntries(Object.keys(CALL_FAULTS).map((name) => [name, 3])),
+        ...Object.fromEntries(Object.keys(REQUEST_FAULTS).map((name) => [name, 3])),
         serverRestarts: 1,
         none,
       }),
@@ -47,30 +47,30 @@ const action = fc.record({
   thenWaitMs: fc.constantFrom(0, 0, 2000, 19_000, 20_500, 22_000),
 });
 
-let rig;
+let harness;
 let rider;
 beforeAll(async () => {
-  rig = await startTicketRig();
+  harness = await startTicketHarness();
 });
-afterAll(() => rig.close());
+afterAll(() => harness.close());
 
-const tally = {};
-const met = (what, times = 1) => (tally[what] = (tally[what] ?? 0) + times);
+const eventCounts = {};
+const countEvent = (what, times = 1) => (eventCounts[what] = (eventCounts[what] ?? 0) + times);
 
-async function playOut(actions) {
-  const { book } = rig.office.sample;
-  rig.clock.advance(3_600_000);
-  if (met('sequences') % 100 === 1) rider = await rig.signIn();
-  await rig.database.sql.execute('DELETE FROM tickets');
+async function runSequence(actions) {
+  const { tickets: registry } = harness.office.sample;
+  harness.clock.advance(3_600_000);
+  if (countEvent('sequences') % 100 === 1) rider = await harness.signIn();
+  await harness.database.sql.execute('DELETE FROM tickets');
   const bought = await rider.buy({ tickets: TICKETS });
-  const wire = wireUp(rig, bought, met);
-  const phone = new Phone(rig.clock);
+  const network = injectNetworkFaults(harness, bought, countEvent);
+  const phone = new SimulatedPhone(harness.clock);
   await phone.launch();
   await phone.store.receive(bought);
 
   const confirmed = new Set();
   const touchedElsewhere = new Set();
-  const atOffice = ({ operatorTicketId }) => book.read([operatorTicketId]).tickets[0];
+  const atOffice = ({ operatorTicketId }) => registry.read([operatorTicketId]).tickets[0];
   const activate = (chosen) => {
     chosen.forEach(({ id }) => confirmed.add(id));
     return phone.desk.activate(
@@ -84,21 +84,21 @@ async function playOut(actions) {
       touchedElsewhere.add(id);
       change(operatorTicketId);
     };
-  const deeds = {
+  const actionHandlers = {
     activate,
     doubleTap: (chosen) => Promise.all([activate(chosen), activate(chosen)]),
     settle: () => phone.desk.settle(),
     sync: () => phone.sync(),
-    lateArrival: async () => Promise.all(wire.late.splice(0).map((deliver) => deliver())),
-    otherPhone: elsewhere((id) => book.activate(id)),
-    refund: elsewhere((id) => book.change(id, { status: 'Refunded' })),
+    lateArrival: async () => Promise.all(network.late.splice(0).map((deliver) => deliver())),
+    otherPhone: elsewhere((id) => registry.activate(id)),
+    refund: elsewhere((id) => registry.change(id, { status: 'Refunded' })),
   };
 
   /** At every moment: no ticket is missing, and none claims a status that the office denies. */
-  function expectNoLie() {
+  function expectPhoneMatchesOffice() {
     expect(phone.tickets).toHaveLength(TICKETS);
     for (const ticket of phone.tickets) {
-      const starts = book.activations.get(ticket.operatorTicketId);
+      const starts = registry.activations.get(ticket.operatorTicketId);
       const allowed = confirmed.has(ticket.id) || touchedElsewhere.has(ticket.id);
       expect(starts).toBeLessThanOrEqual(allowed ? 1 : 0);
       if (ticket.status === 'Active') expect(ticket.activeUntil).toBe(atOffice(ticket).activeUntil);
@@ -112,29 +112,29 @@ async function playOut(actions) {
 
   for (const { does, which, faults, killAfter, diskFailsAt, thenWaitMs, thenOvertake } of actions) {
     await beginSession(rider.token, rider.email);
-    wire.faults = [...faults];
+    network.faults = [...faults];
     let statements = 0;
     phone.disk.fails = (sql) => /^(BEGIN|INSERT|COMMIT)/.test(sql) && statements++ === diskFailsAt;
-    await phone.run(() => deeds[does](which.map((index) => bought[index])), killAfter);
-    await Promise.allSettled(wire.inFlight);
-    expectNoLie();
-    rig.clock.advance(thenWaitMs);
-    if (!thenOvertake || wire.late.length === 0) continue;
-    wire.faults = [];
-    await phone.run(deeds.settle);
-    await deeds.lateArrival();
-    expectNoLie();
+    await phone.run(() => actionHandlers[does](which.map((index) => bought[index])), killAfter);
+    await Promise.allSettled(network.inFlight);
+    expectPhoneMatchesOffice();
+    harness.clock.advance(thenWaitMs);
+    if (!thenOvertake || network.late.length === 0) continue;
+    network.faults = [];
+    await phone.run(actionHandlers.settle);
+    await actionHandlers.lateArrival();
+    expectPhoneMatchesOffice();
   }
 
-  wire.faults = [];
+  network.faults = [];
   phone.disk.fails = () => false;
   await beginSession(rider.token, rider.email);
   await phone.launch();
-  expectNoLie();
-  rig.clock.advance(22_000);
+  expectPhoneMatchesOffice();
+  harness.clock.advance(22_000);
   await phone.desk.settle();
-  await deeds.lateArrival();
-  expectNoLie();
+  await actionHandlers.lateArrival();
+  expectPhoneMatchesOffice();
   await phone.sync();
   await phone.launch();
   for (const ticket of phone.tickets) {
@@ -144,9 +144,9 @@ async function playOut(actions) {
       kind: 'open',
       payload,
     });
-    met(`ended ${status}`);
+    countEvent(`ended ${status}`);
   }
-  met('kills', phone.kills);
+  countEvent('kills', phone.kills);
   // sql.js can hold only about 4,000 files open.
   phone.disk.connection.close();
 }
@@ -156,11 +156,17 @@ test(
   async () => {
     const sequence = fc.array(action, { minLength: 2, maxLength: 6 });
     const run = { seed: SEED, numRuns: SEQUENCES, unbiased: true, endOnFailure: true };
-    await fc.assert(fc.asyncProperty(sequence, playOut), run);
+    await fc.assert(fc.asyncProperty(sequence, runSequence), run);
 
-    const everyFault = Object.keys(CALL_FAULTS).flatMap((name) => [`get ${name}`, `post ${name}`]);
-    expect(Object.keys(tally)).toEqual(expect.arrayContaining([...everyFault, 'ended Active']));
-    if (process.env.FAULT_SEQUENCES) process.stdout.write(`${JSON.stringify(tally, null, 2)}\n`);
+    const everyFault = Object.keys(REQUEST_FAULTS).flatMap((name) => [
+      `get ${name}`,
+      `post ${name}`,
+    ]);
+    expect(Object.keys(eventCounts)).toEqual(
+      expect.arrayContaining([...everyFault, 'ended Active']),
+    );
+    if (process.env.FAULT_SEQUENCES)
+      process.stdout.write(`${JSON.stringify(eventCounts, null, 2)}\n`);
   },
   SEQUENCES * 3000,
 );

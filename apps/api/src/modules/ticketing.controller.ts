@@ -1,9 +1,9 @@
 import { Controller, Get } from '@nestjs/common';
-import { ticketingReply, type TicketingReply } from '@rail/shared/calls/tickets';
+import { ticketingReply, type TicketingReply } from '@rail/shared/schemas/tickets';
 import { Clock } from '../common/clock';
-import { Replies } from '../common/http/replies';
+import { ApiReply } from '../common/http/api-reply';
 import { clockChangesAfter } from '../domain/tickets/clock-changes';
-import { isoInZone } from '../domain/timetable/zone';
+import { isoInZone } from '../domain/timetable/time-zone';
 import { OfficeClient } from './office/office-client';
 import { PassesService } from './passes/passes.service';
 import { TimetableService } from './timetable/timetable.service';
@@ -18,8 +18,8 @@ export class TicketingController {
   ) {}
 
   @Get()
-  @Replies('Whether this server has tickets and Wallet passes', ticketingReply)
-  offered(): TicketingReply {
+  @ApiReply('Whether this server has tickets and Wallet passes', ticketingReply)
+  getCapabilities(): TicketingReply {
     const zone = this.timetable.current?.timeZone;
     const now = this.clock.now();
     return {

@@ -1,6 +1,6 @@
 import { Module } from '@nestjs/common';
 import { AccountsModule } from './accounts/accounts.module';
-import { AllowancesModule } from './allowances/allowances.module';
+import { QuotasModule } from './quotas/quotas.module';
 import { BackupModule } from './backup/backup.module';
 import { CheckoutModule } from './checkout/checkout.module';
 import { PassesModule } from './passes/passes.module';
@@ -14,7 +14,7 @@ import { VaultModule } from './vault/vault.module';
 @Module({
   imports: [
     VaultModule,
-    AllowancesModule,
+    QuotasModule,
     AccountsModule,
     TicketsModule,
     RecoveriesModule,

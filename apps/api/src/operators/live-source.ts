@@ -2,10 +2,10 @@ import type { Clock } from '../common/clock';
 import type { Database } from '../common/database/database';
 import type { Log } from '../common/log';
 import type { Settings } from '../common/settings/settings';
-import type { Reading } from '../domain/runs/reading';
+import type { FeedUpdate } from '../domain/runs/feed-update';
 import type { Snapshot } from '../domain/runs/run';
 
-export interface SourceNeeds {
+export interface LiveSourceDeps {
   settings: Settings;
   log: Log;
   clock: Clock;
@@ -25,5 +25,5 @@ export interface LiveSource {
   /** Plain data that the source keeps between polls. It is handed to a backend that takes over. */
   memory?: unknown;
   /** A source that asks for only part each time keeps the rest, and gives it again with its age. */
-  read(context: PollContext): Promise<Reading>;
+  read(context: PollContext): Promise<FeedUpdate>;
 }

@@ -1,22 +1,22 @@
 import type { Settings } from '../common/settings/settings';
-import { LiveFeeds } from './gtfs/live-feeds';
+import { GtfsRealtimeSource } from './gtfs/realtime-source';
 import { standardRealtime, type RealtimeDialect } from './gtfs/realtime-trains';
-import type { LiveSource, SourceNeeds } from './live-source';
+import type { LiveSource, LiveSourceDeps } from './live-source';
 import { MNR_FEEDS, mnrRealtime } from './mnr/realtime-dialect';
 import { njtLiveSource } from './njt/live-source';
 import type { DialectName } from './timetable-dialects';
 
 /** Where an operator's data is, and which of its quirks apply. */
-export interface Profile {
+export interface OperatorProfile {
   timetableUrl?: string;
   dialect: DialectName;
   feedUrls?: string[];
   realtime: RealtimeDialect;
   /** A live service other than GTFS-Realtime, or null where the settings give no access to it. */
-  liveSource?: (needs: SourceNeeds) => LiveSource | null;
+  liveSource?: (deps: LiveSourceDeps) => LiveSource | null;
 }
 
-export const profiles: Record<Settings['OPERATOR'], Profile> = {
+export const profiles: Record<Settings['OPERATOR'], OperatorProfile> = {
   gtfs: { dialect: 'standard', realtime: standardRealtime },
   mnr: {
     timetableUrl: 'https://rrgtfsfeeds.s3.amazonaws.com/gtfsmnr.zip',
@@ -33,12 +33,12 @@ export const profiles: Record<Settings['OPERATOR'], Profile> = {
 };
 
 /** Null for a deployment that serves only the timetable. */
-export function liveSourceOf(needs: SourceNeeds): LiveSource | null {
-  const { OPERATOR, GTFS_SOURCE, GTFS_RT_SOURCES } = needs.settings;
+export function createLiveSource(deps: LiveSourceDeps): LiveSource | null {
+  const { OPERATOR, GTFS_SOURCE, GTFS_RT_SOURCES } = deps.settings;
   const { feedUrls = [], realtime, liveSource } = profiles[OPERATOR];
   // The operator's own feeds go only with its own timetable.
   const feeds = GTFS_RT_SOURCES ?? (GTFS_SOURCE ? [] : feedUrls);
   return feeds.length > 0
-    ? new LiveFeeds(feeds, realtime, needs.log)
-    : (liveSource?.(needs) ?? null);
+    ? new GtfsRealtimeSource(feeds, realtime, deps.log)
+    : (liveSource?.(deps) ?? null);
 }

@@ -5,7 +5,7 @@ import { promisify } from 'node:util';
 import { connectFolder } from '../../src/common/database/connections';
 import { recordedRuns } from '../../src/modules/history/history.tables';
 import { gtfsFiles, gtfsFolder } from '../gtfs-files';
-import { scratchFolder } from '../harness';
+import { makeTempDir } from '../harness';
 import { feedAt, POLLS, summaryOf, WHOLE_RUN } from './feeds';
 import { RAILWAY } from './runs';
 
@@ -14,7 +14,7 @@ const built = (name) => join(__dirname, '../../dist', name);
 const env = {
   OPERATOR: 'gtfs',
   GTFS_SOURCE: gtfsFolder(gtfsFiles(RAILWAY)),
-  DATA_DIR: scratchFolder(),
+  DATA_DIR: makeTempDir(),
 };
 const command = (name, ...args) =>
   promisify(execFile)(process.execPath, [built(`${name}.command.js`), ...args], { env });
@@ -25,7 +25,7 @@ async function stored() {
 }
 
 test('backfill records saved files in header order, names a bad one, and changes nothing twice', async () => {
-  const folder = scratchFolder();
+  const folder = makeTempDir();
   const days = Array.from({ length: 12 }, (_, at) => at + 1);
   for (const day of days) {
     POLLS.forEach((time, at) =>
@@ -52,5 +52,5 @@ test('backfill records saved files in header order, names a bad one, and changes
 test('backfill says what is wrong with its folder', async () => {
   await expect(command('backfill')).rejects.toThrow('backfill DIR');
   await expect(command('backfill', 'no-such-folder')).rejects.toThrow('is not a folder');
-  await expect(command('backfill', scratchFolder())).rejects.toThrow('holds no GTFS-Realtime');
+  await expect(command('backfill', makeTempDir())).rejects.toThrow('holds no GTFS-Realtime');
 });

@@ -1,13 +1,19 @@
 import { median } from '../../src/domain/history/insights';
 import { scorePositions } from '../../src/modules/history/backtest/caltrain-positions';
 import { repeatRecording } from '../../src/modules/history/backtest/mnr-recording';
-import { ChangeTrial, LOSSLESS, LOSSY } from '../../src/modules/history/backtest/njt-changes';
+import {
+  StopChangeBacktest,
+  LOSSLESS,
+  LOSSY,
+} from '../../src/modules/history/backtest/njt-changes';
 import { scoreSeptaLog } from '../../src/modules/history/backtest/septa-tracks';
-import { describeWithRealData, realData } from '../harness';
+import { describeWithRealData, realDataPath } from '../harness';
 
 describeWithRealData('back-tests', () => {
   let trial;
-  beforeAll(async () => (trial = await ChangeTrial.load(realData(''), { from: 16, until: 17 })));
+  beforeAll(
+    async () => (trial = await StopChangeBacktest.load(realDataPath(''), { from: 16, until: 17 })),
+  );
 
   describe.each(['marked', 'listed'])('on NJ TRANSIT’s rush hour, with skips %s', (style) => {
     test('every real change is found by the third run and not before, with no false hint', () => {
@@ -25,18 +31,18 @@ describeWithRealData('back-tests', () => {
   });
 
   test('Metro-North’s recording over five days gives no hint, at Harlem-125 St or anywhere', async () => {
-    const { runs, hints } = await repeatRecording(realData(''));
+    const { runs, hints } = await repeatRecording(realDataPath(''));
     expect(runs).toBeGreaterThan(80);
     expect(hints).toEqual([]);
   });
 
   test('the track rule is right 169 times in 170 on the SEPTA log', async () => {
-    const scores = await scoreSeptaLog(realData('septa/trainview_media_wawa.csv'));
+    const scores = await scoreSeptaLog(realDataPath('septa/trainview_media_wawa.csv'));
     expect(scores.total()).toEqual({ calls: 6395, predicted: 170, right: 169 });
   });
 
   test('positions are at most half as far from Caltrain’s fixes as the timetable is', async () => {
-    const { backend, baseline } = await scorePositions(realData(''), 'earlier fixes', 100);
+    const { backend, baseline } = await scorePositions(realDataPath(''), 'earlier fixes', 100);
     expect(median(backend)).toBeLessThanOrEqual(median(baseline) / 2);
   });
 });

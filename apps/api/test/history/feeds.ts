@@ -2,7 +2,7 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { outcomeOf } from '../../src/domain/history/run-record';
 import { encodeFeed, STOP_RELATION } from '../../src/operators/gtfs/realtime-messages';
-import { scratchFolder } from '../harness';
+import { makeTempDir } from '../harness';
 import { daysAgo } from './runs';
 
 export const moment = (days, time) => `${daysAgo(days)}T${time}:00-05:00`;
@@ -35,6 +35,6 @@ export const summaryOf = ({ stops }) =>
 
 /** A file that a backend polls, and a way to put a new feed in it. */
 export function liveFile() {
-  const path = join(scratchFolder(), 'live.pb');
+  const path = join(makeTempDir(), 'live.pb');
   return { path, show: (days, time) => writeFileSync(path, feedAt(days, time)) };
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { Logbook, RUNS_IN_MEMORY } from '../../src/domain/history/logbook';
-import { mergeRecords, outcomeOf, recordOf } from '../../src/domain/history/run-record';
+import { HistoryIndex, RUNS_IN_MEMORY } from '../../src/domain/history/history-index';
+import { mergeRecords, outcomeOf, toRunRecord } from '../../src/domain/history/run-record';
 import { timetableOf } from '../gtfs-files';
 import { daysAgo, RAILWAY, runsOf, SKIPPED, UNSEEN } from './runs';
 
@@ -9,7 +9,7 @@ beforeAll(async () => {
   ({ timetable, upcoming, finished, adding } = runsOf(await timetableOf(RAILWAY)));
 });
 
-const record = (run, seenAt) => recordOf(run, seenAt, timetable);
+const record = (run, seenAt) => toRunRecord(run, seenAt, timetable);
 const outcomes = ({ stops }) => stops.map((stop) => `${stop.stationId} ${outcomeOf(stop)}`);
 
 test('partial views of a run add up to the whole, in any order and with any repeats', () => {
@@ -59,22 +59,24 @@ test('each visit of a loop keeps its own outcome', () => {
 });
 
 test('a poll that tells nothing new changes no record', () => {
-  const logbook = new Logbook();
-  expect(logbook.observe([finished(0)], 1, timetable)).toHaveLength(1);
-  expect(logbook.observe([finished(0)], 2, timetable)).toEqual([]);
+  const history = new HistoryIndex();
+  expect(history.observe([finished(0)], 1, timetable)).toHaveLength(1);
+  expect(history.observe([finished(0)], 2, timetable)).toEqual([]);
 });
 
 test('a train number that no database could hold costs only its own run', () => {
   const runs = [{ ...finished(0), number: '1\u0000' }, finished(1)];
-  expect(new Logbook().observe(runs, 1, timetable)).toMatchObject([{ serviceDate: daysAgo(1) }]);
+  expect(new HistoryIndex().observe(runs, 1, timetable)).toMatchObject([
+    { serviceDate: daysAgo(1) },
+  ]);
 });
 
 test('memory holds only each train’s latest runs, and lets old trains go', () => {
-  const logbook = new Logbook();
+  const history = new HistoryIndex();
   const runs = Array.from({ length: 60 }, (_, at) => finished((at * 7) % 60));
-  logbook.observe(runs, 1, timetable);
-  const dates = logbook.everyTrain()[0].map(({ serviceDate }) => serviceDate);
+  history.observe(runs, 1, timetable);
+  const dates = history.recordsByTrain()[0].map(({ serviceDate }) => serviceDate);
   expect(dates).toEqual(Array.from({ length: RUNS_IN_MEMORY }, (_, days) => daysAgo(days)));
-  logbook.forgetBefore(daysAgo(-1));
-  expect(logbook.everyTrain()).toEqual([]);
+  history.forgetBefore(daysAgo(-1));
+  expect(history.recordsByTrain()).toEqual([]);
 });

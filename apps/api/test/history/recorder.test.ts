@@ -5,7 +5,7 @@ import { LiveService } from '../../src/modules/live/live.service';
 import { Poller } from '../../src/modules/live/poller';
 import { TimetableService } from '../../src/modules/timetable/timetable.service';
 import { gtfsFiles, gtfsFolder } from '../gtfs-files';
-import { HeldClock, startBackend } from '../harness';
+import { FakeClock, startBackend } from '../harness';
 import { liveFile, moment, POLLS, summaryOf, WHOLE_RUN } from './feeds';
 import { daysAgo, RAILWAY } from './runs';
 
@@ -22,7 +22,7 @@ const stored = () => database.sql.select().from(recordedRuns).orderBy(recordedRu
 
 /** A backend on the shared database, which `watch` moves through a day's polls. */
 async function start(days, { agency = 'Test Railway' } = {}) {
-  const clock = new HeldClock(moment(days, '09:00'));
+  const clock = new FakeClock(moment(days, '09:00'));
   const live = liveFile();
   live.show(days, '09:00');
   const files = { 'agency.txt': [{ agency_name: agency, agency_timezone: 'America/New_York' }] };
@@ -92,7 +92,7 @@ test('runs that wait for the database get one more try at shutdown', async () =>
 test('a follower that was cut off reads in the runs that it missed', async () => {
   const [poller, follower] = [await start(3), await start(3)];
   const catchUp = async () => {
-    follower.app.get(LiveService).follow(poller.app.get(LiveService).snapshot);
+    follower.app.get(LiveService).applyLeaderSnapshot(poller.app.get(LiveService).snapshot);
     await follower.app.get(HistoryService).settled();
   };
   await catchUp();

@@ -1,8 +1,8 @@
-import { Logbook } from '../../src/domain/history/logbook';
-import { SnapshotOutlook } from '../../src/domain/history/snapshot-outlook';
-import { emptySnapshot } from '../../src/domain/runs/advance';
-import { quietCall, quietRun } from '../../src/domain/runs/progress';
-import { shiftDate } from '../../src/domain/timetable/zone';
+import { HistoryIndex } from '../../src/domain/history/history-index';
+import { SnapshotPredictions } from '../../src/domain/history/snapshot-predictions';
+import { emptySnapshot } from '../../src/domain/runs/build-snapshot';
+import { unreportedStopTime, unreportedRun } from '../../src/domain/runs/progress';
+import { shiftDate } from '../../src/domain/timetable/time-zone';
 
 export const TODAY = '2027-01-29';
 export const daysAgo = (days) => shiftDate(TODAY, -days);
@@ -27,7 +27,7 @@ export const UNSEEN = { passed: true, outcome: 'unknown' };
 /** Builds runs of a timetable, and the outlook that follows from recording them. */
 export function runsOf(timetable) {
   const upcoming = (changes = {}, { number = '101', date = TODAY, ...rest } = {}) => {
-    const run = quietRun(timetable.runsOn(date).find((it) => it.number === number));
+    const run = unreportedRun(timetable.runsOn(date).find((it) => it.number === number));
     const calls = run.calls.map((call) => ({ ...call, ...changes[call.stationId] }));
     return { ...run, calls, ...rest };
   };
@@ -49,15 +49,15 @@ export function runsOf(timetable) {
   const adding = (run, stationId, index, changes = {}) => {
     const time = run.calls[Math.max(0, index - 1)].departure + (index > 0 ? 480_000 : -480_000);
     const plan = { ...run.calls[0], seq: index + 0.5, stationId, arrival: time, departure: time };
-    const call = { ...quietCall(plan, false), ...SERVED, liveDeparture: time, ...changes };
+    const call = { ...unreportedStopTime(plan, false), ...SERVED, liveDeparture: time, ...changes };
     return { ...run, calls: run.calls.toSpliced(index, 0, call) };
   };
 
   const outlookAfter = (past, live = []) => {
-    const logbook = new Logbook();
-    logbook.observe([...past, ...live], 1, timetable);
+    const history = new HistoryIndex();
+    history.observe([...past, ...live], 1, timetable);
     const liveRuns = new Map(live.map((run) => [run.id, run]));
-    return new SnapshotOutlook({ ...emptySnapshot(timetable), liveRuns }, logbook);
+    return new SnapshotPredictions({ ...emptySnapshot(timetable), liveRuns }, history);
   };
 
   return { timetable, upcoming, finished, adding, outlookAfter };

@@ -1,16 +1,16 @@
 import { currentAlerts } from '../../src/domain/boards/service-alerts';
-import { FOUR_STOPS, railway, seconds, T1 } from './railway';
+import { FOUR_STOPS, createTestRailway, seconds, T1 } from './test-railway';
 
 const TWO_LINES = {
   trips: [...FOUR_STOPS.trips, { trip_id: 'T2', route_id: 'Q', calls: ['B 11:00', 'X 11:10'] }],
 };
-const words = (text, language) => ({ translation: [{ text, language }] });
-const alert = (id, more = {}) => ({ id, alert: { headerText: words(id), ...more } });
+const translated = (text, language) => ({ translation: [{ text, language }] });
+const alert = (id, more = {}) => ({ id, alert: { headerText: translated(id), ...more } });
 const ids = (alerts) => alerts.map(({ id }) => id);
 
 test('Field case 20: markup becomes plain text that keeps its breaks and signs', async () => {
-  const line = await railway();
-  const descriptionText = words(
+  const line = await createTestRailway();
+  const descriptionText = translated(
     'Works<br/>See <a href="https://example.com">plan</a> &amp; allow <5 min<script>x</script>',
   );
   line.poll('09:00', [alert('Delays', { descriptionText })]);
@@ -18,14 +18,14 @@ test('Field case 20: markup becomes plain text that keeps its breaks and signs',
 });
 
 test('English comes before unlabelled text, and spoken wording is passed on', async () => {
-  const line = await railway();
+  const line = await createTestRailway();
   const translation = [
     { text: 'Obras', language: 'es' },
     { text: 'Plain' },
     { text: 'Main St', language: 'en-US' },
   ];
   line.poll('09:00', [
-    alert('a', { headerText: { translation }, ttsHeaderText: words('Main Street') }),
+    alert('a', { headerText: { translation }, ttsHeaderText: translated('Main Street') }),
     alert('b', { headerText: { translation: translation.slice(0, 2) } }),
   ]);
   expect(currentAlerts(line.at('09:00'))).toMatchObject([
@@ -35,7 +35,7 @@ test('English comes before unlabelled text, and spoken wording is passed on', as
 });
 
 test('an alert holds from the start of any of its periods to just before the end', async () => {
-  const line = await railway();
+  const line = await createTestRailway();
   const activePeriod = [
     { end: seconds('09:01') },
     { start: seconds('09:03'), end: seconds('09:05') },
@@ -49,7 +49,7 @@ test('an alert holds from the start of any of its periods to just before the end
 });
 
 test('with the feed down, only an alert with a stated end goes on', async () => {
-  const line = await railway();
+  const line = await createTestRailway();
   line.poll('09:00', [
     alert('open'),
     alert('dated', { activePeriod: [{ end: seconds('12:00') }] }),
@@ -58,7 +58,7 @@ test('with the feed down, only an alert with a stated end goes on', async () => 
 });
 
 test('every field of a selector must match, and any one selector is enough', async () => {
-  const line = await railway(TWO_LINES);
+  const line = await createTestRailway(TWO_LINES);
   const selectors = {
     everywhere: [{ agencyId: 'any' }],
     'Q at B': [{ routeId: 'Q', stopId: 'B' }],

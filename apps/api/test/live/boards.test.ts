@@ -1,5 +1,14 @@
-import { clockText } from '@rail/shared/rules/wall-clock';
-import { estimates, late, leaves, ms, railway, says, skips, update } from './railway';
+import { formatClockTime } from '@rail/shared/rules/wall-clock';
+import {
+  estimatedTimes,
+  delayAt,
+  departureAt,
+  ms,
+  createTestRailway,
+  railroadStatus,
+  skippedStop,
+  tripUpdate,
+} from './test-railway';
 
 const train = (number, calls, more = {}) => ({
   trip_id: `T${number}`,
@@ -7,7 +16,7 @@ const train = (number, calls, more = {}) => ({
   calls,
   ...more,
 });
-const times = (rows) => rows.map((row) => clockText(row.scheduledAt));
+const times = (rows) => rows.map((row) => formatClockTime(row.scheduledAt));
 const onlyOn = (dates) => ({
   'calendar.txt': null,
   'calendar_dates.txt': Object.entries(dates).map(([service_id, date]) => ({
@@ -18,7 +27,7 @@ const onlyOn = (dates) => ({
 });
 
 test('Field case 1: trains of earlier service days appear after midnight, in order', async () => {
-  const line = await railway({
+  const line = await createTestRailway({
     trips: [
       train(1, ['A 25:30', 'B 25:50'], { service_id: 'monday' }),
       train(2, ['A 01:10', 'B 01:30'], { service_id: 'tuesday' }),
@@ -31,29 +40,29 @@ test('Field case 1: trains of earlier service days appear after midnight, in ord
 });
 
 test('Field case 2: the last train opens as the run now moving, with its delay', async () => {
-  const line = await railway({ trips: [train(1, ['A 23:37', 'B 24:40', 'C 25:00'])] });
-  line.poll('00:37', [update([late(2, 420)], { startDate: undefined })]);
+  const line = await createTestRailway({ trips: [train(1, ['A 23:37', 'B 24:40', 'C 25:00'])] });
+  line.poll('00:37', [tripUpdate([delayAt(2, 420)], { startDate: undefined })]);
   const [row] = line.rows('00:37', 'B');
   expect(line.trip('00:37', row.tripId)).toMatchObject({ serviceDate: '2027-01-04', delayMin: 7 });
 });
 
 test('Field case 12: a late train stays until it has left, in timetable order', async () => {
-  const line = await railway({
+  const line = await createTestRailway({
     trips: [train(1, ['A 16:48', 'B 17:00']), train(2, ['A 16:50', 'B 17:05'])],
   });
-  line.poll('16:49', [update([late(1, 300)])]);
+  line.poll('16:49', [tripUpdate([delayAt(1, 300)])]);
   expect(line.rows('16:49', 'A')).toMatchObject([{ status: 'Late' }, { status: 'Scheduled' }]);
-  expect(estimates(line.rows('16:49', 'A'))).toEqual(['16:53', null]);
-  line.poll('21:00', [update([leaves('A', '21:10')])]);
+  expect(estimatedTimes(line.rows('16:49', 'A'))).toEqual(['16:53', null]);
+  line.poll('21:00', [tripUpdate([departureAt('A', '21:10')])]);
   expect(line.rows('21:00', 'A')).toMatchObject([{ delayMin: 262 }]);
 });
 
 test('Field case 18: a set-down-only call, a staff stop and a last stop are no departures', async () => {
   const staff = ['Y 10:15', { pickup_type: 1, drop_off_type: 1 }];
-  const line = await railway({
+  const line = await createTestRailway({
     trips: [train(1, ['A 10:00', ['B 10:10', { pickup_type: 1 }], staff, 'C 10:20'])],
   });
-  for (const entities of [[], [update([skips('C')])]]) {
+  for (const entities of [[], [tripUpdate([skippedStop('C')])]]) {
     line.poll('09:50', entities);
     expect([line.rows('09:50', 'B'), line.rows('09:50', 'C')]).toEqual([[], []]);
     expect(line.rows('09:50', 'A', 'B')).toMatchObject([
@@ -64,7 +73,7 @@ test('Field case 18: a set-down-only call, a staff stop and a last stop are no d
 });
 
 test('with To, only trains that go there afterwards and set riders down are listed', async () => {
-  const line = await railway({
+  const line = await createTestRailway({
     trips: [
       train(1, ['A 10:00', ['B 10:10', { drop_off_type: 1 }], 'C 10:20']),
       train(2, ['B 10:00', 'A 10:10', 'C 10:20']),
@@ -78,7 +87,7 @@ test('with To, only trains that go there afterwards and set riders down are list
 });
 
 test('the board ends at 90 minutes, and the next trains follow apart, days off if need be', async () => {
-  const line = await railway({
+  const line = await createTestRailway({
     trips: [
       train(1, ['A 11:30', 'B 12:00'], { service_id: 'today' }),
       train(2, ['A 11:31', 'B 12:00'], { service_id: 'today' }),
@@ -93,10 +102,10 @@ test('the board ends at 90 minutes, and the next trains follow apart, days off i
 });
 
 test('a guess that a train has left is undone by the next poll', async () => {
-  const line = await railway();
-  line.poll('10:01', [update([late(1, 0)])]);
+  const line = await createTestRailway();
+  line.poll('10:01', [tripUpdate([delayAt(1, 0)])]);
   expect(line.departed('10:01', 'A')).toMatchObject([{ status: 'Departed' }]);
-  line.poll('10:02', [update([late(1, 360)])]);
+  line.poll('10:02', [tripUpdate([delayAt(1, 360)])]);
   expect([line.departed('10:02', 'A'), line.rows('10:02', 'A')]).toMatchObject([
     [],
     [{ status: 'Late' }],
@@ -104,15 +113,17 @@ test('a guess that a train has left is undone by the next poll', async () => {
 });
 
 test('a stop with no data is not passed before the late stop ahead of it', async () => {
-  const line = await railway();
-  line.poll('10:15', [update([late(1, 1800), { stopSequence: 2, scheduleRelationship: 2 }])]);
+  const line = await createTestRailway();
+  line.poll('10:15', [
+    tripUpdate([delayAt(1, 1800), { stopSequence: 2, scheduleRelationship: 2 }]),
+  ]);
   expect(line.rows('10:15', 'B')).toMatchObject([{ status: 'Scheduled' }]);
 });
 
 test('a boarding call holds a train on the board past its time, and Departed ends it early', async () => {
-  const line = await railway();
+  const line = await createTestRailway();
   const statusAfter = (time, words) => {
-    line.poll(time, [update([leaves('A', '10:00', says(words))])]);
+    line.poll(time, [tripUpdate([departureAt('A', '10:00', railroadStatus(words))])]);
     return line.rows(time, 'A').map(({ status, delayMin }) => `${status} ${delayMin}`);
   };
   expect(statusAfter('09:55', 'BOARDING')).toEqual(['Boarding 0']);
@@ -122,10 +133,10 @@ test('a boarding call holds a train on the board past its time, and Departed end
 });
 
 test('a departed train is listed for 60 minutes from when it really left, newest first', async () => {
-  const line = await railway({
+  const line = await createTestRailway({
     trips: [train(1, ['A 10:00', 'B 10:30']), train(2, ['A 10:05', 'B 10:35'])],
   });
-  line.poll('10:21', [update([late(1, 1200)])]);
+  line.poll('10:21', [tripUpdate([delayAt(1, 1200)])]);
   const listedAt = (time) => (
     line.poll(time, []),
     line.departed(time, 'A').map((row) => row.tripNumber)
@@ -134,15 +145,21 @@ test('a departed train is listed for 60 minutes from when it really left, newest
 });
 
 test('Field case 15: with no newer feed, data is delayed, and then the timetable is shown', async () => {
-  const line = await railway();
-  line.poll('10:06', [update([late(1, 300), leaves('C', '10:25', says('Late', '2'))])]);
+  const line = await createTestRailway();
+  line.poll('10:06', [
+    tripUpdate([delayAt(1, 300), departureAt('C', '10:25', railroadStatus('Late', '2'))]),
+  ]);
   const seenAt = (time) => {
     // The operator answers, but with the same old time.
-    line.poll(time, [update([late(1, 300), leaves('C', '10:25', says('Late', '2'))])], '10:06');
+    line.poll(
+      time,
+      [tripUpdate([delayAt(1, 300), departureAt('C', '10:25', railroadStatus('Late', '2'))])],
+      '10:06',
+    );
     const { feed, updatedAt, departures } = line.board(time, 'C');
     return [
       feed,
-      clockText(updatedAt),
+      formatClockTime(updatedAt),
       departures[0].status,
       departures[0].track,
       line.trains(time).length,
@@ -154,16 +171,16 @@ test('Field case 15: with no newer feed, data is delayed, and then the timetable
 });
 
 test('Field case 15: an older snapshot, or one from the future, is ignored', async () => {
-  const line = await railway();
-  line.poll('09:50', [update([late(1, 600)])]);
-  line.poll('09:51', [update([late(1, 0)])], '09:49');
-  line.poll('09:51', [update([late(1, 0)])], '12:00');
+  const line = await createTestRailway();
+  line.poll('09:50', [tripUpdate([delayAt(1, 600)])]);
+  line.poll('09:51', [tripUpdate([delayAt(1, 0)])], '09:49');
+  line.poll('09:51', [tripUpdate([delayAt(1, 0)])], '12:00');
   expect(line.rows('09:51', 'A')).toMatchObject([{ delayMin: 10 }]);
 });
 
 test('a day’s timetable shows the plan alone, and nothing outside the edition', async () => {
-  const line = await railway();
-  line.poll('09:50', [update([late(1, 600)])]);
+  const line = await createTestRailway();
+  line.poll('09:50', [tripUpdate([delayAt(1, 600)])]);
   expect(line.day('12:00', undefined, 'A', 'C')).toMatchObject({
     date: '2027-01-05',
     departures: [
@@ -178,16 +195,16 @@ test('a day’s timetable shows the plan alone, and nothing outside the edition'
 });
 
 test('an operator’s clock that runs fast sends no train off early', async () => {
-  const line = await railway();
-  line.poll('09:58', [update([late(1, 0)])], '10:02');
+  const line = await createTestRailway();
+  line.poll('09:58', [tripUpdate([delayAt(1, 0)])], '10:02');
   expect(line.rows('09:58', 'A')).toMatchObject([{ status: 'OnTime' }]);
 });
 
 test('a week of polls keeps only the runs of the last hours', async () => {
-  const line = await railway();
+  const line = await createTestRailway();
   const kept = Array.from({ length: 7 * 24 }, (_, hour) => {
     const time = new Date(ms('00:00') + hour * 3_600_000).toISOString();
-    const running = update([late(1, 60)], { startDate: undefined });
+    const running = tripUpdate([delayAt(1, 60)], { startDate: undefined });
     line.poll(time, hour % 24 === 10 ? [running] : []);
     return line.snapshot.liveRuns.size;
   });

@@ -1,11 +1,11 @@
 import { RateLimit } from '../../src/common/http/rate-limit';
 import { gtfsFiles, gtfsFolder } from '../gtfs-files';
-import { HeldClock, startBackend } from '../harness';
-import { startReady } from './backend';
-import { ms } from './railway';
+import { FakeClock, startBackend } from '../harness';
+import { startReadyBackend } from './backend';
+import { ms } from './test-railway';
 
 const BOARD = '/v1/stations/A/departures';
-const clock = new HeldClock('2027-01-05T09:30:00-05:00');
+const clock = new FakeClock('2027-01-05T09:30:00-05:00');
 let backend;
 
 beforeAll(async () => {
@@ -17,7 +17,7 @@ beforeAll(async () => {
     RATE_LIMIT_PER_MINUTE: '50',
     TRUST_PROXY_HOPS: '1',
   };
-  backend = await startReady(env, clock);
+  backend = await startReadyBackend(env, clock);
 });
 beforeEach(() => clock.advance(61_000));
 afterAll(() => backend.close());

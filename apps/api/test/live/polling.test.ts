@@ -1,66 +1,74 @@
 import { firstValueFrom, skip } from 'rxjs';
 import { LiveService } from '../../src/modules/live/live.service';
-import { pauseMs, Poller } from '../../src/modules/live/poller';
+import { nextPollDelayMs, Poller } from '../../src/modules/live/poller';
 import { TimetableService } from '../../src/modules/timetable/timetable.service';
 import { encodeFeed } from '../../src/operators/gtfs/realtime-messages';
-import { readFeed } from '../../src/operators/gtfs/realtime-reader';
+import { parseFeed } from '../../src/operators/gtfs/realtime-reader';
 import { profiles } from '../../src/operators/profiles';
 import { gtfsFiles, gtfsFolder, zipBytes } from '../gtfs-files';
-import { HeldClock, startBackend } from '../harness';
+import { FakeClock, startBackend } from '../harness';
 import { serveOnLoopback } from '../loopback';
-import { startReady } from './backend';
-import { FOUR_STOPS, late, leaves, ms, says, seconds, update } from './railway';
+import { startReadyBackend } from './backend';
+import {
+  FOUR_STOPS,
+  delayAt,
+  departureAt,
+  ms,
+  railroadStatus,
+  seconds,
+  tripUpdate,
+} from './test-railway';
 
 const GTFS_SOURCE = gtfsFolder(gtfsFiles(FOUR_STOPS));
-const clock = new HeldClock('2027-01-05T09:30:00-05:00');
+const clock = new FakeClock('2027-01-05T09:30:00-05:00');
 const feedAt = (time, entities) => encodeFeed({ timestamp: seconds(time) }, entities);
 const ALERT = { id: 'works', alert: { headerText: { translation: [{ text: 'Works' }] } } };
 
-let answers, origin, backend;
-function operator(request, response) {
-  const answer = answers[request.url.split('?')[0]] ?? 503;
-  if (typeof answer === 'function') answer(response);
-  else if (typeof answer === 'number') response.writeHead(answer).end();
-  else response.end(answer);
+let responses, origin, backend;
+function serveFeeds(request, response) {
+  const planned = responses[request.url.split('?')[0]] ?? 503;
+  if (typeof planned === 'function') planned(response);
+  else if (typeof planned === 'number') response.writeHead(planned).end();
+  else response.end(planned);
 }
 
 beforeAll(async () => {
-  origin = await serveOnLoopback(operator);
+  origin = await serveOnLoopback(serveFeeds);
 });
 beforeEach(() => {
   clock.ms = ms('09:30');
-  answers = { '/trips': feedAt('09:30', [update([late(1, 600)])]) };
+  responses = { '/trips': feedAt('09:30', [tripUpdate([delayAt(1, 600)])]) };
 });
 afterEach(() => backend?.close().then(() => (backend = undefined)));
 
 async function start(...paths) {
   const GTFS_RT_SOURCES = paths.map((path) => `${origin}${path}?key=secret`).join();
-  backend = await startReady({ GTFS_SOURCE, GTFS_RT_SOURCES }, clock);
+  backend = await startReadyBackend({ GTFS_SOURCE, GTFS_RT_SOURCES }, clock);
 }
 const poll = () => backend.app.get(Poller).pollNow();
 const get = async (path) => (await backend.http.get(path).expect(200)).body.data;
-async function seen() {
+async function boardSummary() {
   const { feed, departures } = await get('/v1/stations/A/departures');
   return `${feed} ${departures[0].status} ${departures[0].delayMin}`;
 }
 
 test('Field case 15: while the operator is down the clock alone ages the board', async () => {
   await start('/trips');
-  expect(await seen()).toBe('Live Late 10');
-  answers = {};
+  expect(await boardSummary()).toBe('Live Late 10');
+  responses = {};
   await poll();
   clock.ms = ms('09:32');
-  expect(await seen()).toBe('Delayed Late 10');
+  expect(await boardSummary()).toBe('Delayed Late 10');
   clock.ms = ms('09:41');
-  expect(await seen()).toBe('Timetable Scheduled 0');
+  expect(await boardSummary()).toBe('Timetable Scheduled 0');
   expect(await get('/health')).toMatchObject({
     feed: 'Timetable',
     feedAgeSeconds: 660,
     failedPolls: 1,
   });
-  answers = { '/trips': feedAt('09:41', [update([late(1, 60)])]) };
+  responses = { '/trips': feedAt('09:41', [tripUpdate([delayAt(1, 60)])]) };
   await poll();
-  expect(await seen()).toBe('Live OnTime 1');
+  expect(await boardSummary()).toBe('Live OnTime 1');
   expect(await get('/health')).toMatchObject({ failedPolls: 0, matchedShare: 1 });
 });
 
@@ -70,7 +78,7 @@ test('a frozen feed that still answers ages the board just the same', async () =
   for (const time of ['09:31', '09:32', '09:41']) {
     clock.ms = ms(time);
     await poll();
-    states.push(await seen());
+    states.push(await boardSummary());
   }
   expect(states).toEqual(['Live Late 10', 'Delayed Late 10', 'Timetable Scheduled 0']);
   expect(await get('/health')).toMatchObject({ feedAgeSeconds: 660, failedPolls: 0 });
@@ -86,22 +94,22 @@ test('rubbish, oversized, future and older feeds leave the last good one, and le
     [feedAt('23:00', []), 'dated in the future'],
     [feedAt('09:29', []), ''],
   ];
-  for (const [answer, reason] of faults) {
-    answers = { '/trips': answer };
+  for (const [planned, reason] of faults) {
+    responses = { '/trips': planned };
     await poll();
-    expect(await seen()).toBe('Live Late 10');
+    expect(await boardSummary()).toBe('Live Late 10');
     expect(backend.logLines.join()).toContain(reason);
   }
   expect(backend.logLines.join()).not.toContain('secret');
 });
 
 test('boards are served while the first poll hangs, and it is ready once that times out', async () => {
-  const asked = new Promise((resolve) => (answers = { '/trips': resolve }));
+  const asked = new Promise((resolve) => (responses = { '/trips': resolve }));
   backend = await startBackend({ GTFS_SOURCE, GTFS_RT_SOURCES: `${origin}/trips` }, { clock });
   await asked;
   await backend.http.get('/ready').expect(503);
-  expect(await seen()).toBe('Timetable Scheduled 0');
-  answers = {};
+  expect(await boardSummary()).toBe('Timetable Scheduled 0');
+  responses = {};
   await poll();
   expect(backend.logLines.join()).toContain('it took over 8 s');
   expect(backend.app.get(Poller).hasPolled).toBe(true);
@@ -109,18 +117,21 @@ test('boards are served while the first poll hangs, and it is ready once that ti
 
 test('one failing source costs only itself, and fresh alerts do not hide frozen trains', async () => {
   await start('/alerts', '/trips');
-  expect(await seen()).toBe('Live Late 10');
+  expect(await boardSummary()).toBe('Live Late 10');
   clock.ms = ms('09:33');
-  answers = { '/alerts': feedAt('09:33', [ALERT]) };
+  responses = { '/alerts': feedAt('09:33', [ALERT]) };
   await poll();
-  expect(await seen()).toBe('Delayed Late 10');
+  expect(await boardSummary()).toBe('Delayed Late 10');
   expect((await get('/v1/alerts')).alerts).toMatchObject([{ text: 'Works' }]);
 });
 
 test('a new edition reaches the board with the last reading already applied', async () => {
   const folder = gtfsFolder(gtfsFiles(FOUR_STOPS));
-  backend = await startReady({ GTFS_SOURCE: folder, GTFS_RT_SOURCES: `${origin}/trips` }, clock);
-  answers = {};
+  backend = await startReadyBackend(
+    { GTFS_SOURCE: folder, GTFS_RT_SOURCES: `${origin}/trips` },
+    clock,
+  );
+  responses = {};
   const next = firstValueFrom(backend.app.get(LiveService).snapshots$.pipe(skip(1)));
   gtfsFolder(
     gtfsFiles({ trips: [{ ...FOUR_STOPS.trips[0], calls: ['A 10:03', 'D 10:30'] }] }),
@@ -134,8 +145,8 @@ test('a new edition reaches the board with the last reading already applied', as
 test('of two readings that are applied at once, neither is lost', async () => {
   await start('/trips');
   const live = backend.app.get(LiveService);
-  const apply = (entities) => live.apply(readFeed(feedAt('09:30', entities), clock.now()));
-  await Promise.all([apply([update([late(1, 900)]), ALERT]), apply([ALERT])]);
+  const apply = (entities) => live.apply(parseFeed(feedAt('09:30', entities), clock.now()));
+  await Promise.all([apply([tripUpdate([delayAt(1, 900)]), ALERT]), apply([ALERT])]);
   expect(await get('/v1/stations/A/departures')).toMatchObject({
     departures: [{ delayMin: 15 }],
     alerts: [{ text: 'Works' }],
@@ -145,30 +156,33 @@ test('of two readings that are applied at once, neither is lost', async () => {
 test('it polls by itself, again and again', async () => {
   let count = 0;
   const third = new Promise((resolve) => {
-    answers = {
+    responses = {
       '/trips': (response) => response.end(feedAt('09:30', []), () => ++count === 3 && resolve()),
     };
   });
-  backend = await startReady(
+  backend = await startReadyBackend(
     { GTFS_SOURCE, GTFS_RT_SOURCES: `${origin}/trips`, POLL_SECONDS: '0.05' },
     clock,
   );
   await third;
-  expect(await seen()).toBe('Live Scheduled 0');
+  expect(await boardSummary()).toBe('Live Scheduled 0');
 });
 
 test('repeated failures are backed off, up to two minutes', () => {
-  expect([0, 1, 2, 3, 4, 50].map((failures) => pauseMs(15_000, failures) / 1000)).toEqual([
+  expect([0, 1, 2, 3, 4, 50].map((failures) => nextPollDelayMs(15_000, failures) / 1000)).toEqual([
     15, 15, 30, 60, 120, 120,
   ]);
 });
 
 test('OPERATOR=mnr needs no other setting', async () => {
   const train = {
-    ...update([leaves('A', '10:06', says('Late', '27')), leaves('D', '10:36')], { tripId: '5' }),
+    ...tripUpdate(
+      [departureAt('A', '10:06', railroadStatus('Late', '27')), departureAt('D', '10:36')],
+      { tripId: '5' },
+    ),
     id: '101',
   };
-  answers = {
+  responses = {
     '/rrgtfsfeeds.s3.amazonaws.com/gtfsmnr.zip': zipBytes(gtfsFiles(FOUR_STOPS)),
     '/api-endpoint.mta.info/Dataservice/mtagtfsfeeds/mnr%2Fgtfs-mnr': feedAt('09:30', [train]),
     '/api-endpoint.mta.info/Dataservice/mtagtfsfeeds/camsys%2Fmnr-alerts': feedAt('09:30', [ALERT]),
@@ -185,7 +199,7 @@ test('OPERATOR=mnr needs no other setting', async () => {
     toLoopback(profiles.mnr.timetableUrl),
   );
   try {
-    backend = await startReady({ OPERATOR: 'mnr' }, clock);
+    backend = await startReadyBackend({ OPERATOR: 'mnr' }, clock);
     expect(await get('/v1/stations/A/departures')).toMatchObject({
       departures: [{ status: 'Late', track: '27' }],
       alerts: [{ text: 'Works' }],
@@ -197,6 +211,6 @@ test('OPERATOR=mnr needs no other setting', async () => {
 });
 
 test('with its own timetable given, Metro-North’s feeds are not read', async () => {
-  backend = await startReady({ OPERATOR: 'mnr', GTFS_SOURCE }, clock);
+  backend = await startReadyBackend({ OPERATOR: 'mnr', GTFS_SOURCE }, clock);
   expect((await get('/v1/stations')).operator).toMatchObject({ live: false, demo: false });
 });

@@ -1,27 +1,40 @@
-import { boardReply, departedReply } from '@rail/shared/calls/departures';
-import { trainsReply, tripReply } from '@rail/shared/calls/trips';
+import { boardReply, departedReply } from '@rail/shared/schemas/departures';
+import { trainsReply, tripReply } from '@rail/shared/schemas/trips';
 import fc from 'fast-check';
-import { advance, emptySnapshot } from '../../src/domain/runs/advance';
+import { buildSnapshot, emptySnapshot } from '../../src/domain/runs/build-snapshot';
 import { encodeFeed } from '../../src/operators/gtfs/realtime-messages';
-import { readFeed } from '../../src/operators/gtfs/realtime-reader';
-import { FOUR_STOPS, late, leaves, ms, railway, says, seconds, T1, update } from './railway';
+import { parseFeed } from '../../src/operators/gtfs/realtime-reader';
+import {
+  FOUR_STOPS,
+  delayAt,
+  departureAt,
+  ms,
+  createTestRailway,
+  railroadStatus,
+  seconds,
+  T1,
+  tripUpdate,
+} from './test-railway';
 
 const NOW = ms('10:05');
 const header = { timestamp: seconds('10:05') };
-const good = update([late(1, 60), leaves('B', '10:12', says('Boarding', '2'))]);
+const good = tripUpdate([
+  delayAt(1, 60),
+  departureAt('B', '10:12', railroadStatus('Boarding', '2')),
+]);
 
 test('a bad entity costs only itself, and is counted', () => {
   const undecodable = Buffer.from([0x12, 3, 0x1a, 0x7f, 0]);
   const others = [
-    update([], { startDate: '20270231' }),
-    update(Array(301).fill(late(1, 0))),
+    tripUpdate([], { startDate: '20270231' }),
+    tripUpdate(Array(301).fill(delayAt(1, 0))),
     { id: 'a', alert: {} },
   ];
-  const reading = readFeed(
+  const feedUpdate = parseFeed(
     Buffer.concat([encodeFeed(header, [...others, good]), undecodable]),
     NOW,
   );
-  expect([reading.trains.length, reading.rejected]).toEqual([1, 4]);
+  expect([feedUpdate.trains.length, feedUpdate.rejected]).toEqual([1, 4]);
 });
 
 test.each([
@@ -33,14 +46,14 @@ test.each([
   ['millions of entities', Buffer.alloc(8_000_000, Buffer.from([0x12, 0])), /over 20000 entities/],
   [
     'too many stop updates',
-    encodeFeed(header, Array(700).fill(update(Array(300).fill({})))),
+    encodeFeed(header, Array(700).fill(tripUpdate(Array(300).fill({})))),
     /stop updates/,
   ],
 ])('%s is refused with the reason', (_name, bytes, reason) => {
-  expect(() => readFeed(bytes, NOW)).toThrow(reason);
+  expect(() => parseFeed(bytes, NOW)).toThrow(reason);
 });
 
-function expectSoundReplies(line, time) {
+function expectValidReplies(line, time) {
   for (const station of ['A', 'B', 'C', 'D', 'X']) {
     const rows = boardReply.parse(line.board(time, station)).departures;
     const gone = departedReply.shape.departures.parse(line.departed(time, station));
@@ -61,7 +74,7 @@ function expectSoundReplies(line, time) {
 const FEED = { trips: [...FOUR_STOPS.trips, { trip_id: 'T2', calls: ['X 10:00', 'D 10:10'] }] };
 
 test('a feed with damaged bytes is refused or gives sound replies', async () => {
-  const line = await railway(FEED);
+  const line = await createTestRailway(FEED);
   const vehicle = {
     trip: T1,
     position: { latitude: 40.05, longitude: -74 },
@@ -81,15 +94,15 @@ test('a feed with damaged bytes is refused or gives sound replies', async () => 
     fc.property(damage, (changes) => {
       const bytes = Buffer.from(whole);
       for (const [at, value] of changes) bytes[at] = value;
-      let reading;
+      let feedUpdate;
       try {
-        reading = readFeed(bytes, NOW);
+        feedUpdate = parseFeed(bytes, NOW);
       } catch (error) {
         return void expect(error.message).toMatch(/^It /);
       }
       accepted += 1;
-      line.snapshot = advance(emptySnapshot(line.timetable), line.timetable, reading, NOW);
-      expectSoundReplies(line, '10:05');
+      line.snapshot = buildSnapshot(emptySnapshot(line.timetable), line.timetable, feedUpdate, NOW);
+      expectValidReplies(line, '10:05');
     }),
     { seed: 1, numRuns: 600 },
   );
@@ -97,7 +110,7 @@ test('a feed with damaged bytes is refused or gives sound replies', async () => 
 });
 
 test('any sequence of well-formed nonsense gives sound replies', async () => {
-  const line = await railway(FEED);
+  const line = await createTestRailway(FEED);
   const some = (fields) => fc.record(fields, { requiredKeys: [] });
   const time = fc.oneof(
     { weight: 6, arbitrary: fc.integer({ min: seconds('09:50'), max: seconds('10:50') }) },
@@ -141,7 +154,7 @@ test('any sequence of well-formed nonsense gives sound replies', async () => {
         line.snapshot = emptySnapshot(line.timetable);
         polls.forEach((entities, at) => {
           line.poll(`10:${at}2`, entities);
-          expectSoundReplies(line, `10:${at}4`);
+          expectValidReplies(line, `10:${at}4`);
         });
       },
     ),

@@ -1,18 +1,18 @@
 import { readFileSync } from 'node:fs';
-import { boardReply, dayTimetableReply, departedReply } from '@rail/shared/calls/departures';
-import { shapesReply, stationsReply, tripShapeReply } from '@rail/shared/calls/stations';
-import { trainsReply, tripReply } from '@rail/shared/calls/trips';
-import { clockText } from '@rail/shared/rules/wall-clock';
-import { board, NO_OUTLOOK } from '../../src/domain/boards/boards';
-import { Moment } from '../../src/domain/boards/moment';
-import { advance, emptySnapshot } from '../../src/domain/runs/advance';
+import { boardReply, dayTimetableReply, departedReply } from '@rail/shared/schemas/departures';
+import { shapesReply, stationsReply, tripShapeReply } from '@rail/shared/schemas/stations';
+import { trainsReply, tripReply } from '@rail/shared/schemas/trips';
+import { formatClockTime } from '@rail/shared/rules/wall-clock';
+import { buildBoard, NO_PREDICTIONS } from '../../src/domain/boards/boards';
+import { BoardContext } from '../../src/domain/boards/board-context';
+import { buildSnapshot, emptySnapshot } from '../../src/domain/runs/build-snapshot';
 import { LiveService } from '../../src/modules/live/live.service';
 import { loadTimetable } from '../../src/modules/timetable/load-timetable';
-import { readFeed } from '../../src/operators/gtfs/realtime-reader';
-import { describeWithRealData, HeldClock, realData } from '../harness';
-import { startReady } from './backend';
+import { parseFeed } from '../../src/operators/gtfs/realtime-reader';
+import { describeWithRealData, FakeClock, realDataPath } from '../harness';
+import { startReadyBackend } from './backend';
 
-const timeOf = (row) => `${row.tripNumber} at ${clockText(row.scheduledAt)}`;
+const timeOf = (row) => `${row.tripNumber} at ${formatClockTime(row.scheduledAt)}`;
 
 describeWithRealData('Metro-North’s recording', () => {
   let backend;
@@ -24,10 +24,10 @@ describeWithRealData('Metro-North’s recording', () => {
   beforeAll(async () => {
     const env = {
       OPERATOR: 'mnr',
-      GTFS_SOURCE: realData('mnr/gtfsmnr_2026-06-18.zip'),
-      GTFS_RT_SOURCES: realData('mnr/feed_2026-06-21T015132Z.pb'),
+      GTFS_SOURCE: realDataPath('mnr/gtfsmnr_2026-06-18.zip'),
+      GTFS_RT_SOURCES: realDataPath('mnr/feed_2026-06-21T015132Z.pb'),
     };
-    backend = await startReady(env, new HeldClock('2026-06-21T01:51:32Z'));
+    backend = await startReadyBackend(env, new FakeClock('2026-06-21T01:51:32Z'));
   });
   afterAll(() => backend.close());
 
@@ -127,16 +127,19 @@ describeWithRealData('Metro-North’s recording', () => {
   test('the recorded alerts are plain text, and reach only the stations that they name', () => {
     const now = Date.parse('2026-07-03T03:28:05Z');
     const { timetable } = backend.app.get(LiveService).snapshot;
-    const reading = readFeed(readFileSync(realData('mnr/alerts_2026-07-03T032805Z.pb')), now);
-    expect(reading.alerts).toHaveLength(9);
-    expect(JSON.stringify(reading.alerts)).not.toMatch(/<\/?\w+>/);
-    const moment = new Moment(
-      advance(emptySnapshot(timetable), timetable, reading, now),
-      NO_OUTLOOK,
+    const feedUpdate = parseFeed(
+      readFileSync(realDataPath('mnr/alerts_2026-07-03T032805Z.pb')),
+      now,
+    );
+    expect(feedUpdate.alerts).toHaveLength(9);
+    expect(JSON.stringify(feedUpdate.alerts)).not.toMatch(/<\/?\w+>/);
+    const context = new BoardContext(
+      buildSnapshot(emptySnapshot(timetable), timetable, feedUpdate, now),
+      NO_PREDICTIONS,
       now,
     );
     const alertsAt = (id) =>
-      board(moment, { from: timetable.stations.find((s) => s.id === id) }).alerts;
+      buildBoard(context, { from: timetable.stations.find((s) => s.id === id) }).alerts;
     expect(alertsAt('108').map(({ text }) => text)).toEqual([
       expect.stringMatching(/^The elevator/),
     ]);
@@ -147,7 +150,10 @@ describeWithRealData('Metro-North’s recording', () => {
 describeWithRealData('NJ TRANSIT’s timetable', () => {
   let timetable;
   beforeAll(async () => {
-    timetable = await loadTimetable({ source: realData('njt/rail_2025-10.zip'), dialect: 'njt' });
+    timetable = await loadTimetable({
+      source: realDataPath('njt/rail_2025-10.zip'),
+      dialect: 'njt',
+    });
   });
 
   test.each([
@@ -155,9 +161,9 @@ describeWithRealData('NJ TRANSIT’s timetable', () => {
     ['2025-10-16T00:10:30-04:00', 6, '3801 at 00:14', '3805 at 01:22', 290],
     ['2026-03-08T07:00:30-04:00', 6, '6913 at 07:11', '7825 at 08:14', 361],
   ])('from %s New York Penn has %i departures', (at, count, first, last, everywhere) => {
-    const moment = new Moment(emptySnapshot(timetable), NO_OUTLOOK, Date.parse(at));
+    const context = new BoardContext(emptySnapshot(timetable), NO_PREDICTIONS, Date.parse(at));
     const boards = new Map(
-      timetable.stations.map((from) => [from.id, board(moment, { from }).departures]),
+      timetable.stations.map((from) => [from.id, buildBoard(context, { from }).departures]),
     );
     const penn = boards.get('new-york-penn').map(timeOf);
     expect([penn.length, penn[0], penn.at(-1)]).toEqual([count, first, last]);

@@ -1,11 +1,11 @@
-import { boardReply } from '@rail/shared/calls/departures';
-import { trainsReply, tripReply } from '@rail/shared/calls/trips';
+import { boardReply } from '@rail/shared/schemas/departures';
+import { trainsReply, tripReply } from '@rail/shared/schemas/trips';
 import fc from 'fast-check';
 import { Poller } from '../../src/modules/live/poller';
 import { gtfsFiles, gtfsFolder } from '../gtfs-files';
-import { HeldClock } from '../harness';
-import { startReady } from '../live/backend';
-import { railData, railTime, settingsFor } from './raildata-server';
+import { FakeClock } from '../harness';
+import { startReadyBackend } from '../live/backend';
+import { fakeRailData, formatRailDataTime, settingsFor } from './raildata-server';
 
 const NAMES = ['New York Penn Station', 'Metropark', 'Trenton'];
 const TIMES = ['10:00', '10:30', '11:00'];
@@ -15,19 +15,19 @@ const FEED = gtfsFiles({
   routes: [{ route_id: 'R', route_short_name: 'NEC' }],
 });
 
-const clock = new HeldClock('2027-01-01T00:00:00-05:00');
-const service = railData({
+const clock = new FakeClock('2027-01-01T00:00:00-05:00');
+const service = fakeRailData({
   getStationList: () => NAMES.map((STATIONNAME, at) => ({ STATION_2CHAR: `S${at}`, STATIONNAME })),
 });
 let backend;
 // Each case has a day to itself, so that one backend serves them all.
 let day = 0;
 const date = () => new Date(Date.UTC(2027, 0, 1 + day)).toISOString().slice(0, 10);
-const moment = (time) => Date.parse(`${date()}T${time}:00-05:00`);
+const timeOnDay = (time) => Date.parse(`${date()}T${time}:00-05:00`);
 
 /** Train 3801 is about to start, six minutes late. */
 function goodReplies() {
-  const late = (time) => railTime(moment(time) + 360_000);
+  const late = (time) => formatRailDataTime(timeOnDay(time) + 360_000);
   const STOPS = TIMES.map((time, at) => ({
     STATIONNAME: NAMES[at],
     TIME: late(time),
@@ -37,21 +37,25 @@ function goodReplies() {
     DEPARTED: 'NO',
     STOP_STATUS: 'Late',
   }));
-  const row = { TRAIN_ID: '3801', SCHED_DEP_DATE: railTime(moment('10:00')), SEC_LATE: '360' };
+  const row = {
+    TRAIN_ID: '3801',
+    SCHED_DEP_DATE: formatRailDataTime(timeOnDay('10:00')),
+    SEC_LATE: '360',
+  };
   const place = { NEXT_STOP: NAMES[0], LATITUDE: '40', LONGITUDE: '-74' };
   const scopes = { MSG_STATION_SCOPE: '*Metropark', MSG_LINE_SCOPE: '*Northeast Corridor Line' };
   return {
     getTrainStopList: { LINECODE: 'NE', DESTINATION: 'Trenton', STOPS },
     getTrainSchedule19Rec: { ITEMS: [{ ...row, STATUS: 'BOARDING', TRACK: '7' }] },
     getVehicleData: [
-      { ID: '3801', LAST_MODIFIED: railTime(clock.now()), SEC_LATE: '360', ...place },
+      { ID: '3801', LAST_MODIFIED: formatRailDataTime(clock.now()), SEC_LATE: '360', ...place },
     ],
     getStationMSG: [{ MSG_TEXT: 'Works', MSG_PUBDATE_UTC: '1/1/2027 9:31:00 AM', ...scopes }],
   };
 }
 
 async function pollAt(time, change = (reply) => reply) {
-  clock.ms = moment(time);
+  clock.ms = timeOnDay(time);
   for (const [method, reply] of Object.entries(goodReplies())) {
     service.methods[method] = () => change(reply, method);
   }
@@ -59,14 +63,14 @@ async function pollAt(time, change = (reply) => reply) {
 }
 
 const get = async (path) => (await backend.http.get(`/v1/${path}`).expect(200)).body.data;
-async function seen() {
+async function feedAndStatus() {
   const { feed, departures } = await get('stations/metropark/departures');
   return `${feed} ${departures[0].status}`;
 }
 
 beforeAll(async () => {
   const env = { ...(await settingsFor(service)), GTFS_SOURCE: gtfsFolder(FEED) };
-  backend = await startReady(env, clock);
+  backend = await startReadyBackend(env, clock);
 });
 beforeEach(() => void (day += 1));
 afterAll(() => backend.close());
@@ -79,15 +83,15 @@ test.each([
   ['sending deep nesting', () => new Response('['.repeat(9e5) + ']'.repeat(9e5)), 'unknown form'],
 ])('While RailData is %s, the last trains age, and then they return', async (_, fault, reason) => {
   await pollAt('09:50');
-  expect(await seen()).toBe('Live Late');
+  expect(await feedAndStatus()).toBe('Live Late');
   backend.logLines.length = 0;
   await pollAt('09:55', fault);
   expect(backend.logLines.join()).toContain(reason);
-  expect(await seen()).toMatch(/ Late$/);
-  clock.ms = moment('10:06');
-  expect(await seen()).toBe('Timetable Scheduled');
+  expect(await feedAndStatus()).toMatch(/ Late$/);
+  clock.ms = timeOnDay('10:06');
+  expect(await feedAndStatus()).toBe('Timetable Scheduled');
   await pollAt('10:07');
-  expect(await seen()).toBe('Live Late');
+  expect(await feedAndStatus()).toBe('Live Late');
 });
 
 /** The path to every value in a reply, lists and objects included. */

@@ -1,8 +1,8 @@
 import { Poller } from '../../src/modules/live/poller';
 import { gtfsFiles, gtfsFolder } from '../gtfs-files';
-import { HeldClock } from '../harness';
-import { startReady } from '../live/backend';
-import { railData, railTime, settingsFor, UNKNOWN_TRAIN } from './raildata-server';
+import { FakeClock } from '../harness';
+import { startReadyBackend } from '../live/backend';
+import { fakeRailData, formatRailDataTime, settingsFor, UNKNOWN_TRAIN } from './raildata-server';
 
 const NAMES = {
   NY: 'New York Penn Station',
@@ -27,8 +27,8 @@ let backend, clock, service, lists, boards;
 // Each test has a day to itself, so that one backend serves them all.
 let day = 0;
 const date = () => `2027-02-${String(day).padStart(2, '0')}`;
-const moment = (time) => `${date()}T${time}:00-05:00`;
-const at = (time) => railTime(Date.parse(moment(time)));
+const timeOnDay = (time) => `${date()}T${time}:00-05:00`;
+const at = (time) => formatRailDataTime(Date.parse(timeOnDay(time)));
 
 /** Each stop is `'code TIME DEP_TIME'`, perhaps with more fields. */
 function stopList(stops, fields = {}) {
@@ -72,20 +72,20 @@ const estimates = async () =>
 
 async function pollAt(...times) {
   for (const time of times) {
-    clock.set(moment(time));
+    clock.set(timeOnDay(time));
     await backend.app.get(Poller).pollNow();
   }
 }
 
 beforeAll(async () => {
-  clock = new HeldClock('2027-01-31T23:59:00-05:00');
-  service = railData({
+  clock = new FakeClock('2027-01-31T23:59:00-05:00');
+  service = fakeRailData({
     getStationList: () =>
       Object.entries(NAMES).map(([STATION_2CHAR, STATIONNAME]) => ({ STATION_2CHAR, STATIONNAME })),
     getTrainStopList: ({ train }) => lists[train] ?? UNKNOWN_TRAIN,
     getTrainSchedule19Rec: ({ station }) => ({ ITEMS: boards[station] ?? [] }),
   });
-  backend = await startReady(
+  backend = await startReadyBackend(
     { ...(await settingsFor(service)), GTFS_SOURCE: gtfsFolder(FEED) },
     clock,
   );
@@ -263,9 +263,9 @@ test('One failing method costs only itself, and no secret reaches the log', asyn
 test('Without credentials the timetable is served, and the reply and the log say so', async () => {
   const { NJT_RAILDATA_URL } = await settingsFor(service);
   const before = service.calls.length;
-  const plain = await startReady(
+  const plain = await startReadyBackend(
     { OPERATOR: 'njt', NJT_RAILDATA_URL, GTFS_SOURCE: gtfsFolder(FEED) },
-    new HeldClock(moment('09:50')),
+    new FakeClock(timeOnDay('09:50')),
   );
   const stations = await plain.http.get('/v1/stations');
   const departures = await plain.http.get('/v1/stations/new-york-penn/departures');

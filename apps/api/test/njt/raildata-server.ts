@@ -1,12 +1,12 @@
 import { buffer } from 'node:stream/consumers';
-import { isoInZone } from '../../src/domain/timetable/zone';
+import { isoInZone } from '../../src/domain/timetable/time-zone';
 import { serveOnLoopback } from '../loopback';
 
 export const PASSWORD = 'pass word&=é';
 export const UNKNOWN_TRAIN = { TRAIN_ID: null, LINECODE: null, DESTINATION: null, STOPS: null };
 
 /** A moment as RailData writes it: `26-Oct-2024 06:27:46 PM`. */
-export function railTime(ms) {
+export function formatRailDataTime(ms) {
   const [year, month, day, hour, minute, second] = isoInZone(ms, 'America/New_York').split(/\D/);
   const name = 'JanFebMarAprMayJunJulAugSepOctNovDec'.slice(month * 3 - 3, month * 3);
   const twelve = String(hour % 12 || 12).padStart(2, '0');
@@ -17,7 +17,7 @@ export function railTime(ms) {
  * RailData as its clients describe it. Each of `methods` takes the form's fields and gives the
  * reply, or a `Response`.
  */
-export function railData(methods = {}) {
+export function fakeRailData(methods = {}) {
   const service = {
     calls: [],
     token: null,

@@ -1,31 +1,31 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { unzipSync } from 'fflate';
 import { gtfsFolder } from '../gtfs-files';
-import { describeWithRealData, HeldClock, realData } from '../harness';
-import { startReady } from '../live/backend';
+import { describeWithRealData, FakeClock, realDataPath } from '../harness';
+import { startReadyBackend } from '../live/backend';
 import { Poller } from '../../src/modules/live/poller';
-import { railData, settingsFor } from './raildata-server';
+import { fakeRailData, settingsFor } from './raildata-server';
 
 const [OCTOBER, JANUARY] = ['recorded-2024-10-26', 'trimmed-2025-01-17'];
 
 function recording(folder, name, otherwise) {
-  const path = realData(`njt/raildata/${folder}/${name}.json`);
+  const path = realDataPath(`njt/raildata/${folder}/${name}.json`);
   return existsSync(path) ? new Response(readFileSync(path)) : otherwise;
 }
 
 /** No timetable from the recordings' days is at hand, so a day like theirs is given their date. */
-function timetableMoved(from, to) {
-  const files = unzipSync(readFileSync(realData('njt/rail_2025-10.zip')), {
+function timetableWithDateReplaced(from, to) {
+  const files = unzipSync(readFileSync(realDataPath('njt/rail_2025-10.zip')), {
     filter: ({ name }) => name !== 'shapes.txt',
   });
   const dates = Buffer.from(files['calendar_dates.txt']).toString().replaceAll(from, to);
   return gtfsFolder({ ...files, 'calendar_dates.txt': dates });
 }
 
-function replaying(folder, likeDate, now) {
+function replayRecording(folder, likeDate, now) {
   let backend;
   beforeAll(async () => {
-    const service = railData({
+    const service = fakeRailData({
       getStationList: () => recording(OCTOBER, 'getStationList'),
       getStationMSG: () => recording(folder, 'getStationMSG'),
       getVehicleData: () => recording(folder, 'getVehicleData', []),
@@ -38,10 +38,10 @@ function replaying(folder, likeDate, now) {
           recording(JANUARY, 'getTrainStopList_unknown_train'),
         ),
     });
-    const GTFS_SOURCE = timetableMoved(likeDate, now.slice(0, 10).replaceAll('-', ''));
-    backend = await startReady(
+    const GTFS_SOURCE = timetableWithDateReplaced(likeDate, now.slice(0, 10).replaceAll('-', ''));
+    backend = await startReadyBackend(
       { ...(await settingsFor(service)), GTFS_SOURCE },
-      new HeldClock(now),
+      new FakeClock(now),
     );
     await backend.app.get(Poller).pollNow();
   });
@@ -50,7 +50,7 @@ function replaying(folder, likeDate, now) {
 }
 
 describeWithRealData('RailData’s recording of 26 October 2024', () => {
-  const get = replaying(OCTOBER, '20251025', '2024-10-26T19:03:30-04:00');
+  const get = replayRecording(OCTOBER, '20251025', '2024-10-26T19:03:30-04:00');
 
   test('Train 7865 has left New York, whose stop still reads NO, and is late for Rahway', async () => {
     const { stops, status } = await get('trips/20241026-7865');
@@ -90,7 +90,7 @@ describeWithRealData('RailData’s recording of 26 October 2024', () => {
 });
 
 describeWithRealData('RailData’s shortened replies of 17 January 2025', () => {
-  const get = replaying(JANUARY, '20251017', '2025-01-17T21:50:00-05:00');
+  const get = replayRecording(JANUARY, '20251017', '2025-01-17T21:50:00-05:00');
 
   test('Train 65 is where the vehicle list puts it', async () => {
     const { trains } = await get('trains');

@@ -1,6 +1,6 @@
 import { datesAround, groupBy } from '../../src/domain/runs/day-index';
-import { stationNamed } from '../../src/operators/njt/stations';
-import { railData, railTime, UNKNOWN_TRAIN } from './raildata-server';
+import { stationFromName } from '../../src/operators/njt/stations';
+import { fakeRailData, formatRailDataTime, UNKNOWN_TRAIN } from './raildata-server';
 
 const MINUTE = 60_000;
 
@@ -29,14 +29,14 @@ export function simulatedRailway(timetable, stationList, clock) {
     .sort((a, b) => a.leaves - b.leaves);
   const byStation = groupBy(departures, ({ stationId }) => stationId);
   const stationIds = new Map(
-    stationList.map((one) => [one.STATION_2CHAR, stationNamed(one.STATIONNAME).id]),
+    stationList.map((one) => [one.STATION_2CHAR, stationFromName(one.STATIONNAME).id]),
   );
   const lateness = (call) => String(Math.round((call.leaves - call.departure) / 1000));
 
   const isMoving = (run) =>
     run.leaves <= clock.now() && clock.now() <= run.ends + 5 * MINUTE && !isCancelled(run);
 
-  return railData({
+  return fakeRailData({
     getStationList: () => stationList,
     getVehicleData: () =>
       trains.filter(isMoving).map(({ number, calls }) => {
@@ -45,7 +45,7 @@ export function simulatedRailway(timetable, stationList, clock) {
         const next = calls.find(({ leaves }) => leaves > now) ?? calls.at(-1);
         return {
           ID: number,
-          LAST_MODIFIED: railTime(now),
+          LAST_MODIFIED: formatRailDataTime(now),
           SEC_LATE: lateness(next),
           NEXT_STOP: names.get(next.stationId),
         };
@@ -57,7 +57,7 @@ export function simulatedRailway(timetable, stationList, clock) {
         .slice(0, 19)
         .map((call) => ({
           TRAIN_ID: call.run.number.padStart(4, '0'),
-          SCHED_DEP_DATE: railTime(call.departure),
+          SCHED_DEP_DATE: formatRailDataTime(call.departure),
           SEC_LATE: lateness(call),
           STATUS: isCancelled(call.run) ? 'CANCELLED' : ' ',
           TRACK: call.leaves - clock.now() < 10 * MINUTE || station !== 'NY' ? '7' : '',
@@ -70,8 +70,8 @@ export function simulatedRailway(timetable, stationList, clock) {
       if (!run) return UNKNOWN_TRAIN;
       const STOPS = run.calls.map(({ stationId, departure, leaves }, index) => ({
         STATIONNAME: names.get(stationId),
-        TIME: railTime(index === 0 ? departure : leaves),
-        DEP_TIME: railTime(index === 0 ? leaves : departure),
+        TIME: formatRailDataTime(index === 0 ? departure : leaves),
+        DEP_TIME: formatRailDataTime(index === 0 ? leaves : departure),
         DEPARTED:
           index > 0 && index < run.calls.length - 1 && leaves <= clock.now() && !isCancelled(run)
             ? 'YES'

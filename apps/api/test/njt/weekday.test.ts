@@ -3,13 +3,13 @@ import { connectMemory } from '../../src/common/database/connections';
 import { Database } from '../../src/common/database/database';
 import { Log } from '../../src/common/log';
 import { readSettings } from '../../src/common/settings/settings';
-import { mergeRecords, recordOf } from '../../src/domain/history/run-record';
-import { advance, emptySnapshot } from '../../src/domain/runs/advance';
+import { mergeRecords, toRunRecord } from '../../src/domain/history/run-record';
+import { buildSnapshot, emptySnapshot } from '../../src/domain/runs/build-snapshot';
 import { loadTimetable } from '../../src/modules/timetable/load-timetable';
-import { endOf } from '../../src/operators/njt/errands';
-import { Ledger } from '../../src/operators/njt/ledger';
+import { runEndTime } from '../../src/operators/njt/poll-plan';
+import { RailDataQuota } from '../../src/operators/njt/raildata-quota';
 import { njtLiveSource } from '../../src/operators/njt/live-source';
-import { describeWithRealData, HeldClock, realData } from '../harness';
+import { describeWithRealData, FakeClock, realDataPath } from '../harness';
 import { PASSWORD } from './raildata-server';
 import { isCancelled, simulatedRailway } from './simulated-railway';
 
@@ -22,15 +22,18 @@ describeWithRealData('A simulated NJ TRANSIT weekday', () => {
   const database = new Database(connectMemory, log);
   let timetable;
   beforeAll(async () => {
-    timetable = await loadTimetable({ source: realData('njt/rail_2025-10.zip'), dialect: 'njt' });
+    timetable = await loadTimetable({
+      source: realDataPath('njt/rail_2025-10.zip'),
+      dialect: 'njt',
+    });
   });
   afterAll(() => database.onApplicationShutdown());
 
   /** Polls every 30 s. Every six hours the backend restarts and its token expires. */
   async function simulate(fromHour, toHour, callsUsed = 0) {
-    const clock = new HeldClock(new Date(MIDNIGHT + fromHour * HOUR).toISOString());
+    const clock = new FakeClock(new Date(MIDNIGHT + fromHour * HOUR).toISOString());
     const stationList = JSON.parse(
-      readFileSync(realData('njt/raildata/recorded-2024-10-26/getStationList.json'), 'utf8'),
+      readFileSync(realDataPath('njt/raildata/recorded-2024-10-26/getStationList.json'), 'utf8'),
     );
     const service = simulatedRailway(timetable, stationList, clock);
     // Tens of thousands of calls would be slow over a socket. The other tests use one.
@@ -42,7 +45,7 @@ describeWithRealData('A simulated NJ TRANSIT weekday', () => {
       NJT_USERNAME,
       NJT_PASSWORD: PASSWORD,
     });
-    await new Ledger(`${NJT_USERNAME} at 127.0.0.1`, database, clock).change((usage) => ({
+    await new RailDataQuota(`${NJT_USERNAME} at 127.0.0.1`, database, clock).update((usage) => ({
       ...usage,
       calls: callsUsed,
     }));
@@ -64,15 +67,20 @@ describeWithRealData('A simulated NJ TRANSIT weekday', () => {
       }
 
       const asked = service.calls.length;
-      snapshot = advance(snapshot, timetable, await source.read({ snapshot, now, signal }), now);
+      snapshot = buildSnapshot(
+        snapshot,
+        timetable,
+        await source.read({ snapshot, now, signal }),
+        now,
+      );
       const listed = new Set(
         service.calls.slice(asked).map(({ train }) => train?.replace(/^0+/, '')),
       );
       for (const run of snapshot.liveRuns.values()) {
         // Finished runs are dropped early, and others noted when their stop list is new, for speed.
-        if (now > endOf(run) + HOUR / 2) snapshot.liveRuns.delete(run.id);
-        if (!listed.has(run.number) && now < endOf(run)) continue;
-        const record = recordOf(run, now, timetable);
+        if (now > runEndTime(run) + HOUR / 2) snapshot.liveRuns.delete(run.id);
+        if (!listed.has(run.number) && now < runEndTime(run)) continue;
+        const record = toRunRecord(run, now, timetable);
         records.set(run.id, mergeRecords(records.get(run.id) ?? record, record));
       }
     }

@@ -1,1 +1,1 @@
-export { TabsFrame as default } from '@/features/shell/screen/TabsFrame';
+export { TabsLayout as default } from '@/shell/TabsLayout';

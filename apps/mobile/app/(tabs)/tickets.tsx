@@ -1,1 +1,1 @@
-export { TicketsTab as default } from '@/features/shell/screen/TicketsTab';
+export { TicketsTab as default } from '@/shell/TicketsTab';

@@ -1,1 +1,1 @@
-export { JourneyScreen as default } from '@/features/journey/screen/JourneyScreen';
+export { TripDetailScreen as default } from '@/features/trip/screen/TripDetailScreen';

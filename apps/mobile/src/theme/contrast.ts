@@ -1,4 +1,4 @@
-import { absolute, useRoles } from './roles';
+import { fixedColors, useThemeColors } from './colors';
 
 function luminance(hex: string): number {
   const [red = 0, green = 0, blue = 0] = [1, 3, 5].map((at) => {
@@ -9,18 +9,18 @@ function luminance(hex: string): number {
 }
 
 /** WCAG's contrast ratio between two `#RRGGBB` colours. */
-export function contrastOf(a: string, b: string): number {
+export function contrastRatio(a: string, b: string): number {
   const ratio = (luminance(a) + 0.05) / (luminance(b) + 0.05);
   return Math.max(ratio, 1 / ratio);
 }
 
 /** For an icon on an operator's colour: white where it reaches WCAG's 3:1, and otherwise black. */
-export function inkOn(fill: string): string {
-  return contrastOf(fill, absolute.white) >= 3 ? absolute.white : absolute.black;
+export function readableColorOn(fill: string): string {
+  return contrastRatio(fill, fixedColors.white) >= 3 ? fixedColors.white : fixedColors.black;
 }
 
 /** An operator's colour, or grey where it would vanish into a card, as GTFS's default white does. */
 export function useLineColor(color: string | undefined): string {
-  const { card, outline } = useRoles();
-  return color && contrastOf(color, card) >= 1.2 ? color : outline;
+  const { card, outline } = useThemeColors();
+  return color && contrastRatio(color, card) >= 1.2 ? color : outline;
 }

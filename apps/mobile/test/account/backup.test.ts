@@ -1,19 +1,19 @@
-import { giveTickets, sell } from '@rail/stand-in/test/customer';
+import { sellAndRecoverTickets, sellTickets } from '@rail/stand-in/test/accounts';
 import { network } from '../hardware';
 import { newPhone, openApp } from '../phone';
 import { lapse, signIn } from '../rider';
 import { ticket } from '../tickets/samples';
-import { returnToApp, setOffice, standIn, ticketsOnPhone } from './steps';
+import { returnToApp, setOffice, withStandIn, ticketsOnPhone } from './helpers';
 
-const server = standIn();
+const server = withStandIn();
 
-const copyOf = async ({ token }) =>
+const serverBackupOf = async ({ token }) =>
   (await server.http.get('/v1/backup').auth(token, { type: 'bearer' })).body.data;
 
 const barcodes = (tickets) =>
   Object.fromEntries(tickets.map((ticket) => [ticket.operatorTicketId, ticket.barcodePayload]));
 
-async function turnOn() {
+async function turnBackupOn() {
   const app = openApp(server.url, '/backup');
   await app.tap('Subscribe');
   await app.tap(/Back up my tickets/, 'switch');
@@ -22,13 +22,13 @@ async function turnOn() {
 
 test('a backup made on one empty install restores on another, with the same barcode bytes', async () => {
   const account = await signIn(server);
-  const tickets = await giveTickets(server, account, { tickets: 3 });
-  let app = await turnOn();
+  const tickets = await sellAndRecoverTickets(server, account, { tickets: 3 });
+  let app = await turnBackupOn();
   const code = (await app.screen.findByTestId('recovery-code')).props.children;
-  expect((await copyOf(account)).ciphertext).toBeNull();
+  expect((await serverBackupOf(account)).ciphertext).toBeNull();
   await app.tap('I have saved it');
   await app.screen.findByText('Up to date, with 3 tickets');
-  const copy = await copyOf(account);
+  const copy = await serverBackupOf(account);
   const sent = JSON.stringify(network().requests.map(({ url, data }) => [url, data]));
   expect(sent).not.toContain(code.replace(/\s/g, ''));
   expect(Buffer.from(copy.ciphertext, 'base64').includes(tickets[0].operatorTicketId)).toBe(false);
@@ -37,7 +37,7 @@ test('a backup made on one empty install restores on another, with the same barc
   newPhone();
   await signIn(server, account.email);
   await setOffice(server, 'down');
-  app = await turnOn();
+  app = await turnBackupOn();
   await app.type('Recovery code', 'A'.repeat(24));
   await app.tap('Restore');
   await app.screen.findByText(/That code does not open this backup/);
@@ -47,12 +47,12 @@ test('a backup made on one empty install restores on another, with the same barc
   await app.screen.findByText('3 tickets restored.');
   await app.screen.findByText('Up to date, with 3 tickets');
   expect(barcodes(await ticketsOnPhone())).toEqual(barcodes(tickets));
-  expect(await copyOf(account)).toEqual(copy);
+  expect(await serverBackupOf(account)).toEqual(copy);
 
   await setOffice(server, 'up');
   const { operatorTicketId } = tickets[0];
   await server.http.post('/stand-in/tickets').send({ operatorTicketId, event: 'refund' });
-  await sell(server, account.email);
+  await sellTickets(server, account.email);
   await app.tap('Restore from the backup');
   returnToApp();
   await app.screen.findByText('Up to date, with 4 tickets');
@@ -65,30 +65,30 @@ test('a backup made on one empty install restores on another, with the same barc
   await app.tap(/Back up my tickets/, 'switch');
   await app.tap('Delete the backup');
   await app.screen.findByRole('button', { name: 'Subscribe' });
-  expect((await copyOf(account)).ciphertext).toBeNull();
+  expect((await serverBackupOf(account)).ciphertext).toBeNull();
   expect(await ticketsOnPhone()).toHaveLength(4);
 });
 
 test('a backup that was deleted on another phone is not made again unasked', async () => {
   const account = await signIn(server);
-  const { screen, tap } = await turnOn();
+  const { screen, tap } = await turnBackupOn();
   await tap('I have saved it');
   await screen.findByText('Up to date, with 0 tickets');
   await server.http.delete('/v1/backup').auth(account.token, { type: 'bearer' });
   returnToApp();
   await screen.findByText(/This account has no backup now/);
-  expect((await copyOf(account)).ciphertext).toBeNull();
+  expect((await serverBackupOf(account)).ciphertext).toBeNull();
 });
 
 test('an update that another phone overtakes keeps both phones’ tickets, and one too large changes nothing', async () => {
   const account = await signIn(server);
-  const { screen, tap } = await turnOn();
+  const { screen, tap } = await turnBackupOn();
   await tap('I have saved it');
   await screen.findByText('Up to date, with 0 tickets');
   const { ticketStore } = require('@/features/tickets/storedTickets');
-  const code = await require('@/features/backup/backupCalls').storedCode();
+  const code = await require('@/features/backup/backupApi').storedCode();
   const ciphertext = await require('@/features/backup/backupFormat').sealBackup([ticket(1)], code);
-  const { interceptors } = require('@/services/backend').backend;
+  const { interceptors } = require('@/api/client').backend;
   const otherPhone = interceptors.request.use(async (request) => {
     if (request.method !== 'put') return request;
     interceptors.request.eject(otherPhone);
@@ -99,8 +99,8 @@ test('an update that another phone overtakes keeps both phones’ tickets, and o
   await ticketStore.receive([ticket(2)]);
   await screen.findByText('Up to date, with 2 tickets');
 
-  const copy = await copyOf(account);
+  const copy = await serverBackupOf(account);
   await ticketStore.receive([ticket(3, { status: 'Used', product: 'x'.repeat(1_500_000) })]);
   await screen.findByText(/too many tickets for one backup/);
-  expect(await copyOf(account)).toEqual(copy);
+  expect(await serverBackupOf(account)).toEqual(copy);
 });

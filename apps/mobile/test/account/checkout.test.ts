@@ -1,9 +1,9 @@
 import { storage } from '../hardware';
 import { openApp } from '../phone';
 import { signIn, subscribe } from '../rider';
-import { setOffice, standIn, ticketsOnPhone } from './steps';
+import { setOffice, withStandIn, ticketsOnPhone } from './helpers';
 
-const server = standIn();
+const server = withStandIn();
 
 const pendingOrders = () => JSON.parse(storage().get('pending-orders'));
 

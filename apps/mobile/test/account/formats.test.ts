@@ -1,13 +1,17 @@
 import fc from 'fast-check';
-import { storedCode } from '@/features/backup/backupCalls';
-import { openBackup, sealBackup } from '@/features/backup/backupFormat';
+import { storedRecoveryCode } from '@/features/backup/backupApi';
+import { decryptBackup, encryptBackup } from '@/features/backup/backupFormat';
 import { mergeTickets } from '@/features/backup/model/merge';
-import { codeFrom, grouped, recoveryCodeField } from '@/features/backup/model/recoveryCode';
+import {
+  recoveryCodeFromBytes,
+  formatRecoveryCode,
+  recoveryCodeField,
+} from '@/features/backup/model/recoveryCode';
 import { loadOrders } from '@/features/checkout/orders';
-import { useAttempt } from '@/features/recovery/attempt';
-import { noteCall, switchDiagnostics, useDiagnostics } from '@/services/diagnostics';
-import { usePreferences } from '@/services/preferences';
-import { sessionToken, useSession } from '@/services/session';
+import { useRecoveryAttempt } from '@/features/recovery/recoveryAttempt';
+import { recordRequest, setDiagnosticsEnabled, useDiagnostics } from '@/storage/diagnostics';
+import { usePreferences } from '@/storage/preferences';
+import { sessionToken, useSession } from '@/storage/session';
 import { secureStore, storage } from '../hardware';
 import backup from './fixtures/backup-v1.json';
 import session from './fixtures/session-v1.json';
@@ -16,13 +20,16 @@ import stored from './fixtures/storage-v1.json';
 test('settings, a recovery and an order stored in format 1 are read back', async () => {
   for (const [key, value] of Object.entries(stored)) storage().set(key, JSON.stringify(value));
   await usePreferences.persist.rehydrate();
-  await useAttempt.persist.rehydrate();
+  await useRecoveryAttempt.persist.rehydrate();
   expect(usePreferences.getState()).toEqual({
     reminderLeadMin: 10,
     backup: true,
     diagnostics: true,
   });
-  expect(useAttempt.getState()).toMatchObject({ receiptNumber: 'R-7K2M-9QX4', loaded: true });
+  expect(useRecoveryAttempt.getState()).toMatchObject({
+    receiptNumber: 'R-7K2M-9QX4',
+    loaded: true,
+  });
   expect(await loadOrders()).toEqual(stored['pending-orders']);
 });
 
@@ -32,13 +39,13 @@ test('a session, a recovery code, the clock and diagnostics stored in format 1 a
   secureStore().entries = new Map(Object.entries(session.keychain));
   expect(await sessionToken()).toBe('a-token');
   expect(useSession.getState().account).toBe('an•••@example.com');
-  expect(await storedCode()).toBe(session.keychain['backup-code']);
+  expect(await storedRecoveryCode()).toBe(session.keychain['backup-code']);
   await useDiagnostics.persist.rehydrate();
   expect(useDiagnostics.getState()).toEqual(session.storage.diagnostics.state);
 
   // The clock reads its entry once, as its module loads.
   let clock;
-  jest.isolateModules(() => (clock = require('@/services/serverClock')));
+  jest.isolateModules(() => (clock = require('@/storage/serverClock')));
   await clock.clockRestored;
   expect(clock.serverTime().atLeast).toBeGreaterThanOrEqual(
     session.storage['server-clock'].atLeast,
@@ -57,16 +64,18 @@ test('a damaged setting takes its default, which is off, and the rest are kept',
 });
 
 test('a backup in format 1 opens with its barcode’s exact bytes', async () => {
-  const [ticket] = await openBackup(backup.ciphertext, backup.code);
+  const [ticket] = await decryptBackup(backup.ciphertext, backup.code);
   expect([...Buffer.from(ticket.barcodePayload, 'base64')]).toEqual([0, 127, 128, 255, 195, 40]);
   const renamed = [{ ...ticket, origin: 'Zürich 🚆' }];
-  expect(await openBackup(await sealBackup(renamed, backup.code), backup.code)).toEqual(renamed);
+  expect(await decryptBackup(await encryptBackup(renamed, backup.code), backup.code)).toEqual(
+    renamed,
+  );
 });
 
 test('a wrong code and a newer format are told apart', async () => {
-  await expect(openBackup(backup.ciphertext, '0'.repeat(24))).rejects.toThrow('wrongCode');
+  await expect(decryptBackup(backup.ciphertext, '0'.repeat(24))).rejects.toThrow('wrongCode');
   const newer = backup.ciphertext.replace('RTB1', 'RTB2');
-  await expect(openBackup(newer, backup.code)).rejects.toThrow('newerFormat');
+  await expect(decryptBackup(newer, backup.code)).rejects.toThrow('newerFormat');
 });
 
 test('a recovery code reads the same however it is typed', () => {
@@ -82,8 +91,8 @@ test('a recovery code reads the same however it is typed', () => {
       fc.uint8Array({ minLength: 32, maxLength: 32 }),
       fc.subarray(habits),
       (bytes, some) => {
-        const code = codeFrom(bytes);
-        const typed = some.reduce((text, habit) => habit(text), grouped(code));
+        const code = recoveryCodeFromBytes(bytes);
+        const typed = some.reduce((text, habit) => habit(text), formatRecoveryCode(code));
         expect(recoveryCodeField.parse(typed)).toBe(code);
         expect(recoveryCodeField.safeParse(code.slice(1)).success).toBe(false);
       },
@@ -112,9 +121,9 @@ test('merging into a backup drops no ticket, doubles none and turns no status ba
 });
 
 test('diagnostics keep the last 100 calls, and of a path only the API’s own words', () => {
-  switchDiagnostics(true);
+  setDiagnosticsEnabled(true);
   for (let call = 0; call <= 100; call += 1)
-    noteCall({ url: '/v1/recoveries/R-1234/confirm?to=ann@example.com' }, 200, call);
+    recordRequest({ url: '/v1/recoveries/R-1234/confirm?to=ann@example.com' }, 200, call);
   const { calls } = useDiagnostics.getState();
   expect(calls).toHaveLength(100);
   expect(calls[0]).toEqual({

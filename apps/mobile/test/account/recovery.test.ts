@@ -1,16 +1,16 @@
-import { freshEmail, latestCode, sell } from '@rail/stand-in/test/customer';
+import { uniqueEmail, latestCode, sellTickets } from '@rail/stand-in/test/accounts';
 import { network, storage } from '../hardware';
 import { openApp, setOnline } from '../phone';
 import { signIn, subscribe } from '../rider';
-import { enterSignInCode, returnToApp, standIn, storedText, ticketsOnPhone } from './steps';
+import { enterSignInCode, returnToApp, withStandIn, storedText, ticketsOnPhone } from './helpers';
 
-const server = standIn();
+const server = withStandIn();
 
-const otherThan = (code) => (code === '000000' ? '111111' : '000000');
+const wrongCodeFor = (code) => (code === '000000' ? '111111' : '000000');
 
 test('Acceptance check 9: a confirmed recovery imports the ticket once, and again adds none', async () => {
-  const email = freshEmail();
-  const { receiptNumber } = await sell(server, email, { confirm: true });
+  const email = uniqueEmail();
+  const { receiptNumber } = await sellTickets(server, email, { confirm: true });
   let app = openApp(server.url, '/recover');
   const receipt = `From: no-reply@rail.example\nTo: ${email}\n> Receipt no.\u00a0${receiptNumber}`;
   await app.type('Receipt number', receipt);
@@ -24,7 +24,7 @@ test('Acceptance check 9: a confirmed recovery imports the ticket once, and agai
   app = openApp(server.url, '/tickets');
   expect(storedText()).not.toContain(email);
   await app.tap('Enter the code');
-  await app.type('Confirmation code', otherThan(await latestCode(server, email)));
+  await app.type('Confirmation code', wrongCodeFor(await latestCode(server, email)));
   await app.tap('Confirm');
   await app.screen.findByText(/That is not the code/);
   await app.tap('Send a new code');
@@ -47,7 +47,7 @@ test('Acceptance check 9: a confirmed recovery imports the ticket once, and agai
 
 test('a recovery that fails says why, and keeps what was typed', async () => {
   const { email, token } = await signIn(server);
-  const { receiptNumber } = await sell(server, email, { confirm: true });
+  const { receiptNumber } = await sellTickets(server, email, { confirm: true });
   const { screen, tap, type } = openApp(server.url, '/recover');
   await tap('Find tickets');
   await screen.findByText(/4 to 40 letters, digits or dashes/);
@@ -72,7 +72,7 @@ test('a recovery that fails says why, and keeps what was typed', async () => {
   await tap('Send a new code');
   await screen.findByText(/A new code is on its way/);
 
-  const code = otherThan(await latestCode(server, email));
+  const code = wrongCodeFor(await latestCode(server, email));
   const { id } = JSON.parse(storage().get('recovery-attempt')).state;
   const guess = () =>
     server.http.post(`/v1/recoveries/${id}/confirm`).auth(token, { type: 'bearer' }).send({ code });
@@ -85,10 +85,10 @@ test('a recovery that fails says why, and keeps what was typed', async () => {
 
 test('a look-up that the office is slow with is asked after until it ends', async () => {
   const { email } = await signIn(server);
-  const { receiptNumber } = await sell(server, email);
+  const { receiptNumber } = await sellTickets(server, email);
   const { screen, tap, type, waitFor } = openApp(server.url, '/recover');
   let slow = true;
-  require('@/services/backend').backend.interceptors.response.use((response) => {
+  require('@/api/client').httpClient.interceptors.response.use((response) => {
     if (slow && response.config.url.startsWith('/v1/recoveries'))
       Object.assign(response.data.data, { state: 'LookingUp', tickets: [] });
     return response;
@@ -106,7 +106,7 @@ test('a look-up that the office is slow with is asked after until it ends', asyn
 
 test('a subscriber’s purchases arrive with no receipt, each once, and a free rider’s do not', async () => {
   const { email } = await signIn(server);
-  await sell(server, email, { tickets: 2 });
+  await sellTickets(server, email, { tickets: 2 });
   const { screen, tap, waitFor } = openApp(server.url, '/recover');
   await tap(/Find past purchases/);
   await screen.findByText('Find past purchases with no receipt');
@@ -115,10 +115,10 @@ test('a subscriber’s purchases arrive with no receipt, each once, and a free r
   await tap('Back');
   await subscribe();
   await waitFor(async () => expect(await ticketsOnPhone()).toHaveLength(2));
-  await sell(server, email);
+  await sellTickets(server, email);
   returnToApp();
   await waitFor(async () => expect(await ticketsOnPhone()).toHaveLength(3));
-  await sell(server, email);
+  await sellTickets(server, email);
   await tap(/Find past purchases/);
   await screen.findByText('1 ticket imported');
   expect(await ticketsOnPhone()).toHaveLength(4);

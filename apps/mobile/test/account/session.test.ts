@@ -1,31 +1,31 @@
 import {
-  freshEmail,
-  giveTickets,
+  uniqueEmail,
+  sellAndRecoverTickets,
   latestCode,
   latestLongCode,
-  sell,
-} from '@rail/stand-in/test/customer';
+  sellTickets,
+} from '@rail/stand-in/test/accounts';
 import { secureStore, storage } from '../hardware';
 import { openApp, setOnline } from '../phone';
 import { signIn } from '../rider';
-import { enterSignInCode, goTo, returnToApp, standIn, ticketsOnPhone } from './steps';
+import { enterSignInCode, goTo, returnToApp, withStandIn, ticketsOnPhone } from './helpers';
 
-const server = standIn();
+const server = withStandIn();
 
-const asRider = (call, token) => call.auth(token, { type: 'bearer' });
+const withToken = (call, token) => call.auth(token, { type: 'bearer' });
 const token = () => secureStore().entries.get('session-token');
 
 test('a 401 leads to Settings sign-in only once the open ticket is closed, and tickets stay', async () => {
   const account = await signIn(server);
-  const [{ id }] = await giveTickets(server, account);
-  await asRider(server.http.post(`/v1/tickets/${id}/activate`), account.token).send({});
+  const [{ id }] = await sellAndRecoverTickets(server, account);
+  await withToken(server.http.post(`/v1/tickets/${id}/activate`), account.token).send({});
   const app = openApp(server.url, `/ticket/${id}`);
   const { screen, waitFor } = app;
   await waitFor(async () => expect(await ticketsOnPhone()).toHaveLength(1));
-  const { useTicketOnShow } = require('@/features/tickets/ticketOnShow');
+  const { useTicketOnShow } = require('@/storage/ticketScreenState');
   await waitFor(() => expect(useTicketOnShow.getState().open).toBe(true));
 
-  await asRider(server.http.post('/v1/sign-out'), account.token);
+  await withToken(server.http.post('/v1/sign-out'), account.token);
   returnToApp();
   await waitFor(() => expect(token()).toBeUndefined());
   expect(screen.queryByText('You were signed out')).toBeNull();
@@ -42,7 +42,7 @@ test('a 401 leads to Settings sign-in only once the open ticket is closed, and t
 });
 
 test('a rider signs in with a code from before a restart, and leaving the account keeps the tickets', async () => {
-  const email = freshEmail();
+  const email = uniqueEmail();
   await server.http.post('/v1/sign-in/code').send({ email });
   const code = await latestCode(server, email);
   const app = openApp(server.url, '/settings');
@@ -60,7 +60,7 @@ test('a rider signs in with a code from before a restart, and leaving the accoun
   await tap('Sign in');
   await screen.findByText('Signed in');
   const first = token();
-  await giveTickets(server, { email, token: first });
+  await sellAndRecoverTickets(server, { email, token: first });
   returnToApp();
   await waitFor(async () => expect(await ticketsOnPhone()).toHaveLength(1));
 
@@ -68,14 +68,14 @@ test('a rider signs in with a code from before a restart, and leaving the accoun
   await screen.findByText(/Your tickets stay on this phone/);
   await tap('Sign out now');
   await tap(/^Sign in/);
-  await waitFor(() => asRider(server.http.get('/v1/tickets'), first).expect(401));
+  await waitFor(() => withToken(server.http.get('/v1/tickets'), first).expect(401));
   await type('E-mail address', email);
   await enterSignInCode(app, server, email);
   await tap('Delete account');
   const second = token();
   await tap('Delete for good');
   await screen.findByRole('button', { name: /^Sign in/ });
-  await asRider(server.http.get('/v1/tickets'), second).expect(401);
+  await withToken(server.http.get('/v1/tickets'), second).expect(401);
   expect(await ticketsOnPhone()).toHaveLength(1);
 });
 
@@ -87,13 +87,13 @@ test('a sign-out with no network ends the session on the server later, and a str
   await offline.tap('Sign out now');
   await offline.screen.findByRole('button', { name: /^Sign in/ });
   expect(token()).toBeUndefined();
-  await asRider(server.http.get('/v1/tickets'), account.token).expect(200);
+  await withToken(server.http.get('/v1/tickets'), account.token).expect(200);
 
   const { screen, tap, type, waitFor } = openApp(server.url, '/settings');
   await tap(/^Sign in/);
   setOnline(true);
   await waitFor(() => expect([...secureStore().entries.values()]).not.toContain(account.token));
-  await asRider(server.http.get('/v1/tickets'), account.token).expect(401);
+  await withToken(server.http.get('/v1/tickets'), account.token).expect(401);
 
   for (let asked = 0; asked < 5; asked += 1)
     await server.http.post('/v1/sign-in/code').send({ email: account.email });
@@ -107,7 +107,7 @@ test('a sign-out with no network ends the session on the server later, and a str
 
 test('diagnostics start off, share nothing private, and are erased when turned off', async () => {
   const account = await signIn(server);
-  const { receiptNumber } = await sell(server, account.email);
+  const { receiptNumber } = await sellTickets(server, account.email);
   const { screen, tap, type, waitFor } = openApp(server.url, '/settings');
   await screen.findByText(/It is not made, endorsed or run by (?!the rail operator)/);
   expect(storage().get('diagnostics') ?? '').not.toContain('/v1');

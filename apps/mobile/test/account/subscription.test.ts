@@ -1,9 +1,9 @@
-import { giveTickets, sell } from '@rail/stand-in/test/customer';
+import { sellAndRecoverTickets, sellTickets } from '@rail/stand-in/test/accounts';
 import { openApp } from '../phone';
 import { lapse, signIn, subscribe } from '../rider';
-import { goTo, standIn } from './steps';
+import { goTo, withStandIn } from './helpers';
 
-const server = standIn();
+const server = withStandIn();
 
 test('Acceptance check 6: a free rider who taps Radar gets the paywall, with fares separate', async () => {
   const { screen, tap, waitFor } = openApp(server.url);
@@ -17,7 +17,7 @@ test('Acceptance check 6: a free rider who taps Radar gets the paywall, with far
   await waitFor(() => expect(screen.queryByText(/^Fares are separate/)).toBeNull());
 
   // The local store sells one month.
-  const { entitlements } = require('@/services/entitlements');
+  const { entitlements } = require('@/platform/entitlements');
   const { expiresAt } = await entitlements.current();
   jest.useFakeTimers({ now: Date.parse(expiresAt) });
   const checked = require('@/features/paywall/hooks/useUnlocked').checkEntitlement();
@@ -28,14 +28,14 @@ test('Acceptance check 6: a free rider who taps Radar gets the paywall, with far
 
 test('a lapse locks buying, and leaves tickets, activation, the wallet and recovery alone', async () => {
   const account = await signIn(server);
-  const [{ id }] = await giveTickets(server, account);
+  const [{ id }] = await sellAndRecoverTickets(server, account);
   const { screen, tap, type } = openApp(server.url, '/buy');
   await subscribe();
   await screen.findByRole('button', { name: 'Open checkout' });
   await lapse();
   await screen.findByRole('button', { name: 'Subscribe' });
 
-  const { receiptNumber } = await sell(server, account.email);
+  const { receiptNumber } = await sellTickets(server, account.email);
   goTo('/recover');
   await type('Receipt number', receiptNumber);
   await type('Purchase e-mail', account.email);

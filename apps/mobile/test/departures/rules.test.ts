@@ -1,16 +1,16 @@
 import fc from 'fast-check';
 import {
   alertsOnRoute,
-  arrangeBoard,
-  canBeTaken,
-  passedOver,
+  groupBoard,
+  isBoardable,
+  unusableBefore,
 } from '@/features/departures/model/board';
-import { byHour } from '@/features/departures/model/hours';
-import { statusLabel } from '@/features/departures/model/labels';
-import { aged, expectedAt, minutesUntil, standingOf } from '@/features/departures/model/standing';
-import { countdownLabel, momentText, otherDayText } from '@/features/departures/model/times';
-import { trainWords } from '@/features/departures/model/trainWords';
-import { at, boardOf, call, LIVE, msAt, railway, train } from './samples';
+import { groupByHour } from '@/features/departures/model/hours';
+import { statusLabel } from '@/lib/labels';
+import { withoutStaleStatus, expectedAt, minutesUntil, stalenessOf } from '@/lib/staleness';
+import { countdownLabel, formatDateTime, formatOtherDay } from '@/lib/times';
+import { trainLabels } from '@/components/rail/trainLabels';
+import { at, boardOf, stopTime, LIVE, msAt, railway, train } from './samples';
 
 const anyTrain = fc
   .record({
@@ -23,7 +23,7 @@ const anyTrain = fc
   .map(train);
 
 /** A board that came at 08:00, as it is shown some minutes later. */
-const anyShowing = fc
+const anyDisplayedBoard = fc
   .record({
     trains: fc.uniqueArray(anyTrain, { selector: ({ tripId }) => tripId, maxLength: 8 }),
     feed: fc.constantFrom('Live', 'Delayed'),
@@ -32,39 +32,40 @@ const anyShowing = fc
   })
   .map(({ trains, feed, cutOff, minutes }) => {
     const [reply, nowMs] = [boardOf(trains, { feed }), msAt(minutes)];
-    const standing = standingOf(reply, { receivedMs: msAt(0), cutOff }, nowMs);
-    const board = arrangeBoard(reply, standing, nowMs);
+    const staleness = stalenessOf(reply, { receivedMs: msAt(0), cutOff }, nowMs);
+    const board = groupBoard(reply, staleness, nowMs);
     const shown = [board.next ?? [], board.soon, board.later, board.past].flat();
     return {
       trains,
       minutes,
       nowMs,
-      standing,
+      standing: staleness,
       board,
       shown,
       current: feed === 'Live' && !cutOff && !minutes,
     };
   });
-const holds = (rule) => fc.assert(fc.property(anyShowing, rule), { seed: 2, numRuns: 400 });
+const assertForAnyBoard = (rule) =>
+  fc.assert(fc.property(anyDisplayedBoard, rule), { seed: 2, numRuns: 400 });
 
 test('a kept or stale board never says Boarding and counts no old train down', () =>
-  holds(({ current, shown, standing, nowMs }) => {
+  assertForAnyBoard(({ current, shown, standing: staleness, nowMs }) => {
     for (const one of current ? [] : shown) {
       expect(['Boarding', 'AllAboard']).not.toContain(one.status);
       if (Date.parse(expectedAt(one)) < nowMs)
-        expect(minutesUntil(expectedAt(one), standing, nowMs)).toBeNull();
+        expect(minutesUntil(expectedAt(one), staleness, nowMs)).toBeNull();
     }
   }));
 
 test('a board kept for over ten minutes calls no train on time, and forgets no cancellation', () =>
-  holds(({ trains, shown, minutes }) => {
+  assertForAnyBoard(({ trains, shown, minutes }) => {
     const having = (status, list) => list.filter((one) => one.status === status).length;
     if (Math.abs(minutes) > 10) expect(having('OnTime', shown)).toBe(0);
     expect(having('Cancelled', shown)).toBe(having('Cancelled', trains));
   }));
 
 test('every train shows once, rows keep their order, and a current board is left as it came', () =>
-  holds(({ trains, shown, board, current }) => {
+  assertForAnyBoard(({ trains, shown, board, current }) => {
     const ids = (list) => list.map(({ tripId }) => tripId);
     expect(ids(shown).sort()).toEqual(ids(trains).sort());
     expect(ids(board.soon)).toEqual(ids(trains).filter((id) => ids(board.soon).includes(id)));
@@ -72,13 +73,13 @@ test('every train shows once, rows keep their order, and a current board is left
   }));
 
 test('the focus is the first train that can really be taken', () =>
-  holds(({ board: { next, soon } }) => {
+  assertForAnyBoard(({ board: { next, soon } }) => {
     if (next)
       expect(next).toMatchObject({
         status: expect.not.stringMatching('Cancelled'),
         arrivalSkipped: false,
       });
-    for (const other of soon.filter(canBeTaken))
+    for (const other of soon.filter(isBoardable))
       expect(expectedAt(other) >= expectedAt(next)).toBe(true);
   }));
 
@@ -89,25 +90,25 @@ test('the focus names the earlier trains that are of no use', () => {
     train({ due: 9 }),
     train({ due: 20, skipped: true }),
   ];
-  const board = arrangeBoard(boardOf(trains), LIVE, msAt(0));
+  const board = groupBoard(boardOf(trains), LIVE, msAt(0));
   expect(board.next).toBe(trains[2]);
-  expect(passedOver(board)).toEqual([trains[0]]);
+  expect(unusableBefore(board)).toEqual([trains[0]]);
 });
 
 test('a long delay outlasts the feed, and a train that nobody saw leave is only due to have left', () => {
   const old = { kept: true, feed: 'Timetable' };
-  expect(statusLabel(aged(call({ late: 12, announcement: 'Boarding' }), old)).text).toBe(
-    'Late 12 min',
-  );
-  expect(statusLabel(call({ passed: true, late: null })).text).toBe('Due to have left');
-  expect(statusLabel(call({ passed: true, late: 7 })).text).toBe('Departed 7 min late');
-  expect(statusLabel(call({ skipped: true })).text).toBe('Not stopping here');
+  expect(
+    statusLabel(withoutStaleStatus(stopTime({ late: 12, announcement: 'Boarding' }), old)).text,
+  ).toBe('Late 12 min');
+  expect(statusLabel(stopTime({ passed: true, late: null })).text).toBe('Due to have left');
+  expect(statusLabel(stopTime({ passed: true, late: 7 })).text).toBe('Departed 7 min late');
+  expect(statusLabel(stopTime({ skipped: true })).text).toBe('Not stopping here');
 });
 
 test('Field case 31: a row is one sentence, and its minutes are spoken as minutes', () => {
   const hints = [{ stationId: 'B', kind: 'MaySkip' }];
   const late = train({ late: 11, track: '7', previousTrack: '5', arrivesAt: at(45), hints });
-  expect(trainWords({ train: late, railway, toId: 'B' }).spoken).toBe(
+  expect(trainLabels({ train: late, railway, toId: 'B' }).spoken).toBe(
     '08:10 to Cedar, expected at 08:21, Late by 11 minutes, Track 7, was 5, ' +
       'May skip Birch – Unconfirmed, arrives at Birch at 08:45, River Line, Train 101',
   );
@@ -118,7 +119,7 @@ test('Field case 31: a row is one sentence, and its minutes are spoken as minute
 });
 
 test('a train that skips the destination says so and promises no arrival', () => {
-  const words = trainWords({
+  const words = trainLabels({
     train: train({ arrivesAt: at(45), arrivalSkipped: true }),
     railway,
     toId: 'B',
@@ -128,12 +129,12 @@ test('a train that skips the destination says so and promises no arrival', () =>
 });
 
 test('a stamp carries its date once the operator’s day has changed', () => {
-  expect(momentText(at(0), msAt(959))).toBe('08:00');
-  expect(momentText(at(0), msAt(960))).toBe('Wed 6 Jan, 08:00');
+  expect(formatDateTime(at(0), msAt(959))).toBe('08:00');
+  expect(formatDateTime(at(0), msAt(960))).toBe('Wed 6 Jan, 08:00');
 });
 
 test('the timetable is grouped by the hour on the station clock', () => {
-  const groups = byHour([5, 50, 70].map((due) => train({ due })));
+  const groups = groupByHour([5, 50, 70].map((due) => train({ due })));
   expect(groups.map(({ title, items }) => [title, items.length])).toEqual([
     ['08:00', 2],
     ['09:00', 1],
@@ -155,6 +156,6 @@ test('with a destination, only an alert about lines that do not go there is left
 
 test('just before midnight, the first morning train is tomorrow’s and the last night train is not', () => {
   const [lateEvening, lastTrain, firstTrain] = [950, 980, 1260];
-  expect(otherDayText(at(lastTrain), msAt(lateEvening))).toBeUndefined();
-  expect(otherDayText(at(firstTrain), msAt(lateEvening))).toBe('Tomorrow');
+  expect(formatOtherDay(at(lastTrain), msAt(lateEvening))).toBeUndefined();
+  expect(formatOtherDay(at(firstTrain), msAt(lateEvening))).toBe('Tomorrow');
 });

@@ -1,16 +1,22 @@
-import { judgeCall } from '@rail/shared/rules/status';
-import { atOffsetOf } from '@rail/shared/rules/wall-clock';
+import { computeStatus } from '@rail/shared/rules/status';
+import { isoWithOffsetOf } from '@rail/shared/rules/wall-clock';
 import '@/i18n/setup';
 
-const EIGHT = '2027-01-06T08:00:00-05:00';
-export const msAt = (minutes) => Date.parse(EIGHT) + minutes * 60_000;
+const EIGHT_AM = '2027-01-06T08:00:00-05:00';
+export const msAt = (minutes) => Date.parse(EIGHT_AM) + minutes * 60_000;
 /** So many minutes after 08:00. */
-export const at = (minutes) => atOffsetOf(EIGHT, msAt(minutes));
+export const at = (minutes) => isoWithOffsetOf(EIGHT_AM, msAt(minutes));
 
 export const LIVE = { kept: false, feed: 'Live' };
 
 /** A call as the backend would describe it. `late` is in minutes, and null for no live data. */
-export function call({ due = 10, late = 0, announcement = null, cancelled = false, ...rest } = {}) {
+export function stopTime({
+  due = 10,
+  late = 0,
+  announcement = null,
+  cancelled = false,
+  ...rest
+} = {}) {
   const off = cancelled || rest.skipped === true;
   const estimatedMs = late === null || off ? null : msAt(due + late);
   const departed = rest.passed === true;
@@ -20,7 +26,13 @@ export function call({ due = 10, late = 0, announcement = null, cancelled = fals
     stationId: 'A',
     scheduledAt: at(due),
     estimatedAt: estimatedMs && at(due + late),
-    ...judgeCall({ scheduledMs: msAt(due), estimatedMs, cancelled: off, departed, announcement }),
+    ...computeStatus({
+      scheduledMs: msAt(due),
+      estimatedMs,
+      cancelled: off,
+      departed,
+      announcement,
+    }),
     track: null,
     trackPredicted: false,
     previousTrack: null,
@@ -30,7 +42,7 @@ export function call({ due = 10, late = 0, announcement = null, cancelled = fals
 }
 
 export function train(facts) {
-  return call({ tripNumber: '101', lineId: 'R', destination: 'Cedar', hints: [], ...facts });
+  return stopTime({ tripNumber: '101', lineId: 'R', destination: 'Cedar', hints: [], ...facts });
 }
 
 export function boardOf(departures, rest) {

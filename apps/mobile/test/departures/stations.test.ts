@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { withEnd, withStar } from '@/features/stations/model/myStations';
+import { withStation, withFavoriteToggled } from '@/storage/myStations';
 import { searchStations } from '@/features/stations/model/search';
 
 const NAMES = [
@@ -50,7 +50,7 @@ test('From and To are never the same station', () => {
   const choice = fc.tuple(fc.constantFrom('from', 'to'), fc.constantFrom('A', 'B', 'C'));
   fc.assert(
     fc.property(fc.array(choice, { minLength: 1 }), (choices) => {
-      const ends = choices.reduce((before, [end, id]) => withEnd(before, end, id), {});
+      const ends = choices.reduce((before, [end, id]) => withStation(before, end, id), {});
       const [end, id] = choices.at(-1);
       expect(ends[`${end}Id`]).toBe(id);
       expect(ends.fromId).not.toBe(ends.toId);
@@ -60,6 +60,6 @@ test('From and To are never the same station', () => {
 });
 
 test('favorites keep the order in which they were starred', () => {
-  const favorites = [...'ABCAA'].reduce((saved, id) => withStar(saved, id, 'now'), []);
+  const favorites = [...'ABCAA'].reduce((saved, id) => withFavoriteToggled(saved, id, 'now'), []);
   expect(favorites.map(({ stationId, order }) => stationId + order)).toEqual(['B1', 'C2', 'A3']);
 });

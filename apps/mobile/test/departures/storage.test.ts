@@ -1,10 +1,10 @@
 import { storage } from '../hardware';
 import { openApp, setOnline } from '../phone';
 import { subscribe } from '../rider';
-import { remember, withStandIn } from './commuter';
+import { storeFromTo, withStandIn } from './standIn';
 import stored from './storage-v1.json';
 
-const railway = withStandIn();
+const standIn = withStandIn();
 
 /** Has one of the storage's calls fail for one key, until the returned function is called. */
 function breakStorage(method, key) {
@@ -22,7 +22,7 @@ function openStoredAt(time, location) {
   const atLeast = Date.parse(time);
   storage().set('server-clock', JSON.stringify({ offsetMs: atLeast - Date.now(), atLeast }));
   setOnline(false);
-  return openApp(railway.url, location);
+  return openApp(standIn.url, location);
 }
 
 test('every screen opens offline from what version 1 stored', async () => {
@@ -54,40 +54,43 @@ test('yesterday’s kept timetable is not shown as today’s', async () => {
 });
 
 test('a favorite that cannot be saved is said aloud, still shows, and is saved on another try', async () => {
-  const mend = breakStorage('set', 'my-stations');
-  const { screen, tap, waitFor } = openApp(railway.url, '/stations');
+  const repairStorage = breakStorage('set', 'my-stations');
+  const { screen, tap, waitFor } = openApp(standIn.url, '/stations');
   await tap('Add Canal Street to favorites');
   await screen.findByText('Your stations were not saved');
   expect(screen.getByRole('button', { name: 'Remove Canal Street from favorites' })).toBeTruthy();
-  const { announceForAccessibilityWithOptions: said } = require('react-native').AccessibilityInfo;
-  await waitFor(() => expect(said.mock.lastCall[0]).toMatch(/^Your stations were not saved\. /));
+  const { announceForAccessibilityWithOptions: announcements } =
+    require('react-native').AccessibilityInfo;
+  await waitFor(() =>
+    expect(announcements.mock.lastCall[0]).toMatch(/^Your stations were not saved\. /),
+  );
 
-  mend();
+  repairStorage();
   await tap('Try again');
   await waitFor(() => expect(screen.queryByText('Your stations were not saved')).toBeNull());
   expect(storage().get('my-stations')).toContain('canal-street');
 });
 
 test('stations that could not be read are not written over', async () => {
-  remember('canal-street');
-  const mend = breakStorage('get', 'my-stations');
-  const { screen, tap } = openApp(railway.url);
+  storeFromTo('canal-street');
+  const repairStorage = breakStorage('get', 'my-stations');
+  const { screen, tap } = openApp(standIn.url);
   await screen.findByText('Your saved stations could not be read');
   await tap('Find a station');
   await tap(/^Bellwether/);
   await screen.findByRole('button', { name: 'From: Bellwether' });
-  mend();
+  repairStorage();
   await tap('Try again');
   await screen.findByRole('button', { name: 'From: Canal Street' });
 });
 
 test('an unreadable passport says so, and is written over only at the rider’s word', async () => {
   storage().set('passport', '[{"state":"comple');
-  const { screen, tap } = openApp(railway.url, '/passport');
+  const { screen, tap } = openApp(standIn.url, '/passport');
   await tap('Subscribe');
   await screen.findByText('Your rides could not be read');
   expect(screen.queryByText('No rides yet')).toBeNull();
-  const { addRides } = require('@/features/passport/passportBook');
+  const { addRides } = require('@/features/passport/passportStore');
   await expect(addRides([{ id: 'new' }])).rejects.toThrow();
   expect(storage().get('passport')).toBe('[{"state":"comple');
 
@@ -98,7 +101,10 @@ test('an unreadable passport says so, and is written over only at the rider’s 
 
 test('an entry that this version cannot read outlasts a change to the others', async () => {
   storage().set('ledger', '[1,"later format"]');
-  const ledger = require('@/services/ledger').openLedger('ledger', require('zod').z.number());
-  await ledger.change((entries) => [...entries, 2]);
+  const ledger = require('@/storage/persistedList').createPersistedList(
+    'ledger',
+    require('zod').z.number(),
+  );
+  await ledger.update((entries) => [...entries, 2]);
   expect(storage().get('ledger')).toBe('[1,2,"later format"]');
 });

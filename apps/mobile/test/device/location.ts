@@ -1,5 +1,5 @@
 jest.mock('expo-location', () => {
-  const { gps } = require('../journeys/parts');
+  const { gps } = require('../trip/deviceState');
   // As on Android, a refusal still says that the app may ask again.
   const permission = () => ({ granted: gps().granted, canAskAgain: true });
   return {

@@ -1,7 +1,7 @@
 // Google's views become plain ones that keep their props. Each drawing of a marker is noted.
 jest.mock('react-native-maps', () => {
   const { createElement } = require('react');
-  const { googleMap } = require('../journeys/parts');
+  const { googleMap } = require('../trip/deviceState');
   return {
     __esModule: true,
     PROVIDER_GOOGLE: 'google',

@@ -1,6 +1,6 @@
 // The system's notification centre: one request an identifier, and no more than iOS's 64.
 jest.mock('expo-notifications', () => {
-  const { notifications } = require('../journeys/parts');
+  const { notifications } = require('../trip/deviceState');
   const permission = () => ({
     granted: notifications().permission === 'granted',
     canAskAgain: notifications().permission !== 'denied',

@@ -1,17 +1,17 @@
 import { disk, network, secureStore } from '../hardware';
 import { openApp, setOnline } from '../phone';
-import { activationsSent, cards, withRailway } from './railway';
+import { activationsSent, cardsWithStatus, withStandIn } from './standIn';
 
-const railway = withRailway();
+const standIn = withStandIn();
 
-const tapOnceArmed = async ({ screen, fireEvent }, name) =>
+const tapWhenEnabled = async ({ screen, fireEvent }, name) =>
   fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 
 test('Acceptance check 7: of three tickets, the one that fails stays Ready with its reason', async () => {
-  const tickets = await railway.riderWith({ tickets: 3 });
+  const tickets = await standIn.riderWith({ tickets: 3 });
   const { operatorTicketId } = tickets[1];
-  await railway.control('faults', { operatorTicketId, fault: 'refuse' });
-  const { screen, tap, fireEvent, waitFor } = openApp(railway.url, '/tickets');
+  await standIn.control('faults', { operatorTicketId, fault: 'refuse' });
+  const { screen, tap, fireEvent, waitFor } = openApp(standIn.url, '/tickets');
   await waitFor(() => expect(screen.getAllByRole('checkbox')).toHaveLength(3));
   screen.getAllByRole('checkbox').forEach((box) => fireEvent.press(box));
   await tap('Activate 3 tickets');
@@ -26,12 +26,12 @@ test('Acceptance check 7: of three tickets, the one that fails stays Ready with 
   fireEvent.press(confirm);
   fireEvent.press(confirm);
   await screen.findByText('2 of 3 tickets active');
-  expect(await railway.activations(tickets)).toEqual([1, 0, 1]);
+  expect(await standIn.activations(tickets)).toEqual([1, 0, 1]);
   expect(activationsSent()).toHaveLength(3);
 
   await tap('Done');
-  expect(await screen.findAllByRole('button', cards('Active'))).toHaveLength(2);
-  screen.getByRole('button', cards('Ready'));
+  expect(await screen.findAllByRole('button', cardsWithStatus('Active'))).toHaveLength(2);
+  screen.getByRole('button', cardsWithStatus('Ready'));
   screen.getByText(/^Not activated\. \w+/);
 
   await tap('Activate');
@@ -39,80 +39,80 @@ test('Acceptance check 7: of three tickets, the one that fails stays Ready with 
 });
 
 test('an activation whose reply is lost is Checking, also after a restart, until a read settles it', async () => {
-  const tickets = await railway.riderWith({ tickets: 1 });
-  const first = openApp(railway.url, `/activate?ids=${tickets[0].id}`);
-  require('@/services/backend').backend.interceptors.response.use((response) => {
+  const tickets = await standIn.riderWith({ tickets: 1 });
+  const first = openApp(standIn.url, `/activate?ids=${tickets[0].id}`);
+  require('@/api/client').httpClient.interceptors.response.use((response) => {
     if (!response.config.url.endsWith('/activate')) return response;
     setOnline(false);
     throw new Error('Network Error');
   });
-  await tapOnceArmed(first, 'Confirm activation');
+  await tapWhenEnabled(first, 'Confirm activation');
   await first.screen.findByText('Checking the activation');
 
-  const { screen } = openApp(railway.url, '/tickets');
-  await screen.findByRole('button', cards('Checking activation'));
+  const { screen } = openApp(standIn.url, '/tickets');
+  await screen.findByRole('button', cardsWithStatus('Checking activation'));
   expect(screen.queryByRole('button', { name: 'Activate' })).toBeNull();
   setOnline(true);
-  await screen.findByRole('button', cards('Active'));
+  await screen.findByRole('button', cardsWithStatus('Active'));
   expect(activationsSent()).toHaveLength(1);
-  expect(await railway.activations(tickets)).toEqual([1]);
+  expect(await standIn.activations(tickets)).toEqual([1]);
 });
 
 test('nothing is sent when the office is down, the disk is full or the rider is signed out', async () => {
-  const [ticket] = await railway.riderWith({ tickets: 1 });
-  const app = openApp(railway.url, '/tickets');
+  const [ticket] = await standIn.riderWith({ tickets: 1 });
+  const app = openApp(standIn.url, '/tickets');
   const { screen, tap } = app;
   await tap('Activate');
-  await railway.control('office', { state: 'down' });
-  await tapOnceArmed(app, 'Confirm activation');
+  await standIn.control('office', { state: 'down' });
+  await tapWhenEnabled(app, 'Confirm activation');
   await screen.findByText(/service.* This ticket was not activated\.$/);
   screen.getByText('Not sent');
-  await railway.control('office', { state: 'up' });
+  await standIn.control('office', { state: 'up' });
 
   await tap('Try again');
   await screen.findByText('This cannot be undone');
   disk().fails = (sql) => sql.startsWith('INSERT');
-  await tapOnceArmed(app, 'Confirm activation');
+  await tapWhenEnabled(app, 'Confirm activation');
   await screen.findByText(/could not write to its storage, so nothing was sent/);
   disk().fails = () => false;
 
   secureStore().entries.delete('session-token');
-  const signedOut = openApp(railway.url, `/activate?ids=${ticket.id}`);
-  await tapOnceArmed(signedOut, 'Sign in to activate');
+  const signedOut = openApp(standIn.url, `/activate?ids=${ticket.id}`);
+  await tapWhenEnabled(signedOut, 'Sign in to activate');
   await signedOut.screen.findByRole('heading', { name: 'Sign in' });
   expect(activationsSent()).toEqual([]);
 });
 
 test('Field case 29: a call that is answered overrides a phone that says it is offline', async () => {
-  await railway.riderWith({ tickets: 1 });
-  const { screen, tap, waitFor } = openApp(railway.url, '/tickets');
+  await standIn.riderWith({ tickets: 1 });
+  const { screen, tap, waitFor } = openApp(standIn.url, '/tickets');
   const activateIs = (disabled) => screen.findByRole('button', { name: 'Activate', disabled });
   const report = (state) => network().listeners.forEach((listener) => listener(state));
   // A reply still on its way would itself show that the phone is online.
-  const quiet = () =>
-    waitFor(() => expect(require('@/services/queries').queries.isFetching()).toBe(0));
+  const waitForIdle = () =>
+    waitFor(() => expect(require('@/api/queryClient').queryClient.isFetching()).toBe(0));
   await activateIs(false);
-  await quiet();
+  await waitForIdle();
 
   report({ isConnected: false });
   await activateIs(true);
   report({ isConnected: null, isInternetReachable: false });
   await activateIs(false);
-  await quiet();
+  await waitForIdle();
   report({ isConnected: false });
   await tap('Check again');
   await activateIs(false);
 });
 
 test('with the ticket database ruined, the app says so, fetches the tickets again and activates', async () => {
-  const tickets = await railway.riderWith({ tickets: 1 });
+  const tickets = await standIn.riderWith({ tickets: 1 });
   disk().files.set('tickets.db', Buffer.alloc(8192, 'rubbish'));
-  const app = openApp(railway.url, '/tickets');
+  const app = openApp(standIn.url, '/tickets');
   await app.screen.findByText('The ticket storage on this phone was damaged');
   await app.tap('Dismiss');
   await app.waitFor(() => expect(app.screen.queryByText(/was damaged/)).toBeNull());
   await app.tap('Activate');
-  await tapOnceArmed(app, 'Confirm activation');
+  await tapWhenEnabled(app, 'Confirm activation');
   await app.screen.findByRole('button', { name: 'Show ticket' });
-  expect(await railway.activations(tickets)).toEqual([1]);
+  expect(await standIn.activations(tickets)).toEqual([1]);
 });

@@ -1,19 +1,19 @@
-import { holdTickets } from '@rail/stand-in/test/ticket-holder';
+import { seedTickets } from '@rail/stand-in/test/seed-tickets';
 import { Platform } from 'react-native';
 import { cacheFiles, disk, display, secureStore, shareSheet, storage } from '../hardware';
 import { openApp, setOnline } from '../phone';
 import { signIn } from '../rider';
-import { cards, withRailway } from './railway';
+import { cardsWithStatus, withStandIn } from './standIn';
 
-const railway = withRailway();
+const standIn = withStandIn();
 const BARCODE = { name: /barcode of this ticket/ };
 const DAY_MS = 86_400_000;
 
 /** Runs the app once, so that the rider's tickets are on the phone. */
 async function storeTickets(order) {
-  const tickets = await railway.riderWith(order);
-  const app = openApp(railway.url, '/tickets');
-  await app.screen.findAllByRole('button', cards('Active'));
+  const tickets = await standIn.riderWith(order);
+  const app = openApp(standIn.url, '/tickets');
+  await app.screen.findAllByRole('button', cardsWithStatus('Active'));
   return { tickets, ...app };
 }
 
@@ -25,7 +25,7 @@ test('Acceptance check 8: offline and signed out, the barcode and countdown show
   const { tickets } = await storeTickets({ tickets: 3, active: 2 });
   setOnline(false);
   secureStore().entries.delete('session-token');
-  const { screen, tap, waitFor } = openApp(railway.url, '/tickets');
+  const { screen, tap, waitFor } = openApp(standIn.url, '/tickets');
   await screen.findByRole('img', BARCODE);
   screen.getAllByText(/^2:4\d:\d\d$/);
   screen.getByRole('button', { name: 'Activate', disabled: true });
@@ -58,11 +58,11 @@ test('Acceptance check 8: offline and signed out, the barcode and countdown show
 });
 
 test('the next launch shows the first barcode without the encoder, and never for another ticket', async () => {
-  const ENCODER = '@/features/tickets/barcode/drawing';
+  const ENCODER = '@/features/tickets/barcode/drawBarcode';
   const { tickets, waitFor } = await storeTickets({ tickets: 2, active: 1 });
   await waitFor(() => expect(storage().has('barcode-drawing')).toBe(true));
   const pathOf = async ({ id }) => {
-    const { screen } = openApp(railway.url, `/ticket/${id}`);
+    const { screen } = openApp(standIn.url, `/ticket/${id}`);
     const barcode = await screen.findByRole('img', BARCODE);
     return barcode.find(({ props }) => props.d).props.d;
   };
@@ -86,12 +86,12 @@ test('the next launch shows the first barcode without the encoder, and never for
 
 test('Field case 25: stored tickets open at once while every ticket call hangs', async () => {
   await storeTickets({ tickets: 2, active: 1 });
-  await railway.control('office', { state: 'hanging' });
-  const { screen, tap } = openApp(railway.url, '/tickets');
+  await standIn.control('office', { state: 'hanging' });
+  const { screen, tap } = openApp(standIn.url, '/tickets');
   await screen.findByRole('img', BARCODE);
   expect(screen.queryByText('Statuses may be out of date')).toBeNull();
 
-  await railway.control('office', { state: 'down' });
+  await standIn.control('office', { state: 'down' });
   await tap('Refresh tickets');
   await screen.findByText(/service.* The tickets on this phone still open\.$/);
 });
@@ -99,20 +99,20 @@ test('Field case 25: stored tickets open at once while every ticket call hangs',
 test('an Active ticket opens when the first screen throws', async () => {
   await storeTickets({ tickets: 1, active: 1 });
   const departures = '@/features/departures/screen/DeparturesScreen';
-  const complaints = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
   jest.doMock(departures, () => ({ DeparturesScreen: () => JSON.parse('{') }));
-  const { screen, tap } = openApp(railway.url, '/');
+  const { screen, tap } = openApp(standIn.url, '/');
   await screen.findByText('This screen could not be shown.');
   await tap(/^Show active ticket/);
   await screen.findByRole('img', BARCODE);
   jest.dontMock(departures);
-  complaints.mockRestore();
+  consoleError.mockRestore();
 });
 
 test('a 401 waits until the open ticket is closed, and leaves the tickets stored', async () => {
   const { tickets } = await storeTickets({ tickets: 1, active: 1 });
   secureStore().entries.set('session-token', 'no-longer-valid');
-  const { screen, tap, waitFor } = openApp(railway.url, `/ticket/${tickets[0].id}`);
+  const { screen, tap, waitFor } = openApp(standIn.url, `/ticket/${tickets[0].id}`);
   await waitFor(() => expect(secureStore().entries.has('session-token')).toBe(false));
   await screen.findByRole('button', { name: 'Sign in to add to Wallet' });
   await screen.findByRole('img', BARCODE);
@@ -137,40 +137,40 @@ test('a pass goes to the share sheet, its file is deleted, and the button stays'
     const { openURL } = require('react-native').Linking;
     await tap('Open in Safari');
     await waitFor(() => expect(openURL).toHaveBeenCalled());
-    const path = openURL.mock.calls[0][0].slice(railway.url.length);
-    await railway.http
+    const path = openURL.mock.calls[0][0].slice(standIn.url.length);
+    await standIn.http
       .get(path)
       .expect(200)
       .expect('content-type', /pkpass/);
   } else {
     expect(screen.queryByText('Open in Safari')).toBeNull();
-    await openApp(railway.url, '/tickets').waitFor(() => expect(cacheFiles().size).toBe(0));
+    await openApp(standIn.url, '/tickets').waitFor(() => expect(cacheFiles().size).toBe(0));
   }
 });
 
 test('Field case 28: a day either way on the phone’s clock ends no ticket and revives none', async () => {
-  const account = await signIn(railway);
+  const account = await signIn(standIn);
   for (const activeMinutes of [1, 165])
-    await holdTickets(railway, account, { activeMinutes, active: 1 });
-  const first = openApp(railway.url, '/tickets');
+    await seedTickets(standIn, account, { activeMinutes, active: 1 });
+  const first = openApp(standIn.url, '/tickets');
   await first.waitFor(() =>
-    expect(first.screen.getAllByRole('button', cards('Active'))).toHaveLength(2),
+    expect(first.screen.getAllByRole('button', cardsWithStatus('Active'))).toHaveLength(2),
   );
   // Signed out, the phone hears only the time, so its record of the short ticket still says Active.
   secureStore().entries.delete('session-token');
-  await railway.control('clock', { minutes: 2 });
-  await openApp(railway.url, '/tickets').screen.findByRole('button', cards('Expired'));
+  await standIn.control('clock', { minutes: 2 });
+  await openApp(standIn.url, '/tickets').screen.findByRole('button', cardsWithStatus('Expired'));
 
   setOnline(false);
-  for (const [byMs, words, standing] of [
+  for (const [byMs, words, status] of [
     [DAY_MS, /cannot be confirmed without a connection/, 'Active, time unconfirmed'],
     [-DAY_MS, /less time may be left than shown/, 'Active'],
   ]) {
     movePhoneClock(byMs);
-    const { screen } = openApp(railway.url, '/tickets');
+    const { screen } = openApp(standIn.url, '/tickets');
     await screen.findByText(words);
-    screen.getByRole('button', cards(standing));
-    screen.getByRole('button', cards('Expired'));
+    screen.getByRole('button', cardsWithStatus(status));
+    screen.getByRole('button', cardsWithStatus('Expired'));
     await screen.findByRole('img', BARCODE);
   }
 });

@@ -2,9 +2,9 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NotSavedError, TicketStore } from '@/features/tickets/storage/ticketStore';
-import { cipher } from '@/services/cipher';
-import { openDatabase } from '@/services/database';
-import { keychain } from '@/services/keychain';
+import { cipher } from '@/platform/cipher';
+import { openDatabase } from '@/platform/database';
+import { keychain } from '@/platform/keychain';
 import { disk, secureStore, storage } from '../hardware';
 import { ACTIVE, bytesOf, ticket } from './samples';
 
@@ -12,11 +12,11 @@ beforeEach(() => (globalThis.phoneHardware = {}));
 
 /** The store as a newly started app finds it. */
 async function launch() {
-  const store = new TicketStore({ openDatabase, keychain, cipher, notes: AsyncStorage });
+  const store = new TicketStore({ openDatabase, keychain, cipher, keyValueStorage: AsyncStorage });
   await store.open();
   return store;
 }
-async function launchHolding(...tickets) {
+async function launchWith(...tickets) {
   await (await launch()).receive(tickets);
   return launch();
 }
@@ -25,9 +25,9 @@ function launchOn(fixture) {
   secureStore().entries.set('ticket-key', `fixture.${Buffer.alloc(32, 7).toString('base64')}`);
   return launch();
 }
-const held = (store) => store.state.getState().tickets;
-const opened = (n) => ({ kind: 'open', payload: ticket(n).barcodePayload });
-const reading = (...tickets) => ({ tickets, readAt: 0 });
+const storedTickets = (store) => store.state.getState().tickets;
+const decrypted = (n) => ({ kind: 'open', payload: ticket(n).barcodePayload });
+const statusResult = (...tickets) => ({ tickets, readAt: 0 });
 const tamper = async (sql) => (await openDatabase('tickets.db')).execAsync(sql);
 
 test('a ticket is stored once, and its exact bytes outlast a restart', async () => {
@@ -35,24 +35,27 @@ test('a ticket is stored once, and its exact bytes outlast a restart', async () 
   expect(await store.receive([ticket(1), ticket(1)])).toEqual([ticket(1)]);
   expect(await store.receive([ticket(1), ticket(2)])).toEqual([ticket(2)]);
   const again = await launch();
-  expect(held(again).map(({ operatorTicketId }) => operatorTicketId)).toEqual(['T1', 'T2']);
-  expect(await again.openBarcode('T2')).toEqual(opened(2));
+  expect(storedTickets(again).map(({ operatorTicketId }) => operatorTicketId)).toEqual([
+    'T1',
+    'T2',
+  ]);
+  expect(await again.decryptBarcode('T2')).toEqual(decrypted(2));
 });
 
 test('the first version of the database file still opens', async () => {
   const store = await launchOn('tickets-v1.db');
-  expect(held(store)).toMatchObject([
+  expect(storedTickets(store)).toMatchObject([
     { ...ACTIVE, walletAdded: true },
     { status: 'Ready', intentDeadline: 1_799_240_420_000 },
   ]);
-  expect(await store.openBarcode('T1')).toEqual(opened(1));
+  expect(await store.decryptBarcode('T1')).toEqual(decrypted(1));
 });
 
 test('every status, setback, source and barcode format of the first version is read back', async () => {
   const store = await launchOn('tickets-v1-every-state.db');
   expect(store.state.getState()).toMatchObject({ damaged: 0, startedOver: false });
   const byNumber = (one, other) => one.operatorTicketId.localeCompare(other.operatorTicketId);
-  expect([...held(store)].sort(byNumber)).toMatchObject([
+  expect([...storedTickets(store)].sort(byNumber)).toMatchObject([
     { barcodeFormat: 'QR', source: 'Purchase', sample: false, setback: { kind: 'refused' } },
     { barcodeFormat: 'PDF417', source: 'AutoImport', setback: { kind: 'lapsed' } },
     { status: 'Expired' },
@@ -60,17 +63,18 @@ test('every status, setback, source and barcode format of the first version is r
     { status: 'Refunded', origin: 'Zürich' },
     { barcodeLost: true },
   ]);
-  for (const n of [1, 2, 3, 4, 5]) expect(await store.openBarcode(`T${n}`)).toEqual(opened(n));
+  for (const n of [1, 2, 3, 4, 5])
+    expect(await store.decryptBarcode(`T${n}`)).toEqual(decrypted(n));
 });
 
 test('a file from a newer app is left as it is', async () => {
-  await launchHolding(ticket(1));
+  await launchWith(ticket(1));
   await tamper('PRAGMA user_version = 99');
   const before = disk().files.get('tickets.db');
   const store = await launch();
   await expect(store.receive([ticket(2)])).rejects.toThrow(NotSavedError);
   expect(store.state.getState().phase).toBe('unreadable');
-  expect(await store.openBarcode('T2')).toEqual(opened(2));
+  expect(await store.decryptBarcode('T2')).toEqual(decrypted(2));
   expect(disk().files.get('tickets.db')).toBe(before);
 });
 
@@ -78,7 +82,7 @@ test.each([
   ['header', 0],
   ['table', 4096],
 ])('a file with a ruined %s is kept, and a new one takes the fetched tickets', async (_, at) => {
-  await launchHolding(ticket(1));
+  await launchWith(ticket(1));
   const ruined = Buffer.from(
     disk()
       .files.get('tickets.db')
@@ -86,124 +90,132 @@ test.each([
   );
   const store = await launch();
   expect(store.state.getState()).toMatchObject({ phase: 'open', startedOver: true, tickets: [] });
-  await store.consult(async () => reading(ticket(1)));
-  expect(await store.amend('T1', { intentDeadline: 5 })).toBe(true);
+  await store.syncFromServer(async () => statusResult(ticket(1)));
+  expect(await store.updateLocal('T1', { intentDeadline: 5 })).toBe(true);
 
   const again = await launch();
   expect(again.state.getState()).toMatchObject({
     startedOver: true,
     tickets: [{ intentDeadline: 5 }],
   });
-  await again.dismissStartOver();
+  await again.dismissResetNotice();
   expect((await launch()).state.getState().startedOver).toBe(false);
   storage().clear();
-  expect(await (await launch()).openBarcode('T1')).toEqual(opened(1));
+  expect(await (await launch()).decryptBarcode('T1')).toEqual(decrypted(1));
   expect(ruined.equals(disk().files.get('tickets.db'))).toBe(true);
 });
 
 test('damage that shows only on a write moves every ticket to a new file', async () => {
-  const store = await launchHolding(ticket(1), ticket(2));
+  const store = await launchWith(ticket(1), ticket(2));
   const { connection } = disk();
   disk().failure = 'database disk image is malformed';
   disk().fails = (sql) => disk().connection === connection && sql.startsWith('INSERT');
-  expect(await store.amend('T2', { intentDeadline: 5 })).toBe(true);
+  expect(await store.updateLocal('T2', { intentDeadline: 5 })).toBe(true);
   const again = await launch();
   expect(again.state.getState().startedOver).toBe(false);
-  expect(held(again).map(({ intentDeadline }) => intentDeadline)).toEqual([null, 5]);
-  expect(await again.openBarcode('T1')).toEqual(opened(1));
+  expect(storedTickets(again).map(({ intentDeadline }) => intentDeadline)).toEqual([null, 5]);
+  expect(await again.decryptBarcode('T1')).toEqual(decrypted(1));
 });
 
 test.each(['database is locked', 'disk I/O error', 'database or disk is full', 'out of memory'])(
   'a file that answers "%s" is waited for, and never set aside',
   async (failure) => {
-    await launchHolding(ticket(1));
+    await launchWith(ticket(1));
     Object.assign(disk(), { failure, fails: () => true });
     const store = await launch();
     expect(store.state.getState().phase).toBe('unreadable');
     disk().fails = () => false;
     await store.open();
-    expect(await store.openBarcode('T1')).toEqual(opened(1));
+    expect(await store.decryptBarcode('T1')).toEqual(decrypted(1));
     expect([...disk().files.keys()]).toEqual(['tickets.db']);
   },
 );
 
 test('Field case 21: with the key gone, the cards stay and fetching returns the barcodes', async () => {
-  await launchHolding(ticket(1, ACTIVE), ticket(2));
+  await launchWith(ticket(1, ACTIVE), ticket(2));
   secureStore().entries.clear();
   const store = await launch();
-  expect(held(store)).toMatchObject([{ ...ACTIVE, barcodeLost: true }, { barcodeLost: true }]);
-  expect(await store.openBarcode('T1')).toEqual({ kind: 'lost' });
+  expect(storedTickets(store)).toMatchObject([
+    { ...ACTIVE, barcodeLost: true },
+    { barcodeLost: true },
+  ]);
+  expect(await store.decryptBarcode('T1')).toEqual({ kind: 'lost' });
 
-  await store.consult(async () => reading(ticket(1, ACTIVE)));
+  await store.syncFromServer(async () => statusResult(ticket(1, ACTIVE)));
   const again = await launch();
-  expect(held(again).map(({ barcodeLost }) => barcodeLost)).toEqual([true, false]);
-  expect(await again.openBarcode('T1')).toEqual(opened(1));
+  expect(storedTickets(again).map(({ barcodeLost }) => barcodeLost)).toEqual([true, false]);
+  expect(await again.decryptBarcode('T1')).toEqual(decrypted(1));
 });
 
 test('Field case 22: a locked keychain is waited for, and never gets a new key', async () => {
-  await launchHolding(ticket(1));
+  await launchWith(ticket(1));
   const key = secureStore().entries.get('ticket-key');
   secureStore().locked = true;
   const store = await launch();
-  expect(held(store)).toMatchObject([{ barcodeLost: false }]);
-  expect(await store.openBarcode('T1')).toEqual({ kind: 'locked' });
-  await expect(store.withBarcodes()).rejects.toThrow('key cannot be read');
+  expect(storedTickets(store)).toMatchObject([{ barcodeLost: false }]);
+  expect(await store.decryptBarcode('T1')).toEqual({ kind: 'locked' });
+  await expect(store.listWithBarcodes()).rejects.toThrow('key cannot be read');
   await expect(store.receive([ticket(2)])).rejects.toThrow(NotSavedError);
 
   secureStore().locked = false;
   await store.open();
   expect(secureStore().entries.get('ticket-key')).toBe(key);
   const again = await launch();
-  expect([await again.openBarcode('T1'), await again.openBarcode('T2')]).toEqual(
-    [1, 2].map(opened),
+  expect([await again.decryptBarcode('T1'), await again.decryptBarcode('T2')]).toEqual(
+    [1, 2].map(decrypted),
   );
 });
 
 test('a corrupt row or a barcode in the wrong row costs only itself, until it is fetched', async () => {
-  await launchHolding(ticket(1), ticket(2), ticket(3));
+  await launchWith(ticket(1), ticket(2), ticket(3));
   await tamper(`
     UPDATE tickets SET record = '{"id' WHERE operator_ticket_id = 'T1';
     UPDATE tickets SET barcode = (SELECT barcode FROM tickets WHERE operator_ticket_id = 'T3')`);
   const store = await launch();
   expect(store.state.getState().damaged).toBe(1);
-  expect(await store.openBarcode('T2')).toEqual({ kind: 'lost' });
-  expect(await store.openBarcode('T3')).toEqual(opened(3));
+  expect(await store.decryptBarcode('T2')).toEqual({ kind: 'lost' });
+  expect(await store.decryptBarcode('T3')).toEqual(decrypted(3));
 
-  await store.consult(async () => reading(ticket(1), ticket(2)));
+  await store.syncFromServer(async () => statusResult(ticket(1), ticket(2)));
   const again = await launch();
   expect(again.state.getState().damaged).toBe(0);
-  expect(await again.withBarcodes()).toHaveLength(3);
+  expect(await again.listWithBarcodes()).toHaveLength(3);
 });
 
 test('a failed write costs only its own row, is marked, and is made good later', async () => {
   const store = await launch();
   disk().fails = (_, values) => values?.[0] === 'T2';
   await expect(store.receive([1, 2, 3].map((n) => ticket(n)))).rejects.toThrow(NotSavedError);
-  expect(held(store).map(({ unsaved }) => unsaved)).toEqual([false, true, false]);
-  expect(await store.openBarcode('T2')).toEqual(opened(2));
+  expect(storedTickets(store).map(({ unsaved }) => unsaved)).toEqual([false, true, false]);
+  expect(await store.decryptBarcode('T2')).toEqual(decrypted(2));
 
   disk().fails = () => false;
   await store.open();
-  expect(await (await launch()).openBarcode('T2')).toEqual(opened(2));
+  expect(await (await launch()).decryptBarcode('T2')).toEqual(decrypted(2));
 });
 
 test('a reply that was overtaken never turns an Active ticket back, but a fresh one is obeyed', async () => {
-  const store = await launchHolding(ticket(1));
-  await store.consult(async () => {
-    await store.consult(async () => reading(ticket(1, ACTIVE)));
-    return reading(ticket(1));
+  const store = await launchWith(ticket(1));
+  await store.syncFromServer(async () => {
+    await store.syncFromServer(async () => statusResult(ticket(1, ACTIVE)));
+    return statusResult(ticket(1));
   });
-  expect(held(store)).toMatchObject([ACTIVE]);
-  await store.consult(async () => reading(ticket(1)));
-  expect(held(store)).toMatchObject([{ status: 'Ready' }]);
+  expect(storedTickets(store)).toMatchObject([ACTIVE]);
+  await store.syncFromServer(async () => statusResult(ticket(1)));
+  expect(storedTickets(store)).toMatchObject([{ status: 'Ready' }]);
 });
 
 test('a restore adds and advances tickets, and overrides no newer status or open intent', async () => {
-  const store = await launchHolding(ticket(1, { status: 'Refunded' }), ticket(2), ticket(3));
-  await store.amend('T3', { intentDeadline: 5 });
+  const store = await launchWith(ticket(1, { status: 'Refunded' }), ticket(2), ticket(3));
+  await store.updateLocal('T3', { intentDeadline: 5 });
   const added = await store.restore([ticket(1, ACTIVE), ticket(2, ACTIVE), ticket(3), ticket(4)]);
   expect(added).toEqual([ticket(4)]);
-  expect(held(store)).toMatchObject([{ status: 'Refunded' }, ACTIVE, { intentDeadline: 5 }, {}]);
-  const { barcodePayload } = (await store.withBarcodes())[3];
+  expect(storedTickets(store)).toMatchObject([
+    { status: 'Refunded' },
+    ACTIVE,
+    { intentDeadline: 5 },
+    {},
+  ]);
+  const { barcodePayload } = (await store.listWithBarcodes())[3];
   expect([...Buffer.from(barcodePayload, 'base64')]).toEqual([...bytesOf(4)]);
 });

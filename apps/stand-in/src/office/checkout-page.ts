@@ -1,6 +1,6 @@
 import escapeHtml from 'escape-html';
 import { Router, urlencoded } from 'express';
-import { failures } from './failures';
+import { errorHandler } from './error-handler';
 import { PRODUCTS } from './sale';
 import type { SampleOffice } from './sample-office';
 
@@ -19,14 +19,14 @@ const STYLE = `
   button { margin-top: .6rem; font-weight: 600; border: 1px solid GrayText }
   button:first-of-type { margin-top: 1.1rem; background: #1e3a8a; color: #fff }`;
 
-function page(content: string): string {
+function renderPage(content: string): string {
   return `<!doctype html><html lang="en"><meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>Sample checkout</title><style>${STYLE}</style>
 <main aria-label="Sample checkout"><h1>Sample checkout</h1>${content}</main></html>`;
 }
 
-function choice(label: string, name: string, options: [string, string][], chosen = 0): string {
+function selectField(label: string, name: string, options: [string, string][], chosen = 0): string {
   const items = options.map(
     ([value, text], index) =>
       `<option value="${escapeHtml(value)}"${index === chosen ? ' selected' : ''}>${escapeHtml(text)}</option>`,
@@ -35,28 +35,30 @@ function choice(label: string, name: string, options: [string, string][], chosen
 }
 
 function orderForm(stations: readonly string[]): string {
-  const same = (texts: readonly string[]): [string, string][] => texts.map((text) => [text, text]);
+  const asOptions = (texts: readonly string[]): [string, string][] =>
+    texts.map((text) => [text, text]);
   const products = Object.entries(PRODUCTS).map(([id, { name }]): [string, string] => [id, name]);
   return `<p>No card is taken and nothing is charged. Tickets are samples, not valid for travel.</p>
 <form method="post">
-  ${choice('From', 'origin', same(stations))}
-  ${choice('To', 'destination', same(stations), 1)}
-  ${choice('Ticket', 'product', products)}
-  ${choice('How many', 'tickets', same(['1', '2', '3', '4', '5']))}
+  ${selectField('From', 'origin', asOptions(stations))}
+  ${selectField('To', 'destination', asOptions(stations), 1)}
+  ${selectField('Ticket', 'product', products)}
+  ${selectField('How many', 'tickets', asOptions(['1', '2', '3', '4', '5']))}
   <button name="action" value="pay">Pay</button>
   <button name="action" value="cancel">Cancel order</button>
 </form>`;
 }
 
 /** The pages that the app's web view shows. */
-export function checkoutPages({ orders, railway }: SampleOffice): Router {
+export function checkoutPages({ orders, network }: SampleOffice): Router {
   const path = '/stand-in/checkout/:orderId';
   return Router()
     .get(CHECKOUT_DONE, (_request, response) => {
-      response.send(page('<p>This checkout is over. Return to the app.</p>'));
+      response.send(renderPage('<p>This checkout is over. Return to the app.</p>'));
     })
     .get(path, (request, response) => {
-      if (orders.payable(request.params.orderId)) response.send(page(orderForm(railway.stations)));
+      if (orders.payable(request.params.orderId))
+        response.send(renderPage(orderForm(network.stations)));
       else response.redirect(303, CHECKOUT_DONE);
     })
     .post(path, urlencoded(), (request, response) => {
@@ -65,5 +67,5 @@ export function checkoutPages({ orders, railway }: SampleOffice): Router {
       else orders.pay(request.params.orderId, form);
       response.redirect(303, CHECKOUT_DONE);
     })
-    .use(failures);
+    .use(errorHandler);
 }

@@ -1,21 +1,21 @@
 import {
-  OFFICE_CALLS,
+  OFFICE_ENDPOINTS,
   type OfficePath,
   type OfficeReply,
   type OfficeRequest,
 } from '@rail/api/modules/office/office-contract';
 import express, { type Express } from 'express';
 import { CHECKOUT_DONE, checkoutPath } from './checkout-page';
-import { failures } from './failures';
+import { errorHandler } from './error-handler';
 import type { SampleOffice } from './sample-office';
 
-type Silence = 'lose-reply' | 'hang';
-type Handlers = { [P in OfficePath]: (request: OfficeRequest<P>) => OfficeReply<P> | Silence };
+type NoReplyFault = 'lose-reply' | 'hang';
+type Handlers = { [P in OfficePath]: (request: OfficeRequest<P>) => OfficeReply<P> | NoReplyFault };
 
-function handlersOf({ book, recoveries, orders, faults, clock }: SampleOffice): Handlers {
+function handlersOf({ tickets, recoveries, orders, faults, clock }: SampleOffice): Handlers {
   return {
-    '/tickets/status': ({ operatorTicketIds }) => book.read(operatorTicketIds),
-    '/tickets/purchased': ({ email }) => book.boughtBy(email),
+    '/tickets/status': ({ operatorTicketIds }) => tickets.read(operatorTicketIds),
+    '/tickets/purchased': ({ email }) => tickets.boughtBy(email),
     '/tickets/activate': ({ operatorTicketId, deadline }) => {
       const fault = faults.get(operatorTicketId);
       faults.delete(operatorTicketId);
@@ -23,8 +23,8 @@ function handlersOf({ book, recoveries, orders, faults, clock }: SampleOffice): 
       let reason = null;
       if (fault === 'refuse') reason = 'The ticket office refused to activate this ticket.';
       else if (clock.now() >= Date.parse(deadline)) reason = 'The request arrived too late.';
-      else book.activate(operatorTicketId);
-      return fault === 'lose-reply' ? fault : { ...book.read([operatorTicketId]), reason };
+      else tickets.activate(operatorTicketId);
+      return fault === 'lose-reply' ? fault : { ...tickets.read([operatorTicketId]), reason };
     },
     '/recoveries/start': ({ recoveryId, receiptNumber, email }) =>
       recoveries.start(recoveryId, receiptNumber, email),
@@ -49,10 +49,12 @@ export function contractServer(office: SampleOffice, key: string): Express {
   app.use(express.json({ limit: '1mb' }));
   for (const [path, handle] of Object.entries(handlersOf(office))) {
     app.post(path, (request, response) => {
-      const reply = handle(OFFICE_CALLS[path as OfficePath].request.parse(request.body) as never);
+      const reply = handle(
+        OFFICE_ENDPOINTS[path as OfficePath].request.parse(request.body) as never,
+      );
       if (reply === 'lose-reply') response.destroy();
       else if (reply !== 'hang') response.json(reply);
     });
   }
-  return app.use(failures);
+  return app.use(errorHandler);
 }

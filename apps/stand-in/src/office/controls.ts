@@ -1,7 +1,7 @@
-import { Refusal } from '@rail/api/common/http/refusal';
+import { HttpError } from '@rail/api/common/http/http-error';
 import { json, Router } from 'express';
 import { z } from 'zod';
-import { failures } from './failures';
+import { errorHandler } from './error-handler';
 import { PANEL_SCRIPT, PANEL_SCRIPT_PATH } from './panel';
 import { saleRequest } from './sale';
 import { FAULTS, OFFICE_STATES, type SampleOffice } from './sample-office';
@@ -14,7 +14,7 @@ const mailQuery = z.object({ to: z.string().trim().toLowerCase().optional() });
 
 /** The `/stand-in` calls that drive the ticket office. */
 export function officeControls(office: SampleOffice): Router {
-  const { book, inbox, orders, faults } = office;
+  const { tickets, inbox, orders, faults } = office;
   const router = Router();
 
   function control<T>(name: string, schema: z.ZodType<T>, act: (body: T) => unknown): void {
@@ -23,21 +23,24 @@ export function officeControls(office: SampleOffice): Router {
     });
   }
 
-  function sold(operatorTicketId: string): string {
-    if (book.activations.has(operatorTicketId)) return operatorTicketId;
-    throw new Refusal(404, 'ticket_not_found', 'The office has sold no ticket with that id.');
+  function requireSold(operatorTicketId: string): string {
+    if (tickets.activations.has(operatorTicketId)) return operatorTicketId;
+    throw new HttpError(404, 'ticket_not_found', 'The office has sold no ticket with that id.');
   }
 
   control('receipts', saleRequest, (sale) => {
-    const { receiptNumber, operatorTicketIds } = book.sell(sale);
+    const { receiptNumber, operatorTicketIds } = tickets.sell(sale);
     return { receiptNumber, operatorTicketIds };
   });
   control('faults', faultRequest, ({ operatorTicketId, fault }) => {
-    faults.set(sold(operatorTicketId), fault);
+    faults.set(requireSold(operatorTicketId), fault);
   });
   control('tickets', eventRequest, ({ operatorTicketId, event }) => {
-    if (event === 'activate') book.activate(sold(operatorTicketId));
-    else book.change(sold(operatorTicketId), { status: event === 'use' ? 'Used' : 'Refunded' });
+    if (event === 'activate') tickets.activate(requireSold(operatorTicketId));
+    else
+      tickets.update(requireSold(operatorTicketId), {
+        status: event === 'use' ? 'Used' : 'Refunded',
+      });
   });
   control('office', stateRequest, ({ state }) => {
     office.state = state;
@@ -48,11 +51,11 @@ export function officeControls(office: SampleOffice): Router {
       response.json({ data: { messages: inbox.read(mailQuery.parse(request.query).to) } });
     })
     .get('/stand-in/ledger', (_request, response) => {
-      const activations = Object.fromEntries(book.activations);
+      const activations = Object.fromEntries(tickets.activations);
       response.json({ data: { activations, charges: Object.fromEntries(orders.charges) } });
     })
     .get(PANEL_SCRIPT_PATH, (_request, response) => {
       response.type('js').send(PANEL_SCRIPT);
     })
-    .use(failures);
+    .use(errorHandler);
 }

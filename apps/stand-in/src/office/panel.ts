@@ -46,8 +46,8 @@ function select(label: string, name: string, values: readonly string[]): string 
   return `<label>${label} <select name="${name}">${options.join('')}</select></label>`;
 }
 
-function form(call: string, button: string, ...fields: string[]): string {
-  return `<form data-office="${call}">${fields.join('')}<button>${button}</button><output></output></form>`;
+function form(endpoint: string, button: string, ...fields: string[]): string {
+  return `<form data-office="${endpoint}">${fields.join('')}<button>${button}</button><output></output></form>`;
 }
 
 const TICKET_ID = '<label>Ticket id <input name="operatorTicketId" required></label>';

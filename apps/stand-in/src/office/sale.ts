@@ -1,5 +1,5 @@
-import { emailField } from '@rail/shared/calls/account';
-import { issuedTicket } from '@rail/shared/calls/tickets';
+import { emailField } from '@rail/shared/schemas/account';
+import { issuedTicket } from '@rail/shared/schemas/tickets';
 import { z } from 'zod';
 
 const DAY_MINUTES = 24 * 60;

@@ -1,8 +1,8 @@
 import type { Clock } from '@rail/api/common/clock';
 import { Inbox } from '../mail/inbox';
-import { OrderDesk } from './order-desk';
-import { RecoveryDesk } from './recovery-desk';
-import { TicketBook, type Railway } from './ticket-book';
+import { OrderService } from './order-service';
+import { RecoveryService } from './recovery-service';
+import { TicketRegistry, type OfficeNetwork } from './ticket-registry';
 
 export const FAULTS = ['refuse', 'lose-reply', 'hang'] as const;
 export const OFFICE_STATES = ['up', 'down', 'hanging'] as const;
@@ -10,19 +10,19 @@ export const OFFICE_STATES = ['up', 'down', 'hanging'] as const;
 /** All that the made-up ticket office knows, and the faults that it has been told to meet. */
 export class SampleOffice {
   readonly inbox = new Inbox();
-  readonly book: TicketBook;
-  readonly recoveries: RecoveryDesk;
-  readonly orders: OrderDesk;
+  readonly tickets: TicketRegistry;
+  readonly recoveries: RecoveryService;
+  readonly orders: OrderService;
   /** What each ticket's next activation meets. */
   readonly faults = new Map<string, (typeof FAULTS)[number]>();
   state: (typeof OFFICE_STATES)[number] = 'up';
 
   constructor(
     readonly clock: Clock,
-    readonly railway: Railway,
+    readonly network: OfficeNetwork,
   ) {
-    this.book = new TicketBook(clock, railway, this.inbox);
-    this.recoveries = new RecoveryDesk(clock, this.book, this.inbox);
-    this.orders = new OrderDesk(clock, this.book);
+    this.tickets = new TicketRegistry(clock, network, this.inbox);
+    this.recoveries = new RecoveryService(clock, this.tickets, this.inbox);
+    this.orders = new OrderService(clock, this.tickets);
   }
 }

@@ -7,9 +7,9 @@ import { startSmtp } from '../mail/smtp';
 import { checkoutPages } from './checkout-page';
 import { contractServer } from './contract-server';
 import { officeControls } from './controls';
-import { makePassChain } from './pass-chain';
+import { createPassCertificates } from './pass-certificates';
 import { SampleOffice } from './sample-office';
-import type { Railway } from './ticket-book';
+import type { OfficeNetwork } from './ticket-registry';
 
 interface RunningOffice {
   /** The backend's settings for this office, its inbox and its pass certificate. */
@@ -25,19 +25,19 @@ const newSecret = (): string => randomBytes(32).toString('hex');
 /** Starts the made-up ticket office and its mail server, each on a loopback port. */
 export async function startTicketOffice({
   clock,
-  ...railway
-}: Railway & { clock: Clock }): Promise<RunningOffice> {
-  const sample = new SampleOffice(clock, railway);
+  ...network
+}: OfficeNetwork & { clock: Clock }): Promise<RunningOffice> {
+  const sample = new SampleOffice(clock, network);
   const key = newSecret();
   const server = contractServer(sample, key).listen(0, '127.0.0.1');
-  const [smtp, passChain] = await Promise.all([
+  const [smtp, passCertificates] = await Promise.all([
     startSmtp(sample.inbox),
-    makePassChain(),
+    createPassCertificates(),
     once(server, 'listening'),
   ]);
   return {
     env: {
-      ...passChain,
+      ...passCertificates,
       TICKET_OFFICE_URL: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
       TICKET_OFFICE_KEY: key,
       TICKET_SECRET: newSecret(),

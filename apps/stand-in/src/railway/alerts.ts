@@ -1,10 +1,10 @@
 import type { FeedAlert, FeedEntity } from '@rail/api/operators/gtfs/realtime-messages';
-import { pick } from './chance';
-import { seconds } from './feed';
-import { MINUTE, type Journey } from './journey';
+import { seededPick } from './seeded-random';
+import { toSeconds } from './feed';
+import { MINUTE, type SimulatedRun } from './simulated-run';
 import { ROUTES } from './network';
 
-const NOTICE_MS = 6 * 60 * MINUTE;
+const PLANNED_ALERT_MS = 6 * 60 * MINUTE;
 const NOTABLE_DELAY_MIN = 15;
 const CAUSES = ['a signal fault', 'a mechanical problem', 'slippery rails', 'a bridge opening'];
 
@@ -16,12 +16,14 @@ function alertEntity(id: string, headline: string, detail: string, rest: FeedAle
 }
 
 /** One notice for a line and one for a station, which change every six hours. */
-function notices(now: number): FeedEntity[] {
-  const slot = Math.floor(now / NOTICE_MS);
-  const activePeriod = [{ start: seconds(slot * NOTICE_MS), end: seconds((slot + 1) * NOTICE_MS) }];
-  const route = pick(ROUTES, 'works', slot);
-  const [near, far] = route.places.slice(-3);
-  const station = pick(pick(ROUTES, 'lift', slot).places.slice(1), 'lift at', slot);
+function plannedAlerts(now: number): FeedEntity[] {
+  const slot = Math.floor(now / PLANNED_ALERT_MS);
+  const activePeriod = [
+    { start: toSeconds(slot * PLANNED_ALERT_MS), end: toSeconds((slot + 1) * PLANNED_ALERT_MS) },
+  ];
+  const route = seededPick(ROUTES, 'works', slot);
+  const [near, far] = route.stations.slice(-3);
+  const station = seededPick(seededPick(ROUTES, 'lift', slot).stations.slice(1), 'lift at', slot);
   return [
     alertEntity(
       `works-${slot}`,
@@ -38,7 +40,10 @@ function notices(now: number): FeedEntity[] {
   ];
 }
 
-function troubleWith({ planned, halts, cancelled }: Journey, now: number): FeedEntity[] {
+function disruptionAlerts(
+  { planned, stops: halts, cancelled }: SimulatedRun,
+  now: number,
+): FeedEntity[] {
   const { number, serviceDate, destination, routeId, calls } = planned;
   const next = halts.find(({ plan, departure }) => plan && departure > now);
   if (!next || calls[0]!.departure > now + 45 * MINUTE) return [];
@@ -48,12 +53,12 @@ function troubleWith({ planned, halts, cancelled }: Journey, now: number): FeedE
     alertEntity(
       `trouble-${serviceDate}-${number}`,
       `Train ${number} to ${destination} is ${cancelled ? 'cancelled' : `about ${lateMin} minutes late`}`,
-      `The cause is ${pick(CAUSES, 'cause', number, serviceDate)}.`,
+      `The cause is ${seededPick(CAUSES, 'cause', number, serviceDate)}.`,
       { informedEntity: [{ routeId }] },
     ),
   ];
 }
 
-export function alertsOn(journeys: Journey[], now: number): FeedEntity[] {
-  return [...journeys.flatMap((journey) => troubleWith(journey, now)), ...notices(now)];
+export function alertEntities(runs: SimulatedRun[], now: number): FeedEntity[] {
+  return [...runs.flatMap((run) => disruptionAlerts(run, now)), ...plannedAlerts(now)];
 }

@@ -1,6 +1,6 @@
-import { MINUTE, type Halt, type Journey } from './journey';
-import { PLACES, TERMINAL } from './network';
-import { INNER_STOP, JUNCTION } from './trains';
+import { MINUTE, type SimulatedStop, type SimulatedRun } from './simulated-run';
+import { STATIONS, TERMINAL } from './network';
+import { INNER_STOP_INDEX, JUNCTION_INDEX } from './trains';
 
 /** One run at one station. */
 export interface Example {
@@ -23,45 +23,45 @@ export interface Examples {
 }
 
 /** Far enough off that no track is posted, and near enough to be on the 90-minute board. */
-const SOONEST_MS = 25 * MINUTE;
+const MIN_LEAD_MS = 25 * MINUTE;
 
-function exampleAt({ planned }: Journey, stationId: string): Example {
+function exampleAt({ planned }: SimulatedRun, stationId: string): Example {
   const { id: tripId, number: tripNumber, destination } = planned;
-  return { tripId, tripNumber, destination, stationId, stationName: PLACES.get(stationId)!.name };
+  return { tripId, tripNumber, destination, stationId, stationName: STATIONS.get(stationId)!.name };
 }
 
 /** Upcoming runs that show each feature, whatever the hour. `journeys` are earliest first. */
-export function examplesAmong(journeys: Journey[], now: number): Examples {
-  const running = journeys.filter(({ cancelled, extra }) => !cancelled && !extra);
+export function findExamples(runs: SimulatedRun[], now: number): Examples {
+  const running = runs.filter(({ cancelled, extra }) => !cancelled && !extra);
   const next = (routeId: string, index: number): Example | undefined => {
-    const journey = running.find(
-      ({ train: { route, habitAt, passages }, planned }) =>
+    const run = running.find(
+      ({ train: { route, stopChangeAt: habitAt, routeStops: passages }, planned }) =>
         route.id === routeId &&
-        habitAt === route.places[INNER_STOP]!.id &&
+        habitAt === route.stations[INNER_STOP_INDEX]!.id &&
         planned.calls[0]!.departure + (passages[index]!.minute - passages[0]!.minute) * MINUTE >
-          now + SOONEST_MS,
+          now + MIN_LEAD_MS,
     );
-    return journey && exampleAt(journey, journey.train.route.places[index]!.id);
+    return run && exampleAt(run, run.train.route.stations[index]!.id);
   };
   const hinted = (routeId: string): Examples['maySkip'] => {
-    const example = next(routeId, INNER_STOP);
+    const example = next(routeId, INNER_STOP_INDEX);
     return example ? { ...example, fromStationId: TERMINAL.id } : null;
   };
 
-  const ahead = ({ halts }: Journey): Halt[] =>
+  const stopsAhead = ({ stops: halts }: SimulatedRun): SimulatedStop[] =>
     halts.filter(({ plan, skipped, arrival }) => plan && !skipped && arrival > now + 15 * MINUTE);
   const [moving] = running
-    .filter((journey) => journey.halts[0]!.departure < now - MINUTE && ahead(journey).length > 1)
-    .sort((a, b) => ahead(b).length - ahead(a).length);
+    .filter((run) => run.stops[0]!.departure < now - MINUTE && stopsAhead(run).length > 1)
+    .sort((a, b) => stopsAhead(b).length - stopsAhead(a).length);
 
   return {
-    predictedTrack: next('RIV', JUNCTION) ?? null,
+    predictedTrack: next('RIV', JUNCTION_INDEX) ?? null,
     maySkip: hinted('RIV'),
     mayAdd: hinted('HLD'),
     enRoute: moving
       ? {
-          ...exampleAt(moving, ahead(moving).at(-1)!.stationId),
-          passedStationId: moving.halts[0]!.stationId,
+          ...exampleAt(moving, stopsAhead(moving).at(-1)!.stationId),
+          passedStationId: moving.stops[0]!.stationId,
         }
       : null,
   };

@@ -1,18 +1,18 @@
-import { chance } from './chance';
+import { seededRandom } from './seeded-random';
 
 export const AGENCY = 'Larkhaven Regional Rail';
 export const TIME_ZONE = 'America/New_York';
 
 export type Point = readonly [lat: number, lon: number];
 
-export interface Place {
+export interface NetworkStation {
   id: string;
   name: string;
   point: Point;
   /** The track from the station before it on the way out, both ends included. */
-  approach: Point[];
+  shapeFromPrevious: Point[];
   /** The running time over that track. */
-  minutes: number;
+  minutesFromPrevious: number;
 }
 
 export interface Route {
@@ -20,14 +20,14 @@ export interface Route {
   name: string;
   color: string;
   /** From the terminal outward. */
-  places: Place[];
+  stations: NetworkStation[];
   /** The terminal's tracks that this line's trains leave from. */
   terminalTracks: string[];
 }
 
-const KM_A_DEGREE = 111.2;
+const KM_PER_DEGREE = 111.2;
 const STEP_KM = 0.2;
-const CRUISE_KM_A_MINUTE = 1.4;
+const CRUISE_KM_PER_MINUTE = 1.4;
 
 function idOf(name: string): string {
   return name
@@ -38,39 +38,51 @@ function idOf(name: string): string {
 }
 
 /** Lays a winding track from the end of `trunk`, turning from one compass bearing to another. */
-function extend(trunk: Place[], [from, to]: [number, number], names: string[]): Place[] {
-  const places = [...trunk];
-  const phase = chance('bends', names[0]!) * 2 * Math.PI;
+function extendLine(
+  trunk: NetworkStation[],
+  [from, to]: [number, number],
+  names: string[],
+): NetworkStation[] {
+  const stations = [...trunk];
+  const phase = seededRandom('bends', names[0]!) * 2 * Math.PI;
   let km = 0;
   for (const name of names) {
-    const steps = Math.round((2 + 0.25 * places.length + 2.5 * chance('gap', name)) / STEP_KM);
-    const approach = [places.at(-1)!.point];
+    const steps = Math.round(
+      (2 + 0.25 * stations.length + 2.5 * seededRandom('gap', name)) / STEP_KM,
+    );
+    const approach = [stations.at(-1)!.point];
     for (let step = 0; step < steps; step += 1, km += STEP_KM) {
       const bends = 24 * Math.sin(km / 3.1 + phase) + 14 * Math.sin(km / 1.1 + 2 * phase);
       const degrees = to + (from - to) * Math.exp(-km / 2) + bends * Math.min(1, km / 2);
       const radians = (degrees * Math.PI) / 180;
       const [lat, lon] = approach.at(-1)!;
-      const north = (STEP_KM * Math.cos(radians)) / KM_A_DEGREE;
-      const east = (STEP_KM * Math.sin(radians)) / KM_A_DEGREE / Math.cos((lat * Math.PI) / 180);
+      const north = (STEP_KM * Math.cos(radians)) / KM_PER_DEGREE;
+      const east = (STEP_KM * Math.sin(radians)) / KM_PER_DEGREE / Math.cos((lat * Math.PI) / 180);
       approach.push([lat + north, lon + east]);
     }
-    const minutes = Math.ceil((steps * STEP_KM) / CRUISE_KM_A_MINUTE);
-    places.push({ id: idOf(name), name, point: approach.at(-1)!, approach, minutes });
+    const minutes = Math.ceil((steps * STEP_KM) / CRUISE_KM_PER_MINUTE);
+    stations.push({
+      id: idOf(name),
+      name,
+      point: approach.at(-1)!,
+      shapeFromPrevious: approach,
+      minutesFromPrevious: minutes,
+    });
   }
-  return places;
+  return stations;
 }
 
 const TERMINAL_NAME = 'Larkhaven Union';
-export const TERMINAL: Place = {
+export const TERMINAL: NetworkStation = {
   id: idOf(TERMINAL_NAME),
   name: TERMINAL_NAME,
   point: [40.92, -77.62],
-  approach: [],
-  minutes: 0,
+  shapeFromPrevious: [],
+  minutesFromPrevious: 0,
 };
 
-const NORTH = extend([TERMINAL], [20, 10], ['Canal Street', 'Foundry Junction']);
-const SOUTH = extend([TERMINAL], [170, 160], ['Market St', 'Tanner’s Cross']);
+const NORTH = extendLine([TERMINAL], [20, 10], ['Canal Street', 'Foundry Junction']);
+const SOUTH = extendLine([TERMINAL], [170, 160], ['Market St', 'Tanner’s Cross']);
 
 const names = (list: string): string[] => list.split(', ');
 const tracks = (first: number, count: number): string[] =>
@@ -82,7 +94,7 @@ export const ROUTES: Route[] = [
     name: 'River Line',
     color: '1F6FD0',
     terminalTracks: tracks(1, 4),
-    places: extend(
+    stations: extendLine(
       NORTH,
       [10, 48],
       names(
@@ -95,7 +107,7 @@ export const ROUTES: Route[] = [
     name: 'Highland Line',
     color: '2E8B3D',
     terminalTracks: tracks(5, 4),
-    places: extend(
+    stations: extendLine(
       NORTH,
       [10, -32],
       names(
@@ -108,7 +120,7 @@ export const ROUTES: Route[] = [
     name: 'Lakeshore Line',
     color: 'D1342F',
     terminalTracks: tracks(9, 4),
-    places: extend(
+    stations: extendLine(
       SOUTH,
       [160, 118],
       names(
@@ -121,7 +133,7 @@ export const ROUTES: Route[] = [
     name: 'Orchard Line',
     color: 'F0A31A',
     terminalTracks: tracks(13, 4),
-    places: extend(
+    stations: extendLine(
       SOUTH,
       [160, 208],
       names(
@@ -134,7 +146,7 @@ export const ROUTES: Route[] = [
     name: 'Airport Line',
     color: '7B45B5',
     terminalTracks: tracks(17, 1),
-    places: extend(
+    stations: extendLine(
       [TERMINAL],
       [250, 275],
       names('14th Street, Fairgrounds, Kestrel Park, Brickyard Road, Larkhaven Regional Airport'),
@@ -142,12 +154,16 @@ export const ROUTES: Route[] = [
   },
 ];
 
-export const PLACES = new Map(ROUTES.flatMap(({ places }) => places.map((it) => [it.id, it])));
+export const STATIONS = new Map(
+  ROUTES.flatMap(({ stations }) => stations.map((it) => [it.id, it])),
+);
 
 /** The track between two stations of a route, in the order of travel. */
-export function trackBetween({ places }: Route, fromId: string, toId: string): Point[] {
-  const [from = 0, to = 0] = [fromId, toId].map((id) => places.findIndex((it) => it.id === id));
-  const outward = places.slice(Math.min(from, to), Math.max(from, to) + 1);
-  const points = outward.flatMap((it, index) => (index === 0 ? [it.point] : it.approach.slice(1)));
+export function shapeBetween({ stations }: Route, fromId: string, toId: string): Point[] {
+  const [from = 0, to = 0] = [fromId, toId].map((id) => stations.findIndex((it) => it.id === id));
+  const outward = stations.slice(Math.min(from, to), Math.max(from, to) + 1);
+  const points = outward.flatMap((it, index) =>
+    index === 0 ? [it.point] : it.shapeFromPrevious.slice(1),
+  );
   return from < to ? points : points.reverse();
 }

@@ -1,6 +1,6 @@
 import { addDays, format } from 'date-fns';
 import { strToU8, zipSync } from 'fflate';
-import { AGENCY, PLACES, ROUTES, TIME_ZONE, trackBetween, type Route } from './network';
+import { AGENCY, STATIONS, ROUTES, TIME_ZONE, shapeBetween, type Route } from './network';
 import { TRAINS } from './trains';
 
 type Row = Record<string, string | number>;
@@ -17,7 +17,7 @@ const shapeId = (route: Route, outbound: boolean): string =>
   `${route.id}-${outbound ? 'out' : 'in'}`;
 
 function shapeRows(route: Route, outbound: boolean): Row[] {
-  const points = trackBetween(route, route.places[0]!.id, route.places.at(-1)!.id);
+  const points = shapeBetween(route, route.stations[0]!.id, route.stations.at(-1)!.id);
   return (outbound ? points : points.reverse()).map(([lat, lon], index) => ({
     shape_id: shapeId(route, outbound),
     shape_pt_lat: lat.toFixed(5),
@@ -37,7 +37,7 @@ function calendarRow(id: string, weekend: 0 | 1, now: number): Row {
 }
 
 /** The railway as an ordinary GTFS zip, valid from two months before `now` to two years after. */
-export function timetableZip(now: number): Uint8Array {
+export function buildTimetableZip(now: number): Uint8Array {
   const trains = [...TRAINS.values()];
   const files: Record<string, Row[]> = {
     agency: [
@@ -51,24 +51,24 @@ export function timetableZip(now: number): Uint8Array {
       route_type: 2,
       route_color: color,
     })),
-    stops: [...PLACES.values()].map(({ id, name, point: [lat, lon] }) => ({
+    stops: [...STATIONS.values()].map(({ id, name, point: [lat, lon] }) => ({
       stop_id: id,
       stop_name: name,
       stop_lat: lat.toFixed(5),
       stop_lon: lon.toFixed(5),
     })),
-    trips: trains.map(({ number, route, outbound, weekdaysOnly, passages }) => ({
+    trips: trains.map(({ number, route, outbound, weekdaysOnly, routeStops: passages }) => ({
       route_id: route.id,
       service_id: weekdaysOnly ? 'weekdays' : 'daily',
       trip_id: number,
       trip_short_name: number,
-      trip_headsign: passages.at(-1)!.place.name,
+      trip_headsign: passages.at(-1)!.station.name,
       direction_id: Number(!outbound),
       shape_id: shapeId(route, outbound),
     })),
-    stop_times: trains.flatMap(({ number, passages }) =>
+    stop_times: trains.flatMap(({ number, routeStops: passages }) =>
       passages
-        .map(({ place, minute }, index) => ({
+        .map(({ station: place, minute }, index) => ({
           trip_id: number,
           arrival_time: clockTime(minute),
           departure_time: clockTime(minute),

@@ -4,13 +4,13 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { connectFolder } from '@rail/api/common/database/connections';
 import { connectPostgres } from '@rail/api/common/database/postgres';
 import { recordedRuns } from '@rail/api/modules/history/history.tables';
-import { scratchFolder } from '@rail/api/test/harness';
+import { makeTempDir } from '@rail/api/test/harness';
 import { liveFile, moment, summaryOf } from '@rail/api/test/history/feeds';
 import { backupWriter } from '../backup-writer';
 import { startDeployment } from '../deployment';
-import { launchServer, spawnServer, until } from '../launch';
+import { launchServer, spawnServer, retryUntilPasses } from '../launch';
 import { describeWithPostgres, startPostgres } from '../postgres';
-import { dataOf } from '../ticket-rig';
+import { dataOf } from '../ticket-harness';
 
 /** The feed of the second half has dropped the earlier stops, so only the database has them. */
 const FIRST_HALF = { startsAt: '10:02', polls: ['10:00', '10:01'] };
@@ -23,7 +23,7 @@ beforeAll(async () => (deployment = await startDeployment()));
 afterAll(() => deployment.close());
 
 /** Runs a backend until it has recorded some polls, and then until `ending` has stopped it. */
-async function watch({ startsAt, polls }, database, ending) {
+async function recordPolls({ startsAt, polls }, database, ending) {
   const live = liveFile();
   live.show(0, polls[0]);
   const server = await launchServer({
@@ -37,9 +37,11 @@ async function watch({ startsAt, polls }, database, ending) {
   try {
     for (const time of polls) {
       live.show(0, time);
-      await until(async () => expect((await data('/v1/trains')).updatedAt).toBe(moment(0, time)));
+      await retryUntilPasses(async () =>
+        expect((await data('/v1/trains')).updatedAt).toBe(moment(0, time)),
+      );
     }
-    await until(async () => expect((await data('/health')).unsavedRuns).toBe(0));
+    await retryUntilPasses(async () => expect((await data('/health')).unsavedRuns).toBe(0));
     await ending(server);
   } finally {
     await server.stop();
@@ -49,7 +51,7 @@ async function watch({ startsAt, polls }, database, ending) {
 /** Records half of a run, and is killed among large writes. Another backend records the rest. */
 async function killAndResume(database, kill) {
   let backups;
-  await watch(FIRST_HALF, database, async (server) => {
+  await recordPolls(FIRST_HALF, database, async (server) => {
     backups = backupWriter(await deployment.signIn(server));
     await backups.write(server);
     const writing = (async () => {
@@ -59,7 +61,7 @@ async function killAndResume(database, kill) {
     await kill(server);
     await writing;
   });
-  await watch(SECOND_HALF, database, async (server) => {
+  await recordPolls(SECOND_HALF, database, async (server) => {
     await backups.check(server);
     expect(await server.stop('SIGTERM')).toBe(0);
   });
@@ -73,7 +75,7 @@ describe('the embedded database', () => {
   let holder, second;
   // Started early, since it must first wait out the lock of a process that might have been killed.
   beforeAll(async () => {
-    const env = { ...deployment.env, DATA_DIR: scratchFolder() };
+    const env = { ...deployment.env, DATA_DIR: makeTempDir() };
     // What a kill during the very first start leaves behind.
     mkdirSync(join(env.DATA_DIR, 'database'));
     writeFileSync(join(env.DATA_DIR, 'database/PG_VERSION'), '19\n');
@@ -84,7 +86,7 @@ describe('the embedded database', () => {
   afterAll(() => Promise.all([holder?.stop(), second?.stop()]));
 
   test('kill -9 during writes loses nothing that was confirmed, and doubles nothing', async () => {
-    const DATA_DIR = scratchFolder();
+    const DATA_DIR = makeTempDir();
     await killAndResume({ DATA_DIR }, (server) => server.stop('SIGKILL'));
     expect(await storedIn(await connectFolder(DATA_DIR))).toEqual([BOTH_HALVES]);
   }, 180_000);

@@ -3,10 +3,10 @@ import { gtfsFiles, gtfsFolder } from '@rail/api/test/gtfs-files';
 import { RAILWAY } from '@rail/api/test/history/runs';
 import { backupWriter } from '../backup-writer';
 import { startDeployment } from '../deployment';
-import { launchServer, until } from '../launch';
+import { launchServer, retryUntilPasses } from '../launch';
 import { describeWithPostgres, startPostgres } from '../postgres';
 import { describeWithSmallDisk, smallDisk } from '../small-disk';
-import { codeOf, dataOf } from '../ticket-rig';
+import { errorCodeOf, dataOf } from '../ticket-harness';
 
 describeWithSmallDisk('a full disk', () => {
   let deployment, disk, server, postgres, rider, ticket, backups;
@@ -32,7 +32,7 @@ describeWithSmallDisk('a full disk', () => {
   }
 
   const writesFail = () =>
-    until(async () => expect(await backups.write(server)).toBe('database_unavailable'));
+    retryUntilPasses(async () => expect(await backups.write(server)).toBe('database_unavailable'));
   const activate = () => rider.via(server).post(`tickets/${ticket.id}/activate`);
 
   async function firstStation() {
@@ -42,7 +42,7 @@ describeWithSmallDisk('a full disk', () => {
 
   async function recovers() {
     disk.free();
-    await until(() => backups.check(server));
+    await retryUntilPasses(() => backups.check(server));
     expect(await backups.write(server)).toBeUndefined();
     await activate().expect(200);
   }
@@ -54,8 +54,8 @@ describeWithSmallDisk('a full disk', () => {
     // Room for rows but not for the next 16 MB of log, which makes PostgreSQL panic.
     disk.fill(15e6);
     await writesFail();
-    expect(await codeOf(activate(), 503)).toBe('database_unavailable');
-    expect(deployment.office.book.activations.get(ticket.operatorTicketId)).toBe(0);
+    expect(await errorCodeOf(activate(), 503)).toBe('database_unavailable');
+    expect(deployment.office.tickets.activations.get(ticket.operatorTicketId)).toBe(0);
     expect(server.logLines.join()).toContain('The disk of DATA_DIR has under 20 MB free.');
     expect(await firstStation()).toBe('Station A');
     await recovers();

@@ -3,11 +3,11 @@ import { connect, createServer } from 'node:net';
 import { connectPostgres } from '@rail/api/common/database/postgres';
 import { Poller } from '@rail/api/modules/live/poller';
 import { gtfsFiles, gtfsFolder } from '@rail/api/test/gtfs-files';
-import { HeldClock, startBackend } from '@rail/api/test/harness';
-import { railData, railTime, settingsFor } from '@rail/api/test/njt/raildata-server';
-import { until } from '../launch';
+import { FakeClock, startBackend } from '@rail/api/test/harness';
+import { fakeRailData, formatRailDataTime, settingsFor } from '@rail/api/test/njt/raildata-server';
+import { retryUntilPasses } from '../launch';
 import { describeWithPostgres, startPostgres } from '../postgres';
-import { codeOf, dataOf } from '../ticket-rig';
+import { errorCodeOf, dataOf } from '../ticket-harness';
 
 const NOW = '2027-01-06T09:55:00-05:00';
 const TIMETABLE = gtfsFiles({
@@ -17,7 +17,7 @@ const TIMETABLE = gtfsFiles({
 });
 
 /** A way to PostgreSQL on which replies can be held back, with no connection closed. */
-async function stickyPath({ url, port }) {
+async function startStallingProxy({ url, port }) {
   const upstreams = new Set();
   let stuck = false;
   const server = createServer((caller) => {
@@ -40,9 +40,9 @@ async function stickyPath({ url, port }) {
 }
 
 describeWithPostgres('NJ TRANSIT on several backends', () => {
-  const clock = new HeldClock(NOW);
-  const row = { TRAIN_ID: '3801', SCHED_DEP_DATE: railTime(Date.parse(NOW) + 300_000) };
-  const service = railData({
+  const clock = new FakeClock(NOW);
+  const row = { TRAIN_ID: '3801', SCHED_DEP_DATE: formatRailDataTime(Date.parse(NOW) + 300_000) };
+  const service = fakeRailData({
     getTrainSchedule19Rec: () => ({ ITEMS: [{ ...row, SEC_LATE: '0', STATUS: ' ', TRACK: '7' }] }),
   });
   const backends = [];
@@ -51,17 +51,17 @@ describeWithPostgres('NJ TRANSIT on several backends', () => {
   async function start() {
     const backend = await startBackend(env, { clock, connect: undefined });
     backends.push(backend);
-    await until(() => backend.http.get('/ready').expect(200));
+    await retryUntilPasses(() => backend.http.get('/ready').expect(200));
     return backend;
   }
-  const reports = ({ http }, facts) =>
-    until(async () => expect(await dataOf(http.get('/health'))).toMatchObject(facts));
+  const expectHealth = ({ http }, facts) =>
+    retryUntilPasses(async () => expect(await dataOf(http.get('/health'))).toMatchObject(facts));
   const track = async ({ http }) =>
     (await dataOf(http.get('/v1/stations/new-york-penn/departures'))).departures[0].track;
 
   beforeAll(async () => {
     postgres = await startPostgres();
-    path = await stickyPath(postgres);
+    path = await startStallingProxy(postgres);
     const GTFS_SOURCE = gtfsFolder(TIMETABLE);
     env = { ...(await settingsFor(service)), GTFS_SOURCE, DATABASE_URL: path.url };
   });
@@ -76,11 +76,11 @@ describeWithPostgres('NJ TRANSIT on several backends', () => {
     const first = await start();
     await first.app.get(Poller).pollNow();
     const second = await start();
-    await until(async () => expect(await track(second)).toBe('7'));
+    await retryUntilPasses(async () => expect(await track(second)).toBe('7'));
     const calls = service.calls.length;
 
     await backends.shift().close();
-    await reports(second, { role: 'poller' });
+    await expectHealth(second, { role: 'poller' });
     await second.app.get(Poller).pollNow();
     expect([await track(second), service.calls.length]).toEqual(['7', calls]);
     clock.advance(60_000);
@@ -96,16 +96,16 @@ describeWithPostgres('NJ TRANSIT on several backends', () => {
     path.stick(true);
     const backup = () => backend.http.get('/v1/backup').auth('token', { type: 'bearer' });
     const [code] = await Promise.all([
-      codeOf(backup(), 503),
+      errorCodeOf(backup(), 503),
       expect(sql.transaction(async () => {})).rejects.toThrow(),
-      reports(backend, { role: 'poller', cutOff: true }),
+      expectHealth(backend, { role: 'poller', cutOff: true }),
     ]);
     expect([code, await track(backend)]).toEqual(['database_unavailable', '7']);
 
     path.stick(false);
     await sql.execute(`insert into notes values ('kept')`).finally(close);
     expect((await postgres.execute('table notes')).stdout).toContain('kept');
-    await reports(backend, { role: 'poller', cutOff: false });
+    await expectHealth(backend, { role: 'poller', cutOff: false });
     await backup().expect(401);
   });
 });

@@ -2,11 +2,11 @@ import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
-import { freshEmail } from '../customer';
+import { uniqueEmail } from '../accounts';
 import { startDeployment } from '../deployment';
-import { launchServer, spawnServer, until } from '../launch';
+import { launchServer, spawnServer, retryUntilPasses } from '../launch';
 import { describeWithPostgres, startPostgres } from '../postgres';
-import { codeOf, dataOf } from '../ticket-rig';
+import { errorCodeOf, dataOf } from '../ticket-harness';
 
 const PUBLIC_READS = /^get \/v1\/(stations|trips|trains|alerts|shapes)/;
 const SIGN_INS_A_MINUTE = 20;
@@ -53,14 +53,14 @@ describeWithPostgres('two production processes on one PostgreSQL', () => {
     for (const { id, operatorTicketId } of tickets.slice(1)) {
       const replies = await race((rider) => dataOf(rider.post(`tickets/${id}/activate`)));
       expect(replies).toEqual(Array(4).fill({ ...replies[0], status: 'Active' }));
-      expect(office.book.activations.get(operatorTicketId)).toBe(1);
+      expect(office.tickets.activations.get(operatorTicketId)).toBe(1);
     }
   });
 
   test('raced limits and backup versions are exact', async () => {
-    const ask = (rider) => rider.post('sign-in/code', { email: rider.email });
-    expect(await statuses(ask)).toEqual([200, 200, 200, 200]);
-    expect(await statuses(ask)).toEqual([200, 429, 429, 429]);
+    const requestCode = (rider) => rider.post('sign-in/code', { email: rider.email });
+    expect(await statuses(requestCode)).toEqual([200, 200, 200, 200]);
+    expect(await statuses(requestCode)).toEqual([200, 429, 429, 429]);
     for (const version of [0, 1]) {
       const put = (rider) => rider.put('backup', { ciphertext: 'AAAA', version });
       expect(await statuses(put)).toEqual([200, 409, 409, 409]);
@@ -80,7 +80,7 @@ describeWithPostgres('two production processes on one PostgreSQL', () => {
       server.http
         .post('/v1/sign-in')
         .set('x-forwarded-for', forwarded)
-        .send({ email: freshEmail(), code: '000000' });
+        .send({ email: uniqueEmail(), code: '000000' });
     for (let call = 0; call <= SIGN_INS_A_MINUTE; call += 1) {
       const reply = tryCode(servers[call % 2], `192.0.2.${call}, 198.51.100.1`);
       await reply.expect(call < SIGN_INS_A_MINUTE ? 400 : 429);
@@ -136,15 +136,15 @@ describeWithPostgres('two production processes on one PostgreSQL', () => {
     for (const [wrong, cause] of cases) {
       const { exited, logLines } = spawnServer({ ...env, ...wrong });
       expect(await exited).toBe(1);
-      const said = logLines.filter((line) => !line.startsWith('{'));
-      expect(said).toEqual([expect.stringMatching(cause)]);
+      const errorLines = logLines.filter((line) => !line.startsWith('{'));
+      expect(errorLines).toEqual([expect.stringMatching(cause)]);
     }
   });
 
   test('a process killed as the office activates leaves the other to tell the truth', async () => {
-    const { book } = office;
-    const activate = book.activate.bind(book);
-    jest.spyOn(book, 'activate').mockImplementationOnce((id) => {
+    const { tickets: registry } = office;
+    const activate = registry.activate.bind(book);
+    jest.spyOn(registry, 'activate').mockImplementationOnce((id) => {
       process.kill(servers[0].pid, 'SIGKILL');
       activate(id);
     });
@@ -155,7 +155,7 @@ describeWithPostgres('two production processes on one PostgreSQL', () => {
 
   test('a stopped poller fails /ready, hands over, and answers what is in flight', async () => {
     const poller = servers[1];
-    await until(async () => expect(await roleOf(poller)).toBe('poller'));
+    await retryUntilPasses(async () => expect(await roleOf(poller)).toBe('poller'));
     servers.push(await launchServer({ ...env, DRAIN_SECONDS: '600' }));
     const next = servers[2];
 
@@ -169,13 +169,15 @@ describeWithPostgres('two production processes on one PostgreSQL', () => {
     const inFlight = request(`${poller.url}/v1/backup`, { method: 'PUT', headers });
     await once(inFlight, 'continue');
     const exited = poller.stop('SIGTERM');
-    await until(async () => expect(await roleOf(next)).toBe('poller'));
+    await retryUntilPasses(async () => expect(await roleOf(next)).toBe('poller'));
     await expect(poller.http.get('/health')).rejects.toThrow('ECONNREFUSED');
     const [reply] = await once(inFlight.end(body), 'response');
     expect([reply.resume().statusCode, await exited]).toEqual([200, 0]);
 
     void next.stop('SIGTERM');
-    await until(async () => expect(await codeOf(next.http.get('/ready'), 503)).toBe('not_ready'));
+    await retryUntilPasses(async () =>
+      expect(await errorCodeOf(next.http.get('/ready'), 503)).toBe('not_ready'),
+    );
     await next.http.get('/v1/stations/A/departures').expect(200);
     expect((await dataOf(riders[1].via(next).get('backup'))).ciphertext).toBe('BBBB');
   });

@@ -5,18 +5,18 @@ import { json } from 'node:stream/consumers';
 import { gzipSync } from 'node:zlib';
 import { encodeFeed } from '@rail/api/operators/gtfs/realtime-messages';
 import { gtfsFiles, zipBytes } from '@rail/api/test/gtfs-files';
-import { FOUR_STOPS, late, seconds, update } from '@rail/api/test/live/railway';
+import { FOUR_STOPS, delayAt, seconds, tripUpdate } from '@rail/api/test/live/test-railway';
 import { serveOnLoopback } from '@rail/api/test/loopback';
-import { heldAsks, launchCapped } from './capped';
+import { manualResponseServer, launchWithHeapLimit } from './heap-limit';
 
 const HEAP_MB = 96;
 /** How far resident memory may rise while one input is refused. */
-const ROOM_MB = 150;
+const MAX_GROWTH_MB = 150;
 const ZIP_LIMIT_MB = 200;
 
 const FILES = gtfsFiles(FOUR_STOPS);
 const HEADER = { timestamp: seconds('09:30') };
-const LIVE = encodeFeed(HEADER, [update([late(1, 600)])]);
+const LIVE = encodeFeed(HEADER, [tripUpdate([delayAt(1, 600)])]);
 
 /** Input with no end can only be refused by a server that does not wait for all of it. */
 function* endless(piece = Buffer.alloc(65_536, ' ')) {
@@ -28,13 +28,13 @@ const send = (content, to) =>
 let server;
 let resident;
 let live = () => LIVE;
-const timetables = heldAsks();
+const timetables = manualResponseServer();
 
 beforeAll(async () => {
   const GTFS_RT_SOURCES = await serveOnLoopback((_, response) => send(live(), response));
   const env = { GTFS_SOURCE: await timetables.url, GTFS_RT_SOURCES, POLL_SECONDS: '0.1' };
   [server] = await Promise.all([
-    launchCapped(HEAP_MB, { ...env, CLOCK_START: '2027-01-05T09:30:00-05:00' }),
+    launchWithHeapLimit(HEAP_MB, { ...env, CLOCK_START: '2027-01-05T09:30:00-05:00' }),
     offerZip(zipBytes(FILES)),
   ]);
 });
@@ -43,10 +43,10 @@ beforeEach(async () => ({ resident } = await server.memory()));
 
 const offerZip = async (content) => send(content, await timetables.next());
 
-async function expectUnharmed(roomMb = ROOM_MB) {
+async function expectStillHealthy(maxGrowthMb = MAX_GROWTH_MB) {
   const { body } = await server.http.get('/v1/stations/A/departures').expect(200);
   expect(body.data.departures).toMatchObject([{ status: 'Late', delayMin: 10 }]);
-  expect((await server.memory()).peak - resident).toBeLessThan(roomMb);
+  expect((await server.memory()).peak - resident).toBeLessThan(maxGrowthMb);
 }
 
 const zipped = { 'content-encoding': 'gzip' };
@@ -75,7 +75,7 @@ test.each([
   sending.on('error', () => {}).destroy();
   expect([reply.statusCode, error.message]).toEqual([status, expect.stringContaining(cause)]);
   expect(error.message).not.toContain('rider');
-  await expectUnharmed();
+  await expectStillHealthy();
 });
 
 /** As many copies of an entity as fit under the feed's limit of 10 MB. */
@@ -93,7 +93,11 @@ test.each([
   ['is endless', endless, 'over the limit of 10 MB'],
   ['is nested millions deep', () => Buffer.alloc(9e6, 0x1b), 'not GTFS-Realtime'],
   ['has millions of entities', () => Buffer.alloc(9e6, '\x12\0'), 'over 20000 entities'],
-  ['has millions of stop updates', () => filledWith(update(blanks)), 'over 200000 stop updates'],
+  [
+    'has millions of stop updates',
+    () => filledWith(tripUpdate(blanks)),
+    'over 200000 stop updates',
+  ],
   ['has millions of periods', () => filledWith(alert('A', { activePeriod: blanks })), 'periods'],
   ['is all nested markup', () => filledWith(alert('<b>'.repeat(60_000))), 'over 2 MB of alerts'],
 ])('A live feed that %s is refused with the cause', async (_, content, cause) => {
@@ -103,7 +107,7 @@ test.each([
     return content();
   };
   expect((await failure).event).toBe('poll_failed');
-  await expectUnharmed();
+  await expectStillHealthy();
 });
 
 const zipWith = (files, options) => () => zipBytes({ ...FILES, ...files() }, options);
@@ -125,5 +129,5 @@ test.each([
   const failure = server.nextLine(cause);
   await offerZip(content());
   expect((await failure).event).toBe('timetable_refused');
-  await expectUnharmed(ROOM_MB + heldMb);
+  await expectStillHealthy(MAX_GROWTH_MB + heldMb);
 });

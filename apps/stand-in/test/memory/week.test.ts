@@ -1,9 +1,9 @@
-import { DAY_MS, localDate } from '@rail/api/domain/timetable/zone';
+import { DAY_MS, localDate } from '@rail/api/domain/timetable/time-zone';
 import { encodeFeed } from '@rail/api/operators/gtfs/realtime-messages';
 import { gtfsFiles, zipBytes } from '@rail/api/test/gtfs-files';
-import { says } from '@rail/api/test/live/railway';
-import { until } from '../launch';
-import { heldAsks, launchCapped } from './capped';
+import { railroadStatus } from '@rail/api/test/live/test-railway';
+import { retryUntilPasses } from '../launch';
+import { manualResponseServer, launchWithHeapLimit } from './heap-limit';
 
 /** `WEEK_POLL_SECONDS=15` gives every poll of a real week, which takes ten minutes or more. */
 const POLL_SECONDS = Number(process.env.WEEK_POLL_SECONDS ?? 600);
@@ -37,7 +37,7 @@ function feedAt(now, poll) {
     const stopTimeUpdate = STATIONS.map((stopId) => ({
       stopId,
       departure: { delay: poll % 200 },
-      ...says('', `${train % 4}`),
+      ...railroadStatus('', `${train % 4}`),
     }));
     const vehicle = { position: { latitude: 40 + (poll % 50) / 100, longitude: -74 } };
     return { id: trip.tripId, tripUpdate: { trip, stopTimeUpdate }, vehicle };
@@ -46,7 +46,7 @@ function feedAt(now, poll) {
   return encodeFeed({ timestamp: now / 1000 }, [...trains, { id: `${poll}`, alert }]);
 }
 
-const [timetables, feeds] = [heldAsks(), heldAsks()];
+const [timetables, feeds] = [manualResponseServer(), manualResponseServer()];
 let server;
 let [polls, riders] = [0, 0];
 
@@ -58,7 +58,7 @@ async function answerPoll() {
 beforeAll(async () => {
   const sources = { GTFS_SOURCE: await timetables.url, GTFS_RT_SOURCES: await feeds.url };
   [server] = await Promise.all([
-    launchCapped(96, { ...sources, POLL_SECONDS, CLOCK_START, TRUST_PROXY_HOPS: 1 }),
+    launchWithHeapLimit(96, { ...sources, POLL_SECONDS, CLOCK_START, TRUST_PROXY_HOPS: 1 }),
     timetables.next().then((response) => response.end(editionOf('first'))),
     answerPoll(),
   ]);
@@ -72,7 +72,7 @@ async function get(path) {
   return (await (await fetch(`${server.url}${path}?n=${riders}`, { headers })).json()).data;
 }
 
-async function liveThroughDay(day) {
+async function simulateDay(day) {
   const swapped = server.nextLine('timetable_loaded');
   (await timetables.next()).end(editionOf(day));
   await swapped;
@@ -84,7 +84,7 @@ async function liveThroughDay(day) {
     expect(await get([...others, trip, `${trip}/shape`, '/v1/trains'][polls % 6])).toBeDefined();
   }
   const settled = { failedPolls: 0, matchedShare: 1, unsavedRuns: 0 };
-  await until(async () => expect(await get('/health')).toMatchObject(settled));
+  await retryUntilPasses(async () => expect(await get('/health')).toMatchObject(settled));
   return server.memory();
 }
 
@@ -93,7 +93,7 @@ test(
   async () => {
     const days = [];
     // The week is counted from the end of the second day, once every part has been used.
-    while (days.length < 9) days.push(await liveThroughDay(days.length));
+    while (days.length < 9) days.push(await simulateDay(days.length));
     expect(days[8].heap - days[1].heap).toBeLessThan(HEAP_GROWTH_MB);
     expect(days[8].resident - days[1].resident).toBeLessThan(RESIDENT_GROWTH_MB);
     expect((await get('/v1/stations/B/insights')).trains).toHaveLength(trips.length);

@@ -3,22 +3,22 @@ import { createHash, createPrivateKey } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { PassSigner } from '@rail/api/modules/passes/pass-signer';
-import { HeldClock, scratchFolder } from '@rail/api/test/harness';
+import { FakeClock, makeTempDir } from '@rail/api/test/harness';
 import { unzipSync } from 'fflate';
-import { makePassChain } from '../../src/office/pass-chain';
-import { codeOf, dataOf, startTicketRig } from '../ticket-rig';
+import { createPassCertificates } from '../../src/office/pass-certificates';
+import { errorCodeOf, dataOf, startTicketHarness } from '../ticket-harness';
 
 const PASS_DATE = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d-05:00$/;
 
-let rig, rider, ticket, otherChain;
+let harness, rider, ticket, otherChain;
 beforeAll(async () => {
-  [rig, otherChain] = await Promise.all([startTicketRig(), makePassChain()]);
-  rider = await rig.signIn();
+  [harness, otherChain] = await Promise.all([startTicketHarness(), createPassCertificates()]);
+  rider = await harness.signIn();
 });
 beforeEach(async () => {
   [ticket] = await rider.buy({ origin: 'Zoë "St" <b>', riders: 2 });
 });
-afterAll(() => rig.close());
+afterAll(() => harness.close());
 
 async function download(call = rider.get(`tickets/${ticket.id}/pass`)) {
   const { body } = await call
@@ -32,7 +32,7 @@ async function download(call = rider.get(`tickets/${ticket.id}/pass`)) {
 }
 
 function opensslAccepts(files, authority) {
-  const cwd = scratchFolder();
+  const cwd = makeTempDir();
   for (const [name, bytes] of Object.entries({ ...files, authority })) {
     writeFileSync(join(cwd, name), bytes);
   }
@@ -44,7 +44,7 @@ function opensslAccepts(files, authority) {
 
 test('openssl verifies the pass, and the manifest covers every file', async () => {
   const { files, manifest } = await download();
-  const authority = rig.office.env.PASS_INTERMEDIATE;
+  const authority = harness.office.env.PASS_INTERMEDIATE;
   expect(opensslAccepts(files, authority)).toBe(true);
   expect(opensslAccepts({ ...files, 'manifest.json': '{}' }, authority)).toBe(false);
   expect(opensslAccepts(files, otherChain.PASS_INTERMEDIATE)).toBe(false);
@@ -82,7 +82,7 @@ test('Field case 27: each format carries the barcode’s exact bytes', async () 
 });
 
 test('Field case 33: every date has a zone and no fraction, whatever the office sends', async () => {
-  rig.office.sample.book.change(ticket.operatorTicketId, {
+  harness.office.sample.tickets.change(ticket.operatorTicketId, {
     expiresAt: '2027-03-01T08:00:00.000-05:00',
   });
   const { expirationDate, relevantDate, boardingPass } = (await download()).pass;
@@ -101,32 +101,32 @@ test('the serial stays through activation and expiry, and a spent pass is voided
     expirationDate: activeUntil,
     boardingPass: { headerFields: [{ value: 'Active' }] },
   });
-  rig.clock.set(activeUntil);
+  harness.clock.set(activeUntil);
   expect((await download()).pass).toMatchObject({ serialNumber, voided: true });
 });
 
 test('a refunded ticket’s pass is voided', async () => {
-  await rig.control('tickets', { operatorTicketId: ticket.operatorTicketId, event: 'refund' });
+  await harness.control('tickets', { operatorTicketId: ticket.operatorTicketId, event: 'refund' });
   expect((await download()).pass.voided).toBe(true);
 });
 
 test('a link serves its one pass with no token, on any backend, for five minutes', async () => {
   const { path, expiresAt } = await dataOf(rider.post(`tickets/${ticket.id}/pass-link`));
-  expect(Date.parse(expiresAt) - rig.clock.now()).toBe(300_000);
-  await rig.restart();
-  expect((await download(rig.http.get(path))).pass.serialNumber).toBe(ticket.id);
-  await rig.http.get(path.slice(0, -4)).expect(404);
-  await rig.http.get('/v1/passes/x').expect(404);
-  rig.clock.set(expiresAt);
-  expect(await codeOf(rig.http.get(path), 404)).toBe('link_expired');
+  expect(Date.parse(expiresAt) - harness.clock.now()).toBe(300_000);
+  await harness.restart();
+  expect((await download(harness.http.get(path))).pass.serialNumber).toBe(ticket.id);
+  await harness.http.get(path.slice(0, -4)).expect(404);
+  await harness.http.get('/v1/passes/x').expect(404);
+  harness.clock.set(expiresAt);
+  expect(await errorCodeOf(harness.http.get(path), 404)).toBe('link_expired');
 });
 
 test('a key with a passphrase signs too', async () => {
   const locked = { type: 'pkcs8', format: 'pem', cipher: 'aes-256-cbc', passphrase: 'open up' };
-  const PASS_KEY = createPrivateKey(rig.office.env.PASS_KEY).export(locked);
-  const backend = await rig.anotherBackend({ PASS_KEY, PASS_KEY_PASSPHRASE: 'open up' });
+  const PASS_KEY = createPrivateKey(harness.office.env.PASS_KEY).export(locked);
+  const backend = await harness.startAnotherBackend({ PASS_KEY, PASS_KEY_PASSPHRASE: 'open up' });
   const { files } = await download(rider.via(backend).get(`tickets/${ticket.id}/pass`));
-  expect(opensslAccepts(files, rig.office.env.PASS_INTERMEDIATE)).toBe(true);
+  expect(opensslAccepts(files, harness.office.env.PASS_INTERMEDIATE)).toBe(true);
 });
 
 test.each([
@@ -139,7 +139,7 @@ test.each([
   ['a file name in place of PEM', () => ({ PASS_CERTIFICATE: 'pass.pem' }), 'not PEM'],
   ['no certificate', () => ({ PASS_CERTIFICATE: '', PASS_KEY: '', PASS_INTERMEDIATE: '' }), ''],
 ])('Field case 33: with %s, Wallet is unavailable and tickets work', async (_what, env, reason) => {
-  const backend = await rig.anotherBackend(env());
+  const backend = await harness.startAnotherBackend(env());
   expect(backend.logLines.join()).toContain(reason);
   expect(await dataOf(backend.http.get('/v1/ticketing'))).toEqual({
     connected: true,
@@ -148,23 +148,23 @@ test.each([
     clockChanges: [],
   });
   const there = rider.via(backend);
-  expect(await codeOf(there.get(`tickets/${ticket.id}/pass`), 409)).toBe('wallet_unavailable');
+  expect(await errorCodeOf(there.get(`tickets/${ticket.id}/pass`), 409)).toBe('wallet_unavailable');
   await there.post(`tickets/${ticket.id}/activate`).expect(200);
 });
 
 test('Field case 33: a certificate that has expired, before or after start, signs nothing', async () => {
-  const clock = new HeldClock('2099-12-31T00:00:00Z');
+  const clock = new FakeClock('2099-12-31T00:00:00Z');
   const wallet = async ({ http }) => (await dataOf(http.get('/v1/ticketing'))).wallet;
-  const early = await rig.anotherBackend({}, { clock });
+  const early = await harness.startAnotherBackend({}, { clock });
   expect(await wallet(early)).toBe(true);
   clock.advance(86_400_000);
-  const late = await rig.anotherBackend({}, { clock });
+  const late = await harness.startAnotherBackend({}, { clock });
   expect([await wallet(early), await wallet(late)]).toEqual([false, false]);
   expect(late.logLines.join()).toContain('PASS_CERTIFICATE is valid only from');
 });
 
 test('a pass that cannot be signed fails alone, and passes asked together are not mixed up', async () => {
-  const signer = rig.app.get(PassSigner);
+  const signer = harness.app.get(PassSigner);
   await expect(signer.sign(ticket, { certificates: {} })).rejects.toThrow('not signed');
   const tickets = await rider.buy({ tickets: 3 });
   const got = await Promise.all(tickets.map(({ id }) => download(rider.get(`tickets/${id}/pass`))));

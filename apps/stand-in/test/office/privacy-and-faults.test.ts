@@ -2,44 +2,47 @@ import { readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { readSettings } from '@rail/api/common/settings/settings';
 import { ticketSettingsMissing } from '@rail/api/common/settings/ticket-settings';
-import { scratchFolder } from '@rail/api/test/harness';
+import { makeTempDir } from '@rail/api/test/harness';
 import supertest from 'supertest';
-import { latestCode, openAccount, sell } from '../customer';
-import { codeOf, dataOf, startTicketRig } from '../ticket-rig';
+import { latestCode, createAccount, sellTickets } from '../accounts';
+import { errorCodeOf, dataOf, startTicketHarness } from '../ticket-harness';
 
-let rig;
+let harness;
 beforeAll(async () => {
-  rig = await startTicketRig();
+  harness = await startTicketHarness();
 });
-afterAll(() => rig.close());
+afterAll(() => harness.close());
 
 async function everyRow() {
-  const query = async (text) => (await rig.database.sql.execute(text)).rows;
+  const query = async (text) => (await harness.database.sql.execute(text)).rows;
   const tables = await query(`select tablename from pg_tables where schemaname = 'public'`);
   return JSON.stringify(await Promise.all(tables.map((t) => query(`table "${t.tablename}"`))));
 }
 
 test('neither the database nor the log holds a barcode, receipt, address, route or token', async () => {
-  const rider = await rig.signIn('needle.rider@example.com');
+  const rider = await harness.signIn('needle.rider@example.com');
   const email = 'needle.buyer@example.com';
-  const { receiptNumber } = await sell(rig, email, { confirm: true, origin: 'Needle Junction' });
+  const { receiptNumber } = await sellTickets(harness, email, {
+    confirm: true,
+    origin: 'Needle Junction',
+  });
   const recovery = await dataOf(rider.post('recoveries', { receiptNumber, email }));
-  const code = await latestCode(rig, email);
+  const code = await latestCode(harness, email);
   const [ticket] = (await dataOf(rider.post(`recoveries/${recovery.id}/confirm`, { code })))
     .tickets;
   const { path } = await dataOf(rider.post(`tickets/${ticket.id}/pass-link`));
-  await rig.http.post('/v1/sign-in/code').send({ email }).expect(200);
+  await harness.http.post('/v1/sign-in/code').send({ email }).expect(200);
 
   // Failures are what gets logged.
-  await rig.control('office', { state: 'down' });
+  await harness.control('office', { state: 'down' });
   await rider.post('recoveries', { receiptNumber, email }).expect(503);
   await rider.post(`tickets/${ticket.id}/activate`).expect(503);
   await rider.get('tickets/import').expect(503);
-  await rig.http.get(path).expect(503);
-  await rig.control('office', { state: 'up' });
+  await harness.http.get(path).expect(503);
+  await harness.control('office', { state: 'up' });
   await rider.post(`tickets/${ticket.id}/activate`).expect(200);
 
-  const [rows, log] = [await everyRow(), rig.logLines.join()];
+  const [rows, log] = [await everyRow(), harness.logLines.join()];
   expect(rows).toContain(ticket.id);
   expect(log).toContain('office_failed');
   const decoded = rows.match(/[\w-]{20,}/g).map((cell) => Buffer.from(cell, 'base64url'));
@@ -58,10 +61,10 @@ test('neither the database nor the log holds a barcode, receipt, address, route 
 });
 
 test('with the database down every ticket call is a clear 503, and none a sign-out', async () => {
-  const rider = await rig.signIn();
+  const rider = await harness.signIn();
   const [{ id, operatorTicketId }] = await rider.buy();
   const connect = () => Promise.reject(new Error(`no database for ${rider.email}`));
-  const backend = await rig.anotherBackend({}, { connect });
+  const backend = await harness.startAnotherBackend({}, { connect });
   const there = rider.via(backend);
   for (const call of [
     () => there.post('sign-in/code', { email: rider.email }),
@@ -69,15 +72,15 @@ test('with the database down every ticket call is a clear 503, and none a sign-o
     () => there.post(`tickets/${id}/activate`),
     () => there.get('backup'),
   ]) {
-    expect(await codeOf(call(), 503)).toBe('database_unavailable');
+    expect(await errorCodeOf(call(), 503)).toBe('database_unavailable');
   }
-  expect((await rig.ledger()).activations[operatorTicketId]).toBe(0);
+  expect((await harness.ledger()).activations[operatorTicketId]).toBe(0);
   expect(backend.logLines.join()).not.toContain(rider.email);
 });
 
 test('with no office, tickets are not connected and no sample is issued', async () => {
-  const backend = await rig.anotherBackend({ TICKET_OFFICE_URL: '' });
-  const rider = (await rig.signIn()).via(backend);
+  const backend = await harness.startAnotherBackend({ TICKET_OFFICE_URL: '' });
+  const rider = (await harness.signIn()).via(backend);
   expect((await dataOf(rider.get('ticketing'))).connected).toBe(false);
   for (const call of [
     () => rider.get('tickets'),
@@ -85,33 +88,35 @@ test('with no office, tickets are not connected and no sample is issued', async 
     () => rider.post('recoveries', { receiptNumber: 'R-1234', email: rider.email }),
     () => rider.post('checkout', { orderId: 'order-0001' }),
   ]) {
-    expect(await codeOf(call(), 409)).toBe('tickets_not_connected');
+    expect(await errorCodeOf(call(), 409)).toBe('tickets_not_connected');
   }
 });
 
 test('the office serves only a backend with its key, and a wrong key signs no rider out', async () => {
-  await supertest(rig.office.env.TICKET_OFFICE_URL).post('/tickets/purchased').expect(401);
-  const rider = (await rig.signIn()).via(await rig.anotherBackend({ TICKET_OFFICE_KEY: 'other' }));
-  expect(await codeOf(rider.get('tickets/import'), 503)).toBe('office_unavailable');
+  await supertest(harness.office.env.TICKET_OFFICE_URL).post('/tickets/purchased').expect(401);
+  const rider = (await harness.signIn()).via(
+    await harness.startAnotherBackend({ TICKET_OFFICE_KEY: 'other' }),
+  );
+  expect(await errorCodeOf(rider.get('tickets/import'), 503)).toBe('office_unavailable');
 });
 
 test('a mail server that refuses is reported without the address', async () => {
-  const backend = await rig.anotherBackend();
-  jest.spyOn(rig.office.sample.inbox, 'deliver').mockImplementationOnce(() => {
+  const backend = await harness.startAnotherBackend();
+  jest.spyOn(harness.office.sample.inbox, 'deliver').mockImplementationOnce(() => {
     throw new Error('no mailbox for needle@example.com');
   });
   const call = backend.http.post('/v1/sign-in/code').send({ email: 'needle@example.com' });
-  expect(await codeOf(call, 503)).toBe('mail_unavailable');
+  expect(await errorCodeOf(call, 503)).toBe('mail_unavailable');
   expect(backend.logLines.join()).toContain('mail_failed');
   expect(backend.logLines.join()).not.toContain('needle');
 });
 
 test('without a secret one is made once and kept, so a session outlives a restart', async () => {
-  const env = { TICKET_SECRET: '', DATA_DIR: join(scratchFolder(), 'new') };
-  const { token } = await openAccount(await rig.anotherBackend(env));
+  const env = { TICKET_SECRET: '', DATA_DIR: join(makeTempDir(), 'new') };
+  const { token } = await createAccount(await harness.startAnotherBackend(env));
   const list = ({ http }) => http.get('/v1/tickets').auth(token, { type: 'bearer' });
-  await list(await rig.anotherBackend(env)).expect(200);
-  await list(rig).expect(401);
+  await list(await harness.startAnotherBackend(env)).expect(200);
+  await list(harness).expect(401);
   const kept = readdirSync(env.DATA_DIR).filter((name) => name.includes('secret'));
   expect(kept).toEqual(['ticket-secret']);
   expect(statSync(join(env.DATA_DIR, kept[0])).mode & 0o077).toBe(0);
@@ -126,9 +131,9 @@ test('production needs a secret, and with an office also its key and mail', () =
 });
 
 test('the stand-in’s controls name what is wrong', async () => {
-  const post = (name, body) => rig.http.post(`/stand-in/${name}`).send(body);
+  const post = (name, body) => harness.http.post(`/stand-in/${name}`).send(body);
   const { body } = await post('receipts', { email: 'a@example.com', tickets: 1001 }).expect(400);
   expect(body.error.message).toContain('tickets');
   const unknown = post('faults', { operatorTicketId: 'none', fault: 'hang' });
-  expect(await codeOf(unknown, 404)).toBe('ticket_not_found');
+  expect(await errorCodeOf(unknown, 404)).toBe('ticket_not_found');
 });

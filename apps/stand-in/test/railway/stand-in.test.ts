@@ -1,6 +1,6 @@
-import { boardReply } from '@rail/shared/calls/departures';
-import { insightsReply } from '@rail/shared/calls/history';
-import { tripReply } from '@rail/shared/calls/trips';
+import { boardReply } from '@rail/shared/schemas/departures';
+import { insightsReply } from '@rail/shared/schemas/history';
+import { tripReply } from '@rail/shared/schemas/trips';
 import { launchServer } from '../launch';
 
 let server, examples;

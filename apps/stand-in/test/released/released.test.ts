@@ -2,25 +2,25 @@ import { cpSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { PGlite } from '@electric-sql/pglite';
 import { Database } from '@rail/api/common/database/database';
-import { Ledger } from '@rail/api/operators/njt/ledger';
-import { CALLS_A_DAY } from '@rail/api/operators/njt/usage';
-import { HeldClock, scratchFolder, startBackend } from '@rail/api/test/harness';
+import { RailDataQuota } from '@rail/api/operators/njt/raildata-quota';
+import { REQUESTS_PER_DAY } from '@rail/api/operators/njt/usage';
+import { FakeClock, makeTempDir, startBackend } from '@rail/api/test/harness';
 import { serveOnLoopback } from '@rail/api/test/loopback';
-import { until } from '../launch';
+import { retryUntilPasses } from '../launch';
 import { describeWithPostgres, startPostgres } from '../postgres';
-import { dataOf, riderOf } from '../ticket-rig';
+import { dataOf, riderClient } from '../ticket-harness';
 import known from './0.1.0/known.json';
 
 const RELEASED = join(__dirname, '0.1.0');
 const DUMP = readFileSync(join(RELEASED, 'database.sql'), 'utf8');
-const clock = new HeldClock(known.at);
+const clock = new FakeClock(known.at);
 
 /** `restore` loads the dump into a database, and gives the settings that name it. */
-function opensWhole(restore) {
+function testStoredData(restore) {
   let backend, rider;
 
   beforeAll(async () => {
-    const DATA_DIR = scratchFolder();
+    const DATA_DIR = makeTempDir();
     cpSync(join(RELEASED, 'timetables'), join(DATA_DIR, 'timetables'), { recursive: true });
     writeFileSync(join(DATA_DIR, 'ticket-secret'), known.secret);
     // The Active ticket can come only from the stored copy, and `activationPending` from the intent.
@@ -34,8 +34,8 @@ function opensWhole(restore) {
     const env = { DATA_DIR, TICKET_OFFICE_URL, GTFS_SOURCE: '/released/timetable.zip' };
     const database = await restore(DATA_DIR);
     backend = await startBackend({ ...env, ...database }, { clock, connect: undefined });
-    await until(() => backend.http.get('/ready').expect(200));
-    rider = riderOf(backend, known.email, known.token);
+    await retryUntilPasses(() => backend.http.get('/ready').expect(200));
+    rider = riderClient(backend, known.email, known.token);
   });
   afterAll(() => backend?.close());
 
@@ -76,14 +76,14 @@ function opensWhole(restore) {
   });
 
   test('RailData’s token and count are taken up', async () => {
-    const ledger = new Ledger('rider at 127.0.0.1', backend.app.get(Database), clock);
-    expect((await ledger.change((usage) => usage)).after.token).toBe('made-up-token');
-    expect(ledger.callsLeft).toBe(CALLS_A_DAY - 1250);
+    const ledger = new RailDataQuota('rider at 127.0.0.1', backend.app.get(Database), clock);
+    expect((await ledger.update((usage) => usage)).after.token).toBe('made-up-token');
+    expect(ledger.requestsLeft).toBe(REQUESTS_PER_DAY - 1250);
   });
 }
 
 describe('what version 0.1.0 stored in DATA_DIR', () => {
-  opensWhole(async (dataDir) => {
+  testStoredData(async (dataDir) => {
     const folder = join(dataDir, 'database');
     const pglite = new PGlite(folder);
     await pglite.exec(DUMP).finally(() => pglite.close());
@@ -94,7 +94,7 @@ describe('what version 0.1.0 stored in DATA_DIR', () => {
 
 describeWithPostgres('what version 0.1.0 stored in PostgreSQL', () => {
   let postgres;
-  opensWhole(async () => {
+  testStoredData(async () => {
     postgres = await startPostgres();
     await postgres.execute(DUMP);
     return { DATABASE_URL: postgres.url };

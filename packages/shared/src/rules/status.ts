@@ -1,8 +1,8 @@
-import type { TrainStatus } from '../calls/departures';
+import type { TrainStatus } from '../schemas/departures';
 
 export const LATE_FROM_MIN = 5;
 
-export interface CallFacts {
+export interface StatusInput {
   scheduledMs: number;
   /** Null when the operator has said nothing about this call. */
   estimatedMs: number | null;
@@ -17,7 +17,7 @@ export function minutesLate(scheduledMs: number, estimatedMs: number | null): nu
 }
 
 /** The one place that decides what a train's status and delay are, for every screen. */
-export function judgeCall(facts: CallFacts): { status: TrainStatus; delayMin: number } {
+export function computeStatus(facts: StatusInput): { status: TrainStatus; delayMin: number } {
   if (facts.cancelled) return { status: 'Cancelled', delayMin: 0 };
   const delayMin = minutesLate(facts.scheduledMs, facts.estimatedMs);
   if (facts.departed) return { status: 'Departed', delayMin };

@@ -1,7 +1,7 @@
-import type { IssuedTicket } from '../calls/tickets';
+import type { IssuedTicket } from '../schemas/tickets';
 
 /** When a ticket stops being valid: its expiry, or the end of its window if that is sooner. */
-export function endOf(ticket: Pick<IssuedTicket, 'activeUntil' | 'expiresAt'>): string {
+export function ticketEndsAt(ticket: Pick<IssuedTicket, 'activeUntil' | 'expiresAt'>): string {
   const { activeUntil, expiresAt } = ticket;
   return activeUntil && Date.parse(activeUntil) < Date.parse(expiresAt) ? activeUntil : expiresAt;
 }

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { atOffsetOf, clockText, daysAhead } from './wall-clock';
+import { isoWithOffsetOf, formatClockTime, daysAhead } from './wall-clock';
 
 test('a time reads as the station clock shows it', () => {
-  expect(clockText('2027-01-06T08:00:00+01:00')).toBe('08:00');
+  expect(formatClockTime('2027-01-06T08:00:00+01:00')).toBe('08:00');
 });
 
 test('the day turns at midnight in the operator’s zone', () => {
@@ -15,7 +15,7 @@ test('writing a moment at another offset keeps the moment', () => {
   const offsets = fc.constantFrom('Z', '-05:00', '+05:45', '-03:30');
   fc.assert(
     fc.property(fc.integer({ min: 0, max: 2e9 }), offsets, (seconds, offset) => {
-      const written = atOffsetOf(`2027-01-06T08:00:00${offset}`, seconds * 1000);
+      const written = isoWithOffsetOf(`2027-01-06T08:00:00${offset}`, seconds * 1000);
       expect([Date.parse(written), written.endsWith(offset)]).toEqual([seconds * 1000, true]);
     }),
     { seed: 1 },

@@ -11,17 +11,17 @@ function offsetMs(iso: string): number {
 }
 
 /** `hh:mm` on the 24-hour clock. */
-export function clockText(iso: string): string {
+export function formatClockTime(iso: string): string {
   return iso.slice(11, 16);
 }
 
 /** The moment `ms`, written with the same UTC offset as `like`. */
-export function atOffsetOf(like: string, ms: number): string {
+export function isoWithOffsetOf(like: string, ms: number): string {
   return new Date(ms + offsetMs(like)).toISOString().slice(0, 19) + OFFSET.exec(like)![0];
 }
 
 /** Calendar days from the day of `nowMs` to the day of `iso`: 0 today, 1 tomorrow. */
 export function daysAhead(iso: string, nowMs: number): number {
-  const today = atOffsetOf(iso, nowMs).slice(0, 10);
+  const today = isoWithOffsetOf(iso, nowMs).slice(0, 10);
   return (Date.parse(iso.slice(0, 10)) - Date.parse(today)) / 86_400_000;
 }

@@ -1,14 +1,14 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { OnApplicationShutdown } from '@nestjs/common';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/http-error';
 import { errorFields, type Log, type LogFields } from '../log';
-import { ConnectionFailure, type Connection, type Sql } from './connections';
+import { ConnectionError, type Connection, type Sql } from './connections';
 
 const RETRY_MS = 5000;
 
 /** What may be logged of a failure. The driver's own message quotes the query's parameters. */
-export function failureFields(error: unknown): LogFields {
-  return error instanceof ConnectionFailure ? { reason: error.message } : errorFields(error);
+export function databaseErrorFields(error: unknown): LogFields {
+  return error instanceof ConnectionError ? { reason: error.message } : errorFields(error);
 }
 
 /** Connects on first use and again after a failure, so that boards work with the database down. */
@@ -27,9 +27,9 @@ export class Database implements OnApplicationShutdown {
     try {
       return await work((await this.connected()).sql);
     } catch (error) {
-      if (error instanceof Refusal) throw error;
-      this.log.write('error', 'database_failed', failureFields(error));
-      throw new Refusal(503, 'database_unavailable', 'The server’s database is not answering.');
+      if (error instanceof HttpError) throw error;
+      this.log.write('error', 'database_failed', databaseErrorFields(error));
+      throw new HttpError(503, 'database_unavailable', 'The server’s database is not answering.');
     }
   }
 
@@ -39,7 +39,7 @@ export class Database implements OnApplicationShutdown {
       try {
         return void (await this.connected());
       } catch (error) {
-        if (error instanceof ConnectionFailure && error.lasting) throw error;
+        if (error instanceof ConnectionError && error.permanent) throw error;
         await sleep(RETRY_MS, null, { ref: false });
       }
     }
@@ -53,19 +53,19 @@ export class Database implements OnApplicationShutdown {
   private async connected(): Promise<Connection> {
     const pending = this.connection ?? this.reconnect();
     const connection = await pending;
-    if (!connection.isDead?.()) return connection;
+    if (!connection.hasCrashed?.()) return connection;
     return pending === this.connection ? this.reconnect(connection) : this.connected();
   }
 
-  private reconnect(dead?: Connection): Promise<Connection> {
-    return (this.connection = this.connectChecked(dead).catch((error: unknown) => {
+  private reconnect(crashed?: Connection): Promise<Connection> {
+    return (this.connection = this.connectChecked(crashed).catch((error: unknown) => {
       this.connection = undefined;
       throw error;
     }));
   }
 
-  private async connectChecked(dead?: Connection): Promise<Connection> {
-    await dead?.close();
+  private async connectChecked(crashed?: Connection): Promise<Connection> {
+    await crashed?.close();
     const connection = await this.connect();
     try {
       for (const check of this.checks) await check(connection.sql);

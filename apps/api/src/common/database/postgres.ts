@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { Client, Pool } from 'pg';
-import { ConnectionFailure, MIGRATIONS, NAMING, type Connection, type Sql } from './connections';
+import { ConnectionError, MIGRATIONS, NAMING, type Connection, type Sql } from './connections';
 
 const LIMITS = { connectionTimeoutMillis: 3000, query_timeout: 5000 };
 const MIGRATION_TIMEOUT_MS = 60_000;
@@ -20,10 +20,10 @@ export async function openSession(
   const client = new Client({ ...LIMITS, connectionString, query_timeout }).on('error', () => {});
   await client.connect().catch(({ code, message }: NodeJS.ErrnoException) => {
     void client.end();
-    const lasting = WRONG_SETTINGS.includes(code ?? '');
-    const what = lasting ? 'refused DATABASE_URL' : 'cannot be reached';
+    const permanent = WRONG_SETTINGS.includes(code ?? '');
+    const what = permanent ? 'refused DATABASE_URL' : 'cannot be reached';
     const where = `PostgreSQL at ${client.host}:${client.port}`;
-    throw new ConnectionFailure(`${where} ${what}: ${message || code}.`, lasting);
+    throw new ConnectionError(`${where} ${what}: ${message || code}.`, permanent);
   });
   return { client, sql: drizzle(client, NAMING) };
 }
@@ -58,7 +58,7 @@ export async function connectPostgres(connectionString: string): Promise<Connect
   } catch (error) {
     const { code, message } = Object((error as Error).cause);
     if (code !== NOT_PERMITTED) throw error;
-    throw new ConnectionFailure(`The user in DATABASE_URL may not make tables: ${message}.`, true);
+    throw new ConnectionError(`The user in DATABASE_URL may not make tables: ${message}.`, true);
   } finally {
     // Ending the session frees the lock.
     void client.end();

@@ -1,39 +1,39 @@
 import { json, Router, type RequestHandler } from 'express';
-import { Refusal } from './refusal';
+import { HttpError } from './http-error';
 
 const BODY_KB = 48;
 const BACKUP_KB = 2100;
 /** Parsed, a body of brackets takes some fifty times its size. The fullest real one has 1,500. */
-const MOST_PARTS = 5000;
+const MAX_JSON_TOKENS = 5000;
 
-const tooLarge = (limitKb: number): Refusal =>
-  new Refusal(413, 'payload_too_large', `The body is over the limit of ${limitKb} kB.`);
+const tooLarge = (limitKb: number): HttpError =>
+  new HttpError(413, 'payload_too_large', `The body is over the limit of ${limitKb} kB.`);
 
 /** Bounds both depth and width before the parse: every list, object and further value has a mark. */
-function checkParts(_request: unknown, _response: unknown, body: Buffer): void {
+function checkComplexity(_request: unknown, _response: unknown, body: Buffer): void {
   let parts = 0;
   for (const mark of '[{,') {
     for (let at = body.indexOf(mark); at >= 0; at = body.indexOf(mark, at + 1)) {
-      if (++parts <= MOST_PARTS) continue;
-      const problem = `The body is nested too deeply, or has over ${MOST_PARTS} parts.`;
-      throw new Refusal(413, 'payload_too_large', problem);
+      if (++parts <= MAX_JSON_TOKENS) continue;
+      const problem = `The body is nested too deeply, or has over ${MAX_JSON_TOKENS} parts.`;
+      throw new HttpError(413, 'payload_too_large', problem);
     }
   }
 }
 
 /** The parser's own messages quote the body. */
-function explained(error: unknown, limitKb: number): unknown {
+function toHttpError(error: unknown, limitKb: number): unknown {
   const { status } = Object(error) as { status?: number };
-  if (error instanceof Refusal || status === undefined || status >= 500) return error;
+  if (error instanceof HttpError || status === undefined || status >= 500) return error;
   if (status === 413) return tooLarge(limitKb);
   return status === 415
-    ? new Refusal(415, 'unsupported_media_type', 'Send the body as UTF-8, plain or in gzip.')
-    : new Refusal(400, 'bad_request', 'The body is not valid JSON.');
+    ? new HttpError(415, 'unsupported_media_type', 'Send the body as UTF-8, plain or in gzip.')
+    : new HttpError(400, 'bad_request', 'The body is not valid JSON.');
 }
 
 function jsonBody(limitKb: number): RequestHandler {
   const limit = limitKb * 1024;
-  const parse = json({ limit, verify: checkParts });
+  const parse = json({ limit, verify: checkComplexity });
   return (request, response, next) => {
     if (Number(request.headers['content-length']) > limit) return next(tooLarge(limitKb));
     let received = 0;
@@ -44,7 +44,7 @@ function jsonBody(limitKb: number): RequestHandler {
     const settle = (error?: unknown): void => {
       if (!request.listeners('data').includes(count)) return;
       request.off('data', count);
-      next(explained(error, limitKb));
+      next(toHttpError(error, limitKb));
     };
     parse(request.on('data', count), response, settle);
   };

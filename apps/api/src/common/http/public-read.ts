@@ -1,7 +1,7 @@
 import { applyDecorators, Get, SetMetadata } from '@nestjs/common';
 import { ApiParam, ApiQuery } from '@nestjs/swagger';
 import type { z } from 'zod';
-import { Replies } from './replies';
+import { ApiReply } from './api-reply';
 
 export const PUBLIC_READ = Symbol('public read');
 
@@ -25,7 +25,7 @@ export function PublicRead(
   return applyDecorators(
     Get(path),
     SetMetadata(PUBLIC_READ, { path, query } satisfies PublicReadRoute),
-    Replies(summary, reply),
+    ApiReply(summary, reply),
     ...[...path.matchAll(/:(\w+)/g)].map(([, name]) => ApiParam({ name: name!, type: String })),
     ...query.map((name) => ApiQuery({ name, type: String, required: false })),
   );

@@ -1,6 +1,6 @@
 import { MetadataScanner, type DiscoveryService } from '@nestjs/core';
 import { PUBLIC_READ, type PublicReadRoute } from './public-read';
-import { Refusal } from './refusal';
+import { HttpError } from './http-error';
 
 type Parameters = Record<string, string>;
 
@@ -41,7 +41,7 @@ export function parametersOf(route: ReadRoute, url: string): Parameters {
   try {
     for (const name in match.groups) parameters[name] = decodeURIComponent(match.groups[name]!);
   } catch {
-    throw new Refusal(400, 'invalid_request', 'The address has a broken percent escape.');
+    throw new HttpError(400, 'invalid_request', 'The address has a broken percent escape.');
   }
   return parameters;
 }

@@ -9,7 +9,7 @@ const ENTRY_OVERHEAD = 500;
 const RENEWAL_MS = 2;
 const BURST_MS = 100;
 /** No reply waits longer than a CDN may keep it. */
-const OLDEST_SECONDS = 5;
+const MAX_AGE_SECONDS = 5;
 
 /** For a board, setting zlib up costs as much as compressing, so it gets no more room than needed. */
 function compress(json: string): Buffer {
@@ -36,7 +36,7 @@ interface Entry {
 }
 
 const isRecent = (entry: Entry, second: number): boolean =>
-  second >= entry.second && second < entry.second + OLDEST_SECONDS;
+  second >= entry.second && second < entry.second + MAX_AGE_SECONDS;
 
 /**
  * Replies by address. One is worked out again each second, and encoded again only if it changed.
@@ -48,7 +48,7 @@ export class ReplyCache {
     sizeCalculation: ({ reply }, url) => reply.json.length + url.length + ENTRY_OVERHEAD,
   });
   private generation = 0;
-  private lastAsked = 0;
+  private lastRequestSecond = 0;
   /** When the renewals so far would end, had each taken `RENEWAL_MS`. */
   private renewedBy = 0;
 
@@ -56,23 +56,23 @@ export class ReplyCache {
   expire(): void {
     this.generation += 1;
     for (const [url, entry] of [...this.entries])
-      if (!isRecent(entry, this.lastAsked)) this.entries.delete(url);
+      if (!isRecent(entry, this.lastRequestSecond)) this.entries.delete(url);
   }
 
-  replyTo(url: string, now: number, answer: () => object): EncodedReply {
-    const second = (this.lastAsked = Math.floor(now / 1000));
+  replyTo(url: string, now: number, compute: () => object): EncodedReply {
+    const second = (this.lastRequestSecond = Math.floor(now / 1000));
     const entry = this.entries.get(url);
     const { generation } = this;
     const sameData = entry?.generation === generation;
     if (sameData && entry.second === second) return entry.reply;
-    if (entry && isRecent(entry, second) && !this.takeTurn()) return entry.reply;
-    const json = replyJson(answer());
+    if (entry && isRecent(entry, second) && !this.reserveRenewal()) return entry.reply;
+    const json = replyJson(compute());
     const reply = sameData && json === entry.reply.json ? entry.reply : new EncodedReply(json);
     this.entries.set(url, { reply, second, generation });
     return reply;
   }
 
-  private takeTurn(): boolean {
+  private reserveRenewal(): boolean {
     const now = performance.now();
     if (this.renewedBy > now + BURST_MS) return false;
     this.renewedBy = Math.max(this.renewedBy, now) + RENEWAL_MS;

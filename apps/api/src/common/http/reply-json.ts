@@ -1,4 +1,4 @@
-const written = new WeakMap<object, string>();
+const jsonCache = new WeakMap<object, string>();
 
 function isShared(item: unknown): item is object {
   return typeof item === 'object' && item !== null && Object.isFrozen(item);
@@ -6,8 +6,8 @@ function isShared(item: unknown): item is object {
 
 function itemJson(item: unknown): string {
   if (!isShared(item)) return JSON.stringify(item);
-  let json = written.get(item);
-  if (json === undefined) written.set(item, (json = JSON.stringify(item)));
+  let json = jsonCache.get(item);
+  if (json === undefined) jsonCache.set(item, (json = JSON.stringify(item)));
   return json;
 }
 

@@ -4,15 +4,15 @@ import express, { Router } from 'express';
 const API_PATH = /^\/(v1|health|ready)(\/|$)/;
 
 /** Serves the app's web build. Any page address gets the one HTML file, which routes by itself. */
-export function webBuild(folder: string): Router {
+export function serveWebBuild(folder: string): Router {
   const root = resolve(folder);
   return Router()
     .use(
       express.static(root, {
         dotfiles: 'allow',
         setHeaders: (response, path): void => {
-          const named = /[.-][0-9a-f]{32}\b/.test(path);
-          response.setHeader('cache-control', named ? 'max-age=31536000, immutable' : 'no-cache');
+          const hashed = /[.-][0-9a-f]{32}\b/.test(path);
+          response.setHeader('cache-control', hashed ? 'max-age=31536000, immutable' : 'no-cache');
         },
       }),
     )

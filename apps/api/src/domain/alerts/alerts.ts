@@ -1,49 +1,59 @@
-import { isStale, LONG_AGO } from '../runs/freshness';
-import { isWithinReach, matchRun } from '../runs/match';
-import type { AlertReport, AlertScope } from '../runs/reading';
-import { stationNamedBy, stationsOf } from '../runs/stations';
-import type { PlannedRun, Timetable } from '../timetable/timetable';
+import { isStale, EARLIEST_PLAUSIBLE_TIME } from '../runs/freshness';
+import { isInMatchWindow, matchRun } from '../runs/match-run';
+import type { AlertReport, AlertSelector } from '../runs/feed-update';
+import { resolveStationId, stationsById } from '../runs/stations';
+import type { ScheduledRun, Timetable } from '../timetable/timetable';
 
-const FAR_OFF = Date.UTC(2200, 0);
+const LATEST_PLAUSIBLE_TIME = Date.UTC(2200, 0);
 
-type Period = AlertReport['periods'][number];
+type ActivePeriod = AlertReport['periods'][number];
 
 /** Every field that is present must match. */
-interface Scope {
+interface ResolvedSelector {
   lineId?: string;
   stationId?: string;
   directionId?: number;
-  run?: PlannedRun;
+  run?: ScheduledRun;
 }
 
 /** An alert, with its scopes in the timetable's terms. */
 export interface Alert extends Omit<AlertReport, 'scopes'> {
-  scopes: Scope[];
+  scopes: ResolvedSelector[];
 }
 
 /** Undefined for a scope that names something outside this railway, such as a bus route. */
-function resolveScope(timetable: Timetable, given: AlertScope, now: number): Scope | undefined {
+function resolveSelector(
+  timetable: Timetable,
+  given: AlertSelector,
+  now: number,
+): ResolvedSelector | undefined {
   const { routeId, stopId, train, directionId } = given;
   const run =
-    train && isWithinReach(timetable, train, now) ? matchRun(timetable, train, now) : undefined;
+    train && isInMatchWindow(timetable, train, now) ? matchRun(timetable, train, now) : undefined;
   const lineId = routeId === undefined ? given.lineId : timetable.lineOfRoute(routeId);
-  const stationId = stationNamedBy(timetable, given);
+  const stationId = resolveStationId(timetable, given);
   if ((train && !run) || (routeId !== undefined && lineId === undefined)) return undefined;
   const namesStation = (stopId ?? stationId) !== undefined;
-  if (namesStation && !stationsOf(timetable).has(stationId ?? '')) return undefined;
+  if (namesStation && !stationsById(timetable).has(stationId ?? '')) return undefined;
   return { lineId: lineId ?? run?.lineId, stationId, directionId, run };
 }
 
 /** Feeds write an open bound as a time far off, such as the year 1 or 9999. */
-function withOpenBounds({ start = LONG_AGO, end = FAR_OFF }: Period): Period {
-  return { start: start > LONG_AGO ? start : undefined, end: end < FAR_OFF ? end : undefined };
+function withOpenBounds({
+  start = EARLIEST_PLAUSIBLE_TIME,
+  end = LATEST_PLAUSIBLE_TIME,
+}: ActivePeriod): ActivePeriod {
+  return {
+    start: start > EARLIEST_PLAUSIBLE_TIME ? start : undefined,
+    end: end < LATEST_PLAUSIBLE_TIME ? end : undefined,
+  };
 }
 
 export function resolveAlerts(timetable: Timetable, reports: AlertReport[], now: number): Alert[] {
-  const once = new Map(reports.map((report) => [report.id, report]));
-  return [...once.values()].flatMap((report) => {
+  const uniqueReports = new Map(reports.map((report) => [report.id, report]));
+  return [...uniqueReports.values()].flatMap((report) => {
     const given = report.scopes.length > 0 ? report.scopes : [{}];
-    const scopes = given.flatMap((scope) => resolveScope(timetable, scope, now) ?? []);
+    const scopes = given.flatMap((scope) => resolveSelector(timetable, scope, now) ?? []);
     return scopes.length > 0
       ? [{ ...report, scopes, periods: report.periods.map(withOpenBounds) }]
       : [];
@@ -51,7 +61,7 @@ export function resolveAlerts(timetable: Timetable, reports: AlertReport[], now:
 }
 
 /** The period that holds now. While the feed is down, only one with a stated end goes on. */
-export function currentPeriod(alert: Alert, now: number): Period | undefined {
+export function currentPeriod(alert: Alert, now: number): ActivePeriod | undefined {
   const periods = alert.periods.length > 0 ? alert.periods : [{}];
   return periods.find(
     ({ start = -Infinity, end }) =>
@@ -60,14 +70,14 @@ export function currentPeriod(alert: Alert, now: number): Period | undefined {
 }
 
 /** `stations` are the board's own, then the rider's other one. `shows` knows the board's trains. */
-export function touchesBoard(
+export function affectsBoard(
   alert: Alert,
   stations: { id: string; lineIds: string[] }[],
-  shows: (runId: string) => boolean,
+  isOnBoard: (runId: string) => boolean,
 ): boolean {
   return alert.scopes.some(
     ({ lineId, stationId, run }) =>
-      (!run || shows(run.id)) &&
+      (!run || isOnBoard(run.id)) &&
       (stationId === undefined ? stations.slice(0, 1) : stations).some(
         ({ id, lineIds }) =>
           (stationId ?? id) === id && (lineId === undefined || lineIds.includes(lineId)),
@@ -75,7 +85,7 @@ export function touchesBoard(
   );
 }
 
-export function touchesRun(alert: Alert, run: PlannedRun): boolean {
+export function affectsRun(alert: Alert, run: ScheduledRun): boolean {
   return alert.scopes.some(
     (scope) =>
       (scope.run ?? run).id === run.id &&

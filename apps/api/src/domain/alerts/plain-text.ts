@@ -18,7 +18,7 @@ const withoutMarkup = compile({
 });
 
 /** An operator's text with its tags removed and its entities decoded. Line breaks stay. */
-export function plainText(markup: string): string {
+export function htmlToPlainText(markup: string): string {
   return withoutMarkup(markup.slice(0, MAX_MARKUP_CHARS))
     .replace(/\n{3,}/g, '\n\n')
     .trim();

@@ -3,38 +3,44 @@ import type {
   DayTimetableReply,
   DepartedReply,
   PossibleStop,
-} from '@rail/shared/calls/departures';
-import type { Station } from '@rail/shared/calls/stations';
-import { touchesBoard } from '../alerts/alerts';
-import type { Outlook } from '../history/outlook';
-import { emptySnapshot } from '../runs/advance';
-import { datesAround, dayIndex, DAYS_AHEAD, inTimetableOrder, type Visit } from '../runs/day-index';
+} from '@rail/shared/schemas/departures';
+import type { Station } from '@rail/shared/schemas/stations';
+import { affectsBoard } from '../alerts/alerts';
+import type { Predictions } from '../history/predictions';
+import { emptySnapshot } from '../runs/build-snapshot';
+import {
+  datesAround,
+  dayIndex,
+  DAYS_AHEAD,
+  inTimetableOrder,
+  type RunDeparture,
+} from '../runs/day-index';
 import { HOUR_MS, MINUTE_MS } from '../runs/freshness';
-import { leavesAt, quietRun } from '../runs/progress';
+import { expectedDeparture, unreportedRun } from '../runs/progress';
 import type { Run } from '../runs/run';
-import { DAY_MS, localDate, momentOfReading, shiftDate } from '../timetable/zone';
-import { Moment } from './moment';
-import { departureRow, destinationOf, sharedRow } from './rows';
+import { DAY_MS, localDate, wallClockToInstant, shiftDate } from '../timetable/time-zone';
+import { BoardContext } from './board-context';
+import { buildDepartureRow, destinationOf, cachedDepartureRow } from './rows';
 import { currentAlerts } from './service-alerts';
 
 const BOARD_SPAN_MS = 90 * MINUTE_MS;
 const DEPARTED_SPAN_MS = HOUR_MS;
 const LATER_ROWS = 3;
 
-export interface Journey {
+export interface BoardQuery {
   from: Station;
   to?: Station;
 }
 
 /** A timetable shows the plan alone. */
-export const NO_OUTLOOK: Outlook = {
+export const NO_PREDICTIONS: Predictions = {
   predictTrack: () => null,
   hintsFor: () => [],
   mayAlsoStop: () => [],
   tracksOf: () => ({ trackHistory: [], trackSpreads: [] }),
 };
 
-function firstFrom(visits: readonly Visit[], at: number): number {
+function firstIndexAtOrAfter(visits: readonly RunDeparture[], at: number): number {
   let [low, high] = [0, visits.length];
   while (low < high) {
     const middle = (low + high) >> 1;
@@ -45,120 +51,143 @@ function firstFrom(visits: readonly Visit[], at: number): number {
 }
 
 /** The departures from `since` to before `until` of the runs that have no live data. */
-function plannedVisits(
-  moment: Moment,
-  { from, to }: Journey,
+function scheduledDepartures(
+  context: BoardContext,
+  { from, to }: BoardQuery,
   dates: string[],
   [since, until]: [number, number],
-  mostPerDate = Infinity,
-): Visit[] {
-  const found: Visit[] = [];
+  maxPerDate = Infinity,
+): RunDeparture[] {
+  const found: RunDeparture[] = [];
   for (const date of dates) {
-    const visits = dayIndex(moment.timetable, date).departures(from.id, to?.id);
-    const limit = found.length + mostPerDate;
-    for (let at = firstFrom(visits, since); at < visits.length && found.length < limit; at += 1) {
+    const visits = dayIndex(context.timetable, date).departures(from.id, to?.id);
+    const limit = found.length + maxPerDate;
+    for (
+      let at = firstIndexAtOrAfter(visits, since);
+      at < visits.length && found.length < limit;
+      at += 1
+    ) {
       const visit = visits[at]!;
       if (visit.departure >= until) break;
-      if (!moment.liveRuns.has(visit.run.id)) found.push(visit);
+      if (!context.liveRuns.has(visit.run.id)) found.push(visit);
     }
   }
   return found;
 }
 
-function laterVisits(moment: Moment, journey: Journey, dates: string[], since: number): Visit[] {
-  const found = plannedVisits(moment, journey, dates, [since, Infinity], LATER_ROWS);
-  const eve = shiftDate(moment.timetable.firstDate, -1);
-  let date = dates.at(-1)! > eve ? dates.at(-1)! : eve;
+function laterDepartures(
+  context: BoardContext,
+  query: BoardQuery,
+  dates: string[],
+  since: number,
+): RunDeparture[] {
+  const found = scheduledDepartures(context, query, dates, [since, Infinity], LATER_ROWS);
+  const dayBeforeFirst = shiftDate(context.timetable.firstDate, -1);
+  let date = dates.at(-1)! > dayBeforeFirst ? dates.at(-1)! : dayBeforeFirst;
   for (let days = 0; days < DAYS_AHEAD && found.length < LATER_ROWS; days += 1) {
     date = shiftDate(date, 1);
-    found.push(...plannedVisits(moment, journey, [date], [since, Infinity], LATER_ROWS));
+    found.push(...scheduledDepartures(context, query, [date], [since, Infinity], LATER_ROWS));
   }
   return found;
 }
 
-function asOfNow(moment: Moment, { run, index, departure }: Visit): Visit<Run> {
-  return { run: moment.current(run), index, departure };
+function withCurrentRun(
+  context: BoardContext,
+  { run, index, departure }: RunDeparture,
+): RunDeparture<Run> {
+  return { run: context.currentRun(run), index, departure };
 }
 
-function hasLeft({ run, index }: Visit<Run>): boolean {
+function hasLeft({ run, index }: RunDeparture<Run>): boolean {
   return run.calls[index]!.passed;
 }
 
-function possibleStops(moment: Moment, { from, to }: Journey): PossibleStop[] {
-  const { now, outlook } = moment;
+function possibleStops(context: BoardContext, { from, to }: BoardQuery): PossibleStop[] {
+  const { now, predictions: outlook } = context;
   return outlook
     .mayAlsoStop(from.id, now, now + BOARD_SPAN_MS)
     .flatMap(({ runId, hint, around }) => {
-      const run = moment.findRun(runId);
-      const onward = run?.calls.filter((call) => call.seq > hint.seq && call.setDown) ?? [];
-      if (!run || !onward.some((call) => !to || call.stationId === to.id)) return [];
+      const run = context.findRun(runId);
+      const onward =
+        run?.calls.filter((stopTime) => stopTime.seq > hint.seq && stopTime.setDown) ?? [];
+      if (!run || !onward.some((stopTime) => !to || stopTime.stationId === to.id)) return [];
       return {
         tripId: run.id,
         tripNumber: run.number,
         lineId: run.lineId,
-        destination: destinationOf(moment, run),
+        destination: destinationOf(context, run),
         stationId: from.id,
-        aroundAt: moment.iso(around),
+        aroundAt: context.toIso(around),
         evidenceCount: hint.evidenceCount,
         runCount: hint.runs.length,
       };
     });
 }
 
-export function board(moment: Moment, journey: Journey): BoardReply {
-  const { from, to } = journey;
-  const { now, timetable } = moment;
+export function buildBoard(context: BoardContext, query: BoardQuery): BoardReply {
+  const { from, to } = query;
+  const { now, timetable } = context;
   const end = now + BOARD_SPAN_MS + 1;
   const dates = datesAround(timetable, now);
-  const live = moment.liveIndex.departures(from.id, to?.id);
-  const split = firstFrom(live, end);
+  const live = context.liveIndex.departures(from.id, to?.id);
+  const split = firstIndexAtOrAfter(live, end);
   const waiting = live.slice(0, split).filter((visit) => !hasLeft(visit));
-  const coming = [...waiting, ...plannedVisits(moment, journey, dates, [now, end])]
-    .map((visit) => asOfNow(moment, visit))
+  const coming = [...waiting, ...scheduledDepartures(context, query, dates, [now, end])]
+    .map((visit) => withCurrentRun(context, visit))
     .filter((visit) => !hasLeft(visit))
     .sort(inTimetableOrder);
   const later = [
     ...live.slice(split, split + LATER_ROWS),
-    ...laterVisits(moment, journey, dates, end),
+    ...laterDepartures(context, query, dates, end),
   ]
     .sort(inTimetableOrder)
     .slice(0, LATER_ROWS)
-    .map((visit) => asOfNow(moment, visit));
+    .map((visit) => withCurrentRun(context, visit));
   const shows = (runId: string): boolean =>
     [...coming, ...later].some(({ run }) => run.id === runId);
   return {
-    departures: coming.map((visit) => sharedRow(moment, visit, to?.id)),
-    later: later.map((visit) => sharedRow(moment, visit, to?.id)),
-    mayAlsoStop: possibleStops(moment, journey),
-    alerts: currentAlerts(moment, (alert) => touchesBoard(alert, to ? [from, to] : [from], shows)),
-    ...moment.freshness,
+    departures: coming.map((visit) => cachedDepartureRow(context, visit, to?.id)),
+    later: later.map((visit) => cachedDepartureRow(context, visit, to?.id)),
+    mayAlsoStop: possibleStops(context, query),
+    alerts: currentAlerts(context, (alert) => affectsBoard(alert, to ? [from, to] : [from], shows)),
+    ...context.freshness,
   };
 }
 
-export function recentlyDeparted(moment: Moment, from: Station): DepartedReply {
-  const { now, timetable } = moment;
+export function buildRecentlyDeparted(context: BoardContext, from: Station): DepartedReply {
+  const { now, timetable } = context;
   const since = now - DEPARTED_SPAN_MS;
-  const leftAt = ({ run, index }: Visit<Run>): number => leavesAt(run.calls[index]!);
-  const planned = plannedVisits(moment, { from }, datesAround(timetable, since), [since, now]);
-  const departures = [...moment.liveIndex.departures(from.id), ...planned]
-    .map((visit) => asOfNow(moment, visit))
+  const leftAt = ({ run, index }: RunDeparture<Run>): number =>
+    expectedDeparture(run.calls[index]!);
+  const planned = scheduledDepartures(context, { from }, datesAround(timetable, since), [
+    since,
+    now,
+  ]);
+  const departures = [...context.liveIndex.departures(from.id), ...planned]
+    .map((visit) => withCurrentRun(context, visit))
     .filter((visit) => hasLeft(visit) && leftAt(visit) >= since)
     .sort((a, b) => leftAt(b) - leftAt(a))
-    .map((visit) => sharedRow(moment, visit));
-  return { departures, ...moment.freshness };
+    .map((visit) => cachedDepartureRow(context, visit));
+  return { departures, ...context.freshness };
 }
 
 /** Every planned departure of one calendar day, midnight to midnight. */
-export function dayTimetable(at: Moment, journey: Journey, day?: string): DayTimetableReply {
+export function buildDayTimetable(
+  at: BoardContext,
+  query: BoardQuery,
+  day?: string,
+): DayTimetableReply {
   const { timetable, now } = at;
   const today = localDate(now, timetable.timeZone);
   const date = day ?? today;
-  const plan = new Moment(emptySnapshot(timetable), NO_OUTLOOK, now);
+  const plan = new BoardContext(emptySnapshot(timetable), NO_PREDICTIONS, now);
   const midnight = (days: number): number =>
-    momentOfReading(Date.parse(date) + days * DAY_MS, timetable.timeZone);
+    wallClockToInstant(Date.parse(date) + days * DAY_MS, timetable.timeZone);
   const dates = datesAround(timetable, midnight(0.5));
-  const departures = plannedVisits(plan, journey, dates, [midnight(0), midnight(1)])
+  const departures = scheduledDepartures(plan, query, dates, [midnight(0), midnight(1)])
     .sort(inTimetableOrder)
-    .map((visit) => departureRow(plan, { ...visit, run: quietRun(visit.run) }, journey.to?.id));
+    .map((visit) =>
+      buildDepartureRow(plan, { ...visit, run: unreportedRun(visit.run) }, query.to?.id),
+    );
   return { date, today, departures };
 }

@@ -1,28 +1,28 @@
-import type { ServiceAlert } from '@rail/shared/calls/alerts';
+import type { ServiceAlert } from '@rail/shared/schemas/alerts';
 import { currentPeriod, type Alert } from '../alerts/alerts';
-import { perObject } from '../per-object';
-import type { Moment } from './moment';
+import { weakMemoize } from '../weak-memoize';
+import type { BoardContext } from './board-context';
 
-const named = perObject(({ scopes }: Alert) => ({
+const affectedIds = weakMemoize(({ scopes }: Alert) => ({
   lineIds: [...new Set(scopes.flatMap((scope) => scope.lineId ?? []))],
   stationIds: [...new Set(scopes.flatMap((scope) => scope.stationId ?? []))],
 }));
 
 /** The alerts that hold now, in the operator's order. */
 export function currentAlerts(
-  moment: Moment,
+  context: BoardContext,
   isWanted: (alert: Alert) => boolean = () => true,
 ): ServiceAlert[] {
-  return moment.snapshot.alerts.flatMap((alert) => {
-    const period = currentPeriod(alert, moment.now);
+  return context.snapshot.alerts.flatMap((alert) => {
+    const period = currentPeriod(alert, context.now);
     if (!period || !isWanted(alert)) return [];
     return {
       id: alert.id,
-      ...named(alert),
+      ...affectedIds(alert),
       text: alert.text,
       spokenText: alert.spokenText,
-      startsAt: period.start === undefined ? null : moment.iso(period.start),
-      endsAt: period.end === undefined ? null : moment.iso(period.end),
+      startsAt: period.start === undefined ? null : context.toIso(period.start),
+      endsAt: period.end === undefined ? null : context.toIso(period.end),
     };
   });
 }

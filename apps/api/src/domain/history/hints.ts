@@ -1,12 +1,12 @@
-import type { HintKind, StopChangeHint } from '@rail/shared/calls/history';
-import { isForRiders, leavesAt } from '../runs/progress';
-import type { Call, Run } from '../runs/run';
+import type { HintKind, StopChangeHint } from '@rail/shared/schemas/history';
+import { isPassengerStop, expectedDeparture } from '../runs/progress';
+import type { StopTime, Run } from '../runs/run';
 import { atStation, outcomeOf, type RecordedStop, type RunRecord } from './run-record';
 
 const RUNS_COUNTED = 5;
 const RUNS_NEEDED = 3;
 
-type Verdict = StopChangeHint['runs'][number]['outcome'];
+type StopOutcome = StopChangeHint['runs'][number]['outcome'];
 
 /** A way in which a train has lately differed from its timetable at one station. */
 export interface StopPattern {
@@ -23,10 +23,10 @@ export interface TimedHint {
   around: number;
 }
 
-const SHOWN_BY = { MaySkip: 'Skipped', MayAdd: 'Served' } as const;
+const SUPPORTING_OUTCOME = { MaySkip: 'Skipped', MayAdd: 'Served' } as const;
 
 /** A run whose own timetable differed from today's at the station says nothing of today. */
-function verdictOn(record: RunRecord, stationId: string, kind: HintKind): Verdict {
+function outcomeAt(record: RunRecord, stationId: string, kind: HintKind): StopOutcome {
   const visits = record.stops.filter(atStation(stationId));
   if (kind === 'MayAdd' && visits.length === 0) {
     // Only a run that was watched throughout is known not to have called.
@@ -41,41 +41,46 @@ function verdictOn(record: RunRecord, stationId: string, kind: HintKind): Verdic
 export function findPatterns(records: readonly RunRecord[]): StopPattern[] {
   // A run that the feed never spoke of has no record, and so is not among the five either.
   const counted = records.filter(({ cancelled }) => !cancelled).slice(0, RUNS_COUNTED);
-  const suspects = counted
+  const changedStops = counted
     .flatMap(({ stops }) => stops)
     .filter((stop) => outcomeOf(stop) === (stop.listed ? 'skipped' : 'served'));
-  return [...new Set(suspects.map(({ stationId }) => stationId))].flatMap((stationId) =>
+  return [...new Set(changedStops.map(({ stationId }) => stationId))].flatMap((stationId) =>
     (['MaySkip', 'MayAdd'] as const).flatMap((kind) => {
       const runs = counted.map((record) => ({
         date: record.serviceDate,
-        outcome: verdictOn(record, stationId, kind),
+        outcome: outcomeAt(record, stationId, kind),
       }));
-      const evidence = counted.filter((_, index) => runs[index]!.outcome === SHOWN_BY[kind]);
+      const evidence = counted.filter(
+        (_, index) => runs[index]!.outcome === SUPPORTING_OUTCOME[kind],
+      );
       return evidence.length >= RUNS_NEEDED ? [{ stationId, kind, runs, evidence }] : [];
     }),
   );
 }
 
-interface Place {
+interface HintPosition {
   seq: number;
   around: number;
 }
 
 const timeAt = (stop: RecordedStop): number => (stop.left ?? stop.arrived ?? stop.scheduled) * 1000;
 
-function placeSkip({ stationId }: StopPattern, official: Call[]): Place | null {
-  const call = official.find((it) => it.stationId === stationId && !it.passed && !it.skipped);
-  return call ? { seq: call.seq, around: leavesAt(call) } : null;
+function placeSkip({ stationId }: StopPattern, official: StopTime[]): HintPosition | null {
+  const stopTime = official.find((it) => it.stationId === stationId && !it.passed && !it.skipped);
+  return stopTime ? { seq: stopTime.seq, around: expectedDeparture(stopTime) } : null;
 }
 
 /** Puts an added stop where the latest run made it, timed from the nearest stop that it served. */
-function placeAddition({ stationId, evidence }: StopPattern, official: Call[]): Place | null {
+function placeAddition(
+  { stationId, evidence }: StopPattern,
+  official: StopTime[],
+): HintPosition | null {
   const { stops } = evidence[0]!;
   const at = stops.findIndex(atStation(stationId));
-  const paired = (part: RecordedStop[]): { stop: RecordedStop; call: Call }[] =>
+  const paired = (part: RecordedStop[]): { stop: RecordedStop; call: StopTime }[] =>
     part.flatMap((stop) => {
-      const call = official.find(atStation(stop.stationId));
-      return call ? [{ stop, call }] : [];
+      const stopTime = official.find(atStation(stop.stationId));
+      return stopTime ? [{ stop, call: stopTime }] : [];
     });
   const before = paired(stops.slice(0, at).reverse());
   const neighbours = [...before, ...paired(stops.slice(at + 1))];
@@ -83,15 +88,15 @@ function placeAddition({ stationId, evidence }: StopPattern, official: Call[]): 
   if (!anchor) return null;
 
   const seq = before[0]?.call.seq ?? official[0]!.seq - 1;
-  const following = official.find((call) => call.seq > seq) ?? official.at(-1)!;
+  const following = official.find((stopTime) => stopTime.seq > seq) ?? official.at(-1)!;
   if (following.passed) return null;
-  return { seq, around: leavesAt(anchor.call) + timeAt(stops[at]!) - timeAt(anchor.stop) };
+  return { seq, around: expectedDeparture(anchor.call) + timeAt(stops[at]!) - timeAt(anchor.stop) };
 }
 
 /** The patterns that are still open questions for a run: today's own facts close them. */
-export function hintsOn(run: Run, patterns: readonly StopPattern[]): TimedHint[] {
+export function hintsForRun(run: Run, patterns: readonly StopPattern[]): TimedHint[] {
   if (run.cancelled || run.extra || patterns.length === 0) return [];
-  const official = run.calls.filter((call) => call.listed && isForRiders(call));
+  const official = run.calls.filter((stopTime) => stopTime.listed && isPassengerStop(stopTime));
   return patterns
     .flatMap((pattern) => {
       const { stationId, kind, runs, evidence } = pattern;

@@ -1,4 +1,4 @@
-import type { InsightsReply } from '@rail/shared/calls/history';
+import type { InsightsReply } from '@rail/shared/schemas/history';
 import { LATE_FROM_MIN, minutesLate } from '@rail/shared/rules/status';
 import { atStation, type RunRecord } from './run-record';
 import { countTracks, trackLogAt } from './tracks';
@@ -25,11 +25,11 @@ export function median(values: number[]): number {
 
 /** Typical lateness by train, and track use, over each train's last 20 runs at a station. */
 export function insightsAt(stationId: string, trains: (readonly RunRecord[])[]): InsightsReply {
-  const calling = trains.filter((records) =>
+  const trainsAtStation = trains.filter((records) =>
     records.some(({ stops }) => stops.some(atStation(stationId))),
   );
   return {
-    trains: calling
+    trains: trainsAtStation
       .flatMap((records) => {
         const delays = delaysAt(records, stationId);
         if (delays.length === 0) return [];
@@ -41,6 +41,6 @@ export function insightsAt(stationId: string, trains: (readonly RunRecord[])[]):
         };
       })
       .sort((a, b) => a.tripNumber.localeCompare(b.tripNumber, 'en', { numeric: true })),
-    tracks: countTracks(calling.flatMap((records) => trackLogAt(records, stationId).rows)),
+    tracks: countTracks(trainsAtStation.flatMap((records) => trackLogAt(records, stationId).rows)),
   };
 }

@@ -1,6 +1,6 @@
-import { isForRiders } from '../runs/progress';
-import type { Call, Run } from '../runs/run';
-import { stationsOf } from '../runs/stations';
+import { isPassengerStop } from '../runs/progress';
+import type { StopTime, Run } from '../runs/run';
+import { stationsById } from '../runs/stations';
 import { trainKey } from '../timetable/run-id';
 import type { Timetable } from '../timetable/timetable';
 
@@ -9,7 +9,7 @@ export interface RecordedStop {
   stationId: string;
   /** Whether that day's timetable listed the stop. */
   listed: boolean;
-  outcome: Call['outcome'];
+  outcome: StopTime['outcome'];
   /** The operator's last word on a skip while the stop was still ahead. It can be taken back. */
   toldSkip: boolean | null;
   scheduled: number;
@@ -34,23 +34,23 @@ export interface RunRecord {
 
 const seconds = (ms: number | null): number | null => (ms === null ? null : Math.floor(ms / 1000));
 
-export function recordOf(run: Run, seenAt: number, timetable: Timetable): RunRecord {
-  const stations = stationsOf(timetable);
+export function toRunRecord(run: Run, seenAt: number, timetable: Timetable): RunRecord {
+  const stations = stationsById(timetable);
   const stops = run.calls
-    .filter((call) => isForRiders(call) && stations.has(call.stationId))
-    .map((call): RecordedStop => {
-      const served = call.outcome === 'served';
+    .filter((stopTime) => isPassengerStop(stopTime) && stations.has(stopTime.stationId))
+    .map((stopTime): RecordedStop => {
+      const served = stopTime.outcome === 'served';
       return {
-        stationId: call.stationId,
+        stationId: stopTime.stationId,
         // An extra train has no timetable to differ from: its own list is the official one.
-        listed: call.listed || run.extra,
+        listed: stopTime.listed || run.extra,
         // A cancellation skips nothing, and can be reversed.
-        outcome: run.cancelled && !served ? 'unknown' : call.outcome,
-        toldSkip: run.cancelled || (call.passed && !call.skipped) ? null : call.skipped,
-        scheduled: seconds(call.departure)!,
-        arrived: served ? seconds(call.liveArrival) : null,
-        left: served ? seconds(call.liveDeparture) : null,
-        track: call.track,
+        outcome: run.cancelled && !served ? 'unknown' : stopTime.outcome,
+        toldSkip: run.cancelled || (stopTime.passed && !stopTime.skipped) ? null : stopTime.skipped,
+        scheduled: seconds(stopTime.departure)!,
+        arrived: served ? seconds(stopTime.liveArrival) : null,
+        left: served ? seconds(stopTime.liveDeparture) : null,
+        track: stopTime.track,
       };
     });
   const { number, serviceDate, cancelled } = run;
@@ -58,7 +58,7 @@ export function recordOf(run: Run, seenAt: number, timetable: Timetable): RunRec
 }
 
 /** What happened at a stop. The operator's SKIPPED stands even if the feed then went silent. */
-export function outcomeOf(stop: RecordedStop): Call['outcome'] {
+export function outcomeOf(stop: RecordedStop): StopTime['outcome'] {
   return stop.outcome === 'unknown' && stop.toldSkip ? 'skipped' : stop.outcome;
 }
 
@@ -102,7 +102,7 @@ export const atStation =
   (stop: { stationId: string }): boolean =>
     stop.stationId === stationId;
 
-export function saysTheSame(a: RunRecord, b: RunRecord): boolean {
+export function hasSameFacts(a: RunRecord, b: RunRecord): boolean {
   const fields = Object.keys(a.stops[0] ?? {}) as (keyof RecordedStop)[];
   return (
     a.cancelled === b.cancelled &&

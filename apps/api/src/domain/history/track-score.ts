@@ -1,6 +1,6 @@
-import { RUNS_IN_MEMORY } from './logbook';
+import { RUNS_IN_MEMORY } from './history-index';
 import type { RunRecord } from './run-record';
-import { predictFrom, trackLogAt } from './tracks';
+import { predictTrackFrom, trackLogAt } from './tracks';
 
 export interface TrackScore {
   /** Calls at which a track was posted. */
@@ -21,7 +21,7 @@ export class TrackScores {
       for (const stationId of new Set(record.stops.map((stop) => stop.stationId))) {
         const [posted] = trackLogAt([record], stationId).rows;
         if (!posted) continue;
-        const prediction = predictFrom(trackLogAt(earlier, stationId));
+        const prediction = predictTrackFrom(trackLogAt(earlier, stationId));
         const score = this.byStation.get(stationId) ?? { calls: 0, predicted: 0, right: 0 };
         score.calls += 1;
         score.predicted += Number(prediction !== null);

@@ -1,6 +1,6 @@
-import type { TrackHistoryRow, TrackSpread } from '@rail/shared/calls/history';
-import { leavesAt } from '../runs/progress';
-import type { Call } from '../runs/run';
+import type { TrackHistoryRow, TrackSpread } from '@rail/shared/schemas/history';
+import { expectedDeparture } from '../runs/progress';
+import type { StopTime } from '../runs/run';
 import { atStation, outcomeOf, type RunRecord } from './run-record';
 
 const RUNS_COUNTED = 20;
@@ -42,24 +42,24 @@ export function trackLogAt(records: readonly RunRecord[], stationId: string): Tr
   return { rows, counts: countTracks(rows) };
 }
 
-export function predictFrom({ rows, counts: [top] }: TrackLog): TrackPrediction | null {
+export function predictTrackFrom({ rows, counts: [top] }: TrackLog): TrackPrediction | null {
   if (!top || rows.length < RUNS_NEEDED) return null;
   const confidence = top.count / rows.length;
   return confidence >= SHARE_NEEDED ? { track: top.track, confidence } : null;
 }
 
 /** The time for which a train takes up a platform. */
-export interface Occupation {
+export interface TrackOccupancy {
   from: number;
   until: number;
 }
 
-export function occupationOf(call: Call, isFirstStop: boolean): Occupation {
-  const until = leavesAt(call);
-  const standing = Math.max(call.departure - call.arrival, isFirstStop ? BOARDING_MS : 0);
+export function occupancyOf(stopTime: StopTime, isFirstStop: boolean): TrackOccupancy {
+  const until = expectedDeparture(stopTime);
+  const standing = Math.max(stopTime.departure - stopTime.arrival, isFirstStop ? BOARDING_MS : 0);
   return { from: until - standing, until };
 }
 
-export function clash(a: Occupation, b: Occupation): boolean {
+export function overlaps(a: TrackOccupancy, b: TrackOccupancy): boolean {
   return a.from <= b.until + CLEARANCE_MS && b.from <= a.until + CLEARANCE_MS;
 }

@@ -8,16 +8,16 @@ const METRES_PER_DEGREE = 111_195;
 const LENGTH_PENALTY = 0.01;
 
 /** How wide a degree of longitude is at a latitude. Over a commuter railway the earth is flat. */
-function widthAt(lat: number): number {
+function longitudeScaleAt(lat: number): number {
   return Math.cos((lat * Math.PI) / 180);
 }
 
 export function metresBetween(a: Point, b: Point): number {
-  const [north, east] = [b.lat - a.lat, (b.lon - a.lon) * widthAt(a.lat)];
+  const [north, east] = [b.lat - a.lat, (b.lon - a.lon) * longitudeScaleAt(a.lat)];
   return Math.sqrt(north * north + east * east) * METRES_PER_DEGREE;
 }
 
-function between(a: Point, b: Point, share: number): Point {
+function interpolate(a: Point, b: Point, share: number): Point {
   return { lat: a.lat + (b.lat - a.lat) * share, lon: a.lon + (b.lon - a.lon) * share };
 }
 
@@ -26,16 +26,16 @@ function pointOf(shape: Float32Array, index: number): Point {
 }
 
 /** The nearest place to a point on one segment of a shape. */
-class Foot {
+class SegmentProjection {
   segment = 0;
   share = NaN;
-  metresOff = NaN;
+  distanceMetres = NaN;
   segmentMetres = NaN;
 
   constructor(
     private readonly shape: Float32Array,
     private readonly to: Point,
-    private readonly width = widthAt(to.lat),
+    private readonly width = longitudeScaleAt(to.lat),
   ) {}
 
   /** It is moved along, not made anew, since one railway's map takes millions of these steps. */
@@ -52,41 +52,45 @@ class Foot {
     const off = (toNorth - share * north) ** 2 + (toEast - share * east) ** 2;
     this.segment = segment;
     this.share = share;
-    this.metresOff = Math.sqrt(off) * METRES_PER_DEGREE;
+    this.distanceMetres = Math.sqrt(off) * METRES_PER_DEGREE;
     this.segmentMetres = Math.sqrt(squared) * METRES_PER_DEGREE;
     return this;
   }
 
   get point(): Point {
     const { shape, segment, share } = this;
-    return between(pointOf(shape, segment), pointOf(shape, segment + 1), share);
+    return interpolate(pointOf(shape, segment), pointOf(shape, segment + 1), share);
   }
 }
 
-export function isNearShape(shape: Float32Array, point: Point, reach: number): boolean {
-  const foot = new Foot(shape, point);
+export function isNearShape(shape: Float32Array, point: Point, maxDistanceMetres: number): boolean {
+  const projection = new SegmentProjection(shape, point);
   for (let segment = 0; segment < shape.length / 2 - 1; segment += 1) {
-    if (foot.moveTo(segment).metresOff <= reach) return true;
+    if (projection.moveTo(segment).distanceMetres <= maxDistanceMetres) return true;
   }
   return false;
 }
 
 /** The part of a shape that leads from one place to another, if both lie within `reach` of it. */
-export function cutShape(
+export function sliceShape(
   shape: Float32Array,
   from: Point,
   to: Point,
-  reach: number,
+  maxDistanceMetres: number,
 ): Point[] | null {
-  const [on, off] = [new Foot(shape, from), new Foot(shape, to, widthAt(from.lat))];
+  const [on, off] = [
+    new SegmentProjection(shape, from),
+    new SegmentProjection(shape, to, longitudeScaleAt(from.lat)),
+  ];
   const best = { cost: Infinity, first: 0, last: 0 };
   const start = { cost: Infinity, segment: 0 };
   let travelled = 0;
   for (let segment = 0; segment < shape.length / 2 - 1; segment += 1) {
     on.moveTo(segment);
     off.moveTo(segment);
-    const onCost = on.metresOff - LENGTH_PENALTY * (travelled + on.share * on.segmentMetres);
-    const offCost = off.metresOff + LENGTH_PENALTY * (travelled + off.share * on.segmentMetres);
+    const onCost = on.distanceMetres - LENGTH_PENALTY * (travelled + on.share * on.segmentMetres);
+    const offCost =
+      off.distanceMetres + LENGTH_PENALTY * (travelled + off.share * on.segmentMetres);
     const startsHere = onCost < start.cost;
     const usable = startsHere && on.share <= off.share;
     const cost = (usable ? onCost : start.cost) + offCost;
@@ -102,24 +106,28 @@ export function cutShape(
     travelled += on.segmentMetres;
   }
   const ends = [on.moveTo(best.first), off.moveTo(best.last)];
-  if (best.cost === Infinity || ends.some((foot) => foot.metresOff > reach)) return null;
+  if (
+    best.cost === Infinity ||
+    ends.some((projection) => projection.distanceMetres > maxDistanceMetres)
+  )
+    return null;
   const path = [on.point];
   for (let at = best.first + 1; at <= best.last; at += 1) path.push(pointOf(shape, at));
   return [...path, off.point];
 }
 
 /** The place that lies the given share of the way along a path. */
-export function alongPath(path: readonly Point[], share: number): Point {
+export function pointAlongPath(path: readonly Point[], share: number): Point {
   const lengths = path.slice(1).map((point, index) => metresBetween(path[index]!, point));
   let left = share * lengths.reduce((sum, length) => sum + length, 0);
   for (const [index, length] of lengths.entries()) {
-    if (left < length) return between(path[index]!, path[index + 1]!, left / length);
+    if (left < length) return interpolate(path[index]!, path[index + 1]!, left / length);
     left -= length;
   }
   return path.at(-1)!;
 }
 
 /** Five decimals are about a metre. */
-export function rounded(degrees: number): number {
+export function roundCoordinate(degrees: number): number {
   return Math.round(degrees * 1e5) / 1e5;
 }

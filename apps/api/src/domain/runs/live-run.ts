@@ -1,42 +1,44 @@
-import type { PlannedRun, Timetable } from '../timetable/timetable';
-import { alignStops, type Slot } from './align';
+import type { ScheduledRun, Timetable } from '../timetable/timetable';
+import { alignStops, type AlignedStop } from './align-stops';
 import { isStale } from './freshness';
-import { liveCalls } from './live-calls';
-import { countPassed, isForRiders, quietCall } from './progress';
-import type { TrainReport } from './reading';
-import type { Call, Run } from './run';
-import { stationsOf } from './stations';
+import { buildLiveStopTimes } from './live-stop-times';
+import { countPassed, isPassengerStop, unreportedStopTime } from './progress';
+import type { TrainReport } from './feed-update';
+import type { StopTime, Run } from './run';
+import { stationsById } from './stations';
 
 export interface RunInput {
-  plan: PlannedRun;
+  plan: ScheduledRun;
   extra: boolean;
   /** Empty for a run that the feed has stopped speaking of. */
   reports: TrainReport[];
 }
 
 /** Estimates age, but a cancellation or a skip stands for as long as the feed carries it. */
-function withoutStaleClaims(report: TrainReport, now: number): TrainReport {
+function withoutStaleEstimates(report: TrainReport, now: number): TrainReport {
   if (!isStale(report.at, now)) return report;
   const { key, at, state, stops } = report;
   return { key, at, state, stops: stops.filter((stop) => stop.state === 'skipped') };
 }
 
 /** Each call keeps its last estimate, so that a late train's riders get to see the cancellation. */
-function cancelledCalls(slots: Slot[], at: number): Call[] {
-  const calls = slots.map(({ plan, listed, before }) => ({
-    ...quietCall(plan, listed),
+function cancelledStopTimes(alignedStops: AlignedStop[], at: number): StopTime[] {
+  const calls = alignedStops.map(({ plan, listed, before }) => ({
+    ...unreportedStopTime(plan, listed),
     liveArrival: before?.liveArrival ?? null,
     liveDeparture: before?.liveDeparture ?? null,
   }));
   const passed = countPassed(calls, at, at);
-  return calls.map((call, index) => ({ ...call, passed: index < passed }));
+  return calls.map((stopTime, index) => ({ ...stopTime, passed: index < passed }));
 }
 
-function skipsEveryStop(slots: Slot[]): boolean {
-  return slots.every(({ plan, said }) => !isForRiders(plan) || said?.state === 'skipped');
+function skipsEveryStop(alignedStops: AlignedStop[]): boolean {
+  return alignedStops.every(
+    ({ plan, said }) => !isPassengerStop(plan) || said?.state === 'skipped',
+  );
 }
 
-function latest<K extends keyof TrainReport>(
+function latestReported<K extends keyof TrainReport>(
   reports: TrainReport[],
   field: K,
 ): TrainReport[K] | undefined {
@@ -44,7 +46,7 @@ function latest<K extends keyof TrainReport>(
 }
 
 /** One run after one poll, or undefined when too little is known to make a run of it. */
-export function liveRun(
+export function buildLiveRun(
   timetable: Timetable,
   input: RunInput,
   before: Run | undefined,
@@ -52,41 +54,44 @@ export function liveRun(
   now: number,
 ): Run | undefined {
   const { plan, extra } = input;
-  const reports = input.reports.map((report) => withoutStaleClaims(report, now));
-  const slots = alignStops(timetable, plan.calls, before?.calls ?? [], reports);
+  const reports = input.reports.map((report) => withoutStaleEstimates(report, now));
+  const alignedStops = alignStops(timetable, plan.calls, before?.calls ?? [], reports);
   const heardAt = reports.length > 0 ? Math.max(...reports.map(({ at }) => at)) : before!.heardAt!;
   // An operator's clock that runs fast must not send trains off early.
   const at = Math.min(now, reports.length === 0 || isStale(heardAt, now) ? feedAt : heardAt);
 
   // Feeds drop a cancelled or cut-short train once it is under way. That does not reinstate it.
   const dropped = reports.length === 0 && before!.calls[0]!.passed ? before : undefined;
-  for (const slot of dropped ? slots : []) {
-    if (slot.before?.skipped && !slot.before.passed) slot.said = { state: 'skipped', at };
+  for (const aligned of dropped ? alignedStops : []) {
+    if (aligned.before?.skipped && !aligned.before.passed) aligned.said = { state: 'skipped', at };
   }
-  const state = latest(reports, 'state');
-  const cancelled = dropped ? dropped.cancelled : state !== undefined || skipsEveryStop(slots);
+  const state = latestReported(reports, 'state');
+  const cancelled = dropped
+    ? dropped.cancelled
+    : state !== undefined || skipsEveryStop(alignedStops);
   const listsEveryStop =
-    reports.some((report) => report.listsEveryStop) && slots.some((slot) => slot.said);
+    reports.some((report) => report.listsEveryStop) && alignedStops.some((aligned) => aligned.said);
   const calls = cancelled
-    ? cancelledCalls(slots, at)
-    : liveCalls(timetable, slots, {
+    ? cancelledStopTimes(alignedStops, at)
+    : buildLiveStopTimes(timetable, alignedStops, {
         at,
         silenceMs: at - (before?.heardAt ?? -Infinity),
-        delayMs: latest(reports, 'delayMs'),
+        delayMs: latestReported(reports, 'delayMs'),
         // A list of the feed's own can number its stops afresh.
-        nextSeq: listsEveryStop ? undefined : latest(reports, 'nextSeq'),
+        nextSeq: listsEveryStop ? undefined : latestReported(reports, 'nextSeq'),
         listsEveryStop,
       });
   if (calls.length < 2) return undefined;
 
   // A spread with further fields is several times slower, and this is done for each train in a poll.
   return Object.assign({}, plan, {
-    destination: plan.destination || stationsOf(timetable).get(calls.at(-1)!.stationId)?.name || '',
+    destination:
+      plan.destination || stationsById(timetable).get(calls.at(-1)!.stationId)?.name || '',
     calls,
     cancelled,
     hidden: dropped?.hidden ?? state === 'deleted',
     heardAt,
     extra,
-    fix: latest(reports, 'fix') ?? before?.fix ?? null,
+    fix: latestReported(reports, 'fix') ?? before?.fix ?? null,
   });
 }

@@ -1,10 +1,10 @@
-import { perObject } from '../per-object';
-import type { PlannedCall, PlannedRun } from '../timetable/timetable';
+import { weakMemoize } from '../weak-memoize';
+import type { ScheduledStopTime, ScheduledRun } from '../timetable/timetable';
 import { DELAYED_AFTER_MS } from './freshness';
-import type { Call, Run } from './run';
+import type { StopTime, Run } from './run';
 
 /** A call of which the operator has said nothing. Written out, since a spread is slower. */
-export function quietCall(plan: PlannedCall, listed = true): Call {
+export function unreportedStopTime(plan: ScheduledStopTime, listed = true): StopTime {
   return {
     seq: plan.seq,
     stopId: plan.stopId,
@@ -28,10 +28,10 @@ export function quietCall(plan: PlannedCall, listed = true): Call {
   };
 }
 
-export function quietRun(plan: PlannedRun): Run {
+export function unreportedRun(plan: ScheduledRun): Run {
   return {
     ...plan,
-    calls: plan.calls.map((call) => quietCall(call)),
+    calls: plan.calls.map((stopTime) => unreportedStopTime(stopTime)),
     cancelled: false,
     hidden: false,
     heardAt: null,
@@ -40,12 +40,12 @@ export function quietRun(plan: PlannedRun): Run {
   };
 }
 
-export function isForRiders(call: PlannedCall): boolean {
-  return call.pickUp || call.setDown;
+export function isPassengerStop(stopTime: ScheduledStopTime): boolean {
+  return stopTime.pickUp || stopTime.setDown;
 }
 
-export function leavesAt(call: Call): number {
-  return call.liveDeparture ?? call.departure;
+export function expectedDeparture(stopTime: StopTime): number {
+  return stopTime.liveDeparture ?? stopTime.departure;
 }
 
 /**
@@ -53,8 +53,8 @@ export function leavesAt(call: Call): number {
  * Estimates are held against `liveNow` and the timetable against `now`. A stop that is only
  * overdue by the timetable cannot be passed before a late stop that precedes it.
  */
-export function countPassed(calls: readonly Call[], liveNow: number, now: number): number {
-  let count = calls.findLastIndex((call) => call.passed) + 1;
+export function countPassed(calls: readonly StopTime[], liveNow: number, now: number): number {
+  let count = calls.findLastIndex((stopTime) => stopTime.passed) + 1;
   for (let index = count; index < calls.length; index += 1) {
     const { held, liveDeparture, departure } = calls[index]!;
     if (held || (liveDeparture !== null && liveDeparture >= liveNow)) break;
@@ -63,9 +63,9 @@ export function countPassed(calls: readonly Call[], liveNow: number, now: number
   return count;
 }
 
-const lastSeen = perObject((source: PlannedRun | Run) => {
-  const base = 'heardAt' in source ? source : quietRun(source);
-  return { base, run: base, passed: base.calls.findLastIndex((call) => call.passed) + 1 };
+const progressCache = weakMemoize((source: ScheduledRun | Run) => {
+  const base = 'heardAt' in source ? source : unreportedRun(source);
+  return { base, run: base, passed: base.calls.findLastIndex((stopTime) => stopTime.passed) + 1 };
 });
 
 /**
@@ -73,14 +73,14 @@ const lastSeen = perObject((source: PlannedRun | Run) => {
  * gets a minute's grace, in which the next poll can still put it back. The same object comes back
  * until the train passes another stop.
  */
-export function runAt(source: PlannedRun | Run, now: number): Run {
-  const seen = lastSeen(source);
-  const passed = countPassed(seen.base.calls, now - DELAYED_AFTER_MS, now);
-  if (passed !== seen.passed) {
-    const calls = seen.base.calls.map((call, index) =>
-      index < passed && !call.passed ? { ...call, passed: true } : call,
+export function runAsOf(source: ScheduledRun | Run, now: number): Run {
+  const cached = progressCache(source);
+  const passed = countPassed(cached.base.calls, now - DELAYED_AFTER_MS, now);
+  if (passed !== cached.passed) {
+    const calls = cached.base.calls.map((stopTime, index) =>
+      index < passed && !stopTime.passed ? { ...stopTime, passed: true } : stopTime,
     );
-    Object.assign(seen, { passed, run: { ...seen.base, calls } });
+    Object.assign(cached, { passed, run: { ...cached.base, calls } });
   }
-  return seen.run;
+  return cached.run;
 }

@@ -1,8 +1,8 @@
 import type { Alert } from '../alerts/alerts';
-import type { PlannedCall, PlannedRun, Timetable } from '../timetable/timetable';
+import type { ScheduledStopTime, ScheduledRun, Timetable } from '../timetable/timetable';
 
 /** A stop of a run: the plan, and apart from it what the operator says. Unknown is null. */
-export interface Call extends PlannedCall {
+export interface StopTime extends ScheduledStopTime {
   /** False for a stop that the day's timetable did not list. */
   listed: boolean;
   /** The last poll said that the train calls here, as against a delay carried from before. */
@@ -28,8 +28,8 @@ export interface Call extends PlannedCall {
 }
 
 /** One train on one service date. Every operator profile yields this shape. */
-export interface Run extends Omit<PlannedRun, 'calls'> {
-  calls: readonly Call[];
+export interface Run extends Omit<ScheduledRun, 'calls'> {
+  calls: readonly StopTime[];
   cancelled: boolean;
   /** Cancelled, and the operator asks that riders do not see it. */
   hidden: boolean;
@@ -42,7 +42,7 @@ export interface Run extends Omit<PlannedRun, 'calls'> {
 }
 
 /** What became of the trains and entities of one poll. */
-export interface Tally {
+export interface PollCounts {
   matched: number;
   added: number;
   unmatched: number;
@@ -59,5 +59,5 @@ export interface Snapshot {
   /** The runs that the live feed has spoken of, by id. Every other run follows the timetable. */
   liveRuns: ReadonlyMap<string, Run>;
   alerts: readonly Alert[];
-  tally: Tally;
+  tally: PollCounts;
 }

@@ -1,12 +1,12 @@
-import { perObject } from '../per-object';
+import { weakMemoize } from '../weak-memoize';
 import type { Timetable } from '../timetable/timetable';
 
 /** The stations where riders can get on or off, by id. */
-export const stationsOf = perObject(
+export const stationsById = weakMemoize(
   (timetable: Timetable) => new Map(timetable.stations.map((station) => [station.id, station])),
 );
 
-export function stationNamedBy(
+export function resolveStationId(
   timetable: Timetable,
   { stationId, stopId }: { stationId?: string; stopId?: string },
 ): string | undefined {

@@ -1,4 +1,4 @@
-import { DAY_MS, isoInZone } from '../timetable/zone';
+import { DAY_MS, isoInZone } from '../timetable/time-zone';
 
 /** Longer than a yearly pass. */
 const DAYS_AHEAD = 400;

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
-import type { IssuedTicket } from '@rail/shared/calls/tickets';
-import { endOf } from '@rail/shared/rules/ticket-end';
+import type { IssuedTicket } from '@rail/shared/schemas/tickets';
+import { ticketEndsAt } from '@rail/shared/rules/ticket-end';
 
 /** A version 8 UUID made from the operator's id alone, so it needs no row or secret to last. */
 export function ticketIdOf(operatorTicketId: string): string {
@@ -12,5 +12,5 @@ type Validity = Pick<IssuedTicket, 'status' | 'activeUntil' | 'expiresAt'>;
 
 export function statusAt(ticket: Validity, now: number): IssuedTicket['status'] {
   const live = ticket.status === 'Ready' || ticket.status === 'Active';
-  return live && now >= Date.parse(endOf(ticket)) ? 'Expired' : ticket.status;
+  return live && now >= Date.parse(ticketEndsAt(ticket)) ? 'Expired' : ticket.status;
 }

@@ -1,6 +1,6 @@
-import { ordinaryCase } from './ordinary-case';
+import { toTitleCase } from './title-case';
 
-interface Named {
+interface IdAndName {
   id: string;
   name: string;
 }
@@ -10,7 +10,7 @@ export interface Dialect {
   /** The line that a route belongs to, or null when its trips are to be left out. */
   lineId(route: { id: string; shortName: string; type: number }): string | null;
   /** What riders know a parent station, or a stop without one, as. Equal ids make one station. */
-  station(stop: Named): Named;
+  station(stop: IdAndName): IdAndName;
   destination(headsign: string): string;
   /** Empty when the trip has none. */
   trainNumber(trip: { shortName: string; blockId: string }): string;
@@ -21,7 +21,7 @@ const isRail = (type: number): boolean => type === 2 || (type >= 100 && type <= 
 
 export const standardDialect: Dialect = {
   lineId: ({ id, type }) => (isRail(type) ? id : null),
-  station: ({ id, name }) => ({ id, name: ordinaryCase(name) }),
-  destination: ordinaryCase,
+  station: ({ id, name }) => ({ id, name: toTitleCase(name) }),
+  destination: toTitleCase,
   trainNumber: ({ shortName }) => shortName,
 };

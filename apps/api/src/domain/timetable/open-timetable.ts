@@ -1,11 +1,11 @@
 import { LRUCache } from 'lru-cache';
-import { atOnce, type Chores } from '../chores';
-import { NONE, PICK_UP, SET_DOWN, serviceRuns, type PackedTimetable } from './packed';
+import { runToCompletion, type SlicedTask } from '../sliced-task';
+import { NONE, PICK_UP, DROP_OFF, isServiceActive, type PackedTimetable } from './packed';
 import { runId } from './run-id';
-import type { PlannedCall, PlannedRun, Timetable } from './timetable';
-import { DAY_MS, serviceDayOrigin, shiftDate } from './zone';
+import type { ScheduledStopTime, ScheduledRun, Timetable } from './timetable';
+import { DAY_MS, serviceDayOrigin, shiftDate } from './time-zone';
 
-const DAYS_KEPT = 12;
+const MAX_CACHED_DAYS = 12;
 /** The next service day starts no sooner than this, even when the clocks change. */
 const LATE_EVENING_SECONDS = 23 * 3600;
 
@@ -13,8 +13,8 @@ const LATE_EVENING_SECONDS = 23 * 3600;
 export function openTimetable(packed: PackedTimetable): Timetable {
   const stops = new Map(packed.stops.map(({ id, ...stop }) => [id, stop]));
   const lineIds = new Map(packed.routes.map(({ id, lineId }) => [id, lineId]));
-  const days = new LRUCache<string, PlannedRun[]>({ max: DAYS_KEPT });
-  function* unpack(serviceDate: string): Chores<PlannedRun[]> {
+  const days = new LRUCache<string, ScheduledRun[]>({ max: MAX_CACHED_DAYS });
+  function* runsOnInSlices(serviceDate: string): SlicedTask<ScheduledRun[]> {
     const runs = days.get(serviceDate) ?? (yield* unpackDay(packed, serviceDate));
     days.set(serviceDate, runs);
     return runs;
@@ -31,8 +31,8 @@ export function openTimetable(packed: PackedTimetable): Timetable {
     lines: packed.lines,
     stop: (stopId) => stops.get(stopId),
     lineOfRoute: (routeId) => lineIds.get(routeId),
-    runsOn: (serviceDate) => days.get(serviceDate) ?? atOnce(unpack(serviceDate)),
-    unpack,
+    runsOn: (serviceDate) => days.get(serviceDate) ?? runToCompletion(runsOnInSlices(serviceDate)),
+    runsOnInSlices,
     shape(shapeId): Float32Array | undefined {
       const bounds = packed.shapeBounds.get(shapeId);
       return bounds && packed.shapePoints.subarray(...bounds);
@@ -41,11 +41,11 @@ export function openTimetable(packed: PackedTimetable): Timetable {
   };
 }
 
-function* unpackDay(packed: PackedTimetable, serviceDate: string): Chores<PlannedRun[]> {
+function* unpackDay(packed: PackedTimetable, serviceDate: string): SlicedTask<ScheduledRun[]> {
   const { inherited = [] } = packed;
   if (serviceDate === inherited[0]?.serviceDate) return inherited;
   const runs = yield* unpackRuns(packed, serviceDate, 0);
-  giveTwinsOwnIds(runs, serviceDayOrigin(serviceDate, packed.timeZone));
+  disambiguateRunIds(runs, serviceDayOrigin(serviceDate, packed.timeZone));
   // Some feeds list a night train both at 24:08 and at 00:08 on the next day. It is one train.
   const lastNight = yield* unpackRuns(packed, shiftDate(serviceDate, -1), LATE_EVENING_SECONDS);
   const starts = new Map(
@@ -62,12 +62,12 @@ function* unpackRuns(
   packed: PackedTimetable,
   serviceDate: string,
   fromSeconds: number,
-): Chores<PlannedRun[]> {
+): SlicedTask<ScheduledRun[]> {
   const day = Date.parse(serviceDate) / DAY_MS;
-  const running = packed.services.map((service) => serviceRuns(service, day));
+  const running = packed.services.map((service) => isServiceActive(service, day));
   const { trips } = packed;
   const origin = serviceDayOrigin(serviceDate, packed.timeZone);
-  const runs: PlannedRun[] = [];
+  const runs: ScheduledRun[] = [];
   for (let trip = 0; trip < trips.service.length; trip += 1) {
     if (!running[trips.service[trip]!]) continue;
     if (packed.calls.departure[trips.firstCall[trip]!]! + trips.shift[trip]! < fromSeconds)
@@ -75,10 +75,10 @@ function* unpackRuns(
     const route = packed.routes[trips.route[trip]!]!;
     const feedTripId = textAt(packed, trips.feedId[trip]!)!;
     const number = textAt(packed, trips.number[trip]!);
-    const calls = unpackCalls(packed, trip, origin + trips.shift[trip]! * 1000);
+    const calls = unpackStopTimes(packed, trip, origin + trips.shift[trip]! * 1000);
     runs.push({
       // Trip ids change between editions, so a train with no number is known by its journey.
-      id: runId(serviceDate, ...(number ? [number] : journeyOf(calls, origin))),
+      id: runId(serviceDate, ...(number ? [number] : endpointsKey(calls, origin))),
       serviceDate,
       number: number ?? feedTripId,
       feedTripId,
@@ -94,18 +94,23 @@ function* unpackRuns(
   return runs;
 }
 
-function giveTwinsOwnIds(runs: PlannedRun[], origin: number): void {
-  for (const twins of sharingAnId(runs)) {
-    for (const run of twins) {
-      run.id = runId(run.serviceDate, run.number, ...journeyOf(run.calls, origin));
+function disambiguateRunIds(runs: ScheduledRun[], origin: number): void {
+  for (const duplicates of groupsWithSameId(runs)) {
+    for (const run of duplicates) {
+      run.id = runId(run.serviceDate, run.number, ...endpointsKey(run.calls, origin));
     }
   }
-  for (const twins of sharingAnId(runs)) twins.forEach((run, at) => (run.id += `.${at + 1}`));
+  for (const duplicates of groupsWithSameId(runs))
+    duplicates.forEach((run, at) => (run.id += `.${at + 1}`));
 }
 
-function unpackCalls(packed: PackedTimetable, trip: number, origin: number): PlannedCall[] {
+function unpackStopTimes(
+  packed: PackedTimetable,
+  trip: number,
+  origin: number,
+): ScheduledStopTime[] {
   const { calls, trips } = packed;
-  const unpacked: PlannedCall[] = [];
+  const unpacked: ScheduledStopTime[] = [];
   const end = trips.firstCall[trip]! + trips.callCount[trip]!;
   for (let row = trips.firstCall[trip]!; row < end; row += 1) {
     const stop = packed.stops[calls.stop[row]!]!;
@@ -116,7 +121,7 @@ function unpackCalls(packed: PackedTimetable, trip: number, origin: number): Pla
       arrival: origin + calls.arrival[row]! * 1000,
       departure: origin + calls.departure[row]! * 1000,
       pickUp: !!(calls.access[row]! & PICK_UP),
-      setDown: !!(calls.access[row]! & SET_DOWN),
+      setDown: !!(calls.access[row]! & DROP_OFF),
       headsign: textAt(packed, calls.headsign[row]!),
     });
   }
@@ -130,13 +135,13 @@ function textAt({ texts: { bytes, bounds } }: PackedTimetable, index: number): s
 }
 
 /** Where and when a run starts, and where it ends. */
-function journeyOf(calls: readonly PlannedCall[], origin: number): string[] {
+function endpointsKey(calls: readonly ScheduledStopTime[], origin: number): string[] {
   const [first, last] = [calls[0]!, calls.at(-1)!];
   return [first.stationId, String((first.departure - origin) / 1000), last.stationId];
 }
 
-function sharingAnId(runs: PlannedRun[]): PlannedRun[][] {
-  const byId = new Map<string, PlannedRun[]>();
+function groupsWithSameId(runs: ScheduledRun[]): ScheduledRun[][] {
+  const byId = new Map<string, ScheduledRun[]>();
   for (const run of runs) {
     if (!byId.has(run.id)) byId.set(run.id, []);
     byId.get(run.id)!.push(run);

@@ -1,10 +1,10 @@
-import type { Line, Station } from '@rail/shared/calls/stations';
-import type { PlannedRun } from './timetable';
+import type { Line, Station } from '@rail/shared/schemas/stations';
+import type { ScheduledRun } from './timetable';
 
 /** Stands for "none" in a column of indexes. */
 export const NONE = -1;
 export const PICK_UP = 1;
-export const SET_DOWN = 2;
+export const DROP_OFF = 2;
 
 export interface PackedStop {
   id: string;
@@ -13,7 +13,7 @@ export interface PackedStop {
 }
 
 /** The days on which some trips run. Days are counted from 1970. */
-export interface Service {
+export interface ServiceCalendar {
   /** Bit 0 is Sunday. */
   weekdays: number;
   from: number;
@@ -38,7 +38,14 @@ export const TRIP_COLUMNS = [
 ] as const;
 
 /** `arrival` and `departure` are seconds from the service day's origin. */
-export const CALL_COLUMNS = ['seq', 'stop', 'arrival', 'departure', 'access', 'headsign'] as const;
+export const STOP_TIME_COLUMNS = [
+  'seq',
+  'stop',
+  'arrival',
+  'departure',
+  'access',
+  'headsign',
+] as const;
 
 export type Columns<Names extends readonly string[]> = Record<Names[number], Int32Array>;
 
@@ -57,19 +64,22 @@ export interface PackedTimetable {
   lines: Line[];
   stops: PackedStop[];
   routes: { id: string; lineId: string }[];
-  services: Service[];
+  services: ServiceCalendar[];
   /** Text `n` is the UTF-8 from `bounds[n]` to `bounds[n + 1]`. */
   texts: { bytes: Uint8Array; bounds: Int32Array };
   trips: Columns<typeof TRIP_COLUMNS>;
-  calls: Columns<typeof CALL_COLUMNS>;
+  calls: Columns<typeof STOP_TIME_COLUMNS>;
   shapePoints: Float32Array;
   shapeBounds: Map<string, [start: number, end: number]>;
   shapeIdsByLine: Map<string, string[]>;
   /** Another edition's runs, of the day before this one's first. */
-  inherited?: PlannedRun[];
+  inherited?: ScheduledRun[];
 }
 
-export function serviceRuns({ weekdays, from, to, exceptions }: Service, day: number): boolean {
+export function isServiceActive(
+  { weekdays, from, to, exceptions }: ServiceCalendar,
+  day: number,
+): boolean {
   // Day 0 was a Thursday.
   return exceptions.get(day) ?? (day >= from && day <= to && !!(weekdays & (1 << ((day + 4) % 7))));
 }

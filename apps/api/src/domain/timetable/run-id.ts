@@ -8,11 +8,11 @@ function urlSafe(text: string): string {
 
 /** A run's id: its service date, then the parts that tell it from the day's other trains. */
 export function runId(serviceDate: string, ...parts: string[]): string {
-  return runOfTrain(serviceDate, parts.map(urlSafe).join('-'));
+  return runIdOfTrain(serviceDate, parts.map(urlSafe).join('-'));
 }
 
 /** The id of a train's run on a date, given its `trainKey`. */
-export function runOfTrain(serviceDate: string, train: string): string {
+export function runIdOfTrain(serviceDate: string, train: string): string {
   return `${serviceDate.replaceAll('-', '')}-${train}`;
 }
 

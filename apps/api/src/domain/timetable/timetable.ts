@@ -1,8 +1,8 @@
-import type { Line, Station } from '@rail/shared/calls/stations';
-import type { Chores } from '../chores';
+import type { Line, Station } from '@rail/shared/schemas/stations';
+import type { SlicedTask } from '../sliced-task';
 
 /** One planned stop of one run. Times are milliseconds since 1970. */
-export interface PlannedCall {
+export interface ScheduledStopTime {
   /** The feed's `stop_sequence`: rising, perhaps with gaps. */
   seq: number;
   stopId: string;
@@ -17,7 +17,7 @@ export interface PlannedCall {
 }
 
 /** One train on one service date, as the timetable plans it. */
-export interface PlannedRun {
+export interface ScheduledRun {
   /** The API's `tripId`: safe in a URL, starts with `YYYYMMDD`, and survives a new edition. */
   id: string;
   /** `YYYY-MM-DD`. */
@@ -31,7 +31,7 @@ export interface PlannedRun {
   lineId: string;
   destination: string;
   shapeId: string | null;
-  calls: readonly PlannedCall[];
+  calls: readonly ScheduledStopTime[];
 }
 
 /** One edition of an operator's rail timetable. It never changes once loaded. */
@@ -51,9 +51,9 @@ export interface Timetable {
   stop(stopId: string): { stationId: string; platform: string | null } | undefined;
   lineOfRoute(routeId: string): string | undefined;
   /** Every run of a service date. The same array comes back while the date is in recent use. */
-  runsOn(serviceDate: string): readonly PlannedRun[];
+  runsOn(serviceDate: string): readonly ScheduledRun[];
   /** The same, a piece at a time. */
-  unpack(serviceDate: string): Chores<readonly PlannedRun[]>;
+  runsOnInSlices(serviceDate: string): SlicedTask<readonly ScheduledRun[]>;
   /** A shape as `lat, lon, lat, lon, …`. */
   shape(shapeId: string): Float32Array | undefined;
   /** The shapes that each line's trains follow, most used first. */

@@ -28,7 +28,7 @@ export class AccountsRepository {
   }
 
   /** Counts the try before it is judged, so that guesses sent together are all counted. */
-  async countTry(emailHash: string): Promise<CodeRow | undefined> {
+  async countAttempt(emailHash: string): Promise<CodeRow | undefined> {
     const [code] = await this.database.run((db) =>
       db
         .update(signInCodes)

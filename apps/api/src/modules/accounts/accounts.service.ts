@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { Inject, Injectable } from '@nestjs/common';
 import { Clock } from '../../common/clock';
 import { SETTINGS, type Settings } from '../../common/settings/settings';
-import { Allowances, type Allowance } from '../allowances/allowances';
+import { QuotaService, type Quota } from '../quotas/quota.service';
 import { Vault } from '../vault/vault';
 import { AccountsRepository } from './accounts.repository';
 import { SignInCodes, wrongCode } from './sign-in-codes';
@@ -20,7 +20,7 @@ export interface Rider {
 export class AccountsService {
   constructor(
     private readonly repository: AccountsRepository,
-    private readonly allowances: Allowances,
+    private readonly quotas: QuotaService,
     private readonly codes: SignInCodes,
     private readonly vault: Vault,
     private readonly clock: Clock,
@@ -28,14 +28,14 @@ export class AccountsService {
   ) {}
 
   /** Never looks at accounts, so neither the reply nor its timing says who has one. */
-  async sendCode(email: string, network: string): Promise<void> {
-    await this.allowances.spend(this.callsFrom(network));
+  async sendCode(email: string, ip: string): Promise<void> {
+    await this.quotas.consume(this.ipQuota(ip));
     await this.codes.send(email);
   }
 
   /** Gives a new token. */
-  async signIn(email: string, code: string, network: string): Promise<string> {
-    await this.allowances.spend(this.callsFrom(network));
+  async signIn(email: string, code: string, ip: string): Promise<string> {
+    await this.quotas.consume(this.ipQuota(ip));
     const sent = await this.codes.check(email, code);
     const token = randomBytes(32).toString('base64url');
     const redeemed = await this.repository.redeem(sent, {
@@ -44,11 +44,11 @@ export class AccountsService {
       expiresAt: this.clock.now() + SESSION_MS,
     });
     if (!redeemed) throw wrongCode();
-    await this.codes.forgive(email);
+    await this.codes.refundQuotas(email);
     return token;
   }
 
-  async riderOf(token: string): Promise<Rider | undefined> {
+  async findRiderByToken(token: string): Promise<Rider | undefined> {
     const tokenHash = this.vault.hash(['token', token]);
     const session = await this.repository.findSession(tokenHash, this.clock.now());
     if (!session) return undefined;
@@ -64,8 +64,8 @@ export class AccountsService {
     return this.repository.deleteAccount(rider.accountId);
   }
 
-  private callsFrom(network: string): Allowance {
-    const most = this.settings.SIGN_IN_LIMIT_PER_MINUTE;
-    return { what: 'sign-ins from this network', subject: network, most, minutes: 1 };
+  private ipQuota(ip: string): Quota {
+    const max = this.settings.SIGN_IN_LIMIT_PER_MINUTE;
+    return { label: 'sign-ins from this network', subject: ip, max, minutes: 1 };
   }
 }

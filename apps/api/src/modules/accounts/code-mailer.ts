@@ -1,6 +1,6 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { createTransport } from 'nodemailer';
-import { Refusal } from '../../common/http/refusal';
+import { HttpError } from '../../common/http/http-error';
 import { errorFields, Log } from '../../common/log';
 import { SETTINGS, type Settings } from '../../common/settings/settings';
 
@@ -20,8 +20,8 @@ If the app asks for the long code, enter ${long.digits.match(/.{4}/g)!.join(' ')
 `;
 }
 
-function unavailable(message: string): Refusal {
-  return new Refusal(503, 'mail_unavailable', message);
+function unavailable(message: string): HttpError {
+  return new HttpError(503, 'mail_unavailable', message);
 }
 
 @Injectable()

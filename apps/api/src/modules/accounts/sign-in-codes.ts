@@ -1,9 +1,9 @@
 import { randomInt } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
-import { LONG_CODE_DIGITS } from '@rail/shared/calls/account';
+import { LONG_CODE_DIGITS } from '@rail/shared/schemas/account';
 import { Clock } from '../../common/clock';
-import { Refusal } from '../../common/http/refusal';
-import { Allowances, type Allowance } from '../allowances/allowances';
+import { HttpError } from '../../common/http/http-error';
+import { QuotaService, type Quota } from '../quotas/quota.service';
 import { Vault } from '../vault/vault';
 import { AccountsRepository, type CodeRow } from './accounts.repository';
 import { CodeMailer } from './code-mailer';
@@ -13,34 +13,34 @@ const CODE_MINUTES = 10;
 const LONG_CODE_MINUTES = 60;
 const TRIES_PER_CODE = 5;
 
-function unusedCodes(email: string): Allowance[] {
-  const what = 'sign-in codes for this e-mail address';
+function mailQuotas(email: string): Quota[] {
+  const label = 'sign-in codes for this e-mail address';
   return [
-    { what, subject: email, most: 5, minutes: 15 },
-    { what, subject: email, most: 20, minutes: 24 * 60 },
+    { label, subject: email, max: 5, minutes: 15 },
+    { label, subject: email, max: 20, minutes: 24 * 60 },
   ];
 }
 
 /** Of the requests that find the limit spent and no code left, only one sends a mail. */
-const spareCode = (email: string): Allowance => ({
-  what: 'requests at once',
+const fallbackMailQuota = (email: string): Quota => ({
+  label: 'requests at once',
   subject: email,
-  most: 1,
+  max: 1,
   minutes: 1,
 });
 
-const guesses = (email: string): Allowance => ({
-  what: 'wrong sign-in codes',
+const wrongCodeQuota = (email: string): Quota => ({
+  label: 'wrong sign-in codes',
   subject: email,
-  most: 20,
+  max: 20,
   minutes: 24 * 60,
 });
 
-export const wrongCode = (): Refusal =>
-  new Refusal(400, 'wrong_code', 'That code is not right. Use the one in the newest e-mail.');
+export const wrongCode = (): HttpError =>
+  new HttpError(400, 'wrong_code', 'That code is not right. Use the one in the newest e-mail.');
 
-const tooManyTries = (): Refusal =>
-  new Refusal(
+const tooManyTries = (): HttpError =>
+  new HttpError(
     400,
     'too_many_tries',
     'Too many wrong codes for this address. Enter the long code from the newest e-mail.',
@@ -54,18 +54,21 @@ const tooManyTries = (): Refusal =>
 export class SignInCodes {
   constructor(
     private readonly repository: AccountsRepository,
-    private readonly allowances: Allowances,
+    private readonly quotas: QuotaService,
     private readonly mailer: CodeMailer,
     private readonly vault: Vault,
     private readonly clock: Clock,
   ) {}
 
   async send(email: string): Promise<void> {
-    if (await this.within(unusedCodes(email))) return this.mail(email, unusedCodes(email));
+    if (await this.tryConsume(mailQuotas(email))) return this.mail(email, mailQuotas(email));
     const last = await this.repository.findCode(this.vault.hash(['email', email]));
-    if ((!last || this.longCodeExpired(last)) && (await this.within([spareCode(email)])))
-      return this.mail(email, [spareCode(email)]);
-    throw new Refusal(
+    if (
+      (!last || this.longCodeExpired(last)) &&
+      (await this.tryConsume([fallbackMailQuota(email)]))
+    )
+      return this.mail(email, [fallbackMailQuota(email)]);
+    throw new HttpError(
       429,
       'code_already_sent',
       'Many codes were asked for this address, so no new one was sent. Enter the long code from the newest e-mail, or ask again later.',
@@ -78,11 +81,11 @@ export class SignInCodes {
     const long = code.length === LONG_CODE_DIGITS;
     const sent = await (long
       ? this.repository.findCode(emailHash)
-      : this.repository.countTry(emailHash));
+      : this.repository.countAttempt(emailHash));
     if (!sent) throw wrongCode();
     if (this.longCodeExpired(sent) || (!long && sent.expiresAt <= this.clock.now()))
-      throw new Refusal(400, 'expired_code', 'That code has expired. Ask for a new one.');
-    if (!long && (sent.tries > TRIES_PER_CODE || !(await this.within([guesses(email)]))))
+      throw new HttpError(400, 'expired_code', 'That code has expired. Ask for a new one.');
+    if (!long && (sent.tries > TRIES_PER_CODE || !(await this.tryConsume([wrongCodeQuota(email)]))))
       throw tooManyTries();
     const hashOf = (digits: string): string => this.vault.hash(['code', email, digits]);
     if (hashOf(code) !== (long ? hashOf(this.longCodeOf(sent)) : sent.codeHash)) throw wrongCode();
@@ -90,11 +93,15 @@ export class SignInCodes {
   }
 
   /** A code that was used counts against nothing. */
-  forgive(email: string): Promise<void> {
-    return this.allowances.giveBack(...unusedCodes(email), spareCode(email), guesses(email));
+  refundQuotas(email: string): Promise<void> {
+    return this.quotas.refund(
+      ...mailQuotas(email),
+      fallbackMailQuota(email),
+      wrongCodeQuota(email),
+    );
   }
 
-  private async mail(email: string, spent: Allowance[]): Promise<void> {
+  private async mail(email: string, consumed: Quota[]): Promise<void> {
     const code = String(randomInt(1_000_000)).padStart(6, '0');
     const row = {
       emailHash: this.vault.hash(['email', email]),
@@ -111,7 +118,7 @@ export class SignInCodes {
       );
       await this.repository.putCode(row);
     } catch (error) {
-      await this.allowances.giveBack(...spent);
+      await this.quotas.refund(...consumed);
       throw error;
     }
   }
@@ -126,12 +133,12 @@ export class SignInCodes {
     return expiresAt + (LONG_CODE_MINUTES - CODE_MINUTES) * 60_000 <= this.clock.now();
   }
 
-  private async within(limits: Allowance[]): Promise<boolean> {
+  private async tryConsume(limits: Quota[]): Promise<boolean> {
     try {
-      await this.allowances.spend(...limits);
+      await this.quotas.consume(...limits);
       return true;
     } catch (error) {
-      if (error instanceof Refusal && error.status === 429) return false;
+      if (error instanceof HttpError && error.status === 429) return false;
       throw error;
     }
   }

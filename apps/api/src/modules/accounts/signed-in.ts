@@ -8,7 +8,7 @@ import {
 } from '@nestjs/common';
 import { ApiBearerAuth } from '@nestjs/swagger';
 import type { Request } from 'express';
-import { Refusal } from '../../common/http/refusal';
+import { HttpError } from '../../common/http/http-error';
 import { AccountsService, type Rider } from './accounts.service';
 
 type RiderRequest = Request & { rider?: Rider };
@@ -20,8 +20,8 @@ class SessionGuard implements CanActivate {
   async canActivate(context: ExecutionContext): Promise<boolean> {
     const request = context.switchToHttp().getRequest<RiderRequest>();
     const token = /^Bearer (\S+)$/i.exec(request.get('authorization') ?? '')?.[1];
-    request.rider = token ? await this.accounts.riderOf(token) : undefined;
-    if (!request.rider) throw new Refusal(401, 'signed_out', 'Sign in to continue.');
+    request.rider = token ? await this.accounts.findRiderByToken(token) : undefined;
+    if (!request.rider) throw new HttpError(401, 'signed_out', 'Sign in to continue.');
     return true;
   }
 }
@@ -31,7 +31,7 @@ export const SignedIn = (): ClassDecorator & MethodDecorator =>
   applyDecorators(UseGuards(SessionGuard), ApiBearerAuth());
 
 /** The rider that `SignedIn` let through. */
-export const Caller = createParamDecorator(
+export const CurrentRider = createParamDecorator(
   (_data: unknown, context: ExecutionContext) =>
     context.switchToHttp().getRequest<RiderRequest>().rider,
 );

@@ -1,5 +1,5 @@
 import { Controller } from '@nestjs/common';
-import { alertsReply, type AlertsReply } from '@rail/shared/calls/alerts';
+import { alertsReply, type AlertsReply } from '@rail/shared/schemas/alerts';
 import { PublicRead } from '../../common/http/public-read';
 import { currentAlerts } from '../../domain/boards/service-alerts';
 import { LiveService } from '../live/live.service';
@@ -10,6 +10,6 @@ export class AlertsController {
 
   @PublicRead('/v1/alerts', 'The service alerts that hold now', alertsReply)
   alerts(): AlertsReply {
-    return { alerts: currentAlerts(this.live.moment()) };
+    return { alerts: currentAlerts(this.live.boardContext()) };
   }
 }

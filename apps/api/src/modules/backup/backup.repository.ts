@@ -1,10 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import type { BackupReply } from '@rail/shared/calls/backup';
+import type { BackupReply } from '@rail/shared/schemas/backup';
 import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import { Database } from '../../common/database/database';
 import { backups } from './backup.tables';
 
-const COPY = { ciphertext: backups.ciphertext, version: backups.version };
+const BACKUP_COLUMNS = { ciphertext: backups.ciphertext, version: backups.version };
 
 @Injectable()
 export class BackupRepository {
@@ -13,7 +13,7 @@ export class BackupRepository {
   async read(accountId: string): Promise<BackupReply> {
     const [backup] = await this.database.run((db) =>
       db
-        .select(COPY)
+        .select(BACKUP_COLUMNS)
         .from(backups)
         .where(and(eq(backups.accountId, accountId), isNotNull(backups.ciphertext))),
     );
@@ -38,12 +38,12 @@ export class BackupRepository {
               set,
               setWhere: isNull(backups.ciphertext),
             })
-            .returning(COPY)
+            .returning(BACKUP_COLUMNS)
         : db
             .update(backups)
             .set(set)
             .where(and(eq(backups.accountId, accountId), isNotNull(backups.ciphertext), current))
-            .returning(COPY),
+            .returning(BACKUP_COLUMNS),
     );
     return backup;
   }

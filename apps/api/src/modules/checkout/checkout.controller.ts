@@ -1,10 +1,10 @@
 import { Body, Controller, HttpCode, Post } from '@nestjs/common';
-import { checkoutReply, orderRequest, type CheckoutReply } from '@rail/shared/calls/checkout';
-import { ticketsReply, type TicketsReply } from '@rail/shared/calls/tickets';
+import { checkoutReply, orderRequest, type CheckoutReply } from '@rail/shared/schemas/checkout';
+import { ticketsReply, type TicketsReply } from '@rail/shared/schemas/tickets';
 import { createZodDto } from 'nestjs-zod';
-import { Replies } from '../../common/http/replies';
+import { ApiReply } from '../../common/http/api-reply';
 import type { Rider } from '../accounts/accounts.service';
-import { Caller, SignedIn } from '../accounts/signed-in';
+import { CurrentRider, SignedIn } from '../accounts/signed-in';
 import { CheckoutService } from './checkout.service';
 
 class OrderBody extends createZodDto(orderRequest) {}
@@ -16,15 +16,15 @@ export class CheckoutController {
 
   @Post()
   @HttpCode(200)
-  @Replies('Open an order at the operator’s checkout', checkoutReply)
-  open(@Caller() rider: Rider, @Body() body: OrderBody): Promise<CheckoutReply> {
+  @ApiReply('Open an order at the operator’s checkout', checkoutReply)
+  open(@CurrentRider() rider: Rider, @Body() body: OrderBody): Promise<CheckoutReply> {
     return this.checkout.open(rider, body.orderId);
   }
 
   @Post('finalize')
   @HttpCode(200)
-  @Replies('Import a paid order’s tickets. Safe to repeat', ticketsReply)
-  async finalize(@Caller() rider: Rider, @Body() body: OrderBody): Promise<TicketsReply> {
+  @ApiReply('Import a paid order’s tickets. Safe to repeat', ticketsReply)
+  async finalize(@CurrentRider() rider: Rider, @Body() body: OrderBody): Promise<TicketsReply> {
     return { tickets: await this.checkout.finalize(rider, body.orderId) };
   }
 }

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
-import type { CheckoutReply } from '@rail/shared/calls/checkout';
-import type { TicketReply } from '@rail/shared/calls/tickets';
-import { Refusal } from '../../common/http/refusal';
+import type { CheckoutReply } from '@rail/shared/schemas/checkout';
+import type { TicketReply } from '@rail/shared/schemas/tickets';
+import { HttpError } from '../../common/http/http-error';
 import type { Rider } from '../accounts/accounts.service';
 import { OfficeClient } from '../office/office-client';
 import { TicketsService } from '../tickets/tickets.service';
@@ -17,22 +17,25 @@ export class CheckoutService {
   ) {}
 
   open(rider: Rider, orderId: string): Promise<CheckoutReply> {
-    return this.office.call('/orders/open', { ...this.order(rider, orderId), email: rider.email });
+    return this.office.request('/orders/open', {
+      ...this.officeOrderRef(rider, orderId),
+      email: rider.email,
+    });
   }
 
   async finalize(rider: Rider, orderId: string): Promise<TicketReply[]> {
-    const order = await this.office.call('/orders/status', this.order(rider, orderId));
+    const order = await this.office.request('/orders/status', this.officeOrderRef(rider, orderId));
     if (order.state === 'unpaid') {
-      throw new Refusal(409, 'order_unpaid', 'This order has not been paid yet.');
+      throw new HttpError(409, 'order_unpaid', 'This order has not been paid yet.');
     }
     if (order.state === 'closed') {
-      throw new Refusal(409, 'order_closed', 'This order was closed. Nothing was charged.');
+      throw new HttpError(409, 'order_closed', 'This order was closed. Nothing was charged.');
     }
-    return this.tickets.take(rider.accountId, order, 'Purchase');
+    return this.tickets.addToAccount(rider.accountId, order, 'Purchase');
   }
 
   /** Bound to the buyer's address: no one else can reach it, and it outlives a deleted account. */
-  private order({ email }: Rider, orderId: string): { orderId: string } {
+  private officeOrderRef({ email }: Rider, orderId: string): { orderId: string } {
     return { orderId: this.vault.hash(['order', email, orderId]) };
   }
 }

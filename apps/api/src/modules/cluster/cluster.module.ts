@@ -1,7 +1,11 @@
 import { Module } from '@nestjs/common';
 import { LiveModule } from '../live/live.module';
-import { Cluster } from './cluster';
-import { Relay } from './relay';
+import { ClusterService } from './cluster.service';
+import { SnapshotRelay } from './snapshot-relay';
 
-@Module({ imports: [LiveModule], providers: [Cluster, Relay], exports: [Cluster] })
+@Module({
+  imports: [LiveModule],
+  providers: [ClusterService, SnapshotRelay],
+  exports: [ClusterService],
+})
 export class ClusterModule {}

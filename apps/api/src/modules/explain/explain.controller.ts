@@ -1,18 +1,18 @@
 import { Body, Controller, HttpCode, Post } from '@nestjs/common';
-import { explainReply, journeyFacts, type ExplainReply } from '@rail/shared/calls/explain';
+import { explainReply, tripFacts, type ExplainReply } from '@rail/shared/schemas/explain';
 import { createZodDto } from 'nestjs-zod';
-import { Replies } from '../../common/http/replies';
-import { narrate } from '../../domain/explain/narrate';
+import { ApiReply } from '../../common/http/api-reply';
+import { writeExplanation } from '../../domain/explain/write-explanation';
 
-class JourneyFactsBody extends createZodDto(journeyFacts) {}
+class JourneyFactsBody extends createZodDto(tripFacts) {}
 
 /** It is given no log and no database, so nothing of a request can be kept. */
 @Controller('v1/explain')
 export class ExplainController {
   @Post()
   @HttpCode(200)
-  @Replies('Put the facts of a journey into plain sentences', explainReply)
+  @ApiReply('Put the facts of a journey into plain sentences', explainReply)
   explain(@Body() facts: JourneyFactsBody): ExplainReply {
-    return { text: narrate(facts) };
+    return { text: writeExplanation(facts) };
   }
 }

@@ -1,11 +1,11 @@
 import { Controller, Get } from '@nestjs/common';
-import { freshness } from '@rail/shared/calls/departures';
+import { freshness } from '@rail/shared/schemas/departures';
 import { z } from 'zod';
 import { Clock } from '../../common/clock';
-import { Refusal } from '../../common/http/refusal';
-import { Replies } from '../../common/http/replies';
+import { HttpError } from '../../common/http/http-error';
+import { ApiReply } from '../../common/http/api-reply';
 import { feedState } from '../../domain/runs/freshness';
-import { Cluster, ROLES } from '../cluster/cluster';
+import { ClusterService, ROLES } from '../cluster/cluster.service';
 import { HistoryService } from '../history/history.service';
 import { LiveService } from '../live/live.service';
 import { Poller } from '../live/poller';
@@ -30,7 +30,7 @@ const readyReply = z.object({ ready: z.literal(true) });
 @Controller()
 export class HealthController {
   constructor(
-    private readonly cluster: Cluster,
+    private readonly cluster: ClusterService,
     private readonly live: LiveService,
     private readonly poller: Poller,
     private readonly history: HistoryService,
@@ -38,7 +38,7 @@ export class HealthController {
   ) {}
 
   @Get('health')
-  @Replies('The process is up: its role, the feed’s age and how well it matches', healthReply)
+  @ApiReply('The process is up: its role, the feed’s age and how well it matches', healthReply)
   health(): z.infer<typeof healthReply> {
     const { timetable, feedAt = null, tally } = this.live.snapshot ?? {};
     const now = this.clock.now();
@@ -57,13 +57,13 @@ export class HealthController {
   }
 
   @Get('ready')
-  @Replies('The timetable is loaded and the first poll has ended', readyReply)
+  @ApiReply('The timetable is loaded and the first poll has ended', readyReply)
   ready(): z.infer<typeof readyReply> {
-    if (this.cluster.leaving) throw new Refusal(503, 'not_ready', 'The server is shutting down.');
+    if (this.cluster.leaving) throw new HttpError(503, 'not_ready', 'The server is shutting down.');
     if (this.poller.hasPolled && this.history.loaded) return { ready: true };
     const waitingFor = this.live.snapshot
       ? 'The first poll has not ended'
       : 'No timetable is loaded';
-    throw new Refusal(503, 'not_ready', `${waitingFor} yet.`);
+    throw new HttpError(503, 'not_ready', `${waitingFor} yet.`);
   }
 }

@@ -6,10 +6,10 @@ import { profiles } from '../../operators/profiles';
 import { loadTimetable } from '../timetable/load-timetable';
 import { timetableSourceOf } from '../timetable/timetable-source';
 import { withHistory } from './open-history';
-import { railwayOf, Recorder } from './recorder';
+import { railwayKey, Recorder } from './recorder';
 import { SavedFeeds } from './saved-feeds';
 
-const POLLS_A_SAVE = 100;
+const POLLS_PER_SAVE = 100;
 
 runProgram(async () => {
   const [folder, ...rest] = process.argv.slice(2);
@@ -18,19 +18,19 @@ runProgram(async () => {
   }
   const settings = readSettings(process.env);
   const feeds = await SavedFeeds.open(resolve(folder), profiles[settings.OPERATOR].realtime);
-  for (const refusal of feeds.refusals) console.error(refusal);
+  for (const reason of feeds.skipReasons) console.error(reason);
   if (feeds.files.length === 0) throw new Error(`${folder} holds no GTFS-Realtime trip updates.`);
   const timetable = await loadTimetable(timetableSourceOf(settings));
 
   await withHistory(settings, async (repository) => {
-    const recorder = new Recorder(railwayOf(settings, timetable), repository, new Log());
+    const recorder = new Recorder(railwayKey(settings, timetable), repository, new Log());
     const runIds = new Set<string>();
     let [polls, writes, unmatched] = [0, 0, 0];
     for await (const snapshot of feeds.snapshots(timetable)) {
       recorder.observe(snapshot);
       for (const id of snapshot.liveRuns.keys()) runIds.add(id);
       unmatched += snapshot.tally.unmatched;
-      if ((polls += 1) % POLLS_A_SAVE === 0) writes += await recorder.save();
+      if ((polls += 1) % POLLS_PER_SAVE === 0) writes += await recorder.save();
     }
     writes += await recorder.save();
     if (runIds.size === 0 && unmatched > 0) {
@@ -39,8 +39,8 @@ runProgram(async () => {
         `No train matched the timetable (${span}). Set GTFS_SOURCE to their edition.`,
       );
     }
-    const news = writes > 0 ? 'The history was updated.' : 'The history already held all of it.';
-    console.log(`Read ${feeds.files.length} files with ${runIds.size} runs. ${news}`);
+    const summary = writes > 0 ? 'The history was updated.' : 'The history already held all of it.';
+    console.log(`Read ${feeds.files.length} files with ${runIds.size} runs. ${summary}`);
     if (unmatched > 0) console.log(`${unmatched} reports matched no train in the timetable.`);
   });
 });

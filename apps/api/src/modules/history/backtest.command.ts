@@ -4,15 +4,15 @@ import { runProgram } from '../../common/program';
 import { readSettings } from '../../common/settings/settings';
 import { median } from '../../domain/history/insights';
 import { TrackScores, type TrackScore } from '../../domain/history/track-score';
-import { stationsOf } from '../../domain/runs/stations';
+import { stationsById } from '../../domain/runs/stations';
 import { loadTimetable } from '../timetable/load-timetable';
 import { timetableSourceOf } from '../timetable/timetable-source';
 import { scorePositions } from './backtest/caltrain-positions';
 import { repeatRecording } from './backtest/mnr-recording';
-import { ChangeTrial, LOSSLESS, LOSSY } from './backtest/njt-changes';
+import { StopChangeBacktest, LOSSLESS, LOSSY } from './backtest/njt-changes';
 import { scoreSeptaLog } from './backtest/septa-tracks';
 import { withHistory } from './open-history';
-import { railwayOf, RETENTION_DAYS } from './recorder';
+import { railwayKey, RETENTION_DAYS } from './recorder';
 
 const REAL_DATA = '../shared/data';
 
@@ -37,15 +37,15 @@ async function testOwnHistory(): Promise<void> {
   const timetable = await loadTimetable(timetableSourceOf(settings));
   const scores = new TrackScores();
   await withHistory(settings, async (repository) => {
-    const trains = repository.trains(railwayOf(settings, timetable), '1970-01-01', RETENTION_DAYS);
+    const trains = repository.trains(railwayKey(settings, timetable), '1970-01-01', RETENTION_DAYS);
     for await (const records of trains) scores.add(records);
   });
   console.log(`Tracks, on the recorded history of ${timetable.agencyName}`);
-  printTracks(scores, (id) => `${stationsOf(timetable).get(id)?.name ?? 'Closed'} (${id})`);
+  printTracks(scores, (id) => `${stationsById(timetable).get(id)?.name ?? 'Closed'} (${id})`);
 }
 
 async function testHints(data: string): Promise<void> {
-  const trial = await ChangeTrial.load(data);
+  const trial = await StopChangeBacktest.load(data);
   const total = trial.changes.size;
   console.log(`Hints, on ${trial.trains.length} NJ TRANSIT trains with ${total} real changes`);
   for (const style of ['marked', 'listed'] as const) {

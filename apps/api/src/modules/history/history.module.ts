@@ -1,11 +1,11 @@
 import { Module } from '@nestjs/common';
-import { FrontDoorModule } from '../../common/http/front-door.module';
+import { PublicReadModule } from '../../common/http/public-read.module';
 import { HistoryRepository } from './history.repository';
 import { HistoryService } from './history.service';
 import { InsightsController } from './insights.controller';
 
 @Module({
-  imports: [FrontDoorModule],
+  imports: [PublicReadModule],
   controllers: [InsightsController],
   providers: [HistoryRepository, HistoryService],
   exports: [HistoryService],

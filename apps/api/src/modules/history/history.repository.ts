@@ -1,13 +1,13 @@
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq, getTableColumns, gte, inArray, lt, sql } from 'drizzle-orm';
 import { Database } from '../../common/database/database';
-import { mergeRecords, saysTheSame, type RunRecord } from '../../domain/history/run-record';
+import { mergeRecords, hasSameFacts, type RunRecord } from '../../domain/history/run-record';
 import { recordedRuns } from './history.tables';
 
 const { railway: railwayColumn, ...RECORD } = getTableColumns(recordedRuns);
 const WRITERS_LOCK = 7_245_002;
 
-export const keyOf = ({ serviceDate, train }: RunRecord): string => serviceDate + train;
+export const recordKey = ({ serviceDate, train }: RunRecord): string => serviceDate + train;
 
 @Injectable()
 export class HistoryRepository {
@@ -25,11 +25,11 @@ export class HistoryRepository {
         // Two backends take turns, or one could overwrite what the other has just added.
         await tx.execute(sql`select pg_advisory_xact_lock(${WRITERS_LOCK})`);
         const rows = await tx.select(RECORD).from(recordedRuns).where(among);
-        const stored = new Map(rows.map((row) => [keyOf(row), row]));
+        const stored = new Map(rows.map((row) => [recordKey(row), row]));
         const changed = records.flatMap((record) => {
-          const known = stored.get(keyOf(record));
+          const known = stored.get(recordKey(record));
           const merged = known ? mergeRecords(known, record) : record;
-          return known && saysTheSame(known, merged) ? [] : { railway, ...merged };
+          return known && hasSameFacts(known, merged) ? [] : { railway, ...merged };
         });
         if (changed.length === 0) return 0;
         await tx

@@ -1,16 +1,16 @@
 import { Inject, Injectable, type OnModuleDestroy } from '@nestjs/common';
-import type { InsightsReply } from '@rail/shared/calls/history';
+import type { InsightsReply } from '@rail/shared/schemas/history';
 import { Clock } from '../../common/clock';
-import { Refusal } from '../../common/http/refusal';
+import { HttpError } from '../../common/http/http-error';
 import { ReplyCache } from '../../common/http/reply-cache';
 import { errorFields, Log } from '../../common/log';
 import { SETTINGS, type Settings } from '../../common/settings/settings';
-import type { Outlook } from '../../domain/history/outlook';
-import { SnapshotOutlook } from '../../domain/history/snapshot-outlook';
+import type { Predictions } from '../../domain/history/predictions';
+import { SnapshotPredictions } from '../../domain/history/snapshot-predictions';
 import type { Snapshot } from '../../domain/runs/run';
-import { stationsOf } from '../../domain/runs/stations';
+import { stationsById } from '../../domain/runs/stations';
 import { HistoryRepository } from './history.repository';
-import { railwayOf, Recorder } from './recorder';
+import { railwayKey, Recorder } from './recorder';
 
 /** Records each snapshot, and answers from memory: no request waits for the database. */
 @Injectable()
@@ -18,7 +18,7 @@ export class HistoryService implements OnModuleDestroy {
   /** True once the first read of the database has ended, well or badly. */
   loaded = false;
   private recorder?: Recorder;
-  private latest?: SnapshotOutlook;
+  private latest?: SnapshotPredictions;
   private work = Promise.resolve();
   private queued = false;
 
@@ -37,26 +37,26 @@ export class HistoryService implements OnModuleDestroy {
 
   record(snapshot: Snapshot): void {
     this.recorderOf(snapshot).observe(snapshot);
-    this.look(snapshot);
+    this.rebuildPredictions(snapshot);
     this.synchronizeSoon();
   }
 
   /** Takes in a snapshot that another backend has recorded. */
   follow(snapshot: Snapshot): void {
-    this.recorderOf(snapshot).overhear(snapshot);
-    this.look(snapshot);
+    this.recorderOf(snapshot).observeAsFollower(snapshot);
+    this.rebuildPredictions(snapshot);
     this.synchronizeSoon();
   }
 
-  outlook(snapshot: Snapshot): Outlook {
-    return this.latest?.snapshot === snapshot ? this.latest : this.look(snapshot);
+  predictions(snapshot: Snapshot): Predictions {
+    return this.latest?.snapshot === snapshot ? this.latest : this.rebuildPredictions(snapshot);
   }
 
   insights(stationId: string): InsightsReply {
     if (!this.latest)
-      throw new Refusal(503, 'timetable_unavailable', 'The timetable is not loaded yet.');
-    if (!stationsOf(this.latest.snapshot.timetable).has(stationId)) {
-      throw new Refusal(404, 'unknown_station', 'There is no such station.');
+      throw new HttpError(503, 'timetable_unavailable', 'The timetable is not loaded yet.');
+    if (!stationsById(this.latest.snapshot.timetable).has(stationId)) {
+      throw new HttpError(404, 'unknown_station', 'There is no such station.');
     }
     return this.latest.insightsAt(stationId);
   }
@@ -71,12 +71,12 @@ export class HistoryService implements OnModuleDestroy {
     return this.settled();
   }
 
-  private look(snapshot: Snapshot): SnapshotOutlook {
-    return (this.latest = new SnapshotOutlook(snapshot, this.recorderOf(snapshot).logbook));
+  private rebuildPredictions(snapshot: Snapshot): SnapshotPredictions {
+    return (this.latest = new SnapshotPredictions(snapshot, this.recorderOf(snapshot).index));
   }
 
   private recorderOf({ timetable }: Snapshot): Recorder {
-    const railway = railwayOf(this.settings, timetable);
+    const railway = railwayKey(this.settings, timetable);
     if (this.recorder?.railway !== railway) {
       this.recorder = new Recorder(railway, this.repository, this.log);
     }
@@ -98,7 +98,7 @@ export class HistoryService implements OnModuleDestroy {
       this.log.write('warn', event, errorFields(error));
     if (recorder.isRefreshDue(now)) {
       await recorder.refresh(now).catch(failed('history_not_read'));
-      this.look(this.latest!.snapshot);
+      this.rebuildPredictions(this.latest!.snapshot);
       this.replies.expire();
       this.loaded = true;
     }

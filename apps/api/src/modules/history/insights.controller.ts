@@ -1,5 +1,5 @@
 import { Controller } from '@nestjs/common';
-import { insightsReply, type InsightsReply } from '@rail/shared/calls/history';
+import { insightsReply, type InsightsReply } from '@rail/shared/schemas/history';
 import { PublicRead } from '../../common/http/public-read';
 import { HistoryService } from './history.service';
 

@@ -1,9 +1,9 @@
 import 'reflect-metadata';
 import { Module } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
-import { Refusal } from '../../common/http/refusal';
+import { HttpError } from '../../common/http/http-error';
 import type { Settings } from '../../common/settings/settings';
-import { SurroundingsModule } from '../../common/surroundings';
+import { InfraModule } from '../../common/infra.module';
 import { HistoryRepository } from './history.repository';
 
 @Module({ providers: [HistoryRepository] })
@@ -15,13 +15,13 @@ export async function withHistory<T>(
   work: (repository: HistoryRepository) => Promise<T>,
 ): Promise<T> {
   const context = await NestFactory.createApplicationContext(
-    { module: CommandModule, imports: [SurroundingsModule.of({ settings })] },
+    { module: CommandModule, imports: [InfraModule.forRoot({ settings })] },
     { logger: false },
   );
   try {
     return await work(context.get(HistoryRepository));
   } catch (cause) {
-    if (!(cause instanceof Refusal)) throw cause;
+    if (!(cause instanceof HttpError)) throw cause;
     const advice = settings.DATABASE_URL
       ? 'Check DATABASE_URL.'
       : 'The embedded one serves one process at a time: stop any server that uses this DATA_DIR.';

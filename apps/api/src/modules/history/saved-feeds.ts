@@ -1,14 +1,14 @@
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { readSource } from '../../common/read-source';
-import { advance, emptySnapshot } from '../../domain/runs/advance';
+import { buildSnapshot, emptySnapshot } from '../../domain/runs/build-snapshot';
 import type { Snapshot } from '../../domain/runs/run';
 import type { Timetable } from '../../domain/timetable/timetable';
 import {
   MAX_FEED_BYTES,
   mergeFeeds,
-  readFeed,
-  type FeedReading,
+  parseFeed,
+  type ParsedFeed,
 } from '../../operators/gtfs/realtime-reader';
 import type { RealtimeDialect } from '../../operators/gtfs/realtime-trains';
 
@@ -29,7 +29,7 @@ export class SavedFeeds {
   /** The files that hold trip updates, by header time. */
   readonly files: { path: string; at: number }[] = [];
   /** Why each unusable file was left out. */
-  readonly refusals: string[] = [];
+  readonly skipReasons: string[] = [];
 
   private constructor(private readonly dialect: RealtimeDialect) {}
 
@@ -42,7 +42,7 @@ export class SavedFeeds {
         // An empty feed says that the last trains have gone. Positions and alerts prove nothing.
         if (hasTripUpdates || trains.length + alerts.length === 0) feeds.files.push({ path, at });
       } catch (error) {
-        feeds.refusals.push(`${path} was left out. ${(error as Error).message}`);
+        feeds.skipReasons.push(`${path} was left out. ${(error as Error).message}`);
       }
     }
     feeds.files.sort((a, b) => a.at - b.at);
@@ -52,16 +52,16 @@ export class SavedFeeds {
   /** The snapshots that a backend would have made, had it polled each file at its header time. */
   async *snapshots(timetable: Timetable): AsyncGenerator<Snapshot> {
     let snapshot = emptySnapshot(timetable);
-    const readings: FeedReading[] = [];
+    const updates: ParsedFeed[] = [];
     for (const [index, { path, at }] of this.files.entries()) {
-      readings.push(await this.read(path));
+      updates.push(await this.read(path));
       if (this.files[index + 1]?.at === at) continue;
-      yield (snapshot = advance(snapshot, timetable, mergeFeeds(readings.splice(0)), at));
+      yield (snapshot = buildSnapshot(snapshot, timetable, mergeFeeds(updates.splice(0)), at));
     }
   }
 
-  private async read(path: string): Promise<FeedReading> {
+  private async read(path: string): Promise<ParsedFeed> {
     // A saved file has no time of fetching to fall back on.
-    return readFeed(await readSource(path, LIMITS), NaN, this.dialect);
+    return parseFeed(await readSource(path, LIMITS), NaN, this.dialect);
   }
 }

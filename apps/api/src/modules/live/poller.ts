@@ -5,18 +5,18 @@ import { Database } from '../../common/database/database';
 import { Log } from '../../common/log';
 import { SETTINGS, type Settings } from '../../common/settings/settings';
 import type { LiveSource } from '../../operators/live-source';
-import { liveSourceOf } from '../../operators/profiles';
+import { createLiveSource } from '../../operators/profiles';
 import { LiveService } from './live.service';
 
 const POLL_TIMEOUT_MS = 30_000;
 /** Back-off stops here, well short of the ten minutes at which live claims are dropped. */
-const SLOWEST_RETRY_MS = 120_000;
-const MOST_DOUBLINGS = 3;
+const MAX_RETRY_DELAY_MS = 120_000;
+const MAX_DOUBLINGS = 3;
 
 /** The pause after a poll: doubled for each failure in a row after the first. */
-export function pauseMs(pollMs: number, failures: number): number {
-  const doublings = Math.min(Math.max(0, failures - 1), MOST_DOUBLINGS);
-  return Math.max(pollMs, Math.min(pollMs * 2 ** doublings, SLOWEST_RETRY_MS));
+export function nextPollDelayMs(pollMs: number, failures: number): number {
+  const doublings = Math.min(Math.max(0, failures - 1), MAX_DOUBLINGS);
+  return Math.max(pollMs, Math.min(pollMs * 2 ** doublings, MAX_RETRY_DELAY_MS));
 }
 
 /** What another backend needs to go on where this one stopped. */
@@ -34,8 +34,8 @@ export class Poller implements OnModuleInit, OnModuleDestroy {
   failures = 0;
   private readonly source: LiveSource | null;
   /** Present from `start` until `stop`. */
-  private duty?: { beforePoll: () => Promise<void> };
-  private reading?: AbortController;
+  private session?: { beforePoll: () => Promise<void> };
+  private abortController?: AbortController;
   private polling = Promise.resolve();
   private timer?: NodeJS.Timeout;
 
@@ -46,7 +46,7 @@ export class Poller implements OnModuleInit, OnModuleDestroy {
     database: Database,
     @Inject(SETTINGS) private readonly settings: Settings,
   ) {
-    this.source = liveSourceOf({ settings, log, clock, database });
+    this.source = createLiveSource({ settings, log, clock, database });
   }
 
   get hasSource(): boolean {
@@ -68,13 +68,13 @@ export class Poller implements OnModuleInit, OnModuleDestroy {
 
   /** Polls from now on, or from when there is a timetable. `beforePoll` may still call `stop`. */
   start(beforePoll: () => Promise<void>): void {
-    this.duty = { beforePoll };
+    this.session = { beforePoll };
     void this.pollNow();
   }
 
   stop(): void {
-    this.duty = undefined;
-    this.reading?.abort();
+    this.session = undefined;
+    this.abortController?.abort();
     clearTimeout(this.timer);
   }
 
@@ -89,29 +89,33 @@ export class Poller implements OnModuleInit, OnModuleDestroy {
   }
 
   private async poll(): Promise<void> {
-    const { duty, source } = this;
-    await duty?.beforePoll();
+    const { session, source } = this;
+    await session?.beforePoll();
     const { snapshot } = this.live;
-    const onDuty = (): boolean => duty !== undefined && duty === this.duty;
-    if (!snapshot || !onDuty()) return;
+    const isStillActive = (): boolean => session !== undefined && session === this.session;
+    if (!snapshot || !isStillActive()) return;
     if (source) {
       clearTimeout(this.timer);
-      const reading = (this.reading = new AbortController());
-      const timeout = setTimeout(() => reading.abort(), POLL_TIMEOUT_MS);
+      const abortController = (this.abortController = new AbortController());
+      const timeout = setTimeout(() => abortController.abort(), POLL_TIMEOUT_MS);
       try {
-        const news = await source.read({ snapshot, now: this.clock.now(), signal: reading.signal });
-        if (!onDuty()) return;
-        await this.live.apply(news);
+        const feedUpdate = await source.read({
+          snapshot,
+          now: this.clock.now(),
+          signal: abortController.signal,
+        });
+        if (!isStillActive()) return;
+        await this.live.apply(feedUpdate);
         this.failures = 0;
       } catch (error) {
-        if (!onDuty()) return;
+        if (!isStillActive()) return;
         this.failures += 1;
         const reason = (error as Error).message;
         this.log.write('warn', 'poll_failed', { reason, count: this.failures });
       } finally {
         clearTimeout(timeout);
       }
-      const pause = pauseMs(this.settings.POLL_SECONDS * 1000, this.failures);
+      const pause = nextPollDelayMs(this.settings.POLL_SECONDS * 1000, this.failures);
       this.timer = setTimeout(() => void this.pollNow(), pause).unref();
     }
     this.hasPolled = true;

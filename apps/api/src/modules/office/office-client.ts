@@ -1,10 +1,10 @@
 import { Inject, Injectable } from '@nestjs/common';
 import axios from 'axios';
-import { Refusal } from '../../common/http/refusal';
+import { HttpError } from '../../common/http/http-error';
 import { errorFields, Log } from '../../common/log';
 import { SETTINGS, type Settings } from '../../common/settings/settings';
 import {
-  OFFICE_CALLS,
+  OFFICE_ENDPOINTS,
   type OfficePath,
   type OfficeReply,
   type OfficeRequest,
@@ -13,7 +13,7 @@ import {
 const MAX_REPLY_BYTES = 16 * 2 ** 20;
 
 /** The office gave no usable answer, so whether it acted is not known. */
-export class OfficeSilent extends Refusal {
+export class OfficeUnavailableError extends HttpError {
   constructor() {
     super(503, 'office_unavailable', 'The operator’s ticket service is not answering.');
   }
@@ -32,11 +32,15 @@ export class OfficeClient {
 
   requireConnected(): void {
     if (this.connected) return;
-    throw new Refusal(409, 'tickets_not_connected', 'Tickets are not connected for this railway.');
+    throw new HttpError(
+      409,
+      'tickets_not_connected',
+      'Tickets are not connected for this railway.',
+    );
   }
 
   /** Sends one request and never repeats it. */
-  async call<P extends OfficePath>(path: P, body: OfficeRequest<P>): Promise<OfficeReply<P>> {
+  async request<P extends OfficePath>(path: P, body: OfficeRequest<P>): Promise<OfficeReply<P>> {
     this.requireConnected();
     const { TICKET_OFFICE_URL, TICKET_OFFICE_KEY, TICKET_OFFICE_TIMEOUT_MS } = this.settings;
     try {
@@ -48,11 +52,11 @@ export class OfficeClient {
         maxRedirects: 0,
         proxy: false,
       });
-      return OFFICE_CALLS[path].reply.parse(data) as OfficeReply<P>;
+      return OFFICE_ENDPOINTS[path].reply.parse(data) as OfficeReply<P>;
     } catch (error) {
       const status = axios.isAxiosError(error) ? error.status : undefined;
       this.log.write('warn', 'office_failed', { route: path, status, ...errorFields(error) });
-      throw new OfficeSilent();
+      throw new OfficeUnavailableError();
     }
   }
 }

@@ -1,11 +1,11 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { z } from 'zod';
-import { OFFICE_CALLS, officeTicket } from './office-contract';
+import { OFFICE_ENDPOINTS, officeTicket } from './office-contract';
 
-const PUBLISHED = join(__dirname, '../../../../../docs/ticket-office.openapi.json');
+const PUBLISHED_CONTRACT = join(__dirname, '../../../../../docs/ticket-office.openapi.json');
 
-function described(schema) {
+function toJsonSchema(schema) {
   const { $schema, ...json } = z.toJSONSchema(schema, {
     io: 'input',
     override: ({ zodSchema, jsonSchema }) => {
@@ -20,7 +20,7 @@ function described(schema) {
 }
 
 function operation({ summary, request, reply }) {
-  const content = (schema) => ({ 'application/json': { schema: described(schema) } });
+  const content = (schema) => ({ 'application/json': { schema: toJsonSchema(schema) } });
   return {
     description: summary,
     requestBody: { required: true, content: content(request) },
@@ -32,17 +32,19 @@ function operation({ summary, request, reply }) {
 }
 
 test('the published contract is current (`npm run office-contract` rewrites it)', () => {
-  const calls = Object.entries(OFFICE_CALLS);
+  const endpoints = Object.entries(OFFICE_ENDPOINTS);
   const document = {
     openapi: '3.1.0',
     info: { title: 'Ticket office', version: '1' },
     security: [{ officeKey: [] }],
-    paths: Object.fromEntries(calls.map(([path, call]) => [path, { post: operation(call) }])),
+    paths: Object.fromEntries(
+      endpoints.map(([path, endpoint]) => [path, { post: operation(endpoint) }]),
+    ),
     components: {
       securitySchemes: { officeKey: { type: 'http', scheme: 'bearer' } },
-      schemas: { Ticket: described(officeTicket) },
+      schemas: { Ticket: toJsonSchema(officeTicket) },
     },
   };
-  if (process.env.REWRITE) writeFileSync(PUBLISHED, JSON.stringify(document));
-  expect(JSON.parse(readFileSync(PUBLISHED, 'utf8'))).toEqual(document);
+  if (process.env.REWRITE) writeFileSync(PUBLISHED_CONTRACT, JSON.stringify(document));
+  expect(JSON.parse(readFileSync(PUBLISHED_CONTRACT, 'utf8'))).toEqual(document);
 });

@@ -1,8 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import type { TicketReply } from '@rail/shared/calls/tickets';
-import { endOf } from '@rail/shared/rules/ticket-end';
-import { atOffsetOf } from '@rail/shared/rules/wall-clock';
+import type { TicketReply } from '@rail/shared/schemas/tickets';
+import { ticketEndsAt } from '@rail/shared/rules/ticket-end';
+import { isoWithOffsetOf } from '@rail/shared/rules/wall-clock';
 import { PKPass } from 'passkit-generator';
 import type { PassIdentity } from './pass-identity';
 
@@ -11,7 +11,7 @@ const SAMPLE = 'Sample, not valid for travel';
 
 /** Wallet refuses some fractions of a second, so dates are like `2027-01-06T08:00:00-05:00`. */
 function passTime(iso: string): string {
-  return atOffsetOf(iso, Date.parse(iso));
+  return isoWithOffsetOf(iso, Date.parse(iso));
 }
 
 /** The library writes a date as its `toISOString` does, which would add a fraction. */
@@ -40,7 +40,7 @@ export function signPass(ticket: TicketReply, identity: PassIdentity): Buffer {
   });
   pass.type = 'boardingPass';
   pass.transitType = 'PKTransitTypeTrain';
-  pass.setExpirationDate(passDate(endOf(ticket)));
+  pass.setExpirationDate(passDate(ticketEndsAt(ticket)));
   // A Ready ticket matters most just before it is lost unused.
   pass.setRelevantDate(passDate(ticket.activatedAt ?? ticket.expiresAt));
   pass.setBarcodes({
@@ -62,7 +62,7 @@ export function signPass(ticket: TicketReply, identity: PassIdentity): Buffer {
   pass.secondaryFields.push({
     key: 'end',
     label: status === 'Ready' ? 'Activate in the app before' : 'Valid until',
-    value: passTime(endOf(ticket)),
+    value: passTime(ticketEndsAt(ticket)),
     dateStyle: 'PKDateStyleMedium',
     timeStyle: 'PKDateStyleShort',
     ignoresTimeZone: true,

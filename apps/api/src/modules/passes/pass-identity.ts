@@ -9,7 +9,7 @@ export interface PassIdentity {
   validUntil: number;
 }
 
-function parsed<T>(name: string, parse: () => T): T {
+function parseSetting<T>(name: string, parse: () => T): T {
   try {
     return parse();
   } catch {
@@ -26,9 +26,9 @@ function subjectPart(certificate: X509Certificate, name: string): string {
 /** Throws, naming the setting at fault, for anything that would make Wallet refuse a pass. */
 export function readPassIdentity(settings: Settings, now: number): PassIdentity {
   const { PASS_CERTIFICATE = '', PASS_INTERMEDIATE = '', PASS_KEY = '' } = settings;
-  const signer = parsed('PASS_CERTIFICATE', () => new X509Certificate(PASS_CERTIFICATE));
-  const issuer = parsed('PASS_INTERMEDIATE', () => new X509Certificate(PASS_INTERMEDIATE));
-  const key = parsed('PASS_KEY', () =>
+  const signer = parseSetting('PASS_CERTIFICATE', () => new X509Certificate(PASS_CERTIFICATE));
+  const issuer = parseSetting('PASS_INTERMEDIATE', () => new X509Certificate(PASS_INTERMEDIATE));
+  const key = parseSetting('PASS_KEY', () =>
     createPrivateKey({ key: PASS_KEY, passphrase: settings.PASS_KEY_PASSPHRASE ?? '' }),
   );
   if (key.asymmetricKeyType !== 'rsa' || !signer.checkPrivateKey(key)) {

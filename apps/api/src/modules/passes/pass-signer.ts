@@ -1,6 +1,6 @@
 import { MessageChannel, Worker, type MessagePort } from 'node:worker_threads';
 import { Injectable, type OnModuleDestroy } from '@nestjs/common';
-import type { TicketReply } from '@rail/shared/calls/tickets';
+import type { TicketReply } from '@rail/shared/schemas/tickets';
 import type { PassIdentity } from './pass-identity';
 
 export interface SigningJob {

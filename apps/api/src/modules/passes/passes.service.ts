@@ -1,18 +1,18 @@
 import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
-import { atOffsetOf } from '@rail/shared/rules/wall-clock';
+import { isoWithOffsetOf } from '@rail/shared/rules/wall-clock';
 import { Clock } from '../../common/clock';
-import { Refusal } from '../../common/http/refusal';
+import { HttpError } from '../../common/http/http-error';
 import { Log } from '../../common/log';
 import { SETTINGS, type Settings } from '../../common/settings/settings';
-import { Allowances } from '../allowances/allowances';
+import { QuotaService } from '../quotas/quota.service';
 import { TicketsService } from '../tickets/tickets.service';
 import { Vault } from '../vault/vault';
 import { readPassIdentity, type PassIdentity } from './pass-identity';
 import { PassSigner } from './pass-signer';
 
-const LINK_MS = 5 * 60_000;
+const LINK_TTL_MS = 5 * 60_000;
 
-type Link = [accountId: string, ticketId: string, expiresAt: number];
+type PassLink = [accountId: string, ticketId: string, expiresAt: number];
 
 @Injectable()
 export class PassesService implements OnModuleInit {
@@ -21,7 +21,7 @@ export class PassesService implements OnModuleInit {
   constructor(
     private readonly tickets: TicketsService,
     private readonly signer: PassSigner,
-    private readonly allowances: Allowances,
+    private readonly allowances: QuotaService,
     private readonly vault: Vault,
     private readonly clock: Clock,
     private readonly log: Log,
@@ -43,34 +43,37 @@ export class PassesService implements OnModuleInit {
     return this.identity !== undefined && this.clock.now() < this.identity.validUntil;
   }
 
-  async file(accountId: string, ticketId: string): Promise<Uint8Array> {
+  async createPass(accountId: string, ticketId: string): Promise<Uint8Array> {
     const identity = this.requireIdentity();
-    await this.allowances.spend({ what: 'passes', subject: accountId, most: 30, minutes: 1 });
+    await this.allowances.consume({ label: 'passes', subject: accountId, max: 30, minutes: 1 });
     return this.signer.sign(await this.tickets.read(accountId, ticketId), identity);
   }
 
-  async link(accountId: string, ticketId: string): Promise<{ path: string; expiresAt: string }> {
+  async createLink(
+    accountId: string,
+    ticketId: string,
+  ): Promise<{ path: string; expiresAt: string }> {
     this.requireIdentity();
-    const ticket = await this.tickets.holding(accountId, ticketId);
-    const link: Link = [accountId, ticket.id, this.clock.now() + LINK_MS];
+    const ticket = await this.tickets.getStored(accountId, ticketId);
+    const link: PassLink = [accountId, ticket.id, this.clock.now() + LINK_TTL_MS];
     return {
       path: `/v1/passes/${this.vault.seal(['pass-link'], link)}`,
-      expiresAt: atOffsetOf(ticket.expiresAt, link[2]),
+      expiresAt: isoWithOffsetOf(ticket.expiresAt, link[2]),
     };
   }
 
   /** A link works more than once, since a browser may fetch it ahead of the tap. */
-  async fileByLink(sealed: string): Promise<Uint8Array> {
-    const link = this.openLink(sealed);
+  async createPassFromLink(token: string): Promise<Uint8Array> {
+    const link = this.decryptLink(token);
     if (!link || this.clock.now() >= link[2]) {
-      throw new Refusal(404, 'link_expired', 'This link has expired. Ask the app for a new one.');
+      throw new HttpError(404, 'link_expired', 'This link has expired. Ask the app for a new one.');
     }
-    return this.file(link[0], link[1]);
+    return this.createPass(link[0], link[1]);
   }
 
-  private openLink(sealed: string): Link | undefined {
+  private decryptLink(token: string): PassLink | undefined {
     try {
-      return this.vault.open<Link>(['pass-link'], sealed);
+      return this.vault.open<PassLink>(['pass-link'], token);
     } catch {
       return undefined;
     }
@@ -78,6 +81,6 @@ export class PassesService implements OnModuleInit {
 
   private requireIdentity(): PassIdentity {
     if (this.available) return this.identity!;
-    throw new Refusal(409, 'wallet_unavailable', 'Wallet passes are unavailable on this server.');
+    throw new HttpError(409, 'wallet_unavailable', 'Wallet passes are unavailable on this server.');
   }
 }

@@ -4,11 +4,11 @@ import {
   recoveryReply,
   recoveryRequest,
   type RecoveryReply,
-} from '@rail/shared/calls/recoveries';
+} from '@rail/shared/schemas/recoveries';
 import { createZodDto } from 'nestjs-zod';
-import { Replies } from '../../common/http/replies';
+import { ApiReply } from '../../common/http/api-reply';
 import type { Rider } from '../accounts/accounts.service';
-import { Caller, SignedIn } from '../accounts/signed-in';
+import { CurrentRider, SignedIn } from '../accounts/signed-in';
 import { RecoveriesService } from './recoveries.service';
 
 class RecoveryBody extends createZodDto(recoveryRequest) {}
@@ -21,22 +21,22 @@ export class RecoveriesController {
 
   @Post()
   @HttpCode(200)
-  @Replies('Recover the tickets on a receipt', recoveryReply)
-  start(@Caller() rider: Rider, @Body() body: RecoveryBody): Promise<RecoveryReply> {
+  @ApiReply('Recover the tickets on a receipt', recoveryReply)
+  start(@CurrentRider() rider: Rider, @Body() body: RecoveryBody): Promise<RecoveryReply> {
     return this.recoveries.start(rider.accountId, body.receiptNumber, body.email);
   }
 
   @Get(':id')
-  @Replies('A recovery’s state', recoveryReply)
-  read(@Caller() rider: Rider, @Param('id') id: string): Promise<RecoveryReply> {
+  @ApiReply('A recovery’s state', recoveryReply)
+  read(@CurrentRider() rider: Rider, @Param('id') id: string): Promise<RecoveryReply> {
     return this.recoveries.read(rider.accountId, id);
   }
 
   @Post(':id/confirm')
   @HttpCode(200)
-  @Replies('Confirm a recovery with the code that the operator sent', recoveryReply)
+  @ApiReply('Confirm a recovery with the code that the operator sent', recoveryReply)
   confirm(
-    @Caller() rider: Rider,
+    @CurrentRider() rider: Rider,
     @Param('id') id: string,
     @Body() body: ConfirmationBody,
   ): Promise<RecoveryReply> {
@@ -45,8 +45,8 @@ export class RecoveriesController {
 
   @Post(':id/resend')
   @HttpCode(200)
-  @Replies('Have the operator send a new code', recoveryReply)
-  resend(@Caller() rider: Rider, @Param('id') id: string): Promise<RecoveryReply> {
+  @ApiReply('Have the operator send a new code', recoveryReply)
+  resend(@CurrentRider() rider: Rider, @Param('id') id: string): Promise<RecoveryReply> {
     return this.recoveries.resend(rider.accountId, id);
   }
 }

@@ -1,11 +1,11 @@
 import { Controller, Inject } from '@nestjs/common';
-import { shapesReply, stationsReply } from '@rail/shared/calls/stations';
-import type { ShapesReply, StationsReply } from '@rail/shared/calls/stations';
+import { shapesReply, stationsReply } from '@rail/shared/schemas/stations';
+import type { ShapesReply, StationsReply } from '@rail/shared/schemas/stations';
 import { Clock } from '../../common/clock';
 import { PublicRead } from '../../common/http/public-read';
-import { DEMO } from '../../common/surroundings';
-import { railwayPaths } from '../../domain/position/paths';
-import { localDate } from '../../domain/timetable/zone';
+import { DEMO } from '../../common/infra.module';
+import { networkShapes } from '../../domain/position/paths';
+import { localDate } from '../../domain/timetable/time-zone';
 import { Poller } from '../live/poller';
 import { TimetableService } from '../timetable/timetable.service';
 
@@ -33,6 +33,6 @@ export class StationsController {
   @PublicRead('/v1/shapes', 'The whole railway, simplified for a map', shapesReply)
   shapes(): ShapesReply {
     const timetable = this.timetables.require();
-    return { shapes: railwayPaths(timetable, localDate(this.clock.now(), timetable.timeZone)) };
+    return { shapes: networkShapes(timetable, localDate(this.clock.now(), timetable.timeZone)) };
   }
 }

@@ -3,13 +3,13 @@ import { lt } from 'drizzle-orm';
 import { Clock } from '../../common/clock';
 import { Database } from '../../common/database/database';
 import { sessions, signInCodes } from '../accounts/accounts.tables';
-import { allowances } from '../allowances/allowances.tables';
+import { allowances } from '../quotas/quotas.tables';
 import { recoveries } from '../recoveries/recoveries.tables';
 import { activationIntents } from '../tickets/tickets.tables';
 
 const HOUR_MS = 3_600_000;
 
-const ENDS = [
+const EXPIRY_COLUMNS = [
   sessions.expiresAt,
   signInCodes.expiresAt,
   allowances.expiresAt,
@@ -38,7 +38,8 @@ export class Sweeper implements OnApplicationBootstrap, OnModuleDestroy {
 
   sweep(): Promise<void> {
     return this.database.run(async (db) => {
-      for (const end of ENDS) await db.delete(end.table).where(lt(end, this.clock.now() - HOUR_MS));
+      for (const column of EXPIRY_COLUMNS)
+        await db.delete(column.table).where(lt(column, this.clock.now() - HOUR_MS));
     });
   }
 }

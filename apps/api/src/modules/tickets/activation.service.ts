@@ -1,33 +1,34 @@
 import { Injectable } from '@nestjs/common';
-import { ACTIVATION_DEADLINE_MS, type TicketReply } from '@rail/shared/calls/tickets';
+import { ACTIVATION_DEADLINE_MS, type TicketReply } from '@rail/shared/schemas/tickets';
 import { Clock } from '../../common/clock';
-import { Refusal } from '../../common/http/refusal';
+import { HttpError } from '../../common/http/http-error';
 import { OfficeClient } from '../office/office-client';
 import { TicketsRepository } from './tickets.repository';
-import { TicketsService, type Holding } from './tickets.service';
+import { TicketsService, type AccountTicket } from './tickets.service';
 
-const SPENT: Partial<Record<TicketReply['status'], [code: string, message: string]>> = {
-  Expired: ['ticket_expired', 'This ticket has expired.'],
-  Used: ['ticket_used', 'This ticket has already been used.'],
-  Refunded: ['ticket_refunded', 'This ticket was refunded.'],
-};
+const ENDED_TICKET_ERRORS: Partial<Record<TicketReply['status'], [code: string, message: string]>> =
+  {
+    Expired: ['ticket_expired', 'This ticket has expired.'],
+    Used: ['ticket_used', 'This ticket has already been used.'],
+    Refunded: ['ticket_refunded', 'This ticket was refunded.'],
+  };
 
-const notKnown = (): Refusal =>
-  new Refusal(
+const unknownResultError = (): HttpError =>
+  new HttpError(
     503,
     'activation_unknown',
     'The operator’s ticket service has not said whether this ticket was activated.',
   );
 
-const tooLate = (): Refusal =>
-  new Refusal(409, 'deadline_passed', 'The request arrived too late. Nothing was activated.');
+const deadlinePassedError = (): HttpError =>
+  new HttpError(409, 'deadline_passed', 'The request arrived too late. Nothing was activated.');
 
 /** An Active ticket, or the reason that it is not: a 409 only when nothing can still activate it. */
-function verdict(ticket: TicketReply, whenReady: Refusal): TicketReply {
+function requireActive(ticket: TicketReply, errorIfReady: HttpError): TicketReply {
   if (ticket.status === 'Active') return ticket;
-  if (ticket.activationPending) throw notKnown();
-  const spent = SPENT[ticket.status];
-  throw spent ? new Refusal(409, ...spent) : whenReady;
+  if (ticket.activationPending) throw unknownResultError();
+  const endedError = ENDED_TICKET_ERRORS[ticket.status];
+  throw endedError ? new HttpError(409, ...endedError) : errorIfReady;
 }
 
 /**
@@ -43,44 +44,50 @@ export class ActivationService {
     private readonly clock: Clock,
   ) {}
 
-  async activate(accountId: string, id: string, askedDeadline?: string): Promise<TicketReply> {
+  async activate(accountId: string, id: string, requestedDeadline?: string): Promise<TicketReply> {
     const latest = this.clock.now() + ACTIVATION_DEADLINE_MS;
-    const deadline = askedDeadline ? Math.min(Date.parse(askedDeadline), latest) : latest;
-    const held = await this.tickets.holding(accountId, id);
-    if (held.status === 'Active') {
-      return verdict(await this.tickets.read(accountId, id), notKnown());
+    const deadline = requestedDeadline ? Math.min(Date.parse(requestedDeadline), latest) : latest;
+    const stored = await this.tickets.getStored(accountId, id);
+    if (stored.status === 'Active') {
+      return requireActive(await this.tickets.read(accountId, id), unknownResultError());
     }
 
-    const intent = await this.repository.openIntent(held.id, deadline);
+    const intentId = await this.repository.createIntent(stored.id, deadline);
     // Checked after the write: any read that starts past the deadline then either sees the intent
     // or knows that it will never be sent.
     if (this.clock.now() >= deadline) {
-      await this.repository.dropIntent(intent);
-      return verdict(await this.tickets.read(accountId, id), tooLate());
+      await this.repository.deleteIntent(intentId);
+      return requireActive(await this.tickets.read(accountId, id), deadlinePassedError());
     }
-    return this.send(accountId, held, intent, deadline);
+    return this.send(accountId, stored, intentId, deadline);
   }
 
   private async send(
     accountId: string,
-    held: Holding,
-    intent: string,
+    stored: AccountTicket,
+    intentId: string,
     deadline: number,
   ): Promise<TicketReply> {
-    const { operatorTicketId } = held;
-    const answer = await this.office
-      .call('/tickets/activate', { operatorTicketId, deadline: new Date(deadline).toISOString() })
-      .catch(() => Promise.reject(notKnown()));
-    const given = answer.tickets.find((each) => each.operatorTicketId === operatorTicketId);
+    const { operatorTicketId } = stored;
+    const reply = await this.office
+      .request('/tickets/activate', {
+        operatorTicketId,
+        deadline: new Date(deadline).toISOString(),
+      })
+      .catch(() => Promise.reject(unknownResultError()));
+    const officeTicket = reply.tickets.find((each) => each.operatorTicketId === operatorTicketId);
 
-    if (given?.status === 'Active') {
+    if (officeTicket?.status === 'Active') {
       // The rider can travel even if this write fails; the next read stores it.
-      await this.tickets.settle(accountId, [held], answer).catch(() => undefined);
-      return verdict(this.tickets.shown({ ...held, ...given }, false), notKnown());
+      await this.tickets.applyOfficeUpdate(accountId, [stored], reply).catch(() => undefined);
+      return requireActive(
+        this.tickets.toReply({ ...stored, ...officeTicket }, false),
+        unknownResultError(),
+      );
     }
-    await this.repository.dropIntent(intent);
-    const [ticket] = await this.tickets.settle(accountId, [held], answer);
-    const reason = answer.reason ?? 'The operator refused to activate this ticket.';
-    return verdict(ticket!, new Refusal(409, 'activation_refused', reason));
+    await this.repository.deleteIntent(intentId);
+    const [ticket] = await this.tickets.applyOfficeUpdate(accountId, [stored], reply);
+    const reason = reply.reason ?? 'The operator refused to activate this ticket.';
+    return requireActive(ticket!, new HttpError(409, 'activation_refused', reason));
   }
 }

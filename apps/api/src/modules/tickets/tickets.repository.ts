@@ -10,7 +10,7 @@ export class TicketsRepository {
   constructor(private readonly database: Database) {}
 
   /** The account's tickets: all of them, or those with the given ids. */
-  held(accountId: string, ids?: string[]): Promise<TicketRow[]> {
+  findByAccount(accountId: string, ids?: string[]): Promise<TicketRow[]> {
     return this.database.run((db) =>
       db
         .select()
@@ -36,27 +36,27 @@ export class TicketsRepository {
     );
   }
 
-  async openIntent(ticketId: string, deadline: number): Promise<string> {
+  async createIntent(ticketId: string, deadline: number): Promise<string> {
     const [intent] = await this.database.run((db) =>
       db.insert(activationIntents).values({ ticketId, deadline }).returning(),
     );
     return intent!.id;
   }
 
-  async dropIntent(id: string): Promise<void> {
+  async deleteIntent(id: string): Promise<void> {
     await this.database.run((db) =>
       db.delete(activationIntents).where(eq(activationIntents.id, id)),
     );
   }
 
   /** The ids of the account's tickets with an intent that could still take effect at `moment`. */
-  async withIntentOpenAt(accountId: string, moment: number): Promise<Set<string>> {
+  async findIdsWithOpenIntent(accountId: string, atMs: number): Promise<Set<string>> {
     const rows = await this.database.run((db) =>
       db
         .select({ id: tickets.id })
         .from(activationIntents)
         .innerJoin(tickets, eq(tickets.id, activationIntents.ticketId))
-        .where(and(eq(tickets.accountId, accountId), gt(activationIntents.deadline, moment))),
+        .where(and(eq(tickets.accountId, accountId), gt(activationIntents.deadline, atMs))),
     );
     return new Set(rows.map(({ id }) => id));
   }

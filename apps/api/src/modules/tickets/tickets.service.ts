@@ -1,26 +1,26 @@
 import { Injectable } from '@nestjs/common';
-import type { IssuedTicket, TicketListReply, TicketReply } from '@rail/shared/calls/tickets';
+import type { IssuedTicket, TicketListReply, TicketReply } from '@rail/shared/schemas/tickets';
 import { z } from 'zod';
 import { Clock } from '../../common/clock';
-import { Refusal } from '../../common/http/refusal';
+import { HttpError } from '../../common/http/http-error';
 import { statusAt, ticketIdOf } from '../../domain/tickets/ticket-rules';
 import type { Rider } from '../accounts/accounts.service';
-import { OfficeClient, OfficeSilent } from '../office/office-client';
-import type { OfficeTicket, Reading } from '../office/office-contract';
+import { OfficeClient, OfficeUnavailableError } from '../office/office-client';
+import type { OfficeTicket, OfficeTicketList } from '../office/office-contract';
 import { Vault } from '../vault/vault';
 import { TicketsRepository, type TicketRow } from './tickets.repository';
 
 type Source = IssuedTicket['source'];
 
 /** A ticket that an account holds. */
-export type Holding = OfficeTicket & Pick<IssuedTicket, 'id' | 'source'>;
+export type AccountTicket = OfficeTicket & Pick<IssuedTicket, 'id' | 'source'>;
 
 const uuid = z.uuid();
 
 /** No revision of the office's equals it, so a ticket that has it is stored. */
 const NEVER_STORED = -1;
 
-function byId({ tickets }: Reading): Map<string, OfficeTicket> {
+function indexByTicketId({ tickets }: OfficeTicketList): Map<string, OfficeTicket> {
   return new Map(tickets.map((ticket) => [ticketIdOf(ticket.operatorTicketId), ticket]));
 }
 
@@ -37,35 +37,41 @@ export class TicketsService {
   /** With `partial`, an office that is down costs the rider only the tickets that were Ready. */
   async list(accountId: string, partial: boolean): Promise<TicketListReply> {
     this.office.requireConnected();
-    const held = (await this.repository.held(accountId)).map((row) => this.opened(row));
-    return held.length === 0 ? { tickets: [] } : this.refresh(accountId, held, partial);
+    const stored = (await this.repository.findByAccount(accountId)).map((row) => this.fromRow(row));
+    return stored.length === 0 ? { tickets: [] } : this.refresh(accountId, stored, partial);
   }
 
   async read(accountId: string, id: string): Promise<TicketReply> {
-    const { tickets } = await this.refresh(accountId, [await this.holding(accountId, id)], false);
+    const { tickets } = await this.refresh(accountId, [await this.getStored(accountId, id)], false);
     return tickets[0]!;
   }
 
   /** The stored copy. Another rider's ticket is no different from one that does not exist. */
-  async holding(accountId: string, id: string): Promise<Holding> {
+  async getStored(accountId: string, id: string): Promise<AccountTicket> {
     this.office.requireConnected();
-    const [row] = uuid.safeParse(id).success ? await this.repository.held(accountId, [id]) : [];
-    if (!row) throw new Refusal(404, 'ticket_not_found', 'This account has no such ticket.');
-    return this.opened(row);
+    const [row] = uuid.safeParse(id).success
+      ? await this.repository.findByAccount(accountId, [id])
+      : [];
+    if (!row) throw new HttpError(404, 'ticket_not_found', 'This account has no such ticket.');
+    return this.fromRow(row);
   }
 
   async importPurchases({ accountId, email }: Rider): Promise<TicketReply[]> {
-    const reading = await this.office.call('/tickets/purchased', { email });
-    return this.take(accountId, reading, 'AutoImport');
+    const officeReply = await this.office.request('/tickets/purchased', { email });
+    return this.addToAccount(accountId, officeReply, 'AutoImport');
   }
 
   /** Gives the account every ticket in the reading, once. */
-  async take(accountId: string, reading: Reading, source: Source): Promise<TicketReply[]> {
-    const given = byId(reading);
-    if (given.size === 0) return [];
-    const rows = await this.repository.held(accountId, [...given.keys()]);
+  async addToAccount(
+    accountId: string,
+    officeReply: OfficeTicketList,
+    source: Source,
+  ): Promise<TicketReply[]> {
+    const officeTickets = indexByTicketId(officeReply);
+    if (officeTickets.size === 0) return [];
+    const rows = await this.repository.findByAccount(accountId, [...officeTickets.keys()]);
     const known = new Map(rows.map((row) => [row.id, row]));
-    const held = [...given].map(([id, ticket]) => {
+    const stored = [...officeTickets].map(([id, ticket]) => {
       const row = known.get(id);
       return {
         ...ticket,
@@ -74,56 +80,63 @@ export class TicketsService {
         revision: row?.revision ?? NEVER_STORED,
       };
     });
-    return this.settle(accountId, held, reading);
+    return this.applyOfficeUpdate(accountId, stored, officeReply);
   }
 
   /**
    * Stores what the office said of held tickets. This is also what settles an intent: a Ready that
    * the office read at or after the intent's deadline can no longer change through it.
    */
-  async settle(accountId: string, held: Holding[], reading: Reading): Promise<TicketReply[]> {
-    const given = byId(reading);
-    const current = held.map((ticket) => ({ ...ticket, ...given.get(ticket.id) }));
-    const changed = current.filter((ticket, index) => ticket.revision !== held[index]!.revision);
+  async applyOfficeUpdate(
+    accountId: string,
+    stored: AccountTicket[],
+    officeReply: OfficeTicketList,
+  ): Promise<TicketReply[]> {
+    const officeTickets = indexByTicketId(officeReply);
+    const current = stored.map((ticket) => ({ ...ticket, ...officeTickets.get(ticket.id) }));
+    const changed = current.filter((ticket, index) => ticket.revision !== stored[index]!.revision);
     await this.repository.save(changed.map((ticket) => this.sealed(accountId, ticket)));
-    const open = await this.repository.withIntentOpenAt(accountId, Date.parse(reading.asOf));
+    const pendingIds = await this.repository.findIdsWithOpenIntent(
+      accountId,
+      Date.parse(officeReply.asOf),
+    );
     return current.map((ticket) =>
-      this.shown(ticket, open.has(ticket.id) || !given.has(ticket.id)),
+      this.toReply(ticket, pendingIds.has(ticket.id) || !officeTickets.has(ticket.id)),
     );
   }
 
   /** `unsure` says that a Ready is not the office's last word. */
-  shown({ revision, ...ticket }: Holding, unsure: boolean): TicketReply {
+  toReply({ revision, ...ticket }: AccountTicket, unconfirmed: boolean): TicketReply {
     const status = statusAt(ticket, this.clock.now());
-    return { ...ticket, status, activationPending: unsure && status === 'Ready' };
+    return { ...ticket, status, activationPending: unconfirmed && status === 'Ready' };
   }
 
   private async refresh(
     accountId: string,
-    held: Holding[],
+    stored: AccountTicket[],
     partial: boolean,
   ): Promise<TicketListReply> {
-    const operatorTicketIds = held.map((ticket) => ticket.operatorTicketId);
+    const operatorTicketIds = stored.map((ticket) => ticket.operatorTicketId);
     try {
-      const reading = await this.office.call('/tickets/status', { operatorTicketIds });
-      return { tickets: await this.settle(accountId, held, reading) };
+      const officeReply = await this.office.request('/tickets/status', { operatorTicketIds });
+      return { tickets: await this.applyOfficeUpdate(accountId, stored, officeReply) };
     } catch (error) {
-      if (!(error instanceof OfficeSilent)) throw error;
+      if (!(error instanceof OfficeUnavailableError)) throw error;
       // A stored Ready may have been activated since, so only the office can vouch for it.
-      const stored = held.map((ticket) => this.shown(ticket, true));
-      const tickets = stored.filter((ticket) => !ticket.activationPending);
-      if (tickets.length === stored.length) return { tickets };
+      const lastKnown = stored.map((ticket) => this.toReply(ticket, true));
+      const tickets = lastKnown.filter((ticket) => !ticket.activationPending);
+      if (tickets.length === lastKnown.length) return { tickets };
       if (!partial) throw error;
       return { tickets, withheld: { code: error.code, message: error.message } };
     }
   }
 
-  private sealed(accountId: string, { id, source, ...ticket }: Holding): TicketRow {
+  private sealed(accountId: string, { id, source, ...ticket }: AccountTicket): TicketRow {
     const sealed = this.vault.seal(['ticket', id], ticket);
     return { accountId, id, source, revision: ticket.revision, sealed };
   }
 
-  private opened({ id, source, sealed }: TicketRow): Holding {
+  private fromRow({ id, source, sealed }: TicketRow): AccountTicket {
     return { id, source, ...this.vault.open<OfficeTicket>(['ticket', id], sealed) };
   }
 }

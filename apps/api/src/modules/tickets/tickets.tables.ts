@@ -1,5 +1,5 @@
 import { bigint, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import type { IssuedTicket } from '@rail/shared/calls/tickets';
+import type { IssuedTicket } from '@rail/shared/schemas/tickets';
 import { accounts } from '../accounts/accounts.tables';
 
 /** A ticket that an account holds, as the office last gave it. */

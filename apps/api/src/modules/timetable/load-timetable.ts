@@ -2,9 +2,9 @@ import { openTimetable } from '../../domain/timetable/open-timetable';
 import type { PackedTimetable } from '../../domain/timetable/packed';
 import type { Timetable } from '../../domain/timetable/timetable';
 import { dialects, type DialectName } from '../../operators/timetable-dialects';
-import { openFeed } from './reading/feed-files';
-import { packFeed } from './reading/pack-feed';
-import { Tables } from './reading/tables';
+import { openFeed } from './gtfs/feed-files';
+import { packFeed } from './gtfs/pack-feed';
+import { FeedTables } from './gtfs/tables';
 
 export interface TimetableSource {
   /** A zip, a folder or a URL. */
@@ -14,7 +14,7 @@ export interface TimetableSource {
 }
 
 export async function readTimetable(from: TimetableSource): Promise<PackedTimetable> {
-  const tables = new Tables(await openFeed(from.source, from.innerZip));
+  const tables = new FeedTables(await openFeed(from.source, from.innerZip));
   return packFeed(tables, dialects[from.dialect ?? 'standard']);
 }
 

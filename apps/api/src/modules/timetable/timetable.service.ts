@@ -1,15 +1,19 @@
 import { Inject, Injectable, type OnModuleDestroy } from '@nestjs/common';
 import { BehaviorSubject, filter, type Observable } from 'rxjs';
 import { Clock } from '../../common/clock';
-import { Refusal } from '../../common/http/refusal';
+import { HttpError } from '../../common/http/http-error';
 import { errorFields, Log } from '../../common/log';
 import { SETTINGS, type Settings } from '../../common/settings/settings';
-import { daysLeft, lastNightOf, mustWait } from '../../domain/timetable/editions';
+import {
+  daysLeft,
+  overnightRunsToInherit,
+  isTooEarlyToSwap,
+} from '../../domain/timetable/editions';
 import { openTimetable } from '../../domain/timetable/open-timetable';
 import type { PackedTimetable } from '../../domain/timetable/packed';
 import type { Timetable } from '../../domain/timetable/timetable';
-import { DAY_MS } from '../../domain/timetable/zone';
-import { copyOf, fromCopy, KeptEdition } from './kept-edition';
+import { DAY_MS } from '../../domain/timetable/time-zone';
+import { serializeEdition, deserializeEdition, EditionStore } from './edition-store';
 import type { TimetableSource } from './load-timetable';
 import { readInWorker } from './read-in-worker';
 import { timetableSourceOf } from './timetable-source';
@@ -19,26 +23,26 @@ const HOUR_MS = 3_600_000;
 const FIRST_RETRY_MS = 2000;
 const SLOWEST_RETRY_MS = 60_000;
 /** How long a start waits for the source before it serves the kept edition. */
-export const START_PATIENCE_MS = 5000;
+export const STARTUP_WAIT_MS = 5000;
 const WARNING_DAYS = 7;
 
 /** Holds the edition in use, and swaps in each new one whole. */
 @Injectable()
 export class TimetableService implements OnModuleDestroy {
-  private readonly inUse = new BehaviorSubject<Timetable | null>(null);
-  private readonly copies = new WeakMap<Timetable, Uint8Array>();
+  private readonly active = new BehaviorSubject<Timetable | null>(null);
+  private readonly serializedEditions = new WeakMap<Timetable, Uint8Array>();
   /** Aborted while the source is not this backend's to read. */
-  private reading = new AbortController();
+  private sourceAbort = new AbortController();
   private stopped = false;
-  private readonly from: TimetableSource;
-  private readonly kept: KeptEdition;
-  private keptEdition?: string;
+  private readonly source: TimetableSource;
+  private readonly store: EditionStore;
+  private storedEdition?: string;
   private checking?: Promise<void>;
   private timer?: NodeJS.Timeout;
   private retryMs = FIRST_RETRY_MS;
 
   /** The edition in use, then each new one. */
-  readonly editions: Observable<Timetable> = this.inUse.pipe(filter((one) => one !== null));
+  readonly editions: Observable<Timetable> = this.active.pipe(filter((one) => one !== null));
   /** Why the last check brought no usable edition, or null when it did. It can name a path. */
   problem: string | null = 'The timetable is still loading.';
 
@@ -47,71 +51,71 @@ export class TimetableService implements OnModuleDestroy {
     private readonly clock: Clock,
     private readonly log: Log,
   ) {
-    this.from = timetableSourceOf(settings);
-    this.kept = new KeptEdition(settings.DATA_DIR, settings.OPERATOR, this.from);
+    this.source = timetableSourceOf(settings);
+    this.store = new EditionStore(settings.DATA_DIR, settings.OPERATOR, this.source);
   }
 
   get current(): Timetable | null {
-    return this.inUse.value;
+    return this.active.value;
   }
 
   /** The edition in use, or a 503 while there is none. */
   require(): Timetable {
     if (this.current) return this.current;
-    throw new Refusal(503, 'timetable_unavailable', 'The timetable is not loaded yet.');
+    throw new HttpError(503, 'timetable_unavailable', 'The timetable is not loaded yet.');
   }
 
   /** The bytes from which another backend can `adopt` an edition. */
-  copyOf(timetable: Timetable): Uint8Array {
-    return this.copies.get(timetable)!;
+  serialized(timetable: Timetable): Uint8Array {
+    return this.serializedEditions.get(timetable)!;
   }
 
   /** Reads the source, now and then daily. */
   async lead(): Promise<void> {
-    this.reading = new AbortController();
+    this.sourceAbort = new AbortController();
     await this.checking;
     await this.check();
   }
 
   /** Leaves the source to another backend. */
   follow(): void {
-    this.reading.abort();
+    this.sourceAbort.abort();
   }
 
-  async adopt(copy: Uint8Array): Promise<void> {
+  async adopt(bytes: Uint8Array): Promise<void> {
     this.follow();
-    const timetable = await this.open(await fromCopy(copy), copy);
-    await this.keep(timetable);
+    const timetable = await this.open(await deserializeEdition(bytes), bytes);
+    await this.save(timetable);
     this.problem = null;
-    this.use(timetable);
-    this.checkLater();
+    this.activate(timetable);
+    this.scheduleNextCheck();
   }
 
   async onModuleDestroy(): Promise<void> {
     this.stopped = true;
-    this.reading.abort();
+    this.sourceAbort.abort();
     await this.checking;
     clearTimeout(this.timer);
-    this.inUse.complete();
+    this.active.complete();
   }
 
   /** Looks for a new edition now, or joins the look that is under way. It never fails. */
   check(): Promise<void> {
     this.checking ??= this.refresh().then(() => {
       this.checking = undefined;
-      this.warnOfTheEnd();
-      this.checkLater();
+      this.warnIfExpiring();
+      this.scheduleNextCheck();
     });
     return this.checking;
   }
 
-  private checkLater(): void {
+  private scheduleNextCheck(): void {
     clearTimeout(this.timer);
-    this.timer = setTimeout(() => void this.check(), this.pauseMs()).unref();
+    this.timer = setTimeout(() => void this.check(), this.nextCheckDelayMs()).unref();
   }
 
   private async refresh(): Promise<void> {
-    const { signal } = this.reading;
+    const { signal } = this.sourceAbort;
     if (this.stopped) return;
     if (!signal.aborted) await this.readSource(signal);
     // An edition that has not changed is still prepared for the days that have come into view.
@@ -120,22 +124,26 @@ export class TimetableService implements OnModuleDestroy {
 
   private async readSource(signal: AbortSignal): Promise<void> {
     const lastGood = this.current ?? (await this.restore());
-    const fallBack = (): void => this.use(lastGood);
-    const patience = setTimeout(fallBack, START_PATIENCE_MS);
+    const fallBack = (): void => this.activate(lastGood);
+    const fallbackTimer = setTimeout(fallBack, STARTUP_WAIT_MS);
     try {
-      const { packed: offered, copy } = await readInWorker(this.from, signal);
-      clearTimeout(patience);
-      const isNew = offered.edition !== lastGood?.edition;
-      if (isNew && lastGood && mustWait(offered, lastGood, this.clock.now())) {
-        throw new Error(`The new edition covers only ${offered.firstDate} to ${offered.lastDate}.`);
+      const { packed: candidate, copy: bytes } = await readInWorker(this.source, signal);
+      clearTimeout(fallbackTimer);
+      const isNew = candidate.edition !== lastGood?.edition;
+      if (isNew && lastGood && isTooEarlyToSwap(candidate, lastGood, this.clock.now())) {
+        throw new Error(
+          `The new edition covers only ${candidate.firstDate} to ${candidate.lastDate}.`,
+        );
       }
-      const timetable = isNew ? await this.openAfter(lastGood, offered, copy) : lastGood!;
+      const timetable = isNew
+        ? await this.openWithInheritedRuns(lastGood, candidate, bytes)
+        : lastGood!;
       // Kept first, so that an edition that riders have seen outlives a crash.
-      await this.keep(timetable);
+      await this.save(timetable);
       this.problem = null;
-      this.use(timetable);
+      this.activate(timetable);
     } catch (error) {
-      clearTimeout(patience);
+      clearTimeout(fallbackTimer);
       if (signal.aborted) return;
       this.problem = (error as Error).message;
       this.log.write('error', 'timetable_refused', { reason: this.problem });
@@ -144,34 +152,34 @@ export class TimetableService implements OnModuleDestroy {
   }
 
   /** What it takes over from `last` goes into its copy, for a restart and for other backends. */
-  private async openAfter(
+  private async openWithInheritedRuns(
     last: Timetable | null,
-    offered: PackedTimetable,
-    copy: Uint8Array,
+    candidate: PackedTimetable,
+    bytes: Uint8Array,
   ): Promise<Timetable> {
-    const inherited = lastNightOf(last, offered, this.clock.now());
-    const packed = { ...offered, inherited };
-    return this.open(packed, inherited.length > 0 ? await copyOf(packed) : copy);
+    const inherited = overnightRunsToInherit(last, candidate, this.clock.now());
+    const packed = { ...candidate, inherited };
+    return this.open(packed, inherited.length > 0 ? await serializeEdition(packed) : bytes);
   }
 
-  private open(packed: PackedTimetable, copy: Uint8Array): Promise<Timetable> {
+  private open(packed: PackedTimetable, bytes: Uint8Array): Promise<Timetable> {
     const timetable = openTimetable(packed);
-    this.copies.set(timetable, copy);
+    this.serializedEditions.set(timetable, bytes);
     return warmUp(timetable, this.clock.now());
   }
 
-  private use(timetable: Timetable | null): void {
+  private activate(timetable: Timetable | null): void {
     if (!timetable || timetable.edition === this.current?.edition) return;
     const { edition, stations } = timetable;
     this.log.write('info', 'timetable_loaded', { edition, count: stations.length });
-    this.inUse.next(timetable);
+    this.active.next(timetable);
   }
 
   private async restore(): Promise<Timetable | null> {
     try {
-      const copy = await this.kept.read();
-      const timetable = copy && (await this.open(await fromCopy(copy), copy));
-      this.keptEdition = timetable?.edition;
+      const bytes = await this.store.read();
+      const timetable = bytes && (await this.open(await deserializeEdition(bytes), bytes));
+      this.storedEdition = timetable?.edition;
       return timetable;
     } catch (error) {
       this.log.write('warn', 'kept_timetable_unreadable', errorFields(error));
@@ -179,17 +187,17 @@ export class TimetableService implements OnModuleDestroy {
     }
   }
 
-  private async keep(timetable: Timetable): Promise<void> {
-    if (timetable.edition === this.keptEdition) return;
+  private async save(timetable: Timetable): Promise<void> {
+    if (timetable.edition === this.storedEdition) return;
     try {
-      await this.kept.write(this.copyOf(timetable));
-      this.keptEdition = timetable.edition;
+      await this.store.write(this.serialized(timetable));
+      this.storedEdition = timetable.edition;
     } catch (error) {
       this.log.write('warn', 'timetable_not_kept', errorFields(error));
     }
   }
 
-  private warnOfTheEnd(): void {
+  private warnIfExpiring(): void {
     if (!this.current || daysLeft(this.current, this.clock.now()) > WARNING_DAYS) return;
     const { edition, lastDate } = this.current;
     this.log.write('warn', 'timetable_running_out', {
@@ -198,11 +206,11 @@ export class TimetableService implements OnModuleDestroy {
     });
   }
 
-  private pauseMs(): number {
+  private nextCheckDelayMs(): number {
     if (!this.current) {
-      const pause = this.retryMs;
-      this.retryMs = Math.min(pause * 2, SLOWEST_RETRY_MS);
-      return pause;
+      const delayMs = this.retryMs;
+      this.retryMs = Math.min(delayMs * 2, SLOWEST_RETRY_MS);
+      return delayMs;
     }
     return this.problem || daysLeft(this.current, this.clock.now()) <= 1 ? HOUR_MS : DAY_MS;
   }

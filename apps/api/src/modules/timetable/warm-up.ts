@@ -1,9 +1,9 @@
-import { inSlices } from '../../common/in-slices';
-import { readyToServe } from '../../domain/boards/warm-up';
+import { runInSlices } from '../../common/run-in-slices';
+import { warmUpCaches } from '../../domain/boards/warm-up';
 import type { Timetable } from '../../domain/timetable/timetable';
 
 /** Prepares an edition while the last one goes on serving. */
 export async function warmUp(timetable: Timetable, now: number): Promise<Timetable> {
-  await inSlices(readyToServe(timetable, now));
+  await runInSlices(warmUpCaches(timetable, now));
   return timetable;
 }

@@ -1,18 +1,23 @@
 import { Controller } from '@nestjs/common';
-import { tripShapeReply, type TripShapeReply } from '@rail/shared/calls/stations';
-import { trainsReply, tripReply, type TrainsReply, type TripReply } from '@rail/shared/calls/trips';
+import { tripShapeReply, type TripShapeReply } from '@rail/shared/schemas/stations';
+import {
+  trainsReply,
+  tripReply,
+  type TrainsReply,
+  type TripReply,
+} from '@rail/shared/schemas/trips';
 import { PublicRead } from '../../common/http/public-read';
-import { Refusal } from '../../common/http/refusal';
-import type { Moment } from '../../domain/boards/moment';
-import { activeTrains, trip } from '../../domain/boards/trips';
+import { HttpError } from '../../common/http/http-error';
+import type { BoardContext } from '../../domain/boards/board-context';
+import { buildActiveTrains, buildTrip } from '../../domain/boards/trips';
 import { runPath } from '../../domain/position/paths';
 import type { Run } from '../../domain/runs/run';
 import { LiveService } from '../live/live.service';
 import { Poller } from '../live/poller';
 
-function runOf(moment: Moment, tripId: string): Run {
-  const run = moment.findRun(tripId);
-  if (!run) throw new Refusal(404, 'unknown_trip', 'There is no such train.');
+function requireRun(context: BoardContext, tripId: string): Run {
+  const run = context.findRun(tripId);
+  if (!run) throw new HttpError(404, 'unknown_trip', 'There is no such train.');
   return run;
 }
 
@@ -25,18 +30,18 @@ export class TrainsController {
 
   @PublicRead('/v1/trips/:tripId', 'One train on one day: stops, position and hints', tripReply)
   trip({ tripId }: { tripId: string }): TripReply {
-    const moment = this.live.moment();
-    return trip(moment, runOf(moment, tripId), this.poller.hasSource);
+    const context = this.live.boardContext();
+    return buildTrip(context, requireRun(context, tripId), this.poller.hasSource);
   }
 
   @PublicRead('/v1/trips/:tripId/shape', 'A train’s way, simplified for a map', tripShapeReply)
   shape({ tripId }: { tripId: string }): TripShapeReply {
-    const moment = this.live.moment();
-    return { points: runPath(moment.timetable, runOf(moment, tripId)) };
+    const context = this.live.boardContext();
+    return { points: runPath(context.timetable, requireRun(context, tripId)) };
   }
 
   @PublicRead('/v1/trains', 'Every train under way', trainsReply)
   trains(): TrainsReply {
-    return activeTrains(this.live.moment(), this.poller.hasSource);
+    return buildActiveTrains(this.live.boardContext(), this.poller.hasSource);
   }
 }

@@ -1,5 +1,5 @@
 import { Inject, Injectable } from '@nestjs/common';
-import { ConnectionFailure, type Sql } from '../../common/database/connections';
+import { ConnectionError, type Sql } from '../../common/database/connections';
 import { Database } from '../../common/database/database';
 import { SETTINGS, type Settings } from '../../common/settings/settings';
 import { Vault } from './vault';
@@ -23,9 +23,6 @@ export class SecretCheck {
     await sql.insert(secretChecks).values({ name, value }).onConflictDoNothing();
     const [first] = await sql.select().from(secretChecks);
     if (first!.value === value) return;
-    throw new ConnectionFailure(
-      `${name} is not the one that this database was written with.`,
-      true,
-    );
+    throw new ConnectionError(`${name} is not the one that this database was written with.`, true);
   }
 }

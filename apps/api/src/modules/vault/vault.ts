@@ -1,7 +1,7 @@
 import { createCipheriv, createDecipheriv, createHmac, randomBytes } from 'node:crypto';
 import { Inject, Injectable } from '@nestjs/common';
 import { SETTINGS, type Settings } from '../../common/settings/settings';
-import { keptSecret } from './kept-secret';
+import { readOrCreateSecret } from './secret-file';
 
 const CIPHER = 'aes-256-gcm';
 const NONCE_BYTES = 12;
@@ -40,7 +40,7 @@ export class Vault {
 
   private derive(context: string[]): Buffer {
     // Read on first use, so that boards never depend on it.
-    this.secret ??= this.settings.TICKET_SECRET ?? keptSecret(this.settings);
+    this.secret ??= this.settings.TICKET_SECRET ?? readOrCreateSecret(this.settings);
     return createHmac('sha256', this.secret).update(JSON.stringify(context)).digest();
   }
 }

@@ -1,10 +1,10 @@
 import { Reader } from 'protobufjs';
-import { atOnce, type Chores } from '../../domain/chores';
-import { LONG_AGO } from '../../domain/runs/freshness';
-import type { Reading } from '../../domain/runs/reading';
-import { alertReport } from './realtime-alerts';
+import { runToCompletion, type SlicedTask } from '../../domain/sliced-task';
+import { EARLIEST_PLAUSIBLE_TIME } from '../../domain/runs/freshness';
+import type { FeedUpdate } from '../../domain/runs/feed-update';
+import { toAlertReports } from './realtime-alerts';
 import { decodeMessage, type FeedEntity, type FeedHeader } from './realtime-messages';
-import { standardRealtime, trainReports, type RealtimeDialect } from './realtime-trains';
+import { standardRealtime, toTrainReports, type RealtimeDialect } from './realtime-trains';
 
 export const MAX_FEED_BYTES = 10_000_000;
 const MAX_ENTITY_BYTES = 200_000;
@@ -17,7 +17,7 @@ const MAX_ALERT_BYTES = 2_000_000;
 const HEADER_TAG = (1 << 3) | 2;
 const ENTITY_TAG = (2 << 3) | 2;
 
-export interface FeedReading extends Reading {
+export interface ParsedFeed extends FeedUpdate {
   /** The header's time, which `at` repeats unless the feed holds only alerts. */
   publishedAt: number;
   hasTripUpdates: boolean;
@@ -44,21 +44,21 @@ export function splitFeed(bytes: Uint8Array): { header: FeedHeader; entities: Ui
   return { header, entities };
 }
 
-function partsOf({ tripUpdate, alert }: FeedEntity): number {
+function countParts({ tripUpdate, alert }: FeedEntity): number {
   const lists = [tripUpdate?.stopTimeUpdate, alert?.activePeriod, alert?.informedEntity];
   return lists.reduce((sum, list) => sum + (list?.length ?? 0), 0);
 }
 
 /** Reads one GTFS-Realtime file. It throws, with the reason, when the file as a whole is unusable. */
-export function* readingOf(
+export function* parseFeedTask(
   bytes: Uint8Array,
   now: number,
   dialect: RealtimeDialect,
-): Chores<FeedReading> {
+): SlicedTask<ParsedFeed> {
   const { header, entities } = splitFeed(bytes);
   const publishedAt = header.timestamp ? header.timestamp * 1000 : now;
-  if (publishedAt < LONG_AGO) throw new Error('It is dated before the year 2000.');
-  const reading: FeedReading = {
+  if (publishedAt < EARLIEST_PLAUSIBLE_TIME) throw new Error('It is dated before the year 2000.');
+  const feed: ParsedFeed = {
     at: publishedAt,
     publishedAt,
     hasTripUpdates: false,
@@ -73,13 +73,13 @@ export function* readingOf(
       if (entityBytes.length > MAX_ENTITY_BYTES) throw new Error('The entity is too large.');
       const entity = decodeMessage('Entity', entityBytes);
       if (entity.isDeleted) continue;
-      parts += partsOf(entity);
+      parts += countParts(entity);
       if (entity.alert) alertBytes += entityBytes.length;
-      reading.trains.push(...trainReports(entity, publishedAt, dialect));
-      reading.hasTripUpdates ||= entity.tripUpdate !== undefined;
-      if (entity.alert) reading.alerts.push(...alertReport(entity.id, entity.alert, now));
+      feed.trains.push(...toTrainReports(entity, publishedAt, dialect));
+      feed.hasTripUpdates ||= entity.tripUpdate !== undefined;
+      if (entity.alert) feed.alerts.push(...toAlertReports(entity.id, entity.alert, now));
     } catch {
-      reading.rejected += 1;
+      feed.rejected += 1;
     }
     if (parts > MAX_PARTS) {
       throw new Error(`It has over ${MAX_PARTS} stop updates, alert periods and selectors.`);
@@ -88,18 +88,18 @@ export function* readingOf(
       throw new Error(`It has over ${MAX_ALERT_BYTES / 1e6} MB of alerts.`);
     }
   }
-  if (reading.trains.length === 0 && reading.alerts.length > 0) reading.at = null;
-  return reading;
+  if (feed.trains.length === 0 && feed.alerts.length > 0) feed.at = null;
+  return feed;
 }
 
 /** The same with no break, for commands. */
-export function readFeed(bytes: Uint8Array, now: number, dialect = standardRealtime): FeedReading {
-  return atOnce(readingOf(bytes, now, dialect));
+export function parseFeed(bytes: Uint8Array, now: number, dialect = standardRealtime): ParsedFeed {
+  return runToCompletion(parseFeedTask(bytes, now, dialect));
 }
 
 /** Several feeds as one reading, which is as old as its oldest trip updates. */
-export function mergeFeeds(feeds: FeedReading[]): Reading {
-  const timesOf = (some: FeedReading[]): number[] => some.flatMap(({ at }) => at ?? []);
+export function mergeFeeds(feeds: ParsedFeed[]): FeedUpdate {
+  const timesOf = (some: ParsedFeed[]): number[] => some.flatMap(({ at }) => at ?? []);
   const updates = timesOf(feeds.filter((feed) => feed.hasTripUpdates));
   const others = timesOf(feeds);
   const newestOther = others.length > 0 ? Math.max(...others) : null;

@@ -1,5 +1,5 @@
-import { FIX_FRESH_MS } from '../../domain/runs/freshness';
-import type { StopReport, TimeReport, TrainKey, TrainReport } from '../../domain/runs/reading';
+import { GPS_MAX_AGE_MS } from '../../domain/runs/freshness';
+import type { StopReport, TimeReport, TrainKey, TrainReport } from '../../domain/runs/feed-update';
 import {
   STOP_RELATION,
   TRIP_RELATION,
@@ -21,7 +21,7 @@ const MAX_ID_CHARS = 200;
 const MAX_TRACK_CHARS = 12;
 const NOT_ALLOWED = 1;
 
-const STATUS_WORDS = new Map<string, Pick<StopReport, 'progress' | 'announcement'>>([
+const RAILROAD_STATUSES = new Map<string, Pick<StopReport, 'progress' | 'announcement'>>([
   ['boarding', { announcement: 'Boarding', progress: 'arrived' }],
   ['allaboard', { announcement: 'AllAboard', progress: 'arrived' }],
   ['arriving', { progress: 'waiting' }],
@@ -30,111 +30,115 @@ const STATUS_WORDS = new Map<string, Pick<StopReport, 'progress' | 'announcement
 ]);
 
 /** Leaves out what was not sent, so that merged reports never blank each other's fields. */
-export function present<T extends object>(fields: T): T {
-  const kept: Partial<T> = {};
-  for (const name in fields) if (fields[name] !== undefined) kept[name] = fields[name];
-  return kept as T;
+export function omitUndefined<T extends object>(fields: T): T {
+  const defined: Partial<T> = {};
+  for (const name in fields) if (fields[name] !== undefined) defined[name] = fields[name];
+  return defined as T;
 }
 
-export function text(value: string | undefined, maxChars = MAX_ID_CHARS): string | undefined {
+export function trimmedText(
+  value: string | undefined,
+  maxChars = MAX_ID_CHARS,
+): string | undefined {
   return value?.trim().slice(0, maxChars) || undefined;
 }
 
 /** Feeds send a time of 0 for one that they do not have. */
-export function millis(seconds: number | undefined): number | undefined {
+export function secondsToMs(seconds: number | undefined): number | undefined {
   return seconds ? seconds * 1000 : undefined;
 }
 
 function serviceDateOf(startDate: string | undefined): string | undefined {
-  const date = text(startDate)?.replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3');
+  const date = trimmedText(startDate)?.replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3');
   if (date && !new Date(date).toISOString().startsWith(`${date}T`)) throw new Error('Not a date.');
   return date;
 }
 
 export function trainKeyOf(trip: FeedTrip): TrainKey {
   const start = /^(\d{1,3}):(\d\d):(\d\d)$/.exec(trip.startTime?.trim() ?? '');
-  return present({
-    feedTripId: text(trip.tripId),
-    routeId: text(trip.routeId),
+  return omitUndefined({
+    feedTripId: trimmedText(trip.tripId),
+    routeId: trimmedText(trip.routeId),
     directionId: trip.directionId,
     serviceDate: serviceDateOf(trip.startDate),
     startSeconds: start?.slice(1).reduce((sum, part) => sum * 60 + Number(part), 0),
   });
 }
 
-function timeReport(event: FeedStopEvent | undefined): TimeReport | undefined {
+function toTimeReport(event: FeedStopEvent | undefined): TimeReport | undefined {
   if (!event || (!event.time && event.delay === undefined)) return undefined;
-  return present({
-    time: millis(event.time),
+  return omitUndefined({
+    time: secondsToMs(event.time),
     delayMs: event.delay === undefined ? undefined : event.delay * 1000,
-    planned: millis(event.scheduledTime),
+    planned: secondsToMs(event.scheduledTime),
   });
 }
 
-function stopReport(update: FeedStopUpdate, keepSequence: boolean): StopReport {
+function toStopReport(update: FeedStopUpdate, keepSequence: boolean): StopReport {
   const { scheduleRelationship: relation, stopTimeProperties: properties = {} } = update;
   const { track, trainStatus } = Object.assign({}, ...(update.railroad ?? []));
   const allowed = (type?: number): boolean | undefined =>
     type === undefined ? undefined : type !== NOT_ALLOWED;
   const noData = relation === STOP_RELATION.noData ? 'noData' : undefined;
-  return present({
+  return omitUndefined({
     seq: keepSequence ? update.stopSequence : undefined,
-    stopId: text(update.stopId),
-    arrival: timeReport(update.arrival),
-    departure: timeReport(update.departure),
+    stopId: trimmedText(update.stopId),
+    arrival: toTimeReport(update.arrival),
+    departure: toTimeReport(update.departure),
     state: relation === STOP_RELATION.skipped ? 'skipped' : noData,
-    track: text(track, MAX_TRACK_CHARS),
-    assignedStopId: text(properties.assignedStopId),
+    track: trimmedText(track, MAX_TRACK_CHARS),
+    assignedStopId: trimmedText(properties.assignedStopId),
     pickUp: allowed(properties.pickupType),
     setDown: allowed(properties.dropOffType),
-    ...STATUS_WORDS.get(trainStatus?.toLowerCase().replace(/[^a-z]/g, '')),
+    ...RAILROAD_STATUSES.get(trainStatus?.toLowerCase().replace(/[^a-z]/g, '')),
   });
 }
 
-function updateReport(update: FeedTripUpdate, publishedAt: number): TrainReport {
+function fromTripUpdate(update: FeedTripUpdate, publishedAt: number): TrainReport {
   const { trip = {}, tripProperties: properties = {}, stopTimeUpdate = [] } = update;
   if (stopTimeUpdate.length > MAX_STOPS) throw new Error('Too many stops.');
   const is = (name: keyof typeof TRIP_RELATION): true | undefined =>
     trip.scheduleRelationship === TRIP_RELATION[name] || undefined;
   // These number their stops afresh, so their sequences say nothing of the timetable's.
-  const ownList = is('new') ?? is('replacement');
-  const stops = stopTimeUpdate.map((stop) => stopReport(stop, !ownList));
+  const hasOwnStopList = is('new') ?? is('replacement');
+  const stops = stopTimeUpdate.map((stop) => toStopReport(stop, !hasOwnStopList));
   const key = trainKeyOf(is('duplicated') ? properties : trip);
   const near = stops.map((stop) => (stop.departure ?? stop.arrival)?.time).find(Boolean);
-  return present({
-    key: present({ ...key, number: text(properties.tripShortName), near }),
-    at: Math.min(millis(update.timestamp) ?? publishedAt, publishedAt),
+  return omitUndefined({
+    key: omitUndefined({ ...key, number: trimmedText(properties.tripShortName), near }),
+    at: Math.min(secondsToMs(update.timestamp) ?? publishedAt, publishedAt),
     state: is('canceled') ? 'cancelled' : is('deleted') && 'deleted',
     mayBeExtra: is('added') ?? is('new'),
-    copyOf: is('duplicated') && text(trip.tripId),
-    destination: text(properties.tripHeadsign),
+    copyOf: is('duplicated') && trimmedText(trip.tripId),
+    destination: trimmedText(properties.tripHeadsign),
     stops,
     listsEveryStop: is('replacement'),
     delayMs: update.delay === undefined ? undefined : update.delay * 1000,
   });
 }
 
-function vehicleReport(vehicle: FeedVehicle, publishedAt: number): TrainReport {
-  const at = Math.min(millis(vehicle.timestamp) ?? publishedAt, publishedAt);
+function fromVehiclePosition(vehicle: FeedVehicle, publishedAt: number): TrainReport {
+  const at = Math.min(secondsToMs(vehicle.timestamp) ?? publishedAt, publishedAt);
   const { latitude: lat = 0, longitude: lon = 0 } = vehicle.position ?? {};
-  const onEarth = Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0);
-  return present({
+  const isValidPosition = Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0);
+  return omitUndefined({
     key: trainKeyOf(vehicle.trip ?? {}),
     at,
     stops: [],
-    nextSeq: publishedAt - at < FIX_FRESH_MS ? vehicle.currentStopSequence : undefined,
-    fix: onEarth ? { lat, lon, at } : undefined,
+    nextSeq: publishedAt - at < GPS_MAX_AGE_MS ? vehicle.currentStopSequence : undefined,
+    fix: isValidPosition ? { lat, lon, at } : undefined,
   });
 }
 
 /** What one entity says of trains. A vehicle with no trip says nothing. */
-export function trainReports(
+export function toTrainReports(
   entity: FeedEntity,
   publishedAt: number,
   dialect: RealtimeDialect,
 ): TrainReport[] {
-  const update = entity.tripUpdate && dialect(updateReport(entity.tripUpdate, publishedAt), entity);
-  const vehicle = entity.vehicle && vehicleReport(entity.vehicle, publishedAt);
+  const update =
+    entity.tripUpdate && dialect(fromTripUpdate(entity.tripUpdate, publishedAt), entity);
+  const vehicle = entity.vehicle && fromVehiclePosition(entity.vehicle, publishedAt);
   // A position beside a trip update belongs to the same run, however it names its trip.
   if (update) return vehicle ? [update, { ...vehicle, key: update.key }] : [update];
   return vehicle && entity.vehicle!.trip ? [dialect(vehicle, entity)] : [];

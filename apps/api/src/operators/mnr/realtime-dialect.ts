@@ -1,6 +1,6 @@
-import type { TrainKey } from '../../domain/runs/reading';
-import { momentOfReading } from '../../domain/timetable/zone';
-import { present, text, type RealtimeDialect } from '../gtfs/realtime-trains';
+import type { TrainKey } from '../../domain/runs/feed-update';
+import { wallClockToInstant } from '../../domain/timetable/time-zone';
+import { omitUndefined, trimmedText, type RealtimeDialect } from '../gtfs/realtime-trains';
 
 const ZONE = 'America/New_York';
 
@@ -12,7 +12,7 @@ export const MNR_FEEDS = [
 /** The feed's start date is the calendar day of the first departure, not the service date. */
 function startOf({ serviceDate, startSeconds, near }: TrainKey): number | undefined {
   if (serviceDate === undefined || startSeconds === undefined) return near;
-  return momentOfReading(Date.parse(serviceDate) + startSeconds * 1000, ZONE);
+  return wallClockToInstant(Date.parse(serviceDate) + startSeconds * 1000, ZONE);
 }
 
 /**
@@ -21,7 +21,11 @@ function startOf({ serviceDate, startSeconds, near }: TrainKey): number | undefi
  */
 export const mnrRealtime: RealtimeDialect = (report, entity) => ({
   ...report,
-  key: present({ number: text(entity.id), routeId: report.key.routeId, near: startOf(report.key) }),
+  key: omitUndefined({
+    number: trimmedText(entity.id),
+    routeId: report.key.routeId,
+    near: startOf(report.key),
+  }),
   mayBeExtra: true,
   listsEveryStop: true,
 });

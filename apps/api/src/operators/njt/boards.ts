@@ -1,12 +1,12 @@
 import { isStale } from '../../domain/runs/freshness';
-import type { StopReport } from '../../domain/runs/reading';
+import type { StopReport } from '../../domain/runs/feed-update';
 import type { BoardRow } from './replies';
 import { readStatus } from './status';
-import { plainTrainNumber } from './timetable-dialect';
-import { trainTime } from './times';
+import { normalizeTrainNumber } from './timetable-dialect';
+import { parseTrainTime } from './times';
 
 /** Where RailData's value is not what the platform's sign says, by station code. */
-const SIGNS = new Map(
+const TRACK_LABELS = new Map(
   Object.entries({
     'TS 1': 'G',
     'TS 2': 'F',
@@ -25,14 +25,14 @@ const SIGNS = new Map(
 const HORIZON_MS = 90 * 60_000;
 
 /** One train on one station's board. */
-export interface Posting {
+export interface BoardEntry {
   number: string;
   at: number;
   planned: number;
   stop: StopReport;
 }
 
-export interface Board {
+export interface StationBoardRef {
   code: string;
   stationId: string;
 }
@@ -42,38 +42,39 @@ export function isOwnTrain(number: string): boolean {
   return !/^[ASX]\d/i.test(number);
 }
 
-function readRow({ code, stationId }: Board, row: BoardRow, at: number): Posting[] {
-  const planned = trainTime(row.SCHED_DEP_DATE, at);
+function readRow({ code, stationId }: StationBoardRef, row: BoardRow, at: number): BoardEntry[] {
+  const planned = parseTrainTime(row.SCHED_DEP_DATE, at);
   if (!planned || !isOwnTrain(row.TRAIN_ID)) return [];
   // A train that has not started reads -60, which is no estimate.
   const estimated = row.SEC_LATE !== undefined && (row.SEC_LATE >= 0 || row.STATUS !== '');
   const stop: StopReport = {
     stationId,
     ...readStatus(row.STATUS),
-    ...(row.TRACK && { track: SIGNS.get(`${code} ${row.TRACK}`) ?? row.TRACK.slice(0, 12) }),
+    ...(row.TRACK && { track: TRACK_LABELS.get(`${code} ${row.TRACK}`) ?? row.TRACK.slice(0, 12) }),
     ...(estimated && { departure: { time: planned + Math.max(0, row.SEC_LATE!) * 1000, planned } }),
   };
   if (planned > at + HORIZON_MS && !stop.state) return [];
-  return [{ number: plainTrainNumber(row.TRAIN_ID), at, planned, stop }];
+  return [{ number: normalizeTrainNumber(row.TRAIN_ID), at, planned, stop }];
 }
 
 /** A board never says that a train has left. Its row goes, once its time has come. */
 export function readBoard(
-  board: Board,
+  board: StationBoardRef,
   rows: BoardRow[],
-  before: Posting[],
+  before: BoardEntry[],
   at: number,
-): Posting[] {
-  const postings = rows.flatMap((row) => readRow(board, row, at));
+): BoardEntry[] {
+  const boardEntries = rows.flatMap((row) => readRow(board, row, at));
   // A board that comes back empty is more likely broken than clear.
-  const gone = before.filter(
-    ({ number }) => rows.length > 0 && !postings.some((now) => now.number === number),
+  const removed = before.filter(
+    ({ number }) => rows.length > 0 && !boardEntries.some((now) => now.number === number),
   );
-  const left = gone.flatMap((posting): Posting[] => {
-    const { state, progress, track, departure } = posting.stop;
-    if (state || isStale(posting.at, at) || (departure?.time ?? posting.planned) > at) return [];
+  const departed = removed.flatMap((boardEntry): BoardEntry[] => {
+    const { state, progress, track, departure } = boardEntry.stop;
+    if (state || isStale(boardEntry.at, at) || (departure?.time ?? boardEntry.planned) > at)
+      return [];
     const stop: StopReport = { stationId: board.stationId, track, progress: 'departed' };
-    return [progress ? posting : { ...posting, at, stop }];
+    return [progress ? boardEntry : { ...boardEntry, at, stop }];
   });
-  return [...postings, ...left];
+  return [...boardEntries, ...departed];
 }

@@ -21,7 +21,7 @@ export function lineOfShortName(shortName: string): string {
 }
 
 /** Messages name lines in words, and not always the same ones. */
-const NAMED: Record<string, RegExp> = {
+const LINE_NAME_PATTERNS: Record<string, RegExp> = {
   NE: /northeast|^nec$/i,
   NC: /coast|^njcl$/i,
   ME: /morris|^m&e$/i,
@@ -36,12 +36,12 @@ const NAMED: Record<string, RegExp> = {
   SL: /meadowlands/i,
 };
 
-export function linesNamed(name: string): string[] {
-  return Object.keys(NAMED).filter((id) => NAMED[id]!.test(name));
+export function lineCodesForName(name: string): string[] {
+  return Object.keys(LINE_NAME_PATTERNS).filter((id) => LINE_NAME_PATTERNS[id]!.test(name));
 }
 
 /** The timetable's line for a RailData code. The public file counts Bergen County as Main Line. */
-export function lineIn({ lines }: Timetable, code: string): string | undefined {
+export function lineIdForCode({ lines }: Timetable, code: string): string | undefined {
   const has = (id: string): boolean => lines.some((line) => line.id === id);
   return (code === 'BC' ? ['BC', 'ML'] : [code]).find(has);
 }

@@ -1,10 +1,10 @@
 import type { Clock } from '../../common/clock';
 import { postForm } from '../../common/read-source';
-import { localDate } from '../../domain/timetable/zone';
-import type { Ledger } from './ledger';
+import { localDate } from '../../domain/timetable/time-zone';
+import type { RailDataQuota } from './raildata-quota';
 import { errorReply, REPLIES, tokenReply, type Method, type Reply } from './replies';
 import { EASTERN } from './times';
-import { mayAskForToken, TOKENS_A_DAY } from './usage';
+import { canRequestToken, TOKENS_PER_DAY } from './usage';
 
 export interface Credentials {
   url: string;
@@ -14,11 +14,11 @@ export interface Credentials {
 
 const LIMITS = { maxBytes: 2_000_000, timeoutMs: 5000 };
 
-class TokenRefused extends Error {}
-class LimitReached extends Error {}
+class InvalidTokenError extends Error {}
+class DailyLimitError extends Error {}
 
 /** Calls RailData within its daily limits. No failure's message holds the token or the password. */
-export class RailData {
+export class RailDataClient {
   private token?: Promise<string>;
   private refusedToken?: string;
   /** The day on which a method was refused. It is not known whether methods share one limit. */
@@ -26,18 +26,18 @@ export class RailData {
 
   constructor(
     private readonly credentials: Credentials,
-    private readonly ledger: Ledger,
+    private readonly quota: RailDataQuota,
     private readonly clock: Clock,
   ) {}
 
-  async call<M extends Method>(
+  async request<M extends Method>(
     method: M,
     fields: Record<string, string>,
     signal: AbortSignal,
   ): Promise<Reply<M>> {
     const send = (): Promise<unknown> => this.send(method, fields, signal);
     const reply = await send().catch((error: unknown) => {
-      if (error instanceof TokenRefused) return send();
+      if (error instanceof InvalidTokenError) return send();
       throw error;
     });
     const { data } = REPLIES[method].safeParse(reply);
@@ -52,21 +52,21 @@ export class RailData {
   ): Promise<unknown> {
     const today = localDate(this.clock.now(), EASTERN);
     const pending = (this.token ??= this.findToken());
-    const forget = (): void => void (this.token === pending && (this.token = undefined));
+    const clearToken = (): void => void (this.token === pending && (this.token = undefined));
     const token = await pending.catch((error: unknown) => {
-      forget();
+      clearToken();
       throw error;
     });
-    if (this.refusedOn.get(method) === today || !(await this.ledger.takeCall())) {
-      throw new LimitReached(`RailData's ${method} is used up until midnight.`);
+    if (this.refusedOn.get(method) === today || !(await this.quota.takeRequest())) {
+      throw new DailyLimitError(`RailData's ${method} is used up until midnight.`);
     }
     try {
       return await this.post(method, { token, ...fields }, signal);
     } catch (error) {
-      if (error instanceof LimitReached) this.refusedOn.set(method, today);
-      if (error instanceof TokenRefused && this.token === pending) {
+      if (error instanceof DailyLimitError) this.refusedOn.set(method, today);
+      if (error instanceof InvalidTokenError && this.token === pending) {
         this.refusedToken = token;
-        forget();
+        clearToken();
       }
       throw error;
     }
@@ -75,30 +75,30 @@ export class RailData {
   /** The stored token, or a new one. Asking is booked first, so only one backend asks. */
   private async findToken(): Promise<string> {
     const now = this.clock.now();
-    const { before, after } = await this.ledger.change((usage) =>
-      (usage.token && usage.token !== this.refusedToken) || !mayAskForToken(usage, now)
+    const { before, after } = await this.quota.update((usage) =>
+      (usage.token && usage.token !== this.refusedToken) || !canRequestToken(usage, now)
         ? usage
         : { ...usage, token: null, tokens: usage.tokens + 1, askedAt: now },
     );
     if (after.token && after.token !== this.refusedToken) return after.token;
     if (after.tokens === before.tokens) {
       throw new Error(
-        `Waiting to ask RailData for a token: ${after.tokens} of today's ${TOKENS_A_DAY} are used.`,
+        `Waiting to ask RailData for a token: ${after.tokens} of today's ${TOKENS_PER_DAY} are used.`,
       );
     }
 
     const { username, password } = this.credentials;
     // Not tied to the poll's signal: a token that is asked for is spent, so it is worth waiting for.
     const reply = await this.post('getToken', { username, password }).catch(async (error) => {
-      if (error instanceof LimitReached) {
-        await this.ledger.change((usage) => ({ ...usage, tokens: TOKENS_A_DAY }));
+      if (error instanceof DailyLimitError) {
+        await this.quota.update((usage) => ({ ...usage, tokens: TOKENS_PER_DAY }));
       }
       throw error;
     });
     const token = tokenReply.safeParse(reply).data?.UserToken;
     if (!token) throw new Error('RailData refused NJT_USERNAME and NJT_PASSWORD.');
     this.refusedToken = undefined;
-    await this.ledger.change((usage) => ({ ...usage, token }));
+    await this.quota.update((usage) => ({ ...usage, token }));
     return token;
   }
 
@@ -111,14 +111,14 @@ export class RailData {
     const url = `${this.credentials.url.replace(/\/$/, '')}/${method}`;
     const { status, body } = await postForm(url, fields, { ...LIMITS, signal });
     const reply = parseJson(body);
-    const complaint = errorReply.safeParse(reply).data?.errorMessage;
-    if (/invalid token/i.test(complaint ?? ''))
-      throw new TokenRefused('RailData refused the token.');
-    if (/usage limit/i.test(complaint ?? '')) {
-      throw new LimitReached(`RailData's daily limit for ${method} is reached.`);
+    const errorMessage = errorReply.safeParse(reply).data?.errorMessage;
+    if (/invalid token/i.test(errorMessage ?? ''))
+      throw new InvalidTokenError('RailData refused the token.');
+    if (/usage limit/i.test(errorMessage ?? '')) {
+      throw new DailyLimitError(`RailData's daily limit for ${method} is reached.`);
     }
-    if (complaint || status !== 200 || reply === null) {
-      const what = complaint ? 'an error message' : 'no data';
+    if (errorMessage || status !== 200 || reply === null) {
+      const what = errorMessage ? 'an error message' : 'no data';
       throw new Error(`RailData's ${method} answered HTTP ${status} with ${what}.`);
     }
     return reply;

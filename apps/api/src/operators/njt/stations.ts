@@ -1,4 +1,4 @@
-import { ordinaryCase } from '../../domain/timetable/ordinary-case';
+import { toTitleCase } from '../../domain/timetable/title-case';
 
 /**
  * Stop ids differ between the two timetable files, and RailData's codes are in only one of them.
@@ -6,7 +6,7 @@ import { ordinaryCase } from '../../domain/timetable/ordinary-case';
  */
 
 /** Stations whose names differ by more than spelling, as patterns over `plainWords`. */
-const RENAMED: [pattern: RegExp, name: string][] = [
+const CANONICAL_NAMES: [pattern: RegExp, name: string][] = [
   [/\bsecaucus\b/, 'Secaucus Junction'],
   [/^(penn )?new york( penn)?$/, 'New York Penn Station'],
   [/^newark( penn)?$/, 'Newark Penn Station'],
@@ -32,34 +32,34 @@ const RENAMED: [pattern: RegExp, name: string][] = [
   [/^middletown\b/, 'Middletown NJ'],
 ];
 
-const SPELLED_OUT = new Map([
+const ABBREVIATIONS = new Map([
   ['st', 'Street'],
   ['ave', 'Avenue'],
   ['jct', 'Junction'],
   ['mt', 'Mount'],
   ['rt', 'Route'],
 ]);
-const BUILDING = /\s+(station|sta\b\.?|(rail )?terminal|transit center)(?=\s|$)/gi;
+const STATION_SUFFIX = /\s+(station|sta\b\.?|(rail )?terminal|transit center)(?=\s|$)/gi;
 
-function spellOut(name: string): string {
+function expandAbbreviations(name: string): string {
   return name.replace(
     /\b(\w+)\b\.?/g,
-    (all, word: string) => SPELLED_OUT.get(word.toLowerCase()) ?? all,
+    (all, word: string) => ABBREVIATIONS.get(word.toLowerCase()) ?? all,
   );
 }
 
-function plainWords(name: string): string {
-  const words = name.replace(BUILDING, '').toLowerCase();
+function normalizeName(name: string): string {
+  const words = name.replace(STATION_SUFFIX, '').toLowerCase();
   return words.replace(/[^a-z0-9]+/g, ' ').trim();
 }
 
 /** The station that NJ TRANSIT means by a name, in whichever of its sources. */
-export function stationNamed(given: string): { id: string; name: string } {
-  const full = spellOut(ordinaryCase(given));
-  const words = plainWords(full);
+export function stationFromName(given: string): { id: string; name: string } {
+  const full = expandAbbreviations(toTitleCase(given));
+  const words = normalizeName(full);
   const name =
-    RENAMED.find(([pattern]) => pattern.test(words))?.[1] ??
+    CANONICAL_NAMES.find(([pattern]) => pattern.test(words))?.[1] ??
     // The API's file adds the town, as in "Bay Street (Montclair)".
-    full.replace(/\s+\(.*\)$/, '').replace(BUILDING, '');
-  return { id: plainWords(name).replaceAll(' ', '-') || name, name };
+    full.replace(/\s+\(.*\)$/, '').replace(STATION_SUFFIX, '');
+  return { id: normalizeName(name).replaceAll(' ', '-') || name, name };
 }

@@ -1,4 +1,4 @@
-import type { StopReport } from '../../domain/runs/reading';
+import type { StopReport } from '../../domain/runs/feed-update';
 
 /** Reads the free text of a board row or a stop. Any other wording says nothing. */
 export function readStatus(text: string): Pick<StopReport, 'state' | 'announcement'> {

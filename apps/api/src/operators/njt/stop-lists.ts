@@ -1,11 +1,11 @@
-import type { StopReport } from '../../domain/runs/reading';
+import type { StopReport } from '../../domain/runs/feed-update';
 import type { Stop, StopList } from './replies';
-import { stationNamed } from './stations';
+import { stationFromName } from './stations';
 import { readStatus } from './status';
-import { trainTime } from './times';
+import { parseTrainTime } from './times';
 
 /** One reply of `getTrainStopList`. */
-export interface ListedTrain {
+export interface TrainStopList {
   at: number;
   /** A moment early in the run, which tells it from other days' runs. */
   near: number;
@@ -15,14 +15,14 @@ export interface ListedTrain {
   /** False until RailData follows the train. Its times are then only the timetable's. */
   tracked: boolean;
   /** True when the list goes as far as the destination. */
-  whole: boolean;
+  complete: boolean;
 }
 
 const isSet = (flag: string): boolean => !/^(|no|false)$/i.test(flag);
 
 /** `TIME` and `DEP_TIME` swap roles after the first stop, and the last `DEP_TIME` is another run's. */
 function timesOf(stop: Stop, index: number, count: number, at: number): StopReport {
-  const [time, depTime] = [trainTime(stop.TIME, at), trainTime(stop.DEP_TIME, at)];
+  const [time, depTime] = [parseTrainTime(stop.TIME, at), parseTrainTime(stop.DEP_TIME, at)];
   if (index === 0) return depTime ? { departure: { time: depTime } } : {};
   if (!time) return {};
   if (index === count - 1) return { arrival: { time } };
@@ -36,12 +36,12 @@ function progressOf(stop: Stop, isLast: boolean): StopReport {
 }
 
 /** Undefined for a train that RailData does not know. */
-export function readStopList(list: StopList, at: number): ListedTrain | undefined {
+export function readStopList(list: StopList, at: number): TrainStopList | undefined {
   if (!list.STOPS?.length) return undefined;
   const stops = list.STOPS.map((stop, index, { length }): StopReport => {
     const status = readStatus(stop.STOP_STATUS);
     return {
-      stationId: stationNamed(stop.STATIONNAME).id,
+      stationId: stationFromName(stop.STATIONNAME).id,
       ...status,
       ...(!status.state && timesOf(stop, index, length, at)),
       ...(!status.state && progressOf(stop, index === length - 1)),
@@ -50,14 +50,14 @@ export function readStopList(list: StopList, at: number): ListedTrain | undefine
     };
   });
   // Markers follow the name: `Trenton -SEC &#9992`.
-  const destination = stationNamed(list.DESTINATION.replace(/\s+-SEC\b.*|\s*(&#\d|✈).*/, ''));
+  const destination = stationFromName(list.DESTINATION.replace(/\s+-SEC\b.*|\s*(&#\d|✈).*/, ''));
   return {
     at,
-    near: list.STOPS.map((stop) => trainTime(stop.TIME, at)).find(Boolean) ?? at,
+    near: list.STOPS.map((stop) => parseTrainTime(stop.TIME, at)).find(Boolean) ?? at,
     lineCode: list.LINECODE,
 
     stops,
     tracked: list.STOPS.some((stop) => stop.STOP_STATUS || isSet(stop.DEPARTED)),
-    whole: stops.at(-1)!.stationId === destination.id,
+    complete: stops.at(-1)!.stationId === destination.id,
   };
 }

@@ -1,12 +1,12 @@
 import { standardDialect, type Dialect } from '../../domain/timetable/dialect';
 import { lineOfShortName } from './lines';
-import { stationNamed } from './stations';
+import { stationFromName } from './stations';
 
 /** The API's file gives light rail the same route type as trains. */
 const LIGHT_RAIL = ['HBLR', 'NLR', 'RVLN', 'RVR'];
 
 /** The public file pads numbers to four digits, and RailData does so only in some replies. */
-export function plainTrainNumber(text: string): string {
+export function normalizeTrainNumber(text: string): string {
   return text.trim().replace(/^0+(?=\d)/, '');
 }
 
@@ -16,7 +16,7 @@ export const njtDialect: Dialect = {
     standardDialect.lineId(route) === null || LIGHT_RAIL.includes(route.shortName)
       ? null
       : lineOfShortName(route.shortName || route.id),
-  station: ({ name }) => stationNamed(name),
-  destination: (headsign) => stationNamed(headsign).name,
-  trainNumber: ({ shortName, blockId }) => plainTrainNumber(shortName || blockId),
+  station: ({ name }) => stationFromName(name),
+  destination: (headsign) => stationFromName(headsign).name,
+  trainNumber: ({ shortName, blockId }) => normalizeTrainNumber(shortName || blockId),
 };

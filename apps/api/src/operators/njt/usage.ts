@@ -1,10 +1,10 @@
-import { localDate } from '../../domain/timetable/zone';
+import { localDate } from '../../domain/timetable/time-zone';
 import { EASTERN } from './times';
 
 /** Of RailData's 40,000, these are left for its count differing from ours, and for an outage. */
-export const MARGIN_CALLS = 500;
-export const CALLS_A_DAY = 40_000 - MARGIN_CALLS;
-export const TOKENS_A_DAY = 10;
+export const MARGIN_REQUESTS = 500;
+export const REQUESTS_PER_DAY = 40_000 - MARGIN_REQUESTS;
+export const TOKENS_PER_DAY = 10;
 
 const FIRST_TOKEN_GAP_MS = 60_000;
 
@@ -18,7 +18,7 @@ export interface Usage {
   askedAt: number;
 }
 
-export const UNUSED: Usage = { day: '', calls: 0, tokens: 0, token: null, askedAt: 0 };
+export const EMPTY_USAGE: Usage = { day: '', calls: 0, tokens: 0, token: null, askedAt: 0 };
 
 /** The counts start again at Eastern midnight. The token lives on. */
 export function usageAt(usage: Usage, now: number): Usage {
@@ -27,7 +27,7 @@ export function usageAt(usage: Usage, now: number): Usage {
 }
 
 /** Joins two views of one day, such as the stored one and one kept while the database was down. */
-export function joinUsage(a: Usage, b: Usage): Usage {
+export function mergeUsage(a: Usage, b: Usage): Usage {
   const [older, newer] = a.askedAt <= b.askedAt ? [a, b] : [b, a];
   return {
     ...newer,
@@ -38,7 +38,7 @@ export function joinUsage(a: Usage, b: Usage): Usage {
 }
 
 /** The gap doubles each time, so that a wrong password cannot use up the day's tokens in minutes. */
-export function mayAskForToken({ tokens, askedAt }: Usage, now: number): boolean {
+export function canRequestToken({ tokens, askedAt }: Usage, now: number): boolean {
   const gapMs = FIRST_TOKEN_GAP_MS * 2 ** Math.max(0, tokens - 1);
-  return tokens < TOKENS_A_DAY && Math.abs(now - askedAt) >= gapMs;
+  return tokens < TOKENS_PER_DAY && Math.abs(now - askedAt) >= gapMs;
 }

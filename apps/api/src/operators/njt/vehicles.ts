@@ -1,12 +1,12 @@
-import type { TrainReport } from '../../domain/runs/reading';
+import type { TrainReport } from '../../domain/runs/feed-update';
 import { isOwnTrain } from './boards';
 import type { Vehicle } from './replies';
-import { stationNamed } from './stations';
-import { plainTrainNumber } from './timetable-dialect';
-import { trainTime } from './times';
+import { stationFromName } from './stations';
+import { normalizeTrainNumber } from './timetable-dialect';
+import { parseTrainTime } from './times';
 
 /** One train of `getVehicleData`. */
-export interface Sighting {
+export interface VehicleReport {
   number: string;
   at: number;
   delayMs?: number;
@@ -14,18 +14,18 @@ export interface Sighting {
   fix: TrainReport['fix'];
 }
 
-export function readVehicles(vehicles: Vehicle[], now: number): Sighting[] {
+export function readVehicles(vehicles: Vehicle[], now: number): VehicleReport[] {
   return vehicles.flatMap((vehicle) => {
     const { LATITUDE: lat, LONGITUDE: lon, SEC_LATE: late } = vehicle;
-    const at = Math.min(trainTime(vehicle.LAST_MODIFIED, now) ?? NaN, now);
+    const at = Math.min(parseTrainTime(vehicle.LAST_MODIFIED, now) ?? NaN, now);
     if (!at || !isOwnTrain(vehicle.ID)) return [];
-    const placed = lat && lon && Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+    const hasPosition = lat && lon && Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
     return {
-      number: plainTrainNumber(vehicle.ID),
+      number: normalizeTrainNumber(vehicle.ID),
       at,
       delayMs: late && Math.max(0, late) * 1000,
-      nextStationId: stationNamed(vehicle.NEXT_STOP).id,
-      fix: placed ? { lat, lon, at } : undefined,
+      nextStationId: stationFromName(vehicle.NEXT_STOP).id,
+      fix: hasPosition ? { lat, lon, at } : undefined,
     };
   });
 }

@@ -1,31 +1,34 @@
 import { useQuery } from '@tanstack/react-query';
-import { send } from '@/services/backend';
-import { CallFailure } from '@/services/failure';
-import { keychain } from '@/services/keychain';
-import { queries } from '@/services/queries';
+import { sendRequest } from '@/api/client';
+import { RequestError } from '@/api/errors';
+import { keychain } from '@/platform/keychain';
+import { queryClient } from '@/api/queryClient';
 
 /** Tokens that the rider has signed out of and the server may still accept, parted by spaces. */
-const ENTRY = 'ended-sessions';
+const KEYCHAIN_KEY = 'ended-sessions';
 
 const queryKey = ['revocations'];
 
-const waiting = async (): Promise<string[]> => (await keychain.read(ENTRY))?.split(' ') ?? [];
+const queuedTokens = async (): Promise<string[]> =>
+  (await keychain.read(KEYCHAIN_KEY))?.split(' ') ?? [];
 
 export async function queueRevocation(token: string): Promise<void> {
-  await keychain.write(ENTRY, [...(await waiting()), token].join(' '));
+  await keychain.write(KEYCHAIN_KEY, [...(await queuedTokens()), token].join(' '));
 }
 
-export const revokeNow = (): Promise<void> => queries.refetchQueries({ queryKey });
+export const flushRevocations = (): Promise<void> => queryClient.refetchQueries({ queryKey });
 
 /** Has the server end each such session. Rejects at the first that must wait for another try. */
 async function revokeQueued(): Promise<null> {
-  for (const token of await waiting()) {
+  for (const token of await queuedTokens()) {
     const headers = { Authorization: `Bearer ${token}` };
-    await send({ method: 'POST', url: '/v1/sign-out', headers }).catch((error) => {
-      if (!(error instanceof CallFailure && error.status === 401)) throw error;
+    await sendRequest({ method: 'POST', url: '/v1/sign-out', headers }).catch((error) => {
+      if (!(error instanceof RequestError && error.status === 401)) throw error;
     });
-    const left = (await waiting()).filter((other) => other !== token);
-    await (left.length > 0 ? keychain.write(ENTRY, left.join(' ')) : keychain.remove(ENTRY));
+    const remaining = (await queuedTokens()).filter((other) => other !== token);
+    await (remaining.length > 0
+      ? keychain.write(KEYCHAIN_KEY, remaining.join(' '))
+      : keychain.remove(KEYCHAIN_KEY));
   }
   return null;
 }

@@ -1,17 +1,17 @@
-import { checkoutReply, orderRequest } from '@rail/shared/calls/checkout';
-import { ticketsReply } from '@rail/shared/calls/tickets';
+import { checkoutReply, orderRequest } from '@rail/shared/schemas/checkout';
+import { ticketsReply } from '@rail/shared/schemas/tickets';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { ticketStore } from '@/features/tickets/storedTickets';
-import { ask, OFFICE_CALL } from '@/services/backend';
-import { refusalCode } from '@/services/failure';
-import { SERVER_URL } from '@/services/serverAddress';
-import { useSession } from '@/services/session';
-import { boundsOf, type Bounds } from './model/bounds';
+import { request, OFFICE_REQUEST } from '@/api/client';
+import { rejectionCode } from '@/api/errors';
+import { SERVER_URL } from '@/platform/serverAddress';
+import { useSession } from '@/storage/session';
+import { checkoutAllowlistOf, type CheckoutAllowlist } from './model/allowlist';
 
-const ORDERS_ENTRY = 'pending-orders';
+const STORAGE_KEY = 'pending-orders';
 
 /** Only the account that began an order can finalize it. */
 const storedOrders = z.array(orderRequest.extend({ account: z.string().nullable() }));
@@ -31,90 +31,88 @@ interface OrdersState {
 
 export const useOrders = create<OrdersState>(() => ({ pending: [] }));
 
-function mine(pending: Order[], account: string | null): string | undefined {
+function orderIdForAccount(pending: Order[], account: string | null): string | undefined {
   return pending.find((order) => account === null || order.account === account)?.orderId;
 }
 
 export function pendingOrderId(): string | undefined {
-  return mine(useOrders.getState().pending, useSession.getState().account);
+  return orderIdForAccount(useOrders.getState().pending, useSession.getState().account);
 }
 
 export function usePendingOrderId(): string | undefined {
   const account = useSession((session) => session.account);
-  return useOrders(({ pending }) => mine(pending, account));
+  return useOrders(({ pending }) => orderIdForAccount(pending, account));
 }
 
 /** Rejects while the disk cannot be read, so that no second order can start unawares. */
 export async function loadOrders(): Promise<Order[]> {
-  const pending = storedOrders.parse(
-    JSON.parse((await AsyncStorage.getItem(ORDERS_ENTRY)) ?? '[]'),
-  );
+  const pending = storedOrders.parse(JSON.parse((await AsyncStorage.getItem(STORAGE_KEY)) ?? '[]'));
   useOrders.setState({ pending });
   return pending;
 }
 
 async function saveOrders(pending: Order[]): Promise<void> {
-  await AsyncStorage.setItem(ORDERS_ENTRY, JSON.stringify(pending));
+  await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(pending));
   useOrders.setState({ pending });
 }
 
-async function dropOrder(orderId: string): Promise<void> {
+async function removeOrder(orderId: string): Promise<void> {
   await saveOrders((await loadOrders()).filter((order) => order.orderId !== orderId));
 }
 
-export class InsecureCheckout extends Error {}
+export class InsecureCheckoutError extends Error {}
 
 export interface Checkout {
   orderId: string;
-  bounds: Bounds;
+  allowlist: CheckoutAllowlist;
 }
 
 /** Opens the pending order again, or saves a new one and opens that. */
 export async function openCheckout(): Promise<Checkout> {
   const { account } = useSession.getState();
   const pending = await loadOrders();
-  const resumed = mine(pending, account);
+  const resumed = orderIdForAccount(pending, account);
   const orderId = resumed ?? randomUUID();
   if (!resumed) await saveOrders([...pending, { orderId, account }]);
   try {
-    const request = { ...OFFICE_CALL, method: 'POST', url: '/v1/checkout', data: { orderId } };
-    const bounds = boundsOf(await ask(checkoutReply, request), SERVER_URL);
-    if (!bounds) throw new InsecureCheckout();
-    return { orderId, bounds };
+    const config = { ...OFFICE_REQUEST, method: 'POST', url: '/v1/checkout', data: { orderId } };
+    const allowlist = checkoutAllowlistOf(await request(checkoutReply, config), SERVER_URL);
+    if (!allowlist) throw new InsecureCheckoutError();
+    return { orderId, allowlist };
   } catch (error) {
     // Its page was never shown, so it cannot have been paid.
-    if (!resumed) await dropOrder(orderId);
+    if (!resumed) await removeOrder(orderId);
     throw error;
   }
 }
 
-async function settle(orderId: string): Promise<OrderOutcome> {
+async function fetchOrderOutcome(orderId: string): Promise<OrderOutcome> {
   try {
     const url = '/v1/checkout/finalize';
-    const request = { ...OFFICE_CALL, method: 'POST', url, data: { orderId } };
-    const { tickets } = await ask(ticketsReply, request);
+    const config = { ...OFFICE_REQUEST, method: 'POST', url, data: { orderId } };
+    const { tickets } = await request(ticketsReply, config);
     await ticketStore.receive(tickets);
     return { kind: 'paid', count: tickets.length };
   } catch (error) {
-    const code = refusalCode(error);
+    const code = rejectionCode(error);
     if (code === 'order_closed') return { kind: 'closed' };
     return code === 'order_unpaid' ? { kind: 'unpaid' } : { kind: 'unknown', error };
   }
 }
 
-export function isOver(outcome: OrderOutcome | undefined): boolean {
+export function isFinalOutcome(outcome: OrderOutcome | undefined): boolean {
   return outcome?.kind === 'paid' || outcome?.kind === 'closed';
 }
 
 /** Asks what became of an order. It stays pending until its tickets are on disk or it is closed. */
 export async function finalizeOrder(orderId: string): Promise<void> {
   if (!useOrders.getState().pending.some((order) => order.orderId === orderId)) return;
-  const asking = { kind: 'finalizing', orderId } as const;
-  useOrders.setState({ outcome: asking });
-  const outcome = await settle(orderId);
+  const finalizing = { kind: 'finalizing', orderId } as const;
+  useOrders.setState({ outcome: finalizing });
+  const outcome = await fetchOrderOutcome(orderId);
   // An "unpaid" that a later question has overtaken is out of date.
-  if (isOver(outcome) || useOrders.getState().outcome === asking)
+  if (isFinalOutcome(outcome) || useOrders.getState().outcome === finalizing)
     useOrders.setState({ outcome: { ...outcome, orderId } });
   // Left on disk, the order is only finalized once more.
-  if (isOver(outcome)) await dropOrder(orderId).catch(() => {});
+  if (isFinalOutcome(outcome)) await removeOrder(orderId).catch(() => {});
 }

@@ -5,6 +5,6 @@ export function preloadTicketScreens(): void {
   void Promise.allSettled([
     import('../../../app/(tabs)/tickets'),
     import('../../../app/activate'),
-    import('./barcode/drawing'),
+    import('./barcode/drawBarcode'),
   ]);
 }

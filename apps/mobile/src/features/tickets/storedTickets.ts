@@ -1,14 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useStore } from 'zustand';
-import { cipher } from '@/services/cipher';
-import { openDatabase } from '@/services/database';
-import { keychain } from '@/services/keychain';
-import type { ShelfState } from './storage/shelf';
+import { cipher } from '@/platform/cipher';
+import { openDatabase } from '@/platform/database';
+import { keychain } from '@/platform/keychain';
+import type { TicketStorageState } from './storage/ticketRepository';
 import { TicketStore } from './storage/ticketStore';
 
 /** The tickets on this phone. */
-export const ticketStore = new TicketStore({ openDatabase, keychain, cipher, notes: AsyncStorage });
+export const ticketStore = new TicketStore({
+  openDatabase,
+  keychain,
+  cipher,
+  keyValueStorage: AsyncStorage,
+});
 
-export function useStoredTickets(): ShelfState {
+export function useStoredTickets(): TicketStorageState {
   return useStore(ticketStore.state);
 }

@@ -1,19 +1,19 @@
 import { join } from 'node:path';
-import { alongPath, metresBetween, type Point } from '../../../domain/position/geometry';
+import { pointAlongPath, metresBetween, type Point } from '../../../domain/position/geometry';
 import { positionOf } from '../../../domain/position/position';
-import { advance, emptySnapshot } from '../../../domain/runs/advance';
-import { stationsOf } from '../../../domain/runs/stations';
-import type { PlannedRun, Timetable } from '../../../domain/timetable/timetable';
-import { momentOfReading, shiftDate } from '../../../domain/timetable/zone';
+import { buildSnapshot, emptySnapshot } from '../../../domain/runs/build-snapshot';
+import { stationsById } from '../../../domain/runs/stations';
+import type { ScheduledRun, Timetable } from '../../../domain/timetable/timetable';
+import { wallClockToInstant, shiftDate } from '../../../domain/timetable/time-zone';
 import { encodeFeed } from '../../../operators/gtfs/realtime-messages';
-import { readFeed } from '../../../operators/gtfs/realtime-reader';
+import { parseFeed } from '../../../operators/gtfs/realtime-reader';
 import { loadTimetable } from '../../timetable/load-timetable';
 import { readRows } from './rows';
 
 type Column = 'trip_id' | 'stop_id' | 'vehicle_lat' | 'vehicle_lon' | 'timestamp';
 
-interface Sighting extends Point {
-  run: PlannedRun;
+interface GpsSample extends Point {
+  run: ScheduledRun;
   stopId: string;
   at: number;
 }
@@ -27,18 +27,18 @@ export interface PositionErrors {
 }
 
 /** The baseline: where the timetable alone puts a train, on straight lines between stations. */
-function byTimetable(timetable: Timetable, { calls }: PlannedRun, now: number): Point {
+function byTimetable(timetable: Timetable, { calls }: ScheduledRun, now: number): Point {
   const next = calls.findIndex((call) => call.arrival > now);
   const [from, to] =
     next < 0 ? [calls.at(-1)!, calls.at(-1)!] : [calls[next - 1] ?? calls[0]!, calls[next]!];
   const share = (now - from.departure) / Math.max(1, to.arrival - from.departure);
-  const ends = [from, to].map(({ stationId }) => stationsOf(timetable).get(stationId)!);
-  return alongPath(ends, Math.min(1, Math.max(0, share)));
+  const ends = [from, to].map(({ stationId }) => stationsById(timetable).get(stationId)!);
+  return pointAlongPath(ends, Math.min(1, Math.max(0, share)));
 }
 
-async function readSightings(path: string, timetable: Timetable): Promise<Sighting[]> {
+async function readGpsSamples(path: string, timetable: Timetable): Promise<GpsSample[]> {
   return (await readRows<Column>(path)).flatMap((row) => {
-    const at = momentOfReading(Date.parse(`${row.timestamp}Z`), timetable.timeZone);
+    const at = wallClockToInstant(Date.parse(`${row.timestamp}Z`), timetable.timeZone);
     const date = shiftDate(row.timestamp.slice(0, 10), row.timestamp.slice(11) < '03' ? -1 : 0);
     const run = timetable.runsOn(date).find(({ feedTripId }) => feedTripId === row.trip_id);
     const point = { lat: Number(row.vehicle_lat), lon: Number(row.vehicle_lon) };
@@ -50,18 +50,18 @@ async function readSightings(path: string, timetable: Timetable): Promise<Sighti
 export async function scorePositions(
   data: string,
   given: 'earlier fixes' | 'no fixes',
-  mostRuns = Infinity,
+  maxRuns = Infinity,
 ): Promise<PositionErrors> {
   const timetable = await loadTimetable({ source: join(data, 'caltrain/ct_2024-09.zip') });
-  const sightings = await readSightings(join(data, 'caltrain/positions_2024-10.csv'), timetable);
+  const samples = await readGpsSamples(join(data, 'caltrain/positions_2024-10.csv'), timetable);
   const errors: PositionErrors = { backend: [], baseline: [], unplaced: 0 };
-  const runIds = new Set(sightings.map(({ run }) => run.id));
-  for (const id of [...runIds].slice(0, mostRuns)) {
-    const log = sightings.filter(({ run }) => run.id === id);
+  const runIds = new Set(samples.map(({ run }) => run.id));
+  for (const id of [...runIds].slice(0, maxRuns)) {
+    const log = samples.filter(({ run }) => run.id === id);
     let snapshot = emptySnapshot(timetable);
-    let known: Sighting | undefined;
-    for (const sighting of log.sort((a, b) => a.at - b.at)) {
-      const { run, stopId, at } = sighting;
+    let known: GpsSample | undefined;
+    for (const sample of log.sort((a, b) => a.at - b.at)) {
+      const { run, stopId, at } = sample;
       const vehicle = {
         trip: { tripId: run.feedTripId, startDate: run.serviceDate.replaceAll('-', '') },
         currentStopSequence: run.calls.find((call) => call.stopId === stopId)?.seq,
@@ -76,16 +76,16 @@ export async function scorePositions(
         ...(fix ? [{ vehicle: fix }] : []),
         { vehicle },
       ]);
-      snapshot = advance(snapshot, timetable, readFeed(feed, at), at);
+      snapshot = buildSnapshot(snapshot, timetable, parseFeed(feed, at), at);
       // The log repeats a fix until the next one comes.
-      if (known?.lat === sighting.lat && known.lon === sighting.lon) continue;
+      if (known?.lat === sample.lat && known.lon === sample.lon) continue;
       const live = snapshot.liveRuns.get(run.id);
       const position = live && positionOf(timetable, live, at);
       if (known && position) {
-        errors.backend.push(metresBetween(position, sighting));
-        errors.baseline.push(metresBetween(byTimetable(timetable, run, at), sighting));
+        errors.backend.push(metresBetween(position, sample));
+        errors.baseline.push(metresBetween(byTimetable(timetable, run, at), sample));
       } else if (known) errors.unplaced += 1;
-      known = sighting;
+      known = sample;
     }
   }
   return errors;

@@ -1,12 +1,12 @@
-import { hintsOn } from '../../../domain/history/hints';
-import { Logbook } from '../../../domain/history/logbook';
-import { advance, emptySnapshot } from '../../../domain/runs/advance';
-import { quietRun } from '../../../domain/runs/progress';
+import { hintsForRun } from '../../../domain/history/hints';
+import { HistoryIndex } from '../../../domain/history/history-index';
+import { buildSnapshot, emptySnapshot } from '../../../domain/runs/build-snapshot';
+import { unreportedRun } from '../../../domain/runs/progress';
 import type { Snapshot } from '../../../domain/runs/run';
 import { runId, trainKey } from '../../../domain/timetable/run-id';
-import type { PlannedRun, Timetable } from '../../../domain/timetable/timetable';
-import { shiftDate } from '../../../domain/timetable/zone';
-import { readFeed } from '../../../operators/gtfs/realtime-reader';
+import type { ScheduledRun, Timetable } from '../../../domain/timetable/timetable';
+import { shiftDate } from '../../../domain/timetable/time-zone';
+import { parseFeed } from '../../../operators/gtfs/realtime-reader';
 import type { RealtimeDialect } from '../../../operators/gtfs/realtime-trains';
 
 export interface FoundHint {
@@ -21,7 +21,7 @@ export interface FoundHint {
  */
 export class Replay {
   snapshot: Snapshot;
-  private readonly logbook = new Logbook();
+  private readonly logbook = new HistoryIndex();
   private daysPlayed = 0;
 
   constructor(
@@ -32,25 +32,32 @@ export class Replay {
   }
 
   poll(feed: Uint8Array, now: number): void {
-    this.snapshot = advance(this.snapshot, this.timetable, readFeed(feed, now, this.dialect), now);
+    this.snapshot = buildSnapshot(
+      this.snapshot,
+      this.timetable,
+      parseFeed(feed, now, this.dialect),
+      now,
+    );
     const runs = [...this.snapshot.liveRuns.values()].map((run) => this.refiled(run));
     this.logbook.observe(runs, now, this.timetable);
   }
 
   /** Ends the day, and gives the hints that the next day's runs would carry. */
-  endDay(runs: readonly PlannedRun[]): FoundHint[] {
+  endDay(runs: readonly ScheduledRun[]): FoundHint[] {
     this.snapshot = emptySnapshot(this.timetable);
     this.daysPlayed += 1;
     return runs.flatMap((run) =>
-      hintsOn(quietRun(run), this.logbook.pastOf(this.refiled(run)).patterns).map(({ hint }) => ({
-        number: run.number,
-        stationId: hint.stationId,
-        kind: hint.kind,
-      })),
+      hintsForRun(unreportedRun(run), this.logbook.historyBefore(this.refiled(run)).patterns).map(
+        ({ hint }) => ({
+          number: run.number,
+          stationId: hint.stationId,
+          kind: hint.kind,
+        }),
+      ),
     );
   }
 
-  private refiled<R extends PlannedRun>(run: R): R {
+  private refiled<R extends ScheduledRun>(run: R): R {
     const serviceDate = shiftDate(run.serviceDate, this.daysPlayed);
     return { ...run, serviceDate, id: `${runId(serviceDate)}-${trainKey(run.id)}` };
   }

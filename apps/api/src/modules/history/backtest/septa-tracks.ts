@@ -1,4 +1,4 @@
-import { Logbook } from '../../../domain/history/logbook';
+import { HistoryIndex } from '../../../domain/history/history-index';
 import { TrackScores } from '../../../domain/history/track-score';
 import { readRows } from './rows';
 
@@ -9,11 +9,11 @@ const UNTIMED = { listed: true, toldSkip: null, scheduled: 0, arrived: null, lef
 /** Scores the track rule on a SEPTA TrainView log: the last track seen for each next stop. */
 export async function scoreSeptaLog(path: string): Promise<TrackScores> {
   const rows = await readRows<Column>(path);
-  const logbook = new Logbook();
+  const logbook = new HistoryIndex();
   for (const row of rows.sort((a, b) => a.date_time.localeCompare(b.date_time))) {
     const track = row.TRACK_CHANGE || row.TRACK;
     if (!track || !row.nextstop) continue;
-    logbook.enter({
+    logbook.merge({
       train: row.trainno,
       number: row.trainno,
       serviceDate: row.date,
@@ -23,6 +23,6 @@ export async function scoreSeptaLog(path: string): Promise<TrackScores> {
     });
   }
   const scores = new TrackScores();
-  for (const records of logbook.everyTrain()) scores.add(records);
+  for (const records of logbook.recordsByTrain()) scores.add(records);
   return scores;
 }

@@ -1,32 +1,32 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { Notice } from '@/components/Notice';
-import { RowGroup } from '@/components/Panel';
-import { Row } from '@/components/Row';
-import { useSession } from '@/services/session';
-import { deleteAccount, signOut } from '../accountCalls';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Notice } from '@/components/ui/Notice';
+import { RowGroup } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { useSession } from '@/storage/session';
+import { deleteAccount, signOut } from '../accountApi';
 
-const PARTINGS = { signOut, deleteAccount };
+const CONFIRMED_ACTIONS = { signOut, deleteAccount };
 
 /** The account's part of Settings. */
 export function AccountRows(): ReactElement {
   const { t } = useTranslation('account');
   const { token, account, lapsed } = useSession();
-  const [asked, ask] = useState<keyof typeof PARTINGS>();
+  const [confirming, setConfirming] = useState<keyof typeof CONFIRMED_ACTIONS>();
   return (
     <>
       {lapsed && <Notice tone="warning" title={t('lapsed.title')} text={t('lapsed.text')} />}
       {token ? (
         <RowGroup title={t('group')}>
           <Row icon="person" title={t('signedIn')} caption={account ?? undefined} />
-          <Row icon="log-out" title={t('signOut.row')} onPress={() => ask('signOut')} />
+          <Row icon="log-out" title={t('signOut.row')} onPress={() => setConfirming('signOut')} />
           <Row
             icon="trash"
             tone="danger"
             title={t('deleteAccount.row')}
-            onPress={() => ask('deleteAccount')}
+            onPress={() => setConfirming('deleteAccount')}
           />
         </RowGroup>
       ) : (
@@ -39,13 +39,13 @@ export function AccountRows(): ReactElement {
           />
         </RowGroup>
       )}
-      {asked && (
+      {confirming && (
         <ConfirmSheet
-          title={t(`${asked}.title`)}
-          paragraphs={[t(`${asked}.stays`), t(`${asked}.goes`)]}
-          verb={t(`${asked}.verb`)}
-          act={PARTINGS[asked]}
-          onClose={() => ask(undefined)}
+          title={t(`${confirming}.title`)}
+          paragraphs={[t(`${confirming}.stays`), t(`${confirming}.goes`)]}
+          confirmLabel={t(`${confirming}.verb`)}
+          onConfirm={CONFIRMED_ACTIONS[confirming]}
+          onClose={() => setConfirming(undefined)}
         />
       )}
     </>

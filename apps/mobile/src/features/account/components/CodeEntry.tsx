@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ZodType } from 'zod';
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
-import { KEYPADS, OneFieldForm } from '@/components/OneFieldForm';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { KEYPADS, OneFieldForm } from '@/components/ui/OneFieldForm';
 
 interface CodeEntryProps {
   label: string;
   rule: ZodType<string, string>;
   verb: string;
-  checking: boolean;
-  codeFailure: string | undefined;
-  check: (code: string) => void;
+  verifying: boolean;
+  codeError: string | undefined;
+  verifyCode: (code: string) => void;
   sending: boolean;
-  sendFailure: string | undefined;
+  sendError: string | undefined;
   resent: boolean;
   resend: () => void;
 }
@@ -28,12 +28,12 @@ export function CodeEntry(props: CodeEntryProps): ReactElement {
         autoFocus
         label={props.label}
         help={t('code.help')}
-        rule={props.rule}
+        schema={props.rule}
         invalid={t('code.invalid')}
-        error={props.codeFailure}
-        verb={props.verb}
-        busy={props.checking}
-        onSubmit={props.check}
+        error={props.codeError}
+        submitLabel={props.verb}
+        busy={props.verifying}
+        onSubmit={props.verifyCode}
       />
       <Button
         compact
@@ -43,7 +43,7 @@ export function CodeEntry(props: CodeEntryProps): ReactElement {
         onPress={props.resend}
       />
       {props.resent && <Notice tone="accent" icon="mail" text={t('code.resent')} />}
-      {props.sendFailure && <Notice tone="danger" icon="alert-circle" text={props.sendFailure} />}
+      {props.sendError && <Notice tone="danger" icon="alert-circle" text={props.sendError} />}
     </>
   );
 }

@@ -1,10 +1,10 @@
-import { emailField, signInCodeField } from '@rail/shared/calls/account';
+import { emailField, signInCodeField } from '@rail/shared/schemas/account';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { KEYPADS, OneFieldForm } from '@/components/OneFieldForm';
-import { Page } from '@/components/Page';
-import { Step } from '@/components/Step';
+import { Button } from '@/components/ui/Button';
+import { KEYPADS, OneFieldForm } from '@/components/ui/OneFieldForm';
+import { Page } from '@/components/ui/Page';
+import { StepCard } from '@/components/ui/StepCard';
 import type { SignInModel } from '../hooks/useSignIn';
 import { CodeEntry } from './CodeEntry';
 import { DemoMailNotice } from './DemoMailNotice';
@@ -15,25 +15,25 @@ export function SignInView(model: SignInModel): ReactElement {
   return (
     <Page title={t('signIn')}>
       {sentTo === null ? (
-        <Step title={t('email.title')} guidance={t('email.guidance')}>
+        <StepCard title={t('email.title')} guidance={t('email.guidance')}>
           <OneFieldForm
             {...KEYPADS.email}
             label={t('email.label')}
-            defaultValue={model.typedEmail}
-            onChangeText={model.type}
-            rule={emailField}
+            defaultValue={model.emailDraft}
+            onChangeText={model.setEmail}
+            schema={emailField}
             invalid={t('email.invalid')}
-            error={model.sendFailure}
-            verb={t('email.send')}
+            error={model.sendError}
+            submitLabel={t('email.send')}
             busy={model.sending}
             onSubmit={model.send}
           />
           {skipSending && (
             <Button compact kind="plain" label={t('email.haveCode')} onPress={skipSending} />
           )}
-        </Step>
+        </StepCard>
       ) : (
-        <Step title={t('code.title')} guidance={t('code.guidance', { email: sentTo })}>
+        <StepCard title={t('code.title')} guidance={t('code.guidance', { email: sentTo })}>
           <CodeEntry
             {...model}
             label={t('code.label')}
@@ -42,7 +42,7 @@ export function SignInView(model: SignInModel): ReactElement {
             resend={() => model.send(sentTo)}
           />
           <Button compact kind="plain" label={t('code.change')} onPress={model.changeAddress} />
-        </Step>
+        </StepCard>
       )}
       <DemoMailNotice />
     </Page>

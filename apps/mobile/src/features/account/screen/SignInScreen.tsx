@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { leavePage } from '@/components/Page';
+import { goBack } from '@/components/ui/Page';
 import { SignInView } from '../components/SignInView';
 import { useSignIn } from '../hooks/useSignIn';
 
 export function SignInScreen(): ReactElement {
-  return <SignInView {...useSignIn(leavePage)} />;
+  return <SignInView {...useSignIn(goBack)} />;
 }

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
-import { RowGroup } from '@/components/Panel';
-import { Row } from '@/components/Row';
-import { SwitchRow } from '@/components/SwitchRow';
-import { Waiting } from '@/components/Vacancy';
-import { Words } from '@/components/Words';
-import { problemText, type BackupModel } from '../hooks/useBackup';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { RowGroup } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { Spinner } from '@/components/ui/EmptyState';
+import { Text } from '@/components/ui/Text';
+import { backupErrorText, type BackupModel } from '../hooks/useBackup';
 
 interface BackupOverviewProps extends BackupModel {
   askToErase: () => void;
@@ -19,14 +19,14 @@ export function BackupOverview(props: BackupOverviewProps): ReactElement {
   const { step, status, begin, askToErase } = props;
   const on = status.kind !== 'off';
   const restored = step.kind === 'overview' ? step.restored : undefined;
-  if (props.busy) return <Waiting label={t('working')} />;
+  if (props.busy) return <Spinner label={t('working')} />;
   return (
     <>
       {restored !== undefined && (
         <Notice tone="accent" icon="checkmark-circle" text={t('restored', { count: restored })} />
       )}
       {status.kind === 'failed' && (
-        <Notice tone="warning" icon="alert-circle" text={problemText(status.error)}>
+        <Notice tone="warning" icon="alert-circle" text={backupErrorText(status.error)}>
           <Button compact kind="outline" label={t('common:tryAgain')} onPress={begin} />
         </Notice>
       )}
@@ -48,9 +48,9 @@ export function BackupOverview(props: BackupOverviewProps): ReactElement {
           <Row icon="cloud-download" title={t('restoreNow')} onPress={begin} />
         )}
       </RowGroup>
-      <Words preset="caption" soft>
+      <Text preset="caption" secondary>
         {t('about')}
-      </Words>
+      </Text>
     </>
   );
 }

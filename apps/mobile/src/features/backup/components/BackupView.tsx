@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { Notice } from '@/components/Notice';
-import { KEYPADS, OneFieldForm } from '@/components/OneFieldForm';
-import { Step } from '@/components/Step';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Notice } from '@/components/ui/Notice';
+import { KEYPADS, OneFieldForm } from '@/components/ui/OneFieldForm';
+import { StepCard } from '@/components/ui/StepCard';
 import type { BackupModel } from '../hooks/useBackup';
 import { recoveryCodeField } from '../model/recoveryCode';
 import { BackupOverview } from './BackupOverview';
-import { CodeCard } from './CodeCard';
+import { RecoveryCodeCard } from './RecoveryCodeCard';
 
 export function BackupView(props: BackupModel & { subscribe: () => void }): ReactElement {
   const { t } = useTranslation(['backup', 'common']);
@@ -23,38 +23,38 @@ export function BackupView(props: BackupModel & { subscribe: () => void }): Reac
       )}
       {step.kind === 'overview' && <BackupOverview {...props} askToErase={askToErase} />}
       {step.kind === 'newCode' && (
-        <CodeCard code={step.code}>
+        <RecoveryCodeCard code={step.code}>
           <Button label={t('code.saved')} busy={busy} onPress={() => props.create(step.code)} />
           {cancel}
-        </CodeCard>
+        </RecoveryCodeCard>
       )}
       {step.kind === 'showCode' && (
-        <CodeCard code={step.code}>
+        <RecoveryCodeCard code={step.code}>
           <Button label={t('common:done')} onPress={close} />
-        </CodeCard>
+        </RecoveryCodeCard>
       )}
       {step.kind === 'askCode' && (
-        <Step title={t('restore.title')} guidance={t('restore.guidance')}>
+        <StepCard title={t('restore.title')} guidance={t('restore.guidance')}>
           <OneFieldForm
             {...KEYPADS.capitals}
             label={t('restore.label')}
-            rule={recoveryCodeField}
+            schema={recoveryCodeField}
             invalid={t('restore.invalid')}
             error={failure}
-            verb={t('restore.submit')}
+            submitLabel={t('restore.submit')}
             busy={busy}
             onSubmit={props.restore}
           />
           <Button compact kind="plain" label={t('restore.lost')} onPress={askToErase} />
           {cancel}
-        </Step>
+        </StepCard>
       )}
       {erasing && (
         <ConfirmSheet
           title={t('erase.title')}
           paragraphs={[t('erase.goes'), t('erase.stays')]}
-          verb={t('erase.verb')}
-          act={props.erase}
+          confirmLabel={t('erase.verb')}
+          onConfirm={props.erase}
           onClose={() => setErasing(false)}
         />
       )}

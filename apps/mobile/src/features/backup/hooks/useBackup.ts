@@ -1,9 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import i18next from 'i18next';
 import { useState } from 'react';
-import { failureText } from '@/services/failure';
-import { beginBackup, createBackup, deleteBackup, restoreBackup, storedCode } from '../backupCalls';
-import { BackupProblem } from '../backupFormat';
+import { errorText } from '@/api/errors';
+import {
+  beginBackup,
+  createBackup,
+  deleteBackup,
+  restoreBackup,
+  storedRecoveryCode,
+} from '../backupApi';
+import { BackupError } from '../backupFormat';
 import { refreshBackup, useBackupStatus, type BackupStatus } from './useBackupStatus';
 
 type BackupStep =
@@ -26,10 +32,10 @@ export interface BackupModel {
   close: () => void;
 }
 
-export function problemText(error: unknown): string {
-  return error instanceof BackupProblem
+export function backupErrorText(error: unknown): string {
+  return error instanceof BackupError
     ? i18next.t(`backup:problems.${error.kind}`)
-    : failureText(error);
+    : errorText(error);
 }
 
 export function useBackup(): BackupModel {
@@ -49,7 +55,7 @@ export function useBackup(): BackupModel {
     step,
     status: useBackupStatus(),
     busy: isPending,
-    failure: error ? problemText(error) : undefined,
+    failure: error ? backupErrorText(error) : undefined,
     begin: () =>
       mutate(async () => {
         const next = await beginBackup();
@@ -60,8 +66,8 @@ export function useBackup(): BackupModel {
       mutate(async () => ({ kind: 'overview', restored: await restoreBackup(code) })),
     showCode: () =>
       mutate(async () => {
-        const code = await storedCode();
-        if (!code) throw new BackupProblem('noCode');
+        const code = await storedRecoveryCode();
+        if (!code) throw new BackupError('noCode');
         return { kind: 'showCode', code };
       }),
     erase: () => deleteBackup().then(close),

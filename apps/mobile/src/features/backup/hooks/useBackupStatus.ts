@@ -2,22 +2,22 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useUnlocked } from '@/features/paywall/hooks/useUnlocked';
 import { ticketStore } from '@/features/tickets/storedTickets';
-import { usePreferences } from '@/services/preferences';
-import { queries } from '@/services/queries';
-import { useSignedIn } from '@/services/session';
-import { updateBackup } from '../backupCalls';
+import { usePreferences } from '@/storage/preferences';
+import { queryClient } from '@/api/queryClient';
+import { useSignedIn } from '@/storage/session';
+import { updateBackup } from '../backupApi';
 
 const queryKey = ['backup'];
 
 /** Activating several tickets changes them one by one, and one write covers them all. */
-const QUIET_MS = 1500;
+const DEBOUNCE_MS = 1500;
 
 export type BackupStatus =
   | { kind: 'off' | 'lapsed' | 'signedOut' | 'working' }
   | { kind: 'failed'; error: Error }
   | { kind: 'current'; count: number };
 
-export const refreshBackup = (): Promise<void> => queries.invalidateQueries({ queryKey });
+export const refreshBackup = (): Promise<void> => queryClient.invalidateQueries({ queryKey });
 
 /** While backup is on, updates it now and on each return to the app. */
 export function useBackupStatus(): BackupStatus {
@@ -37,13 +37,13 @@ export function useBackupStatus(): BackupStatus {
 }
 
 /** Also updates the backup soon after a ticket changes. */
-export function useBackupUpkeep(): void {
+export function useAutoBackup(): void {
   useBackupStatus();
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
     const stop = ticketStore.state.subscribe(({ phase }) => {
       clearTimeout(timer);
-      if (phase === 'open') timer = setTimeout(refreshBackup, QUIET_MS);
+      if (phase === 'open') timer = setTimeout(refreshBackup, DEBOUNCE_MS);
     });
     return () => {
       stop();

@@ -6,12 +6,12 @@ const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 /** 120 bits: too many to guess, so the key needs no slow derivation. */
 const LENGTH = 24;
 
-export function codeFrom(randomBytes: Uint8Array): string {
+export function recoveryCodeFromBytes(randomBytes: Uint8Array): string {
   return Array.from(randomBytes.slice(0, LENGTH), (byte) => ALPHABET[byte % 32]).join('');
 }
 
 /** In two lines of three groups, to be read out or written down. */
-export function grouped(code: string): string {
+export function formatRecoveryCode(code: string): string {
   return code.replace(/.{4}(?=.)/g, (group, at) => group + (at === 8 ? '\n' : ' '));
 }
 

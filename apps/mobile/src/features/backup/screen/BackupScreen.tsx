@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Page } from '@/components/Page';
-import { SignInFirst } from '@/features/account/components/SignInFirst';
-import { Gate } from '@/features/paywall/components/Gate';
+import { Page } from '@/components/ui/Page';
+import { SignInRequired } from '@/features/account/components/SignInRequired';
+import { PaywallGate } from '@/features/paywall/components/PaywallGate';
 import { openPaywall } from '@/features/paywall/hooks/useUnlocked';
-import { useSignedIn } from '@/services/session';
+import { useSignedIn } from '@/storage/session';
 import { BackupView } from '../components/BackupView';
 import { useBackup } from '../hooks/useBackup';
 
@@ -16,15 +16,15 @@ export function BackupScreen(): ReactElement {
       {useSignedIn() ? (
         <BackupView {...backup} subscribe={() => openPaywall('backup')} />
       ) : (
-        <SignInFirst reason={t('whySignIn')} />
+        <SignInRequired reason={t('whySignIn')} />
       )}
     </Page>
   );
   // A rider whose subscription has lapsed can still read their code and delete their copy.
   if (backup.status.kind !== 'off') return page;
   return (
-    <Gate feature="backup" title={t('title')}>
+    <PaywallGate feature="backup" title={t('title')}>
       {page}
-    </Gate>
+    </PaywallGate>
   );
 }

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
-import { Page } from '@/components/Page';
-import { Vacancy, Waiting } from '@/components/Vacancy';
-import { failureText } from '@/services/failure';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Page } from '@/components/ui/Page';
+import { EmptyState, Spinner } from '@/components/ui/EmptyState';
+import { errorText } from '@/api/errors';
 import type { BuyModel } from '../hooks/useBuy';
 import { CheckoutPage } from './CheckoutPage';
 
-const LOOKS = {
+const STEP_ICONS = {
   start: { icon: 'card-outline' },
   unpaid: { icon: 'hourglass', tone: 'warning' },
   unknown: { icon: 'hourglass', tone: 'warning' },
@@ -33,7 +33,7 @@ export function BuyView({
     const leave = <Button compact kind="tinted" label={t('page.leave')} onPress={finalize} />;
     return (
       <Page fixed title={t('page.title')} footer={leave}>
-        <CheckoutPage bounds={step.bounds} onEnd={finalize} />
+        <CheckoutPage allowlist={step.allowlist} onEnd={finalize} />
       </Page>
     );
   }
@@ -58,16 +58,16 @@ export function BuyView({
     <Page key={step.kind} title={t('title')} footer={actions[step.kind]}>
       {failure && <Notice tone="danger" icon="alert-circle" text={failure} />}
       {step.kind === 'finalizing' ? (
-        <Waiting label={t('finalizing')} />
+        <Spinner label={t('finalizing')} />
       ) : (
-        <Vacancy
-          {...LOOKS[step.kind]}
+        <EmptyState
+          {...STEP_ICONS[step.kind]}
           title={t(`${step.kind}.title`, { count: step.kind === 'paid' ? step.count : 0 })}
           text={t(`${step.kind}.text`)}
         />
       )}
       {step.kind === 'start' && <Notice icon="card" text={t('start.fares')} />}
-      {step.kind === 'unknown' && <Notice text={failureText(step.error)} />}
+      {step.kind === 'unknown' && <Notice text={errorText(step.error)} />}
     </Page>
   );
 }

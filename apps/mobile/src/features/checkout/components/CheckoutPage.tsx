@@ -2,18 +2,18 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
-import { Notice } from '@/components/Notice';
+import { Notice } from '@/components/ui/Notice';
 import { space } from '@/theme/scales';
-import { verdictOn, type Bounds } from '../model/bounds';
+import { decideNavigation, type CheckoutAllowlist } from '../model/allowlist';
 
 export interface CheckoutPageProps {
-  bounds: Bounds;
+  allowlist: CheckoutAllowlist;
   /** The page is done with, whether or not it was paid. */
   onEnd: () => void;
 }
 
 /** The operator's checkout, kept within its bounds. */
-export function CheckoutPage({ bounds, onEnd }: CheckoutPageProps): ReactElement {
+export function CheckoutPage({ allowlist, onEnd }: CheckoutPageProps): ReactElement {
   const { t } = useTranslation('checkout');
   const [refused, setRefused] = useState(false);
   const view = useRef<WebView>(null);
@@ -27,19 +27,19 @@ export function CheckoutPage({ bounds, onEnd }: CheckoutPageProps): ReactElement
       <WebView
         ref={view}
         testID="checkout-page"
-        source={{ uri: bounds.start.href }}
+        source={{ uri: allowlist.start.href }}
         // The library's own list matches by prefix, and opens what it refuses in another app. So
         // it passes everything, and the decision is made below.
         originWhitelist={['*']}
         onShouldStartLoadWithRequest={({ url, isTopFrame }) => {
-          const verdict = verdictOn(url, bounds);
-          if (verdict === 'return') onEnd();
-          if (verdict === 'refuse' && isTopFrame !== false) setRefused(true);
-          return verdict === 'load';
+          const decision = decideNavigation(url, allowlist);
+          if (decision === 'return') onEnd();
+          if (decision === 'refuse' && isTopFrame !== false) setRefused(true);
+          return decision === 'load';
         }}
         // Android asks nothing before a form's POST, and loads anyway if the answer is slow.
         onNavigationStateChange={({ url }) => {
-          if (!url || verdictOn(url, bounds) === 'load') return;
+          if (!url || decideNavigation(url, allowlist) === 'load') return;
           view.current?.stopLoading();
           onEnd();
         }}

@@ -1,22 +1,22 @@
 import type { CSSProperties, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, ScrollView } from 'react-native';
-import { Button } from '@/components/Button';
-import { Vacancy } from '@/components/Vacancy';
-import { absolute } from '@/theme/roles';
-import { verdictOn } from '../model/bounds';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { fixedColors } from '@/theme/colors';
+import { decideNavigation } from '../model/allowlist';
 import type { CheckoutPageProps } from './CheckoutPage';
 
 /** The backend's content security policy lets only its own origin into a frame. */
-export function CheckoutPage({ bounds, onEnd }: CheckoutPageProps): ReactElement {
+export function CheckoutPage({ allowlist, onEnd }: CheckoutPageProps): ReactElement {
   const { t } = useTranslation('checkout');
-  const { href, origin } = bounds.start;
+  const { href, origin } = allowlist.start;
   if (origin !== location.origin)
     return (
       <ScrollView>
-        <Vacancy icon="open-outline" title={t('page.elsewhere')} text={t('page.comeBack')}>
+        <EmptyState icon="open-outline" title={t('page.elsewhere')} text={t('page.comeBack')}>
           <Button label={t('page.open')} onPress={() => void Linking.openURL(href)} />
-        </Vacancy>
+        </EmptyState>
       </ScrollView>
     );
   return (
@@ -27,11 +27,11 @@ export function CheckoutPage({ bounds, onEnd }: CheckoutPageProps): ReactElement
       onLoad={({ currentTarget }) => {
         // A frame that has left this origin gives no document.
         const address = currentTarget.contentDocument?.URL;
-        if (!address || verdictOn(address, bounds) !== 'load') onEnd();
+        if (!address || decideNavigation(address, allowlist) !== 'load') onEnd();
       }}
       style={frame}
     />
   );
 }
 
-const frame: CSSProperties = { flex: 1, border: 0, background: absolute.white };
+const frame: CSSProperties = { flex: 1, border: 0, background: fixedColors.white };

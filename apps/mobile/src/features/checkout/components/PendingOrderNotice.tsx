@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 import { useOrders, usePendingOrderId } from '../orders';
 
 export function PendingOrderNotice(): ReactElement | null {

@@ -2,20 +2,21 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isUnlocked, openPaywall } from '@/features/paywall/hooks/useUnlocked';
-import { failureText } from '@/services/failure';
-import type { Bounds } from '../model/bounds';
+import { errorText } from '@/api/errors';
+import type { CheckoutAllowlist } from '../model/allowlist';
 import {
   finalizeOrder,
-  InsecureCheckout,
-  isOver,
+  InsecureCheckoutError,
+  isFinalOutcome,
   openCheckout,
   useOrders,
   usePendingOrderId,
   type OrderOutcome,
 } from '../orders';
-import { useOrderUpkeep } from './useOrderUpkeep';
+import { useFinalizePendingOrder } from './useFinalizePendingOrder';
 
-type BuyStep = { kind: 'start' } | { kind: 'checkout'; bounds: Bounds } | OrderOutcome;
+type BuyStep =
+  { kind: 'start' } | { kind: 'checkout'; allowlist: CheckoutAllowlist } | OrderOutcome;
 
 export interface BuyModel {
   step: BuyStep;
@@ -28,7 +29,7 @@ export interface BuyModel {
 
 export function useBuy(): BuyModel {
   const { t } = useTranslation('checkout');
-  useOrderUpkeep();
+  useFinalizePendingOrder();
   const {
     mutate,
     reset,
@@ -47,15 +48,17 @@ export function useBuy(): BuyModel {
   // However the page is left, Back included, the rider may have paid on it.
   useEffect(() => checkout && ((): void => void finalizeOrder(checkout.orderId)), [checkout]);
 
-  const showingPage = checkout && !(checkout.orderId === orderId && isOver(outcome));
-  const unasked: BuyStep = { kind: pendingId && !isPending ? 'finalizing' : 'start' };
+  const showingPage = checkout && !(checkout.orderId === orderId && isFinalOutcome(outcome));
+  const initialStep: BuyStep = { kind: pendingId && !isPending ? 'finalizing' : 'start' };
   return {
-    step: showingPage ? { kind: 'checkout', bounds: checkout.bounds } : (outcome ?? unasked),
+    step: showingPage
+      ? { kind: 'checkout', allowlist: checkout.allowlist }
+      : (outcome ?? initialStep),
     opening: isPending,
     failure: error
-      ? error instanceof InsecureCheckout
+      ? error instanceof InsecureCheckoutError
         ? t('insecure')
-        : failureText(error)
+        : errorText(error)
       : undefined,
     open: () => (isUnlocked('buy') ? mutate() : openPaywall('buy')),
     finalize: () => {

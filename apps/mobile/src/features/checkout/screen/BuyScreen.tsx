@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Page } from '@/components/Page';
-import { NotConnected } from '@/features/account/components/NotConnected';
-import { SignInFirst } from '@/features/account/components/SignInFirst';
-import { Gate } from '@/features/paywall/components/Gate';
-import { useSignedIn } from '@/services/session';
-import { useTicketing } from '@/services/ticketing';
+import { Page } from '@/components/ui/Page';
+import { TicketingNotConnected } from '@/features/account/components/TicketingNotConnected';
+import { SignInRequired } from '@/features/account/components/SignInRequired';
+import { PaywallGate } from '@/features/paywall/components/PaywallGate';
+import { useSignedIn } from '@/storage/session';
+import { useTicketing } from '@/api/ticketing';
 import { BuyView } from '../components/BuyView';
 import { useBuy } from '../hooks/useBuy';
 
@@ -17,7 +17,7 @@ export function BuyScreen(): ReactElement {
   if (useTicketing()?.connected === false)
     return (
       <Page title={t('title')}>
-        <NotConnected />
+        <TicketingNotConnected />
       </Page>
     );
 
@@ -26,15 +26,15 @@ export function BuyScreen(): ReactElement {
     <BuyView {...buy} showTickets={() => router.dismissTo('/tickets?show=Ready')} />
   ) : (
     <Page title={t('title')}>
-      <SignInFirst reason={t(begun ? 'signInToFinish' : 'whySignIn')} />
+      <SignInRequired reason={t(begun ? 'signInToFinish' : 'whySignIn')} />
     </Page>
   );
   // An order that has begun may have been paid, so a lapse must not hide it.
   return begun ? (
     page
   ) : (
-    <Gate feature="buy" title={t('title')}>
+    <PaywallGate feature="buy" title={t('title')}>
       {page}
-    </Gate>
+    </PaywallGate>
   );
 }

@@ -4,26 +4,26 @@ import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Choices } from '@/components/Choices';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { space } from '@/theme/scales';
-import { dateText } from '../model/times';
+import { formatDate } from '@/lib/times';
 
-const MOST_DAYS = 90;
+const MAX_DAYS = 90;
 
 interface DayPickerProps {
   today: string;
   /** The last day that the timetable covers. */
   last: string;
-  chosen: string;
-  onChoose: (date: string) => void;
+  selected: string;
+  onSelect: (date: string) => void;
 }
 
 export function DayPicker({ today, last, ...choice }: DayPickerProps): ReactElement {
   const { t } = useTranslation('departures');
   const names = [t('day.today'), t('day.tomorrow')];
-  const options = Array.from({ length: MOST_DAYS }, (_, ahead) => {
+  const options = Array.from({ length: MAX_DAYS }, (_, ahead) => {
     const value = formatISO(addDays(parseISO(today), ahead), { representation: 'date' });
-    return { value, label: names[ahead] ?? dateText(value) };
+    return { value, label: names[ahead] ?? formatDate(value) };
   }).filter(({ value }) => value === today || value <= last);
   return (
     <ScrollView
@@ -33,7 +33,7 @@ export function DayPicker({ today, last, ...choice }: DayPickerProps): ReactElem
       style={styles.strip}
       contentContainerStyle={styles.days}
     >
-      <Choices label={t('timetable.days')} options={options} {...choice} />
+      <ChipGroup label={t('timetable.days')} options={options} {...choice} />
     </ScrollView>
   );
 }

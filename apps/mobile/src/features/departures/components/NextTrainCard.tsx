@@ -1,71 +1,80 @@
-import type { Departure } from '@rail/shared/calls/departures';
-import { clockText } from '@rail/shared/rules/wall-clock';
+import type { Departure } from '@rail/shared/schemas/departures';
+import { formatClockTime } from '@rail/shared/rules/wall-clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Panel } from '@/components/Panel';
-import { Touch } from '@/components/Touch';
-import { Words } from '@/components/Words';
-import { useRoles } from '@/theme/roles';
+import { Card } from '@/components/ui/Card';
+import { PressableScale } from '@/components/ui/PressableScale';
+import { Text } from '@/components/ui/Text';
+import { useThemeColors } from '@/theme/colors';
 import { space } from '@/theme/scales';
-import type { Moment } from '../hooks/useStanding';
-import { dotted, sentence, statusLabel } from '../model/labels';
-import { expectedAt, minutesUntil } from '../model/standing';
-import { countdownLabel, otherDayText } from '../model/times';
-import { arrivalSkippedLabel, trainName, trainWords, type BoardTrain } from '../model/trainWords';
-import { openTrip } from '../openTrip';
-import { Apart, Badges, LineBadge } from './Badges';
-import { BigTime } from './BigTime';
-import { TrainLines } from './TrainLines';
+import type { DataFreshness } from '@/components/rail/useDataFreshness';
+import { joinWithDots, joinWithCommas, statusLabel } from '@/lib/labels';
+import { expectedAt, minutesUntil } from '@/lib/staleness';
+import { countdownLabel, formatOtherDay } from '@/lib/times';
+import {
+  arrivalSkippedLabel,
+  trainName,
+  trainLabels,
+  type BoardTrain,
+} from '@/components/rail/trainLabels';
+import { openTrip } from '@/lib/openTrip';
+import { SpaceBetween, BadgeRow, LineBadge } from '@/components/rail/Badges';
+import { LargeTime } from '@/components/rail/LargeTime';
+import { TrainSummary } from '@/components/rail/TrainSummary';
 
 interface NextTrainProps extends BoardTrain {
-  moment: Moment;
+  freshness: DataFreshness;
   /** Earlier trains that a rider may have come for, and that are of no use today. */
-  passedOver: Departure[];
+  unusableBefore: Departure[];
 }
 
-export function NextTrainCard({ moment, passedOver, ...facts }: NextTrainProps): ReactElement {
+export function NextTrainCard({
+  freshness,
+  unusableBefore,
+  ...facts
+}: NextTrainProps): ReactElement {
   const { t } = useTranslation('departures');
-  const { tones } = useRoles();
+  const { tones } = useThemeColors();
   const { train, railway, toId } = facts;
-  const day = otherDayText(expectedAt(train), moment.nowMs);
-  const { arrival, spoken, notes, ...labels } = trainWords({ ...facts, day });
-  const countdown = countdownLabel(minutesUntil(expectedAt(train), moment, moment.nowMs));
-  const title = t(moment.trouble ? 'board.nextKept' : 'board.next');
-  const warnings = passedOver.map((other) => {
+  const day = formatOtherDay(expectedAt(train), freshness.nowMs);
+  const { arrival, spoken, notes, ...labels } = trainLabels({ ...facts, day });
+  const countdown = countdownLabel(minutesUntil(expectedAt(train), freshness, freshness.nowMs));
+  const title = t(freshness.refreshProblem ? 'board.nextKept' : 'board.next');
+  const warnings = unusableBefore.map((other) => {
     const stopsHere = other.status !== 'Cancelled';
     const reason =
       stopsHere && toId ? arrivalSkippedLabel(railway.stationName(toId)) : statusLabel(other);
-    const time = clockText(other.scheduledAt);
+    const time = formatClockTime(other.scheduledAt);
     return t('board.passedOver', { time, destination: other.destination, reason: reason.text });
   });
   return (
-    <Touch
-      sentence={sentence(title, countdown?.spoken, spoken, ...warnings)}
+    <PressableScale
+      spokenLabel={joinWithCommas(title, countdown?.spoken, spoken, ...warnings)}
       onPress={() => openTrip(train, toId)}
     >
-      <Panel style={styles.card}>
-        <Apart>
-          <Words preset="captionStrong" soft>
-            {dotted(title, day)}
-          </Words>
+      <Card style={styles.card}>
+        <SpaceBetween>
+          <Text preset="captionStrong" secondary>
+            {joinWithDots(title, day)}
+          </Text>
           <LineBadge line={railway.line(train.lineId)} />
-        </Apart>
-        <BigTime call={train} countdown={countdown?.text} />
-        <TrainLines
+        </SpaceBetween>
+        <LargeTime stopTime={train} countdown={countdown?.text} />
+        <TrainSummary
           {...labels}
           large
           title={train.destination}
           facts={[arrival, trainName(train)]}
         />
-        {notes.length > 0 && <Badges labels={notes} style={styles.notes} />}
+        {notes.length > 0 && <BadgeRow labels={notes} style={styles.notes} />}
         {warnings.length > 0 && (
-          <Words preset="caption" color={tones.danger.ink}>
+          <Text preset="caption" color={tones.danger.ink}>
             {warnings.join('\n')}
-          </Words>
+          </Text>
         )}
-      </Panel>
-    </Touch>
+      </Card>
+    </PressableScale>
   );
 }
 

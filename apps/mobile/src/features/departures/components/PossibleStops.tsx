@@ -1,15 +1,15 @@
-import type { PossibleStop } from '@rail/shared/calls/departures';
-import { clockText } from '@rail/shared/rules/wall-clock';
+import type { PossibleStop } from '@rail/shared/schemas/departures';
+import { formatClockTime } from '@rail/shared/rules/wall-clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { RowGroup } from '@/components/Panel';
-import { Pill } from '@/components/Pill';
-import { Touch } from '@/components/Touch';
-import { Words } from '@/components/Words';
+import { RowGroup } from '@/components/ui/Card';
+import { Pill } from '@/components/ui/Pill';
+import { PressableScale } from '@/components/ui/PressableScale';
+import { Text } from '@/components/ui/Text';
 import { space } from '@/theme/scales';
-import { sentence } from '../model/labels';
-import { openTrip } from '../openTrip';
+import { joinWithCommas } from '@/lib/labels';
+import { openTrip } from '@/lib/openTrip';
 
 /** Trains that do not officially stop here but lately have. They are never rows of the board. */
 export function PossibleStops({ stops }: { stops: PossibleStop[] }): ReactElement | null {
@@ -19,25 +19,25 @@ export function PossibleStops({ stops }: { stops: PossibleStop[] }): ReactElemen
     <RowGroup title={t('mayAlsoStop.title')}>
       {stops.map((stop) => {
         const badge = t('mayAlsoStop.badge');
-        const time = clockText(stop.aroundAt);
+        const time = formatClockTime(stop.aroundAt);
         const train = t('mayAlsoStop.train', { time, destination: stop.destination });
         const evidence = t('mayAlsoStop.evidence', {
           count: stop.evidenceCount,
           runs: stop.runCount,
         });
         return (
-          <Touch
+          <PressableScale
             key={stop.tripId}
-            sentence={sentence(badge, train, evidence)}
+            spokenLabel={joinWithCommas(badge, train, evidence)}
             onPress={() => openTrip(stop)}
             style={styles.row}
           >
-            <Words preset="bodyStrong">{train}</Words>
+            <Text preset="bodyStrong">{train}</Text>
             <Pill tone="hint" label={badge} />
-            <Words preset="caption" soft>
+            <Text preset="caption" secondary>
               {evidence}
-            </Words>
-          </Touch>
+            </Text>
+          </PressableScale>
         );
       })}
     </RowGroup>

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Tile, Tiles } from '@/components/Tiles';
+import { Tile, Tiles } from '@/components/ui/Tiles';
 import { useUnlocked } from '@/features/paywall/hooks/useUnlocked';
 
 /** The ways from a board to the station's other lists. */

@@ -1,12 +1,12 @@
-import type { Departure } from '@rail/shared/calls/departures';
+import type { Departure } from '@rail/shared/schemas/departures';
 import { useDeferredValue, type ReactElement } from 'react';
-import { RowGroup } from '@/components/Panel';
-import { otherDayText } from '../model/times';
-import { callKey, type BoardTrain } from '../model/trainWords';
+import { RowGroup } from '@/components/ui/Card';
+import { formatOtherDay } from '@/lib/times';
+import { stopTimeKey, type BoardTrain } from '@/components/rail/trainLabels';
 import { TrainRow } from './TrainRow';
 
 /** As many as a tall phone shows under the next train. The rest are drawn after the first frame. */
-const FIRST_ROWS = 3;
+const INITIAL_ROWS = 3;
 
 interface TrainGroupProps extends Pick<BoardTrain, 'railway' | 'toId'> {
   title: string;
@@ -23,15 +23,15 @@ export function TrainGroup({
   below,
   ...row
 }: TrainGroupProps): ReactElement | null {
-  const rows = useDeferredValue(Infinity, below ? 0 : FIRST_ROWS);
+  const rows = useDeferredValue(Infinity, below ? 0 : INITIAL_ROWS);
   if (trains.length === 0 || rows === 0) return null;
   return (
     <RowGroup title={title}>
       {trains.slice(0, rows).map((train) => (
         <TrainRow
-          key={callKey(train)}
+          key={stopTimeKey(train)}
           train={train}
-          day={otherDayText(train.scheduledAt, nowMs)}
+          day={formatOtherDay(train.scheduledAt, nowMs)}
           {...row}
         />
       ))}

@@ -1,25 +1,25 @@
-import type { BoardReply } from '@rail/shared/calls/departures';
+import type { BoardReply } from '@rail/shared/schemas/departures';
 import { useEffect } from 'react';
-import { useBoard } from '@/services/boards';
-import type { Fetched } from '@/services/replies';
-import { arrangeBoard, type Board } from '../model/board';
+import { useBoard } from '@/api/boards';
+import type { ResourceState } from '@/api/resource';
+import { groupBoard, type Board } from '../model/board';
 import { preloadScreens } from '../preloadScreens';
-import { useStanding, type Moment } from './useStanding';
-import { useTrackAnnouncements } from './useTrackAnnouncements';
+import { useDataFreshness, type DataFreshness } from '@/components/rail/useDataFreshness';
+import { useTrackAnnouncements } from '@/components/rail/useTrackAnnouncements';
 
-interface LiveBoardModel extends Fetched<BoardReply> {
+interface LiveBoardModel extends ResourceState<BoardReply> {
   board: Board | undefined;
-  moment: Moment;
+  freshness: DataFreshness;
 }
 
 export function useLiveBoard(fromId: string, toId: string | undefined): LiveBoardModel {
   const fetched = useBoard(fromId, toId);
-  const moment = useStanding(fetched);
+  const freshness = useDataFreshness(fetched);
   const { reply } = fetched;
   const shown = reply !== undefined;
   useEffect(() => {
     if (shown) preloadScreens();
   }, [shown]);
   useTrackAnnouncements(reply?.departures ?? []);
-  return { ...fetched, moment, board: reply && arrangeBoard(reply, moment, moment.nowMs) };
+  return { ...fetched, freshness, board: reply && groupBoard(reply, freshness, freshness.nowMs) };
 }

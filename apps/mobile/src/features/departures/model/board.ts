@@ -1,7 +1,8 @@
-import type { ServiceAlert } from '@rail/shared/calls/alerts';
-import type { BoardReply, Departure, PossibleStop } from '@rail/shared/calls/departures';
-import type { Station } from '@rail/shared/calls/stations';
-import { aged, expectedAt, type Standing } from './standing';
+import { isBoardable } from '@/components/rail/trainLabels';
+import type { ServiceAlert } from '@rail/shared/schemas/alerts';
+import type { BoardReply, Departure, PossibleStop } from '@rail/shared/schemas/departures';
+import type { Station } from '@rail/shared/schemas/stations';
+import { withoutStaleStatus, expectedAt, type Staleness } from '@/lib/staleness';
 
 /** A board, in the groups that the screen shows. Every train is in exactly one of them. */
 export interface Board {
@@ -19,20 +20,16 @@ function expectedMs(train: Departure): number {
   return Date.parse(expectedAt(train));
 }
 
-export function canBeTaken({ status, arrivalSkipped }: Departure): boolean {
-  return status !== 'Cancelled' && status !== 'Departed' && !arrivalSkipped;
-}
-
-export function arrangeBoard(reply: BoardReply, standing: Standing, nowMs: number): Board {
+export function groupBoard(reply: BoardReply, staleness: Staleness, nowMs: number): Board {
   const [soon, later] = [reply.departures, reply.later].map((trains) =>
-    trains.map((train) => aged(train, standing)),
+    trains.map((train) => withoutStaleStatus(train, staleness)),
   ) as [Departure[], Departure[]];
   // While the board is refreshed, the server alone decides that a train has left.
-  const isPast = (ms: number): boolean => standing.kept && ms < nowMs;
+  const isPast = (ms: number): boolean => staleness.kept && ms < nowMs;
   const all = [...soon, ...later];
   const past = all.filter((train) => isPast(expectedMs(train)));
   const [next] = all
-    .filter((train) => canBeTaken(train) && !past.includes(train))
+    .filter((train) => isBoardable(train) && !past.includes(train))
     .sort((a, b) => expectedMs(a) - expectedMs(b));
   const isListed = (train: Departure): boolean => train !== next && !past.includes(train);
   return {
@@ -45,9 +42,9 @@ export function arrangeBoard(reply: BoardReply, standing: Standing, nowMs: numbe
 }
 
 /** The trains due before the next one that will not take the rider there. */
-export function passedOver({ next, soon }: Board): Departure[] {
+export function unusableBefore({ next, soon }: Board): Departure[] {
   return soon.filter(
-    (train) => next && !canBeTaken(train) && expectedMs(train) <= expectedMs(next),
+    (train) => next && !isBoardable(train) && expectedMs(train) <= expectedMs(next),
   );
 }
 

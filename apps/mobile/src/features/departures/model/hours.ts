@@ -1,9 +1,10 @@
-import type { DayTimetableReply, Departure } from '@rail/shared/calls/departures';
-import { atOffsetOf, clockText } from '@rail/shared/rules/wall-clock';
+import type { DayTimetableReply, Departure } from '@rail/shared/schemas/departures';
+import { isoWithOffsetOf, formatClockTime } from '@rail/shared/rules/wall-clock';
 
 /** One day's trains under their hours. */
-export function byHour(trains: Departure[]): { title: string; items: Departure[] }[] {
-  const hourOf = (train: Departure): string => clockText(train.scheduledAt).replace(/\d\d$/, '00');
+export function groupByHour(trains: Departure[]): { title: string; items: Departure[] }[] {
+  const hourOf = (train: Departure): string =>
+    formatClockTime(train.scheduledAt).replace(/\d\d$/, '00');
   return [...new Set(trains.map(hourOf))].map((title) => ({
     title,
     items: trains.filter((train) => hourOf(train) === title),
@@ -11,7 +12,7 @@ export function byHour(trains: Departure[]): { title: string; items: Departure[]
 }
 
 /** The operator's date now. A kept reply's own `today` may be long past. */
-export function todayBy({ today, departures }: DayTimetableReply, nowMs: number): string {
+export function operatorToday({ today, departures }: DayTimetableReply, nowMs: number): string {
   const last = departures.at(-1);
-  return last ? atOffsetOf(last.scheduledAt, nowMs).slice(0, 10) : today;
+  return last ? isoWithOffsetOf(last.scheduledAt, nowMs).slice(0, 10) : today;
 }

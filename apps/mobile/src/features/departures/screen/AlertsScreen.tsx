@@ -1,22 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Awaited } from '@/components/LoadFailure';
-import { Page } from '@/components/Page';
-import { Panel } from '@/components/Panel';
-import { Vacancy } from '@/components/Vacancy';
-import { useAlerts } from '@/services/alerts';
-import { useRailway } from '@/services/railway';
-import { AlertText } from '../components/AlertText';
-import { DemoNote, KeptNotice } from '../components/FreshnessLine';
-import { useRefresh } from '../hooks/useRefresh';
+import { QueryFallback } from '@/components/ui/QueryFallback';
+import { Page } from '@/components/ui/Page';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useAlerts } from '@/api/alerts';
+import { useStations } from '@/api/stations';
+import { AlertText } from '@/components/rail/AlertText';
+import { DemoLabel, CachedDataNotice } from '@/components/rail/FreshnessLine';
+import { useRefresh } from '@/components/rail/useRefresh';
 
 function Alerts(): ReactElement {
   const { t } = useTranslation('departures');
-  const { railway, error: railwayError } = useRailway();
+  const { railway, error: railwayError } = useStations();
   const { reply, error } = useAlerts();
   if (!reply || !railway)
     return (
-      <Awaited
+      <QueryFallback
         error={error ?? railwayError}
         failed={t('alerts.failed')}
         loading={t('alerts.loading')}
@@ -24,15 +24,15 @@ function Alerts(): ReactElement {
     );
   return (
     <>
-      {railway.operator.demo && <DemoNote />}
-      {error && <KeptNotice text={t('alerts.kept')} />}
+      {railway.operator.demo && <DemoLabel />}
+      {error && <CachedDataNotice text={t('alerts.kept')} />}
       {reply.alerts.map((alert) => (
-        <Panel key={alert.id}>
+        <Card key={alert.id}>
           <AlertText alert={alert} railway={railway} />
-        </Panel>
+        </Card>
       ))}
       {reply.alerts.length === 0 && (
-        <Vacancy
+        <EmptyState
           icon="megaphone"
           title={t('alerts.none')}
           text={t(railway.operator.live ? 'alerts.noneText' : 'alerts.noFeed')}

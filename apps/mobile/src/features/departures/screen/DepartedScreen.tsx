@@ -1,37 +1,41 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Awaited } from '@/components/LoadFailure';
-import { Page } from '@/components/Page';
-import { Vacancy } from '@/components/Vacancy';
-import { Gate } from '@/features/paywall/components/Gate';
-import { useDeparted } from '@/services/boards';
-import { CommuteGate, type Route } from '../components/CommuteGate';
-import { FreshnessLine } from '../components/FreshnessLine';
+import { QueryFallback } from '@/components/ui/QueryFallback';
+import { Page } from '@/components/ui/Page';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { PaywallGate } from '@/features/paywall/components/PaywallGate';
+import { useDeparted } from '@/api/boards';
+import { RequireStations, type SelectedStations } from '../components/RequireStations';
+import { FreshnessLine } from '@/components/rail/FreshnessLine';
 import { TrainGroup } from '../components/TrainGroup';
-import { useRefresh } from '../hooks/useRefresh';
-import { useStanding } from '../hooks/useStanding';
+import { useRefresh } from '@/components/rail/useRefresh';
+import { useDataFreshness } from '@/components/rail/useDataFreshness';
 
-function DepartedTrains({ railway, from }: Route): ReactElement {
+function DepartedTrains({ railway, from }: SelectedStations): ReactElement {
   const { t } = useTranslation('departures');
   const fetched = useDeparted(from.id);
-  const moment = useStanding(fetched);
+  const freshness = useDataFreshness(fetched);
   const { reply, error } = fetched;
-  if (!reply) return <Awaited error={error} failed={t('failed')} loading={t('loading')} />;
+  if (!reply) return <QueryFallback error={error} failed={t('failed')} loading={t('loading')} />;
   const [station, trains] = [from.name, reply.departures];
   return (
     <>
-      <FreshnessLine moment={moment} demo={railway.operator.demo} like={trains[0]?.scheduledAt} />
+      <FreshnessLine
+        freshness={freshness}
+        demo={railway.operator.demo}
+        like={trains[0]?.scheduledAt}
+      />
       <TrainGroup
-        title={t(moment.kept ? 'departed.fromKept' : 'departed.from', { station })}
+        title={t(freshness.kept ? 'departed.fromKept' : 'departed.from', { station })}
         trains={trains}
         railway={railway}
-        nowMs={moment.nowMs}
+        nowMs={freshness.nowMs}
       />
       {trains.length === 0 && (
-        <Vacancy
+        <EmptyState
           icon="time"
           title={t('departed.none')}
-          text={t(moment.kept ? 'departed.noneKept' : 'departed.noneText', { station })}
+          text={t(freshness.kept ? 'departed.noneKept' : 'departed.noneText', { station })}
         />
       )}
     </>
@@ -41,10 +45,10 @@ function DepartedTrains({ railway, from }: Route): ReactElement {
 export function DepartedScreen(): ReactElement {
   const title = useTranslation('departures').t('departed.title');
   return (
-    <Gate feature="departed" title={title}>
+    <PaywallGate feature="departed" title={title}>
       <Page title={title} {...useRefresh()}>
-        <CommuteGate>{(route) => <DepartedTrains {...route} />}</CommuteGate>
+        <RequireStations>{(route) => <DepartedTrains {...route} />}</RequireStations>
       </Page>
-    </Gate>
+    </PaywallGate>
   );
 }

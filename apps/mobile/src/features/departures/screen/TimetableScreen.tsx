@@ -1,25 +1,25 @@
-import type { DayTimetableReply } from '@rail/shared/calls/departures';
+import type { DayTimetableReply } from '@rail/shared/schemas/departures';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/Button';
-import { CardList } from '@/components/CardList';
-import { Awaited } from '@/components/LoadFailure';
-import { Page } from '@/components/Page';
-import { Vacancy } from '@/components/Vacancy';
-import { Words } from '@/components/Words';
-import { serverNow } from '@/services/serverClock';
+import { Button } from '@/components/ui/Button';
+import { CardList } from '@/components/ui/CardList';
+import { QueryFallback } from '@/components/ui/QueryFallback';
+import { Page } from '@/components/ui/Page';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Text } from '@/components/ui/Text';
+import { serverNow } from '@/storage/serverClock';
 import { space } from '@/theme/scales';
-import { CommuteGate, type Route } from '../components/CommuteGate';
+import { RequireStations, type SelectedStations } from '../components/RequireStations';
 import { DayPicker } from '../components/DayPicker';
-import { DemoNote, KeptNotice } from '../components/FreshnessLine';
+import { DemoLabel, CachedDataNotice } from '@/components/rail/FreshnessLine';
 import { TimetableEnded } from '../components/TimetableEnded';
 import { TrainRow } from '../components/TrainRow';
 import { useTimetableDay } from '../hooks/useTimetableDay';
-import { byHour } from '../model/hours';
-import { callKey } from '../model/trainWords';
+import { groupByHour } from '../model/hours';
+import { stopTimeKey } from '@/components/rail/trainLabels';
 
-interface DayTrainsProps extends Route {
+interface DayTrainsProps extends SelectedStations {
   day: DayTimetableReply;
   /** It could not be refreshed. */
   stale: boolean;
@@ -34,18 +34,18 @@ function DayTrains({ railway, from, to, day, stale }: DayTrainsProps): ReactElem
   const earlier = day.departures.length - trains.length;
   return (
     <CardList
-      groups={byHour(trains)}
-      keyOf={callKey}
+      groups={groupByHour(trains)}
+      keyOf={stopTimeKey}
       ListHeaderComponent={
         <View style={styles.head}>
-          <Words preset="subheading">
+          <Text preset="subheading">
             {to ? t('timetable.route', { from: from.name, to: to.name }) : from.name}
-          </Words>
-          <Words preset="caption" soft>
+          </Text>
+          <Text preset="caption" secondary>
             {t('timetable.note')}
-          </Words>
-          {railway.operator.demo && <DemoNote />}
-          {stale && <KeptNotice text={t('timetable.kept')} />}
+          </Text>
+          {railway.operator.demo && <DemoLabel />}
+          {stale && <CachedDataNotice text={t('timetable.kept')} />}
           {earlier > 0 && (
             <Button
               compact
@@ -60,7 +60,11 @@ function DayTrains({ railway, from, to, day, stale }: DayTrainsProps): ReactElem
             (day.date > timetableEnds ? (
               <TimetableEnded lastDay={timetableEnds} />
             ) : (
-              <Vacancy icon="calendar" title={t('timetable.none')} text={t('timetable.noneText')} />
+              <EmptyState
+                icon="calendar"
+                title={t('timetable.none')}
+                text={t('timetable.noneText')}
+              />
             ))}
         </View>
       }
@@ -70,14 +74,14 @@ function DayTrains({ railway, from, to, day, stale }: DayTrainsProps): ReactElem
   );
 }
 
-function Timetable(route: Route): ReactElement {
+function Timetable(route: SelectedStations): ReactElement {
   const { t } = useTranslation('departures');
   const { days, reply, error } = useTimetableDay(route.from.id, route.to?.id);
   return (
     <>
       {days && <DayPicker {...days} last={route.railway.operator.timetableEnds} />}
       {reply && <DayTrains key={reply.date} {...route} day={reply} stale={error !== null} />}
-      {!reply && <Awaited error={error} failed={t('failed')} loading={t('loading')} />}
+      {!reply && <QueryFallback error={error} failed={t('failed')} loading={t('loading')} />}
     </>
   );
 }
@@ -86,7 +90,7 @@ export function TimetableScreen(): ReactElement {
   const { t } = useTranslation('departures');
   return (
     <Page fixed title={t('timetable.title')}>
-      <CommuteGate>{(route) => <Timetable {...route} />}</CommuteGate>
+      <RequireStations>{(route) => <Timetable {...route} />}</RequireStations>
     </Page>
   );
 }

@@ -1,17 +1,17 @@
-import type { JourneyFacts } from '@rail/shared/calls/explain';
+import type { TripFacts } from '@rail/shared/schemas/explain';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LoadFailure } from '@/components/LoadFailure';
-import { Pill } from '@/components/Pill';
-import { Sheet } from '@/components/Sheet';
-import { Waiting } from '@/components/Vacancy';
-import { Words } from '@/components/Words';
-import { useConnectivity } from '@/services/connectivity';
+import { LoadError } from '@/components/ui/QueryFallback';
+import { Pill } from '@/components/ui/Pill';
+import { Sheet } from '@/components/ui/Sheet';
+import { Spinner } from '@/components/ui/EmptyState';
+import { Text } from '@/components/ui/Text';
+import { useConnectivity } from '@/platform/connectivity';
 import { explainer } from '../explainers';
 
 interface ExplainSheetProps {
-  facts: JourneyFacts;
+  facts: TripFacts;
   onClose: () => void;
 }
 
@@ -19,13 +19,13 @@ interface ExplainSheetProps {
 export function ExplainSheet({ facts, onClose }: ExplainSheetProps): ReactElement {
   const { t } = useTranslation('explain');
   const { offline } = useConnectivity();
-  const [opening] = useState(facts);
+  const [initialFacts] = useState(facts);
   const { mutate, data, error } = useMutation({ mutationFn: explainer.explain, gcTime: 0 });
-  useEffect(() => mutate(opening), [mutate, opening]);
+  useEffect(() => mutate(initialFacts), [mutate, initialFacts]);
   return (
     <Sheet title={t('title')} onClose={onClose}>
       {error ? (
-        <LoadFailure
+        <LoadError
           title={t(offline ? 'offline' : 'failed')}
           error={error}
           onRetry={() => mutate(facts)}
@@ -37,14 +37,14 @@ export function ExplainSheet({ facts, onClose }: ExplainSheetProps): ReactElemen
             label={t(`source.${data.source}`)}
           />
           {data.text.split(/\n+/).map((paragraph, index) => (
-            <Words key={index}>{paragraph}</Words>
+            <Text key={index}>{paragraph}</Text>
           ))}
-          <Words preset="caption" soft>
+          <Text preset="caption" secondary>
             {t(`note.${data.source}`)}
-          </Words>
+          </Text>
         </>
       ) : (
-        <Waiting label={t('working')} />
+        <Spinner label={t('working')} />
       )}
     </Sheet>
   );

@@ -1,19 +1,19 @@
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 import MapView, { Polyline, PROVIDER_GOOGLE, type LatLng, type Region } from 'react-native-maps';
-import type { Place } from '@/services/location';
-import { useRoles } from '@/theme/roles';
-import { corner } from '@/theme/scales';
-import { cameraOver, cornersOf, riderSpot } from '../model/camera';
-import type { MapProps } from '../model/scene';
-import { RiderMark, RiderOverlay } from './Marks';
-import { Pin, TrainPin } from './Pins';
+import type { Coordinates } from '@/platform/location';
+import { useThemeColors } from '@/theme/colors';
+import { radii } from '@/theme/scales';
+import { fitCamera, boundsOf, riderIndicator } from '../model/camera';
+import type { MapProps } from '../model/mapData';
+import { RiderMarker, RiderOverlay } from './Markers';
+import { BitmapMarker, TrainBitmapMarker } from './BitmapMarkers';
 
-const latLng = ({ lat, lon }: Place): LatLng => ({ latitude: lat, longitude: lon });
+const latLng = ({ lat, lon }: Coordinates): LatLng => ({ latitude: lat, longitude: lon });
 
 /** The stations, with a fifth to spare. */
-function regionAround(places: readonly Place[]): Region {
-  const [low, high] = cornersOf(places);
+function regionAround(places: readonly Coordinates[]): Region {
+  const [low, high] = boundsOf(places);
   return {
     latitude: (low.lat + high.lat) / 2,
     longitude: (low.lon + high.lon) / 2,
@@ -22,7 +22,12 @@ function regionAround(places: readonly Place[]): Region {
   };
 }
 
-function cornersIn({ latitude, longitude, latitudeDelta, longitudeDelta }: Region): Place[] {
+function regionBounds({
+  latitude,
+  longitude,
+  latitudeDelta,
+  longitudeDelta,
+}: Region): Coordinates[] {
   return [-0.5, 0.5].map((half) => ({
     lat: latitude + half * latitudeDelta,
     lon: longitude + half * longitudeDelta,
@@ -37,19 +42,20 @@ export function GoogleMap({
   network,
   trains,
   rider,
-  frame,
-  coveredBelow,
+  viewport,
+  insetBottom,
   onOpenTrain,
 }: MapProps): ReactElement {
-  const { card, inkSoft } = useRoles();
+  const { card, inkSoft } = useThemeColors();
   const map = useRef<MapView>(null);
-  const whole = useMemo(() => regionAround(network.stations), [network]);
-  const [region, setRegion] = useState(whole);
-  const spot = rider && riderSpot(rider, cameraOver(cornersIn(region), frame, 0), frame);
+  const fullRegion = useMemo(() => regionAround(network.stations), [network]);
+  const [region, setRegion] = useState(fullRegion);
+  const point =
+    rider && riderIndicator(rider, fitCamera(regionBounds(region), viewport, 0), viewport);
 
-  const railway = useMemo(
+  const networkLayers = useMemo(
     () => [
-      ...network.lines.map(({ color = inkSoft, places }, index) => (
+      ...network.lines.map(({ color = inkSoft, path: places }, index) => (
         <Polyline
           key={`line ${index}`}
           coordinates={places.map(latLng)}
@@ -58,9 +64,9 @@ export function GoogleMap({
         />
       )),
       ...network.stations.map(({ id, name, lat, lon }) => (
-        <Pin key={`station ${id}`} lat={lat} lon={lon} title={name} zIndex={1}>
+        <BitmapMarker key={`station ${id}`} lat={lat} lon={lon} title={name} zIndex={1}>
           <View style={[styles.station, { backgroundColor: card, borderColor: inkSoft }]} />
-        </Pin>
+        </BitmapMarker>
       )),
     ],
     [network, card, inkSoft],
@@ -74,10 +80,10 @@ export function GoogleMap({
         provider={PROVIDER_GOOGLE}
         style={styles.map}
         userInterfaceStyle={useColorScheme() === 'dark' ? 'dark' : 'light'}
-        initialRegion={whole}
+        initialRegion={fullRegion}
         // Keeps Google's logo in sight, and makes the reported region that of the frame.
-        mapPadding={{ top: frame.top, bottom: coveredBelow, left: 0, right: 0 }}
-        onMapReady={() => map.current?.animateToRegion(whole, 0)}
+        mapPadding={{ top: viewport.top, bottom: insetBottom, left: 0, right: 0 }}
+        onMapReady={() => map.current?.animateToRegion(fullRegion, 0)}
         onRegionChangeComplete={setRegion}
         rotateEnabled={false}
         pitchEnabled={false}
@@ -85,22 +91,22 @@ export function GoogleMap({
         moveOnMarkerPress={false}
         showsMyLocationButton={false}
       >
-        {railway}
+        {networkLayers}
         {trains.map((train) => (
-          <TrainPin key={train.tripId} {...train} onOpen={onOpenTrain} />
+          <TrainBitmapMarker key={train.tripId} {...train} onOpen={onOpenTrain} />
         ))}
         {rider && (
-          <Pin {...rider} zIndex={4}>
-            <RiderMark />
-          </Pin>
+          <BitmapMarker {...rider} zIndex={4}>
+            <RiderMarker />
+          </BitmapMarker>
         )}
       </MapView>
-      {spot?.kind === 'pointer' && <RiderOverlay spot={spot} />}
+      {point?.kind === 'pointer' && <RiderOverlay point={point} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   map: { flex: 1 },
-  station: { width: 9, height: 9, borderRadius: corner.pill, borderWidth: 1.5 },
+  station: { width: 9, height: 9, borderRadius: radii.pill, borderWidth: 1.5 },
 });

@@ -2,9 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row } from '@/components/Row';
-import { openSystemSettings } from '@/services/permission';
-import { locationPermission } from '../askOnce';
+import { Row } from '@/components/ui/Row';
+import { openSystemSettings } from '@/platform/permission';
+import { locationPermission } from '../ensureLocationPermission';
 
 /** The state of the location permission, for Settings. It never asks. */
 export function LocationRow(): ReactElement {

@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
-import { DrawnMap } from './DrawnMap';
+import { SvgMap } from './SvgMap';
 import { GoogleMap } from './GoogleMap';
 
 /** Google's map crashes in a build that has no key for it. */
-export default Constants.expoConfig?.extra?.googleMaps?.[Platform.OS] ? GoogleMap : DrawnMap;
+export default Constants.expoConfig?.extra?.googleMaps?.[Platform.OS] ? GoogleMap : SvgMap;

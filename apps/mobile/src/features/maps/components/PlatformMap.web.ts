@@ -1,1 +1,1 @@
-export { DrawnMap as default } from './DrawnMap';
+export { SvgMap as default } from './SvgMap';

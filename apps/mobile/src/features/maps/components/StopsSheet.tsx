@@ -2,22 +2,22 @@ import BottomSheet from '@gorhom/bottom-sheet';
 import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
-import { useFootRoom } from '@/components/Page';
-import { Reveal } from '@/components/Reveal';
-import { Touch } from '@/components/Touch';
-import { useRoles } from '@/theme/roles';
-import { corner, space, TOUCH_SIZE } from '@/theme/scales';
+import { useBottomPadding } from '@/components/ui/Page';
+import { ScrollIntoViewContext } from '@/components/ui/ScrollIntoViewContext';
+import { PressableScale } from '@/components/ui/PressableScale';
+import { useThemeColors } from '@/theme/colors';
+import { radii, space, MIN_TOUCH_SIZE } from '@/theme/scales';
 
 /** The shares of the screen's height at which the sheet rests. */
-export const RESTS = [0.38, 0.6, 0.88] as const;
-const SNAP_POINTS = RESTS.map((share) => `${share * 100}%`);
-const TALLEST = RESTS.length - 1;
+export const SNAP_FRACTIONS = [0.38, 0.6, 0.88] as const;
+const SNAP_POINTS = SNAP_FRACTIONS.map((share) => `${share * 100}%`);
+const TALLEST = SNAP_FRACTIONS.length - 1;
 
 /**
  * To show a focused row that is below the screen, a browser scrolls whatever hides it, and the sheet
  * would end up over the title. So there the list ends at the screen, and the sheet hides nothing.
  */
-const ENDS_AT_SCREEN = Platform.OS === 'web';
+const CLIP_TO_SCREEN = Platform.OS === 'web';
 
 interface StopsSheetProps {
   screenHeight: number;
@@ -27,16 +27,16 @@ interface StopsSheetProps {
 /** The sheet moves by its handle, dragged or tapped, so that its stops scroll at any height. */
 export function StopsSheet({ screenHeight, children }: StopsSheetProps): ReactElement {
   const { t } = useTranslation('maps');
-  const { canvas, outline, shadowOverMap } = useRoles();
-  const [rest, setRest] = useState(0);
-  const belowScreen = (RESTS[TALLEST]! - RESTS[rest]!) * screenHeight;
-  const footRoom = useFootRoom();
+  const { canvas, outline, shadowOverMap } = useThemeColors();
+  const [snapIndex, setSnapIndex] = useState(0);
+  const belowScreen = (SNAP_FRACTIONS[TALLEST]! - SNAP_FRACTIONS[snapIndex]!) * screenHeight;
+  const bottomPadding = useBottomPadding();
 
   const list = useRef<ScrollView>(null);
   const touched = useRef(false);
   const content = useRef<View>(null);
-  const room = RESTS[0] * screenHeight - TOUCH_SIZE - footRoom;
-  const reveal = useCallback(
+  const room = SNAP_FRACTIONS[0] * screenHeight - MIN_TOUCH_SIZE - bottomPadding;
+  const scrollIntoView = useCallback(
     (view: View) =>
       view.measureLayout(content.current!, (_left, top, _width, height) => {
         const hidden = top + height - room;
@@ -47,24 +47,24 @@ export function StopsSheet({ screenHeight, children }: StopsSheetProps): ReactEl
 
   const handle = useCallback(
     () => (
-      <Touch
-        aria-label={t(rest === TALLEST ? 'sheet.shrink' : 'sheet.grow')}
-        onPress={() => setRest((rest + 1) % RESTS.length)}
+      <PressableScale
+        aria-label={t(snapIndex === TALLEST ? 'sheet.shrink' : 'sheet.grow')}
+        onPress={() => setSnapIndex((snapIndex + 1) % SNAP_FRACTIONS.length)}
         style={styles.handle}
       >
         <View style={[styles.grip, { backgroundColor: outline }]} />
-      </Touch>
+      </PressableScale>
     ),
-    [t, rest, outline],
+    [t, snapIndex, outline],
   );
 
   return (
     <BottomSheet
-      index={rest}
-      onChange={(index) => setRest(Math.max(0, index))}
+      index={snapIndex}
+      onChange={(index) => setSnapIndex(Math.max(0, index))}
       snapPoints={SNAP_POINTS}
       animateOnMount={false}
-      detached={ENDS_AT_SCREEN}
+      detached={CLIP_TO_SCREEN}
       enableDynamicSizing={false}
       enableContentPanningGesture={false}
       // By default the whole sheet is one slider, which hides its content from a screen reader.
@@ -79,11 +79,13 @@ export function StopsSheet({ screenHeight, children }: StopsSheetProps): ReactEl
         ref={list}
         tabIndex={0}
         onScrollBeginDrag={() => (touched.current = true)}
-        style={ENDS_AT_SCREEN && { marginBottom: belowScreen }}
-        contentContainerStyle={{ paddingBottom: footRoom + (ENDS_AT_SCREEN ? 0 : belowScreen) }}
+        style={CLIP_TO_SCREEN && { marginBottom: belowScreen }}
+        contentContainerStyle={{
+          paddingBottom: bottomPadding + (CLIP_TO_SCREEN ? 0 : belowScreen),
+        }}
       >
         <View ref={content} collapsable={false} style={styles.content}>
-          <Reveal value={reveal}>{children}</Reveal>
+          <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
         </View>
       </ScrollView>
     </BottomSheet>
@@ -91,8 +93,8 @@ export function StopsSheet({ screenHeight, children }: StopsSheetProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  sheet: { borderTopLeftRadius: corner.lead, borderTopRightRadius: corner.lead },
+  sheet: { borderTopLeftRadius: radii.lead, borderTopRightRadius: radii.lead },
   handle: { alignItems: 'center' },
-  grip: { width: 40, height: 5, borderRadius: corner.pill },
+  grip: { width: 40, height: 5, borderRadius: radii.pill },
   content: { gap: space.md, paddingHorizontal: space.xl },
 });

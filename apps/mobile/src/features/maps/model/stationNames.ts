@@ -1,4 +1,4 @@
-import type { Frame, Spot } from './camera';
+import type { Viewport, Point } from './camera';
 
 export const NAME_SIZE = 11;
 
@@ -6,8 +6,8 @@ export const NAME_SIZE = 11;
 const LETTER_WIDTH = NAME_SIZE * 0.6;
 const GAP = 9;
 
-type Named = Spot & { id: string; name: string };
-type Box = Spot & { width: number };
+type NamedPoint = Point & { id: string; name: string };
+type Box = Point & { width: number };
 
 const overlap = (a: Box, b: Box): boolean =>
   a.x < b.x + b.width + GAP && b.x < a.x + a.width + GAP && Math.abs(a.y - b.y) < NAME_SIZE + 4;
@@ -16,15 +16,21 @@ const overlap = (a: Box, b: Box): boolean =>
  * The middle of each station's name: to its right, to its left, or beneath it. A name that would
  * leave the frame, or cover another name or station, is left out until the rider zooms in.
  */
-export function placeNames(stations: readonly Named[], frame: Frame): Named[] {
-  const inFrame = ({ x, y, width }: Box): boolean =>
-    x >= 0 && x + width <= frame.width && y >= frame.top && y <= frame.top + frame.height;
-  const visible = stations.filter((station) => inFrame({ ...station, width: 0 }));
-  const placed: (Named & Box)[] = [];
+export function layoutStationNames(
+  stations: readonly NamedPoint[],
+  viewport: Viewport,
+): NamedPoint[] {
+  const inViewport = ({ x, y, width }: Box): boolean =>
+    x >= 0 &&
+    x + width <= viewport.width &&
+    y >= viewport.top &&
+    y <= viewport.top + viewport.height;
+  const visible = stations.filter((station) => inViewport({ ...station, width: 0 }));
+  const placed: (NamedPoint & Box)[] = [];
   for (const station of visible) {
     const { x, y, name } = station;
     const width = name.length * LETTER_WIDTH;
-    const covers = (box: Box, other: Spot): boolean =>
+    const covers = (box: Box, other: Point): boolean =>
       other.x > box.x && other.x < box.x + width && Math.abs(other.y - box.y) < NAME_SIZE - 1;
     const free = [
       { x: x + GAP, y, width },
@@ -32,7 +38,7 @@ export function placeNames(stations: readonly Named[], frame: Frame): Named[] {
       { x: x - width / 2, y: y + NAME_SIZE + 4, width },
     ].find(
       (box) =>
-        inFrame(box) &&
+        inViewport(box) &&
         !placed.some((other) => overlap(box, other)) &&
         !visible.some((other) => covers(box, other)),
     );

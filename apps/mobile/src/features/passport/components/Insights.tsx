@@ -1,32 +1,32 @@
-import { insightsReply } from '@rail/shared/calls/history';
-import type { Station } from '@rail/shared/calls/stations';
+import { insightsReply } from '@rail/shared/schemas/history';
+import type { Station } from '@rail/shared/schemas/stations';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Choices } from '@/components/Choices';
-import { Awaited } from '@/components/LoadFailure';
-import { Notice } from '@/components/Notice';
-import { Row } from '@/components/Row';
-import { Words } from '@/components/Words';
-import { useMyStations } from '@/features/stations/hooks/useMyStations';
-import type { Railway } from '@/services/railway';
-import { useReply } from '@/services/replies';
-import { LongGroup } from './LongGroup';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { QueryFallback } from '@/components/ui/QueryFallback';
+import { Notice } from '@/components/ui/Notice';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { useMyStations } from '@/storage/useMyStations';
+import type { StationIndex } from '@/api/stations';
+import { useApiResource } from '@/api/resource';
+import { ExpandableRowGroup } from './ExpandableRowGroup';
 
 function StationInsights({ id, name: station }: Pick<Station, 'id' | 'name'>): ReactElement {
   const { t } = useTranslation('passport', { keyPrefix: 'insights' });
-  const { reply, error } = useReply({
+  const { reply, error } = useApiResource({
     schema: insightsReply,
     url: `/v1/stations/${encodeURIComponent(id)}/insights`,
-    lastsMs: 600_000,
+    staleTimeMs: 600_000,
   });
-  if (!reply) return <Awaited error={error} failed={t('failed')} loading={t('loading')} />;
+  if (!reply) return <QueryFallback error={error} failed={t('failed')} loading={t('loading')} />;
   const { trains, tracks } = reply;
   const runsWithTrack = tracks.reduce((sum, { count }) => sum + count, 0);
   return (
     <>
       {trains.length + tracks.length === 0 && <Notice text={t('none', { station })} />}
       {trains.length > 0 && (
-        <LongGroup
+        <ExpandableRowGroup
           title={t('lateness', { station })}
           more={t('moreTrains')}
           items={[...trains].sort((a, b) => b.medianDelayMin - a.medianDelayMin)}
@@ -40,7 +40,7 @@ function StationInsights({ id, name: station }: Pick<Station, 'id' | 'name'>): R
         />
       )}
       {tracks.length > 0 && (
-        <LongGroup
+        <ExpandableRowGroup
           title={t('tracks', { station })}
           more={t('moreTracks')}
           items={tracks}
@@ -58,28 +58,28 @@ function StationInsights({ id, name: station }: Pick<Station, 'id' | 'name'>): R
 }
 
 /** How trains have run at the rider's From, To and favorite stations. */
-export function Insights({ railway }: { railway: Railway }): ReactElement {
+export function Insights({ railway }: { railway: StationIndex }): ReactElement {
   const { t } = useTranslation('passport', { keyPrefix: 'insights' });
   const { fromId, toId, favorites } = useMyStations();
-  const [chosenId, setChosenId] = useState<string>();
+  const [selectedId, setSelectedId] = useState<string>();
   const ids = new Set([fromId, toId, ...favorites.map(({ stationId }) => stationId)]);
   const stations = [...ids].flatMap((id) => railway.station(id) ?? []);
-  const chosen = stations.find(({ id }) => id === chosenId) ?? stations[0];
+  const selected = stations.find(({ id }) => id === selectedId) ?? stations[0];
   return (
     <>
-      <Words preset="heading" role="heading" aria-level={2}>
+      <Text preset="heading" role="heading" aria-level={2}>
         {t('title')}
-      </Words>
-      {chosen && stations.length > 1 && (
-        <Choices
+      </Text>
+      {selected && stations.length > 1 && (
+        <ChipGroup
           label={t('station')}
           options={stations.map(({ id, name }) => ({ value: id, label: name }))}
-          chosen={chosen.id}
-          onChoose={setChosenId}
+          selected={selected.id}
+          onSelect={setSelectedId}
         />
       )}
-      {chosen ? (
-        <StationInsights key={chosen.id} id={chosen.id} name={chosen.name} />
+      {selected ? (
+        <StationInsights key={selected.id} id={selected.id} name={selected.name} />
       ) : (
         <Notice text={t('choose')} />
       )}

@@ -1,18 +1,24 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GlyphButton } from '@/components/Button';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { Row } from '@/components/Row';
-import { sentence } from '@/features/departures/model/labels';
-import { dateText } from '@/features/departures/model/times';
-import type { Railway } from '@/services/railway';
+import { IconButton } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Row } from '@/components/ui/Row';
+import { joinWithCommas } from '@/lib/labels';
+import { formatDate } from '@/lib/times';
+import type { StationIndex } from '@/api/stations';
 import type { Ride } from '../model/rides';
-import { deleteEntries } from '../passportBook';
-import { LongGroup } from './LongGroup';
+import { deleteEntries } from '../passportStore';
+import { ExpandableRowGroup } from './ExpandableRowGroup';
 
-export function RideList({ rides, railway }: { rides: Ride[]; railway: Railway }): ReactElement {
+export function RideList({
+  rides,
+  railway,
+}: {
+  rides: Ride[];
+  railway: StationIndex;
+}): ReactElement {
   const { t } = useTranslation('passport');
-  const [leaving, setLeaving] = useState<Ride>();
+  const [deleting, setDeleting] = useState<Ride>();
   const routeOf = (ride: Ride): string =>
     t('route', {
       from: railway.stationName(ride.fromStationId),
@@ -20,7 +26,7 @@ export function RideList({ rides, railway }: { rides: Ride[]; railway: Railway }
     });
   return (
     <>
-      <LongGroup
+      <ExpandableRowGroup
         title={t('rides')}
         more={t('more')}
         items={rides}
@@ -29,27 +35,27 @@ export function RideList({ rides, railway }: { rides: Ride[]; railway: Railway }
             key={ride.id}
             icon={ride.tripId ? 'train' : 'ticket'}
             title={routeOf(ride)}
-            caption={sentence(
-              dateText(ride.date),
+            caption={joinWithCommas(
+              formatDate(ride.date),
               t(ride.tripId ? 'source.tracked' : 'source.ticket'),
             )}
             trailing={
-              <GlyphButton
+              <IconButton
                 icon="trash-outline"
                 label={t('remove.label', { route: routeOf(ride) })}
-                onPress={() => setLeaving(ride)}
+                onPress={() => setDeleting(ride)}
               />
             }
           />
         )}
       />
-      {leaving && (
+      {deleting && (
         <ConfirmSheet
           title={t('remove.title')}
-          paragraphs={[t('remove.text', { route: routeOf(leaving) })]}
-          verb={t('remove.verb')}
-          act={() => deleteEntries(leaving.entryIds)}
-          onClose={() => setLeaving(undefined)}
+          paragraphs={[t('remove.text', { route: routeOf(deleting) })]}
+          confirmLabel={t('remove.verb')}
+          onConfirm={() => deleteEntries(deleting.entryIds)}
+          onClose={() => setDeleting(undefined)}
         />
       )}
     </>

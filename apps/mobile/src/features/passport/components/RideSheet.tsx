@@ -1,21 +1,21 @@
-import type { TripReply, TripStop } from '@rail/shared/calls/trips';
-import { clockText } from '@rail/shared/rules/wall-clock';
+import type { TripReply, TripStop } from '@rail/shared/schemas/trips';
+import { formatClockTime } from '@rail/shared/rules/wall-clock';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '@/components/Notice';
-import { RowGroup } from '@/components/Panel';
-import { Row } from '@/components/Row';
-import { Sheet } from '@/components/Sheet';
-import { Words } from '@/components/Words';
-import { ownFirst } from '@/features/departures/model/commute';
-import { failureText } from '@/services/failure';
-import type { Railway } from '@/services/railway';
-import { startRide } from '../passportBook';
+import { Notice } from '@/components/ui/Notice';
+import { RowGroup } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { riderStopFirst } from '@/storage/stationSelection';
+import { errorText } from '@/api/errors';
+import type { StationIndex } from '@/api/stations';
+import { startRide } from '../passportStore';
 
 interface RideSheetProps {
   trip: TripReply;
-  railway: Railway;
+  railway: StationIndex;
   /** The rider's stops, where they are known. */
   boardingSeq: number | undefined;
   alightingSeq: number | undefined;
@@ -44,10 +44,10 @@ export function RideSheet({
 
   return (
     <Sheet title={t('track.action')} onClose={onClose}>
-      <Words preset="caption" soft>
+      <Text preset="caption" secondary>
         {t(starts.length > 0 ? 'track.note' : 'track.over')}
-      </Words>
-      {error && <Notice tone="danger" icon="alert-circle" text={failureText(error)} />}
+      </Text>
+      {error && <Notice tone="danger" icon="alert-circle" text={errorText(error)} />}
       {from && (
         <RowGroup>
           <Row
@@ -60,12 +60,12 @@ export function RideSheet({
       )}
       {starts.length > 0 && (
         <RowGroup title={t(from ? 'track.leaving' : 'track.boarded')}>
-          {(from ? ownFirst(after(from), alightingSeq) : starts).map((stop) => (
+          {(from ? riderStopFirst(after(from), alightingSeq) : starts).map((stop) => (
             <Row
               key={stop.seq}
               icon={from && stop.seq === alightingSeq ? 'flag' : undefined}
               title={railway.stationName(stop.stationId)}
-              caption={clockText(stop.arrivesAt)}
+              caption={formatClockTime(stop.arrivesAt)}
               onPress={() => (from ? mutate(stop) : setFromSeq(stop.seq))}
             />
           ))}

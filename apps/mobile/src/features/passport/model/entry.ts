@@ -1,8 +1,8 @@
-import { calendarDate } from '@rail/shared/calls/envelope';
-import type { Station } from '@rail/shared/calls/stations';
-import type { IssuedTicket } from '@rail/shared/calls/tickets';
-import type { TripReply, TripStop } from '@rail/shared/calls/trips';
-import { callOf } from '@rail/shared/rules/calls';
+import { calendarDate } from '@rail/shared/schemas/envelope';
+import type { Station } from '@rail/shared/schemas/stations';
+import type { IssuedTicket } from '@rail/shared/schemas/tickets';
+import type { TripReply, TripStop } from '@rail/shared/schemas/trips';
+import { findStop } from '@rail/shared/rules/find-stop';
 import { z } from 'zod';
 
 const ride = z.object({
@@ -19,17 +19,22 @@ const ride = z.object({
   endMs: z.number(),
 });
 
-export const passportEntry = z.discriminatedUnion('state', [
+export const passportEntrySchema = z.discriminatedUnion('state', [
   ride.extend({ state: z.literal('riding'), tripId: z.string(), toSeq: z.number() }),
   ride.extend({ state: z.literal('completed') }),
   // Only the id stays, so that a ticket still on the phone does not bring its ride back.
   z.object({ state: z.literal('deleted'), id: z.string() }),
 ]);
-export type PassportEntry = z.infer<typeof passportEntry>;
-export type Riding = Extract<PassportEntry, { state: 'riding' }>;
-export type Completed = Extract<PassportEntry, { state: 'completed' }>;
+export type PassportEntry = z.infer<typeof passportEntrySchema>;
+export type TrackedRide = Extract<PassportEntry, { state: 'riding' }>;
+export type CompletedRide = Extract<PassportEntry, { state: 'completed' }>;
 
-export function boarded(id: string, trip: TripReply, from: TripStop, to: TripStop): Riding {
+export function newTrackedRide(
+  id: string,
+  trip: TripReply,
+  from: TripStop,
+  to: TripStop,
+): TrackedRide {
   const leavesAt = from.estimatedAt ?? from.scheduledAt;
   return {
     state: 'riding',
@@ -49,29 +54,30 @@ export function boarded(id: string, trip: TripReply, from: TripStop, to: TripSto
  * A tracked ride after the latest word on its train, or null when it will never be completed.
  * The server forgets a train some time after its run, and the rider's word then stands.
  */
-export function followed(
-  riding: Riding,
+export function advanceRide(
+  trackedRide: TrackedRide,
   trip: TripReply | 'forgotten',
   nowMs: number,
 ): PassportEntry | null {
-  const { toSeq, ...rest } = riding;
-  if (trip === 'forgotten') return nowMs > riding.endMs ? { ...rest, state: 'completed' } : riding;
-  const stop = callOf(trip, riding.toStationId, toSeq);
+  const { toSeq, ...rest } = trackedRide;
+  if (trip === 'forgotten')
+    return nowMs > trackedRide.endMs ? { ...rest, state: 'completed' } : trackedRide;
+  const stop = findStop(trip, trackedRide.toStationId, toSeq);
   if (!stop || stop.skipped || stop.status === 'Cancelled') return null;
   const endMs = Date.parse(stop.arrivesAt);
-  return stop.passed ? { ...rest, endMs, state: 'completed' } : { ...riding, endMs };
+  return stop.passed ? { ...rest, endMs, state: 'completed' } : { ...trackedRide, endMs };
 }
 
-const letters = (name: string): string => name.toLowerCase().replace(/[\s.,'’-]+/g, '');
+const normalizeName = (name: string): string => name.toLowerCase().replace(/[\s.,'’-]+/g, '');
 
 type Activation = Pick<IssuedTicket, 'id' | 'origin' | 'destination' | 'activatedAt' | 'status'>;
 
 /** The ride that a ticket stands for. Its line is known only when just one serves both ends. */
-export function ticketRide(ticket: Activation, stations: readonly Station[]): Completed | null {
+export function ticketRide(ticket: Activation, stations: readonly Station[]): CompletedRide | null {
   const { id, origin, destination, activatedAt, status } = ticket;
   if (activatedAt === null || status === 'Refunded') return null;
   const [from, to] = [origin, destination].map((printed) =>
-    stations.find(({ name }) => letters(name) === letters(printed)),
+    stations.find(({ name }) => normalizeName(name) === normalizeName(printed)),
   );
   const lineIds = from?.lineIds.filter((lineId) => to?.lineIds.includes(lineId)) ?? [];
   return {

@@ -1,14 +1,14 @@
-import type { Completed, PassportEntry } from './entry';
+import type { CompletedRide, PassportEntry } from './entry';
 
 /** A ticket is activated at most this long before its train, or before a companion's ticket. */
 const SAME_RIDE_MS = 30 * 60_000;
 
 /** One ride, and every entry that tells of it. */
-export interface Ride extends Completed {
+export interface Ride extends CompletedRide {
   entryIds: string[];
 }
 
-function covers(ride: Ride, entry: Completed): boolean {
+function isSameRide(ride: Ride, entry: CompletedRide): boolean {
   if (entry.tripId !== null) return entry.tripId === ride.tripId;
   if (ride.tripId !== null)
     return entry.startMs >= ride.startMs - SAME_RIDE_MS && entry.startMs <= ride.endMs;
@@ -25,14 +25,17 @@ export function ridesOf(entries: readonly PassportEntry[]): Ride[] {
     .filter((entry) => entry.state === 'completed')
     .sort((a, b) => Number(a.tripId === null) - Number(b.tripId === null) || a.startMs - b.startMs);
   for (const entry of completed) {
-    const same = rides.find((ride) => covers(ride, entry));
+    const same = rides.find((ride) => isSameRide(ride, entry));
     if (same) same.entryIds.push(entry.id);
     else rides.push({ ...entry, entryIds: [entry.id] });
   }
   return rides.sort((a, b) => b.startMs - a.startMs);
 }
 
-export function visitedBy(rides: readonly Ride[]): { stationIds: string[]; lineIds: string[] } {
+export function visitedStationsAndLines(rides: readonly Ride[]): {
+  stationIds: string[];
+  lineIds: string[];
+} {
   return {
     stationIds: [...new Set(rides.flatMap((ride) => [ride.fromStationId, ride.toStationId]))],
     lineIds: [...new Set(rides.flatMap(({ lineId }) => lineId ?? []))],

@@ -1,45 +1,45 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Awaited } from '@/components/LoadFailure';
-import { Page } from '@/components/Page';
-import { UnreadLedger } from '@/components/UnreadLedger';
-import { Vacancy } from '@/components/Vacancy';
-import { Words } from '@/components/Words';
-import { Gate } from '@/features/paywall/components/Gate';
+import { QueryFallback } from '@/components/ui/QueryFallback';
+import { Page } from '@/components/ui/Page';
+import { StorageErrorNotice } from '@/components/ui/StorageErrorNotice';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Text } from '@/components/ui/Text';
+import { PaywallGate } from '@/features/paywall/components/PaywallGate';
 import { useUnlocked } from '@/features/paywall/hooks/useUnlocked';
-import { useRailway } from '@/services/railway';
+import { useStations } from '@/api/stations';
 import { Insights } from '../components/Insights';
 import { RideList } from '../components/RideList';
-import { RidingRow } from '../components/RidingRow';
-import { Tally } from '../components/Tally';
+import { TrackedRideRow } from '../components/TrackedRideRow';
+import { PassportTotals } from '../components/PassportTotals';
 import { ridesOf } from '../model/rides';
-import { passportLedger, usePassportEntries, useRiding } from '../passportBook';
+import { passportStore, usePassportEntries, useTrackedRide } from '../passportStore';
 
 function Passport(): ReactElement {
   const { t } = useTranslation('passport');
-  const { railway, error } = useRailway();
+  const { railway, error } = useStations();
   const entries = usePassportEntries();
   const rides = useMemo(() => ridesOf(entries), [entries]);
-  const riding = useRiding();
-  const unread = passportLedger.useUnread();
+  const trackedRide = useTrackedRide();
+  const readFailed = passportStore.useReadFailed();
   const withInsights = useUnlocked('insights');
-  if (!railway) return <Awaited error={error} failed={t('failed')} loading={t('loading')} />;
+  if (!railway) return <QueryFallback error={error} failed={t('failed')} loading={t('loading')} />;
   return (
     <>
-      {riding && <RidingRow riding={riding} railway={railway} />}
-      {unread && <UnreadLedger ledger={passportLedger} title={t('unread')} />}
+      {trackedRide && <TrackedRideRow trackedRide={trackedRide} railway={railway} />}
+      {readFailed && <StorageErrorNotice store={passportStore} title={t('unread')} />}
       {rides.length > 0 && (
         <>
-          <Tally rides={rides} railway={railway} />
+          <PassportTotals rides={rides} railway={railway} />
           <RideList rides={rides} railway={railway} />
         </>
       )}
-      {rides.length === 0 && !riding && !unread && (
-        <Vacancy icon="ribbon-outline" title={t('empty.title')} text={t('empty.text')} />
+      {rides.length === 0 && !trackedRide && !readFailed && (
+        <EmptyState icon="ribbon-outline" title={t('empty.title')} text={t('empty.text')} />
       )}
-      <Words preset="caption" soft centered>
+      <Text preset="caption" secondary centered>
         {t('private')}
-      </Words>
+      </Text>
       {withInsights && <Insights railway={railway} />}
     </>
   );
@@ -48,10 +48,10 @@ function Passport(): ReactElement {
 export function PassportScreen(): ReactElement {
   const { t } = useTranslation('passport');
   return (
-    <Gate feature="passport" title={t('title')}>
+    <PaywallGate feature="passport" title={t('title')}>
       <Page title={t('title')}>
         <Passport />
       </Page>
-    </Gate>
+    </PaywallGate>
   );
 }

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { GlyphTile } from '@/components/Glyph';
-import { Notice } from '@/components/Notice';
-import { Page } from '@/components/Page';
-import { Panel, RowGroup } from '@/components/Panel';
-import { Row } from '@/components/Row';
-import { Waiting } from '@/components/Vacancy';
-import { Words } from '@/components/Words';
+import { Button } from '@/components/ui/Button';
+import { IconTile } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
+import { Page } from '@/components/ui/Page';
+import { Card, RowGroup } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { Spinner } from '@/components/ui/EmptyState';
+import { Text } from '@/components/ui/Text';
 import type { PaywallModel } from '../hooks/usePaywall';
-import { LOCKED, LOCKED_FEATURES, type LockedFeature } from '../model/locks';
+import { LOCKED_FEATURE_ICONS, LOCKED_FEATURES, type LockedFeature } from '../model/lockedFeatures';
 
 interface PaywallViewProps extends PaywallModel {
   title: string;
@@ -25,30 +25,30 @@ export function PaywallView({
   problem,
   subscribe,
   restore,
-  askAgain,
+  reloadOffer,
 }: PaywallViewProps): ReactElement {
   const { t } = useTranslation(['paywall', 'common']);
   return (
     <Page title={title}>
-      <Panel>
-        <GlyphTile name={feature ? LOCKED[feature] : 'sparkles'} />
-        <Words preset="heading" role="heading" aria-level={2}>
+      <Card>
+        <IconTile name={feature ? LOCKED_FEATURE_ICONS[feature] : 'sparkles'} />
+        <Text preset="heading" role="heading" aria-level={2}>
           {feature ? t(`features.${feature}.pitch`) : t('pitch')}
-        </Words>
-        {offer === undefined && <Waiting label={t('asking')} />}
+        </Text>
+        {offer === undefined && <Spinner label={t('asking')} />}
         {offer === null && (
           <Notice tone="warning" text={t('noOffer')}>
-            <Button compact kind="outline" label={t('common:tryAgain')} onPress={askAgain} />
+            <Button compact kind="outline" label={t('common:tryAgain')} onPress={reloadOffer} />
           </Notice>
         )}
         {offer && (
           <>
-            <Words soft>
-              <Words preset="display">{offer.price}</Words> {t('perMonth')}
-            </Words>
-            <Words preset="caption" soft>
+            <Text secondary>
+              <Text preset="display">{offer.price}</Text> {t('perMonth')}
+            </Text>
+            <Text preset="caption" secondary>
               {t(offer.billed ? 'renews' : 'notBilled')}
-            </Words>
+            </Text>
           </>
         )}
         <Notice icon="ticket" text={t('faresSeparate')} />
@@ -66,15 +66,15 @@ export function PaywallView({
           busy={busy === 'restore'}
           onPress={restore}
         />
-      </Panel>
+      </Card>
       <RowGroup title={t('unlocks')}>
         {LOCKED_FEATURES.map((name) => (
-          <Row key={name} icon={LOCKED[name]} title={t(`features.${name}.name`)} />
+          <Row key={name} icon={LOCKED_FEATURE_ICONS[name]} title={t(`features.${name}.name`)} />
         ))}
       </RowGroup>
-      <Words preset="caption" soft centered>
+      <Text preset="caption" secondary centered>
         {t('alwaysFree')}
-      </Words>
+      </Text>
     </Page>
   );
 }

@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { entitlements, type Offer } from '@/services/entitlements';
+import { entitlements, type Offer } from '@/platform/entitlements';
 import { useEntitlement } from './useUnlocked';
 
 export interface PaywallModel {
@@ -9,7 +9,7 @@ export interface PaywallModel {
   problem: 'storeFailed' | 'nothingToRestore' | undefined;
   subscribe: () => void;
   restore: () => void;
-  askAgain: () => void;
+  reloadOffer: () => void;
 }
 
 export function usePaywall(onUnlocked?: () => void): PaywallModel {
@@ -21,15 +21,15 @@ export function usePaywall(onUnlocked?: () => void): PaywallModel {
     onSuccess: (entitlement) => useEntitlement.setState(entitlement),
   });
   // Given here, the callback is dropped if the rider has left the paywall meanwhile.
-  const askStore = (action: 'subscribe' | 'restore'): void =>
+  const runStoreAction = (action: 'subscribe' | 'restore'): void =>
     store.mutate(action, { onSuccess: ({ pro }) => pro && onUnlocked?.() });
   const foundNothing = store.variables === 'restore' && store.data?.pro === false;
   return {
     offer,
     busy: store.isPending ? store.variables : undefined,
     problem: store.isError ? 'storeFailed' : foundNothing ? 'nothingToRestore' : undefined,
-    subscribe: () => askStore('subscribe'),
-    restore: () => askStore('restore'),
-    askAgain: () => void offers.refetch(),
+    subscribe: () => runStoreAction('subscribe'),
+    restore: () => runStoreAction('restore'),
+    reloadOffer: () => void offers.refetch(),
   };
 }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { create } from 'zustand';
-import { entitlements, type Entitlement } from '@/services/entitlements';
-import { LOCKED, type LockedFeature } from '../model/locks';
+import { entitlements, type Entitlement } from '@/platform/entitlements';
+import { LOCKED_FEATURE_ICONS, type LockedFeature } from '../model/lockedFeatures';
 
 /** What the store last said. Null until it has been asked. */
 export const useEntitlement = create<Entitlement | null>(() => null);
@@ -12,7 +12,7 @@ export function checkEntitlement(): Promise<void> {
 }
 
 function unlocks(entitlement: Entitlement | null, feature: LockedFeature): boolean {
-  return entitlement?.pro === true && feature in LOCKED;
+  return entitlement?.pro === true && feature in LOCKED_FEATURE_ICONS;
 }
 
 export function isUnlocked(feature: LockedFeature): boolean {

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { leavePage } from '@/components/Page';
+import { goBack } from '@/components/ui/Page';
 import { PaywallView } from '../components/PaywallView';
 import { usePaywall } from '../hooks/usePaywall';
-import { LOCKED_FEATURES } from '../model/locks';
+import { LOCKED_FEATURES } from '../model/lockedFeatures';
 
 export function PaywallScreen(): ReactElement {
   const { t } = useTranslation('paywall');
@@ -13,7 +13,7 @@ export function PaywallScreen(): ReactElement {
     <PaywallView
       title={t('title')}
       feature={LOCKED_FEATURES.find((name) => name === feature)}
-      {...usePaywall(leavePage)}
+      {...usePaywall(goBack)}
     />
   );
 }

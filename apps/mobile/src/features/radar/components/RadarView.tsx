@@ -1,60 +1,60 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Choices } from '@/components/Choices';
-import { Notice } from '@/components/Notice';
-import { Words } from '@/components/Words';
-import { FreshnessLine } from '@/features/departures/components/FreshnessLine';
-import { MapKey } from '@/features/maps/components/MapKey';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { FreshnessLine } from '@/components/rail/FreshnessLine';
+import { MapLegend } from '@/features/maps/components/MapLegend';
 import { RailMap } from '@/features/maps/components/RailMap';
-import { corner, space } from '@/theme/scales';
-import type { Sweep } from '../hooks/useRadar';
+import { radii, space } from '@/theme/scales';
+import type { RadarData } from '../hooks/useRadar';
 import { TrainList } from './TrainList';
 
 interface RadarViewProps {
-  sweep: Sweep;
+  radar: RadarData;
   /** Starts on the list, where a map would be of no use. */
   listFirst: boolean;
   onOpen: (tripId: string) => void;
 }
 
-export function RadarView({ sweep, listFirst, onOpen }: RadarViewProps): ReactElement {
+export function RadarView({ radar, listFirst, onOpen }: RadarViewProps): ReactElement {
   const { t } = useTranslation('maps');
-  const { railway, network, moment, blips, outdated } = sweep;
-  const [chosen, setChosen] = useState<'map' | 'list'>();
-  const view = chosen ?? (listFirst ? 'list' : 'map');
+  const { railway, network, freshness, entries, outdated } = radar;
+  const [selected, setSelected] = useState<'map' | 'list'>();
+  const view = selected ?? (listFirst ? 'list' : 'map');
   return (
     <>
       <View style={styles.line}>
-        <Choices
+        <ChipGroup
           label={t('radar.view')}
           options={(['map', 'list'] as const).map((value) => ({
             value,
             label: t(`radar.${value}`),
           }))}
-          chosen={view}
-          onChoose={setChosen}
+          selected={view}
+          onSelect={setSelected}
         />
-        {blips.length > 0 && (
-          <Words preset="bodyStrong">{t('radar.count', { count: blips.length })}</Words>
+        {entries.length > 0 && (
+          <Text preset="bodyStrong">{t('radar.count', { count: entries.length })}</Text>
         )}
       </View>
-      <FreshnessLine moment={moment} demo={railway.operator.demo} />
-      {blips.length === 0 && <Notice text={t(outdated ? 'radar.outdated' : 'radar.none')} />}
+      <FreshnessLine freshness={freshness} demo={railway.operator.demo} />
+      {entries.length === 0 && <Notice text={t(outdated ? 'radar.outdated' : 'radar.none')} />}
       {view === 'list' ? (
-        <TrainList sweep={sweep} onOpen={onOpen} />
+        <TrainList radar={radar} onOpen={onOpen} />
       ) : (
         <>
           <RailMap
             label={t('radarMap')}
             network={network}
-            trains={blips.map(({ mark }) => mark)}
+            trains={entries.map(({ marker: mark }) => mark)}
             onOpenTrain={onOpen}
             style={styles.map}
           />
           <View style={styles.line}>
-            <MapKey reported />
-            <MapKey reported={false} />
+            <MapLegend reported />
+            <MapLegend reported={false} />
           </View>
         </>
       )}
@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: space.sm,
   },
-  map: { flex: 1, minHeight: 260, borderRadius: corner.card },
+  map: { flex: 1, minHeight: 260, borderRadius: radii.card },
 });

@@ -1,50 +1,53 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { RowGroup } from '@/components/Panel';
-import { Touch } from '@/components/Touch';
-import { TrainLines } from '@/features/departures/components/TrainLines';
-import { sentence, statusLabel } from '@/features/departures/model/labels';
-import { trainName } from '@/features/departures/model/trainWords';
-import { TrainDisc } from '@/features/maps/components/Marks';
+import { RowGroup } from '@/components/ui/Card';
+import { PressableScale } from '@/components/ui/PressableScale';
+import { TrainSummary } from '@/components/rail/TrainSummary';
+import { joinWithCommas, statusLabel } from '@/lib/labels';
+import { trainName } from '@/components/rail/trainLabels';
+import { TrainIcon } from '@/features/maps/components/Markers';
 import { space } from '@/theme/scales';
-import type { Blip, Sweep } from '../hooks/useRadar';
+import type { RadarEntry, RadarData } from '../hooks/useRadar';
 
-interface OpensTrains {
+interface OpenTrainProps {
   onOpen: (tripId: string) => void;
 }
 
-function TrainRow({ blip, onOpen }: OpensTrains & { blip: Blip }): ReactElement {
+function TrainRow({ train, onOpen }: OpenTrainProps & { train: RadarEntry }): ReactElement {
   const { t } = useTranslation('maps');
-  const status = statusLabel(blip);
-  const heading = t('radar.to', { destination: blip.destination });
-  const position = t(blip.mark.reported ? 'reported' : 'estimated');
+  const status = statusLabel(train);
+  const heading = t('radar.to', { destination: train.destination });
+  const position = t(train.marker.reported ? 'reported' : 'estimated');
   return (
-    <Touch
-      sentence={sentence(trainName(blip), heading, status.spoken, position)}
-      onPress={() => onOpen(blip.tripId)}
+    <PressableScale
+      spokenLabel={joinWithCommas(trainName(train), heading, status.spoken, position)}
+      onPress={() => onOpen(train.tripId)}
       style={styles.row}
     >
-      <TrainDisc {...blip.mark} />
-      <TrainLines
+      <TrainIcon {...train.marker} />
+      <TrainSummary
         title={heading}
-        facts={[trainName(blip), position]}
+        facts={[trainName(train), position]}
         status={status}
         track={null}
       />
-    </Touch>
+    </PressableScale>
   );
 }
 
 /** The map's trains in words, line by line. */
-export function TrainList({ sweep, onOpen }: OpensTrains & { sweep: Sweep }): ReactElement[] {
-  const lineIds = [...new Set(sweep.blips.map(({ lineId }) => lineId))].sort();
+export function TrainList({
+  radar,
+  onOpen,
+}: OpenTrainProps & { radar: RadarData }): ReactElement[] {
+  const lineIds = [...new Set(radar.entries.map(({ lineId }) => lineId))].sort();
   return lineIds.map((lineId) => (
-    <RowGroup key={lineId} title={sweep.railway.line(lineId)?.name}>
-      {sweep.blips
-        .filter((blip) => blip.lineId === lineId)
-        .map((blip) => (
-          <TrainRow key={blip.tripId} blip={blip} onOpen={onOpen} />
+    <RowGroup key={lineId} title={radar.railway.line(lineId)?.name}>
+      {radar.entries
+        .filter((train) => train.lineId === lineId)
+        .map((train) => (
+          <TrainRow key={train.tripId} train={train} onOpen={onOpen} />
         ))}
     </RowGroup>
   ));

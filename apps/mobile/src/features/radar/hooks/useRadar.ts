@@ -1,52 +1,56 @@
-import { shapesReply } from '@rail/shared/calls/stations';
-import { trainsReply, type RadarTrain } from '@rail/shared/calls/trips';
+import { shapesReply } from '@rail/shared/schemas/stations';
+import { trainsReply, type RadarTrain } from '@rail/shared/schemas/trips';
 import { useMemo } from 'react';
-import { useStanding, type Moment } from '@/features/departures/hooks/useStanding';
+import { useDataFreshness, type DataFreshness } from '@/components/rail/useDataFreshness';
 import {
-  FIX_LASTS_MS,
+  POSITION_TTL_MS,
   mapTrain,
-  placesOf,
+  toCoordinates,
   type MapTrain,
   type Network,
-} from '@/features/maps/model/scene';
-import { useRailway, type Railway } from '@/services/railway';
-import { useReply } from '@/services/replies';
+} from '@/features/maps/model/mapData';
+import { useStations, type StationIndex } from '@/api/stations';
+import { useApiResource } from '@/api/resource';
 
-export type Blip = RadarTrain & { mark: MapTrain };
+export type RadarEntry = RadarTrain & { marker: MapTrain };
 
-export interface Sweep {
-  railway: Railway;
+export interface RadarData {
+  railway: StationIndex;
   network: Network;
-  moment: Moment;
-  blips: Blip[];
+  freshness: DataFreshness;
+  entries: RadarEntry[];
   /** The last reply is too old to say where any train is, so `blips` is empty. */
   outdated: boolean;
 }
 
-export function useRadar(): { sweep: Sweep | undefined; error: Error | null } {
-  const { railway, error } = useRailway();
-  const trains = useReply({ schema: trainsReply, url: '/v1/trains' });
-  const { reply: drawn } = useReply({ schema: shapesReply, url: '/v1/shapes', lastsMs: 3_600_000 });
-  const moment = useStanding(trains);
+export function useRadar(): { radar: RadarData | undefined; error: Error | null } {
+  const { railway, error } = useStations();
+  const trains = useApiResource({ schema: trainsReply, url: '/v1/trains' });
+  const { reply: shapesData } = useApiResource({
+    schema: shapesReply,
+    url: '/v1/shapes',
+    staleTimeMs: 3_600_000,
+  });
+  const freshness = useDataFreshness(trains);
 
   const network = useMemo(
     () =>
       railway && {
-        lines: (drawn?.shapes ?? []).map(({ lineId, points }) => ({
+        lines: (shapesData?.shapes ?? []).map(({ lineId, points }) => ({
           color: railway.line(lineId)?.color,
-          places: placesOf(points),
+          path: toCoordinates(points),
         })),
         stations: [...railway.stations].sort((a, b) => b.lineIds.length - a.lineIds.length),
       },
-    [railway, drawn],
+    [railway, shapesData],
   );
   if (!railway || !network || !trains.reply)
-    return { sweep: undefined, error: trains.error ?? error };
+    return { radar: undefined, error: trains.error ?? error };
 
-  const outdated = moment.nowMs - moment.receivedMs > FIX_LASTS_MS;
-  const blips = (outdated ? [] : trains.reply.trains).map((train) => ({
+  const outdated = freshness.nowMs - freshness.receivedMs > POSITION_TTL_MS;
+  const entries = (outdated ? [] : trains.reply.trains).map((train) => ({
     ...train,
-    mark: mapTrain(train, railway.line(train.lineId)?.color, moment.nowMs),
+    marker: mapTrain(train, railway.line(train.lineId)?.color, freshness.nowMs),
   }));
-  return { sweep: { railway, network, moment, blips, outdated }, error: null };
+  return { radar: { railway, network, freshness, entries, outdated }, error: null };
 }

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Awaited } from '@/components/LoadFailure';
-import { Page } from '@/components/Page';
-import { useRefresh } from '@/features/departures/hooks/useRefresh';
-import { openTrip } from '@/features/departures/openTrip';
-import { Gate } from '@/features/paywall/components/Gate';
-import { useScreenReader } from '@/services/screenReader';
+import { QueryFallback } from '@/components/ui/QueryFallback';
+import { Page } from '@/components/ui/Page';
+import { useRefresh } from '@/components/rail/useRefresh';
+import { openTrip } from '@/lib/openTrip';
+import { PaywallGate } from '@/features/paywall/components/PaywallGate';
+import { useScreenReader } from '@/platform/screenReader';
 import { RadarView } from '../components/RadarView';
 import { useRadar } from '../hooks/useRadar';
 
@@ -13,15 +13,15 @@ const open = (tripId: string): void => openTrip({ tripId });
 
 function Radar(): ReactElement {
   const { t } = useTranslation('maps');
-  const { sweep, error } = useRadar();
+  const { radar, error } = useRadar();
   const listFirst = useScreenReader();
   return (
     // A pull to refresh would take the map's downward drags.
     <Page title={t('radar.title')} actions={useRefresh().actions}>
-      {sweep ? (
-        <RadarView sweep={sweep} listFirst={listFirst} onOpen={open} />
+      {radar ? (
+        <RadarView radar={radar} listFirst={listFirst} onOpen={open} />
       ) : (
-        <Awaited error={error} failed={t('radar.failed')} loading={t('radar.loading')} />
+        <QueryFallback error={error} failed={t('radar.failed')} loading={t('radar.loading')} />
       )}
     </Page>
   );
@@ -30,8 +30,8 @@ function Radar(): ReactElement {
 export function RadarScreen(): ReactElement {
   const { t } = useTranslation('maps');
   return (
-    <Gate feature="radar" title={t('radar.title')}>
+    <PaywallGate feature="radar" title={t('radar.title')}>
       <Radar />
-    </Gate>
+    </PaywallGate>
   );
 }

@@ -1,11 +1,11 @@
-import type { TicketReply } from '@rail/shared/calls/tickets';
+import type { TicketReply } from '@rail/shared/schemas/tickets';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RowGroup } from '@/components/Panel';
-import { Row } from '@/components/Row';
-import { Vacancy } from '@/components/Vacancy';
+import { RowGroup } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { EmptyState } from '@/components/ui/EmptyState';
 
-const LISTED = 10;
+const MAX_LISTED = 10;
 
 interface ImportedTicketsProps {
   tickets: TicketReply[];
@@ -16,18 +16,20 @@ interface ImportedTicketsProps {
 
 export function ImportedTickets({ tickets, added, children }: ImportedTicketsProps): ReactElement {
   const { t } = useTranslation(['recovery', 'tickets']);
-  const held = tickets.length - added;
+  const alreadyStored = tickets.length - added;
   return (
     <>
-      <Vacancy
+      <EmptyState
         icon="checkmark"
         title={added > 0 ? t('imported.title', { count: added }) : t('imported.nothingNew')}
-        text={held > 0 ? t('imported.held', { count: held }) : t('imported.offline')}
+        text={
+          alreadyStored > 0 ? t('imported.held', { count: alreadyStored }) : t('imported.offline')
+        }
       >
         {children}
-      </Vacancy>
+      </EmptyState>
       <RowGroup>
-        {tickets.slice(0, LISTED).map(({ id, origin, destination, product, status }) => (
+        {tickets.slice(0, MAX_LISTED).map(({ id, origin, destination, product, status }) => (
           <Row
             key={id}
             icon="ticket"
@@ -36,8 +38,8 @@ export function ImportedTickets({ tickets, added, children }: ImportedTicketsPro
             caption={`${product} · ${t(`tickets:standing.${status}`)}`}
           />
         ))}
-        {tickets.length > LISTED && (
-          <Row title={t('imported.more', { count: tickets.length - LISTED })} />
+        {tickets.length > MAX_LISTED && (
+          <Row title={t('imported.more', { count: tickets.length - MAX_LISTED })} />
         )}
       </RowGroup>
     </>

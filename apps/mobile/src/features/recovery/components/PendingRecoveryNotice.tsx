@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
-import { useAttempt } from '../attempt';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { useRecoveryAttempt } from '../recoveryAttempt';
 
 /** Leads back to a recovery that the rider left, as they do to read their mail. */
 export function PendingRecoveryNotice(): ReactElement | null {
   const { t } = useTranslation('recovery');
-  const { id, receiptNumber } = useAttempt();
+  const { id, receiptNumber } = useRecoveryAttempt();
   if (!id) return null;
   return (
     <Notice tone="accent" icon="mail" text={t('pending.text', { receiptNumber })}>

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Alarm } from '@/components/Alarm';
-import { Button } from '@/components/Button';
-import { Choices } from '@/components/Choices';
-import { Field } from '@/components/Field';
-import { Notice } from '@/components/Notice';
-import { KEYPADS } from '@/components/OneFieldForm';
-import { Step } from '@/components/Step';
-import { Words } from '@/components/Words';
+import { ErrorAnnouncer } from '@/components/ui/ErrorAnnouncer';
+import { Button } from '@/components/ui/Button';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { TextField } from '@/components/ui/TextField';
+import { Notice } from '@/components/ui/Notice';
+import { KEYPADS } from '@/components/ui/OneFieldForm';
+import { StepCard } from '@/components/ui/StepCard';
+import { Text } from '@/components/ui/Text';
 import { FIELD_NAMES, type ReceiptFormModel } from '../hooks/useReceiptForm';
 import type { FieldName } from '../model/paste';
 
@@ -22,7 +22,7 @@ export function ReceiptForm({ form, signedIn }: ReceiptFormProps): ReactElement 
   const { t } = useTranslation('recovery');
   const { paste } = form;
   return (
-    <Step title={t('form.title')} guidance={t('form.guidance')}>
+    <StepCard title={t('form.title')} guidance={t('form.guidance')}>
       {(paste?.kind === 'tooLong' || paste?.kind === 'nothingFound') && (
         <Notice tone="danger" icon="alert-circle" text={t(`paste.${paste.kind}`)} />
       )}
@@ -31,43 +31,43 @@ export function ReceiptForm({ form, signedIn }: ReceiptFormProps): ReactElement 
       ))}
       <Button icon="search" label={t('form.submit')} onPress={form.submit} />
       {!signedIn && (
-        <Words preset="caption" soft centered>
+        <Text preset="caption" secondary centered>
           {t('form.signInNext')}
-        </Words>
+        </Text>
       )}
-    </Step>
+    </StepCard>
   );
 }
 
 function ReceiptField({ name, form }: { name: FieldName; form: ReceiptFormModel }): ReactElement {
   const { t } = useTranslation('recovery');
   const value = form.values[name];
-  const finding = form.paste?.kind === 'receipt' ? form.paste.reading[name] : undefined;
-  const candidates = finding?.candidates ?? [];
+  const matches = form.paste?.kind === 'receipt' ? form.paste.parsed[name] : undefined;
+  const candidates = matches?.candidates ?? [];
   const question = t(`${name}.which`, { count: candidates.length });
-  const missed = finding && candidates.length === 0 && value === '';
+  const missed = matches && candidates.length === 0 && value === '';
   return (
     <>
-      <Field
+      <TextField
         {...KEYPAD_OF[name]}
         label={t(`${name}.label`)}
-        help={finding?.sure === value ? t('paste.filled') : missed ? t('paste.missed') : undefined}
+        help={matches?.sure === value ? t('paste.filled') : missed ? t('paste.missed') : undefined}
         error={form.invalid[name] ? t(`${name}.invalid`) : undefined}
         value={value}
-        onChangeText={(text) => form.type(name, text)}
+        onChangeText={(text) => form.changeText(name, text)}
         enterKeyHint="go"
         onSubmitEditing={form.submit}
       />
-      {candidates.length > 0 && !finding?.sure && (
+      {candidates.length > 0 && !matches?.sure && (
         <>
-          <Alarm says={question}>
-            <Words preset="caption">{question}</Words>
-          </Alarm>
-          <Choices
+          <ErrorAnnouncer message={question}>
+            <Text preset="caption">{question}</Text>
+          </ErrorAnnouncer>
+          <ChipGroup
             label={t(`${name}.found`)}
             options={candidates.map((candidate) => ({ value: candidate, label: candidate }))}
-            chosen={value}
-            onChoose={(candidate) => form.choose(name, candidate)}
+            selected={value}
+            onSelect={(candidate) => form.choose(name, candidate)}
           />
         </>
       )}

@@ -1,12 +1,12 @@
-import { codeField } from '@rail/shared/calls/account';
+import { codeField } from '@rail/shared/schemas/account';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
-import { RowGroup } from '@/components/Panel';
-import { Row } from '@/components/Row';
-import { Step } from '@/components/Step';
-import { Vacancy, Waiting } from '@/components/Vacancy';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { RowGroup } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { StepCard } from '@/components/ui/StepCard';
+import { EmptyState, Spinner } from '@/components/ui/EmptyState';
 import { CodeEntry } from '@/features/account/components/CodeEntry';
 import { DemoMailNotice } from '@/features/account/components/DemoMailNotice';
 import type { ReceiptFormModel } from '../hooks/useReceiptForm';
@@ -23,13 +23,15 @@ interface RecoveryViewProps extends RecoveryModel {
 
 export function RecoveryView(props: RecoveryViewProps): ReactElement {
   const { t } = useTranslation('recovery');
-  const { step, last, receiptNumber, startOver } = props;
+  const { step, lastRequest, receiptNumber, startOver } = props;
   switch (step.kind) {
     case 'form':
-      if (last.busy) return <Waiting label={t('lookingUp')} />;
+      if (lastRequest.busy) return <Spinner label={t('lookingUp')} />;
       return (
         <>
-          {last.failure && <Notice tone="danger" icon="alert-circle" text={last.failure} />}
+          {lastRequest.failure && (
+            <Notice tone="danger" icon="alert-circle" text={lastRequest.failure} />
+          )}
           <ReceiptForm form={props.form} signedIn={props.signedIn} />
           <RowGroup title={t('purchases.group')}>
             <Row
@@ -43,24 +45,29 @@ export function RecoveryView(props: RecoveryViewProps): ReactElement {
         </>
       );
     case 'confirm': {
-      const refusal = step.error && !last.busy ? t(`confirm.${step.error}`) : undefined;
+      const codeRejection =
+        step.error && !lastRequest.busy ? t(`confirm.${step.error}`) : undefined;
       return (
         <>
-          <Step title={t('confirm.title')} guidance={t('confirm.guidance', { receiptNumber })}>
+          <StepCard title={t('confirm.title')} guidance={t('confirm.guidance', { receiptNumber })}>
             <CodeEntry
               label={t('confirm.label')}
               rule={codeField}
               verb={t('confirm.submit')}
-              checking={last.verb === 'confirm' && last.busy}
-              codeFailure={last.verb === 'confirm' ? (last.failure ?? refusal) : undefined}
-              check={(code) => props.confirm(step.id, code)}
-              sending={last.verb === 'resend' && last.busy}
-              sendFailure={last.verb === 'resend' ? last.failure : undefined}
-              resent={last.verb === 'resend' && !last.busy && !last.failure}
+              verifying={lastRequest.action === 'confirm' && lastRequest.busy}
+              codeError={
+                lastRequest.action === 'confirm'
+                  ? (lastRequest.failure ?? codeRejection)
+                  : undefined
+              }
+              verifyCode={(code) => props.confirm(step.id, code)}
+              sending={lastRequest.action === 'resend' && lastRequest.busy}
+              sendError={lastRequest.action === 'resend' ? lastRequest.failure : undefined}
+              resent={lastRequest.action === 'resend' && !lastRequest.busy && !lastRequest.failure}
               resend={() => props.resend(step.id)}
             />
             <Button compact kind="plain" label={t('confirm.giveUp')} onPress={startOver} />
-          </Step>
+          </StepCard>
           <DemoMailNotice />
         </>
       );
@@ -74,14 +81,14 @@ export function RecoveryView(props: RecoveryViewProps): ReactElement {
       );
     case 'failed':
       return (
-        <Vacancy
+        <EmptyState
           icon="alert"
           tone="danger"
           title={t(`failed.${step.reason}.title`)}
           text={t(`failed.${step.reason}.text`, { receiptNumber })}
         >
           <Button label={t('failed.back')} onPress={startOver} />
-        </Vacancy>
+        </EmptyState>
       );
   }
 }

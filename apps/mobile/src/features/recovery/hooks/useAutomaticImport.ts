@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useUnlocked } from '@/features/paywall/hooks/useUnlocked';
-import { useSignedIn } from '@/services/session';
-import { importPurchases } from '../recoveryCalls';
+import { useSignedIn } from '@/storage/session';
+import { importPurchases } from '../recoveryApi';
 
 /** Brings a subscriber's new tickets in at launch and on each return to the app. */
 export function useAutomaticImport(): void {

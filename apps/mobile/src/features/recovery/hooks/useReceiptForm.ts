@@ -1,9 +1,9 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { recoveryRequest } from '@rail/shared/calls/recoveries';
+import { recoveryRequest } from '@rail/shared/schemas/recoveries';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTypedEmail } from '@/features/account/typedEmail';
-import { classifyPaste, type FieldName, type Paste } from '../model/paste';
+import { useEmailDraft } from '@/storage/emailDraft';
+import { classifyPaste, type FieldName, type PasteResult } from '../model/paste';
 
 export const FIELD_NAMES = ['receiptNumber', 'email'] as const;
 
@@ -13,8 +13,8 @@ export interface ReceiptFormModel {
   values: Receipt;
   invalid: Record<FieldName, boolean>;
   /** What became of the last paste that was more than a field's value. */
-  paste: Paste | undefined;
-  type: (field: FieldName, text: string) => void;
+  paste: PasteResult | undefined;
+  changeText: (field: FieldName, text: string) => void;
   choose: (field: FieldName, value: string) => void;
   submit: () => void;
   /** Makes ready for another receipt of the same rider. */
@@ -27,21 +27,21 @@ export function useReceiptForm(
 ): ReceiptFormModel {
   const { watch, getValues, setValue, handleSubmit, reset, formState } = useForm<Receipt>({
     resolver: standardSchemaResolver(recoveryRequest),
-    defaultValues: { receiptNumber, email: useTypedEmail.getState() },
+    defaultValues: { receiptNumber, email: useEmailDraft.getState() },
   });
-  const [paste, setPaste] = useState<Paste>();
+  const [paste, setPaste] = useState<PasteResult>();
 
   const choose = (field: FieldName, value: string): void => {
     setValue(field, value, { shouldValidate: formState.isSubmitted });
-    if (field === 'email') useTypedEmail.setState(value);
+    if (field === 'email') useEmailDraft.setState(value);
   };
-  const absorb = (field: FieldName, text: string): boolean => {
+  const applyPaste = (field: FieldName, text: string): boolean => {
     const found = classifyPaste(field, text);
     if (found.kind === 'value') return false;
     setPaste(found);
     if (found.kind !== 'receipt') return true;
     for (const name of FIELD_NAMES) {
-      const { sure, candidates } = found.reading[name];
+      const { sure, candidates } = found.parsed[name];
       // What was typed stays, unless the receipt names something else.
       const typed = recoveryRequest.shape[name].safeParse(getValues(name)).data;
       if (candidates.length > 0) choose(name, sure ?? candidates.find((c) => c === typed) ?? '');
@@ -56,14 +56,14 @@ export function useReceiptForm(
       email: formState.errors.email !== undefined,
     },
     paste,
-    type: (field, text) => {
+    changeText: (field, text) => {
       const oneKey = Math.abs(text.length - getValues(field).length) === 1;
-      if (oneKey || !absorb(field, text)) choose(field, text);
+      if (oneKey || !applyPaste(field, text)) choose(field, text);
     },
     choose,
     submit: () => {
       // A label that was typed key by key is dropped here.
-      for (const name of FIELD_NAMES) absorb(name, getValues(name));
+      for (const name of FIELD_NAMES) applyPaste(name, getValues(name));
       void handleSubmit(onSubmit)();
     },
     clearNumber: () => {

@@ -2,17 +2,17 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { isUnlocked, openPaywall } from '@/features/paywall/hooks/useUnlocked';
-import { failureText } from '@/services/failure';
-import { useWhileInView } from '@/services/inView';
-import { useSession } from '@/services/session';
-import { useAttempt } from '../attempt';
+import { errorText } from '@/api/errors';
+import { useWhileInView } from '@/lib/inView';
+import { useSession } from '@/storage/session';
+import { useRecoveryAttempt } from '../recoveryAttempt';
 import type { RecoveryStep } from '../model/steps';
-import { importPurchases, recoveryCalls } from '../recoveryCalls';
+import { importPurchases, recoveryApi } from '../recoveryApi';
 
-type Verb = 'lookUp' | 'findPurchases' | 'resume' | 'confirm' | 'resend';
+type RecoveryAction = 'lookUp' | 'findPurchases' | 'resume' | 'confirm' | 'resend';
 
-interface Errand {
-  verb: Verb;
+interface RecoveryTask {
+  action: RecoveryAction;
   run: () => Promise<RecoveryStep>;
 }
 
@@ -20,7 +20,7 @@ export interface RecoveryModel {
   step: RecoveryStep;
   receiptNumber: string;
   /** The last thing asked of the server, and how it is going. */
-  last: { verb?: Verb; busy: boolean; failure?: string };
+  lastRequest: { action?: RecoveryAction; busy: boolean; failure?: string };
   lookUp: (receipt: { receiptNumber: string; email: string }) => void;
   findPurchases: () => void;
   confirm: (id: string, code: string) => void;
@@ -30,59 +30,59 @@ export interface RecoveryModel {
 
 /** Call it once the stored attempt has been read. */
 export function useRecovery(): RecoveryModel {
-  const receiptNumber = useAttempt((attempt) => attempt.receiptNumber);
-  const [unfinished] = useState(() => useAttempt.getState().id);
+  const receiptNumber = useRecoveryAttempt((attempt) => attempt.receiptNumber);
+  const [unfinished] = useState(() => useRecoveryAttempt.getState().id);
   const [step, setStep] = useState<RecoveryStep>(
     unfinished ? { kind: 'confirm', id: unfinished } : { kind: 'form' },
   );
   const { mutate, reset, variables, isPending, error } = useMutation({
-    mutationFn: ({ run }: Errand) => run(),
+    mutationFn: ({ run }: RecoveryTask) => run(),
   });
   const perform = useCallback(
-    (errand: Errand) => mutate(errand, { onSuccess: (next) => setStep(next) }),
+    (task: RecoveryTask) => mutate(task, { onSuccess: (next) => setStep(next) }),
     [mutate],
   );
 
   // The recovery may have ended while the app was closed, with its reply unheard.
   useEffect(() => {
-    if (unfinished) perform({ verb: 'resume', run: () => recoveryCalls.resume(unfinished) });
+    if (unfinished) perform({ action: 'resume', run: () => recoveryApi.resume(unfinished) });
   }, [unfinished, perform]);
 
   // What a signed-out rider asked for is done on their return, if they did sign in.
-  const deferred = useRef<Errand>(undefined);
+  const deferred = useRef<RecoveryTask>(undefined);
   useWhileInView(
     useCallback(() => {
       if (deferred.current && useSession.getState().token) perform(deferred.current);
       deferred.current = undefined;
     }, [perform]),
   );
-  const onceSignedIn = (verb: Verb, run: Errand['run']): void => {
-    if (useSession.getState().token !== null) return perform({ verb, run });
-    deferred.current = { verb, run };
+  const onceSignedIn = (action: RecoveryAction, run: RecoveryTask['run']): void => {
+    if (useSession.getState().token !== null) return perform({ action, run });
+    deferred.current = { action, run };
     router.push('/sign-in');
   };
 
   return {
     step,
     receiptNumber,
-    last: {
-      verb: variables?.verb,
+    lastRequest: {
+      action: variables?.action,
       busy: isPending,
-      failure: error ? failureText(error) : undefined,
+      failure: error ? errorText(error) : undefined,
     },
     lookUp: (receipt) => {
-      useAttempt.setState({ receiptNumber: receipt.receiptNumber, id: null });
-      onceSignedIn('lookUp', () => recoveryCalls.start(receipt));
+      useRecoveryAttempt.setState({ receiptNumber: receipt.receiptNumber, id: null });
+      onceSignedIn('lookUp', () => recoveryApi.start(receipt));
     },
     findPurchases: () =>
       isUnlocked('purchaseRecovery')
         ? onceSignedIn('findPurchases', importPurchases)
         : openPaywall('purchaseRecovery'),
-    confirm: (id, code) => onceSignedIn('confirm', () => recoveryCalls.confirm(id, code)),
-    resend: (id) => onceSignedIn('resend', () => recoveryCalls.resend(id)),
+    confirm: (id, code) => onceSignedIn('confirm', () => recoveryApi.confirm(id, code)),
+    resend: (id) => onceSignedIn('resend', () => recoveryApi.resend(id)),
     startOver: () => {
       reset();
-      useAttempt.setState({ id: null });
+      useRecoveryAttempt.setState({ id: null });
       setStep({ kind: 'form' });
     },
   };

@@ -1,25 +1,25 @@
-import { recoveryRequest } from '@rail/shared/calls/recoveries';
-import { readReceipt, type ReceiptReading } from './receipt';
+import { recoveryRequest } from '@rail/shared/schemas/recoveries';
+import { parseReceipt, type ParsedReceipt } from './receipt';
 
-export type FieldName = keyof ReceiptReading;
+export type FieldName = keyof ParsedReceipt;
 
-export type Paste =
+export type PasteResult =
   | { kind: 'value' }
   | { kind: 'tooLong' }
   | { kind: 'nothingFound' }
-  | { kind: 'receipt'; reading: ReceiptReading };
+  | { kind: 'receipt'; parsed: ParsedReceipt };
 
 /** More than any receipt number or address, so it can only be a document. */
-const LONGEST_VALUE = 320;
+const MAX_VALUE_LENGTH = 320;
 
 /** Tells a field's own value from a receipt, or part of one, that was put in the field. */
-export function classifyPaste(field: FieldName, text: string): Paste {
-  const reading = readReceipt(text);
-  if (!reading) return { kind: 'tooLong' };
+export function classifyPaste(field: FieldName, text: string): PasteResult {
+  const parsed = parseReceipt(text);
+  if (!parsed) return { kind: 'tooLong' };
   // "Receipt no 123456" would pass as a number once its spaces were dropped.
   const labelled = field === 'receiptNumber' && /^\W*[a-z]{5,}\s/i.test(text);
   if (!labelled && recoveryRequest.shape[field].safeParse(text).success) return { kind: 'value' };
-  if (reading.receiptNumber.candidates.length + reading.email.candidates.length > 0)
-    return { kind: 'receipt', reading };
-  return { kind: text.length > LONGEST_VALUE ? 'nothingFound' : 'value' };
+  if (parsed.receiptNumber.candidates.length + parsed.email.candidates.length > 0)
+    return { kind: 'receipt', parsed };
+  return { kind: text.length > MAX_VALUE_LENGTH ? 'nothingFound' : 'value' };
 }

@@ -1,7 +1,7 @@
-import { recoveryRequest } from '@rail/shared/calls/recoveries';
+import { recoveryRequest } from '@rail/shared/schemas/recoveries';
 import fc from 'fast-check';
 import { classifyPaste } from './paste';
-import { MAX_RECEIPT_CHARS, readReceipt } from './receipt';
+import { MAX_RECEIPT_CHARS, parseReceipt } from './receipt';
 
 const FORWARDED = `---------- Forwarded message ---------
 From: Rail Tickets <no-reply@rail.example>
@@ -34,7 +34,7 @@ test.each([
   ],
   ['full-width type', 'Ｒｅｃｅｉｐｔ：Ｒ-７Ｋ２Ｍ-９ＱＸ４\tann.oneil+rail＠example.com'],
 ])('the number and the address are read from %s', (_form, text) => {
-  expect(readReceipt(text)).toMatchObject({
+  expect(parseReceipt(text)).toMatchObject({
     receiptNumber: { sure: 'R-7K2M-9QX4' },
     email: { sure: 'ann.oneil+rail@example.com' },
   });
@@ -42,7 +42,7 @@ test.each([
 
 test('several numbers or addresses are all offered, the likeliest first, and none is chosen', () => {
   expect(
-    readReceipt(`From: tickets@rail.example\nTo: ann@example.com\nCc: bo@example.com
+    parseReceipt(`From: tickets@rail.example\nTo: ann@example.com\nCc: bo@example.com
       Order 55501234\nReceipt R-1234\nQuestions? Write to crew@rail.example`),
   ).toEqual({
     receiptNumber: { sure: undefined, candidates: ['55501234', 'R-1234'] },
@@ -59,14 +59,14 @@ test('several numbers or addresses are all offered, the likeliest first, and non
 });
 
 test('a sender alone, or a number with no label, is offered but never filled in', () => {
-  expect(readReceipt('From: desk@rail.example\nThanks! AB-99812 2027-01-06')).toEqual({
+  expect(parseReceipt('From: desk@rail.example\nThanks! AB-99812 2027-01-06')).toEqual({
     receiptNumber: { sure: undefined, candidates: ['AB-99812'] },
     email: { sure: undefined, candidates: ['desk@rail.example'] },
   });
 });
 
 test('a number printed in groups is offered whole, since a group may be something else', () => {
-  expect(readReceipt('Receipt no: RT 1234 5678 12:30').receiptNumber).toEqual({
+  expect(parseReceipt('Receipt no: RT 1234 5678 12:30').receiptNumber).toEqual({
     sure: undefined,
     candidates: ['RT12345678', 'RT1234'],
   });
@@ -93,7 +93,7 @@ test('whatever parts a receipt’s words, the same number and address come out',
   fc.assert(
     fc.property(number, email, label, gap, gap, fc.boolean(), (n, e, name, one, two, flip) => {
       const parts = [`${name}${one}${n}`, `Sent to${one}${e}`, `Total${two}$9.75`];
-      const read = readReceipt((flip ? parts.reverse() : parts).join(two));
+      const read = parseReceipt((flip ? parts.reverse() : parts).join(two));
       expect([read.receiptNumber.sure, read.email.sure]).toEqual([n, e]);
     }),
     { seed: 4, numRuns: 300 },
@@ -101,7 +101,7 @@ test('whatever parts a receipt’s words, the same number and address come out',
 });
 
 function expectSound(text) {
-  for (const [field, { sure, candidates }] of Object.entries(readReceipt(text))) {
+  for (const [field, { sure, candidates }] of Object.entries(parseReceipt(text))) {
     for (const value of candidates) expect(recoveryRequest.shape[field].parse(value)).toBe(value);
     if (sure) expect(candidates).toEqual([sure]);
   }

@@ -1,22 +1,22 @@
-import { emailField } from '@rail/shared/calls/account';
-import { recoveryRequest } from '@rail/shared/calls/recoveries';
+import { emailField } from '@rail/shared/schemas/account';
+import { recoveryRequest } from '@rail/shared/schemas/recoveries';
 import { decode } from 'html-entities';
 
 export const MAX_RECEIPT_CHARS = 100_000;
 const MAX_CANDIDATES = 6;
 
 /** `sure` is set only when the text leaves no doubt. Otherwise the rider picks a candidate. */
-interface Finding {
+interface FieldMatches {
   sure?: string;
   candidates: string[];
 }
 
-export interface ReceiptReading {
-  receiptNumber: Finding;
-  email: Finding;
+export interface ParsedReceipt {
+  receiptNumber: FieldMatches;
+  email: FieldMatches;
 }
 
-interface Mention {
+interface Candidate {
   value: string;
   /** Could well be something else, so it is offered and never filled in. */
   doubtful: boolean;
@@ -32,8 +32,8 @@ const UNLABELLED =
 const DATE = /^(?:\d{4}-\d\d?-\d\d?|\d\d?-(?:\d\d?|[a-z]{3})-\d{2,4}|[a-z]{3,4} \d\d?)$/i;
 
 const ADDRESS = /\w[\w.+'-]{0,63}@[a-z0-9.-]{1,200}\.[a-z]{2,24}/gi;
-const NOBODY = /^(?:no|do[-_.]?not)[-_.]?reply/;
-const DESK = /^(?:help|support|info|tickets?|receipts?|sales|service|customer\w*)@/;
+const NO_REPLY_ADDRESS = /^(?:no|do[-_.]?not)[-_.]?reply/;
+const SUPPORT_ADDRESS = /^(?:help|support|info|tickets?|receipts?|sales|service|customer\w*)@/;
 const SENDER_OR_HELP = /\b(?:from|reply-to|sender|contact|questions?|help)\b[^@\n]*$/i;
 
 /** The words of a mail, without what mail programs and web pages leave in a copy of it. */
@@ -50,7 +50,7 @@ function plainText(pasted: string): string {
     .replace(/\n[\s>]+/g, '\n');
 }
 
-function settle(mentions: Mention[]): Finding {
+function rankCandidates(mentions: Candidate[]): FieldMatches {
   const likely = mentions.filter(({ doubtful }) => !doubtful);
   const candidates = [...new Set([...likely, ...mentions].map(({ value }) => value))];
   return {
@@ -59,41 +59,44 @@ function settle(mentions: Mention[]): Finding {
   };
 }
 
-function numberMention(written: string, doubtful: boolean): Mention[] {
+function numberCandidate(written: string, doubtful: boolean): Candidate[] {
   const value = recoveryRequest.shape.receiptNumber.safeParse(written).data;
   // Without a digit, only capitals around a dash stand out from the words of a sentence.
   const plausible = /\d|^[A-Z]+-[A-Z-]+$/.test(written) && !DATE.test(written);
   return value && plausible ? [{ value, doubtful }] : [];
 }
 
-function receiptNumbers(text: string): Mention[] {
+function receiptNumbers(text: string): Candidate[] {
   const labelled = [...text.matchAll(LABEL)].flatMap(({ 0: label, index }) => {
     const after = text.slice(index + label.length, index + label.length + 100);
     const first = NUMBER.exec(after)?.[0];
     if (!first) return [];
     // Groups after a space may be more of the number, or the start of something else.
     const groups = FURTHER_GROUPS.exec(after.slice(first.length))?.[0];
-    return [...numberMention(first + (groups ?? ''), false), ...numberMention(first, false)];
+    return [...numberCandidate(first + (groups ?? ''), false), ...numberCandidate(first, false)];
   });
   if (labelled.length > 0) return labelled;
-  return [...text.matchAll(UNLABELLED)].flatMap((match) => numberMention(match[1]!, true));
+  return [...text.matchAll(UNLABELLED)].flatMap((match) => numberCandidate(match[1]!, true));
 }
 
-function addresses(text: string): Mention[] {
+function addresses(text: string): Candidate[] {
   const mentions = [...text.matchAll(ADDRESS)].flatMap(({ 0: written, index }) => {
     const value = emailField.safeParse(written).data;
-    if (!value || NOBODY.test(value)) return [];
+    if (!value || NO_REPLY_ADDRESS.test(value)) return [];
     const before = text.slice(Math.max(0, index - 60), index);
-    return [{ value, doubtful: DESK.test(value) || SENDER_OR_HELP.test(before) }];
+    return [{ value, doubtful: SUPPORT_ADDRESS.test(value) || SENDER_OR_HELP.test(before) }];
   });
   // Nearly every receipt names the operator's desk, which casts no doubt on the rider's address.
-  const others = mentions.filter(({ value }) => !DESK.test(value));
-  return settle(others).sure ? others : mentions;
+  const others = mentions.filter(({ value }) => !SUPPORT_ADDRESS.test(value));
+  return rankCandidates(others).sure ? others : mentions;
 }
 
 /** Finds the receipt number and the purchase address in pasted text. Null when it is too long. */
-export function readReceipt(pasted: string): ReceiptReading | null {
+export function parseReceipt(pasted: string): ParsedReceipt | null {
   if (pasted.length > MAX_RECEIPT_CHARS) return null;
   const text = plainText(pasted);
-  return { receiptNumber: settle(receiptNumbers(text)), email: settle(addresses(text)) };
+  return {
+    receiptNumber: rankCandidates(receiptNumbers(text)),
+    email: rankCandidates(addresses(text)),
+  };
 }

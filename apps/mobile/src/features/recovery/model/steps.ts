@@ -1,5 +1,5 @@
-import type { RecoveryReply } from '@rail/shared/calls/recoveries';
-import type { TicketReply } from '@rail/shared/calls/tickets';
+import type { RecoveryReply } from '@rail/shared/schemas/recoveries';
+import type { TicketReply } from '@rail/shared/schemas/tickets';
 
 export type RecoveryStep =
   | { kind: 'form' }

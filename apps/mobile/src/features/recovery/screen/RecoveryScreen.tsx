@@ -1,25 +1,25 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Page } from '@/components/Page';
-import { NotConnected } from '@/features/account/components/NotConnected';
+import { Page } from '@/components/ui/Page';
+import { TicketingNotConnected } from '@/features/account/components/TicketingNotConnected';
 import { useUnlocked } from '@/features/paywall/hooks/useUnlocked';
-import { useSignedIn } from '@/services/session';
-import { useTicketing } from '@/services/ticketing';
-import { useAttempt } from '../attempt';
+import { useSignedIn } from '@/storage/session';
+import { useTicketing } from '@/api/ticketing';
+import { useRecoveryAttempt } from '../recoveryAttempt';
 import { RecoveryView } from '../components/RecoveryView';
 import { useReceiptForm } from '../hooks/useReceiptForm';
 import { useRecovery } from '../hooks/useRecovery';
 
 export function RecoveryScreen(): ReactElement {
   const { t } = useTranslation('recovery');
-  const loaded = useAttempt((attempt) => attempt.loaded);
+  const loaded = useRecoveryAttempt((attempt) => attempt.loaded);
   const connected = useTicketing()?.connected !== false;
-  if (connected && loaded) return <Steps title={t('title')} />;
-  return <Page title={t('title')}>{!connected && <NotConnected />}</Page>;
+  if (connected && loaded) return <RecoverySteps title={t('title')} />;
+  return <Page title={t('title')}>{!connected && <TicketingNotConnected />}</Page>;
 }
 
-function Steps({ title }: { title: string }): ReactElement {
+function RecoverySteps({ title }: { title: string }): ReactElement {
   const recovery = useRecovery();
   const form = useReceiptForm(recovery.receiptNumber, recovery.lookUp);
   const { step } = recovery;

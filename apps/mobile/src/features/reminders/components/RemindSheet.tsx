@@ -1,27 +1,27 @@
-import type { TripReply } from '@rail/shared/calls/trips';
-import { clockText } from '@rail/shared/rules/wall-clock';
+import type { TripReply } from '@rail/shared/schemas/trips';
+import { formatClockTime } from '@rail/shared/rules/wall-clock';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
-import { RowGroup } from '@/components/Panel';
-import { Row } from '@/components/Row';
-import { Sheet } from '@/components/Sheet';
-import { Words } from '@/components/Words';
-import { ownFirst } from '@/features/departures/model/commute';
-import { failureText } from '@/services/failure';
-import { openSystemSettings } from '@/services/permission';
-import { usePreferences } from '@/services/preferences';
-import type { Railway } from '@/services/railway';
-import { useServerNow } from '@/services/serverClock';
-import { barAt, dueText } from '../model/reminder';
-import { setReminder } from '../reminderBook';
-import { LeadChoices } from './LeadChoices';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { RowGroup } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { riderStopFirst } from '@/storage/stationSelection';
+import { errorText } from '@/api/errors';
+import { openSystemSettings } from '@/platform/permission';
+import { usePreferences } from '@/storage/preferences';
+import type { StationIndex } from '@/api/stations';
+import { useServerNow } from '@/storage/serverClock';
+import { reminderBlocker, formatDueTime } from '../model/reminder';
+import { setReminder } from '../reminderStore';
+import { LeadTimePicker } from './LeadTimePicker';
 
 interface RemindSheetProps {
   trip: TripReply;
-  railway: Railway;
+  railway: StationIndex;
   /** The rider's destination, where it is known. */
   alightingSeq: number | undefined;
   onClose: () => void;
@@ -45,7 +45,7 @@ export function RemindSheet({
   // In place of the stops, since above a long list it would be out of sight.
   if (error || (data && data !== 'set')) {
     const denied = data === 'denied';
-    const cause = error ? failureText(error) : t(denied ? 'denied.text' : 'barred.tooLate');
+    const cause = error ? errorText(error) : t(denied ? 'denied.text' : 'barred.tooLate');
     return (
       <Sheet title={t('action')} onClose={onClose}>
         <Notice
@@ -62,40 +62,43 @@ export function RemindSheet({
     );
   }
 
-  const stops = ownFirst(trip.stops, alightingSeq).map((stop) => ({
+  const stops = riderStopFirst(trip.stops, alightingSeq).map((stop) => ({
     stop,
-    bar: barAt(trip, stop, leadMin, nowMs),
+    bar: reminderBlocker(trip, stop, leadMin, nowMs),
   }));
-  const rows = (barred: boolean): ReactElement[] =>
+  const rows = (blocked: boolean): ReactElement[] =>
     stops
-      .filter(({ bar }) => barred === (bar !== null))
-      .map(({ stop, bar }) => {
+      .filter(({ bar: blocker }) => blocked === (blocker !== null))
+      .map(({ stop, bar: blocker }) => {
         const stopName = railway.stationName(stop.stationId);
-        const times = { arrival: clockText(stop.arrivesAt), time: dueText({ ...stop, leadMin }) };
+        const times = {
+          arrival: formatClockTime(stop.arrivesAt),
+          time: formatDueTime({ ...stop, leadMin }),
+        };
         return (
           <Row
             key={stop.seq}
             title={stopName}
             icon={stop.seq === alightingSeq ? 'flag' : undefined}
-            caption={bar ? t(`barred.${bar}`) : t('offer', times)}
-            disabled={barred}
+            caption={blocker ? t(`barred.${blocker}`) : t('offer', times)}
+            disabled={blocked}
             onPress={() => mutate({ trip, stop, stopName, leadMin })}
           />
         );
       });
-  const [open, barred] = [rows(false), rows(true)];
+  const [open, blocked] = [rows(false), rows(true)];
   return (
     <Sheet title={t('action')} onClose={onClose}>
-      <LeadChoices label={t('lead')} chosen={leadMin} onChoose={setLeadMin} />
-      <Words preset="caption" soft>
+      <LeadTimePicker label={t('lead')} selected={leadMin} onSelect={setLeadMin} />
+      <Text preset="caption" secondary>
         {t('whileOpen')}
-      </Words>
+      </Text>
       {open.length > 0 ? (
         <RowGroup title={t('choose')}>{open}</RowGroup>
       ) : (
         <Notice text={t('noneOpen')} />
       )}
-      {barred.length > 0 && <RowGroup title={t('unavailable')}>{barred}</RowGroup>}
+      {blocked.length > 0 && <RowGroup title={t('unavailable')}>{blocked}</RowGroup>}
     </Sheet>
   );
 }

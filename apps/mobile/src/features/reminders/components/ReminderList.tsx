@@ -1,37 +1,37 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GlyphButton } from '@/components/Button';
-import { RowGroup } from '@/components/Panel';
-import { Row } from '@/components/Row';
-import { UnreadLedger } from '@/components/UnreadLedger';
-import { Words } from '@/components/Words';
-import { openExactAlarmSettings } from '@/services/exactAlarms';
-import { failureText } from '@/services/failure';
-import { openSystemSettings } from '@/services/permission';
-import { scheduler } from '@/services/scheduler';
-import { dueText, type Reminder } from '../model/reminder';
-import { cancelReminder, reminderLedger, useReminders } from '../reminderBook';
+import { IconButton } from '@/components/ui/Button';
+import { RowGroup } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { StorageErrorNotice } from '@/components/ui/StorageErrorNotice';
+import { Text } from '@/components/ui/Text';
+import { openExactAlarmSettings } from '@/platform/exactAlarms';
+import { errorText } from '@/api/errors';
+import { openSystemSettings } from '@/platform/permission';
+import { scheduler } from '@/platform/scheduler';
+import { formatDueTime, type Reminder } from '../model/reminder';
+import { cancelReminder, reminderStore, useReminders } from '../reminderStore';
 
-function ReminderRow({ held }: { held: Reminder }): ReactElement {
+function ReminderRow({ reminder }: { reminder: Reminder }): ReactElement {
   const { t } = useTranslation('reminders');
   const { mutate, error } = useMutation({ mutationFn: cancelReminder });
-  const { stopName: stop, tripNumber: number, leadMin: count, reason } = held;
-  const waiting = held.state === 'Scheduled';
+  const { stopName: stop, tripNumber: number, leadMin: count, reason } = reminder;
+  const waiting = reminder.state === 'Scheduled';
   const state = reason
     ? t('row.Stale', { reason: t(`barred.${reason}`) })
-    : t(waiting ? 'row.Scheduled' : 'row.Fired', { time: dueText(held), count });
+    : t(waiting ? 'row.Scheduled' : 'row.Fired', { time: formatDueTime(reminder), count });
   return (
     <Row
       icon={reason ? 'notifications-off' : 'notifications'}
       tone={reason ? 'danger' : waiting ? 'accent' : 'neutral'}
       title={t('row.title', { stop, number })}
-      caption={error ? failureText(error) : state}
+      caption={error ? errorText(error) : state}
       trailing={
-        <GlyphButton
+        <IconButton
           icon="close"
           label={t(waiting ? 'row.cancel' : 'row.dismiss', { stop })}
-          onPress={() => mutate(held)}
+          onPress={() => mutate(reminder)}
         />
       }
     />
@@ -42,7 +42,7 @@ function ReminderRow({ held }: { held: Reminder }): ReactElement {
 export function ReminderList({ tripId }: { tripId?: string }): ReactElement | null {
   const { t } = useTranslation('reminders');
   const listed = useReminders().filter(
-    (held) => held.state !== 'Cancelled' && held.tripId === (tripId ?? held.tripId),
+    (reminder) => reminder.state !== 'Cancelled' && reminder.tripId === (tripId ?? reminder.tripId),
   );
   const waiting = listed.some(({ state }) => state === 'Scheduled');
   const { data: permission } = useQuery({
@@ -50,14 +50,14 @@ export function ReminderList({ tripId }: { tripId?: string }): ReactElement | nu
     queryFn: () => scheduler.permission({ ask: false }),
     enabled: waiting,
   });
-  if (reminderLedger.useUnread())
-    return <UnreadLedger ledger={reminderLedger} title={t('unread')} />;
+  if (reminderStore.useReadFailed())
+    return <StorageErrorNotice store={reminderStore} title={t('unread')} />;
   if (listed.length === 0) return null;
   return (
     <>
       <RowGroup>
-        {listed.map((held) => (
-          <ReminderRow key={held.id} held={held} />
+        {listed.map((reminder) => (
+          <ReminderRow key={reminder.id} reminder={reminder} />
         ))}
         {waiting && permission && permission !== 'granted' && (
           <Row
@@ -71,9 +71,9 @@ export function ReminderList({ tripId }: { tripId?: string }): ReactElement | nu
         {waiting && tripId && openExactAlarmSettings && <ExactAlarmRow />}
       </RowGroup>
       {waiting && (
-        <Words preset="caption" soft>
+        <Text preset="caption" secondary>
           {t('whileOpen')}
-        </Words>
+        </Text>
       )}
     </>
   );

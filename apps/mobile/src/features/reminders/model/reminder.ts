@@ -1,21 +1,21 @@
-import { instant } from '@rail/shared/calls/envelope';
-import type { TripReply, TripStop } from '@rail/shared/calls/trips';
-import { callOf } from '@rail/shared/rules/calls';
-import { atOffsetOf, clockText } from '@rail/shared/rules/wall-clock';
+import { instant } from '@rail/shared/schemas/envelope';
+import type { TripReply, TripStop } from '@rail/shared/schemas/trips';
+import { findStop } from '@rail/shared/rules/find-stop';
+import { isoWithOffsetOf, formatClockTime } from '@rail/shared/rules/wall-clock';
 import { z } from 'zod';
 
-export const LEAD_CHOICES = [2, 5, 10, 15];
+export const LEAD_TIMES_MIN = [2, 5, 10, 15];
 
 const MINUTE = 60_000;
-const MOVES_FROM_MS = 2 * MINUTE;
+const RESCHEDULE_THRESHOLD_MS = 2 * MINUTE;
 
 /** A reminder leaves the list this long after its train was due. */
-const LISTED_MS = 6 * 60 * MINUTE;
+const EXPIRES_AFTER_MS = 6 * 60 * MINUTE;
 
-const withdrawal = z.enum(['cancelled', 'passed', 'skipped']);
-type Withdrawal = z.infer<typeof withdrawal>;
+const withdrawalReasonSchema = z.enum(['cancelled', 'passed', 'skipped']);
+type WithdrawalReason = z.infer<typeof withdrawalReasonSchema>;
 
-export const reminder = z.object({
+export const reminderSchema = z.object({
   id: z.string(),
   tripId: z.string(),
   tripNumber: z.string(),
@@ -28,9 +28,9 @@ export const reminder = z.object({
   /** The arrival that the notification was last scheduled for. */
   arrivesAt: instant,
   /** Why it is Stale. */
-  reason: withdrawal.optional(),
+  reason: withdrawalReasonSchema.optional(),
 });
-export type Reminder = z.infer<typeof reminder>;
+export type Reminder = z.infer<typeof reminderSchema>;
 
 type Timing = Pick<Reminder, 'arrivesAt' | 'leadMin'>;
 
@@ -38,25 +38,30 @@ export function dueMs({ arrivesAt, leadMin }: Timing): number {
   return Date.parse(arrivesAt) - leadMin * MINUTE;
 }
 
-export function dueText(timing: Timing): string {
-  return clockText(atOffsetOf(timing.arrivesAt, dueMs(timing)));
+export function formatDueTime(timing: Timing): string {
+  return formatClockTime(isoWithOffsetOf(timing.arrivesAt, dueMs(timing)));
 }
 
-export function outlived({ arrivesAt }: Reminder, nowMs: number): boolean {
-  return nowMs > Date.parse(arrivesAt) + LISTED_MS;
+export function isExpired({ arrivesAt }: Reminder, nowMs: number): boolean {
+  return nowMs > Date.parse(arrivesAt) + EXPIRES_AFTER_MS;
 }
 
-function withdrawalAt(trip: TripReply, stop: TripStop): Withdrawal | null {
+function withdrawalReason(trip: TripReply, stop: TripStop): WithdrawalReason | null {
   if (trip.status === 'Cancelled') return 'cancelled';
   if (stop.skipped || stop.status === 'Cancelled') return 'skipped';
   return stop.passed ? 'passed' : null;
 }
 
-export type Bar = Withdrawal | 'next' | 'noSetDown' | 'tooLate';
+export type ReminderBlocker = WithdrawalReason | 'next' | 'noSetDown' | 'tooLate';
 
 /** Why no reminder can be set for a stop, or null when one can. */
-export function barAt(trip: TripReply, stop: TripStop, leadMin: number, nowMs: number): Bar | null {
-  const withdrawn = withdrawalAt(trip, stop);
+export function reminderBlocker(
+  trip: TripReply,
+  stop: TripStop,
+  leadMin: number,
+  nowMs: number,
+): ReminderBlocker | null {
+  const withdrawn = withdrawalReason(trip, stop);
   if (withdrawn) return withdrawn;
   const next = trip.stops.find(({ passed, skipped }) => !passed && !skipped)!;
   if (stop.seq <= next.seq) return 'next';
@@ -64,24 +69,29 @@ export function barAt(trip: TripReply, stop: TripStop, leadMin: number, nowMs: n
   return dueMs({ ...stop, leadMin }) <= nowMs ? 'tooLate' : null;
 }
 
-export type Review =
+export type ReminderChange =
   | { kind: 'keep' | 'fired' }
   | { kind: 'move'; arrivesAt: string }
-  | { kind: 'withdraw'; reason: Withdrawal };
+  | { kind: 'withdraw'; reason: WithdrawalReason };
 
 /** What becomes of a reminder, given the time and, if there is one, the latest word on its train. */
-export function review(held: Reminder, trip: TripReply | undefined, nowMs: number): Review {
-  if (held.state !== 'Scheduled') return { kind: 'keep' };
-  if (nowMs >= dueMs(held)) return { kind: 'fired' };
-  if (trip?.tripId !== held.tripId) return { kind: 'keep' };
+export function reminderChange(
+  reminder: Reminder,
+  trip: TripReply | undefined,
+  nowMs: number,
+): ReminderChange {
+  if (reminder.state !== 'Scheduled') return { kind: 'keep' };
+  if (nowMs >= dueMs(reminder)) return { kind: 'fired' };
+  if (trip?.tripId !== reminder.tripId) return { kind: 'keep' };
 
-  const stop = callOf(trip, held.stopStationId, held.stopSeq);
+  const stop = findStop(trip, reminder.stopStationId, reminder.stopSeq);
   if (!stop) return { kind: 'withdraw', reason: 'skipped' };
-  const reason = withdrawalAt(trip, stop);
+  const reason = withdrawalReason(trip, stop);
   if (reason) return { kind: 'withdraw', reason };
   // When the feed drops out, the last estimate is still better than the timetable.
   const moved =
     stop.estimatedAt !== null &&
-    Math.abs(Date.parse(stop.arrivesAt) - Date.parse(held.arrivesAt)) >= MOVES_FROM_MS;
+    Math.abs(Date.parse(stop.arrivesAt) - Date.parse(reminder.arrivesAt)) >=
+      RESCHEDULE_THRESHOLD_MS;
   return moved ? { kind: 'move', arrivesAt: stop.arrivesAt } : { kind: 'keep' };
 }

@@ -2,10 +2,10 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { useEntitlement } from '@/features/paywall/hooks/useUnlocked';
 import { useStoredTickets } from '@/features/tickets/storedTickets';
-import { useConnectivity } from '@/services/connectivity';
-import { useDiagnostics } from '@/services/diagnostics';
-import { usePreferences } from '@/services/preferences';
-import { useSignedIn } from '@/services/session';
+import { useConnectivity } from '@/platform/connectivity';
+import { useDiagnostics } from '@/storage/diagnostics';
+import { usePreferences } from '@/storage/preferences';
+import { useSignedIn } from '@/storage/session';
 
 /** The whole report, exactly as it is shown and shared. A field that is not named here is not in it. */
 export function useDiagnosticsReport(): string {

@@ -1,16 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
-import { Page } from '@/components/Page';
-import { Panel } from '@/components/Panel';
-import { Vacancy } from '@/components/Vacancy';
-import { Words } from '@/components/Words';
-import { switchDiagnostics } from '@/services/diagnostics';
-import { failureText } from '@/services/failure';
-import { usePreferences } from '@/services/preferences';
-import { shareText } from '@/services/shareText';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Page } from '@/components/ui/Page';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Text } from '@/components/ui/Text';
+import { setDiagnosticsEnabled } from '@/storage/diagnostics';
+import { errorText } from '@/api/errors';
+import { usePreferences } from '@/storage/preferences';
+import { shareText } from '@/platform/shareText';
 import { useDiagnosticsReport } from '../hooks/useDiagnosticsReport';
 
 export function DiagnosticsScreen(): ReactElement {
@@ -21,9 +21,9 @@ export function DiagnosticsScreen(): ReactElement {
   if (!on)
     return (
       <Page title={t('title')}>
-        <Vacancy icon="pulse" title={t('off')} text={t('caption')}>
-          <Button label={t('turnOn')} onPress={() => switchDiagnostics(true)} />
-        </Vacancy>
+        <EmptyState icon="pulse" title={t('off')} text={t('caption')}>
+          <Button label={t('turnOn')} onPress={() => setDiagnosticsEnabled(true)} />
+        </EmptyState>
       </Page>
     );
   return (
@@ -31,13 +31,13 @@ export function DiagnosticsScreen(): ReactElement {
       title={t('title')}
       footer={<Button icon="share-outline" label={t('share')} onPress={() => mutate()} />}
     >
-      {error && <Notice tone="danger" icon="alert-circle" text={failureText(error)} />}
+      {error && <Notice tone="danger" icon="alert-circle" text={errorText(error)} />}
       <Notice icon="shield-checkmark" text={t('contents')} />
-      <Panel>
-        <Words testID="diagnostics-report" preset="caption" selectable figures>
+      <Card>
+        <Text testID="diagnostics-report" preset="caption" selectable tabular>
           {report}
-        </Words>
-      </Panel>
+        </Text>
+      </Card>
     </Page>
   );
 }

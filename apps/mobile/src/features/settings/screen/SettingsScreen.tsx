@@ -2,25 +2,25 @@ import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Page } from '@/components/Page';
-import { RowGroup } from '@/components/Panel';
-import { Row } from '@/components/Row';
-import { SwitchRow } from '@/components/SwitchRow';
+import { Page } from '@/components/ui/Page';
+import { RowGroup } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { AccountRows } from '@/features/account/components/AccountRows';
 import { useBackupStatus } from '@/features/backup/hooks/useBackupStatus';
 import { LocationRow } from '@/features/maps/components/LocationRow';
 import { useEntitlement } from '@/features/paywall/hooks/useUnlocked';
-import { ReminderRows } from '@/features/reminders/components/ReminderRows';
-import { switchDiagnostics } from '@/services/diagnostics';
-import { usePreferences } from '@/services/preferences';
-import { useRailway } from '@/services/railway';
+import { ReminderSettings } from '@/features/reminders/components/ReminderSettings';
+import { setDiagnosticsEnabled } from '@/storage/diagnostics';
+import { usePreferences } from '@/storage/preferences';
+import { useStations } from '@/api/stations';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'backup']);
   const entitlement = useEntitlement();
   const backup = useBackupStatus();
   const diagnostics = usePreferences((preferences) => preferences.diagnostics);
-  const operator = useRailway().railway?.operator.name ?? t('about.theOperator');
+  const operator = useStations().railway?.operator.name ?? t('about.theOperator');
   return (
     <Page title={t('title')}>
       <AccountRows />
@@ -45,7 +45,7 @@ export function SettingsScreen(): ReactElement {
           onPress={() => router.push('/backup')}
         />
       </RowGroup>
-      <ReminderRows />
+      <ReminderSettings />
       <RowGroup title={t('privacy')}>
         <LocationRow />
         <SwitchRow
@@ -53,7 +53,7 @@ export function SettingsScreen(): ReactElement {
           title={t('diagnostics.title')}
           caption={t('diagnostics.caption')}
           on={diagnostics}
-          onSwitch={switchDiagnostics}
+          onSwitch={setDiagnosticsEnabled}
         />
         {diagnostics && (
           <Row

@@ -1,17 +1,17 @@
-import type { Line, Station } from '@rail/shared/calls/stations';
+import type { Line, Station } from '@rail/shared/schemas/stations';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GlyphButton } from '@/components/Button';
-import { Touch } from '@/components/Touch';
-import { Words } from '@/components/Words';
-import type { Railway } from '@/services/railway';
+import { IconButton } from '@/components/ui/Button';
+import { PressableScale } from '@/components/ui/PressableScale';
+import { Text } from '@/components/ui/Text';
+import type { StationIndex } from '@/api/stations';
 import { useLineColor } from '@/theme/contrast';
-import { corner, space } from '@/theme/scales';
+import { radii, space } from '@/theme/scales';
 
 interface StationRowProps {
   station: Station;
-  railway: Railway;
+  railway: StationIndex;
   starred: boolean;
   onChoose: (stationId: string) => void;
   onStar: (stationId: string) => void;
@@ -21,9 +21,9 @@ function LineName({ name, color }: Line): ReactElement {
   return (
     <View style={styles.line}>
       <View style={[styles.dot, { backgroundColor: useLineColor(color) }]} />
-      <Words preset="caption" soft>
+      <Text preset="caption" secondary>
         {name}
-      </Words>
+      </Text>
     </View>
   );
 }
@@ -39,19 +39,19 @@ export const StationRow = memo(function StationRow({
   const lines = lineIds.flatMap((lineId) => railway.line(lineId) ?? []);
   return (
     <View style={styles.row}>
-      <Touch
+      <PressableScale
         aria-label={[name, ...lines.map((line) => line.name)].join(', ')}
         onPress={() => onChoose(id)}
         style={styles.station}
       >
-        <Words preset="bodyStrong">{name}</Words>
+        <Text preset="bodyStrong">{name}</Text>
         <View style={styles.lines}>
           {lines.map((line) => (
             <LineName key={line.id} {...line} />
           ))}
         </View>
-      </Touch>
-      <GlyphButton
+      </PressableScale>
+      <IconButton
         icon={starred ? 'star' : 'star-outline'}
         label={t(starred ? 'unstar' : 'star', { name })}
         onPress={() => onStar(id)}
@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
   station: { flex: 1, paddingLeft: space.lg, paddingVertical: space.md },
   lines: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs, flexShrink: 1 },
-  dot: { width: 8, height: 8, borderRadius: corner.pill },
+  dot: { width: 8, height: 8, borderRadius: radii.pill },
 });

@@ -1,4 +1,4 @@
-import type { Station } from '@rail/shared/calls/stations';
+import type { Station } from '@rail/shared/schemas/stations';
 
 /** Spellings of one word. "St" is in two groups, so it finds both streets and saints. */
 const SPELLINGS = [

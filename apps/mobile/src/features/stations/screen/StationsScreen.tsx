@@ -2,23 +2,23 @@ import { useLocalSearchParams } from 'expo-router';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/Button';
-import { CardList } from '@/components/CardList';
-import { Field } from '@/components/Field';
-import { Awaited } from '@/components/LoadFailure';
-import { leavePage, Page } from '@/components/Page';
-import { Vacancy } from '@/components/Vacancy';
-import { useRailway, type Railway } from '@/services/railway';
+import { Button } from '@/components/ui/Button';
+import { CardList } from '@/components/ui/CardList';
+import { TextField } from '@/components/ui/TextField';
+import { QueryFallback } from '@/components/ui/QueryFallback';
+import { goBack, Page } from '@/components/ui/Page';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useStations, type StationIndex } from '@/api/stations';
 import { space } from '@/theme/scales';
 import { StationRow } from '../components/StationRow';
-import { StorageNotice } from '../components/StorageNotice';
-import { chooseStation, toggleFavorite, useMyStations } from '../hooks/useMyStations';
-import type { End } from '../model/myStations';
+import { StationsStorageNotice } from '../components/StationsStorageNotice';
+import { chooseStation, toggleFavorite, useMyStations } from '@/storage/useMyStations';
+import type { TripEnd } from '@/storage/myStations';
 import { searchStations } from '../model/search';
 
-const LONGEST_SEARCH = 80;
+const MAX_SEARCH_LENGTH = 80;
 
-function Picker({ end, railway }: { end: End; railway: Railway }): ReactElement {
+function StationPicker({ end, railway }: { end: TripEnd; railway: StationIndex }): ReactElement {
   const { t } = useTranslation('stations');
   const { favorites, toId } = useMyStations();
   const [search, setSearch] = useState('');
@@ -30,23 +30,23 @@ function Picker({ end, railway }: { end: End; railway: Railway }): ReactElement 
   const choose = useCallback(
     (stationId?: string) => {
       chooseStation(end, stationId);
-      leavePage();
+      goBack();
     },
     [end],
   );
   return (
     <>
       <View style={styles.search}>
-        <Field
+        <TextField
           label={t('search')}
           placeholder={t('placeholder')}
           inputMode="search"
           clearButtonMode="while-editing"
-          maxLength={LONGEST_SEARCH}
+          maxLength={MAX_SEARCH_LENGTH}
           value={search}
           onChangeText={setSearch}
         />
-        <StorageNotice />
+        <StationsStorageNotice />
       </View>
       <CardList
         groups={[
@@ -66,7 +66,7 @@ function Picker({ end, railway }: { end: End; railway: Railway }): ReactElement 
             />
           ) : null
         }
-        ListEmptyComponent={<Vacancy icon="search" title={t('none')} text={t('noneText')} />}
+        ListEmptyComponent={<EmptyState icon="search" title={t('none')} text={t('noneText')} />}
       >
         {(station) => (
           <StationRow
@@ -85,13 +85,13 @@ function Picker({ end, railway }: { end: End; railway: Railway }): ReactElement 
 export function StationsScreen(): ReactElement {
   const { t } = useTranslation('stations');
   const end = useLocalSearchParams().end === 'to' ? 'to' : 'from';
-  const { railway, error } = useRailway();
+  const { railway, error } = useStations();
   return (
     <Page fixed title={t(`title.${end}`)}>
       {railway ? (
-        <Picker end={end} railway={railway} />
+        <StationPicker end={end} railway={railway} />
       ) : (
-        <Awaited error={error} failed={t('failed')} loading={t('loading')} />
+        <QueryFallback error={error} failed={t('failed')} loading={t('loading')} />
       )}
     </Page>
   );

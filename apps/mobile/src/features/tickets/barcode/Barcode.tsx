@@ -1,20 +1,20 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, PixelRatio, StyleSheet, View } from 'react-native';
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
-import { absolute } from '@/theme/roles';
-import { corner } from '@/theme/scales';
-import { FetchAgain } from '../components/FetchAgain';
-import type { HeldTicket } from '../model/heldTicket';
-import { Modules } from './Modules';
-import { knownDrawing, prepareBarcode, type BarcodeResult } from './prepareBarcode';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { fixedColors } from '@/theme/colors';
+import { radii } from '@/theme/scales';
+import { RefetchTicketsButton } from '../components/RefetchTicketsButton';
+import type { StoredTicket } from '../model/storedTicket';
+import { BarcodeSvg } from './BarcodeSvg';
+import { cachedDrawing, prepareBarcode, type BarcodeResult } from './prepareBarcode';
 
 /** The white margin that a scanner needs on each side, in modules. */
 const QUIET_ZONE = 4;
 
 interface BarcodeProps {
-  ticket: HeldTicket;
+  ticket: StoredTicket;
   maxWidth: number;
   maxHeight: number;
 }
@@ -24,22 +24,22 @@ export function Barcode({ ticket, maxWidth, maxHeight }: BarcodeProps): ReactEle
   const { t } = useTranslation(['tickets', 'common']);
   const [tries, setTries] = useState(0);
   const [last, setLast] = useState<{ id: string; result: BarcodeResult }>();
-  const known = knownDrawing(ticket);
+  const cached = cachedDrawing(ticket);
   useEffect(() => {
-    if (known) return;
+    if (cached) return;
     let current = true;
     void prepareBarcode(ticket).then((result) => current && setLast({ id: ticket.id, result }));
     return () => void (current = false);
-  }, [ticket, tries, known]);
+  }, [ticket, tries, cached]);
 
-  const result = known ?? (last?.id === ticket.id ? last.result : undefined);
+  const result = cached ?? (last?.id === ticket.id ? last.result : undefined);
   if (!result)
     return <ActivityIndicator aria-hidden style={{ height: Math.min(maxWidth, maxHeight) }} />;
   if (typeof result === 'string') {
     return (
       <Notice tone="danger" icon="alert-circle" text={t(`barcode.${result}`)}>
         {result === 'lost' ? (
-          <FetchAgain />
+          <RefetchTicketsButton />
         ) : (
           <Button compact label={t('common:tryAgain')} onPress={() => setTries(tries + 1)} />
         )}
@@ -52,19 +52,19 @@ export function Barcode({ ticket, maxWidth, maxHeight }: BarcodeProps): ReactEle
     maxHeight / (result.height + 2 * QUIET_ZONE),
   );
   // Whole pixels keep every module the same size.
-  const unit = Math.max(1, Math.floor(fit * PixelRatio.get())) / PixelRatio.get();
+  const moduleSize = Math.max(1, Math.floor(fit * PixelRatio.get())) / PixelRatio.get();
   return (
     <View
       accessible
       role="img"
       aria-label={t('barcode.label', { format: ticket.barcodeFormat })}
-      style={[styles.paper, { padding: QUIET_ZONE * unit }]}
+      style={[styles.paper, { padding: QUIET_ZONE * moduleSize }]}
     >
-      <Modules {...result} unit={unit} />
+      <BarcodeSvg {...result} moduleSize={moduleSize} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  paper: { alignSelf: 'center', borderRadius: corner.sm / 2, backgroundColor: absolute.white },
+  paper: { alignSelf: 'center', borderRadius: radii.sm / 2, backgroundColor: fixedColors.white },
 });

@@ -1,23 +1,26 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fromByteArray, toByteArray } from 'base64-js';
-import { cipher } from '@/services/cipher';
-import { keychain } from '@/services/keychain';
-import { keepTicketKey } from '../storage/ticketKey';
-import type { Drawing } from './drawing';
+import { cipher } from '@/platform/cipher';
+import { keychain } from '@/platform/keychain';
+import { createTicketKeyStore } from '../storage/ticketKey';
+import type { BarcodeDrawing } from './drawBarcode';
 
 const ENTRY = 'barcode-drawing';
 
-const key = keepTicketKey({ keychain, cipher });
+const key = createTicketKeyStore({ keychain, cipher });
 
 /** A drawing is sealed under what it shows, so it opens for that very barcode or not at all. */
 const labelOf = (format: string, payload: string): string => `drawing-1:${format}:${payload}`;
 
 /** The drawing of this barcode from an earlier run, which spares a launch the encoder. */
-export async function keptDrawing(format: string, payload: string): Promise<Drawing | undefined> {
+export async function keptDrawing(
+  format: string,
+  payload: string,
+): Promise<BarcodeDrawing | undefined> {
   try {
     const [sealer, sealed] = await Promise.all([key.find(), AsyncStorage.getItem(ENTRY)]);
     if (!sealer || !sealed) return undefined;
-    const bytes = await sealer.open(toByteArray(sealed), labelOf(format, payload));
+    const bytes = await sealer.decrypt(toByteArray(sealed), labelOf(format, payload));
     return JSON.parse(new TextDecoder().decode(bytes));
   } catch {
     return undefined;
@@ -28,11 +31,11 @@ export async function keptDrawing(format: string, payload: string): Promise<Draw
 export async function keepDrawing(
   format: string,
   payload: string,
-  drawing: Drawing,
+  drawing: BarcodeDrawing,
 ): Promise<void> {
   try {
     const bytes = new TextEncoder().encode(JSON.stringify(drawing));
-    const sealed = await (await key.find())?.seal(bytes, labelOf(format, payload));
+    const sealed = await (await key.find())?.encrypt(bytes, labelOf(format, payload));
     if (sealed) await AsyncStorage.setItem(ENTRY, fromByteArray(sealed));
   } catch {
     // The next run draws it again.

@@ -1,33 +1,33 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GlyphTile } from '@/components/Glyph';
-import { Notice } from '@/components/Notice';
-import { RowGroup } from '@/components/Panel';
-import { Pill } from '@/components/Pill';
-import { Words } from '@/components/Words';
-import { failureText } from '@/services/failure';
-import { serverNow } from '@/services/serverClock';
-import { useCramped } from '@/theme/presets';
+import { IconTile } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
+import { RowGroup } from '@/components/ui/Card';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { errorText } from '@/api/errors';
+import { serverNow } from '@/storage/serverClock';
+import { useIsNarrow } from '@/theme/typography';
 import { space } from '@/theme/scales';
 import type { ActivationStep } from '../hooks/useActivation';
-import { lookOf } from '../model/look';
-import { outcomeOf } from '../model/outcome';
-import { endText } from '../model/wording';
+import { appearanceOf } from '../model/ticketAppearance';
+import { activationSummaryOf } from '../model/activationSummary';
+import { endText } from '../model/ticketText';
 import { TicketHeading } from './TicketHeading';
 import { TicketNotes } from './TicketNotes';
 
-function StepResult({ judged, attempt }: Required<ActivationStep>): ReactElement {
+function StepResult({ view, attempt }: Required<ActivationStep>): ReactElement {
   const { t } = useTranslation('tickets');
-  const { ticket, standing } = judged;
-  const notSent = attempt.kind !== 'decided' && standing === 'Ready';
-  const unstarted = standing === 'Ready' || standing === 'Checking';
+  const { ticket, displayStatus } = view;
+  const notSent = attempt.kind !== 'decided' && displayStatus === 'Ready';
+  const unstarted = displayStatus === 'Ready' || displayStatus === 'Checking';
   return (
     <>
       <TicketHeading
         ticket={ticket}
-        badge={notSent ? <Pill label={t('activate.notSent')} /> : <Pill {...lookOf(judged)} />}
-        caption={unstarted ? undefined : endText(judged, serverNow())}
+        badge={notSent ? <Pill label={t('activate.notSent')} /> : <Pill {...appearanceOf(view)} />}
+        caption={unstarted ? undefined : endText(view, serverNow())}
       />
       {notSent ? (
         <Notice
@@ -35,12 +35,12 @@ function StepResult({ judged, attempt }: Required<ActivationStep>): ReactElement
           icon="alert-circle"
           text={
             attempt.kind === 'failed'
-              ? t('activate.failed', { reason: failureText(attempt.error) })
+              ? t('activate.failed', { reason: errorText(attempt.error) })
               : t(`activate.${attempt.kind}`)
           }
         />
       ) : (
-        <TicketNotes judged={judged} />
+        <TicketNotes view={view} />
       )}
     </>
   );
@@ -49,28 +49,28 @@ function StepResult({ judged, attempt }: Required<ActivationStep>): ReactElement
 /** Each ticket's result. It follows the store, so one that is being checked settles in place. */
 export function ActivationResults({ steps }: { steps: ActivationStep[] }): ReactElement {
   const { t } = useTranslation('tickets');
-  const cramped = useCramped();
+  const largeText = useIsNarrow();
   const current = steps.findIndex(({ attempt }) => !attempt);
-  const { icon, tone, label } = outcomeOf(
-    steps.map(({ judged }) => judged.standing),
+  const { icon, tone, label } = activationSummaryOf(
+    steps.map(({ view }) => view.displayStatus),
     current,
   );
   return (
     <>
       <View style={styles.outcome}>
-        {!cramped && <GlyphTile name={icon} tone={tone} />}
-        <Words preset={cramped ? 'subheading' : 'heading'} role="status" aria-live="polite">
+        {!largeText && <IconTile name={icon} tone={tone} />}
+        <Text preset={largeText ? 'subheading' : 'heading'} role="status" aria-live="polite">
           {label}
-        </Words>
+        </Text>
       </View>
       <RowGroup>
-        {steps.map(({ judged, attempt }, index) => (
-          <View key={judged.ticket.id} style={styles.step}>
+        {steps.map(({ view, attempt }, index) => (
+          <View key={view.ticket.id} style={styles.step}>
             {attempt ? (
-              <StepResult judged={judged} attempt={attempt} />
+              <StepResult view={view} attempt={attempt} />
             ) : (
               <TicketHeading
-                ticket={judged.ticket}
+                ticket={view.ticket}
                 badge={
                   <Pill label={t(index === current ? 'activate.sending' : 'activate.waiting')} />
                 }

@@ -1,34 +1,34 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Words } from '@/components/Words';
-import { useServerNow } from '@/services/serverClock';
-import type { Preset } from '@/theme/presets';
+import { Text } from '@/components/ui/Text';
+import { useServerNow } from '@/storage/serverClock';
+import type { TextPreset } from '@/theme/typography';
 import { space } from '@/theme/scales';
-import type { JudgedTicket } from '../model/standing';
-import { countdownOf } from '../model/wording';
+import type { TicketView } from '../model/ticketView';
+import { countdownOf } from '../model/ticketText';
 
 interface CountdownProps {
-  judged: JudgedTicket;
-  preset: Preset;
+  view: TicketView;
+  preset: TextPreset;
   color: string;
   /** Says "left", so that 2:44:56 is not taken for the time of day. */
   labelled?: boolean;
 }
 
 /** The only part of a ticket that is drawn again each second. */
-export function Countdown({ judged, preset, color, labelled }: CountdownProps): ReactElement {
+export function Countdown({ view, preset, color, labelled }: CountdownProps): ReactElement {
   const { t } = useTranslation('tickets');
-  const { text, spoken } = countdownOf(judged, useServerNow(1000));
+  const { text, spoken } = countdownOf(view, useServerNow(1000));
   return (
     <View style={styles.line}>
-      <Words role="timer" aria-label={spoken} preset={preset} color={color} figures>
+      <Text role="timer" aria-label={spoken} preset={preset} color={color} tabular>
         {text}
-      </Words>
+      </Text>
       {labelled && (
-        <Words aria-hidden preset="captionStrong" color={color}>
+        <Text aria-hidden preset="captionStrong" color={color}>
           {t('span.leftLabel')}
-        </Words>
+        </Text>
       )}
     </View>
   );

@@ -1,29 +1,29 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Vacancy } from '@/components/Vacancy';
-import { Words } from '@/components/Words';
-import { useSession } from '@/services/session';
-import { useTicketing } from '@/services/ticketing';
-import type { Filter } from '../model/standing';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Text } from '@/components/ui/Text';
+import { useSession } from '@/storage/session';
+import { useTicketing } from '@/api/ticketing';
+import type { TicketFilter } from '../model/ticketView';
 
 /** An empty list. On a new phone, signing in is all it takes to fill it. */
-export function NoTickets({ filter }: { filter: Filter }): ReactElement {
+export function NoTickets({ filter }: { filter: TicketFilter }): ReactElement {
   const { t } = useTranslation('tickets');
   const signedOut = useSession(({ token }) => token === null);
   const connected = useTicketing()?.connected ?? true;
   return (
-    <Vacancy
+    <EmptyState
       icon="ticket-outline"
       title={t(connected ? `empty.${filter}` : 'empty.notConnected')}
       text={t(connected ? `empty.${filter}Text` : 'empty.notConnectedText')}
     >
       {filter === 'All' && signedOut && connected && (
         <>
-          <Words soft centered>
+          <Text secondary centered>
             {t('empty.newPhone')}
-          </Words>
+          </Text>
           <Button
             compact
             kind="tinted"
@@ -32,6 +32,6 @@ export function NoTickets({ filter }: { filter: Filter }): ReactElement {
           />
         </>
       )}
-    </Vacancy>
+    </EmptyState>
   );
 }

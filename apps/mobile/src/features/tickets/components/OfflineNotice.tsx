@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
-import { recheckNetwork } from '@/services/connectivity';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { recheckNetwork } from '@/platform/connectivity';
 import { syncTickets } from '../hooks/useTicketSync';
 
 /** Why Activate is disabled. The system's flag can be wrong, so checking also makes a real call. */

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useRoles } from '@/theme/roles';
+import { useThemeColors } from '@/theme/colors';
 import { space } from '@/theme/scales';
 
 const NOTCH = 18;
 
 /** The tear line across a ticket, with a notch at each edge. */
 export function Perforation(): ReactElement {
-  const { canvas, hairline } = useRoles();
+  const { canvas, hairline } = useThemeColors();
   const notch = (
     <View style={[styles.notch, { backgroundColor: canvas[0], borderColor: hairline }]} />
   );

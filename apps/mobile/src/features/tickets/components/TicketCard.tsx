@@ -1,93 +1,95 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Glyph } from '@/components/Glyph';
-import { Panel } from '@/components/Panel';
-import { Pill } from '@/components/Pill';
-import { Touch } from '@/components/Touch';
-import { Words } from '@/components/Words';
-import { serverNow } from '@/services/serverClock';
-import { useRoles } from '@/theme/roles';
-import { corner, space } from '@/theme/scales';
+import { Icon } from '@/components/ui/Icon';
+import { Card } from '@/components/ui/Card';
+import { Pill } from '@/components/ui/Pill';
+import { PressableScale } from '@/components/ui/PressableScale';
+import { Text } from '@/components/ui/Text';
+import { serverNow } from '@/storage/serverClock';
+import { useThemeColors } from '@/theme/colors';
+import { radii, space } from '@/theme/scales';
 import { Barcode } from '../barcode/Barcode';
 import { useTicketWidth } from '../hooks/useTicketWidth';
-import { openTicket } from '../links';
-import { isRunning, lookOf } from '../model/look';
-import { filterOf, type JudgedTicket } from '../model/standing';
-import { cardCaption, nameText, notesOf } from '../model/wording';
-import { CardStub, type CardStubProps } from './CardStub';
+import { openTicket } from '@/lib/navigation';
+import { isCountingDown, appearanceOf } from '../model/ticketAppearance';
+import { filterOf, type TicketView } from '../model/ticketView';
+import { cardCaption, ticketNameText, notesOf } from '../model/ticketText';
+import { TicketCardActions, type TicketCardActionsProps } from './TicketCardActions';
 import { Countdown } from './Countdown';
 import { TicketHeading } from './TicketHeading';
 import { TicketNotes } from './TicketNotes';
 
-interface TicketCardProps extends CardStubProps {
+interface TicketCardProps extends TicketCardActionsProps {
   /** The first Active card shows its barcode. */
-  leading: boolean;
+  isFirst: boolean;
 }
 
-function RunningBand({ judged }: { judged: JudgedTicket }): ReactElement {
-  const { button, onButton } = useRoles();
-  const { icon, label } = lookOf(judged);
+function CountdownHeader({ view }: { view: TicketView }): ReactElement {
+  const { button, onButton } = useThemeColors();
+  const { icon, label } = appearanceOf(view);
   return (
     <View style={[styles.band, { backgroundColor: button[0] }]}>
-      <Glyph name={icon} size={20} color={onButton} />
-      <Words preset="bodyStrong" color={onButton} style={styles.grow}>
+      <Icon name={icon} size={20} color={onButton} />
+      <Text preset="bodyStrong" color={onButton} style={styles.grow}>
         {label}
-      </Words>
-      <Countdown labelled judged={judged} preset="heading" color={onButton} />
+      </Text>
+      <Countdown labelled view={view} preset="heading" color={onButton} />
     </View>
   );
 }
 
 export const TicketCard = memo(function TicketCard({
-  leading,
-  ...stub
+  isFirst,
+  ...actionProps
 }: TicketCardProps): ReactElement {
   const { t } = useTranslation('tickets');
-  const { accent } = useRoles();
+  const { accent } = useThemeColors();
   const width = useTicketWidth() - 2 * space.lg;
-  const { judged, selected } = stub;
-  const { ticket, standing } = judged;
-  const look = lookOf(judged);
-  const running = isRunning(judged);
-  const ended = filterOf(judged) === 'Expired';
-  const caption = cardCaption(judged, serverNow());
+  const { view, selected } = actionProps;
+  const { ticket, displayStatus } = view;
+  const appearance = appearanceOf(view);
+  const countingDown = isCountingDown(view);
+  const ended = filterOf(view) === 'Expired';
+  const caption = cardCaption(view, serverNow());
   const sample = ticket.sample ? t('sample') : '';
-  const showsBarcode = !ended && (ticket.barcodeLost || (leading && standing === 'Active'));
+  const showsBarcode = !ended && (ticket.barcodeLost || (isFirst && displayStatus === 'Active'));
 
   return (
-    <Panel flush style={selected && { boxShadow: `0 0 0 2px ${accent}` }}>
-      <Touch
-        sentence={`${look.label}: ${nameText(ticket)}. ${caption}. ${sample}`}
+    <Card flush style={selected && { boxShadow: `0 0 0 2px ${accent}` }}>
+      <PressableScale
+        spokenLabel={`${appearance.label}: ${ticketNameText(ticket)}. ${caption}. ${sample}`}
         onPress={() => openTicket(ticket.id)}
       >
-        {running && <RunningBand judged={judged} />}
+        {countingDown && <CountdownHeader view={view} />}
         <View style={styles.face}>
           <TicketHeading
             ticket={ticket}
-            badge={!running && <Pill {...look} />}
+            badge={!countingDown && <Pill {...appearance} />}
             caption={caption}
             faded={ended}
           />
           {ticket.sample && (
-            <Words preset="small" soft>
+            <Text preset="small" secondary>
               {sample}
-            </Words>
+            </Text>
           )}
         </View>
-      </Touch>
-      {(showsBarcode || notesOf(judged, serverNow()).length > 0) && (
+      </PressableScale>
+      {(showsBarcode || notesOf(view, serverNow()).length > 0) && (
         <View style={styles.middle}>
           {showsBarcode && (
             <Pressable accessible={false} tabIndex={-1} onPress={() => openTicket(ticket.id)}>
               <Barcode ticket={ticket} maxWidth={width} maxHeight={180} />
             </Pressable>
           )}
-          <TicketNotes judged={judged} />
+          <TicketNotes view={view} />
         </View>
       )}
-      {(standing === 'Active' || standing === 'Ready') && <CardStub {...stub} />}
-    </Panel>
+      {(displayStatus === 'Active' || displayStatus === 'Ready') && (
+        <TicketCardActions {...actionProps} />
+      )}
+    </Card>
   );
 });
 
@@ -100,8 +102,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     marginBottom: -space.xs,
-    borderTopLeftRadius: corner.card,
-    borderTopRightRadius: corner.card,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
   },
   grow: { flexGrow: 1 },
   face: { gap: space.xs, padding: space.lg, paddingBottom: space.md },

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Words } from '@/components/Words';
+import { Text } from '@/components/ui/Text';
 import { space } from '@/theme/scales';
-import type { HeldTicket } from '../model/heldTicket';
-import { productText, routeText } from '../model/wording';
+import type { StoredTicket } from '../model/storedTicket';
+import { productText, routeText } from '../model/ticketText';
 
 interface TicketHeadingProps {
-  ticket: HeldTicket;
+  ticket: StoredTicket;
   badge?: ReactNode;
   caption?: string;
   /** For a ticket that is no use any more. */
@@ -19,17 +19,17 @@ export function TicketHeading({ ticket, badge, caption, faded }: TicketHeadingPr
     <View style={styles.heading}>
       <View style={styles.top}>
         {badge}
-        <Words preset="captionStrong" soft>
+        <Text preset="captionStrong" secondary>
           {productText(ticket)}
-        </Words>
+        </Text>
       </View>
-      <Words preset="subheading" soft={faded}>
+      <Text preset="subheading" secondary={faded}>
         {routeText(ticket)}
-      </Words>
+      </Text>
       {caption && (
-        <Words preset="caption" soft figures>
+        <Text preset="caption" secondary tabular>
           {caption}
-        </Words>
+        </Text>
       )}
     </View>
   );

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { Notice } from '@/components/Notice';
-import { serverNow } from '@/services/serverClock';
-import type { JudgedTicket } from '../model/standing';
-import { notesOf } from '../model/wording';
+import { Notice } from '@/components/ui/Notice';
+import { serverNow } from '@/storage/serverClock';
+import type { TicketView } from '../model/ticketView';
+import { notesOf } from '../model/ticketText';
 
-export function TicketNotes({ judged }: { judged: JudgedTicket }): ReactElement[] {
-  return notesOf(judged, serverNow()).map(({ tone, text }) => (
+export function TicketNotes({ view }: { view: TicketView }): ReactElement[] {
+  return notesOf(view, serverNow()).map(({ tone, text }) => (
     <Notice key={text} tone={tone} icon="alert-circle" text={text} />
   ));
 }

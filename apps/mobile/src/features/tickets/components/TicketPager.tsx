@@ -1,44 +1,44 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GlyphButton } from '@/components/Button';
-import { useRoles } from '@/theme/roles';
-import { corner, space } from '@/theme/scales';
+import { IconButton } from '@/components/ui/Button';
+import { useThemeColors } from '@/theme/colors';
+import { radii, space } from '@/theme/scales';
 
 /** More dots than this would not fit a small phone, and could not be counted at a glance. */
-const MOST_DOTS = 8;
+const MAX_DOTS = 8;
 
 interface TicketPagerProps {
   /** Counted from 1. */
-  place: number;
+  position: number;
   count: number;
-  turn: (step: number) => void;
+  onPage: (step: number) => void;
   /** Stands in place of the dots. */
   children?: ReactNode;
 }
 
 /** Steps through tickets, within reach of the thumb that holds the phone out to a conductor. */
-export function TicketPager({ place, count, turn, children }: TicketPagerProps): ReactElement {
+export function TicketPager({ position, count, onPage, children }: TicketPagerProps): ReactElement {
   const { t } = useTranslation('tickets');
-  const { accent, outline } = useRoles();
+  const { accent, outline } = useThemeColors();
   return (
     <View style={styles.pager}>
-      <GlyphButton
+      <IconButton
         raised
         icon="arrow-back"
         label={t('show.previous')}
-        disabled={place === 1}
-        onPress={() => turn(-1)}
+        disabled={position === 1}
+        onPress={() => onPage(-1)}
       />
       <View style={styles.middle}>
         {children || (
           <View aria-hidden style={styles.dots}>
-            {Array.from({ length: count <= MOST_DOTS ? count : 0 }, (_, index) => (
+            {Array.from({ length: count <= MAX_DOTS ? count : 0 }, (_, index) => (
               <View
                 key={index}
                 style={[
                   styles.dot,
-                  index + 1 === place
+                  index + 1 === position
                     ? [styles.current, { backgroundColor: accent }]
                     : { backgroundColor: outline },
                 ]}
@@ -47,12 +47,12 @@ export function TicketPager({ place, count, turn, children }: TicketPagerProps):
           </View>
         )}
       </View>
-      <GlyphButton
+      <IconButton
         raised
         icon="arrow-forward"
         label={t('show.next')}
-        disabled={place === count}
-        onPress={() => turn(1)}
+        disabled={position === count}
+        onPress={() => onPage(1)}
       />
     </View>
   );
@@ -62,6 +62,6 @@ const styles = StyleSheet.create({
   pager: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   middle: { flex: 1 },
   dots: { flexDirection: 'row', justifyContent: 'center', gap: space.sm },
-  dot: { width: space.sm, height: space.sm, borderRadius: corner.pill },
+  dot: { width: space.sm, height: space.sm, borderRadius: radii.pill },
   current: { width: space.xl },
 });

@@ -2,15 +2,15 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/Button';
-import { Choices } from '@/components/Choices';
-import { useCramped } from '@/theme/presets';
+import { Button } from '@/components/ui/Button';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { useIsNarrow } from '@/theme/typography';
 import { space } from '@/theme/scales';
 import type { TicketList } from '../hooks/useTicketList';
-import { FILTERS } from '../model/standing';
+import { TICKET_FILTERS } from '../model/ticketView';
 import { TicketsNotice } from './TicketsNotice';
 
-const WAYS = [
+const ADD_TICKET_ACTIONS = [
   { name: 'recover', icon: 'receipt-outline' },
   { name: 'buy', icon: 'card-outline' },
 ] as const;
@@ -25,11 +25,11 @@ export function TicketsHeader({
 }): ReactElement {
   const { t } = useTranslation('tickets');
   const { all, notices, filter, setFilter } = list;
-  const cramped = useCramped();
+  const largeText = useIsNarrow();
   return (
     <View style={styles.header}>
       <View style={styles.ways}>
-        {WAYS.map(({ name, icon }) => (
+        {ADD_TICKET_ACTIONS.map(({ name, icon }) => (
           <Button
             key={name}
             compact
@@ -37,7 +37,7 @@ export function TicketsHeader({
             icon={icon}
             label={t(name)}
             onPress={() => router.navigate(`/${name}`)}
-            style={cramped ? styles.whole : styles.half}
+            style={largeText ? styles.whole : styles.half}
           />
         ))}
       </View>
@@ -46,14 +46,14 @@ export function TicketsHeader({
         <TicketsNotice key={notice.kind} notice={notice} />
       ))}
       {Boolean(all?.length) && (
-        <Choices
+        <ChipGroup
           label={t('filters.label')}
-          options={(['All', ...FILTERS] as const).map((value) => ({
+          options={(['All', ...TICKET_FILTERS] as const).map((value) => ({
             value,
             label: t(`filters.${value}`),
           }))}
-          chosen={filter}
-          onChoose={setFilter}
+          selected={filter}
+          onSelect={setFilter}
         />
       )}
     </View>

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
-import { failureText } from '@/services/failure';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { errorText } from '@/api/errors';
 import type { ListNotice } from '../hooks/useTicketList';
 import { syncTickets } from '../hooks/useTicketSync';
 import { ticketStore } from '../storedTickets';
-import { FetchAgain } from './FetchAgain';
+import { RefetchTicketsButton } from './RefetchTicketsButton';
 import { OfflineNotice } from './OfflineNotice';
 
 /** One thing that the rider should know about the tickets as a whole. */
@@ -24,7 +24,7 @@ export function TicketsNotice({ notice }: { notice: ListNotice }): ReactElement 
           tone="warning"
           icon="cloud-offline"
           title={t('notice.syncFailed')}
-          text={t('notice.syncFailedText', { reason: failureText(notice.error) })}
+          text={t('notice.syncFailedText', { reason: errorText(notice.error) })}
         />
       );
     case 'signedOut':
@@ -56,14 +56,14 @@ export function TicketsNotice({ notice }: { notice: ListNotice }): ReactElement 
             compact
             kind="outline"
             label={t('notice.dismiss')}
-            onPress={() => ticketStore.dismissStartOver()}
+            onPress={() => ticketStore.dismissResetNotice()}
           />
         </Notice>
       );
     case 'damaged':
       return (
         <Notice tone="danger" icon="alert-circle" text={t('notice.damaged', notice)}>
-          <FetchAgain />
+          <RefetchTicketsButton />
         </Notice>
       );
     case 'expiring':

@@ -2,19 +2,19 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
-import { Words } from '@/components/Words';
-import { useConnectivity } from '@/services/connectivity';
-import { CallFailure, failureText } from '@/services/failure';
-import { useSession } from '@/services/session';
-import { useTicketing } from '@/services/ticketing';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { useConnectivity } from '@/platform/connectivity';
+import { RequestError, errorText } from '@/api/errors';
+import { useSession } from '@/storage/session';
+import { useTicketing } from '@/api/ticketing';
 import { space } from '@/theme/scales';
 import { useWalletPass } from '../hooks/useWalletPass';
-import type { HeldTicket } from '../model/heldTicket';
+import type { StoredTicket } from '../model/storedTicket';
 
 interface WalletActionsProps {
-  ticket: HeldTicket;
+  ticket: StoredTicket;
   /** Called before going to sign-in. */
   onLeave?: () => void;
 }
@@ -25,9 +25,9 @@ export function WalletActions({ ticket, onLeave }: WalletActionsProps): ReactEle
   const offline = useConnectivity((state) => state.offline);
   const signedOut = useSession(({ token }) => token === null);
   const available = useTicketing()?.wallet ?? true;
-  const { mutate, isPending, variables: route, error } = useWalletPass(ticket);
+  const { mutate, isPending, variables: method, error } = useWalletPass(ticket);
   // The pass is asked for as bytes, so a refusal is known by its status alone.
-  const status = error instanceof CallFailure ? error.status : undefined;
+  const status = error instanceof RequestError ? error.status : undefined;
 
   if (!available || status === 409) return <Notice icon="wallet" text={t('wallet.unavailable')} />;
 
@@ -42,7 +42,7 @@ export function WalletActions({ ticket, onLeave }: WalletActionsProps): ReactEle
         <Notice
           tone="danger"
           icon="alert-circle"
-          text={status === 404 ? t('wallet.notHeld') : failureText(error)}
+          text={status === 404 ? t('wallet.notHeld') : errorText(error)}
         />
       )}
       {ticket.walletAdded && !error && (
@@ -53,8 +53,8 @@ export function WalletActions({ ticket, onLeave }: WalletActionsProps): ReactEle
         kind="outline"
         icon="wallet-outline"
         label={t(signedOut ? 'wallet.signIn' : 'wallet.add')}
-        disabled={offline || (isPending && route !== 'file')}
-        busy={isPending && route === 'file'}
+        disabled={offline || (isPending && method !== 'file')}
+        busy={isPending && method === 'file'}
         onPress={signedOut ? signIn : () => mutate('file')}
       />
       {Platform.OS === 'ios' && !signedOut && (
@@ -68,9 +68,9 @@ export function WalletActions({ ticket, onLeave }: WalletActionsProps): ReactEle
         />
       )}
       {offline && (
-        <Words preset="caption" soft centered>
+        <Text preset="caption" secondary centered>
           {t('wallet.offline')}
-        </Words>
+        </Text>
       )}
     </View>
   );

@@ -1,58 +1,58 @@
 import { useRef, useState } from 'react';
-import type { Attempt } from '../activation/activationDesk';
-import { activationDesk } from '../activation/phoneDesk';
-import type { JudgedTicket } from '../model/standing';
-import { useJudgedTickets } from './useJudgedTickets';
+import type { ActivationAttempt } from '../activation/ticketActivator';
+import { ticketActivator } from '../activation/activatorInstance';
+import type { TicketView } from '../model/ticketView';
+import { useTicketViews } from './useTicketViews';
 
 /** One confirmed ticket. It has no attempt until its turn has ended. */
 export interface ActivationStep {
-  judged: JudgedTicket;
-  attempt?: Attempt;
+  view: TicketView;
+  attempt?: ActivationAttempt;
 }
 
-export interface Confirmed {
+export interface ConfirmedActivation {
   kind: 'confirmed';
   steps: ActivationStep[];
   /** Returns to the question, for the tickets that are still Ready. */
-  askAgain: () => void;
+  retry: () => void;
 }
 
-type Activation =
+type ActivationState =
   | { kind: 'opening' }
-  | { kind: 'asking'; ready: JudgedTicket[]; all: JudgedTicket[]; confirm: () => void }
-  | Confirmed;
+  | { kind: 'asking'; ready: TicketView[]; all: TicketView[]; confirm: () => void }
+  | ConfirmedActivation;
 
 /** Nothing is sent before `confirm`, and then only the tickets that were on screen. */
-export function useActivation(ids: string[]): Activation {
-  const all = useJudgedTickets(({ judged }) => judged);
+export function useActivation(ids: string[]): ActivationState {
+  const all = useTicketViews(({ views }) => views);
   const [confirmedIds, setConfirmedIds] = useState<string[]>();
-  const [attempts, setAttempts] = useState<Record<string, Attempt>>({});
+  const [attempts, setAttempts] = useState<Record<string, ActivationAttempt>>({});
   // A second tap can come before the screen is drawn again.
   const tapped = useRef(false);
   if (!all) return { kind: 'opening' };
 
   if (confirmedIds) {
     const steps = confirmedIds.map((id) => ({
-      judged: all.find(({ ticket }) => ticket.id === id)!,
+      view: all.find(({ ticket }) => ticket.id === id)!,
       attempt: attempts[id],
     }));
-    const askAgain = (): void => {
+    const retry = (): void => {
       tapped.current = false;
       setAttempts({});
       setConfirmedIds(undefined);
     };
-    return { kind: 'confirmed', steps, askAgain };
+    return { kind: 'confirmed', steps, retry };
   }
 
   const ready = all.filter(
-    ({ ticket, standing }) => standing === 'Ready' && ids.includes(ticket.id),
+    ({ ticket, displayStatus }) => displayStatus === 'Ready' && ids.includes(ticket.id),
   );
   function confirm(): void {
     if (tapped.current) return;
     tapped.current = true;
     const readyIds = ready.map(({ ticket }) => ticket.id);
     setConfirmedIds(readyIds);
-    void activationDesk.activate(readyIds, (id, attempt) =>
+    void ticketActivator.activate(readyIds, (id, attempt) =>
       setAttempts((earlier) => ({ ...earlier, [id]: attempt })),
     );
   }

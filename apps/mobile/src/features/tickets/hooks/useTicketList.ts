@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
-import { useConnectivity } from '@/services/connectivity';
-import { useWhileInView } from '@/services/inView';
-import { useSession } from '@/services/session';
-import { useTicketing } from '@/services/ticketing';
-import { filterOf, FILTERS, type Filter, type JudgedTicket } from '../model/standing';
+import { useConnectivity } from '@/platform/connectivity';
+import { useWhileInView } from '@/lib/inView';
+import { useSession } from '@/storage/session';
+import { useTicketing } from '@/api/ticketing';
+import { filterOf, TICKET_FILTERS, type TicketFilter, type TicketView } from '../model/ticketView';
 import { useStoredTickets } from '../storedTickets';
-import { useJudgedTickets } from './useJudgedTickets';
+import { useTicketViews } from './useTicketViews';
 import { useTicketSync } from './useTicketSync';
 
 export type ListNotice =
@@ -16,10 +16,10 @@ export type ListNotice =
 
 export interface TicketList {
   /** Null while there may be tickets that have not been read yet. */
-  all: JudgedTicket[] | null;
-  shown: JudgedTicket[];
-  filter: Filter;
-  setFilter: (filter: Filter) => void;
+  all: TicketView[] | null;
+  shown: TicketView[];
+  filter: TicketFilter;
+  setFilter: (filter: TicketFilter) => void;
   /** Ids of the selected tickets that are in view and still Ready, in display order. */
   selected: string[];
   toggle: (id: string) => void;
@@ -29,7 +29,7 @@ export interface TicketList {
 }
 
 export function useTicketList(): TicketList {
-  const all = useJudgedTickets(({ judged }) => judged);
+  const all = useTicketViews(({ views: view }) => view);
   const { phase, damaged, startedOver } = useStoredTickets();
   const offline = useConnectivity((state) => state.offline);
   const signedOut = useSession(({ token }) => token === null);
@@ -38,19 +38,21 @@ export function useTicketList(): TicketList {
   useWhileInView(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
 
   const { show } = useLocalSearchParams<{ show?: string }>();
-  const [filter, setFilter] = useState<Filter>('All');
-  useEffect(() => setFilter(FILTERS.find((name) => name === show) ?? 'All'), [show]);
-  const shown = (all ?? []).filter((judged) => filter === 'All' || filterOf(judged) === filter);
+  const [filter, setFilter] = useState<TicketFilter>('All');
+  useEffect(() => setFilter(TICKET_FILTERS.find((name) => name === show) ?? 'All'), [show]);
+  const shown = (all ?? []).filter((view) => filter === 'All' || filterOf(view) === filter);
 
-  const [picked, setPicked] = useState<string[]>([]);
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const toggle = useCallback(
     (id: string) =>
-      setPicked((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id])),
+      setSelectedIds((ids) =>
+        ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id],
+      ),
     [],
   );
 
-  const usable = all?.filter((judged) => filterOf(judged) !== 'Expired') ?? [];
-  const expiring = usable.filter(({ caveat }) => caveat === 'expiresSoon').length;
+  const usable = all?.filter((view) => filterOf(view) !== 'Expired') ?? [];
+  const expiring = usable.filter(({ warning }) => warning === 'expiresSoon').length;
   const notices: ListNotice[] = [];
   if (phase === 'unreadable') notices.push({ kind: 'unreadable' });
   if (startedOver) notices.push({ kind: 'startedOver' });
@@ -60,7 +62,7 @@ export function useTicketList(): TicketList {
   else if (signedOut && usable.length > 0) notices.push({ kind: 'signedOut' });
   else if (error && !signedOut && connected) notices.push({ kind: 'syncFailed', error });
   // The top card gives its own warning.
-  if (expiring > (shown[0]?.caveat === 'expiresSoon' ? 1 : 0))
+  if (expiring > (shown[0]?.warning === 'expiresSoon' ? 1 : 0))
     notices.push({ kind: 'expiring', count: expiring });
 
   return {
@@ -69,10 +71,12 @@ export function useTicketList(): TicketList {
     filter,
     setFilter,
     selected: shown
-      .filter(({ ticket, standing }) => standing === 'Ready' && picked.includes(ticket.id))
+      .filter(
+        ({ ticket, displayStatus }) => displayStatus === 'Ready' && selectedIds.includes(ticket.id),
+      )
       .map(({ ticket }) => ticket.id),
     toggle,
-    clearSelection: () => setPicked([]),
+    clearSelection: () => setSelectedIds([]),
     offline,
     notices,
   };

@@ -1,10 +1,10 @@
 import { useIsFetching, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { send } from '@/services/backend';
-import { CallFailure } from '@/services/failure';
-import { queries } from '@/services/queries';
-import { sessionToken } from '@/services/session';
+import { sendRequest } from '@/api/client';
+import { RequestError } from '@/api/errors';
+import { queryClient } from '@/api/queryClient';
+import { sessionToken } from '@/storage/session';
 import { ticketStore } from '../storedTickets';
-import { ticketCalls } from '../ticketCalls';
+import { ticketsApi } from '../ticketsApi';
 
 const queryKey = ['ticket-sync'];
 
@@ -12,11 +12,11 @@ const queryKey = ['ticket-sync'];
 async function sync(): Promise<null> {
   await ticketStore.open();
   if (await sessionToken()) {
-    const { withheld } = await ticketStore.consult(ticketCalls.readAll);
-    if (withheld) throw new CallFailure('unavailable', 503, withheld);
+    const { withheld } = await ticketStore.syncFromServer(ticketsApi.readAll);
+    if (withheld) throw new RequestError('unavailable', 503, withheld);
   } else if (ticketStore.state.getState().tickets.length > 0) {
     // With no session there is no status to ask for, but any reply confirms the time.
-    await send({ url: '/health' });
+    await sendRequest({ url: '/health' });
   }
   return null;
 }
@@ -33,6 +33,6 @@ export function useSyncing(): boolean {
 /** Reads the office's status of every ticket afresh. A failure shows on the Tickets screen. */
 export async function syncTickets(): Promise<void> {
   // A sync that began before a sign-in or a restore would not see it.
-  await queries.cancelQueries({ queryKey });
-  await queries.refetchQueries({ queryKey });
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.refetchQueries({ queryKey });
 }

@@ -1,9 +1,9 @@
-import type { TicketingReply } from '@rail/shared/calls/tickets';
-import { atOffsetOf } from '@rail/shared/rules/wall-clock';
-import type { HeldTicket } from './heldTicket';
-import { filterOf, type JudgedTicket } from './standing';
+import type { TicketingReply } from '@rail/shared/schemas/tickets';
+import { isoWithOffsetOf } from '@rail/shared/rules/wall-clock';
+import type { StoredTicket } from './storedTicket';
+import { filterOf, type TicketView } from './ticketView';
 
-interface PlannedWindow {
+interface ActivationWindow {
   endsMs: number;
   /** Null while the operator's UTC offset is unknown. */
   endsAt: string | null;
@@ -12,57 +12,65 @@ interface PlannedWindow {
 }
 
 /** Tickets that are alike, and would end together. */
-export interface Batch extends PlannedWindow {
-  ticket: HeldTicket;
+export interface ActivationGroup extends ActivationWindow {
+  ticket: StoredTicket;
   count: number;
 }
 
-type Zone = Pick<TicketingReply, 'localTime' | 'clockChanges'> | undefined;
+type OperatorZone = Pick<TicketingReply, 'localTime' | 'clockChanges'> | undefined;
 
 interface ActivationPlan {
   riders: number;
   mixedRoutes: boolean;
   /** A ticket for one of the same routes that is Active, or may be. */
-  running: JudgedTicket | undefined;
+  alreadyActive: TicketView | undefined;
 }
 
 /** Either direction is the same route, as a ticket is good for both. */
-const routeOf = ({ origin, destination }: HeldTicket): string =>
+const routeKeyOf = ({ origin, destination }: StoredTicket): string =>
   JSON.stringify([origin, destination].sort());
 
 /** The window that a ticket would get now, with its end as the station's clock will show it. */
-export function windowOf(
-  { activeMinutes, expiresAt }: HeldTicket,
+export function activationWindowOf(
+  { activeMinutes, expiresAt }: StoredTicket,
   nowMs: number,
-  zone: Zone,
-): PlannedWindow {
+  zone: OperatorZone,
+): ActivationWindow {
   const endsMs = nowMs + activeMinutes * 60_000;
   const expiresMs = Date.parse(expiresAt);
   if (expiresMs < endsMs) return { cutShort: true, endsMs: expiresMs, endsAt: expiresAt };
-  const like =
+  const offsetSample =
     zone?.clockChanges.filter((change) => Date.parse(change) <= endsMs).pop() ?? zone?.localTime;
-  return { cutShort: false, endsMs, endsAt: like ? atOffsetOf(like, endsMs) : null };
+  return {
+    cutShort: false,
+    endsMs,
+    endsAt: offsetSample ? isoWithOffsetOf(offsetSample, endsMs) : null,
+  };
 }
 
 /** The chosen tickets with the like ones counted together, the first to end on top. */
-export function batchesOf(chosen: HeldTicket[], nowMs: number, zone: Zone): Batch[] {
-  const batches = new Map<string, Batch>();
+export function groupForActivation(
+  chosen: StoredTicket[],
+  nowMs: number,
+  zone: OperatorZone,
+): ActivationGroup[] {
+  const groups = new Map<string, ActivationGroup>();
   for (const ticket of chosen) {
-    const window = windowOf(ticket, nowMs, zone);
+    const window = activationWindowOf(ticket, nowMs, zone);
     const { product, riders, origin, destination } = ticket;
-    const kind = JSON.stringify([product, riders, origin, destination, window.endsMs]);
-    batches.set(kind, { ...window, ticket, count: (batches.get(kind)?.count ?? 0) + 1 });
+    const groupKey = JSON.stringify([product, riders, origin, destination, window.endsMs]);
+    groups.set(groupKey, { ...window, ticket, count: (groups.get(groupKey)?.count ?? 0) + 1 });
   }
-  return [...batches.values()].sort((one, other) => one.endsMs - other.endsMs);
+  return [...groups.values()].sort((one, other) => one.endsMs - other.endsMs);
 }
 
-export function planOf(chosen: HeldTicket[], all: JudgedTicket[]): ActivationPlan {
-  const routes = new Set(chosen.map(routeOf));
+export function activationPlanOf(chosen: StoredTicket[], all: TicketView[]): ActivationPlan {
+  const routes = new Set(chosen.map(routeKeyOf));
   return {
     riders: chosen.reduce((sum, { riders }) => sum + riders, 0),
     mixedRoutes: routes.size > 1,
-    running: all.find(
-      (judged) => filterOf(judged) === 'Active' && routes.has(routeOf(judged.ticket)),
+    alreadyActive: all.find(
+      (view) => filterOf(view) === 'Active' && routes.has(routeKeyOf(view.ticket)),
     ),
   };
 }

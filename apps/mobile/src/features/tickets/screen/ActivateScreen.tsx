@@ -2,66 +2,66 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/Button';
-import { leavePage, Page } from '@/components/Page';
-import { Vacancy, Waiting } from '@/components/Vacancy';
-import { Words } from '@/components/Words';
-import { useConnectivity } from '@/services/connectivity';
-import { useSession } from '@/services/session';
+import { Button } from '@/components/ui/Button';
+import { goBack, Page } from '@/components/ui/Page';
+import { EmptyState, Spinner } from '@/components/ui/EmptyState';
+import { Text } from '@/components/ui/Text';
+import { useConnectivity } from '@/platform/connectivity';
+import { useSession } from '@/storage/session';
 import { space } from '@/theme/scales';
-import { ActivationQuestion } from '../components/ActivationQuestion';
+import { ActivationPreview } from '../components/ActivationPreview';
 import { ActivationResults } from '../components/ActivationResults';
 import { OfflineNotice } from '../components/OfflineNotice';
-import { useActivation, type Confirmed } from '../hooks/useActivation';
+import { useActivation, type ConfirmedActivation } from '../hooks/useActivation';
 
 /** Confirm appears where Activate was, so the second half of a double tap must not reach it. */
-const ARMING_MS = 500;
+const CONFIRM_DELAY_MS = 500;
 
 /** The warning goes with the button, so that no text size can push it out of view. */
 function ConfirmButton({ count, confirm }: { count: number; confirm: () => void }): ReactElement {
   const { t } = useTranslation('tickets');
   const offline = useConnectivity((state) => state.offline);
   const signedOut = useSession(({ token }) => token === null);
-  const [armed, setArmed] = useState(false);
+  const [enabled, setEnabled] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setArmed(true), ARMING_MS);
+    const timer = setTimeout(() => setEnabled(true), CONFIRM_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
   return (
     <View style={styles.confirm}>
-      <Words preset="captionStrong" centered>
+      <Text preset="captionStrong" centered>
         {t('activate.irreversible')}
-      </Words>
+      </Text>
       <Button
         label={signedOut ? t('activate.signIn') : t('activate.confirm', { count })}
-        disabled={offline || !armed}
+        disabled={offline || !enabled}
         onPress={signedOut ? () => router.navigate('/sign-in') : confirm}
       />
     </View>
   );
 }
 
-function AfterActivation({ steps, askAgain }: Confirmed): ReactElement {
+function ResultActions({ steps, retry }: ConfirmedActivation): ReactElement {
   const { t } = useTranslation(['tickets', 'common']);
   if (steps.some(({ attempt }) => !attempt)) return <Button busy label={t('activate.sending')} />;
-  const active = steps.filter(({ judged }) => judged.standing === 'Active');
-  const retry = steps.some(({ judged }) => judged.standing === 'Ready');
+  const active = steps.filter(({ view }) => view.displayStatus === 'Active');
+  const canRetry = steps.some(({ view }) => view.displayStatus === 'Ready');
   return (
     <View style={styles.actions}>
       {active[0] && (
         <Button
           icon="qr-code"
           label={t('activate.show', { count: active.length })}
-          onPress={() => router.dismissTo(`/ticket/${active[0]!.judged.ticket.id}`)}
+          onPress={() => router.dismissTo(`/ticket/${active[0]!.view.ticket.id}`)}
           style={styles.whole}
         />
       )}
-      {retry && (
+      {canRetry && (
         <Button
           compact
           kind={active[0] ? 'tinted' : 'filled'}
           label={t('common:tryAgain')}
-          onPress={askAgain}
+          onPress={retry}
           style={styles.share}
         />
       )}
@@ -69,7 +69,7 @@ function AfterActivation({ steps, askAgain }: Confirmed): ReactElement {
         compact
         kind="tinted"
         label={t('common:done')}
-        onPress={leavePage}
+        onPress={goBack}
         style={styles.share}
       />
     </View>
@@ -85,7 +85,7 @@ export function ActivateScreen(): ReactElement {
 
   if (activation.kind === 'confirmed') {
     return (
-      <Page key="results" title={title} footer={<AfterActivation {...activation} />}>
+      <Page key="results" title={title} footer={<ResultActions {...activation} />}>
         <ActivationResults steps={activation.steps} />
       </Page>
     );
@@ -95,11 +95,15 @@ export function ActivateScreen(): ReactElement {
     return (
       <Page title={title}>
         {activation.kind === 'opening' ? (
-          <Waiting label={t('opening')} />
+          <Spinner label={t('opening')} />
         ) : (
-          <Vacancy icon="ticket-outline" title={t('activate.none')} text={t('activate.noneText')}>
+          <EmptyState
+            icon="ticket-outline"
+            title={t('activate.none')}
+            text={t('activate.noneText')}
+          >
             <Button label={t('show.all')} onPress={() => router.dismissTo('/tickets')} />
-          </Vacancy>
+          </EmptyState>
         )}
       </Page>
     );
@@ -109,7 +113,7 @@ export function ActivateScreen(): ReactElement {
   return (
     <Page title={title} footer={<ConfirmButton count={ready.length} confirm={confirm} />}>
       {offline && <OfflineNotice />}
-      <ActivationQuestion ready={ready} all={all} />
+      <ActivationPreview ready={ready} all={all} />
     </Page>
   );
 }

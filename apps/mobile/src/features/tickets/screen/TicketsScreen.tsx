@@ -1,11 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { Button, GlyphButton } from '@/components/Button';
-import { Page, useFootRoom } from '@/components/Page';
-import { Panel } from '@/components/Panel';
-import { Sheet } from '@/components/Sheet';
-import { Waiting } from '@/components/Vacancy';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Page, useBottomPadding } from '@/components/ui/Page';
+import { Card } from '@/components/ui/Card';
+import { Sheet } from '@/components/ui/Sheet';
+import { Spinner } from '@/components/ui/EmptyState';
 import { space } from '@/theme/scales';
 import { NoTickets } from '../components/NoTickets';
 import { TicketCard } from '../components/TicketCard';
@@ -14,19 +14,19 @@ import { TicketsHeader } from '../components/TicketsHeader';
 import { WalletActions } from '../components/WalletActions';
 import { useTicketList } from '../hooks/useTicketList';
 import { syncTickets } from '../hooks/useTicketSync';
-import { openActivation } from '../links';
+import { openActivation } from '@/lib/navigation';
 
 /** Room at the end of the list for the selection's bar. */
-const SELECTION_ROOM = 96;
+const SELECTION_BAR_HEIGHT = 96;
 
 /** `notices` come from other features, and stand above the cards. */
 export function TicketsScreen({ notices }: { notices?: ReactNode }): ReactElement {
   const { t } = useTranslation('tickets');
   const list = useTicketList();
   const { all, shown, filter, selected, offline } = list;
-  const footRoom = useFootRoom();
+  const bottomInset = useBottomPadding();
   const [walletId, setWalletId] = useState<string>();
-  const forWallet = all?.find(({ ticket }) => ticket.id === walletId)?.ticket;
+  const walletTicket = all?.find(({ ticket }) => ticket.id === walletId)?.ticket;
   const [refreshing, setRefreshing] = useState(false);
 
   function refresh(): void {
@@ -44,7 +44,7 @@ export function TicketsScreen({ notices }: { notices?: ReactNode }): ReactElemen
       fixed
       title={t('title')}
       actions={
-        <GlyphButton
+        <IconButton
           raised
           icon="refresh"
           label={t('refresh')}
@@ -62,20 +62,20 @@ export function TicketsScreen({ notices }: { notices?: ReactNode }): ReactElemen
         onRefresh={refresh}
         contentContainerStyle={[
           styles.cards,
-          { paddingBottom: footRoom + (selected.length > 0 ? SELECTION_ROOM : 0) },
+          { paddingBottom: bottomInset + (selected.length > 0 ? SELECTION_BAR_HEIGHT : 0) },
         ]}
         ListHeaderComponent={<TicketsHeader list={list}>{notices}</TicketsHeader>}
         ListEmptyComponent={
           all ? (
             <NoTickets filter={all.length > 0 ? filter : 'All'} />
           ) : (
-            <Waiting label={t('opening')} />
+            <Spinner label={t('opening')} />
           )
         }
         renderItem={({ item, index }) => (
           <TicketCard
-            judged={item}
-            leading={index === 0}
+            view={item}
+            isFirst={index === 0}
             selected={selected.includes(item.ticket.id)}
             selecting={selected.length > 0}
             offline={offline}
@@ -85,8 +85,8 @@ export function TicketsScreen({ notices }: { notices?: ReactNode }): ReactElemen
         )}
       />
       {selected.length > 0 && (
-        <Panel flush style={[styles.selection, { bottom: footRoom - space.md }]}>
-          <GlyphButton icon="close" label={t('card.clear')} onPress={list.clearSelection} />
+        <Card flush style={[styles.selection, { bottom: bottomInset - space.md }]}>
+          <IconButton icon="close" label={t('card.clear')} onPress={list.clearSelection} />
           <View style={styles.fill}>
             <Button
               label={t('card.activateSelected', { count: selected.length })}
@@ -94,12 +94,12 @@ export function TicketsScreen({ notices }: { notices?: ReactNode }): ReactElemen
               onPress={activateSelected}
             />
           </View>
-        </Panel>
+        </Card>
       )}
-      {forWallet && (
+      {walletTicket && (
         <Sheet title={t('wallet.title')} onClose={() => setWalletId(undefined)}>
-          <TicketHeading ticket={forWallet} />
-          <WalletActions ticket={forWallet} onLeave={() => setWalletId(undefined)} />
+          <TicketHeading ticket={walletTicket} />
+          <WalletActions ticket={walletTicket} onLeave={() => setWalletId(undefined)} />
         </Sheet>
       )}
     </Page>

@@ -1,45 +1,45 @@
 import { fromByteArray, toByteArray } from 'base64-js';
-import type { cipher as phoneCipher, Sealer } from '@/services/cipher';
-import type { keychain as phoneKeychain } from '@/services/keychain';
+import type { cipher as phoneCipher, Cipher } from '@/platform/cipher';
+import type { keychain as phoneKeychain } from '@/platform/keychain';
 
-const ENTRY = 'ticket-key';
+const KEYCHAIN_KEY = 'ticket-key';
 
-export interface KeyPorts {
+export interface TicketKeyDeps {
   keychain: typeof phoneKeychain;
   cipher: typeof phoneCipher;
 }
 
-interface TicketKey extends Sealer {
+interface TicketKey extends Cipher {
   /** Stored beside each barcode, so that one sealed under a lost key is known without trying. */
   id: string;
 }
 
-interface KeyKeeper {
+interface TicketKeyStore {
   /** Null when there is none. Rejects while the keychain cannot be read. */
   find(): Promise<TicketKey | null>;
   /** Makes a key only once the keychain has answered that it has none. One call at a time. */
-  findOrMake(): Promise<TicketKey>;
+  findOrCreate(): Promise<TicketKey>;
 }
 
-export function keepTicketKey({ keychain, cipher }: KeyPorts): KeyKeeper {
+export function createTicketKeyStore({ keychain, cipher }: TicketKeyDeps): TicketKeyStore {
   let key: TicketKey | undefined;
 
-  async function adopt(entry: string): Promise<TicketKey> {
+  async function loadKey(entry: string): Promise<TicketKey> {
     const [id = '', encoded = ''] = entry.split('.');
     return (key = { id, ...(await cipher.withKey(toByteArray(encoded))) });
   }
 
   async function find(): Promise<TicketKey | null> {
     if (key) return key;
-    const entry = await keychain.read(ENTRY);
-    return entry === null ? null : adopt(entry);
+    const entry = await keychain.read(KEYCHAIN_KEY);
+    return entry === null ? null : loadKey(entry);
   }
 
-  async function make(): Promise<TicketKey> {
+  async function createKey(): Promise<TicketKey> {
     const entry = `${Date.now().toString(36)}.${fromByteArray(await cipher.newKey())}`;
-    await keychain.write(ENTRY, entry);
-    return adopt(entry);
+    await keychain.write(KEYCHAIN_KEY, entry);
+    return loadKey(entry);
   }
 
-  return { find, findOrMake: async () => (await find()) ?? make() };
+  return { find, findOrCreate: async () => (await find()) ?? createKey() };
 }

@@ -1,5 +1,5 @@
-import type { Database } from '@/services/database';
-import { ticketRecord, type TicketRecord } from '../model/heldTicket';
+import type { Database } from '@/platform/database';
+import { ticketRecord, type TicketRecord } from '../model/storedTicket';
 
 /** Entry N takes the file from `user_version` N to N + 1. Released entries never change. */
 const MIGRATIONS = [
@@ -11,7 +11,7 @@ const MIGRATIONS = [
   )`,
 ];
 
-interface SealedBarcode {
+interface EncryptedBarcode {
   keyId: string;
   /** Not a BLOB: on the web, expo-sqlite reads one from memory that the next row overwrites. */
   base64: string;
@@ -19,7 +19,7 @@ interface SealedBarcode {
 
 export interface TicketRow {
   record: TicketRecord;
-  sealed: SealedBarcode | null;
+  encrypted: EncryptedBarcode | null;
 }
 
 export interface StoredRows {
@@ -61,7 +61,7 @@ export async function readRows(db: Database): Promise<StoredRows> {
     const { key_id: keyId, barcode: base64 } = columns;
     try {
       const record = ticketRecord.parse(JSON.parse(columns.record));
-      rows.push({ record, sealed: keyId && base64 ? { keyId, base64 } : null });
+      rows.push({ record, encrypted: keyId && base64 ? { keyId, base64 } : null });
     } catch {
       damaged.push(columns.operator_ticket_id);
     }
@@ -76,12 +76,12 @@ export async function writeRows<Row extends TicketRow>(
 ): Promise<{ written: Row[]; failures: unknown[] }> {
   const written: Row[] = [];
   const failures: unknown[] = [];
-  const write = ({ record, sealed }: Row): Promise<unknown> =>
+  const write = ({ record, encrypted }: Row): Promise<unknown> =>
     db.runAsync('INSERT OR REPLACE INTO tickets VALUES (?, ?, ?, ?)', [
       record.operatorTicketId,
       JSON.stringify(record),
-      sealed?.keyId ?? null,
-      sealed?.base64 ?? null,
+      encrypted?.keyId ?? null,
+      encrypted?.base64 ?? null,
     ]);
   try {
     await db.withTransactionAsync(async () => {

@@ -1,0 +1,105 @@
+import { randomUUID } from 'node:crypto';
+import { IncomingMessage, ServerResponse, type RequestListener } from 'node:http';
+import { Socket } from 'node:net';
+import { SERVER_TIME_HEADER } from '@rail/shared/schemas/envelope';
+import helmet from 'helmet';
+import type { Clock } from '../clock';
+import type { Log } from '../log';
+import type { Settings } from '../settings/settings';
+import { sendError } from './error.filter';
+import { clientAddress, RateLimit } from './rate-limit';
+import { parametersOf, type ReadRoute } from './read-routes';
+import { HttpError } from './http-error';
+import type { EncodedReply, ReplyCache } from './reply-cache';
+
+/**
+ * A CDN may keep a public read for five seconds, and says so in `Age`. A browser or a phone must
+ * ask every time, or the server's time in the reply would be an old one.
+ */
+const PUBLIC_CACHING = 'public, max-age=0, s-maxage=5, must-revalidate';
+const ACCEPTS_GZIP = /(?:^|,)\s*gzip\s*(?:$|,|;\s*q=(?!0(?:\.0*)?\s*(?:$|,)))/i;
+
+/** The rest of Helmet's headers govern pages, and would outweigh a board. */
+const DATA_HEADERS =
+  /^(x-content-type-options|strict-transport-security|cross-origin-resource-policy)$/;
+
+/** Helmet's headers never vary, so they are worked out once, as `name, value, name, …`. */
+function securityHeaders(wanted = /./): string[] {
+  const request = new IncomingMessage(new Socket());
+  const response = new ServerResponse(request);
+  const directives = { scriptSrc: ["'self'", "'wasm-unsafe-eval'"], upgradeInsecureRequests: null };
+  helmet({ contentSecurityPolicy: { directives } })(request, response, () => {});
+  return Object.entries(response.getHeaders())
+    .filter(([name]) => wanted.test(name))
+    .flat()
+    .map(String);
+}
+
+function setHeaders(response: ServerResponse, headers: string[]): void {
+  for (let at = 0; at < headers.length; at += 2) response.setHeader(headers[at]!, headers[at + 1]!);
+}
+
+function send(response: ServerResponse, headers: string[], reply: EncodedReply): void {
+  const { 'if-none-match': ifNoneMatch, 'accept-encoding': encodings = '' } = response.req.headers;
+  headers.push('cache-control', PUBLIC_CACHING, 'vary', 'accept-encoding', 'etag', reply.etag);
+  if (ifNoneMatch?.includes(reply.etag.slice('W/'.length)))
+    return void response.writeHead(304, headers).end();
+  const zipped = ACCEPTS_GZIP.test(encodings);
+  const body = zipped ? reply.gzip : reply.json;
+  if (zipped) headers.push('content-encoding', 'gzip');
+  headers.push('content-type', 'application/json; charset=utf-8');
+  headers.push('content-length', String(Buffer.byteLength(body)));
+  response.writeHead(200, headers).end(body);
+}
+
+interface RouterOptions {
+  routes: ReadRoute[];
+  cache: ReplyCache;
+  clock: Clock;
+  log: Log;
+  settings: Settings;
+}
+
+/**
+ * Every request passes here first and gets the common headers. Public reads are answered here too,
+ * since Express and NestJS would cost several times what the answer does. `rest` gets the others.
+ */
+export function publicReadRouter(options: RouterOptions, next: RequestListener): RequestListener {
+  const { routes, cache, clock, log, settings } = options;
+  const [forPages, forData] = [securityHeaders(), securityHeaders(DATA_HEADERS)];
+  const limit = new RateLimit(settings.RATE_LIMIT_PER_MINUTE);
+
+  function handleRead(
+    route: ReadRoute,
+    response: ServerResponse,
+    headers: string[],
+    now: number,
+  ): void {
+    const url = response.req.url!;
+    let reply: EncodedReply;
+    try {
+      const wait = limit.take(clientAddress(response.req, settings.TRUST_PROXY_HOPS), now);
+      if (wait > 0) {
+        headers.push('retry-after', String(wait));
+        throw new HttpError(429, 'too_many_requests', 'Too many requests. Try again in a minute.');
+      }
+      reply = cache.replyTo(url, now, () => route.handler(parametersOf(route, url)));
+    } catch (error) {
+      setHeaders(response, headers);
+      return sendError(response, error, log, route.path);
+    }
+    send(response, headers, reply);
+  }
+
+  return (request, response) => {
+    const now = clock.now();
+    const time = new Date(now).toISOString();
+    const isRead = request.method === 'GET' || request.method === 'HEAD';
+    const route = isRead ? routes.find(({ pattern }) => pattern.test(request.url!)) : undefined;
+    const headers = ['x-request-id', randomUUID(), SERVER_TIME_HEADER, time];
+    headers.push(...(route ? forData : forPages));
+    if (route) return handleRead(route, response, headers, now);
+    setHeaders(response, [...headers, 'cache-control', 'no-store']);
+    next(request, response);
+  };
+}

@@ -1,0 +1,66 @@
+import type { ScheduledRun, Timetable } from '../timetable/timetable';
+import { DAY_MS, serviceDayOrigin } from '../timetable/time-zone';
+import { datesAround, dayIndex, DAYS_AHEAD } from './day-index';
+import { HOUR_MS } from './freshness';
+import type { TrainKey } from './feed-update';
+
+/** Further than this from its run, a train number names another day's train. */
+const SAME_RUN_WITHIN_MS = 6 * HOUR_MS;
+
+/** The planned first departure that a key states. */
+export function reportedStartTime(
+  timetable: Timetable,
+  key: TrainKey,
+  date: string,
+): number | undefined {
+  if (key.startSeconds === undefined) return undefined;
+  return serviceDayOrigin(date, timetable.timeZone) + key.startSeconds * 1000;
+}
+
+/** False for a run so far off that it is not worth looking up. */
+export function isInMatchWindow(timetable: Timetable, key: TrainKey, now: number): boolean {
+  const { serviceDate, near } = key;
+  const at = serviceDate === undefined ? (near ?? now) : Date.parse(serviceDate);
+  const daysBack = timetable.lookBackDays + (serviceDate === undefined ? 1 : 2);
+  return at > now - daysBack * DAY_MS && at < now + DAYS_AHEAD * DAY_MS;
+}
+
+export function timeGapToRun({ calls }: ScheduledRun, at: number): number {
+  return Math.max(0, calls[0]!.departure - at, at - calls.at(-1)!.arrival);
+}
+
+function candidatesOn(timetable: Timetable, key: TrainKey, date: string): ScheduledRun[] {
+  const day = dayIndex(timetable, date);
+  if (key.feedTripId !== undefined) return day.runsWith('feedTripId', key.feedTripId);
+  if (key.number !== undefined) return day.runsWith('number', key.number);
+  const start = reportedStartTime(timetable, key, date);
+  const alike = day
+    .runsWith('routeId', key.routeId ?? '')
+    .filter((run) => (key.directionId ?? run.directionId) === run.directionId)
+    .filter((run) => run.calls[0]!.departure === start);
+  return alike.length === 1 ? alike : [];
+}
+
+/** The timetable's run that a live report speaks of. */
+export function matchRun(
+  timetable: Timetable,
+  key: TrainKey,
+  at: number,
+): ScheduledRun | undefined {
+  const near = key.near ?? at;
+  const dates = key.serviceDate === undefined ? datesAround(timetable, near) : [key.serviceDate];
+  const byNumber = key.feedTripId === undefined && key.serviceDate === undefined;
+  let best: ScheduledRun | undefined;
+  let bestDistance = byNumber ? SAME_RUN_WITHIN_MS : Infinity;
+  for (const date of dates) {
+    const candidates = candidatesOn(timetable, key, date);
+    // A trip that repeats by frequency is told apart by its start.
+    const start = candidates.length > 1 ? reportedStartTime(timetable, key, date) : undefined;
+    for (const run of candidates) {
+      const offStart = Math.abs(run.calls[0]!.departure - (start ?? run.calls[0]!.departure));
+      const distance = timeGapToRun(run, near) + 2 * offStart;
+      if (distance < bestDistance) [best, bestDistance] = [run, distance];
+    }
+  }
+  return best;
+}

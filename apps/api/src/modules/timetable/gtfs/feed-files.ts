@@ -1,0 +1,118 @@
+import { createReadStream } from 'node:fs';
+import { readdir, stat } from 'node:fs/promises';
+import { join, posix } from 'node:path';
+import { buffer } from 'node:stream/consumers';
+import { promisify } from 'node:util';
+import { crc32 } from 'node:zlib';
+import { fromBuffer, type Entry, type Options, type ZipFile } from 'yauzl';
+import { isUrl, readSource } from '../../../common/read-source';
+import { LIMITS } from './limits';
+
+interface FeedFile {
+  path: string;
+  size: number;
+  open(): AsyncIterable<Buffer>;
+}
+
+/** A feed's files by name, such as `stops.txt`. */
+export type FeedFiles = Map<string, FeedFile>;
+
+/** Finds the feed in a folder, a zip or a URL: at its root, in one folder, or in one inner zip. */
+export async function openFeed(source: string, innerZip?: string): Promise<FeedFiles> {
+  const isFolder = !isUrl(source) && (await stat(source).catch(() => null))?.isDirectory();
+  const limits = { maxBytes: LIMITS.zipBytes, timeoutMs: LIMITS.downloadMs };
+  let files = isFolder ? await listFolder(source) : await listZip(await readSource(source, limits));
+  const zips = files.filter(({ path }) => /\.zip$/i.test(path));
+  if (zips.length > 0 && (innerZip || feedFolders(files).length === 0)) {
+    const chosen = chooseZip(zips, innerZip);
+    checkSize(chosen, LIMITS.zipBytes);
+    files = await listZip(await buffer(chosen.open()));
+  }
+
+  const [folder, other] = feedFolders(files);
+  if (folder === undefined) throw new Error('There is no GTFS feed here: stops.txt is missing.');
+  if (other !== undefined && folder !== '.') {
+    throw new Error(`There are feeds in both ${folder} and ${other}. Keep one.`);
+  }
+  const feedFiles = files.filter(
+    ({ path }) => posix.dirname(path) === folder && path.endsWith('.txt'),
+  );
+  feedFiles.forEach((file) => checkSize(file, LIMITS.fileBytes));
+  return new Map(feedFiles.map((file) => [posix.basename(file.path), file]));
+}
+
+/** The folders that hold a feed, the root first. */
+function feedFolders(files: FeedFile[]): string[] {
+  return files
+    .filter(({ path }) => posix.basename(path) === 'stops.txt')
+    .map(({ path }) => posix.dirname(path))
+    .sort((a, b) => Number(b === '.') - Number(a === '.'));
+}
+
+function chooseZip(zips: FeedFile[], name?: string): FeedFile {
+  const matching = zips.filter(({ path }) => !name || [path, posix.basename(path)].includes(name));
+  if (matching.length === 1) return matching[0]!;
+  throw new Error(`Set GTFS_INNER_ZIP to one of: ${zips.map(({ path }) => path).join(', ')}.`);
+}
+
+function checkSize({ path, size }: FeedFile, maxBytes: number): void {
+  if (size > maxBytes) throw new Error(`${path} is over the limit of ${maxBytes / 1e6} MB.`);
+}
+
+/** What macOS and version control add beside the real files. */
+const isHiddenFile = (path: string): boolean => /(^|\/)(__MACOSX|\.[^/]+)(\/|$)/.test(path);
+
+async function listFolder(root: string, inside = ''): Promise<FeedFile[]> {
+  const files: FeedFile[] = [];
+  for (const name of await readdir(join(root, inside))) {
+    if (isHiddenFile(name)) continue;
+    const path = posix.join(inside, name);
+    const stats = await stat(join(root, path));
+    const open = (): AsyncIterable<Buffer> => createReadStream(join(root, path));
+    if (stats.isFile()) files.push({ path, size: stats.size, open });
+    else if (stats.isDirectory() && !inside) files.push(...(await listFolder(root, path)));
+  }
+  return files;
+}
+
+async function listZip(bytes: Buffer): Promise<FeedFile[]> {
+  const entries: Entry[] = [];
+  let zip: ZipFile;
+  try {
+    zip = await promisify<Buffer, Options, ZipFile>(fromBuffer)(bytes, { lazyEntries: true });
+    if (zip.entryCount > LIMITS.entries) throw new Error(`over ${LIMITS.entries} entries`);
+    await new Promise((resolve, reject) => {
+      zip.on('entry', (entry: Entry) => entries.push(entry) && zip.readEntry());
+      zip.on('end', resolve).on('error', reject).readEntry();
+    });
+  } catch (cause) {
+    throw new Error(`This is not a usable zip: ${(cause as Error).message}`, { cause });
+  }
+  return entries
+    .filter(({ fileName }) => !isHiddenFile(fileName))
+    .map((entry) => ({
+      path: entry.fileName,
+      size: entry.uncompressedSize,
+      open: () => readZipEntry(zip, entry),
+    }));
+}
+
+/** yauzl holds an entry to its stated size, but leaves the checksum to its caller. */
+async function* readZipEntry(zip: ZipFile, entry: Entry): AsyncGenerator<Buffer> {
+  const { fileName, compressedSize, uncompressedSize } = entry;
+  if (
+    uncompressedSize > Math.max(LIMITS.ratioFromBytes, compressedSize * LIMITS.compressionRatio)
+  ) {
+    throw new Error(`${fileName} unpacks to over ${LIMITS.compressionRatio} times its size.`);
+  }
+  try {
+    let checksum = 0;
+    for await (const chunk of await promisify(zip.openReadStream.bind(zip))(entry)) {
+      checksum = crc32(chunk, checksum);
+      yield chunk;
+    }
+    if (checksum !== entry.crc32) throw new Error('its checksum is wrong');
+  } catch (cause) {
+    throw new Error(`${fileName} is damaged in the zip: ${(cause as Error).message}.`, { cause });
+  }
+}

@@ -1,0 +1,96 @@
+import { DAY_MS } from '../../../domain/timetable/time-zone';
+import { lineError } from './csv';
+import { LIMITS } from './limits';
+
+const TIME = /^\d{1,3}:[0-5]\d:[0-5]\d$/;
+
+/** The row of a table that is being read. A value that does not fit fails by file and line. */
+export class Row {
+  fields: string[] = [];
+  line = 0;
+  /** A feed has few distinct times, and a look-up is quicker than a parse. */
+  private readonly times = new Map<string, number>();
+
+  constructor(
+    private readonly file: string,
+    private readonly columns: Map<string, number>,
+  ) {}
+
+  error(problem: string): Error {
+    return lineError(this.file, this.line, problem);
+  }
+
+  invalid(column: string, expected: string): Error {
+    return this.error(`${column} "${this.text(column).slice(0, 60)}" is not ${expected}`);
+  }
+
+  /** Empty where the value or its column is missing. */
+  text(column: string): string {
+    const at = this.columns.get(column);
+    return at === undefined ? '' : (this.fields[at] ?? '').trim();
+  }
+
+  /** Text for riders, on one line. */
+  name(column: string): string {
+    return this.text(column).replace(/\s+/g, ' ');
+  }
+
+  required(column: string): string {
+    const text = this.text(column);
+    if (!text) throw this.error(`${column} is empty`);
+    return text;
+  }
+
+  /** An id that no earlier row has used. */
+  uniqueId(column: string, earlier: { has(id: string): boolean }): string {
+    const id = this.required(column);
+    if (earlier.has(id)) throw this.invalid(column, 'unique');
+    return id;
+  }
+
+  /** What another table holds under this id. */
+  reference<T>(column: string, known: Map<string, T>, file: string): T {
+    const found = known.get(this.text(column));
+    if (found === undefined) throw this.invalid(column, `in ${file}`);
+    return found;
+  }
+
+  /** A whole number from 0 to `max`. It may be empty only where there is a default. */
+  integer(column: string, max: number, byDefault?: number): number {
+    const text = this.text(column);
+    if (!text && byDefault !== undefined) return byDefault;
+    // Data tools write 1 as 1.0 in a column that has gaps.
+    const value = text ? Number(text) : NaN;
+    if (Number.isInteger(value) && value >= 0 && value <= max) return value;
+    throw this.invalid(column, `a whole number from 0 to ${max}`);
+  }
+
+  degrees(column: string, max: number): number {
+    const value = Number(this.required(column));
+    if (Math.abs(value) <= max) return value;
+    throw this.invalid(column, `a number from -${max} to ${max}`);
+  }
+
+  /** Seconds from the service day's origin. It may be empty only where there is a default. */
+  time(column: string, byDefault?: number): number {
+    const text = this.text(column);
+    if (!text && byDefault !== undefined) return byDefault;
+    let seconds = this.times.get(text);
+    if (seconds === undefined) {
+      seconds = text.split(':').reduce((sum, part) => sum * 60 + Number(part), 0);
+      if (!TIME.test(text) || seconds > LIMITS.hours * 3600) {
+        throw this.invalid(column, `a time like 08:05:00, up to hour ${LIMITS.hours}`);
+      }
+      this.times.set(text, seconds);
+    }
+    return seconds;
+  }
+
+  /** A date, in days from 1970. */
+  day(column: string): number {
+    const date = this.text(column).replace(/^(\d{4})(\d\d)(\d\d)$|.*/s, '$1-$2-$3');
+    const ms = Date.parse(date);
+    if (ms >= 0 && new Date(ms).toISOString().startsWith(date)) return ms / DAY_MS;
+    throw this.invalid(column, 'a date like 20270131');
+  }
+}

@@ -1,0 +1,91 @@
+import { groupBy } from '../../domain/runs/day-index';
+import { isStale, MINUTE_MS } from '../../domain/runs/freshness';
+import { matchRun } from '../../domain/runs/match-run';
+import type { AlertReport, FeedUpdate } from '../../domain/runs/feed-update';
+import type { Timetable } from '../../domain/timetable/timetable';
+import type { StationBoardRef, BoardEntry } from './boards';
+import type { TrainStopList } from './stop-lists';
+import { reportFromStopList, reportFromBoardEntry, reportFromVehicle } from './train-reports';
+import type { VehicleReport } from './vehicles';
+
+/** A delay that has moved by this much makes a stop list's times worth reading again. */
+const DRIFT_MS = 2 * MINUTE_MS;
+
+/** The latest of everything that RailData has said. Each poll renews only a part of it. */
+export class RailDataState {
+  /** When RailData last spoke of trains. */
+  at: number | null = null;
+  frozen = false;
+  rejected = 0;
+  boards: StationBoardRef[] = [];
+  alerts: AlertReport[] = [];
+  /** By station code. */
+  readonly boardEntries = new Map<string, BoardEntry[]>();
+  /** These two are by train number. */
+  vehicleReports = new Map<string, VehicleReport>();
+  readonly stopLists = new Map<string, TrainStopList & { delayMs?: number }>();
+
+  /** The vehicle list holds trains that moved in the last five minutes, unless RailData has stuck. */
+  setVehicleReports(vehicleReports: VehicleReport[], now: number): void {
+    this.vehicleReports = new Map(vehicleReports.map((one) => [one.number, one]));
+    this.frozen = vehicleReports.length > 0 && vehicleReports.every(({ at }) => isStale(at, now));
+    this.at = now;
+  }
+
+  /** The numbers on boards that the timetable has no train for. */
+  unscheduledTrains(timetable: Timetable, now: number): string[] {
+    return [...this.boardEntries.values()]
+      .flat()
+      .filter(
+        ({ number, at, planned }) => !isStale(at, now) && !matchRun(timetable, { number }, planned),
+      )
+      .map(({ number }) => number);
+  }
+
+  /** The trains of which a board or the vehicle list says something that their stop list does not. */
+  changedTrains(now: number): Set<string> {
+    const drifted = [...this.vehicleReports.values()].filter(
+      ({ number, delayMs = 0 }) =>
+        Math.abs(delayMs - (this.stopLists.get(number)?.delayMs ?? 0)) >= DRIFT_MS,
+    );
+    const disputed = [...this.boardEntries.values()].flat().filter(({ number, at, stop }) => {
+      const list = this.stopLists.get(number);
+      if (!list) return stop.state !== undefined && !isStale(at, now);
+      const listed = list.stops.find(({ stationId }) => stationId === stop.stationId);
+      return at > list.at && !stop.progress && listed?.state !== stop.state;
+    });
+    return new Set([...drifted, ...disputed].map(({ number }) => number));
+  }
+
+  toFeedUpdate(timetable: Timetable, now: number): FeedUpdate {
+    for (const byNumber of [this.stopLists, this.vehicleReports]) {
+      for (const [number, { at }] of byNumber) if (isStale(at, now)) byNumber.delete(number);
+    }
+    // A cancellation stands until the board is read again, or the train's time has gone by.
+    const boardEntries = [...this.boardEntries.values()]
+      .flat()
+      .filter(({ at, planned, stop }) => !isStale(at, now) || (stop.state && planned > now));
+    const byTrain = groupBy(boardEntries, ({ number }) => number);
+    const trains = [
+      ...[...this.stopLists].map(([number, list]) =>
+        reportFromStopList(
+          timetable,
+          number,
+          list,
+          {
+            boardEntries: byTrain.get(number) ?? [],
+            vehicleReport: this.vehicleReports.get(number),
+          },
+          now,
+        ),
+      ),
+      ...boardEntries.flatMap((boardEntry) =>
+        reportFromBoardEntry(boardEntry, this.stopLists.get(boardEntry.number), now),
+      ),
+      ...[...this.vehicleReports.values()].map((vehicleReport) =>
+        reportFromVehicle(timetable, vehicleReport),
+      ),
+    ];
+    return { at: this.at, trains, alerts: this.alerts, rejected: this.rejected };
+  }
+}

@@ -1,0 +1,85 @@
+import { queryOptions, useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import type { ZodType } from 'zod';
+import { request } from './client';
+import { useInView } from '@/lib/inView';
+import { keepReply, keptInMemory, keptReply, type CacheBucket } from './offlineCache';
+import { queryClient } from './queryClient';
+import { serverNow } from '@/storage/serverClock';
+
+const REFRESH_MS = 30_000;
+
+/** A public read of the backend. */
+export interface ApiResource<Reply> {
+  schema: ZodType<Reply>;
+  url: string;
+  params?: Record<string, string | undefined>;
+  /** Where its last reply is kept on disk, if it is. */
+  cacheBucket?: CacheBucket;
+  /** How long a reply stays good, for what does not change from minute to minute. */
+  staleTimeMs?: number;
+}
+
+export interface ResourceState<Reply> {
+  reply: Reply | undefined;
+  /** When the reply came, on the server's clock. */
+  receivedMs: number;
+  /** The reply is the copy on disk. */
+  fromCache: boolean;
+  /** Why the latest try failed, if it did. */
+  error: Error | null;
+}
+
+function resourceKey({ url, params }: ApiResource<unknown>): string {
+  return JSON.stringify([url, params]);
+}
+
+/** Polls every 30 s while the app is in front. A lasting reply is polled only after a failure. */
+export function resourceQuery<Reply>(resource: ApiResource<Reply>): UseQueryOptions<Reply> {
+  const { schema, url, params, cacheBucket: shelf, staleTimeMs: lastsMs } = resource;
+  return queryOptions<Reply>({
+    queryKey: ['reply', resourceKey(resource)],
+    queryFn: async () => {
+      const reply = await request(schema, { url, params });
+      if (shelf) void keepReply(shelf, resourceKey(resource), reply, serverNow());
+      return reply;
+    },
+    staleTime: lastsMs,
+    refetchInterval: ({ state }) => (lastsMs && !state.error ? false : REFRESH_MS),
+  });
+}
+
+/** The latest reply, or the copy on disk until one comes. Only the screen in view polls. */
+export function useApiResource<Reply>(resource: ApiResource<Reply>): ResourceState<Reply> {
+  const { cacheBucket: shelf, schema } = resource;
+  const { data, dataUpdatedAt, error } = useQuery({
+    ...resourceQuery(resource),
+    enabled: useInView(),
+  });
+  const needsCache = shelf !== undefined && data === undefined;
+  // The copy has a key of its own, so that nothing else can take it for a fresh reply.
+  const cached = useQuery({
+    queryKey: ['kept', resourceKey(resource)],
+    queryFn: () => keptReply(shelf!, resourceKey(resource), schema),
+    initialData: () =>
+      needsCache ? keptInMemory(shelf, resourceKey(resource), schema) : undefined,
+    // Only a fresh reply changes the copy, and then that reply is shown.
+    staleTime: Infinity,
+    enabled: needsCache,
+  });
+  if (data !== undefined) {
+    const receivedMs = serverNow() - (Date.now() - dataUpdatedAt);
+    return { reply: data, receivedMs, fromCache: false, error };
+  }
+  return {
+    reply: undefined,
+    receivedMs: 0,
+    ...cached.data,
+    fromCache: true,
+    error: cached.isLoading ? null : error,
+  };
+}
+
+/** Asks again for everything that the screen in view shows. Never rejects. */
+export function refetchActiveResources(): Promise<void> {
+  return queryClient.refetchQueries({ queryKey: ['reply'], type: 'active' });
+}

@@ -1,0 +1,46 @@
+import type { StopTimeReply } from '@rail/shared/schemas/departures';
+import { formatClockTime } from '@rail/shared/rules/wall-clock';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { useThemeColors } from '@/theme/colors';
+import { space } from '@/theme/scales';
+import { expectedAt } from '@/lib/staleness';
+import { changedTime } from './trainLabels';
+
+interface LargeTimeProps {
+  stopTime: StopTimeReply;
+  /** Shown in place of the departure, at the station where the rider gets off. */
+  arrivesAt?: string;
+  countdown: string | undefined;
+}
+
+/** A screen's focus: when the train is expected, and how long that is from now. */
+export function LargeTime({ stopTime, arrivesAt, countdown }: LargeTimeProps): ReactElement {
+  const { accent } = useThemeColors();
+  const cancelled = stopTime.status === 'Cancelled';
+  return (
+    <View style={styles.times}>
+      <Text preset="display" tabular secondary={cancelled} style={cancelled && styles.struck}>
+        {formatClockTime(arrivesAt ?? expectedAt(stopTime))}
+      </Text>
+      {!arrivesAt && changedTime(stopTime) && (
+        <Text secondary tabular style={styles.struck}>
+          {formatClockTime(stopTime.scheduledAt)}
+        </Text>
+      )}
+      <View style={styles.gap} />
+      {countdown && (
+        <Text preset="title" tabular color={accent}>
+          {countdown}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  times: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
+  gap: { flexGrow: 1 },
+  struck: { textDecorationLine: 'line-through' },
+});

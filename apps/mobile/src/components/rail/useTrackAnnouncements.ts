@@ -1,0 +1,30 @@
+import type { Departure, StopTimeReply } from '@rail/shared/schemas/departures';
+import { formatClockTime } from '@rail/shared/rules/wall-clock';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { announce } from '@/platform/announce';
+import { trackLabel } from '@/lib/labels';
+import { stopTimeKey } from './trainLabels';
+
+/** Tells a screen reader, once, when a train on screen moves to another track. */
+export function useTrackAnnouncements(
+  stopTimes: (StopTimeReply & Pick<Departure, 'destination'>)[],
+): void {
+  const { t } = useTranslation('departures');
+  const seen = useRef(new Map<string, string | null>());
+  useEffect(() => {
+    const before = seen.current;
+    seen.current = new Map(stopTimes.map((stopTime) => [stopTimeKey(stopTime), stopTime.track]));
+    const news = stopTimes.flatMap((stopTime) => {
+      const was = before.get(stopTimeKey(stopTime));
+      const changed =
+        stopTime.previousTrack !== null && was !== undefined && was !== stopTime.track;
+      const change = changed && trackLabel(stopTime)?.spoken;
+      const time = formatClockTime(stopTime.scheduledAt);
+      return change
+        ? t('track.announcement', { time, destination: stopTime.destination, change })
+        : [];
+    });
+    if (news.length > 0) announce(news.join(' '));
+  }, [stopTimes, t]);
+}

@@ -1,0 +1,31 @@
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useEffect, useRef } from 'react';
+import { checkEntitlement } from '@/features/paywall/hooks/useUnlocked';
+import { useTicketScreenState } from '@/storage/ticketScreenState';
+import { sessionToken, useSession } from '@/storage/session';
+import { useRevocations } from './revocations';
+
+/** Keeps the session and the subscription current, and leads to sign-in when the session ends. */
+export function AccountTasks(): null {
+  useQuery({
+    queryKey: ['standing'],
+    // Run on each return to the app too, which retries a keychain that was locked.
+    queryFn: () => Promise.all([checkEntitlement(), sessionToken()]).then(() => null),
+    refetchInterval: 60_000,
+  });
+  useRevocations();
+
+  const lapsed = useSession((session) => session.lapsed);
+  const ticketOpen = useTicketScreenState((ticket) => ticket.open);
+  const redirected = useRef(false);
+  useEffect(() => {
+    if (!lapsed) redirected.current = false;
+    else if (!ticketOpen && !redirected.current) {
+      redirected.current = true;
+      if (router.canDismiss()) router.dismissAll();
+      router.navigate('/settings');
+    }
+  }, [lapsed, ticketOpen]);
+  return null;
+}

@@ -1,4 +1,0 @@
-import { create } from 'zustand';
-
-/** The address that the rider last typed, so that no form asks for it twice. In memory only. */
-export const useTypedEmail = create(() => '');

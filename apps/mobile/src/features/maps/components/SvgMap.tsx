@@ -1,0 +1,80 @@
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '@/components/ui/Button';
+import { PressableScale } from '@/components/ui/PressableScale';
+import { space, MIN_TOUCH_SIZE } from '@/theme/scales';
+import { usePanZoom } from '../hooks/usePanZoom';
+import { withoutOverlappingBadges } from '../model/badges';
+import {
+  fitCamera,
+  toScreen,
+  riderIndicator,
+  panAndZoom,
+  type Camera,
+  type Point,
+} from '../model/camera';
+import type { MapProps } from '../model/mapData';
+import { SvgNetwork } from './SvgNetwork';
+import { RiderOverlay, TrainMarker } from './Markers';
+
+const NO_PAN = { x: 0, y: 0 };
+
+/** On a journey, the controls share the line of the map's key, clear of the route. */
+const LEGEND_HEIGHT = 26;
+
+/** The map with no tiles, for a browser and for a build with no Maps key. */
+export function SvgMap({ network, trains, rider, viewport, onOpenTrain }: MapProps): ReactElement {
+  const { t } = useTranslation('maps');
+  const fitted = useMemo(() => fitCamera(network.stations, viewport), [network, viewport]);
+  const [moved, setMoved] = useState<Camera | null>(null);
+  const camera = moved ?? fitted;
+  const placed = trains.map((train) => ({ ...train, ...toScreen(train, camera, viewport) }));
+
+  // A refresh in the middle of a drag must not replace the gesture's handlers.
+  const start = useRef(fitted);
+  useEffect(() => void (start.current = fitted), [fitted]);
+  const panZoom = useCallback(
+    (shift: Point, factor: number) =>
+      setMoved((from) => panAndZoom(from ?? start.current, shift, factor)),
+    [],
+  );
+
+  return (
+    <>
+      <View aria-hidden testID="drawn-map" style={styles.drawing} {...usePanZoom(panZoom)}>
+        <SvgNetwork network={network} camera={camera} viewport={viewport} />
+        {withoutOverlappingBadges(placed).map(({ x, y, ...train }) => (
+          <PressableScale
+            key={train.tripId}
+            testID={`train-${train.tripId}`}
+            tabIndex={-1}
+            disabled={!onOpenTrain}
+            onPress={() => onOpenTrain?.(train.tripId)}
+            style={[styles.train, { left: x, top: y, zIndex: train.lateMin ? 1 : 0 }]}
+          >
+            <TrainMarker {...train} />
+          </PressableScale>
+        ))}
+      </View>
+      <View style={[styles.controls, { top: Math.max(space.md, viewport.top - LEGEND_HEIGHT) }]}>
+        {moved && <IconButton raised icon="scan" label={t('fit')} onPress={() => setMoved(null)} />}
+        <IconButton
+          raised
+          icon="remove"
+          label={t('zoomOut')}
+          onPress={() => panZoom(NO_PAN, 0.5)}
+        />
+        <IconButton raised icon="add" label={t('zoomIn')} onPress={() => panZoom(NO_PAN, 2)} />
+      </View>
+      {rider && <RiderOverlay point={riderIndicator(rider, camera, viewport)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // `touchAction` keeps a browser from scrolling or zooming the page instead.
+  drawing: { flex: 1, userSelect: 'none', touchAction: 'none' },
+  train: { position: 'absolute', margin: -MIN_TOUCH_SIZE / 2 },
+  controls: { position: 'absolute', right: space.xl, flexDirection: 'row', gap: space.sm },
+});

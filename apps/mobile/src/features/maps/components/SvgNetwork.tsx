@@ -1,0 +1,63 @@
+import { Fragment, memo, type ReactElement } from 'react';
+import Svg, { Circle, G, Polyline, Text } from 'react-native-svg';
+import { contrastRatio } from '@/theme/contrast';
+import { useThemeColors } from '@/theme/colors';
+import { FONT_FAMILIES } from '@/theme/fonts';
+import { toScreen, type Camera, type Viewport } from '../model/camera';
+import type { Network } from '../model/mapData';
+import { NAME_SIZE, layoutStationNames } from '../model/stationNames';
+
+interface SvgNetworkProps {
+  network: Network;
+  camera: Camera;
+  viewport: Viewport;
+}
+
+/** The lines, the stations and as many of their names as fit. */
+export const SvgNetwork = memo(function SvgNetwork({
+  network,
+  camera,
+  viewport,
+}: SvgNetworkProps): ReactElement {
+  const { card, inkSoft, outline, tones } = useThemeColors();
+  const background = tones.neutral.fill;
+  const stations = network.stations.map((station) => ({
+    ...station,
+    ...toScreen(station, camera, viewport),
+  }));
+  return (
+    <Svg width="100%" height="100%">
+      <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+        {network.lines.map(({ color = inkSoft, path }, index) => {
+          const points = path
+            .map((place) => toScreen(place, camera, viewport))
+            .map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`)
+            .join(' ');
+          // An operator's colour may be close to the ground's, and must not be changed.
+          const faint = contrastRatio(color, background) < 1.5;
+          return (
+            <Fragment key={index}>
+              {faint && <Polyline points={points} stroke={outline} strokeWidth={6} />}
+              <Polyline points={points} stroke={color} strokeWidth={4} />
+            </Fragment>
+          );
+        })}
+      </G>
+      <G fill={card} stroke={inkSoft} strokeWidth={1.5}>
+        {stations.map(({ id, x, y }) => (
+          <Circle key={id} cx={x} cy={y} r={3.25} />
+        ))}
+      </G>
+      <G fill={inkSoft} fontFamily={FONT_FAMILIES.bold} fontSize={NAME_SIZE} textAnchor="middle">
+        {layoutStationNames(stations, viewport).map(({ id, name, x, y }) => (
+          <G key={id} transform={`translate(${x} ${y + NAME_SIZE / 3})`}>
+            <Text stroke={background} strokeWidth={3} strokeLinejoin="round">
+              {name}
+            </Text>
+            <Text>{name}</Text>
+          </G>
+        ))}
+      </G>
+    </Svg>
+  );
+});

@@ -1,0 +1,128 @@
+import type { TripReply } from '@rail/shared/schemas/trips';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '@/components/ui/Button';
+import { goBack, Page } from '@/components/ui/Page';
+import { Text } from '@/components/ui/Text';
+import { useScreenReader } from '@/platform/screenReader';
+import { useIsNarrow } from '@/theme/typography';
+import { useThemeColors } from '@/theme/colors';
+import { MAX_CONTENT_WIDTH, radii, space } from '@/theme/scales';
+import { useTripMapData } from '../hooks/useTripMapData';
+import { MapLegend } from './MapLegend';
+import { RailMap } from './RailMap';
+import { SNAP_FRACTIONS, StopsSheet } from './StopsSheet';
+
+/** On a smaller screen, the card and the sheet would leave nothing of the map between them. */
+const MIN_SCREEN = { width: 360, height: 740 };
+
+/** Under a tall card the route keeps this height and is partly covered, so as not to shrink to a dot. */
+const MIN_MAP_HEIGHT = 140;
+
+interface TripMapLayoutProps {
+  trip: TripReply;
+  title: string;
+  /** The status card. */
+  summary: ReactNode;
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/**
+ * A subscriber's departure detail: map behind, status above, stops in a sheet. With a screen reader,
+ * large text or a small screen it is one scrolling page, with the map as a card.
+ */
+export default function TripMapLayout({
+  trip,
+  title,
+  summary,
+  actions,
+  children,
+}: TripMapLayoutProps): ReactElement {
+  const { t } = useTranslation(['maps', 'common']);
+  const { card, canvas } = useThemeColors();
+  const { top } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const mapData = useTripMapData(trip);
+  const small = width < MIN_SCREEN.width || height < MIN_SCREEN.height;
+  const plain = [useScreenReader(), useIsNarrow(), small].some(Boolean);
+  const [train] = mapData.trains;
+  const legend = train ? (
+    <MapLegend {...train} />
+  ) : (
+    <Text preset="small" secondary>
+      {t('noPosition')}
+    </Text>
+  );
+
+  if (plain) {
+    return (
+      <Page title={title} actions={actions}>
+        {summary}
+        {children}
+        <RailMap {...mapData} label={t('journeyMap')} style={styles.mapCard} />
+        {legend}
+      </Page>
+    );
+  }
+
+  const sheetHeight = height * SNAP_FRACTIONS[0];
+  return (
+    <GestureHandlerRootView style={[styles.fill, { backgroundColor: canvas[0] }]}>
+      <View role="main" style={styles.column}>
+        <RailMap
+          {...mapData}
+          label={t('journeyMap')}
+          insetTop={Math.min(headerHeight, height - sheetHeight - MIN_MAP_HEIGHT)}
+          insetBottom={sheetHeight}
+          style={StyleSheet.absoluteFill}
+        />
+        <View
+          onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
+          style={[styles.head, { paddingTop: top + space.md }]}
+        >
+          <View style={styles.titleLine}>
+            <IconButton raised icon="chevron-back" label={t('common:back')} onPress={goBack} />
+            <View style={styles.fill}>
+              <View style={[styles.chip, { backgroundColor: card }]}>
+                <Text preset="bodyStrong" role="heading" aria-level={1}>
+                  {title}
+                </Text>
+              </View>
+            </View>
+            {actions}
+          </View>
+          {summary}
+          <View style={[styles.chip, styles.key, { backgroundColor: card }]}>{legend}</View>
+        </View>
+        <StopsSheet screenHeight={height}>{children}</StopsSheet>
+      </View>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    // Unlike `hidden`, this is never scrolled by a browser that wants to show a focused row.
+    overflow: (Platform.OS === 'web' ? 'clip' : 'hidden') as 'hidden',
+  },
+  head: { gap: space.sm, paddingHorizontal: space.xl, pointerEvents: 'box-none' },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  chip: {
+    alignSelf: 'flex-start',
+    paddingHorizontal: space.lg,
+    paddingVertical: 10,
+    borderRadius: radii.card,
+  },
+  key: { paddingHorizontal: space.sm, paddingVertical: space.xs },
+  mapCard: { height: 300, borderRadius: radii.card },
+});

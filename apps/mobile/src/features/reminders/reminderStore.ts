@@ -1,0 +1,139 @@
+import type { TripReply, TripStop } from '@rail/shared/schemas/trips';
+import { formatClockTime } from '@rail/shared/rules/wall-clock';
+import { randomUUID } from 'expo-crypto';
+import i18next from 'i18next';
+import { createPersistedList } from '@/storage/persistedList';
+import { scheduler } from '@/platform/scheduler';
+import { clockRestored, serverNow } from '@/storage/serverClock';
+import {
+  reminderBlocker,
+  dueMs,
+  isExpired,
+  reminderSchema,
+  reminderChange,
+  type Reminder,
+} from './model/reminder';
+
+const t = i18next.getFixedT(null, 'reminders');
+
+export const reminderStore = createPersistedList('reminders', reminderSchema);
+
+export const useReminders = reminderStore.useEntries;
+
+/** A reminder keeps one notification id for life, so scheduling it again can never add a second. */
+async function scheduleNotification(reminder: Reminder): Promise<Reminder> {
+  const facts = {
+    stop: reminder.stopName,
+    number: reminder.tripNumber,
+    time: formatClockTime(reminder.arrivesAt),
+  };
+  await scheduler.schedule({
+    id: reminder.notificationId,
+    link: { tripId: reminder.tripId, stationId: reminder.stopStationId },
+    ...(reminder.reason
+      ? {
+          title: t('notification.withdrawn', facts),
+          body: t('notification.reason', { ...facts, reason: t(`barred.${reminder.reason}`) }),
+          inMs: 0,
+        }
+      : {
+          title: t('notification.title', facts),
+          body: t('notification.body', facts),
+          inMs: dueMs(reminder) - serverNow(),
+        }),
+  });
+  return reminder;
+}
+
+async function applyChange(reminder: Reminder, trip: TripReply | undefined): Promise<Reminder> {
+  const change = reminderChange(reminder, trip, serverNow());
+  switch (change.kind) {
+    case 'keep':
+      return reminder;
+    case 'fired':
+      return { ...reminder, state: 'Fired' };
+    case 'move':
+      return scheduleNotification({ ...reminder, arrivesAt: change.arrivesAt });
+    case 'withdraw':
+      return scheduleNotification({ ...reminder, state: 'Stale', reason: change.reason });
+  }
+}
+
+/** Brings the reminders up to date with the clock, and with the latest word on one train. */
+export function updateReminders(trip?: TripReply): Promise<void> {
+  return reminderStore.update((all) =>
+    Promise.all(all.map((reminder) => applyChange(reminder, trip))),
+  );
+}
+
+/**
+ * Makes the system's notifications match the saved reminders. Scheduling again also corrects for
+ * a changed clock, and turns an alarm exact once Android allows it.
+ */
+export async function reconcileReminders(): Promise<void> {
+  await clockRestored;
+  await updateReminders();
+  await reminderStore.update(async (all) => {
+    const current = all.filter((reminder) => !isExpired(reminder, serverNow()));
+    const orphans = (await scheduler.pending()).filter((id) =>
+      current.every(({ notificationId }) => notificationId !== id),
+    );
+    await Promise.all(orphans.map(scheduler.cancel));
+    await Promise.all(
+      current.filter(({ state }) => state === 'Scheduled').map(scheduleNotification),
+    );
+    return current;
+  });
+}
+
+export interface ReminderInput {
+  trip: TripReply;
+  stop: TripStop;
+  stopName: string;
+  leadMin: number;
+}
+
+/** Sets a reminder, in place of any for the same stop. Nothing is saved unless the result is `set`. */
+export async function setReminder({
+  trip,
+  stop,
+  stopName,
+  leadMin,
+}: ReminderInput): Promise<'set' | 'denied' | 'barred'> {
+  if ((await scheduler.permission({ ask: true })) !== 'granted') return 'denied';
+  // The system's question may have been open for a while.
+  if (reminderBlocker(trip, stop, leadMin, serverNow())) return 'barred';
+  const { tripId, tripNumber } = trip;
+  const notificationId = `${tripId}/${stop.seq}`;
+  const added: Reminder = {
+    id: randomUUID(),
+    tripId,
+    tripNumber,
+    stopStationId: stop.stationId,
+    stopSeq: stop.seq,
+    stopName,
+    leadMin,
+    notificationId,
+    state: 'Scheduled',
+    arrivesAt: stop.arrivesAt,
+  };
+  try {
+    await reminderStore.update(async (all) => [
+      ...all.filter((reminder) => reminder.notificationId !== notificationId),
+      await scheduleNotification(added),
+    ]);
+  } catch (failure) {
+    await reconcileReminders();
+    throw failure;
+  }
+  return 'set';
+}
+
+export function cancelReminder({ id, notificationId }: Reminder): Promise<void> {
+  return reminderStore.update(async (all) => {
+    await scheduler.cancel(notificationId);
+    return all.map((reminder) =>
+      reminder.id === id ? { ...reminder, state: 'Cancelled' } : reminder,
+    );
+  });
+}

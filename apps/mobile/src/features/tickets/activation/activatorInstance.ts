@@ -1,0 +1,9 @@
+import { ticketStore } from '../storedTickets';
+import { ticketsApi } from '../ticketsApi';
+import { TicketActivator } from './ticketActivator';
+
+export const ticketActivator = new TicketActivator({
+  store: ticketStore,
+  api: ticketsApi,
+  deviceNowMs: () => Date.now(),
+});

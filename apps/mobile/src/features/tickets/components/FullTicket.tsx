@@ -1,0 +1,85 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { formatDateTime } from '@/lib/times';
+import { serverNow } from '@/storage/serverClock';
+import { useIsNarrow } from '@/theme/typography';
+import { space } from '@/theme/scales';
+import { Barcode } from '../barcode/Barcode';
+import { useTicketWidth } from '../hooks/useTicketWidth';
+import { filterOf, type TicketView } from '../model/ticketView';
+import { endText, productText } from '../model/ticketText';
+import { Perforation } from './Perforation';
+import { TicketStatusHeader } from './TicketStatusHeader';
+
+/** The share of the screen's height that a square barcode may take. */
+const BARCODE_HEIGHT_RATIO = 0.38;
+
+/** All that a conductor looks at. */
+export function FullTicket({ view }: { view: TicketView }): ReactElement {
+  const { t } = useTranslation('tickets');
+  const largeText = useIsNarrow();
+  const maxWidth = useTicketWidth() - 2 * space.sm;
+  const maxHeight = useWindowDimensions().height * BARCODE_HEIGHT_RATIO;
+  const [revealed, setRevealed] = useState(false);
+  const { ticket, displayStatus } = view;
+  const details = [
+    t('show.number', { id: ticket.operatorTicketId }),
+    ticket.activatedAt &&
+      t('show.activated', { moment: formatDateTime(ticket.activatedAt, serverNow()) }),
+    displayStatus === 'Ready' && endText(view, serverNow()),
+  ].filter((detail) => typeof detail === 'string');
+
+  return (
+    <Card flush>
+      <TicketStatusHeader view={view} />
+      <View style={styles.code}>
+        {filterOf(view) !== 'Expired' || revealed ? (
+          <Barcode ticket={ticket} maxWidth={maxWidth} maxHeight={maxHeight} />
+        ) : (
+          <Button kind="plain" label={t('barcode.reveal')} onPress={() => setRevealed(true)} />
+        )}
+        {ticket.sample && (
+          <Text preset="captionStrong" centered>
+            {t('sample')}
+          </Text>
+        )}
+      </View>
+      <Perforation />
+      <View style={styles.facts}>
+        <View style={[styles.stations, !largeText && styles.sideBySide]}>
+          {(['origin', 'destination'] as const).map((end) => (
+            <View key={end} accessible style={!largeText && styles.half}>
+              <Text preset="caption" secondary>
+                {t(`show.${end}`)}
+              </Text>
+              <Text preset="subheading">{ticket[end]}</Text>
+            </View>
+          ))}
+        </View>
+        <View>
+          <Text preset="bodyStrong">{productText(ticket)}</Text>
+          <View style={styles.details}>
+            {details.map((detail) => (
+              <Text key={detail} preset="caption" secondary tabular>
+                {detail}
+              </Text>
+            ))}
+          </View>
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { gap: space.xs, paddingHorizontal: space.sm, paddingVertical: space.md },
+  facts: { gap: space.md, padding: space.lg },
+  stations: { gap: space.md },
+  sideBySide: { flexDirection: 'row' },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg },
+  half: { flex: 1 },
+});

@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { PressableScale } from '@/components/ui/PressableScale';
+import { Text } from '@/components/ui/Text';
+import { useIsNarrow } from '@/theme/typography';
+import { useThemeColors } from '@/theme/colors';
+import { space } from '@/theme/scales';
+import { openActivation } from '@/lib/navigation';
+import type { TicketView } from '../model/ticketView';
+import { ticketNameText } from '../model/ticketText';
+import { Perforation } from './Perforation';
+
+export interface TicketCardActionsProps {
+  view: TicketView;
+  selected: boolean;
+  /** Some ticket is selected, so the one Activate on screen is the selection's. */
+  selecting: boolean;
+  offline: boolean;
+  onToggle: (id: string) => void;
+  onWallet: (id: string) => void;
+}
+
+/** The foot of an Active or Ready card: what can be done with the ticket. */
+export function TicketCardActions(props: TicketCardActionsProps): ReactElement {
+  const { t } = useTranslation('tickets');
+  const { accent } = useThemeColors();
+  const largeText = useIsNarrow();
+  const { view, selected, selecting } = props;
+  const { ticket } = view;
+  const ready = view.displayStatus === 'Ready';
+  return (
+    <>
+      <Perforation />
+      <View style={styles.stub}>
+        {ready ? (
+          <PressableScale
+            role="checkbox"
+            aria-checked={selected}
+            aria-label={t('card.selectThis', { ticket: ticketNameText(ticket) })}
+            onPress={() => props.onToggle(ticket.id)}
+            style={styles.select}
+          >
+            <Icon name={selected ? 'checkbox' : 'square-outline'} size={24} color={accent} />
+            <Text preset="captionStrong">{t('card.select')}</Text>
+          </PressableScale>
+        ) : (
+          <Text preset="caption" secondary tabular style={styles.number}>
+            {t('show.number', { id: ticket.operatorTicketId })}
+          </Text>
+        )}
+        {!(ready && selecting) && (
+          <IconButton
+            icon="wallet-outline"
+            label={t('wallet.add')}
+            onPress={() => props.onWallet(ticket.id)}
+          />
+        )}
+        {ready && !selecting && (
+          <Button
+            compact
+            label={t('card.activate')}
+            disabled={props.offline}
+            onPress={() => openActivation([ticket.id])}
+            style={largeText && styles.whole}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  stub: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingTop: space.xs,
+    paddingBottom: space.md,
+  },
+  select: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: space.sm,
+  },
+  whole: { width: '100%' },
+  number: { flex: 1 },
+});

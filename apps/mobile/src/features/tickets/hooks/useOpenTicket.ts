@@ -1,0 +1,49 @@
+import { useCallback, useMemo, useState } from 'react';
+import { keepScreenBright } from '@/platform/brightScreen';
+import { useWhileInView } from '@/lib/inView';
+import { filterOf, type TicketView } from '../model/ticketView';
+import { useTicketScreenState } from '@/storage/ticketScreenState';
+import { useTicketViews } from './useTicketViews';
+
+type OpenTicketState =
+  | { kind: 'opening' | 'missing' }
+  | {
+      kind: 'shown';
+      view: TicketView;
+      /** Counted from 1, among the tickets under the same filter. */
+      position: number;
+      count: number;
+      onPage: (step: number) => void;
+    };
+
+function markTicketOpen(): () => void {
+  const releaseScreen = keepScreenBright();
+  useTicketScreenState.setState({ open: true });
+  return () => {
+    releaseScreen();
+    useTicketScreenState.setState({ open: false });
+  };
+}
+
+/** The ticket in view stays in view when its status changes; only its neighbours change. */
+export function useOpenTicket(openedId: string): OpenTicketState {
+  useWhileInView(markTicketOpen);
+  const all = useTicketViews(({ views: view }) => view);
+  const [paged, setPaged] = useState({ from: openedId, to: openedId });
+  const id = paged.from === openedId ? paged.to : openedId;
+  const view = all?.find(({ ticket }) => ticket.id === id);
+  const group = useMemo(
+    () => all?.filter((other) => view && filterOf(other) === filterOf(view)) ?? [],
+    [all, view],
+  );
+  const index = view ? group.indexOf(view) : 0;
+  const onPage = useCallback(
+    (step: number) => {
+      const next = group[index + step];
+      if (next) setPaged({ from: openedId, to: next.ticket.id });
+    },
+    [group, index, openedId],
+  );
+  if (!view) return { kind: all ? 'missing' : 'opening' };
+  return { kind: 'shown', view, position: index + 1, count: group.length, onPage };
+}

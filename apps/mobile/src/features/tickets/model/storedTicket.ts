@@ -1,0 +1,71 @@
+import { issuedTicket, type TicketReply } from '@rail/shared/schemas/tickets';
+import { z } from 'zod';
+
+/** A ticket as the phone records it. Its barcode is kept apart, sealed. */
+export const ticketRecord = issuedTicket.omit({ barcodePayload: true }).extend({
+  /** Set while an activation is unsettled: the server time until which it may still start. */
+  intentDeadline: z.number().nullable(),
+  /** Why the last activation did not happen. A refusal carries the server's own words. */
+  setback: z
+    .discriminatedUnion('kind', [
+      z.object({ kind: z.literal('refused'), message: z.string() }),
+      z.object({ kind: z.literal('lapsed') }),
+    ])
+    .nullable(),
+  /** The pass was handed to the system, which never says whether the rider kept it. */
+  walletAdded: z.boolean(),
+});
+export type TicketRecord = z.infer<typeof ticketRecord>;
+
+export interface StoredTicket extends TicketRecord {
+  /** The barcode cannot be opened any more, and must be fetched again. */
+  barcodeLost: boolean;
+  /** The disk does not hold this state yet. */
+  unsaved: boolean;
+}
+
+/** What is known of a report of a ticket's status. */
+interface StatusUpdateContext {
+  /** The server's time before it asked the office. Without it, a report settles no intent. */
+  readAt?: number;
+  /** It was asked for after the phone's record last changed, so it cannot be the older. */
+  fresh?: boolean;
+}
+
+const STATUS_ORDER = { Ready: 0, Active: 1, Expired: 2, Used: 3, Refunded: 4 } as const;
+
+/** How far the clocks of two backends may differ. */
+const CLOCK_SKEW_MS = 1000;
+
+/** Positive when the first is further along a ticket's life than the second. */
+export function compareStatus(
+  one: Pick<TicketRecord, 'status'>,
+  other: Pick<TicketRecord, 'status'>,
+): number {
+  return STATUS_ORDER[one.status] - STATUS_ORDER[other.status];
+}
+
+/** The record after a report, or null when the report may be older than the record. */
+export function mergeServerTicket(
+  stored: TicketRecord | undefined,
+  { activationPending, barcodePayload, ...issued }: TicketReply,
+  { readAt = 0, fresh = false }: StatusUpdateContext,
+): TicketRecord | null {
+  if (stored && !fresh && compareStatus(issued, stored) < 0) return null;
+  const record = {
+    ...issued,
+    source: stored?.source ?? issued.source,
+    walletAdded: stored?.walletAdded ?? false,
+    intentDeadline: null,
+    setback: null,
+  };
+  if (issued.status !== 'Ready') return record;
+
+  const deadline = stored?.intentDeadline ?? null;
+  if (activationPending) return { ...record, intentDeadline: Math.max(deadline ?? 0, readAt) };
+  if (deadline === null) return { ...record, setback: stored?.setback ?? null };
+  // Until the deadline, a request that is still on its way could yet activate the ticket.
+  return readAt > deadline + CLOCK_SKEW_MS
+    ? { ...record, setback: { kind: 'lapsed' } }
+    : { ...record, intentDeadline: deadline };
+}

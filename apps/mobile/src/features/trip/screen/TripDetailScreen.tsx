@@ -1,0 +1,36 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LoadError } from '@/components/ui/QueryFallback';
+import { Page } from '@/components/ui/Page';
+import { Spinner } from '@/components/ui/EmptyState';
+import { useStations } from '@/api/stations';
+import { refetchActiveResources } from '@/api/resource';
+import { TripDetailView } from '../components/TripDetailView';
+import { useTripDetail } from '../hooks/useTripDetail';
+
+type Params = { tripId: string; stationId?: string; seq?: string; toId?: string };
+
+export function TripDetailScreen(): ReactElement {
+  const { t } = useTranslation('journey');
+  const { tripId, stationId, seq, toId } = useLocalSearchParams<Params>();
+  const { railway, error: stationsError } = useStations();
+  const { reply, detail, freshness, error } = useTripDetail(tripId, {
+    stationId,
+    seq: Number(seq),
+    toId,
+  });
+  if (detail && railway)
+    return <TripDetailView key={tripId} detail={detail} railway={railway} freshness={freshness} />;
+
+  const failure = error ?? stationsError;
+  return (
+    <Page title={t('untitled')}>
+      {failure || (reply && !detail) ? (
+        <LoadError title={t('failed')} error={failure} onRetry={refetchActiveResources} />
+      ) : (
+        <Spinner label={t('loading')} />
+      )}
+    </Page>
+  );
+}

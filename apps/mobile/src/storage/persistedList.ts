@@ -1,0 +1,71 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z, type ZodType } from 'zod';
+import { create } from 'zustand';
+
+/** Records that the rider made, kept on this phone. The screen shows only what the disk holds. */
+export interface PersistedList<Entry> {
+  useEntries(): readonly Entry[];
+  /** True while the disk's copy cannot be read. Every change is then refused. */
+  useReadFailed(): boolean;
+  /** Reads the disk, if that is still to do. Never rejects. */
+  load(): Promise<void>;
+  /** Gives up whatever the disk holds. */
+  erase(): Promise<void>;
+  /** Changes run one at a time. One that cannot be saved rejects, and leaves the entries as they were. */
+  update(
+    edit: (entries: readonly Entry[]) => readonly Entry[] | Promise<readonly Entry[]>,
+  ): Promise<void>;
+}
+
+/** Nothing is read until the first `open` or `change`. */
+export function createPersistedList<Entry>(
+  name: string,
+  schema: ZodType<Entry>,
+): PersistedList<Entry> {
+  const useStore = create(() => ({ entries: [] as readonly Entry[], unread: false }));
+  /** Rows that this version cannot read. They are written back as they were. Unset before a read. */
+  let foreign: unknown[] | undefined;
+  let queue: Promise<unknown> = Promise.resolve();
+
+  function inTurn(task: () => Promise<void>): Promise<void> {
+    const done = queue.then(task);
+    queue = done.catch(() => {});
+    return done;
+  }
+
+  async function read(): Promise<void> {
+    if (foreign) return;
+    try {
+      const rows = z
+        .array(z.unknown())
+        .parse(JSON.parse((await AsyncStorage.getItem(name)) ?? '[]'));
+      const entries = rows.map((row) => schema.safeParse(row).data);
+      foreign = rows.filter((_, at) => entries[at] === undefined);
+      useStore.setState({ entries: entries.filter((entry) => entry !== undefined), unread: false });
+    } catch (failure) {
+      useStore.setState({ unread: true });
+      throw failure;
+    }
+  }
+
+  return {
+    useEntries: () => useStore(({ entries }) => entries),
+    useReadFailed: () => useStore(({ unread }) => unread),
+    load: () => inTurn(read).catch(() => {}),
+    erase: () =>
+      inTurn(async () => {
+        await AsyncStorage.removeItem(name);
+        foreign = undefined;
+        await read();
+      }),
+    update: (edit) =>
+      inTurn(async () => {
+        await read();
+        const before = useStore.getState().entries;
+        const entries = await edit(before);
+        if (JSON.stringify(entries) === JSON.stringify(before)) return;
+        await AsyncStorage.setItem(name, JSON.stringify([...entries, ...foreign!]));
+        useStore.setState({ entries });
+      }),
+  };
+}

@@ -1,0 +1,37 @@
+import { latestCode } from '@rail/stand-in/test/accounts';
+import { launchServer } from '@rail/stand-in/test/launch';
+import { secureStore, storage } from '../hardware';
+
+/** A stand-in for the calling test file, with its office up at the start of each test. */
+export function withStandIn() {
+  const server = {};
+  beforeAll(async () => Object.assign(server, await launchServer()));
+  afterEach(() => setOffice(server, 'up'));
+  afterAll(() => server.stop());
+  return server;
+}
+
+export const setOffice = ({ http }, state) => http.post('/stand-in/office').send({ state });
+
+export const goTo = (path) => require('expo-router').router.push(path);
+
+export const ticketsOnPhone = () =>
+  require('@/features/tickets/storedTickets').ticketStore.listWithBarcodes();
+
+/** Everything in the phone's key-value storage and keychain, as text. */
+export const storedText = () => JSON.stringify([...storage(), ...secureStore().entries]);
+
+/** The app goes to the background and comes back. */
+export function returnToApp() {
+  const { focusManager } = require('@tanstack/react-query');
+  focusManager.setFocused(false);
+  focusManager.setFocused(true);
+}
+
+/** Goes through the sign-in screen, whose address is already filled in. */
+export async function enterSignInCode({ tap, type, screen }, server, email) {
+  await tap('Send code');
+  await screen.findByText('Check your mail');
+  await type('Sign-in code', await latestCode(server, email));
+  await tap('Sign in');
+}

@@ -1,0 +1,116 @@
+import { randomBytes } from 'node:crypto';
+import type { Clock } from '@rail/api/common/clock';
+import { statusAt } from '@rail/api/domain/tickets/ticket-rules';
+import { isoInZone } from '@rail/api/domain/timetable/time-zone';
+import type { OfficeTicket, OfficeTicketList } from '@rail/api/modules/office/office-contract';
+import { issuedTicket } from '@rail/shared/schemas/tickets';
+import type { Inbox } from '../mail/inbox';
+import { PRODUCTS, type Sale } from './sale';
+
+const FORMATS = issuedTicket.shape.barcodeFormat.options;
+
+export interface OfficeNetwork {
+  timeZone: string;
+  /** Station names. The first two are the route of a sale that names none. */
+  stations: readonly string[];
+}
+
+export interface Receipt {
+  receiptNumber: string;
+  email: string;
+  confirm: boolean;
+  operatorTicketIds: string[];
+}
+
+const randomId = (prefix: string): string =>
+  `${prefix}-${randomBytes(5).toString('hex').toUpperCase()}`;
+
+/** Its bytes are not UTF-8, so any step that treats them as text spoils them visibly. */
+function sampleBarcode(operatorTicketId: string): string {
+  const text = Buffer.from(`Sample, not valid for travel ${operatorTicketId} `);
+  return Buffer.concat([text, Buffer.of(0x80, 0xe9, 0xff), randomBytes(16)]).toString('base64');
+}
+
+/** Every ticket that the office has sold, and what has become of it. */
+export class TicketRegistry {
+  readonly receipts = new Map<string, Receipt>();
+  /** How often each ticket's window was started. */
+  readonly activations = new Map<string, number>();
+  private readonly tickets = new Map<string, OfficeTicket>();
+
+  constructor(
+    private readonly clock: Clock,
+    private readonly network: OfficeNetwork,
+    private readonly inbox: Inbox,
+  ) {}
+
+  sell(sale: Sale): Receipt {
+    const operatorTicketIds = Array.from({ length: sale.tickets }, (_, n) => this.issue(sale, n));
+    const { email, confirm } = sale;
+    const receipt = { receiptNumber: randomId('R'), email, confirm, operatorTicketIds };
+    this.receipts.set(receipt.receiptNumber, receipt);
+    this.inbox.deliver(
+      email,
+      `Sample receipt, not valid for travel\nReceipt number: ${receipt.receiptNumber}\n` +
+        `E-mail: ${email}\n${sale.tickets} x ${PRODUCTS[sale.product].name}\n`,
+    );
+    return receipt;
+  }
+
+  read(operatorTicketIds: string[]): OfficeTicketList {
+    const now = this.clock.now();
+    const tickets = operatorTicketIds
+      .flatMap((id) => this.tickets.get(id) ?? [])
+      .map((ticket) => ({ ...ticket, status: statusAt(ticket, now) }));
+    return { tickets, asOf: new Date(now).toISOString() };
+  }
+
+  boughtBy(email: string): OfficeTicketList {
+    const own = [...this.receipts.values()].filter((receipt) => receipt.email === email);
+    return this.read(own.flatMap((receipt) => receipt.operatorTicketIds));
+  }
+
+  /** Starts the window of a Ready ticket, and leaves any other as it is. */
+  activate(operatorTicketId: string): void {
+    const now = this.clock.now();
+    const ticket = this.tickets.get(operatorTicketId);
+    if (!ticket || statusAt(ticket, now) !== 'Ready') return;
+    const end = Math.min(now + ticket.activeMinutes * 60_000, Date.parse(ticket.expiresAt));
+    const window = { activatedAt: this.toLocalIso(now), activeUntil: this.toLocalIso(end) };
+    this.update(operatorTicketId, { status: 'Active', ...window });
+    this.activations.set(operatorTicketId, this.activations.get(operatorTicketId)! + 1);
+  }
+
+  update(operatorTicketId: string, fields: Partial<OfficeTicket>): void {
+    const ticket = this.tickets.get(operatorTicketId)!;
+    this.tickets.set(operatorTicketId, { ...ticket, ...fields, revision: ticket.revision + 1 });
+  }
+
+  private issue(sale: Sale, position: number): string {
+    const operatorTicketId = randomId('T');
+    const product = PRODUCTS[sale.product];
+    const lifeMinutes = sale.expiresInMinutes ?? product.expiresInMinutes;
+    this.activations.set(operatorTicketId, 0);
+    this.tickets.set(operatorTicketId, {
+      operatorTicketId,
+      product: product.name,
+      origin: sale.origin ?? this.network.stations[0]!,
+      destination: sale.destination ?? this.network.stations[1]!,
+      riders: sale.riders,
+      status: 'Ready',
+      activatedAt: null,
+      activeUntil: null,
+      expiresAt: this.toLocalIso(this.clock.now() + lifeMinutes * 60_000),
+      activeMinutes: sale.activeMinutes ?? product.activeMinutes,
+      barcodePayload: sampleBarcode(operatorTicketId),
+      barcodeFormat: sale.barcodeFormat ?? FORMATS[position % FORMATS.length]!,
+      sample: true,
+      revision: 1,
+    });
+    return operatorTicketId;
+  }
+
+  private toLocalIso(ms: number): string {
+    return isoInZone(ms, this.network.timeZone);
+  }
+}

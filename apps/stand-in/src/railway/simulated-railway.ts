@@ -1,0 +1,100 @@
+import { HttpError } from '@rail/api/common/http/http-error';
+import { datesAround } from '@rail/api/domain/runs/day-index';
+import type { Snapshot } from '@rail/api/domain/runs/run';
+import type { ScheduledRun, Timetable } from '@rail/api/domain/timetable/timetable';
+import { DAY_MS, localDate, shiftDate } from '@rail/api/domain/timetable/time-zone';
+import { encodeFeed } from '@rail/api/operators/gtfs/realtime-messages';
+import { alertEntities } from './alerts';
+import { feedEntitiesOf, toSeconds } from './feed';
+import {
+  extraRunAfter,
+  simulateRun,
+  MINUTE,
+  type SimulatedRun,
+  type RunOverrides,
+} from './simulated-run';
+import { snapshotOfFinishedRuns } from './finished-runs';
+
+/** The feed speaks of a run from before it is on a board until it is off the departed list. */
+const FEED_AHEAD_MS = 100 * MINUTE;
+const FEED_AFTER_MS = 65 * MINUTE;
+
+const endTimeOf = ({ stops: halts }: SimulatedRun): number => halts.at(-1)!.departure;
+
+/** Runs the trains of its timetable. Only orders are stored; the rest follows from the time. */
+export class SimulatedRailway {
+  private readonly overrides = new Map<string, RunOverrides>();
+
+  constructor(private readonly timetable: Timetable) {}
+
+  /** The journeys that the live feed speaks of, earliest first. */
+  runsInFeedAt(now: number): SimulatedRun[] {
+    const near = this.runsAround(now).filter(
+      ({ id, calls }) =>
+        this.overrides.has(id) ||
+        (calls[0]!.departure < now + FEED_AHEAD_MS && calls[0]!.departure > now - DAY_MS / 4),
+    );
+    const extras = near.flatMap((planned) => extraRunAfter(planned) ?? []);
+    return [
+      ...near.map((run) => this.simulate(run)),
+      ...extras.map((run) => simulateRun(run, {}, true)),
+    ]
+      .filter((simulated) => endTimeOf(simulated) > now - FEED_AFTER_MS)
+      .sort((a, b) => a.stops[0]!.departure - b.stops[0]!.departure);
+  }
+
+  /** Trip updates, positions and alerts, as one GTFS-Realtime file. */
+  feedAt(now: number): Buffer {
+    const runs = this.runsInFeedAt(now);
+    return encodeFeed({ timestamp: toSeconds(now) }, [
+      ...runs.flatMap((simulated) => feedEntitiesOf(simulated, now)),
+      ...alertEntities(runs, now),
+    ]);
+  }
+
+  /** A snapshot for each service date, of the runs that ended between two moments. */
+  *snapshotsBetween(from: number, until: number): Generator<Snapshot> {
+    const { timeZone } = this.timetable;
+    const last = localDate(until, timeZone);
+    for (
+      let date = localDate(from - 2 * DAY_MS, timeZone);
+      date <= last;
+      date = shiftDate(date, 1)
+    ) {
+      const ended = this.timetable
+        .runsOn(date)
+        .map((run) => this.simulate(run))
+        .filter((simulated) => endTimeOf(simulated) > from && endTimeOf(simulated) <= until);
+      yield snapshotOfFinishedRuns(this.timetable, ended, until);
+    }
+  }
+
+  /** The orders on a run, for the caller to change. With a station, the run must call there. */
+  overridesFor(tripId: string, now: number, stationId?: string): RunOverrides {
+    const run = this.runsAround(now).find(({ id }) => id === tripId);
+    if (!run) {
+      const today = localDate(now, this.timetable.timeZone);
+      throw new HttpError(
+        404,
+        'unknown_trip',
+        `No timetabled run around ${today} has that tripId.`,
+      );
+    }
+    if (
+      stationId !== undefined &&
+      !run.calls.some((stopTime) => stopTime.stationId === stationId)
+    ) {
+      throw new HttpError(404, 'unknown_station', `Train ${run.number} does not call there.`);
+    }
+    if (!this.overrides.has(tripId)) this.overrides.set(tripId, {});
+    return this.overrides.get(tripId)!;
+  }
+
+  private runsAround(now: number): ScheduledRun[] {
+    return datesAround(this.timetable, now).flatMap((date) => this.timetable.runsOn(date));
+  }
+
+  private simulate(run: ScheduledRun): SimulatedRun {
+    return simulateRun(run, this.overrides.get(run.id));
+  }
+}

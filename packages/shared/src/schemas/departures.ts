@@ -1,0 +1,98 @@
+import { z } from 'zod';
+import { serviceAlert } from './alerts';
+import { calendarDate, instant } from './envelope';
+import { hintKind } from './history';
+
+export const trainStatus = z.enum([
+  'Scheduled',
+  'OnTime',
+  'Late',
+  'Boarding',
+  'AllAboard',
+  'Departed',
+  'Cancelled',
+]);
+export type TrainStatus = z.infer<typeof trainStatus>;
+
+/** How far a reply's live claims can be trusted. */
+export const freshness = z.object({
+  /** The live feed's own time, or null when none has been read. */
+  updatedAt: instant.nullable(),
+  /** `Delayed` past 60 s of lag. `Timetable` past 10 minutes, or with no live source. */
+  feed: z.enum(['Live', 'Delayed', 'Timetable']),
+});
+export type Freshness = z.infer<typeof freshness>;
+
+/** What a board row and a trip's stop both say about one train at one station. */
+export const stopTimeReply = z.object({
+  tripId: z.string(),
+  /** With `tripId` it names one call, also where a train visits a station twice. */
+  seq: z.number(),
+  stationId: z.string(),
+  scheduledAt: instant,
+  estimatedAt: instant.nullable(),
+  status: trainStatus,
+  delayMin: z.number(),
+  track: z.string().nullable(),
+  trackPredicted: z.boolean(),
+  /** 1 for a posted track, 0 for none. */
+  trackConfidence: z.number(),
+  /** The track that was posted before the present one. */
+  previousTrack: z.string().nullable(),
+  /** True only when the operator says that this run does not stop here. */
+  skipped: z.boolean(),
+});
+export type StopTimeReply = z.infer<typeof stopTimeReply>;
+
+const departure = stopTimeReply.extend({
+  tripNumber: z.string(),
+  lineId: z.string(),
+  destination: z.string(),
+  /** A train, or a stop, that the operator added today. */
+  extra: z.boolean(),
+  /** Unconfirmed hints that touch this station or the `to` station. */
+  hints: z.array(z.object({ stationId: z.string(), kind: hintKind })),
+  /** With `to`: the estimated arrival there, or the scheduled one where there is no estimate. */
+  arrivesAt: instant.optional(),
+  /** With `to`: the operator says that this run does not stop there. */
+  arrivalSkipped: z.boolean().optional(),
+});
+export type Departure = z.infer<typeof departure>;
+
+/** A train that does not officially stop at the station, but lately has. */
+const possibleStop = z.object({
+  tripId: z.string(),
+  tripNumber: z.string(),
+  lineId: z.string(),
+  destination: z.string(),
+  stationId: z.string(),
+  /** About when it would call, going by past runs. Never an official time. */
+  aroundAt: instant,
+  evidenceCount: z.number(),
+  /** How many runs were counted. */
+  runCount: z.number(),
+});
+export type PossibleStop = z.infer<typeof possibleStop>;
+
+/** GET /v1/stations/{id}/departures?to= */
+export const boardReply = freshness.extend({
+  /** The next 90 minutes, in timetable order. */
+  departures: z.array(departure),
+  /** The first few trains after those, however far off. */
+  later: z.array(departure),
+  mayAlsoStop: z.array(possibleStop),
+  alerts: z.array(serviceAlert),
+});
+export type BoardReply = z.infer<typeof boardReply>;
+
+/** GET /v1/stations/{id}/departed: the last 60 minutes, newest first. */
+export const departedReply = freshness.extend({ departures: z.array(departure) });
+export type DepartedReply = z.infer<typeof departedReply>;
+
+/** GET /v1/stations/{id}/timetable?date=&to=: one day's plan. `date` defaults to today. */
+export const dayTimetableReply = z.object({
+  date: calendarDate,
+  today: calendarDate,
+  departures: z.array(departure),
+});
+export type DayTimetableReply = z.infer<typeof dayTimetableReply>;
