@@ -11,6 +11,4 @@ ignoredBuiltDependencies:
   - protobufjs
   - unrs-resolver
 nodeLinker: hoisted
-patchedDependencies:
-  expo-router: patches/expo-router.patch
 verifyDepsBeforeRun: install

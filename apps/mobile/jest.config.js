@@ -1,6 +1,6 @@
 const { readdirSync } = require('node:fs');
 const { join } = require('node:path');
-const trimmedLibraries = require('./bundling/trimmed-libraries');
+const barcodeEncoder = require('./bundling/barcode-encoder');
 
 /** Each file in test/device stands in for one native module. */
 const device = readdirSync(join(__dirname, 'test/device')).map(
@@ -18,14 +18,13 @@ module.exports = {
     displayName: platform,
     testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
     setupFiles: device,
-    resolver: '<rootDir>/bundling/jest-resolver.js',
     transformIgnorePatterns: [
       `/node_modules/(?!${UNBUILT.join('|')})`,
       '/@react-native/babel-preset/',
-      '/\\.cache/trimmed/',
+      '/\\.cache/barcode-encoder',
     ],
     moduleNameMapper: {
-      ...Object.fromEntries([...trimmedLibraries].map(([name, file]) => [`^${name}$`, file])),
+      [`^${barcodeEncoder.moduleName}$`]: barcodeEncoder.filePath,
       '^@/(.*)$': '<rootDir>/src/$1',
       // Node has no XMLHttpRequest, so calls go over axios's HTTP adapter.
       '^axios$': require.resolve('axios'),

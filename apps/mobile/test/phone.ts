@@ -1,8 +1,16 @@
 import { join } from 'node:path';
-import { validateStringsRenderedWithinText } from '@testing-library/react-native/build/helpers/string-validation';
 import { network } from './hardware';
 
+// The library is loaded inside each test, where it could not add its own hooks.
+process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
+
 let running;
+
+function textOutsideText(node) {
+  if (typeof node === 'string') return [node];
+  if (!node || node.type === 'Text') return [];
+  return (Array.isArray(node) ? node : (node.children ?? [])).flatMap(textOutsideText);
+}
 
 /** Ends the app as the system would. What it stored stays. */
 function closeApp() {
@@ -50,9 +58,8 @@ export function openApp(serverUrl, location = '/') {
   jest.resetModules();
   jest.doMock('@/platform/serverAddress', () => ({ SERVER_URL: serverUrl }));
   const library = require('@testing-library/react-native/pure');
-  require('expo-router/build/testing-library/mocks');
+  const { getMockContext } = require('expo-router/testing-library');
   const { ExpoRoot } = require('expo-router');
-  const { getMockContext } = require('expo-router/build/testing-library/mock-config');
   const stopIntercepting = interceptRequests();
 
   // Replies come over real sockets, at moments that no `act` can enclose.
@@ -68,7 +75,7 @@ export function openApp(serverUrl, location = '/') {
     screen.unmount();
     queryClient.clear();
     // A phone cannot draw text outside `Text`, and a browser hides that mistake.
-    validateStringsRenderedWithinText(lastDrawn);
+    expect(textOutsideText(lastDrawn)).toEqual([]);
   };
 
   return {

@@ -1,7 +1,7 @@
 import { queryOptions, useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import type { ZodType } from 'zod';
 import { request } from './client';
-import { useInView } from '@/lib/inView';
+import { useIsFocused } from 'expo-router';
 import { keepReply, keptInMemory, keptReply, type CacheBucket } from './offlineCache';
 import { queryClient } from './queryClient';
 import { serverNow } from '@/storage/serverClock';
@@ -53,7 +53,7 @@ export function useApiResource<Reply>(resource: ApiResource<Reply>): ResourceSta
   const { cacheBucket: shelf, schema } = resource;
   const { data, dataUpdatedAt, error } = useQuery({
     ...resourceQuery(resource),
-    enabled: useInView(),
+    enabled: useIsFocused(),
   });
   const needsCache = shelf !== undefined && data === undefined;
   // The copy has a key of its own, so that nothing else can take it for a fresh reply.

@@ -1,24 +1,23 @@
 import { Tabs } from 'expo-router/js-tabs';
-import { useNavigation } from 'expo-router/react-navigation';
+import { useFocusEffect, useNavigation } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TabBarHeightContext } from '@/components/ui/Page';
 import { ActiveTicketBar } from '@/features/tickets/components/ActiveTicketBar';
-import { useWhileInView } from '@/lib/inView';
 import { MAX_CONTENT_WIDTH, space } from '@/theme/scales';
 import { TabBar, TAB_ICONS } from './TabBar';
 
-/** The five tabs, under a dock that holds the tab bar and any Active ticket. */
+/** The five tabs, with the tab bar and any Active ticket floating over them. */
 export function TabsLayout(): ReactElement | null {
   const { t } = useTranslation();
-  const [dockHeight, setDockHeight] = useState(80);
+  const [barHeight, setBarHeight] = useState(80);
   const [seen, setSeen] = useState(useNavigation().isFocused);
-  useWhileInView(useCallback(() => setSeen(true), []));
+  useFocusEffect(useCallback(() => setSeen(true), []));
   // A page opened by a link does not wait for a board that lies unseen behind it.
   if (!seen) return null;
   return (
-    <TabBarHeightContext value={dockHeight}>
+    <TabBarHeightContext value={barHeight}>
       <Tabs
         screenOptions={{ headerShown: false }}
         tabBar={({ state, navigation, insets }) => (
@@ -26,8 +25,8 @@ export function TabsLayout(): ReactElement | null {
             role="navigation"
             aria-label={t('tabs.label')}
             // Under another screen, a browser gives it no height.
-            onLayout={({ nativeEvent }) => setDockHeight(nativeEvent.layout.height || dockHeight)}
-            style={[styles.dock, { paddingBottom: Math.max(insets.bottom, space.md) }]}
+            onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height || barHeight)}
+            style={[styles.bottomBar, { paddingBottom: Math.max(insets.bottom, space.md) }]}
           >
             <ActiveTicketBar />
             <TabBar state={state} navigation={navigation} />
@@ -43,7 +42,7 @@ export function TabsLayout(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  dock: {
+  bottomBar: {
     position: 'absolute',
     bottom: 0,
     alignSelf: 'center',

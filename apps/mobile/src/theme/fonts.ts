@@ -1,7 +1,8 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 
 const FONT_FILES = {
-  Ionicons: require('@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf'),
+  ...Ionicons.font,
   'Pretendard-Regular': require('pretendard-std/dist/public/static/PretendardStd-Regular.otf'),
   'Pretendard-Bold': require('pretendard-std/dist/public/static/PretendardStd-Bold.otf'),
 };

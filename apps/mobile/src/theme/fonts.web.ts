@@ -1,7 +1,8 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { useEffect } from 'react';
 
 const FONT_FILES = {
-  Ionicons: require('@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf'),
+  ...Ionicons.font,
   'Pretendard-Regular': require('pretendard-std/dist/web/static/woff2/PretendardStd-Regular.woff2'),
   'Pretendard-Bold': require('pretendard-std/dist/web/static/woff2/PretendardStd-Bold.woff2'),
 };
@@ -10,7 +11,7 @@ const FONT_FILES = {
 export function useAppFonts(): boolean {
   useEffect(() => {
     for (const [family, url] of Object.entries(FONT_FILES)) {
-      const display = family === 'Ionicons' ? 'block' : 'swap';
+      const display = family in Ionicons.font ? 'block' : 'swap';
       document.fonts.add(new FontFace(family, `url("${url}")`, { display }));
     }
   }, []);

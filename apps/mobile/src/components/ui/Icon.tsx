@@ -1,9 +1,9 @@
-import codePoints from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useThemeColors, type Tone } from '@/theme/colors';
 
-export type IconName = keyof typeof codePoints;
+export type IconName = keyof typeof Ionicons.glyphMap;
 
 interface IconProps {
   name: IconName;
@@ -20,7 +20,7 @@ export function Icon({ name, size = 22, color }: IconProps): ReactElement {
         allowFontScaling={false}
         style={[styles.icon, { fontSize: size, color: color ?? colors.inkSoft }]}
       >
-        {String.fromCodePoint(codePoints[name])}
+        {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
       </Text>
     </View>
   );
@@ -46,6 +46,6 @@ export function IconTile({ name, size = 48, tone = 'accent' }: IconTileProps): R
 }
 
 const styles = StyleSheet.create({
-  icon: { fontFamily: 'Ionicons', userSelect: 'none' },
+  icon: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' },
   tile: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { isUnlocked, openPaywall } from '@/features/paywall/hooks/useUnlocked';
 import { errorText } from '@/api/errors';
-import { useWhileInView } from '@/lib/inView';
+import { useFocusEffect } from 'expo-router';
 import { useSession } from '@/storage/session';
 import { useRecoveryAttempt } from '../recoveryAttempt';
 import type { RecoveryStep } from '../model/steps';
@@ -50,7 +50,7 @@ export function useRecovery(): RecoveryModel {
 
   // What a signed-out rider asked for is done on their return, if they did sign in.
   const deferred = useRef<RecoveryTask>(undefined);
-  useWhileInView(
+  useFocusEffect(
     useCallback(() => {
       if (deferred.current && useSession.getState().token) perform(deferred.current);
       deferred.current = undefined;

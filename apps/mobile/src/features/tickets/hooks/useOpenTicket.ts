@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 import { keepScreenBright } from '@/platform/brightScreen';
-import { useWhileInView } from '@/lib/inView';
+import { useFocusEffect } from 'expo-router';
 import { filterOf, type TicketView } from '../model/ticketView';
 import { useTicketScreenState } from '@/storage/ticketScreenState';
 import { useTicketViews } from './useTicketViews';
@@ -27,7 +27,7 @@ function markTicketOpen(): () => void {
 
 /** The ticket in view stays in view when its status changes; only its neighbours change. */
 export function useOpenTicket(openedId: string): OpenTicketState {
-  useWhileInView(markTicketOpen);
+  useFocusEffect(markTicketOpen);
   const all = useTicketViews(({ views: view }) => view);
   const [paged, setPaged] = useState({ from: openedId, to: openedId });
   const id = paged.from === openedId ? paged.to : openedId;

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import { useConnectivity } from '@/platform/connectivity';
-import { useWhileInView } from '@/lib/inView';
+import { useFocusEffect } from 'expo-router';
 import { useSession } from '@/storage/session';
 import { useTicketing } from '@/api/ticketing';
 import { filterOf, TICKET_FILTERS, type TicketFilter, type TicketView } from '../model/ticketView';
@@ -35,7 +35,7 @@ export function useTicketList(): TicketList {
   const signedOut = useSession(({ token }) => token === null);
   const connected = useTicketing()?.connected ?? true;
   const { error, isPending, refetch } = useTicketSync();
-  useWhileInView(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
 
   const { show } = useLocalSearchParams<{ show?: string }>();
   const [filter, setFilter] = useState<TicketFilter>('All');

@@ -1,1 +1,0 @@
-// Stands in for a part that is left out.
