@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import {
   getBrightnessAsync,
   restoreSystemBrightnessAsync,
@@ -10,7 +11,7 @@ const TAG = 'bright-screen';
 
 /** The rider's own brightness, while it is overridden. */
 let originalBrightness: number | undefined;
-let lastChange: Promise<unknown> = Promise.resolve();
+const changes = new Mutex();
 
 async function brighten(): Promise<void> {
   originalBrightness ??= await getBrightnessAsync();
@@ -27,7 +28,7 @@ async function restore(): Promise<void> {
 
 /** In order, or a quick return would take full brightness for the rider's own. A browser refuses. */
 function setBright(bright: boolean): void {
-  lastChange = lastChange.then(bright ? brighten : restore).catch(Boolean);
+  changes.runExclusive(bright ? brighten : restore).catch(Boolean);
   (bright ? activateKeepAwakeAsync(TAG) : deactivateKeepAwake(TAG)).catch(Boolean);
 }
 

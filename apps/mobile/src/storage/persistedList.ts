@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Mutex } from 'async-mutex';
 import { z, type ZodType } from 'zod';
 import { create } from 'zustand';
 
@@ -22,49 +23,43 @@ export function createPersistedList<Entry>(
   name: string,
   schema: ZodType<Entry>,
 ): PersistedList<Entry> {
-  const useStore = create(() => ({ entries: [] as readonly Entry[], unread: false }));
+  const useStore = create(() => ({ entries: [] as readonly Entry[], readFailed: false }));
   /** Rows that this version cannot read. They are written back as they were. Unset before a read. */
-  let foreign: unknown[] | undefined;
-  let queue: Promise<unknown> = Promise.resolve();
-
-  function inTurn(task: () => Promise<void>): Promise<void> {
-    const done = queue.then(task);
-    queue = done.catch(() => {});
-    return done;
-  }
+  let unknownRows: unknown[] | undefined;
+  const mutex = new Mutex();
 
   async function read(): Promise<void> {
-    if (foreign) return;
+    if (unknownRows) return;
     try {
       const rows = z
         .array(z.unknown())
         .parse(JSON.parse((await AsyncStorage.getItem(name)) ?? '[]'));
       const entries = rows.map((row) => schema.safeParse(row).data);
-      foreign = rows.filter((_, at) => entries[at] === undefined);
-      useStore.setState({ entries: entries.filter((entry) => entry !== undefined), unread: false });
+      unknownRows = rows.filter((_, at) => entries[at] === undefined);
+      useStore.setState({ entries: entries.filter((entry) => entry !== undefined), readFailed: false });
     } catch (failure) {
-      useStore.setState({ unread: true });
+      useStore.setState({ readFailed: true });
       throw failure;
     }
   }
 
   return {
     useEntries: () => useStore(({ entries }) => entries),
-    useReadFailed: () => useStore(({ unread }) => unread),
-    load: () => inTurn(read).catch(() => {}),
+    useReadFailed: () => useStore(({ readFailed }) => readFailed),
+    load: () => mutex.runExclusive(read).catch(() => {}),
     erase: () =>
-      inTurn(async () => {
+      mutex.runExclusive(async () => {
         await AsyncStorage.removeItem(name);
-        foreign = undefined;
+        unknownRows = undefined;
         await read();
       }),
     update: (edit) =>
-      inTurn(async () => {
+      mutex.runExclusive(async () => {
         await read();
         const before = useStore.getState().entries;
         const entries = await edit(before);
         if (JSON.stringify(entries) === JSON.stringify(before)) return;
-        await AsyncStorage.setItem(name, JSON.stringify([...entries, ...foreign!]));
+        await AsyncStorage.setItem(name, JSON.stringify([...entries, ...unknownRows!]));
         useStore.setState({ entries });
       }),
   };

@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Inject, Injectable } from '@nestjs/common';
 import type { OnApplicationBootstrap, OnModuleDestroy } from '@nestjs/common';
+import { Mutex } from 'async-mutex';
 import { Database, databaseErrorFields } from '../../common/database/database';
 import { Log } from '../../common/log';
 import { SETTINGS, type Settings } from '../../common/settings/settings';
@@ -40,7 +41,7 @@ export class ClusterService implements OnApplicationBootstrap, OnModuleDestroy {
   private stopped = false;
   private mayLockFrom = 0;
   private checkedAt = 0;
-  private heartbeats = Promise.resolve();
+  private readonly heartbeats = new Mutex();
   private timer?: NodeJS.Timeout;
 
   constructor(
@@ -68,13 +69,13 @@ export class ClusterService implements OnApplicationBootstrap, OnModuleDestroy {
 
   async onModuleDestroy(): Promise<void> {
     this.stopped = true;
-    await this.heartbeats;
+    await this.heartbeats.waitForUnlock();
     clearTimeout(this.timer);
     this.lock?.release();
   }
 
   private queueHeartbeat(lock: LeaderLock): Promise<void> {
-    return (this.heartbeats = this.heartbeats.then(async () => {
+    return this.heartbeats.runExclusive(async () => {
       if (this.stopped) return;
       clearTimeout(this.timer);
       const began = performance.now();
@@ -84,7 +85,7 @@ export class ClusterService implements OnApplicationBootstrap, OnModuleDestroy {
       );
       this.checkedAt = began;
       this.timer = setTimeout(() => void this.queueHeartbeat(lock), HEARTBEAT_MS).unref();
-    }));
+    });
   }
 
   private async heartbeat(lock: LeaderLock): Promise<void> {

@@ -1,5 +1,6 @@
 import { Inject, Injectable, type OnModuleDestroy } from '@nestjs/common';
 import type { InsightsReply } from '@rail/shared/schemas/history';
+import { Mutex } from 'async-mutex';
 import { Clock } from '../../common/clock';
 import { HttpError } from '../../common/http/http-error';
 import { ReplyCache } from '../../common/http/reply-cache';
@@ -19,7 +20,7 @@ export class HistoryService implements OnModuleDestroy {
   loaded = false;
   private recorder?: Recorder;
   private latest?: SnapshotPredictions;
-  private work = Promise.resolve();
+  private readonly syncs = new Mutex();
   private queued = false;
 
   constructor(
@@ -63,7 +64,7 @@ export class HistoryService implements OnModuleDestroy {
 
   /** Resolves once every snapshot so far has been written, or has failed to be. */
   settled(): Promise<void> {
-    return this.work;
+    return this.syncs.runExclusive(() => {});
   }
 
   onModuleDestroy(): Promise<void> {
@@ -86,7 +87,7 @@ export class HistoryService implements OnModuleDestroy {
   private synchronizeSoon(): void {
     if (this.queued) return;
     this.queued = true;
-    this.work = this.work.then(() => this.synchronize());
+    void this.syncs.runExclusive(() => this.synchronize());
   }
 
   private async synchronize(): Promise<void> {

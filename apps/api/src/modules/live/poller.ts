@@ -1,4 +1,5 @@
 import { Inject, Injectable, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common';
+import { Mutex } from 'async-mutex';
 import { take } from 'rxjs';
 import { Clock } from '../../common/clock';
 import { Database } from '../../common/database/database';
@@ -36,7 +37,7 @@ export class Poller implements OnModuleInit, OnModuleDestroy {
   /** Present from `start` until `stop`. */
   private session?: { beforePoll: () => Promise<void> };
   private abortController?: AbortController;
-  private polling = Promise.resolve();
+  private readonly polls = new Mutex();
   private timer?: NodeJS.Timeout;
 
   constructor(
@@ -80,12 +81,12 @@ export class Poller implements OnModuleInit, OnModuleDestroy {
 
   async onModuleDestroy(): Promise<void> {
     this.stop();
-    await this.polling;
+    await this.polls.waitForUnlock();
   }
 
   /** Polls afresh, after any poll that is under way. It never fails. */
   pollNow(): Promise<void> {
-    return (this.polling = this.polling.then(() => this.poll()));
+    return this.polls.runExclusive(() => this.poll());
   }
 
   private async poll(): Promise<void> {

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import {
   issuedTicket,
   type IssuedTicket,
@@ -33,7 +34,7 @@ const isSameRecord = (one: TicketRecord, other: TicketRecord): boolean =>
 export class TicketStore {
   readonly state: StoreApi<TicketStorageState>;
   private readonly repository: TicketRepository;
-  private queueTail: Promise<unknown> = Promise.resolve();
+  private readonly mutex = new Mutex();
   /** Counts changes, to tell whether a reply was asked for before a ticket's last one. */
   private changeCount = 0;
   private readonly changedAt = new Map<string, number>();
@@ -155,8 +156,6 @@ export class TicketStore {
   }
 
   private enqueue<Result>(work: () => Promise<Result>): Promise<Result> {
-    const queued = this.queueTail.then(() => this.repository.load()).then(work);
-    this.queueTail = queued.catch(Boolean);
-    return queued;
+    return this.mutex.runExclusive(() => this.repository.load().then(work));
   }
 }
