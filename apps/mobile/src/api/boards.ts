@@ -6,6 +6,7 @@ import {
   type DayTimetableReply,
   type DepartedReply,
 } from '@rail/shared/schemas/departures';
+import { offlineCache } from './offlineCache';
 import { useApiResource, type ResourceState } from './resource';
 
 function stationUrl(stationId: string, resource: string): string {
@@ -14,14 +15,14 @@ function stationUrl(stationId: string, resource: string): string {
 
 export function useBoard(stationId: string, to?: string): ResourceState<BoardReply> {
   const url = stationUrl(stationId, 'departures');
-  return useApiResource({ schema: boardReply, url, params: { to }, cacheBucket: 'board' });
+  return useApiResource({ schema: boardReply, url, params: { to }, cache: offlineCache.board });
 }
 
 export function useDeparted(stationId: string): ResourceState<DepartedReply> {
   return useApiResource({
     schema: departedReply,
     url: stationUrl(stationId, 'departed'),
-    cacheBucket: 'departed',
+    cache: offlineCache.departed,
   });
 }
 
@@ -35,7 +36,7 @@ export function useDayTimetable(
     schema: dayTimetableReply,
     url,
     params,
-    cacheBucket: 'timetable',
+    cache: offlineCache.timetable,
     staleTimeMs: 60_000,
   });
 }

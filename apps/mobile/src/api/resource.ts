@@ -2,7 +2,7 @@ import { queryOptions, useQuery, type UseQueryOptions } from '@tanstack/react-qu
 import type { ZodType } from 'zod';
 import { request } from './client';
 import { useIsFocused } from 'expo-router';
-import { keepReply, keptInMemory, keptReply, type CacheBucket } from './offlineCache';
+import type { CacheBucket } from './cacheBucket';
 import { queryClient } from './queryClient';
 import { serverNow } from '@/storage/serverClock';
 
@@ -14,7 +14,7 @@ export interface ApiResource<Reply> {
   url: string;
   params?: Record<string, string | undefined>;
   /** Where its last reply is kept on disk, if it is. */
-  cacheBucket?: CacheBucket;
+  cache?: CacheBucket<Reply>;
   /** How long a reply stays good, for what does not change from minute to minute. */
   staleTimeMs?: number;
 }
@@ -29,13 +29,13 @@ export interface ResourceState<Reply> {
   error: Error | null;
 }
 
-function resourceKey({ url, params }: ApiResource<unknown>): string {
+function resourceKey<Reply>({ url, params }: ApiResource<Reply>): string {
   return JSON.stringify([url, params]);
 }
 
 /** Polls every 30 s while the app is in front. A lasting reply is polled only after a failure. */
 export function resourceQuery<Reply>(resource: ApiResource<Reply>): UseQueryOptions<Reply> {
-  const { schema, url, params, cacheBucket: shelf, staleTimeMs: lastsMs } = resource;
+  const { schema, url, params, cache: shelf, staleTimeMs: lastsMs } = resource;
   return queryOptions<Reply>({
     queryKey: ['reply', resourceKey(resource)],
     queryFn: async () => {
@@ -50,7 +50,7 @@ export function resourceQuery<Reply>(resource: ApiResource<Reply>): UseQueryOpti
 
 /** The latest reply, or the copy on disk until one comes. Only the screen in view polls. */
 export function useApiResource<Reply>(resource: ApiResource<Reply>): ResourceState<Reply> {
-  const { cacheBucket: shelf, schema } = resource;
+  const { cache: shelf, schema } = resource;
   const { data, dataUpdatedAt, error } = useQuery({
     ...resourceQuery(resource),
     enabled: useIsFocused(),
@@ -58,7 +58,7 @@ export function useApiResource<Reply>(resource: ApiResource<Reply>): ResourceSta
   const needsCache = shelf !== undefined && data === undefined;
   // The copy has a key of its own, so that nothing else can take it for a fresh reply.
   const cached = useQuery({
-    queryKey: ['kept', resourceKey(resource)],
+    queryKey: ['cached', resourceKey(resource)],
     queryFn: () => keptReply(shelf!, resourceKey(resource), schema),
     initialData: () =>
       needsCache ? keptInMemory(shelf, resourceKey(resource), schema) : undefined,

@@ -5,6 +5,7 @@ import {
   type StationsReply,
 } from '@rail/shared/schemas/stations';
 import { useMemo } from 'react';
+import { offlineCache } from './offlineCache';
 import { useApiResource, type ResourceState } from './resource';
 
 /** The stations and lines, with look-ups by id. */
@@ -32,7 +33,7 @@ export function useStations(): Omit<ResourceState<unknown>, 'reply'> & {
   const { reply, ...rest } = useApiResource({
     schema: stationsReply,
     url: '/v1/stations',
-    cacheBucket: 'stations',
+    cache: offlineCache.stations,
     staleTimeMs: 3_600_000,
   });
   return { ...rest, railway: useMemo(() => reply && indexStations(reply), [reply]) };

@@ -1,7 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
 import { usePreferences } from './preferences';
+import { zustandStorage } from './persistence';
 
 const MAX_REQUESTS = 100;
 
@@ -26,7 +26,7 @@ export const useDiagnostics = create<{ calls: RequestRecord[] }>()(
   persist(() => ({ calls: [] as RequestRecord[] }), {
     name: 'diagnostics',
     version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
+    storage: zustandStorage(),
   }),
 );
 

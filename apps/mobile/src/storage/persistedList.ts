@@ -1,7 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Mutex } from 'async-mutex';
 import { z, type ZodType } from 'zod';
 import { create } from 'zustand';
+import { persistence } from './persistence';
 
 /** Records that the rider made, kept on this phone. The screen shows only what the disk holds. */
 export interface PersistedList<Entry> {
@@ -31,9 +31,7 @@ export function createPersistedList<Entry>(
   async function read(): Promise<void> {
     if (unknownRows) return;
     try {
-      const rows = z
-        .array(z.unknown())
-        .parse(JSON.parse((await AsyncStorage.getItem(name)) ?? '[]'));
+      const rows = (await persistence.getJson(name, z.array(z.unknown()))) ?? [];
       const entries = rows.map((row) => schema.safeParse(row).data);
       unknownRows = rows.filter((_, at) => entries[at] === undefined);
       useStore.setState({ entries: entries.filter((entry) => entry !== undefined), readFailed: false });
@@ -49,7 +47,7 @@ export function createPersistedList<Entry>(
     load: () => mutex.runExclusive(read).catch(() => {}),
     erase: () =>
       mutex.runExclusive(async () => {
-        await AsyncStorage.removeItem(name);
+        await persistence.removeItem(name);
         unknownRows = undefined;
         await read();
       }),
@@ -59,7 +57,7 @@ export function createPersistedList<Entry>(
         const before = useStore.getState().entries;
         const entries = await edit(before);
         if (JSON.stringify(entries) === JSON.stringify(before)) return;
-        await AsyncStorage.setItem(name, JSON.stringify([...entries, ...unknownRows!]));
+        await persistence.setItem(name, JSON.stringify([...entries, ...unknownRows!]));
         useStore.setState({ entries });
       }),
   };

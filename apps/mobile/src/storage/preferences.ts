@@ -1,7 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
+import { zustandStorage } from './persistence';
 
 /** A field that is absent or unreadable takes its default, and the others are kept. */
 const storedPreferences = z.object({
@@ -17,7 +17,7 @@ export const usePreferences = create<Preferences>()(
   persist(() => storedPreferences.parse({}), {
     name: 'preferences',
     version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
+    storage: zustandStorage(),
     merge: (stored, defaults) => storedPreferences.safeParse(stored).data ?? defaults,
   }),
 );

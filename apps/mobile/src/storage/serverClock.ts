@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { z } from 'zod';
@@ -10,6 +9,7 @@ import {
   type ClockSyncState,
   type ServerTime,
 } from '@/lib/clockSync';
+import { persistence } from './persistence';
 
 const STORAGE_KEY = 'server-clock';
 const storedClock = z.object({ offsetMs: z.number(), atLeast: z.number() });
@@ -26,7 +26,7 @@ function updateSyncState(): ClockSyncState {
 }
 
 /** Resolves once what an earlier run knew has been read, or has proved unreadable. */
-export const clockRestored: Promise<unknown> = AsyncStorage.getItem(STORAGE_KEY)
+export const clockRestored: Promise<unknown> = persistence.getItem(STORAGE_KEY)
   .then((text) => {
     if (synced || text === null) return;
     syncState = { at: phoneClocks(), ...storedClock.parse(JSON.parse(text)) };
@@ -38,7 +38,7 @@ export const clockRestored: Promise<unknown> = AsyncStorage.getItem(STORAGE_KEY)
 export function saveServerTime(): void {
   // The next reply or the next trip to the background writes it again.
   if (synced)
-    AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(storedClock.parse(updateSyncState()))).catch(
+    persistence.setItem(STORAGE_KEY, JSON.stringify(storedClock.parse(updateSyncState()))).catch(
       Boolean,
     );
 }

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { serverNow } from './serverClock';
 import {
@@ -8,6 +7,7 @@ import {
   type TripEnd,
   type MyStations,
 } from './myStations';
+import { persistence } from './persistence';
 
 const STORAGE_KEY = 'my-stations';
 
@@ -35,9 +35,9 @@ function parseStored(text: string | null): MyStations {
 }
 
 async function load(): Promise<void> {
-  const outcome = await AsyncStorage.getItem(STORAGE_KEY).then(
-    (text) => ({ ...parseStored(text), trouble: null }),
-    () => ({ trouble: 'unread' as const }),
+  const outcome = await persistence.getItem(STORAGE_KEY).then(
+    (text) => ({ ...parseStored(text), storageError: null }),
+    () => ({ storageError: 'unread' as const }),
   );
   useMyStations.setState({ ...outcome, loaded: true });
 }
@@ -46,7 +46,7 @@ async function save(): Promise<void> {
   const { loaded, storageError, ...state } = useMyStations.getState();
   // What could not be read may be whole, and must not be written over.
   if (!loaded || storageError === 'unread') return;
-  const saved = await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify({ state, version: 1 })).then(
+  const saved = await persistence.setItem(STORAGE_KEY, JSON.stringify({ state, version: 1 })).then(
     () => true,
     () => false,
   );

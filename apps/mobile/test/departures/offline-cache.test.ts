@@ -1,36 +1,36 @@
-import { z } from 'zod';
 import { newPhone } from '../phone';
 import { storage } from '../hardware';
 
-/** The store as a newly started app finds it. */
+/** A bucket of strings, as a newly started app finds it. */
 function restart() {
   jest.resetModules();
-  return require('@/api/offlineCache');
+  const format = require('@/storage/storedFormat').storedFormat(require('zod').z.string());
+  return require('@/api/cacheBucket').createCacheBucket('board', 6, format);
 }
 beforeEach(newPhone);
 
 test('the six latest boards outlast a restart, and older ones go', async () => {
-  const { keepReply } = restart();
-  await Promise.all([...'ABCDEFAG'].map((id, at) => keepReply('board', id, id, at)));
-  const { keptReply } = restart();
-  expect(await keptReply('board', 'A', z.string())).toEqual({ reply: 'A', receivedMs: 6 });
-  expect(await keptReply('board', 'B', z.string())).toBeNull();
-  expect(await keptReply('board', 'C', z.string())).not.toBeNull();
+  const { set } = restart();
+  await Promise.all([...'ABCDEFAG'].map((id, at) => set(id, id, at)));
+  const { get } = restart();
+  expect(await get('A')).toEqual({ reply: 'A', receivedMs: 6 });
+  expect(await get('B')).toBeNull();
+  expect(await get('C')).not.toBeNull();
 });
 
 test('large replies push older ones out, and one too large is not kept', async () => {
-  const { keepReply, keptReply } = restart();
-  for (const id of 'ABC') await keepReply('trip', id, 'x'.repeat(200_000), 0);
-  await keepReply('trip', 'D', 'x'.repeat(600_000), 0);
-  const kept = await Promise.all([...'ABCD'].map((id) => keptReply('trip', id, z.string())));
+  const { set, get } = restart();
+  for (const id of 'ABC') await set(id, 'x'.repeat(200_000), 0);
+  await set('D', 'x'.repeat(600_000), 0);
+  const kept = await Promise.all([...'ABCD'].map((id) => get(id)));
   expect(kept.map(Boolean)).toEqual([false, true, true, false]);
-  expect(storage().get('kept.trip').length).toBeLessThan(500_000);
+  expect(storage().get('kept.board').length).toBeLessThan(500_000);
 });
 
 test('a damaged copy, or one of another shape, is no copy', async () => {
   storage().set('kept.board', '[{"id":"A"');
-  const { keepReply, keptReply } = restart();
-  expect(await keptReply('board', 'A', z.string())).toBeNull();
-  await keepReply('board', 'A', 7, 0);
-  expect(await keptReply('board', 'A', z.string())).toBeNull();
+  const { set, get } = restart();
+  expect(await get('A')).toBeNull();
+  await set('A', 7, 0);
+  expect(await get('A')).toBeNull();
 });

@@ -100,11 +100,18 @@ test('an unreadable passport says so, and is written over only at the rider’s 
 });
 
 test('an entry that this version cannot read outlasts a change to the others', async () => {
-  storage().set('ledger', '[1,"later format"]');
-  const ledger = require('@/storage/persistedList').createPersistedList(
-    'ledger',
+  storage().set('list', '[1,"later format"]');
+  const list = require('@/storage/persistedList').createPersistedList(
+    'list',
     require('zod').z.number(),
   );
-  await ledger.update((entries) => [...entries, 2]);
-  expect(storage().get('ledger')).toBe('[1,2,"later format"]');
+  await list.update((entries) => [...entries, 2]);
+  expect(storage().get('list')).toBe('[1,2,"later format"]');
+});
+
+test('an entry too large for Android to read back is refused, and the last one stays', async () => {
+  const { persistence } = require('@/storage/persistence');
+  await persistence.setItem('large', 'small');
+  await expect(persistence.setItem('large', 'é'.repeat(1_000_000))).rejects.toThrow('limit');
+  expect(storage().get('large')).toBe('small');
 });

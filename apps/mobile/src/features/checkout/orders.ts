@@ -1,6 +1,5 @@
 import { checkoutReply, orderRequest } from '@rail/shared/schemas/checkout';
 import { ticketsReply } from '@rail/shared/schemas/tickets';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 import { create } from 'zustand';
@@ -10,6 +9,7 @@ import { rejectionCode } from '@/api/errors';
 import { SERVER_URL } from '@/platform/serverAddress';
 import { useSession } from '@/storage/session';
 import { checkoutAllowlistOf, type CheckoutAllowlist } from './model/allowlist';
+import { persistence } from '@/storage/persistence';
 
 const STORAGE_KEY = 'pending-orders';
 
@@ -46,13 +46,13 @@ export function usePendingOrderId(): string | undefined {
 
 /** Rejects while the disk cannot be read, so that no second order can start unawares. */
 export async function loadOrders(): Promise<Order[]> {
-  const pending = storedOrders.parse(JSON.parse((await AsyncStorage.getItem(STORAGE_KEY)) ?? '[]'));
+  const pending = storedOrders.parse(JSON.parse((await persistence.getItem(STORAGE_KEY)) ?? '[]'));
   useOrders.setState({ pending });
   return pending;
 }
 
 async function saveOrders(pending: Order[]): Promise<void> {
-  await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(pending));
+  await persistence.setItem(STORAGE_KEY, JSON.stringify(pending));
   useOrders.setState({ pending });
 }
 

@@ -1,7 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
+import { zustandStorage } from '@/storage/persistence';
 
 /** The address is not here: the server keeps a keyed hash of it, and the phone nothing. */
 const storedAttempt = z.object({
@@ -18,7 +18,7 @@ export const useRecoveryAttempt = create<RecoveryAttempt & { loaded: boolean }>(
   persist(() => ({ ...NO_ATTEMPT, loaded: false as boolean }), {
     name: 'recovery-attempt',
     version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
+    storage: zustandStorage(),
     partialize: ({ receiptNumber, id }) => ({ receiptNumber, id }),
     merge: (stored, empty) => ({ ...empty, ...storedAttempt.safeParse(stored).data }),
     onRehydrateStorage: () => (): void => void useRecoveryAttempt.setState({ loaded: true }),

@@ -1,9 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fromByteArray, toByteArray } from 'base64-js';
 import { cipher } from '@/platform/cipher';
 import { keychain } from '@/platform/keychain';
 import { createTicketKeyStore } from '../storage/ticketKey';
 import type { BarcodeDrawing } from './drawBarcode';
+import { persistence } from '@/storage/persistence';
 
 const ENTRY = 'barcode-drawing';
 
@@ -18,7 +18,7 @@ export async function keptDrawing(
   payload: string,
 ): Promise<BarcodeDrawing | undefined> {
   try {
-    const [sealer, sealed] = await Promise.all([key.find(), AsyncStorage.getItem(ENTRY)]);
+    const [sealer, sealed] = await Promise.all([key.find(), persistence.getItem(ENTRY)]);
     if (!sealer || !sealed) return undefined;
     const bytes = await sealer.decrypt(toByteArray(sealed), labelOf(format, payload));
     return JSON.parse(new TextDecoder().decode(bytes));
@@ -36,7 +36,7 @@ export async function keepDrawing(
   try {
     const bytes = new TextEncoder().encode(JSON.stringify(drawing));
     const sealed = await (await key.find())?.encrypt(bytes, labelOf(format, payload));
-    if (sealed) await AsyncStorage.setItem(ENTRY, fromByteArray(sealed));
+    if (sealed) await persistence.setItem(ENTRY, fromByteArray(sealed));
   } catch {
     // The next run draws it again.
   }
