@@ -26,6 +26,8 @@ config.transformer.getTransformOptions = async (entries, options, ...rest) => {
 config.transformer.minifierConfig.output.wrap_func_args = true;
 
 config.resolver.resolveRequest = (context, name, platform) =>
- name === barcodeEncoder.moduleName ? { type: 'sourceFile', filePath: barcodeEncoder.filePath } : context.resolveRequest(context, name, platform);
+  name === barcodeEncoder.moduleName
+    ? { type: 'sourceFile', filePath: barcodeEncoder.filePath }
+    : context.resolveRequest(context, name, platform);
 
 module.exports = config;

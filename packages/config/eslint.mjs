@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
 import imports from 'eslint-plugin-import-x';
@@ -9,15 +10,43 @@ const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', 'tools/e2e/**'];
 const app = (...folders) => folders.map((folder) => `./apps/mobile/${folder}`);
 const api = (...folders) => folders.map((folder) => `./apps/api/src/${folder}`);
 
+/** The app's layers, from the top. Each imports only from itself and from those below it. */
+const APP_LAYERS = [
+  ['app'],
+  ['src/shell'],
+  ['src/features'],
+  ['src/components'],
+  ['src/api', 'src/storage', 'src/platform'],
+  ['src/lib', 'src/theme', 'src/i18n'],
+];
+
+const FEATURES = readdirSync(new URL('../../apps/mobile/src/features', import.meta.url));
+
+const PRIVATE_LIBRARY_FILES = {
+  regex: '^(?!\\.|@/).+/(build|lib|src)/|^expo-router/(_|react-navigation)',
+  message: 'Use the library’s public entry points.',
+};
+const FEATURE_INTERNALS = {
+  regex: `^@/features/\\w+/|^(\\.\\./)+(${FEATURES.join('|')})/`,
+  message: 'Import a feature through its index.ts, as @/features/NAME.',
+};
+const LAZY_MODULES = {
+  regex: '/screen/|/(TripMapLayout|PlatformMap|drawBarcode)$',
+  message: 'An index.ts exports no screen or lazy module, or the web would load it at launch.',
+};
+
+const restrictImports = (files, ...patterns) => ({
+  files: [`apps/mobile/${files}`],
+  ignores: TESTS,
+  rules: { 'no-restricted-imports': ['error', { patterns: [PRIVATE_LIBRARY_FILES, ...patterns] }] },
+});
+
 /** Each `target` may not import from its `from`. */
 const IMPORT_DIRECTIONS = [
-  { target: app('src'), from: app('app') },
-  { target: app('src/components', 'src/services'), from: app('src/features') },
-  { target: app('src/services'), from: app('src/components') },
-  {
-    target: app('src/theme', 'src/i18n'),
-    from: app('src/features', 'src/components', 'src/services'),
-  },
+  ...APP_LAYERS.slice(1).map((layer, above) => ({
+    target: app(...layer),
+    from: app(...APP_LAYERS.slice(0, above + 1).flat()),
+  })),
   { target: app('app', 'src'), from: ['./apps/api', './apps/stand-in'] },
   { target: api('domain'), from: api('modules', 'operators', 'common') },
   { target: api('operators', 'common'), from: api('modules') },
@@ -78,5 +107,10 @@ export default ts.config(
       ],
     },
   },
+  restrictImports('**/*.{ts,tsx}'),
+  // Like a route, the shell may name a screen.
+  restrictImports('src/shell/**', { ...FEATURE_INTERNALS, regex: '^@/features/\\w+/(?!screen/)' }),
+  restrictImports('src/features/**', FEATURE_INTERNALS),
+  restrictImports('src/features/*/index.ts', FEATURE_INTERNALS, LAZY_MODULES),
   { files: TESTS, languageOptions: { globals: globals.jest } },
 );

@@ -5,7 +5,12 @@ import type { StoredFormat } from '@/storage/storedFormat';
 const MAX_BUCKET_CHARACTERS = 500_000;
 
 const storedEntries = z.array(
-  z.object({ id: z.string(), receivedMs: z.number(), version: z.int().default(1), json: z.string() }),
+  z.object({
+    id: z.string(),
+    receivedMs: z.number(),
+    version: z.int().default(1),
+    json: z.string(),
+  }),
 );
 
 interface CachedReply<Reply> {
@@ -24,7 +29,11 @@ export interface CacheBucket<Reply> {
   set: (id: string, reply: Reply, receivedMs: number) => Promise<void>;
 }
 
-export function createCacheBucket<Reply>(name: string, maxEntries: number, format: StoredFormat<Reply>): CacheBucket<Reply> {
+export function createCacheBucket<Reply>(
+  name: string,
+  maxEntries: number,
+  format: StoredFormat<Reply>,
+): CacheBucket<Reply> {
   const key = `kept.${name}`;
   /** Newest first. */
   let entries: z.infer<typeof storedEntries> | undefined;
@@ -43,7 +52,10 @@ export function createCacheBucket<Reply>(name: string, maxEntries: number, forma
     const entry = entries?.find((saved) => saved.id === id);
     if (!entry) return undefined;
     try {
-      return { reply: format.parse(JSON.parse(entry.json), entry.version), receivedMs: entry.receivedMs };
+      return {
+        reply: format.parse(JSON.parse(entry.json), entry.version),
+        receivedMs: entry.receivedMs,
+      };
     } catch {
       return undefined;
     }

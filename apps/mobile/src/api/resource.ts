@@ -35,12 +35,12 @@ function resourceKey<Reply>({ url, params }: ApiResource<Reply>): string {
 
 /** Polls every 30 s while the app is in front. A lasting reply is polled only after a failure. */
 export function resourceQuery<Reply>(resource: ApiResource<Reply>): UseQueryOptions<Reply> {
-  const { schema, url, params, cache: shelf, staleTimeMs: lastsMs } = resource;
+  const { schema, url, params, cache, staleTimeMs: lastsMs } = resource;
   return queryOptions<Reply>({
     queryKey: ['reply', resourceKey(resource)],
     queryFn: async () => {
       const reply = await request(schema, { url, params });
-      if (shelf) void keepReply(shelf, resourceKey(resource), reply, serverNow());
+      void cache?.set(resourceKey(resource), reply, serverNow());
       return reply;
     },
     staleTime: lastsMs,
@@ -50,18 +50,18 @@ export function resourceQuery<Reply>(resource: ApiResource<Reply>): UseQueryOpti
 
 /** The latest reply, or the copy on disk until one comes. Only the screen in view polls. */
 export function useApiResource<Reply>(resource: ApiResource<Reply>): ResourceState<Reply> {
-  const { cache: shelf, schema } = resource;
+  const { cache } = resource;
   const { data, dataUpdatedAt, error } = useQuery({
     ...resourceQuery(resource),
     enabled: useIsFocused(),
   });
-  const needsCache = shelf !== undefined && data === undefined;
+  const needsCache = cache !== undefined && data === undefined;
   // The copy has a key of its own, so that nothing else can take it for a fresh reply.
   const cached = useQuery({
     queryKey: ['cached', resourceKey(resource)],
-    queryFn: () => keptReply(shelf!, resourceKey(resource), schema),
+    queryFn: () => cache!.get(resourceKey(resource)),
     initialData: () =>
-      needsCache ? keptInMemory(shelf, resourceKey(resource), schema) : undefined,
+      needsCache ? cache.peek(resourceKey(resource)) : undefined,
     // Only a fresh reply changes the copy, and then that reply is shown.
     staleTime: Infinity,
     enabled: needsCache,

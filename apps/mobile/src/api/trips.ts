@@ -4,7 +4,11 @@ import { offlineCache } from './offlineCache';
 import { resourceQuery, useApiResource, type ResourceState, type ApiResource } from './resource';
 
 function tripResource(tripId: string): ApiResource<TripReply> {
-  return { schema: tripReply, url: `/v1/trips/${encodeURIComponent(tripId)}`, cache: offlineCache.trip };
+  return {
+    schema: tripReply,
+    url: `/v1/trips/${encodeURIComponent(tripId)}`,
+    cache: offlineCache.trip,
+  };
 }
 
 /** For background work: it only ever gives what the server has just said. */

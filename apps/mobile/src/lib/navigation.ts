@@ -1,5 +1,27 @@
 import { router } from 'expo-router';
 
+/** Goes back, or to the first tab when this page was opened by a link. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+interface TripLink {
+  tripId: string;
+  /** The rider's station, at which the detail opens. */
+  stationId?: string;
+  /** Which call, where the train visits that station twice. */
+  seq?: number;
+}
+
+export function openTrip({ tripId, stationId, seq }: TripLink, toId?: string): void {
+  router.push({ pathname: '/trip/[tripId]', params: { tripId, stationId, seq, toId } });
+}
+
+export function openStationPicker(end: 'from' | 'to'): void {
+  router.push({ pathname: '/stations', params: { end } });
+}
+
 // `navigate`, so that a double tap opens one screen.
 
 export function openTicket(id: string): void {

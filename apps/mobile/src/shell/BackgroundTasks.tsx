@@ -1,7 +1,7 @@
 import { useDeferredValue, type ReactElement } from 'react';
-import { AccountTasks } from '@/features/account/AccountTasks';
-import { ReminderTasks } from '@/features/reminders/ReminderTasks';
-import { TicketBackgroundTasks } from '@/features/tickets/TicketBackgroundTasks';
+import { AccountTasks } from '@/features/account';
+import { ReminderTasks } from '@/features/reminders';
+import { TicketBackgroundTasks } from '@/features/tickets';
 import { PurchaseBackgroundTasks } from './PurchaseBackgroundTasks';
 
 /** The background work. Only the tickets' is needed for the first frame. */

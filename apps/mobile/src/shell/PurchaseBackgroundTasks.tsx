@@ -1,6 +1,6 @@
-import { useAutoBackup } from '@/features/backup/hooks/useBackupStatus';
-import { useFinalizePendingOrder } from '@/features/checkout/hooks/useFinalizePendingOrder';
-import { useAutomaticImport } from '@/features/recovery/hooks/useAutomaticImport';
+import { useAutoBackup } from '@/features/backup';
+import { useFinalizePendingOrder } from '@/features/checkout';
+import { useAutomaticImport } from '@/features/recovery';
 
 /** The background work that brings tickets in and backs them up. */
 export function PurchaseBackgroundTasks(): null {

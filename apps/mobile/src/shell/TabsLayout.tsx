@@ -4,7 +4,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TabBarHeightContext } from '@/components/ui/Page';
-import { ActiveTicketBar } from '@/features/tickets/components/ActiveTicketBar';
+import { ActiveTicketBar } from '@/features/tickets';
 import { MAX_CONTENT_WIDTH, space } from '@/theme/scales';
 import { TabBar, TAB_ICONS } from './TabBar';
 

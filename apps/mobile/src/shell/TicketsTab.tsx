@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { PendingOrderNotice } from '@/features/checkout/components/PendingOrderNotice';
-import { PendingRecoveryNotice } from '@/features/recovery/components/PendingRecoveryNotice';
+import { PendingOrderNotice } from '@/features/checkout';
+import { PendingRecoveryNotice } from '@/features/recovery';
 import { TicketsScreen } from '@/features/tickets/screen/TicketsScreen';
 
 /** Joined here because checkout and recovery import the ticket store, so tickets cannot import them. */

@@ -34,7 +34,10 @@ export function createPersistedList<Entry>(
       const rows = (await persistence.getJson(name, z.array(z.unknown()))) ?? [];
       const entries = rows.map((row) => schema.safeParse(row).data);
       unknownRows = rows.filter((_, at) => entries[at] === undefined);
-      useStore.setState({ entries: entries.filter((entry) => entry !== undefined), readFailed: false });
+      useStore.setState({
+        entries: entries.filter((entry) => entry !== undefined),
+        readFailed: false,
+      });
     } catch (failure) {
       useStore.setState({ readFailed: true });
       throw failure;

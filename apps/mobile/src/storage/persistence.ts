@@ -32,7 +32,8 @@ export const persistence = {
     read(key, (text) => schema.parse(JSON.parse(text))),
 
   async setItem(key: string, text: string): Promise<void> {
-    if (unreadableKeys.has(key)) throw new Error(`${key} could not be read, so it is left as it is.`);
+    if (unreadableKeys.has(key))
+      throw new Error(`${key} could not be read, so it is left as it is.`);
     if (new TextEncoder().encode(text).length > MAX_ENTRY_BYTES)
       throw new Error(`${key} is over the limit of ${MAX_ENTRY_BYTES} bytes.`);
     await AsyncStorage.setItem(key, text);

@@ -26,7 +26,8 @@ function updateSyncState(): ClockSyncState {
 }
 
 /** Resolves once what an earlier run knew has been read, or has proved unreadable. */
-export const clockRestored: Promise<unknown> = persistence.getItem(STORAGE_KEY)
+export const clockRestored: Promise<unknown> = persistence
+  .getItem(STORAGE_KEY)
   .then((text) => {
     if (synced || text === null) return;
     syncState = { at: phoneClocks(), ...storedClock.parse(JSON.parse(text)) };
@@ -38,9 +39,9 @@ export const clockRestored: Promise<unknown> = persistence.getItem(STORAGE_KEY)
 export function saveServerTime(): void {
   // The next reply or the next trip to the background writes it again.
   if (synced)
-    persistence.setItem(STORAGE_KEY, JSON.stringify(storedClock.parse(updateSyncState()))).catch(
-      Boolean,
-    );
+    persistence
+      .setItem(STORAGE_KEY, JSON.stringify(storedClock.parse(updateSyncState())))
+      .catch(Boolean);
 }
 
 AppState.addEventListener('change', (state) => {

@@ -1,5 +1,4 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { router } from 'expo-router';
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -10,6 +9,7 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { goBack } from '@/lib/navigation';
 import { useIsNarrow } from '@/theme/typography';
 import { useThemeColors } from '@/theme/colors';
 import { MAX_CONTENT_WIDTH, space } from '@/theme/scales';
@@ -23,12 +23,6 @@ export const TabBarHeightContext = createContext<number | null>(null);
 export function useBottomPadding(): number {
   const { bottom } = useSafeAreaInsets();
   return (use(TabBarHeightContext) ?? bottom) + space.xl;
-}
-
-/** Goes back, or to the first tab when this page was opened by a link. */
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
 }
 
 interface PageProps extends Pick<ScrollViewProps, 'refreshControl'> {

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
-import { checkEntitlement } from '@/features/paywall/hooks/useUnlocked';
+import { checkEntitlement } from '@/features/paywall';
 import { useTicketScreenState } from '@/storage/ticketScreenState';
 import { sessionToken, useSession } from '@/storage/session';
 import { useRevocations } from './revocations';

@@ -1,8 +1,7 @@
 import { doneReply } from '@rail/shared/schemas/account';
 import { backupReply, backupRequest, type BackupReply } from '@rail/shared/schemas/backup';
 import type { IssuedTicket } from '@rail/shared/schemas/tickets';
-import { syncTickets } from '@/features/tickets/hooks/useTicketSync';
-import { ticketStore } from '@/features/tickets/storedTickets';
+import { syncTickets, ticketStore } from '@/features/tickets';
 import { request } from '@/api/client';
 import { cipher } from '@/platform/cipher';
 import { rejectionCode } from '@/api/errors';

@@ -3,7 +3,7 @@ import { ticketsReply } from '@rail/shared/schemas/tickets';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 import { create } from 'zustand';
-import { ticketStore } from '@/features/tickets/storedTickets';
+import { ticketStore } from '@/features/tickets';
 import { request, OFFICE_REQUEST } from '@/api/client';
 import { rejectionCode } from '@/api/errors';
 import { SERVER_URL } from '@/platform/serverAddress';

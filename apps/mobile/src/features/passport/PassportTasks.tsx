@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
-import { useUnlocked } from '@/features/paywall/hooks/useUnlocked';
-import { useStoredTickets } from '@/features/tickets/storedTickets';
+import { useUnlocked } from '@/features/paywall';
+import { useStoredTickets } from '@/features/tickets';
 import { RequestError } from '@/api/errors';
 import { useStations } from '@/api/stations';
 import { tripQuery } from '@/api/trips';

@@ -1,6 +1,6 @@
 import { recoveryReply } from '@rail/shared/schemas/recoveries';
 import { ticketsReply } from '@rail/shared/schemas/tickets';
-import { ticketStore } from '@/features/tickets/storedTickets';
+import { ticketStore } from '@/features/tickets';
 import { request, OFFICE_REQUEST } from '@/api/client';
 import { RequestError, rejectionCode } from '@/api/errors';
 import { NO_ATTEMPT, useRecoveryAttempt } from './recoveryAttempt';

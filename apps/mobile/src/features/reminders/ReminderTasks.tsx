@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
-import { openTrip } from '@/lib/openTrip';
-import { PassportTasks } from '@/features/passport/PassportTasks';
+import { openTrip } from '@/lib/navigation';
+import { PassportTasks } from '@/features/passport';
 import { useIsForeground } from '@/lib/useIsForeground';
 import { scheduler } from '@/platform/scheduler';
 import { tripQuery } from '@/api/trips';

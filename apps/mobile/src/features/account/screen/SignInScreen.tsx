@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { goBack } from '@/components/ui/Page';
+import { goBack } from '@/lib/navigation';
 import { SignInView } from '../components/SignInView';
 import { useSignIn } from '../hooks/useSignIn';
 

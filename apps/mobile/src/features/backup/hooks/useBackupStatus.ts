@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useUnlocked } from '@/features/paywall/hooks/useUnlocked';
-import { ticketStore } from '@/features/tickets/storedTickets';
+import { useUnlocked } from '@/features/paywall';
+import { ticketStore } from '@/features/tickets';
 import { usePreferences } from '@/storage/preferences';
 import { queryClient } from '@/api/queryClient';
 import { useSignedIn } from '@/storage/session';

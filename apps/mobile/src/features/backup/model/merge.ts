@@ -1,5 +1,5 @@
 import type { IssuedTicket } from '@rail/shared/schemas/tickets';
-import { compareStatus } from '@/features/tickets/model/storedTicket';
+import { compareStatus } from '@/features/tickets';
 
 /** Every ticket of either list, once. The phone's record wins unless the backup's is further on. */
 export function mergeTickets(backedUp: IssuedTicket[], onPhone: IssuedTicket[]): IssuedTicket[] {

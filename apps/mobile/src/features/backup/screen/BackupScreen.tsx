@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '@/components/ui/Page';
-import { SignInRequired } from '@/features/account/components/SignInRequired';
-import { PaywallGate } from '@/features/paywall/components/PaywallGate';
-import { openPaywall } from '@/features/paywall/hooks/useUnlocked';
+import { SignInRequired } from '@/features/account';
+import { PaywallGate, openPaywall } from '@/features/paywall';
 import { useSignedIn } from '@/storage/session';
 import { BackupView } from '../components/BackupView';
 import { useBackup } from '../hooks/useBackup';

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isUnlocked, openPaywall } from '@/features/paywall/hooks/useUnlocked';
+import { isUnlocked, openPaywall } from '@/features/paywall';
 import { errorText } from '@/api/errors';
 import type { CheckoutAllowlist } from '../model/allowlist';
 import {

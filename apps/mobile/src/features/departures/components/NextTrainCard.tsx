@@ -18,7 +18,7 @@ import {
   trainLabels,
   type BoardTrain,
 } from '@/components/rail/trainLabels';
-import { openTrip } from '@/lib/openTrip';
+import { openTrip } from '@/lib/navigation';
 import { SpaceBetween, BadgeRow, LineBadge } from '@/components/rail/Badges';
 import { LargeTime } from '@/components/rail/LargeTime';
 import { TrainSummary } from '@/components/rail/TrainSummary';

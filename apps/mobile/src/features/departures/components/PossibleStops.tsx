@@ -9,7 +9,7 @@ import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/theme/scales';
 import { joinWithCommas } from '@/lib/labels';
-import { openTrip } from '@/lib/openTrip';
+import { openTrip } from '@/lib/navigation';
 
 /** Trains that do not officially stop here but lately have. They are never rows of the board. */
 export function PossibleStops({ stops }: { stops: PossibleStop[] }): ReactElement | null {

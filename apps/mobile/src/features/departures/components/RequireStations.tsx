@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { EmptyState, Spinner } from '@/components/ui/EmptyState';
 import { useMyStations } from '@/storage/useMyStations';
-import { openStationPicker } from '@/lib/openStationPicker';
+import { openStationPicker } from '@/lib/navigation';
 import { useStations, type StationIndex } from '@/api/stations';
 import { resolveSelection } from '@/storage/stationSelection';
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Tile, Tiles } from '@/components/ui/Tiles';
-import { useUnlocked } from '@/features/paywall/hooks/useUnlocked';
+import { useUnlocked } from '@/features/paywall';
 
 /** The ways from a board to the station's other lists. */
 export function Shortcuts(): ReactElement {

@@ -6,7 +6,7 @@ import { useLineColor } from '@/theme/contrast';
 import { useIsNarrow } from '@/theme/typography';
 import { radii, space } from '@/theme/scales';
 import { trainName, trainLabels, type BoardTrain } from '@/components/rail/trainLabels';
-import { openTrip } from '@/lib/openTrip';
+import { openTrip } from '@/lib/navigation';
 import { BadgeRow } from '@/components/rail/Badges';
 import { DepartureTime } from '@/components/rail/DepartureTime';
 import { TrainSummary } from '@/components/rail/TrainSummary';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Page } from '@/components/ui/Page';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { PaywallGate } from '@/features/paywall/components/PaywallGate';
+import { PaywallGate } from '@/features/paywall';
 import { useDeparted } from '@/api/boards';
 import { RequireStations, type SelectedStations } from '../components/RequireStations';
 import { FreshnessLine } from '@/components/rail/FreshnessLine';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '@/components/ui/Page';
-import { StationsStorageNotice } from '@/features/stations/components/StationsStorageNotice';
+import { StationsStorageNotice } from '@/features/stations';
 import { swapFromTo, useMyStations } from '@/storage/useMyStations';
-import { openStationPicker } from '@/lib/openStationPicker';
+import { openStationPicker } from '@/lib/navigation';
 import { useStations } from '@/api/stations';
 import { RequireStations } from '../components/RequireStations';
 import { FromToCard } from '../components/FromToCard';

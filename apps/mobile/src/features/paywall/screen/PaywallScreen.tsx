@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { goBack } from '@/components/ui/Page';
+import { goBack } from '@/lib/navigation';
 import { PaywallView } from '../components/PaywallView';
 import { usePaywall } from '../hooks/usePaywall';
 import { LOCKED_FEATURES } from '../model/lockedFeatures';

@@ -6,7 +6,7 @@ import { PressableScale } from '@/components/ui/PressableScale';
 import { TrainSummary } from '@/components/rail/TrainSummary';
 import { joinWithCommas, statusLabel } from '@/lib/labels';
 import { trainName } from '@/components/rail/trainLabels';
-import { TrainIcon } from '@/features/maps/components/Markers';
+import { TrainIcon } from '@/features/maps';
 import { space } from '@/theme/scales';
 import type { RadarEntry, RadarData } from '../hooks/useRadar';
 

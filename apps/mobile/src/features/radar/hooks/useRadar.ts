@@ -8,7 +8,7 @@ import {
   toCoordinates,
   type MapTrain,
   type Network,
-} from '@/features/maps/model/mapData';
+} from '@/features/maps';
 import { useStations, type StationIndex } from '@/api/stations';
 import { useApiResource } from '@/api/resource';
 

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useUnlocked } from '@/features/paywall/hooks/useUnlocked';
+import { useUnlocked } from '@/features/paywall';
 import { useSignedIn } from '@/storage/session';
 import { importPurchases } from '../recoveryApi';
 

@@ -1,9 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { isUnlocked, openPaywall } from '@/features/paywall/hooks/useUnlocked';
+import { isUnlocked, openPaywall } from '@/features/paywall';
 import { errorText } from '@/api/errors';
-import { useFocusEffect } from 'expo-router';
 import { useSession } from '@/storage/session';
 import { useRecoveryAttempt } from '../recoveryAttempt';
 import type { RecoveryStep } from '../model/steps';

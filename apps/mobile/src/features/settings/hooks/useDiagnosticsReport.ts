@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
-import { useEntitlement } from '@/features/paywall/hooks/useUnlocked';
-import { useStoredTickets } from '@/features/tickets/storedTickets';
+import { useEntitlement } from '@/features/paywall';
+import { useStoredTickets } from '@/features/tickets';
 import { useConnectivity } from '@/platform/connectivity';
 import { useDiagnostics } from '@/storage/diagnostics';
 import { usePreferences } from '@/storage/preferences';

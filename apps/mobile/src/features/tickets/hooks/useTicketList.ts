@@ -1,7 +1,6 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import { useConnectivity } from '@/platform/connectivity';
-import { useFocusEffect } from 'expo-router';
 import { useSession } from '@/storage/session';
 import { useTicketing } from '@/api/ticketing';
 import { filterOf, TICKET_FILTERS, type TicketFilter, type TicketView } from '../model/ticketView';

@@ -3,14 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components/ui/Icon';
 import { Tile, Tiles } from '@/components/ui/Tiles';
-import { ExplainSheet } from '@/features/explain/components/ExplainSheet';
-import { explainFactsOf } from '@/features/explain/model/facts';
-import { RideSheet } from '@/features/passport/components/RideSheet';
-import { TrackedRideRow } from '@/features/passport/components/TrackedRideRow';
-import { useTrackedRide } from '@/features/passport/passportStore';
-import { openPaywall, useUnlocked } from '@/features/paywall/hooks/useUnlocked';
-import { ReminderList } from '@/features/reminders/components/ReminderList';
-import { RemindSheet } from '@/features/reminders/components/RemindSheet';
+import { ExplainSheet, explainFactsOf } from '@/features/explain';
+import { RideSheet, TrackedRideRow, useTrackedRide } from '@/features/passport';
+import { openPaywall, useUnlocked } from '@/features/paywall';
+import { ReminderList, RemindSheet } from '@/features/reminders';
 import type { StationIndex } from '@/api/stations';
 
 type Action = 'reminders' | 'explain' | 'passport';

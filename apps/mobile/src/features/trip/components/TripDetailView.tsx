@@ -8,7 +8,7 @@ import { AlertBanner } from '@/components/rail/AlertBanner';
 import { StaleDataNotice, UpdatedStamp } from '@/components/rail/FreshnessLine';
 import { useRefresh } from '@/components/rail/useRefresh';
 import type { DataFreshness } from '@/components/rail/useDataFreshness';
-import { openPaywall, useUnlocked } from '@/features/paywall/hooks/useUnlocked';
+import { openPaywall, useUnlocked } from '@/features/paywall';
 import type { StationIndex } from '@/api/stations';
 import type { TripDetail } from '../model/tripDetail';
 import { TripActions } from './TripActions';

@@ -1,0 +1,1 @@
+export { useAutoBackup, useBackupStatus } from './hooks/useBackupStatus';

@@ -1,0 +1,2 @@
+export { PendingOrderNotice } from './components/PendingOrderNotice';
+export { useFinalizePendingOrder } from './hooks/useFinalizePendingOrder';

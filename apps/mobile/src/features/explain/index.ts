@@ -1,0 +1,2 @@
+export { ExplainSheet } from './components/ExplainSheet';
+export { explainFactsOf } from './model/facts';

@@ -1,0 +1,2 @@
+export { PendingRecoveryNotice } from './components/PendingRecoveryNotice';
+export { useAutomaticImport } from './hooks/useAutomaticImport';

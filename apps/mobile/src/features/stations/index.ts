@@ -1,0 +1,1 @@
+export { StationsStorageNotice } from './components/StationsStorageNotice';

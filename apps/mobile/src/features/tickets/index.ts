@@ -1,0 +1,5 @@
+export { TicketBackgroundTasks } from './TicketBackgroundTasks';
+export { ActiveTicketBar } from './components/ActiveTicketBar';
+export { syncTickets } from './hooks/useTicketSync';
+export { compareStatus } from './model/storedTicket';
+export { ticketStore, useStoredTickets } from './storedTickets';
