@@ -1,27 +1,20 @@
 import 'reflect-metadata';
-import { Module } from '@nestjs/common';
 import { DiscoveryService, NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 import compression from 'compression';
 import type { RequestHandler } from 'express';
 import { cleanupOpenApiDoc, ZodValidationPipe } from 'nestjs-zod';
+import { AppModule } from './app.module';
 import { Clock } from './common/clock';
 import { ErrorFilter } from './common/http/error.filter';
 import { publicReadRouter } from './common/http/public-read-router';
-import { PublicReadModule } from './common/http/public-read.module';
 import { jsonBodies } from './common/http/json-body';
 import { findReadRoutes } from './common/http/read-routes';
 import { ReplyCache } from './common/http/reply-cache';
 import { serveWebBuild } from './common/http/web-build';
 import { Log } from './common/log';
 import { InfraModule, type InfraOptions } from './common/infra.module';
-import { ExplainModule } from './modules/explain/explain.module';
-import { TicketingModule } from './modules/ticketing.module';
-import { TrackingModule } from './modules/tracking.module';
-
-@Module({ imports: [PublicReadModule, TrackingModule, TicketingModule, ExplainModule] })
-class BackendModule {}
 
 interface BackendOptions extends InfraOptions {
   /** Further routes on the same port. They parse their own bodies. */
@@ -32,7 +25,7 @@ interface BackendOptions extends InfraOptions {
 export async function createBackend(options: BackendOptions): Promise<NestExpressApplication> {
   const { settings, routes } = options;
   const app = await NestFactory.create<NestExpressApplication>(
-    { module: BackendModule, imports: [InfraModule.forRoot(options)] },
+    { module: AppModule, imports: [InfraModule.forRoot(options)] },
     { logger: false, bodyParser: false, abortOnError: false, forceCloseConnections: true },
   );
   const server = app.getHttpServer();

@@ -60,8 +60,7 @@ export function useApiResource<Reply>(resource: ApiResource<Reply>): ResourceSta
   const cached = useQuery({
     queryKey: ['cached', resourceKey(resource)],
     queryFn: () => cache!.get(resourceKey(resource)),
-    initialData: () =>
-      needsCache ? cache.peek(resourceKey(resource)) : undefined,
+    initialData: () => (needsCache ? cache.peek(resourceKey(resource)) : undefined),
     // Only a fresh reply changes the copy, and then that reply is shown.
     staleTime: Infinity,
     enabled: needsCache,

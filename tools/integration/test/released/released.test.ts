@@ -6,9 +6,9 @@ import { RailDataQuota } from '@rail/api/operators/njt/raildata-quota';
 import { REQUESTS_PER_DAY } from '@rail/api/operators/njt/usage';
 import { FakeClock, makeTempDir, startBackend } from '@rail/api/test/harness';
 import { serveOnLoopback } from '@rail/api/test/loopback';
-import { retryUntilPasses } from '../launch';
+import { retryUntilPasses } from '@rail/stand-in/test/launch';
 import { describeWithPostgres, startPostgres } from '../postgres';
-import { dataOf, riderClient } from '../ticket-harness';
+import { dataOf, riderClient } from '@rail/stand-in/test/ticket-harness';
 import known from './0.1.0/known.json';
 
 const RELEASED = join(__dirname, '0.1.0');

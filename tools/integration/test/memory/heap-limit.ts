@@ -1,6 +1,6 @@
 import { EventEmitter, on } from 'node:events';
 import { serveOnLoopback } from '@rail/api/test/loopback';
-import { launchServer, retryUntilPasses } from '../launch';
+import { launchServer, retryUntilPasses } from '@rail/stand-in/test/launch';
 
 /** An address at which each request waits until the test takes its response from `next`. */
 export function manualResponseServer() {

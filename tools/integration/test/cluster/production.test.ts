@@ -2,11 +2,11 @@ import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
-import { uniqueEmail } from '../accounts';
+import { uniqueEmail } from '@rail/stand-in/test/accounts';
 import { startDeployment } from '../deployment';
-import { launchServer, spawnServer, retryUntilPasses } from '../launch';
+import { launchServer, spawnServer, retryUntilPasses } from '@rail/stand-in/test/launch';
 import { describeWithPostgres, startPostgres } from '../postgres';
-import { errorCodeOf, dataOf } from '../ticket-harness';
+import { errorCodeOf, dataOf } from '@rail/stand-in/test/ticket-harness';
 
 const PUBLIC_READS = /^get \/v1\/(stations|trips|trains|alerts|shapes)/;
 const SIGN_INS_A_MINUTE = 20;
@@ -120,7 +120,7 @@ describeWithPostgres('two production processes on one PostgreSQL', () => {
       await http.post(`/stand-in${path}`).send({}).expect(404);
     }
     expect((await dataOf(http.get('/v1/stations'))).operator.demo).toBe(false);
-    const program = readFileSync(join(__dirname, '../../../api/dist/main.js'), 'utf8');
+    const program = readFileSync(join(__dirname, '../../../../apps/api/dist/main.js'), 'utf8');
     expect(program.match(/.*\/stand-in.*/)?.[0]).toBeUndefined();
   });
 

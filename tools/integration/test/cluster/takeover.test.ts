@@ -5,9 +5,9 @@ import { gtfsFiles, zipBytes } from '@rail/api/test/gtfs-files';
 import { moment } from '@rail/api/test/history/feeds';
 import { RAILWAY } from '@rail/api/test/history/runs';
 import { serveOnLoopback } from '@rail/api/test/loopback';
-import { launchServer, retryUntilPasses } from '../launch';
+import { launchServer, retryUntilPasses } from '@rail/stand-in/test/launch';
 import { describeWithPostgres, startPostgres } from '../postgres';
-import { errorCodeOf, dataOf } from '../ticket-harness';
+import { errorCodeOf, dataOf } from '@rail/stand-in/test/ticket-harness';
 
 const seconds = (time) => Date.parse(moment(0, time)) / 1000;
 const leaves = (stopId, time, track) => ({

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { dataOf } from './ticket-harness';
+import { dataOf } from '@rail/stand-in/test/ticket-harness';
 
 /** Writes large backups for a rider, and remembers what the server has promised to keep. */
 export function backupWriter(rider) {

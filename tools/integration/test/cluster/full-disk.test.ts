@@ -3,10 +3,10 @@ import { gtfsFiles, gtfsFolder } from '@rail/api/test/gtfs-files';
 import { RAILWAY } from '@rail/api/test/history/runs';
 import { backupWriter } from '../backup-writer';
 import { startDeployment } from '../deployment';
-import { launchServer, retryUntilPasses } from '../launch';
+import { launchServer, retryUntilPasses } from '@rail/stand-in/test/launch';
 import { describeWithPostgres, startPostgres } from '../postgres';
 import { describeWithSmallDisk, smallDisk } from '../small-disk';
-import { errorCodeOf, dataOf } from '../ticket-harness';
+import { errorCodeOf, dataOf } from '@rail/stand-in/test/ticket-harness';
 
 describeWithSmallDisk('a full disk', () => {
   let deployment, disk, server, postgres, rider, ticket, backups;

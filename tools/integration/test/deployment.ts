@@ -1,10 +1,10 @@
 import { Clock } from '@rail/api/common/clock';
 import { gtfsFiles, gtfsFolder } from '@rail/api/test/gtfs-files';
 import { RAILWAY } from '@rail/api/test/history/runs';
-import { saleRequest } from '../src/office/sale';
-import { startTicketOffice } from '../src/office/start-office';
-import { uniqueEmail } from './accounts';
-import { dataOf, riderClient } from './ticket-harness';
+import { saleRequest } from '@rail/stand-in/office/sale';
+import { startTicketOffice } from '@rail/stand-in/office/start-office';
+import { uniqueEmail } from '@rail/stand-in/test/accounts';
+import { dataOf, riderClient } from '@rail/stand-in/test/ticket-harness';
 
 /** A timetable and a ticket office for real backends, which have none of the office's controls. */
 export async function startDeployment(clock = new Clock()) {

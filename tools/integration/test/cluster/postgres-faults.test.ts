@@ -5,9 +5,9 @@ import { Poller } from '@rail/api/modules/live/poller';
 import { gtfsFiles, gtfsFolder } from '@rail/api/test/gtfs-files';
 import { FakeClock, startBackend } from '@rail/api/test/harness';
 import { fakeRailData, formatRailDataTime, settingsFor } from '@rail/api/test/njt/raildata-server';
-import { retryUntilPasses } from '../launch';
+import { retryUntilPasses } from '@rail/stand-in/test/launch';
 import { describeWithPostgres, startPostgres } from '../postgres';
-import { errorCodeOf, dataOf } from '../ticket-harness';
+import { errorCodeOf, dataOf } from '@rail/stand-in/test/ticket-harness';
 
 const NOW = '2027-01-06T09:55:00-05:00';
 const TIMETABLE = gtfsFiles({

@@ -2,7 +2,7 @@ import { DAY_MS, localDate } from '@rail/api/domain/timetable/time-zone';
 import { encodeFeed } from '@rail/api/operators/gtfs/realtime-messages';
 import { gtfsFiles, zipBytes } from '@rail/api/test/gtfs-files';
 import { railroadStatus } from '@rail/api/test/live/test-railway';
-import { retryUntilPasses } from '../launch';
+import { retryUntilPasses } from '@rail/stand-in/test/launch';
 import { manualResponseServer, launchWithHeapLimit } from './heap-limit';
 
 /** `WEEK_POLL_SECONDS=15` gives every poll of a real week, which takes ten minutes or more. */

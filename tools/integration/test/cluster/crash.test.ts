@@ -8,9 +8,9 @@ import { makeTempDir } from '@rail/api/test/harness';
 import { liveFile, moment, summaryOf } from '@rail/api/test/history/feeds';
 import { backupWriter } from '../backup-writer';
 import { startDeployment } from '../deployment';
-import { launchServer, spawnServer, retryUntilPasses } from '../launch';
+import { launchServer, spawnServer, retryUntilPasses } from '@rail/stand-in/test/launch';
 import { describeWithPostgres, startPostgres } from '../postgres';
-import { dataOf } from '../ticket-harness';
+import { dataOf } from '@rail/stand-in/test/ticket-harness';
 
 /** The feed of the second half has dropped the earlier stops, so only the database has them. */
 const FIRST_HALF = { startsAt: '10:02', polls: ['10:00', '10:01'] };
