@@ -1,7 +1,7 @@
 import { json, Router } from 'express';
 import { z } from 'zod';
 import { errorHandler } from '../office/error-handler';
-import { findExamples } from './examples';
+import { findConnectionExample, findExamples } from './examples';
 import { MINUTE, type RunOverrides } from './simulated-run';
 import type { Simulation } from './simulation';
 
@@ -60,7 +60,8 @@ export function railwayControls(simulation: Simulation): Router {
   router.get('/stand-in/examples', (_request, response) => {
     const now = clock.now();
     const examples = findExamples(simulation.railway.runsInFeedAt(now), now);
-    response.json({ data: { ...examples, ...state() } });
+    const connection = findConnectionExample(simulation.railway, now);
+    response.json({ data: { ...examples, connection, ...state() } });
   });
   return router.use(errorHandler);
 }

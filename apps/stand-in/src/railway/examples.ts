@@ -1,6 +1,7 @@
 import { MINUTE, type SimulatedStop, type SimulatedRun } from './simulated-run';
 import { STATIONS, TERMINAL } from './network';
-import { INNER_STOP_INDEX, JUNCTION_INDEX } from './trains';
+import type { SimulatedRailway } from './simulated-railway';
+import { INNER_STOP_INDEX, JUNCTION_INDEX, TIMED_TRANSFERS, TRANSFER_STATION } from './trains';
 
 /** One run at one station. */
 export interface Example {
@@ -30,15 +31,15 @@ function exampleAt({ planned }: SimulatedRun, stationId: string): Example {
   return { tripId, tripNumber, destination, stationId, stationName: STATIONS.get(stationId)!.name };
 }
 
-/** Upcoming runs that show each feature, whatever the hour. `journeys` are earliest first. */
+/** Upcoming runs that show each feature, whatever the hour. `runs` are earliest first. */
 export function findExamples(runs: SimulatedRun[], now: number): Examples {
   const running = runs.filter(({ cancelled, extra }) => !cancelled && !extra);
   const next = (routeId: string, index: number): Example | undefined => {
     const run = running.find(
-      ({ train: { route, stopChangeAt: habitAt, routeStops: passages }, planned }) =>
+      ({ train: { route, stopChangeAt, routeStops }, planned }) =>
         route.id === routeId &&
-        habitAt === route.stations[INNER_STOP_INDEX]!.id &&
-        planned.calls[0]!.departure + (passages[index]!.minute - passages[0]!.minute) * MINUTE >
+        stopChangeAt === route.stations[INNER_STOP_INDEX]!.id &&
+        planned.calls[0]!.departure + (routeStops[index]!.minute - routeStops[0]!.minute) * MINUTE >
           now + MIN_LEAD_MS,
     );
     return run && exampleAt(run, run.train.route.stations[index]!.id);
@@ -48,8 +49,8 @@ export function findExamples(runs: SimulatedRun[], now: number): Examples {
     return example ? { ...example, fromStationId: TERMINAL.id } : null;
   };
 
-  const stopsAhead = ({ stops: halts }: SimulatedRun): SimulatedStop[] =>
-    halts.filter(({ plan, skipped, arrival }) => plan && !skipped && arrival > now + 15 * MINUTE);
+  const stopsAhead = ({ stops }: SimulatedRun): SimulatedStop[] =>
+    stops.filter(({ plan, skipped, arrival }) => plan && !skipped && arrival > now + 15 * MINUTE);
   const [moving] = running
     .filter((run) => run.stops[0]!.departure < now - MINUTE && stopsAhead(run).length > 1)
     .sort((a, b) => stopsAhead(b).length - stopsAhead(a).length);
@@ -65,4 +66,41 @@ export function findExamples(runs: SimulatedRun[], now: number): Examples {
         }
       : null,
   };
+}
+
+/** The first train of a connection, at the station where the rider changes. */
+export interface ConnectionExample extends Example {
+  fromStationId: string;
+  toStationId: string;
+  toStationName: string;
+  onwardTripId: string;
+  onwardTripNumber: string;
+}
+
+/** The next train from the terminal that makes its timed transfer to the branch. */
+export function findConnectionExample(
+  railway: SimulatedRailway,
+  now: number,
+): ConnectionExample | null {
+  for (let hours = 1; hours <= 6; hours += 1) {
+    const runs = railway.runsInFeedAt(now + hours * 60 * MINUTE).filter((run) => !run.cancelled);
+    for (const run of runs) {
+      if (!run.train.outbound || run.planned.calls[0]!.departure < now + 10 * MINUTE) continue;
+      const onward = runs.find(
+        ({ train }) => train.number === TIMED_TRANSFERS.get(run.train.number),
+      );
+      const stop = run.stops.find(({ stationId }) => stationId === TRANSFER_STATION.id);
+      if (!onward || !stop || stop.skipped || stop.arrival > onward.planned.calls[0]!.departure)
+        continue;
+      return {
+        ...exampleAt(run, stop.stationId),
+        fromStationId: TERMINAL.id,
+        toStationId: onward.stops.at(-1)!.stationId,
+        toStationName: onward.planned.destination,
+        onwardTripId: onward.planned.id,
+        onwardTripNumber: onward.planned.number,
+      };
+    }
+  }
+  return null;
 }

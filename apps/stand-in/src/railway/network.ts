@@ -88,6 +88,7 @@ const names = (list: string): string[] => list.split(', ');
 const tracks = (first: number, count: number): string[] =>
   Array.from({ length: count }, (_, index) => String(first + index));
 
+/** The lines that start at the terminal. */
 export const ROUTES: Route[] = [
   {
     id: 'RIV',
@@ -154,8 +155,23 @@ export const ROUTES: Route[] = [
   },
 ];
 
+/** A shuttle that meets the River Line's locals at Wrenfield. */
+export const BRANCH: Route = {
+  id: 'VES',
+  name: 'Vesper Branch',
+  color: '0B7F86',
+  terminalTracks: tracks(3, 1),
+  stations: extendLine(
+    ROUTES[0]!.stations.filter(({ name }) => name === 'Wrenfield'),
+    [70, 115],
+    names('Upper Weir, Yarrow Field, Vesper Lake'),
+  ),
+};
+
+export const ALL_ROUTES = [...ROUTES, BRANCH];
+
 export const STATIONS = new Map(
-  ROUTES.flatMap(({ stations }) => stations.map((it) => [it.id, it])),
+  ALL_ROUTES.flatMap(({ stations }) => stations.map((it) => [it.id, it])),
 );
 
 /** The track between two stations of a route, in the order of travel. */

@@ -1,7 +1,7 @@
 import { addDays, format } from 'date-fns';
 import { strToU8, zipSync } from 'fflate';
-import { AGENCY, STATIONS, ROUTES, TIME_ZONE, shapeBetween, type Route } from './network';
-import { TRAINS } from './trains';
+import { AGENCY, STATIONS, ALL_ROUTES, TIME_ZONE, shapeBetween, type Route } from './network';
+import { TIMED_TRANSFERS, TRAINS, TRANSFER_STATION } from './trains';
 
 type Row = Record<string, string | number>;
 
@@ -44,7 +44,7 @@ export function buildTimetableZip(now: number): Uint8Array {
       { agency_name: AGENCY, agency_url: 'https://rail.example', agency_timezone: TIME_ZONE },
     ],
     calendar: [calendarRow('daily', 1, now), calendarRow('weekdays', 0, now)],
-    routes: ROUTES.map(({ id, name, color }) => ({
+    routes: ALL_ROUTES.map(({ id, name, color }) => ({
       route_id: id,
       route_short_name: id,
       route_long_name: name,
@@ -57,27 +57,34 @@ export function buildTimetableZip(now: number): Uint8Array {
       stop_lat: lat.toFixed(5),
       stop_lon: lon.toFixed(5),
     })),
-    trips: trains.map(({ number, route, outbound, weekdaysOnly, routeStops: passages }) => ({
+    trips: trains.map(({ number, route, outbound, weekdaysOnly, routeStops }) => ({
       route_id: route.id,
       service_id: weekdaysOnly ? 'weekdays' : 'daily',
       trip_id: number,
       trip_short_name: number,
-      trip_headsign: passages.at(-1)!.station.name,
+      trip_headsign: routeStops.at(-1)!.station.name,
       direction_id: Number(!outbound),
       shape_id: shapeId(route, outbound),
     })),
-    stop_times: trains.flatMap(({ number, routeStops: passages }) =>
-      passages
-        .map(({ station: place, minute }, index) => ({
+    stop_times: trains.flatMap(({ number, routeStops }) =>
+      routeStops
+        .map(({ station, minute }, index) => ({
           trip_id: number,
           arrival_time: clockTime(minute),
           departure_time: clockTime(minute),
-          stop_id: place.id,
+          stop_id: station.id,
           stop_sequence: index + 1,
         }))
-        .filter((_, index) => passages[index]!.listed),
+        .filter((_, index) => routeStops[index]!.listed),
     ),
-    shapes: ROUTES.flatMap((route) => [...shapeRows(route, true), ...shapeRows(route, false)]),
+    transfers: [...TIMED_TRANSFERS].map(([from, to]) => ({
+      from_stop_id: TRANSFER_STATION.id,
+      to_stop_id: TRANSFER_STATION.id,
+      from_trip_id: from,
+      to_trip_id: to,
+      transfer_type: 1,
+    })),
+    shapes: ALL_ROUTES.flatMap((route) => [...shapeRows(route, true), ...shapeRows(route, false)]),
   };
   const entries = Object.entries(files).map(([name, rows]) => [`${name}.txt`, csv(rows)]);
   return zipSync(Object.fromEntries(entries), { level: 1 });

@@ -1,5 +1,5 @@
 import { seededRandom, seededPick } from './seeded-random';
-import { ROUTES, type NetworkStation, type Route } from './network';
+import { BRANCH, ROUTES, type NetworkStation, type Route } from './network';
 
 /** A station that a train runs through. Times are minutes into the service day. */
 export interface RouteStop {
@@ -70,15 +70,49 @@ function buildTrain(line: number, pattern: Pattern, outbound: boolean, hour: num
   return { number, route, outbound, weekdaysOnly: pattern === 'peak', routeStops, stopChangeAt };
 }
 
+const MAIN_LINE_TRAINS = ROUTES.flatMap((_, line) =>
+  [true, false].flatMap((outbound) => [
+    ...HOURS.map((hour) => buildTrain(line, 'local', outbound, hour)),
+    ...(line % 2 === 1 ? HOURS : []).map((hour) => buildTrain(line, 'express', outbound, hour)),
+    ...PEAK_HOURS[outbound ? 'outbound' : 'inbound'].map((hour) =>
+      buildTrain(line, 'peak', outbound, hour),
+    ),
+  ]),
+);
+
+export const TRANSFER_STATION = BRANCH.stations[0]!;
+/** Less than an ordinary change takes, so the trains connect only because the transfer is timed. */
+const TRANSFER_MINUTES = 4;
+
+/** The branch train that leaves just after an outbound local, or arrives just before an inbound one. */
+function buildShuttle({ number, outbound, routeStops }: Train): Train {
+  const { minute } = routeStops.find(({ station }) => station === TRANSFER_STATION)!;
+  const runningMinutes = routeStopsOf(BRANCH, outbound, false, 0).at(-1)!.minute;
+  const start = outbound ? minute + TRANSFER_MINUTES : minute - TRANSFER_MINUTES - runningMinutes;
+  return {
+    number: `6${number.slice(1)}`,
+    route: BRANCH,
+    outbound,
+    weekdaysOnly: false,
+    routeStops: routeStopsOf(BRANCH, outbound, false, start),
+    stopChangeAt: null,
+  };
+}
+
+const SHUTTLES_BY_LOCAL = new Map(
+  [true, false]
+    .flatMap((outbound) => HOURS.map((hour) => buildTrain(0, 'local', outbound, hour)))
+    .map((local) => [local.number, buildShuttle(local)]),
+);
+
+/** The number of the train that each train has a timed transfer to. */
+export const TIMED_TRANSFERS = new Map(
+  [...SHUTTLES_BY_LOCAL].map(([local, { number, outbound }]) =>
+    outbound ? [local, number] : [number, local],
+  ),
+);
+
 /** Every train of the timetable, by number. */
 export const TRAINS = new Map(
-  ROUTES.flatMap((_, line) =>
-    [true, false].flatMap((outbound) => [
-      ...HOURS.map((hour) => buildTrain(line, 'local', outbound, hour)),
-      ...(line % 2 === 1 ? HOURS : []).map((hour) => buildTrain(line, 'express', outbound, hour)),
-      ...PEAK_HOURS[outbound ? 'outbound' : 'inbound'].map((hour) =>
-        buildTrain(line, 'peak', outbound, hour),
-      ),
-    ]),
-  ).map((train) => [train.number, train]),
+  [...MAIN_LINE_TRAINS, ...SHUTTLES_BY_LOCAL.values()].map((train) => [train.number, train]),
 );

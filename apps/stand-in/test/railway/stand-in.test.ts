@@ -21,7 +21,7 @@ const rowOf = async ({ stationId, tripId }) =>
 test('the railway says that it is a demo, and has 40 or more stations on several lines', async () => {
   const { stations, lines, operator } = await get('/v1/stations');
   expect(stations.length).toBeGreaterThanOrEqual(40);
-  expect(lines).toHaveLength(5);
+  expect(lines).toHaveLength(6);
   expect(operator).toMatchObject({ demo: true, live: true });
   expect((await get('/v1/alerts')).alerts.length).toBeGreaterThan(0);
   expect((await get('/health')).trains).toMatchObject({ unmatched: 0, rejected: 0 });
