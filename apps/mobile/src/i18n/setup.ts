@@ -6,6 +6,7 @@ import { checkout } from './en/checkout';
 import { common } from './en/common';
 import { departures } from './en/departures';
 import { explain } from './en/explain';
+import { hints } from './en/hints';
 import { journey } from './en/journey';
 import { maps } from './en/maps';
 import { passport } from './en/passport';
@@ -23,6 +24,7 @@ const en = {
   common,
   departures,
   explain,
+  hints,
   journey,
   maps,
   passport,

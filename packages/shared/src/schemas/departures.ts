@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { serviceAlert } from './alerts';
 import { calendarDate, instant } from './envelope';
-import { hintKind } from './history';
+import { hintKind, hintReason } from './history';
 
 export const trainStatus = z.enum([
   'Scheduled',
@@ -50,8 +50,15 @@ const departure = stopTimeReply.extend({
   destination: z.string(),
   /** A train, or a stop, that the operator added today. */
   extra: z.boolean(),
-  /** Unconfirmed hints that touch this station or the `to` station. */
-  hints: z.array(z.object({ stationId: z.string(), kind: hintKind })),
+  /** Strong, unconfirmed hints about this station or the `to` station. */
+  hints: z.array(
+    z.object({
+      stationId: z.string(),
+      kind: hintKind,
+      confidence: z.number().optional(),
+      reason: hintReason.optional(),
+    }),
+  ),
   /** With `to`: the estimated arrival there, or the scheduled one where there is no estimate. */
   arrivesAt: instant.optional(),
   /** With `to`: the operator says that this run does not stop there. */
@@ -59,7 +66,7 @@ const departure = stopTimeReply.extend({
 });
 export type Departure = z.infer<typeof departure>;
 
-/** A train that does not officially stop at the station, but lately has. */
+/** A train with a strong hint that it also stops at this station, or at the `to` station. */
 const possibleStop = z.object({
   tripId: z.string(),
   tripNumber: z.string(),
@@ -71,6 +78,10 @@ const possibleStop = z.object({
   evidenceCount: z.number(),
   /** How many runs were counted. */
   runCount: z.number(),
+  confidence: z.number().optional(),
+  reason: hintReason.optional(),
+  /** Where `stationId` is the `to` station: the official stop at which the rider boards. */
+  boarding: z.object({ stationId: z.string(), seq: z.number(), departsAt: instant }).optional(),
 });
 export type PossibleStop = z.infer<typeof possibleStop>;
 

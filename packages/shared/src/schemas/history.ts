@@ -1,21 +1,56 @@
 import { z } from 'zod';
-import { calendarDate } from './envelope';
+import { calendarDate, instant } from './envelope';
 
 export const hintKind = z.enum(['MaySkip', 'MayAdd']);
 export type HintKind = z.infer<typeof hintKind>;
 
+const stopOutcome = z.enum(['Served', 'Skipped', 'Unknown']);
+export type StopOutcome = z.infer<typeof stopOutcome>;
+
+/**
+ * A hint's main evidence. `Trains`: the last `count` trains of its line and direction showed the
+ * change. `Runs`: the train itself did, on `count` of its last `total` runs.
+ */
+export const hintReason = z.object({
+  basis: z.enum(['Trains', 'Runs']),
+  count: z.number(),
+  total: z.number(),
+});
+export type HintReason = z.infer<typeof hintReason>;
+
+/** Of `total` predictions with a known outcome, how many came true. */
+const score = z.object({ right: z.number(), total: z.number() });
+export type Score = z.infer<typeof score>;
+
+const recentTrain = z.object({
+  tripNumber: z.string(),
+  scheduledAt: instant,
+  outcome: stopOutcome,
+});
+export type RecentTrain = z.infer<typeof recentTrain>;
+
+/** The backend sends every field. The optional ones are absent from replies stored by 0.2.0. */
 export const stopChangeHint = z.object({
   tripId: z.string(),
   stationId: z.string(),
   kind: hintKind,
+  /** How many of `runs` show the change. Under 3 when today's trains raised the hint. */
   evidenceCount: z.number(),
+  /** The chance that the hint comes true. */
   confidence: z.number(),
   /** MaySkip: the `seq` of that stop. MayAdd: the `seq` of the official stop just before it. */
   seq: z.number(),
-  /** The runs that were counted, newest first. */
-  runs: z.array(
-    z.object({ date: calendarDate, outcome: z.enum(['Served', 'Skipped', 'Unknown']) }),
-  ),
+  /** The train's own last runs, newest first. */
+  runs: z.array(z.object({ date: calendarDate, outcome: stopOutcome })),
+  /** About when the train reaches the station. Never an official time. */
+  aroundAt: instant.optional(),
+  reason: hintReason.optional(),
+  /** The last trains of the same line and direction at the station, newest first. */
+  trains: z.array(recentTrain).optional(),
+  /** The same in the other direction. */
+  oppositeTrains: z.array(recentTrain).optional(),
+  /** How hints with the same evidence have come out here. Null until there are enough. */
+  score: score.nullable().optional(),
 });
 export type StopChangeHint = z.infer<typeof stopChangeHint>;
 
@@ -43,6 +78,10 @@ export const insightsReply = z.object({
   trains: z.array(
     z.object({
       tripNumber: z.string(),
+      /** Its timetable time at the station, as `HH:mm`. */
+      time: z.string().optional(),
+      destination: z.string().nullable().optional(),
+      lineId: z.string().nullable().optional(),
       /** The sample size. */
       runs: z.number(),
       medianDelayMin: z.number(),
