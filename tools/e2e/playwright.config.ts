@@ -12,5 +12,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     // Far from every railway in the tests, so that a time in the device's zone shows up as wrong.
     timezoneId: 'Asia/Singapore',
+    // A region with the 24-hour clock. The 12-hour clock has tests of its own.
+    locale: 'en-GB',
   },
 });

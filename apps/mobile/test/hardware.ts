@@ -18,3 +18,8 @@ export const disk = hardware('disk', () => require('./sqlite').newDisk());
 export const display = hardware('display', () => ({ system: 0.4, brightness: 0.4, awake: false }));
 export const cacheFiles = hardware('cacheFiles', () => new Map());
 export const shareSheet = hardware('shareSheet', () => []);
+export const regionSettings = hardware('regionSettings', () => ({
+  languageCode: 'en',
+  regionCode: 'GB',
+  uses24hourClock: true,
+}));

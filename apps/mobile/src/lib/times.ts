@@ -3,12 +3,38 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import i18next from 'i18next';
 import type { BadgeLabel } from './labels';
+import { useRegion } from './region';
 
 const t = i18next.getFixedT(null, 'departures');
 
-/** `Wed 6 Jan`, for the date that a date or a time begins with. */
-export function formatDate(iso: string, pattern = 'EEE d MMM'): string {
-  return format(parseISO(iso.slice(0, 10)), pattern);
+/** `5:42` and `PM`, or `17:42` alone, for a view that sets them in different sizes. */
+export function timeParts(iso: string): { digits: string; period?: string } {
+  const digits = formatClockTime(iso);
+  if (useRegion.getState().uses24HourClock) return { digits };
+  const hour = Number(digits.slice(0, 2));
+  return {
+    digits: `${hour % 12 || 12}${digits.slice(2)}`,
+    period: t(hour < 12 ? 'clock.am' : 'clock.pm'),
+  };
+}
+
+/** The time on the station's clock, written as the phone writes times: `5:42 PM` or `17:42`. */
+export function formatTime(iso: string): string {
+  const { digits, period } = timeParts(iso);
+  return period ? `${digits} ${period}` : digits;
+}
+
+const DATE_PATTERNS = {
+  weekday: { dayFirst: 'EEE d MMM', monthFirst: 'EEE, MMM d' },
+  short: { dayFirst: 'd MMM', monthFirst: 'MMM d' },
+  withYear: { dayFirst: 'EEE d MMM y', monthFirst: 'EEE, MMM d, y' },
+  long: { dayFirst: 'd MMMM y', monthFirst: 'MMMM d, y' },
+};
+
+/** The date that a date or a time begins with, in the region's order: `Wed 6 Jan` or `Wed, Jan 6`. */
+export function formatDate(iso: string, style: keyof typeof DATE_PATTERNS = 'weekday'): string {
+  const order = useRegion.getState().dayBeforeMonth ? 'dayFirst' : 'monthFirst';
+  return format(parseISO(iso.slice(0, 10)), DATE_PATTERNS[style][order]);
 }
 
 /** Just before midnight, a train at 00:10 is tonight's to a rider, and "Tomorrow" would mislead. */
@@ -21,11 +47,9 @@ export function formatOtherDay(iso: string, nowMs: number): string | undefined {
   return days === 1 ? t('day.tomorrow') : formatDate(iso);
 }
 
-/** `hh:mm`, after the date when that is not today's. */
+/** The time, after the date when that is not today's. */
 export function formatDateTime(iso: string, nowMs: number): string {
-  return daysAhead(iso, nowMs) === 0
-    ? formatClockTime(iso)
-    : `${formatDate(iso)}, ${formatClockTime(iso)}`;
+  return daysAhead(iso, nowMs) === 0 ? formatTime(iso) : `${formatDate(iso)}, ${formatTime(iso)}`;
 }
 
 /** Further off, the time itself says more than a countdown. */

@@ -1,10 +1,6 @@
 import fc from 'fast-check';
-import {
-  alertsOnRoute,
-  groupBoard,
-  isBoardable,
-  unusableBefore,
-} from '@/features/departures/model/board';
+import { isBoardable } from '@/components/rail/trainLabels';
+import { alertsOnRoute, groupBoard, unusableBefore } from '@/features/departures/model/board';
 import { groupByHour } from '@/features/departures/model/hours';
 import { statusLabel } from '@/lib/labels';
 import { withoutStaleStatus, expectedAt, minutesUntil, stalenessOf } from '@/lib/staleness';

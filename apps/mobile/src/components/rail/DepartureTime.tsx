@@ -1,6 +1,6 @@
 import type { StopTimeReply } from '@rail/shared/schemas/departures';
 import { LATE_FROM_MIN } from '@rail/shared/rules/status';
-import { formatClockTime } from '@rail/shared/rules/wall-clock';
+import { formatTime } from '@/lib/times';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
@@ -29,7 +29,7 @@ export function DepartureTime({ stopTime, beside, faded }: DepartureTimeProps): 
         tabular
         style={struck && styles.struck}
       >
-        {formatClockTime(stopTime.scheduledAt)}
+        {formatTime(stopTime.scheduledAt)}
       </Text>
       {changed && (
         <Text

@@ -1,5 +1,5 @@
 import type { StopTimeReply } from '@rail/shared/schemas/departures';
-import { formatClockTime } from '@rail/shared/rules/wall-clock';
+import { formatTime } from '@/lib/times';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
@@ -22,11 +22,11 @@ export function LargeTime({ stopTime, arrivesAt, countdown }: LargeTimeProps): R
   return (
     <View style={styles.times}>
       <Text preset="display" tabular secondary={cancelled} style={cancelled && styles.struck}>
-        {formatClockTime(arrivesAt ?? expectedAt(stopTime))}
+        {formatTime(arrivesAt ?? expectedAt(stopTime))}
       </Text>
       {!arrivesAt && changedTime(stopTime) && (
         <Text secondary tabular style={styles.struck}>
-          {formatClockTime(stopTime.scheduledAt)}
+          {formatTime(stopTime.scheduledAt)}
         </Text>
       )}
       <View style={styles.gap} />

@@ -1,5 +1,5 @@
 import type { Departure, StopTimeReply } from '@rail/shared/schemas/departures';
-import { formatClockTime } from '@rail/shared/rules/wall-clock';
+import { formatTime } from '@/lib/times';
 import i18next from 'i18next';
 import type { StationIndex } from '@/api/stations';
 import { plainLabel, joinWithCommas, statusLabel, trackLabel, type BadgeLabel } from '@/lib/labels';
@@ -30,8 +30,8 @@ export interface TrainLabels {
 
 /** The expected time, when a station clock would show it as another minute than the planned one. */
 export function changedTime(stopTime: StopTimeReply): string | undefined {
-  const expected = formatClockTime(expectedAt(stopTime));
-  return expected === formatClockTime(stopTime.scheduledAt) ? undefined : expected;
+  const expected = formatTime(expectedAt(stopTime));
+  return expected === formatTime(stopTime.scheduledAt) ? undefined : expected;
 }
 
 export function arrivalSkippedLabel(station: string): BadgeLabel {
@@ -59,7 +59,7 @@ export function trainLabels(facts: BoardTrain): TrainLabels {
   const [status, track] = planned ? [null, null] : [statusLabel(train), trackLabel(train)];
   const notes = planned ? [] : noteLabels(facts);
   const changed = changedTime(train);
-  const arrives = toId && train.arrivesAt && isBoardable(train) && formatClockTime(train.arrivesAt);
+  const arrives = toId && train.arrivesAt && isBoardable(train) && formatTime(train.arrivesAt);
   return {
     status,
     track,
@@ -67,7 +67,7 @@ export function trainLabels(facts: BoardTrain): TrainLabels {
     arrival: arrives ? t('row.arrives', { time: arrives }) : undefined,
     spoken: joinWithCommas(
       day,
-      t('row.spoken', { time: formatClockTime(train.scheduledAt), destination: train.destination }),
+      t('row.spoken', { time: formatTime(train.scheduledAt), destination: train.destination }),
       changed && t('row.expected', { time: changed }),
       ...[status, track, ...notes].map((label) => label?.spoken),
       arrives && t('row.spokenArrives', { station: railway.stationName(toId), time: arrives }),

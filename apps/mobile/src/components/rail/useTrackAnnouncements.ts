@@ -1,5 +1,5 @@
 import type { Departure, StopTimeReply } from '@rail/shared/schemas/departures';
-import { formatClockTime } from '@rail/shared/rules/wall-clock';
+import { formatTime } from '@/lib/times';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { announce } from '@/platform/announce';
@@ -20,7 +20,7 @@ export function useTrackAnnouncements(
       const changed =
         stopTime.previousTrack !== null && was !== undefined && was !== stopTime.track;
       const change = changed && trackLabel(stopTime)?.spoken;
-      const time = formatClockTime(stopTime.scheduledAt);
+      const time = formatTime(stopTime.scheduledAt);
       return change
         ? t('track.announcement', { time, destination: stopTime.destination, change })
         : [];

@@ -27,6 +27,7 @@ export const departures = {
     changed: 'Track {{track}}, was {{previousTrack}}',
     announcement: 'Track change for the {{time}} to {{destination}}: {{change}}.',
   },
+  clock: { am: 'AM', pm: 'PM' },
   day: { today: 'Today', tomorrow: 'Tomorrow' },
   countdown: {
     now: 'Now',

@@ -1,5 +1,5 @@
 import type { Departure } from '@rail/shared/schemas/departures';
-import { formatClockTime } from '@rail/shared/rules/wall-clock';
+import { formatTime } from '@/lib/times';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -45,7 +45,7 @@ export function NextTrainCard({
     const stopsHere = other.status !== 'Cancelled';
     const reason =
       stopsHere && toId ? arrivalSkippedLabel(railway.stationName(toId)) : statusLabel(other);
-    const time = formatClockTime(other.scheduledAt);
+    const time = formatTime(other.scheduledAt);
     return t('board.passedOver', { time, destination: other.destination, reason: reason.text });
   });
   return (

@@ -1,5 +1,5 @@
 import type { PossibleStop } from '@rail/shared/schemas/departures';
-import { formatClockTime } from '@rail/shared/rules/wall-clock';
+import { formatTime } from '@/lib/times';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -19,7 +19,7 @@ export function PossibleStops({ stops }: { stops: PossibleStop[] }): ReactElemen
     <RowGroup title={t('mayAlsoStop.title')}>
       {stops.map((stop) => {
         const badge = t('mayAlsoStop.badge');
-        const time = formatClockTime(stop.aroundAt);
+        const time = formatTime(stop.aroundAt);
         const train = t('mayAlsoStop.train', { time, destination: stop.destination });
         const evidence = t('mayAlsoStop.evidence', {
           count: stop.evidenceCount,

@@ -6,6 +6,6 @@ import { formatDate } from '@/lib/times';
 /** An empty list past the timetable's last day says nothing about the trains themselves. */
 export function TimetableEnded({ lastDay }: { lastDay: string }): ReactElement {
   const { t } = useTranslation('departures');
-  const text = t('board.endedText', { date: formatDate(lastDay, 'd MMMM y') });
+  const text = t('board.endedText', { date: formatDate(lastDay, 'long') });
   return <EmptyState icon="calendar" tone="warning" title={t('board.ended')} text={text} />;
 }

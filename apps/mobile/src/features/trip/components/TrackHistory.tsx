@@ -66,7 +66,7 @@ export function TrackHistory({ trip, stop, station }: TrackHistoryProps): ReactE
                 {track}
               </Text>
               <Text preset="small" secondary centered>
-                {formatDate(date, 'd MMM')}
+                {formatDate(date, 'short')}
               </Text>
             </View>
           ))}

@@ -1,0 +1,4 @@
+jest.mock('expo-localization', () => {
+  const { regionSettings } = require('../hardware');
+  return { getLocales: () => [regionSettings()], getCalendars: () => [regionSettings()] };
+});
