@@ -31,8 +31,8 @@ function handlersOf({ tickets, recoveries, orders, faults, clock }: SampleOffice
     '/recoveries/status': ({ recoveryId }) => recoveries.status(recoveryId),
     '/recoveries/confirm': ({ recoveryId, code }) => recoveries.confirm(recoveryId, code),
     '/recoveries/resend': ({ recoveryId }) => recoveries.resend(recoveryId),
-    '/orders/open': ({ orderId, email }) => {
-      orders.open(orderId, email);
+    '/orders/open': ({ orderId, email, ...prefill }) => {
+      orders.open(orderId, email, prefill);
       return { url: checkoutPath(orderId), returnUrl: CHECKOUT_DONE, origins: [] };
     },
     '/orders/status': ({ orderId }) => orders.status(orderId),

@@ -1,5 +1,6 @@
 import type { Clock } from '@rail/api/common/clock';
 import type { OfficeReply } from '@rail/api/modules/office/office-contract';
+import type { CheckoutPrefill } from '@rail/shared/schemas/checkout';
 import { saleRequest } from './sale';
 import type { Receipt, TicketRegistry } from './ticket-registry';
 
@@ -7,6 +8,7 @@ const ORDER_TTL_MS = 30 * 60_000;
 
 interface Order {
   email: string;
+  prefill: CheckoutPrefill;
   closesAt: number;
   receipt?: Receipt;
 }
@@ -21,9 +23,9 @@ export class OrderService {
     private readonly tickets: TicketRegistry,
   ) {}
 
-  open(orderId: string, email: string): void {
+  open(orderId: string, email: string, prefill: CheckoutPrefill): void {
     if (this.orders.has(orderId)) return;
-    this.orders.set(orderId, { email, closesAt: this.clock.now() + ORDER_TTL_MS });
+    this.orders.set(orderId, { email, prefill, closesAt: this.clock.now() + ORDER_TTL_MS });
   }
 
   status(orderId: string): OfficeReply<'/orders/status'> {

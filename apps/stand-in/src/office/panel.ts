@@ -39,10 +39,8 @@ export const PANEL_SCRIPT = `{
   setInterval(refresh, 2000);
 }`;
 
-function select(label: string, name: string, values: readonly string[]): string {
-  const options = values.map(
-    (value) => `<option value="${value}">${value || 'each in turn'}</option>`,
-  );
+function select(label: string, name: string, values: readonly string[], blank = 'none'): string {
+  const options = values.map((value) => `<option value="${value}">${value || blank}</option>`);
   return `<label>${label} <select name="${name}">${options.join('')}</select></label>`;
 }
 
@@ -59,7 +57,9 @@ const SECTIONS = {
     '<label>E-mail <input name="email" type="email" required></label>',
     '<label>Tickets <input name="tickets" type="number" value="3" min="1" max="1000"></label>',
     select('Product', 'product', Object.keys(PRODUCTS)),
-    select('Barcode', 'barcodeFormat', ['', 'Aztec', 'QR', 'PDF417']),
+    select('Fare', 'farePeriod', ['', 'Peak', 'OffPeak']),
+    select('Calendar month', 'month', ['', 'this', 'next']),
+    select('Barcode', 'barcodeFormat', ['', 'Aztec', 'QR', 'PDF417'], 'each in turn'),
     '<label>Expires in minutes <input name="expiresInMinutes" type="number" min="1"></label>',
     '<label><input name="confirm" type="checkbox"> Recovery asks for a code</label>',
   ),

@@ -1,8 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import type { Clock } from '@rail/api/common/clock';
 import { statusAt } from '@rail/api/domain/tickets/ticket-rules';
-import { isoInZone } from '@rail/api/domain/timetable/time-zone';
+import { isoInZone, wallClockToInstant } from '@rail/api/domain/timetable/time-zone';
 import type { OfficeTicket, OfficeTicketList } from '@rail/api/modules/office/office-contract';
+import { isNotYetValid } from '@rail/shared/rules/ticket-end';
 import { issuedTicket } from '@rail/shared/schemas/tickets';
 import type { Inbox } from '../mail/inbox';
 import { PRODUCTS, type Sale } from './sale';
@@ -45,7 +46,13 @@ export class TicketRegistry {
   ) {}
 
   sell(sale: Sale): Receipt {
-    const operatorTicketIds = Array.from({ length: sale.tickets }, (_, n) => this.issue(sale, n));
+    const { records } = PRODUCTS[sale.product];
+    const bundles = Array.from({ length: sale.tickets }, () =>
+      records > 1 ? { id: randomId('B'), size: records } : undefined,
+    );
+    const operatorTicketIds = Array.from({ length: sale.tickets * records }, (_, position) =>
+      this.issue(sale, position, bundles[Math.floor(position / records)]),
+    );
     const { email, confirm } = sale;
     const receipt = { receiptNumber: randomId('R'), email, confirm, operatorTicketIds };
     this.receipts.set(receipt.receiptNumber, receipt);
@@ -74,7 +81,7 @@ export class TicketRegistry {
   activate(operatorTicketId: string): void {
     const now = this.clock.now();
     const ticket = this.tickets.get(operatorTicketId);
-    if (!ticket || statusAt(ticket, now) !== 'Ready') return;
+    if (!ticket || statusAt(ticket, now) !== 'Ready' || isNotYetValid(ticket, now)) return;
     const end = Math.min(now + ticket.activeMinutes * 60_000, Date.parse(ticket.expiresAt));
     const window = { activatedAt: this.toLocalIso(now), activeUntil: this.toLocalIso(end) };
     this.update(operatorTicketId, { status: 'Active', ...window });
@@ -86,7 +93,7 @@ export class TicketRegistry {
     this.tickets.set(operatorTicketId, { ...ticket, ...fields, revision: ticket.revision + 1 });
   }
 
-  private issue(sale: Sale, position: number): string {
+  private issue(sale: Sale, position: number, bundle: OfficeTicket['bundle']): string {
     const operatorTicketId = randomId('T');
     const product = PRODUCTS[sale.product];
     const lifeMinutes = sale.expiresInMinutes ?? product.expiresInMinutes;
@@ -106,8 +113,31 @@ export class TicketRegistry {
       barcodeFormat: sale.barcodeFormat ?? FORMATS[position % FORMATS.length]!,
       sample: true,
       revision: 1,
+      kind: product.kind,
+      bundle,
+      farePeriod: sale.farePeriod,
+      eitherDirection: sale.eitherDirection,
+      ...(sale.month && this.calendarMonth(sale.month === 'next' ? 1 : 0)),
     });
     return operatorTicketId;
+  }
+
+  private calendarMonth(
+    monthsAhead: number,
+  ): Pick<OfficeTicket, 'validFrom' | 'expiresAt' | 'activeMinutes'> {
+    const today = new Date(this.toLocalIso(this.clock.now()).slice(0, 10));
+    const startOf = (ahead: number): number =>
+      wallClockToInstant(
+        Date.UTC(today.getUTCFullYear(), today.getUTCMonth() + ahead),
+        this.network.timeZone,
+      );
+    // It ends at 23:59 on the last day, so that its expiry does not name the month after.
+    const [start, end] = [startOf(monthsAhead), startOf(monthsAhead + 1) - 60_000];
+    return {
+      validFrom: this.toLocalIso(start),
+      expiresAt: this.toLocalIso(end),
+      activeMinutes: (end - start) / 60_000,
+    };
   }
 
   private toLocalIso(ms: number): string {

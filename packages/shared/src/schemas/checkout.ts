@@ -16,3 +16,15 @@ export const checkoutReply = z.object({
   origins: z.array(z.string()),
 });
 export type CheckoutReply = z.infer<typeof checkoutReply>;
+
+const prefillText = z.string().max(200).optional();
+
+/** What the checkout's form starts with. The office may ignore it, and the rider may change it. */
+export const checkoutPrefill = z.object({
+  origin: prefillText,
+  destination: prefillText,
+  originId: prefillText,
+  destinationId: prefillText,
+  product: prefillText,
+});
+export type CheckoutPrefill = z.infer<typeof checkoutPrefill>;

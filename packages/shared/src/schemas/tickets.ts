@@ -1,6 +1,21 @@
 import { z } from 'zod';
 import { instant } from './envelope';
 
+/** What an office may add about a ticket. An absent field means that it did not say. */
+export const ticketTerms = z
+  .object({
+    kind: z.enum(['Ride', 'Pass']).describe('One ride, or any number of rides while it is Active.'),
+    bundle: z
+      .object({ id: z.string(), size: z.int().positive() })
+      .describe('Shared by rides sold as one product, such as the ten of a ten-trip.'),
+    validFrom: instant.describe('It cannot be activated before this time.'),
+    farePeriod: z.enum(['Peak', 'OffPeak']).describe('`OffPeak` is not good on a peak train.'),
+    eitherDirection: z.boolean().describe('Whether it is also good from destination to origin.'),
+    originId: z.string().describe('The origin’s station id in the timetable.'),
+    destinationId: z.string().describe('The destination’s station id in the timetable.'),
+  })
+  .partial();
+
 export const issuedTicket = z.object({
   /** The same for an operator's ticket whenever and by whomever it is imported. */
   id: z.uuid(),
@@ -19,9 +34,12 @@ export const issuedTicket = z.object({
   /** The barcode's exact bytes, in base64. */
   barcodePayload: z.base64(),
   barcodeFormat: z.enum(['Aztec', 'QR', 'PDF417']),
+  /** The office sent no usable barcode. The payload is then empty, and the format means nothing. */
+  barcodeUnavailable: z.boolean().optional(),
   source: z.enum(['Purchase', 'AutoImport', 'Recovery']),
   /** True for a ticket that is not valid for travel. */
   sample: z.boolean(),
+  ...ticketTerms.shape,
 });
 export type IssuedTicket = z.infer<typeof issuedTicket>;
 

@@ -1,5 +1,10 @@
 import { Body, Controller, HttpCode, Post } from '@nestjs/common';
-import { checkoutReply, orderRequest, type CheckoutReply } from '@rail/shared/schemas/checkout';
+import {
+  checkoutPrefill,
+  checkoutReply,
+  orderRequest,
+  type CheckoutReply,
+} from '@rail/shared/schemas/checkout';
 import { ticketsReply, type TicketsReply } from '@rail/shared/schemas/tickets';
 import { createZodDto } from 'nestjs-zod';
 import { ApiReply } from '../../common/http/api-reply';
@@ -7,6 +12,7 @@ import type { Rider } from '../accounts/accounts.service';
 import { CurrentRider, SignedIn } from '../accounts/signed-in';
 import { CheckoutService } from './checkout.service';
 
+class OpenOrderBody extends createZodDto(orderRequest.extend(checkoutPrefill.shape)) {}
 class OrderBody extends createZodDto(orderRequest) {}
 
 @Controller('v1/checkout')
@@ -17,8 +23,11 @@ export class CheckoutController {
   @Post()
   @HttpCode(200)
   @ApiReply('Open an order at the operator’s checkout', checkoutReply)
-  open(@CurrentRider() rider: Rider, @Body() body: OrderBody): Promise<CheckoutReply> {
-    return this.checkout.open(rider, body.orderId);
+  open(
+    @CurrentRider() rider: Rider,
+    @Body() { orderId, ...prefill }: OpenOrderBody,
+  ): Promise<CheckoutReply> {
+    return this.checkout.open(rider, orderId, prefill);
   }
 
   @Post('finalize')

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type { CheckoutReply } from '@rail/shared/schemas/checkout';
+import type { CheckoutPrefill, CheckoutReply } from '@rail/shared/schemas/checkout';
 import type { TicketReply } from '@rail/shared/schemas/tickets';
 import { HttpError } from '../../common/http/http-error';
 import type { Rider } from '../accounts/accounts.service';
@@ -16,8 +16,9 @@ export class CheckoutService {
     private readonly vault: Vault,
   ) {}
 
-  open(rider: Rider, orderId: string): Promise<CheckoutReply> {
+  open(rider: Rider, orderId: string, prefill: CheckoutPrefill): Promise<CheckoutReply> {
     return this.office.request('/orders/open', {
+      ...prefill,
       ...this.officeOrderRef(rider, orderId),
       email: rider.email,
     });

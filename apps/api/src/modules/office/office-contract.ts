@@ -1,14 +1,18 @@
 import { codeField } from '@rail/shared/schemas/account';
-import { checkoutReply } from '@rail/shared/schemas/checkout';
+import { checkoutPrefill, checkoutReply } from '@rail/shared/schemas/checkout';
 import { instant } from '@rail/shared/schemas/envelope';
 import { recoveryReply } from '@rail/shared/schemas/recoveries';
 import { issuedTicket } from '@rail/shared/schemas/tickets';
 import { z } from 'zod';
 
-export const officeTicket = issuedTicket.omit({ id: true, source: true }).extend({
-  barcodePayload: z.base64().min(1).describe('The barcode’s exact bytes.'),
-  revision: z.int32().nonnegative().describe('Rises whenever the office changes the ticket.'),
-});
+export const officeTicket = issuedTicket
+  .omit({ id: true, source: true, barcodeUnavailable: true })
+  .extend({
+    barcodePayload: z
+      .base64()
+      .describe('The barcode’s exact bytes. It may be empty once the ticket has ended.'),
+    revision: z.int32().nonnegative().describe('Rises whenever the office changes the ticket.'),
+  });
 export type OfficeTicket = z.infer<typeof officeTicket>;
 
 const officeTicketList = z.object({
@@ -74,7 +78,7 @@ export const OFFICE_ENDPOINTS = {
   },
   '/orders/open': {
     summary: 'Opens a checkout. The same id gives the same order, which is charged at most once.',
-    request: orderRequest.extend({ email }),
+    request: orderRequest.extend({ email, ...checkoutPrefill.shape }),
     reply: checkoutReply,
   },
   '/orders/status': {

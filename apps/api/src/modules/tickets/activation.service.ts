@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { isNotYetValid } from '@rail/shared/rules/ticket-end';
 import { ACTIVATION_DEADLINE_MS, type TicketReply } from '@rail/shared/schemas/tickets';
 import { Clock } from '../../common/clock';
 import { HttpError } from '../../common/http/http-error';
@@ -22,6 +23,9 @@ const unknownResultError = (): HttpError =>
 
 const deadlinePassedError = (): HttpError =>
   new HttpError(409, 'deadline_passed', 'The request arrived too late. Nothing was activated.');
+
+const notYetValidError = (): HttpError =>
+  new HttpError(409, 'ticket_not_yet_valid', 'This ticket cannot be used before its first day.');
 
 /** An Active ticket, or the reason that it is not: a 409 only when nothing can still activate it. */
 function requireActive(ticket: TicketReply, errorIfReady: HttpError): TicketReply {
@@ -50,6 +54,13 @@ export class ActivationService {
     const stored = await this.tickets.getStored(accountId, id);
     if (stored.status === 'Active') {
       return requireActive(await this.tickets.read(accountId, id), unknownResultError());
+    }
+
+    if (isNotYetValid(stored, this.clock.now())) {
+      // The office may have moved the date since it was stored.
+      const current = await this.tickets.read(accountId, id);
+      if (isNotYetValid(current, this.clock.now()))
+        return requireActive(current, notYetValidError());
     }
 
     const intentId = await this.repository.createIntent(stored.id, deadline);
@@ -81,7 +92,7 @@ export class ActivationService {
       // The rider can travel even if this write fails; the next read stores it.
       await this.tickets.applyOfficeUpdate(accountId, [stored], reply).catch(() => undefined);
       return requireActive(
-        this.tickets.toReply({ ...stored, ...officeTicket }, false),
+        this.tickets.toReply({ ...officeTicket, id: stored.id, source: stored.source }, false),
         unknownResultError(),
       );
     }

@@ -24,7 +24,7 @@ function indexByTicketId({ tickets }: OfficeTicketList): Map<string, OfficeTicke
   return new Map(tickets.map((ticket) => [ticketIdOf(ticket.operatorTicketId), ticket]));
 }
 
-/** Keeps riders' tickets in step with the office, whose word always wins. */
+/** Keeps riders' tickets up to date with the office, which decides their status. */
 @Injectable()
 export class TicketsService {
   constructor(
@@ -61,7 +61,7 @@ export class TicketsService {
     return this.addToAccount(accountId, officeReply, 'AutoImport');
   }
 
-  /** Gives the account every ticket in the reading, once. */
+  /** Gives the account every ticket in the office's reply, once. */
   async addToAccount(
     accountId: string,
     officeReply: OfficeTicketList,
@@ -84,7 +84,7 @@ export class TicketsService {
   }
 
   /**
-   * Stores what the office said of held tickets. This is also what settles an intent: a Ready that
+   * Stores what the office said of the account's tickets. This is also what settles an intent: a Ready that
    * the office read at or after the intent's deadline can no longer change through it.
    */
   async applyOfficeUpdate(
@@ -93,9 +93,13 @@ export class TicketsService {
     officeReply: OfficeTicketList,
   ): Promise<TicketReply[]> {
     const officeTickets = indexByTicketId(officeReply);
-    const current = stored.map((ticket) => ({ ...ticket, ...officeTickets.get(ticket.id) }));
+    const current = stored.map(({ id, source, ...last }) => ({
+      id,
+      source,
+      ...(officeTickets.get(id) ?? last),
+    }));
     const changed = current.filter((ticket, index) => ticket.revision !== stored[index]!.revision);
-    await this.repository.save(changed.map((ticket) => this.sealed(accountId, ticket)));
+    await this.repository.save(changed.map((ticket) => this.toRow(accountId, ticket)));
     const pendingIds = await this.repository.findIdsWithOpenIntent(
       accountId,
       Date.parse(officeReply.asOf),
@@ -105,7 +109,7 @@ export class TicketsService {
     );
   }
 
-  /** `unsure` says that a Ready is not the office's last word. */
+  /** `unconfirmed` says that a Ready status may be out of date. */
   toReply({ revision, ...ticket }: AccountTicket, unconfirmed: boolean): TicketReply {
     const status = statusAt(ticket, this.clock.now());
     return { ...ticket, status, activationPending: unconfirmed && status === 'Ready' };
@@ -122,7 +126,7 @@ export class TicketsService {
       return { tickets: await this.applyOfficeUpdate(accountId, stored, officeReply) };
     } catch (error) {
       if (!(error instanceof OfficeUnavailableError)) throw error;
-      // A stored Ready may have been activated since, so only the office can vouch for it.
+      // A stored Ready may have been activated since, so only the office can confirm it.
       const lastKnown = stored.map((ticket) => this.toReply(ticket, true));
       const tickets = lastKnown.filter((ticket) => !ticket.activationPending);
       if (tickets.length === lastKnown.length) return { tickets };
@@ -131,7 +135,7 @@ export class TicketsService {
     }
   }
 
-  private sealed(accountId: string, { id, source, ...ticket }: AccountTicket): TicketRow {
+  private toRow(accountId: string, { id, source, ...ticket }: AccountTicket): TicketRow {
     const sealed = this.vault.seal(['ticket', id], ticket);
     return { accountId, id, source, revision: ticket.revision, sealed };
   }
