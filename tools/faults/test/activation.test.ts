@@ -5,9 +5,9 @@ import { SimulatedPhone } from './simulated-phone';
 import { REQUEST_FAULTS, injectNetworkFaults } from './network-faults';
 
 // The parts of the app's one way to the backend that need a phone.
-jest.mock('@/platform/connectivity', () => ({ noteAnswer() {} }));
-jest.mock('@/storage/diagnostics', () => ({ noteCall() {} }));
-jest.mock('@/storage/serverClock', () => ({ noteServerTime() {} }));
+jest.mock('@/platform/connectivity', () => ({ reportResponse() {}, reportNoResponse() {} }));
+jest.mock('@/storage/diagnostics', () => ({ recordRequest() {} }));
+jest.mock('@/storage/serverClock', () => ({ recordServerTime() {} }));
 jest.mock('@/platform/keychain', () => ({ keychain: { write() {}, async remove() {} } }));
 
 const SEQUENCES = Number(process.env.FAULT_SEQUENCES ?? 100);
@@ -66,7 +66,7 @@ async function runSequence(actions) {
   const network = injectNetworkFaults(harness, bought, countEvent);
   const phone = new SimulatedPhone(harness.clock);
   await phone.launch();
-  await phone.store.receive(bought);
+  await phone.store.receive(bought, 'rider');
 
   const confirmed = new Set();
   const touchedElsewhere = new Set();
@@ -87,7 +87,7 @@ async function runSequence(actions) {
   const actionHandlers = {
     activate,
     doubleTap: (chosen) => Promise.all([activate(chosen), activate(chosen)]),
-    settle: () => phone.desk.settle(),
+    settle: () => phone.desk.resolvePending(),
     sync: () => phone.sync(),
     lateArrival: async () => Promise.all(network.late.splice(0).map((deliver) => deliver())),
     otherPhone: elsewhere((id) => registry.activate(id)),
@@ -111,7 +111,7 @@ async function runSequence(actions) {
   }
 
   for (const { does, which, faults, killAfter, diskFailsAt, thenWaitMs, thenOvertake } of actions) {
-    await beginSession(rider.token, rider.email);
+    await beginSession({ token: rider.token, accountId: 'rider' }, rider.email);
     network.faults = [...faults];
     let statements = 0;
     phone.disk.fails = (sql) => /^(BEGIN|INSERT|COMMIT)/.test(sql) && statements++ === diskFailsAt;
@@ -128,11 +128,11 @@ async function runSequence(actions) {
 
   network.faults = [];
   phone.disk.fails = () => false;
-  await beginSession(rider.token, rider.email);
+  await beginSession({ token: rider.token, accountId: 'rider' }, rider.email);
   await phone.launch();
   expectPhoneMatchesOffice();
   harness.clock.advance(22_000);
-  await phone.desk.settle();
+  await phone.desk.resolvePending();
   await actionHandlers.lateArrival();
   expectPhoneMatchesOffice();
   await phone.sync();
@@ -140,7 +140,7 @@ async function runSequence(actions) {
   for (const ticket of phone.tickets) {
     const { status, activeUntil, barcodePayload: payload } = atOffice(ticket);
     expect(ticket).toMatchObject({ status, activeUntil, intentDeadline: null, unsaved: false });
-    expect(await phone.store.openBarcode(ticket.operatorTicketId)).toEqual({
+    expect(await phone.store.decryptBarcode(ticket.operatorTicketId)).toEqual({
       kind: 'open',
       payload,
     });

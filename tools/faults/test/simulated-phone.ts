@@ -7,14 +7,14 @@ import { newDisk, openOn } from '../../../apps/mobile/test/sqlite';
 const cipher = {
   newKey: async () => randomBytes(32),
   withKey: async (key) => ({
-    async seal(plain, label) {
+    async encrypt(plain, label) {
       const nonce = randomBytes(12);
       const aes = createCipheriv('aes-256-gcm', key, nonce).setAAD(Buffer.from(label));
       return new Uint8Array(
         Buffer.concat([nonce, aes.update(plain), aes.final(), aes.getAuthTag()]),
       );
     },
-    async open(sealed, label) {
+    async decrypt(sealed, label) {
       const aes = createDecipheriv('aes-256-gcm', key, sealed.subarray(0, 12));
       aes.setAAD(Buffer.from(label)).setAuthTag(sealed.subarray(-16));
       return Buffer.concat([aes.update(sealed.subarray(12, -16)), aes.final()]);
@@ -89,5 +89,5 @@ export class SimulatedPhone {
     this.life.stepsLeft = Infinity;
   }
 
-  sync = () => this.store.consult(this.calls.readAll);
+  sync = () => this.store.syncFromServer(this.calls.readAll);
 }

@@ -1,5 +1,6 @@
 import { errorReply, SERVER_TIME_HEADER } from '@rail/shared/schemas/envelope';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import i18next from 'i18next';
 import type { ZodType } from 'zod';
 import { reportResponse, reportNoResponse } from '@/platform/connectivity';
 import { recordRequest } from '@/storage/diagnostics';
@@ -18,14 +19,25 @@ export const httpClient = axios.create({
 interface RequestConfig extends AxiosRequestConfig {
   /** Sends the session token. Public calls never carry it. */
   signedIn?: boolean;
+  /** The account that a signed-in request is for. It is not sent under any other session. */
+  accountId?: string;
 }
 
 /** For a call that reaches the ticket office. It outwaits the backend, whose answer says more. */
 export const OFFICE_REQUEST = { signedIn: true, timeout: 12_000 };
 
 /** Makes a call and gives its successful response, or rejects with a `CallFailure`. */
-export async function sendRequest({ signedIn, ...config }: RequestConfig): Promise<AxiosResponse> {
+export async function sendRequest({
+  signedIn,
+  accountId,
+  ...config
+}: RequestConfig): Promise<AxiosResponse> {
   const token = signedIn ? await sessionToken() : null;
+  if (accountId && accountId !== useSession.getState().accountId)
+    throw new RequestError('refused', 401, {
+      code: 'signed_out',
+      message: i18next.t('account:changed'),
+    });
   const headers = token ? { Authorization: `Bearer ${token}` } : config.headers;
   const started = performance.now();
   const response = await httpClient.request({ ...config, headers }).catch(() => null);

@@ -3,7 +3,7 @@ import { network } from '../hardware';
 import { newPhone, openApp } from '../phone';
 import { lapse, signIn } from '../rider';
 import { ticket } from '../tickets/samples';
-import { returnToApp, setOffice, withStandIn, ticketsOnPhone } from './helpers';
+import { returnToApp, setOffice, signedInAccountId, withStandIn, ticketsOnPhone } from './helpers';
 
 const server = withStandIn();
 
@@ -96,11 +96,14 @@ test('an update that another phone overtakes keeps both phones’ tickets, and o
     await write.send({ ciphertext, version: request.data.version }).expect(200);
     return request;
   });
-  await ticketStore.receive([ticket(2)]);
+  await ticketStore.receive([ticket(2)], await signedInAccountId());
   await screen.findByText('Up to date, with 2 tickets');
 
   const copy = await serverBackupOf(account);
-  await ticketStore.receive([ticket(3, { status: 'Used', product: 'x'.repeat(1_500_000) })]);
+  await ticketStore.receive(
+    [ticket(3, { status: 'Used', product: 'x'.repeat(1_500_000) })],
+    await signedInAccountId(),
+  );
   await screen.findByText(/too many tickets for one backup/);
   expect(await serverBackupOf(account)).toEqual(copy);
 });

@@ -15,8 +15,19 @@ export const setOffice = ({ http }, state) => http.post('/stand-in/office').send
 
 export const goTo = (path) => require('expo-router').router.push(path);
 
-export const ticketsOnPhone = () =>
-  require('@/features/tickets/storedTickets').ticketStore.listWithBarcodes();
+/** Every stored ticket, whoever owns it, with its barcode. */
+export async function ticketsOnPhone() {
+  const { ticketStore } = require('@/features/tickets/storedTickets');
+  await ticketStore.open();
+  return Promise.all(
+    ticketStore.state.getState().tickets.map(async (ticket) => ({
+      ...ticket,
+      barcodePayload: (await ticketStore.decryptBarcode(ticket.operatorTicketId)).payload,
+    })),
+  );
+}
+
+export const signedInAccountId = () => require('@/api/account').requireAccountId();
 
 /** Everything in the phone's key-value storage and keychain, as text. */
 export const storedText = () => JSON.stringify([...storage(), ...secureStore().entries]);

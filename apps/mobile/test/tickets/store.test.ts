@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { issuedTicket } from '@rail/shared/schemas/tickets';
+import { isOtherAccounts } from '@/features/tickets/model/storedTicket';
 import { NotSavedError, TicketStore } from '@/features/tickets/storage/ticketStore';
 import { cipher } from '@/platform/cipher';
 import { openDatabase } from '@/platform/database';
@@ -17,7 +19,7 @@ async function launch() {
   return store;
 }
 async function launchWith(...tickets) {
-  await (await launch()).receive(tickets);
+  await (await launch()).receive(tickets, 'ann');
   return launch();
 }
 function launchOn(fixture) {
@@ -27,13 +29,13 @@ function launchOn(fixture) {
 }
 const storedTickets = (store) => store.state.getState().tickets;
 const decrypted = (n) => ({ kind: 'open', payload: ticket(n).barcodePayload });
-const statusResult = (...tickets) => ({ tickets, readAt: 0 });
+const statusResult = (...tickets) => ({ tickets, readAt: 0, accountId: 'ann' });
 const tamper = async (sql) => (await openDatabase('tickets.db')).execAsync(sql);
 
 test('a ticket is stored once, and its exact bytes outlast a restart', async () => {
   const store = await launch();
-  expect(await store.receive([ticket(1), ticket(1)])).toEqual([ticket(1)]);
-  expect(await store.receive([ticket(1), ticket(2)])).toEqual([ticket(2)]);
+  expect(await store.receive([ticket(1), ticket(1)], 'ann')).toEqual([ticket(1)]);
+  expect(await store.receive([ticket(1), ticket(2)], 'ann')).toEqual([ticket(2)]);
   const again = await launch();
   expect(storedTickets(again).map(({ operatorTicketId }) => operatorTicketId)).toEqual([
     'T1',
@@ -72,7 +74,7 @@ test('a file from a newer app is left as it is', async () => {
   await tamper('PRAGMA user_version = 99');
   const before = disk().files.get('tickets.db');
   const store = await launch();
-  await expect(store.receive([ticket(2)])).rejects.toThrow(NotSavedError);
+  await expect(store.receive([ticket(2)], 'ann')).rejects.toThrow(NotSavedError);
   expect(store.state.getState().phase).toBe('unreadable');
   expect(await store.decryptBarcode('T2')).toEqual(decrypted(2));
   expect(disk().files.get('tickets.db')).toBe(before);
@@ -154,8 +156,8 @@ test('Field case 22: a locked keychain is waited for, and never gets a new key',
   const store = await launch();
   expect(storedTickets(store)).toMatchObject([{ barcodeLost: false }]);
   expect(await store.decryptBarcode('T1')).toEqual({ kind: 'locked' });
-  await expect(store.listWithBarcodes()).rejects.toThrow('key cannot be read');
-  await expect(store.receive([ticket(2)])).rejects.toThrow(NotSavedError);
+  await expect(store.listForBackup('ann')).rejects.toThrow('key cannot be read');
+  await expect(store.receive([ticket(2)], 'ann')).rejects.toThrow(NotSavedError);
 
   secureStore().locked = false;
   await store.open();
@@ -179,13 +181,18 @@ test('a corrupt row or a barcode in the wrong row costs only itself, until it is
   await store.syncFromServer(async () => statusResult(ticket(1), ticket(2)));
   const again = await launch();
   expect(again.state.getState().damaged).toBe(0);
-  expect(await again.listWithBarcodes()).toHaveLength(3);
+  expect(await again.listForBackup('ann')).toHaveLength(3);
 });
 
 test('a failed write costs only its own row, is marked, and is made good later', async () => {
   const store = await launch();
   disk().fails = (_, values) => values?.[0] === 'T2';
-  await expect(store.receive([1, 2, 3].map((n) => ticket(n)))).rejects.toThrow(NotSavedError);
+  await expect(
+    store.receive(
+      [1, 2, 3].map((n) => ticket(n)),
+      'ann',
+    ),
+  ).rejects.toThrow(NotSavedError);
   expect(storedTickets(store).map(({ unsaved }) => unsaved)).toEqual([false, true, false]);
   expect(await store.decryptBarcode('T2')).toEqual(decrypted(2));
 
@@ -216,6 +223,87 @@ test('a restore adds and advances tickets, and overrides no newer status or open
     { intentDeadline: 5 },
     {},
   ]);
-  const { barcodePayload } = (await store.listWithBarcodes())[3];
+  const { payload: barcodePayload } = await store.decryptBarcode('T4');
   expect([...Buffer.from(barcodePayload, 'base64')]).toEqual([...bytesOf(4)]);
+});
+
+test('every field of an issued ticket is stored, and reaches a backup', async () => {
+  const full = ticket(1, {
+    kind: 'Ride',
+    bundle: { id: 'B1', size: 10 },
+    validFrom: '2027-01-01T00:00:00-05:00',
+    farePeriod: 'OffPeak',
+    eitherDirection: true,
+    originId: 'A',
+    destinationId: 'B',
+    barcodePayload: '',
+    barcodeUnavailable: true,
+  });
+  expect(Object.keys(full)).toEqual(expect.arrayContaining(Object.keys(issuedTicket.shape)));
+  const { activationPending, ...issued } = full;
+  const store = await launchWith(full);
+  expect(await store.listForBackup('ann')).toEqual([issued]);
+
+  const { farePeriod, ...anyPeriod } = full;
+  await store.syncFromServer(async () => statusResult(anyPeriod));
+  expect(storedTickets(await launch())[0].farePeriod).toBeUndefined();
+});
+
+describe('ownership', () => {
+  const listFor = (accountId, ...tickets) => ({ tickets, readAt: 0, accountId, complete: true });
+  const setApart = (store, accountId) =>
+    storedTickets(store).map((each) => isOtherAccounts(each, accountId));
+
+  test('a ticket is an account’s only once the server lists it, and may have several owners', async () => {
+    const store = await launchWith(ticket(1));
+    await store.restore([ticket(2)]);
+    expect(setApart(store, 'ann')).toEqual([false, false]);
+    expect(setApart(store, 'bo')).toEqual([true, false]);
+    expect(await store.listForBackup('ann')).toHaveLength(1);
+
+    await store.syncFromServer(async () => listFor('bo', ticket(1)));
+    const again = await launch();
+    expect(
+      Object.fromEntries(storedTickets(again).map((each) => [each.operatorTicketId, each.ownedBy])),
+    ).toEqual({ T1: { ann: true, bo: true }, T2: { bo: false } });
+    expect(setApart(again, null)).toEqual([false, false]);
+  });
+
+  test('a partial list, or one that an import overtook, takes no ticket from its account', async () => {
+    const store = await launchWith(ticket(1));
+    await store.syncFromServer(async () => statusResult());
+    await store.syncFromServer(async () => {
+      await store.receive([ticket(1)], 'ann');
+      return listFor('ann');
+    });
+    expect(setApart(store, 'ann')).toEqual([false]);
+    await store.syncFromServer(async () => listFor('ann'));
+    expect(setApart(store, 'ann')).toEqual([true]);
+  });
+
+  test('"no such ticket" goes once the server lists the ticket, and another refusal stays', async () => {
+    const store = await launchWith(ticket(1), ticket(2));
+    const refused = (code) => ({ kind: 'refused', code, message: 'No.' });
+    await store.updateLocal('T1', { setback: refused('ticket_not_found') });
+    await store.updateLocal('T2', { setback: refused('activation_refused') });
+    await store.syncFromServer(async () => statusResult(ticket(1), ticket(2)));
+    expect(storedTickets(store).map(({ setback }) => setback)).toEqual([
+      null,
+      refused('activation_refused'),
+    ]);
+  });
+
+  test('a removal that the disk refuses removes nothing', async () => {
+    const store = await launchWith(ticket(1), ticket(2), ticket(3));
+    disk().fails = (_, values) => values?.[0] === 'T2';
+    await expect(store.remove(['T1', 'T2'])).rejects.toThrow('full');
+    expect(storedTickets(store)).toHaveLength(3);
+    disk().fails = () => false;
+    await store.remove(['T2']);
+    expect(await store.updateLocal('T2', { intentDeadline: 5 })).toBe(false);
+    expect(storedTickets(await launch())).toMatchObject([
+      { operatorTicketId: 'T1' },
+      { operatorTicketId: 'T3' },
+    ]);
+  });
 });

@@ -145,7 +145,7 @@ test('every private call needs a live token', async () => {
   const calls = Object.entries(paths)
     .filter(([path]) => /^\/v1\/(tickets|recoveries|checkout|backup|account|sign-out)\b/.test(path))
     .flatMap(([path, methods]) => Object.keys(methods).map((method) => [method, path]));
-  expect(calls).toHaveLength(17);
+  expect(calls).toHaveLength(18);
   for (const [method, path] of calls) {
     expect(await errorCodeOf(harness.http[method](path), 401)).toBe('signed_out');
     await harness.http[method](path).auth('made-up', { type: 'bearer' }).expect(401);

@@ -20,9 +20,17 @@ export const signInCodeField = digits.regex(
 /** POST /v1/sign-in/code. The reply is the same whether or not the address has an account. */
 export const signInCodeRequest = z.object({ email: emailField });
 
+/** GET /v1/account */
+export const accountReply = z.object({
+  /** Opaque. An address always has the same one, also after its account was deleted. */
+  accountId: z.string().regex(/^\w+$/),
+});
+export type AccountReply = z.infer<typeof accountReply>;
+
 /** POST /v1/sign-in */
 export const signInRequest = z.object({ email: emailField, code: signInCodeField });
-export const signInReply = z.object({ token: z.string() });
+export const signInReply = accountReply.extend({ token: z.string() });
+export type SignInReply = z.infer<typeof signInReply>;
 
 /** The reply to POST /v1/sign-in/code, POST /v1/sign-out, DELETE /v1/account and /v1/backup. */
 export const doneReply = z.object({ done: z.literal(true) });

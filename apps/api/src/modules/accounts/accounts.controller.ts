@@ -1,9 +1,12 @@
-import { Body, Controller, Delete, HttpCode, Ip, Post } from '@nestjs/common';
+import { Body, Controller, Delete, Get, HttpCode, Ip, Post } from '@nestjs/common';
 import {
+  accountReply,
   doneReply,
   signInCodeRequest,
   signInReply,
   signInRequest,
+  type AccountReply,
+  type SignInReply,
 } from '@rail/shared/schemas/account';
 import { createZodDto } from 'nestjs-zod';
 import { ApiReply } from '../../common/http/api-reply';
@@ -28,8 +31,16 @@ export class AccountsController {
   @Post('sign-in')
   @HttpCode(200)
   @ApiReply('Trade a code for a token', signInReply)
-  async signIn(@Body() body: SignInBody, @Ip() ip: string): Promise<{ token: string }> {
-    return { token: await this.accounts.signIn(body.email, body.code, ip) };
+  async signIn(@Body() body: SignInBody, @Ip() ip: string): Promise<SignInReply> {
+    const token = await this.accounts.signIn(body.email, body.code, ip);
+    return { token, accountId: this.accounts.publicIdOf(body.email) };
+  }
+
+  @Get('account')
+  @SignedIn()
+  @ApiReply('The id of this session’s account', accountReply)
+  read(@CurrentRider() rider: Rider): AccountReply {
+    return { accountId: this.accounts.publicIdOf(rider.email) };
   }
 
   @Post('sign-out')

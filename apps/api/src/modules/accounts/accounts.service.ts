@@ -56,6 +56,11 @@ export class AccountsService {
     return { accountId: session.accountId, email, tokenHash };
   }
 
+  /** The id that phones know. Like an order, it follows the address and outlasts the account's row. */
+  publicIdOf(email: string): string {
+    return this.vault.hash(['public account id', email]).slice(0, 32);
+  }
+
   signOut(rider: Rider): Promise<void> {
     return this.repository.deleteSession(rider.tokenHash);
   }

@@ -2,6 +2,7 @@ import { doneReply } from '@rail/shared/schemas/account';
 import { backupReply, backupRequest, type BackupReply } from '@rail/shared/schemas/backup';
 import type { IssuedTicket } from '@rail/shared/schemas/tickets';
 import { syncTickets, ticketStore } from '@/features/tickets';
+import { requireAccountId } from '@/api/account';
 import { request } from '@/api/client';
 import { cipher } from '@/platform/cipher';
 import { rejectionCode } from '@/api/errors';
@@ -50,7 +51,7 @@ export async function createBackup(code: string): Promise<void> {
   await keychain.write(CODE_KEYCHAIN_KEY, code);
   const { ciphertext, version } = await downloadBackup();
   if (ciphertext !== null) return void (await restoreBackup(code));
-  await uploadBackup(await ticketStore.listWithBarcodes(), code, version);
+  await uploadBackup(await ticketStore.listForBackup(await requireAccountId()), code, version);
   usePreferences.setState({ backup: true });
 }
 
@@ -74,7 +75,7 @@ export async function updateBackup(triesLeft = 3): Promise<number> {
   const code = await storedRecoveryCode();
   if (!code) throw new BackupError('noCode');
   const backedUp = await decryptBackup(ciphertext, code);
-  const merged = mergeTickets(backedUp, await ticketStore.listWithBarcodes());
+  const merged = mergeTickets(backedUp, await ticketStore.listForBackup(await requireAccountId()));
   try {
     if (JSON.stringify(merged) !== JSON.stringify(backedUp))
       await uploadBackup(merged, code, version);

@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { ticketStore } from '@/features/tickets';
+import { requireAccountId } from '@/api/account';
 import { request, OFFICE_REQUEST } from '@/api/client';
 import { rejectionCode } from '@/api/errors';
 import { SERVER_URL } from '@/platform/serverAddress';
@@ -88,10 +89,11 @@ export async function openCheckout(): Promise<Checkout> {
 
 async function fetchOrderOutcome(orderId: string): Promise<OrderOutcome> {
   try {
+    const accountId = await requireAccountId();
     const url = '/v1/checkout/finalize';
-    const config = { ...OFFICE_REQUEST, method: 'POST', url, data: { orderId } };
+    const config = { ...OFFICE_REQUEST, method: 'POST', url, accountId, data: { orderId } };
     const { tickets } = await request(ticketsReply, config);
-    await ticketStore.receive(tickets);
+    await ticketStore.receive(tickets, accountId);
     return { kind: 'paid', count: tickets.length };
   } catch (error) {
     const code = rejectionCode(error);

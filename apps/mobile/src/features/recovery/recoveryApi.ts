@@ -1,6 +1,7 @@
 import { recoveryReply } from '@rail/shared/schemas/recoveries';
 import { ticketsReply } from '@rail/shared/schemas/tickets';
 import { ticketStore } from '@/features/tickets';
+import { requireAccountId } from '@/api/account';
 import { request, OFFICE_REQUEST } from '@/api/client';
 import { RequestError, rejectionCode } from '@/api/errors';
 import { NO_ATTEMPT, useRecoveryAttempt } from './recoveryAttempt';
@@ -15,9 +16,11 @@ async function requestNextStep(
   path: string,
   data?: object,
 ): Promise<RecoveryStep> {
+  const accountId = await requireAccountId();
   try {
     let reply = await request(recoveryReply, {
       ...OFFICE_REQUEST,
+      accountId,
       method,
       url: `/v1/recoveries${path}`,
       data,
@@ -30,7 +33,7 @@ async function requestNextStep(
         url: `/v1/recoveries/${reply.id}`,
       });
     }
-    const added = await ticketStore.receive(reply.tickets);
+    const added = await ticketStore.receive(reply.tickets, accountId);
     if (reply.state === 'Imported') useRecoveryAttempt.setState(NO_ATTEMPT);
     else useRecoveryAttempt.setState({ id: reply.state === 'Failed' ? null : reply.id });
     return stepAfter(reply, added.length);
@@ -51,7 +54,16 @@ export const recoveryApi = {
 
 /** Stores every ticket that was bought with the account's verified address, each once. */
 export async function importPurchases(): Promise<RecoveryStep> {
-  const { tickets } = await request(ticketsReply, { ...OFFICE_REQUEST, url: '/v1/tickets/import' });
+  const accountId = await requireAccountId();
+  const { tickets } = await request(ticketsReply, {
+    ...OFFICE_REQUEST,
+    accountId,
+    url: '/v1/tickets/import',
+  });
   if (tickets.length === 0) return { kind: 'failed', reason: 'no_purchases' };
-  return { kind: 'imported', tickets, added: (await ticketStore.receive(tickets)).length };
+  return {
+    kind: 'imported',
+    tickets,
+    added: (await ticketStore.receive(tickets, accountId)).length,
+  };
 }

@@ -1,6 +1,7 @@
 import { SERVER_TIME_HEADER } from '@rail/shared/schemas/envelope';
 import { ticketListReply, ticketReply, type TicketListReply } from '@rail/shared/schemas/tickets';
 import type { ZodType } from 'zod';
+import { requireAccountId } from '@/api/account';
 import { OFFICE_REQUEST, sendRequest } from '@/api/client';
 import { RequestError } from '@/api/errors';
 import type { TicketStatusResult } from './storage/ticketStore';
@@ -11,15 +12,22 @@ async function fetchStatus(
   schema: ZodType<TicketListReply>,
   request: Parameters<typeof sendRequest>[0],
 ): Promise<TicketStatusResult> {
-  const { data, headers, status } = await sendRequest({ ...request, ...OFFICE_REQUEST });
+  const accountId = await requireAccountId();
+  const { data, headers, status } = await sendRequest({ ...request, ...OFFICE_REQUEST, accountId });
   const reply = schema.safeParse(data?.data);
   if (!reply.success) throw new RequestError('unavailable', status);
-  return { ...reply.data, readAt: Date.parse(headers[SERVER_TIME_HEADER]) };
+  return { ...reply.data, accountId, readAt: Date.parse(headers[SERVER_TIME_HEADER]) };
 }
 
 /** The calls that give a ticket's status, each with the server's time of that very reply. */
 export const ticketsApi = {
-  readAll: () => fetchStatus(ticketListReply, { url: '/v1/tickets', params: { partial: true } }),
+  async readAll(): Promise<TicketStatusResult> {
+    const result = await fetchStatus(ticketListReply, {
+      url: '/v1/tickets',
+      params: { partial: true },
+    });
+    return { ...result, complete: !result.withheld };
+  },
   readOne: (id: string) => fetchStatus(singleTicketAsList, { url: `/v1/tickets/${id}` }),
   activate: (id: string, deadlineMs: number) =>
     fetchStatus(singleTicketAsList, {

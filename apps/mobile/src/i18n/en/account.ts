@@ -4,6 +4,22 @@ export const account = {
   signedIn: 'Signed in',
   signInFirst: 'Sign in first',
   whySignIn: 'To recover, activate and buy tickets',
+  changed: 'That account is no longer signed in. Sign in to continue.',
+  otherAccount: {
+    text_one:
+      'This ticket is not in the account that is signed in. It opens here, but cannot be activated, updated or backed up.',
+    text_other:
+      'These tickets are not in the account that is signed in. They open here, but cannot be activated, updated or backed up.',
+    switch: 'Switch account',
+    recover: 'Add from receipt',
+    remove: 'Remove from this phone',
+    removeTitle_one: 'Remove this ticket?',
+    removeTitle_other: 'Remove {{count}} tickets?',
+    removeText: 'Only the copy on this phone is deleted. Nothing is cancelled or refunded.',
+    removeUndo:
+      'To get it back, its owner signs in or recovers it from the receipt. That needs a connection.',
+    removeConfirm: 'Remove',
+  },
   lapsed: {
     title: 'You were signed out',
     text: 'Your tickets are still on this phone. Sign in again to activate or update them.',

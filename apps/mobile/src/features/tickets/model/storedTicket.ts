@@ -1,21 +1,7 @@
-import { issuedTicket, type TicketReply } from '@rail/shared/schemas/tickets';
-import { z } from 'zod';
+import type { TicketReply } from '@rail/shared/schemas/tickets';
+import type { TicketRecord } from './ticketFormats';
 
-/** A ticket as the phone records it. Its barcode is kept apart, sealed. */
-export const ticketRecord = issuedTicket.omit({ barcodePayload: true }).extend({
-  /** Set while an activation is unsettled: the server time until which it may still start. */
-  intentDeadline: z.number().nullable(),
-  /** Why the last activation did not happen. A refusal carries the server's own words. */
-  setback: z
-    .discriminatedUnion('kind', [
-      z.object({ kind: z.literal('refused'), message: z.string() }),
-      z.object({ kind: z.literal('lapsed') }),
-    ])
-    .nullable(),
-  /** The pass was handed to the system, which never says whether the rider kept it. */
-  walletAdded: z.boolean(),
-});
-export type TicketRecord = z.infer<typeof ticketRecord>;
+export type { TicketRecord };
 
 export interface StoredTicket extends TicketRecord {
   /** The barcode cannot be opened any more, and must be fetched again. */
@@ -25,7 +11,7 @@ export interface StoredTicket extends TicketRecord {
 }
 
 /** What is known of a report of a ticket's status. */
-interface StatusUpdateContext {
+export interface StatusUpdateContext {
   /** The server's time before it asked the office. Without it, a report settles no intent. */
   readAt?: number;
   /** It was asked for after the phone's record last changed, so it cannot be the older. */
@@ -45,6 +31,33 @@ export function compareStatus(
   return STATUS_ORDER[one.status] - STATUS_ORDER[other.status];
 }
 
+/**
+ * True when the server does not list the ticket for the signed-in account, or has so far listed it
+ * only for others. With nobody signed in, or no owner known yet, nothing is set apart.
+ */
+export function isOtherAccounts(
+  { ownedBy }: Pick<TicketRecord, 'ownedBy'>,
+  accountId: string | null,
+): boolean {
+  if (accountId === null) return false;
+  return accountId in ownedBy ? !ownedBy[accountId] : Object.values(ownedBy).includes(true);
+}
+
+/** Records whether the server lists the ticket for an account. */
+export function withOwnership(
+  record: TicketRecord,
+  accountId: string,
+  owned: boolean,
+): TicketRecord {
+  const { setback, ownedBy } = record;
+  const untrue = owned && setback?.kind === 'refused' && setback.code === 'ticket_not_found';
+  return {
+    ...record,
+    ownedBy: { ...ownedBy, [accountId]: owned },
+    setback: untrue ? null : setback,
+  };
+}
+
 /** The record after a report, or null when the report may be older than the record. */
 export function mergeServerTicket(
   stored: TicketRecord | undefined,
@@ -56,6 +69,8 @@ export function mergeServerTicket(
     ...issued,
     source: stored?.source ?? issued.source,
     walletAdded: stored?.walletAdded ?? false,
+    walletPass: stored?.walletPass,
+    ownedBy: stored?.ownedBy ?? {},
     intentDeadline: null,
     setback: null,
   };

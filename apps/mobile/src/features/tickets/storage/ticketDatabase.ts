@@ -1,6 +1,13 @@
 import { z } from 'zod';
 import type { Database } from '@/platform/database';
-import { migrate, readRows, writeRows, type StoredRows, type TicketRow } from './ticketTable';
+import {
+  deleteRows,
+  migrate,
+  readRows,
+  writeRows,
+  type StoredRows,
+  type TicketRow,
+} from './ticketTable';
 
 export interface TicketDatabaseDeps {
   openDatabase(file: string): Promise<Database>;
@@ -16,7 +23,7 @@ const STORAGE_KEY = 'ticket-file';
 const fileStateSchema = z.object({
   /** How many damaged files have been left behind. */
   setAside: z.int().min(0),
-  /** Tickets may have stayed behind too, and the rider has not dismissed that news. */
+  /** Tickets may have stayed behind too, and the rider has not dismissed the notice. */
   startedOver: z.boolean(),
 });
 type FileState = z.infer<typeof fileStateSchema>;
@@ -45,7 +52,7 @@ export class TicketDatabase {
   }
 
   async open(): Promise<StoredRows> {
-    // Without the note, passing over the damaged files leads to the same one.
+    // Without the saved state, passing over the damaged files leads to the same one.
     const savedState = await this.deps.keyValueStorage
       .getItem(STORAGE_KEY)
       .then((text) => (text ? fileStateSchema.parse(JSON.parse(text)) : FIRST_FILE))
@@ -70,6 +77,11 @@ export class TicketDatabase {
     const { written, failures } = await writeRows(this.db, rows);
     if (!CORRUPTION_PATTERN.test(failures.join())) return written;
     return this.moveToNewFile(all).catch(() => written);
+  }
+
+  async remove(operatorTicketIds: string[]): Promise<void> {
+    if (!this.db) throw new Error('The ticket database cannot be read');
+    await deleteRows(this.db, operatorTicketIds);
   }
 
   dismissResetNotice(): Promise<void> {

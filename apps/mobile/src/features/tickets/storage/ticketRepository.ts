@@ -24,12 +24,24 @@ interface TicketEntry extends TicketRow {
   ticket: StoredTicket;
   /** The barcode in base64, once it has been opened or received. */
   payload?: string;
-  /** `sealed` does not hold `payload` yet. */
+  /** `encrypted` does not hold `payload` yet. */
   needsEncryption?: boolean;
 }
 
-/** Ties a sealed barcode to its ticket, so that no mix-up of rows can show another's. */
+/** Ties an encrypted barcode to its ticket, so that no mix-up of rows can show another's. */
 const encryptionLabelOf = (record: TicketRecord): string => `barcode:${record.operatorTicketId}`;
+
+/** A ticket that arrived while the disk was unreadable, with what only the disk knew of it. */
+function withLocalFields(received: TicketRecord, stored: TicketRecord): TicketRecord {
+  return {
+    ...received,
+    intentDeadline:
+      received.status === 'Ready' ? (stored.intentDeadline ?? received.intentDeadline) : null,
+    walletAdded: received.walletAdded || stored.walletAdded,
+    walletPass: received.walletPass ?? stored.walletPass,
+    ownedBy: { ...stored.ownedBy, ...received.ownedBy },
+  };
+}
 
 /**
  * The tickets in memory, by the operator's id, and their copy on disk. Memory is always the newer,
@@ -64,14 +76,13 @@ export class TicketRepository {
       // Undefined: the keychain cannot be read for now, which says nothing about the barcodes.
       const key = await this.key.find().catch(() => undefined);
       for (const row of rows) {
-        const { operatorTicketId, intentDeadline } = row.record;
+        const { operatorTicketId } = row.record;
         const received = this.record(operatorTicketId);
         const barcodeLost =
           !row.encrypted || (key !== undefined && row.encrypted.keyId !== key?.id);
         const ticket = { ...row.record, barcodeLost, unsaved: false };
         if (!received) this.entries.set(operatorTicketId, { ...row, ticket });
-        else if (received.status === 'Ready' && intentDeadline !== null)
-          this.put({ ...received, intentDeadline });
+        else this.put(withLocalFields(received, row.record));
       }
       this.damaged = damaged;
     } catch {
@@ -107,6 +118,13 @@ export class TicketRepository {
       if (!entry.needsEncryption) entry.ticket = { ...entry.ticket, unsaved: false };
     this.publish();
     return unsaved().map(({ record }) => record.operatorTicketId);
+  }
+
+  /** Deletes from the disk first, so that a failure changes nothing. */
+  async remove(operatorTicketIds: string[]): Promise<void> {
+    await this.file.remove(operatorTicketIds);
+    for (const id of operatorTicketIds) this.entries.delete(id);
+    this.publish();
   }
 
   async dismissResetNotice(): Promise<void> {

@@ -1,12 +1,15 @@
 import { Mutex } from 'async-mutex';
-import {
-  issuedTicket,
-  type IssuedTicket,
-  type TicketListReply,
-  type TicketReply,
-} from '@rail/shared/schemas/tickets';
+import type { IssuedTicket, TicketListReply, TicketReply } from '@rail/shared/schemas/tickets';
 import type { StoreApi } from 'zustand/vanilla';
-import { mergeServerTicket, compareStatus, type TicketRecord } from '../model/storedTicket';
+import {
+  mergeServerTicket,
+  compareStatus,
+  isOtherAccounts,
+  withOwnership,
+  type StatusUpdateContext,
+  type TicketRecord,
+} from '../model/storedTicket';
+import { backupTicketFormat } from '../model/ticketFormats';
 import {
   TicketRepository,
   type DecryptedBarcode,
@@ -21,13 +24,20 @@ export class NotSavedError extends Error {}
 export interface TicketStatusResult extends TicketListReply {
   /** The server's time before it asked the office. */
   readAt: number;
+  /** The account that asked, and so owns these tickets. */
+  accountId: string;
+  /** These are all of the account's tickets. */
+  complete?: boolean;
 }
 
-type LocalFields = Partial<Pick<TicketRecord, 'intentDeadline' | 'setback' | 'walletAdded'>>;
+type LocalFields = Partial<
+  Pick<TicketRecord, 'intentDeadline' | 'setback' | 'walletAdded' | 'walletPass'>
+>;
 
 const isSameRecord = (one: TicketRecord, other: TicketRecord): boolean =>
-  Object.entries(one).every(
-    ([field, value]) => JSON.stringify(value) === JSON.stringify(Reflect.get(other, field)),
+  Object.keys({ ...one, ...other }).every(
+    (field) =>
+      JSON.stringify(Reflect.get(one, field)) === JSON.stringify(Reflect.get(other, field)),
   );
 
 /** Every way to read or change the phone's tickets. Changes run one at a time, in order. */
@@ -38,6 +48,8 @@ export class TicketStore {
   /** Counts changes, to tell whether a reply was asked for before a ticket's last one. */
   private changeCount = 0;
   private readonly changedAt = new Map<string, number>();
+  /** Like `changedAt`, but also when the ticket came again unchanged. */
+  private readonly receivedAt = new Map<string, number>();
 
   constructor(deps: TicketStorageDeps) {
     this.repository = new TicketRepository(deps);
@@ -55,23 +67,24 @@ export class TicketStore {
   }
 
   /**
-   * Stores tickets from a purchase, import or recovery, each once, and gives those that were new.
-   * Rejects with `NotSavedError` unless all are on disk.
+   * Stores an account's tickets from a purchase, import or recovery, each once, and gives those that
+   * were new to it on this phone. Rejects with `NotSavedError` unless all are on disk.
    */
-  receive(tickets: TicketReply[]): Promise<TicketReply[]> {
+  receive(tickets: TicketReply[], accountId: string): Promise<TicketReply[]> {
     return this.enqueue(async () => {
       const added = [];
       for (const ticket of tickets) {
         const stored = this.repository.record(ticket.operatorTicketId);
-        if (!stored) added.push(ticket);
-        await this.applyChange(mergeServerTicket(stored, ticket, {}), ticket.barcodePayload);
+        if (!stored || isOtherAccounts(stored, accountId)) added.push(ticket);
+        await this.applyServerTicket(ticket, accountId, {});
+        this.receivedAt.set(ticket.operatorTicketId, (this.changeCount += 1));
       }
       await this.saveOrThrow(tickets);
       return added;
     });
   }
 
-  /** Like `receive`, but a backup only adds tickets, moves them on or returns a lost barcode. */
+  /** A backup only adds tickets, moves them on or returns a lost barcode. It proves no owner. */
   restore(tickets: IssuedTicket[]): Promise<IssuedTicket[]> {
     return this.enqueue(async () => {
       const added = [];
@@ -81,7 +94,7 @@ export class TicketStore {
         if (!stored) added.push(ticket);
         if (!stored || compareStatus(ticket, stored) > 0) {
           const update = { ...ticket, activationPending: false };
-          await this.applyChange(mergeServerTicket(stored, update, {}), barcodePayload);
+          await this.applyChange(mergeServerTicket(stored, update, {})!, barcodePayload);
         } else if (ticket.status === stored.status) {
           const { kind } = await this.decryptBarcode(operatorTicketId);
           if (kind === 'lost') await this.applyChange(stored, barcodePayload);
@@ -92,17 +105,23 @@ export class TicketStore {
     });
   }
 
-  /** Every ticket that has its barcode. Rejects while the database or the key is unreadable. */
-  listWithBarcodes(): Promise<IssuedTicket[]> {
+  /**
+   * The tickets that the server has listed for an account, but for those whose barcode is lost.
+   * Rejects while the database or the key is unreadable.
+   */
+  listForBackup(accountId: string): Promise<IssuedTicket[]> {
     return this.enqueue(async () => {
       const { phase, tickets } = this.state.getState();
       if (phase !== 'open') throw new Error('The ticket database cannot be read');
       const withBarcodes = [];
-      for (const ticket of tickets) {
+      for (const ticket of tickets.filter(({ ownedBy }) => ownedBy[accountId])) {
         const barcode = await this.decryptBarcode(ticket.operatorTicketId);
         if (barcode.kind === 'locked') throw new Error('The ticket key cannot be read');
-        if (barcode.kind === 'open')
-          withBarcodes.push(issuedTicket.parse({ ...ticket, barcodePayload: barcode.payload }));
+        const barcodePayload = barcode.kind === 'open' ? barcode.payload : '';
+        if (barcodePayload || ticket.barcodeUnavailable)
+          withBarcodes.push(
+            backupTicketFormat.parse({ ...ticket, barcodePayload }, backupTicketFormat.version),
+          );
       }
       return withBarcodes;
     });
@@ -118,9 +137,9 @@ export class TicketStore {
       for (const ticket of result.tickets) {
         const id = ticket.operatorTicketId;
         const fresh = (this.changedAt.get(id) ?? 0) <= changeCountAtRequest;
-        const record = mergeServerTicket(this.repository.record(id), ticket, { ...result, fresh });
-        await this.applyChange(record, ticket.barcodePayload);
+        await this.applyServerTicket(ticket, result.accountId, { readAt: result.readAt, fresh });
       }
+      if (result.complete) await this.markUnlisted(result, changeCountAtRequest);
       await this.repository.save();
     });
     return result;
@@ -129,18 +148,47 @@ export class TicketStore {
   /** Changes what only the phone knows of a ticket. True once it is on disk. */
   updateLocal(operatorTicketId: string, fields: LocalFields): Promise<boolean> {
     return this.enqueue(async () => {
-      await this.applyChange({ ...this.repository.record(operatorTicketId)!, ...fields });
+      const stored = this.repository.record(operatorTicketId);
+      if (!stored) return false;
+      await this.applyChange({ ...stored, ...fields });
       return !(await this.repository.save()).includes(operatorTicketId);
     });
   }
 
-  /** The rider has read that a damaged database was set aside. If this fails, the news stays. */
+  /** Deletes the phone's copy of these tickets: all of them, or none if it rejects. */
+  remove(operatorTicketIds: string[]): Promise<void> {
+    return this.enqueue(() => this.repository.remove(operatorTicketIds));
+  }
+
+  /** The rider has read that a damaged database was set aside. If this fails, the notice stays. */
   async dismissResetNotice(): Promise<void> {
     await this.enqueue(() => this.repository.dismissResetNotice()).catch(Boolean);
   }
 
-  private async applyChange(record: TicketRecord | null, payload?: string): Promise<void> {
-    if (!record) return;
+  /** A reply that is too old to give the status still shows who owns the ticket. */
+  private applyServerTicket(
+    ticket: TicketReply,
+    accountId: string,
+    context: StatusUpdateContext,
+  ): Promise<void> {
+    const stored = this.repository.record(ticket.operatorTicketId);
+    const merged = mergeServerTicket(stored, ticket, context);
+    const record = withOwnership(merged ?? stored!, accountId, true);
+    return this.applyChange(record, merged ? ticket.barcodePayload : undefined);
+  }
+
+  /** A ticket that a complete list leaves out is not that account's, unless it was added since. */
+  private async markUnlisted(
+    { tickets, accountId }: TicketStatusResult,
+    changeCountAtRequest: number,
+  ): Promise<void> {
+    const listed = new Set(tickets.map((ticket) => ticket.operatorTicketId));
+    for (const { operatorTicketId: id } of this.state.getState().tickets)
+      if (!listed.has(id) && (this.receivedAt.get(id) ?? 0) <= changeCountAtRequest)
+        await this.applyChange(withOwnership(this.repository.record(id)!, accountId, false));
+  }
+
+  private async applyChange(record: TicketRecord, payload?: string): Promise<void> {
     const id = record.operatorTicketId;
     const stored = this.repository.record(id);
     const barcode = payload && (await this.decryptBarcode(id));

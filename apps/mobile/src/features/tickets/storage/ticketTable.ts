@@ -1,5 +1,5 @@
 import type { Database } from '@/platform/database';
-import { ticketRecord, type TicketRecord } from '../model/storedTicket';
+import { ticketRecordFormat, type TicketRecord } from '../model/ticketFormats';
 
 /** Entry N takes the file from `user_version` N to N + 1. Released entries never change. */
 const MIGRATIONS = [
@@ -60,7 +60,8 @@ export async function readRows(db: Database): Promise<StoredRows> {
   for (const columns of await select<Columns>(db, 'SELECT * FROM tickets')) {
     const { key_id: keyId, barcode: base64 } = columns;
     try {
-      const record = ticketRecord.parse(JSON.parse(columns.record));
+      const stored = JSON.parse(columns.record);
+      const record = ticketRecordFormat.parse(stored, stored.version ?? 1);
       rows.push({ record, encrypted: keyId && base64 ? { keyId, base64 } : null });
     } catch {
       damaged.push(columns.operator_ticket_id);
@@ -79,7 +80,7 @@ export async function writeRows<Row extends TicketRow>(
   const write = ({ record, encrypted }: Row): Promise<unknown> =>
     db.runAsync('INSERT OR REPLACE INTO tickets VALUES (?, ?, ?, ?)', [
       record.operatorTicketId,
-      JSON.stringify(record),
+      JSON.stringify({ ...record, version: ticketRecordFormat.version }),
       encrypted?.keyId ?? null,
       encrypted?.base64 ?? null,
     ]);
@@ -95,4 +96,11 @@ export async function writeRows<Row extends TicketRow>(
   } catch (failure) {
     return { written: [], failures: [...failures, failure] };
   }
+}
+
+export function deleteRows(db: Database, operatorTicketIds: string[]): Promise<void> {
+  return db.withTransactionAsync(async () => {
+    for (const id of operatorTicketIds)
+      await db.runAsync('DELETE FROM tickets WHERE operator_ticket_id = ?', [id]);
+  });
 }
