@@ -1,32 +1,18 @@
 import { execFile } from 'node:child_process';
-import { once } from 'node:events';
-import { chmodSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
-import { createServer } from 'node:net';
+import { chmodSync, chownSync, statSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
+import { writeCertificate } from './certificate';
+import { freePort } from './free-port';
+import { describeIfInstalled } from './required-program';
 
 const VERSIONS = '/usr/lib/postgresql';
 const BIN = (existsSync(VERSIONS) ? readdirSync(VERSIONS) : [])
   .map((version) => join(VERSIONS, version, 'bin'))
   .find((folder) => existsSync(join(folder, 'initdb')));
 
-/** `describe`. Without Debian's PostgreSQL it skips with a reason, except in CI, where it fails. */
-export function describeWithPostgres(name, tests) {
-  if (BIN) return describe(name, tests);
-  const reason = `PostgreSQL is not in ${VERSIONS}`;
-  if (process.env.CI === 'true') return test(name, () => Promise.reject(new Error(reason)));
-  process.stderr.write(`Skipped, because ${reason}: ${name}\n`);
-  describe.skip(name, tests);
-}
-
-async function freePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address();
-  await once(probe.close(), 'close');
-  return port;
-}
+export const describeWithPostgres = describeIfInstalled(BIN, `PostgreSQL is not in ${VERSIONS}`);
 
 /** Starts an empty PostgreSQL of the test's own on a loopback port, and on `disk` if given. */
 export async function startPostgres(disk) {
@@ -55,6 +41,17 @@ export async function startPostgres(disk) {
     async crash() {
       await run('pg_ctl', 'stop', '-D', data, '--mode=immediate');
       running = false;
+    },
+    /** Restarts it with a new self-signed certificate, and gives that file. */
+    async enableTls() {
+      const { certificate, key } = writeCertificate(cwd);
+      const { uid, gid } = statSync(data);
+      chownSync(key, uid, gid);
+      for (const [name, value] of Object.entries({ ssl_cert_file: certificate, ssl_key_file: key, ssl: 'on' }))
+        await postgres.execute(`alter system set ${name} = '${value}'`);
+      await postgres.crash();
+      await postgres.start();
+      return certificate;
     },
     async stop() {
       if (running) await postgres.crash();

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import { Client, Pool } from 'pg';
+import { Client, Pool, type ClientConfig } from 'pg';
 import { ConnectionError, MIGRATIONS, NAMING, type Connection, type Sql } from './connections';
 
 const LIMITS = { connectionTimeoutMillis: 3000, query_timeout: 5000 };
@@ -12,18 +12,36 @@ const MIGRATION_LOCK = 7_245_001;
 const WRONG_SETTINGS = ['28000', '28P01', '3D000'];
 const NOT_PERMITTED = '42501';
 
+/** Node's codes for a certificate or key that TLS refuses. */
+const TLS_REFUSAL = /CERT|^UNABLE_TO_|^INVALID_(CA|PURPOSE)$|^ERR_(TLS|OSSL)_/;
+
+function isPermanent({ code = '', message }: NodeJS.ErrnoException): boolean {
+  return WRONG_SETTINGS.includes(code) || TLS_REFUSAL.test(code) || message.includes('does not support SSL');
+}
+
+/** The driver reads the URL's certificate files here. */
+function createClient(config: ClientConfig): Client {
+  try {
+    return new Client(config).on('error', () => {});
+  } catch (error) {
+    const { path, code, message } = error as NodeJS.ErrnoException;
+    const problem = path ? `its sslrootcert, sslcert or sslkey file ${path} cannot be read (${code})` : message;
+    throw new ConnectionError(`DATABASE_URL cannot be used: ${problem}.`, true);
+  }
+}
+
 /** A connection of the caller's own. A loss of it shows at its next query. */
 export async function openSession(
   connectionString: string,
   query_timeout = LIMITS.query_timeout,
 ): Promise<{ client: Client; sql: Sql }> {
-  const client = new Client({ ...LIMITS, connectionString, query_timeout }).on('error', () => {});
-  await client.connect().catch(({ code, message }: NodeJS.ErrnoException) => {
-    void client.end();
-    const permanent = WRONG_SETTINGS.includes(code ?? '');
+  const client = createClient({ ...LIMITS, connectionString, query_timeout });
+ await client.connect().catch((error: NodeJS.ErrnoException) => {
+ void client.end();
+ const permanent = isPermanent(error);
     const what = permanent ? 'refused DATABASE_URL' : 'cannot be reached';
     const where = `PostgreSQL at ${client.host}:${client.port}`;
-    throw new ConnectionError(`${where} ${what}: ${message || code}.`, permanent);
+    throw new ConnectionError(`${where} ${what}: ${error.message || error.code}.`, permanent);
   });
   return { client, sql: drizzle(client, NAMING) };
 }
