@@ -1,5 +1,5 @@
 import 'reflect-metadata';
-import { DiscoveryService, NestFactory } from '@nestjs/core';
+import { NestFactory, Reflector } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 import compression from 'compression';
@@ -8,8 +8,8 @@ import { cleanupOpenApiDoc, ZodValidationPipe } from 'nestjs-zod';
 import { AppModule } from './app.module';
 import { Clock } from './common/clock';
 import { ErrorFilter } from './common/http/error.filter';
+import { JsonBodyInterceptor } from './common/http/json-body.interceptor';
 import { publicReadRouter } from './common/http/public-read-router';
-import { jsonBodies } from './common/http/json-body';
 import { findReadRoutes } from './common/http/read-routes';
 import { ReplyCache } from './common/http/reply-cache';
 import { serveWebBuild } from './common/http/web-build';
@@ -31,7 +31,7 @@ export async function createBackend(options: BackendOptions): Promise<NestExpres
   const server = app.getHttpServer();
   const router = publicReadRouter(
     {
-      routes: findReadRoutes(app.get(DiscoveryService)),
+      routes: findReadRoutes(app),
       cache: app.get(ReplyCache),
       clock: app.get(Clock),
       log: app.get(Log),
@@ -46,7 +46,7 @@ export async function createBackend(options: BackendOptions): Promise<NestExpres
   app.set('trust proxy', settings.TRUST_PROXY_HOPS).disable('x-powered-by').use(compression());
   if (routes) app.use(routes);
   if (settings.WEB_DIR) app.use(serveWebBuild(settings.WEB_DIR));
-  app.use(jsonBodies());
+  app.useGlobalInterceptors(new JsonBodyInterceptor(app.get(Reflector), settings));
   app.useGlobalPipes(new ZodValidationPipe());
   app.useGlobalFilters(new ErrorFilter(app.get(Log)));
 

@@ -7,6 +7,7 @@ import { encodeFeed } from '@rail/api/operators/gtfs/realtime-messages';
 import { gtfsFiles, zipBytes } from '@rail/api/test/gtfs-files';
 import { FOUR_STOPS, delayAt, seconds, tripUpdate } from '@rail/api/test/live/test-railway';
 import { serveOnLoopback } from '@rail/api/test/loopback';
+import { startDeployment } from '../deployment';
 import { manualResponseServer, launchWithHeapLimit } from './heap-limit';
 
 const HEAP_MB = 96;
@@ -25,20 +26,22 @@ function* endless(piece = Buffer.alloc(65_536, ' ')) {
 const send = (content, to) =>
   Buffer.isBuffer(content) ? to.end(content) : Readable.from(content).pipe(to);
 
-let server;
+let server, deployment, rider;
 let resident;
 let live = () => LIVE;
 const timetables = manualResponseServer();
 
 beforeAll(async () => {
   const GTFS_RT_SOURCES = await serveOnLoopback((_, response) => send(live(), response));
-  const env = { GTFS_SOURCE: await timetables.url, GTFS_RT_SOURCES, POLL_SECONDS: '0.1' };
+  deployment = await startDeployment();
+  const env = { ...deployment.env, BODY_TIMEOUT_SECONDS: '8', TRUST_PROXY_HOPS: '1', GTFS_SOURCE: await timetables.url, GTFS_RT_SOURCES, POLL_SECONDS: '0.1' };
   [server] = await Promise.all([
     launchWithHeapLimit(HEAP_MB, { ...env, CLOCK_START: '2027-01-05T09:30:00-05:00' }),
     offerZip(zipBytes(FILES)),
   ]);
+  rider = await deployment.signIn(server);
 });
-afterAll(() => server?.stop());
+afterAll(() => Promise.all([server?.stop(), deployment?.close()]));
 beforeEach(async () => ({ resident } = await server.memory()));
 
 const offerZip = async (content) => send(content, await timetables.next());
@@ -50,6 +53,7 @@ async function expectStillHealthy(maxGrowthMb = MAX_GROWTH_MB) {
 }
 
 const zipped = { 'content-encoding': 'gzip' };
+const charset = (name) => ({ 'content-type': `application/json; charset=${name}` });
 const nested = (depth) => Buffer.from('['.repeat(depth) + ']'.repeat(depth));
 /** A gigabyte of spaces in a megabyte. */
 const bomb = () => Buffer.concat(Array(1000).fill(gzipSync(Buffer.alloc(1e6, ' '))));
@@ -64,11 +68,13 @@ test.each([
   ['is nested a million deep', BACKUP, () => nested(1e6), {}, 413, 'nested too deeply'],
   ['is nested, in gzip', BACKUP, () => gzipSync(nested(1e6)), zipped, 413, 'nested too deeply'],
   ['is nested, in chunks', SIGN_IN, () => [nested(20_000)], {}, 413, 'nested too deeply'],
+  ['hides its brackets in UTF-7', SIGN_IN, () => Buffer.from('+AFs-'.repeat(9000)), charset('utf-7'), 415, 'UTF-8'],
+  ['is UTF-16', SIGN_IN, () => Buffer.from('{}', 'utf16le'), charset('utf-16le'), 415, 'UTF-8'],
   ['is not JSON', SIGN_IN, () => Buffer.from('{"email": rider}'), {}, 400, 'not valid JSON'],
   ['is not the gzip it claims', SIGN_IN, () => Buffer.from('{}'), zipped, 400, 'not valid JSON'],
 ])('A body that %s is refused with the cause', async (_, call, content, more, status, cause) => {
   const [method, path] = call.split(' ');
-  const headers = { 'content-type': 'application/json', ...more };
+  const headers = { 'content-type': 'application/json', authorization: `Bearer ${rider.token}`, ...more };
   const sending = request(server.url + path, { method, headers });
   const [reply] = await once(send(content(), sending), 'response');
   const { error } = await json(reply);
@@ -76,6 +82,47 @@ test.each([
   expect([reply.statusCode, error.message]).toEqual([status, expect.stringContaining(cause)]);
   expect(error.message).not.toContain('rider');
   await expectStillHealthy();
+});
+
+const MOST_OF_A_BACKUP = Buffer.alloc(2_000_000, ' ');
+
+/** Starts backups whose last bytes never come, and counts the replies by status. */
+async function stallBackups(count, headersOf) {
+  const statuses = {};
+  await Promise.all(
+    Array.from({ length: count }, async (_, index) => {
+      const headers = { 'content-type': 'application/json', 'content-length': 2_100_000, ...headersOf(index) };
+      const upload = request(`${server.url}/v1/backup`, { method: 'PUT', headers });
+      upload.write(MOST_OF_A_BACKUP);
+      const [{ statusCode }] = await once(upload, 'response');
+      upload.on('error', () => {}).destroy();
+      statuses[statusCode] = (statuses[statusCode] ?? 0) + 1;
+    }),
+  );
+  return statuses;
+}
+
+test('500 stalled backups with no token are refused before their bodies are read', async () => {
+  expect(await stallBackups(500, () => ({}))).toEqual({ 401: 500 });
+  await expectStillHealthy();
+});
+
+test.each([
+  ['one address', () => '192.0.2.1', { 408: 4, 429: 56 }],
+  ['many addresses', (index) => `192.0.2.${index}`, { 408: 32, 429: 28 }],
+])('stalled backups from %s are capped, and end at the deadline', async (_, addressOf, expected) => {
+  const headersOf = (index) => ({ authorization: `Bearer ${rider.token}`, 'x-forwarded-for': addressOf(index) });
+  const stalled = stallBackups(60, headersOf);
+  await server.http.post('/v1/explain').set(headersOf(1)).send({}).expect(400);
+  expect(await stalled).toEqual(expected);
+  await expectStillHealthy();
+});
+
+test('only a backup may have a large body', async () => {
+  const body = { ciphertext: 'A'.repeat(1_000_000), version: 0 };
+  await rider.post('sign-in', body).expect(413);
+  await rider.put('backup', body).expect(200);
+  await rider.put('backup', { filler: 'x'.repeat(2_200_000) }).expect(413);
 });
 
 /** As many copies of an entity as fit under the feed's limit of 10 MB. */

@@ -7,7 +7,7 @@ import type { Clock } from '../clock';
 import type { Log } from '../log';
 import type { Settings } from '../settings/settings';
 import { sendError } from './error.filter';
-import { clientAddress, RateLimit } from './rate-limit';
+import { clientKey, RateLimiter } from './rate-limit';
 import { parametersOf, type ReadRoute } from './read-routes';
 import { HttpError } from './http-error';
 import type { EncodedReply, ReplyCache } from './reply-cache';
@@ -61,44 +61,41 @@ interface RouterOptions {
 }
 
 /**
- * Every request passes here first and gets the common headers. Public reads are answered here too,
- * since Express and NestJS would cost several times what the answer does. `rest` gets the others.
+ * Every request passes here first, and gets the common headers and the rate limit. Public reads are
+ * answered here too, bypassing Express and NestJS, which would cost several times what the answer
+ * does. `next` gets the others.
  */
 export function publicReadRouter(options: RouterOptions, next: RequestListener): RequestListener {
   const { routes, cache, clock, log, settings } = options;
-  const [forPages, forData] = [securityHeaders(), securityHeaders(DATA_HEADERS)];
-  const limit = new RateLimit(settings.RATE_LIMIT_PER_MINUTE);
+  const [pageHeaders, dataHeaders] = [securityHeaders(), securityHeaders(DATA_HEADERS)];
+  // Counted apart, so that heavy reading on a shared address never blocks an activation.
+  const limiters = {
+    reads: new RateLimiter(settings.RATE_LIMIT_PER_MINUTE),
+    api: new RateLimiter(settings.RATE_LIMIT_PER_MINUTE),
+    pages: new RateLimiter(settings.RATE_LIMIT_PER_MINUTE),
+  };
 
-  function handleRead(
-    route: ReadRoute,
-    response: ServerResponse,
-    headers: string[],
-    now: number,
-  ): void {
-    const url = response.req.url!;
-    let reply: EncodedReply;
+  return async (request, response) => {
+    const { method, url = '' } = request;
+    const now = clock.now();
+    const isRead = method === 'GET' || method === 'HEAD';
+    const route = isRead ? routes.find(({ pattern }) => pattern.test(url)) : undefined;
+    const headers = ['x-request-id', randomUUID(), SERVER_TIME_HEADER, new Date(now).toISOString()];
+    headers.push(...(route ? dataHeaders : pageHeaders));
+    let reply: EncodedReply | undefined;
     try {
-      const wait = limit.take(clientAddress(response.req, settings.TRUST_PROXY_HOPS), now);
+      const limiter = limiters[route ? 'reads' : url.startsWith('/v1/') ? 'api' : 'pages'];
+      const wait = await limiter.consume(clientKey(request, settings.TRUST_PROXY_HOPS));
       if (wait > 0) {
         headers.push('retry-after', String(wait));
         throw new HttpError(429, 'too_many_requests', 'Too many requests. Try again in a minute.');
       }
-      reply = cache.replyTo(url, now, () => route.handler(parametersOf(route, url)));
+      reply = route && cache.replyTo(url, now, () => route.handler(parametersOf(route, url)));
     } catch (error) {
       setHeaders(response, headers);
-      return sendError(response, error, log, route.path);
+      return sendError(response, error, log, route?.path);
     }
-    send(response, headers, reply);
-  }
-
-  return (request, response) => {
-    const now = clock.now();
-    const time = new Date(now).toISOString();
-    const isRead = request.method === 'GET' || request.method === 'HEAD';
-    const route = isRead ? routes.find(({ pattern }) => pattern.test(request.url!)) : undefined;
-    const headers = ['x-request-id', randomUUID(), SERVER_TIME_HEADER, time];
-    headers.push(...(route ? forData : forPages));
-    if (route) return handleRead(route, response, headers, now);
+    if (reply) return send(response, headers, reply);
     setHeaders(response, [...headers, 'cache-control', 'no-store']);
     next(request, response);
   };

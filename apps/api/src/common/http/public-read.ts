@@ -12,9 +12,10 @@ export interface PublicReadRoute {
 }
 
 /**
- * Marks a GET whose reply is the same for everyone. It is answered ahead of Express, cached for a
- * second and rate limited, so guards and pipes do not apply. The handler is synchronous, and takes
- * one object that holds the path's and the query's parameters.
+ * Marks a GET whose reply is the same for everyone. `publicReadRouter` answers it, bypassing
+ * Express and NestJS, and caches the reply for a second. The handler is synchronous, and takes one
+ * object that holds the path's and the query's parameters. A guard, a pipe or an async handler stops
+ * the start.
  */
 export function PublicRead(
   path: string,

@@ -1,4 +1,6 @@
-import { MetadataScanner, type DiscoveryService } from '@nestjs/core';
+import type { INestApplication } from '@nestjs/common';
+import { EXCEPTION_FILTERS_METADATA, GUARDS_METADATA, INTERCEPTORS_METADATA, PIPES_METADATA, ROUTE_ARGS_METADATA } from '@nestjs/common/constants';
+import { ApplicationConfig, DiscoveryService, MetadataScanner } from '@nestjs/core';
 import { PUBLIC_READ, type PublicReadRoute } from './public-read';
 import { HttpError } from './http-error';
 
@@ -19,12 +21,38 @@ export function readRoute(route: PublicReadRoute, handler: ReadRoute['handler'])
   };
 }
 
-/** Every handler marked `@PublicRead`. */
-export function findReadRoutes(discovery: DiscoveryService): ReadRoute[] {
-  return discovery.getControllers().flatMap(({ instance }) =>
+type Controller = Record<string, ReadRoute['handler']>;
+
+/** What a handler asks of NestJS, which never sees a public read. */
+function nestFeaturesOf(controller: Controller, name: string, config: ApplicationConfig): string[] {
+  const handler = controller[name]!;
+  const count = (key: string): number =>
+    [handler, controller.constructor].flatMap((target) => Reflect.getMetadata(key, target) ?? []).length;
+  const features = {
+    'a guard': count(GUARDS_METADATA) + config.getGlobalGuards().length > 0,
+    'a pipe': count(PIPES_METADATA) > 0,
+    'a parameter decorator': Reflect.hasMetadata(ROUTE_ARGS_METADATA, controller.constructor, name),
+    // `PublicRead` adds one itself, for the envelope that the router also writes.
+    'an interceptor': count(INTERCEPTORS_METADATA) > 1,
+    'an exception filter': count(EXCEPTION_FILTERS_METADATA) > 0,
+    'an async handler':
+      handler.constructor.name === 'AsyncFunction' ||
+      Reflect.getMetadata('design:returntype', controller, name) === Promise,
+  };
+  return Object.entries(features).flatMap(([feature, used]) => (used ? feature : []));
+}
+
+/** Every handler marked `@PublicRead`. Throws for one that relies on a part of NestJS. */
+export function findReadRoutes(app: INestApplication): ReadRoute[] {
+  return app.get(DiscoveryService).getControllers().flatMap(({ instance }) =>
     new MetadataScanner().getAllMethodNames(Object.getPrototypeOf(instance)).flatMap((name) => {
       const route: PublicReadRoute | undefined = Reflect.getMetadata(PUBLIC_READ, instance[name]);
-      return route ? readRoute(route, instance[name].bind(instance)) : [];
+      if (!route) return [];
+      const features = nestFeaturesOf(instance, name, app.get(ApplicationConfig));
+      if (features.length === 0) return readRoute(route, instance[name].bind(instance));
+      throw new Error(
+        `${instance.constructor.name}.${name} has ${features.join(' and ')}, but a @PublicRead route bypasses NestJS. Remove that, or use @Get.`,
+      );
     }),
   );
 }

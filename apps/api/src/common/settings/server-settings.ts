@@ -11,6 +11,8 @@ export const serverSettings = z.object({
   WEB_DIR: z.string().optional(),
   /** Many riders share one carrier address, so the default is generous. */
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(6000),
+  /** How long a request's body may take to arrive. */
+  BODY_TIMEOUT_SECONDS: z.coerce.number().positive().max(240).default(60),
   /** How long requests are still taken after `/ready` has begun to fail at shutdown. */
   DRAIN_SECONDS: z.coerce.number().min(0).max(600).optional(),
   /** How many proxies stand in front, each adding to `X-Forwarded-For`. */

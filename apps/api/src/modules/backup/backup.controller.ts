@@ -4,6 +4,7 @@ import { backupReply, backupRequest, type BackupReply } from '@rail/shared/schem
 import { createZodDto } from 'nestjs-zod';
 import { HttpError } from '../../common/http/http-error';
 import { ApiReply } from '../../common/http/api-reply';
+import { BodyLimitKb } from '../../common/http/json-body.interceptor';
 import type { Rider } from '../accounts/accounts.service';
 import { CurrentRider, SignedIn } from '../accounts/signed-in';
 import { BackupRepository } from './backup.repository';
@@ -22,6 +23,7 @@ export class BackupController {
   }
 
   @Put()
+  @BodyLimitKb(2100)
   @ApiReply('Replace the backup, if it is still at the given version', backupReply)
   async replace(@CurrentRider() rider: Rider, @Body() body: BackupBody): Promise<BackupReply> {
     const backup = await this.backups.replace(rider.accountId, body.ciphertext, body.version);
