@@ -10,7 +10,11 @@ let backend;
 let nowMs = Date.now();
 
 beforeAll(async () => {
-  const env = { GTFS_SOURCE: gtfsFolder(gtfsFiles(FOUR_STOPS)), RATE_LIMIT_PER_MINUTE: String(PER_MINUTE), TRUST_PROXY_HOPS: '1' };
+  const env = {
+    GTFS_SOURCE: gtfsFolder(gtfsFiles(FOUR_STOPS)),
+    RATE_LIMIT_PER_MINUTE: String(PER_MINUTE),
+    TRUST_PROXY_HOPS: '1',
+  };
   // Waiting for the start must not use up a limit.
   const consume = jest.spyOn(RateLimiter.prototype, 'consume').mockResolvedValue(0);
   backend = await startReadyBackend(env, new FakeClock('2027-01-05T09:30:00-05:00'));
@@ -26,7 +30,9 @@ afterAll(() => backend.close());
 
 function from(addresses, route = BOARD) {
   const [method, path] = route.split(' ');
-  return backend.http[method](path).set('x-forwarded-for', addresses).auth('wrong', { type: 'bearer' });
+  return backend.http[method](path)
+    .set('x-forwarded-for', addresses)
+    .auth('wrong', { type: 'bearer' });
 }
 
 async function useUp(addressOf, route) {

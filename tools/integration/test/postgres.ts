@@ -1,5 +1,13 @@
 import { execFile } from 'node:child_process';
-import { chmodSync, chownSync, statSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import {
+  chmodSync,
+  chownSync,
+  statSync,
+  existsSync,
+  mkdtempSync,
+  readdirSync,
+  rmSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -47,7 +55,11 @@ export async function startPostgres(disk) {
       const { certificate, key } = writeCertificate(cwd);
       const { uid, gid } = statSync(data);
       chownSync(key, uid, gid);
-      for (const [name, value] of Object.entries({ ssl_cert_file: certificate, ssl_key_file: key, ssl: 'on' }))
+      for (const [name, value] of Object.entries({
+        ssl_cert_file: certificate,
+        ssl_key_file: key,
+        ssl: 'on',
+      }))
         await postgres.execute(`alter system set ${name} = '${value}'`);
       await postgres.crash();
       await postgres.start();

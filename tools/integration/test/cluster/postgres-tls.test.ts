@@ -18,7 +18,10 @@ describeWithPostgres('PostgreSQL over TLS', () => {
 
   async function expectStartToEnd(rootCertificate, cause) {
     const server = spawnServer(envWith(rootCertificate));
-    expect([await server.exited, server.logLines.join('\n')]).toEqual([1, expect.stringMatching(cause)]);
+    expect([await server.exited, server.logLines.join('\n')]).toEqual([
+      1,
+      expect.stringMatching(cause),
+    ]);
   }
 
   test('a missing sslrootcert file ends the start, and is named', () =>

@@ -34,7 +34,14 @@ const timetables = manualResponseServer();
 beforeAll(async () => {
   const GTFS_RT_SOURCES = await serveOnLoopback((_, response) => send(live(), response));
   deployment = await startDeployment();
-  const env = { ...deployment.env, BODY_TIMEOUT_SECONDS: '8', TRUST_PROXY_HOPS: '1', GTFS_SOURCE: await timetables.url, GTFS_RT_SOURCES, POLL_SECONDS: '0.1' };
+  const env = {
+    ...deployment.env,
+    BODY_TIMEOUT_SECONDS: '8',
+    TRUST_PROXY_HOPS: '1',
+    GTFS_SOURCE: await timetables.url,
+    GTFS_RT_SOURCES,
+    POLL_SECONDS: '0.1',
+  };
   [server] = await Promise.all([
     launchWithHeapLimit(HEAP_MB, { ...env, CLOCK_START: '2027-01-05T09:30:00-05:00' }),
     offerZip(zipBytes(FILES)),
@@ -68,13 +75,24 @@ test.each([
   ['is nested a million deep', BACKUP, () => nested(1e6), {}, 413, 'nested too deeply'],
   ['is nested, in gzip', BACKUP, () => gzipSync(nested(1e6)), zipped, 413, 'nested too deeply'],
   ['is nested, in chunks', SIGN_IN, () => [nested(20_000)], {}, 413, 'nested too deeply'],
-  ['hides its brackets in UTF-7', SIGN_IN, () => Buffer.from('+AFs-'.repeat(9000)), charset('utf-7'), 415, 'UTF-8'],
+  [
+    'hides its brackets in UTF-7',
+    SIGN_IN,
+    () => Buffer.from('+AFs-'.repeat(9000)),
+    charset('utf-7'),
+    415,
+    'UTF-8',
+  ],
   ['is UTF-16', SIGN_IN, () => Buffer.from('{}', 'utf16le'), charset('utf-16le'), 415, 'UTF-8'],
   ['is not JSON', SIGN_IN, () => Buffer.from('{"email": rider}'), {}, 400, 'not valid JSON'],
   ['is not the gzip it claims', SIGN_IN, () => Buffer.from('{}'), zipped, 400, 'not valid JSON'],
 ])('A body that %s is refused with the cause', async (_, call, content, more, status, cause) => {
   const [method, path] = call.split(' ');
-  const headers = { 'content-type': 'application/json', authorization: `Bearer ${rider.token}`, ...more };
+  const headers = {
+    'content-type': 'application/json',
+    authorization: `Bearer ${rider.token}`,
+    ...more,
+  };
   const sending = request(server.url + path, { method, headers });
   const [reply] = await once(send(content(), sending), 'response');
   const { error } = await json(reply);
@@ -91,7 +109,11 @@ async function stallBackups(count, headersOf) {
   const statuses = {};
   await Promise.all(
     Array.from({ length: count }, async (_, index) => {
-      const headers = { 'content-type': 'application/json', 'content-length': 2_100_000, ...headersOf(index) };
+      const headers = {
+        'content-type': 'application/json',
+        'content-length': 2_100_000,
+        ...headersOf(index),
+      };
       const upload = request(`${server.url}/v1/backup`, { method: 'PUT', headers });
       upload.write(MOST_OF_A_BACKUP);
       const [{ statusCode }] = await once(upload, 'response');
@@ -110,13 +132,19 @@ test('500 stalled backups with no token are refused before their bodies are read
 test.each([
   ['one address', () => '192.0.2.1', { 408: 4, 429: 56 }],
   ['many addresses', (index) => `192.0.2.${index}`, { 408: 32, 429: 28 }],
-])('stalled backups from %s are capped, and end at the deadline', async (_, addressOf, expected) => {
-  const headersOf = (index) => ({ authorization: `Bearer ${rider.token}`, 'x-forwarded-for': addressOf(index) });
-  const stalled = stallBackups(60, headersOf);
-  await server.http.post('/v1/explain').set(headersOf(1)).send({}).expect(400);
-  expect(await stalled).toEqual(expected);
-  await expectStillHealthy();
-});
+])(
+  'stalled backups from %s are capped, and end at the deadline',
+  async (_, addressOf, expected) => {
+    const headersOf = (index) => ({
+      authorization: `Bearer ${rider.token}`,
+      'x-forwarded-for': addressOf(index),
+    });
+    const stalled = stallBackups(60, headersOf);
+    await server.http.post('/v1/explain').set(headersOf(1)).send({}).expect(400);
+    expect(await stalled).toEqual(expected);
+    await expectStillHealthy();
+  },
+);
 
 test('only a backup may have a large body', async () => {
   const body = { ciphertext: 'A'.repeat(1_000_000), version: 0 };

@@ -16,7 +16,11 @@ const NOT_PERMITTED = '42501';
 const TLS_REFUSAL = /CERT|^UNABLE_TO_|^INVALID_(CA|PURPOSE)$|^ERR_(TLS|OSSL)_/;
 
 function isPermanent({ code = '', message }: NodeJS.ErrnoException): boolean {
-  return WRONG_SETTINGS.includes(code) || TLS_REFUSAL.test(code) || message.includes('does not support SSL');
+  return (
+    WRONG_SETTINGS.includes(code) ||
+    TLS_REFUSAL.test(code) ||
+    message.includes('does not support SSL')
+  );
 }
 
 /** The driver reads the URL's certificate files here. */
@@ -25,7 +29,9 @@ function createClient(config: ClientConfig): Client {
     return new Client(config).on('error', () => {});
   } catch (error) {
     const { path, code, message } = error as NodeJS.ErrnoException;
-    const problem = path ? `its sslrootcert, sslcert or sslkey file ${path} cannot be read (${code})` : message;
+    const problem = path
+      ? `its sslrootcert, sslcert or sslkey file ${path} cannot be read (${code})`
+      : message;
     throw new ConnectionError(`DATABASE_URL cannot be used: ${problem}.`, true);
   }
 }
@@ -36,9 +42,9 @@ export async function openSession(
   query_timeout = LIMITS.query_timeout,
 ): Promise<{ client: Client; sql: Sql }> {
   const client = createClient({ ...LIMITS, connectionString, query_timeout });
- await client.connect().catch((error: NodeJS.ErrnoException) => {
- void client.end();
- const permanent = isPermanent(error);
+  await client.connect().catch((error: NodeJS.ErrnoException) => {
+    void client.end();
+    const permanent = isPermanent(error);
     const what = permanent ? 'refused DATABASE_URL' : 'cannot be reached';
     const where = `PostgreSQL at ${client.host}:${client.port}`;
     throw new ConnectionError(`${where} ${what}: ${error.message || error.code}.`, permanent);

@@ -43,7 +43,11 @@ export class JsonBodyInterceptor implements NestInterceptor {
   private holdSlot(key: string, slots: number, response: Response): void {
     const taken = this.inFlight.get(key) ?? 0;
     if (taken >= slots)
-      throw new HttpError(429, 'too_many_requests', 'Too many uploads at once. Try again in a minute.');
+      throw new HttpError(
+        429,
+        'too_many_requests',
+        'Too many uploads at once. Try again in a minute.',
+      );
     this.inFlight.set(key, taken + 1);
     // Unlike the `close` event, this also calls back for a caller who left during the guards.
     finished(response, () => {

@@ -35,7 +35,12 @@ function toHttpError(error: unknown, limitKb: number): unknown {
 }
 
 /** Sets `request.body`. A body that is past its limit or its time is refused as soon as that is known. */
-export function parseJsonBody(request: Request, response: Response, limitKb: number, timeoutSeconds: number): Promise<void> {
+export function parseJsonBody(
+  request: Request,
+  response: Response,
+  limitKb: number,
+  timeoutSeconds: number,
+): Promise<void> {
   const limit = limitKb * 1024;
   if (Number(request.headers['content-length']) > limit) throw tooLarge(limitKb);
   return new Promise((resolve, reject) => {
@@ -43,7 +48,9 @@ export function parseJsonBody(request: Request, response: Response, limitKb: num
       // Only the end of the connection makes the parser drop what it holds.
       if (response.headersSent) return void request.destroy();
       response.setHeader('connection', 'close');
-      reject(new HttpError(408, 'request_timeout', `The body took over ${timeoutSeconds} s to arrive.`));
+      reject(
+        new HttpError(408, 'request_timeout', `The body took over ${timeoutSeconds} s to arrive.`),
+      );
     }, timeoutSeconds * 1000).unref();
     let received = 0;
     // The parser reads a refused body to its end before it answers, and one need have no end.

@@ -24,7 +24,9 @@ async function routesWith({ onClass = none, onMethod = none, onParameter = none,
 async function routesOf(controller, providers = []) {
   @Module({ imports: [DiscoveryModule], controllers: [controller], providers })
   class ExampleModule {}
-  return findReadRoutes(await NestFactory.create(ExampleModule, { logger: false, abortOnError: false }));
+  return findReadRoutes(
+    await NestFactory.create(ExampleModule, { logger: false, abortOnError: false }),
+  );
 }
 
 test('a plain handler becomes a public read', async () => {

@@ -1,5 +1,11 @@
 import type { INestApplication } from '@nestjs/common';
-import { EXCEPTION_FILTERS_METADATA, GUARDS_METADATA, INTERCEPTORS_METADATA, PIPES_METADATA, ROUTE_ARGS_METADATA } from '@nestjs/common/constants';
+import {
+  EXCEPTION_FILTERS_METADATA,
+  GUARDS_METADATA,
+  INTERCEPTORS_METADATA,
+  PIPES_METADATA,
+  ROUTE_ARGS_METADATA,
+} from '@nestjs/common/constants';
 import { ApplicationConfig, DiscoveryService, MetadataScanner } from '@nestjs/core';
 import { PUBLIC_READ, type PublicReadRoute } from './public-read';
 import { HttpError } from './http-error';
@@ -27,7 +33,8 @@ type Controller = Record<string, ReadRoute['handler']>;
 function nestFeaturesOf(controller: Controller, name: string, config: ApplicationConfig): string[] {
   const handler = controller[name]!;
   const count = (key: string): number =>
-    [handler, controller.constructor].flatMap((target) => Reflect.getMetadata(key, target) ?? []).length;
+    [handler, controller.constructor].flatMap((target) => Reflect.getMetadata(key, target) ?? [])
+      .length;
   const features = {
     'a guard': count(GUARDS_METADATA) + config.getGlobalGuards().length > 0,
     'a pipe': count(PIPES_METADATA) > 0,
@@ -44,17 +51,20 @@ function nestFeaturesOf(controller: Controller, name: string, config: Applicatio
 
 /** Every handler marked `@PublicRead`. Throws for one that relies on a part of NestJS. */
 export function findReadRoutes(app: INestApplication): ReadRoute[] {
-  return app.get(DiscoveryService).getControllers().flatMap(({ instance }) =>
-    new MetadataScanner().getAllMethodNames(Object.getPrototypeOf(instance)).flatMap((name) => {
-      const route: PublicReadRoute | undefined = Reflect.getMetadata(PUBLIC_READ, instance[name]);
-      if (!route) return [];
-      const features = nestFeaturesOf(instance, name, app.get(ApplicationConfig));
-      if (features.length === 0) return readRoute(route, instance[name].bind(instance));
-      throw new Error(
-        `${instance.constructor.name}.${name} has ${features.join(' and ')}, but a @PublicRead route bypasses NestJS. Remove that, or use @Get.`,
-      );
-    }),
-  );
+  return app
+    .get(DiscoveryService)
+    .getControllers()
+    .flatMap(({ instance }) =>
+      new MetadataScanner().getAllMethodNames(Object.getPrototypeOf(instance)).flatMap((name) => {
+        const route: PublicReadRoute | undefined = Reflect.getMetadata(PUBLIC_READ, instance[name]);
+        if (!route) return [];
+        const features = nestFeaturesOf(instance, name, app.get(ApplicationConfig));
+        if (features.length === 0) return readRoute(route, instance[name].bind(instance));
+        throw new Error(
+          `${instance.constructor.name}.${name} has ${features.join(' and ')}, but a @PublicRead route bypasses NestJS. Remove that, or use @Get.`,
+        );
+      }),
+    );
 }
 
 /** A blank query parameter counts as absent. */
