@@ -114,8 +114,8 @@ export class TicketRegistry {
       sample: true,
       revision: 1,
       kind: product.kind,
-      bundle,
-      farePeriod: sale.farePeriod,
+      ...(bundle && { bundle }),
+      ...(sale.farePeriod && { farePeriod: sale.farePeriod }),
       eitherDirection: sale.eitherDirection,
       ...(sale.month && this.calendarMonth(sale.month === 'next' ? 1 : 0)),
     });

@@ -91,7 +91,7 @@ test('import finds past purchases by the verified address, with no duplicates', 
 });
 
 test('500 tickets take as many office calls and queries as 3', async () => {
-  const office = jest.spyOn(harness.app.get(OfficeClient), 'call');
+  const office = jest.spyOn(harness.app.get(OfficeClient), 'request');
   const queries = jest.spyOn(harness.app.get(Database), 'run');
   const cost = async (tickets) => {
     const buyer = await harness.signIn();
