@@ -15,6 +15,7 @@ import { ReplyCache } from './common/http/reply-cache';
 import { serveWebBuild } from './common/http/web-build';
 import { Log } from './common/log';
 import { InfraModule, type InfraOptions } from './common/infra.module';
+import { servePages } from './pages/pages';
 
 interface BackendOptions extends InfraOptions {
   /** Further routes on the same port. They parse their own bodies. */
@@ -45,6 +46,7 @@ export async function createBackend(options: BackendOptions): Promise<NestExpres
 
   app.set('trust proxy', settings.TRUST_PROXY_HOPS).disable('x-powered-by').use(compression());
   if (routes) app.use(routes);
+  app.use(servePages(settings.SUPPORT_EMAIL));
   if (settings.WEB_DIR) app.use(serveWebBuild(settings.WEB_DIR));
   app.useGlobalInterceptors(new JsonBodyInterceptor(app.get(Reflector), settings));
   app.useGlobalPipes(new ZodValidationPipe());

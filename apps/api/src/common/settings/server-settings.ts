@@ -9,6 +9,8 @@ export const serverSettings = z.object({
   CLOCK_START: z.iso.datetime({ offset: true }).optional(),
   /** The app's web build, served beside the API. */
   WEB_DIR: z.string().optional(),
+  /** Named on the privacy, terms and support pages. */
+  SUPPORT_EMAIL: z.email().optional(),
   /** Many riders share one carrier address, so the default is generous. */
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(6000),
   /** How long a request's body may take to arrive. */

@@ -1,0 +1,33 @@
+/* global document */
+const { request: requestForm, confirm: confirmForm } = document.forms;
+const result = document.getElementById('result');
+
+async function send(method, path, body, headers) {
+  const reply = await fetch(path, { method, headers: { 'content-type': 'application/json', ...headers }, body: JSON.stringify(body) })
+    .then((response) => response.json())
+    .catch(() => ({ error: { message: 'The server could not be reached. Try again.' } }));
+  if (reply.error) throw new Error(reply.error.message);
+  return reply.data;
+}
+
+function onSubmit(form, action) {
+  form.addEventListener('submit', async (event) => {
+    event.preventDefault();
+    event.submitter.disabled = true;
+    result.textContent = await action().catch(({ message }) => message);
+    event.submitter.disabled = false;
+  });
+}
+
+onSubmit(requestForm, async () => {
+  await send('POST', '/v1/sign-in/code', { email: requestForm.email.value });
+  confirmForm.hidden = false;
+  return 'A code is on its way.';
+});
+
+onSubmit(confirmForm, async () => {
+  const { token } = await send('POST', '/v1/sign-in', { email: requestForm.email.value, code: confirmForm.code.value });
+  await send('DELETE', '/v1/account', {}, { authorization: `Bearer ${token}` });
+  requestForm.hidden = confirmForm.hidden = true;
+  return 'Your account has been deleted.';
+});
