@@ -1,8 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 import { withEntitlementsPlist } from 'expo/config-plugins';
+import brand from './brand.json';
 
-const APP_ID = 'app.railticketdepartures';
-const TEAL = '#0F766E';
+const { colors, images } = brand;
 
 const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY;
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
@@ -10,28 +10,37 @@ const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 const android = (...names: string[]): string[] => names.map((name) => `android.permission.${name}`);
 
 const config: ExpoConfig = {
-  name: 'Departures',
+  name: brand.name,
   slug: 'rail-ticket-departures',
-  scheme: 'railticketdepartures',
-  version: '0.2.0',
+  scheme: brand.scheme,
+  version: '0.3.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  icon: './assets/icon.png',
+  icon: images.icon,
   ios: {
-    bundleIdentifier: APP_ID,
-    icon: { light: './assets/icon.png', dark: './assets/icon-dark.png' },
+    bundleIdentifier: brand.iosBundleId,
+    icon: { light: images.icon, dark: images.darkIcon },
     infoPlist: {
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },
+    // Lets a reminder through a Focus mode.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: ['EmailAddress', 'UserID', 'PurchaseHistory'].map((type) => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
+        NSPrivacyCollectedDataTypeLinked: true,
+        NSPrivacyCollectedDataTypeTracking: false,
+        NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+      })),
+    },
   },
   android: {
-    package: APP_ID,
-    // A restored database would be of no use without its key, which never leaves the phone.
-    allowBackup: false,
+    package: brand.androidPackage,
     adaptiveIcon: {
-      foregroundImage: './assets/adaptive-icon.png',
-      monochromeImage: './assets/adaptive-icon.png',
-      backgroundColor: TEAL,
+      foregroundImage: images.adaptiveIcon,
+      monochromeImage: images.adaptiveIcon,
+      backgroundColor: colors.light.accent,
     },
     permissions: android('SCHEDULE_EXACT_ALARM'),
     // Libraries declare these for features that the app does not use.
@@ -43,10 +52,10 @@ const config: ExpoConfig = {
   },
   web: {
     output: 'single',
-    name: 'Rail Ticket Departures',
+    name: brand.fullName,
     description: 'Live rail departures, and your tickets.',
     lang: 'en',
-    favicon: './assets/favicon.png',
+    favicon: images.favicon,
   },
   extra: {
     googleMaps: { ios: Boolean(iosGoogleMapsApiKey), android: Boolean(androidGoogleMapsApiKey) },
@@ -56,10 +65,10 @@ const config: ExpoConfig = {
     [
       'expo-splash-screen',
       {
-        image: './assets/splash.png',
+        image: images.splash,
         imageWidth: 160,
-        backgroundColor: '#E6FFFB',
-        dark: { backgroundColor: '#0B1220' },
+        backgroundColor: colors.light.canvas,
+        dark: { backgroundColor: colors.dark.canvas },
       },
     ],
     [
@@ -69,11 +78,16 @@ const config: ExpoConfig = {
           'Shows where you are on the rail map. Your position is never stored or sent.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The library links CoreMotion, and the App Store refuses an upload without this text.
+        motionUsagePermission:
+          'This app never reads your motion activity. The library that finds your position on the map includes that ability.',
       },
     ],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: TEAL }],
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-notifications', { icon: images.notificationIcon, color: colors.light.accent }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    './plugins/with-system-backup',
+    // Built with Xcode 27, an app without the scene life cycle crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['react-native-maps', { iosGoogleMapsApiKey, androidGoogleMapsApiKey }],
   ],
 };

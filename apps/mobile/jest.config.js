@@ -10,24 +10,35 @@ const device = readdirSync(join(__dirname, 'test/device')).map(
 /** Packages whose files Node cannot load as they are. */
 const UNBUILT = ['@?react-native', '@?expo', '@gorhom', 'standard-navigation', 'pretendard-std'];
 
+/** It runs Expo's tools, which serve both platforms at once. */
+const NATIVE_PROJECTS_TEST = '<rootDir>/test/native-projects.test.ts';
+
 module.exports = {
   testTimeout: 360_000,
   workerIdleMemoryLimit: '1500MB',
-  projects: ['ios', 'android'].map((platform) => ({
-    preset: `jest-expo/${platform}`,
-    displayName: platform,
-    testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
-    setupFiles: device,
-    transformIgnorePatterns: [
-      `/node_modules/(?!${UNBUILT.join('|')})`,
-      '/@react-native/babel-preset/',
-      '/\\.cache/barcode-encoder',
-    ],
-    moduleNameMapper: {
-      [`^${barcodeEncoder.moduleName}$`]: barcodeEncoder.filePath,
-      '^@/(.*)$': '<rootDir>/src/$1',
-      // Node has no XMLHttpRequest, so calls go over axios's HTTP adapter.
-      '^axios$': require.resolve('axios'),
+  projects: [
+    ...['ios', 'android'].map((platform) => ({
+      preset: `jest-expo/${platform}`,
+      displayName: platform,
+      testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
+      testPathIgnorePatterns: [NATIVE_PROJECTS_TEST],
+      setupFiles: device,
+      transformIgnorePatterns: [
+        `/node_modules/(?!${UNBUILT.join('|')})`,
+        '/@react-native/babel-preset/',
+        '/\\.cache/barcode-encoder',
+      ],
+      moduleNameMapper: {
+        [`^${barcodeEncoder.moduleName}$`]: barcodeEncoder.filePath,
+        '^@/(.*)$': '<rootDir>/src/$1',
+        // Node has no XMLHttpRequest, so calls go over axios's HTTP adapter.
+        '^axios$': require.resolve('axios'),
+      },
+    })),
+    {
+      displayName: 'build',
+      testMatch: [NATIVE_PROJECTS_TEST],
+      transform: require('@rail/config/jest-node').transform,
     },
-  })),
+  ],
 };

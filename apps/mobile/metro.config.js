@@ -1,10 +1,14 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const barcodeEncoder = require('./bundling/barcode-encoder');
+const checkApiUrl = require('./bundling/check-api-url');
 const sourceFiles = require('./bundling/source-files');
 
 const SHELL = /[\\/]src[\\/]shell[\\/]/;
 
 const config = getDefaultConfig(__dirname);
+
+// The address is compiled in, so a file cached under another address must not be used.
+config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? '';
 
 // The web build loads SQLite as WebAssembly, and its fonts as WOFF2.
 config.resolver.assetExts.push('wasm', 'woff2');
@@ -16,6 +20,7 @@ const blockList = Object.fromEntries(
 );
 const { getTransformOptions } = config.transformer;
 config.transformer.getTransformOptions = async (entries, options, ...rest) => {
+  checkApiUrl(options);
   const { transform } = await getTransformOptions(entries, options, ...rest);
   return {
     transform: { ...transform, inlineRequires: options.platform === 'web' && { blockList } },

@@ -35,6 +35,38 @@ const LAZY_MODULES = {
   message: 'An index.ts exports no screen or lazy module, or the web would load it at launch.',
 };
 
+/** TypeScript, Jest and browsers have these, but Hermes, which runs the app on a phone, does not. */
+const MISSING_IN_HERMES = {
+  methods: [
+    'toSorted',
+    'union',
+    'intersection',
+    'difference',
+    'symmetricDifference',
+    'isSubsetOf',
+    'isSupersetOf',
+    'isDisjointFrom',
+  ],
+  statics: {
+    Object: ['groupBy'],
+    Map: ['groupBy'],
+    Array: ['fromAsync'],
+    Promise: ['try'],
+    RegExp: ['escape'],
+    Intl: [
+      'DisplayNames',
+      'DurationFormat',
+      'ListFormat',
+      'Locale',
+      'PluralRules',
+      'RelativeTimeFormat',
+      'Segmenter',
+    ],
+  },
+  globals: ['Atomics', 'FinalizationRegistry', 'Iterator', 'SharedArrayBuffer', 'WebAssembly'],
+};
+const message = 'Hermes lacks it.';
+
 const restrictImports = (files, ...patterns) => ({
   files: [`apps/mobile/${files}`],
   ignores: TESTS,
@@ -112,5 +144,26 @@ export default ts.config(
   restrictImports('src/shell/**', { ...FEATURE_INTERNALS, regex: '^@/features/\\w+/(?!screen/)' }),
   restrictImports('src/features/**', FEATURE_INTERNALS),
   restrictImports('src/features/*/index.ts', FEATURE_INTERNALS, LAZY_MODULES),
+  {
+    files: ['apps/mobile/{app,src}/**/*.{ts,tsx}', 'packages/shared/src/**/*.ts'],
+    ignores: [...TESTS, '**/*.web.*'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...MISSING_IN_HERMES.globals.map((name) => ({ name, message })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_IN_HERMES.methods.map((property) => ({
+          property,
+          allowObjects: ['z'],
+          message,
+        })),
+        ...Object.entries(MISSING_IN_HERMES.statics).flatMap(([object, properties]) =>
+          properties.map((property) => ({ object, property, message })),
+        ),
+      ],
+    },
+  },
   { files: TESTS, languageOptions: { globals: globals.jest } },
 );

@@ -14,3 +14,20 @@ test('a link that leads nowhere offers the way back to the five tabs', async () 
   const tabs = screen.getAllByRole('tab').map((tab) => tab.props.accessibilityLabel);
   expect(tabs).toEqual(['Departures', 'Radar', 'Tickets', 'Passport', 'Settings']);
 });
+
+test.each(['/settings', '/paywall'])(
+  '%s links to the backend’s privacy, terms and support pages',
+  async (location) => {
+    const { tap } = openApp(server.url, location);
+    const { openURL } = require('react-native').Linking;
+    for (const [name, path] of [
+      ['Privacy policy', '/privacy'],
+      ['Terms', '/terms'],
+      ['Support', '/support'],
+    ]) {
+      await tap(name, 'link');
+      expect(openURL).toHaveBeenLastCalledWith(server.url + path);
+      await server.http.get(path).expect(200);
+    }
+  },
+);

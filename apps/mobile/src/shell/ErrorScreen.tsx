@@ -5,16 +5,16 @@ import { Button } from '@/components/ui/Button';
 import { Page } from '@/components/ui/Page';
 import { EmptyState } from '@/components/ui/EmptyState';
 
-/** Stands in for one screen that threw, so that the others, and above all the tickets, still open. */
+/** Replaces one screen that threw, so that the others, and above all the tickets, still open. */
 export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Page title={t('broken.title')}>
-      <EmptyState icon="construct-outline" tone="warning" title={t('broken.text')}>
+    <Page title={t('screenError.title')}>
+      <EmptyState icon="construct-outline" tone="warning" title={t('screenError.text')}>
         <Button label={t('tryAgain')} onPress={retry} />
         <Button
           kind="plain"
-          label={t('broken.tickets')}
+          label={t('screenError.tickets')}
           onPress={() => router.navigate('/tickets')}
         />
       </EmptyState>

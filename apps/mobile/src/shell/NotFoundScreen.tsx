@@ -8,9 +8,9 @@ import { EmptyState } from '@/components/ui/EmptyState';
 export function NotFoundScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Page title={t('lost.title')}>
-      <EmptyState icon="trail-sign-outline" title={t('lost.text')}>
-        <Button label={t('lost.home')} onPress={() => router.replace('/')} />
+    <Page title={t('notFound.title')}>
+      <EmptyState icon="trail-sign-outline" title={t('notFound.text')}>
+        <Button label={t('notFound.home')} onPress={() => router.replace('/')} />
       </EmptyState>
     </Page>
   );

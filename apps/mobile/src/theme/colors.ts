@@ -1,4 +1,7 @@
 import { useColorScheme } from 'react-native';
+import brand from '../../brand.json';
+
+const { light, dark } = brand.colors;
 
 export type Tone = 'neutral' | 'accent' | 'warning' | 'danger' | 'hint';
 
@@ -21,21 +24,21 @@ export interface ThemeColors {
 }
 
 export const lightColors: ThemeColors = {
-  canvas: ['#E6FFFB', '#F6FFFE'],
+  canvas: [light.canvas, light.canvasEnd],
   card: '#FFFFFF',
   hairline: '#E2E8F0',
   outline: '#7C8BA1',
   ink: '#0F172A',
   inkSoft: '#475569',
-  accent: '#0F766E',
-  button: ['#0F766E', '#115E59'],
-  onButton: '#FFFFFF',
+  accent: light.accent,
+  button: [light.accent, light.accentEnd],
+  onButton: light.onAccent,
   scrim: 'rgba(15, 23, 42, 0.45)',
   shadow: '0 10px 20px rgba(15, 23, 42, 0.07)',
   shadowOverMap: '0 8px 18px rgba(15, 23, 42, 0.14)',
   tones: {
     neutral: { ink: '#475569', fill: '#F1F5F9' },
-    accent: { ink: '#115E59', fill: '#CCFBF1' },
+    accent: { ink: light.onTint, fill: light.tint },
     warning: { ink: '#92400E', fill: '#FEF3C7' },
     danger: { ink: '#B91C1C', fill: '#FEE2E2' },
     hint: { ink: '#5B21B6', fill: '#EDE9FE' },
@@ -43,21 +46,21 @@ export const lightColors: ThemeColors = {
 };
 
 export const darkColors: ThemeColors = {
-  canvas: ['#0B1220', '#0B1220'],
+  canvas: [dark.canvas, dark.canvasEnd],
   card: '#161F33',
   hairline: '#2A3650',
   outline: '#71819B',
   ink: '#F1F5F9',
   inkSoft: '#B3C0D3',
-  accent: '#5EEAD4',
-  button: ['#5EEAD4', '#2DD4BF'],
-  onButton: '#042F2E',
+  accent: dark.accent,
+  button: [dark.accent, dark.accentEnd],
+  onButton: dark.onAccent,
   scrim: 'rgba(2, 6, 15, 0.7)',
   shadow: '0 10px 20px rgba(0, 0, 0, 0.25)',
   shadowOverMap: '0 8px 18px rgba(0, 0, 0, 0.45)',
   tones: {
     neutral: { ink: '#CBD5E1', fill: '#253049' },
-    accent: { ink: '#99F6E4', fill: '#123F40' },
+    accent: { ink: dark.onTint, fill: dark.tint },
     warning: { ink: '#FCD34D', fill: '#43310F' },
     danger: { ink: '#FCA5A5', fill: '#4A1A22' },
     hint: { ink: '#D4C8FF', fill: '#33275F' },

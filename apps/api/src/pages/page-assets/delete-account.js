@@ -3,7 +3,11 @@ const { request: requestForm, confirm: confirmForm } = document.forms;
 const result = document.getElementById('result');
 
 async function send(method, path, body, headers) {
-  const reply = await fetch(path, { method, headers: { 'content-type': 'application/json', ...headers }, body: JSON.stringify(body) })
+  const reply = await fetch(path, {
+    method,
+    headers: { 'content-type': 'application/json', ...headers },
+    body: JSON.stringify(body),
+  })
     .then((response) => response.json())
     .catch(() => ({ error: { message: 'The server could not be reached. Try again.' } }));
   if (reply.error) throw new Error(reply.error.message);
@@ -26,7 +30,10 @@ onSubmit(requestForm, async () => {
 });
 
 onSubmit(confirmForm, async () => {
-  const { token } = await send('POST', '/v1/sign-in', { email: requestForm.email.value, code: confirmForm.code.value });
+  const { token } = await send('POST', '/v1/sign-in', {
+    email: requestForm.email.value,
+    code: confirmForm.code.value,
+  });
   await send('DELETE', '/v1/account', {}, { authorization: `Bearer ${token}` });
   requestForm.hidden = confirmForm.hidden = true;
   return 'Your account has been deleted.';

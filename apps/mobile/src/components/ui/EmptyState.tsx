@@ -14,7 +14,7 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-/** Stands where content is empty or failed to load. */
+/** Shown where content is empty or failed to load. */
 export function EmptyState({ icon, title, text, tone, children }: EmptyStateProps): ReactElement {
   return (
     <View style={styles.container}>
@@ -32,7 +32,7 @@ export function EmptyState({ icon, title, text, tone, children }: EmptyStateProp
   );
 }
 
-/** Stands where content is on its way. */
+/** Shown while content loads. */
 export function Spinner({ label }: { label: string }): ReactElement {
   return (
     <View role="status" style={styles.container}>

@@ -28,7 +28,7 @@ interface QueryFallbackProps {
   loading: string;
 }
 
-/** Stands where a reply from the backend is on its way, or has failed to come. */
+/** Shown while a request is loading, or after it has failed. */
 export function QueryFallback({ error, failed, loading }: QueryFallbackProps): ReactElement {
   if (error) return <LoadError title={failed} error={error} onRetry={refetchActiveResources} />;
   return <Spinner label={loading} />;

@@ -10,20 +10,20 @@ interface StorageErrorNoticeProps {
   title: string;
 }
 
-/** Stands for records that could not be read. Only the rider's word has them written over. */
+/** Shown for records that could not be read. They are erased only if the rider confirms it. */
 export function StorageErrorNotice({ store, title }: StorageErrorNoticeProps): ReactElement {
   const { t } = useTranslation();
   const [confirming, setConfirming] = useState(false);
   return (
     <>
-      <Notice tone="danger" icon="alert-circle" title={title} text={t('unread.text')} />
+      <Notice tone="danger" icon="alert-circle" title={title} text={t('storageError.text')} />
       <Button kind="tinted" icon="refresh" label={t('tryAgain')} onPress={store.load} />
-      <Button kind="plain" label={t('unread.afresh')} onPress={() => setConfirming(true)} />
+      <Button kind="plain" label={t('storageError.reset')} onPress={() => setConfirming(true)} />
       {confirming && (
         <ConfirmSheet
-          title={t('unread.afresh')}
-          paragraphs={[t('unread.warning')]}
-          confirmLabel={t('unread.verb')}
+          title={t('storageError.reset')}
+          paragraphs={[t('storageError.warning')]}
+          confirmLabel={t('storageError.confirm')}
           onConfirm={store.erase}
           onClose={() => setConfirming(false)}
         />

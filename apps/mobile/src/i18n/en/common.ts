@@ -13,23 +13,24 @@ export const common = {
     passport: 'Passport',
     settings: 'Settings',
   },
+  links: { privacy: 'Privacy policy', terms: 'Terms', support: 'Support' },
   failure: {
     unreachable: 'The server could not be reached. Check your connection and try again.',
     unavailable: 'The service is having trouble. Try again in a moment.',
     unexpected: 'Something went wrong on this phone. Try again.',
   },
-  unread: {
+  storageError: {
     text: 'They are still on this phone, untouched. Nothing can be added until they open.',
-    afresh: 'Start afresh',
+    reset: 'Start afresh',
     warning: 'What could not be read is deleted for good. Tickets are not affected.',
-    verb: 'Delete and start afresh',
+    confirm: 'Delete and start afresh',
   },
-  broken: {
+  screenError: {
     title: 'Something went wrong',
     text: 'This screen could not be shown.',
     tickets: 'Go to Tickets',
   },
-  lost: {
+  notFound: {
     title: 'Page not found',
     text: 'This link leads nowhere in the app.',
     home: 'Go to Departures',

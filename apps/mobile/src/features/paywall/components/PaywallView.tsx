@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
+import { LegalLinks } from '@/components/ui/LegalLinks';
 import { Page } from '@/components/ui/Page';
 import { Card, RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
@@ -13,7 +14,7 @@ import { LOCKED_FEATURE_ICONS, LOCKED_FEATURES, type LockedFeature } from '../mo
 
 interface PaywallViewProps extends PaywallModel {
   title: string;
-  /** What the rider was reaching for. */
+  /** The feature that the rider tried to open. */
   feature?: LockedFeature;
 }
 
@@ -75,6 +76,7 @@ export function PaywallView({
       <Text preset="caption" secondary centered>
         {t('alwaysFree')}
       </Text>
+      <LegalLinks />
     </Page>
   );
 }

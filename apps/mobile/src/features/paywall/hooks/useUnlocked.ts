@@ -6,7 +6,7 @@ import { LOCKED_FEATURE_ICONS, type LockedFeature } from '../model/lockedFeature
 /** What the store last said. Null until it has been asked. */
 export const useEntitlement = create<Entitlement | null>(() => null);
 
-/** A store that cannot be asked leaves its last answer standing. */
+/** If the store cannot be reached, its last answer still applies. */
 export function checkEntitlement(): Promise<void> {
   return entitlements.current().then(useEntitlement.setState, () => {});
 }

@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LegalLinks } from '@/components/ui/LegalLinks';
 import { Page } from '@/components/ui/Page';
 import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
@@ -67,6 +68,7 @@ export function SettingsScreen(): ReactElement {
         <Row title={t('about.independent')} caption={t('about.notice', { operator })} />
         <Row title={t('about.version')} caption={Constants.expoConfig?.version} />
       </RowGroup>
+      <LegalLinks />
     </Page>
   );
 }
