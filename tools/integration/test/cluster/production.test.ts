@@ -143,7 +143,7 @@ describeWithPostgres('two production processes on one PostgreSQL', () => {
 
   test('a process killed as the office activates leaves the other to tell the truth', async () => {
     const { tickets: registry } = office;
-    const activate = registry.activate.bind(book);
+    const activate = registry.activate.bind(registry);
     jest.spyOn(registry, 'activate').mockImplementationOnce((id) => {
       process.kill(servers[0].pid, 'SIGKILL');
       activate(id);
