@@ -1,4 +1,5 @@
 import { Controller, Get } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
 import { ticketingReply, type TicketingReply } from '@rail/shared/schemas/tickets';
 import { Clock } from '../common/clock';
 import { ApiReply } from '../common/http/api-reply';
@@ -19,6 +20,7 @@ export class TicketingController {
 
   @Get()
   @ApiReply('Whether this server has tickets and Wallet passes', ticketingReply)
+  @ApiOperation({ operationId: 'TicketingController_offered' })
   getCapabilities(): TicketingReply {
     const zone = this.timetable.current?.timeZone;
     const now = this.clock.now();

@@ -38,6 +38,7 @@ export async function startTicketOffice({
   return {
     env: {
       ...passCertificates,
+      PASS_CONTACT: 'support@rail.example',
       TICKET_OFFICE_URL: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
       TICKET_OFFICE_KEY: key,
       TICKET_SECRET: newSecret(),

@@ -31,6 +31,8 @@ async function download(call = rider.get(`tickets/${ticket.id}/pass`)) {
   return { files, pass: json('pass.json'), manifest: json('manifest.json') };
 }
 
+const activate = () => dataOf(rider.post(`tickets/${ticket.id}/activate`));
+
 function opensslAccepts(files, authority) {
   const cwd = makeTempDir();
   for (const [name, bytes] of Object.entries({ ...files, authority })) {
@@ -60,8 +62,16 @@ test('it is a train pass with the ticket’s own words, marked as a sample', asy
     passTypeIdentifier: 'pass.example.rail-ticket-departures',
     teamIdentifier: 'SAMPLE0000',
     voided: false,
-    barcodes: [{ altText: 'Sample, not valid for travel' }],
+    sharingProhibited: true,
     boardingPass: {
+      backFields: [
+        { value: 'Sample, not valid for travel' },
+        {
+          attributedValue: `<a href="railticketdepartures://ticket/${ticket.id}">Open this ticket</a>`,
+        },
+        { key: 'about' },
+        { label: 'Issued by Rail Ticket Departures', value: 'support@rail.example' },
+      ],
       transitType: 'PKTransitTypeTrain',
       headerFields: [{ value: 'Not activated' }],
       primaryFields: [{ value: 'Zoë "St" <b>' }, { value: 'Birch & <Co>' }],
@@ -70,8 +80,21 @@ test('it is a train pass with the ticket’s own words, marked as a sample', asy
   });
 });
 
+test('a pass has a barcode only while its ticket is Active', async () => {
+  const hasBarcode = async () =>
+    JSON.stringify((await download()).pass).includes('PKBarcodeFormat');
+  expect(await hasBarcode()).toBe(false);
+  await activate();
+  expect((await download()).pass.barcodes).toMatchObject([
+    { altText: 'Sample, not valid for travel' },
+  ]);
+  await harness.control('tickets', { operatorTicketId: ticket.operatorTicketId, event: 'use' });
+  expect(await hasBarcode()).toBe(false);
+});
+
 test('Field case 27: each format carries the barcode’s exact bytes', async () => {
   for (ticket of await rider.buy({ tickets: 3 })) {
+    await activate();
     const [{ format, message, messageEncoding }] = (await download()).pass.barcodes;
     expect([format, messageEncoding]).toEqual([
       `PKBarcodeFormat${ticket.barcodeFormat}`,
@@ -82,7 +105,7 @@ test('Field case 27: each format carries the barcode’s exact bytes', async () 
 });
 
 test('Field case 33: every date has a zone and no fraction, whatever the office sends', async () => {
-  harness.office.sample.tickets.change(ticket.operatorTicketId, {
+  harness.office.sample.tickets.update(ticket.operatorTicketId, {
     expiresAt: '2027-03-01T08:00:00.000-05:00',
   });
   const { expirationDate, relevantDate, boardingPass } = (await download()).pass;
@@ -165,8 +188,102 @@ test('Field case 33: a certificate that has expired, before or after start, sign
 
 test('a pass that cannot be signed fails alone, and passes asked together are not mixed up', async () => {
   const signer = harness.app.get(PassSigner);
-  await expect(signer.sign(ticket, { certificates: {} })).rejects.toThrow('not signed');
+  await expect(signer.sign({ ticket }, { certificates: {} })).rejects.toThrow('not signed');
   const tickets = await rider.buy({ tickets: 3 });
   const got = await Promise.all(tickets.map(({ id }) => download(rider.get(`tickets/${id}/pass`))));
   expect(got.map(({ pass }) => pass.serialNumber)).toEqual(tickets.map(({ id }) => id));
+});
+
+describe('the pass web service', () => {
+  /** Wallet on one device, which knows nothing but what the pass says. */
+  async function addToWallet(device = `device-${ticket.id}`) {
+    const { webServiceURL, authenticationToken, passTypeIdentifier, serialNumber } = (
+      await download()
+    ).pass;
+    expect(webServiceURL).toBe(`${harness.url}/v1/wallet`);
+    const call = (method, path, token = authenticationToken) =>
+      harness.http[method](`/v1/wallet/v1/${path}`).set('authorization', `ApplePass ${token}`);
+    const registrations = `devices/${device}/registrations/${passTypeIdentifier}`;
+    return {
+      token: authenticationToken,
+      register: (token) =>
+        call('post', `${registrations}/${serialNumber}`, token).send({ pushToken: 'push-me' }),
+      unregister: (token) => call('delete', `${registrations}/${serialNumber}`, token),
+      list: (passesUpdatedSince) =>
+        harness.http.get(`/v1/wallet/v1/${registrations}`).query({ passesUpdatedSince }),
+      refresh: (token) => call('get', `passes/${passTypeIdentifier}/${serialNumber}`, token),
+    };
+  }
+
+  test('a refreshed pass shows activation, expiry and a refund, and is 304 in between', async () => {
+    const wallet = await addToWallet();
+    let since = (await wallet.refresh().expect(200)).headers['last-modified'];
+    const refresh = () => wallet.refresh().set('if-modified-since', since);
+    async function expectChange(status) {
+      const { pass } = await download(
+        refresh().expect(({ headers }) => void (since = headers['last-modified'])),
+      );
+      expect(pass.boardingPass.headerFields[0].value).toBe(status);
+      expect([pass.voided, Boolean(pass.barcodes)]).toEqual([
+        status !== 'Active',
+        status === 'Active',
+      ]);
+      expect(pass.authenticationToken).toBe(wallet.token);
+      await refresh().expect(304);
+    }
+    await refresh().expect(304);
+    const { activeUntil } = await activate();
+    await expectChange('Active');
+    harness.clock.set(activeUntil);
+    await expectChange('Expired');
+    await harness.control('tickets', {
+      operatorTicketId: ticket.operatorTicketId,
+      event: 'refund',
+    });
+    await expectChange('Refunded');
+  });
+
+  test('a device registers, lists what has changed and unregisters', async () => {
+    const wallet = await addToWallet();
+    await wallet.list().expect(204);
+    await wallet.register().expect(201);
+    await wallet.register().expect(200);
+    const { serialNumbers, lastUpdated } = (await wallet.list().expect(200)).body;
+    expect(serialNumbers).toEqual([ticket.id]);
+    await wallet.list(lastUpdated).expect(204);
+    await activate();
+    await wallet.list(lastUpdated).expect(200);
+    await wallet.unregister().expect(200);
+    await wallet.list().expect(204);
+
+    await harness.http
+      .post('/v1/wallet/v1/log')
+      .send({ logs: [wallet.token] })
+      .expect(200);
+    expect(harness.logLines.join()).not.toMatch(new RegExp(`${wallet.token}|push-me|device-`));
+  });
+
+  test('a token opens its own pass alone, and nothing once the account is deleted', async () => {
+    rider = await harness.signIn();
+    [ticket] = await rider.buy();
+    const other = await addToWallet();
+    [ticket] = await rider.buy();
+    const wallet = await addToWallet();
+    for (const token of [other.token, rider.token, wallet.token.slice(0, -1), 'é'])
+      for (const call of [wallet.refresh, wallet.register, wallet.unregister])
+        await call(token).expect(401);
+    await harness.http.get('/v1/tickets').auth(wallet.token, { type: 'bearer' }).expect(401);
+
+    await wallet.register().expect(201);
+    await rider.delete('account');
+    await wallet.refresh().expect(401);
+    await wallet.list().expect(204);
+    rider = await harness.signIn();
+  });
+
+  test('its address is PUBLIC_URL where that is set', async () => {
+    const backend = await harness.startAnotherBackend({ PUBLIC_URL: 'https://my-rail.example/' });
+    const { pass } = await download(rider.via(backend).get(`tickets/${ticket.id}/pass`));
+    expect(pass.webServiceURL).toBe('https://my-rail.example/v1/wallet');
+  });
 });

@@ -16,6 +16,16 @@ export const ticketSettings = z.object({
   PASS_KEY: z.string().optional(),
   PASS_KEY_PASSPHRASE: z.string().optional(),
   PASS_INTERMEDIATE: z.string().optional(),
+  /** Who issues passes, and an address, phone number or web page at which riders reach them. */
+  PASS_ISSUER: z.string().default('Rail Ticket Departures'),
+  PASS_CONTACT: z.string().optional(),
+  /** Where Wallet reaches this server. Without it, the address at which the pass was asked for. */
+  PUBLIC_URL: z.url({ protocol: /^https$/ }).optional(),
+  /** The app's URL scheme, through which a pass opens its ticket. */
+  APP_SCHEME: z
+    .string()
+    .regex(/^[a-z][a-z\d+.-]*$/)
+    .default('railticketdepartures'),
 });
 
 type TicketSettings = z.infer<typeof ticketSettings>;

@@ -7,6 +7,8 @@ export interface PassIdentity {
   teamIdentifier: string;
   certificates: { signerCert: string; signerKey: string; wwdr: string };
   validUntil: number;
+  issuerName: string;
+  contact: string;
 }
 
 function parseSetting<T>(name: string, parse: () => T): T {
@@ -43,7 +45,12 @@ export function readPassIdentity(settings: Settings, now: number): PassIdentity 
       throw new Error(`${name} is valid only from ${validFrom} to ${validTo}.`);
     }
   }
+  const contact = settings.PASS_CONTACT ?? settings.MAIL_FROM;
+  if (!contact)
+    throw new Error('PASS_CONTACT is missing. A pass must say how to reach its issuer.');
   return {
+    issuerName: settings.PASS_ISSUER,
+    contact,
     passTypeIdentifier: subjectPart(signer, 'UID'),
     teamIdentifier: subjectPart(signer, 'OU'),
     certificates: {

@@ -1,10 +1,10 @@
 import { MessageChannel, Worker, type MessagePort } from 'node:worker_threads';
 import { Injectable, type OnModuleDestroy } from '@nestjs/common';
-import type { TicketReply } from '@rail/shared/schemas/tickets';
+import type { PassContent } from './pass-file';
 import type { PassIdentity } from './pass-identity';
 
 export interface SigningJob {
-  ticket: TicketReply;
+  content: PassContent;
   identity: PassIdentity;
   replyTo: MessagePort;
 }
@@ -14,10 +14,10 @@ export interface SigningJob {
 export class PassSigner implements OnModuleDestroy {
   private worker?: Worker;
 
-  sign(ticket: TicketReply, identity: PassIdentity): Promise<Uint8Array> {
+  sign(content: PassContent, identity: PassIdentity): Promise<Uint8Array> {
     this.worker ??= this.start();
     const { port1: replies, port2: replyTo } = new MessageChannel();
-    this.worker.postMessage({ ticket, identity, replyTo } satisfies SigningJob, [replyTo]);
+    this.worker.postMessage({ content, identity, replyTo } satisfies SigningJob, [replyTo]);
     return new Promise((resolve, reject) => {
       replies.once('message', resolve);
       replies.once('close', () => reject(new Error('The pass was not signed.')));

@@ -1,16 +1,12 @@
-import { Controller, Get, HttpCode, Param, Post, StreamableFile } from '@nestjs/common';
+import { Controller, Get, HttpCode, Param, Post, type StreamableFile } from '@nestjs/common';
 import { ApiOperation, ApiProduces } from '@nestjs/swagger';
 import { passLinkReply } from '@rail/shared/schemas/tickets';
 import type { z } from 'zod';
 import { ApiReply } from '../../common/http/api-reply';
 import type { Rider } from '../accounts/accounts.service';
 import { CurrentRider, SignedIn } from '../accounts/signed-in';
+import { PKPASS_TYPE, pkpassFile, RequestOrigin } from './pass-http';
 import { PassesService } from './passes.service';
-
-const PKPASS = {
-  type: 'application/vnd.apple.pkpass',
-  disposition: 'attachment; filename="ticket.pkpass"',
-};
 
 @Controller('v1')
 export class PassesController {
@@ -18,16 +14,21 @@ export class PassesController {
 
   @Get('tickets/:id/pass')
   @SignedIn()
-  @ApiOperation({ summary: 'A ticket’s signed Wallet pass' })
-  @ApiProduces(PKPASS.type)
-  async getPass(@CurrentRider() rider: Rider, @Param('id') id: string): Promise<StreamableFile> {
-    return new StreamableFile(await this.passes.createPass(rider.accountId, id), { ...PKPASS });
+  @ApiOperation({ operationId: 'PassesController_file', summary: 'A ticket’s signed Wallet pass' })
+  @ApiProduces(PKPASS_TYPE)
+  async getPass(
+    @CurrentRider() rider: Rider,
+    @Param('id') id: string,
+    @RequestOrigin() origin: string,
+  ): Promise<StreamableFile> {
+    return pkpassFile(await this.passes.createPass(rider.accountId, id, origin));
   }
 
   @Post('tickets/:id/pass-link')
   @HttpCode(200)
   @SignedIn()
   @ApiReply('A short-lived link to one pass, for Safari', passLinkReply)
+  @ApiOperation({ operationId: 'PassesController_link' })
   createLink(
     @CurrentRider() rider: Rider,
     @Param('id') id: string,
@@ -36,9 +37,15 @@ export class PassesController {
   }
 
   @Get('passes/:link')
-  @ApiOperation({ summary: 'The pass behind a short-lived link' })
-  @ApiProduces(PKPASS.type)
-  async getPassByLink(@Param('link') link: string): Promise<StreamableFile> {
-    return new StreamableFile(await this.passes.createPassFromLink(link), { ...PKPASS });
+  @ApiOperation({
+    operationId: 'PassesController_fileByLink',
+    summary: 'The pass behind a short-lived link',
+  })
+  @ApiProduces(PKPASS_TYPE)
+  async getPassByLink(
+    @Param('link') link: string,
+    @RequestOrigin() origin: string,
+  ): Promise<StreamableFile> {
+    return pkpassFile(await this.passes.createPassFromLink(link, origin));
   }
 }

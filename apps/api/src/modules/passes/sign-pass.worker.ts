@@ -2,9 +2,9 @@ import { parentPort } from 'node:worker_threads';
 import { signPass } from './pass-file';
 import type { SigningJob } from './pass-signer';
 
-parentPort!.on('message', ({ ticket, identity, replyTo }: SigningJob) => {
+parentPort!.on('message', ({ content, identity, replyTo }: SigningJob) => {
   try {
-    replyTo.postMessage(signPass(ticket, identity));
+    replyTo.postMessage(signPass(content, identity));
   } catch {
     // The library's message may quote the ticket. A port closed with no reply says enough.
   }
