@@ -3,10 +3,12 @@ import type { ZodType } from 'zod';
 import { request } from './client';
 import { useIsFocused } from 'expo-router';
 import type { CacheBucket } from './cacheBucket';
+import { RequestError } from './errors';
 import { queryClient } from './queryClient';
 import { serverNow } from '@/storage/serverClock';
 
 const REFRESH_MS = 30_000;
+const NO_REPLY_YET = new RequestError('unreachable');
 
 /** A public read of the backend. */
 export interface ApiResource<Reply> {
@@ -17,6 +19,8 @@ export interface ApiResource<Reply> {
   cache?: CacheBucket<Reply>;
   /** How long a reply stays good, for what does not change from minute to minute. */
   staleTimeMs?: number;
+  /** False while a parameter is still missing. */
+  enabled?: boolean;
 }
 
 export interface ResourceState<Reply> {
@@ -35,7 +39,7 @@ function resourceKey<Reply>({ url, params }: ApiResource<Reply>): string {
 
 /** Polls every 30 s while the app is in front. A lasting reply is polled only after a failure. */
 export function resourceQuery<Reply>(resource: ApiResource<Reply>): UseQueryOptions<Reply> {
-  const { schema, url, params, cache, staleTimeMs: lastsMs } = resource;
+  const { schema, url, params, cache, staleTimeMs } = resource;
   return queryOptions<Reply>({
     queryKey: ['reply', resourceKey(resource)],
     queryFn: async () => {
@@ -43,19 +47,19 @@ export function resourceQuery<Reply>(resource: ApiResource<Reply>): UseQueryOpti
       void cache?.set(resourceKey(resource), reply, serverNow());
       return reply;
     },
-    staleTime: lastsMs,
-    refetchInterval: ({ state }) => (lastsMs && !state.error ? false : REFRESH_MS),
+    staleTime: staleTimeMs,
+    refetchInterval: ({ state }) => (staleTimeMs && !state.error ? false : REFRESH_MS),
   });
 }
 
 /** The latest reply, or the copy on disk until one comes. Only the screen in view polls. */
 export function useApiResource<Reply>(resource: ApiResource<Reply>): ResourceState<Reply> {
-  const { cache } = resource;
-  const { data, dataUpdatedAt, error } = useQuery({
+  const { cache, enabled = true } = resource;
+  const { data, dataUpdatedAt, error, errorUpdateCount } = useQuery({
     ...resourceQuery(resource),
-    enabled: useIsFocused(),
+    enabled: useIsFocused() && enabled,
   });
-  const needsCache = cache !== undefined && data === undefined;
+  const needsCache = enabled && cache !== undefined && data === undefined;
   // The copy has a key of its own, so that nothing else can take it for a fresh reply.
   const cached = useQuery({
     queryKey: ['cached', resourceKey(resource)],
@@ -69,12 +73,14 @@ export function useApiResource<Reply>(resource: ApiResource<Reply>): ResourceSta
     const receivedMs = serverNow() - (Date.now() - dataUpdatedAt);
     return { reply: data, receivedMs, fromCache: false, error };
   }
+  // A query with no data forgets its error at each new try, and the copy's warning would blink.
+  const earlierError = cached.data && errorUpdateCount > 0 ? NO_REPLY_YET : null;
   return {
     reply: undefined,
     receivedMs: 0,
     ...cached.data,
     fromCache: true,
-    error: cached.isLoading ? null : error,
+    error: cached.isLoading ? null : (error ?? earlierError),
   };
 }
 

@@ -24,6 +24,10 @@ export function openStationPicker(end: 'from' | 'to'): void {
 
 // `navigate`, so that a double tap opens one screen.
 
+export function openConnection(id: string): void {
+  router.navigate({ pathname: '/connection', params: { id } });
+}
+
 export function openTicket(id: string): void {
   router.navigate(`/ticket/${id}`);
 }
