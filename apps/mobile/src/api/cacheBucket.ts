@@ -1,3 +1,5 @@
+import { fromByteArray, toByteArray } from 'base64-js';
+import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
 import { z } from 'zod';
 import { persistence } from '@/storage/persistence';
 import type { StoredFormat } from '@/storage/storedFormat';
@@ -13,6 +15,9 @@ const storedEntries = z.array(
   }),
 );
 
+const compress = (json: string): string => fromByteArray(deflateSync(strToU8(json)));
+const decompress = (text: string): string => strFromU8(inflateSync(toByteArray(text)));
+
 interface CachedReply<Reply> {
   reply: Reply;
   receivedMs: number;
@@ -25,6 +30,8 @@ export interface CacheBucket<Reply> {
   /** The saved reply, if the bucket has been loaded and the reply can be read. */
   peek: (id: string) => CachedReply<Reply> | undefined;
   get: (id: string) => Promise<CachedReply<Reply> | null>;
+  /** When the saved reply came, without the cost of parsing it. */
+  receivedMs: (id: string) => Promise<number | undefined>;
   /** Saves a reply, and drops the oldest ones that no longer fit. */
   set: (id: string, reply: Reply, receivedMs: number) => Promise<void>;
 }
@@ -33,6 +40,7 @@ export function createCacheBucket<Reply>(
   name: string,
   maxEntries: number,
   format: StoredFormat<Reply>,
+  { compressed = false } = {},
 ): CacheBucket<Reply> {
   const key = `kept.${name}`;
   /** Newest first. */
@@ -53,7 +61,10 @@ export function createCacheBucket<Reply>(
     if (!entry) return undefined;
     try {
       return {
-        reply: format.parse(JSON.parse(entry.json), entry.version),
+        reply: format.parse(
+          JSON.parse(compressed ? decompress(entry.json) : entry.json),
+          entry.version,
+        ),
         receivedMs: entry.receivedMs,
       };
     } catch {
@@ -62,7 +73,7 @@ export function createCacheBucket<Reply>(
   }
 
   async function set(id: string, reply: Reply, receivedMs: number): Promise<void> {
-    const json = JSON.stringify(reply);
+    const json = compressed ? compress(JSON.stringify(reply)) : JSON.stringify(reply);
     if (json.length > MAX_BUCKET_CHARACTERS) return;
     await load();
     let room = MAX_BUCKET_CHARACTERS;
@@ -73,5 +84,10 @@ export function createCacheBucket<Reply>(
     await persistence.setItem(key, JSON.stringify(entries)).catch(() => {});
   }
 
-  return { load, peek, set, get: (id) => load().then(() => peek(id) ?? null) };
+  async function receivedMs(id: string): Promise<number | undefined> {
+    await load();
+    return entries!.find((saved) => saved.id === id)?.receivedMs;
+  }
+
+  return { load, peek, set, receivedMs, get: (id) => load().then(() => peek(id) ?? null) };
 }

@@ -1,18 +1,35 @@
 import {
-  connectionCheckReply, connectionsReply, dayConnectionsReply,
-  type ConnectionCheckReply, type ConnectionsReply, type DayConnectionsReply,
+  connectionCheckReply,
+  connectionsReply,
+  dayConnectionsReply,
+  type ConnectionCheckReply,
+  type ConnectionsReply,
+  type DayConnectionsReply,
 } from '@rail/shared/schemas/connections';
 import { offlineCache } from './offlineCache';
 import type { ApiResource } from './resource';
 
 /** The next few ways from one station to another. */
-export function connectionsResource(from: string, to: string | undefined): ApiResource<ConnectionsReply> {
+export function connectionsResource(
+  from: string,
+  to: string | undefined,
+): ApiResource<ConnectionsReply> {
   const params = { from, to };
-  return { schema: connectionsReply, url: '/v1/connections', params, cache: offlineCache.connections, enabled: to !== undefined };
+  return {
+    schema: connectionsReply,
+    url: '/v1/connections',
+    params,
+    cache: offlineCache.connections,
+    enabled: to !== undefined,
+  };
 }
 
 /** One day's plan: today's, when no date is given. */
-export function dayConnectionsResource(from: string, to: string | undefined, date?: string): ApiResource<DayConnectionsReply> {
+export function dayConnectionsResource(
+  from: string,
+  to: string | undefined,
+  date?: string,
+): ApiResource<DayConnectionsReply> {
   return {
     schema: dayConnectionsReply,
     url: '/v1/connections/day',
@@ -25,5 +42,10 @@ export function dayConnectionsResource(from: string, to: string | undefined, dat
 
 /** A connection as it stands now, with the next way on if it no longer works. */
 export function connectionCheckResource(id: string): ApiResource<ConnectionCheckReply> {
-  return { schema: connectionCheckReply, url: '/v1/connections/check', params: { id }, cache: offlineCache.connectionCheck };
+  return {
+    schema: connectionCheckReply,
+    url: '/v1/connections/check',
+    params: { id },
+    cache: offlineCache.connectionCheck,
+  };
 }

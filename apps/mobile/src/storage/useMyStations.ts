@@ -69,6 +69,10 @@ export function chooseStation(end: TripEnd, stationId: string | undefined): void
   update((current) => withStation(current, end, stationId));
 }
 
+export function chooseTrip(fromId: string, toId: string): void {
+  update(() => ({ fromId, toId }));
+}
+
 export function swapFromTo(): void {
   update(({ fromId, toId }) => ({ fromId: toId, toId: fromId }));
 }

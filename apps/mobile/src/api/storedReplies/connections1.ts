@@ -17,35 +17,45 @@ const connection = record.extend({
   arrivesAt: instant,
   walkBeforeMin: number,
   walkAfterMin: number,
-  legs: departure.extend({
-    fromStationId: text,
-    toStationId: text,
-    departsAt: instant,
-    arrivesAt: instant,
-    arrival: departure.pick({ seq: true, scheduledAt: true, estimatedAt: true, delayMin: true, track: true }).extend({ trackPredicted: flag, passed: flag }),
-  }).array(),
-  changes: record.extend({
-    stationId: text,
-    toStationId: text,
-    timed: flag,
-    waitMin: number,
-    spareMin: number,
-    plannedSpareMin: number,
-    status: z.enum(['Ok', 'Tight', 'Missed']),
-    history: record.extend({ made: number, days: number }).nullable(),
-  }).array(),
+  legs: departure
+    .extend({
+      fromStationId: text,
+      toStationId: text,
+      departsAt: instant,
+      arrivesAt: instant,
+      arrival: departure
+        .pick({ seq: true, scheduledAt: true, estimatedAt: true, delayMin: true, track: true })
+        .extend({ trackPredicted: flag, passed: flag }),
+    })
+    .array(),
+  changes: record
+    .extend({
+      stationId: text,
+      toStationId: text,
+      timed: flag,
+      waitMin: number,
+      spareMin: number,
+      plannedSpareMin: number,
+      status: z.enum(['Ok', 'Tight', 'Missed']),
+      history: record.extend({ made: number, days: number }).nullable(),
+    })
+    .array(),
 });
 
 export const search = freshness.extend({ connections: connection.array() });
 
-export const day = timetable.pick({ date: true, today: true }).extend({ connections: connection.array() });
+export const day = timetable
+  .pick({ date: true, today: true })
+  .extend({ connections: connection.array() });
 
 export const check = freshness.extend({
   connection,
-  problem: record.extend({
-    kind: z.enum(['TightChange', 'MissedChange', 'Cancelled', 'Skipped']),
-    legIndex: number,
-    stationId: text,
-  }).nullable(),
+  problem: record
+    .extend({
+      kind: z.enum(['TightChange', 'MissedChange', 'Cancelled', 'Skipped']),
+      legIndex: number,
+      stationId: text,
+    })
+    .nullable(),
   alternative: connection.nullable(),
 });

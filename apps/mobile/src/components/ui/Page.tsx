@@ -5,6 +5,7 @@ import {
   KeyboardAvoidingView,
   ScrollView,
   StyleSheet,
+  useWindowDimensions,
   View,
   type ScrollViewProps,
 } from 'react-native';
@@ -25,6 +26,9 @@ export function useBottomPadding(): number {
   return (use(TabBarHeightContext) ?? bottom) + space.xl;
 }
 
+/** On a narrower screen, a large title leaves no room for a dense page's buttons. */
+const DENSE_LARGE_TITLE_WIDTH = 360;
+
 interface PageProps extends Pick<ScrollViewProps, 'refreshControl'> {
   title: string;
   /** Controls at the end of the title's line. */
@@ -33,6 +37,8 @@ interface PageProps extends Pick<ScrollViewProps, 'refreshControl'> {
   footer?: ReactNode;
   /** The children scroll by themselves, as a long list does, and keep their own gutters. */
   fixed?: boolean;
+  /** Tighter gutters and gaps, for a tab that must show much at once. */
+  dense?: boolean;
   children: ReactNode;
 }
 
@@ -42,6 +48,7 @@ export function Page({
   actions,
   footer,
   fixed,
+  dense,
   refreshControl,
   children,
 }: PageProps): ReactElement {
@@ -51,19 +58,21 @@ export function Page({
   const inTabs = use(TabBarHeightContext) !== null;
   const bottomPadding = useBottomPadding();
   const narrow = useIsNarrow();
+  const { width } = useWindowDimensions();
+  const largeTitle = inTabs && !(dense && width < DENSE_LARGE_TITLE_WIDTH);
   return (
     <LinearGradient colors={canvas} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.fill}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View role="main" style={[styles.column, { paddingTop: top }]}>
-          <View style={styles.top}>
+          <View style={[styles.top, dense && styles.denseTop]}>
             {!inTabs && (
               <IconButton raised icon="chevron-back" label={t('back')} onPress={goBack} />
             )}
             <Text
-              preset={narrow ? 'bodyStrong' : inTabs ? 'title' : 'heading'}
+              preset={narrow ? 'bodyStrong' : largeTitle ? 'title' : 'heading'}
               role="heading"
               aria-level={1}
-              style={styles.fill}
+              style={dense ? styles.tall : styles.fill}
             >
               {title}
             </Text>
@@ -79,6 +88,7 @@ export function Page({
               contentContainerStyle={[
                 styles.content,
                 styles.tall,
+                dense && styles.denseContent,
                 { paddingBottom: footer ? space.xl : bottomPadding },
               ]}
             >
@@ -114,6 +124,14 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   content: { gap: space.lg, paddingHorizontal: space.xl, paddingTop: space.xs },
+  denseTop: {
+    flexWrap: 'wrap',
+    gap: 0,
+    minHeight: 52,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+  },
+  denseContent: { gap: space.sm, paddingHorizontal: space.lg },
   footer: { paddingTop: space.md, borderTopWidth: 1 },
   // Lets a child with `flex`, such as a map, take the room that is left.
   tall: { flexGrow: 1 },
