@@ -2,6 +2,7 @@ import { errorReply, SERVER_TIME_HEADER } from '@rail/shared/schemas/envelope';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import i18next from 'i18next';
 import type { ZodType } from 'zod';
+import { REPLY_LAG_MS } from '@/lib/clockSync';
 import { reportResponse, reportNoResponse } from '@/platform/connectivity';
 import { recordRequest } from '@/storage/diagnostics';
 import { RequestError } from './errors';
@@ -26,7 +27,14 @@ interface RequestConfig extends AxiosRequestConfig {
 /** For a call that reaches the ticket office. It outwaits the backend, whose answer says more. */
 export const OFFICE_REQUEST = { signedIn: true, timeout: 12_000 };
 
-/** Makes a call and gives its successful response, or rejects with a `CallFailure`. */
+let clockCheck: Promise<unknown> | undefined;
+
+/** Gets the server's time from a reply that no cache may keep. */
+function checkClock(): void {
+  clockCheck ??= sendRequest({ url: '/health' }).catch(Boolean).then(() => (clockCheck = undefined));
+}
+
+/** Makes a call and gives its successful response, or rejects with a `RequestError`. */
 export async function sendRequest({
   signedIn,
   accountId,
@@ -39,7 +47,8 @@ export async function sendRequest({
       message: i18next.t('account:changed'),
     });
   const headers = token ? { Authorization: `Bearer ${token}` } : config.headers;
-  const started = performance.now();
+  const sentAt = Date.now();
+ const started = performance.now();
   const response = await httpClient.request({ ...config, headers }).catch(() => null);
   recordRequest(config, response?.status ?? null, performance.now() - started);
   if (!response) {
@@ -51,7 +60,10 @@ export async function sendRequest({
   const serverMs = Date.parse(response.headers[SERVER_TIME_HEADER]);
   // A station's Wi-Fi sign-in page answers too, but without the server's clock.
   if (Number.isNaN(serverMs)) throw new RequestError('unavailable', status);
-  recordServerTime(serverMs + Number(response.headers.age ?? 0) * 1000);
+  // A reply is also old if the phone slept while it was on its way.
+  const current = String(response.headers['cache-control']).includes('no-store') && Date.now() - sentAt < REPLY_LAG_MS;
+  const ageMs = Number(response.headers.age ?? 0) * 1000;
+  if (recordServerTime(serverMs + ageMs, { current })) checkClock();
   reportResponse();
   if (status < 300) return response;
 

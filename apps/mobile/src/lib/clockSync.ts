@@ -11,7 +11,7 @@ export interface ClockSyncState {
   at: PhoneClocks;
   /** The server's time less the phone's. */
   offsetMs: number;
-  /** The last time that the server gave, plus what the steady timer has counted since. */
+  /** The last time that the server gave, plus what the monotonic timer has counted since. */
   atLeast: number;
 }
 
@@ -25,12 +25,12 @@ export interface ServerTime {
 }
 
 /** A slow reply carries a time this much older than it seems. */
-const REPLY_LAG_MS = 30_000;
+export const REPLY_LAG_MS = 30_000;
 
 /** The two clocks differ by less than this unless one was set or paused. */
 const DRIFT_MS = 1000;
 
-/** `watched` says that the app was in front all along, so the steady timer never paused. */
+/** `inForeground` says that the app was in front all along, so the monotonic timer never paused. */
 export function advanceClock(
   state: ClockSyncState,
   at: PhoneClocks,
@@ -51,6 +51,12 @@ export function syncToServer(state: ClockSyncState, serverMs: number): ClockSync
   const lagMs = state.atLeast - serverMs;
   const atLeast = lagMs > 0 && lagMs < REPLY_LAG_MS ? state.atLeast : serverMs;
   return { at: state.at, offsetMs: atLeast - state.at.wallMs, atLeast };
+}
+
+/** For a time that may have waited in a cache: it has been reached, but may be long past. */
+export function advanceToServer(state: ClockSyncState, serverMs: number): ClockSyncState {
+  if (serverMs >= estimateServerTime(state).likely) return syncToServer(state, serverMs);
+  return { ...state, atLeast: Math.max(state.atLeast, serverMs) };
 }
 
 export function estimateServerTime({ at, offsetMs, atLeast }: ClockSyncState): ServerTime {

@@ -3,7 +3,9 @@ import { AppState } from 'react-native';
 import { z } from 'zod';
 import {
   advanceClock,
-  estimateServerTime,
+  advanceToServer,
+ estimateServerTime,
+ REPLY_LAG_MS,
   syncToServer,
   type PhoneClocks,
   type ClockSyncState,
@@ -19,6 +21,7 @@ const phoneClocks = (): PhoneClocks => ({ wallMs: Date.now(), monotonicMs: perfo
 let syncState: ClockSyncState = { at: phoneClocks(), offsetMs: 0, atLeast: 0 };
 /** The server has given its time, in this run or an earlier one. */
 let synced = false;
+let restored = false;
 let inForeground = AppState.currentState === 'active';
 
 function updateSyncState(): ClockSyncState {
@@ -31,9 +34,7 @@ export const clockRestored: Promise<unknown> = persistence
   .then((text) => {
     if (synced || text === null) return;
     syncState = { at: phoneClocks(), ...storedClock.parse(JSON.parse(text)) };
-    synced = true;
-  })
-  .catch(Boolean);
+    synced = true; }).catch(Boolean).then(() => (restored = true));
 
 /** Writes down the time reached, so that no later run can be set to before it. */
 export function saveServerTime(): void {
@@ -52,10 +53,16 @@ AppState.addEventListener('change', (state) => {
   saveServerTime();
 });
 
-export function recordServerTime(serverMs: number): void {
-  syncState = syncToServer(updateSyncState(), serverMs);
-  synced = true;
+/**
+ * Only a time that is `current` can move the clock back. Gives true when any other is far behind:
+ * then either the reply is old or the phone's clock is ahead, and only a current time tells which.
+ */
+export function recordServerTime(serverMs: number, { current }: { current: boolean }): boolean {
+  const firstEver = restored && !synced;
+  syncState = (current || firstEver ? syncToServer : advanceToServer)(updateSyncState(), serverMs);
+  synced ||= current || firstEver;
   saveServerTime();
+  return !current && serverNow() - serverMs > REPLY_LAG_MS;
 }
 
 export function serverTime(): ServerTime {
