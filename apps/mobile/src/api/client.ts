@@ -31,7 +31,9 @@ let clockCheck: Promise<unknown> | undefined;
 
 /** Gets the server's time from a reply that no cache may keep. */
 function checkClock(): void {
-  clockCheck ??= sendRequest({ url: '/health' }).catch(Boolean).then(() => (clockCheck = undefined));
+  clockCheck ??= sendRequest({ url: '/health' })
+    .catch(Boolean)
+    .then(() => (clockCheck = undefined));
 }
 
 /** Makes a call and gives its successful response, or rejects with a `RequestError`. */
@@ -48,7 +50,7 @@ export async function sendRequest({
     });
   const headers = token ? { Authorization: `Bearer ${token}` } : config.headers;
   const sentAt = Date.now();
- const started = performance.now();
+  const started = performance.now();
   const response = await httpClient.request({ ...config, headers }).catch(() => null);
   recordRequest(config, response?.status ?? null, performance.now() - started);
   if (!response) {
@@ -61,7 +63,9 @@ export async function sendRequest({
   // A station's Wi-Fi sign-in page answers too, but without the server's clock.
   if (Number.isNaN(serverMs)) throw new RequestError('unavailable', status);
   // A reply is also old if the phone slept while it was on its way.
-  const current = String(response.headers['cache-control']).includes('no-store') && Date.now() - sentAt < REPLY_LAG_MS;
+  const current =
+    String(response.headers['cache-control']).includes('no-store') &&
+    Date.now() - sentAt < REPLY_LAG_MS;
   const ageMs = Number(response.headers.age ?? 0) * 1000;
   if (recordServerTime(serverMs + ageMs, { current })) checkClock();
   reportResponse();

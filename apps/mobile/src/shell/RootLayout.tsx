@@ -5,9 +5,15 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { watchConnectivity } from '@/platform/connectivity';
 import { queryClient, refetchOnResume } from '@/api/queryClient';
+import { TicketShortcutContext, type TicketShortcutProps } from '@/components/ui/TicketShortcut';
+import { ActiveTicketButton } from '@/features/tickets';
 import { useThemeColors } from '@/theme/colors';
 import { useAppFonts } from '@/theme/fonts';
 import { BackgroundTasks } from './BackgroundTasks';
+
+const renderTicketShortcut = (props: TicketShortcutProps): ReactElement => (
+  <ActiveTicketButton {...props} />
+);
 
 /** What surrounds every screen: providers, the navigation stack and the background work. */
 export function RootLayout(): ReactElement | null {
@@ -20,7 +26,11 @@ export function RootLayout(): ReactElement | null {
   return (
     <QueryClientProvider client={queryClient}>
       <StatusBar style="auto" />
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: canvas[0] } }} />
+      <TicketShortcutContext value={renderTicketShortcut}>
+        <Stack
+          screenOptions={{ headerShown: false, contentStyle: { backgroundColor: canvas[0] } }}
+        />
+      </TicketShortcutContext>
       <BackgroundTasks />
     </QueryClientProvider>
   );

@@ -4,8 +4,8 @@ import { z } from 'zod';
 import {
   advanceClock,
   advanceToServer,
- estimateServerTime,
- REPLY_LAG_MS,
+  estimateServerTime,
+  REPLY_LAG_MS,
   syncToServer,
   type PhoneClocks,
   type ClockSyncState,
@@ -34,7 +34,10 @@ export const clockRestored: Promise<unknown> = persistence
   .then((text) => {
     if (synced || text === null) return;
     syncState = { at: phoneClocks(), ...storedClock.parse(JSON.parse(text)) };
-    synced = true; }).catch(Boolean).then(() => (restored = true));
+    synced = true;
+  })
+  .catch(Boolean)
+  .then(() => (restored = true));
 
 /** Writes down the time reached, so that no later run can be set to before it. */
 export function saveServerTime(): void {

@@ -16,6 +16,7 @@ import { useThemeColors } from '@/theme/colors';
 import { MAX_CONTENT_WIDTH, space } from '@/theme/scales';
 import { IconButton } from './Button';
 import { Text } from './Text';
+import { TicketShortcut } from './TicketShortcut';
 
 /** The height of what floats over the foot of a tab's page. Null outside the tabs. */
 export const TabBarHeightContext = createContext<number | null>(null);
@@ -77,6 +78,7 @@ export function Page({
               {title}
             </Text>
             {actions}
+            {!inTabs && <TicketShortcut />}
           </View>
           {fixed ? (
             <View style={styles.fill}>{children}</View>

@@ -7,6 +7,7 @@ import { useThemeColors } from '@/theme/colors';
 import { MAX_CONTENT_WIDTH, radii, space } from '@/theme/scales';
 import { IconButton } from './Button';
 import { Text } from './Text';
+import { TicketShortcut } from './TicketShortcut';
 
 interface SheetProps {
   title: string;
@@ -39,6 +40,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
             >
               {title}
             </Text>
+            <TicketShortcut onOpen={onClose} />
             <IconButton icon="close" label={t('close')} onPress={onClose} />
           </View>
           <ScrollView
@@ -62,7 +64,13 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.lead,
     borderTopRightRadius: radii.lead,
   },
-  top: { flexDirection: 'row', alignItems: 'center', padding: space.md, paddingLeft: space.xl },
+  top: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    padding: space.md,
+    paddingLeft: space.xl,
+  },
   title: { flex: 1 },
   content: { gap: space.lg, paddingHorizontal: space.xl },
 });

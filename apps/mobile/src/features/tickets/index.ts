@@ -3,3 +3,4 @@ export { ActiveTicketBar } from './components/ActiveTicketBar';
 export { syncTickets } from './hooks/useTicketSync';
 export { compareStatus } from './model/storedTicket';
 export { ticketStore, useStoredTickets } from './storedTickets';
+export { ActiveTicketButton } from './components/ActiveTicketButton';

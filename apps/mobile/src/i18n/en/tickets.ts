@@ -107,7 +107,7 @@ export const tickets = {
   bar: {
     show_one: 'Show active ticket',
     show_other: 'Show {{count}} active tickets',
-    unconfirmed: 'Time unconfirmed: it may have ended',
+    showUnconfirmed: 'Show ticket. {{status}}',
   },
   show: {
     title: 'Ticket',

@@ -1,55 +1,51 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { create } from 'zustand';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
-import { serverNow } from '@/storage/serverClock';
-import { useIsNarrow } from '@/theme/typography';
+import { openTicket } from '@/lib/navigation';
 import { useThemeColors } from '@/theme/colors';
 import { radii, space } from '@/theme/scales';
-import { useTicketViews } from '../hooks/useTicketViews';
-import { openTicket } from '@/lib/navigation';
-import { isCountingDown, appearanceOf } from '../model/ticketAppearance';
-import { filterOf } from '../model/ticketView';
-import { endText } from '../model/ticketText';
+import { useIsNarrow } from '@/theme/typography';
+import { useActiveTicket } from '../hooks/useActiveTicket';
+import { appearanceOf } from '../model/ticketAppearance';
 import { Countdown } from './Countdown';
+
+const useBarHidden = create(() => false);
+
+/** Hides the bar until the result is called, for a screen on which it would cover a barcode. */
+export function hideActiveTicketBar(): () => void {
+  useBarHidden.setState(true);
+  return () => useBarHidden.setState(false);
+}
 
 /** Sits over the tab bar while a ticket is Active or being checked, and opens it in one tap. */
 export function ActiveTicketBar(): ReactElement | null {
-  const { t } = useTranslation('tickets');
-  const { button, onButton, card, tones, shadowOverMap } = useThemeColors();
+  const { shadowOverMap } = useThemeColors();
   const largeText = useIsNarrow();
-  const views = useTicketViews((state) => state.views) ?? [];
-  const [first] = views;
-  if (!first || filterOf(first) !== 'Active') return null;
+  const hidden = useBarHidden();
+  const active = useActiveTicket();
+  if (!active || hidden) return null;
 
-  const count = views.filter(
-    (each) => each.displayStatus === 'Active' && isCountingDown(each) === isCountingDown(first),
-  ).length;
-  const active = first.displayStatus === 'Active';
-  const countingDown = isCountingDown(first);
-  const { ink, fill } =
-    active && !first.warning ? { ink: onButton, fill: button[0] } : tones.warning;
+  const { view, label, icon, ink, fill } = active;
   return (
     <PressableScale
-      accessibilityHint={largeText && active ? t('bar.show', { count }) : undefined}
-      onPress={() => openTicket(first.ticket.id)}
-      style={[styles.bar, { backgroundColor: fill, borderColor: card, boxShadow: shadowOverMap }]}
+      accessibilityHint={largeText ? label : undefined}
+      onPress={() => openTicket(view.ticket.id)}
+      style={[styles.bar, { backgroundColor: fill, boxShadow: shadowOverMap }]}
     >
-      <Icon name={active ? 'qr-code' : 'hourglass-outline'} color={ink} />
-      <View style={styles.words}>
-        <Text preset="captionStrong" color={ink}>
-          {largeText || !active ? appearanceOf(first).label : t('bar.show', { count })}
-        </Text>
-        {!largeText && active && (
-          <Text preset="caption" color={ink}>
-            {countingDown ? endText(first, serverNow()) : t('bar.unconfirmed')}
-          </Text>
-        )}
-      </View>
-      {countingDown && (
-        <Countdown view={first} preset={largeText ? 'captionStrong' : 'subheading'} color={ink} />
+      <Icon name={icon} size={20} color={ink} />
+      <Text preset="captionStrong" color={ink} style={styles.label}>
+        {largeText ? appearanceOf(view).label : label}
+      </Text>
+      {view.displayStatus === 'Active' && (
+        <Countdown
+          labelled={!largeText}
+          view={view}
+          preset={largeText ? 'captionStrong' : 'bodyStrong'}
+          color={ink}
+        />
       )}
     </PressableScale>
   );
@@ -59,12 +55,9 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
+    gap: space.sm,
     paddingHorizontal: space.lg,
-    paddingVertical: space.sm - 2,
-    // Parts it from an Active card's band, which scrolls under it in the same colour.
-    borderWidth: 2,
     borderRadius: radii.button,
   },
-  words: { flex: 1 },
+  label: { flex: 1 },
 });

@@ -1,10 +1,11 @@
 import { router, Stack, useLocalSearchParams } from 'expo-router';
-import { useDeferredValue, type ReactElement } from 'react';
+import { use, useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Page } from '@/components/ui/Page';
 import { EmptyState, Spinner } from '@/components/ui/EmptyState';
+import { TicketShortcutContext } from '@/components/ui/TicketShortcut';
 import { useConnectivity } from '@/platform/connectivity';
 import { OfflineNotice } from '../components/OfflineNotice';
 import { SwipePager } from '../components/SwipePager';
@@ -23,6 +24,7 @@ export function TicketScreen(): ReactElement {
   const { t } = useTranslation('tickets');
   const openTicket = useOpenTicket(useLocalSearchParams<{ id: string }>().id);
   const offline = useConnectivity((state) => state.offline);
+  const renderShortcut = use(TicketShortcutContext);
   // The first frame is the barcode's; what lies under it can follow.
   const pastFirstFrame = useDeferredValue(true, false);
 
@@ -52,31 +54,33 @@ export function TicketScreen(): ReactElement {
     />
   );
   return (
-    <Page
-      title={count > 1 ? t('show.position', { place: String(position), count }) : t('show.title')}
-      footer={
-        count > 1 ? (
-          <TicketPager position={position} count={count} onPage={onPage}>
-            {activate}
-          </TicketPager>
-        ) : (
-          activate
-        )
-      }
-    >
-      {/* Setting an option draws the whole stack again, and only iOS has this gesture. */}
-      {Platform.OS === 'ios' && <Stack.Screen options={EDGE_SWIPE_ONLY} />}
-      {ready && offline && <OfflineNotice />}
-      {/* Nothing stands over a barcode that a conductor may be about to scan. */}
-      {ready && <TicketNotes view={view} />}
-      <SwipePager onPage={onPage}>
-        <FullTicket key={ticket.id} view={view} />
-      </SwipePager>
-      {!ready && <TicketNotes view={view} />}
-      {/* A pass that was sent can be sent again once the ticket has ended, which voids it. */}
-      {pastFirstFrame && (filterOf(view) !== 'Expired' || ticket.walletAdded) && (
-        <WalletActions key={ticket.id} ticket={ticket} />
-      )}
-    </Page>
+    <TicketShortcutContext value={filterOf(view) === 'Active' ? null : renderShortcut}>
+      <Page
+        title={count > 1 ? t('show.position', { place: String(position), count }) : t('show.title')}
+        footer={
+          count > 1 ? (
+            <TicketPager position={position} count={count} onPage={onPage}>
+              {activate}
+            </TicketPager>
+          ) : (
+            activate
+          )
+        }
+      >
+        {/* Setting an option draws the whole stack again, and only iOS has this gesture. */}
+        {Platform.OS === 'ios' && <Stack.Screen options={EDGE_SWIPE_ONLY} />}
+        {ready && offline && <OfflineNotice />}
+        {/* Nothing stands over a barcode that a conductor may be about to scan. */}
+        {ready && <TicketNotes view={view} />}
+        <SwipePager onPage={onPage}>
+          <FullTicket key={ticket.id} view={view} />
+        </SwipePager>
+        {!ready && <TicketNotes view={view} />}
+        {/* A pass that was sent can be sent again once the ticket has ended, which voids it. */}
+        {pastFirstFrame && (filterOf(view) !== 'Expired' || ticket.walletAdded) && (
+          <WalletActions key={ticket.id} ticket={ticket} />
+        )}{' '}
+      </Page>
+    </TicketShortcutContext>
   );
 }

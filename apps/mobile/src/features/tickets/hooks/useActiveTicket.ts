@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import type { IconName } from '@/components/ui/Icon';
+import { useThemeColors } from '@/theme/colors';
+import { appearanceOf } from '../model/ticketAppearance';
+import { filterOf, type TicketView } from '../model/ticketView';
+import { useTicketViews } from './useTicketViews';
+
+interface ActiveTicket {
+  view: TicketView;
+  label: string;
+  icon: IconName;
+  ink: string;
+  fill: string;
+}
+
+/** The ticket that a conductor would be shown, and how a button that opens it looks. */
+export function useActiveTicket(): ActiveTicket | null {
+  const { t } = useTranslation('tickets');
+  const { button, onButton, tones } = useThemeColors();
+  const inUse =
+    useTicketViews(({ views }) => views)?.filter((each) => filterOf(each) === 'Active') ?? [];
+  const active = inUse.filter(({ displayStatus }) => displayStatus === 'Active');
+  const view = active[0] ?? inUse[0];
+  if (!view) return null;
+  if (active.length === 0) return { view, ...appearanceOf(view), ...tones.warning };
+  const colors = view.warning ? tones.warning : { ink: onButton, fill: button[0] };
+  return { view, label: t('bar.show', { count: active.length }), icon: 'qr-code', ...colors };
+}
