@@ -122,7 +122,7 @@ test('over the map, the rider’s stop and a hint are in view at once', async ({
 test('when the map’s code cannot be fetched, the radar’s list and a train’s stops still work', async ({
   page,
 }) => {
-  await page.route(/(PlatformMap|JourneyMapLayout)[^/]*\.js/, (route) => route.abort());
+  await page.route(/(PlatformMap|TripMapLayout)[^/]*\.js/, (route) => route.abort());
   await openAsSubscriber(page);
   await tab(page, 'Radar').click();
   await expect(page.getByText(/^The map could not be loaded/)).toBeVisible();

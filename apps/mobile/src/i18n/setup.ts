@@ -9,6 +9,7 @@ import { explain } from './en/explain';
 import { hints } from './en/hints';
 import { journey } from './en/journey';
 import { maps } from './en/maps';
+import { myTrain } from './en/myTrain';
 import { passport } from './en/passport';
 import { paywall } from './en/paywall';
 import { recovery } from './en/recovery';
@@ -27,6 +28,7 @@ const en = {
   hints,
   journey,
   maps,
+  myTrain,
   passport,
   paywall,
   recovery,

@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import type { Permission } from './permission';
 
 export interface Coordinates {
   lat: number;
@@ -7,8 +8,16 @@ export interface Coordinates {
 
 /** The rider's position, while the app is in use. */
 export const deviceLocation = {
-  hasPermission: async (): Promise<boolean> =>
-    (await Location.getForegroundPermissionsAsync()).granted,
+  /**
+   * `notGranted` is for a system that does not say whether the rider refused: Android reports a
+   * first refusal and an expired "Only this time" alike.
+   */
+  async permission(): Promise<Permission | 'notGranted'> {
+    const { status, granted, canAskAgain } = await Location.getForegroundPermissionsAsync();
+    if (granted) return 'granted';
+    if (status === 'undetermined') return 'unasked';
+    return canAskAgain ? 'notGranted' : 'denied';
+  },
 
   requestPermission: async (): Promise<boolean> =>
     (await Location.requestForegroundPermissionsAsync()).granted,

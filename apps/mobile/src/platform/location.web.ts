@@ -1,9 +1,12 @@
-import type { deviceLocation as phoneLocator } from './location';
+import type { deviceLocation as nativeLocation } from './location';
 
 /** expo-location's web module mixes up its watch ids, and so goes silent after a first watch. */
-export const deviceLocation: typeof phoneLocator = {
-  hasPermission: async () =>
-    (await navigator.permissions.query({ name: 'geolocation' })).state === 'granted',
+export const deviceLocation: typeof nativeLocation = {
+  async permission() {
+    const { state } = await navigator.permissions.query({ name: 'geolocation' });
+    // A question that the rider dismissed leaves the state at `prompt`.
+    return state === 'prompt' ? 'notGranted' : state;
+  },
 
   requestPermission: () =>
     new Promise((resolve) =>

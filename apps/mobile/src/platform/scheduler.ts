@@ -35,8 +35,8 @@ const loadNotifications = (): typeof import('expo-notifications') => require('ex
 export const scheduler: NotificationScheduler = {
   async permission({ ask }) {
     const { AndroidImportance, ...notifications } = loadNotifications();
-    // Android shows its question only once the app has a channel.
-    if (ask && Platform.OS === 'android') {
+    // Android shows its question only once the app has a channel, and a restored phone may have none.
+    if (Platform.OS === 'android') {
       const name = i18next.t('reminders:channel');
       await notifications.setNotificationChannelAsync(channelId, {
         name,
@@ -54,7 +54,8 @@ export const scheduler: NotificationScheduler = {
     const { scheduleNotificationAsync, SchedulableTriggerInputTypes } = loadNotifications();
     await scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, data: link, sound: true },
+      // A Focus mode on iOS silences any lower level.
+      content: { title, body, data: link, sound: true, interruptionLevel: 'timeSensitive' },
       trigger: {
         type: SchedulableTriggerInputTypes.DATE,
         date: Date.now() + Math.max(inMs, MIN_DELAY_MS),

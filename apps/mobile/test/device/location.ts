@@ -1,12 +1,18 @@
 jest.mock('expo-location', () => {
   const { gps } = require('../trip/deviceState');
-  // As on Android, a refusal still says that the app may ask again.
-  const permission = () => ({ granted: gps().granted, canAskAgain: true });
+  function permission() {
+    const { granted, answered } = gps();
+    const status = granted ? 'granted' : answered ? 'denied' : 'undetermined';
+    // After a first refusal, Android still says that the app may ask again.
+    const canAskAgain = status !== 'denied' || require('react-native').Platform.OS === 'android';
+    return { status, granted, canAskAgain };
+  }
   return {
     Accuracy: jest.requireActual('expo-location/build/Location.types').LocationAccuracy,
     getForegroundPermissionsAsync: async () => permission(),
     requestForegroundPermissionsAsync: async () => {
       gps().questions += 1;
+      gps().answered = true;
       gps().granted = gps().willGrant;
       return permission();
     },

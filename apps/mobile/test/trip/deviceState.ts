@@ -11,6 +11,7 @@ export const notifications = hardware('notifications', () => ({
 
 export const gps = hardware('gps', () => ({
   granted: false,
+  answered: false,
   willGrant: true,
   questions: 0,
   watchers: new Set(),

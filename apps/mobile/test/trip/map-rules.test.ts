@@ -3,6 +3,7 @@ import { withoutOverlappingBadges } from '@/features/maps/model/badges';
 import { fitCamera, toScreen, riderIndicator, panAndZoom } from '@/features/maps/model/camera';
 import { mapTrain } from '@/features/maps/model/mapData';
 import { layoutStationNames } from '@/features/maps/model/stationNames';
+import { tappedTrains } from '@/features/maps/model/tappedTrains';
 import { at, msAt } from '../departures/samples';
 
 const viewport = { top: 100, width: 390, height: 300 };
@@ -26,7 +27,7 @@ test('a fitted map shows every station, also when there is only one', () => {
   );
 });
 
-test('the rider’s mark stays in the frame from anywhere, and is a dot only where they are', () => {
+test('the rider’s marker stays in view from anywhere, and is a dot only where they are', () => {
   fc.assert(
     fc.property(fc.record({ lat: degrees(89), lon: degrees(180) }), (rider) => {
       const point = riderIndicator(rider, camera, viewport);
@@ -84,4 +85,35 @@ test('of badges that would cover each other, only the longest delay shows', () =
     null,
     6,
   ]);
+});
+
+test('a tap on a train’s icon offers that train, whichever marker is on top', () => {
+  const coordinate = fc.integer({ min: 0, max: 150 });
+  const offset = fc.integer({ min: -13, max: 13 });
+  const points = fc.array(fc.record({ x: coordinate, y: coordinate }), {
+    minLength: 1,
+    maxLength: 23,
+  });
+  fc.assert(
+    fc.property(points, offset, offset, (positions, dx, dy) => {
+      const trains = positions.map((position, index) => ({ ...position, tripId: `${index}` }));
+      for (const meant of trains) {
+        const topmost = trains.findLast(
+          ({ x, y }) => Math.abs(x - meant.x - dx) <= 22 && Math.abs(y - meant.y - dy) <= 22,
+        );
+        expect(tappedTrains(trains, topmost.tripId, { width: 44, height: 44 })).toContain(
+          meant.tripId,
+        );
+      }
+    }),
+    { seed: 12 },
+  );
+});
+
+test('a train that stands alone opens with no question', () => {
+  const trains = [
+    { tripId: 'a', x: 0, y: 0 },
+    { tripId: 'b', x: 36, y: 0 },
+  ];
+  expect(tappedTrains(trains, 'a', { width: 44, height: 44 })).toEqual(['a']);
 });

@@ -45,11 +45,12 @@ test('the rider’s position is watched only while a map is open, and is in no r
     store.set = (...entry) => (written.push(entry), Map.prototype.set.apply(store, entry));
   }
 
-  const { screen, tap, waitFor, fireEvent, mark } = await openRadar();
+  const { screen, tap, waitFor } = await openRadar();
   await screen.findByLabelText('You are off the map, this way');
   gps().watchers.forEach((onFix) => onFix({ coords: near }));
   await screen.findByLabelText('You are here');
-  fireEvent.press(mark);
+  await tap('List', 'radio');
+  await tap(new RegExp(`^Train ${standIn.examples.enRoute.tripNumber},`));
   await screen.findByLabelText(/^Map of the route/);
   await tap('Explain');
   await screen.findByText('Cloud');
@@ -114,7 +115,7 @@ test('Field case 32: Google’s markers stop tracking, and only a new delay redr
   expect(screen.getByTestId(`train-${tripId}`, INCLUDE_HIDDEN)).toBe(mark);
 });
 
-test('with a screen reader the radar starts as a list, and a journey is one page', async () => {
+test('with a screen reader the radar starts as a list, and a trip is one page', async () => {
   const { screen, tap } = openApp(standIn.url, '/radar');
   require('react-native').AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(true);
   await subscribe();
@@ -123,3 +124,45 @@ test('with a screen reader the radar starts as a list, and a journey is one page
   await screen.findByLabelText('Stops');
   expect(screen.UNSAFE_queryByType(require('@gorhom/bottom-sheet').default)).toBeNull();
 });
+
+test('after a permission for one time only, the next launch asks again and the dot returns', async () => {
+  await (await openRadar()).screen.findByLabelText(/^You are/);
+  // iOS then reports undetermined, and Android reports denied.
+  Object.assign(gps(), {
+    granted: false,
+    answered: require('react-native').Platform.OS === 'android',
+  });
+  await (await openRadar()).screen.findByLabelText(/^You are/);
+  expect(gps().questions).toBe(2);
+});
+
+test('a new phone is asked for location, although the old one’s flag was restored to it', async () => {
+  storage().set('location-asked', 'yes');
+  await (await openRadar()).screen.findByLabelText(/^You are/);
+  expect(gps().questions).toBe(1);
+});
+
+test('the full-screen back gesture is off over a trip’s map, and the edge swipe stays on', async () => {
+  const { screen, waitFor } = await openTripDetail(standIn, standIn.examples.enRoute);
+  const screens = () =>
+    screen.UNSAFE_root.findAll(({ props }) => 'screenId' in props && 'headerConfig' in props);
+  await waitFor(() => expect(screens().at(-1).props.fullScreenSwipeEnabled).toBe(false));
+  if (require('react-native').Platform.OS === 'ios')
+    expect(screens().at(-1).props.gestureEnabled).not.toBe(false);
+});
+
+test.each([false, true])(
+  'a tap among close markers gives a choice that opens the right train (Google: %s)',
+  async (withKey) => {
+    const { trains } = await standIn.read('/v1/trains');
+    const apart = ([a, b]) => Math.hypot(a.lat - b.lat, a.lon - b.lon);
+    const [[meant, onTop]] = trains
+      .flatMap((a, index) => trains.slice(index + 1).map((b) => [a, b]))
+      .sort((a, b) => apart(a) - apart(b));
+    const { screen, tap, fireEvent } = await openRadar({ withKey });
+    fireEvent.press(screen.getByTestId(`train-${onTop.tripId}`, INCLUDE_HIDDEN));
+    await screen.findByText('Which train?');
+    await tap(new RegExp(`^Train ${meant.tripNumber},`));
+    await screen.findByRole('summary', { name: new RegExp(`Train ${meant.tripNumber}`) });
+  },
+);

@@ -42,6 +42,7 @@ test('Acceptance check 4: a reminder for a future stop is Scheduled for 5 minute
     { state: 'Scheduled', leadMin: 5, notificationId: pending()[0].identifier },
   ]);
   expect(await minutesAhead()).toBe(5);
+  expect(pending()[0].content.interruptionLevel).toBe('timeSensitive');
 
   // The system lost it, and holds one that the app never saved. The subscription is gone too.
   notifications().pending = new Map([['stray', { identifier: 'stray' }]]);

@@ -9,3 +9,4 @@ export {
   type MapTrain,
   type Network,
 } from './model/mapData';
+export { MapPreloader, tripMapLayout } from './mapModules';

@@ -1,5 +1,5 @@
 export const maps = {
-  journeyMap: 'Map of the route. The stop list has the same facts.',
+  tripMap: 'Map of the route. The stop list has the same facts.',
   radarMap: 'Map of the railway. The list has the same trains.',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
@@ -28,6 +28,7 @@ export const maps = {
     count_one: '{{count}} train running',
     count_other: '{{count}} trains running',
     to: 'To {{destination}}',
+    choose: 'Which train?',
     none: 'No trains are running right now.',
     outdated: 'The last positions are too old to show. Trains return with the next update.',
   },

@@ -8,6 +8,9 @@ import { TrainMarker } from './Markers';
 /** Long enough for a new badge to be laid out and copied into the marker's bitmap. */
 const REDRAW_MS = 500;
 
+/** The bitmap ends at the view's edge, and the badge reaches past the icon. All of it takes taps. */
+export const TRAIN_BITMAP = { width: 80, height: 60 };
+
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 interface BitmapMarkerProps
@@ -19,7 +22,7 @@ interface BitmapMarkerProps
 
 /**
  * A marker made of views. Google's map copies them to a bitmap on every frame for as long as it
- * tracks their changes, so tracking is on only just after the look has changed.
+ * tracks their changes, so tracking is on only just after the appearance has changed.
  */
 export function BitmapMarker({ lat, lon, appearance, ...marker }: BitmapMarkerProps): ReactElement {
   const wanted = `${useColorScheme()} ${appearance}`;
@@ -42,9 +45,9 @@ export const TrainBitmapMarker = memo(function TrainBitmapMarker({
   tripId,
   lat,
   lon,
-  onOpen,
+  onPress,
   ...appearance
-}: MapTrain & { onOpen?: (tripId: string) => void }): ReactElement {
+}: MapTrain & { onPress: (tripId: string) => void }): ReactElement {
   return (
     <BitmapMarker
       lat={lat}
@@ -52,14 +55,15 @@ export const TrainBitmapMarker = memo(function TrainBitmapMarker({
       appearance={JSON.stringify(appearance)}
       zIndex={appearance.lateMin ? 3 : 2}
       testID={`train-${tripId}`}
-      onPress={() => onOpen?.(tripId)}
+      onPress={() => onPress(tripId)}
     >
-      <View collapsable={false} style={styles.padding}>
+      <View collapsable={false} style={styles.bitmap}>
         <TrainMarker {...appearance} />
       </View>
     </BitmapMarker>
   );
 });
 
-// The bitmap ends at the view's edge, and the badge reaches past the mark.
-const styles = StyleSheet.create({ padding: { paddingHorizontal: 18, paddingVertical: 8 } });
+const styles = StyleSheet.create({
+  bitmap: { ...TRAIN_BITMAP, alignItems: 'center', justifyContent: 'center' },
+});

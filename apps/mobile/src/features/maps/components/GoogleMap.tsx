@@ -1,13 +1,14 @@
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 import MapView, { Polyline, PROVIDER_GOOGLE, type LatLng, type Region } from 'react-native-maps';
 import type { Coordinates } from '@/platform/location';
 import { useThemeColors } from '@/theme/colors';
 import { radii } from '@/theme/scales';
-import { fitCamera, boundsOf, riderIndicator } from '../model/camera';
+import { fitCamera, boundsOf, riderIndicator, toScreen } from '../model/camera';
+import { tappedTrains } from '../model/tappedTrains';
 import type { MapProps } from '../model/mapData';
 import { RiderMarker, RiderOverlay } from './Markers';
-import { BitmapMarker, TrainBitmapMarker } from './BitmapMarkers';
+import { BitmapMarker, TRAIN_BITMAP, TrainBitmapMarker } from './BitmapMarkers';
 
 const latLng = ({ lat, lon }: Coordinates): LatLng => ({ latitude: lat, longitude: lon });
 
@@ -44,21 +45,31 @@ export function GoogleMap({
   rider,
   viewport,
   insetBottom,
-  onOpenTrain,
+  onPressTrains,
 }: MapProps): ReactElement {
   const { card, inkSoft } = useThemeColors();
   const map = useRef<MapView>(null);
   const fullRegion = useMemo(() => regionAround(network.stations), [network]);
   const [region, setRegion] = useState(fullRegion);
-  const point =
-    rider && riderIndicator(rider, fitCamera(regionBounds(region), viewport, 0), viewport);
+  const camera = fitCamera(regionBounds(region), viewport, 0);
+  const point = rider && riderIndicator(rider, camera, viewport);
+
+  // The markers get one handler for life, since a new one would draw each of them again.
+  const latestHandler = useRef<(tripId: string) => void>(null);
+  useEffect(() => {
+    latestHandler.current = (tripId): void => {
+      const placed = trains.map((train) => ({ ...train, ...toScreen(train, camera, viewport) }));
+      onPressTrains?.(tappedTrains(placed, tripId, TRAIN_BITMAP));
+    };
+  });
+  const onPressTrain = useCallback((tripId: string) => latestHandler.current?.(tripId), []);
 
   const networkLayers = useMemo(
     () => [
-      ...network.lines.map(({ color = inkSoft, path: places }, index) => (
+      ...network.lines.map(({ color = inkSoft, path }, index) => (
         <Polyline
           key={`line ${index}`}
-          coordinates={places.map(latLng)}
+          coordinates={path.map(latLng)}
           strokeColor={color}
           strokeWidth={4}
         />
@@ -81,7 +92,7 @@ export function GoogleMap({
         style={styles.map}
         userInterfaceStyle={useColorScheme() === 'dark' ? 'dark' : 'light'}
         initialRegion={fullRegion}
-        // Keeps Google's logo in sight, and makes the reported region that of the frame.
+        // Keeps Google's logo in sight, and makes the reported region that of the viewport.
         mapPadding={{ top: viewport.top, bottom: insetBottom, left: 0, right: 0 }}
         onMapReady={() => map.current?.animateToRegion(fullRegion, 0)}
         onRegionChangeComplete={setRegion}
@@ -93,7 +104,7 @@ export function GoogleMap({
       >
         {networkLayers}
         {trains.map((train) => (
-          <TrainBitmapMarker key={train.tripId} {...train} onOpen={onOpenTrain} />
+          <TrainBitmapMarker key={train.tripId} {...train} onPress={onPressTrain} />
         ))}
         {rider && (
           <BitmapMarker {...rider} zIndex={4}>

@@ -8,6 +8,7 @@ import { useThemeColors } from '@/theme/colors';
 import { radii, space, MIN_TOUCH_SIZE } from '@/theme/scales';
 import type { RiderIndicator } from '../model/camera';
 import type { MapTrain } from '../model/mapData';
+import { TRAIN_ICON_SIZE } from '../model/tappedTrains';
 
 type TrainAppearance = Pick<MapTrain, 'color' | 'reported'>;
 
@@ -97,7 +98,7 @@ export function RiderOverlay({ point }: { point: RiderIndicator }): ReactElement
 const centered = { alignItems: 'center', justifyContent: 'center' } as const;
 
 const styles = StyleSheet.create({
-  disc: { ...centered, width: 28, height: 28, borderRadius: radii.pill },
+  disc: { ...centered, width: TRAIN_ICON_SIZE, height: TRAIN_ICON_SIZE, borderRadius: radii.pill },
   train: { ...centered, width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
   above: {
     ...centered,
@@ -108,7 +109,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   badge: { paddingHorizontal: space.xs, borderRadius: radii.pill, borderWidth: 1 },
-  // A mark keeps its size on the map. The list beside it has the same facts in text that scales.
+  // A marker keeps its size on the map. The list beside it has the same facts in text that scales.
   delay: { fontSize: 11, lineHeight: 15 },
   rider: { ...centered, width: RIDER_SIZE, height: RIDER_SIZE },
   halo: { position: 'absolute', inset: 0, borderRadius: radii.pill, opacity: 0.2 },

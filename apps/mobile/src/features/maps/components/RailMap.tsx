@@ -1,12 +1,13 @@
-import { lazy, Suspense, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useThemeColors } from '@/theme/colors';
 import { useRiderPosition } from '../hooks/useRiderPosition';
+import { lazyModule } from '../lazyModule';
 import type { MapProps } from '../model/mapData';
 
-function MapLoadError({ viewport }: MapProps): ReactElement {
+function MapLoadError({ viewport }: Pick<MapProps, 'viewport'>): ReactElement {
   const { t } = useTranslation('maps');
   return (
     <Text secondary centered style={{ marginTop: viewport.top + viewport.height / 3 }}>
@@ -15,19 +16,18 @@ function MapLoadError({ viewport }: MapProps): ReactElement {
   );
 }
 
-/** A browser fetches the map's code on first use, and the lists must work when it cannot. */
-const PlatformMap = lazy(() => import('./PlatformMap').catch(() => ({ default: MapLoadError })));
+export const platformMap = lazyModule('PlatformMap', () => import('./PlatformMap'));
 
 interface RailMapProps
-  extends Pick<MapProps, 'network' | 'trains' | 'onOpenTrain'>, Pick<ViewProps, 'style'> {
+  extends Pick<MapProps, 'network' | 'trains' | 'onPressTrains'>, Pick<ViewProps, 'style'> {
   /** What a screen reader says of the map. */
   label: string;
-  /** The heights of what floats over the map's head and foot. */
+  /** The heights of what floats over the map's top and bottom. */
   insetTop?: number;
   insetBottom?: number;
 }
 
-/** The one map, for the radar and for a journey. Opening it is what asks for the rider's position. */
+/** The one map, for the radar and for a trip. Opening it is what asks for the rider's position. */
 export function RailMap({
   label,
   style,
@@ -43,6 +43,8 @@ export function RailMap({
     [width, height, insetTop, insetBottom],
   );
   const rider = useRiderPosition();
+  const { data, isError } = platformMap.useModule();
+  const PlatformMap = data?.default;
   return (
     <View
       role="group"
@@ -51,10 +53,9 @@ export function RailMap({
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
       style={[styles.map, { backgroundColor: useThemeColors().tones.neutral.fill }, style]}
     >
-      {mapData.network.stations.length > 0 && (
-        <Suspense>
-          <PlatformMap {...mapData} rider={rider} viewport={viewport} insetBottom={insetBottom} />
-        </Suspense>
+      {isError && <MapLoadError viewport={viewport} />}
+      {PlatformMap && mapData.network.stations.length > 0 && (
+        <PlatformMap {...mapData} rider={rider} viewport={viewport} insetBottom={insetBottom} />
       )}
     </View>
   );

@@ -21,11 +21,13 @@ const CLIP_TO_SCREEN = Platform.OS === 'web';
 
 interface StopsSheetProps {
   screenHeight: number;
+  /** Stays in view while the stops scroll. */
+  toolbar: ReactNode;
   children: ReactNode;
 }
 
 /** The sheet moves by its handle, dragged or tapped, so that its stops scroll at any height. */
-export function StopsSheet({ screenHeight, children }: StopsSheetProps): ReactElement {
+export function StopsSheet({ screenHeight, toolbar, children }: StopsSheetProps): ReactElement {
   const { t } = useTranslation('maps');
   const { canvas, outline, shadowOverMap } = useThemeColors();
   const [snapIndex, setSnapIndex] = useState(0);
@@ -35,11 +37,12 @@ export function StopsSheet({ screenHeight, children }: StopsSheetProps): ReactEl
   const list = useRef<ScrollView>(null);
   const touched = useRef(false);
   const content = useRef<View>(null);
+  const toolbarHeight = useRef(0);
   const room = SNAP_FRACTIONS[0] * screenHeight - MIN_TOUCH_SIZE - bottomPadding;
   const scrollIntoView = useCallback(
     (view: View) =>
       view.measureLayout(content.current!, (_left, top, _width, height) => {
-        const hidden = top + height - room;
+        const hidden = Math.min(top, top + height + toolbarHeight.current - room);
         if (hidden > 0 && !touched.current) list.current?.scrollTo({ y: hidden });
       }),
     [room],
@@ -75,6 +78,12 @@ export function StopsSheet({ screenHeight, children }: StopsSheetProps): ReactEl
       handleComponent={handle}
       style={[styles.sheet, { backgroundColor: canvas[1], boxShadow: shadowOverMap }]}
     >
+      <View
+        onLayout={({ nativeEvent }) => (toolbarHeight.current = nativeEvent.layout.height)}
+        style={[styles.content, styles.toolbar]}
+      >
+        {toolbar}
+      </View>
       <ScrollView
         ref={list}
         tabIndex={0}
@@ -97,4 +106,5 @@ const styles = StyleSheet.create({
   handle: { alignItems: 'center' },
   grip: { width: 40, height: 5, borderRadius: radii.pill },
   content: { gap: space.md, paddingHorizontal: space.xl },
+  toolbar: { gap: space.sm, paddingBottom: space.sm },
 });

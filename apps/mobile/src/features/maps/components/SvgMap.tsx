@@ -15,16 +15,23 @@ import {
   type Point,
 } from '../model/camera';
 import type { MapProps } from '../model/mapData';
+import { tappedTrains } from '../model/tappedTrains';
 import { SvgNetwork } from './SvgNetwork';
 import { RiderOverlay, TrainMarker } from './Markers';
 
 const NO_PAN = { x: 0, y: 0 };
 
-/** On a journey, the controls share the line of the map's key, clear of the route. */
-const LEGEND_HEIGHT = 26;
+const TOUCH_AREA = { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE };
 
 /** The map with no tiles, for a browser and for a build with no Maps key. */
-export function SvgMap({ network, trains, rider, viewport, onOpenTrain }: MapProps): ReactElement {
+export function SvgMap({
+  network,
+  trains,
+  rider,
+  viewport,
+  insetBottom,
+  onPressTrains,
+}: MapProps): ReactElement {
   const { t } = useTranslation('maps');
   const fitted = useMemo(() => fitCamera(network.stations, viewport), [network, viewport]);
   const [moved, setMoved] = useState<Camera | null>(null);
@@ -49,15 +56,15 @@ export function SvgMap({ network, trains, rider, viewport, onOpenTrain }: MapPro
             key={train.tripId}
             testID={`train-${train.tripId}`}
             tabIndex={-1}
-            disabled={!onOpenTrain}
-            onPress={() => onOpenTrain?.(train.tripId)}
+            disabled={!onPressTrains}
+            onPress={() => onPressTrains?.(tappedTrains(placed, train.tripId, TOUCH_AREA))}
             style={[styles.train, { left: x, top: y, zIndex: train.lateMin ? 1 : 0 }]}
           >
             <TrainMarker {...train} />
           </PressableScale>
         ))}
       </View>
-      <View style={[styles.controls, { top: Math.max(space.md, viewport.top - LEGEND_HEIGHT) }]}>
+      <View style={[styles.controls, { bottom: insetBottom + space.sm }]}>
         {moved && <IconButton raised icon="scan" label={t('fit')} onPress={() => setMoved(null)} />}
         <IconButton
           raised

@@ -33,7 +33,7 @@ export const SvgNetwork = memo(function SvgNetwork({
             .map((place) => toScreen(place, camera, viewport))
             .map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`)
             .join(' ');
-          // An operator's colour may be close to the ground's, and must not be changed.
+          // An operator's colour may be close to the background's, and must not be changed.
           const faint = contrastRatio(color, background) < 1.5;
           return (
             <Fragment key={index}>

@@ -18,7 +18,7 @@ function touchStateOf(touches: NativeTouchEvent[]): TouchState | null {
   };
 }
 
-/** Turns drags, pinches and a mouse wheel into steps. `steer` must keep its identity. */
+/** Turns drags, pinches and a mouse wheel into steps. `panZoom` must keep its identity. */
 export function usePanZoom(
   panZoom: (shift: Point, factor: number) => void,
 ): GestureResponderHandlers & { onWheel: (event: { deltaY: number }) => void } {
@@ -35,7 +35,7 @@ export function usePanZoom(
         onPanResponderMove: ({ nativeEvent }) => {
           const [from, to] = [last.current, touchStateOf(nativeEvent.touches)];
           last.current = to;
-          // A finger that lands or lifts moves the grip's middle, but must not move the map.
+          // A finger that lands or lifts moves the touches' centre, but must not move the map.
           if (from && to && from.fingers === to.fingers)
             panZoom({ x: to.x - from.x, y: to.y - from.y }, to.spread / from.spread);
         },

@@ -1,6 +1,6 @@
 import type { Point } from './camera';
 
-/** How near another late train can be before its mark or its badge covers a part of this one's. */
+/** How near another late train can be before its marker or its badge covers a part of this one's. */
 const BADGE_CLEARANCE = { x: 56, y: 40 };
 
 type PlacedTrain = Point & { lateMin: number | null };

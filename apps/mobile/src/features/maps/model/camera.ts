@@ -12,7 +12,7 @@ export interface Viewport {
   height: number;
 }
 
-/** The spot of the world in the middle of the frame, and the world's width in points. */
+/** The point of the world in the middle of the viewport, and the world's width in points. */
 export interface Camera extends Point {
   scale: number;
 }

@@ -29,9 +29,10 @@ export interface MapProps {
   trains: MapTrain[];
   rider: Coordinates | null;
   viewport: Viewport;
-  /** The height of what covers the foot of the view. */
+  /** The height of what covers the bottom of the view. */
   insetBottom: number;
-  onOpenTrain?: (tripId: string) => void;
+  /** Gets every train that a tap may have been meant for. */
+  onPressTrains?: (tripIds: string[]) => void;
 }
 
 export function toCoordinates(points: readonly (readonly [number, number])[]): Coordinates[] {

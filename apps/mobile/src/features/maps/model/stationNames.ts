@@ -14,7 +14,7 @@ const overlap = (a: Box, b: Box): boolean =>
 
 /**
  * The middle of each station's name: to its right, to its left, or beneath it. A name that would
- * leave the frame, or cover another name or station, is left out until the rider zooms in.
+ * leave the viewport, or cover another name or station, is left out until the rider zooms in.
  */
 export function layoutStationNames(
   stations: readonly NamedPoint[],

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Notice } from '@/components/ui/Notice';
+import { RowGroup } from '@/components/ui/Card';
+import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { FreshnessLine } from '@/components/rail/FreshnessLine';
 import { MapLegend, RailMap } from '@/features/maps';
 import { radii, space } from '@/theme/scales';
 import type { RadarData } from '../hooks/useRadar';
-import { TrainList } from './TrainList';
+import { TrainList, TrainRow } from './TrainList';
 
 interface RadarViewProps {
   radar: RadarData;
@@ -22,6 +24,12 @@ export function RadarView({ radar, listFirst, onOpen }: RadarViewProps): ReactEl
   const { railway, network, freshness, entries, outdated } = radar;
   const [selected, setSelected] = useState<'map' | 'list'>();
   const view = selected ?? (listFirst ? 'list' : 'map');
+  const [tappedIds, setTappedIds] = useState<string[]>([]);
+  const tapped = tappedIds.flatMap((id) => entries.find(({ tripId }) => tripId === id) ?? []);
+  const open = (tripId: string): void => {
+    setTappedIds([]);
+    onOpen(tripId);
+  };
   return (
     <>
       <View style={styles.line}>
@@ -47,8 +55,8 @@ export function RadarView({ radar, listFirst, onOpen }: RadarViewProps): ReactEl
           <RailMap
             label={t('radarMap')}
             network={network}
-            trains={entries.map(({ marker: mark }) => mark)}
-            onOpenTrain={onOpen}
+            trains={entries.map(({ marker }) => marker)}
+            onPressTrains={(ids) => (ids.length === 1 ? open(ids[0]!) : setTappedIds(ids))}
             style={styles.map}
           />
           <View style={styles.line}>
@@ -56,6 +64,15 @@ export function RadarView({ radar, listFirst, onOpen }: RadarViewProps): ReactEl
             <MapLegend reported={false} />
           </View>
         </>
+      )}
+      {tapped.length > 0 && (
+        <Sheet title={t('radar.choose')} onClose={() => setTappedIds([])}>
+          <RowGroup>
+            {tapped.map((train) => (
+              <TrainRow key={train.tripId} train={train} onOpen={open} />
+            ))}
+          </RowGroup>
+        </Sheet>
       )}
     </>
   );

@@ -14,7 +14,7 @@ interface OpenTrainProps {
   onOpen: (tripId: string) => void;
 }
 
-function TrainRow({ train, onOpen }: OpenTrainProps & { train: RadarEntry }): ReactElement {
+export function TrainRow({ train, onOpen }: OpenTrainProps & { train: RadarEntry }): ReactElement {
   const { t } = useTranslation('maps');
   const status = statusLabel(train);
   const heading = t('radar.to', { destination: train.destination });

@@ -1,4 +1,4 @@
-import { lazy, Suspense, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/ui/Icon';
 import { Page } from '@/components/ui/Page';
@@ -8,6 +8,7 @@ import { AlertBanner } from '@/components/rail/AlertBanner';
 import { StaleDataNotice, UpdatedStamp } from '@/components/rail/FreshnessLine';
 import { useRefresh } from '@/components/rail/useRefresh';
 import type { DataFreshness } from '@/components/rail/useDataFreshness';
+import { tripMapLayout } from '@/features/maps';
 import { openPaywall, useUnlocked } from '@/features/paywall';
 import type { StationIndex } from '@/api/stations';
 import type { TripDetail } from '../model/tripDetail';
@@ -16,30 +17,17 @@ import { StatusCard } from './StatusCard';
 import { Timeline } from './Timeline';
 import { TrackHistory } from './TrackHistory';
 
-type MapLayout = typeof import('@/features/maps/components/TripMapLayout').default;
-
-const WithoutMap: MapLayout = ({ title, actions, summary, children }) => (
-  <Page title={title} actions={actions}>
-    {summary}
-    {children}
-  </Page>
-);
-
-/** A browser that is offline cannot fetch the map's code. The stops then show without it. */
-const TripMapLayout = lazy(() =>
-  import('@/features/maps/components/TripMapLayout').catch(() => ({ default: WithoutMap })),
-);
-
 interface TripDetailViewProps {
   detail: TripDetail;
   railway: StationIndex;
   freshness: DataFreshness;
 }
 
-/** A subscriber sees the parts over a map. Anyone else sees the same parts on a plain page. */
+/** A subscriber sees the parts over a map. Without a map, the same parts fill a plain page. */
 export function TripDetailView({ detail, railway, freshness }: TripDetailViewProps): ReactElement {
   const { t } = useTranslation('journey');
   const mapUnlocked = useUnlocked('journeyMap');
+  const TripMapLayout = tripMapLayout.useModule(mapUnlocked).data?.default;
   const refresh = useRefresh();
   const { trip, boarding, alighting, focus } = detail;
   const title = t('title', { destination: trip.destination });
@@ -51,9 +39,8 @@ export function TripDetailView({ detail, railway, freshness }: TripDetailViewPro
       <StaleDataNotice {...freshness} />
     </>
   );
-  const details = (
+  const toolbar = (
     <>
-      <UpdatedStamp freshness={freshness} demo={railway.operator.demo} like={focus.scheduledAt} />
       <AlertBanner alerts={trip.alerts} railway={railway} />
       <TripActions
         trip={trip}
@@ -61,6 +48,11 @@ export function TripDetailView({ detail, railway, freshness }: TripDetailViewPro
         boardingSeq={boarding?.seq}
         alightingSeq={alighting?.seq}
       />
+    </>
+  );
+  const details = (
+    <>
+      <UpdatedStamp freshness={freshness} demo={railway.operator.demo} like={focus.scheduledAt} />
       <Timeline detail={detail} railway={railway} />
       <TrackHistory
         trip={trip}
@@ -69,9 +61,23 @@ export function TripDetailView({ detail, railway, freshness }: TripDetailViewPro
       />
     </>
   );
-  const pageWithoutMap = (
+  if (mapUnlocked && TripMapLayout) {
+    return (
+      <TripMapLayout
+        trip={trip}
+        title={title}
+        summary={summary}
+        toolbar={toolbar}
+        actions={refresh.actions}
+      >
+        {details}
+      </TripMapLayout>
+    );
+  }
+  return (
     <Page title={title} {...refresh}>
       {summary}
+      {toolbar}
       {details}
       {!mapUnlocked && (
         <RowGroup>
@@ -85,13 +91,5 @@ export function TripDetailView({ detail, railway, freshness }: TripDetailViewPro
         </RowGroup>
       )}
     </Page>
-  );
-  if (!mapUnlocked) return pageWithoutMap;
-  return (
-    <Suspense fallback={pageWithoutMap}>
-      <TripMapLayout trip={trip} title={title} summary={summary} actions={refresh.actions}>
-        {details}
-      </TripMapLayout>
-    </Suspense>
   );
 }
