@@ -1,10 +1,11 @@
-import type { TrainStatus } from '../schemas/departures';
+import type { StopTimeReply, TrainStatus } from '../schemas/departures';
+import type { TripReply } from '../schemas/trips';
 
 export const LATE_FROM_MIN = 5;
 
 export interface StatusInput {
   scheduledMs: number;
-  /** Null when the operator has said nothing about this call. */
+  /** Null when the operator has said nothing about this stop. */
   estimatedMs: number | null;
   cancelled: boolean;
   departed: boolean;
@@ -24,4 +25,24 @@ export function computeStatus(facts: StatusInput): { status: TrainStatus; delayM
   if (facts.announcement) return { status: facts.announcement, delayMin };
   if (facts.estimatedMs === null) return { status: 'Scheduled', delayMin };
   return { status: delayMin >= LATE_FROM_MIN ? 'Late' : 'OnTime', delayMin };
+}
+
+/** Also true of a train that is boarding, or has left, behind its time. */
+export function isLate({ delayMin }: { delayMin: number }): boolean {
+  return delayMin >= LATE_FROM_MIN;
+}
+
+/** The operator's data shows that the train has left. Nothing irreversible may rest on less. */
+export function isConfirmedDeparted(stop: Pick<StopTimeReply, 'status' | 'basis'>): boolean {
+  return stop.status === 'Departed' && stop.basis === 'Reported';
+}
+
+/** A train's status as a whole, given its next stop, or its last once it has finished. */
+export function trainStatusAt(
+  stop: StopTimeReply,
+): Pick<TripReply, 'status' | 'delayMin' | 'basis' | 'lastKnownAt' | 'nextStop'> {
+  const { status, delayMin, basis, lastKnownAt, stationId } = stop;
+  const isRunning = status !== 'Departed' && status !== 'Cancelled';
+  const nextStop = isRunning ? { stationId, at: stop.estimatedAt ?? stop.scheduledAt } : undefined;
+  return { status, delayMin, basis, lastKnownAt, nextStop };
 }

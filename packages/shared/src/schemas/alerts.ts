@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { instant } from './envelope';
+import { freshness } from './freshness';
 
 export const serviceAlert = z.object({
   id: z.string(),
@@ -11,9 +12,24 @@ export const serviceAlert = z.object({
   spokenText: z.string().optional(),
   startsAt: instant.nullable(),
   endsAt: instant.nullable(),
+  /** The period from `startsAt` to `endsAt` has not begun. */
+  upcoming: z.boolean().optional(),
+  /** The trains that it names, if any. */
+  tripIds: z.array(z.string()).optional(),
+  /** The GTFS `direction_id`, if it concerns only one direction. */
+  directionId: z.number().optional(),
+  /** When it was last fetched, once that is over 10 minutes ago. */
+  lastKnownAt: instant.optional(),
 });
 export type ServiceAlert = z.infer<typeof serviceAlert>;
 
-/** GET /v1/alerts */
-export const alertsReply = z.object({ alerts: z.array(serviceAlert) });
+/** GET /v1/alerts?from=&to=. With `feed: Timetable`, there may be alerts that are not known. */
+export const alertsReply = freshness.partial().extend({
+  /** Those that hold now. */
+  alerts: z.array(serviceAlert),
+  /** Those that have not begun, soonest first. */
+  upcoming: z.array(serviceAlert).optional(),
+  /** With `from`: the ids in both lists that concern the rider, most relevant first. */
+  ownIds: z.array(z.string()).optional(),
+});
 export type AlertsReply = z.infer<typeof alertsReply>;

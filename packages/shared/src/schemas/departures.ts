@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { serviceAlert } from './alerts';
 import { calendarDate, instant } from './envelope';
+import { freshness, provenance } from './freshness';
 import { hintKind, hintReason } from './history';
 
 export const trainStatus = z.enum([
@@ -14,14 +15,19 @@ export const trainStatus = z.enum([
 ]);
 export type TrainStatus = z.infer<typeof trainStatus>;
 
-/** How far a reply's live claims can be trusted. */
-export const freshness = z.object({
-  /** The live feed's own time, or null when none has been read. */
-  updatedAt: instant.nullable(),
-  /** `Delayed` past 60 s of lag. `Timetable` past 10 minutes, or with no live source. */
-  feed: z.enum(['Live', 'Delayed', 'Timetable']),
+export { freshness, type Freshness } from './freshness';
+
+export const crowding = z.enum(['Light', 'Moderate', 'Heavy']);
+export type Crowding = z.infer<typeof crowding>;
+
+/** What the operator says of the service, where it says anything. */
+export const serviceDetails = z.object({
+  /** Always sent. */
+  mode: z.enum(['Rail', 'Bus']).optional(),
+  /** True for a peak fare, and false for an off-peak one. */
+  peak: z.boolean().optional(),
+  crowding: crowding.optional(),
 });
-export type Freshness = z.infer<typeof freshness>;
 
 /** What a board row and a trip's stop both say about one train at one station. */
 export const stopTimeReply = z.object({
@@ -41,6 +47,17 @@ export const stopTimeReply = z.object({
   previousTrack: z.string().nullable(),
   /** True only when the operator says that this run does not stop here. */
   skipped: z.boolean(),
+  ...provenance.shape,
+  /** Every later stop is skipped, so the train takes nobody on from here. */
+  endsHere: z.boolean().optional(),
+  /** The headline of the alert that cancels the train, or this stop. */
+  reason: z.string().optional(),
+  /** The train stops here only on request. */
+  flagStop: z.boolean().optional(),
+  /** The timetable's notes on this stop, in the operator's words. */
+  notes: z.array(z.string()).optional(),
+  /** One of the notes says that the train may leave before its time. */
+  mayLeaveEarly: z.boolean().optional(),
 });
 export type StopTimeReply = z.infer<typeof stopTimeReply>;
 
@@ -48,6 +65,7 @@ const departure = stopTimeReply.extend({
   tripNumber: z.string(),
   lineId: z.string(),
   destination: z.string(),
+  ...serviceDetails.shape,
   /** A train, or a stop, that the operator added today. */
   extra: z.boolean(),
   /** Strong, unconfirmed hints about this station or the `to` station. */
@@ -61,6 +79,8 @@ const departure = stopTimeReply.extend({
   ),
   /** With `to`: the estimated arrival there, or the scheduled one where there is no estimate. */
   arrivesAt: instant.optional(),
+  /** The scheduled arrival, where `arrivesAt` differs from it. */
+  scheduledArrivalAt: instant.optional(),
   /** With `to`: the operator says that this run does not stop there. */
   arrivalSkipped: z.boolean().optional(),
 });
@@ -104,6 +124,8 @@ export type DepartedReply = z.infer<typeof departedReply>;
 export const dayTimetableReply = z.object({
   date: calendarDate,
   today: calendarDate,
+  /** The alerts that concern these trains. */
+  alerts: z.array(serviceAlert).optional(),
   departures: z.array(departure),
 });
 export type DayTimetableReply = z.infer<typeof dayTimetableReply>;

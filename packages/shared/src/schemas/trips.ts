@@ -1,17 +1,23 @@
 import { z } from 'zod';
 import { serviceAlert } from './alerts';
-import { freshness, stopTimeReply, trainStatus } from './departures';
+import { crowding, serviceDetails, stopTimeReply, trainStatus } from './departures';
 import { calendarDate, instant } from './envelope';
+import { freshness, provenance } from './freshness';
 import { stopChangeHint, trackHistoryRow, trackSpread } from './history';
 
 const tripStop = stopTimeReply.extend({
   /** The estimated arrival, or the scheduled one where there is no estimate. */
   arrivesAt: instant,
+  /** The scheduled arrival, where `arrivesAt` differs from it. */
+  scheduledArrivalAt: instant.optional(),
+  /** `basis` says how this is known. While the feed is down, it stays as it was last known. */
   passed: z.boolean(),
   /** False for a stop that the operator added to this run. A hint is never a stop. */
   official: z.boolean(),
   pickUp: z.boolean(),
   setDown: z.boolean(),
+  /** The timetable's track, which is only a plan. */
+  plannedTrack: z.string().optional(),
 });
 export type TripStop = z.infer<typeof tripStop>;
 
@@ -32,6 +38,10 @@ const train = z.object({
   destination: z.string(),
   status: trainStatus,
   delayMin: z.number(),
+  ...provenance.shape,
+  ...serviceDetails.shape,
+  /** Where `status` and `delayMin` apply, and its time there. None once finished or cancelled. */
+  nextStop: z.object({ stationId: z.string(), at: instant }).optional(),
 });
 
 /** GET /v1/trips/{tripId} */
@@ -42,6 +52,10 @@ export const tripReply = z.object({
   extra: z.boolean(),
   stops: z.array(tripStop),
   position: trainPosition.nullable(),
+  /** From the front of the train to the back. */
+  crowdingBySection: z
+    .array(z.object({ position: z.enum(['Front', 'Middle', 'Back']), crowding }))
+    .optional(),
   /** The last 10 runs at each station, newest first. */
   trackHistory: z.array(trackHistoryRow),
   trackSpreads: z.array(trackSpread),
@@ -54,5 +68,9 @@ const radarTrain = trainPosition.extend(train.shape);
 export type RadarTrain = z.infer<typeof radarTrain>;
 
 /** GET /v1/trains */
-export const trainsReply = freshness.extend({ trains: z.array(radarTrain) });
+export const trainsReply = freshness.extend({
+  trains: z.array(radarTrain),
+  /** How many more trains are due to be running, with no known position. */
+  unlocatedCount: z.number().optional(),
+});
 export type TrainsReply = z.infer<typeof trainsReply>;
