@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { OnApplicationShutdown } from '@nestjs/common';
+import type { PgTable } from 'drizzle-orm/pg-core';
 import { HttpError } from '../http/http-error';
 import { errorFields, type Log, type LogFields } from '../log';
 import { ConnectionError, type Connection, type Sql } from './connections';
@@ -31,6 +32,11 @@ export class Database implements OnApplicationShutdown {
       this.log.write('error', 'database_failed', databaseErrorFields(error));
       throw new HttpError(503, 'database_unavailable', 'The server’s database is not answering.');
     }
+  }
+
+  /** Makes the space of replaced and deleted rows reusable, in one table or all. A failure is only logged. */
+  reclaimSpace(table?: PgTable): Promise<void> {
+    return this.run(async () => (await this.connected()).reclaimSpace?.(table)).catch(() => {});
   }
 
   /** Waits out an outage, and fails on anything that only other settings can cure. */

@@ -6,8 +6,13 @@ import { backups } from './backup.tables';
 
 const BACKUP_COLUMNS = { ciphertext: backups.ciphertext, version: backups.version };
 
+/** Each write leaves the old copy behind. Reclaiming this often keeps each pause short. */
+const RECLAIM_EVERY_CHARS = 8_000_000;
+
 @Injectable()
 export class BackupRepository {
+  private charsSinceReclaim = 0;
+
   constructor(private readonly database: Database) {}
 
   async read(accountId: string): Promise<BackupReply> {
@@ -38,14 +43,20 @@ export class BackupRepository {
               set,
               setWhere: isNull(backups.ciphertext),
             })
-            .returning(BACKUP_COLUMNS)
+            .returning({ version: backups.version })
         : db
             .update(backups)
             .set(set)
             .where(and(eq(backups.accountId, accountId), isNotNull(backups.ciphertext), current))
-            .returning(BACKUP_COLUMNS),
+            .returning({ version: backups.version }),
     );
-    return backup;
+    if (!backup) return undefined;
+    this.charsSinceReclaim += ciphertext.length;
+    if (this.charsSinceReclaim >= RECLAIM_EVERY_CHARS) {
+      this.charsSinceReclaim = 0;
+      await this.database.reclaimSpace(backups);
+    }
+    return { ciphertext, version: backup.version };
   }
 
   async remove(accountId: string): Promise<void> {

@@ -36,10 +36,11 @@ export class Sweeper implements OnApplicationBootstrap, OnModuleDestroy {
     clearInterval(this.timer);
   }
 
-  sweep(): Promise<void> {
-    return this.database.run(async (db) => {
+  async sweep(): Promise<void> {
+    await this.database.run(async (db) => {
       for (const column of EXPIRY_COLUMNS)
         await db.delete(column.table).where(lt(column, this.clock.now() - HOUR_MS));
     });
+    await this.database.reclaimSpace();
   }
 }
