@@ -8,6 +8,8 @@ export const ticketSettings = z.object({
   TICKET_OFFICE_KEY: z.string().optional(),
   TICKET_OFFICE_TIMEOUT_MS: z.coerce.number().int().positive().default(8000),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+  /** The longest that sending one mail may take, from connecting to the last reply. */
+  SMTP_TIMEOUT_MS: z.coerce.number().int().positive().default(8000),
   MAIL_FROM: z.string().optional(),
   /** Sign-in calls allowed to one network address, which many riders may share. */
   SIGN_IN_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(600),

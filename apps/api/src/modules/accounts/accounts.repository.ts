@@ -62,6 +62,12 @@ export class AccountsRepository {
     );
   }
 
+  async hasAccount(emailHash: string): Promise<boolean> {
+    return (
+      (await this.database.run((db) => db.$count(accounts, eq(accounts.emailHash, emailHash)))) > 0
+    );
+  }
+
   async findSession(tokenHash: string, now: number): Promise<SessionRow | undefined> {
     const [session] = await this.database.run((db) =>
       db

@@ -3,6 +3,7 @@ import { Inject, Injectable } from '@nestjs/common';
 import { Clock } from '../../common/clock';
 import { SETTINGS, type Settings } from '../../common/settings/settings';
 import { QuotaService, type Quota } from '../quotas/quota.service';
+import { SecretCheck } from '../vault/secret-check';
 import { Vault } from '../vault/vault';
 import { AccountsRepository } from './accounts.repository';
 import { SignInCodes, wrongCode } from './sign-in-codes';
@@ -23,11 +24,12 @@ export class AccountsService {
     private readonly quotas: QuotaService,
     private readonly codes: SignInCodes,
     private readonly vault: Vault,
+    private readonly secretCheck: SecretCheck,
     private readonly clock: Clock,
     @Inject(SETTINGS) private readonly settings: Settings,
   ) {}
 
-  /** Never looks at accounts, so neither the reply nor its timing says who has one. */
+  /** Neither the reply nor its timing says who has an account. */
   async sendCode(email: string, ip: string): Promise<void> {
     await this.quotas.consume(this.ipQuota(ip));
     await this.codes.send(email);
@@ -37,6 +39,7 @@ export class AccountsService {
   async signIn(email: string, code: string, ip: string): Promise<string> {
     await this.quotas.consume(this.ipQuota(ip));
     const sent = await this.codes.check(email, code);
+    await this.secretCheck.record();
     const token = randomBytes(32).toString('base64url');
     const redeemed = await this.repository.redeem(sent, {
       tokenHash: this.vault.hash(['token', token]),

@@ -1,23 +1,32 @@
-import { randomInt } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { LONG_CODE_DIGITS } from '@rail/shared/schemas/account';
 import { Clock } from '../../common/clock';
 import { HttpError } from '../../common/http/http-error';
+import { inboxOf } from '../mail/inbox-of';
+import { CODE_MINUTES, randomCode, TRIES_PER_CODE } from '../mail/mailed-code';
+import { Mailer, type Mail } from '../mail/mailer';
 import { QuotaService, type Quota } from '../quotas/quota.service';
 import { Vault } from '../vault/vault';
 import { AccountsRepository, type CodeRow } from './accounts.repository';
-import { CodeMailer } from './code-mailer';
 
-const CODE_MINUTES = 10;
 /** The sweeper leaves a row for an hour after the short code's end, which covers this. */
 const LONG_CODE_MINUTES = 60;
-const TRIES_PER_CODE = 5;
+
+const signInMail = (code: string, longCode: string): Mail => ({
+  subject: 'Your Rail Ticket Departures sign-in code',
+  text: `Your sign-in code is ${code}.
+
+It works once, for ${CODE_MINUTES} minutes. If you did not ask for it, ignore this message.
+
+If the app asks for the long code, enter ${longCode.match(/.{4}/g)!.join(' ')} instead. That one lasts ${LONG_CODE_MINUTES} minutes.
+`,
+});
 
 function mailQuotas(email: string): Quota[] {
   const label = 'sign-in codes for this e-mail address';
   return [
-    { label, subject: email, max: 5, minutes: 15 },
-    { label, subject: email, max: 20, minutes: 24 * 60 },
+    { label, subject: inboxOf(email), max: 5, minutes: 15 },
+    { label, subject: inboxOf(email), max: 20, minutes: 24 * 60 },
   ];
 }
 
@@ -28,6 +37,21 @@ const fallbackMailQuota = (email: string): Quota => ({
   max: 1,
   minutes: 1,
 });
+
+/** An inbox has endless aliases, so those with no account share one mail past its limit. */
+const newAliasMailQuota = (email: string): Quota => ({
+  label: 'sign-in codes for new aliases',
+  subject: inboxOf(email),
+  max: 1,
+  minutes: LONG_CODE_MINUTES,
+});
+
+const tooManyCodes = (why: string): HttpError =>
+  new HttpError(
+    429,
+    'code_already_sent',
+    `${why} Enter the long code from the newest e-mail, or ask again later.`,
+  );
 
 const wrongCodeQuota = (email: string): Quota => ({
   label: 'wrong sign-in codes',
@@ -55,24 +79,21 @@ export class SignInCodes {
   constructor(
     private readonly repository: AccountsRepository,
     private readonly quotas: QuotaService,
-    private readonly mailer: CodeMailer,
+    private readonly mailer: Mailer,
     private readonly vault: Vault,
     private readonly clock: Clock,
   ) {}
 
   async send(email: string): Promise<void> {
     if (await this.tryConsume(mailQuotas(email))) return this.mail(email, mailQuotas(email));
-    const last = await this.repository.findCode(this.vault.hash(['email', email]));
-    if (
-      (!last || this.longCodeExpired(last)) &&
-      (await this.tryConsume([fallbackMailQuota(email)]))
-    )
-      return this.mail(email, [fallbackMailQuota(email)]);
-    throw new HttpError(
-      429,
-      'code_already_sent',
-      'Many codes were asked for this address, so no new one was sent. Enter the long code from the newest e-mail, or ask again later.',
-    );
+    if (email !== inboxOf(email)) {
+      // Not awaited, so that neither the reply nor its timing says whether the alias has an account.
+      // The database and the mailer log their own failures.
+      this.mailAliasPastLimit(email).catch(() => {});
+      throw tooManyCodes('Many codes were asked for this inbox, so a new one may not come.');
+    }
+    if (!(await this.mailPastLimit(email, fallbackMailQuota(email))))
+      throw tooManyCodes('Many codes were asked for this address, so no new one was sent.');
   }
 
   /** Gives the stored code that `code` matches. A refusal is a 400: a 401 would end a session. */
@@ -101,8 +122,21 @@ export class SignInCodes {
     );
   }
 
+  /** Mails an address that has no good code, if `quota` allows. True if it did. */
+  private async mailPastLimit(email: string, quota: Quota): Promise<boolean> {
+    const last = await this.repository.findCode(this.vault.hash(['email', email]));
+    if ((last && !this.longCodeExpired(last)) || !(await this.tryConsume([quota]))) return false;
+    await this.mail(email, [quota]);
+    return true;
+  }
+
+  private async mailAliasPastLimit(email: string): Promise<void> {
+    const hasAccount = await this.repository.hasAccount(this.vault.hash(['email', email]));
+    await this.mailPastLimit(email, (hasAccount ? fallbackMailQuota : newAliasMailQuota)(email));
+  }
+
   private async mail(email: string, consumed: Quota[]): Promise<void> {
-    const code = String(randomInt(1_000_000)).padStart(6, '0');
+    const code = randomCode();
     const row = {
       emailHash: this.vault.hash(['email', email]),
       codeHash: this.vault.hash(['code', email, code]),
@@ -111,11 +145,7 @@ export class SignInCodes {
     };
     try {
       // Sent first, so that a code which never arrives does not replace one that did.
-      await this.mailer.send(
-        email,
-        { digits: code, minutes: CODE_MINUTES },
-        { digits: this.longCodeOf(row), minutes: LONG_CODE_MINUTES },
-      );
+      await this.mailer.send(email, signInMail(code, this.longCodeOf(row)));
       await this.repository.putCode(row);
     } catch (error) {
       await this.quotas.refund(...consumed);

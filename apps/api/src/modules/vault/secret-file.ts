@@ -3,10 +3,18 @@ import { existsSync, linkSync, mkdirSync, readFileSync, rmSync, writeFileSync } 
 import { join } from 'node:path';
 import type { Settings } from '../../common/settings/settings';
 
+export const secretFileIn = (dataDir: string): string => join(dataDir, 'ticket-secret');
+
+/** The secret that a server once made under DATA_DIR, if any did. */
+export function readGeneratedSecret(dataDir: string): string | undefined {
+  const file = secretFileIn(dataDir);
+  return existsSync(file) ? readFileSync(file, 'utf8').trim() : undefined;
+}
+
 /** The secret of a server that was given none: made once, and kept under DATA_DIR. */
 export function readOrCreateSecret({ NODE_ENV, DATA_DIR }: Settings): string {
   if (NODE_ENV === 'production') throw new Error('TICKET_SECRET is not set.');
-  const file = join(DATA_DIR, 'ticket-secret');
+  const file = secretFileIn(DATA_DIR);
   if (!existsSync(file)) {
     const draft = `${file}.${randomUUID()}`;
     mkdirSync(DATA_DIR, { recursive: true });
@@ -20,5 +28,5 @@ export function readOrCreateSecret({ NODE_ENV, DATA_DIR }: Settings): string {
       rmSync(draft, { force: true });
     }
   }
-  return readFileSync(file, 'utf8').trim();
+  return readGeneratedSecret(DATA_DIR)!;
 }

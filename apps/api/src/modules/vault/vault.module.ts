@@ -3,5 +3,5 @@ import { SecretCheck } from './secret-check';
 import { Vault } from './vault';
 
 @Global()
-@Module({ providers: [Vault, SecretCheck], exports: [Vault] })
+@Module({ providers: [Vault, SecretCheck], exports: [Vault, SecretCheck] })
 export class VaultModule {}
