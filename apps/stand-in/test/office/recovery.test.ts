@@ -58,7 +58,8 @@ test('stray spaces and other letter case find the same receipt', async () => {
     receiptNumber: ` #${sale.receiptNumber.toLowerCase().replace('-', '- ')}\n`,
     email: ` ${email.toUpperCase()}`,
   };
-  expect((await dataOf(rider.post('recoveries', typed))).state).toBe('Imported');
+  const buyer = await harness.signIn(email);
+  expect((await dataOf(buyer.post('recoveries', typed))).state).toBe('Imported');
 });
 
 test('an unknown receipt and a wrong address fail alike', async () => {

@@ -23,7 +23,7 @@ export class RecoveriesController {
   @HttpCode(200)
   @ApiReply('Recover the tickets on a receipt', recoveryReply)
   start(@CurrentRider() rider: Rider, @Body() body: RecoveryBody): Promise<RecoveryReply> {
-    return this.recoveries.start(rider.accountId, body.receiptNumber, body.email);
+    return this.recoveries.start(rider, body.receiptNumber, body.email);
   }
 
   @Get(':id')
@@ -34,7 +34,10 @@ export class RecoveriesController {
 
   @Post(':id/confirm')
   @HttpCode(200)
-  @ApiReply('Confirm a recovery with the code that the operator sent', recoveryReply)
+  @ApiReply(
+    'Confirm a recovery with the code that was mailed to the purchase address',
+    recoveryReply,
+  )
   confirm(
     @CurrentRider() rider: Rider,
     @Param('id') id: string,
@@ -45,7 +48,7 @@ export class RecoveriesController {
 
   @Post(':id/resend')
   @HttpCode(200)
-  @ApiReply('Have the operator send a new code', recoveryReply)
+  @ApiReply('Mail a new code to the purchase address', recoveryReply)
   resend(@CurrentRider() rider: Rider, @Param('id') id: string): Promise<RecoveryReply> {
     return this.recoveries.resend(rider.accountId, id);
   }
