@@ -94,7 +94,7 @@ test('A method over its limit rests until midnight, and the others go on', async
 test('Backends that share a database share the day’s calls', async () => {
   const both = [backend(), backend()];
   await both[0].request();
-  await both[0].ledger.update((usage) => ({ ...usage, calls: REQUESTS_PER_DAY - 10 }));
+  await both[0].quota.update((usage) => ({ ...usage, calls: REQUESTS_PER_DAY - 10 }));
   for (const { request } of both)
     await Promise.allSettled(Array.from({ length: 70 }, () => request()));
   // The first had booked 50 before the count was raised.
@@ -112,13 +112,13 @@ test('With the database down, calls go on, and the token is stored once it is ba
   const restarted = backend();
   await restarted.request();
   expect(service.count('getToken')).toBe(1);
-  expect(restarted.ledger.requestsLeft).toBeLessThanOrEqual(REQUESTS_PER_DAY - 52);
+  expect(restarted.quota.requestsLeft).toBeLessThanOrEqual(REQUESTS_PER_DAY - 52);
 });
 
 test('Cut off from a database that others use, it spends only the margin, and takes no token', async () => {
   let down = false;
   const database = { run: (work) => (down ? Promise.reject(new Error('down')) : shared.run(work)) };
-  const { request, ledger: quota } = backend({ database, isShared: true });
+  const { request, quota } = backend({ database, isShared: true });
   await request();
   down = true;
   await expect(backend({ database, isShared: true }).request()).rejects.toThrow(
