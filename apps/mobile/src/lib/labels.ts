@@ -1,7 +1,10 @@
-import type { StopTimeReply, TrainStatus } from '@rail/shared/schemas/departures';
-import { LATE_FROM_MIN } from '@rail/shared/rules/status';
+import { lastKnownMark } from '@rail/shared/rules/last-known';
+import { isConfirmedDeparted, isLate } from '@rail/shared/rules/status';
+import type { Departure, Freshness, StopTimeReply } from '@rail/shared/schemas/departures';
 import i18next from 'i18next';
 import type { Tone } from '@/theme/colors';
+import type { Staleness } from './staleness';
+import { formatDateTime } from './times';
 
 const t = i18next.getFixedT(null, 'departures');
 
@@ -16,43 +19,76 @@ export interface BadgeLabel {
 
 type StatusFields = Pick<StopTimeReply, 'status' | 'delayMin'> & Partial<StopTimeReply>;
 
-const STATUS_TONES: Record<TrainStatus, Tone> = {
-  Scheduled: 'neutral',
-  OnTime: 'accent',
-  Late: 'warning',
-  Boarding: 'accent',
-  AllAboard: 'warning',
-  Departed: 'neutral',
-  Cancelled: 'danger',
-};
-
 export function plainLabel(text: string, tone: Tone): BadgeLabel {
   return { text, spoken: text, tone };
 }
 
-export function statusLabel({ status, delayMin, skipped, estimatedAt }: StatusFields): BadgeLabel {
-  if (skipped) return plainLabel(t('status.skipped'), 'danger');
-  // With no word from the operator, that it has left is only the timetable's guess.
-  if (status === 'Departed' && estimatedAt === null)
-    return { ...plainLabel(t('status.presumed'), 'neutral'), routine: true };
-  if (status === 'Late' || (status === 'Departed' && delayMin >= LATE_FROM_MIN)) {
-    const count = delayMin;
-    return {
-      text: t(`delay.${status}`, { count }),
-      spoken: t(`delay.spoken${status}`, { count }),
-      tone: 'warning',
-    };
-  }
-  const routine = ['Scheduled', 'OnTime', 'Departed'].includes(status);
-  return { ...plainLabel(t(`status.${status}`), STATUS_TONES[status]), routine };
+function routineLabel(text: string, tone: Tone = 'neutral'): BadgeLabel {
+  return { ...plainLabel(text, tone), routine: true };
+}
+
+export function statusLabel(stop: StatusFields, staleness?: Pick<Staleness, 'kept'>): BadgeLabel {
+  const { status, delayMin: count } = stop;
+  if (stop.skipped) return plainLabel(t('status.skipped'), 'danger');
+  if (stop.endsHere) return plainLabel(t('status.endsHere'), 'danger');
+  if (status === 'Cancelled') return plainLabel(t('status.Cancelled'), 'danger');
+  // A copy stored by 0.2.0 has no `basis`. There, only a reported departure has an estimate.
+  const basis = stop.basis ?? (stop.estimatedAt === null ? 'Timetable' : 'Reported');
+  if (status === 'Departed' && !isConfirmedDeparted({ status, basis }))
+    return routineLabel(t(basis === 'LastKnown' ? 'status.expectedLeft' : 'status.scheduledLeft'));
+  if (status === 'OnTime')
+    return staleness?.kept
+      ? routineLabel(t('status.wasOnTime'))
+      : routineLabel(t('status.OnTime'), 'accent');
+  const delayed = {
+    text: t(`delay.${status}`, { count }),
+    spoken: t(`spokenDelay.${status}`, { count }),
+  };
+  // "On time" has lapsed, but the short delay behind the shown estimate is still the last word.
+  if (status === 'Scheduled')
+    return { ...routineLabel(t('status.Scheduled')), ...(count > 0 && delayed) };
+  if (isLate(stop)) return { ...delayed, tone: 'warning' };
+  if (status === 'Departed') return routineLabel(t('status.Departed'));
+  return plainLabel(t(`status.${status}`), status === 'Boarding' ? 'accent' : 'warning');
+}
+
+/** Says when a delay, cancellation or track was last reported, once the feed no longer confirms it. */
+export function lastKnownLabel(stop: StopTimeReply, freshness: Freshness): BadgeLabel | null {
+  const knownAt = lastKnownMark(stop, freshness);
+  if (!knownAt) return null;
+  const time = formatDateTime(knownAt, Date.parse(stop.scheduledAt));
+  return routineLabel(t('status.lastKnown', { time }), 'warning');
+}
+
+/** What the operator says of a train or a stop, in a word or two each. */
+export function serviceNotes({
+  mode,
+  mayLeaveEarly,
+  flagStop,
+  peak,
+  crowding,
+}: Partial<
+  Pick<Departure, 'mode' | 'mayLeaveEarly' | 'flagStop' | 'peak' | 'crowding'>
+>): BadgeLabel[] {
+  return [
+    mode === 'Bus' ? plainLabel(t('note.bus'), 'warning') : null,
+    mayLeaveEarly ? routineLabel(t('note.mayLeaveEarly'), 'warning') : null,
+    flagStop ? routineLabel(t('note.flagStop'), 'warning') : null,
+    peak === undefined ? null : routineLabel(t(peak ? 'note.peak' : 'note.offPeak')),
+    crowding
+      ? routineLabel(t(`crowding.${crowding}`), crowding === 'Heavy' ? 'warning' : 'neutral')
+      : null,
+  ].filter((label) => label !== null);
 }
 
 /** Null when there is no track to speak of. A predicted one always says so. */
-export function trackLabel(stopTime: StopTimeReply): BadgeLabel | null {
+export function trackLabel(
+  stopTime: Pick<StopTimeReply, 'track' | 'trackPredicted'> & Partial<StopTimeReply>,
+): BadgeLabel | null {
   const { track, previousTrack } = stopTime;
   if (track === null) return null;
   if (stopTime.trackPredicted) return plainLabel(t('track.predicted', { track }), 'hint');
-  if (previousTrack === null) return plainLabel(t('track.posted', { track }), 'neutral');
+  if (!previousTrack) return plainLabel(t('track.posted', { track }), 'neutral');
   return plainLabel(t('track.changed', { track, previousTrack }), 'warning');
 }
 

@@ -1,16 +1,13 @@
+import { agedFreshness } from '@rail/shared/rules/freshness';
 import type { Freshness, StopTimeReply } from '@rail/shared/schemas/departures';
-import { computeStatus } from '@rail/shared/rules/status';
 
 /** A refresh every 30 s that takes its full timeout still comes sooner than this. */
-const STALE_AFTER_MS = 45_000;
-const LIVE_STATUS_TTL_MS = 600_000;
+const REFRESH_OVERDUE_MS = 45_000;
 
-/** How far the reply on screen can be trusted now. */
-export interface Staleness {
+/** How far the reply on screen can be trusted now. Its `feed` ages while it is not refreshed. */
+export interface Staleness extends Freshness {
   /** It is no longer being refreshed, so trains may have come and gone. */
   kept: boolean;
-  /** The server's verdict on the feed, lowered by the time that the reply has been kept. */
-  feed: Freshness['feed'];
 }
 
 interface FetchInfo {
@@ -20,32 +17,9 @@ interface FetchInfo {
 }
 
 export function stalenessOf(reply: Freshness, fetchInfo: FetchInfo, nowMs: number): Staleness {
-  const kept = fetchInfo.cutOff || Math.abs(nowMs - fetchInfo.receivedMs) > STALE_AFTER_MS;
-  if (!kept || reply.feed === 'Timetable') return { kept, feed: reply.feed };
-  const age = nowMs - (reply.updatedAt ? Date.parse(reply.updatedAt) : fetchInfo.receivedMs);
-  return { kept, feed: Math.abs(age) > LIVE_STATUS_TTL_MS ? 'Timetable' : 'Delayed' };
-}
-
-/**
- * What may still be said of a call. Boarding needs a live feed, and On time a recent one. A
- * cancellation or a long delay stays as the last thing known, since it seldom goes away.
- */
-export function withoutStaleStatus<Stop extends StopTimeReply>(
-  stopTime: Stop,
-  { feed }: Staleness,
-): Stop {
-  if (feed === 'Live' || stopTime.status === 'Cancelled' || stopTime.status === 'Departed')
-    return stopTime;
-  const verdict = computeStatus({
-    scheduledMs: Date.parse(stopTime.scheduledAt),
-    estimatedMs: stopTime.estimatedAt === null ? null : Date.parse(stopTime.estimatedAt),
-    cancelled: false,
-    departed: false,
-    announcement: null,
-  });
-  return feed === 'Timetable' && verdict.status === 'OnTime'
-    ? { ...stopTime, status: 'Scheduled', delayMin: 0, estimatedAt: null }
-    : { ...stopTime, ...verdict };
+  const kept = fetchInfo.cutOff || Math.abs(nowMs - fetchInfo.receivedMs) > REFRESH_OVERDUE_MS;
+  const { feed, updatedAt } = kept ? agedFreshness(reply, nowMs) : reply;
+  return { kept, feed, updatedAt };
 }
 
 /** The estimate, or the timetable's time where there is none. */
@@ -60,3 +34,5 @@ export function minutesUntil(at: string, { kept, feed }: Staleness, nowMs: numbe
   if (kept || (left < 0 && feed !== 'Live')) return null;
   return Math.max(0, Math.floor(left / 60_000));
 }
+
+export { ageStop as withoutStaleStatus } from '@rail/shared/rules/last-known';

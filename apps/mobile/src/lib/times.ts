@@ -1,8 +1,8 @@
 import { formatClockTime, daysAhead } from '@rail/shared/rules/wall-clock';
+import type { Station } from '@rail/shared/schemas/stations';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import i18next from 'i18next';
-import type { BadgeLabel } from './labels';
 import { useRegion } from './region';
 
 const t = i18next.getFixedT(null, 'departures');
@@ -22,6 +22,30 @@ export function timeParts(iso: string): { digits: string; period?: string } {
 export function formatTime(iso: string): string {
   const { digits, period } = timeParts(iso);
   return period ? `${digits} ${period}` : digits;
+}
+
+/** A time at `station`, with the zone's name when the time shown beside it is in another zone. */
+export function formatTimeAt(iso: string, station: Station | undefined, besideIso: string): string {
+  const zone = iso.slice(19) !== besideIso.slice(19) && station?.timeZoneName;
+  return zone ? `${formatTime(iso)} ${zone}` : formatTime(iso);
+}
+
+/** Counted between the minutes that the clocks show, so that it agrees with the times beside it. */
+export function minutesBetween(fromIso: string, toIso: string): number {
+  return Math.floor(Date.parse(toIso) / 60_000) - Math.floor(Date.parse(fromIso) / 60_000);
+}
+
+/** `46 min`, or `1 h 12 min`. */
+export function durationLabel(totalMinutes: number): { text: string; spoken: string } {
+  const [hours, minutes] = [Math.floor(totalMinutes / 60), totalMinutes % 60];
+  const inWords = (form: 'duration' | 'spokenDuration'): string =>
+    [
+      hours > 0 && t(`${form}.hours`, { count: hours }),
+      (minutes > 0 || hours === 0) && t(`${form}.minutes`, { count: minutes }),
+    ]
+      .filter(Boolean)
+      .join(' ');
+  return { text: inWords('duration'), spoken: inWords('spokenDuration') };
 }
 
 const DATE_PATTERNS = {
@@ -55,7 +79,7 @@ export function formatDateTime(iso: string, nowMs: number): string {
 /** Further off, the time itself says more than a countdown. */
 const MAX_COUNTDOWN_MIN = 99;
 
-export function countdownLabel(minutes: number | null): Omit<BadgeLabel, 'tone'> | null {
+export function countdownLabel(minutes: number | null): { text: string; spoken: string } | null {
   if (minutes === null || minutes > MAX_COUNTDOWN_MIN) return null;
   if (minutes === 0) return { text: t('countdown.now'), spoken: t('countdown.spokenNow') };
   return {

@@ -91,12 +91,12 @@ test('the focus names the earlier trains that are of no use', () => {
   expect(unusableBefore(board)).toEqual([trains[0]]);
 });
 
-test('a long delay outlasts the feed, and a train that nobody saw leave is only due to have left', () => {
+test('a long delay outlasts the feed, and a train that nobody saw leave is only scheduled to have left', () => {
   const old = { kept: true, feed: 'Timetable' };
   expect(
     statusLabel(withoutStaleStatus(stopTime({ late: 12, announcement: 'Boarding' }), old)).text,
   ).toBe('Late 12 min');
-  expect(statusLabel(stopTime({ passed: true, late: null })).text).toBe('Due to have left');
+  expect(statusLabel(stopTime({ passed: true, late: null })).text).toBe('Scheduled to have left');
   expect(statusLabel(stopTime({ passed: true, late: 7 })).text).toBe('Departed 7 min late');
   expect(statusLabel(stopTime({ skipped: true })).text).toBe('Not stopping here');
 });

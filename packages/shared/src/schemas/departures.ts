@@ -124,6 +124,8 @@ export type DepartedReply = z.infer<typeof departedReply>;
 export const dayTimetableReply = z.object({
   date: calendarDate,
   today: calendarDate,
+  /** The trains after midnight that end that night. */
+  afterMidnight: z.array(departure).optional(),
   /** The alerts that concern these trains. */
   alerts: z.array(serviceAlert).optional(),
   departures: z.array(departure),

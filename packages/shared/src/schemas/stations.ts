@@ -7,6 +7,8 @@ const station = z.object({
   lat: z.number(),
   lon: z.number(),
   lineIds: z.array(z.string()),
+  /** Such as `CT`. Only on a railway that spans time zones. */
+  timeZoneName: z.string().optional(),
 });
 export type Station = z.infer<typeof station>;
 

@@ -1,12 +1,13 @@
 import type { StopTimeReply } from '@rail/shared/schemas/departures';
-import { LATE_FROM_MIN } from '@rail/shared/rules/status';
+import { isLate } from '@rail/shared/rules/status';
 import { formatTime } from '@/lib/times';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useThemeColors } from '@/theme/colors';
 import { space } from '@/theme/scales';
-import { changedTime } from './trainLabels';
+import { expectedAt } from '@/lib/staleness';
+import { useRegion } from '@/lib/region';
 
 interface DepartureTimeProps {
   stopTime: StopTimeReply;
@@ -16,29 +17,27 @@ interface DepartureTimeProps {
   faded?: boolean;
 }
 
-/** The planned time, struck out when it no longer holds, and then the expected one. */
+/** The expected time. Only a late or cancelled train has its scheduled time, struck out. */
 export function DepartureTime({ stopTime, beside, faded }: DepartureTimeProps): ReactElement {
   const { tones } = useThemeColors();
-  const changed = changedTime(stopTime);
-  const struck = changed !== undefined || stopTime.status === 'Cancelled';
+  const late = isLate(stopTime);
+  const cancelled = stopTime.status === 'Cancelled';
+  const minWidth = useRegion(({ uses24HourClock }) => (uses24HourClock ? 48 : 76));
   return (
-    <View style={beside ? styles.beside : styles.column}>
-      <Text
-        preset={struck ? 'body' : 'bodyStrong'}
-        secondary={struck || faded}
-        tabular
-        style={struck && styles.struck}
-      >
-        {formatTime(stopTime.scheduledAt)}
-      </Text>
-      {changed && (
+    <View style={beside ? styles.beside : [styles.column, { minWidth }]}>
+      {(late || cancelled) && (
+        <Text secondary tabular style={styles.struck}>
+          {formatTime(stopTime.scheduledAt)}
+        </Text>
+      )}
+      {!cancelled && (
         <Text
           preset="bodyStrong"
           secondary={faded}
-          color={stopTime.delayMin >= LATE_FROM_MIN ? tones.warning.ink : undefined}
+          color={late ? tones.warning.ink : undefined}
           tabular
         >
-          {changed}
+          {formatTime(expectedAt(stopTime))}
         </Text>
       )}
     </View>
@@ -46,7 +45,7 @@ export function DepartureTime({ stopTime, beside, faded }: DepartureTimeProps): 
 }
 
 const styles = StyleSheet.create({
-  column: { minWidth: 48, alignItems: 'flex-end', gap: space.xs },
+  column: { alignItems: 'flex-end', gap: space.xs },
   beside: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   struck: { textDecorationLine: 'line-through' },
 });

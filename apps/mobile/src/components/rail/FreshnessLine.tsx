@@ -1,3 +1,4 @@
+import { isOutage } from '@rail/shared/rules/freshness';
 import { isoWithOffsetOf } from '@rail/shared/rules/wall-clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,30 +6,43 @@ import { StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useThemeColors } from '@/theme/colors';
-import { space } from '@/theme/scales';
+import { radii, space } from '@/theme/scales';
 import type { DataFreshness } from './useDataFreshness';
 import { formatDateTime } from '@/lib/times';
 
 interface FreshnessProps {
   freshness: DataFreshness;
   demo: boolean;
-  /** Any of the operator's times. It lends its UTC offset to a kept reply that has no feed time. */
+  /** Any of the operator's times. It lends its UTC offset to a cached reply that has no feed time. */
   like?: string;
 }
 
 /** Warns when what is on screen is not live. */
-export function StaleDataNotice({
-  refreshProblem,
-  kept,
-  feed,
-}: DataFreshness): ReactElement | null {
+export function StaleDataNotice(freshness: DataFreshness): ReactElement | null {
   const { t } = useTranslation('departures');
+  const { refreshProblem, kept, feed } = freshness;
   if (refreshProblem) {
     const title = t(`freshness.${refreshProblem}`);
-    return <Notice tone="warning" icon="cloud-offline" title={title} text={t('freshness.kept')} />;
+    return (
+      <Notice
+        tone="warning"
+        icon="cloud-offline"
+        title={title}
+        text={t('freshness.mayHaveChanged')}
+      />
+    );
   }
-  // A kept reply with no trouble yet is being refreshed this moment.
+  // An old reply is being refreshed this moment. Its stamp marks it, and so nothing moves at launch.
   if (kept || feed === 'Live') return null;
+  if (isOutage(freshness))
+    return (
+      <Notice
+        tone="warning"
+        icon="time"
+        title={t('freshness.outageTitle')}
+        text={t('freshness.outage')}
+      />
+    );
   if (feed === 'Timetable') return <Notice icon="calendar" text={t('freshness.timetable')} />;
   return <Notice tone="warning" icon="time" text={t('freshness.delayed')} />;
 }
@@ -36,7 +50,7 @@ export function StaleDataNotice({
 /** Says when the data is from, whether it is live, and whether the railway is the made-up one. */
 export function UpdatedStamp({ freshness, demo, like }: FreshnessProps): ReactElement {
   const { t } = useTranslation('departures');
-  const { accent } = useThemeColors();
+  const { accent, tones } = useThemeColors();
   const { updatedAt, receivedMs, nowMs, feed } = freshness;
   const stamp = updatedAt ?? (freshness.kept && like && isoWithOffsetOf(like, receivedMs));
   return (
@@ -45,6 +59,15 @@ export function UpdatedStamp({ freshness, demo, like }: FreshnessProps): ReactEl
         {feed === 'Live' && (
           <Text preset="small" color={accent}>
             {t('freshness.live')}
+          </Text>
+        )}
+        {freshness.kept && (
+          <Text
+            preset="small"
+            color={tones.warning.ink}
+            style={[styles.mark, { backgroundColor: tones.warning.fill }]}
+          >
+            {t('freshness.notCurrent')}
           </Text>
         )}
         {stamp && (
@@ -93,5 +116,6 @@ const styles = StyleSheet.create({
     columnGap: space.md,
     paddingHorizontal: space.xs,
   },
+  mark: { paddingHorizontal: space.sm, borderRadius: radii.sm, overflow: 'hidden' },
   stamp: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: space.sm },
 });

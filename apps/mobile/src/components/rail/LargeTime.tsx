@@ -1,3 +1,4 @@
+import { isLate } from '@rail/shared/rules/status';
 import type { StopTimeReply } from '@rail/shared/schemas/departures';
 import { formatTime } from '@/lib/times';
 import type { ReactElement } from 'react';
@@ -6,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useThemeColors } from '@/theme/colors';
 import { space } from '@/theme/scales';
 import { expectedAt } from '@/lib/staleness';
-import { changedTime } from './trainLabels';
+import { ClockTime } from './ClockTime';
 
 interface LargeTimeProps {
   stopTime: StopTimeReply;
@@ -21,10 +22,8 @@ export function LargeTime({ stopTime, arrivesAt, countdown }: LargeTimeProps): R
   const cancelled = stopTime.status === 'Cancelled';
   return (
     <View style={styles.times}>
-      <Text preset="display" tabular secondary={cancelled} style={cancelled && styles.struck}>
-        {formatTime(arrivesAt ?? expectedAt(stopTime))}
-      </Text>
-      {!arrivesAt && changedTime(stopTime) && (
+      <ClockTime at={arrivesAt ?? expectedAt(stopTime)} preset="display" struck={cancelled} />
+      {!arrivesAt && isLate(stopTime) && (
         <Text secondary tabular style={styles.struck}>
           {formatTime(stopTime.scheduledAt)}
         </Text>

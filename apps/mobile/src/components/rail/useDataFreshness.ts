@@ -10,7 +10,6 @@ const TICK_MS = 5000;
 export interface DataFreshness extends Staleness {
   nowMs: number;
   receivedMs: number;
-  updatedAt: string | null;
   /** Why it is not being refreshed, once that is known. */
   refreshProblem: 'offline' | 'unreachable' | null;
 }
@@ -18,17 +17,17 @@ export interface DataFreshness extends Staleness {
 export function useDataFreshness({
   reply,
   receivedMs,
-  fromCache: restored,
+  fromCache,
   error,
-}: ResourceState<Freshness>): DataFreshness {
+}: ResourceState<Partial<Freshness>>): DataFreshness {
   const nowMs = useServerNow(TICK_MS);
   const offline = useConnectivity((network) => network.offline);
   const refreshProblem = offline ? 'offline' : error && 'unreachable';
-  const replyFreshness = reply ?? { feed: 'Timetable', updatedAt: null };
+  const replyFreshness = { feed: reply?.feed ?? 'Timetable', updatedAt: reply?.updatedAt ?? null };
   const staleness = stalenessOf(
     replyFreshness,
-    { receivedMs, cutOff: restored || !!refreshProblem },
+    { receivedMs, cutOff: fromCache || !!refreshProblem },
     nowMs,
   );
-  return { ...staleness, nowMs, receivedMs, updatedAt: replyFreshness.updatedAt, refreshProblem };
+  return { ...staleness, nowMs, receivedMs, refreshProblem };
 }

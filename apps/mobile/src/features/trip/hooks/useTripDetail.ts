@@ -18,10 +18,10 @@ export function useTripDetail(
   const resource = useTrip(tripId);
   const freshness = useDataFreshness(resource);
   const { reply } = resource;
-  const { kept, feed } = freshness;
+  const { kept, feed, updatedAt } = freshness;
   const detail = useMemo(
-    () => reply && tripDetailOf(reply, { stationId, seq, toId }, { kept, feed }),
-    [reply, stationId, seq, toId, kept, feed],
+    () => reply && tripDetailOf(reply, { stationId, seq, toId }, { kept, feed, updatedAt }),
+    [reply, stationId, seq, toId, kept, feed, updatedAt],
   );
   useTrackAnnouncements(detail ? [{ ...detail.focus, destination: detail.trip.destination }] : []);
   return { ...resource, detail, freshness };
