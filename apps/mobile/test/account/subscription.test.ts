@@ -1,4 +1,5 @@
 import { sellAndRecoverTickets, sellTickets } from '@rail/stand-in/test/accounts';
+import { Platform } from 'react-native';
 import { openApp } from '../phone';
 import { lapse, signIn, subscribe } from '../rider';
 import { goTo, withStandIn } from './helpers';
@@ -44,7 +45,7 @@ test('a lapse locks buying, and leaves tickets, activation, the wallet and recov
 
   goTo(`/ticket/${id}`);
   await tap('Add to Wallet');
-  await screen.findByText('Sent to Wallet');
+  await screen.findByText(Platform.OS === 'ios' ? 'Sent to Wallet' : 'Check your wallet');
   await tap('Activate');
   await screen.findByRole('button', { name: 'Confirm activation', disabled: false });
   await tap('Confirm activation');

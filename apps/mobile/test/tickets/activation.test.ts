@@ -1,11 +1,14 @@
 import { disk, network, secureStore } from '../hardware';
 import { openApp, setOnline } from '../phone';
-import { activationsSent, cardsWithStatus, withStandIn } from './standIn';
+import {
+  activationsSent,
+  cardsWithStatus,
+  tapWhenEnabled,
+  waitForIdle,
+  withStandIn,
+} from './standIn';
 
-const standIn = withStandIn();
-
-const tapWhenEnabled = async ({ screen, fireEvent }, name) =>
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+const standIn = withStandIn({ TICKET_OFFICE_TIMEOUT_MS: '3000' });
 
 test('Acceptance check 7: of three tickets, the one that fails stays Ready with its reason', async () => {
   const tickets = await standIn.riderWith({ tickets: 3 });
@@ -14,6 +17,9 @@ test('Acceptance check 7: of three tickets, the one that fails stays Ready with 
   const { screen, tap, fireEvent, waitFor } = openApp(standIn.url, '/tickets');
   await waitFor(() => expect(screen.getAllByRole('checkbox')).toHaveLength(3));
   screen.getAllByRole('checkbox').forEach((box) => fireEvent.press(box));
+  await tap('Activate 3 tickets');
+  // Back from Confirm keeps the selection.
+  await tap('Back');
   await tap('Activate 3 tickets');
 
   await screen.findByText('3 tickets for 3 riders');
@@ -85,20 +91,20 @@ test('nothing is sent when the office is down, the disk is full or the rider is 
 
 test('Field case 29: a call that is answered overrides a phone that says it is offline', async () => {
   await standIn.riderWith({ tickets: 1 });
-  const { screen, tap, waitFor } = openApp(standIn.url, '/tickets');
+  const app = openApp(standIn.url, '/tickets');
+  const { screen, tap } = app;
   const activateIs = (disabled) => screen.findByRole('button', { name: 'Activate', disabled });
   const report = (state) => network().listeners.forEach((listener) => listener(state));
   // A reply still on its way would itself show that the phone is online.
-  const waitForIdle = () =>
-    waitFor(() => expect(require('@/api/queryClient').queryClient.isFetching()).toBe(0));
+
   await activateIs(false);
-  await waitForIdle();
+  await waitForIdle(app);
 
   report({ isConnected: false });
   await activateIs(true);
   report({ isConnected: null, isInternetReachable: false });
   await activateIs(false);
-  await waitForIdle();
+  await waitForIdle(app);
   report({ isConnected: false });
   await tap('Check again');
   await activateIs(false);
@@ -115,4 +121,59 @@ test('with the ticket database ruined, the app says so, fetches the tickets agai
   await tapWhenEnabled(app, 'Confirm activation');
   await app.screen.findByRole('button', { name: 'Show ticket' });
   expect(await standIn.activations(tickets)).toEqual([1]);
+});
+
+test('after Back in mid-batch, cards say that they wait, one can be stopped, and the results show', async () => {
+  const tickets = await standIn.riderWith({ tickets: 3 });
+  await standIn.control('faults', { operatorTicketId: tickets[0].operatorTicketId, fault: 'hang' });
+  const app = openApp(standIn.url, '/tickets');
+  const { screen, tap, fireEvent, waitFor } = app;
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  require('@/api/client').httpClient.interceptors.response.use((reply) =>
+    reply.config.url.endsWith('/activate') ? released.then(() => reply) : reply,
+  );
+  await waitFor(() => expect(screen.getAllByRole('checkbox')).toHaveLength(3));
+  screen.getAllByRole('checkbox').forEach((box) => fireEvent.press(box));
+  await tap('Activate 3 tickets');
+  await tapWhenEnabled(app, 'Confirm 3 activations');
+  await screen.findByRole('button', { name: 'Stop the 2 not yet sent' });
+  await tap('Back');
+
+  expect(await screen.findAllByRole('button', cardsWithStatus('Waiting to activate'))).toHaveLength(
+    2,
+  );
+  expect(screen.queryByRole('button', cardsWithStatus('Ready'))).toBeNull();
+  fireEvent.press(screen.getAllByRole('button', { name: 'Do not activate' })[1]);
+  await screen.findByRole('button', cardsWithStatus('Ready'));
+  release();
+  await tap('See results');
+  await screen.findByText('You stopped it in time. The ticket is still unused.');
+  expect(await standIn.activations(tickets)).toEqual([0, 1, 0]);
+  expect(activationsSent()).toHaveLength(2);
+  await tap('Done');
+  await screen.findByRole('button', cardsWithStatus('Active'));
+  await waitFor(() => expect(screen.queryByText('See results')).toBeNull());
+});
+
+test('a ticket that another phone activated two hours ago says so, and another is offered', async () => {
+  const tickets = await standIn.riderWith({ tickets: 2 });
+  const app = openApp(standIn.url, `/activate?ids=${tickets[0].id}`);
+  const { screen, tap } = app;
+  await screen.findByText('This cannot be undone');
+  await waitForIdle(app);
+  await standIn.control('tickets', {
+    operatorTicketId: tickets[0].operatorTicketId,
+    event: 'activate',
+  });
+  await standIn.control('clock', { minutes: 120 });
+  await tapWhenEnabled(app, 'Confirm activation');
+  await screen.findByText(/^Already activated (at|on .*,) \d\d:\d\d$/);
+  expect(screen.queryByText('Your ticket is active')).toBeNull();
+  expect(activationsSent()).toEqual([]);
+
+  await tap('Activate another');
+  await tapWhenEnabled(app, 'Confirm activation');
+  await screen.findByText('Your ticket is active');
+  expect(await standIn.activations(tickets)).toEqual([1, 1]);
 });

@@ -11,12 +11,12 @@ import { mergeServerTicket } from '@/features/tickets/model/storedTicket';
 import { appearanceOf } from '@/features/tickets/model/ticketAppearance';
 import { activationSummaryOf } from '@/features/tickets/model/activationSummary';
 import { compareTicketViews, toTicketView } from '@/features/tickets/model/ticketView';
-import { countdownOf, endText } from '@/features/tickets/model/ticketText';
+import { cardCaption, countdownOf, endText } from '@/features/tickets/model/ticketText';
 import { TicketStore } from '@/features/tickets/storage/ticketStore';
 import { cipher } from '@/platform/cipher';
 import { openDatabase } from '@/platform/database';
 import { keychain } from '@/platform/keychain';
-import { advanceClock, estimateServerTime, syncToServer } from '@/lib/clockSync';
+import { advanceClock, advanceToServer, estimateServerTime, syncToServer } from '@/lib/clockSync';
 import { ACTIVE, ticket } from './samples';
 
 const HOUR = 3_600_000;
@@ -35,7 +35,7 @@ describe('the clock', () => {
     return advanceClock(known, clocks, watched);
   };
 
-  test('Field case 28: whatever is done to the phone’s clock, only time that passed ends a ticket', () => {
+  test('Field case 28: whatever is done to the phone’s clock, only time that passed ends a ticket for certain', () => {
     const period = fc.record({
       awake: fc.nat(HOUR),
       asleep: fc.nat(HOUR),
@@ -46,8 +46,11 @@ describe('the clock', () => {
       for (const each of periods) {
         known = after(known, each);
         trueMs += each.awake + each.asleep;
-        const expired =
-          toTicketView(stored(1, ACTIVE), estimateServerTime(known)).displayStatus === 'Expired';
+        const { displayStatus, warning } = toTicketView(
+          stored(1, ACTIVE),
+          estimateServerTime(known),
+        );
+        const expired = displayStatus === 'Expired' && warning === null;
         expect(expired).toBe(wasExpired || (expired && trueMs >= Date.parse(ACTIVE.activeUntil)));
         wasExpired = expired;
       }
@@ -62,19 +65,34 @@ describe('the clock', () => {
       );
   });
 
-  test('time asleep counts down, but past the end it is only in doubt until the server confirms it', () => {
+  test('time asleep counts down, but past the end the time is unconfirmed until the server answers', () => {
     expect(estimateServerTime(after(synced, { asleep: HOUR })).likely).toBe(EIGHT_AM + HOUR);
     const late = after(synced, { asleep: 3 * HOUR });
     const unconfirmed = toTicketView(stored(1, ACTIVE), estimateServerTime(late));
-    expect(unconfirmed).toMatchObject({ standing: 'Active', caveat: 'maybeOver' });
+    expect(unconfirmed).toMatchObject({ displayStatus: 'Expired', warning: 'endUnconfirmed' });
     expect(appearanceOf(unconfirmed)).toMatchObject({
-      label: 'Active, time unconfirmed',
+      label: 'Expired, time unconfirmed',
       tone: 'warning',
     });
-    expect(
-      toTicketView(stored(1, ACTIVE), estimateServerTime(syncToServer(late, EIGHT_AM + 3 * HOUR)))
-        .displayStatus,
-    ).toBe('Expired');
+    const toldAt = (ms) =>
+      toTicketView(stored(1, ACTIVE), estimateServerTime(syncToServer(late, ms)));
+    expect(toldAt(EIGHT_AM + 3 * HOUR)).toMatchObject({ displayStatus: 'Expired', warning: null });
+    expect(toldAt(EIGHT_AM + HOUR)).toMatchObject({ displayStatus: 'Active', warning: null });
+  });
+
+  test('a reply that may come from a cache never turns either time back', () => {
+    const property = fc.property(
+      fc.nat(HOUR),
+      fc.integer({ min: -HOUR, max: 2 * HOUR }),
+      (asleep, sentAt) => {
+        const time = estimateServerTime(
+          advanceToServer(after(synced, { asleep }), EIGHT_AM + sentAt),
+        );
+        expect(time.atLeast).toBe(EIGHT_AM + Math.max(0, sentAt));
+        expect(time.likely).toBe(EIGHT_AM + Math.max(asleep, sentAt));
+      },
+    );
+    fc.assert(property, { seed: 28 });
   });
 
   test('a slow reply does not turn the time back, but a corrected server does', () => {
@@ -91,6 +109,13 @@ test('a ticket ends at its expiry or the end of its window, whichever is first',
   expect(toTicketView(stored(2), at(expiry - 73 * HOUR)).warning).toBeNull();
   expect(toTicketView(stored(2), at(expiry - 72 * HOUR)).warning).toBe('expiresSoon');
   expect(endText(toTicketView(stored(2), at(expiry)), expiry)).toBe('Expired unused today, 08:00');
+});
+
+test('a date in another year gives its year', () => {
+  const view = toTicketView(stored(1, { expiresAt: '2028-01-09T08:00:00-05:00' }), at(EIGHT_AM));
+  expect(cardCaption(view, EIGHT_AM)).toMatch(/Expires Sun\s9\sJan\s2028$/);
+  expect(endText(view, EIGHT_AM)).toBe('Expires Sun 9 Jan 2028, 08:00');
+  expect(endText(toTicketView(stored(1), at(EIGHT_AM)), EIGHT_AM)).toBe('Expires Fri 5 Feb, 08:00');
 });
 
 test('a countdown ticks in seconds, is spoken in words, and reads as days for a pass', () => {
@@ -134,7 +159,7 @@ test('Confirm states the real end, and notices mixed routes and a like ticket ru
   expect(activationPlanOf([stored(1), elsewhere], [homeward])).toEqual({
     riders: 3,
     mixedRoutes: true,
-    running: homeward,
+    alreadyActive: homeward,
   });
   expect(activationPlanOf([elsewhere], [homeward])).toEqual({ riders: 2, mixedRoutes: false });
 });
@@ -179,19 +204,44 @@ test('a window across a clock change ends by the new clock, and an unknown offse
 test('a phone that sleeps in the middle of a batch does not send the rest on waking', async () => {
   const store = new TicketStore({ openDatabase, keychain, cipher, keyValueStorage: AsyncStorage });
   const tickets = [ticket(1), ticket(2)];
-  await store.receive(tickets);
+  await store.receive(tickets, 'account');
   let nowMs = EIGHT_AM;
   const statusResult = (id, fields) => ({
     tickets: [{ ...tickets.find((each) => each.id === id), ...fields }],
     readAt: nowMs,
+    accountId: 'account',
   });
   const calls = {
     readOne: async (id) => statusResult(id),
     activate: jest.fn(async (id) => ((nowMs += HOUR), statusResult(id, ACTIVE))),
   };
-  const attempts = [];
+
   const activator = new TicketActivator({ store, api: calls, deviceNowMs: () => nowMs });
-  await activator.activate([tickets[0].id, tickets[1].id], (_, { kind }) => attempts.push(kind));
+  await activator.activate([tickets[0].id, tickets[1].id]);
+  const attempts = activator.batches.state
+    .getState()
+    .batches[0].steps.map(({ attempt }) => attempt.kind);
   expect(attempts).toEqual(['decided', 'interrupted']);
   expect(calls.activate).toHaveBeenCalledTimes(1);
+});
+
+test('Stop holds back a ticket whose status is being read, and cannot take back one that is sent', async () => {
+  const store = new TicketStore({ openDatabase, keychain, cipher, keyValueStorage: AsyncStorage });
+  const tickets = [ticket(3), ticket(4), ticket(5)];
+  const ids = tickets.map(({ id }) => id);
+  await store.receive(tickets, 'account');
+  const reply = (id, fields) => ({
+    tickets: [{ ...tickets[ids.indexOf(id)], ...fields }],
+    readAt: EIGHT_AM,
+    accountId: 'account',
+  });
+  const api = {
+    readOne: async (id) => (id === ids[0] && activator.stop([id]), reply(id)),
+    activate: jest.fn(async (id) => (activator.stop(ids), reply(id, ACTIVE))),
+  };
+  const activator = new TicketActivator({ store, api, deviceNowMs: () => EIGHT_AM });
+  await Promise.all([activator.activate(ids), activator.activate(ids.slice(1))]);
+  const steps = activator.batches.state.getState().batches.flatMap((batch) => batch.steps);
+  expect(steps.map(({ attempt }) => attempt.kind)).toEqual(['stopped', 'decided', 'stopped']);
+  expect(api.activate.mock.calls.map(([id]) => id)).toEqual([ids[1]]);
 });

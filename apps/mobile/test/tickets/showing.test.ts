@@ -1,12 +1,12 @@
 import { seedTickets } from '@rail/stand-in/test/seed-tickets';
-import { Platform } from 'react-native';
-import { cacheFiles, disk, display, secureStore, shareSheet, storage } from '../hardware';
+
+import { disk, display, network, secureStore, storage } from '../hardware';
 import { openApp, setOnline } from '../phone';
 import { signIn } from '../rider';
-import { cardsWithStatus, withStandIn } from './standIn';
+import { BARCODE, cardsWithStatus, waitForIdle, withStandIn } from './standIn';
 
 const standIn = withStandIn();
-const BARCODE = { name: /barcode of this ticket/ };
+
 const DAY_MS = 86_400_000;
 
 /** Runs the app once, so that the rider's tickets are on the phone. */
@@ -57,31 +57,41 @@ test('Acceptance check 8: offline and signed out, the barcode and countdown show
     expect(everything.includes(form)).toBe(false);
 });
 
-test('the next launch shows the first barcode without the encoder, and never for another ticket', async () => {
-  const ENCODER = '@/features/tickets/barcode/drawBarcode';
-  const { tickets, waitFor } = await storeTickets({ tickets: 2, active: 1 });
-  await waitFor(() => expect(storage().has('barcode-drawing')).toBe(true));
-  const pathOf = async ({ id }) => {
-    const { screen } = openApp(standIn.url, `/ticket/${id}`);
-    const barcode = await screen.findByRole('img', BARCODE);
-    return barcode.find(({ props }) => props.d).props.d;
-  };
-  const { drawBarcode } = require(ENCODER);
-  const [active, ready] = tickets.map((one) => drawBarcode(one.barcodeFormat, one.barcodePayload));
-  expect(await pathOf(tickets[1])).toBe(ready.path);
-  expect(atob(storage().get('barcode-drawing'))).not.toContain(active.path.slice(0, 12));
+test('the drawing that release 0.2.0 stored is deleted', async () => {
+  storage().set('barcode-drawing', 'c2VhbGVk');
+  const { screen } = await storeTickets({ active: 1 });
+  await screen.findByRole('img', BARCODE);
+  expect(storage().has('barcode-drawing')).toBe(false);
+});
 
-  jest.doMock(ENCODER, () => ({}));
-  expect(await pathOf(tickets[0]).finally(() => jest.dontMock(ENCODER))).toBe(active.path);
-  storage().set('barcode-drawing', 'damaged');
-  expect(await pathOf(tickets[0])).toBe(active.path);
+test('a Ready ticket’s barcode is behind a button, and is shown only with a warning', async () => {
+  const [ticket] = await standIn.riderWith({});
+  const { screen, tap } = openApp(standIn.url, `/ticket/${ticket.id}`);
+  await screen.findByText('Not activated');
+  expect(screen.queryByRole('img', BARCODE)).toBeNull();
+  await tap('Show the barcode anyway');
+  await screen.findByRole('img', BARCODE);
+  screen.getByText('Not activated. This barcode is not valid for travel.');
+});
 
-  await waitFor(() => expect(storage().get('barcode-drawing')).not.toBe('damaged'));
-  const { keptDrawing } = require('@/features/tickets/barcode/keptDrawing');
-  const kept = await Promise.all(
-    tickets.map((one) => keptDrawing(one.barcodeFormat, one.barcodePayload)),
+test('a refunded ticket opens at once from the bar, and turns Refunded while it is shown', async () => {
+  const [{ operatorTicketId }] = await standIn.riderWith({ active: 1 });
+  const app = openApp(standIn.url, '/');
+  const { screen, tap } = app;
+  await screen.findByRole('timer');
+  await waitForIdle(app);
+  await standIn.control('tickets', { operatorTicketId, event: 'refund' });
+  let answer;
+  const answered = new Promise((resolve) => (answer = resolve));
+  require('@/api/client').httpClient.interceptors.response.use((reply) =>
+    answered.then(() => reply),
   );
-  expect(kept).toEqual([active, undefined]);
+  await tap(/^Show active ticket/);
+  await screen.findByRole('img', BARCODE);
+  answer();
+  await screen.findByText('The operator has refunded it');
+  expect(screen.queryByRole('img', BARCODE)).toBeNull();
+  expect(screen.queryByRole('timer')).toBeNull();
 });
 
 test('Field case 25: stored tickets open at once while every ticket call hangs', async () => {
@@ -121,34 +131,28 @@ test('a 401 waits until the open ticket is closed, and leaves the tickets stored
   screen.getByRole('button', { name: /^Show active ticket/ });
 });
 
-test('a pass goes to the share sheet, its file is deleted, and the button stays', async () => {
-  const { screen, tap, waitFor } = await storeTickets({ tickets: 1, active: 1 });
-  await tap(/^Show active ticket/);
-  await screen.findByRole('heading', { name: 'Ticket' });
-  await tap('Add to Wallet');
-  await screen.findByText('Sent to Wallet');
-  const [{ bytes, mimeType }] = shareSheet();
-  expect(mimeType).toBe('application/vnd.apple.pkpass');
-  expect(Buffer.from(bytes).toString('latin1')).toMatch(/^PK.*pass\.json/s);
-  await screen.findByRole('button', { name: 'Add to Wallet', disabled: false });
+test('a reply that a cache kept for two minutes revives no ticket', async () => {
+  await storeTickets({ activeMinutes: 1, active: 1 });
+  const cachedTime = (await standIn.http.get('/v1/stations')).headers['x-server-time'];
+  // Signed out, the phone hears only the time, so its record of the ticket still says Active.
+  secureStore().entries.delete('session-token');
+  await standIn.control('clock', { minutes: 2 });
+  const app = openApp(standIn.url, '/tickets');
+  await app.screen.findByRole('button', cardsWithStatus('Expired'));
+  await waitForIdle(app);
 
-  if (Platform.OS === 'ios') {
-    expect(cacheFiles().size).toBe(0);
-    const { openURL } = require('react-native').Linking;
-    await tap('Open in Safari');
-    await waitFor(() => expect(openURL).toHaveBeenCalled());
-    const path = openURL.mock.calls[0][0].slice(standIn.url.length);
-    await standIn.http
-      .get(path)
-      .expect(200)
-      .expect('content-type', /pkpass/);
-  } else {
-    expect(screen.queryByText('Open in Safari')).toBeNull();
-    await openApp(standIn.url, '/tickets').waitFor(() => expect(cacheFiles().size).toBe(0));
-  }
+  const { httpClient, sendRequest } = require('@/api/client');
+  httpClient.interceptors.response.use((reply) => {
+    reply.headers['x-server-time'] = cachedTime;
+    setOnline(false);
+    return reply;
+  });
+  await sendRequest({ url: '/v1/stations' });
+  expect(network().requests.at(-1).url).toBe('/health');
+  await openApp(standIn.url, '/tickets').screen.findByRole('button', cardsWithStatus('Expired'));
 });
 
-test('Field case 28: a day either way on the phone’s clock ends no ticket and revives none', async () => {
+test('Field case 28: a day either way on the phone’s clock loses no ticket and revives none', async () => {
   const account = await signIn(standIn);
   for (const activeMinutes of [1, 165])
     await seedTickets(standIn, account, { activeMinutes, active: 1 });
@@ -162,15 +166,21 @@ test('Field case 28: a day either way on the phone’s clock ends no ticket and 
   await openApp(standIn.url, '/tickets').screen.findByRole('button', cardsWithStatus('Expired'));
 
   setOnline(false);
-  for (const [byMs, words, status] of [
-    [DAY_MS, /cannot be confirmed without a connection/, 'Active, time unconfirmed'],
-    [-DAY_MS, /less time may be left than shown/, 'Active'],
-  ]) {
-    movePhoneClock(byMs);
-    const { screen } = openApp(standIn.url, '/tickets');
-    await screen.findByText(words);
-    screen.getByRole('button', cardsWithStatus(status));
-    screen.getByRole('button', cardsWithStatus('Expired'));
-    await screen.findByRole('img', BARCODE);
-  }
+  movePhoneClock(-DAY_MS);
+  const behind = openApp(standIn.url, '/tickets').screen;
+  await behind.findByText(/less time may be left than shown/);
+  behind.getByRole('button', cardsWithStatus('Active'));
+  behind.getByRole('button', cardsWithStatus('Expired'));
+  await behind.findByRole('img', BARCODE);
+
+  // Offline, this looks just like a ticket that ended while the app was closed.
+  movePhoneClock(DAY_MS);
+  const { screen, tap } = openApp(standIn.url, '/tickets?show=Expired');
+  await screen.findByText(/cannot be confirmed without a connection/);
+  expect(screen.queryByRole('button', { name: /^Show active ticket/ })).toBeNull();
+  await tap(/^Expired, time unconfirmed:/);
+  await tap('Show the barcode anyway');
+  await screen.findByRole('img', BARCODE);
+  setOnline(true);
+  await screen.findByRole('timer');
 });

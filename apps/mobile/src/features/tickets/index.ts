@@ -4,3 +4,4 @@ export { syncTickets } from './hooks/useTicketSync';
 export { compareStatus } from './model/storedTicket';
 export { ticketStore, useStoredTickets } from './storedTickets';
 export { ActiveTicketButton } from './components/ActiveTicketButton';
+export { ReadyTicketOffer } from './components/ReadyTicketOffer';

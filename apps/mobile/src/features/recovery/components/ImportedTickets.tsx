@@ -35,7 +35,7 @@ export function ImportedTickets({ tickets, added, children }: ImportedTicketsPro
             icon="ticket"
             tone={status === 'Ready' || status === 'Active' ? 'accent' : 'neutral'}
             title={t('tickets:route', { origin, destination })}
-            caption={`${product} · ${t(`tickets:standing.${status}`)}`}
+            caption={`${product} · ${t(`tickets:status.${status}`)}`}
           />
         ))}
         {tickets.length > MAX_LISTED && (

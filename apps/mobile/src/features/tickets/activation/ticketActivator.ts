@@ -1,8 +1,14 @@
 import { ACTIVATION_DEADLINE_MS } from '@rail/shared/schemas/tickets';
 import { RequestError } from '@/api/errors';
-import type { StoredTicket } from '../model/storedTicket';
+import { isOtherAccounts, type StoredTicket } from '../model/storedTicket';
+import { wasActivated } from '../model/ticketView';
 import type { TicketStore } from '../storage/ticketStore';
 import type { ticketsApi } from '../ticketsApi';
+import {
+  ActivationBatches,
+  type ActivationAttempt,
+  type ActivationBatch,
+} from './activationBatches';
 
 interface ActivatorDeps {
   store: TicketStore;
@@ -11,77 +17,77 @@ interface ActivatorDeps {
   deviceNowMs(): number;
 }
 
-/**
- * How one ticket's turn ended.
- * - `decided`: its record in the store tells the result: Active, refused, checking or ended.
- * - The others say why nothing was activated, and the ticket is as it was.
- */
-export type ActivationAttempt =
-  | { kind: 'decided' }
-  | { kind: 'notRecorded' | 'interrupted' }
-  | { kind: 'failed'; error: unknown };
-
 /** A confirmation is for now. If the phone slept in mid-batch, the rest is not sent on waking. */
 const CONFIRMATION_TTL_MS = 90_000;
 
 const DECIDED: ActivationAttempt = { kind: 'decided' };
 
+const isReady = ({ status, intentDeadline }: StoredTicket): boolean =>
+  status === 'Ready' && intentDeadline === null;
+
+function resultIfNotReady(ticket: StoredTicket | undefined): ActivationAttempt {
+  return ticket && wasActivated(ticket) ? { kind: 'alreadyActivated' } : DECIDED;
+}
+
 /** A refusal that is about the ticket, not about the session or the request. */
 function refusalOf(error: unknown): StoredTicket['setback'] {
   const aboutTicket =
     error instanceof RequestError && (error.status === 409 || error.status === 404);
-  return aboutTicket && error.reason ? { kind: 'refused', message: error.reason.message } : null;
+  return aboutTicket && error.reason
+    ? { kind: 'refused', code: error.reason.code, message: error.reason.message }
+    : null;
 }
 
-/** Activates tickets and settles activations whose result is unknown. It never sends one again. */
+/** Activates tickets, and finds out the result where none came. It never sends an activation again. */
 export class TicketActivator {
-  private readonly inFlight = new Map<string, Promise<ActivationAttempt>>();
+  readonly batches = new ActivationBatches();
+  /** The tickets whose activation request is on its way. */
+  private readonly inFlight = new Set<string>();
 
   constructor(private readonly deps: ActivatorDeps) {}
 
-  /** Sends the tickets one at a time, and reports each as it ends. It never rejects. */
-  async activate(
-    ids: string[],
-    onResult: (id: string, attempt: ActivationAttempt) => void,
-  ): Promise<void> {
-    const confirmedAt = this.deps.deviceNowMs();
+  /** Sends the tickets one at a time, and records each result in `batches`. It never rejects. */
+  async activate(ids: string[], onStart?: (batchId: number) => void): Promise<void> {
+    const batch = this.batches.add(ids, this.deps.deviceNowMs());
+    onStart?.(batch.id);
     let blockingFailure: ActivationAttempt | undefined;
-    for (const id of ids) {
-      const attempt = blockingFailure ?? (await this.attemptOnce(id, confirmedAt));
-      // What stopped one ticket from being sent would stop the next, each after a long wait.
-      if (attempt.kind !== 'decided') blockingFailure = attempt;
-      onResult(id, attempt);
+    for (const { ticketId } of batch.steps) {
+      if (!this.batches.waitingIds(batch.id).includes(ticketId)) continue;
+      const attempt = blockingFailure ?? (await this.attempt(ticketId, batch));
+      // What kept one ticket from being sent would keep the next too, each after a long wait.
+      if (['failed', 'notRecorded', 'interrupted'].includes(attempt.kind))
+        blockingFailure = attempt;
+      this.batches.update(batch.id, ticketId, { attempt });
     }
   }
 
-  /** Reads the status of each ticket that is being checked. Rejects if any read failed. */
-  async resolvePending(): Promise<void> {
+  /** Withdraws the confirmation of those that have not been sent yet. */
+  stop(ids: string[]): void {
+    this.batches.stop(ids);
+  }
+
+  /** Reads the status of each of the account's tickets that is being checked. Rejects if any read failed. */
+  async resolvePending(accountId: string | null = null): Promise<void> {
     const { store } = this.deps;
     await store.open();
     const pending = store.state
       .getState()
       .tickets.filter(
-        ({ id, intentDeadline }) => intentDeadline !== null && !this.inFlight.has(id),
+        (ticket) =>
+          ticket.intentDeadline !== null &&
+          !this.inFlight.has(ticket.id) &&
+          !isOtherAccounts(ticket, accountId),
       );
     await Promise.all(pending.map(({ id }) => this.readStatus(id)));
   }
 
-  /** A second request for a ticket joins the first. */
-  private attemptOnce(id: string, confirmedAt: number): Promise<ActivationAttempt> {
-    const attempt =
-      this.inFlight.get(id) ??
-      this.attempt(id, confirmedAt).finally(() => this.inFlight.delete(id));
-    this.inFlight.set(id, attempt);
-    return attempt;
-  }
-
-  private async attempt(id: string, confirmedAt: number): Promise<ActivationAttempt> {
+  private async attempt(id: string, batch: ActivationBatch): Promise<ActivationAttempt> {
     const { store, deviceNowMs } = this.deps;
-    const ticket = this.findReadyTicket(id);
-    if (!ticket) return DECIDED;
+    const ticket = this.findTicket(id);
+    if (!ticket || !isReady(ticket)) return resultIfNotReady(ticket);
 
     // Reading first costs nothing when it fails, so an outage leaves the ticket Ready, not in
-    // doubt. It also gives a deadline that owes nothing to the phone's clock.
+    // doubt. It also gives a deadline that does not depend on the phone's clock.
     let deadline: number;
     try {
       deadline = (await this.readStatus(id)) + ACTIVATION_DEADLINE_MS;
@@ -91,15 +97,15 @@ export class TicketActivator {
       await store.updateLocal(ticket.operatorTicketId, { setback });
       return DECIDED;
     }
-    if (!this.findReadyTicket(id)) return DECIDED;
-    if (Math.abs(deviceNowMs() - confirmedAt) > CONFIRMATION_TTL_MS) return { kind: 'interrupted' };
+    if (!this.batches.waitingIds(batch.id).includes(id)) return { kind: 'stopped' };
+    const current = this.findTicket(id);
+    if (!current || !isReady(current)) return resultIfNotReady(current);
+    if (Math.abs(deviceNowMs() - batch.confirmedAt) > CONFIRMATION_TTL_MS)
+      return { kind: 'interrupted' };
 
-    if (
-      await store.updateLocal(ticket.operatorTicketId, { intentDeadline: deadline, setback: null })
-    )
-      return this.send(ticket, deadline);
-    await store.updateLocal(ticket.operatorTicketId, { intentDeadline: null });
-    return { kind: 'notRecorded' };
+    this.batches.update(batch.id, id, { sent: true });
+    this.inFlight.add(id);
+    return this.send(ticket, deadline).finally(() => this.inFlight.delete(id));
   }
 
   private async send(
@@ -107,6 +113,10 @@ export class TicketActivator {
     deadline: number,
   ): Promise<ActivationAttempt> {
     const { store, api } = this.deps;
+    if (!(await store.updateLocal(operatorTicketId, { intentDeadline: deadline, setback: null }))) {
+      await store.updateLocal(operatorTicketId, { intentDeadline: null });
+      return { kind: 'notRecorded' };
+    }
     try {
       await store.syncFromServer(() => api.activate(id, deadline));
     } catch (error) {
@@ -121,12 +131,11 @@ export class TicketActivator {
     return DECIDED;
   }
 
-  private findReadyTicket(id: string): StoredTicket | undefined {
-    const ticket = this.deps.store.state.getState().tickets.find((stored) => stored.id === id);
-    return ticket?.status === 'Ready' && ticket.intentDeadline === null ? ticket : undefined;
+  private findTicket(id: string): StoredTicket | undefined {
+    return this.deps.store.state.getState().tickets.find((stored) => stored.id === id);
   }
 
-  /** Stores the ticket's status, and gives the server's time of the reading. */
+  /** Stores the ticket's status, and gives the server's time of the reply. */
   private async readStatus(id: string): Promise<number> {
     const { store, api } = this.deps;
     return (await store.syncFromServer(() => api.readOne(id))).readAt;

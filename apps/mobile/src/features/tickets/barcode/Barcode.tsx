@@ -38,7 +38,7 @@ export function Barcode({ ticket, maxWidth, maxHeight }: BarcodeProps): ReactEle
   if (typeof result === 'string') {
     return (
       <Notice tone="danger" icon="alert-circle" text={t(`barcode.${result}`)}>
-        {result === 'lost' ? (
+        {result === 'lost' || result === 'unavailable' ? (
           <RefetchTicketsButton />
         ) : (
           <Button compact label={t('common:tryAgain')} onPress={() => setTries(tries + 1)} />

@@ -1,10 +1,8 @@
-import { useTicketViews } from '../hooks/useTicketViews';
 import type { StoredTicket } from '../model/storedTicket';
 import { ticketStore } from '../storedTickets';
 import type { BarcodeDrawing } from './drawBarcode';
-import { keepDrawing, keptDrawing } from './keptDrawing';
 
-export type BarcodeResult = BarcodeDrawing | 'locked' | 'lost' | 'undrawable';
+export type BarcodeResult = BarcodeDrawing | 'locked' | 'lost' | 'undrawable' | 'unavailable';
 
 const drawingCache = new WeakMap<StoredTicket, BarcodeDrawing>();
 
@@ -14,19 +12,13 @@ export const cachedDrawing = (ticket: StoredTicket): BarcodeDrawing | undefined 
 
 /** Decrypts and draws a ticket's barcode, with no network. It never rejects. */
 export async function prepareBarcode(ticket: StoredTicket): Promise<BarcodeResult> {
+  if (ticket.barcodeUnavailable) return 'unavailable';
   const barcode = await ticketStore.decryptBarcode(ticket.operatorTicketId);
   if (barcode.kind !== 'open') return barcode.kind;
-  const [format, payload] = [ticket.barcodeFormat, barcode.payload];
-  // The first ticket is the one that a launch shows.
-  const first = ticket.id === useTicketViews.getState().views?.[0]?.ticket.id;
   try {
-    let drawing = first ? await keptDrawing(format, payload) : undefined;
-    if (!drawing) {
-      // The encoder is large, so it is kept out of what runs at launch.
-      const { drawBarcode } = await import('./drawBarcode');
-      drawing = drawingCache.get(ticket) ?? drawBarcode(format, payload);
-      if (first) void keepDrawing(format, payload, drawing);
-    }
+    // The encoder is large, so it is kept out of what runs at launch.
+    const { drawBarcode } = await import('./drawBarcode');
+    const drawing = drawingCache.get(ticket) ?? drawBarcode(ticket.barcodeFormat, barcode.payload);
     drawingCache.set(ticket, drawing);
     return drawing;
   } catch {

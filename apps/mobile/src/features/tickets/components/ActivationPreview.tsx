@@ -5,7 +5,6 @@ import { Notice } from '@/components/ui/Notice';
 import { Card } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import { formatDateTime } from '@/lib/times';
 import { useServerNow } from '@/storage/serverClock';
 import { useTicketing } from '@/api/ticketing';
 import { useIsNarrow } from '@/theme/typography';
@@ -17,7 +16,7 @@ import {
   type ActivationGroup,
 } from '../model/activationPlan';
 import type { TicketView } from '../model/ticketView';
-import { routeText, durationText } from '../model/ticketText';
+import { durationText, routeText, ticketTimeText } from '../model/ticketText';
 import { Perforation } from './Perforation';
 import { TicketHeading } from './TicketHeading';
 
@@ -41,7 +40,7 @@ export function ActivationPreview({ ready, all }: ActivationPreviewProps): React
     durationText(ticket.activeMinutes * 60_000);
   const endOf = (group: ActivationGroup): string =>
     group.endsAt
-      ? t('span.until', { time: formatDateTime(group.endsAt, nowMs) })
+      ? t('span.until', { time: ticketTimeText(group.endsAt, nowMs) })
       : t('activate.for', { span: lengthOf(group) });
   const headingKey = soonest.endsAt ? (endTogether ? 'until' : 'firstEnds') : 'lasts';
 
@@ -59,6 +58,9 @@ export function ActivationPreview({ ready, all }: ActivationPreviewProps): React
           )}
         />
       )}
+      {tickets.some((ticket) => ticket.barcodeUnavailable) && (
+        <Notice tone="warning" icon="warning" text={t('barcode.unavailable')} />
+      )}
       {mixedRoutes && <Notice tone="warning" icon="warning" text={t('activate.mixedRoutes')} />}
       <Card flush>
         <View style={styles.part}>
@@ -73,11 +75,11 @@ export function ActivationPreview({ ready, all }: ActivationPreviewProps): React
               {t(`activate.${headingKey}`)}
             </Text>
             <Text preset={largeText ? 'heading' : 'display'} color={accent} tabular>
-              {soonest.endsAt ? formatDateTime(soonest.endsAt, nowMs) : lengthOf(soonest)}
+              {soonest.endsAt ? ticketTimeText(soonest.endsAt, nowMs) : lengthOf(soonest)}
             </Text>
             <Text preset="caption" secondary>
               {soonest.cutShort
-                ? t('activate.cutShort')
+                ? t(soonest.ticket.validFrom ? 'activate.calendarEnd' : 'activate.cutShort')
                 : t(`activate.${soonest.endsAt ? 'window' : 'startsNow'}`, {
                     span: lengthOf(soonest),
                   })}

@@ -1,81 +1,89 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { errorText } from '@/api/errors';
+import { RowGroup } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
-import { RowGroup } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import { errorText } from '@/api/errors';
 import { serverNow } from '@/storage/serverClock';
-import { useIsNarrow } from '@/theme/typography';
 import { space } from '@/theme/scales';
-import type { ActivationStep } from '../hooks/useActivation';
+import { useIsNarrow } from '@/theme/typography';
+import type { BatchView, StepView } from '../hooks/useActivationBatches';
 import { appearanceOf } from '../model/ticketAppearance';
-import { activationSummaryOf } from '../model/activationSummary';
-import { endText } from '../model/ticketText';
+import { alreadyActivatedText, endText } from '../model/ticketText';
 import { TicketHeading } from './TicketHeading';
 import { TicketNotes } from './TicketNotes';
+import { WalletActions } from './WalletActions';
 
-function StepResult({ view, attempt }: Required<ActivationStep>): ReactElement {
+interface StepResultProps extends StepView {
+  isCurrent: boolean;
+  /** The batch's summary is then about this ticket. */
+  isOnly: boolean;
+}
+
+function StepResult({ view, attempt, isCurrent, isOnly }: StepResultProps): ReactElement {
   const { t } = useTranslation('tickets');
   const { ticket, displayStatus } = view;
-  const notSent = attempt.kind !== 'decided' && displayStatus === 'Ready';
+  if (!attempt) {
+    const label = t(isCurrent ? 'activate.sending' : 'activate.waiting');
+    return <TicketHeading ticket={ticket} badge={<Pill label={label} />} />;
+  }
+
+  const { kind } = attempt;
+  if (kind !== 'decided' && kind !== 'alreadyActivated' && displayStatus === 'Ready') {
+    const reason = kind === 'failed' ? errorText(attempt.error) : '';
+    return (
+      <>
+        <TicketHeading ticket={ticket} badge={<Pill label={t('activate.notSent')} />} />
+        <Notice
+          tone={kind === 'stopped' ? 'neutral' : 'danger'}
+          icon="alert-circle"
+          text={t(`activate.${kind}`, { reason })}
+        />
+      </>
+    );
+  }
+
   const unstarted = displayStatus === 'Ready' || displayStatus === 'Checking';
   return (
     <>
       <TicketHeading
         ticket={ticket}
-        badge={notSent ? <Pill label={t('activate.notSent')} /> : <Pill {...appearanceOf(view)} />}
+        badge={<Pill {...appearanceOf(view)} />}
         caption={unstarted ? undefined : endText(view, serverNow())}
       />
-      {notSent ? (
+      {kind === 'alreadyActivated' && (
         <Notice
-          tone="danger"
-          icon="alert-circle"
-          text={
-            attempt.kind === 'failed'
-              ? t('activate.failed', { reason: errorText(attempt.error) })
-              : t(`activate.${attempt.kind}`)
-          }
+          tone="warning"
+          icon="warning"
+          title={isOnly ? undefined : alreadyActivatedText(ticket, serverNow())}
+          text={t('activate.alreadyText')}
         />
-      ) : (
-        <TicketNotes view={view} />
       )}
+      <TicketNotes view={view} />
+      {ticket.walletAdded && !unstarted && <WalletActions view={view} />}
     </>
   );
 }
 
-/** Each ticket's result. It follows the store, so one that is being checked settles in place. */
-export function ActivationResults({ steps }: { steps: ActivationStep[] }): ReactElement {
-  const { t } = useTranslation('tickets');
+/** Each ticket's result. It follows the store, so one that is being checked changes in place. */
+export function ActivationResults({ batch }: { batch: BatchView }): ReactElement {
   const largeText = useIsNarrow();
-  const current = steps.findIndex(({ attempt }) => !attempt);
-  const { icon, tone, label } = activationSummaryOf(
-    steps.map(({ view }) => view.displayStatus),
-    current,
-  );
+  const { steps, summary, current } = batch;
   return (
     <>
-      <View style={styles.outcome}>
-        {!largeText && <IconTile name={icon} tone={tone} />}
+      <View style={styles.summary}>
+        {!largeText && <IconTile name={summary.icon} tone={summary.tone} />}
         <Text preset={largeText ? 'subheading' : 'heading'} role="status" aria-live="polite">
-          {label}
+          {summary.label}
         </Text>
       </View>
       <RowGroup>
-        {steps.map(({ view, attempt }, index) => (
-          <View key={view.ticket.id} style={styles.step}>
-            {attempt ? (
-              <StepResult view={view} attempt={attempt} />
-            ) : (
-              <TicketHeading
-                ticket={view.ticket}
-                badge={
-                  <Pill label={t(index === current ? 'activate.sending' : 'activate.waiting')} />
-                }
-              />
-            )}
+        {steps.map((step, index) => (
+          <View key={step.ticketId} style={styles.step}>
+            <StepResult {...step} isCurrent={index === current} isOnly={steps.length === 1} />
           </View>
         ))}
       </RowGroup>
@@ -84,6 +92,6 @@ export function ActivationResults({ steps }: { steps: ActivationStep[] }): React
 }
 
 const styles = StyleSheet.create({
-  outcome: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   step: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
 });

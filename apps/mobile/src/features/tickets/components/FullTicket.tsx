@@ -1,46 +1,53 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { formatDateTime } from '@/lib/times';
+import { joinWithDots } from '@/lib/labels';
 import { serverNow } from '@/storage/serverClock';
 import { useIsNarrow } from '@/theme/typography';
 import { space } from '@/theme/scales';
 import { Barcode } from '../barcode/Barcode';
 import { useTicketWidth } from '../hooks/useTicketWidth';
 import { filterOf, type TicketView } from '../model/ticketView';
-import { endText, productText } from '../model/ticketText';
+import { directionText, endText, productText, ticketTimeText } from '../model/ticketText';
 import { Perforation } from './Perforation';
 import { TicketStatusHeader } from './TicketStatusHeader';
 
 /** The share of the screen's height that a square barcode may take. */
 const BARCODE_HEIGHT_RATIO = 0.38;
 
+interface FullTicketProps {
+  view: TicketView;
+  /** A ticket that is not valid for travel keeps its barcode behind a button until this is set. */
+  revealed: boolean;
+  onReveal: () => void;
+}
+
 /** All that a conductor looks at. */
-export function FullTicket({ view }: { view: TicketView }): ReactElement {
+export function FullTicket({ view, revealed, onReveal }: FullTicketProps): ReactElement {
   const { t } = useTranslation('tickets');
   const largeText = useIsNarrow();
   const maxWidth = useTicketWidth() - 2 * space.sm;
   const maxHeight = useWindowDimensions().height * BARCODE_HEIGHT_RATIO;
-  const [revealed, setRevealed] = useState(false);
-  const { ticket, displayStatus } = view;
+
+  const { ticket } = view;
   const details = [
     t('show.number', { id: ticket.operatorTicketId }),
     ticket.activatedAt &&
-      t('show.activated', { moment: formatDateTime(ticket.activatedAt, serverNow()) }),
-    displayStatus === 'Ready' && endText(view, serverNow()),
+      t('show.activated', { moment: ticketTimeText(ticket.activatedAt, serverNow()) }),
+    filterOf(view) === 'Ready' && endText(view, serverNow()),
   ].filter((detail) => typeof detail === 'string');
 
   return (
     <Card flush>
       <TicketStatusHeader view={view} />
       <View style={styles.code}>
-        {filterOf(view) !== 'Expired' || revealed ? (
+        {filterOf(view) === 'Active' || revealed ? (
           <Barcode ticket={ticket} maxWidth={maxWidth} maxHeight={maxHeight} />
         ) : (
-          <Button kind="plain" label={t('barcode.reveal')} onPress={() => setRevealed(true)} />
+          <Button kind="plain" label={t('barcode.reveal')} onPress={onReveal} />
         )}
         {ticket.sample && (
           <Text preset="captionStrong" centered>
@@ -61,7 +68,9 @@ export function FullTicket({ view }: { view: TicketView }): ReactElement {
           ))}
         </View>
         <View>
-          <Text preset="bodyStrong">{productText(ticket)}</Text>
+          <Text preset="bodyStrong">
+            {joinWithDots(productText(ticket), directionText(ticket))}
+          </Text>
           <View style={styles.details}>
             {details.map((detail) => (
               <Text key={detail} preset="caption" secondary tabular>

@@ -6,13 +6,14 @@ import { Card } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
+import { joinWithCommas } from '@/lib/labels';
 import { serverNow } from '@/storage/serverClock';
 import { useThemeColors } from '@/theme/colors';
 import { radii, space } from '@/theme/scales';
 import { Barcode } from '../barcode/Barcode';
 import { useTicketWidth } from '../hooks/useTicketWidth';
 import { openTicket } from '@/lib/navigation';
-import { isCountingDown, appearanceOf } from '../model/ticketAppearance';
+import { appearanceOf } from '../model/ticketAppearance';
 import { filterOf, type TicketView } from '../model/ticketView';
 import { cardCaption, ticketNameText, notesOf } from '../model/ticketText';
 import { TicketCardActions, type TicketCardActionsProps } from './TicketCardActions';
@@ -23,13 +24,17 @@ import { TicketNotes } from './TicketNotes';
 interface TicketCardProps extends TicketCardActionsProps {
   /** The first Active card shows its barcode. */
   isFirst: boolean;
+  /** For a stack of rides, such as "7 of 10 left". */
+  ridesLeft?: string;
+  /** The ride whose notes a stack shows. */
+  notesView: TicketView;
 }
 
 function CountdownHeader({ view }: { view: TicketView }): ReactElement {
   const { button, onButton } = useThemeColors();
   const { icon, label } = appearanceOf(view);
   return (
-    <View style={[styles.band, { backgroundColor: button[0] }]}>
+    <View style={[styles.header, { backgroundColor: button[0] }]}>
       <Icon name={icon} size={20} color={onButton} />
       <Text preset="bodyStrong" color={onButton} style={styles.grow}>
         {label}
@@ -41,6 +46,8 @@ function CountdownHeader({ view }: { view: TicketView }): ReactElement {
 
 export const TicketCard = memo(function TicketCard({
   isFirst,
+  ridesLeft,
+  notesView,
   ...actionProps
 }: TicketCardProps): ReactElement {
   const { t } = useTranslation('tickets');
@@ -49,23 +56,31 @@ export const TicketCard = memo(function TicketCard({
   const { view, selected } = actionProps;
   const { ticket, displayStatus } = view;
   const appearance = appearanceOf(view);
-  const countingDown = isCountingDown(view);
+  const countingDown = displayStatus === 'Active';
   const ended = filterOf(view) === 'Expired';
   const caption = cardCaption(view, serverNow());
   const sample = ticket.sample ? t('sample') : '';
-  const showsBarcode = !ended && (ticket.barcodeLost || (isFirst && displayStatus === 'Active'));
+  const showsBarcode =
+    !ended && (ticket.barcodeLost || ticket.barcodeUnavailable || (isFirst && countingDown));
+  const owner = view.otherAccount && t('otherAccount.badge');
 
   return (
     <Card flush style={selected && { boxShadow: `0 0 0 2px ${accent}` }}>
       <PressableScale
-        spokenLabel={`${appearance.label}: ${ticketNameText(ticket)}. ${caption}. ${sample}`}
+        spokenLabel={`${appearance.label}: ${joinWithCommas(ridesLeft, ticketNameText(ticket), owner)}. ${caption}. ${sample}`}
         onPress={() => openTicket(ticket.id)}
       >
         {countingDown && <CountdownHeader view={view} />}
-        <View style={styles.face}>
+        <View style={styles.body}>
           <TicketHeading
             ticket={ticket}
-            badge={!countingDown && <Pill {...appearance} />}
+            badge={
+              <>
+                {!countingDown && <Pill {...appearance} />}
+                {ridesLeft && <Pill tone="accent" label={ridesLeft} />}
+                {owner && <Pill icon="person-circle" label={owner} />}
+              </>
+            }
             caption={caption}
             faded={ended}
           />
@@ -76,17 +91,17 @@ export const TicketCard = memo(function TicketCard({
           )}
         </View>
       </PressableScale>
-      {(showsBarcode || notesOf(view, serverNow()).length > 0) && (
+      {(showsBarcode || notesOf(notesView, serverNow()).length > 0) && (
         <View style={styles.middle}>
           {showsBarcode && (
             <Pressable accessible={false} tabIndex={-1} onPress={() => openTicket(ticket.id)}>
               <Barcode ticket={ticket} maxWidth={width} maxHeight={180} />
             </Pressable>
           )}
-          <TicketNotes view={view} />
+          <TicketNotes view={notesView} />
         </View>
       )}
-      {(displayStatus === 'Active' || displayStatus === 'Ready') && (
+      {(displayStatus !== 'Checking' || view.otherAccount) && (
         <TicketCardActions {...actionProps} />
       )}
     </Card>
@@ -94,7 +109,7 @@ export const TicketCard = memo(function TicketCard({
 });
 
 const styles = StyleSheet.create({
-  band: {
+  header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
@@ -106,6 +121,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.card,
   },
   grow: { flexGrow: 1 },
-  face: { gap: space.xs, padding: space.lg, paddingBottom: space.md },
+  body: { gap: space.xs, padding: space.lg, paddingBottom: space.md },
   middle: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
 });

@@ -9,8 +9,12 @@ import { useIsNarrow } from '@/theme/typography';
 import { useThemeColors } from '@/theme/colors';
 import { space } from '@/theme/scales';
 import { openActivation } from '@/lib/navigation';
-import type { TicketView } from '../model/ticketView';
+import { ticketActivator } from '../activation/activatorInstance';
+import { filterOf, type TicketView } from '../model/ticketView';
 import { ticketNameText } from '../model/ticketText';
+import { walletStatusOf } from '../model/walletPass';
+import { openCheckout } from '../navigation';
+import { OtherAccountActions } from './OtherAccountActions';
 import { Perforation } from './Perforation';
 
 export interface TicketCardActionsProps {
@@ -23,8 +27,7 @@ export interface TicketCardActionsProps {
   onWallet: (id: string) => void;
 }
 
-/** The foot of an Active or Ready card: what can be done with the ticket. */
-export function TicketCardActions(props: TicketCardActionsProps): ReactElement {
+function UsableTicketActions(props: TicketCardActionsProps): ReactElement {
   const { t } = useTranslation('tickets');
   const { accent } = useThemeColors();
   const largeText = useIsNarrow();
@@ -33,47 +36,89 @@ export function TicketCardActions(props: TicketCardActionsProps): ReactElement {
   const ready = view.displayStatus === 'Ready';
   return (
     <>
+      {ready ? (
+        <PressableScale
+          role="checkbox"
+          aria-checked={selected}
+          aria-label={t('card.selectThis', { ticket: ticketNameText(ticket) })}
+          onPress={() => props.onToggle(ticket.id)}
+          style={styles.select}
+        >
+          <Icon name={selected ? 'checkbox' : 'square-outline'} size={24} color={accent} />
+          <Text preset="captionStrong">{t('card.select')}</Text>
+        </PressableScale>
+      ) : (
+        <Text preset="caption" secondary tabular style={styles.number}>
+          {t('show.number', { id: ticket.operatorTicketId })}
+        </Text>
+      )}
+      {!(ready && selecting) && (
+        <IconButton
+          icon="wallet-outline"
+          label={t(walletStatusOf(view) === 'outdated' ? 'wallet.update' : 'wallet.add')}
+          onPress={() => props.onWallet(ticket.id)}
+        />
+      )}
+      {ready && !selecting && (
+        <Button
+          compact
+          label={t('card.activate')}
+          disabled={props.offline}
+          onPress={() => openActivation([ticket.id])}
+          style={largeText && styles.whole}
+        />
+      )}
+    </>
+  );
+}
+
+/** The foot of a card: what can be done with the ticket. */
+export function TicketCardActions(props: TicketCardActionsProps): ReactElement {
+  const { t } = useTranslation('tickets');
+  const { view } = props;
+  const { ticket } = view;
+
+  function renderActions(): ReactElement {
+    if (view.otherAccount)
+      return (
+        <View style={styles.whole}>
+          <OtherAccountActions tickets={[ticket]} />
+        </View>
+      );
+    if (view.displayStatus === 'Waiting')
+      return (
+        <Button
+          compact
+          kind="outline"
+          label={t('card.stop')}
+          onPress={() => ticketActivator.stop([ticket.id])}
+          style={styles.whole}
+        />
+      );
+    if (filterOf(view) === 'Expired')
+      return (
+        <Button
+          compact
+          kind="plain"
+          icon="card-outline"
+          label={t('buyAgain')}
+          onPress={() => openCheckout(ticket)}
+          style={styles.whole}
+        />
+      );
+    return <UsableTicketActions {...props} />;
+  }
+
+  return (
+    <>
       <Perforation />
-      <View style={styles.stub}>
-        {ready ? (
-          <PressableScale
-            role="checkbox"
-            aria-checked={selected}
-            aria-label={t('card.selectThis', { ticket: ticketNameText(ticket) })}
-            onPress={() => props.onToggle(ticket.id)}
-            style={styles.select}
-          >
-            <Icon name={selected ? 'checkbox' : 'square-outline'} size={24} color={accent} />
-            <Text preset="captionStrong">{t('card.select')}</Text>
-          </PressableScale>
-        ) : (
-          <Text preset="caption" secondary tabular style={styles.number}>
-            {t('show.number', { id: ticket.operatorTicketId })}
-          </Text>
-        )}
-        {!(ready && selecting) && (
-          <IconButton
-            icon="wallet-outline"
-            label={t('wallet.add')}
-            onPress={() => props.onWallet(ticket.id)}
-          />
-        )}
-        {ready && !selecting && (
-          <Button
-            compact
-            label={t('card.activate')}
-            disabled={props.offline}
-            onPress={() => openActivation([ticket.id])}
-            style={largeText && styles.whole}
-          />
-        )}
-      </View>
+      <View style={styles.actions}>{renderActions()}</View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  stub: {
+  actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

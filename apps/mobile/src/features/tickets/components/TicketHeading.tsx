@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { joinWithDots } from '@/lib/labels';
 import { space } from '@/theme/scales';
 import type { StoredTicket } from '../model/storedTicket';
-import { productText, routeText } from '../model/ticketText';
+import { directionText, productText, routeText } from '../model/ticketText';
 
 interface TicketHeadingProps {
   ticket: StoredTicket;
@@ -20,7 +21,7 @@ export function TicketHeading({ ticket, badge, caption, faded }: TicketHeadingPr
       <View style={styles.top}>
         {badge}
         <Text preset="captionStrong" secondary>
-          {productText(ticket)}
+          {joinWithDots(productText(ticket), directionText(ticket))}
         </Text>
       </View>
       <Text preset="subheading" secondary={faded}>

@@ -3,29 +3,30 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { formatDateTime } from '@/lib/times';
+
 import { serverNow } from '@/storage/serverClock';
 import { useIsNarrow } from '@/theme/typography';
 import { useThemeColors } from '@/theme/colors';
 import { radii, space } from '@/theme/scales';
-import { isCountingDown, appearanceOf } from '../model/ticketAppearance';
+import { appearanceOf } from '../model/ticketAppearance';
 import { filterOf, type TicketView } from '../model/ticketView';
-import { endText } from '../model/ticketText';
+import { endText, validFromText } from '../model/ticketText';
 import { Countdown } from './Countdown';
 
-/** The top of an open ticket, to be read at arm's length. Only a running ticket is solid teal. */
+/** The top of an open ticket, to be read at arm's length. Only an Active ticket is solid teal. */
 export function TicketStatusHeader({ view }: { view: TicketView }): ReactElement {
   const { t } = useTranslation('tickets');
   const { button, onButton, tones } = useThemeColors();
   const largeText = useIsNarrow();
   const preset = largeText ? 'subheading' : 'display';
-  const { displayStatus, endsAt } = view;
+  const { displayStatus, warning } = view;
   const { label, icon } = appearanceOf(view);
   const ended = filterOf(view) === 'Expired';
-  const countingDown = isCountingDown(view);
+  const certainlyEnded = ended && warning !== 'endUnconfirmed';
+  const countingDown = displayStatus === 'Active';
   const { ink, fill } = countingDown
     ? { ink: onButton, fill: button[0] }
-    : tones[ended ? 'danger' : 'warning'];
+    : tones[certainlyEnded ? 'danger' : 'warning'];
   const caption = (text: string): ReactElement => (
     <Text preset="caption" color={ink} centered tabular>
       {text}
@@ -33,32 +34,29 @@ export function TicketStatusHeader({ view }: { view: TicketView }): ReactElement
   );
 
   return (
-    <View style={[styles.band, { backgroundColor: fill }]}>
+    <View style={[styles.header, { backgroundColor: fill }]}>
       <View style={styles.status}>
         {!largeText && <Icon name={icon} size={20} color={ink} />}
         <Text preset="bodyStrong" color={ink} centered>
-          {ended ? t('show.notValid') : label}
+          {ended ? t(certainlyEnded ? 'show.notValid' : 'show.timeUnconfirmed') : label}
         </Text>
       </View>
       {countingDown ? (
         <Countdown labelled view={view} preset={preset} color={ink} />
-      ) : displayStatus === 'Active' ? (
-        <Text preset={largeText ? preset : 'title'} color={ink} centered tabular>
-          {t('span.until', { time: formatDateTime(endsAt, serverNow()) })}
-        </Text>
       ) : (
         <Text preset={preset} color={ink} centered>
           {t(`show.headline.${displayStatus}`)}
         </Text>
       )}
       {displayStatus === 'Ready' && caption(t('card.beforeBoarding'))}
+      {displayStatus === 'Upcoming' && caption(validFromText(view.ticket, serverNow()))}
       {(countingDown || ended) && caption(endText(view, serverNow()))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  band: {
+  header: {
     alignItems: 'center',
     padding: space.lg,
     borderTopLeftRadius: radii.card,

@@ -2,49 +2,58 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStations } from '@/api/stations';
 import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/ChipGroup';
-import { useIsNarrow } from '@/theme/typography';
+import { useMyStations } from '@/storage/useMyStations';
 import { space } from '@/theme/scales';
 import type { TicketList } from '../hooks/useTicketList';
 import { TICKET_FILTERS } from '../model/ticketView';
-import { TicketsNotice } from './TicketsNotice';
+import { openCheckout } from '../navigation';
 
-const ADD_TICKET_ACTIONS = [
-  { name: 'recover', icon: 'receipt-outline' },
-  { name: 'buy', icon: 'card-outline' },
-] as const;
-
-/** What stands above the cards: ways to get tickets, notices and the filters. */
-export function TicketsHeader({
-  list,
-  children,
-}: {
+interface TicketsHeaderProps {
   list: TicketList;
   children: ReactNode;
-}): ReactElement {
+}
+
+/** What is above the cards: the buttons that add tickets, any notices, and the filters. */
+export function TicketsHeader({ list, children }: TicketsHeaderProps): ReactElement {
   const { t } = useTranslation('tickets');
-  const { all, notices, filter, setFilter } = list;
-  const largeText = useIsNarrow();
+  const { all, filter, setFilter } = list;
+  const stations = useStations().railway;
+
+  function buy(): void {
+    const { fromId, toId } = useMyStations.getState();
+    const [from, to] = [stations?.station(fromId), stations?.station(toId)];
+    openCheckout({
+      origin: from?.name,
+      originId: from?.id,
+      destination: to?.name,
+      destinationId: to?.id,
+    });
+  }
+
   return (
     <View style={styles.header}>
-      <View style={styles.ways}>
-        {ADD_TICKET_ACTIONS.map(({ name, icon }) => (
-          <Button
-            key={name}
-            compact
-            kind="outline"
-            icon={icon}
-            label={t(name)}
-            onPress={() => router.navigate(`/${name}`)}
-            style={largeText ? styles.whole : styles.half}
-          />
-        ))}
+      <View style={styles.actions}>
+        <Button
+          compact
+          kind="outline"
+          icon="receipt-outline"
+          label={t('recover')}
+          onPress={() => router.navigate('/recover')}
+          style={styles.action}
+        />
+        <Button
+          compact
+          kind="outline"
+          icon="card-outline"
+          label={t('buy')}
+          onPress={buy}
+          style={styles.action}
+        />
       </View>
       {children}
-      {notices.map((notice) => (
-        <TicketsNotice key={notice.kind} notice={notice} />
-      ))}
       {Boolean(all?.length) && (
         <ChipGroup
           label={t('filters.label')}
@@ -62,7 +71,6 @@ export function TicketsHeader({
 
 const styles = StyleSheet.create({
   header: { gap: space.md },
-  ways: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  half: { flex: 1 },
-  whole: { flexGrow: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  action: { flexGrow: 1 },
 });

@@ -11,21 +11,28 @@ import { useSession } from '@/storage/session';
 import { useTicketing } from '@/api/ticketing';
 import { space } from '@/theme/scales';
 import { useWalletPass } from '../hooks/useWalletPass';
-import type { StoredTicket } from '../model/storedTicket';
+import { filterOf, type TicketView } from '../model/ticketView';
+import { walletStatusOf } from '../model/walletPass';
+
+/** Apple documents the link. Other systems know only the file. */
+const MAIN_METHOD = Platform.OS === 'ios' ? 'link' : 'share';
+
+const STATUS_TONES = { sent: 'accent', shared: 'neutral', outdated: 'warning' } as const;
 
 interface WalletActionsProps {
-  ticket: StoredTicket;
+  view: TicketView;
   /** Called before going to sign-in. */
   onLeave?: () => void;
 }
 
 /** The system never says whether a pass was kept, so the button stays after it has been sent. */
-export function WalletActions({ ticket, onLeave }: WalletActionsProps): ReactElement {
+export function WalletActions({ view, onLeave }: WalletActionsProps): ReactElement {
   const { t } = useTranslation('tickets');
   const offline = useConnectivity((state) => state.offline);
   const signedOut = useSession(({ token }) => token === null);
   const available = useTicketing()?.wallet ?? true;
-  const { mutate, isPending, variables: method, error } = useWalletPass(ticket);
+  const { mutate, isPending, variables: method, error } = useWalletPass(view);
+  const walletStatus = walletStatusOf(view);
   // The pass is asked for as bytes, so a refusal is known by its status alone.
   const status = error instanceof RequestError ? error.status : undefined;
 
@@ -45,27 +52,46 @@ export function WalletActions({ ticket, onLeave }: WalletActionsProps): ReactEle
           text={status === 404 ? t('wallet.notHeld') : errorText(error)}
         />
       )}
-      {ticket.walletAdded && !error && (
-        <Notice tone="accent" icon="wallet" title={t('wallet.sent')} text={t('wallet.sentText')} />
+      {walletStatus && !error && (
+        <Notice
+          tone={STATUS_TONES[walletStatus]}
+          icon="wallet"
+          title={t(`wallet.${walletStatus}`)}
+          text={t(`wallet.${walletStatus}Text`)}
+        />
       )}
-      <Button
-        compact
-        kind="outline"
-        icon="wallet-outline"
-        label={t(signedOut ? 'wallet.signIn' : 'wallet.add')}
-        disabled={offline || (isPending && method !== 'file')}
-        busy={isPending && method === 'file'}
-        onPress={signedOut ? signIn : () => mutate('file')}
-      />
-      {Platform.OS === 'ios' && !signedOut && (
+      <View style={styles.buttons}>
         <Button
           compact
-          kind="plain"
-          icon="compass-outline"
-          label={t('wallet.safari')}
-          disabled={offline || isPending}
-          onPress={() => mutate('safari')}
+          kind="outline"
+          icon="wallet-outline"
+          label={t(
+            signedOut
+              ? 'wallet.signIn'
+              : walletStatus === 'outdated'
+                ? 'wallet.update'
+                : 'wallet.add',
+          )}
+          disabled={offline || (isPending && method !== MAIN_METHOD)}
+          busy={isPending && method === MAIN_METHOD}
+          onPress={signedOut ? signIn : () => mutate(MAIN_METHOD)}
+          style={styles.main}
         />
+        {MAIN_METHOD === 'link' && !signedOut && (
+          <Button
+            compact
+            kind="plain"
+            icon="share-outline"
+            label={t('wallet.share')}
+            disabled={offline || isPending}
+            onPress={() => mutate('share')}
+          />
+        )}
+      </View>
+      {!offline && filterOf(view) === 'Ready' && (
+        <Text preset="caption" secondary centered>
+          {t('wallet.noBarcodeYet')}
+        </Text>
       )}
       {offline && (
         <Text preset="caption" secondary centered>
@@ -76,4 +102,8 @@ export function WalletActions({ ticket, onLeave }: WalletActionsProps): ReactEle
   );
 }
 
-const styles = StyleSheet.create({ actions: { gap: space.sm } });
+const styles = StyleSheet.create({
+  actions: { gap: space.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.xs },
+  main: { flexGrow: 1 },
+});

@@ -1,60 +1,57 @@
-import { useRef, useState } from 'react';
-import type { ActivationAttempt } from '../activation/ticketActivator';
+import { useEffect, useRef, useState } from 'react';
 import { ticketActivator } from '../activation/activatorInstance';
-import type { TicketView } from '../model/ticketView';
+import { ridesToSpend, stackTickets, type TicketStack } from '../model/ticketStacks';
+import { canActivate, type TicketView } from '../model/ticketView';
+import { useActivationBatches, type BatchView } from './useActivationBatches';
 import { useTicketViews } from './useTicketViews';
 
-/** One confirmed ticket. It has no attempt until its turn has ended. */
-export interface ActivationStep {
-  view: TicketView;
-  attempt?: ActivationAttempt;
-}
-
-export interface ConfirmedActivation {
-  kind: 'confirmed';
-  steps: ActivationStep[];
-  /** Returns to the question, for the tickets that are still Ready. */
-  retry: () => void;
+/** How many rides of a stack to activate. */
+export interface RideChoice {
+  stack: TicketStack;
+  count: number;
+  setCount: (count: number) => void;
 }
 
 type ActivationState =
   | { kind: 'opening' }
-  | { kind: 'asking'; ready: TicketView[]; all: TicketView[]; confirm: () => void }
-  | ConfirmedActivation;
+  | {
+      kind: 'asking';
+      ready: TicketView[];
+      all: TicketView[];
+      choices: RideChoice[];
+      confirm: () => void;
+    }
+  | { kind: 'confirmed'; batch: BatchView };
 
 /** Nothing is sent before `confirm`, and then only the tickets that were on screen. */
-export function useActivation(ids: string[]): ActivationState {
+export function useActivation(ids: string[], startedBatchId?: number): ActivationState {
   const all = useTicketViews(({ views }) => views);
-  const [confirmedIds, setConfirmedIds] = useState<string[]>();
-  const [attempts, setAttempts] = useState<Record<string, ActivationAttempt>>({});
+  const [batchId, setBatchId] = useState(startedBatchId);
+  const batch = useActivationBatches().find(({ id }) => id === batchId);
+  const [counts, setCounts] = useState<Record<string, number>>({});
   // A second tap can come before the screen is drawn again.
   const tapped = useRef(false);
+  useEffect(() => {
+    if (batchId) return () => ticketActivator.batches.dismiss(batchId);
+  }, [batchId]);
   if (!all) return { kind: 'opening' };
+  if (batch) return { kind: 'confirmed', batch };
 
-  if (confirmedIds) {
-    const steps = confirmedIds.map((id) => ({
-      view: all.find(({ ticket }) => ticket.id === id)!,
-      attempt: attempts[id],
-    }));
-    const retry = (): void => {
-      tapped.current = false;
-      setAttempts({});
-      setConfirmedIds(undefined);
-    };
-    return { kind: 'confirmed', steps, retry };
-  }
+  const choices = stackTickets(all).flatMap((stack): RideChoice[] => {
+    const picked = stack.views.filter((view) => canActivate(view) && ids.includes(view.ticket.id));
+    if (picked.length === 0) return [];
+    const count = Math.min(counts[stack.key] ?? picked.length, stack.views.length);
+    return [{ stack, count, setCount: (next) => setCounts({ ...counts, [stack.key]: next }) }];
+  });
+  const ready = choices.flatMap(({ stack, count }) => ridesToSpend(stack, count, ids));
 
-  const ready = all.filter(
-    ({ ticket, displayStatus }) => displayStatus === 'Ready' && ids.includes(ticket.id),
-  );
   function confirm(): void {
     if (tapped.current) return;
     tapped.current = true;
-    const readyIds = ready.map(({ ticket }) => ticket.id);
-    setConfirmedIds(readyIds);
-    void ticketActivator.activate(readyIds, (id, attempt) =>
-      setAttempts((earlier) => ({ ...earlier, [id]: attempt })),
+    void ticketActivator.activate(
+      ready.map(({ ticket }) => ticket.id),
+      setBatchId,
     );
   }
-  return { kind: 'asking', ready, all, confirm };
+  return { kind: 'asking', ready, all, choices, confirm };
 }

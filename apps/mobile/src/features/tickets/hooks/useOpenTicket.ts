@@ -1,8 +1,12 @@
+import { useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo, useState } from 'react';
 import { keepScreenBright } from '@/platform/brightScreen';
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect, useIsFocused } from 'expo-router';
 import { filterOf, type TicketView } from '../model/ticketView';
 import { useTicketScreenState } from '@/storage/ticketScreenState';
+import { useSignedIn } from '@/storage/session';
+import { ticketStore } from '../storedTickets';
+import { ticketsApi } from '../ticketsApi';
 import { useTicketViews } from './useTicketViews';
 
 type OpenTicketState =
@@ -25,13 +29,30 @@ function markTicketOpen(): () => void {
   };
 }
 
+const STATUS_CHECK_MS = 10_000;
+
+/** Reads the ticket's status for as long as it is in view, so that a refund or a use shows. */
+function useStatusCheck(view: TicketView | undefined): void {
+  const { id = '', status } = view?.ticket ?? {};
+  const [focused, signedIn] = [useIsFocused(), useSignedIn()];
+  useQuery({
+    queryKey: ['ticket-check', id],
+    queryFn: () => ticketStore.syncFromServer(() => ticketsApi.readOne(id)).then(() => null),
+    enabled:
+      focused && signedIn && !view?.otherAccount && (status === 'Active' || status === 'Ready'),
+    refetchInterval: STATUS_CHECK_MS,
+    notifyOnChangeProps: [],
+  });
+}
+
 /** The ticket in view stays in view when its status changes; only its neighbours change. */
 export function useOpenTicket(openedId: string): OpenTicketState {
   useFocusEffect(markTicketOpen);
-  const all = useTicketViews(({ views: view }) => view);
+  const all = useTicketViews(({ views }) => views);
   const [paged, setPaged] = useState({ from: openedId, to: openedId });
   const id = paged.from === openedId ? paged.to : openedId;
   const view = all?.find(({ ticket }) => ticket.id === id);
+  useStatusCheck(view);
   const group = useMemo(
     () => all?.filter((other) => view && filterOf(other) === filterOf(view)) ?? [],
     [all, view],

@@ -1,9 +1,17 @@
 import { useLocalSearchParams, useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useConnectivity } from '@/platform/connectivity';
 import { useSession } from '@/storage/session';
 import { useTicketing } from '@/api/ticketing';
-import { filterOf, TICKET_FILTERS, type TicketFilter, type TicketView } from '../model/ticketView';
+import { ticketActivator } from '../activation/activatorInstance';
+import { stackTickets, type TicketStack } from '../model/ticketStacks';
+import {
+  canActivate,
+  filterOf,
+  TICKET_FILTERS,
+  type TicketFilter,
+  type TicketView,
+} from '../model/ticketView';
 import { useStoredTickets } from '../storedTickets';
 import { useTicketViews } from './useTicketViews';
 import { useTicketSync } from './useTicketSync';
@@ -16,7 +24,7 @@ export type ListNotice =
 export interface TicketList {
   /** Null while there may be tickets that have not been read yet. */
   all: TicketView[] | null;
-  shown: TicketView[];
+  shown: TicketStack[];
   filter: TicketFilter;
   setFilter: (filter: TicketFilter) => void;
   /** Ids of the selected tickets that are in view and still Ready, in display order. */
@@ -27,8 +35,12 @@ export interface TicketList {
   notices: ListNotice[];
 }
 
+function countExpiring(views: TicketView[]): number {
+  return views.filter(({ warning }) => warning === 'expiresSoon').length;
+}
+
 export function useTicketList(): TicketList {
-  const all = useTicketViews(({ views: view }) => view);
+  const all = useTicketViews(({ views }) => views);
   const { phase, damaged, startedOver } = useStoredTickets();
   const offline = useConnectivity((state) => state.offline);
   const signedOut = useSession(({ token }) => token === null);
@@ -39,7 +51,8 @@ export function useTicketList(): TicketList {
   const { show } = useLocalSearchParams<{ show?: string }>();
   const [filter, setFilter] = useState<TicketFilter>('All');
   useEffect(() => setFilter(TICKET_FILTERS.find((name) => name === show) ?? 'All'), [show]);
-  const shown = (all ?? []).filter((view) => filter === 'All' || filterOf(view) === filter);
+  const stacks = useMemo(() => stackTickets(all ?? []), [all]);
+  const shown = stacks.filter(({ views }) => filter === 'All' || filterOf(views[0]!) === filter);
 
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const toggle = useCallback(
@@ -50,8 +63,17 @@ export function useTicketList(): TicketList {
     [],
   );
 
-  const usable = all?.filter((view) => filterOf(view) !== 'Expired') ?? [];
-  const expiring = usable.filter(({ warning }) => warning === 'expiresSoon').length;
+  // The selection outlasts Back from Confirm, and ends once the rider has confirmed.
+  useEffect(
+    () =>
+      ticketActivator.batches.state.subscribe(({ batches }, before) => {
+        if (batches.length > before.batches.length) setSelectedIds([]);
+      }),
+    [],
+  );
+
+  const usable = all?.filter((view) => filterOf(view) !== 'Expired' && !view.otherAccount) ?? [];
+  const expiring = countExpiring(usable);
   const notices: ListNotice[] = [];
   if (phase === 'unreadable') notices.push({ kind: 'unreadable' });
   if (startedOver) notices.push({ kind: 'startedOver' });
@@ -61,7 +83,7 @@ export function useTicketList(): TicketList {
   else if (signedOut && usable.length > 0) notices.push({ kind: 'signedOut' });
   else if (error && !signedOut && connected) notices.push({ kind: 'syncFailed', error });
   // The top card gives its own warning.
-  if (expiring > (shown[0]?.warning === 'expiresSoon' ? 1 : 0))
+  if (expiring > countExpiring(shown[0]?.views ?? []))
     notices.push({ kind: 'expiring', count: expiring });
 
   return {
@@ -70,9 +92,8 @@ export function useTicketList(): TicketList {
     filter,
     setFilter,
     selected: shown
-      .filter(
-        ({ ticket, displayStatus }) => displayStatus === 'Ready' && selectedIds.includes(ticket.id),
-      )
+      .map(({ views }) => views[0]!)
+      .filter((view) => canActivate(view) && selectedIds.includes(view.ticket.id))
       .map(({ ticket }) => ticket.id),
     toggle,
     clearSelection: () => setSelectedIds([]),

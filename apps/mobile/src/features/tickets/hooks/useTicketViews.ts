@@ -1,24 +1,35 @@
 import { create } from 'zustand';
 import { clockRestored, saveServerTime, serverTime } from '@/storage/serverClock';
+import { useSession } from '@/storage/session';
+import { ticketActivator } from '../activation/activatorInstance';
+import { isOtherAccounts } from '../model/storedTicket';
 import { compareTicketViews, toTicketView, type TicketView } from '../model/ticketView';
 import { ticketStore } from '../storedTickets';
 
 /**
- * The stored tickets as they stand now, in display order; null until they have been read. An entry
- * keeps its identity until it changes, so the passing seconds redraw nothing.
+ * The stored tickets with their current status, in display order; null until they have been read.
+ * A view keeps its identity until it changes, so the passing seconds redraw nothing.
  */
 export const useTicketViews = create<{ views: TicketView[] | null }>(() => ({ views: null }));
+
+const COMPARED_FIELDS = ['displayStatus', 'warning', 'otherAccount'] as const;
 
 export function refreshTicketViews(): void {
   const { phase, tickets } = ticketStore.state.getState();
   if (phase === 'opening') return;
   const before = useTicketViews.getState().views;
-  const earlier = new Map(before?.map((entry) => [entry.ticket, entry]));
+  const previousViews = new Map(before?.map((view) => [view.ticket, view]));
   const time = serverTime();
-  let changed = !before;
+  const { accountId } = useSession.getState();
+  const confirmedIds = ticketActivator.batches.unfinishedIds();
+  let changed = before?.length !== tickets.length;
   const views = tickets.map((ticket) => {
-    const [previous, current] = [earlier.get(ticket), toTicketView(ticket, time)];
-    if (previous?.displayStatus === current.displayStatus && previous.warning === current.warning)
+    const previous = previousViews.get(ticket);
+    const current = toTicketView(ticket, time, {
+      waiting: confirmedIds.includes(ticket.id),
+      otherAccount: isOtherAccounts(ticket, accountId),
+    });
+    if (previous && COMPARED_FIELDS.every((field) => previous[field] === current[field]))
       return previous;
     changed = true;
     return current;
@@ -29,14 +40,16 @@ export function refreshTicketViews(): void {
   useTicketViews.setState({ views: views.sort(compareTicketViews) });
 }
 
-/** Keeps `useJudgedTickets` up with the store and the clock until the result is called. */
+/** Keeps `useTicketViews` current until the result is called. */
 export function watchTicketViews(): () => void {
   const refresh = (): void => void clockRestored.then(refreshTicketViews);
   const timer = setInterval(refresh, 1000);
-  const unsubscribe = ticketStore.state.subscribe(refresh);
+  const subscriptions = [ticketStore.state, ticketActivator.batches.state, useSession].map(
+    (store) => store.subscribe(refresh),
+  );
   refresh();
   return () => {
     clearInterval(timer);
-    unsubscribe();
+    for (const unsubscribe of subscriptions) unsubscribe();
   };
 }

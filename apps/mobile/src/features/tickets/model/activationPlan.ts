@@ -1,7 +1,7 @@
 import type { TicketingReply } from '@rail/shared/schemas/tickets';
 import { isoWithOffsetOf } from '@rail/shared/rules/wall-clock';
 import type { StoredTicket } from './storedTicket';
-import { filterOf, type TicketView } from './ticketView';
+import { canActivate, filterOf, type TicketView } from './ticketView';
 
 interface ActivationWindow {
   endsMs: number;
@@ -26,7 +26,7 @@ interface ActivationPlan {
   alreadyActive: TicketView | undefined;
 }
 
-/** Either direction is the same route, as a ticket is good for both. */
+/** Both directions count as the same route. */
 const routeKeyOf = ({ origin, destination }: StoredTicket): string =>
   JSON.stringify([origin, destination].sort());
 
@@ -73,4 +73,17 @@ export function activationPlanOf(chosen: StoredTicket[], all: TicketView[]): Act
       (view) => filterOf(view) === 'Active' && routes.has(routeKeyOf(view.ticket)),
     ),
   };
+}
+
+/** A Ready ticket for the same trip, to activate in place of one that cannot be. */
+export function findReplacement(ticket: StoredTicket, all: TicketView[]): TicketView | undefined {
+  const candidates = all.filter(
+    (view) =>
+      canActivate(view) &&
+      routeKeyOf(view.ticket) === routeKeyOf(ticket) &&
+      (view.ticket.eitherDirection || view.ticket.origin === ticket.origin),
+  );
+  const isAlike = ({ ticket: other }: TicketView): boolean =>
+    other.product === ticket.product && other.farePeriod === ticket.farePeriod;
+  return candidates.find(isAlike) ?? candidates[0];
 }

@@ -1,7 +1,7 @@
 import i18next from 'i18next';
 import type { IconName } from '@/components/ui/Icon';
 import type { Tone } from '@/theme/colors';
-import type { TicketView, TicketDisplayStatus } from './ticketView';
+import type { TicketDisplayStatus, TicketView } from './ticketView';
 
 export interface TicketAppearance {
   label: string;
@@ -14,19 +14,15 @@ const APPEARANCES: Record<TicketDisplayStatus | 'Unconfirmed', Omit<TicketAppear
   Unconfirmed: { tone: 'warning', icon: 'help-circle' },
   Ready: { tone: 'neutral', icon: 'ticket-outline' },
   Checking: { tone: 'warning', icon: 'hourglass-outline' },
+  Waiting: { tone: 'warning', icon: 'hourglass-outline' },
+  Upcoming: { tone: 'neutral', icon: 'calendar-outline' },
   Expired: { tone: 'neutral', icon: 'close-circle' },
   Used: { tone: 'neutral', icon: 'checkmark-done' },
   Refunded: { tone: 'neutral', icon: 'return-down-back' },
 };
 
-/** Active, with no sign that its time is up. Only such a ticket is teal and counts down. */
-export function isCountingDown({ displayStatus, warning }: TicketView): boolean {
-  return displayStatus === 'Active' && warning !== 'maybeOver';
-}
-
-/** A ticket's status as the rider is told it. One that may be over is never called just Active. */
-export function appearanceOf(view: TicketView): TicketAppearance {
-  const name =
-    view.displayStatus === 'Active' && !isCountingDown(view) ? 'Unconfirmed' : view.displayStatus;
-  return { ...APPEARANCES[name], label: i18next.t(`tickets:standing.${name}`) };
+/** A ticket's status as the rider is told it. */
+export function appearanceOf({ displayStatus, warning }: TicketView): TicketAppearance {
+  const name = warning === 'endUnconfirmed' ? 'Unconfirmed' : displayStatus;
+  return { ...APPEARANCES[name], label: i18next.t(`tickets:status.${name}`) };
 }

@@ -1,6 +1,7 @@
-import { formatClockTime, daysAhead } from '@rail/shared/rules/wall-clock';
+import { daysAhead, isoWithOffsetOf } from '@rail/shared/rules/wall-clock';
 import i18next from 'i18next';
-import { formatDate, formatDateTime } from '@/lib/times';
+import { joinWithDots } from '@/lib/labels';
+import { formatDate, formatTime } from '@/lib/times';
 import type { Tone } from '@/theme/colors';
 import type { StoredTicket } from './storedTicket';
 import type { TicketView } from './ticketView';
@@ -17,8 +18,19 @@ export function routeText({ origin, destination }: StoredTicket): string {
   return t('route', { origin, destination });
 }
 
-export function productText({ product, riders }: StoredTicket): string {
-  return `${product} · ${t('riders', { count: riders })}`;
+export function productText({ product, riders, farePeriod }: StoredTicket): string {
+  return joinWithDots(
+    product,
+    farePeriod && t(`fare.${farePeriod}`),
+    t('riders', { count: riders }),
+  );
+}
+
+/** Nothing, where the office has not said. */
+export function directionText({ eitherDirection }: StoredTicket): string | undefined {
+  return eitherDirection === undefined
+    ? undefined
+    : t(eitherDirection ? 'direction.either' : 'direction.one');
 }
 
 export function ticketNameText(ticket: StoredTicket): string {
@@ -38,7 +50,7 @@ export function durationText(ms: number): string {
     .join(' ');
 }
 
-/** A running ticket's time left. */
+/** An Active ticket's time left. */
 export function countdownOf(
   { endsMs }: TicketView,
   nowMs: number,
@@ -51,17 +63,40 @@ export function countdownOf(
   return { text: hours > 0 ? `${hours}:${rest}` : rest, spoken };
 }
 
-/** A moment that always names its day, for where `23:07` alone would leave a doubt. */
+/** Tickets last long enough for a date to need its year, unless that is this year. */
+export function ticketDateText(iso: string, nowMs: number): string {
+  const thisYear = iso.slice(0, 4) === isoWithOffsetOf(iso, nowMs).slice(0, 4);
+  return formatDate(iso, thisYear ? 'weekday' : 'withYear');
+}
+
+/** The time, after the date when that is not today's. */
+export function ticketTimeText(iso: string, nowMs: number): string {
+  const time = formatTime(iso);
+  return daysAhead(iso, nowMs) === 0 ? time : `${ticketDateText(iso, nowMs)}, ${time}`;
+}
+
+/** A time that always names its day, for where `23:07` alone would leave a doubt. */
 function dayAndTimeText(iso: string, nowMs: number): string {
-  return daysAhead(iso, nowMs) === 0
-    ? t('today', { time: formatClockTime(iso) })
-    : formatDateTime(iso, nowMs);
+  const time = ticketTimeText(iso, nowMs);
+  return daysAhead(iso, nowMs) === 0 ? t('today', { time }) : time;
+}
+
+export function alreadyActivatedText({ activatedAt }: StoredTicket, nowMs: number): string {
+  if (!activatedAt) return t('activate.already');
+  const key = daysAhead(activatedAt, nowMs) === 0 ? 'activate.alreadyAt' : 'activate.alreadyOn';
+  return t(key, { moment: ticketTimeText(activatedAt, nowMs) });
+}
+
+/** When a ticket that is not yet valid can be used. Midnight goes without saying. */
+export function validFromText({ validFrom = '' }: StoredTicket, nowMs: number): string {
+  const format = validFrom.slice(11, 16) === '00:00' ? ticketDateText : dayAndTimeText;
+  return t('card.usableFrom', { moment: format(validFrom, nowMs) });
 }
 
 /** When the ticket ends, or how it ended. */
 export function endText({ ticket, displayStatus, endsAt }: TicketView, nowMs: number): string {
   if (displayStatus === 'Used' || displayStatus === 'Refunded') return t(`end.${displayStatus}`);
-  if (displayStatus === 'Active') return t('end.until', { moment: formatDateTime(endsAt, nowMs) });
+  if (displayStatus === 'Active') return t('end.until', { moment: ticketTimeText(endsAt, nowMs) });
   const moment = dayAndTimeText(endsAt, nowMs);
   if (displayStatus !== 'Expired') return t('end.expires', { moment });
   const unused = !ticket.activatedAt && ticket.intentDeadline === null;
@@ -70,9 +105,14 @@ export function endText({ ticket, displayStatus, endsAt }: TicketView, nowMs: nu
 
 /** A card's line about time. The hour of a Ready ticket's expiry is in its note, once that is near. */
 export function cardCaption(view: TicketView, nowMs: number): string {
-  if (view.displayStatus !== 'Ready') return endText(view, nowMs);
-  const moment = formatDate(view.endsAt).replaceAll(' ', '\u00a0');
-  return `${t('card.beforeBoarding')} · ${t('end.expires', { moment })}`;
+  const { ticket, displayStatus, endsAt } = view;
+  if (displayStatus !== 'Ready' && displayStatus !== 'Upcoming') return endText(view, nowMs);
+  return joinWithDots(
+    displayStatus === 'Upcoming'
+      ? validFromText(ticket, nowMs)
+      : !view.otherAccount && t('card.beforeBoarding'),
+    t('end.expires', { moment: ticketDateText(endsAt, nowMs).replaceAll(' ', '\u00a0') }),
+  );
 }
 
 interface TicketNote {
@@ -93,7 +133,7 @@ export function notesOf(view: TicketView, nowMs: number): TicketNote[] {
   if (warning)
     notes.push({
       tone: 'warning',
-      text: t(`caveat.${warning}`, { moment: dayAndTimeText(endsAt, nowMs) }),
+      text: t(`warning.${warning}`, { moment: dayAndTimeText(endsAt, nowMs) }),
     });
   if (ticket.unsaved) notes.push({ tone: 'danger', text: t('note.unsaved') });
   return notes;

@@ -3,17 +3,24 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { goBack } from '@/lib/navigation';
+
 import { Page } from '@/components/ui/Page';
 import { EmptyState, Spinner } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
 import { useConnectivity } from '@/platform/connectivity';
+import { serverNow } from '@/storage/serverClock';
 import { useSession } from '@/storage/session';
 import { space } from '@/theme/scales';
 import { ActivationPreview } from '../components/ActivationPreview';
 import { ActivationResults } from '../components/ActivationResults';
 import { OfflineNotice } from '../components/OfflineNotice';
-import { useActivation, type ConfirmedActivation } from '../hooks/useActivation';
+import { ActivateAnotherButton } from '../components/ActivateAnotherButton';
+import { ActivationResultActions } from '../components/ActivationResultActions';
+import { PeakWarning } from '../components/PeakWarning';
+import { RiderCount } from '../components/RiderCount';
+import { useActivation } from '../hooks/useActivation';
+import { alreadyActivatedText } from '../model/ticketText';
+import { wasActivated } from '../model/ticketView';
 
 /** Confirm appears where Activate was, so the second half of a double tap must not reach it. */
 const CONFIRM_DELAY_MS = 500;
@@ -42,86 +49,87 @@ function ConfirmButton({ count, confirm }: { count: number; confirm: () => void 
   );
 }
 
-function ResultActions({ steps, retry }: ConfirmedActivation): ReactElement {
-  const { t } = useTranslation(['tickets', 'common']);
-  if (steps.some(({ attempt }) => !attempt)) return <Button busy label={t('activate.sending')} />;
-  const active = steps.filter(({ view }) => view.displayStatus === 'Active');
-  const canRetry = steps.some(({ view }) => view.displayStatus === 'Ready');
-  return (
-    <View style={styles.actions}>
-      {active[0] && (
-        <Button
-          icon="qr-code"
-          label={t('activate.show', { count: active.length })}
-          onPress={() => router.dismissTo(`/ticket/${active[0]!.view.ticket.id}`)}
-          style={styles.whole}
-        />
-      )}
-      {canRetry && (
-        <Button
-          compact
-          kind={active[0] ? 'tinted' : 'filled'}
-          label={t('common:tryAgain')}
-          onPress={retry}
-          style={styles.share}
-        />
-      )}
-      <Button
-        compact
-        kind="tinted"
-        label={t('common:done')}
-        onPress={goBack}
-        style={styles.share}
-      />
-    </View>
-  );
+interface ActivationFlowProps {
+  ids: string[];
+  /** A batch that was confirmed earlier, whose results are to be shown. */
+  batchId?: number;
+  onChoose: (ids: string[]) => void;
 }
 
-export function ActivateScreen(): ReactElement {
+function ActivationFlow({ ids, batchId, onChoose }: ActivationFlowProps): ReactElement {
   const { t } = useTranslation('tickets');
-  const { ids = '' } = useLocalSearchParams();
-  const activation = useActivation(String(ids).split(','));
+  const activation = useActivation(ids, batchId);
   const offline = useConnectivity((state) => state.offline);
   const title = t('activate.title');
 
-  if (activation.kind === 'confirmed') {
-    return (
-      <Page key="results" title={title} footer={<ResultActions {...activation} />}>
-        <ActivationResults steps={activation.steps} />
-      </Page>
-    );
-  }
-
-  if (activation.kind === 'opening' || activation.ready.length === 0) {
+  if (activation.kind === 'opening')
     return (
       <Page title={title}>
-        {activation.kind === 'opening' ? (
-          <Spinner label={t('opening')} />
-        ) : (
-          <EmptyState
-            icon="ticket-outline"
-            title={t('activate.none')}
-            text={t('activate.noneText')}
-          >
-            <Button label={t('show.all')} onPress={() => router.dismissTo('/tickets')} />
-          </EmptyState>
-        )}
+        <Spinner label={t('opening')} />
+      </Page>
+    );
+
+  if (activation.kind === 'confirmed') {
+    return (
+      <Page
+        key="results"
+        title={title}
+        footer={<ActivationResultActions batch={activation.batch} onChoose={onChoose} />}
+      >
+        <ActivationResults batch={activation.batch} />
       </Page>
     );
   }
 
-  const { ready, all, confirm } = activation;
+  const { ready, all, choices, confirm } = activation;
+  if (ready.length === 0) {
+    const activated = all.find(
+      ({ ticket }) => ids.includes(ticket.id) && wasActivated(ticket),
+    )?.ticket;
+    return (
+      <Page title={title}>
+        <EmptyState
+          icon="ticket-outline"
+          title={activated ? alreadyActivatedText(activated, serverNow()) : t('activate.none')}
+          text={t(activated ? 'activate.alreadyText' : 'activate.noneText')}
+        >
+          {activated && <ActivateAnotherButton ticket={activated} onChoose={onChoose} />}
+          <Button
+            kind={activated ? 'plain' : 'filled'}
+            label={t('show.all')}
+            onPress={() => router.dismissTo('/tickets')}
+          />
+        </EmptyState>
+      </Page>
+    );
+  }
+
+  const offPeak = ready.find(({ ticket }) => ticket.farePeriod === 'OffPeak');
   return (
     <Page title={title} footer={<ConfirmButton count={ready.length} confirm={confirm} />}>
       {offline && <OfflineNotice />}
+      {offPeak && <PeakWarning ticket={offPeak.ticket} />}
+      {choices.map(
+        (choice) =>
+          choice.stack.views.length > 1 && <RiderCount key={choice.stack.key} {...choice} />,
+      )}
       <ActivationPreview ready={ready} all={all} />
     </Page>
   );
 }
 
-const styles = StyleSheet.create({
-  confirm: { gap: space.sm, paddingTop: space.xs },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  whole: { width: '100%' },
-  share: { flexGrow: 1 },
-});
+export function ActivateScreen(): ReactElement {
+  const { ids = '', batch } = useLocalSearchParams();
+  // "Try again" and "Activate another" start over on this screen, so Back still leaves it.
+  const [restart, setRestart] = useState<{ ids: string[]; count: number }>();
+  return (
+    <ActivationFlow
+      key={restart?.count}
+      ids={restart?.ids ?? String(ids).split(',')}
+      batchId={restart ? undefined : Number(batch)}
+      onChoose={(chosen) => setRestart({ ids: chosen, count: (restart?.count ?? 0) + 1 })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ confirm: { gap: space.sm, paddingTop: space.xs } });

@@ -1,13 +1,15 @@
 import { router, Stack, useLocalSearchParams } from 'expo-router';
-import { use, useDeferredValue, type ReactElement } from 'react';
+import { use, useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { EmptyState, Spinner } from '@/components/ui/EmptyState';
 import { TicketShortcutContext } from '@/components/ui/TicketShortcut';
 import { useConnectivity } from '@/platform/connectivity';
 import { OfflineNotice } from '../components/OfflineNotice';
+import { OtherAccountActions } from '../components/OtherAccountActions';
 import { SwipePager } from '../components/SwipePager';
 import { FullTicket } from '../components/FullTicket';
 import { TicketNotes } from '../components/TicketNotes';
@@ -15,7 +17,8 @@ import { TicketPager } from '../components/TicketPager';
 import { WalletActions } from '../components/WalletActions';
 import { useOpenTicket } from '../hooks/useOpenTicket';
 import { openActivation } from '@/lib/navigation';
-import { filterOf } from '../model/ticketView';
+import { canActivate, filterOf } from '../model/ticketView';
+import { openCheckout } from '../navigation';
 
 /** A swipe across the ticket turns the page; only one from the screen's edge goes back. */
 const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
@@ -25,6 +28,7 @@ export function TicketScreen(): ReactElement {
   const openTicket = useOpenTicket(useLocalSearchParams<{ id: string }>().id);
   const offline = useConnectivity((state) => state.offline);
   const renderShortcut = use(TicketShortcutContext);
+  const [revealedKey, setRevealedKey] = useState<string>();
   // The first frame is the barcode's; what lies under it can follow.
   const pastFirstFrame = useDeferredValue(true, false);
 
@@ -44,7 +48,9 @@ export function TicketScreen(): ReactElement {
 
   const { view, position, count, onPage } = openTicket;
   const { ticket } = view;
-  const ready = view.displayStatus === 'Ready';
+  const ready = canActivate(view);
+  const revealKey = `${ticket.id} ${view.displayStatus}`;
+  const revealed = revealedKey === revealKey;
   const activate = ready && (
     <Button
       compact={count > 1}
@@ -53,32 +59,66 @@ export function TicketScreen(): ReactElement {
       onPress={() => openActivation([ticket.id])}
     />
   );
+  const controls =
+    count > 1 ? (
+      <TicketPager position={position} count={count} onPage={onPage}>
+        {activate}
+      </TicketPager>
+    ) : (
+      activate
+    );
+  // In the footer, so that the barcode cannot be scrolled into view without it.
+  const invalidNotice = revealed && view.warning !== 'endUnconfirmed' && (
+    <Notice
+      tone="warning"
+      icon="warning"
+      text={t(filterOf(view) === 'Ready' ? 'show.notActivated' : 'show.hasEnded')}
+    />
+  );
   return (
     <TicketShortcutContext value={filterOf(view) === 'Active' ? null : renderShortcut}>
       <Page
-        title={count > 1 ? t('show.position', { place: String(position), count }) : t('show.title')}
+        title={
+          count > 1 ? t('show.position', { position: String(position), count }) : t('show.title')
+        }
         footer={
-          count > 1 ? (
-            <TicketPager position={position} count={count} onPage={onPage}>
-              {activate}
-            </TicketPager>
-          ) : (
-            activate
+          (invalidNotice || controls) && (
+            <>
+              {invalidNotice}
+              {controls}
+            </>
           )
         }
       >
         {/* Setting an option draws the whole stack again, and only iOS has this gesture. */}
         {Platform.OS === 'ios' && <Stack.Screen options={EDGE_SWIPE_ONLY} />}
         {ready && offline && <OfflineNotice />}
-        {/* Nothing stands over a barcode that a conductor may be about to scan. */}
+        {/* No notice goes above a barcode that a conductor may be about to scan. */}
         {ready && <TicketNotes view={view} />}
         <SwipePager onPage={onPage}>
-          <FullTicket key={ticket.id} view={view} />
+          <FullTicket
+            key={ticket.id}
+            view={view}
+            revealed={revealed}
+            onReveal={() => setRevealedKey(revealKey)}
+          />
         </SwipePager>
         {!ready && <TicketNotes view={view} />}
-        {/* A pass that was sent can be sent again once the ticket has ended, which voids it. */}
-        {pastFirstFrame && (filterOf(view) !== 'Expired' || ticket.walletAdded) && (
-          <WalletActions key={ticket.id} ticket={ticket} />
+        {view.otherAccount && <OtherAccountActions tickets={[ticket]} />}
+        {pastFirstFrame && !view.otherAccount && (
+          <>
+            {/* A pass that was sent can be sent again once the ticket has ended, which voids it. */}
+            {(filterOf(view) !== 'Expired' || ticket.walletAdded) && (
+              <WalletActions key={ticket.id} view={view} />
+            )}
+            <Button
+              compact
+              kind="plain"
+              icon="card-outline"
+              label={t('buyAgain')}
+              onPress={() => openCheckout(ticket)}
+            />
+          </>
         )}{' '}
       </Page>
     </TicketShortcutContext>

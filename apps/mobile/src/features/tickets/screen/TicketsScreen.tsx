@@ -1,61 +1,77 @@
+import { useFocusEffect } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Page, useBottomPadding } from '@/components/ui/Page';
-import { Card } from '@/components/ui/Card';
+import { Card, GroupTitle } from '@/components/ui/Card';
 import { Sheet } from '@/components/ui/Sheet';
 import { Spinner } from '@/components/ui/EmptyState';
 import { space } from '@/theme/scales';
+import { ActivationNotices } from '../components/ActivationNotices';
+import { hideActiveTicketBar } from '../components/ActiveTicketBar';
+import { ActiveTicketButton } from '../components/ActiveTicketButton';
 import { NoTickets } from '../components/NoTickets';
 import { TicketCard } from '../components/TicketCard';
 import { TicketHeading } from '../components/TicketHeading';
 import { TicketsHeader } from '../components/TicketsHeader';
+import { TicketsNotice } from '../components/TicketsNotice';
 import { WalletActions } from '../components/WalletActions';
 import { useTicketList } from '../hooks/useTicketList';
 import { syncTickets } from '../hooks/useTicketSync';
+import { ExpiryNoticeSettings } from '../notices/ExpiryNoticeSettings';
 import { openActivation } from '@/lib/navigation';
 
 /** Room at the end of the list for the selection's bar. */
 const SELECTION_BAR_HEIGHT = 96;
 
-/** `notices` come from other features, and stand above the cards. */
+/** `notices` come from other features. */
 export function TicketsScreen({ notices }: { notices?: ReactNode }): ReactElement {
   const { t } = useTranslation('tickets');
   const list = useTicketList();
   const { all, shown, filter, selected, offline } = list;
   const bottomInset = useBottomPadding();
   const [walletId, setWalletId] = useState<string>();
-  const walletTicket = all?.find(({ ticket }) => ticket.id === walletId)?.ticket;
+  const walletView = all?.find(({ ticket }) => ticket.id === walletId);
   const [refreshing, setRefreshing] = useState(false);
+  useFocusEffect(hideActiveTicketBar);
 
   function refresh(): void {
     setRefreshing(true);
     void syncTickets().finally(() => setRefreshing(false));
   }
 
-  function activateSelected(): void {
-    openActivation(selected);
-    list.clearSelection();
-  }
+  // Under an Active card, so that no notice can push its barcode behind the tab bar.
+  const noticesFollowCard = shown[0]?.views[0]?.displayStatus === 'Active';
+  const allNotices = (
+    <>
+      {notices}
+      {list.notices.map((notice) => (
+        <TicketsNotice key={notice.kind} notice={notice} />
+      ))}
+    </>
+  );
 
   return (
     <Page
       fixed
       title={t('title')}
       actions={
-        <IconButton
-          raised
-          icon="refresh"
-          label={t('refresh')}
-          disabled={refreshing}
-          onPress={refresh}
-        />
+        <>
+          <IconButton
+            raised
+            icon="refresh"
+            label={t('refresh')}
+            disabled={refreshing}
+            onPress={refresh}
+          />
+          <ActiveTicketButton />
+        </>
       }
     >
       <FlatList
         data={shown}
-        keyExtractor={({ ticket }) => ticket.operatorTicketId}
+        keyExtractor={({ key }) => key}
         initialNumToRender={4}
         windowSize={5}
         refreshing={refreshing}
@@ -64,7 +80,13 @@ export function TicketsScreen({ notices }: { notices?: ReactNode }): ReactElemen
           styles.cards,
           { paddingBottom: bottomInset + (selected.length > 0 ? SELECTION_BAR_HEIGHT : 0) },
         ]}
-        ListHeaderComponent={<TicketsHeader list={list}>{notices}</TicketsHeader>}
+        ListHeaderComponent={
+          <TicketsHeader list={list}>
+            <ActivationNotices />
+            {!noticesFollowCard && allNotices}
+          </TicketsHeader>
+        }
+        ListFooterComponent={shown.length > 0 ? <ExpiryNoticeSettings /> : null}
         ListEmptyComponent={
           all ? (
             <NoTickets filter={all.length > 0 ? filter : 'All'} />
@@ -72,17 +94,28 @@ export function TicketsScreen({ notices }: { notices?: ReactNode }): ReactElemen
             <Spinner label={t('opening')} />
           )
         }
-        renderItem={({ item, index }) => (
-          <TicketCard
-            view={item}
-            isFirst={index === 0}
-            selected={selected.includes(item.ticket.id)}
-            selecting={selected.length > 0}
-            offline={offline}
-            onToggle={list.toggle}
-            onWallet={setWalletId}
-          />
-        )}
+        renderItem={({ item: { views, total }, index }) => {
+          const view = views[0]!;
+          return (
+            <View style={styles.item}>
+              {view.otherAccount && !shown[index - 1]?.views[0]?.otherAccount && (
+                <GroupTitle>{t('otherAccount.group')}</GroupTitle>
+              )}
+              <TicketCard
+                view={view}
+                notesView={views.find(({ ticket }) => ticket.setback) ?? view}
+                ridesLeft={total ? t('card.ridesLeft', { count: views.length, total }) : undefined}
+                isFirst={index === 0}
+                selected={selected.includes(view.ticket.id)}
+                selecting={selected.length > 0}
+                offline={offline}
+                onToggle={list.toggle}
+                onWallet={setWalletId}
+              />
+              {index === 0 && noticesFollowCard && allNotices}
+            </View>
+          );
+        }}
       />
       {selected.length > 0 && (
         <Card flush style={[styles.selection, { bottom: bottomInset - space.md }]}>
@@ -91,15 +124,15 @@ export function TicketsScreen({ notices }: { notices?: ReactNode }): ReactElemen
             <Button
               label={t('card.activateSelected', { count: selected.length })}
               disabled={offline}
-              onPress={activateSelected}
+              onPress={() => openActivation(selected)}
             />
           </View>
         </Card>
       )}
-      {walletTicket && (
+      {walletView && (
         <Sheet title={t('wallet.title')} onClose={() => setWalletId(undefined)}>
-          <TicketHeading ticket={walletTicket} />
-          <WalletActions ticket={walletTicket} onLeave={() => setWalletId(undefined)} />
+          <TicketHeading ticket={walletView.ticket} />
+          <WalletActions view={walletView} onLeave={() => setWalletId(undefined)} />
         </Sheet>
       )}
     </Page>
@@ -108,6 +141,7 @@ export function TicketsScreen({ notices }: { notices?: ReactNode }): ReactElemen
 
 const styles = StyleSheet.create({
   cards: { gap: space.md, paddingHorizontal: space.xl, paddingTop: space.xs },
+  item: { gap: space.md },
   selection: {
     position: 'absolute',
     left: space.lg,
