@@ -211,9 +211,9 @@ describe('Trips', () => {
     expect(trainKey(nextDay[0].id)).toBe(trainKey(firstDay[0].id));
   });
 
-  test('Trips that are alike in every way still get ids of their own', async () => {
+  test('Trips with no number that are alike in every way still get ids of their own', async () => {
     const runs = await runsOf({
-      trips: [1, 2, 3].map((trip_id) => ({ trip_id, trip_short_name: '5', calls: STOP_TIMES })),
+      trips: [1, 2, 3].map((trip_id) => ({ trip_id, calls: STOP_TIMES })),
     });
     expect(new Set(runs.map(({ id }) => id)).size).toBe(3);
   });

@@ -20,7 +20,7 @@ export const profiles: Record<Settings['OPERATOR'], OperatorProfile> = {
   gtfs: { dialect: 'standard', realtime: standardRealtime },
   mnr: {
     timetableUrl: 'https://rrgtfsfeeds.s3.amazonaws.com/gtfsmnr.zip',
-    dialect: 'standard',
+    dialect: 'mnr',
     feedUrls: MNR_FEEDS,
     realtime: mnrRealtime,
   },

@@ -7,7 +7,14 @@ const station = z.object({
   lat: z.number(),
   lon: z.number(),
   lineIds: z.array(z.string()),
-  /** Such as `CT`. Only on a railway that spans time zones. */
+  /** Other ids that open this station: those of its stops, and any that it had before. */
+  otherIds: z.array(z.string()).optional(),
+  /** Other names and codes that riders may search for. */
+  aliases: z.array(z.string()).optional(),
+  /** Absent where the operator does not say, or where the platforms differ. */
+  stepFree: z.boolean().optional(),
+  /** Only on a railway that spans time zones: `America/Chicago`, and a short name such as `CT`. */
+  timeZone: z.string().optional(),
   timeZoneName: z.string().optional(),
 });
 export type Station = z.infer<typeof station>;
@@ -18,6 +25,8 @@ const line = z.object({
   shortName: z.string(),
   /** The operator's own colour, as `#RRGGBB`. */
   color: z.string(),
+  /** The ids of other routes of the same name, which are shown as this line. */
+  otherIds: z.array(z.string()).optional(),
 });
 export type Line = z.infer<typeof line>;
 

@@ -1,10 +1,25 @@
 import { z } from 'zod';
 
+const ROUTE_TYPES_FORM = 'comma-separated route types, such as 0,2,100-117';
+
+function expandRange(range: string): number[] {
+  const [first, last = first] = range.split('-').map(Number) as [number, number?];
+  return Array.from({ length: last - first + 1 }, (_, step) => first + step);
+}
+
 export const operatorSettings = z.object({
   OPERATOR: z.enum(['gtfs', 'mnr', 'njt'], 'required; one of gtfs, mnr, njt'),
   GTFS_SOURCE: z.string().optional(),
   /** The zip to use when the timetable is a zip of several zips. */
   GTFS_INNER_ZIP: z.string().optional(),
+  /** The GTFS route types to serve, such as `0,2,100-117`. */
+  ROUTE_TYPES: z
+    .string()
+    .transform((list) => list.split(',').flatMap((item) => item.trim() || []))
+    .pipe(z.array(z.string().regex(/^\d{1,4}(-\d{1,4})?$/, ROUTE_TYPES_FORM)))
+    .transform((items) => items.flatMap(expandRange))
+    .refine((types) => types.length > 0, ROUTE_TYPES_FORM)
+    .optional(),
   GTFS_RT_SOURCES: z
     .string()
     .transform((list) => list.split(',').flatMap((source) => source.trim() || []))

@@ -1,23 +1,24 @@
 import type { SlicedTask } from '../sliced-task';
 import { buildNetworkShapes, runLegs } from '../position/paths';
-import { datesAround, dayIndex, DAYS_AHEAD } from '../runs/day-index';
+import { datesAround, DAYS_AHEAD } from '../runs/day-index';
 import type { Timetable } from '../timetable/timetable';
 import { localDate, shiftDate } from '../timetable/time-zone';
+import { trainNumbers } from '../timetable/trip-lookups';
 
 /** The work on an edition that would otherwise fall on its first requests and its first poll. */
 export function* warmUpCaches(timetable: Timetable, now: number): SlicedTask {
   const today = localDate(now, timetable.timeZone);
   const around = datesAround(timetable, now);
   const ahead = Array.from({ length: DAYS_AHEAD }, (_, day) => shiftDate(today, day + 2));
-  for (const date of [...around, ...ahead]) {
-    yield* timetable.runsOnInSlices(date);
-    yield* dayIndex(timetable, date).indexStations();
-  }
-  for (const date of around) {
-    for (const field of ['id', 'feedTripId', 'number'] as const) {
-      yield void dayIndex(timetable, date).runsWith(field, '');
-    }
+  timetable.pinDays([...around, ...ahead]);
+  yield void trainNumbers(timetable.packed);
+  // The day after tomorrow is among the dates around now before this runs again.
+  for (const date of [...around, ahead[0]!]) {
+    const day = timetable.day(date);
+    for (const trip of day.trips) yield void day.run(trip);
+    for (const { id } of timetable.stations) yield void day.departures(id);
+    yield void day.runsWith('feedTripId', '');
   }
   yield* buildNetworkShapes(timetable, today);
-  for (const run of dayIndex(timetable, today).runs) yield* runLegs(timetable, run);
+  for (const run of timetable.runsOn(today)) yield* runLegs(timetable, run);
 }

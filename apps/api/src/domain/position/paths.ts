@@ -8,6 +8,8 @@ import { isPassengerStop } from '../runs/progress';
 import { stationsById } from '../runs/stations';
 import type { ScheduledRun, Timetable } from '../timetable/timetable';
 import { shiftDate } from '../timetable/time-zone';
+import { stationIdAt } from '../timetable/packed';
+import { withParts } from '../timetable/trip-lookups';
 import { sliceShape, roundCoordinate, type Point } from './geometry';
 
 /** A station or a train further than this from a shape is not on it. */
@@ -27,11 +29,16 @@ export function legPath(
   from: string,
   to: string,
 ): Point[] {
-  const key = [run.shapeId, run.lineId, from, to].join('\n');
+  const parts = run.parts ?? [run];
+  let key = `${from}\n${to}`;
+  for (const { shapeId, lineId } of parts) key += `\n${shapeId}\n${lineId}`;
   const cached = legPathCache(timetable).get(key);
   if (cached) return cached;
   const [start, end] = [stationsById(timetable).get(from)!, stationsById(timetable).get(to)!];
-  const shapeIds = [run.shapeId, ...timetable.shapeIdsOf(run.lineId).slice(0, LINE_SHAPES_TRIED)];
+  const shapeIds = [
+    ...parts.map(({ shapeId }) => shapeId),
+    ...parts.flatMap(({ lineId }) => timetable.shapeIdsOf(lineId).slice(0, LINE_SHAPES_TRIED)),
+  ];
   let path: Point[] | null = null;
   for (const id of shapeIds) {
     const shape = id === null ? undefined : timetable.shape(id);
@@ -77,21 +84,28 @@ function* representativeRuns(timetable: Timetable, date: string): SlicedTask<Sch
   const { firstDate, lastDate } = timetable;
   const latest = shiftDate(lastDate, 1 - DAYS_AHEAD);
   const start = [firstDate, date < latest ? date : latest].sort()[1]!;
-  const byLength: ScheduledRun[][] = [];
+  const { packed } = timetable;
+  const { trips, stopTimes, routes } = packed;
+  const byLength: number[][] = [];
   for (let day = 0; day < DAYS_AHEAD; day += 1) {
-    for (const run of yield* timetable.runsOnInSlices(shiftDate(start, day))) {
-      (byLength[run.calls.length] ??= []).push(run);
+    for (const joined of timetable.day(shiftDate(start, day)).trips) {
+      // Each part of a through train is drawn in the colour of its own line.
+      const [, ...parts] = withParts(packed, joined);
+      for (const trip of parts.length > 0 ? parts : [joined]) {
+        (byLength[trips.stopTimeCount[trip]!] ??= []).push(trip);
+      }
     }
     yield;
   }
   const reached = new Map(timetable.lines.map(({ id }) => [id, new Set<string>()]));
   const chosen: ScheduledRun[] = [];
-  for (const run of byLength.reverse().flat()) {
-    const stations = reached.get(run.lineId)!;
-    const before = stations.size;
-    for (const stopTime of run.calls)
-      if (isPassengerStop(stopTime)) stations.add(stopTime.stationId);
-    if (stations.size > before) chosen.push(run);
+  for (const trip of byLength.reverse().flat()) {
+    const stations = reached.get(routes[trips.route[trip]!]!.lineId)!;
+    const [before, first] = [stations.size, trips.firstStopTime[trip]!];
+    for (let row = first; row < first + trips.stopTimeCount[trip]!; row += 1) {
+      if (stopTimes.access[row]) stations.add(stationIdAt(packed, row));
+    }
+    if (stations.size > before) chosen.push(timetable.day(start).run(trip));
     yield;
   }
   return chosen;

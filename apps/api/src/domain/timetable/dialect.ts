@@ -5,23 +5,43 @@ interface IdAndName {
   name: string;
 }
 
+/** What one of an operator's footnotes means. */
+export interface NoteMeaning {
+  /** Used where `notes.txt` gives no text. */
+  text: string;
+  mayLeaveEarly?: boolean;
+  isBus?: boolean;
+}
+
 /** How an operator's GTFS names things, where operators differ. */
 export interface Dialect {
   /** The line that a route belongs to, or null when its trips are to be left out. */
-  lineId(route: { id: string; shortName: string; type: number }): string | null;
+  lineId(route: { id: string; shortName: string }): string | null;
   /** What riders know a parent station, or a stop without one, as. Equal ids make one station. */
   station(stop: IdAndName): IdAndName;
+  /** Other names and codes that riders use for a station, by its name. */
+  aliases: ReadonlyMap<string, string[]>;
   destination(headsign: string): string;
   /** Empty when the trip has none. */
   trainNumber(trip: { shortName: string; blockId: string }): string;
+  /** True for a bus that the feed lists under a rail route. */
+  isBus(trainNumber: string): boolean;
+  /** By the `note_id` in `stop_times.txt`. */
+  notes: ReadonlyMap<string, NoteMeaning>;
+  /**
+   * True where a trip's first time is what the station clock shows. That differs from the GTFS rule
+   * only on the two nights when the clocks change.
+   */
+  wallClockTimes: boolean;
 }
 
-/** Type 2 is rail, and 100 to 117 are its kinds among the extended route types. */
-const isRail = (type: number): boolean => type === 2 || (type >= 100 && type <= 117);
-
 export const standardDialect: Dialect = {
-  lineId: ({ id, type }) => (isRail(type) ? id : null),
+  lineId: ({ id }) => id,
   station: ({ id, name }) => ({ id, name: toTitleCase(name) }),
+  aliases: new Map(),
   destination: toTitleCase,
   trainNumber: ({ shortName }) => shortName,
+  isBus: () => false,
+  notes: new Map(),
+  wallClockTimes: false,
 };

@@ -1,26 +1,16 @@
 import type { Line, Station } from '@rail/shared/schemas/stations';
-import type { ScheduledRun } from './timetable';
+import type { DaySet } from './day-set';
+import type { Mode, ScheduledRun, StopTimeDetails } from './timetable';
 
 /** Stands for "none" in a column of indexes. */
 export const NONE = -1;
+/** The bits of a stop time's `access`. */
 export const PICK_UP = 1;
 export const DROP_OFF = 2;
-
-export interface PackedStop {
-  id: string;
-  stationId: string;
-  platform: string | null;
-}
-
-/** The days on which some trips run. Days are counted from 1970. */
-export interface ServiceCalendar {
-  /** Bit 0 is Sunday. */
-  weekdays: number;
-  from: number;
-  to: number;
-  /** True adds a day and false removes it. */
-  exceptions: Map<number, boolean>;
-}
+/** The bits of a trip's `flags`. */
+export const BUS = 1;
+export const PEAK = 2;
+export const OFF_PEAK = 4;
 
 export const TRIP_COLUMNS = [
   'service',
@@ -31,10 +21,11 @@ export const TRIP_COLUMNS = [
   'number',
   'destination',
   'shape',
-  // Its rows of `calls`, and the seconds added to their times.
-  'firstCall',
-  'callCount',
+  // Its rows of `stopTimes`, and the seconds added to their times.
+  'firstStopTime',
+  'stopTimeCount',
   'shift',
+  'flags',
 ] as const;
 
 /** `arrival` and `departure` are seconds from the service day's origin. */
@@ -45,9 +36,40 @@ export const STOP_TIME_COLUMNS = [
   'departure',
   'access',
   'headsign',
+  'details',
+] as const;
+
+/** In order of `joined`, a trip that includes `trip` of the service date `dayOffset` days later. */
+export const PART_COLUMNS = ['joined', 'trip', 'dayOffset'] as const;
+
+/** `transfers.txt`, as indexes. Both stops are always given, and are stops that trips use. */
+export const TRANSFER_COLUMNS = [
+  'fromStop',
+  'toStop',
+  'fromRoute',
+  'toRoute',
+  'fromTrip',
+  'toTrip',
+  'type',
+  'minSeconds',
 ] as const;
 
 export type Columns<Names extends readonly string[]> = Record<Names[number], Int32Array>;
+
+/** The values of key `n` are those from `bounds[n]` to `bounds[n + 1]`. */
+export interface PackedIndex {
+  bounds: Int32Array;
+  values: Int32Array;
+}
+
+/** What reading an edition left out. */
+export interface LoadReport {
+  /** Sentences for the log and `/health`. */
+  warnings: string[];
+  /** Of the trips that `trips.txt` lists, the shares that have no stop times, and no dates. */
+  shareWithoutStopTimes: number;
+  shareWithoutDates: number;
+}
 
 /**
  * A checked timetable as plain data. Whatever grows with the number of trips is a typed array, so
@@ -56,30 +78,65 @@ export type Columns<Names extends readonly string[]> = Record<Names[number], Int
 export interface PackedTimetable {
   edition: string;
   agencyName: string;
+  agencyIds: string[];
   timeZone: string;
+  /** As in `Dialect`. */
+  wallClockTimes: boolean;
   firstDate: string;
   lastDate: string;
   lookBackDays: number;
   stations: Station[];
   lines: Line[];
-  stops: PackedStop[];
-  routes: { id: string; lineId: string }[];
-  services: ServiceCalendar[];
+  stops: { id: string; stationId: string; platform: string | null }[];
+  routes: { id: string; lineId: string; mode: Mode }[];
+  /** A trip that runs only as a part of a joined one has an empty set. */
+  services: DaySet[];
   /** Text `n` is the UTF-8 from `bounds[n]` to `bounds[n + 1]`. */
   texts: { bytes: Uint8Array; bounds: Int32Array };
+  details: StopTimeDetails[];
   trips: Columns<typeof TRIP_COLUMNS>;
-  calls: Columns<typeof STOP_TIME_COLUMNS>;
+  stopTimes: Columns<typeof STOP_TIME_COLUMNS>;
+  parts: Columns<typeof PART_COLUMNS>;
+  transfers: Columns<typeof TRANSFER_COLUMNS>;
+  /** These hold for every date, so no date needs an index of its own. */
+  indexes: {
+    /** By the position in `stations` of each station at which they pick riders up. */
+    tripsByStation: PackedIndex;
+    /** By the number's index in `texts`. */
+    tripsByNumber: PackedIndex;
+    tripsByStartMinute: PackedIndex;
+    partsByTrip: PackedIndex;
+  };
   shapePoints: Float32Array;
   shapeBounds: Map<string, [start: number, end: number]>;
   shapeIdsByLine: Map<string, string[]>;
+  report: LoadReport;
   /** Another edition's runs, of the day before this one's first. */
   inherited?: ScheduledRun[];
 }
 
-export function isServiceActive(
-  { weekdays, from, to, exceptions }: ServiceCalendar,
-  day: number,
-): boolean {
-  // Day 0 was a Thursday.
-  return exceptions.get(day) ?? (day >= from && day <= to && !!(weekdays & (1 << ((day + 4) % 7))));
+const utf8 = new TextDecoder();
+
+export function textAt(
+  { texts: { bytes, bounds } }: PackedTimetable,
+  index: number,
+): string | null {
+  return index === NONE ? null : utf8.decode(bytes.subarray(bounds[index], bounds[index + 1]));
+}
+
+export function valuesAt({ bounds, values }: PackedIndex, key: number): Int32Array {
+  return key < 0 ? values.subarray(0, 0) : values.subarray(bounds[key] ?? 0, bounds[key + 1] ?? 0);
+}
+
+/** When a trip leaves its first stop, in seconds from the service day's origin. */
+export function startSecondsOf(
+  { trips, stopTimes }: Pick<PackedTimetable, 'trips' | 'stopTimes'>,
+  trip: number,
+): number {
+  return stopTimes.departure[trips.firstStopTime[trip]!]! + trips.shift[trip]!;
+}
+
+/** The station of a row of `stopTimes`. */
+export function stationIdAt({ stops, stopTimes }: PackedTimetable, row: number): string {
+  return stops[stopTimes.stop[row]!]!.stationId;
 }

@@ -67,13 +67,14 @@ export function shiftDate(date: string, days: number): string {
 }
 
 /**
- * The moment at which the zone's clocks read `reading`, given as if it were UTC. In the hour that
+ * The moment at which the zone's clocks show `wallClock`, given as if it were UTC. In the hour that
  * repeats in autumn it is the one closer to `near`.
  */
 export function wallClockToInstant(wallClock: number, zone: string, near = wallClock): number {
-  const candidates = [wallClock - DAY_MS, wallClock + DAY_MS].map(
-    (around) => wallClock - zoneOffsetAt(around, zone).offsetMs,
-  );
+  const before = wallClock - zoneOffsetAt(wallClock - DAY_MS, zone).offsetMs;
+  const after = wallClock - zoneOffsetAt(wallClock + DAY_MS, zone).offsetMs;
+  if (before === after) return before;
+  const candidates = [before, after];
   const real = candidates.filter((ms) => ms + zoneOffsetAt(ms, zone).offsetMs === wallClock);
   return real.sort((a, b) => Math.abs(a - near) - Math.abs(b - near))[0] ?? candidates[0]!;
 }
@@ -81,4 +82,25 @@ export function wallClockToInstant(wallClock: number, zone: string, near = wallC
 /** The moment that a service date's GTFS times count from: twelve hours before local noon. */
 export function serviceDayOrigin(serviceDate: string, zone: string): number {
   return wallClockToInstant(Date.parse(serviceDate) + 12 * HOUR_MS, zone) - 12 * HOUR_MS;
+}
+
+const zoneNames = new LRUCache<string, string>({
+  max: 1000,
+  memoMethod(timeZone): string {
+    try {
+      const format = new Intl.DateTimeFormat('en', { timeZone, timeZoneName: 'shortGeneric' });
+      return format.formatToParts().find(({ type }) => type === 'timeZoneName')!.value;
+    } catch {
+      return '';
+    }
+  },
+});
+
+/** A name that holds all year, such as `CT`. Empty for text that names no zone. */
+export function timeZoneName(zone: string): string {
+  return zoneNames.memo(zone);
+}
+
+export function isTimeZone(text: string): boolean {
+  return timeZoneName(text) !== '';
 }

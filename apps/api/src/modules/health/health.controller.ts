@@ -9,12 +9,17 @@ import { ClusterService, ROLES } from '../cluster/cluster.service';
 import { HistoryService } from '../history/history.service';
 import { LiveService } from '../live/live.service';
 import { Poller } from '../live/poller';
+import { TimetableService } from '../timetable/timetable.service';
 
 const healthReply = z.object({
   role: z.enum(ROLES),
   /** True while PostgreSQL cannot be reached to publish or to follow. */
   cutOff: z.boolean(),
   timetable: z.object({ edition: z.string(), lastDate: z.string() }).nullable(),
+  /** Why the last check of the source brought no usable edition. */
+  timetableProblem: z.string().nullable(),
+  /** The bad rows, by file and line, and the routes that the edition in use leaves out. */
+  timetableWarnings: z.array(z.string()),
   feed: freshness.shape.feed,
   feedAgeSeconds: z.number().nullable(),
   failedPolls: z.number(),
@@ -34,6 +39,7 @@ export class HealthController {
     private readonly live: LiveService,
     private readonly poller: Poller,
     private readonly history: HistoryService,
+    private readonly timetables: TimetableService,
     private readonly clock: Clock,
   ) {}
 
@@ -47,6 +53,8 @@ export class HealthController {
       role: this.cluster.role,
       cutOff: this.cluster.cutOff,
       timetable: timetable ? { edition: timetable.edition, lastDate: timetable.lastDate } : null,
+      timetableProblem: this.timetables.health.problem,
+      timetableWarnings: this.timetables.health.warnings,
       feed: feedState(feedAt, now),
       feedAgeSeconds: feedAt === null ? null : Math.max(0, Math.round((now - feedAt) / 1000)),
       failedPolls: this.poller.failures,

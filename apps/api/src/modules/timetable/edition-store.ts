@@ -7,11 +7,12 @@ import { gunzip, gzip } from 'node:zlib';
 import { isUrl } from '../../common/read-source';
 import type { PackedTimetable } from '../../domain/timetable/packed';
 import type { TimetableSource } from './load-timetable';
+import { upgradeEdition, type EditionFormat1 } from './upgrade-edition';
 
-/** Raise this when an older copy is no longer a `PackedTimetable`. Such a copy is then ignored. */
-export const EDITION_FORMAT = 1;
+/** Raise this with any change to `PackedTimetable`, and convert the older format on reading. */
+export const EDITION_FORMAT = 2;
 
-/** What `KeptEdition` writes, and what one backend hands to another. */
+/** What `EditionStore` writes, and what one backend hands to another. */
 export async function serializeEdition(packed: PackedTimetable): Promise<Uint8Array> {
   // Small buffers share their memory, and so cannot be handed to another thread.
   return new Uint8Array(await promisify(gzip)(serialize(packed), { level: 1 }));
@@ -19,31 +20,35 @@ export async function serializeEdition(packed: PackedTimetable): Promise<Uint8Ar
 
 /** Gzip's checksum makes a damaged copy fail. */
 export async function deserializeEdition(bytes: Uint8Array): Promise<PackedTimetable> {
-  return deserialize(await promisify(gunzip)(bytes)) as PackedTimetable;
+  const stored: PackedTimetable | EditionFormat1 = deserialize(await promisify(gunzip)(bytes));
+  return 'indexes' in stored ? stored : upgradeEdition(stored);
 }
 
 /** The last good edition of one operator and source, on disk. */
 export class EditionStore {
   private readonly path: string;
+  private readonly format1Path: string;
 
   constructor(dataDir: string, operator: string, { source, innerZip }: TimetableSource) {
-    const origin = JSON.stringify([
-      EDITION_FORMAT,
-      isUrl(source) ? source : resolve(source),
-      innerZip,
-    ]);
-    const key = createHash('sha256').update(origin).digest('hex').slice(0, 16);
-    this.path = join(dataDir, 'timetables', `${operator}-${key}.gz`);
+    function pathOf(format: number): string {
+      const origin = JSON.stringify([format, isUrl(source) ? source : resolve(source), innerZip]);
+      const key = createHash('sha256').update(origin).digest('hex').slice(0, 16);
+      return join(dataDir, 'timetables', `${operator}-${key}.gz`);
+    }
+    this.path = pathOf(EDITION_FORMAT);
+    this.format1Path = pathOf(1);
   }
 
   /** Null when there is none. */
   async read(): Promise<Uint8Array | null> {
-    try {
-      return await readFile(this.path);
-    } catch (error) {
-      if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
-      throw error;
+    for (const path of [this.path, this.format1Path]) {
+      try {
+        return await readFile(path);
+      } catch (error) {
+        if ((error as NodeJS.ErrnoException).code !== 'ENOENT') throw error;
+      }
     }
+    return null;
   }
 
   /** The old copy stays until the new one is whole, so a crash or a full disk cannot spoil it. */

@@ -11,11 +11,12 @@ export interface TimetableSource {
   source: string;
   dialect?: DialectName;
   innerZip?: string;
+  routeTypes?: number[];
 }
 
 export async function readTimetable(from: TimetableSource): Promise<PackedTimetable> {
   const tables = new FeedTables(await openFeed(from.source, from.innerZip));
-  return packFeed(tables, dialects[from.dialect ?? 'standard']);
+  return packFeed(tables, dialects[from.dialect ?? 'standard'], from.routeTypes);
 }
 
 /** Loads a timetable on this thread, for commands. A server uses `TimetableService`. */

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import type { PackedTimetable } from '../../domain/timetable/packed';
+import { LIMITS } from './gtfs/limits';
 import type { TimetableSource } from './load-timetable';
 
 /** A feed that exhausts this ends its worker, and leaves the server running. */
@@ -10,15 +11,18 @@ const WORKER_HEAP_MB = 1024;
 export async function readInWorker(
   from: TimetableSource,
   signal?: AbortSignal,
-): Promise<{ packed: PackedTimetable; copy: Uint8Array }> {
+): Promise<{ packed: PackedTimetable; bytes: Uint8Array }> {
   const worker = new Worker(require.resolve('./timetable.worker.js'), {
     workerData: from,
     resourceLimits: { maxOldGenerationSizeMb: WORKER_HEAP_MB },
   });
+  const tooSlow = new Error(`Reading the timetable took over ${LIMITS.readMs / 60_000} minutes.`);
+  const deadline = setTimeout(() => worker.emit('error', tooSlow), LIMITS.readMs);
   try {
     const [edition] = await once(worker, 'message', { signal });
     return edition;
   } finally {
+    clearTimeout(deadline);
     // An error that races with a shutdown has no one left to hear it.
     void worker.on('error', () => {}).terminate();
   }

@@ -3,14 +3,17 @@ import { BehaviorSubject, filter, type Observable } from 'rxjs';
 import { Clock } from '../../common/clock';
 import { HttpError } from '../../common/http/http-error';
 import { errorFields, Log } from '../../common/log';
+import { sourceLabel } from '../../common/read-source';
 import { SETTINGS, type Settings } from '../../common/settings/settings';
 import {
+  cutOffReason,
   daysLeft,
   overnightRunsToInherit,
   isTooEarlyToSwap,
 } from '../../domain/timetable/editions';
 import { openTimetable } from '../../domain/timetable/open-timetable';
 import type { PackedTimetable } from '../../domain/timetable/packed';
+import { withFormerStationIds } from '../../domain/timetable/same-station';
 import type { Timetable } from '../../domain/timetable/timetable';
 import { DAY_MS } from '../../domain/timetable/time-zone';
 import { serializeEdition, deserializeEdition, EditionStore } from './edition-store';
@@ -57,6 +60,15 @@ export class TimetableService implements OnModuleDestroy {
 
   get current(): Timetable | null {
     return this.active.value;
+  }
+
+  /** For `/health`, which anyone can read, so the source's path or address is left out. */
+  get health(): { problem: string | null; warnings: string[] } {
+    const source = sourceLabel(this.source.source);
+    return {
+      problem: this.problem?.replaceAll(source, 'GTFS_SOURCE') ?? null,
+      warnings: this.current?.packed.report.warnings ?? [],
+    };
   }
 
   /** The edition in use, or a 503 while there is none. */
@@ -127,18 +139,11 @@ export class TimetableService implements OnModuleDestroy {
     const fallBack = (): void => this.activate(lastGood);
     const fallbackTimer = setTimeout(fallBack, STARTUP_WAIT_MS);
     try {
-      const { packed: candidate, copy: bytes } = await readInWorker(this.source, signal);
+      const { packed, bytes } = await readInWorker(this.source, signal);
       clearTimeout(fallbackTimer);
-      const isNew = candidate.edition !== lastGood?.edition;
-      if (isNew && lastGood && isTooEarlyToSwap(candidate, lastGood, this.clock.now())) {
-        throw new Error(
-          `The new edition covers only ${candidate.firstDate} to ${candidate.lastDate}.`,
-        );
-      }
-      const timetable = isNew
-        ? await this.openWithInheritedRuns(lastGood, candidate, bytes)
-        : lastGood!;
-      // Kept first, so that an edition that riders have seen outlives a crash.
+      const isSame = packed.edition === lastGood?.edition;
+      const timetable = isSame ? lastGood : await this.openNext(lastGood, packed, bytes);
+      // Saved first, so that an edition that riders have seen outlives a crash.
       await this.save(timetable);
       this.problem = null;
       this.activate(timetable);
@@ -151,15 +156,26 @@ export class TimetableService implements OnModuleDestroy {
     }
   }
 
-  /** What it takes over from `last` goes into its copy, for a restart and for other backends. */
-  private async openWithInheritedRuns(
+  /** Refuses an edition that would serve riders worse than `last` does. */
+  private async openNext(
     last: Timetable | null,
-    candidate: PackedTimetable,
+    packed: PackedTimetable,
     bytes: Uint8Array,
   ): Promise<Timetable> {
-    const inherited = overnightRunsToInherit(last, candidate, this.clock.now());
-    const packed = { ...candidate, inherited };
-    return this.open(packed, inherited.length > 0 ? await serializeEdition(packed) : bytes);
+    if (!last) return this.open(packed, bytes);
+    const [candidate, now] = [openTimetable(packed), this.clock.now()];
+    if (isTooEarlyToSwap(candidate, last, now)) {
+      throw new Error(`The new edition covers only ${packed.firstDate} to ${packed.lastDate}.`);
+    }
+    const cutOff = cutOffReason(candidate, last, now);
+    if (cutOff) throw new Error(cutOff);
+
+    const stations = withFormerStationIds(candidate, last);
+    const next = { ...packed, stations: stations ?? packed.stations };
+    next.inherited = overnightRunsToInherit(last, openTimetable(next), now);
+    // What it takes over is stored with it, for a restart and for other backends.
+    const hasChanged = stations || next.inherited.length > 0;
+    return this.open(next, hasChanged ? await serializeEdition(next) : bytes);
   }
 
   private open(packed: PackedTimetable, bytes: Uint8Array): Promise<Timetable> {
@@ -172,6 +188,9 @@ export class TimetableService implements OnModuleDestroy {
     if (!timetable || timetable.edition === this.current?.edition) return;
     const { edition, stations } = timetable;
     this.log.write('info', 'timetable_loaded', { edition, count: stations.length });
+    for (const reason of timetable.packed.report.warnings) {
+      this.log.write('warn', 'timetable_warning', { edition, reason });
+    }
     this.active.next(timetable);
   }
 

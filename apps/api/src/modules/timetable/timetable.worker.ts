@@ -4,10 +4,12 @@ import { readTimetable, type TimetableSource } from './load-timetable';
 
 // A failure reaches the parent as the worker's `error` event.
 void readTimetable(workerData as TimetableSource).then(async (packed) => {
-  const copy = await serializeEdition(packed);
-  const arrays = [packed.trips, packed.calls, packed.texts].flatMap(Object.values);
+  const bytes = await serializeEdition(packed);
+  const { trips, stopTimes, parts, transfers, texts, indexes } = packed;
+  const tables = [trips, stopTimes, parts, transfers, texts, ...Object.values(indexes)];
+  const arrays = tables.flatMap(Object.values);
   parentPort!.postMessage(
-    { packed, copy },
-    [...arrays, packed.shapePoints, copy].map(({ buffer }) => buffer),
+    { packed, bytes },
+    [...arrays, packed.shapePoints, bytes].map(({ buffer }) => buffer),
   );
 });

@@ -1,67 +1,78 @@
 import Papa from 'papaparse';
 import { LIMITS } from './limits';
 
-export function lineError(file: string, line: number, problem: string): Error {
-  return new Error(`${file} line ${line}: ${problem}.`);
-}
+const QUOTED = String.raw`[^\S\n]*("[^"]*(?:""[^"]*)*")[^\S\n]*`;
+const FIELD = `(?:${QUOTED}|[^",\\n]*)`;
+/** A row whose quotes are all in place. */
+const SOUND_ROW = new RegExp(`(?:${FIELD},)*${FIELD}\\n`, 'y');
+const PADDED_FIELD = new RegExp(`(?<=^|[,\\n])${QUOTED}`, 'g');
 
-/** A quoted field with its padding, or else a quote that belongs to none. */
-const QUOTED = /(?<=^|[,\n])[^\S\n]*("[^"]*(?:""[^"]*)*")[^\S\n]*(?=[,\n]|$)|"/g;
-
-const count = (text: string, character: string): number => text.split(character).length - 1;
+/** `hasStrayQuote` marks a line that is not proper CSV, and was split at each of its commas. */
+type RowHandler = (fields: string[], line: number, hasStrayQuote?: true) => void;
 
 /** Streams a CSV file's rows, each with the line that it starts on. */
 export async function readCsv(
   file: string,
   bytes: AsyncIterable<Buffer>,
-  onRow: (fields: string[], line: number) => void,
+  onRow: RowHandler,
 ): Promise<void> {
-  // One parser for the file: `Papa.parse` makes a new one each time, whose rows outlive their use.
-  const parser = new Papa.Parser({ delimiter: ',', newline: '\n' });
   let line = 1;
 
-  function parse(rows: string): void {
+  function parseSoundRows(rows: string): void {
+    if (!rows) return;
     const quoted = rows.includes('"');
-    // Papa Parse reads a quote after a space, or a lone one, as text, which shifts the columns.
-    const unpadded = !quoted
-      ? rows
-      : rows.replace(QUOTED, (_, field: string | undefined, at: number) => {
-          if (field) return field;
-          const problem = 'a quote is out of place. Quote the whole field and double the quote';
-          throw lineError(file, line + count(rows.slice(0, at), '\n'), problem);
-        });
-    const { data } = parser.parse(unpadded, 0, false) as Papa.ParseResult<string[]>;
+    // Papa Parse reads a quote after a space as text, which shifts the columns.
+    const unpadded = quoted ? rows.replace(PADDED_FIELD, '$1') : rows;
+    const { data } = Papa.parse<string[]>(unpadded, { delimiter: ',', newline: '\n' });
+    // The last line break gives an empty row.
+    data.pop();
     for (const fields of data) {
       onRow(fields, line);
-      line += quoted ? 1 + count(fields.join(''), '\n') : 1;
+      line += quoted ? fields.join('').split('\n').length : 1;
     }
-    if (data.length === 0) line += 1;
+    // The parser outlives this call, and would keep the rows from being collected young.
+    data.length = 0;
+  }
+
+  /** Returns the end of the text, where more is needed to make a row of it. */
+  function parse(text: string, isLast: boolean): string {
+    for (let rest = text; ;) {
+      const end = endOfSoundRows(rest);
+      parseSoundRows(rest.slice(0, end));
+      rest = rest.slice(end);
+      if (!rest || (!isLast && rest.length <= LIMITS.rowCharacters)) return rest;
+      const lineEnd = rest.indexOf('\n');
+      if (lineEnd < 0) {
+        throw new Error(
+          `${file} line ${line}: the row is over ${LIMITS.rowCharacters} characters.`,
+        );
+      }
+      const fields = rest.slice(0, lineEnd).split(',');
+      onRow(
+        fields.map((field) => field.trim().replace(/^"(.*?)"?$/, '$1')),
+        line++,
+        true,
+      );
+      rest = rest.slice(lineEnd + 1);
+    }
   }
 
   let rest = '';
   for await (const piece of decode(file, bytes)) {
-    const text = (rest + piece).replace(/\r+\n|\r(?=[^\r])/g, '\n');
-    const end = endOfWholeRows(text);
-    if (end >= 0) parse(text.slice(0, end));
-    rest = text.slice(end + 1);
-    if (rest.length > LIMITS.rowCharacters) {
-      const problem = `a quote is never closed, or the row is over ${LIMITS.rowCharacters} characters`;
-      throw lineError(file, line, problem);
-    }
+    rest = parse((rest + piece).replace(/\r+\n|\r(?=[^\r])/g, '\n'), false);
   }
-  parse(rest);
+  if (rest) parse(rest.endsWith('\n') ? rest : `${rest}\n`, true);
 }
 
-/** The last line break that is not inside quotes, or -1. */
-function endOfWholeRows(text: string): number {
-  let end = text.lastIndexOf('\n');
-  let quotes = count(text.slice(0, end + 1), '"');
-  while (quotes % 2 === 1) {
-    const earlier = text.lastIndexOf('\n', end - 1);
-    quotes -= count(text.slice(earlier + 1, end), '"');
-    end = earlier;
+/** Where the first row that is unfinished, or has a stray quote, starts. */
+function endOfSoundRows(text: string): number {
+  for (let end = 0; ; end = SOUND_ROW.lastIndex) {
+    const quote = text.indexOf('"', end);
+    if (quote < 0) return text.lastIndexOf('\n') + 1;
+    const rowStart = text.lastIndexOf('\n', quote) + 1;
+    SOUND_ROW.lastIndex = rowStart;
+    if (!SOUND_ROW.test(text)) return rowStart;
   }
-  return end;
 }
 
 async function* decode(file: string, bytes: AsyncIterable<Buffer>): AsyncGenerator<string> {

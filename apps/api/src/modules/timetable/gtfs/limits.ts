@@ -2,6 +2,8 @@ const MB = 1_000_000;
 
 export const LIMITS = {
   downloadMs: 120_000,
+  /** The download and all the reading after it. */
+  readMs: 600_000,
   /** A zip, or the zip inside it. */
   zipBytes: 200 * MB,
   /** One table, unpacked. */
@@ -17,6 +19,19 @@ export const LIMITS = {
   tableLines: 1_000_000,
   /** Stop times that `frequencies.txt` makes. */
   repeatedStopTimes: 1_000_000,
+  /** Trains that `frequencies.txt` makes of one trip: one every 30 seconds for 25 hours. */
+  repeatsOfTrip: 3000,
+  /** On the busiest date. Four days are held as objects, which at these limits takes about 600 MB. */
+  trainsPerDay: 50_000,
+  stopTimesPerDay: 500_000,
+  /** Rules of `transfers.txt`, once stations and repeated trips are expanded. */
+  transferRules: 2_000_000,
+  /** Bad rows may spoil this many trips or stops, or this share of them if that is more. */
+  spoiledCount: 8,
+  spoiledShare: 0.1,
+  badRows: 500_000,
+  /** A station's further aliases are left out. */
+  aliasesOfStation: 20,
   /** The latest time of a trip, in hours from the start of its service day. */
   hours: 168,
 };

@@ -1,148 +1,124 @@
-import type { Line, Station } from '@rail/shared/schemas/stations';
+import { withIndexes } from '../../../domain/timetable/build-indexes';
 import type { Dialect } from '../../../domain/timetable/dialect';
-import { NONE, TRIP_COLUMNS, type PackedTimetable } from '../../../domain/timetable/packed';
+import type { LoadReport, PackedTimetable } from '../../../domain/timetable/packed';
+import { groupStops, servedStations } from './group-stations';
+import { joinThroughTrains } from './join-through-trains';
 import { LIMITS } from './limits';
-import { NumberTable, equalValueRanges, StringPool } from './packing';
-import { readStopTimes, type FeedStopTimes } from './read-stop-times';
-import { readAgency, readRoutes } from './read-routes';
-import { serviceDateRange, readServices } from './read-services';
+import { mergeDuplicateTrips } from './merge-duplicate-trips';
+import { packTrips } from './pack-trips';
+import { StringPool } from './packing';
+import { groupLines, RAIL_ROUTE_TYPES, readAgency, readRoutes } from './read-routes';
+import { readServices } from './read-services';
 import { readShapes } from './read-shapes';
-import { readStops, type FeedStop } from './read-stops';
-import { readTrips, type FeedTrip } from './read-trips';
+import { readStopTimes } from './read-stop-times';
+import { readStops } from './read-stops';
+import { packTransfers, readTransfers } from './read-transfers';
+import { readTrips, type FeedTrip, type FeedTrips } from './read-trips';
 import type { FeedTables } from './tables';
+import { TrainBuilder } from './trains';
 
-/** A trip that can run, with its rows among the calls. */
-interface TripRows {
-  trip: FeedTrip;
-  start: number;
-  end: number;
+const hasStopTimes = ({ start, end }: FeedTrip): boolean => end - start > 1;
+
+/** Reads and checks a whole feed, and packs the routes of the given types. */
+export async function packFeed(
+  tables: FeedTables,
+  dialect: Dialect,
+  routeTypes = RAIL_ROUTE_TYPES,
+): Promise<PackedTimetable> {
+  const { badRows } = tables;
+  const texts = new StringPool();
+  const { routes, leftOut } = await readRoutes(tables, dialect, routeTypes);
+  const stops = await readStops(tables);
+  const trips = await readTrips(tables, dialect, routes, await readServices(tables));
+  const read = await readStopTimes(tables, { dialect, trips, stops, texts });
+  const { stopTimes, details, unknownStops } = read;
+  const transfers = await readTransfers(tables, { stops, routes, trips: trips.byId });
+
+  const running = trips.listed.filter(
+    (trip) => trip.days && hasStopTimes(trip) && trip.starts?.length !== 0,
+  );
+  if (running.length === 0) {
+    throw badRows.refusal('No rail trip in trips.txt has both a service date and two stop times.');
+  }
+  const soundTrips = trips.listed.filter(({ id }) => !trips.spoiled.has(id));
+  badRows.checkLoss('trips', trips.spoiled.size, trips.spoiled.size + soundTrips.length);
+
+  const servedRoutes = [...routes.values()].filter((route) => route !== null);
+  const usedRoutes = new Set(running.map(({ route }) => route));
+  const lines = groupLines(servedRoutes, usedRoutes);
+  const linesAtStop = linesByStop(running, stopTimes, stops.size);
+  const usedStops = new Set([...stops.values()].filter(({ index }) => linesAtStop[index]));
+  badRows.checkLoss('stops', unknownStops, unknownStops + usedStops.size);
+  const groupOfStop = groupStops([...stops.values()], usedStops, dialect);
+
+  const agency = await readAgency(tables, [...usedRoutes, ...servedRoutes]);
+  const shapes = await readShapes(tables, [...new Set(running.map(({ shapeId }) => shapeId))]);
+  const { shapeBounds } = shapes;
+
+  const builder = new TrainBuilder(stopTimes, groupOfStop);
+  const timed = running.filter(({ starts }) => !starts);
+  mergeDuplicateTrips(builder, timed);
+  joinThroughTrains(builder, timed, transfers);
+  const lookups = { dialect, texts, stopTimes, groupOfStop, shapeBounds };
+  const { rowsOfTrip, ...packedTrips } = packTrips(running, builder, lookups);
+
+  const { wallClockTimes } = dialect;
+  const { firstDate } = packedTrips;
+  return withIndexes({
+    edition: tables.digest([routeTypes, wallClockTimes, [...dialect.aliases]]),
+    ...agency,
+    wallClockTimes,
+    stations: servedStations(groupOfStop, { ...agency, firstDate, dialect, lines, linesAtStop }),
+    lines,
+    stops: [...stops.values()].map(({ id, index, platform }) => ({
+      id,
+      stationId: groupOfStop[index]!.id,
+      platform,
+    })),
+    routes: servedRoutes.map(({ id, line, mode }) => ({ id, lineId: line.id, mode })),
+    ...packedTrips,
+    details,
+    transfers: packTransfers(transfers, { stopTimes, usedStops, rowsOfTrip }),
+    texts: texts.finish(),
+    ...shapes,
+    shapeIdsByLine: shapesByUse(running.filter(({ shapeId }) => shapeBounds.has(shapeId))),
+    report: reportOf([...badRows.warnings(), ...leftOut], trips, soundTrips),
+  });
 }
 
-/** Reads and checks a whole feed, and packs its rail part. */
-export async function packFeed(tables: FeedTables, dialect: Dialect): Promise<PackedTimetable> {
-  const texts = new StringPool();
-  const routesById = await readRoutes(tables, dialect);
-  const stopsById = await readStops(tables, dialect);
-  const tripsById = await readTrips(tables, dialect, routesById, await readServices(tables));
-  const feedStopTimes = await readStopTimes(tables, {
-    dialect,
-    trips: tripsById,
-    stops: stopsById,
-    texts,
-  });
-  const tripRows = findTripRows([...tripsById.values()], feedStopTimes);
-  const agency = await readAgency(tables, tripRows[0]!.trip.route);
-  const shapeIds = distinct(tripRows.map(({ trip }) => trip.shapeId));
-  const shapes = await readShapes(tables, shapeIds);
-
-  const stops = [...stopsById.values()];
-  const routes = [...routesById.values()].filter((route) => route !== null);
-  const services = distinct(tripRows.map(({ trip }) => trip.service!));
-  const [routeIndexes, serviceIndexes] = [indexesOf(routes), indexesOf(services)];
-  const destinations = new Map(
-    distinct(tripRows.map(({ trip }) => trip.headsign)).map((headsign) => [
-      headsign,
-      headsign && dialect.destination(headsign),
-    ]),
-  );
-  const { trip: _trip, line: _line, ...stopTimes } = feedStopTimes;
-  const trips = new NumberTable(TRIP_COLUMNS);
-  let latest = 0;
-  for (const { trip, start, end } of tripRows) {
-    const lastStop = stops[stopTimes.stop[end - 1]!]!;
-    for (const startTime of trip.starts ?? [stopTimes.departure[start]!]) {
-      const shift = startTime - stopTimes.departure[start]!;
-      latest = Math.max(latest, stopTimes.departure[end - 1]! + shift);
-      trips.add(
-        serviceIndexes.get(trip.service!)!,
-        routeIndexes.get(trip.route)!,
-        trip.direction,
-        texts.indexOf(trip.id),
-        texts.indexOf(trip.number),
-        texts.indexOf(destinations.get(trip.headsign) || lastStop.station.name),
-        shapes.shapeBounds.has(trip.shapeId) ? texts.indexOf(trip.shapeId) : NONE,
-        start,
-        end - start,
-        shift,
-      );
+/** By stop index, the lines that let riders on or off there. */
+function linesByStop(
+  trips: FeedTrip[],
+  { access, stop }: PackedTimetable['stopTimes'],
+  stopCount: number,
+): (Set<string> | undefined)[] {
+  const lines = new Array<Set<string> | undefined>(stopCount);
+  for (const { route, start, end } of trips) {
+    for (let row = start; row < end; row += 1) {
+      if (access[row]) (lines[stop[row]!] ??= new Set()).add(route.line.id);
     }
   }
+  return lines;
+}
 
-  const usedRoutes = new Set(tripRows.map(({ trip }) => trip.route));
-  const lines = new Map<string, Line>();
-  for (const route of routes) {
-    if (usedRoutes.has(route) && !lines.has(route.line.id)) lines.set(route.line.id, route.line);
-  }
+function reportOf(warnings: string[], { listed }: FeedTrips, sound: FeedTrip[]): LoadReport {
+  const empty = sound.filter((trip) => !hasStopTimes(trip));
+  const emptyWarning = `stop_times.txt has under two stops for ${empty.length} of ${listed.length} trips.`;
+  // A few such trips are no sign of damage, unless they are most of a small railway's.
+  const shareOf = ({ length }: FeedTrip[]): number =>
+    length > Math.min(LIMITS.spoiledCount, listed.length / 2) ? length / listed.length : 0;
   return {
-    edition: tables.digest(),
-    ...agency,
-    ...serviceDateRange(services),
-    // At least one day, since a train due before midnight can run late into the next.
-    lookBackDays: Math.max(1, Math.floor(latest / 86_400 + 0.25)),
-    stations: servedStations(tripRows, feedStopTimes, stops, [...lines.keys()]),
-    lines: [...lines.values()],
-    stops: stops.map(({ id, stationId, platform }) => ({ id, stationId, platform })),
-    routes: routes.map(({ id, line }) => ({ id, lineId: line.id })),
-    services,
-    texts: texts.finish(),
-    trips: trips.finish(),
-    calls: stopTimes,
-    ...shapes,
-    shapeIdsByLine: shapesByUse(
-      tripRows.filter(({ trip }) => shapes.shapeBounds.has(trip.shapeId)),
-    ),
+    warnings: empty.length > 0 ? [...warnings, emptyWarning] : warnings,
+    shareWithoutStopTimes: shareOf(empty),
+    shareWithoutDates: shareOf(sound.filter(({ days }) => !days)),
   };
 }
 
-const distinct = <T>(values: T[]): T[] => [...new Set(values)];
-const indexesOf = <T>(values: T[]): Map<T, number> => new Map(values.map((one, at) => [one, at]));
-
-function findTripRows(trips: (FeedTrip | null)[], stopTimes: FeedStopTimes): TripRows[] {
-  const tripRows: TripRows[] = [];
-  let repeatedStopTimes = 0;
-  for (const [start, end] of equalValueRanges(stopTimes.trip)) {
-    const trip = trips[stopTimes.trip[start]!]!;
-    if (trip.service && end - start > 1) tripRows.push({ trip, start, end });
-    repeatedStopTimes += (trip.starts?.length ?? 0) * (end - start);
-  }
-  if (repeatedStopTimes > LIMITS.repeatedStopTimes) {
-    throw new Error(`frequencies.txt makes over ${LIMITS.repeatedStopTimes} stop times.`);
-  }
-  if (tripRows.length === 0) {
-    throw new Error('No rail trip in trips.txt has both a service date and two stop times.');
-  }
-  return tripRows;
-}
-
-/** The stations where some train lets riders on or off, by name. */
-function servedStations(
-  tripRows: TripRows[],
-  stopTimes: FeedStopTimes,
-  stops: FeedStop[],
-  lineIds: string[],
-): Station[] {
-  const linesAtStop = stops.map(() => new Set<string>());
-  for (const { trip, start, end } of tripRows) {
-    for (let row = start; row < end; row += 1) {
-      if (stopTimes.access[row]) linesAtStop[stopTimes.stop[row]!]!.add(trip.route.line.id);
-    }
-  }
-  const stations = new Map<string, Station>();
-  for (const { index, station } of stops) {
-    const here = linesAtStop[index]!;
-    if (here.size === 0) continue;
-    const known = stations.get(station.id) ?? { ...station, lineIds: [] };
-    known.lineIds = lineIds.filter((id) => here.has(id) || known.lineIds.includes(id));
-    stations.set(station.id, known);
-  }
-  return [...stations.values()].sort((a, b) => a.name.localeCompare(b.name, 'en'));
-}
-
-function shapesByUse(tripRows: TripRows[]): Map<string, string[]> {
+function shapesByUse(trips: FeedTrip[]): Map<string, string[]> {
   const usesByLine = new Map<string, Map<string, number>>();
-  for (const { trip } of tripRows) {
-    const uses = usesByLine.get(trip.route.line.id) ?? new Map<string, number>();
-    usesByLine.set(trip.route.line.id, uses.set(trip.shapeId, (uses.get(trip.shapeId) ?? 0) + 1));
+  for (const { route, shapeId } of trips) {
+    const uses = usesByLine.get(route.line.id) ?? new Map<string, number>();
+    usesByLine.set(route.line.id, uses.set(shapeId, (uses.get(shapeId) ?? 0) + 1));
   }
   return new Map(
     [...usesByLine].map(([lineId, uses]) => [

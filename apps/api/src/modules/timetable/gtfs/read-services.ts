@@ -1,53 +1,41 @@
-import { isServiceActive, type ServiceCalendar } from '../../../domain/timetable/packed';
-import { shiftDate } from '../../../domain/timetable/time-zone';
+import { daySetOf, type DaySet, type ServiceCalendar } from '../../../domain/timetable/day-set';
 import type { FeedTables } from './tables';
 
 const WEEKDAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
 
+export interface FeedServices {
+  days: Map<string, DaySet>;
+  /** Every date is listed, so a service with no dates left has no row at all. */
+  datesOnly: boolean;
+}
+
 /** Every service by id. Either calendar file can stand alone. */
-export async function readServices(tables: FeedTables): Promise<Map<string, ServiceCalendar>> {
+export async function readServices(tables: FeedTables): Promise<FeedServices> {
   const services = new Map<string, ServiceCalendar>();
   const weekly = ['service_id', ...WEEKDAYS, 'start_date', 'end_date'];
+  let datesOnly = true;
   await tables.readIfPresent('calendar.txt', weekly, (row) => {
+    datesOnly = false;
+    const id = row.uniqueId('service_id', services);
     const [from, to] = [row.day('start_date'), row.day('end_date')];
     if (to < from) throw row.error('end_date is before start_date');
     const weekdays = WEEKDAYS.reduce((bits, day, at) => bits | (row.integer(day, 1) << at), 0);
-    services.set(row.uniqueId('service_id', services), {
-      weekdays,
-      from,
-      to,
-      exceptions: new Map(),
-    });
+    services.set(id, { weekdays, from, to, exceptions: new Map() });
   });
 
   const dated = ['service_id', 'date', 'exception_type'];
-  await tables.readIfPresent('calendar_dates.txt', dated, (row) => {
-    const id = row.required('service_id');
-    const type = row.text('exception_type');
-    if (type !== '1' && type !== '2') throw row.invalid('exception_type', '1 or 2');
+  let dateRows = 0;
+  const goodRows = await tables.readIfPresent('calendar_dates.txt', dated, (row) => {
+    dateRows += 1;
+    const [id, day] = [row.required('service_id'), row.day('date')];
+    const type = Number(row.text('exception_type'));
+    if (type !== 1 && type !== 2) throw row.invalid('exception_type', '1 or 2');
     if (!services.has(id)) services.set(id, { weekdays: 0, from: 0, to: 0, exceptions: new Map() });
-    services.get(id)!.exceptions.set(row.day('date'), type === '1');
+    services.get(id)!.exceptions.set(day, type === 1);
   });
-  if (services.size === 0) throw new Error('Neither calendar.txt nor calendar_dates.txt has rows.');
-  return services;
-}
-
-/** The first and last dates on which any of the services runs. */
-export function serviceDateRange(services: ServiceCalendar[]): {
-  firstDate: string;
-  lastDate: string;
-} {
-  let [first, last] = [Infinity, -Infinity];
-  for (const service of services) {
-    const days = [...service.exceptions.keys()];
-    // Each removed day can push the true end of a weekly pattern in by a week.
-    const daysToCheck = service.weekdays ? 7 * (days.length + 1) : 0;
-    for (let step = 0; step < daysToCheck; step += 1)
-      days.push(service.from + step, service.to - step);
-    for (const day of days.filter((candidate) => isServiceActive(service, candidate))) {
-      [first, last] = [Math.min(first, day), Math.max(last, day)];
-    }
+  tables.badRows.checkLoss('dates', dateRows - goodRows, dateRows);
+  if (services.size === 0) {
+    throw tables.badRows.refusal('Neither calendar.txt nor calendar_dates.txt has a usable row.');
   }
-  if (first > last) throw new Error('No train runs on any date of the calendar files.');
-  return { firstDate: shiftDate('1970-01-01', first), lastDate: shiftDate('1970-01-01', last) };
+  return { days: new Map([...services].map(([id, it]) => [id, daySetOf(it)])), datesOnly };
 }

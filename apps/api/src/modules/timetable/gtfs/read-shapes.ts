@@ -13,7 +13,7 @@ export async function readShapes(
   const indexes = new Map(wanted.map((id, index) => [id, index]));
   const table = new NumberTable(['shape', 'seq', 'lat', 'lon']);
   const columns = ['shape_id', 'shape_pt_lat', 'shape_pt_lon', 'shape_pt_sequence'];
-  await tables.readIfPresent('shapes.txt', columns, (row) => {
+  await tables.readExtra('shapes.txt', columns, (row) => {
     const shape = indexes.get(row.required('shape_id'));
     if (shape === undefined) return;
     table.add(

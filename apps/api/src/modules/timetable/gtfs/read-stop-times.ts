@@ -1,72 +1,112 @@
 import type { Dialect } from '../../../domain/timetable/dialect';
-import { STOP_TIME_COLUMNS, NONE, PICK_UP, DROP_OFF } from '../../../domain/timetable/packed';
-import type { Columns } from '../../../domain/timetable/packed';
-import { lineError } from './csv';
-import { NumberTable, equalValueRanges, type StringPool } from './packing';
+import { BUS, DROP_OFF, NONE, PICK_UP, STOP_TIME_COLUMNS } from '../../../domain/timetable/packed';
+import type { Columns, PackedTimetable } from '../../../domain/timetable/packed';
+import { RowError } from './bad-rows';
+import { equalValueRanges, NumberTable, type StringPool } from './packing';
+import { DetailsPool, readNotes } from './read-notes';
 import type { FeedStop } from './read-stops';
-import type { FeedTrip } from './read-trips';
+import type { FeedTrip, FeedTrips } from './read-trips';
+import type { Row } from './row';
 import type { FeedTables } from './tables';
 
 const FILE = 'stop_times.txt';
 const COLUMNS = [...STOP_TIME_COLUMNS, 'trip', 'line'] as const;
+/** Of `pickup_type` and `drop_off_type`. Higher types mean that the rider has to ask. */
 const NOT_AVAILABLE = 1;
 
-export type FeedStopTimes = Columns<typeof COLUMNS>;
+type FeedStopTimes = Columns<typeof COLUMNS>;
 
 interface StopTimeLookups {
   dialect: Dialect;
-  trips: Map<string, FeedTrip | null>;
+  trips: FeedTrips;
   stops: Map<string, FeedStop>;
   texts: StringPool;
 }
 
-/** The rail trips' calls, in order of trip and sequence, each with both of its times. */
+/**
+ * The served trips' stop times, in order of trip and sequence, each with both of its times. Each
+ * trip is given its range of them.
+ */
 export async function readStopTimes(
   tables: FeedTables,
-  lookups: StopTimeLookups,
-): Promise<FeedStopTimes> {
-  const { dialect, trips, stops, texts } = lookups;
-  const table = new NumberTable(COLUMNS);
-  let trip: FeedTrip | null = null;
-  await tables.read(FILE, ['trip_id', 'stop_id', 'stop_sequence'], (row) => {
-    // A trip's rows usually follow each other, and a look-up among very many trips is slow.
-    if (row.text('trip_id') !== trip?.id) trip = row.reference('trip_id', trips, 'trips.txt');
-    if (!trip) return;
+  { dialect, trips, stops, texts }: StopTimeLookups,
+): Promise<Pick<PackedTimetable, 'stopTimes' | 'details'> & { unknownStops: number }> {
+  const notes = await readNotes(tables, dialect);
+  const [table, details] = [new NumberTable(COLUMNS), new DetailsPool()];
+  const unknownStops = new Set<string>();
+
+  function addStopTime(row: Row, trip: FeedTrip, stop: FeedStop): void {
     const arrival = row.time('arrival_time', NONE);
     const departure = row.time('departure_time', arrival);
     const headsign = row.name('stop_headsign');
+    const pickUp = row.code('pickup_type', 3, 0);
+    const dropOff = row.code('drop_off_type', 3, 0);
+    const note = notes.get(row.text('note_id'));
+    if (note?.isBus) trip.flags |= BUS;
+    const isFlagStop = pickUp > NOT_AVAILABLE || dropOff > NOT_AVAILABLE;
     table.add(
       row.integer('stop_sequence', 2 ** 31 - 1),
-      row.reference('stop_id', stops, 'stops.txt as a stop').index,
+      stop.index,
       arrival === NONE ? departure : arrival,
       departure,
-      (row.integer('pickup_type', 3, 0) === NOT_AVAILABLE ? 0 : PICK_UP) |
-        (row.integer('drop_off_type', 3, 0) === NOT_AVAILABLE ? 0 : DROP_OFF),
+      (pickUp === NOT_AVAILABLE ? 0 : PICK_UP) | (dropOff === NOT_AVAILABLE ? 0 : DROP_OFF),
       headsign ? texts.indexOf(dialect.destination(headsign)) : NONE,
+      details.indexOf(row.text('track') || stop.platform, note, isFlagStop),
       trip.index,
       row.line,
     );
+  }
+
+  let trip: FeedTrip | null | undefined;
+  await tables.read(FILE, ['trip_id', 'stop_id', 'stop_sequence'], (row) => {
+    const tripId = row.text('trip_id');
+    // A trip's rows usually follow each other, and a look-up among very many trips is slow.
+    if (tripId !== trip?.id) trip = trips.byId.get(tripId);
+    // An unknown trip or stop is one fault, however many rows name it.
+    if (trip === undefined) {
+      trips.byId.set(tripId, null);
+      trips.spoiled.add(tripId);
+      throw row.invalid('trip_id', 'in trips.txt');
+    }
+    if (!trip) return;
+    const stop = stops.get(row.text('stop_id'));
+    if (!stop) {
+      if (unknownStops.has(row.text('stop_id'))) return;
+      unknownStops.add(row.text('stop_id'));
+      throw row.invalid('stop_id', 'in stops.txt as a stop');
+    }
+    try {
+      addStopTime(row, trip, stop);
+    } catch (error) {
+      trips.spoiled.add(tripId);
+      throw error;
+    }
   });
 
-  const stopTimes = table.finish('trip', 'seq');
-  const coordinates = [...stops.values()].map(({ station }) => station);
-  for (const [start, end] of equalValueRanges(stopTimes.trip))
-    completeTimes(stopTimes, start, end, coordinates);
-  return stopTimes;
+  const columns = table.finish('trip', 'seq');
+  const stopList = [...stops.values()];
+  for (const [start, end] of equalValueRanges(columns.trip)) {
+    const owner = trips.listed[columns.trip[start]!]!;
+    const error = completeTimes(columns, start, end, stopList);
+    if (error) {
+      tables.badRows.add(error);
+      trips.spoiled.add(owner.id);
+    } else {
+      owner.start = start;
+      owner.end = end;
+    }
+  }
+  const { trip: _trip, line: _line, ...stopTimes } = columns;
+  return { stopTimes, details: details.all, unknownStops: unknownStops.size };
 }
 
-interface Point {
-  lat: number;
-  lon: number;
-}
-
-/** Checks one trip's order, and gives a time to each stop that has none. */
+/** Gives a time to each of a trip's stops that has none, or says why the trip cannot be used. */
 function completeTimes(
   stopTimes: FeedStopTimes,
   start: number,
   end: number,
-  coordinates: Point[],
-): void {
+  stops: FeedStop[],
+): RowError | undefined {
   const { seq, arrival, departure, line } = stopTimes;
   let lastTimedRow = start;
   for (let row = start; row < end; row += 1) {
@@ -81,30 +121,26 @@ function completeTimes(
     } else if (row > start && arrival[row]! < departure[lastTimedRow]!) {
       problem = 'the train arrives before it left an earlier stop. After midnight, write 24:05:00';
     }
-    if (problem) throw lineError(FILE, line[row]!, problem);
-    if (row > lastTimedRow + 1) interpolate(stopTimes, lastTimedRow, row, coordinates);
+    if (problem) return new RowError(FILE, line[row]!, problem);
+    if (row > lastTimedRow + 1) interpolate(stopTimes, lastTimedRow, row, stops);
     lastTimedRow = row;
   }
+  return undefined;
 }
 
 /** Shares out the time between two timed stops by the distances between the stops. */
-function interpolate(
-  stopTimes: FeedStopTimes,
-  from: number,
-  to: number,
-  coordinates: Point[],
-): void {
+function interpolate(stopTimes: FeedStopTimes, from: number, to: number, stops: FeedStop[]): void {
+  const { stop, arrival, departure } = stopTimes;
   const distances = [0];
   for (let row = from + 1; row <= to; row += 1) {
-    const [a, b] = [coordinates[stopTimes.stop[row - 1]!]!, coordinates[stopTimes.stop[row]!]!];
+    const [a, b] = [stops[stop[row - 1]!]!, stops[stop[row]!]!];
     const east = (b.lon - a.lon) * Math.cos((a.lat * Math.PI) / 180);
     // Stops with the same coordinates get equal shares.
     distances.push(distances.at(-1)! + (Math.hypot(b.lat - a.lat, east) || 1e-9));
   }
-  const startTime = stopTimes.departure[from]!;
-  const secondsPerUnit = (stopTimes.arrival[to]! - startTime) / distances.at(-1)!;
+  const startTime = departure[from]!;
+  const secondsPerUnit = (arrival[to]! - startTime) / distances.at(-1)!;
   for (let row = from + 1; row < to; row += 1) {
-    stopTimes.arrival[row] = stopTimes.departure[row] =
-      startTime + Math.round(secondsPerUnit * distances[row - from]!);
+    arrival[row] = departure[row] = startTime + Math.round(secondsPerUnit * distances[row - from]!);
   }
 }

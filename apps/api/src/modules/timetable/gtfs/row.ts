@@ -1,5 +1,5 @@
 import { DAY_MS } from '../../../domain/timetable/time-zone';
-import { lineError } from './csv';
+import { RowError, type BadRows } from './bad-rows';
 import { LIMITS } from './limits';
 
 const TIME = /^\d{1,3}:[0-5]\d:[0-5]\d$/;
@@ -14,14 +14,30 @@ export class Row {
   constructor(
     private readonly file: string,
     private readonly columns: Map<string, number>,
+    private readonly badRows: BadRows,
   ) {}
 
-  error(problem: string): Error {
-    return lineError(this.file, this.line, problem);
+  error(problem: string): RowError {
+    return new RowError(this.file, this.line, problem);
   }
 
-  invalid(column: string, expected: string): Error {
+  invalid(column: string, expected: string): RowError {
     return this.error(`${column} "${this.text(column).slice(0, 60)}" is not ${expected}`);
+  }
+
+  /** Reports a value that the row can do without. */
+  ignore(column: string, expected: string): void {
+    this.badRows.add(this.invalid(column, expected), false);
+  }
+
+  /** One of the codes from 0 to `max`, or `byDefault` for an empty or a wrong value. */
+  code(column: string, max: number, byDefault: number): number {
+    const text = this.text(column);
+    if (!text) return byDefault;
+    const value = Number(text);
+    if (Number.isInteger(value) && value >= 0 && value <= max) return value;
+    this.ignore(column, `a whole number from 0 to ${max}`);
+    return byDefault;
   }
 
   /** Empty where the value or its column is missing. */

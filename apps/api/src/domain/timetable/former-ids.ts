@@ -1,0 +1,80 @@
+import { weakMemoize } from '../weak-memoize';
+import { dayRange } from './day-set';
+import { startSecondsOf, textAt, type PackedTimetable } from './packed';
+import { splitTrainKey, trainKey, trainKeyOf } from './run-id';
+import { ServiceDay } from './service-day';
+import { shiftDate } from './time-zone';
+import type { ScheduledRun, Timetable } from './timetable';
+import { endpointsOf, tripsNumbered, tripsStartingAt, withParts } from './trip-lookups';
+
+// Riders' phones and recorded history hold ids from before stops were grouped or trips joined.
+
+export function currentStationId(timetable: Timetable, id: string): string {
+  return timetable.station(id)?.id ?? id;
+}
+
+/** Writes the two stations in a key, where it has them, with the ids that they have now. */
+function withCurrentStations(timetable: Timetable, key: string): string {
+  const [name, ...suffix] = key.split('.');
+  const parts = splitTrainKey(name!);
+  if (parts.length < 3) return key;
+  for (const at of [parts.length - 3, parts.length - 1]) {
+    parts[at] = currentStationId(timetable, parts[at]!);
+  }
+  return [trainKeyOf(parts), ...suffix].join('.');
+}
+
+/** The key that a trip has when its number does not name it alone. */
+function longKeyOf(packed: PackedTimetable, trip: number): string {
+  const number = textAt(packed, packed.trips.number[trip]!);
+  return trainKeyOf([...(number ? [number] : []), ...endpointsOf(packed, trip)]);
+}
+
+/** The one run of a day that had, or has a part that had, this key. */
+export function findRunByFormerKey(
+  timetable: Timetable,
+  day: ServiceDay,
+  formerKey: string,
+): ScheduledRun | undefined {
+  const { packed } = timetable;
+  const key = withCurrentStations(timetable, formerKey).replace(/\.\d+$/, '');
+  const parts = splitTrainKey(key);
+  const start = Number(parts.at(-2));
+  const hadKey = (trip: number): boolean =>
+    startSecondsOf(packed, trip) === start && longKeyOf(packed, trip) === key;
+  const trips =
+    parts.length === 1
+      ? tripsNumbered(packed, parts[0]!)
+      : [
+          ...tripsStartingAt(packed, start).filter(hadKey),
+          ...packed.parts.joined.filter((_, row) => hadKey(packed.parts.trip[row]!)),
+        ];
+  const [trip, another] = new Set([...trips].filter((it) => day.has(it)));
+  return trip === undefined || another !== undefined ? undefined : day.run(trip);
+}
+
+/** From the keys of parts to that of their joined train, unless a train still runs under them. */
+const joinedKeys = weakMemoize((packed: PackedTimetable) => {
+  const { trips, services } = packed;
+  const keys = new Map<string, string>();
+  for (const joined of new Set(packed.parts.joined)) {
+    const [firstDay] = dayRange(services[trips.service[joined]!]!);
+    const key = trainKey(new ServiceDay(packed, shiftDate('1970-01-01', firstDay)).runIdOf(joined));
+    for (const part of withParts(packed, joined).slice(1)) {
+      const number = textAt(packed, trips.number[part]!);
+      const runsAlone = services[trips.service[part]!]!.length > 0;
+      if (number || !runsAlone) keys.set(longKeyOf(packed, part), key);
+      const usesNumber = (trip: number): boolean => trips.number[trip] === trips.number[part];
+      if (number && !tripsNumbered(packed, number).some(usesNumber)) {
+        keys.set(trainKeyOf([number]), key);
+      }
+    }
+  }
+  return keys;
+});
+
+/** The `trainKey` under which a train that was recorded as `key` runs now. */
+export function currentTrainKey(timetable: Timetable, key: string): string {
+  const renamed = withCurrentStations(timetable, key);
+  return joinedKeys(timetable.packed).get(renamed.replace(/\.\d+$/, '')) ?? renamed;
+}

@@ -1,0 +1,20 @@
+import type { ScheduledRun } from './timetable';
+
+type TrainLabels = Pick<ScheduledRun, 'number' | 'lineId' | 'routeId' | 'directionId'>;
+
+/** The number and line under which a run leaves a stop. A through train can change them on its way. */
+export function partAt(run: ScheduledRun, seq: number): TrainLabels {
+  const goesBeyond = run.parts?.find(({ seqs }) => Math.max(...seqs.values()) > seq);
+  return goesBeyond ?? run.parts?.reduce((a, b) => (b.lastIndex > a.lastIndex ? b : a)) ?? run;
+}
+
+interface TimedStop {
+  stationId: string;
+  arrival: number;
+  departure: number;
+}
+
+/** True when two trips are at one station at one time. Where one of them ends, only a time agrees. */
+export function isSameStopTime(a: TimedStop, b: TimedStop): boolean {
+  return a.stationId === b.stationId && a.arrival <= b.departure && b.arrival <= a.departure;
+}

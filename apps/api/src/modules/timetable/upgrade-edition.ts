@@ -1,0 +1,51 @@
+import { withIndexes } from '../../domain/timetable/build-indexes';
+import { daySetOf, type ServiceCalendar } from '../../domain/timetable/day-set';
+import { NONE, PART_COLUMNS, TRANSFER_COLUMNS } from '../../domain/timetable/packed';
+import type { PackedTimetable } from '../../domain/timetable/packed';
+import { splitTrainKey, trainKey } from '../../domain/timetable/run-id';
+import type { ScheduledRun, ScheduledStopTime } from '../../domain/timetable/timetable';
+import { NumberTable } from './gtfs/packing';
+
+type UnchangedField =
+  | ('edition' | 'agencyName' | 'timeZone' | 'firstDate' | 'lastDate' | 'lookBackDays')
+  | ('stations' | 'lines' | 'stops' | 'texts' | 'shapePoints' | 'shapeBounds' | 'shapeIdsByLine');
+
+/** An edition as releases 0.1.0 and 0.2.0 stored it. These field names are on users' disks. */
+export interface EditionFormat1 extends Pick<PackedTimetable, UnchangedField> {
+  routes: { id: string; lineId: string }[];
+  services: ServiceCalendar[];
+  trips: Omit<PackedTimetable['trips'], 'firstStopTime' | 'stopTimeCount' | 'flags'> &
+    Record<'firstCall' | 'callCount', Int32Array>;
+  calls: Omit<PackedTimetable['stopTimes'], 'details'>;
+  inherited?: (Omit<ScheduledRun, 'calls'> & { calls: ScheduledStopTime[] })[];
+}
+
+/** The same trains in the current format. Transfers and notes come with the next read of the source. */
+export function upgradeEdition(old: EditionFormat1): PackedTimetable {
+  const { calls, trips, routes, services, inherited, ...unchanged } = old;
+  const { firstCall, callCount, ...tripColumns } = trips;
+  return withIndexes({
+    ...unchanged,
+    agencyIds: [],
+    wallClockTimes: false,
+    routes: routes.map((route) => ({ ...route, mode: 'Rail' })),
+    services: services.map(daySetOf),
+    details: [],
+    trips: {
+      ...tripColumns,
+      firstStopTime: firstCall,
+      stopTimeCount: callCount,
+      flags: new Int32Array(firstCall.length),
+    },
+    stopTimes: { ...calls, details: new Int32Array(calls.seq.length).fill(NONE) },
+    parts: new NumberTable(PART_COLUMNS).finish(),
+    transfers: new NumberTable(TRANSFER_COLUMNS).finish(),
+    report: { warnings: [], shareWithoutStopTimes: 0, shareWithoutDates: 0 },
+    inherited: inherited?.map(({ calls: stopTimes, ...run }) => ({
+      ...run,
+      // Format 1 gave a train with no number its trip id. Such a run's key has three parts.
+      number: splitTrainKey(trainKey(run.id)).length === 3 ? '' : run.number,
+      calls: stopTimes,
+    })),
+  });
+}
