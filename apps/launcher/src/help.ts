@@ -6,6 +6,8 @@ Commands:
   (none)         The backend when OPERATOR is set, otherwise the stand-in
   stand-in       A made-up railway and ticket office
   backfill DIR   Record history from a folder of saved GTFS-Realtime files
+  check-office RECEIPT EMAIL
+                 Check the ticket office at TICKET_OFFICE_URL. Activates one test ticket
   backtest       Replay recorded history, and print how often predictions held
 
 Options:

@@ -15,6 +15,7 @@ const PROGRAMS = new Map([
   [undefined, runsRealBackend ? 'api/dist/main.js' : STAND_IN],
   ['stand-in', STAND_IN],
   ['backfill', 'api/dist/backfill.command.js'],
+  ['check-office', 'api/dist/check-office.command.js'],
   ['backtest', 'api/dist/backtest.command.js'],
 ]);
 
