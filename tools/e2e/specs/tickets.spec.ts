@@ -1,27 +1,7 @@
 import { readFileSync } from 'node:fs';
-import { activationsOf, postControl, seedTickets } from '@rail/stand-in/test/seed-tickets';
-import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
+import { activationsOf, postControl } from '@rail/stand-in/test/seed-tickets';
 import { doubleTextSize, expect, auditScreen, test } from '../fixtures';
-import { signIn } from '../account-helpers';
-
-// Left alone, the decoder would fetch its WebAssembly from a CDN.
-prepareZXingModule({
-  overrides: { wasmBinary: readFileSync(require.resolve('zxing-wasm/reader/zxing_reader.wasm')) },
-});
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const cards = (page, status) => page.getByRole('button', { name: new RegExp(`^${status}:`) });
-const barcode = (page) => page.getByRole('img', { name: /barcode of this ticket/ });
-const heading = (page, name) => page.getByRole('heading', { name, exact: true });
-
-async function openWith(page, server, ...orders) {
-  const account = await signIn(page, server);
-  const tickets = [];
-  for (const order of orders) tickets.push(...(await seedTickets(server, account, order)));
-  await page.goto('/tickets', { waitUntil: 'networkidle' });
-  await expect(cards(page, '(Active|Ready)').first()).toBeVisible();
-  return tickets;
-}
+import { barcode, button, cards, heading, openWith, scanScreen } from '../ticket-helpers';
 
 test('Acceptance check 7: of three tickets, the one that fails stays Ready with its reason', async ({
   page,
@@ -34,6 +14,10 @@ test('Acceptance check 7: of three tickets, the one that fails stays Ready with 
   });
   for (const box of await page.getByRole('checkbox').all()) await box.click();
   await auditScreen(page, 'tickets-selected');
+  const selection = await button(page, 'Activate 3 tickets').boundingBox();
+  expect(selection.y + selection.height).toBeLessThan(
+    (await page.getByRole('tablist').boundingBox()).y,
+  );
   await button(page, 'Activate 3 tickets').click();
   await expect(heading(page, '3 tickets for 3 riders')).toBeVisible();
   await auditScreen(page, 'activate-confirm');
@@ -56,13 +40,13 @@ test('Acceptance check 8: in airplane mode the barcode and countdown show, and A
   context,
   server,
 }) => {
-  await openWith(page, server, { tickets: 2, active: 1 });
+  const [active] = await openWith(page, server, { tickets: 2, active: 1, barcodeFormat: 'QR' });
   // After the restart, a barcode can come only from the browser's own store.
   await page.route('**/v1/**', (route) => route.abort());
   await page.goto('/', { waitUntil: 'networkidle' });
   await expect(page.getByRole('timer')).toBeVisible();
   await page.waitForFunction(() =>
-    ['drawing', 'tickets', 'activate'].every((chunk) =>
+    ['drawBarcode', 'tickets', 'activate'].every((chunk) =>
       performance.getEntriesByType('resource').some(({ name }) => name.includes(chunk)),
     ),
   );
@@ -72,6 +56,9 @@ test('Acceptance check 8: in airplane mode the barcode and countdown show, and A
   await expect(button(page, 'Activate')).toBeDisabled();
   await expect(page.getByText('Activating needs a connection')).toBeVisible();
   await auditScreen(page, 'tickets-offline');
+  expect(Buffer.from((await scanScreen(page)).bytes).toString('base64')).toBe(
+    active.barcodePayload,
+  );
 
   await page.getByRole('button', { name: /^Show active ticket/ }).click();
   await expect(heading(page, 'Ticket')).toBeVisible();
@@ -105,7 +92,7 @@ test('Field case 27: a decoder reads the exact bytes of each format from the scr
       .filter({ visible: true })
       .innerText();
     const ticket = tickets.find(({ operatorTicketId }) => number.includes(operatorTicketId));
-    const [found] = await readBarcodes(await page.screenshot(), { tryInvert: false });
+    const found = await scanScreen(page);
     expect(Buffer.from(found.bytes).toString('base64')).toBe(ticket.barcodePayload);
     expect(Math.max(...found.bytes)).toBeGreaterThan(0x7f);
     formats.push(found.format);
@@ -153,7 +140,7 @@ test('a pass downloads, a double tap on Activate confirms nothing, and a refund 
   const download = page.waitForEvent('download');
   await page.getByRole('dialog').getByRole('button', { name: 'Add to Wallet' }).click();
   expect(readFileSync(await (await download).path(), 'latin1')).toMatch(/^PK.*pass\.json/s);
-  await expect(page.getByText('Sent to Wallet')).toBeVisible();
+  await expect(page.getByText('Check your wallet')).toBeVisible();
   await auditScreen(page, 'wallet-sheet');
   await button(page, 'Close').click();
 
@@ -220,9 +207,10 @@ test('in a tunnel nothing is sent, Try again asks anew, and a ticket that may be
   await page.goto('/tickets');
   await expect(page.getByText('Statuses may be out of date')).toBeVisible();
   await auditScreen(page, 'tickets-unconfirmed');
-  await cards(page, 'Active, time unconfirmed').click();
+  await cards(page, 'Expired, time unconfirmed').click();
+  await button(page, 'Show the barcode anyway').click();
   await expect(barcode(page)).toBeVisible();
-  await expect(page.getByText(/^Until \w{3} \d+ \w{3}, \d\d:\d\d$/)).toBeVisible();
+  await expect(page.getByText(/^Ended .+, \d\d:\d\d$/).filter({ visible: true })).toBeVisible();
   await auditScreen(page, 'ticket-unconfirmed');
 
   for (const [path, text] of [
