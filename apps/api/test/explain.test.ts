@@ -68,6 +68,38 @@ describe('the sentences', () => {
     expect(text).not.toContain('on time');
   });
 
+  test('say where the delay applies, when it was last known, and follow a 12-hour clock', () => {
+    const text = writeExplanation({
+      ...facts,
+      statusAt: 'Cedar',
+      lastKnownAt: '00:05',
+      hour12: true,
+    });
+    expect(text).toMatch(
+      /^As last known at 12:05 AM, the train to Eastgate is running 7 minutes late at Cedar\./,
+    );
+    expect(text).toContain('expected at 8:27 AM instead of 8:20 AM');
+  });
+
+  test('never state as fact a departure that only the clock implies', () => {
+    const left = stop('Alder', '08:00', { passed: true, presumed: true, highlighted: true });
+    expect(
+      writeExplanation({ ...facts, stops: [left, stop('Birch', '08:10', { endsHere: true })] }),
+    ).toMatch(/It should have left Alder\..*it ends at Birch\./s);
+    expect(writeExplanation({ ...facts, status: 'Departed', stops: [left] })).toContain(
+      'should have finished its trip',
+    );
+  });
+
+  test('give today’s trains as the reason for a hint that they raised', () => {
+    const hints = [
+      { ...facts.hints[0], evidenceCount: 0, reason: { basis: 'Trains', count: 3, total: 3 } },
+    ];
+    expect(writeExplanation({ ...facts, hints })).toContain(
+      'It may skip Elm, as the last 3 trains did, but that is unconfirmed.',
+    );
+  });
+
   test('name only times among the facts, and never post a predicted track', () => {
     const time = fc.integer({ min: 10, max: 59 }).map((minute) => `09:${minute}`);
     const anyStop = fc

@@ -1,5 +1,8 @@
 import { useDeferredValue, type ReactElement } from 'react';
 import { AccountTasks } from '@/features/account';
+import { MapPreloader } from '@/features/maps';
+import { MyTrainTasks } from '@/features/myTrain';
+import { PassportTasks } from '@/features/passport';
 import { ReminderTasks } from '@/features/reminders';
 import { TicketBackgroundTasks } from '@/features/tickets';
 import { PurchaseBackgroundTasks } from './PurchaseBackgroundTasks';
@@ -15,6 +18,9 @@ export function BackgroundTasks(): ReactElement {
           <AccountTasks />
           <PurchaseBackgroundTasks />
           <ReminderTasks />
+          <MyTrainTasks />
+          <PassportTasks />
+          <MapPreloader />
         </>
       )}
     </>

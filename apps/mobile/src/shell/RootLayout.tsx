@@ -3,6 +3,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
+import { MyTrainBanner } from '@/features/myTrain';
 import { watchConnectivity } from '@/platform/connectivity';
 import { queryClient, refetchOnResume } from '@/api/queryClient';
 import { TicketShortcutContext, type TicketShortcutProps } from '@/components/ui/TicketShortcut';
@@ -27,6 +28,7 @@ export function RootLayout(): ReactElement | null {
     <QueryClientProvider client={queryClient}>
       <StatusBar style="auto" />
       <TicketShortcutContext value={renderTicketShortcut}>
+        <MyTrainBanner />
         <Stack
           screenOptions={{ headerShown: false, contentStyle: { backgroundColor: canvas[0] } }}
         />

@@ -90,8 +90,8 @@ test('an unreadable passport says so, and is written over only at the rider’s 
   await tap('Subscribe');
   await screen.findByText('Your rides could not be read');
   expect(screen.queryByText('No rides yet')).toBeNull();
-  const { addRides } = require('@/features/passport/passportStore');
-  await expect(addRides([{ id: 'new' }])).rejects.toThrow();
+  const { passportStore } = require('@/features/passport/passportStore');
+  await expect(passportStore.update(() => [{ id: 'new' }])).rejects.toThrow();
   expect(storage().get('passport')).toBe('[{"state":"comple');
 
   await tap('Start afresh');

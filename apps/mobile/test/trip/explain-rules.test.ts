@@ -21,6 +21,7 @@ test.each([
   'It leaves Birch at 9am.',
   'It leaves Birch at quarter past eight.',
   'It is 12 minutes late.',
+  'It is on time.',
   'It leaves from track 9.',
   'Its platform is nine.',
   'It leaves from track B.',
@@ -30,16 +31,29 @@ test.each([
 ])('a model may not say: %s', (answer) => expect(matchesFacts(answer, factsWith())).toBe(false));
 
 test('a model must tell a hint, and must call it unconfirmed', () => {
-  const hint = { stationId: 'D', seq: 4, kind: 'MaySkip', evidenceCount: 4, runs: Array(5) };
+  const hint = {
+    stationId: 'D',
+    seq: 4,
+    kind: 'MaySkip',
+    evidenceCount: 4,
+    confidence: 0.8,
+    runs: Array(5),
+  };
   const facts = factsWith({ hints: [hint] });
   expect(matchesFacts('It may skip Damson, but that is unconfirmed.', facts)).toBe(true);
   expect(matchesFacts('It skips Damson. That is unconfirmed.', facts)).toBe(false);
   expect(matchesFacts('It is 7 minutes late.', facts)).toBe(false);
 });
 
-test('the facts of a train with many long alerts still fit the call, and hold no id or date', () => {
+test('the facts of a train with many long alerts still fit the request, and hold no id or date', () => {
   const alerts = Array(40).fill({ id: 'alert-1', text: 'Delays. '.repeat(500) });
   const facts = factsWith({ alerts });
   expect(tripFacts.parse(facts)).toEqual(facts);
   expect(JSON.stringify(facts)).not.toMatch(/alert-1|"run"|101|2027/);
+});
+
+test('a model must say that an old delay is only the last known one', () => {
+  const facts = { ...factsWith(), lastKnownAt: '07:55' };
+  expect(matchesFacts('It is 7 minutes late.', facts)).toBe(false);
+  expect(matchesFacts('As last known at 07:55, it is 7 minutes late.', facts)).toBe(true);
 });

@@ -7,6 +7,7 @@ export function sampleTrip({ late = 0, passed = 1, changes = {}, ...rest } = {})
   const stops = [...'ABCDE'].map((stationId, index) => ({
     ...stopTime({ stationId, seq: index + 1, due: index * 10, late, passed: index < passed }),
     arrivesAt: at(index * 10 + (late ?? 0)),
+    basis: late === null ? 'Timetable' : 'Reported',
     official: true,
     pickUp: true,
     setDown: true,
@@ -25,6 +26,28 @@ export function sampleTrip({ late = 0, passed = 1, changes = {}, ...rest } = {})
   };
 }
 
+/** The same train, cancelled at every stop that it had not left. */
+export function cancelledTrip(options) {
+  const trip = sampleTrip({ ...options, status: 'Cancelled' });
+  return {
+    ...trip,
+    stops: trip.stops.map((stop) =>
+      stop.passed ? stop : { ...stop, status: 'Cancelled', estimatedAt: null, delayMin: 0 },
+    ),
+  };
+}
+
+export const SKIPPED = { skipped: true, status: 'Cancelled', estimatedAt: null };
+
+const NAMES = { A: 'Alder', B: 'Birch', C: 'Cedar', D: 'Damson', E: 'Elm', X: 'Oak' };
+
+/** Look-ups for the sample stations. `fields` adds to a station, or gives an old id a new one. */
+export function sampleStations(fields = {}) {
+  const station = (id) =>
+    (NAMES[id] || fields[id]) && { id, name: NAMES[id], lineIds: ['R'], ...fields[id] };
+  return { station, stationName: (id) => station(id)?.name ?? id };
+}
+
 /** Opens a train's detail as a subscriber, and waits for the map. */
 export async function openTripDetail({ url }, { tripId }, stationId = '') {
   const app = openApp(url, `/trip/${tripId}?stationId=${stationId}`);
@@ -33,5 +56,5 @@ export async function openTripDetail({ url }, { tripId }, stationId = '') {
   return app;
 }
 
-/** Marks on the map are hidden from a screen reader, which has the list instead. */
+/** Markers on the map are hidden from a screen reader, which has the list instead. */
 export const INCLUDE_HIDDEN = { includeHiddenElements: true };

@@ -32,23 +32,41 @@ test('insights give typical lateness and track use, each with its sample size', 
   const total = tracks.reduce((sum, { count }) => sum + count, 0);
   storeFromTo(stationId);
   const { screen } = await openPassport();
-  await screen.findByText(
-    `Train ${latest.tripNumber}: usually ${latest.medianDelayMin} min behind`,
-  );
+  await screen.findByText(new RegExp(`Train ${latest.tripNumber}$`));
   expect(
-    screen.getAllByText(`5 min or more late on ${latest.lateRuns} of ${latest.runs} recorded runs`),
+    screen.getAllByText(
+      `Usually ${latest.medianDelayMin} min behind 5 min or more late on ${latest.lateRuns} of ${latest.runs} recorded runs`,
+    ),
   ).not.toEqual([]);
   expect(screen.getAllByText(`${tracks[0].count} of ${total} recorded runs`)).not.toEqual([]);
+});
+
+test('a refunded ticket’s ride leaves the passport', async () => {
+  const { screen } = await openPassport();
+  const { syncTicketRides } = require('@/features/passport/passportStore');
+  const ticket = {
+    id: '1',
+    origin: 'Zone 1',
+    destination: 'Zone 2',
+    activatedAt: '2027-01-06T08:00:00-05:00',
+  };
+  await syncTicketRides([{ ...ticket, status: 'Active' }], []);
+  await screen.findByText('1 completed ride');
+  await syncTicketRides([{ ...ticket, status: 'Refunded' }], []);
+  await screen.findByText('No rides yet');
 });
 
 test('a tracked ride and its three tickets count once, and stay deleted after a restart', async () => {
   const { enRoute } = standIn.examples;
   const account = await signIn(standIn.server);
-  const journey = await openTripDetail(standIn, enRoute, enRoute.passedStationId);
-  await journey.tap('I’m on this train');
-  await journey.tap(new RegExp(`^${enRoute.stationName}`));
-  await journey.screen.findByText(`Riding to ${enRoute.stationName}`);
-  for (const { id } of await sellAndRecoverTickets(standIn.server, account, { tickets: 3 })) {
+  const detail = await openTripDetail(standIn, enRoute, enRoute.passedStationId);
+  await detail.tap('I’m on this train');
+  await detail.tap(new RegExp(`^${enRoute.stationName}`));
+  await detail.screen.findByText(`Riding to ${enRoute.stationName}`);
+  const { stations } = await standIn.read('/v1/stations');
+  const origin = stations.find(({ id }) => id === enRoute.passedStationId).name;
+  const order = { tickets: 3, origin, destination: enRoute.stationName };
+  for (const { id } of await sellAndRecoverTickets(standIn.server, account, order)) {
     await standIn.server.http
       .post(`/v1/tickets/${id}/activate`)
       .auth(account.token, { type: 'bearer' })

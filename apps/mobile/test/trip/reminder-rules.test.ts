@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { reminderBlocker, dueMs, reminderChange } from '@/features/reminders/model/reminder';
 import { at, msAt } from '../departures/samples';
-import { sampleTrip } from './helpers';
+import { cancelledTrip, sampleStations, sampleTrip } from './helpers';
 
 const blockers = (trip, leadMin = 5) =>
   trip.stops.map((stop) => reminderBlocker(trip, stop, leadMin, msAt(6)));
@@ -65,8 +65,41 @@ test('a cancelled train, or a stop that is skipped, gone or passed, withdraws a 
   expect(reason(sampleTrip({ status: 'Cancelled', tripId: 'another' }))).toBeUndefined();
 });
 
-test('a reminder whose time has come is Fired, and no later delay brings it back', () => {
+test('a reminder whose time has come is Fired, and is set again when the train then loses time', () => {
   expect(reminderChange(reminder, undefined, msAt(25))).toEqual({ kind: 'fired' });
-  const fired = { ...reminder, state: 'Fired' };
-  expect(reminderChange(fired, sampleTrip({ late: 20 }), msAt(26))).toEqual({ kind: 'keep' });
+  const after = (late, state = 'Fired') =>
+    reminderChange({ ...reminder, state }, sampleTrip({ late }), msAt(26));
+  expect(after(30)).toEqual({ kind: 'move', arrivesAt: at(60) });
+  expect(after(30, 'Scheduled')).toEqual(after(30));
+  expect(after(4)).toEqual({ kind: 'keep' });
+  expect(after(30, 'Cancelled')).toEqual({ kind: 'keep' });
+});
+
+test('a withdrawn reminder is restored once its train runs again, unless it has arrived by then', () => {
+  const stale = { ...reminder, state: 'Stale', reason: 'cancelled' };
+  expect(reminderChange(stale, cancelledTrip(), msAt(6))).toEqual({ kind: 'keep' });
+  expect(reminderChange(stale, sampleTrip({ late: 3 }), msAt(6))).toEqual({
+    kind: 'restore',
+    arrivesAt: at(33),
+  });
+  expect(reminderChange(stale, sampleTrip({ passed: 4 }), msAt(31))).toEqual({ kind: 'finish' });
+});
+
+test('the timetable alone never withdraws a late train’s reminder as passed', () => {
+  const delayed = { ...reminder, arrivesAt: at(60) };
+  expect(reminderChange(delayed, sampleTrip({ late: null, passed: 4 }), msAt(31))).toEqual({
+    kind: 'keep',
+  });
+});
+
+test('a reminder follows its station to a new id', () => {
+  const regrouped = sampleStations({ 'old D': { id: 'D' } });
+  expect(
+    reminderChange(
+      { ...reminder, stopStationId: 'old D' },
+      sampleTrip({ late: 9 }),
+      msAt(6),
+      regrouped,
+    ).kind,
+  ).toBe('move');
 });

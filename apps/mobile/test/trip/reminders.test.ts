@@ -1,6 +1,6 @@
 import { withStandIn } from '../departures/standIn';
 import { storage } from '../hardware';
-import { openApp } from '../phone';
+import { newPhone, openApp } from '../phone';
 import { notifications } from './deviceState';
 import { openTripDetail } from './helpers';
 
@@ -121,7 +121,7 @@ test('Field case 24: after 65 moves a reminder has exactly one pending notificat
   await waitFor(async () => expect(await minutesAhead()).toBe(5));
 });
 
-test('a cancelled train makes its reminder Stale, and the rider is told at once', async () => {
+test('a cancelled train makes its reminder Stale, a reinstated one restores it, and the rider is told of both', async () => {
   const { tripId } = standIn.examples.enRoute;
   const { screen, tap } = await withReminder();
   await standIn.control('cancellations', { tripId });
@@ -136,4 +136,34 @@ test('a cancelled train makes its reminder Stale, and the rider is told at once'
   notifications().lastTap = { notification: { request: pending()[0] } };
   const again = openApp(standIn.url);
   await again.screen.findByLabelText('Stops');
+
+  await standIn.control('cancellations', { tripId, cancelled: false });
+  await again.tap('Refresh');
+  await again.screen.findByText(/^Scheduled for /);
+  expect(pending().map(({ content }) => content.title)).toEqual([
+    expect.stringMatching(/is coming up$/),
+    expect.stringMatching(/^Reminder restored/),
+  ]);
+});
+
+test('on a new phone, restored reminders that are over stay silent, and a coming one asks for permission', async () => {
+  await withReminder();
+  const [coming] = saved();
+  const old = (id, arrivesAt) => ({ ...coming, id, notificationId: id, tripId: id, arrivesAt });
+  newPhone();
+  storage().set(
+    'reminders',
+    JSON.stringify([
+      old('last-week', '2026-12-30T08:00:00-05:00'),
+      old('earlier', '2027-01-06T07:00:00-05:00'),
+      coming,
+    ]),
+  );
+  const { screen, tap, waitFor } = openApp(standIn.url, '/settings');
+  await waitFor(() => expect(saved().map(({ state }) => state)).toEqual(['Fired', 'Scheduled']));
+  expect(pending()).toEqual([]);
+
+  await tap(/Tap to allow them/);
+  await waitFor(() => expect(screen.queryByText('Notifications are off')).toBeNull());
+  expect(await minutesAhead()).toBe(5);
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { freshness, trainStatus } from './departures';
-import { hintKind } from './history';
+import { hintKind, hintReason } from './history';
 
 export const FACT_LIMITS = { stops: 120, hints: 20, alerts: 5, name: 100, alert: 300 } as const;
 
@@ -22,6 +22,9 @@ const stopFacts = z.strictObject({
   trackPredicted: z.boolean(),
   /** The stop that the screen features. */
   highlighted: z.boolean(),
+  /** It counts as passed only because its time is over. */
+  presumed: z.boolean().optional(),
+  endsHere: z.boolean().optional(),
 });
 export type StopFacts = z.infer<typeof stopFacts>;
 
@@ -30,10 +33,24 @@ export const tripFacts = z.strictObject({
   destination: name,
   status: trainStatus,
   delayMin: count,
+  /** The station at which `status` and `delayMin` apply. */
+  statusAt: name.optional(),
+  /** When the status was last reported, if it is no longer current. */
+  lastKnownAt: clockTime.optional(),
+  /** The rider reads times as `5:42 PM`. */
+  hour12: z.boolean().optional(),
   feed: freshness.shape.feed,
   stops: z.array(stopFacts).max(FACT_LIMITS.stops),
   hints: z
-    .array(z.strictObject({ station: name, kind: hintKind, evidenceCount: count, runCount: count }))
+    .array(
+      z.strictObject({
+        station: name,
+        kind: hintKind,
+        evidenceCount: count,
+        runCount: count,
+        reason: hintReason.strict().optional(),
+      }),
+    )
     .max(FACT_LIMITS.hints),
   alerts: z.array(z.string().max(FACT_LIMITS.alert)).max(FACT_LIMITS.alerts),
 });

@@ -4,18 +4,41 @@ const listFormat = new Intl.ListFormat('en');
 
 const formatMinutes = (count: number): string => `${count} ${count === 1 ? 'minute' : 'minutes'}`;
 
-function describeStatus({ destination, status, delayMin }: TripFacts): string {
+function formatHour12(time: string): string {
+  const hour = Number(time.slice(0, 2));
+  return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
+}
+
+function withHour12(facts: TripFacts): TripFacts {
+  return {
+    ...facts,
+    lastKnownAt: facts.lastKnownAt && formatHour12(facts.lastKnownAt),
+    stops: facts.stops.map((stop) => ({
+      ...stop,
+      scheduled: formatHour12(stop.scheduled),
+      estimated: stop.estimated && formatHour12(stop.estimated),
+    })),
+  };
+}
+
+function describeStatus(facts: TripFacts): string {
+  const { destination, status, delayMin, statusAt, lastKnownAt, stops } = facts;
+  const where = statusAt ? ` at ${statusAt}` : '';
   const behind = delayMin > 0 ? `, ${formatMinutes(delayMin)} behind its timetable` : '';
+  const slightlyLate = behind && `is running${behind.slice(1)}${where}`;
+  const presumed = stops.findLast((stop) => !stop.skipped)?.presumed;
   const state = {
-    Scheduled: 'has no live report, so its times come from the timetable',
-    OnTime: delayMin > 0 ? `is running${behind.slice(1)}` : 'is on time',
-    Late: `is running ${formatMinutes(delayMin)} late`,
-    Boarding: `is boarding${behind}`,
-    AllAboard: `is about to leave${behind}`,
-    Departed: 'has finished its run',
+    Scheduled:
+      slightlyLate ||
+      `has no live report${where}, so ${statusAt ? 'its time there comes' : 'its times come'} from the timetable`,
+    OnTime: slightlyLate || `is on time${where}`,
+    Late: `is running ${formatMinutes(delayMin)} late${where}`,
+    Boarding: `is boarding${where}${behind}`,
+    AllAboard: `is about to leave${statusAt ? ` ${statusAt}` : ''}${behind}`,
+    Departed: presumed ? 'should have finished its trip by now' : 'has finished its trip',
     Cancelled: 'is cancelled',
   }[status];
-  return `The train to ${destination} ${state}.`;
+  return `${lastKnownAt ? `As last known at ${lastKnownAt}, the` : 'The'} train to ${destination} ${state}.`;
 }
 
 function describeTime({ scheduled, estimated }: StopFacts): string {
@@ -45,7 +68,9 @@ function describeProgress({ stops }: TripFacts): string[] {
     return stop === boarding ? `At ${stop.name} it is ${describeTime(stop)}.` : [];
   });
   return [
-    ...(left && ahead.length > 0 ? [`It has already left ${left.name}.`] : []),
+    ...(left && ahead.length > 0
+      ? [`It ${left.presumed ? 'should have' : 'has already'} left ${left.name}.`]
+      : []),
     ...sentences,
     ...(boarding ? [boarding] : ahead.slice(0, 1)).flatMap(describeTrack),
   ];
@@ -59,20 +84,26 @@ function describeOfficialChanges({ stops }: TripFacts): string[] {
       : [];
   };
   return [
+    ...describe('ends at', (stop) => stop.endsHere === true),
     ...describe('will not stop at', (stop) => stop.skipped),
     ...describe('will also stop at', (stop) => stop.added && !stop.skipped),
   ];
 }
 
 function describeHints({ hints }: TripFacts): string[] {
-  return hints.map(({ station, kind, evidenceCount, runCount }) => {
+  return hints.map(({ station, kind, evidenceCount, runCount, reason }) => {
+    const evidence =
+      reason?.basis === 'Trains'
+        ? `the last ${reason.count === 1 ? 'train' : `${reason.count} trains`} did`
+        : `it did on ${evidenceCount} of its last ${runCount} runs`;
     const change = kind === 'MaySkip' ? 'skip' : 'also stop at';
-    return `It may ${change} ${station}, as it did on ${evidenceCount} of its last ${runCount} runs, but that is unconfirmed.`;
+    return `It may ${change} ${station}, as ${evidence}, but that is unconfirmed.`;
   });
 }
 
 /** Plain paragraphs that say only what the facts say, and how sure each one is. */
-export function writeExplanation(facts: TripFacts): string {
+export function writeExplanation(given: TripFacts): string {
+  const facts = given.hour12 ? withHour12(given) : given;
   const lagWarning =
     facts.feed === 'Delayed' ? ['Live reports are arriving late, so this may be out of date.'] : [];
   const running = facts.status !== 'Cancelled';

@@ -1,4 +1,3 @@
 export { PassportTasks } from './PassportTasks';
-export { RideSheet } from './components/RideSheet';
-export { TrackedRideRow } from './components/TrackedRideRow';
-export { useTrackedRide } from './passportStore';
+export { TrackedRides } from './components/TrackedRides';
+export { recordRides } from './passportStore';

@@ -1,47 +1,63 @@
-import type { TripReply, TripStop } from '@rail/shared/schemas/trips';
-import { randomUUID } from 'expo-crypto';
+import type { Station } from '@rail/shared/schemas/stations';
+import { myTrainStore, type PinnedLeg } from '@/storage/myTrain';
 import { createPersistedList } from '@/storage/persistedList';
-import { serverNow } from '@/storage/serverClock';
 import {
-  newTrackedRide,
-  advanceRide,
   passportEntrySchema,
-  type CompletedRide,
-  type TrackedRide,
+  recordedRide,
+  ticketRide,
+  type PassportEntry,
+  type RecordedRide,
 } from './model/entry';
 
 export const passportStore = createPersistedList('passport', passportEntrySchema);
 
 export const usePassportEntries = passportStore.useEntries;
 
-/** The ride that is being tracked, if one is. */
-export function useTrackedRide(): TrackedRide | undefined {
-  return usePassportEntries().find((entry) => entry.state === 'riding');
-}
-
-/** Adds the rides that the passport has not had before. */
-export function addRides(rides: readonly CompletedRide[]): Promise<void> {
+/** Adds a ride for each newly activated ticket, and removes those of refunded ones. */
+export function syncTicketRides(
+  tickets: readonly Parameters<typeof ticketRide>[0][],
+  stations: readonly Station[],
+): Promise<void> {
+  const refunded = new Set(
+    tickets.filter(({ status }) => status === 'Refunded').map(({ id }) => id),
+  );
   return passportStore.update((all) => {
     const known = new Set(all.map(({ id }) => id));
-    return [...all, ...rides.filter(({ id }) => !known.has(id))];
+    const added = tickets
+      .filter(({ id }) => !known.has(id))
+      .flatMap((ticket) => ticketRide(ticket, stations) ?? []);
+    return [...all.filter(({ id }) => !refunded.has(id)), ...added];
   });
 }
 
-/** A rider is on one train at a time, so this ends the tracking of any other. */
-export function startRide(trip: TripReply, from: TripStop, to: TripStop): Promise<void> {
-  return passportStore.update((all) => [
-    ...all.filter(({ state }) => state !== 'riding'),
-    newTrackedRide(randomUUID(), trip, from, to),
+/** Records legs that have left "My train". A leg that is recorded twice is still one ride. */
+export async function recordRides(
+  legs: readonly (PinnedLeg | RecordedRide)[],
+  state: RecordedRide['state'],
+): Promise<void> {
+  if (legs.length === 0) return;
+  await passportStore.update((all) => [
+    ...all.filter(({ id }) => legs.every((leg) => leg.id !== id)),
+    ...legs.map((leg) => recordedRide.parse({ ...leg, state })),
   ]);
 }
 
-export function updateRide(id: string, trip: TripReply | 'forgotten'): Promise<void> {
-  return passportStore.update((all) =>
-    all.flatMap((entry) =>
-      entry.id === id && entry.state === 'riding'
-        ? (advanceRide(entry, trip, serverNow()) ?? [])
-        : entry,
-    ),
+/** 0.2.0 kept the ride under way here. It is copied before it is removed, so a crash loses nothing. */
+export async function moveToMyTrain({
+  state,
+  ...ride
+}: Extract<PassportEntry, { state: 'riding' }>): Promise<void> {
+  const leg: PinnedLeg = {
+    ...ride,
+    fromSeq: 0,
+    boarded: true,
+    announced: { disruption: null, track: null, delayMin: 0 },
+  };
+  await myTrainStore.update((legs) =>
+    legs.some(({ id }) => id === ride.id) ? legs : [leg, ...legs],
+  );
+  await passportStore.update((all) =>
+    all.filter((entry) => entry.id !== ride.id || entry.state !== state),
   );
 }
 

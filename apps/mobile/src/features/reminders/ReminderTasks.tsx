@@ -1,36 +1,41 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { openTrip } from '@/lib/navigation';
-import { PassportTasks } from '@/features/passport';
+import { useStations } from '@/api/stations';
+import { serverNow } from '@/storage/serverClock';
 import { useIsForeground } from '@/lib/useIsForeground';
 import { scheduler } from '@/platform/scheduler';
 import { tripQuery } from '@/api/trips';
+import { isFollowed } from './model/reminder';
 import { reconcileReminders, updateReminders, useReminders } from './reminderStore';
 
-/** Polls one train, and reviews the reminders after every try, answered or not. */
+/** Polls one train, and updates the reminders after every try, answered or not. */
 function ReminderPoller({ tripId }: { tripId: string }): null {
+  const { railway } = useStations();
   const { data, dataUpdatedAt, errorUpdatedAt } = useQuery(tripQuery(tripId));
   useEffect(() => {
-    // What fails now is tried again at the next refresh.
-    updateReminders(data).catch(() => {});
-  }, [data, dataUpdatedAt, errorUpdatedAt]);
+    // A regrouped train answers under a new id. What fails now is tried at the next refresh.
+    if (railway) updateReminders(data && { ...data, tripId }, railway).catch(() => {});
+  }, [data, dataUpdatedAt, errorUpdatedAt, tripId, railway]);
   return null;
 }
 
-/** Follows the trains that have a reminder or a rider. A lapsed subscription does not end this. */
+/** Follows the trains that have a reminder. A lapsed subscription does not end this. */
 export function ReminderTasks(): ReactElement {
   const inForeground = useIsForeground();
-  const waiting = useReminders().filter(({ state }) => state === 'Scheduled');
-  useEffect(() => scheduler.onOpened((link) => openTrip(link)), []);
+  const followed = useReminders().filter((reminder) => isFollowed(reminder, serverNow()));
+  useEffect(
+    () => scheduler.onOpened(({ tripId, stationId }) => openTrip({ tripId }, stationId)),
+    [],
+  );
   useEffect(() => {
     if (inForeground) reconcileReminders().catch(() => {});
   }, [inForeground]);
   return (
     <>
-      {[...new Set(waiting.map(({ tripId }) => tripId))].map((tripId) => (
+      {[...new Set(followed.map(({ tripId }) => tripId))].map((tripId) => (
         <ReminderPoller key={tripId} tripId={tripId} />
       ))}
-      <PassportTasks />
     </>
   );
 }

@@ -1,7 +1,9 @@
 import type { TripReply, TripStop } from '@rail/shared/schemas/trips';
-import { formatClockTime } from '@rail/shared/rules/wall-clock';
 import { randomUUID } from 'expo-crypto';
 import i18next from 'i18next';
+import type { StationIndex } from '@/api/stations';
+import { trainName } from '@/components/rail/trainLabels';
+import { formatTime } from '@/lib/times';
 import { createPersistedList } from '@/storage/persistedList';
 import { scheduler } from '@/platform/scheduler';
 import { clockRestored, serverNow } from '@/storage/serverClock';
@@ -20,20 +22,24 @@ export const reminderStore = createPersistedList('reminders', reminderSchema);
 
 export const useReminders = reminderStore.useEntries;
 
+function notificationFacts(reminder: Reminder): Record<'stop' | 'train' | 'time', string> {
+  return {
+    stop: reminder.stopName,
+    train: trainName(reminder) ?? t('notification.unnumbered'),
+    time: formatTime(reminder.arrivesAt),
+  };
+}
+
 /** A reminder keeps one notification id for life, so scheduling it again can never add a second. */
 async function scheduleNotification(reminder: Reminder): Promise<Reminder> {
-  const facts = {
-    stop: reminder.stopName,
-    number: reminder.tripNumber,
-    time: formatClockTime(reminder.arrivesAt),
-  };
+  const facts = notificationFacts(reminder);
   await scheduler.schedule({
     id: reminder.notificationId,
     link: { tripId: reminder.tripId, stationId: reminder.stopStationId },
     ...(reminder.reason
       ? {
           title: t('notification.withdrawn', facts),
-          body: t('notification.reason', { ...facts, reason: t(`barred.${reminder.reason}`) }),
+          body: t('notification.reason', { ...facts, reason: t(`blocked.${reminder.reason}`) }),
           inMs: 0,
         }
       : {
@@ -45,24 +51,51 @@ async function scheduleNotification(reminder: Reminder): Promise<Reminder> {
   return reminder;
 }
 
-async function applyChange(reminder: Reminder, trip: TripReply | undefined): Promise<Reminder> {
-  const change = reminderChange(reminder, trip, serverNow());
+const restoredNoticeId = ({ notificationId }: Reminder): string => `${notificationId}/restored`;
+
+async function restore(reminder: Reminder): Promise<Reminder> {
+  const facts = notificationFacts(reminder);
+  await scheduler.schedule({
+    id: restoredNoticeId(reminder),
+    link: { tripId: reminder.tripId, stationId: reminder.stopStationId },
+    title: t('notification.restored', facts),
+    body: t('notification.restoredBody', facts),
+    inMs: 0,
+  });
+  return scheduleNotification(reminder);
+}
+
+async function applyChange(
+  reminder: Reminder,
+  trip?: TripReply,
+  railway?: StationIndex,
+): Promise<Reminder> {
+  const change = reminderChange(reminder, trip, serverNow(), railway);
   switch (change.kind) {
     case 'keep':
       return reminder;
     case 'fired':
       return { ...reminder, state: 'Fired' };
+    case 'finish':
+      return { ...reminder, state: reminder.reason ? 'Stale' : 'Fired', finished: true };
     case 'move':
-      return scheduleNotification({ ...reminder, arrivesAt: change.arrivesAt });
+      return scheduleNotification({ ...reminder, state: 'Scheduled', arrivesAt: change.arrivesAt });
+    case 'restore':
+      return restore({
+        ...reminder,
+        state: 'Scheduled',
+        reason: undefined,
+        arrivesAt: change.arrivesAt,
+      });
     case 'withdraw':
       return scheduleNotification({ ...reminder, state: 'Stale', reason: change.reason });
   }
 }
 
-/** Brings the reminders up to date with the clock, and with the latest word on one train. */
-export function updateReminders(trip?: TripReply): Promise<void> {
+/** Brings the reminders up to date with the clock, and with the latest reply on one train. */
+export function updateReminders(trip?: TripReply, railway?: StationIndex): Promise<void> {
   return reminderStore.update((all) =>
-    Promise.all(all.map((reminder) => applyChange(reminder, trip))),
+    Promise.all(all.map((reminder) => applyChange(reminder, trip, railway))),
   );
 }
 
@@ -76,12 +109,15 @@ export async function reconcileReminders(): Promise<void> {
   await reminderStore.update(async (all) => {
     const current = all.filter((reminder) => !isExpired(reminder, serverNow()));
     const orphans = (await scheduler.pending()).filter((id) =>
-      current.every(({ notificationId }) => notificationId !== id),
+      current.every(
+        (reminder) => ![reminder.notificationId, restoredNoticeId(reminder)].includes(id),
+      ),
     );
     await Promise.all(orphans.map(scheduler.cancel));
-    await Promise.all(
-      current.filter(({ state }) => state === 'Scheduled').map(scheduleNotification),
-    );
+    const scheduled = current.filter(({ state }) => state === 'Scheduled');
+    // Reminders can be restored to a new phone that has not been asked for the permission yet.
+    if (scheduled.length > 0 && (await scheduler.permission({ ask: false })) === 'granted')
+      await Promise.all(scheduled.map(scheduleNotification));
     return current;
   });
 }
@@ -99,10 +135,10 @@ export async function setReminder({
   stop,
   stopName,
   leadMin,
-}: ReminderInput): Promise<'set' | 'denied' | 'barred'> {
+}: ReminderInput): Promise<'set' | 'denied' | 'blocked'> {
   if ((await scheduler.permission({ ask: true })) !== 'granted') return 'denied';
   // The system's question may have been open for a while.
-  if (reminderBlocker(trip, stop, leadMin, serverNow())) return 'barred';
+  if (reminderBlocker(trip, stop, leadMin, serverNow())) return 'blocked';
   const { tripId, tripNumber } = trip;
   const notificationId = `${tripId}/${stop.seq}`;
   const added: Reminder = {

@@ -3,6 +3,7 @@ export const myTrain = {
   pin: 'Pin as My train',
   unpin: 'Unpin My train',
   tile: { pin: 'Pin train', unpin: 'Unpin' },
+  unsaved: 'That could not be saved on this phone, so My train is unchanged.',
   unread: 'Your pinned train could not be read',
   route: '{{from}} to {{to}}',
   card: {
@@ -10,6 +11,8 @@ export const myTrain = {
     arrives: 'Arrives {{station}} {{time}}',
     arrivesLastKnown: 'Arrives {{station}} {{time}}, as last known',
     change: 'Change at {{station}} to the {{time}}',
+    spare: '{{count}} min to spare',
+    presumedArrived: 'Due at {{to}} by now',
     noData: 'No current information',
   },
   problem: {
@@ -19,18 +22,20 @@ export const myTrain = {
     Skipped: 'Your train will not stop at {{station}}',
   },
   alternative: {
-    text: 'Next: the {{time}} from {{station}}, arriving {{arrival}}.',
+    text: 'Next train: {{time}} from {{station}}, arriving {{arrival}}.',
     none: 'No other way was found in the next 24 hours.',
     pin: 'Pin this instead',
   },
   news: {
-    cancelled: 'Your train to {{destination}} is cancelled',
-    skipped: 'Your train will not stop at {{station}}',
-    restored: 'Your train to {{destination}} is running again',
-    track: 'Your train leaves {{station}} from track {{track}}',
+    label: 'News of your train',
+    cancelled: 'Your train to {{to}} is cancelled',
+    skipsFrom: 'Your train will not stop at {{from}}',
+    skipsTo: 'Your train will not stop at {{to}}',
+    restored: 'Your train runs from {{from}} to {{to}} after all',
+    track: 'Your train leaves {{from}} from track {{track}}',
     late: 'Your train is {{count}} min late at {{station}}',
     onTime: 'Your train is back on time at {{station}}',
-    rideKept: 'Your ride to {{station}} is in your Passport, for you to count or discard',
+    rideKept: 'Your unfinished ride is in your Passport, for you to count or discard',
     dismiss: 'Dismiss',
   },
   board: {

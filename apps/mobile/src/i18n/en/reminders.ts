@@ -9,7 +9,7 @@ export const reminders = {
   unavailable: 'Not available',
   noneOpen: 'There is no stop left on this train to be reminded of.',
   offer: 'Arrives {{arrival}}, reminder at {{time}}',
-  barred: {
+  blocked: {
     cancelled: 'This train is cancelled',
     passed: 'Already passed',
     skipped: 'The train will not stop here',
@@ -24,6 +24,7 @@ export const reminders = {
     title: 'Notifications are off',
     text: 'A reminder is a notification, so none was saved. Allow notifications for this app in the system settings, then try again.',
     row: 'Reminders cannot reach you. Allow them in the system settings.',
+    ask: 'Reminders cannot reach you on this phone yet. Tap to allow them.',
     open: 'Open settings',
   },
   exact: {
@@ -31,7 +32,6 @@ export const reminders = {
     text: 'Android can deliver a reminder late unless this app is allowed in “Alarms & reminders”.',
   },
   row: {
-    title: '{{stop}}, train {{number}}',
     Scheduled: 'Scheduled for {{time}}, {{count}} min before arrival',
     Fired: 'Was due at {{time}}',
     Stale: 'Withdrawn. {{reason}}.',
@@ -40,8 +40,11 @@ export const reminders = {
   },
   notification: {
     title: '{{stop}} is coming up',
-    body: 'Train {{number}} is due at {{time}}, as last known.',
+    body: '{{train}} is due at {{time}}, as last known.',
+    unnumbered: 'Your train',
+    restored: 'Reminder restored: {{stop}}',
+    restoredBody: '{{train}} will stop there after all, and is due at {{time}}.',
     withdrawn: 'Reminder withdrawn: {{stop}}',
-    reason: 'Train {{number}}: {{reason}}.',
+    reason: '{{train}}: {{reason}}.',
   },
 } as const;

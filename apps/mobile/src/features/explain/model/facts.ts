@@ -1,6 +1,10 @@
 import { FACT_LIMITS, type TripFacts } from '@rail/shared/schemas/explain';
 import type { TripReply } from '@rail/shared/schemas/trips';
+import { isStrongHint } from '@rail/shared/rules/hints';
+import { isConfirmedDeparted } from '@rail/shared/rules/status';
 import { formatClockTime } from '@rail/shared/rules/wall-clock';
+import { nextStopOf } from '@/components/rail/trainProgress';
+import { useRegion } from '@/lib/region';
 
 function truncate(text: string, length: number = FACT_LIMITS.name): string {
   return text.length > length ? `${text.slice(0, length - 1)}…` : text;
@@ -12,10 +16,18 @@ export function explainFactsOf(
   stationName: (id: string) => string,
   highlightedSeq: number | undefined,
 ): TripFacts {
+  const statusStop =
+    trip.stops.find(
+      ({ seq, passed, status }) => seq === highlightedSeq && !passed && status !== 'Cancelled',
+    ) ?? nextStopOf(trip);
+  const { status, delayMin, lastKnownAt } = statusStop ?? trip;
   return {
     destination: truncate(trip.destination),
-    status: trip.status,
-    delayMin: trip.delayMin,
+    status,
+    delayMin,
+    statusAt: statusStop && truncate(stationName(statusStop.stationId)),
+    lastKnownAt: lastKnownAt && formatClockTime(lastKnownAt),
+    hour12: !useRegion.getState().uses24HourClock,
     feed: trip.feed,
     stops: trip.stops.slice(-FACT_LIMITS.stops).map((stop) => ({
       name: truncate(stationName(stop.stationId)),
@@ -27,14 +39,18 @@ export function explainFactsOf(
       track: stop.track && truncate(stop.track),
       trackPredicted: stop.trackPredicted,
       highlighted: stop.seq === highlightedSeq,
+      presumed: stop.passed && !isConfirmedDeparted(stop),
+      endsHere: stop.endsHere,
     })),
     hints: trip.hints
+      .filter(isStrongHint)
       .slice(0, FACT_LIMITS.hints)
-      .map(({ stationId, kind, evidenceCount, runs }) => ({
+      .map(({ stationId, kind, evidenceCount, runs, reason }) => ({
         station: truncate(stationName(stationId)),
         kind,
         evidenceCount,
         runCount: runs.length,
+        reason,
       })),
     alerts: trip.alerts
       .slice(0, FACT_LIMITS.alerts)

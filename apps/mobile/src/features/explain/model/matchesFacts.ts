@@ -43,6 +43,7 @@ export function matchesFacts(answer: string, facts: TripFacts): boolean {
   const { stops, hints, alerts, delayMin } = facts;
   const times = [
     ...stops.flatMap((stop) => [stop.scheduled, stop.estimated]),
+    facts.lastKnownAt,
     ...alerts.flatMap(timesIn),
   ];
   const sentences = answer.split(/(?<=[.!?])\s+(?=[A-Z])|\n+/);
@@ -50,6 +51,8 @@ export function matchesFacts(answer: string, facts: TripFacts): boolean {
     [...text.matchAll(MINUTES)].map(([, count]) => Number(count));
   return (
     answer.trim() !== '' &&
+    (facts.status === 'OnTime' || !/\bon time\b/i.test(answer)) &&
+    (!facts.lastKnownAt || /last known/i.test(answer)) &&
     !TIME_IN_WORDS.test(answer) &&
     timesIn(answer).every((time) => times.includes(time)) &&
     minutesIn(answer).every((count) => [delayMin, ...alerts.flatMap(minutesIn)].includes(count)) &&

@@ -9,6 +9,7 @@ import { IconButton } from '@/components/ui/Button';
 import { goBack } from '@/lib/navigation';
 import { Page } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
+import { TicketShortcut } from '@/components/ui/TicketShortcut';
 import { useScreenReader } from '@/platform/screenReader';
 import { useIsNarrow } from '@/theme/typography';
 import { useThemeColors } from '@/theme/colors';
@@ -120,6 +121,7 @@ export default function TripMapLayout({
               </View>
             </View>
             {actions}
+            <TicketShortcut />
           </View>
           <ScrollView
             tabIndex={0}

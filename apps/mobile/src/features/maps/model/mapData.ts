@@ -1,11 +1,9 @@
 import type { Station } from '@rail/shared/schemas/stations';
 import type { TrainPosition } from '@rail/shared/schemas/trips';
-import { LATE_FROM_MIN } from '@rail/shared/rules/status';
+import { POSITION_MAX_AGE_MS } from '@rail/shared/rules/freshness';
+import { isLate } from '@rail/shared/rules/status';
 import type { Coordinates } from '@/platform/location';
 import type { Viewport } from './camera';
-
-/** A fix is a fact for this long. After that it is only an estimate of where the train is. */
-export const POSITION_TTL_MS = 120_000;
 
 /** Only plain values, so that a marker is drawn again only when one of them changes. */
 export interface MapTrain extends Coordinates {
@@ -44,13 +42,13 @@ export function mapTrain(
   color: string | undefined,
   nowMs: number,
 ): MapTrain {
-  const reported = source === 'Reported' && nowMs - Date.parse(reportedAt) < POSITION_TTL_MS;
+  const reported = source === 'Reported' && nowMs - Date.parse(reportedAt) < POSITION_MAX_AGE_MS;
   return {
     tripId,
     lat,
     lon,
     color,
     reported,
-    lateMin: delayMin >= LATE_FROM_MIN ? delayMin : null,
+    lateMin: isLate({ delayMin }) ? delayMin : null,
   };
 }

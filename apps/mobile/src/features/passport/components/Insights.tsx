@@ -1,3 +1,4 @@
+import { dayTimetableReply } from '@rail/shared/schemas/departures';
 import { insightsReply } from '@rail/shared/schemas/history';
 import type { Station } from '@rail/shared/schemas/stations';
 import { useState, type ReactElement } from 'react';
@@ -10,7 +11,17 @@ import { Text } from '@/components/ui/Text';
 import { useMyStations } from '@/storage/useMyStations';
 import type { StationIndex } from '@/api/stations';
 import { useApiResource } from '@/api/resource';
+
+import { trainName } from '@/components/rail/trainLabels';
+import { joinWithDots } from '@/lib/labels';
+import { formatTime } from '@/lib/times';
+import { useMyTrainLegs } from '@/storage/myTrain';
+import { ownTrainsFirst } from '../model/insights';
+import { usePassportEntries } from '../passportStore';
 import { ExpandableRowGroup } from './ExpandableRowGroup';
+
+/** The reply's times have no date, and `formatTime` expects one. */
+const ANY_DATE = '2000-01-01';
 
 function StationInsights({ id, name: station }: Pick<Station, 'id' | 'name'>): ReactElement {
   const { t } = useTranslation('passport', { keyPrefix: 'insights' });
@@ -19,6 +30,16 @@ function StationInsights({ id, name: station }: Pick<Station, 'id' | 'name'>): R
     url: `/v1/stations/${encodeURIComponent(id)}/insights`,
     staleTimeMs: 600_000,
   });
+  const { fromId, toId } = useMyStations();
+  const otherEndId = id === fromId ? toId : id === toId ? fromId : undefined;
+  const { reply: day } = useApiResource({
+    schema: dayTimetableReply,
+    url: `/v1/stations/${encodeURIComponent(id)}/timetable`,
+    params: { to: otherEndId },
+    staleTimeMs: 600_000,
+    enabled: otherEndId !== undefined,
+  });
+  const ridden = [...usePassportEntries(), ...useMyTrainLegs()];
   if (!reply) return <QueryFallback error={error} failed={t('failed')} loading={t('loading')} />;
   const { trains, tracks } = reply;
   const runsWithTrack = tracks.reduce((sum, { count }) => sum + count, 0);
@@ -29,12 +50,19 @@ function StationInsights({ id, name: station }: Pick<Station, 'id' | 'name'>): R
         <ExpandableRowGroup
           title={t('lateness', { station })}
           more={t('moreTrains')}
-          items={[...trains].sort((a, b) => b.medianDelayMin - a.medianDelayMin)}
-          row={({ tripNumber: number, medianDelayMin: count, lateRuns, runs }) => (
+          items={ownTrainsFirst(trains, ridden, day?.departures ?? [])}
+          row={({ tripNumber, time, destination, medianDelayMin: count, lateRuns, runs }) => (
             <Row
-              key={number}
-              title={t(count > 0 ? 'usuallyLate' : 'usuallyPunctual', { number, count })}
-              caption={t('sample', { late: String(lateRuns), count: runs })}
+              key={`${tripNumber} ${time} ${destination}`}
+              title={joinWithDots(
+                time &&
+                  t(destination ? 'train' : 'time', {
+                    time: formatTime(`${ANY_DATE}T${time}`),
+                    destination: destination ?? '',
+                  }),
+                trainName({ tripNumber }),
+              )}
+              caption={`${t(count > 0 ? 'usuallyLate' : 'usuallyPunctual', { count })}\n${t('sample', { late: String(lateRuns), count: runs })}`}
             />
           )}
         />

@@ -1,31 +1,73 @@
-import type { CompletedRide, PassportEntry } from './entry';
+import type { StationIndex } from '@/api/stations';
+import type { RecordedRide, PassportEntry } from './entry';
 
-/** A ticket is activated at most this long before its train, or before a companion's ticket. */
+/** A ticket is activated at most this long before its train is scheduled, or a companion's ticket. */
 const SAME_RIDE_MS = 30 * 60_000;
 
 /** One ride, and every entry that tells of it. */
-export interface Ride extends CompletedRide {
+export interface Ride extends RecordedRide {
   entryIds: string[];
 }
 
-function isSameRide(ride: Ride, entry: CompletedRide): boolean {
-  if (entry.tripId !== null) return entry.tripId === ride.tripId;
-  if (ride.tripId !== null)
-    return entry.startMs >= ride.startMs - SAME_RIDE_MS && entry.startMs <= ride.endMs;
-  const sharesAnEnd =
-    entry.fromStationId === ride.fromStationId || entry.toStationId === ride.toStationId;
-  return sharesAnEnd && entry.startMs - ride.startMs <= SAME_RIDE_MS;
+/** A new timetable can give a station another id. */
+const currentId = (id: string, railway: StationIndex): string => railway.station(id)?.id ?? id;
+
+/** Whether a ticket's journey includes some of a tracked ride, in the same direction. */
+function isTicketFor(
+  ride: Ride,
+  [fromId, toId]: readonly [string, string],
+  railway: StationIndex,
+): boolean {
+  const [from, to] = [railway.station(fromId), railway.station(toId)];
+  // A ticket between zones names no station, so only its time can tell.
+  if (!from && !to) return true;
+
+  const route = (ride.stationIds ?? [ride.fromStationId, ride.toStationId]).map((id) =>
+    currentId(id, railway),
+  );
+  const [start, end] = [route.indexOf(fromId), route.lastIndexOf(toId)];
+  const startsBefore = start >= 0 && start < route.lastIndexOf(ride.toStationId);
+  const endsAfter = end > route.indexOf(ride.fromStationId);
+  if (start >= 0 && end >= 0) return start < end && startsBefore && endsAfter;
+
+  // With an end off the train's route, the ride can still be one leg of the journey.
+  const directLines = from?.lineIds.filter((lineId) => to?.lineIds.includes(lineId)) ?? [];
+  const onRideLine = directLines.some((lineId) => lineId === ride.lineId);
+  if (directLines.length > 0 && !onRideLine) return false;
+  return startsBefore || endsAfter || (onRideLine && !ride.stationIds && start === end);
+}
+
+function isSameRide(ride: Ride, entry: RecordedRide, railway: StationIndex): boolean {
+  const { tripId, fromStationId, toStationId, startMs } = entry;
+  if (tripId !== null) return tripId === ride.tripId;
+  if (ride.tripId === null) {
+    const sharesAnEnd = fromStationId === ride.fromStationId || toStationId === ride.toStationId;
+    return sharesAnEnd && startMs - ride.startMs <= SAME_RIDE_MS;
+  }
+  if (startMs < ride.startMs - SAME_RIDE_MS || startMs > ride.endMs) return false;
+  return (
+    isTicketFor(ride, [fromStationId, toStationId], railway) ||
+    (entry.eitherDirection === true && isTicketFor(ride, [toStationId, fromStationId], railway))
+  );
 }
 
 /** The completed rides, newest first. Each counts once, however many tickets were activated for it. */
-export function ridesOf(entries: readonly PassportEntry[]): Ride[] {
+export function ridesOf(entries: readonly PassportEntry[], railway: StationIndex): Ride[] {
   const rides: Ride[] = [];
   // Tracked rides go first, since they know their train and their tickets do not.
   const completed = entries
-    .filter((entry) => entry.state === 'completed')
+    .flatMap((entry) =>
+      entry.state === 'completed'
+        ? {
+            ...entry,
+            fromStationId: currentId(entry.fromStationId, railway),
+            toStationId: currentId(entry.toStationId, railway),
+          }
+        : [],
+    )
     .sort((a, b) => Number(a.tripId === null) - Number(b.tripId === null) || a.startMs - b.startMs);
   for (const entry of completed) {
-    const same = rides.find((ride) => isSameRide(ride, entry));
+    const same = rides.find((ride) => isSameRide(ride, entry, railway));
     if (same) same.entryIds.push(entry.id);
     else rides.push({ ...entry, entryIds: [entry.id] });
   }
@@ -40,4 +82,16 @@ export function visitedStationsAndLines(rides: readonly Ride[]): {
     stationIds: [...new Set(rides.flatMap((ride) => [ride.fromStationId, ride.toStationId]))],
     lineIds: [...new Set(rides.flatMap(({ lineId }) => lineId ?? []))],
   };
+}
+
+/** The rides to ask about. One whose train the rider boarded again needs no answer. */
+export function unconfirmedRides(
+  entries: readonly PassportEntry[],
+  ridden: readonly Pick<Ride, 'tripId'>[],
+): RecordedRide[] {
+  return entries.flatMap((entry) =>
+    entry.state === 'unconfirmed' && ridden.every(({ tripId }) => tripId !== entry.tripId)
+      ? entry
+      : [],
+  );
 }

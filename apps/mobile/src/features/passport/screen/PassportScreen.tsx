@@ -7,25 +7,31 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
 import { PaywallGate, useUnlocked } from '@/features/paywall';
 import { useStations } from '@/api/stations';
+import { useMyTrainLegs } from '@/storage/myTrain';
 import { Insights } from '../components/Insights';
 import { RideList } from '../components/RideList';
-import { TrackedRideRow } from '../components/TrackedRideRow';
+import { TrackedRides } from '../components/TrackedRides';
+import { UnconfirmedRide } from '../components/UnconfirmedRide';
 import { PassportTotals } from '../components/PassportTotals';
-import { ridesOf } from '../model/rides';
-import { passportStore, usePassportEntries, useTrackedRide } from '../passportStore';
+import { ridesOf, unconfirmedRides } from '../model/rides';
+import { passportStore, usePassportEntries } from '../passportStore';
 
 function Passport(): ReactElement {
   const { t } = useTranslation('passport');
   const { railway, error } = useStations();
   const entries = usePassportEntries();
-  const rides = useMemo(() => ridesOf(entries), [entries]);
-  const trackedRide = useTrackedRide();
+  const rides = useMemo(() => (railway ? ridesOf(entries, railway) : []), [entries, railway]);
+  const ridden = [...rides, ...useMyTrainLegs().filter(({ boarded }) => boarded)];
+  const unconfirmed = unconfirmedRides(entries, ridden);
   const readFailed = passportStore.useReadFailed();
   const withInsights = useUnlocked('insights');
   if (!railway) return <QueryFallback error={error} failed={t('failed')} loading={t('loading')} />;
   return (
     <>
-      {trackedRide && <TrackedRideRow trackedRide={trackedRide} railway={railway} />}
+      <TrackedRides railway={railway} />
+      {unconfirmed.map((ride) => (
+        <UnconfirmedRide key={ride.id} ride={ride} railway={railway} />
+      ))}
       {readFailed && <StorageErrorNotice store={passportStore} title={t('unread')} />}
       {rides.length > 0 && (
         <>
@@ -33,7 +39,7 @@ function Passport(): ReactElement {
           <RideList rides={rides} railway={railway} />
         </>
       )}
-      {rides.length === 0 && !trackedRide && !readFailed && (
+      {ridden.length + unconfirmed.length === 0 && !readFailed && (
         <EmptyState icon="ribbon-outline" title={t('empty.title')} text={t('empty.text')} />
       )}
       <Text preset="caption" secondary centered>

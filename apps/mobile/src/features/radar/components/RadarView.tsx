@@ -1,3 +1,4 @@
+import { isOutage } from '@rail/shared/rules/freshness';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -19,9 +20,21 @@ interface RadarViewProps {
   onOpen: (tripId: string) => void;
 }
 
+function MissingTrainsNotice({
+  entries,
+  outdated,
+  unlocatedCount,
+  freshness,
+}: RadarData): ReactElement | null {
+  const { t } = useTranslation('maps', { keyPrefix: 'radar' });
+  if (outdated) return <Notice text={t('outdated')} />;
+  if (unlocatedCount > 0) return <Notice text={t('unlocated', { count: unlocatedCount })} />;
+  return entries.length > 0 ? null : <Notice text={t(isOutage(freshness) ? 'unknown' : 'none')} />;
+}
+
 export function RadarView({ radar, listFirst, onOpen }: RadarViewProps): ReactElement {
   const { t } = useTranslation('maps');
-  const { railway, network, freshness, entries, outdated } = radar;
+  const { railway, network, freshness, entries } = radar;
   const [selected, setSelected] = useState<'map' | 'list'>();
   const view = selected ?? (listFirst ? 'list' : 'map');
   const [tappedIds, setTappedIds] = useState<string[]>([]);
@@ -47,7 +60,7 @@ export function RadarView({ radar, listFirst, onOpen }: RadarViewProps): ReactEl
         )}
       </View>
       <FreshnessLine freshness={freshness} demo={railway.operator.demo} />
-      {entries.length === 0 && <Notice text={t(outdated ? 'radar.outdated' : 'radar.none')} />}
+      <MissingTrainsNotice {...radar} />
       {view === 'list' ? (
         <TrainList radar={radar} onOpen={onOpen} />
       ) : (
@@ -69,7 +82,7 @@ export function RadarView({ radar, listFirst, onOpen }: RadarViewProps): ReactEl
         <Sheet title={t('radar.choose')} onClose={() => setTappedIds([])}>
           <RowGroup>
             {tapped.map((train) => (
-              <TrainRow key={train.tripId} train={train} onOpen={open} />
+              <TrainRow key={train.tripId} train={train} radar={radar} onOpen={open} />
             ))}
           </RowGroup>
         </Sheet>

@@ -7,28 +7,40 @@ import { TrainSummary } from '@/components/rail/TrainSummary';
 import { joinWithCommas, statusLabel } from '@/lib/labels';
 import { trainName } from '@/components/rail/trainLabels';
 import { TrainIcon } from '@/features/maps';
+import { formatTime } from '@/lib/times';
 import { space } from '@/theme/scales';
 import type { RadarEntry, RadarData } from '../hooks/useRadar';
 
-interface OpenTrainProps {
+interface TrainListProps {
+  radar: RadarData;
   onOpen: (tripId: string) => void;
 }
 
-export function TrainRow({ train, onOpen }: OpenTrainProps & { train: RadarEntry }): ReactElement {
+export function TrainRow({
+  train,
+  radar,
+  onOpen,
+}: TrainListProps & { train: RadarEntry }): ReactElement {
   const { t } = useTranslation('maps');
-  const status = statusLabel(train);
+  const status = statusLabel(train, radar.freshness);
+  const nextStop =
+    train.nextStop &&
+    t('radar.nextStop', {
+      station: radar.railway.stationName(train.nextStop.stationId),
+      time: formatTime(train.nextStop.at),
+    });
   const heading = t('radar.to', { destination: train.destination });
   const position = t(train.marker.reported ? 'reported' : 'estimated');
   return (
     <PressableScale
-      spokenLabel={joinWithCommas(trainName(train), heading, status.spoken, position)}
+      spokenLabel={joinWithCommas(trainName(train), heading, nextStop, status.spoken, position)}
       onPress={() => onOpen(train.tripId)}
       style={styles.row}
     >
       <TrainIcon {...train.marker} />
       <TrainSummary
         title={heading}
-        facts={[trainName(train), position]}
+        facts={[nextStop, trainName(train), position]}
         status={status}
         track={null}
       />
@@ -37,17 +49,14 @@ export function TrainRow({ train, onOpen }: OpenTrainProps & { train: RadarEntry
 }
 
 /** The map's trains in words, line by line. */
-export function TrainList({
-  radar,
-  onOpen,
-}: OpenTrainProps & { radar: RadarData }): ReactElement[] {
+export function TrainList({ radar, onOpen }: TrainListProps): ReactElement[] {
   const lineIds = [...new Set(radar.entries.map(({ lineId }) => lineId))].sort();
   return lineIds.map((lineId) => (
     <RowGroup key={lineId} title={radar.railway.line(lineId)?.name}>
       {radar.entries
         .filter((train) => train.lineId === lineId)
         .map((train) => (
-          <TrainRow key={train.tripId} train={train} onOpen={onOpen} />
+          <TrainRow key={train.tripId} train={train} radar={radar} onOpen={onOpen} />
         ))}
     </RowGroup>
   ));

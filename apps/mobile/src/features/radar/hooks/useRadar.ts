@@ -1,14 +1,9 @@
+import { POSITION_MAX_AGE_MS } from '@rail/shared/rules/freshness';
 import { shapesReply } from '@rail/shared/schemas/stations';
 import { trainsReply, type RadarTrain } from '@rail/shared/schemas/trips';
 import { useMemo } from 'react';
 import { useDataFreshness, type DataFreshness } from '@/components/rail/useDataFreshness';
-import {
-  POSITION_TTL_MS,
-  mapTrain,
-  toCoordinates,
-  type MapTrain,
-  type Network,
-} from '@/features/maps';
+import { mapTrain, toCoordinates, type MapTrain, type Network } from '@/features/maps';
 import { useStations, type StationIndex } from '@/api/stations';
 import { useApiResource } from '@/api/resource';
 
@@ -19,8 +14,10 @@ export interface RadarData {
   network: Network;
   freshness: DataFreshness;
   entries: RadarEntry[];
-  /** The last reply is too old to say where any train is, so `blips` is empty. */
+  /** The last reply is too old to say where any train is, so `entries` is empty. */
   outdated: boolean;
+  /** How many more trains are due to be running, with no known position. */
+  unlocatedCount: number;
 }
 
 export function useRadar(): { radar: RadarData | undefined; error: Error | null } {
@@ -47,10 +44,11 @@ export function useRadar(): { radar: RadarData | undefined; error: Error | null 
   if (!railway || !network || !trains.reply)
     return { radar: undefined, error: trains.error ?? error };
 
-  const outdated = freshness.nowMs - freshness.receivedMs > POSITION_TTL_MS;
+  const outdated = freshness.nowMs - freshness.receivedMs > POSITION_MAX_AGE_MS;
   const entries = (outdated ? [] : trains.reply.trains).map((train) => ({
     ...train,
     marker: mapTrain(train, railway.line(train.lineId)?.color, freshness.nowMs),
   }));
-  return { radar: { railway, network, freshness, entries, outdated }, error: null };
+  const unlocatedCount = trains.reply.unlocatedCount ?? 0;
+  return { radar: { railway, network, freshness, entries, outdated, unlocatedCount }, error: null };
 }

@@ -1,5 +1,4 @@
 import type { TripReply } from '@rail/shared/schemas/trips';
-import { formatClockTime } from '@rail/shared/rules/wall-clock';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +13,7 @@ import { errorText } from '@/api/errors';
 import { openSystemSettings } from '@/platform/permission';
 import { usePreferences } from '@/storage/preferences';
 import type { StationIndex } from '@/api/stations';
+import { formatTime } from '@/lib/times';
 import { useServerNow } from '@/storage/serverClock';
 import { reminderBlocker, formatDueTime } from '../model/reminder';
 import { setReminder } from '../reminderStore';
@@ -45,7 +45,7 @@ export function RemindSheet({
   // In place of the stops, since above a long list it would be out of sight.
   if (error || (data && data !== 'set')) {
     const denied = data === 'denied';
-    const cause = error ? errorText(error) : t(denied ? 'denied.text' : 'barred.tooLate');
+    const cause = error ? errorText(error) : t(denied ? 'denied.text' : 'blocked.tooLate');
     return (
       <Sheet title={t('action')} onClose={onClose}>
         <Notice
@@ -72,7 +72,7 @@ export function RemindSheet({
       .map(({ stop, bar: blocker }) => {
         const stopName = railway.stationName(stop.stationId);
         const times = {
-          arrival: formatClockTime(stop.arrivesAt),
+          arrival: formatTime(stop.arrivesAt),
           time: formatDueTime({ ...stop, leadMin }),
         };
         return (
@@ -80,7 +80,7 @@ export function RemindSheet({
             key={stop.seq}
             title={stopName}
             icon={stop.seq === alightingSeq ? 'flag' : undefined}
-            caption={blocker ? t(`barred.${blocker}`) : t('offer', times)}
+            caption={blocker ? t(`blocked.${blocker}`) : t('offer', times)}
             disabled={blocked}
             onPress={() => mutate({ trip, stop, stopName, leadMin })}
           />

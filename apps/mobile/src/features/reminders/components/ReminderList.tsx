@@ -9,23 +9,25 @@ import { Text } from '@/components/ui/Text';
 import { openExactAlarmSettings } from '@/platform/exactAlarms';
 import { errorText } from '@/api/errors';
 import { openSystemSettings } from '@/platform/permission';
+import { trainName } from '@/components/rail/trainLabels';
+import { joinWithCommas } from '@/lib/labels';
 import { scheduler } from '@/platform/scheduler';
 import { formatDueTime, type Reminder } from '../model/reminder';
-import { cancelReminder, reminderStore, useReminders } from '../reminderStore';
+import { cancelReminder, reconcileReminders, reminderStore, useReminders } from '../reminderStore';
 
 function ReminderRow({ reminder }: { reminder: Reminder }): ReactElement {
   const { t } = useTranslation('reminders');
   const { mutate, error } = useMutation({ mutationFn: cancelReminder });
-  const { stopName: stop, tripNumber: number, leadMin: count, reason } = reminder;
+  const { stopName: stop, leadMin: count, reason } = reminder;
   const waiting = reminder.state === 'Scheduled';
   const state = reason
-    ? t('row.Stale', { reason: t(`barred.${reason}`) })
+    ? t('row.Stale', { reason: t(`blocked.${reason}`) })
     : t(waiting ? 'row.Scheduled' : 'row.Fired', { time: formatDueTime(reminder), count });
   return (
     <Row
       icon={reason ? 'notifications-off' : 'notifications'}
       tone={reason ? 'danger' : waiting ? 'accent' : 'neutral'}
-      title={t('row.title', { stop, number })}
+      title={joinWithCommas(stop, trainName(reminder))}
       caption={error ? errorText(error) : state}
       trailing={
         <IconButton
@@ -45,10 +47,14 @@ export function ReminderList({ tripId }: { tripId?: string }): ReactElement | nu
     (reminder) => reminder.state !== 'Cancelled' && reminder.tripId === (tripId ?? reminder.tripId),
   );
   const waiting = listed.some(({ state }) => state === 'Scheduled');
-  const { data: permission } = useQuery({
+  const { data: permission, refetch } = useQuery({
     queryKey: ['notification-permission'],
     queryFn: () => scheduler.permission({ ask: false }),
     enabled: waiting,
+  });
+  const { mutate: askPermission } = useMutation({
+    mutationFn: () => scheduler.permission({ ask: true }).then(reconcileReminders),
+    onSettled: () => refetch(),
   });
   if (reminderStore.useReadFailed())
     return <StorageErrorNotice store={reminderStore} title={t('unread')} />;
@@ -64,8 +70,9 @@ export function ReminderList({ tripId }: { tripId?: string }): ReactElement | nu
             icon="warning"
             tone="warning"
             title={t('denied.title')}
-            caption={t('denied.row')}
-            onPress={openSystemSettings}
+            caption={t(permission === 'unasked' ? 'denied.ask' : 'denied.row')}
+            // Until the app has asked, iOS has no switch for it in the system settings.
+            onPress={permission === 'unasked' ? () => askPermission() : openSystemSettings}
           />
         )}
         {waiting && tripId && openExactAlarmSettings && <ExactAlarmRow />}

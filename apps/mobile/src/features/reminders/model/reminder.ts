@@ -1,13 +1,19 @@
 import { instant } from '@rail/shared/schemas/envelope';
 import type { TripReply, TripStop } from '@rail/shared/schemas/trips';
-import { findStop } from '@rail/shared/rules/find-stop';
-import { isoWithOffsetOf, formatClockTime } from '@rail/shared/rules/wall-clock';
+import { isConfirmedDeparted, LATE_FROM_MIN } from '@rail/shared/rules/status';
+import { isoWithOffsetOf } from '@rail/shared/rules/wall-clock';
 import { z } from 'zod';
+import type { StationIndex } from '@/api/stations';
+import { findSavedStop } from '@/api/trips';
+import { formatTime } from '@/lib/times';
 
 export const LEAD_TIMES_MIN = [2, 5, 10, 15];
 
 const MINUTE = 60_000;
 const RESCHEDULE_THRESHOLD_MS = 2 * MINUTE;
+
+/** A reminder that has come is set again once its train has lost this much more. */
+const REPEAT_THRESHOLD_MS = LATE_FROM_MIN * MINUTE;
 
 /** A reminder leaves the list this long after its train was due. */
 const EXPIRES_AFTER_MS = 6 * 60 * MINUTE;
@@ -29,6 +35,8 @@ export const reminderSchema = z.object({
   arrivesAt: instant,
   /** Why it is Stale. */
   reason: withdrawalReasonSchema.optional(),
+  /** The train was reported past the stop, so nothing can bring the reminder back. */
+  finished: z.boolean().optional(),
 });
 export type Reminder = z.infer<typeof reminderSchema>;
 
@@ -39,17 +47,22 @@ export function dueMs({ arrivesAt, leadMin }: Timing): number {
 }
 
 export function formatDueTime(timing: Timing): string {
-  return formatClockTime(isoWithOffsetOf(timing.arrivesAt, dueMs(timing)));
+  return formatTime(isoWithOffsetOf(timing.arrivesAt, dueMs(timing)));
 }
 
 export function isExpired({ arrivesAt }: Reminder, nowMs: number): boolean {
   return nowMs > Date.parse(arrivesAt) + EXPIRES_AFTER_MS;
 }
 
-function withdrawalReason(trip: TripReply, stop: TripStop): WithdrawalReason | null {
+/** Whether news of its train could still change it. */
+export function isFollowed(reminder: Reminder, nowMs: number): boolean {
+  const { state, reason, finished } = reminder;
+  return state !== 'Cancelled' && reason !== 'passed' && !finished && !isExpired(reminder, nowMs);
+}
+
+function disruptionAt(trip: TripReply, stop: TripStop | undefined): WithdrawalReason | null {
   if (trip.status === 'Cancelled') return 'cancelled';
-  if (stop.skipped || stop.status === 'Cancelled') return 'skipped';
-  return stop.passed ? 'passed' : null;
+  return !stop || stop.skipped || stop.status === 'Cancelled' ? 'skipped' : null;
 }
 
 export type ReminderBlocker = WithdrawalReason | 'next' | 'noSetDown' | 'tooLate';
@@ -61,37 +74,49 @@ export function reminderBlocker(
   leadMin: number,
   nowMs: number,
 ): ReminderBlocker | null {
-  const withdrawn = withdrawalReason(trip, stop);
-  if (withdrawn) return withdrawn;
+  const disruption = disruptionAt(trip, stop);
+  if (disruption) return disruption;
+  if (stop.passed) return 'passed';
   const next = trip.stops.find(({ passed, skipped }) => !passed && !skipped)!;
   if (stop.seq <= next.seq) return 'next';
   if (!stop.setDown) return 'noSetDown';
   return dueMs({ ...stop, leadMin }) <= nowMs ? 'tooLate' : null;
 }
 
-export type ReminderChange =
-  | { kind: 'keep' | 'fired' }
-  | { kind: 'move'; arrivesAt: string }
+type ReminderChange =
+  | { kind: 'keep' | 'fired' | 'finish' }
+  | { kind: 'move' | 'restore'; arrivesAt: string }
   | { kind: 'withdraw'; reason: WithdrawalReason };
 
-/** What becomes of a reminder, given the time and, if there is one, the latest word on its train. */
+/** What becomes of a reminder, given the time and, if there is one, the latest reply on its train. */
 export function reminderChange(
   reminder: Reminder,
   trip: TripReply | undefined,
   nowMs: number,
+  railway?: StationIndex,
 ): ReminderChange {
-  if (reminder.state !== 'Scheduled') return { kind: 'keep' };
-  if (nowMs >= dueMs(reminder)) return { kind: 'fired' };
-  if (trip?.tripId !== reminder.tripId) return { kind: 'keep' };
+  const { state, leadMin } = reminder;
+  const pending = state === 'Scheduled' && nowMs < dueMs(reminder);
+  const unchanged: ReminderChange = { kind: state === 'Scheduled' && !pending ? 'fired' : 'keep' };
+  if (trip?.tripId !== reminder.tripId || !isFollowed(reminder, nowMs)) return unchanged;
 
-  const stop = findStop(trip, reminder.stopStationId, reminder.stopSeq);
-  if (!stop) return { kind: 'withdraw', reason: 'skipped' };
-  const reason = withdrawalReason(trip, stop);
-  if (reason) return { kind: 'withdraw', reason };
-  // When the feed drops out, the last estimate is still better than the timetable.
-  const moved =
-    stop.estimatedAt !== null &&
-    Math.abs(Date.parse(stop.arrivesAt) - Date.parse(reminder.arrivesAt)) >=
-      RESCHEDULE_THRESHOLD_MS;
-  return moved ? { kind: 'move', arrivesAt: stop.arrivesAt } : { kind: 'keep' };
+  const stop = findSavedStop(trip, reminder.stopStationId, reminder.stopSeq, railway);
+  if (stop && isConfirmedDeparted(stop))
+    return pending ? { kind: 'withdraw', reason: 'passed' } : { kind: 'finish' };
+  const reason = disruptionAt(trip, stop);
+  if (!stop || reason) {
+    const stillExpected = state !== 'Stale' && nowMs < Date.parse(reminder.arrivesAt);
+    return reason && stillExpected ? { kind: 'withdraw', reason } : unchanged;
+  }
+
+  const { arrivesAt } = stop;
+  if (state === 'Stale')
+    return nowMs < Date.parse(arrivesAt) ? { kind: 'restore', arrivesAt } : unchanged;
+  // With no estimate now, the last one is still better than the timetable.
+  if (stop.estimatedAt === null) return unchanged;
+  const shiftMs = Date.parse(arrivesAt) - Date.parse(reminder.arrivesAt);
+  const moves = pending
+    ? Math.abs(shiftMs) >= RESCHEDULE_THRESHOLD_MS
+    : shiftMs >= REPEAT_THRESHOLD_MS && nowMs < dueMs({ arrivesAt, leadMin });
+  return moves ? { kind: 'move', arrivesAt } : unchanged;
 }

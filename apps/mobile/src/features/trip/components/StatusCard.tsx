@@ -1,19 +1,19 @@
-import { formatClockTime } from '@rail/shared/rules/wall-clock';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { SpaceBetween, BadgeRow, LineBadge } from '@/components/rail/Badges';
 import { LargeTime } from '@/components/rail/LargeTime';
 import type { DataFreshness } from '@/components/rail/useDataFreshness';
-import { joinWithDots, plainLabel, joinWithCommas, statusLabel, trackLabel } from '@/lib/labels';
-import { expectedAt, minutesUntil } from '@/lib/staleness';
-import { countdownLabel, formatOtherDay } from '@/lib/times';
-import { arrivalSkippedLabel, trainName } from '@/components/rail/trainLabels';
+import { joinWithDots, joinWithCommas } from '@/lib/labels';
+import { minutesUntil } from '@/lib/staleness';
+import { countdownLabel, formatOtherDay, formatTime } from '@/lib/times';
+import { trainProgressText } from '@/components/rail/trainProgress';
+import { trainName } from '@/components/rail/trainLabels';
 import type { StationIndex } from '@/api/stations';
 import { space } from '@/theme/scales';
-import { trainProgressOf, type TripDetail } from '../model/tripDetail';
+import { statusSummary } from '../model/statusSummary';
+import type { TripDetail } from '../model/tripDetail';
 import { HintBanner } from './HintBanner';
 
 interface StatusCardProps {
@@ -24,37 +24,18 @@ interface StatusCardProps {
 
 /** The time, status and track at the one stop that matters most, and where the train is. */
 export function StatusCard({ detail, railway, freshness }: StatusCardProps): ReactElement {
-  const { t } = useTranslation('journey');
-  const { trip, focus, alighting } = detail;
+  const { trip, focus } = detail;
   const line = railway.line(trip.lineId);
-  const arriving = focus === alighting || !focus.pickUp;
-  const at = arriving ? focus.arrivesAt : expectedAt(focus);
-  const runs = focus.status !== 'Cancelled';
-  const coming = runs && !focus.passed;
-  const countdown = coming ? countdownLabel(minutesUntil(at, freshness, freshness.nowMs)) : null;
-  const station = railway.stationName(focus.stationId);
-  const place = t(arriving ? 'card.to' : 'card.from', { station });
+  const { place, at, departure, countsDown, labels, arrival } = statusSummary(
+    detail,
+    railway,
+    freshness,
+  );
+  const countdown = countsDown
+    ? countdownLabel(minutesUntil(at, freshness, freshness.nowMs))
+    : null;
   const day = formatOtherDay(at, freshness.nowMs);
-
-  const onward = alighting !== focus && runs ? alighting : undefined;
-  const destination = onward ? railway.stationName(onward.stationId) : '';
-  const arrival =
-    onward?.status !== 'Cancelled' &&
-    onward &&
-    t('card.arrives', { station: destination, time: formatClockTime(onward.arrivesAt) });
-  const labels = [
-    arriving && focus.status === 'Departed' && focus.estimatedAt
-      ? plainLabel(t('card.arrived'), 'neutral')
-      : statusLabel(focus),
-    trackLabel(focus),
-    trip.extra ? plainLabel(t('stop.added'), 'neutral') : null,
-    onward?.skipped ? arrivalSkippedLabel(destination) : null,
-  ].filter((label) => label !== null);
-
-  const where = trainProgressOf(detail, freshness);
-  const progress = t(`where.${where.kind}`, {
-    station: 'stationId' in where ? railway.stationName(where.stationId) : '',
-  });
+  const progress = trainProgressText(trip, freshness, railway);
   const spoken = labels.map((label) => label.spoken);
   return (
     <Card style={styles.card}>
@@ -64,9 +45,10 @@ export function StatusCard({ detail, railway, freshness }: StatusCardProps): Rea
         aria-label={joinWithCommas(
           place,
           day,
-          formatClockTime(at),
+          formatTime(at),
           countdown?.spoken,
           ...spoken,
+          focus.reason,
           arrival,
           progress,
           line?.name,
@@ -82,12 +64,14 @@ export function StatusCard({ detail, railway, freshness }: StatusCardProps): Rea
         </SpaceBetween>
         <LargeTime
           stopTime={focus}
-          arrivesAt={focus === alighting ? at : undefined}
+          arrivesAt={departure ? undefined : at}
           countdown={countdown?.text}
         />
         <BadgeRow labels={labels.map((label) => ({ ...label, routine: false }))} />
         <Text preset="caption" secondary tabular>
-          {[arrival, joinWithDots(trainName(trip), progress)].filter(Boolean).join('\n')}
+          {[focus.reason, arrival, joinWithDots(trainName(trip), progress)]
+            .filter(Boolean)
+            .join('\n')}
         </Text>
       </View>
       <HintBanner hints={detail.hints} railway={railway} />

@@ -30,7 +30,12 @@ export const Timeline = memo(function Timeline({
   const { outline } = useThemeColors();
   const { trip, entries, initialIndex } = detail;
   const [hiddenCount, setHiddenCount] = useState(initialIndex > 2 ? initialIndex - 1 : 0);
-  const [evidence, setEvidence] = useState<StopChangeHint>();
+  const [opened, setOpened] = useState<StopChangeHint>();
+  const evidence = trip.hints.find(
+    ({ kind, stationId }) => kind === opened?.kind && stationId === opened.stationId,
+  );
+  // A hint that has gone must not reopen its sheet if it comes back.
+  if (opened && !evidence) setOpened(undefined);
   const initialRow = useRef<View>(null);
   const scrollIntoView = use(ScrollIntoViewContext);
   useEffect(() => {
@@ -77,7 +82,7 @@ export const Timeline = memo(function Timeline({
               ref={index === initialIndex ? initialRow : undefined}
               entry={entry}
               detail={detail}
-              station={railway.stationName(stationId)}
+              railway={railway}
               marker={
                 <TimelineMarker
                   above={colorAbove(index)}
@@ -86,17 +91,13 @@ export const Timeline = memo(function Timeline({
                   lineColor={lineColor}
                 />
               }
-              onEvidence={setEvidence}
+              onEvidence={setOpened}
             />
           );
         })}
       </View>
       {evidence && (
-        <EvidenceSheet
-          hints={[evidence]}
-          railway={railway}
-          onClose={() => setEvidence(undefined)}
-        />
+        <EvidenceSheet hints={[evidence]} railway={railway} onClose={() => setOpened(undefined)} />
       )}
     </Card>
   );

@@ -10,12 +10,13 @@ import { useIsNarrow } from '@/theme/typography';
 import { useThemeColors } from '@/theme/colors';
 import { radii, space } from '@/theme/scales';
 import { timelineLabels } from '../model/timelineLabels';
-import type { TripDetail, TimelineEntry } from '../model/tripDetail';
+import type { StationIndex } from '@/api/stations';
+import { positionOf, type TripDetail, type TimelineEntry } from '../model/tripDetail';
 
 interface TimelineRowProps {
   entry: TimelineEntry;
   detail: TripDetail;
-  station: string;
+  railway: StationIndex;
   marker: ReactElement;
   onEvidence: (hint: StopChangeHint) => void;
   ref?: Ref<View>;
@@ -25,7 +26,7 @@ interface TimelineRowProps {
 export function TimelineRow({
   entry,
   detail,
-  station,
+  railway,
   marker,
   onEvidence,
   ref,
@@ -33,7 +34,7 @@ export function TimelineRow({
   const { t } = useTranslation('journey');
   const { tones } = useThemeColors();
   const narrow = useIsNarrow();
-  const { caption, labels, spoken } = timelineLabels(entry, detail, station);
+  const { caption, labels, spoken } = timelineLabels(entry, detail, railway);
   const { hint } = entry;
   const stop = entry.kind === 'stop' ? entry.stop : undefined;
   const isRiderStop = stop !== undefined && (stop === detail.boarding || stop === detail.alighting);
@@ -47,7 +48,7 @@ export function TimelineRow({
               preset={isRiderStop ? 'bodyStrong' : 'body'}
               secondary={!stop || stop.passed || stop.skipped}
             >
-              {station}
+              {railway.stationName(positionOf(entry).stationId)}
             </Text>
             {caption !== '' && (
               <Text preset="caption" secondary>

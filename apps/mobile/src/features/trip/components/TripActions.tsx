@@ -1,13 +1,14 @@
-import type { TripReply } from '@rail/shared/schemas/trips';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components/ui/Icon';
 import { Tile, Tiles } from '@/components/ui/Tiles';
 import { ExplainSheet, explainFactsOf } from '@/features/explain';
-import { RideSheet, TrackedRideRow, useTrackedRide } from '@/features/passport';
+import { BoardingSheet, PinTile } from '@/features/myTrain';
 import { openPaywall, useUnlocked } from '@/features/paywall';
-import { ReminderList, RemindSheet } from '@/features/reminders';
+import { RemindSheet } from '@/features/reminders';
 import type { StationIndex } from '@/api/stations';
+import { useMyTrainLegs } from '@/storage/myTrain';
+import type { TripDetail } from '../model/tripDetail';
 
 type Action = 'reminders' | 'explain' | 'passport';
 
@@ -26,31 +27,26 @@ function ActionTile({ action, onOpen, ...tileProps }: ActionTileProps): ReactEle
 }
 
 interface TripActionsProps {
-  trip: TripReply;
+  detail: TripDetail;
   railway: StationIndex;
-  /** The rider's stops, where they are known. */
-  boardingSeq?: number;
-  alightingSeq?: number;
 }
 
-/** What a subscriber can do with a train, and the reminders and ride that are under way on it. */
-export function TripActions({
-  trip,
-  railway,
-  boardingSeq,
-  alightingSeq,
-}: TripActionsProps): ReactElement {
-  const { t } = useTranslation(['reminders', 'explain', 'passport']);
+/** What a rider can do with a train. All but the pin need the subscription. */
+export function TripActions({ detail, railway }: TripActionsProps): ReactElement {
+  const { t } = useTranslation(['reminders', 'explain', 'myTrain']);
+  const { trip, boarding, alighting, focus } = detail;
   const [open, setOpen] = useState<Action>();
-  const trackedRide = useTrackedRide();
-  const aboard = trackedRide?.tripId === trip.tripId;
-  const riderStop = trip.stops.find(
-    ({ seq, passed }) => !passed && [boardingSeq, alightingSeq].includes(seq),
-  );
-  const sheetProps = { trip, railway, alightingSeq, onClose: () => setOpen(undefined) };
+  const aboard = useMyTrainLegs().some(({ tripId, boarded }) => boarded && tripId === trip.tripId);
+  const sheetProps = {
+    trip,
+    railway,
+    alightingSeq: alighting?.seq,
+    onClose: () => setOpen(undefined),
+  };
   return (
     <>
       <Tiles>
+        <PinTile trip={trip} from={boarding} to={alighting} />
         <ActionTile
           action="reminders"
           icon="notifications-outline"
@@ -67,18 +63,17 @@ export function TripActions({
           <ActionTile
             action="passport"
             icon="train-outline"
-            label={t('passport:track.action')}
+            label={t('myTrain:board.action')}
             onOpen={setOpen}
           />
         )}
       </Tiles>
-      {aboard && <TrackedRideRow trackedRide={trackedRide} railway={railway} />}
-      <ReminderList tripId={trip.tripId} />
+
       {open === 'reminders' && <RemindSheet {...sheetProps} />}
-      {open === 'passport' && <RideSheet {...sheetProps} boardingSeq={boardingSeq} />}
+      {open === 'passport' && <BoardingSheet {...sheetProps} boardingSeq={boarding?.seq} />}
       {open === 'explain' && (
         <ExplainSheet
-          facts={explainFactsOf(trip, railway.stationName, riderStop?.seq ?? boardingSeq)}
+          facts={explainFactsOf(trip, railway.stationName, focus.seq)}
           onClose={sheetProps.onClose}
         />
       )}

@@ -9,10 +9,13 @@ import { StaleDataNotice, UpdatedStamp } from '@/components/rail/FreshnessLine';
 import { useRefresh } from '@/components/rail/useRefresh';
 import type { DataFreshness } from '@/components/rail/useDataFreshness';
 import { tripMapLayout } from '@/features/maps';
+import { TrackedRides } from '@/features/passport';
+import { ReminderList } from '@/features/reminders';
 import { openPaywall, useUnlocked } from '@/features/paywall';
 import type { StationIndex } from '@/api/stations';
 import type { TripDetail } from '../model/tripDetail';
 import { TripActions } from './TripActions';
+import { ServiceFacts } from './ServiceFacts';
 import { StatusCard } from './StatusCard';
 import { Timeline } from './Timeline';
 import { TrackHistory } from './TrackHistory';
@@ -29,7 +32,7 @@ export function TripDetailView({ detail, railway, freshness }: TripDetailViewPro
   const mapUnlocked = useUnlocked('journeyMap');
   const TripMapLayout = tripMapLayout.useModule(mapUnlocked).data?.default;
   const refresh = useRefresh();
-  const { trip, boarding, alighting, focus } = detail;
+  const { trip, boarding, focus } = detail;
   const title = t('title', { destination: trip.destination });
   const trackStop = boarding ?? focus;
 
@@ -42,18 +45,16 @@ export function TripDetailView({ detail, railway, freshness }: TripDetailViewPro
   const toolbar = (
     <>
       <AlertBanner alerts={trip.alerts} railway={railway} />
-      <TripActions
-        trip={trip}
-        railway={railway}
-        boardingSeq={boarding?.seq}
-        alightingSeq={alighting?.seq}
-      />
+      <TripActions detail={detail} railway={railway} />
     </>
   );
   const details = (
     <>
       <UpdatedStamp freshness={freshness} demo={railway.operator.demo} like={focus.scheduledAt} />
+      <TrackedRides railway={railway} tripId={trip.tripId} />
+      <ReminderList tripId={trip.tripId} />
       <Timeline detail={detail} railway={railway} />
+      <ServiceFacts detail={detail} railway={railway} />
       <TrackHistory
         trip={trip}
         stop={trackStop}

@@ -1,16 +1,21 @@
-import { formatClockTime } from '@rail/shared/rules/wall-clock';
+import { isConfirmedDeparted } from '@rail/shared/rules/status';
+import type { TripStop } from '@rail/shared/schemas/trips';
 import i18next from 'i18next';
 import {
   joinWithDots,
   plainLabel,
   joinWithCommas,
+  serviceNotes,
   statusLabel,
   trackLabel,
   type BadgeLabel,
 } from '@/lib/labels';
 import { expectedAt } from '@/lib/staleness';
 import { changedTime } from '@/components/rail/trainLabels';
-import type { TripDetail, TimelineEntry } from './tripDetail';
+import type { StationIndex } from '@/api/stations';
+import { hintCaption } from '@/components/rail/hintText';
+import { formatTime } from '@/lib/times';
+import { positionOf, type TripDetail, type TimelineEntry } from './tripDetail';
 
 const t = i18next.getFixedT(null, 'journey');
 
@@ -24,18 +29,28 @@ export interface TimelineLabels {
 export function timelineLabels(
   entry: TimelineEntry,
   detail: TripDetail,
-  station: string,
+  railway: StationIndex,
 ): TimelineLabels {
+  const station = railway.stationName(positionOf(entry).stationId);
+  const hintNote = entry.hint && hintCaption(entry.hint, station);
   const chip = entry.hint ? [plainLabel(t(`hint.${entry.hint.kind}`), 'hint')] : [];
   if (entry.kind === 'possible') {
-    const caption = t('stop.notOfficial');
-    return { caption, labels: chip, spoken: joinWithCommas(station, chip[0]?.spoken, caption) };
+    const notes = [t('stop.notOfficial'), hintNote];
+    return {
+      caption: joinWithDots(...notes),
+      labels: chip,
+      spoken: joinWithCommas(station, chip[0]?.spoken, ...notes),
+    };
   }
 
   const { stop, progress } = entry;
   const { stops, status } = detail.trip;
   const midway = stop !== stops[0] && stop !== stops.at(-1);
-  const arrival = formatClockTime(stop.arrivesAt);
+  const arrival = formatTime(stop.arrivesAt);
+  const ahead = !stop.passed && stop.status !== 'Cancelled';
+  const zoneAt = ({ stationId }: TripStop): string | undefined =>
+    railway.station(stationId)?.timeZoneName;
+  const zone = stops.some((other) => zoneAt(other) !== zoneAt(stop)) && zoneAt(stop);
   const notes = [
     progress === 'next' && stop !== stops[0] && t('stop.next'),
     stop === detail.boarding && t('stop.boarding'),
@@ -43,26 +58,33 @@ export function timelineLabels(
     // The row's own time is the departure, which can be minutes later.
     stop === detail.alighting &&
       !stop.skipped &&
-      arrival !== formatClockTime(expectedAt(stop)) &&
+      arrival !== formatTime(expectedAt(stop)) &&
       t('stop.arrives', { time: arrival }),
-    midway && !stop.pickUp && t('stop.setDownOnly'),
+    midway && !stop.pickUp && !stop.endsHere && t('stop.setDownOnly'),
     midway && !stop.setDown && t('stop.pickUpOnly'),
     !stop.official && t('stop.added'),
     !stop.passed && !stop.trackPredicted && trackLabel(stop)?.text,
+    ...(ahead ? serviceNotes(stop).map(({ text }) => text) : []),
+    ahead && railway.station(stop.stationId)?.stepFree && t('about.stepFree'),
+    zone && t('stop.zone', { zone }),
   ];
   // A cancelled train says so once, in the card above.
-  const labels = stop.skipped && status !== 'Cancelled' ? [statusLabel(stop)] : chip;
+  const labels =
+    (stop.skipped || stop.endsHere) && status !== 'Cancelled' ? [statusLabel(stop)] : chip;
   const moved = changedTime(stop);
   return {
-    caption: joinWithDots(...notes),
+    caption: joinWithDots(...notes, hintNote),
     labels,
     spoken: joinWithCommas(
       station,
-      t('stop.scheduled', { time: formatClockTime(stop.scheduledAt) }),
-      moved && t(stop.passed ? 'stop.actual' : 'stop.expected', { time: moved }),
-      status === 'Cancelled' ? statusLabel(stop).spoken : stop.passed && t('stop.passed'),
+      t('stop.scheduled', { time: formatTime(stop.scheduledAt) }),
+      moved && t(isConfirmedDeparted(stop) ? 'stop.actual' : 'stop.expected', { time: moved }),
+      isConfirmedDeparted(stop)
+        ? t('stop.passed')
+        : (status === 'Cancelled' || stop.status === 'Departed') && statusLabel(stop).spoken,
       ...notes,
       ...labels.map((label) => label.spoken),
+      hintNote,
     ),
   };
 }

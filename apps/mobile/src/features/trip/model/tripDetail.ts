@@ -1,6 +1,9 @@
+import { ageTrip } from '@rail/shared/rules/last-known';
+import type { ServiceAlert } from '@rail/shared/schemas/alerts';
 import type { StopChangeHint } from '@rail/shared/schemas/history';
 import type { TripReply, TripStop } from '@rail/shared/schemas/trips';
-import { withoutStaleStatus, type Staleness } from '@/lib/staleness';
+import { nextStopOf } from '@/components/rail/trainProgress';
+import type { Staleness } from '@/lib/staleness';
 
 /** Where the rider opened the train from, and where they are going. */
 export interface RiderStations {
@@ -21,8 +24,8 @@ export interface TripDetail {
   trip: TripReply;
   boarding: TripStop | undefined;
   alighting: TripStop | undefined;
-  /** The train's next stop. None once it has finished, or when it is cancelled. */
-  next: TripStop | undefined;
+  /** The rider's station is not an official stop, but the train may stop there. */
+  possibleBoarding: StopChangeHint | undefined;
   /** The stop whose time matters most to the rider now. */
   focus: TripStop;
   /** Those about the rider's own stations come first. */
@@ -32,17 +35,7 @@ export interface TripDetail {
   initialIndex: number;
 }
 
-function withoutStaleData(trip: TripReply, staleness: Staleness): TripReply {
-  const stops = trip.stops.map((stop) => withoutStaleStatus(stop, staleness));
-  const { status, delayMin } = nextStop(stops) ?? trip;
-  return { ...trip, stops, status, delayMin, position: staleness.kept ? null : trip.position };
-}
-
-function nextStop(stops: TripStop[]): TripStop | undefined {
-  return stops.find((stop) => !stop.passed && stop.status !== 'Cancelled');
-}
-
-/** On a loop, the call that was tapped, or else the first that is still to come. */
+/** On a loop, the visit that was tapped, or else the first that is still to come. */
 function findBoardingStop(
   stops: TripStop[],
   { stationId, seq }: RiderStations,
@@ -75,50 +68,75 @@ export function positionOf(entry: TimelineEntry): { stationId: string; seq: numb
   return entry.kind === 'stop' ? entry.stop : entry.hint;
 }
 
+/** Leaves out alerts that name only stations before the rider gets on, or after they get off. */
+function alertsOnTheWay(
+  { alerts, stops }: TripReply,
+  fromSeq = -Infinity,
+  toSeq = Infinity,
+): ServiceAlert[] {
+  const ridden = stops.filter(({ seq }) => seq >= fromSeq && seq <= toSeq);
+  const namesAny = ({ stationIds }: ServiceAlert, some: TripStop[]): boolean =>
+    some.some(({ stationId }) => stationIds.includes(stationId));
+  return alerts.filter(
+    (alert) => alert.tripIds?.length || !namesAny(alert, stops) || namesAny(alert, ridden),
+  );
+}
+
 /** Undefined for a train that has no stop for riders. */
 export function tripDetailOf(
   reply: TripReply,
   riderStations: RiderStations,
   staleness: Staleness,
 ): TripDetail | undefined {
-  const trip = withoutStaleData(reply, staleness);
-  const { stops } = trip;
-  const next = nextStop(stops);
+  const aged = ageTrip(reply, staleness);
+  const { stops } = aged;
+  const next = nextStopOf(aged);
   const boarding = findBoardingStop(stops, riderStations);
+  const possibleBoarding = boarding
+    ? undefined
+    : aged.hints.find(
+        ({ kind, stationId }) => kind === 'MayAdd' && stationId === riderStations.stationId,
+      );
+  const fromSeq = (boarding ?? possibleBoarding)?.seq;
   const alighting = stops.find(
     (stop) =>
-      stop.stationId === riderStations.toId &&
-      stop.setDown &&
-      stop.seq > (boarding?.seq ?? -Infinity),
+      stop.stationId === riderStations.toId && stop.setDown && stop.seq > (fromSeq ?? -Infinity),
   );
-  const riderStop = boarding?.passed ? (alighting ?? boarding) : boarding;
-  const focus = riderStop ?? next ?? (trip.status === 'Cancelled' ? stops[0] : stops.at(-1));
+  const riderStop = boarding && !boarding.passed ? boarding : (alighting ?? boarding);
+  const focus = riderStop ?? next ?? stops.find((stop) => !stop.passed) ?? stops.at(-1);
   if (!focus) return undefined;
 
+  const trip = {
+    ...aged,
+    position: staleness.kept ? null : aged.position,
+    alerts: alertsOnTheWay(aged, fromSeq, alighting?.seq),
+  };
   const entries = timelineOf(trip, next);
-  const hintIndex = entries.findIndex(
-    (entry) =>
-      !boarding && entry.kind === 'possible' && entry.hint.stationId === riderStations.stationId,
+  const initialIndex = entries.findIndex((entry) =>
+    possibleBoarding
+      ? entry.hint === possibleBoarding
+      : entry.kind === 'stop' && entry.stop === (boarding ?? focus),
   );
-  const initialIndex =
-    hintIndex >= 0
-      ? hintIndex
-      : entries.findIndex((entry) => entry.kind === 'stop' && entry.stop === (boarding ?? focus));
   const isRiderStation = ({ stationId }: StopChangeHint): number =>
     Number(stationId === riderStations.stationId || stationId === riderStations.toId);
   const hints = [...trip.hints].sort((a, b) => isRiderStation(b) - isRiderStation(a));
-  return { trip, boarding, alighting, next, focus, hints, entries, initialIndex };
+  return { trip, boarding, alighting, possibleBoarding, focus, hints, entries, initialIndex };
 }
 
-export type TrainProgress =
-  | { kind: 'cancelled' | 'finished' }
-  | { kind: 'waiting' | 'seen' | 'lastSeen' | 'planned'; stationId: string };
-
-/** Where the train is, and on whose word. */
-export function trainProgressOf({ trip, next }: TripDetail, { kept }: Staleness): TrainProgress {
-  if (!next) return { kind: trip.status === 'Cancelled' ? 'cancelled' : 'finished' };
-  const { stationId } = next;
-  if (!trip.stops.some((stop) => stop.passed)) return { kind: 'waiting', stationId };
-  if (kept) return { kind: 'lastSeen', stationId };
-  return { kind: next.status === 'Scheduled' ? 'planned' : 'seen', stationId };
+/**
+ * For a train opened with no station, as from the radar: the rider's From and To, where the train
+ * has still to reach them, in whichever order it does.
+ */
+export function ownStationsOn(
+  { stops }: TripReply,
+  { fromId, toId }: { fromId?: string; toId?: string },
+): RiderStations {
+  const ahead = stops.filter((stop) => !stop.passed);
+  const first = ahead.find(({ stationId }) => stationId === fromId || stationId === toId);
+  if (!first) return {};
+  const otherId = first.stationId === fromId ? toId : fromId;
+  const goesOn = ahead.some(({ stationId }) => stationId === otherId);
+  return goesOn || first.stationId === fromId
+    ? { stationId: first.stationId, toId: otherId }
+    : { toId };
 }

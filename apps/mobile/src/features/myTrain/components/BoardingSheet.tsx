@@ -1,5 +1,5 @@
 import type { TripReply, TripStop } from '@rail/shared/schemas/trips';
-import { formatClockTime } from '@rail/shared/rules/wall-clock';
+
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,9 +11,13 @@ import { Text } from '@/components/ui/Text';
 import { riderStopFirst } from '@/storage/stationSelection';
 import { errorText } from '@/api/errors';
 import type { StationIndex } from '@/api/stations';
-import { startRide } from '../passportStore';
+import { expectedAt } from '@/lib/staleness';
+import { formatTime } from '@/lib/times';
+import { serverNow } from '@/storage/serverClock';
+import { canHaveBoarded, tripLeg } from '../model/leg';
+import { confirmBoarding } from '../myTrainActions';
 
-interface RideSheetProps {
+interface BoardingSheetProps {
   trip: TripReply;
   railway: StationIndex;
   /** The rider's stops, where they are known. */
@@ -22,50 +26,51 @@ interface RideSheetProps {
   onClose: () => void;
 }
 
-/** Asks for the two ends of a ride, and starts to track it. */
-export function RideSheet({
+/** Asks for the two ends of a ride, and pins it as one that counts in the Passport. */
+export function BoardingSheet({
   trip,
   railway,
   boardingSeq,
   alightingSeq,
   onClose,
-}: RideSheetProps): ReactElement {
-  const { t } = useTranslation('passport');
+}: BoardingSheetProps): ReactElement {
+  const { t } = useTranslation('myTrain', { keyPrefix: 'board' });
   const [fromSeq, setFromSeq] = useState(boardingSeq);
   const served = trip.stops.filter((stop) => !stop.skipped && stop.status !== 'Cancelled');
   const after = ({ seq }: TripStop): TripStop[] =>
     served.filter((stop) => stop.seq > seq && !stop.passed && stop.setDown);
-  const starts = served.filter((stop) => stop.pickUp && after(stop).length > 0);
+  const pickUps = served.filter((stop) => stop.pickUp && after(stop).length > 0);
+  const starts = pickUps.filter((stop) => canHaveBoarded(stop, serverNow()));
   const from = starts.find(({ seq }) => seq === fromSeq);
   const { mutate, error } = useMutation({
-    mutationFn: (to: TripStop) => startRide(trip, from!, to),
+    mutationFn: (to: TripStop) => confirmBoarding(tripLeg(trip, from!, to)),
     onSuccess: onClose,
   });
 
   return (
-    <Sheet title={t('track.action')} onClose={onClose}>
+    <Sheet title={t('action')} onClose={onClose}>
       <Text preset="caption" secondary>
-        {t(starts.length > 0 ? 'track.note' : 'track.over')}
+        {t(starts.length > 0 ? 'note' : pickUps.length > 0 ? 'tooEarly' : 'over')}
       </Text>
       {error && <Notice tone="danger" icon="alert-circle" text={errorText(error)} />}
       {from && (
         <RowGroup>
           <Row
             icon="enter"
-            title={t('track.from', { station: railway.stationName(from.stationId) })}
-            caption={t('track.change')}
+            title={t('from', { station: railway.stationName(from.stationId) })}
+            caption={t('change')}
             onPress={() => setFromSeq(undefined)}
           />
         </RowGroup>
       )}
       {starts.length > 0 && (
-        <RowGroup title={t(from ? 'track.leaving' : 'track.boarded')}>
+        <RowGroup title={t(from ? 'whereTo' : 'whereFrom')}>
           {(from ? riderStopFirst(after(from), alightingSeq) : starts).map((stop) => (
             <Row
               key={stop.seq}
               icon={from && stop.seq === alightingSeq ? 'flag' : undefined}
               title={railway.stationName(stop.stationId)}
-              caption={formatClockTime(stop.arrivesAt)}
+              caption={formatTime(from ? stop.arrivesAt : expectedAt(stop))}
               onPress={() => (from ? mutate(stop) : setFromSeq(stop.seq))}
             />
           ))}

@@ -1,0 +1,127 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { connectionCheckResource } from '@/api/connections';
+import { useApiResource } from '@/api/resource';
+import { useStations, type StationIndex } from '@/api/stations';
+import { useTrip } from '@/api/trips';
+import { BadgeRow, SpaceBetween } from '@/components/rail/Badges';
+import { useDataFreshness } from '@/components/rail/useDataFreshness';
+import { IconButton } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { PressableScale } from '@/components/ui/PressableScale';
+import { StorageErrorNotice } from '@/components/ui/StorageErrorNotice';
+import { Text } from '@/components/ui/Text';
+import { joinWithCommas, joinWithDots } from '@/lib/labels';
+import { myTrainStore, useMyTrainLegs, type PinnedLeg } from '@/storage/myTrain';
+import { serverNow } from '@/storage/serverClock';
+import { useThemeColors } from '@/theme/colors';
+import { space } from '@/theme/scales';
+import { problemMessage } from '../model/messages';
+import { myTrainSummary } from '../model/summary';
+import { unpin } from '../myTrainActions';
+import { openMyTrain } from '../openMyTrain';
+import { PinButton } from './PinButton';
+
+interface PinnedCardProps {
+  legs: readonly PinnedLeg[];
+  lastLeg: PinnedLeg;
+  railway: StationIndex;
+}
+
+function PinnedCard({ legs, lastLeg, railway }: PinnedCardProps): ReactElement {
+  const { t } = useTranslation('myTrain');
+  const { accent, tones } = useThemeColors();
+  // A leg whose arrival nobody reported stays saved for a while, but the rider needs the next one.
+  const leg = legs.find(({ endMs }) => serverNow() < endMs) ?? lastLeg;
+  const resource = useTrip(leg.tripId);
+  const freshness = useDataFreshness(resource);
+  const { reply: check } = useApiResource({
+    ...connectionCheckResource(leg.connectionId ?? ''),
+    enabled: leg.connectionId !== undefined,
+  });
+  const { mutate, isError } = useMutation({ mutationFn: unpin });
+
+  const { reply } = resource;
+  const { headline, disrupted, labels, lines } = myTrainSummary({
+    leg,
+    lastLeg,
+    reply,
+    check,
+    freshness,
+    railway,
+  });
+  const problem = check && problemMessage(check, railway, freshness.nowMs);
+  return (
+    <Card flush style={[styles.card, { borderColor: accent }]}>
+      <View style={styles.row}>
+        <PressableScale
+          spokenLabel={joinWithCommas(
+            t('title'),
+            headline,
+            ...labels.map(({ spoken }) => spoken),
+            ...lines,
+          )}
+          onPress={() => openMyTrain(legs.slice(legs.indexOf(leg)))}
+          style={styles.summary}
+        >
+          <SpaceBetween>
+            <Text preset="captionStrong" color={accent}>
+              {joinWithDots(t('title'), reply?.tripNumber)}
+            </Text>
+            <BadgeRow labels={labels} style={styles.badges} />
+          </SpaceBetween>
+          <Text preset="bodyStrong" color={disrupted ? tones.danger.ink : undefined} tabular>
+            {headline}
+          </Text>
+          {lines.map((line) => (
+            <Text key={line} preset="caption" secondary tabular>
+              {line}
+            </Text>
+          ))}
+        </PressableScale>
+        <IconButton icon="close" label={t('unpin')} onPress={() => mutate()} />
+      </View>
+      {problem && (
+        <View style={styles.notice}>
+          <Notice
+            tone="warning"
+            icon="warning"
+            title={disrupted ? undefined : problem.title}
+            text={problem.text}
+          >
+            {check.alternative && (
+              <PinButton connection={check.alternative} label={t('alternative.pin')} />
+            )}
+          </Notice>
+        </View>
+      )}
+      {isError && (
+        <View style={styles.notice}>
+          <Notice tone="danger" icon="alert-circle" text={t('unsaved')} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+/** The pinned train's next stop, change and arrival. It draws nothing when no train is pinned. */
+export function MyTrainCard(): ReactElement | null {
+  const { t } = useTranslation('myTrain');
+  const { railway } = useStations();
+  const legs = useMyTrainLegs();
+  const lastLeg = legs.at(-1);
+  if (myTrainStore.useReadFailed())
+    return <StorageErrorNotice store={myTrainStore} title={t('unread')} />;
+  return railway && lastLeg ? <PinnedCard legs={legs} lastLeg={lastLeg} railway={railway} /> : null;
+}
+
+const styles = StyleSheet.create({
+  card: { borderWidth: 1.5 },
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
+  summary: { flex: 1, paddingLeft: space.lg, paddingVertical: 10 },
+  badges: { flexShrink: 1 },
+  notice: { paddingHorizontal: space.sm, paddingBottom: space.sm },
+});

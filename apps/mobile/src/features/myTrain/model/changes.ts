@@ -1,0 +1,42 @@
+import { LATE_FROM_MIN } from '@rail/shared/rules/status';
+import type { ConnectionCheckReply } from '@rail/shared/schemas/connections';
+import type { TripReply } from '@rail/shared/schemas/trips';
+import type { LegStatus } from '@/storage/myTrain';
+import { currentStop, legStatus, type LegStops } from './leg';
+
+/** A change that was tight counts as safe again with this much to spare, so that it cannot flicker. */
+const SAFE_SPARE_MIN = 2;
+
+/** The parts of a leg's status that differ enough from what the rider knows to be announced. */
+export function statusChanges(
+  announced: LegStatus,
+  trip: TripReply,
+  stops: LegStops,
+): Partial<LegStatus> {
+  const { disruption, track, delayMin } = legStatus(trip, stops);
+  const stop = currentStop(stops);
+  const changes: Partial<LegStatus> = disruption === announced.disruption ? {} : { disruption };
+  if (disruption) return changes;
+  if (!stop || stop.passed) return {};
+  if (track !== null && track !== announced.track) changes.track = track;
+
+  const growth = delayMin - announced.delayMin;
+  const becameLate = delayMin >= LATE_FROM_MIN && announced.delayMin < LATE_FROM_MIN;
+  // A delay that only vanished with its estimate has not been made up.
+  const madeUp = -growth >= LATE_FROM_MIN && stop.estimatedAt !== null;
+  if (becameLate || growth >= LATE_FROM_MIN || madeUp) changes.delayMin = delayMin;
+  return changes;
+}
+
+/** The tight and missed changes that the rider knows of, once they have been told of this reply. */
+export function knownProblems(
+  announced: readonly string[],
+  { connection, problem }: ConnectionCheckReply,
+): string[] {
+  if (problem?.kind === 'TightChange' || problem?.kind === 'MissedChange')
+    return [...new Set([...announced, `${problem.kind} ${problem.stationId}`])];
+  const safe = connection.changes.every(
+    ({ spareMin, plannedSpareMin }) => spareMin >= Math.min(SAFE_SPARE_MIN, plannedSpareMin),
+  );
+  return !problem && safe ? [] : [...announced];
+}

@@ -1,0 +1,75 @@
+import { LATE_FROM_MIN } from '@rail/shared/rules/status';
+import type { ConnectionCheckReply } from '@rail/shared/schemas/connections';
+import i18next from 'i18next';
+import type { StationIndex } from '@/api/stations';
+import { joinWithCommas } from '@/lib/labels';
+import { formatOtherDay, formatTime } from '@/lib/times';
+import type { LegStatus, PinnedLeg } from '@/storage/myTrain';
+import type { Tone } from '@/theme/colors';
+
+const t = i18next.getFixedT(null, 'myTrain');
+
+export interface Message {
+  /** A newer message on the same topic replaces the older one. */
+  topic: string;
+  tone: Tone;
+  title: string;
+  text?: string;
+}
+
+export const CONNECTION_TOPIC = 'connection';
+
+/** `delayStationId` is the station at which the delay applies. */
+export function statusMessages(
+  leg: PinnedLeg,
+  { disruption, track, delayMin }: Partial<LegStatus>,
+  delayStationId: string,
+  { stationName }: StationIndex,
+): Message[] {
+  const ends = { from: stationName(leg.fromStationId), to: stationName(leg.toStationId) };
+  const messages: Message[] = [];
+  const add = (topic: keyof LegStatus, tone: Tone, title: string): void =>
+    void messages.push({ topic: `${leg.id} ${topic}`, tone, title });
+
+  if (disruption !== undefined)
+    add(
+      'disruption',
+      disruption ? 'danger' : 'accent',
+      t(`news.${disruption ?? 'restored'}`, ends),
+    );
+  if (track) add('track', 'accent', t('news.track', { ...ends, track }));
+  if (delayMin !== undefined) {
+    const late = delayMin >= LATE_FROM_MIN;
+    const facts = { count: delayMin, station: stationName(delayStationId) };
+    add('delayMin', late ? 'warning' : 'accent', t(late ? 'news.late' : 'news.onTime', facts));
+  }
+  return messages;
+}
+
+/** What stands in a connection's way, and the next way on. */
+export function problemMessage(
+  { connection, problem, alternative }: ConnectionCheckReply,
+  { stationName }: StationIndex,
+  nowMs: number,
+): (Message & { text: string }) | undefined {
+  if (!problem) return undefined;
+  const nextLeg =
+    alternative?.legs.find(({ tripId }, index) => tripId !== connection.legs[index]?.tripId) ??
+    alternative?.legs.at(-1);
+  return {
+    topic: CONNECTION_TOPIC,
+    tone: problem.kind === 'TightChange' ? 'warning' : 'danger',
+    title: t(`problem.${problem.kind}`, { station: stationName(problem.stationId) }),
+    text:
+      alternative && nextLeg
+        ? t('alternative.text', {
+            time: joinWithCommas(
+              formatOtherDay(nextLeg.departsAt, nowMs),
+              formatTime(nextLeg.departsAt),
+            ),
+            station: stationName(nextLeg.fromStationId),
+            arrival: formatTime(alternative.arrivesAt),
+          })
+        : t('alternative.none'),
+  };
+}

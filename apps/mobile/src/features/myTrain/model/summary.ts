@@ -1,0 +1,114 @@
+import { ageTrip } from '@rail/shared/rules/last-known';
+import type { ConnectionCheckReply } from '@rail/shared/schemas/connections';
+import type { TripReply } from '@rail/shared/schemas/trips';
+import i18next from 'i18next';
+import type { StationIndex } from '@/api/stations';
+import { nextStopOf, trainProgressText } from '@/components/rail/trainProgress';
+import type { DataFreshness } from '@/components/rail/useDataFreshness';
+import {
+  joinWithDots,
+  lastKnownLabel,
+  statusLabel,
+  trackLabel,
+  type BadgeLabel,
+} from '@/lib/labels';
+import { expectedAt, minutesUntil } from '@/lib/staleness';
+import { countdownLabel, formatOtherDay, formatTime } from '@/lib/times';
+import type { PinnedLeg } from '@/storage/myTrain';
+import { currentStop, legStatus, legStops } from './leg';
+
+const t = i18next.getFixedT(null, 'myTrain');
+
+interface SummaryInput {
+  /** The leg that the rider is on or waiting for, and the last one. */
+  leg: PinnedLeg;
+  lastLeg: PinnedLeg;
+  reply: TripReply | undefined;
+  check: ConnectionCheckReply | undefined;
+  freshness: DataFreshness;
+  railway: StationIndex;
+}
+
+interface MyTrainSummary {
+  headline: string;
+  /** The train does not take the rider where they are going. */
+  disrupted?: boolean;
+  labels: BadgeLabel[];
+  /** The next change, and the arrival. */
+  lines: string[];
+}
+
+function changeLines({ leg, check, railway }: SummaryInput): string[] {
+  if (!check) return [];
+  const { legs, changes } = check.connection;
+  const index = legs.findIndex(({ tripId }) => tripId === leg.tripId);
+  const [change, onward] = [changes[index], legs[index + 1]];
+  if (!change || !onward) return [];
+  return [
+    joinWithDots(
+      t('card.change', {
+        station: railway.stationName(change.stationId),
+        time: formatTime(onward.departsAt),
+      }),
+      trackLabel(onward)?.text,
+      change.status === 'Ok' && t('card.spare', { count: change.spareMin }),
+    ),
+  ];
+}
+
+function arrivalLines(
+  { toStationId, arrivesAt }: PinnedLeg,
+  key: 'arrives' | 'arrivesLastKnown',
+  railway: StationIndex,
+): string[] {
+  if (!arrivesAt) return [];
+  return [
+    t(`card.${key}`, { station: railway.stationName(toStationId), time: formatTime(arrivesAt) }),
+  ];
+}
+
+/** The words of the "My train" card. */
+export function myTrainSummary(input: SummaryInput): MyTrainSummary {
+  const { leg, lastLeg, reply, check, freshness, railway } = input;
+  const ends = {
+    from: railway.stationName(leg.fromStationId),
+    to: railway.stationName(leg.toStationId),
+  };
+  const trip = reply && ageTrip(reply, freshness);
+  const stops = trip && legStops(leg, trip, railway);
+  const { disruption } = trip && stops ? legStatus(trip, stops) : leg.announced;
+  if (disruption)
+    return { headline: t(`news.${disruption}`, ends), disrupted: true, labels: [], lines: [] };
+
+  const stop = stops && currentStop(stops);
+  if (!trip || !stop) {
+    const lines = [t('card.noData'), ...arrivalLines(lastLeg, 'arrivesLastKnown', railway)];
+    return { headline: t('route', ends), labels: [], lines };
+  }
+  if (stop.passed)
+    return { headline: t('card.presumedArrived', ends), labels: [], lines: changeLines(input) };
+
+  const waiting = stop === stops.from;
+  const at = waiting ? expectedAt(stop) : (nextStopOf(trip) ?? stop).arrivesAt;
+  // Past a change that cannot be made, the planned arrival is no longer true.
+  const broken = check?.problem && check.problem.kind !== 'TightChange';
+  return {
+    headline: waiting
+      ? joinWithDots(
+          formatOtherDay(at, freshness.nowMs),
+          t('card.leaves', { station: ends.from, time: formatTime(at) }),
+          countdownLabel(minutesUntil(at, freshness, freshness.nowMs))?.text,
+        )
+      : joinWithDots(trainProgressText(trip, freshness, railway), formatTime(at)),
+    labels: [
+      statusLabel(stop, freshness),
+      waiting ? trackLabel(stop) : null,
+      lastKnownLabel(stop, freshness),
+    ].filter((label) => label !== null),
+    lines: broken
+      ? leg === lastLeg
+        ? []
+        : arrivalLines(leg, 'arrives', railway)
+      : [...changeLines(input), ...arrivalLines(lastLeg, 'arrives', railway)],
+  };
+}

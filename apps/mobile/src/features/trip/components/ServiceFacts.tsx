@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StationIndex } from '@/api/stations';
+import { RowGroup } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { serviceFacts } from '../model/serviceFacts';
+import type { TripDetail } from '../model/tripDetail';
+
+interface ServiceFactsProps {
+  detail: TripDetail;
+  railway: StationIndex;
+}
+
+export function ServiceFacts({ detail, railway }: ServiceFactsProps): ReactElement | null {
+  const { t } = useTranslation('journey');
+  const facts = serviceFacts(detail, railway);
+  if (facts.length === 0) return null;
+  return (
+    <RowGroup title={t('about.title')}>
+      {facts.map((fact, index) => (
+        <Row key={index} tone="neutral" {...fact} />
+      ))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,101 @@
+import { isConfirmedDeparted } from '@rail/shared/rules/status';
+import type { TripStop } from '@rail/shared/schemas/trips';
+import i18next from 'i18next';
+import type { StationIndex } from '@/api/stations';
+import { arrivalSkippedLabel } from '@/components/rail/trainLabels';
+import type { DataFreshness } from '@/components/rail/useDataFreshness';
+import {
+  lastKnownLabel,
+  plainLabel,
+  serviceNotes,
+  statusLabel,
+  trackLabel,
+  type BadgeLabel,
+} from '@/lib/labels';
+import { expectedAt } from '@/lib/staleness';
+import { formatTimeAt } from '@/lib/times';
+import type { TripDetail } from './tripDetail';
+
+const t = i18next.getFixedT(null, 'journey');
+
+/** What the status card says of the one stop that matters most. */
+interface Headline {
+  place: string;
+  at: string;
+  /** `at` is the stop's own departure, and not an arrival or a guess. */
+  departure: boolean;
+  countsDown: boolean;
+  labels: (BadgeLabel | null)[];
+}
+
+interface StatusSummary extends Headline {
+  labels: BadgeLabel[];
+  /** The arrival at the rider's destination, when the headline is about another stop. */
+  arrival: string | undefined;
+}
+
+function arrivedLabel(stop: TripStop): BadgeLabel {
+  const unconfirmed = stop.basis === 'LastKnown' ? 'expectedArrived' : 'scheduledArrived';
+  return plainLabel(t(`card.${isConfirmedDeparted(stop) ? 'arrived' : unconfirmed}`), 'neutral');
+}
+
+function headlineOf(detail: TripDetail, railway: StationIndex, freshness: DataFreshness): Headline {
+  const { focus, boarding, alighting, possibleBoarding } = detail;
+  if (possibleBoarding?.aroundAt) {
+    return {
+      place: t('card.around', { station: railway.stationName(possibleBoarding.stationId) }),
+      at: possibleBoarding.aroundAt,
+      departure: false,
+      countsDown: true,
+      labels: [plainLabel(t('hint.MayAdd'), 'hint')],
+    };
+  }
+  const arriving = focus === alighting || !focus.pickUp;
+  const role = arriving ? 'to' : focus === boarding ? 'from' : 'at';
+  return {
+    place: t(`card.${role}`, { station: railway.stationName(focus.stationId) }),
+    at: arriving ? focus.arrivesAt : expectedAt(focus),
+    departure: !arriving,
+    countsDown:
+      focus.status !== 'Cancelled' && !focus.passed && !(focus === boarding && focus.endsHere),
+    labels: [
+      arriving && focus.status === 'Departed' ? arrivedLabel(focus) : statusLabel(focus, freshness),
+      trackLabel(focus),
+      lastKnownLabel(focus, freshness),
+      ...(focus.passed
+        ? []
+        : serviceNotes({
+            flagStop: focus.flagStop,
+            mayLeaveEarly: !arriving && focus.mayLeaveEarly,
+          })),
+    ],
+  };
+}
+
+export function statusSummary(
+  detail: TripDetail,
+  railway: StationIndex,
+  freshness: DataFreshness,
+): StatusSummary {
+  const { trip, focus, alighting, possibleBoarding } = detail;
+  const headline = headlineOf(detail, railway, freshness);
+  const aboutDestination = focus === alighting && !possibleBoarding?.aroundAt;
+  const onward = aboutDestination || focus.status === 'Cancelled' ? undefined : alighting;
+  const station = onward ? railway.stationName(onward.stationId) : '';
+  return {
+    ...headline,
+    labels: [
+      ...headline.labels,
+      ...serviceNotes({ mode: trip.mode }),
+      trip.extra ? plainLabel(t('stop.added'), 'neutral') : null,
+      onward?.skipped ? arrivalSkippedLabel(station) : null,
+    ].filter((label) => label !== null),
+    arrival:
+      onward && onward.status !== 'Cancelled'
+        ? t('card.arrives', {
+            station,
+            time: formatTimeAt(onward.arrivesAt, railway.station(onward.stationId), headline.at),
+          })
+        : undefined,
+  };
+}
