@@ -148,7 +148,7 @@ test('a reply that a cache kept for two minutes revives no ticket', async () => 
     return reply;
   });
   await sendRequest({ url: '/v1/stations' });
-  expect(network().requests.at(-1).url).toBe('/health');
+  await app.waitFor(() => expect(network().requests.at(-1).url).toBe('/health'));
   await openApp(standIn.url, '/tickets').screen.findByRole('button', cardsWithStatus('Expired'));
 });
 

@@ -119,7 +119,7 @@ export function TicketScreen(): ReactElement {
               onPress={() => openCheckout(ticket)}
             />
           </>
-        )}{' '}
+        )}
       </Page>
     </TicketShortcutContext>
   );
