@@ -1,4 +1,3 @@
-import { currentAlerts } from '../../src/domain/boards/service-alerts';
 import { FOUR_STOPS, createTestRailway, seconds, T1 } from './test-railway';
 
 const TWO_LINES = {
@@ -14,7 +13,7 @@ test('Field case 20: markup becomes plain text that keeps its breaks and signs',
     'Works<br/>See <a href="https://example.com">plan</a> &amp; allow <5 min<script>x</script>',
   );
   line.poll('09:00', [alert('Delays', { descriptionText })]);
-  expect(currentAlerts(line.at('09:00'))[0].text).toBe('Delays\nWorks\nSee plan & allow <5 min');
+  expect(line.alerts('09:00').alerts[0].text).toBe('Delays\nWorks\nSee plan & allow <5 min');
 });
 
 test('English comes before unlabelled text, and spoken wording is passed on', async () => {
@@ -28,7 +27,7 @@ test('English comes before unlabelled text, and spoken wording is passed on', as
     alert('a', { headerText: { translation }, ttsHeaderText: translated('Main Street') }),
     alert('b', { headerText: { translation: translation.slice(0, 2) } }),
   ]);
-  expect(currentAlerts(line.at('09:00'))).toMatchObject([
+  expect(line.alerts('09:00').alerts).toMatchObject([
     { text: 'Main St', spokenText: 'Main Street' },
     { text: 'Plain' },
   ]);
@@ -42,10 +41,10 @@ test('an alert holds from the start of any of its periods to just before the end
   ];
   line.poll('09:00', [alert('works', { activePeriod })]);
   const counts = ['09:00', '09:01', '09:03', '09:05'].map(
-    (time) => currentAlerts(line.at(time)).length,
+    (time) => line.alerts(time).alerts.length,
   );
   expect(counts).toEqual([1, 0, 1, 0]);
-  expect(currentAlerts(line.at('09:04'))[0].endsAt).toBe('2027-01-05T09:05:00-05:00');
+  expect(line.alerts('09:04').alerts[0].endsAt).toBe('2027-01-05T09:05:00-05:00');
 });
 
 test('with the feed down, only an alert with a stated end goes on', async () => {
@@ -54,7 +53,7 @@ test('with the feed down, only an alert with a stated end goes on', async () => 
     alert('open'),
     alert('dated', { activePeriod: [{ end: seconds('12:00') }] }),
   ]);
-  expect(ids(currentAlerts(line.at('09:11')))).toEqual(['dated']);
+  expect(ids(line.alerts('09:11').alerts)).toEqual(['dated']);
 });
 
 test('every field of a selector must match, and any one selector is enough', async () => {

@@ -1,11 +1,12 @@
 import { formatClockTime } from '@rail/shared/rules/wall-clock';
 import {
   buildBoard,
-  buildDayTimetable,
   NO_PREDICTIONS,
   buildRecentlyDeparted,
 } from '../../src/domain/boards/boards';
 import { BoardContext } from '../../src/domain/boards/board-context';
+import { buildDayTimetable } from '../../src/domain/boards/day-timetable';
+import { buildAlerts } from '../../src/domain/boards/service-alerts';
 import { buildActiveTrains, buildTrip } from '../../src/domain/boards/trips';
 import { buildSnapshot, emptySnapshot } from '../../src/domain/runs/build-snapshot';
 import { stationsById } from '../../src/domain/runs/stations';
@@ -51,16 +52,16 @@ export async function createTestRailway(feed = FOUR_STOPS, dialect = undefined) 
     timetable,
     snapshot: emptySnapshot(timetable),
     poll(time, entities, stamped = time) {
-      const reading = parseFeed(
+      const feedUpdate = parseFeed(
         encodeFeed({ timestamp: seconds(stamped) }, entities),
         ms(time),
         dialect,
       );
-      // Through JSON, as a reading that another backend published would come.
+      // Through JSON, which an update must survive.
       line.snapshot = buildSnapshot(
         line.snapshot,
         line.timetable,
-        JSON.parse(JSON.stringify(reading)),
+        JSON.parse(JSON.stringify(feedUpdate)),
         ms(time),
       );
     },
@@ -71,6 +72,7 @@ export async function createTestRailway(feed = FOUR_STOPS, dialect = undefined) 
       buildRecentlyDeparted(line.at(time), boardQuery(from).from).departures,
     day: (time, date, from, to) => buildDayTimetable(line.at(time), boardQuery(from, to), date),
     trip: (time, id = '20270105-101') => buildTrip(line.at(time), line.at(time).findRun(id), true),
+    alerts: (time, from, to) => buildAlerts(line.at(time), from && boardQuery(from, to)),
     trains: (time, hasSource = true) => buildActiveTrains(line.at(time), hasSource).trains,
     outcomes: (id = '20270105-101') =>
       line.snapshot.liveRuns

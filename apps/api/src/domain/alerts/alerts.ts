@@ -1,96 +1,147 @@
-import { isStale, EARLIEST_PLAUSIBLE_TIME } from '../runs/freshness';
+import { datesAround, DAYS_AHEAD, groupBy } from '../runs/day-index';
+import type { AlertReport, AlertSelector, TrainKey } from '../runs/feed-update';
+import { EARLIEST_PLAUSIBLE_TIME } from '../runs/freshness';
 import { isInMatchWindow, matchRun } from '../runs/match-run';
-import type { AlertReport, AlertSelector } from '../runs/feed-update';
+import type { Snapshot } from '../runs/run';
 import { resolveStationId, stationsById } from '../runs/stations';
-import type { ScheduledRun, Timetable } from '../timetable/timetable';
+import { shiftDate } from '../timetable/time-zone';
+import type { ScheduledRun } from '../timetable/timetable';
+import { weakMemoize } from '../weak-memoize';
 
 const LATEST_PLAUSIBLE_TIME = Date.UTC(2200, 0);
 
-type ActivePeriod = AlertReport['periods'][number];
+export type ActivePeriod = AlertReport['periods'][number];
 
 /** Every field that is present must match. */
-interface ResolvedSelector {
+export interface ResolvedSelector {
   lineId?: string;
   stationId?: string;
   directionId?: number;
   run?: ScheduledRun;
 }
 
-/** An alert, with its scopes in the timetable's terms. */
+/** An alert in the timetable's terms. It has at least one period, and they are in order. */
 export interface Alert extends Omit<AlertReport, 'scopes'> {
-  scopes: ResolvedSelector[];
+  selectors: ResolvedSelector[];
 }
 
-/** Undefined for a scope that names something outside this railway, such as a bus route. */
-function resolveSelector(
-  timetable: Timetable,
-  given: AlertSelector,
+/** A run, or with `stationId` one of its stops, that an alert takes out of service. */
+export interface Closure {
+  run: ScheduledRun;
+  stationId?: string;
+  seenAt: number;
+  reason: string;
+}
+
+export function overlaps(period: ActivePeriod, from: number, until: number): boolean {
+  const { start = -Infinity, end = Infinity } = period;
+  return start <= until && from < end;
+}
+
+function overlapsRun(period: ActivePeriod, { calls }: ScheduledRun): boolean {
+  return overlaps(period, calls[0]!.departure, calls.at(-1)!.arrival);
+}
+
+/** A trip with no date means its run on each day of a stated period, or else the nearest. */
+function runsNamed(
+  { timetable, liveRuns }: Snapshot,
+  train: TrainKey,
+  periods: ActivePeriod[],
   now: number,
-): ResolvedSelector | undefined {
+): ScheduledRun[] {
+  if (!isInMatchWindow(timetable, train, now)) return [];
+  const around = datesAround(timetable, now);
+  const ahead = Array.from({ length: DAYS_AHEAD - 1 }, (_, day) =>
+    shiftDate(around.at(-1)!, day + 1),
+  );
+  const runs = periods.flatMap((period) => {
+    if (train.serviceDate === undefined && period.end !== undefined) {
+      const within = [...around, ...ahead]
+        .flatMap((serviceDate) => matchRun(timetable, { ...train, serviceDate }, now) ?? [])
+        .filter((run) => overlapsRun(period, run));
+      if (within.length > 0) return within;
+    }
+    const run = matchRun(timetable, train, Math.max(now, period.start ?? now));
+    return run && (overlapsRun(period, run) || overlaps(period, now, now)) ? run : [];
+  });
+  if (runs.length > 0) return [...new Set(runs)];
+  return [...liveRuns.values()].filter(
+    ({ extra, feedTripId, serviceDate }) =>
+      extra &&
+      feedTripId === train.feedTripId &&
+      serviceDate === (train.serviceDate ?? serviceDate),
+  );
+}
+
+/** None for a selector that names something outside this railway, such as a bus route. */
+function resolveSelector(
+  snapshot: Snapshot,
+  given: AlertSelector,
+  periods: ActivePeriod[],
+  now: number,
+): ResolvedSelector[] {
+  const { timetable } = snapshot;
   const { routeId, stopId, train, directionId } = given;
-  const run =
-    train && isInMatchWindow(timetable, train, now) ? matchRun(timetable, train, now) : undefined;
   const lineId = routeId === undefined ? given.lineId : timetable.lineOfRoute(routeId);
   const stationId = resolveStationId(timetable, given);
-  if ((train && !run) || (routeId !== undefined && lineId === undefined)) return undefined;
   const namesStation = (stopId ?? stationId) !== undefined;
-  if (namesStation && !stationsById(timetable).has(stationId ?? '')) return undefined;
-  return { lineId: lineId ?? run?.lineId, stationId, directionId, run };
+  if (namesStation && !stationsById(timetable).has(stationId ?? '')) return [];
+  if (train) {
+    const runs = runsNamed(snapshot, train, periods, now);
+    return runs.map((run) => ({ lineId: lineId ?? run.lineId, stationId, run }));
+  }
+  return routeId !== undefined && lineId === undefined ? [] : [{ lineId, stationId, directionId }];
+}
+
+/**
+ * The ids by which alerts name this railway: the timetable's, and any that the feed sets beside one
+ * of its routes, since the two files often disagree. Null when the timetable gives none.
+ */
+function ownAgencyIds({ timetable }: Snapshot, reports: AlertReport[]): Set<string> | null {
+  const { agencyIds = [] } = timetable as { agencyIds?: string[] };
+  if (agencyIds.length === 0) return null;
+  const ids = new Set(agencyIds);
+  for (const { agencyId, routeId } of reports.flatMap(({ scopes }) => scopes)) {
+    if (agencyId && routeId && timetable.lineOfRoute(routeId)) ids.add(agencyId);
+  }
+  return ids;
 }
 
 /** Feeds write an open bound as a time far off, such as the year 1 or 9999. */
-function withOpenBounds({
-  start = EARLIEST_PLAUSIBLE_TIME,
-  end = LATEST_PLAUSIBLE_TIME,
-}: ActivePeriod): ActivePeriod {
+function withOpenBounds({ start = 0, end = Infinity }: ActivePeriod): ActivePeriod {
   return {
-    start: start > EARLIEST_PLAUSIBLE_TIME ? start : undefined,
+    start: start > EARLIEST_PLAUSIBLE_TIME ? Math.min(start, LATEST_PLAUSIBLE_TIME) : undefined,
     end: end < LATEST_PLAUSIBLE_TIME ? end : undefined,
   };
 }
 
-export function resolveAlerts(timetable: Timetable, reports: AlertReport[], now: number): Alert[] {
+export function resolveAlerts(snapshot: Snapshot, reports: AlertReport[], now: number): Alert[] {
+  const agencyIds = ownAgencyIds(snapshot, reports);
+  const isOtherAgency = ({ agencyId, routeId, stopId, train }: AlertSelector): boolean =>
+    agencyId !== undefined && !(routeId ?? stopId ?? train) && agencyIds?.has(agencyId) === false;
   const uniqueReports = new Map(reports.map((report) => [report.id, report]));
-  return [...uniqueReports.values()].flatMap((report) => {
-    const given = report.scopes.length > 0 ? report.scopes : [{}];
-    const scopes = given.flatMap((scope) => resolveSelector(timetable, scope, now) ?? []);
-    return scopes.length > 0
-      ? [{ ...report, scopes, periods: report.periods.map(withOpenBounds) }]
+  return [...uniqueReports.values()].flatMap(({ scopes, ...report }) => {
+    const periods = (report.periods.length > 0 ? report.periods : [{}])
+      .map(withOpenBounds)
+      .sort((a, b) => (a.start ?? 0) - (b.start ?? 0));
+    const unended = periods.filter((period) => overlaps(period, now, Infinity));
+    const selectors = (scopes.length > 0 ? scopes : [{}])
+      .filter((given) => !isOtherAgency(given))
+      .flatMap((given) => resolveSelector(snapshot, given, unended.slice(0, DAYS_AHEAD + 1), now));
+    return selectors.length > 0 && unended.length > 0
+      ? { ...report, selectors, periods: unended }
       : [];
   });
 }
 
-/** The period that holds now. While the feed is down, only one with a stated end goes on. */
-export function currentPeriod(alert: Alert, now: number): ActivePeriod | undefined {
-  const periods = alert.periods.length > 0 ? alert.periods : [{}];
-  return periods.find(
-    ({ start = -Infinity, end }) =>
-      start <= now && (end === undefined ? !isStale(alert.seenAt, now) : now < end),
-  );
-}
-
-/** `stations` are the board's own, then the rider's other one. `shows` knows the board's trains. */
-export function affectsBoard(
-  alert: Alert,
-  stations: { id: string; lineIds: string[] }[],
-  isOnBoard: (runId: string) => boolean,
-): boolean {
-  return alert.scopes.some(
-    ({ lineId, stationId, run }) =>
-      (!run || isOnBoard(run.id)) &&
-      (stationId === undefined ? stations.slice(0, 1) : stations).some(
-        ({ id, lineIds }) =>
-          (stationId ?? id) === id && (lineId === undefined || lineIds.includes(lineId)),
+/** By run id. Only an alert that names a train cancels it: one for a whole line is too often loose. */
+export const closuresOf = weakMemoize((alerts: readonly Alert[]): Map<string, Closure[]> => {
+  const closures = alerts
+    .filter((alert) => alert.noService)
+    .flatMap(({ selectors, seenAt, text }) =>
+      selectors.flatMap(({ run, stationId }) =>
+        run ? { run, stationId, seenAt, reason: text.split('\n', 1)[0]! } : [],
       ),
-  );
-}
-
-export function affectsRun(alert: Alert, run: ScheduledRun): boolean {
-  return alert.scopes.some(
-    (scope) =>
-      (scope.run ?? run).id === run.id &&
-      (scope.lineId ?? run.lineId) === run.lineId &&
-      (scope.directionId ?? run.directionId) === run.directionId &&
-      (scope.stationId === undefined || run.calls.some((c) => c.stationId === scope.stationId)),
-  );
-}
+    );
+  return groupBy(closures, ({ run }) => run.id);
+});

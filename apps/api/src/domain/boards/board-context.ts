@@ -1,25 +1,28 @@
 import type { Freshness } from '@rail/shared/schemas/departures';
 import { calendarDate } from '@rail/shared/schemas/envelope';
+import type { Station } from '@rail/shared/schemas/stations';
 import type { Predictions } from '../history/predictions';
 import { weakMemoize } from '../weak-memoize';
 import { dayIndex, RunIndex } from '../runs/day-index';
-import { feedState } from '../runs/freshness';
-import { runAsOf } from '../runs/progress';
-import type { Run, Snapshot } from '../runs/run';
+import { DELAYED_AFTER_MS, feedState, isStale } from '../runs/freshness';
+import { countPassed, expectedDeparture, lastReportedAt, runAsOf } from '../runs/progress';
+import type { Run, Snapshot, StopTime } from '../runs/run';
 import type { ScheduledRun, Timetable } from '../timetable/timetable';
 import { isoInZone } from '../timetable/time-zone';
 
-const NO_LIVE_RUNS: Snapshot['liveRuns'] = new Map();
+export interface BoardQuery {
+  from: Station;
+  to?: Station;
+}
 
 const indexLiveRuns = weakMemoize(
   (runs: Snapshot['liveRuns']) => new RunIndex([...runs.values()].filter((run) => !run.hidden)),
 );
 
-/** A snapshot as it stands at one moment: the clock moves trains on, and ages the feed's claims. */
+/** A snapshot as it stands at one moment: the clock takes trains off the board, and ages live data. */
 export class BoardContext {
   readonly timetable: Timetable;
   readonly freshness: Freshness;
-  /** Empty once the feed is stale. */
   readonly liveRuns: Snapshot['liveRuns'];
 
   constructor(
@@ -31,7 +34,7 @@ export class BoardContext {
     const feed = feedState(feedAt, now);
     this.timetable = timetable;
     this.freshness = { updatedAt: feedAt === null ? null : this.toIso(feedAt), feed };
-    this.liveRuns = feed === 'Timetable' ? NO_LIVE_RUNS : liveRuns;
+    this.liveRuns = liveRuns;
   }
 
   get liveIndex(): RunIndex<Run> {
@@ -40,6 +43,27 @@ export class BoardContext {
 
   toIso(ms: number): string {
     return isoInZone(ms, this.timetable.timeZone);
+  }
+
+  /** How old this run's live data is. With several feeds, one run can be older than another. */
+  feedStateOf({ confirmedAt }: Run): Freshness['feed'] {
+    return feedState(confirmedAt ?? this.now, this.now);
+  }
+
+  /**
+   * Whether a stop is off the board: the train has passed it, or its last estimate has gone by with
+   * no newer report. While reports are recent, an estimate gets a minute's grace.
+   */
+  hasLeft(run: Run, stopTime: StopTime): boolean {
+    const { now } = this;
+    if (stopTime.passed) return true;
+    if (expectedDeparture(stopTime) >= now) return false;
+    const index = run.calls.indexOf(stopTime);
+    return isStale(lastReportedAt(run) ?? 0, now)
+      ? run.calls
+          .slice(0, index)
+          .every((earlier) => earlier.passed || expectedDeparture(earlier) < now)
+      : index < countPassed(run.calls, now - DELAYED_AFTER_MS, now);
   }
 
   currentRun(plan: ScheduledRun): Run {

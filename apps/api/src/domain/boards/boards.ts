@@ -1,13 +1,6 @@
-import type {
-  BoardReply,
-  DayTimetableReply,
-  DepartedReply,
-  PossibleStop,
-} from '@rail/shared/schemas/departures';
+import type { BoardReply, DepartedReply, PossibleStop } from '@rail/shared/schemas/departures';
 import type { Station } from '@rail/shared/schemas/stations';
-import { affectsBoard } from '../alerts/alerts';
 import type { Predictions } from '../history/predictions';
-import { emptySnapshot } from '../runs/build-snapshot';
 import {
   datesAround,
   dayIndex,
@@ -16,21 +9,16 @@ import {
   type RunDeparture,
 } from '../runs/day-index';
 import { HOUR_MS, MINUTE_MS } from '../runs/freshness';
-import { expectedDeparture, unreportedRun } from '../runs/progress';
+import { expectedDeparture } from '../runs/progress';
 import type { Run } from '../runs/run';
-import { DAY_MS, localDate, wallClockToInstant, shiftDate } from '../timetable/time-zone';
-import { BoardContext } from './board-context';
-import { buildDepartureRow, destinationOf, cachedDepartureRow } from './rows';
-import { currentAlerts } from './service-alerts';
+import { shiftDate } from '../timetable/time-zone';
+import type { BoardContext, BoardQuery } from './board-context';
+import { destinationOf, cachedDepartureRow } from './rows';
+import { alertsForRider } from './service-alerts';
 
 const BOARD_SPAN_MS = 90 * MINUTE_MS;
 const DEPARTED_SPAN_MS = HOUR_MS;
 const LATER_ROWS = 3;
-
-export interface BoardQuery {
-  from: Station;
-  to?: Station;
-}
 
 /** A timetable shows the plan alone. */
 export const NO_PREDICTIONS: Predictions = {
@@ -51,7 +39,7 @@ function firstIndexAtOrAfter(visits: readonly RunDeparture[], at: number): numbe
 }
 
 /** The departures from `since` to before `until` of the runs that have no live data. */
-function scheduledDepartures(
+export function scheduledDepartures(
   context: BoardContext,
   { from, to }: BoardQuery,
   dates: string[],
@@ -98,8 +86,14 @@ function withCurrentRun(
   return { run: context.currentRun(run), index, departure };
 }
 
-function hasLeft({ run, index }: RunDeparture<Run>): boolean {
-  return run.calls[index]!.passed;
+function hasLeft(context: BoardContext, { run, index }: RunDeparture<Run>): boolean {
+  return context.hasLeft(run, run.calls[index]!);
+}
+
+/** A row that left the board in an outage is not listed as departed. A cancelled one is listed as such. */
+function isOver(context: BoardContext, visit: RunDeparture<Run>): boolean {
+  const { passed, cancelled, skipped } = visit.run.calls[visit.index]!;
+  return passed || ((cancelled || skipped) && hasLeft(context, visit));
 }
 
 function possibleStops(context: BoardContext, { from, to }: BoardQuery): PossibleStop[] {
@@ -131,10 +125,9 @@ export function buildBoard(context: BoardContext, query: BoardQuery): BoardReply
   const dates = datesAround(timetable, now);
   const live = context.liveIndex.departures(from.id, to?.id);
   const split = firstIndexAtOrAfter(live, end);
-  const waiting = live.slice(0, split).filter((visit) => !hasLeft(visit));
+  const waiting = live.slice(0, split).filter((visit) => !hasLeft(context, visit));
   const coming = [...waiting, ...scheduledDepartures(context, query, dates, [now, end])]
     .map((visit) => withCurrentRun(context, visit))
-    .filter((visit) => !hasLeft(visit))
     .sort(inTimetableOrder);
   const later = [
     ...live.slice(split, split + LATER_ROWS),
@@ -143,13 +136,15 @@ export function buildBoard(context: BoardContext, query: BoardQuery): BoardReply
     .sort(inTimetableOrder)
     .slice(0, LATER_ROWS)
     .map((visit) => withCurrentRun(context, visit));
-  const shows = (runId: string): boolean =>
-    [...coming, ...later].some(({ run }) => run.id === runId);
+  const shown = [...coming, ...later];
+  const until = Math.max(end, shown.at(-1)?.departure ?? end);
   return {
     departures: coming.map((visit) => cachedDepartureRow(context, visit, to?.id)),
     later: later.map((visit) => cachedDepartureRow(context, visit, to?.id)),
     mayAlsoStop: possibleStops(context, query),
-    alerts: currentAlerts(context, (alert) => affectsBoard(alert, to ? [from, to] : [from], shows)),
+    alerts: alertsForRider(context, query, [now, until], ({ id }) =>
+      shown.some(({ run }) => run.id === id),
+    ),
     ...context.freshness,
   };
 }
@@ -165,29 +160,8 @@ export function buildRecentlyDeparted(context: BoardContext, from: Station): Dep
   ]);
   const departures = [...context.liveIndex.departures(from.id), ...planned]
     .map((visit) => withCurrentRun(context, visit))
-    .filter((visit) => hasLeft(visit) && leftAt(visit) >= since)
+    .filter((visit) => isOver(context, visit) && leftAt(visit) >= since)
     .sort((a, b) => leftAt(b) - leftAt(a))
     .map((visit) => cachedDepartureRow(context, visit));
   return { departures, ...context.freshness };
-}
-
-/** Every planned departure of one calendar day, midnight to midnight. */
-export function buildDayTimetable(
-  at: BoardContext,
-  query: BoardQuery,
-  day?: string,
-): DayTimetableReply {
-  const { timetable, now } = at;
-  const today = localDate(now, timetable.timeZone);
-  const date = day ?? today;
-  const plan = new BoardContext(emptySnapshot(timetable), NO_PREDICTIONS, now);
-  const midnight = (days: number): number =>
-    wallClockToInstant(Date.parse(date) + days * DAY_MS, timetable.timeZone);
-  const dates = datesAround(timetable, midnight(0.5));
-  const departures = scheduledDepartures(plan, query, dates, [midnight(0), midnight(1)])
-    .sort(inTimetableOrder)
-    .map((visit) =>
-      buildDepartureRow(plan, { ...visit, run: unreportedRun(visit.run) }, query.to?.id),
-    );
-  return { date, today, departures };
 }

@@ -1,24 +1,52 @@
-import type { RadarTrain, TrainPosition, TrainsReply, TripReply } from '@rail/shared/schemas/trips';
-import { affectsRun } from '../alerts/alerts';
+import { trainStatusAt } from '@rail/shared/rules/status';
+import type {
+  RadarTrain,
+  TrainPosition,
+  TrainsReply,
+  TripReply,
+  TripStop,
+} from '@rail/shared/schemas/trips';
 import { roundCoordinate } from '../position/geometry';
 import { SHOW_BEFORE_START_MS, positionOf } from '../position/position';
 import { datesAround, dayIndex } from '../runs/day-index';
 import { isPassengerStop } from '../runs/progress';
-import type { Run } from '../runs/run';
+import type { Run, StopTime } from '../runs/run';
 import type { BoardContext } from './board-context';
-import { arrivalTimeOf, destinationOf, buildStopStatus } from './rows';
-import { currentAlerts } from './service-alerts';
+import { destinationOf } from './rows';
+import { alertsForRun } from './service-alerts';
+import { arrivalAt, buildStopStatus, endsAt, lastServedStop, withBasis } from './stop-status';
+
+/** A stop's departure, or its arrival where nobody boards. */
+export function buildTripStop(context: BoardContext, run: Run, stopTime: StopTime): TripStop {
+  const pickUp = stopTime.pickUp && stopTime !== run.calls.at(-1) && !endsAt(run, stopTime);
+  const isOrigin =
+    stopTime.pickUp &&
+    stopTime === run.calls.find((one) => one.pickUp && !one.skipped) &&
+    stopTime !== run.calls.at(-1);
+  return withBasis(context, run, stopTime, {
+    ...buildStopStatus(context, run, stopTime, pickUp || isOrigin ? 'departure' : 'arrival'),
+    ...arrivalAt(context, stopTime),
+    passed: stopTime.passed,
+    official: stopTime.listed || run.extra,
+    pickUp,
+    setDown: stopTime.setDown,
+  });
+}
 
 /** A train as a whole: as at its next stop, or at its last once it has finished. */
 function trainSummary(context: BoardContext, run: Run): Omit<RadarTrain, keyof TrainPosition> {
   const served = run.calls.filter((stopTime) => isPassengerStop(stopTime) && !stopTime.skipped);
   const next = served.find((stopTime) => !stopTime.passed) ?? served.at(-1) ?? run.calls[0]!;
-  const { status, delayMin } = buildStopStatus(context, run, next);
-  const destination = destinationOf(context, run);
-  return { tripNumber: run.number, lineId: run.lineId, destination, status, delayMin };
+  return {
+    tripNumber: run.number,
+    lineId: run.lineId,
+    destination: destinationOf(context, run),
+    mode: 'Rail',
+    ...trainStatusAt(buildTripStop(context, run, next)),
+  };
 }
 
-/** Where there is a live feed, a train that it does not vouch for has likely arrived, or never ran. */
+/** Where there is a live feed, a train that it does not report has likely arrived, or never ran. */
 function trainPosition(
   context: BoardContext,
   run: Run,
@@ -38,26 +66,26 @@ function trainPosition(
 }
 
 export function buildTrip(context: BoardContext, run: Run, hasLiveSource: boolean): TripReply {
-  const stops = run.calls.filter(isPassengerStop).map((stopTime) => ({
-    ...buildStopStatus(context, run, stopTime),
-    arrivesAt: arrivalTimeOf(context, run, stopTime),
-    passed: stopTime.passed,
-    official: stopTime.listed || run.extra,
-    pickUp: stopTime.pickUp && stopTime !== run.calls.at(-1),
-    setDown: stopTime.setDown,
-  }));
+  const stops = run.calls.filter(isPassengerStop).map((one) => buildTripStop(context, run, one));
   return {
     tripId: run.id,
     ...trainSummary(context, run),
+    ...(context.feedStateOf(run) !== 'Timetable' && run.crowding),
     serviceDate: run.serviceDate,
     extra: run.extra,
     stops,
     position: trainPosition(context, run, hasLiveSource),
     ...context.predictions.tracksOf(run),
     hints: context.predictions.hintsFor(run),
-    alerts: currentAlerts(context, (alert) => affectsRun(alert, run)),
+    alerts: alertsForRun(context, run),
     ...context.freshness,
   };
+}
+
+function isDueToBeRunning(context: BoardContext, run: Run): boolean {
+  const last = lastServedStop(run);
+  if (run.cancelled || !last) return false;
+  return context.hasLeft(run, run.calls[0]!) && !context.hasLeft(run, last);
 }
 
 export function buildActiveTrains(context: BoardContext, hasLiveSource: boolean): TrainsReply {
@@ -71,10 +99,13 @@ export function buildActiveTrains(context: BoardContext, hasLiveSource: boolean)
   const live = context.liveIndex.runs.filter(
     ({ calls }) => calls[0]!.departure - now <= SHOW_BEFORE_START_MS && !calls.at(-1)!.passed,
   );
-  const trains = [...live, ...planned].flatMap((plan) => {
+  const trains: RadarTrain[] = [];
+  let unlocatedCount = 0;
+  for (const plan of [...live, ...planned]) {
     const run = context.currentRun(plan);
     const position = trainPosition(context, run, hasLiveSource);
-    return position ? { ...position, ...trainSummary(context, run) } : [];
-  });
-  return { trains, ...context.freshness };
+    if (position) trains.push({ ...position, ...trainSummary(context, run) });
+    else if (isDueToBeRunning(context, run)) unlocatedCount += 1;
+  }
+  return { trains, unlocatedCount, ...context.freshness };
 }

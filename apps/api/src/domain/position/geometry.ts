@@ -71,6 +71,16 @@ export function isNearShape(shape: Float32Array, point: Point, maxDistanceMetres
   return false;
 }
 
+export function metresFromPath(path: readonly Point[], point: Point): number {
+  const shape = Float32Array.from(path.flatMap(({ lat, lon }) => [lat, lon]));
+  const projection = new SegmentProjection(shape, point);
+  let nearest = Infinity;
+  for (let segment = 0; segment < path.length - 1; segment += 1) {
+    nearest = Math.min(nearest, projection.moveTo(segment).distanceMetres);
+  }
+  return nearest;
+}
+
 /** The part of a shape that leads from one place to another, if both lie within `reach` of it. */
 export function sliceShape(
   shape: Float32Array,

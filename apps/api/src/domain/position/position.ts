@@ -1,6 +1,7 @@
+import { POSITION_MAX_AGE_MS } from '@rail/shared/rules/freshness';
 import { weakMemoize } from '../weak-memoize';
-import { GPS_MAX_AGE_MS, isStale, MINUTE_MS } from '../runs/freshness';
-import { expectedDeparture } from '../runs/progress';
+import { isStale, MINUTE_MS } from '../runs/freshness';
+import { expectedDeparture, lastReportedAt } from '../runs/progress';
 import type { Run } from '../runs/run';
 import type { Timetable } from '../timetable/timetable';
 import { pointAlongPath, isNearShape, type Point } from './geometry';
@@ -10,7 +11,7 @@ import { legPath, passengerStopTimes, MAX_DISTANCE_FROM_SHAPE_METRES } from './p
 export const SHOW_BEFORE_START_MS = 15 * MINUTE_MS;
 
 export interface Position extends Point {
-  /** The time of the fix, or of the last word that the estimate rests on. */
+  /** The time of the fix, or of the last report that the estimate rests on. */
   at: number;
   source: 'Reported' | 'Estimated';
 }
@@ -22,7 +23,7 @@ function freshGpsPosition(
   { fix, shapeId }: Run,
   now: number,
 ): Position | null {
-  if (!fix || now - fix.at >= GPS_MAX_AGE_MS) return null;
+  if (!fix || now - fix.at >= POSITION_MAX_AGE_MS) return null;
   const shape = shapeId === null ? undefined : timetable.shape(shapeId);
   const onShape =
     !shape ||
@@ -39,7 +40,7 @@ export function positionOf(timetable: Timetable, run: Run, now: number): Positio
   if (!next || (!last && expectedDeparture(next) - now > SHOW_BEFORE_START_MS)) return null;
 
   const reported = freshGpsPosition(timetable, run, now);
-  if (reported || !last || isStale(run.heardAt ?? now, now)) return reported;
+  if (reported || !last || isStale(lastReportedAt(run) ?? now, now)) return reported;
 
   const elapsed = (now - expectedDeparture(last)) / Math.max(1, next.arrival - last.departure);
   const share = Math.min(1, Math.max(0, elapsed));

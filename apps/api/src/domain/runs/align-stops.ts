@@ -1,6 +1,6 @@
 import type { ScheduledStopTime, Timetable } from '../timetable/timetable';
-import { HOUR_MS } from './freshness';
 import type { StopReport, TimeReport, TrainReport } from './feed-update';
+import { HOUR_MS } from './freshness';
 import type { StopTime } from './run';
 import { resolveStationId, stationsById } from './stations';
 
@@ -9,7 +9,7 @@ export interface AlignedStop {
   plan: ScheduledStopTime;
   listed: boolean;
   before?: StopTime;
-  said?: StopReport & { at: number };
+  report?: StopReport & { at: number };
 }
 
 /** A time further than this from its plan is a fault in the feed. */
@@ -18,41 +18,39 @@ const MAX_PLAUSIBLE_DELAY_MS = 20 * HOUR_MS;
 /** The moment that a report means. A time beats a delay. */
 export function reportedTime(report: TimeReport | undefined, planned: number): number | undefined {
   if (!report) return undefined;
-  const { time, delayMs } = report;
+  const { time, delayMs = Infinity } = report;
   if (time !== undefined && Math.abs(time - planned) < MAX_PLAUSIBLE_DELAY_MS) return time;
-  return delayMs !== undefined && Math.abs(delayMs) < MAX_PLAUSIBLE_DELAY_MS
-    ? planned + delayMs
-    : undefined;
+  return Math.abs(delayMs) < MAX_PLAUSIBLE_DELAY_MS ? planned + delayMs : undefined;
 }
 
-function absoluteTimeOf(stop: StopReport): number | undefined {
-  return stop.departure?.time ?? stop.arrival?.time;
+/** The stop's estimate, or else its planned time. */
+export function absoluteTimeOf({ arrival, departure }: StopReport): number | undefined {
+  return departure?.time ?? arrival?.time ?? departure?.planned ?? arrival?.planned;
 }
 
-function delayAt({ plan, said }: AlignedStop): number | undefined {
-  const time = reportedTime(said?.departure ?? said?.arrival, plan.departure);
+function delayAt({ plan, report }: AlignedStop): number | undefined {
+  const time = reportedTime(report?.departure ?? report?.arrival, plan.departure);
   return time === undefined ? undefined : time - plan.departure;
 }
 
 /** Carries what was known over to the plan, which a new edition may have changed. */
 function alignWithPreviousPoll(
   planned: readonly ScheduledStopTime[],
-  previousStopTimes: readonly StopTime[],
+  previous: readonly StopTime[],
 ): AlignedStop[] {
-  const alignedStops: AlignedStop[] = planned.map((plan) => ({ plan, listed: true }));
+  const stops: AlignedStop[] = planned.map((plan) => ({ plan, listed: true }));
   let next = 0;
-  for (const before of previousStopTimes) {
+  for (const before of previous) {
     let index = next;
-    while (index < alignedStops.length && alignedStops[index]!.plan.stationId !== before.stationId)
-      index += 1;
-    if (index < alignedStops.length) {
-      alignedStops[index]!.before = before;
+    while (index < stops.length && stops[index]!.plan.stationId !== before.stationId) index += 1;
+    if (index < stops.length) {
+      stops[index]!.before = before;
       next = index + 1;
     } else if (!before.listed) {
-      alignedStops.splice(next++, 0, { plan: before, listed: false, before });
+      stops.splice(next++, 0, { plan: before, listed: false, before });
     }
   }
-  return alignedStops;
+  return stops;
 }
 
 /** By sequence, else by station. Of two visits to one station, the nearer in time. */
@@ -71,6 +69,14 @@ function findAlignedStop(
   return atStation.reduce((best, aligned) => (gap(aligned) < gap(best) ? aligned : best));
 }
 
+/** The plan with the feed's own planned times, where it gives any. */
+function retimed(plan: ScheduledStopTime, stop: StopReport): ScheduledStopTime {
+  const arrival = reportedTime({ time: stop.arrival?.planned }, plan.arrival);
+  const departure = reportedTime({ time: stop.departure?.planned }, plan.departure) ?? arrival;
+  if (departure === undefined) return plan;
+  return { ...plan, arrival: Math.min(arrival ?? departure, departure), departure };
+}
+
 function addedStopTime(
   stop: StopReport,
   stationId: string,
@@ -78,7 +84,8 @@ function addedStopTime(
   delay: number,
 ): ScheduledStopTime {
   const time = absoluteTimeOf(stop)!;
-  const { planned, delayMs = delay } = (stop.departure?.time ? stop.departure : stop.arrival)!;
+  const event = stop.departure?.time ? stop.departure : (stop.arrival ?? stop.departure);
+  const { planned, delayMs = delay } = event!;
   const departure = reportedTime({ time: planned, delayMs: -delayMs }, time) ?? time;
   const dwell = time - (reportedTime({ time: stop.arrival?.time }, time) ?? time);
   const arrival = departure - Math.max(0, dwell);
@@ -95,57 +102,85 @@ function addedStopTime(
   };
 }
 
-/** Puts a stop that the plan lacks after `after`, and before the next stop that `named` holds. */
+/** Puts a stop that the plan lacks after `after`, and before the next stop that `matched` holds. */
 function insertStop(
-  alignedStops: AlignedStop[],
+  stops: AlignedStop[],
   matched: Set<AlignedStop>,
   after: AlignedStop | undefined,
   stop: StopReport,
   stationId: string,
 ): AlignedStop {
-  let index = after ? alignedStops.indexOf(after) + 1 : 0;
-  const anchor = after ?? alignedStops.find((aligned) => aligned.said);
+  let index = after ? stops.indexOf(after) + 1 : 0;
+  const anchor = after ?? stops.find((aligned) => aligned.report);
   const delay = (anchor && delayAt(anchor)) ?? 0;
-  const comesFirst = (aligned?: AlignedStop): boolean =>
-    aligned !== undefined &&
-    !matched.has(aligned) &&
-    aligned.plan.departure + delay < absoluteTimeOf(stop)!;
-  while (comesFirst(alignedStops[index])) index += 1;
-  const [low, high] = [alignedStops[index - 1]?.plan.seq, alignedStops[index]?.plan.seq];
+  const comesFirst = (other?: AlignedStop): boolean =>
+    other !== undefined &&
+    !matched.has(other) &&
+    other.plan.departure + delay < absoluteTimeOf(stop)!;
+  while (comesFirst(stops[index])) index += 1;
+  const [low, high] = [stops[index - 1]?.plan.seq, stops[index]?.plan.seq];
   // The timetable's own sequence numbers must not move, so one between two is a fraction.
   const seq = high === undefined ? (low ?? 0) + 1 : ((low ?? high - 2) + high) / 2;
   const aligned = { plan: addedStopTime(stop, stationId, seq, delay), listed: false };
-  alignedStops.splice(index, 0, aligned);
+  stops.splice(index, 0, aligned);
   return aligned;
 }
 
-function applyReport(
+/** Some feeds change a platform by skipping the old one beside the new. That is one served stop. */
+function withoutPlatformSkips(
   timetable: Timetable,
-  alignedStops: AlignedStop[],
-  { stops, at }: TrainReport,
-): void {
-  const unmatched = [...alignedStops];
-  const found = stops.map((stop) => {
+  aligned: AlignedStop[],
+  reports: StopReport[],
+): StopReport[] {
+  if (!reports.some((stop) => stop.state === 'skipped')) return reports;
+  const replaces = (other: StopReport, skip: StopReport): boolean => {
+    if (other.state === 'skipped' || (other.stopId === skip.stopId && !other.assignedStopId))
+      return false;
+    const [station, otherStation] = [skip, other].map((one) => resolveStationId(timetable, one));
+    const sameSeq = skip.seq !== undefined && skip.seq === other.seq;
+    if (station === undefined || otherStation === undefined) return sameSeq;
+    if (station !== otherStation) return false;
+    return sameSeq || aligned.filter(({ plan }) => plan.stationId === station).length < 2;
+  };
+  return reports.filter(
+    (stop) => stop.state !== 'skipped' || !reports.some((other) => replaces(other, stop)),
+  );
+}
+
+/** Feeds also time stations that a train runs through, so an unplanned stop needs more than a time. */
+function isRealStop({ arrival, departure, pickUp, setDown }: StopReport): boolean {
+  return Boolean(pickUp || setDown) || (departure?.time ?? 0) > (arrival?.time ?? Infinity);
+}
+
+function applyReport(timetable: Timetable, stops: AlignedStop[], train: TrainReport): void {
+  const { at, hasOwnSchedule } = train;
+  const attach = (aligned: AlignedStop, stop: StopReport): AlignedStop => {
+    aligned.report = Object.assign({}, aligned.report, stop, { at });
+    if (hasOwnSchedule) aligned.plan = retimed(aligned.plan, stop);
+    return aligned;
+  };
+  const reports = withoutPlatformSkips(timetable, stops, train.stops);
+  const unmatched = [...stops];
+  const found = reports.map((stop) => {
     const aligned = findAlignedStop(unmatched, stop, resolveStationId(timetable, stop));
     if (!aligned) return undefined;
     unmatched.splice(unmatched.indexOf(aligned), 1);
-    aligned.said = Object.assign({}, aligned.said, stop, { at });
-    return aligned;
+    return attach(aligned, stop);
   });
   if (!found.includes(undefined)) return;
 
   const matched = new Set(found.filter((aligned) => aligned !== undefined));
+  const allAreReal = train.listsOnlyRealStops || !stops.some(({ listed }) => listed);
   let after: AlignedStop | undefined;
-  stops.forEach((stop, index) => {
+  reports.forEach((stop, index) => {
     after = found[index] ?? after;
     const stationId = resolveStationId(timetable, stop) ?? '';
-    const time = absoluteTimeOf(stop) ?? Infinity;
-    const isPlausible = Math.abs(time - at) < 2 * MAX_PLAUSIBLE_DELAY_MS;
+    const isPlausible =
+      Math.abs((absoluteTimeOf(stop) ?? Infinity) - at) < 2 * MAX_PLAUSIBLE_DELAY_MS;
     const repeated = after?.plan.stationId === stationId;
-    if (found[index] || repeated || stop.state || !isPlausible) return;
-    if (!stationsById(timetable).has(stationId)) return;
-    after = insertStop(alignedStops, matched, after, stop, stationId);
-    after.said = { ...stop, at };
+    if (found[index] || repeated || stop.state === 'skipped' || !isPlausible) return;
+    if (!stationsById(timetable).has(stationId) || !(allAreReal || isRealStop(stop))) return;
+    after = attach(insertStop(stops, matched, after, stop, stationId), stop);
   });
 }
 
@@ -153,10 +188,10 @@ function applyReport(
 export function alignStops(
   timetable: Timetable,
   planned: readonly ScheduledStopTime[],
-  previousStopTimes: readonly StopTime[],
+  previous: readonly StopTime[],
   reports: readonly TrainReport[],
 ): AlignedStop[] {
-  const alignedStops = alignWithPreviousPoll(planned, previousStopTimes);
-  for (const report of reports) applyReport(timetable, alignedStops, report);
-  return alignedStops;
+  const stops = alignWithPreviousPoll(planned, previous);
+  for (const report of reports) applyReport(timetable, stops, report);
+  return stops;
 }

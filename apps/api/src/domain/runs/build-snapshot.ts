@@ -1,16 +1,16 @@
-import { resolveAlerts } from '../alerts/alerts';
+import { closuresOf, resolveAlerts } from '../alerts/alerts';
 import { runToCompletion, type SlicedTask } from '../sliced-task';
 import type { Timetable } from '../timetable/timetable';
 import { dayIndex } from './day-index';
 import { scheduleOfExtraRun } from './extra-run';
 import { HOUR_MS, isFromTheFuture } from './freshness';
-import { buildLiveRun, type RunInput } from './live-run';
+import { buildLiveRun, isUnderWay, type RunInput } from './live-run';
 import { isInMatchWindow, matchRun, reportedStartTime } from './match-run';
 import { expectedDeparture } from './progress';
 import type { FeedUpdate, TrainReport } from './feed-update';
 import type { Run, Snapshot, PollCounts } from './run';
 
-/** Long enough for the recently departed list, and for a rider to look back at the journey. */
+/** Long enough for the recently departed list, and for a rider to look back at the trip. */
 const RETAIN_AFTER_END_MS = 3 * HOUR_MS;
 
 const EMPTY_POLL_COUNTS: PollCounts = {
@@ -22,7 +22,14 @@ const EMPTY_POLL_COUNTS: PollCounts = {
 };
 
 export function emptySnapshot(timetable: Timetable): Snapshot {
-  return { timetable, feedAt: null, liveRuns: new Map(), alerts: [], tally: EMPTY_POLL_COUNTS };
+  return {
+    timetable,
+    feedAt: null,
+    liveRuns: new Map(),
+    alerts: [],
+    alertsAt: null,
+    tally: EMPTY_POLL_COUNTS,
+  };
 }
 
 function findScheduledRun(
@@ -76,21 +83,20 @@ function* groupReportsByRun(
   return inputs;
 }
 
-/** A run that the feed no longer speaks of keeps what is known of its past. */
-function inputForUnreportedRun(timetable: Timetable, run: Run): RunInput | undefined {
+/** A run that the feed has dropped keeps what is known of it, once it is under way. */
+function inputForUnreportedRun(timetable: Timetable, run: Run, at: number): RunInput | undefined {
   const plan = run.extra
     ? { ...run, calls: run.calls.filter((stopTime) => stopTime.listed) }
     : dayIndex(timetable, run.serviceDate).runsWith('id', run.id)[0];
-  const hasStarted = run.calls[0]!.passed || run.calls[0]!.reported;
-  return plan && hasStarted ? { plan, extra: run.extra, reports: [] } : undefined;
+  return plan && isUnderWay(run, at) ? { plan, extra: run.extra, reports: [] } : undefined;
 }
 
-/** A reading that is older than the last one, or dated in the future, says nothing of trains. */
+/** An update that is older than the last one, or dated in the future, says nothing of trains. */
 export function isNewerFeed(previous: Snapshot, at: number | null, now: number): at is number {
   return at !== null && at >= (previous.feedAt ?? at) && !isFromTheFuture(at, now);
 }
 
-/** The snapshot that follows from one more reading. It changes none of its arguments. */
+/** The snapshot that follows from one more feed update. It changes none of its arguments. */
 export function* buildSnapshotTask(
   previous: Snapshot,
   timetable: Timetable,
@@ -100,22 +106,32 @@ export function* buildSnapshotTask(
   const snapshot = {
     ...previous,
     timetable,
-    alerts: resolveAlerts(timetable, feedUpdate.alerts, now),
+    alerts: resolveAlerts({ ...previous, timetable }, feedUpdate.alerts, now),
+    alertsAt: feedUpdate.alertsAt === undefined ? now : feedUpdate.alertsAt,
   };
+  // Where the only live data is alerts, those can still cancel trains.
+  const hasOnlyAlerts = feedUpdate.at === null && previous.feedAt === null;
+  if (!hasOnlyAlerts && !isNewerFeed(previous, feedUpdate.at, now)) return snapshot;
   const feedAt = feedUpdate.at;
-  if (!isNewerFeed(previous, feedAt, now)) return snapshot;
+  const asOf = Math.min(feedAt ?? now, now);
 
   const tally = { ...EMPTY_POLL_COUNTS, rejected: feedUpdate.rejected };
   const inputs = yield* groupReportsByRun(snapshot, feedUpdate, now, tally);
   for (const [id, run] of previous.liveRuns) {
-    const input = inputs.get(id) ?? inputForUnreportedRun(timetable, run);
+    const input = inputs.get(id) ?? inputForUnreportedRun(timetable, run, asOf);
     if (input) inputs.set(id, input);
+  }
+  for (const [id, closures] of closuresOf(snapshot.alerts)) {
+    const { run } = closures[0]!;
+    const input =
+      inputs.get(id) ?? ('extra' in run ? undefined : { plan: run, extra: false, reports: [] });
+    if (input) inputs.set(id, { ...input, closures });
   }
 
   const liveRuns = new Map<string, Run>();
   for (const [id, input] of inputs) {
     yield;
-    const run = buildLiveRun(timetable, input, previous.liveRuns.get(id), feedAt, now);
+    const run = buildLiveRun(timetable, input, previous.liveRuns.get(id), asOf);
     const isExpired = run && now - expectedDeparture(run.calls.at(-1)!) > RETAIN_AFTER_END_MS;
     if (run && !isExpired) liveRuns.set(id, run);
     if (input.reports.length === 0) continue;

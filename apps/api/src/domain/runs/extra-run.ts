@@ -54,7 +54,7 @@ function duplicatedRun(
   return { ...original, calls };
 }
 
-/** The plan of a train that the operator added. Unless it is a copy, its reports give its calls. */
+/** The plan of a train that the operator added. Unless it is a copy, its reports give its stops. */
 export function scheduleOfExtraRun(
   snapshot: Snapshot,
   report: TrainReport,

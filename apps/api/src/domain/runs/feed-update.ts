@@ -1,3 +1,5 @@
+import type { TrainCrowding } from './run';
+
 /**
  * What one poll said, in no operator's terms. It is plain JSON. Times are milliseconds since 1970,
  * and a field that the operator did not send is absent.
@@ -6,11 +8,13 @@ export interface FeedUpdate {
   /** The feed's own time, or null when only alerts were read. */
   at: number | null;
   /**
-   * All that the source knows now: it replaces the last reading. Several reports may name one
+   * All that the source knows now: it replaces the last update. Several reports may name one
    * train, such as a stop list, a board row and a position. Later ones win, field by field.
    */
   trains: TrainReport[];
   alerts: AlertReport[];
+  /** When the alerts were last fetched, or null when some never have been. The default is now. */
+  alertsAt?: number | null;
   /** How many entities could not be read. */
   rejected: number;
 }
@@ -32,7 +36,7 @@ export interface TrainKey {
 export interface TimeReport {
   time?: number;
   delayMs?: number;
-  /** The operator's plan for a stop that the timetable lacks. */
+  /** The operator's plan for a stop that the timetable lacks, or see `hasOwnSchedule`. */
   planned?: number;
 }
 
@@ -56,8 +60,12 @@ export interface StopReport {
 
 export interface TrainReport {
   key: TrainKey;
-  /** When the operator last vouched for this report. */
+  /** When the operator last measured the train's progress. */
   at: number;
+  /** The time of the feed that carried it, where there are several. The default is the update's. */
+  feedAt?: number;
+  /** It says where the train is, and nothing of its times. */
+  positionOnly?: boolean;
   /** `deleted` hides the run. */
   state?: 'cancelled' | 'deleted';
   /** Where the timetable has no such run, the train is an added one, made from `stops`. */
@@ -71,15 +79,25 @@ export interface TrainReport {
   stops: StopReport[];
   /** `stops` holds every stop, passed ones included, so one that is missing is skipped. */
   listsEveryStop?: boolean;
+  /** `stops` never holds a station that the train only runs through. */
+  listsOnlyRealStops?: boolean;
+  /** The `planned` times in `stops` replace the timetable's. */
+  hasOwnSchedule?: boolean;
   /** Holds until the first stop with a time of its own. */
   delayMs?: number;
   /** The train stands at, or is on its way to, the stop with this sequence. */
   nextSeq?: number;
+  /** The same, by stop id. */
+  nextStopId?: string;
+  /** It stands at that stop. */
+  isStopped?: boolean;
+  crowding?: TrainCrowding;
   fix?: { lat: number; lon: number; at: number };
 }
 
 /** Every field that is present must match. With none, it covers the whole railway. */
 export interface AlertSelector {
+  agencyId?: string;
   routeId?: string;
   lineId?: string;
   stopId?: string;
@@ -98,6 +116,8 @@ export interface AlertReport {
   periods: { start?: number; end?: number }[];
   /** Any one is enough. With none, the alert covers the whole railway. */
   scopes: AlertSelector[];
+  /** The trains that it names do not run, or do not serve the stops that it names. */
+  noService?: boolean;
   /** When it was last fetched. */
   seenAt: number;
 }

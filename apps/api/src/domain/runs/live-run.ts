@@ -1,41 +1,47 @@
+import type { Closure } from '../alerts/alerts';
 import type { ScheduledRun, Timetable } from '../timetable/timetable';
 import { alignStops, type AlignedStop } from './align-stops';
-import { isStale } from './freshness';
+import type { TrainReport } from './feed-update';
+import { DELAYED_AFTER_MS, isStale } from './freshness';
 import { buildLiveStopTimes } from './live-stop-times';
 import { countPassed, isPassengerStop, unreportedStopTime } from './progress';
-import type { TrainReport } from './feed-update';
-import type { StopTime, Run } from './run';
+import type { Run, StopTime } from './run';
 import { stationsById } from './stations';
+import { vehicleProgress } from './vehicle-progress';
 
 export interface RunInput {
   plan: ScheduledRun;
   extra: boolean;
-  /** Empty for a run that the feed has stopped speaking of. */
+  /** Empty for a run that the feed has dropped. */
   reports: TrainReport[];
+  /** What alerts take out of service. */
+  closures?: Closure[];
 }
 
-/** Estimates age, but a cancellation or a skip stands for as long as the feed carries it. */
-function withoutStaleEstimates(report: TrainReport, now: number): TrainReport {
-  if (!isStale(report.at, now)) return report;
-  const { key, at, state, stops } = report;
-  return { key, at, state, stops: stops.filter((stop) => stop.state === 'skipped') };
-}
-
-/** Each call keeps its last estimate, so that a late train's riders get to see the cancellation. */
-function cancelledStopTimes(alignedStops: AlignedStop[], at: number): StopTime[] {
-  const calls = alignedStops.map(({ plan, listed, before }) => ({
-    ...unreportedStopTime(plan, listed),
-    liveArrival: before?.liveArrival ?? null,
-    liveDeparture: before?.liveDeparture ?? null,
-  }));
-  const passed = countPassed(calls, at, at);
-  return calls.map((stopTime, index) => ({ ...stopTime, passed: index < passed }));
-}
-
-function skipsEveryStop(alignedStops: AlignedStop[]): boolean {
-  return alignedStops.every(
-    ({ plan, said }) => !isPassengerStop(plan) || said?.state === 'skipped',
+/** The stops that the train had left stay as they were. */
+function cancelledStopTimes(stops: AlignedStop[], at: number): StopTime[] {
+  const stopTimes = stops.map(({ plan, listed, before }): StopTime => {
+    if (before?.passed && !before.cancelled) return { ...before, seq: plan.seq, reported: false };
+    // The last estimate keeps a late train's row on the board, for those who are waiting for it.
+    const { liveArrival = null, liveDeparture = null } = before ?? {};
+    return { ...unreportedStopTime(plan, listed), cancelled: true, liveArrival, liveDeparture };
+  });
+  const passed = countPassed(stopTimes, at, at);
+  return stopTimes.map((stopTime, index) =>
+    stopTime.cancelled && index < passed ? { ...stopTime, passed: true, presumed: true } : stopTime,
   );
+}
+
+function skipsEveryStop(stops: AlignedStop[]): boolean {
+  return stops.every(({ plan, report }) => !isPassengerStop(plan) || report?.state === 'skipped');
+}
+
+function skipClosedStops(stops: AlignedStop[], closures: Closure[]): void {
+  for (const stop of closures.length > 0 ? stops : []) {
+    const closure = closures.find(({ stationId }) => stationId === stop.plan.stationId);
+    const wasServed = stop.before?.passed && !stop.before.skipped;
+    if (closure && !wasServed) stop.report = { state: 'skipped', at: closure.seenAt };
+  }
 }
 
 function latestReported<K extends keyof TrainReport>(
@@ -45,53 +51,109 @@ function latestReported<K extends keyof TrainReport>(
   return reports.findLast((report) => report[field] !== undefined)?.[field];
 }
 
+function newest(times: number[]): number | undefined {
+  return times.length > 0 ? Math.max(...times) : undefined;
+}
+
+/**
+ * The reports that still count. A trip update counts for as long as a feed carries it, whatever its
+ * own time, unless that feed lags behind another that has the train. Boarding calls and positions
+ * lapse by their own time.
+ */
+function currentReports(reports: TrainReport[], feedAt: number): TrainReport[] {
+  const updates = reports.filter((report) => !report.positionOnly);
+  const latest = newest(updates.map((report) => report.feedAt ?? feedAt)) ?? feedAt;
+  return reports.flatMap((report) => {
+    const carriedAt = report.feedAt ?? feedAt;
+    if (report.positionOnly)
+      return isStale(report.at, Math.max(carriedAt, updates.length > 0 ? latest : 0)) ? [] : report;
+    if (latest - carriedAt > DELAYED_AFTER_MS) return [];
+    if (!isStale(report.at, carriedAt)) return report;
+    return { ...report, stops: report.stops.map((stop) => ({ ...stop, announcement: undefined })) };
+  });
+}
+
+/** Until a run is due to start, a feed that drops it takes back what it said. Later it does not. */
+export function isUnderWay({ calls }: Run, at: number): boolean {
+  return calls[0]!.passed || calls[0]!.departure <= at;
+}
+
+function hasChangesAhead({ calls }: Run): boolean {
+  return calls.some(
+    ({ passed, listed, skipped, liveDeparture, track }) =>
+      !passed && (!listed || skipped || liveDeparture !== null || track !== null),
+  );
+}
+
 /** One run after one poll, or undefined when too little is known to make a run of it. */
 export function buildLiveRun(
   timetable: Timetable,
   input: RunInput,
   before: Run | undefined,
   feedAt: number,
-  now: number,
 ): Run | undefined {
-  const { plan, extra } = input;
-  const reports = input.reports.map((report) => withoutStaleEstimates(report, now));
-  const alignedStops = alignStops(timetable, plan.calls, before?.calls ?? [], reports);
-  const heardAt = reports.length > 0 ? Math.max(...reports.map(({ at }) => at)) : before!.heardAt!;
-  // An operator's clock that runs fast must not send trains off early.
-  const at = Math.min(now, reports.length === 0 || isStale(heardAt, now) ? feedAt : heardAt);
+  const { plan, extra, closures = [] } = input;
+  const reports = currentReports(input.reports, feedAt);
+  const updates = reports.filter((report) => !report.positionOnly);
+  const stops = alignStops(timetable, plan.calls, before?.calls ?? [], reports);
+  skipClosedStops(stops, closures);
 
-  // Feeds drop a cancelled or cut-short train once it is under way. That does not reinstate it.
-  const dropped = reports.length === 0 && before!.calls[0]!.passed ? before : undefined;
-  for (const aligned of dropped ? alignedStops : []) {
-    if (aligned.before?.skipped && !aligned.before.passed) aligned.said = { state: 'skipped', at };
-  }
+  const dropped = updates.length === 0 && before && isUnderWay(before, feedAt) ? before : undefined;
+  const staysCancelled = reports.length === 0 && dropped?.cancelled === true;
+  const keepsLastKnown = dropped !== undefined && !dropped.cancelled && hasChangesAhead(dropped);
+  const cancellation = closures.find(({ stationId }) => stationId === undefined);
   const state = latestReported(reports, 'state');
-  const cancelled = dropped
-    ? dropped.cancelled
-    : state !== undefined || skipsEveryStop(alignedStops);
+  const cancelled = Boolean(staysCancelled || cancellation || state) || skipsEveryStop(stops);
+
+  const leading = updates.length > 0 ? updates : reports;
+  const carriedAt = newest(leading.map((report) => report.feedAt ?? feedAt));
+  const measuredAt = newest(leading.map((report) => report.at));
+  // An estimate that is older than its feed gets a minute's grace, in which it can be put back.
+  const at = carriedAt === undefined ? feedAt : Math.max(measuredAt!, carriedAt - DELAYED_AFTER_MS);
   const listsEveryStop =
-    reports.some((report) => report.listsEveryStop) && alignedStops.some((aligned) => aligned.said);
+    updates.some((report) => report.listsEveryStop && report.stops.length > 0) &&
+    stops.some(({ report }) => report);
+  const position = reports.findLast(
+    (report) => (report.nextSeq ?? report.nextStopId ?? report.fix) !== undefined,
+  );
+  const delayMs = latestReported(reports, 'delayMs');
+  const hasEstimates = delayMs !== undefined || stops.some(({ report }) => report && !report.state);
   const calls = cancelled
-    ? cancelledStopTimes(alignedStops, at)
-    : buildLiveStopTimes(timetable, alignedStops, {
+    ? cancelledStopTimes(stops, at)
+    : buildLiveStopTimes(timetable, stops, {
         at,
-        silenceMs: at - (before?.heardAt ?? -Infinity),
-        delayMs: latestReported(reports, 'delayMs'),
-        // A list of the feed's own can number its stops afresh.
-        nextSeq: listsEveryStop ? undefined : latestReported(reports, 'nextSeq'),
+        measuredAt: updates.length > 0 ? measuredAt : undefined,
+        silenceMs: at - (before?.confirmedAt ?? -Infinity),
+        delayMs,
+        vehicle:
+          position &&
+          vehicleProgress(
+            timetable,
+            plan,
+            stops,
+            // A list of the feed's own can number its stops afresh, and says itself how far the train is.
+            listsEveryStop ? { ...position, nextSeq: undefined, nextStopId: undefined } : position,
+            !hasEstimates || isStale(at, position.at),
+          ),
         listsEveryStop,
+        keepsLastKnown,
       });
   if (calls.length < 2) return undefined;
 
+  const confirmedAt =
+    cancellation?.seenAt ??
+    (keepsLastKnown && dropped.heardAt !== null ? undefined : (carriedAt ?? closures[0]?.seenAt));
   // A spread with further fields is several times slower, and this is done for each train in a poll.
   return Object.assign({}, plan, {
     destination:
       plan.destination || stationsById(timetable).get(calls.at(-1)!.stationId)?.name || '',
     calls,
     cancelled,
-    hidden: dropped?.hidden ?? state === 'deleted',
-    heardAt,
+    hidden: staysCancelled ? dropped.hidden : state === 'deleted',
+    heardAt: newest(reports.map((report) => report.at)) ?? before?.heardAt ?? null,
+    confirmedAt: confirmedAt ?? before?.confirmedAt ?? null,
     extra,
     fix: latestReported(reports, 'fix') ?? before?.fix ?? null,
+    crowding: latestReported(reports, 'crowding'),
   });
 }

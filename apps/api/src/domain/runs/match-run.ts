@@ -1,5 +1,5 @@
 import type { ScheduledRun, Timetable } from '../timetable/timetable';
-import { DAY_MS, serviceDayOrigin } from '../timetable/time-zone';
+import { DAY_MS, localDate, serviceDayOrigin, shiftDate } from '../timetable/time-zone';
 import { datesAround, dayIndex, DAYS_AHEAD } from './day-index';
 import { HOUR_MS } from './freshness';
 import type { TrainKey } from './feed-update';
@@ -41,12 +41,7 @@ function candidatesOn(timetable: Timetable, key: TrainKey, date: string): Schedu
   return alike.length === 1 ? alike : [];
 }
 
-/** The timetable's run that a live report speaks of. */
-export function matchRun(
-  timetable: Timetable,
-  key: TrainKey,
-  at: number,
-): ScheduledRun | undefined {
+function nearestRun(timetable: Timetable, key: TrainKey, at: number): ScheduledRun | undefined {
   const near = key.near ?? at;
   const dates = key.serviceDate === undefined ? datesAround(timetable, near) : [key.serviceDate];
   const byNumber = key.feedTripId === undefined && key.serviceDate === undefined;
@@ -63,4 +58,35 @@ export function matchRun(
     }
   }
   return best;
+}
+
+/**
+ * The timetable's run that a live report speaks of. Some feeds date a train that runs after midnight
+ * by the calendar, not by its service date. The report's own times show when that has happened.
+ */
+export function matchRun(
+  timetable: Timetable,
+  key: TrainKey,
+  at: number,
+): ScheduledRun | undefined {
+  const stated = nearestRun(timetable, key, at);
+  const { serviceDate, startSeconds } = key;
+  if (serviceDate === undefined) return stated;
+  const near = key.near ?? reportedStartTime(timetable, key, serviceDate);
+  if (near === undefined || (stated && timeGapToRun(stated, near) < SAME_RUN_WITHIN_MS))
+    return stated;
+  const daySeconds = DAY_MS / 1000;
+  const dayBefore = {
+    ...key,
+    serviceDate: shiftDate(serviceDate, -1),
+    startSeconds: startSeconds === undefined ? undefined : (startSeconds % daySeconds) + daySeconds,
+  };
+  const overnight = nearestRun(timetable, dayBefore, at);
+  const fits =
+    overnight &&
+    timeGapToRun(overnight, near) < SAME_RUN_WITHIN_MS &&
+    localDate(near, timetable.timeZone) === serviceDate;
+  // A start of 00:30 can also be a service date's 24:30, so by itself it only picks the nearer run.
+ const isNearer = (run: ScheduledRun): boolean => !stated || timeGapToRun(run, key.near ?? at) < timeGapToRun(stated, key.near ?? at);
+ return fits && isNearer(overnight) ? overnight : stated;
 }

@@ -1,9 +1,8 @@
 import { weakMemoize } from '../weak-memoize';
 import type { ScheduledStopTime, ScheduledRun } from '../timetable/timetable';
-import { DELAYED_AFTER_MS } from './freshness';
 import type { StopTime, Run } from './run';
 
-/** A call of which the operator has said nothing. Written out, since a spread is slower. */
+/** A stop of which the operator has said nothing. Written out, since a spread is slower. */
 export function unreportedStopTime(plan: ScheduledStopTime, listed = true): StopTime {
   return {
     seq: plan.seq,
@@ -19,7 +18,10 @@ export function unreportedStopTime(plan: ScheduledStopTime, listed = true): Stop
     liveArrival: null,
     liveDeparture: null,
     skipped: false,
+    cancelled: false,
     passed: false,
+    presumed: false,
+    arrived: false,
     held: false,
     outcome: 'unknown',
     track: null,
@@ -35,6 +37,7 @@ export function unreportedRun(plan: ScheduledRun): Run {
     cancelled: false,
     hidden: false,
     heardAt: null,
+    confirmedAt: null,
     extra: false,
     fix: null,
   };
@@ -48,8 +51,17 @@ export function expectedDeparture(stopTime: StopTime): number {
   return stopTime.liveDeparture ?? stopTime.departure;
 }
 
+export function expectedArrival(stopTime: StopTime): number {
+  return stopTime.liveArrival ?? stopTime.arrival;
+}
+
+/** When a feed last said anything of the run. */
+export function lastReportedAt({ heardAt, confirmedAt }: Run): number | null {
+  return heardAt === null ? null : Math.max(heardAt, confirmedAt ?? heardAt);
+}
+
 /**
- * How many calls the train is beyond: those already marked, then those whose time has gone by.
+ * How many stops the train is beyond: those already marked, then those whose time has gone by.
  * Estimates are held against `liveNow` and the timetable against `now`. A stop that is only
  * overdue by the timetable cannot be passed before a late stop that precedes it.
  */
@@ -69,16 +81,17 @@ const progressCache = weakMemoize((source: ScheduledRun | Run) => {
 });
 
 /**
- * A run with the stops marked that the clock says it has passed since the last poll. An estimate
- * gets a minute's grace, in which the next poll can still put it back. The same object comes back
- * until the train passes another stop.
+ * A run with the stops marked that it has passed. The clock moves only a train that follows the
+ * timetable: one that the feed has reported is moved by polls alone, so an outage never takes it
+ * further. The same object comes back until the train passes another stop.
  */
 export function runAsOf(source: ScheduledRun | Run, now: number): Run {
+  if ('heardAt' in source && source.heardAt !== null) return source;
   const cached = progressCache(source);
-  const passed = countPassed(cached.base.calls, now - DELAYED_AFTER_MS, now);
+  const passed = countPassed(cached.base.calls, now, now);
   if (passed !== cached.passed) {
     const calls = cached.base.calls.map((stopTime, index) =>
-      index < passed && !stopTime.passed ? { ...stopTime, passed: true } : stopTime,
+      index < passed && !stopTime.passed ? { ...stopTime, passed: true, presumed: true } : stopTime,
     );
     Object.assign(cached, { passed, run: { ...cached.base, calls } });
   }

@@ -1,3 +1,4 @@
+import type { TripReply } from '@rail/shared/schemas/trips';
 import type { Alert } from '../alerts/alerts';
 import type { ScheduledStopTime, ScheduledRun, Timetable } from '../timetable/timetable';
 
@@ -5,15 +6,21 @@ import type { ScheduledStopTime, ScheduledRun, Timetable } from '../timetable/ti
 export interface StopTime extends ScheduledStopTime {
   /** False for a stop that the day's timetable did not list. */
   listed: boolean;
-  /** The last poll said that the train calls here, as against a delay carried from before. */
+  /** The last poll said that the train stops here, as against a delay carried from before. */
   reported: boolean;
   /** At a skipped stop these say when the train goes by. */
   liveArrival: number | null;
   liveDeparture: number | null;
   /** The operator says that the train does not stop here today. */
   skipped: boolean;
+  /** The run was cancelled before it had left this stop. */
+  cancelled: boolean;
   /** The train is beyond this stop, by report or by the clock. */
   passed: boolean;
+  /** It is `passed` only because the timetable's time, or an old estimate, has gone by. */
+  presumed: boolean;
+  /** The operator says that the train is standing here. */
+  arrived: boolean;
   /** The operator says that the train has not left here, whatever the clock says. */
   held: boolean;
   /**
@@ -27,14 +34,19 @@ export interface StopTime extends ScheduledStopTime {
   announcement: 'Boarding' | 'AllAboard' | null;
 }
 
+export type TrainCrowding = Pick<TripReply, 'crowding' | 'crowdingBySection'>;
+
 /** One train on one service date. Every operator profile yields this shape. */
 export interface Run extends Omit<ScheduledRun, 'calls'> {
   calls: readonly StopTime[];
   cancelled: boolean;
   /** Cancelled, and the operator asks that riders do not see it. */
   hidden: boolean;
-  /** When the live feed last spoke of this run. */
+  /** When the operator last measured this run's progress. It stands still while a train is held. */
   heardAt: number | null;
+  /** The time of the last feed that carried this run's estimates. They age from then. */
+  confirmedAt: number | null;
+  crowding?: TrainCrowding;
   /** A train that is not in the timetable. */
   extra: boolean;
   /** The last position that the operator reported. */
@@ -59,5 +71,7 @@ export interface Snapshot {
   /** The runs that the live feed has spoken of, by id. Every other run follows the timetable. */
   liveRuns: ReadonlyMap<string, Run>;
   alerts: readonly Alert[];
+  /** When the alerts were last fetched, or null when some never have been. */
+  alertsAt: number | null;
   tally: PollCounts;
 }

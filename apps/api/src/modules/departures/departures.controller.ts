@@ -2,34 +2,17 @@ import { Controller } from '@nestjs/common';
 import { boardReply, dayTimetableReply, departedReply } from '@rail/shared/schemas/departures';
 import type { BoardReply, DayTimetableReply, DepartedReply } from '@rail/shared/schemas/departures';
 import { calendarDate } from '@rail/shared/schemas/envelope';
-import type { Station } from '@rail/shared/schemas/stations';
 import { PublicRead } from '../../common/http/public-read';
 import { HttpError } from '../../common/http/http-error';
-import {
-  buildBoard,
-  buildDayTimetable,
-  buildRecentlyDeparted,
-  type BoardQuery,
-} from '../../domain/boards/boards';
-import type { BoardContext } from '../../domain/boards/board-context';
-import { stationsById } from '../../domain/runs/stations';
+import { buildBoard, buildRecentlyDeparted } from '../../domain/boards/boards';
+import { buildDayTimetable } from '../../domain/boards/day-timetable';
 import { LiveService } from '../live/live.service';
+import { requireStation, toBoardQuery } from './board-query';
 
 interface BoardParams {
   id: string;
   to?: string;
   date?: string;
-}
-
-function requireStation({ timetable }: BoardContext, id: string, role = 'station'): Station {
-  const station = stationsById(timetable).get(id);
-  if (!station) throw new HttpError(404, 'unknown_station', `There is no such ${role}.`);
-  return station;
-}
-
-function toBoardQuery(context: BoardContext, { id, to }: BoardParams): BoardQuery {
-  const from = requireStation(context, id);
-  return { from, to: to === undefined ? undefined : requireStation(context, to, '"to" station') };
 }
 
 @Controller()

@@ -1,6 +1,6 @@
 import { htmlToPlainText } from '../../domain/alerts/plain-text';
 import type { AlertReport, AlertSelector } from '../../domain/runs/feed-update';
-import type { FeedAlert, FeedText } from './realtime-messages';
+import { ALERT_EFFECT, type FeedAlert, type FeedText } from './realtime-messages';
 import { secondsToMs, omitUndefined, trimmedText, trainKeyOf } from './realtime-trains';
 
 const MAX_SELECTORS = 1000;
@@ -21,7 +21,7 @@ function joinHeadlineAndBody(headline: string, body: string): string {
 }
 
 function isRailType(routeType = 2): boolean {
-  return routeType === 2 || (routeType >= 100 && routeType < 200);
+  return routeType === 2 || routeType === 714 || (routeType >= 100 && routeType < 200);
 }
 
 /** None for an alert about other modes. It throws for one with no id or no words. */
@@ -31,17 +31,18 @@ export function toAlertReports(
   now: number,
 ): AlertReport[] {
   const { activePeriod = [], informedEntity = [] } = alert;
-  const [headline, body] = [
-    pickTranslation(alert.headerText),
-    pickTranslation(alert.descriptionText),
-  ];
+  const noService = alert.effect === ALERT_EFFECT.noService;
+  const body = pickTranslation(alert.descriptionText);
+  const headline = pickTranslation(alert.headerText) || (noService && !body ? 'No service' : '');
   if (!trimmedText(id) || !(headline || body)) throw new Error('The alert is empty.');
   const scopes = informedEntity
     .slice(0, MAX_SELECTORS)
-    .filter(({ routeType }) => isRailType(routeType))
-    .map(({ routeId, stopId, directionId, trip = {} }): AlertSelector => {
+    // Whether a named route or trip is served is for the timetable to say.
+    .filter(({ routeType, routeId, trip }) => routeId || trip || isRailType(routeType))
+    .map(({ agencyId, routeId, stopId, directionId, trip = {} }): AlertSelector => {
       const namesTrain = trip.tripId || trip.startTime;
       return omitUndefined({
+        agencyId: trimmedText(agencyId),
         routeId: trimmedText(routeId ?? trip.routeId),
         stopId: trimmedText(stopId),
         directionId: directionId ?? trip.directionId,
@@ -63,6 +64,7 @@ export function toAlertReports(
         omitUndefined({ start: secondsToMs(start), end: secondsToMs(end) }),
       ),
       scopes,
+      noService: noService || undefined,
       seenAt: now,
     }),
   ];

@@ -47,11 +47,12 @@ const { root } = parse(`
   message Vehicle {
     optional Trip trip = 1; optional Position position = 2;
     optional uint32 currentStopSequence = 3; optional int32 currentStatus = 4;
-    optional uint64 timestamp = 5;
+    optional uint64 timestamp = 5; optional string stopId = 7;
   }
   message Position { optional float latitude = 1; optional float longitude = 2; }
   message Alert {
     repeated Period activePeriod = 1; repeated Selector informedEntity = 5;
+    optional int32 effect = 7;
     optional Text headerText = 10; optional Text descriptionText = 11;
     optional Text ttsHeaderText = 12; optional Text ttsDescriptionText = 13;
   }
@@ -74,6 +75,7 @@ export const TRIP_RELATION = {
   new: 8,
 } as const;
 export const STOP_RELATION = { scheduled: 0, skipped: 1, noData: 2 } as const;
+export const ALERT_EFFECT = { noService: 1 } as const;
 export const VEHICLE_STATUS = { incomingAt: 0, stoppedAt: 1, inTransitTo: 2 } as const;
 
 /** In all of these, times are seconds since 1970 and delays are seconds. */
@@ -124,6 +126,7 @@ export interface FeedVehicle {
   position?: { latitude?: number; longitude?: number };
   currentStopSequence?: number;
   currentStatus?: number;
+  stopId?: string;
   timestamp?: number;
 }
 
@@ -141,6 +144,7 @@ export interface FeedAlert {
     stopId?: string;
     directionId?: number;
   }[];
+  effect?: number;
   headerText?: FeedText;
   descriptionText?: FeedText;
   ttsHeaderText?: FeedText;

@@ -1,9 +1,14 @@
 import { Reader } from 'protobufjs';
 import { runToCompletion, type SlicedTask } from '../../domain/sliced-task';
-import { EARLIEST_PLAUSIBLE_TIME } from '../../domain/runs/freshness';
-import type { FeedUpdate } from '../../domain/runs/feed-update';
+import { EARLIEST_PLAUSIBLE_TIME, isFromTheFuture } from '../../domain/runs/freshness';
+import type { FeedUpdate, TrainReport } from '../../domain/runs/feed-update';
 import { toAlertReports } from './realtime-alerts';
-import { decodeMessage, type FeedEntity, type FeedHeader } from './realtime-messages';
+import {
+  decodeMessage,
+  TRIP_RELATION,
+  type FeedEntity,
+  type FeedHeader,
+} from './realtime-messages';
 import { standardRealtime, toTrainReports, type RealtimeDialect } from './realtime-trains';
 
 export const MAX_FEED_BYTES = 10_000_000;
@@ -18,7 +23,7 @@ const HEADER_TAG = (1 << 3) | 2;
 const ENTITY_TAG = (2 << 3) | 2;
 
 export interface ParsedFeed extends FeedUpdate {
-  /** The header's time, which `at` repeats unless the feed holds only alerts. */
+  /** The header's time. `at` is the same, but never after the fetch, and null with only alerts. */
   publishedAt: number;
   hasTripUpdates: boolean;
 }
@@ -58,14 +63,18 @@ export function* parseFeedTask(
   const { header, entities } = splitFeed(bytes);
   const publishedAt = header.timestamp ? header.timestamp * 1000 : now;
   if (publishedAt < EARLIEST_PLAUSIBLE_TIME) throw new Error('It is dated before the year 2000.');
+  // An operator's clock that runs fast must neither send trains off early nor keep old data live.
+  const at = isFromTheFuture(publishedAt, now) ? publishedAt : Math.min(publishedAt, now);
   const feed: ParsedFeed = {
-    at: publishedAt,
+    at,
     publishedAt,
     hasTripUpdates: false,
     trains: [],
     alerts: [],
     rejected: 0,
   };
+  const deprecated = new Map<TrainReport, string | undefined>();
+  const supersededIds = new Set<string | undefined>();
   let [parts, alertBytes] = [0, 0];
   for (const entityBytes of entities) {
     yield;
@@ -75,7 +84,14 @@ export function* parseFeedTask(
       if (entity.isDeleted) continue;
       parts += countParts(entity);
       if (entity.alert) alertBytes += entityBytes.length;
-      feed.trains.push(...toTrainReports(entity, publishedAt, dialect));
+      const reports = toTrainReports(entity, at, dialect);
+      feed.trains.push(...reports);
+      const { trip, tripProperties } = entity.tripUpdate ?? {};
+      const relation = trip?.scheduleRelationship;
+      if (relation === TRIP_RELATION.added) deprecated.set(reports[0]!, trip!.tripId);
+      if (relation === TRIP_RELATION.new || relation === TRIP_RELATION.duplicated) {
+        supersededIds.add(trip!.tripId).add(tripProperties?.tripId);
+      }
       feed.hasTripUpdates ||= entity.tripUpdate !== undefined;
       if (entity.alert) feed.alerts.push(...toAlertReports(entity.id, entity.alert, now));
     } catch {
@@ -88,6 +104,9 @@ export function* parseFeedTask(
       throw new Error(`It has over ${MAX_ALERT_BYTES / 1e6} MB of alerts.`);
     }
   }
+  // For older readers, a feed may send a NEW or DUPLICATED train a second time, as ADDED.
+  supersededIds.delete(undefined);
+  feed.trains = feed.trains.filter((report) => !supersededIds.has(deprecated.get(report)));
   if (feed.trains.length === 0 && feed.alerts.length > 0) feed.at = null;
   return feed;
 }
@@ -97,7 +116,7 @@ export function parseFeed(bytes: Uint8Array, now: number, dialect = standardReal
   return runToCompletion(parseFeedTask(bytes, now, dialect));
 }
 
-/** Several feeds as one reading, which is as old as its oldest trip updates. */
+/** Several feeds as one update, which is as new as its newest trip updates. Each report keeps its own age. */
 export function mergeFeeds(feeds: ParsedFeed[]): FeedUpdate {
   const timesOf = (some: ParsedFeed[]): number[] => some.flatMap(({ at }) => at ?? []);
   const updates = timesOf(feeds.filter((feed) => feed.hasTripUpdates));
@@ -106,7 +125,7 @@ export function mergeFeeds(feeds: ParsedFeed[]): FeedUpdate {
   // Trip updates go first, since only they can bring an added train into being.
   const ordered = feeds.toSorted((a, b) => Number(b.hasTripUpdates) - Number(a.hasTripUpdates));
   return {
-    at: updates.length > 0 ? Math.min(...updates) : newestOther,
+    at: updates.length > 0 ? Math.max(...updates) : newestOther,
     trains: ordered.flatMap((feed) => feed.trains),
     alerts: feeds.flatMap((feed) => feed.alerts),
     rejected: feeds.reduce((sum, feed) => sum + feed.rejected, 0),

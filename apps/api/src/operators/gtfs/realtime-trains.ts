@@ -1,8 +1,11 @@
-import { GPS_MAX_AGE_MS } from '../../domain/runs/freshness';
+import { absoluteTimeOf } from '../../domain/runs/align-stops';
+import { EARLIEST_PLAUSIBLE_TIME } from '../../domain/runs/freshness';
 import type { StopReport, TimeReport, TrainKey, TrainReport } from '../../domain/runs/feed-update';
+import { DAY_MS } from '../../domain/timetable/time-zone';
 import {
   STOP_RELATION,
   TRIP_RELATION,
+  VEHICLE_STATUS,
   type FeedEntity,
   type FeedStopEvent,
   type FeedStopUpdate,
@@ -20,6 +23,8 @@ const MAX_STOPS = 300;
 const MAX_ID_CHARS = 200;
 const MAX_TRACK_CHARS = 12;
 const NOT_ALLOWED = 1;
+/** A time further than this from its feed's is no time at all, such as one in milliseconds. */
+const MAX_TIME_GAP_MS = 366 * DAY_MS;
 
 const RAILROAD_STATUSES = new Map<string, Pick<StopReport, 'progress' | 'announcement'>>([
   ['boarding', { announcement: 'Boarding', progress: 'arrived' }],
@@ -48,10 +53,16 @@ export function secondsToMs(seconds: number | undefined): number | undefined {
   return seconds ? seconds * 1000 : undefined;
 }
 
-function serviceDateOf(startDate: string | undefined): string | undefined {
-  const date = trimmedText(startDate)?.replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3');
-  if (date && !new Date(date).toISOString().startsWith(`${date}T`)) throw new Error('Not a date.');
-  return date;
+/** Undefined for anything that is not a date of this century. */
+function serviceDateOf(startDate = ''): string | undefined {
+  const date = /^(20\d\d)-?(\d\d)-?(\d\d)$/.exec(startDate.trim())?.slice(1).join('-');
+  // A day that its month lacks is read as one in the next month.
+  return date && new Date(date).getUTCDate() === Number(date.slice(8)) ? date : undefined;
+}
+
+function measuredAt(timestamp: number | undefined, publishedAt: number): number {
+  const at = secondsToMs(timestamp) ?? 0;
+  return at < EARLIEST_PLAUSIBLE_TIME ? publishedAt : Math.min(at, publishedAt);
 }
 
 export function trainKeyOf(trip: FeedTrip): TrainKey {
@@ -65,16 +76,29 @@ export function trainKeyOf(trip: FeedTrip): TrainKey {
   });
 }
 
-function toTimeReport(event: FeedStopEvent | undefined): TimeReport | undefined {
-  if (!event || (!event.time && event.delay === undefined)) return undefined;
-  return omitUndefined({
-    time: secondsToMs(event.time),
-    delayMs: event.delay === undefined ? undefined : event.delay * 1000,
-    planned: secondsToMs(event.scheduledTime),
-  });
+function plausibleTime(seconds: number | undefined, publishedAt: number): number | undefined {
+  const time = secondsToMs(seconds);
+  return time && Math.abs(time - publishedAt) < MAX_TIME_GAP_MS ? time : undefined;
 }
 
-function toStopReport(update: FeedStopUpdate, keepSequence: boolean): StopReport {
+function toTimeReport(
+  event: FeedStopEvent | undefined,
+  publishedAt: number,
+): TimeReport | undefined {
+  if (!event) return undefined;
+  const time = plausibleTime(event.time, publishedAt);
+  const planned = plausibleTime(event.scheduledTime, publishedAt);
+  const delayMs = event.delay === undefined ? undefined : event.delay * 1000;
+  return (time ?? planned ?? delayMs) === undefined
+    ? undefined
+    : omitUndefined({ time, delayMs, planned });
+}
+
+function toStopReport(
+  update: FeedStopUpdate,
+  keepSequence: boolean,
+  publishedAt: number,
+): StopReport {
   const { scheduleRelationship: relation, stopTimeProperties: properties = {} } = update;
   const { track, trainStatus } = Object.assign({}, ...(update.railroad ?? []));
   const allowed = (type?: number): boolean | undefined =>
@@ -83,8 +107,8 @@ function toStopReport(update: FeedStopUpdate, keepSequence: boolean): StopReport
   return omitUndefined({
     seq: keepSequence ? update.stopSequence : undefined,
     stopId: trimmedText(update.stopId),
-    arrival: toTimeReport(update.arrival),
-    departure: toTimeReport(update.departure),
+    arrival: toTimeReport(update.arrival, publishedAt),
+    departure: toTimeReport(update.departure, publishedAt),
     state: relation === STOP_RELATION.skipped ? 'skipped' : noData,
     track: trimmedText(track, MAX_TRACK_CHARS),
     assignedStopId: trimmedText(properties.assignedStopId),
@@ -101,31 +125,38 @@ function fromTripUpdate(update: FeedTripUpdate, publishedAt: number): TrainRepor
     trip.scheduleRelationship === TRIP_RELATION[name] || undefined;
   // These number their stops afresh, so their sequences say nothing of the timetable's.
   const hasOwnStopList = is('new') ?? is('replacement');
-  const stops = stopTimeUpdate.map((stop) => toStopReport(stop, !hasOwnStopList));
-  const key = trainKeyOf(is('duplicated') ? properties : trip);
-  const near = stops.map((stop) => (stop.departure ?? stop.arrival)?.time).find(Boolean);
+  const stops = stopTimeUpdate.map((stop) => toStopReport(stop, !hasOwnStopList, publishedAt));
+  const key = trainKeyOf(is('duplicated') ? { ...trip, ...properties } : trip);
+  const near = stops.map(absoluteTimeOf).find(Boolean);
   return omitUndefined({
     key: omitUndefined({ ...key, number: trimmedText(properties.tripShortName), near }),
-    at: Math.min(secondsToMs(update.timestamp) ?? publishedAt, publishedAt),
+    at: measuredAt(update.timestamp, publishedAt),
+    feedAt: publishedAt,
     state: is('canceled') ? 'cancelled' : is('deleted') && 'deleted',
     mayBeExtra: is('added') ?? is('new'),
     copyOf: is('duplicated') && trimmedText(trip.tripId),
     destination: trimmedText(properties.tripHeadsign),
     stops,
     listsEveryStop: is('replacement'),
+    listsOnlyRealStops: hasOwnStopList,
+    hasOwnSchedule: hasOwnStopList ?? is('duplicated'),
     delayMs: update.delay === undefined ? undefined : update.delay * 1000,
   });
 }
 
 function fromVehiclePosition(vehicle: FeedVehicle, publishedAt: number): TrainReport {
-  const at = Math.min(secondsToMs(vehicle.timestamp) ?? publishedAt, publishedAt);
+  const at = measuredAt(vehicle.timestamp, publishedAt);
   const { latitude: lat = 0, longitude: lon = 0 } = vehicle.position ?? {};
   const isValidPosition = Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0);
   return omitUndefined({
-    key: trainKeyOf(vehicle.trip ?? {}),
+    key: { ...trainKeyOf(vehicle.trip ?? {}), near: at },
     at,
+    feedAt: publishedAt,
+    positionOnly: true,
     stops: [],
-    nextSeq: publishedAt - at < GPS_MAX_AGE_MS ? vehicle.currentStopSequence : undefined,
+    nextSeq: vehicle.currentStopSequence,
+    nextStopId: trimmedText(vehicle.stopId),
+    isStopped: vehicle.currentStatus === VEHICLE_STATUS.stoppedAt || undefined,
     fix: isValidPosition ? { lat, lon, at } : undefined,
   });
 }

@@ -28,4 +28,5 @@ export const mnrRealtime: RealtimeDialect = (report, entity) => ({
   }),
   mayBeExtra: true,
   listsEveryStop: true,
+  listsOnlyRealStops: true,
 });

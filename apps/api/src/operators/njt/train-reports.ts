@@ -42,7 +42,16 @@ export function reportFromStopList(
   const lineId = lineIdForCode(timetable, list.lineCode);
   const state = stops.every((stop) => stop.state) ? 'cancelled' : undefined;
   const listsEveryStop = list.complete;
-  return { key, at, state, stops, listsEveryStop, mayBeExtra: !!lineId, lineId };
+  return {
+    key,
+    at,
+    state,
+    stops,
+    listsEveryStop,
+    listsOnlyRealStops: true,
+    mayBeExtra: !!lineId,
+    lineId,
+  };
 }
 
 /** A board row adds its track. Of the rest, it gives only what a later stop list has not replaced. */

@@ -1,0 +1,95 @@
+import { ageStop, hasLiveData } from '@rail/shared/rules/last-known';
+import { computeStatus } from '@rail/shared/rules/status';
+import type { StopTimeReply } from '@rail/shared/schemas/departures';
+import type { TripStop } from '@rail/shared/schemas/trips';
+import { closuresOf } from '../alerts/alerts';
+import type { Run, StopTime } from '../runs/run';
+import type { BoardContext } from './board-context';
+
+/** The last stop at which the train still sets riders down. */
+export function lastServedStop(run: Run): StopTime | undefined {
+  return run.calls.findLast((stopTime) => stopTime.setDown && !stopTime.skipped);
+}
+
+/** The train was to go further, but every later stop is skipped. */
+export function endsAt(run: Run, stopTime: StopTime): boolean {
+  const planned = run.calls.findLast((one) => one.setDown);
+  if (!planned?.skipped || stopTime.skipped || planned.seq < stopTime.seq) return false;
+  return (lastServedStop(run)?.seq ?? -Infinity) <= stopTime.seq;
+}
+
+export function arrivalAt(
+  context: BoardContext,
+  { arrival, liveArrival, cancelled, skipped }: StopTime,
+): Pick<TripStop, 'arrivesAt' | 'scheduledArrivalAt'> {
+  const expected = cancelled || skipped ? arrival : (liveArrival ?? arrival);
+  const arrivesAt = context.toIso(expected);
+  return expected === arrival
+    ? { arrivesAt }
+    : { arrivesAt, scheduledArrivalAt: context.toIso(arrival) };
+}
+
+/** One train's arrival or departure at one station, as last reported. `withBasis` finishes it. */
+export function buildStopStatus(
+  context: BoardContext,
+  run: Run,
+  stopTime: StopTime,
+  event: 'arrival' | 'departure',
+): StopTimeReply {
+  const { stationId, announcement, skipped, passed: departed } = stopTime;
+  const isDeparture = event === 'departure';
+  const endsHere = endsAt(run, stopTime);
+  const cancelled = stopTime.cancelled || skipped || (endsHere && isDeparture);
+  const scheduledMs = stopTime[event];
+  const liveMs = isDeparture ? stopTime.liveDeparture : stopTime.liveArrival;
+  const estimatedMs = cancelled ? null : liveMs;
+  const { status, delayMin } = computeStatus({
+    scheduledMs,
+    estimatedMs,
+    cancelled,
+    departed,
+    announcement: endsHere ? null : announcement,
+  });
+  const hasTrack = !cancelled && !endsHere;
+  const posted = hasTrack ? stopTime.track : null;
+  const predicted = hasTrack && !departed ? context.predictions.predictTrack(run, stopTime) : null;
+  const reply: StopTimeReply = {
+    tripId: run.id,
+    seq: stopTime.seq,
+    stationId,
+    scheduledAt: context.toIso(scheduledMs),
+    estimatedAt: estimatedMs === null ? null : context.toIso(estimatedMs),
+    status,
+    delayMin,
+    track: posted ?? predicted?.track ?? null,
+    trackPredicted: predicted !== null,
+    trackConfidence: posted === null ? (predicted?.confidence ?? 0) : 1,
+    previousTrack: posted === null ? null : stopTime.previousTrack,
+    skipped,
+  };
+  if (endsHere) reply.endsHere = true;
+  if (cancelled) {
+    const closures = closuresOf(context.snapshot.alerts).get(run.id);
+    reply.reason = closures?.find((one) => (one.stationId ?? stationId) === stationId)?.reason;
+  }
+  return reply;
+}
+
+/** Adds how a finished row or stop is known, and takes out what has lapsed. */
+export function withBasis<T extends StopTimeReply>(
+  context: BoardContext,
+  run: Run,
+  stopTime: StopTime,
+  reply: T,
+): T {
+  const { confirmedAt } = run;
+  if (reply.status !== 'Departed') reply.basis = hasLiveData(reply) ? 'Reported' : 'Timetable';
+  else if (!stopTime.presumed) reply.basis = 'Reported';
+  else if (stopTime.liveDeparture === null) reply.basis = 'Timetable';
+  else {
+    reply.basis = 'LastKnown';
+    reply.lastKnownAt = context.toIso(Math.min(run.heardAt ?? Infinity, stopTime.liveDeparture));
+  }
+  const feed = context.feedStateOf(run);
+  return feed === 'Live' ? reply : ageStop(reply, { feed, updatedAt: context.toIso(confirmedAt!) });
+}
