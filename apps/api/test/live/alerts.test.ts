@@ -47,13 +47,22 @@ test('an alert holds from the start of any of its periods to just before the end
   expect(line.alerts('09:04').alerts[0].endsAt).toBe('2027-01-05T09:05:00-05:00');
 });
 
-test('with the feed down, only an alert with a stated end goes on', async () => {
+test('with the feed down, alerts stay as last known until their stated end', async () => {
   const line = await createTestRailway();
   line.poll('09:00', [
     alert('open'),
     alert('dated', { activePeriod: [{ end: seconds('12:00') }] }),
   ]);
-  expect(ids(line.alerts('09:11').alerts)).toEqual(['dated']);
+  const lastKnownAt = '2027-01-05T09:00:00-05:00';
+  expect(line.alerts('09:11')).toMatchObject({
+    feed: 'Timetable',
+    updatedAt: lastKnownAt,
+    alerts: [
+      { id: 'open', lastKnownAt },
+      { id: 'dated', lastKnownAt },
+    ],
+  });
+  expect(ids(line.alerts('12:00').alerts)).toEqual(['open']);
 });
 
 test('every field of a selector must match, and any one selector is enough', async () => {

@@ -144,7 +144,7 @@ test('a departed train is listed for 60 minutes from when it really left, newest
   expect(['11:04', '11:20', '11:21'].map(listedAt)).toEqual([['101', '102'], ['101'], []]);
 });
 
-test('Field case 15: with no newer feed, data is delayed, and then the timetable is shown', async () => {
+test('Field case 15: with no newer feed, data is delayed, and then only last known', async () => {
   const line = await createTestRailway();
   line.poll('10:06', [
     tripUpdate([delayAt(1, 300), departureAt('C', '10:25', railroadStatus('Late', '2'))]),
@@ -167,7 +167,7 @@ test('Field case 15: with no newer feed, data is delayed, and then the timetable
   };
   expect(seenAt('10:07:00')).toEqual(['Live', '10:06', 'Late', '2', 1]);
   expect(seenAt('10:07:01')).toEqual(['Delayed', '10:06', 'Late', '2', 1]);
-  expect(seenAt('10:16:01')).toEqual(['Timetable', '10:06', 'Scheduled', null, 0]);
+  expect(seenAt('10:16:01')).toEqual(['Timetable', '10:06', 'Late', '2', 0]);
 });
 
 test('Field case 15: an older snapshot, or one from the future, is ignored', async () => {
@@ -191,6 +191,7 @@ test('a day’s timetable shows the plan alone, and nothing outside the edition'
     date: '2050-01-01',
     today: '2027-01-05',
     departures: [],
+    alerts: [],
   });
 });
 

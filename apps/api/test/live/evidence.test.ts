@@ -70,7 +70,11 @@ describe('in a feed that drops passed stops', () => {
   });
 
   test('an added stop counts once served, and not if it is withdrawn first', async () => {
-    const stops = [departureAt('B', '10:10'), departureAt('X', '10:15'), departureAt('C', '10:20')];
+    const stops = [
+      departureAt('B', '10:10'),
+      departureAt('X', '10:15', { stopTimeProperties: { pickupType: 0 } }),
+      departureAt('C', '10:20'),
+    ];
     const [served, withdrawn] = [await createTestRailway(WITH_X), await createTestRailway(WITH_X)];
     served.poll('10:14', [tripUpdate(stops)]);
     served.poll('10:16', [tripUpdate(stops.slice(2))]);

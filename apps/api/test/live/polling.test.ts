@@ -60,7 +60,7 @@ test('Field case 15: while the operator is down the clock alone ages the board',
   clock.ms = ms('09:32');
   expect(await boardSummary()).toBe('Delayed Late 10');
   clock.ms = ms('09:41');
-  expect(await boardSummary()).toBe('Timetable Scheduled 0');
+  expect(await boardSummary()).toBe('Timetable Late 10');
   expect(await get('/health')).toMatchObject({
     feed: 'Timetable',
     feedAgeSeconds: 660,
@@ -80,7 +80,7 @@ test('a frozen feed that still answers ages the board just the same', async () =
     await poll();
     states.push(await boardSummary());
   }
-  expect(states).toEqual(['Live Late 10', 'Delayed Late 10', 'Timetable Scheduled 0']);
+  expect(states).toEqual(['Live Late 10', 'Delayed Late 10', 'Timetable Late 10']);
   expect(await get('/health')).toMatchObject({ feedAgeSeconds: 660, failedPolls: 0 });
 });
 

@@ -1,9 +1,5 @@
 import { formatClockTime } from '@rail/shared/rules/wall-clock';
-import {
-  buildBoard,
-  NO_PREDICTIONS,
-  buildRecentlyDeparted,
-} from '../../src/domain/boards/boards';
+import { buildBoard, NO_PREDICTIONS, buildRecentlyDeparted } from '../../src/domain/boards/boards';
 import { BoardContext } from '../../src/domain/boards/board-context';
 import { buildDayTimetable } from '../../src/domain/boards/day-timetable';
 import { buildAlerts } from '../../src/domain/boards/service-alerts';

@@ -172,7 +172,7 @@ describe('platforms', () => {
   test('Field case 16: a sibling platform keeps the update and posts the track', async () => {
     const line = await createTestRailway(feed);
     line.poll('09:50', [tripUpdate([departureAt('X', '10:06')])]);
-    expect(line.rows('09:50', 'P')).toMatchObject([{ delayMin: 6, track: null }]);
+    expect(line.rows('09:50', 'P')).toMatchObject([{ delayMin: 6, track: '1' }]);
     line.poll('09:51', [tripUpdate([departureAt('X_4', '10:06')])]);
     expect(line.rows('09:51', 'P')).toMatchObject([
       { delayMin: 6, track: '4', trackConfidence: 1 },
@@ -254,16 +254,16 @@ test('times never run backward, and an impossible one is ignored', async () => {
   expect(estimatedTimes(line.trip('09:50').stops)).toEqual(['10:15', '10:15', '10:20', '10:30']);
 });
 
-test('an update with an old time of its own gives no estimate, but its skip stands', async () => {
+test('an update with an old time of its own still gives its estimates and its skip', async () => {
   const line = await createTestRailway();
   line.poll('09:50', [
     tripUpdate([delayAt(1, 600), skippedStop('C')], {}, { timestamp: seconds('09:39') }),
   ]);
   expect(line.trip('09:50').stops.map((stop) => stop.status)).toEqual([
-    'Scheduled',
-    'Scheduled',
+    'Late',
+    'Late',
     'Cancelled',
-    'Scheduled',
+    'Late',
   ]);
 });
 

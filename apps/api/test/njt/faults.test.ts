@@ -89,7 +89,7 @@ test.each([
   expect(backend.logLines.join()).toContain(reason);
   expect(await feedAndStatus()).toMatch(/ Late$/);
   clock.ms = timeOnDay('10:06');
-  expect(await feedAndStatus()).toBe('Timetable Scheduled');
+  expect(await feedAndStatus()).toBe('Timetable Late');
   await pollAt('10:07');
   expect(await feedAndStatus()).toBe('Live Late');
 });

@@ -19,6 +19,7 @@ export const RAILWAY_PANEL = `
   </form>
   <form data-control="skips">
     <button name="skipped" value="true">Skip this station</button>
+    <button name="onward" value="true">Skip it and all after it</button>
     <button name="skipped" value="false">Stop here</button>
   </form>
   <form data-control="cancellations">
@@ -27,6 +28,8 @@ export const RAILWAY_PANEL = `
   </form>
   <form data-control="feed">
     <button name="up" value="false">Take the live feed down</button>
+    <button name="empty" value="true">Empty it</button>
+    <button name="frozen" value="true">Freeze it</button>
     <button name="up" value="true">Bring it back</button>
   </form>
   <form data-control="clock">

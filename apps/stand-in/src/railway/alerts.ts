@@ -1,6 +1,6 @@
 import type { FeedAlert, FeedEntity } from '@rail/api/operators/gtfs/realtime-messages';
 import { seededPick } from './seeded-random';
-import { toSeconds } from './feed';
+import { toSeconds, tripDescriptorOf } from './feed';
 import { MINUTE, type SimulatedRun } from './simulated-run';
 import { ROUTES } from './network';
 
@@ -8,14 +8,19 @@ const PLANNED_ALERT_MS = 6 * 60 * MINUTE;
 const NOTABLE_DELAY_MIN = 15;
 const CAUSES = ['a signal fault', 'a mechanical problem', 'slippery rails', 'a bridge opening'];
 
-function alertEntity(id: string, headline: string, detail: string, rest: FeedAlert): FeedEntity {
+export function alertEntity(
+  id: string,
+  headline: string,
+  detail: string,
+  rest: FeedAlert,
+): FeedEntity {
   const [headerText, descriptionText] = [headline, detail].map((text) => ({
     translation: [{ text, language: 'en' }],
   }));
   return { id, alert: { headerText, descriptionText, ...rest } };
 }
 
-/** One notice for a line and one for a station, which change every six hours. */
+/** One alert for a line and one for a station, which change every six hours. */
 function plannedAlerts(now: number): FeedEntity[] {
   const slot = Math.floor(now / PLANNED_ALERT_MS);
   const activePeriod = [
@@ -40,12 +45,10 @@ function plannedAlerts(now: number): FeedEntity[] {
   ];
 }
 
-function disruptionAlerts(
-  { planned, stops: halts, cancelled }: SimulatedRun,
-  now: number,
-): FeedEntity[] {
+function disruptionAlerts(run: SimulatedRun, now: number): FeedEntity[] {
+  const { planned, stops, cancelled } = run;
   const { number, serviceDate, destination, routeId, calls } = planned;
-  const next = halts.find(({ plan, departure }) => plan && departure > now);
+  const next = stops.find(({ plan, departure }) => plan && departure > now);
   if (!next || calls[0]!.departure > now + 45 * MINUTE) return [];
   const lateMin = Math.floor((next.departure - next.plan!.departure) / MINUTE);
   if (!cancelled && lateMin < NOTABLE_DELAY_MIN) return [];
@@ -54,7 +57,7 @@ function disruptionAlerts(
       `trouble-${serviceDate}-${number}`,
       `Train ${number} to ${destination} is ${cancelled ? 'cancelled' : `about ${lateMin} minutes late`}`,
       `The cause is ${seededPick(CAUSES, 'cause', number, serviceDate)}.`,
-      { informedEntity: [{ routeId }] },
+      { informedEntity: [{ routeId, trip: tripDescriptorOf(run) }] },
     ),
   ];
 }

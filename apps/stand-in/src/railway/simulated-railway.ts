@@ -3,7 +3,7 @@ import { datesAround } from '@rail/api/domain/runs/day-index';
 import type { Snapshot } from '@rail/api/domain/runs/run';
 import type { ScheduledRun, Timetable } from '@rail/api/domain/timetable/timetable';
 import { DAY_MS, localDate, shiftDate } from '@rail/api/domain/timetable/time-zone';
-import { encodeFeed } from '@rail/api/operators/gtfs/realtime-messages';
+import { encodeFeed, type FeedEntity } from '@rail/api/operators/gtfs/realtime-messages';
 import { alertEntities } from './alerts';
 import { feedEntitiesOf, toSeconds } from './feed';
 import {
@@ -15,19 +15,21 @@ import {
 } from './simulated-run';
 import { snapshotOfFinishedRuns } from './finished-runs';
 
-/** The feed speaks of a run from before it is on a board until it is off the departed list. */
+/** The feed carries a run from before it is on a board until it is off the departed list. */
 const FEED_AHEAD_MS = 100 * MINUTE;
 const FEED_AFTER_MS = 65 * MINUTE;
 
-const endTimeOf = ({ stops: halts }: SimulatedRun): number => halts.at(-1)!.departure;
+const endTimeOf = ({ stops }: SimulatedRun): number => stops.at(-1)!.departure;
 
-/** Runs the trains of its timetable. Only orders are stored; the rest follows from the time. */
+/** Runs the trains of its timetable. Only overrides are stored; the rest follows from the time. */
 export class SimulatedRailway {
+  /** The alerts that were posted at the controls. */
+  readonly postedAlerts: FeedEntity[] = [];
   private readonly overrides = new Map<string, RunOverrides>();
 
   constructor(private readonly timetable: Timetable) {}
 
-  /** The journeys that the live feed speaks of, earliest first. */
+  /** The runs in the live feed, earliest first. */
   runsInFeedAt(now: number): SimulatedRun[] {
     const near = this.runsAround(now).filter(
       ({ id, calls }) =>
@@ -48,6 +50,7 @@ export class SimulatedRailway {
     const runs = this.runsInFeedAt(now);
     return encodeFeed({ timestamp: toSeconds(now) }, [
       ...runs.flatMap((simulated) => feedEntitiesOf(simulated, now)),
+      ...this.postedAlerts,
       ...alertEntities(runs, now),
     ]);
   }
@@ -69,8 +72,7 @@ export class SimulatedRailway {
     }
   }
 
-  /** The orders on a run, for the caller to change. With a station, the run must call there. */
-  overridesFor(tripId: string, now: number, stationId?: string): RunOverrides {
+  requireRun(tripId: string, now: number): ScheduledRun {
     const run = this.runsAround(now).find(({ id }) => id === tripId);
     if (!run) {
       const today = localDate(now, this.timetable.timeZone);
@@ -80,6 +82,12 @@ export class SimulatedRailway {
         `No timetabled run around ${today} has that tripId.`,
       );
     }
+    return run;
+  }
+
+  /** The overrides of a run, for the caller to change. With a station, the run must stop there. */
+  overridesFor(tripId: string, now: number, stationId?: string): RunOverrides {
+    const run = this.requireRun(tripId, now);
     if (
       stationId !== undefined &&
       !run.calls.some((stopTime) => stopTime.stationId === stationId)
@@ -88,6 +96,13 @@ export class SimulatedRailway {
     }
     if (!this.overrides.has(tripId)) this.overrides.set(tripId, {});
     return this.overrides.get(tripId)!;
+  }
+
+  /** Skips a station and every later one, or takes that back. */
+  skipOnward(tripId: string, now: number, stationId: string, skipped: boolean): void {
+    const skips = (this.overridesFor(tripId, now, stationId).skips ??= {});
+    const ids = this.requireRun(tripId, now).calls.map((stopTime) => stopTime.stationId);
+    for (const id of ids.slice(ids.indexOf(stationId))) skips[id] = skipped;
   }
 
   private runsAround(now: number): ScheduledRun[] {

@@ -22,6 +22,8 @@ class MovableClock extends Clock {
 export class Simulation {
   readonly clock: MovableClock;
   feedUp = true;
+  private feedEmpty = false;
+  private frozenFeed?: Buffer;
   private attached?: { railway: SimulatedRailway; history: HistoryService; poller: Poller };
 
   constructor(startsAt?: string) {
@@ -35,12 +37,21 @@ export class Simulation {
   /** The trains run to the timetable as the backend read it, so the feed is empty until then. */
   feed(): Buffer | null {
     if (!this.feedUp) return null;
+    if (this.frozenFeed) return this.frozenFeed;
     const now = this.clock.now();
+    if (this.attached && !this.feedEmpty) return this.attached.railway.feedAt(now);
     // Undated, the empty feed could seem newer than a first real one in the same second.
-    return this.attached?.railway.feedAt(now) ?? encodeFeed({ timestamp: toSeconds(now) }, []);
+    return encodeFeed({ timestamp: toSeconds(now) }, []);
   }
 
-  /** Gives a started backend four weeks of history and its first live reading. */
+  /** An empty feed has a fresh header and no entities. A frozen one keeps giving what it has now. */
+  setFeed({ up, empty, frozen }: { up: boolean; empty: boolean; frozen: boolean }): void {
+    this.feedUp = up;
+    this.feedEmpty = empty;
+    this.frozenFeed = frozen ? this.railway.feedAt(this.clock.now()) : undefined;
+  }
+
+  /** Gives a started backend four weeks of history and its first poll. */
   async attach(backend: Awaited<ReturnType<typeof createBackend>>): Promise<void> {
     const timetables = backend.get(TimetableService);
     await timetables.check();

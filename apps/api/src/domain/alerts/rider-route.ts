@@ -70,8 +70,8 @@ const stoppingPattern = weakMemoize(({ lineId, directionId, calls }: ScheduledRu
 );
 
 interface Caches {
- boardings: LRUCache<string, Ride[]>;
- routes: LRUCache<string, RouteSection[]>;
+  boardings: LRUCache<string, Ride[]>;
+  routes: LRUCache<string, RouteSection[]>;
 }
 
 const caches = weakMemoize<Timetable, Caches>(() => ({

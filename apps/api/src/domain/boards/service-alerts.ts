@@ -16,7 +16,7 @@ const OPEN_END_MS = 4 * HOUR_MS;
 interface Travel {
   route: RouteSection[];
   /** The stations where the rider gets on and off, if known. */
-  endIds: (string | undefined)[];
+  endIds?: (string | undefined)[];
   mayTake: (run: ScheduledRun) => boolean;
   from: number;
   until: number;
@@ -79,7 +79,7 @@ function relevance(selector: ResolvedSelector, { route, endIds, mayTake }: Trave
   );
   if (!isOnRoute || (run && !mayTake(run))) return Infinity;
   // A station that the rider only passes through matters least.
-  return stationId === undefined || endIds.includes(stationId) ? 0 : 1;
+  return stationId === undefined || !endIds || endIds.includes(stationId) ? 0 : 1;
 }
 
 /** The one rule for whom an alert concerns. Among equals, the operator's order is kept. */
@@ -120,7 +120,6 @@ export function alertsForRun(context: BoardContext, run: Run): ServiceAlert[] {
   const last = run.calls.at(-1)!;
   return alertsFor(context, {
     route: routeOfRun(run),
-    endIds: [],
     mayTake: ({ id }) => id === run.id,
     from: run.calls[0]!.departure,
     until: Math.max(expectedArrival(last), last.passed ? 0 : context.now),

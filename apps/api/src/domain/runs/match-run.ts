@@ -87,6 +87,7 @@ export function matchRun(
     timeGapToRun(overnight, near) < SAME_RUN_WITHIN_MS &&
     localDate(near, timetable.timeZone) === serviceDate;
   // A start of 00:30 can also be a service date's 24:30, so by itself it only picks the nearer run.
- const isNearer = (run: ScheduledRun): boolean => !stated || timeGapToRun(run, key.near ?? at) < timeGapToRun(stated, key.near ?? at);
- return fits && isNearer(overnight) ? overnight : stated;
+  const isNearer = (run: ScheduledRun): boolean =>
+    !stated || timeGapToRun(run, key.near ?? at) < timeGapToRun(stated, key.near ?? at);
+  return fits && isNearer(overnight) ? overnight : stated;
 }

@@ -12,7 +12,7 @@ import { TimetableService } from '../timetable/timetable.service';
 import type { Publication, LeaderLock } from './leader-lock';
 
 /** Raise this with any change to `Bulletin` or to what it holds. Each format has its own poller. */
-export const SNAPSHOT_FORMAT = 1;
+export const SNAPSHOT_FORMAT = 2;
 
 const HISTORY_TIMEOUT_MS = 2000;
 

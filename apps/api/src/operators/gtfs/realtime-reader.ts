@@ -64,7 +64,7 @@ export function* parseFeedTask(
   const publishedAt = header.timestamp ? header.timestamp * 1000 : now;
   if (publishedAt < EARLIEST_PLAUSIBLE_TIME) throw new Error('It is dated before the year 2000.');
   // An operator's clock that runs fast must neither send trains off early nor keep old data live.
-  const at = isFromTheFuture(publishedAt, now) ? publishedAt : Math.min(publishedAt, now);
+  const at = publishedAt > now && !isFromTheFuture(publishedAt, now) ? now : publishedAt;
   const feed: ParsedFeed = {
     at,
     publishedAt,
