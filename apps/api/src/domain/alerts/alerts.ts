@@ -1,4 +1,5 @@
-import { datesAround, DAYS_AHEAD, groupBy } from '../runs/day-index';
+import { groupBy } from '../group-by';
+import { datesAround, DAYS_AHEAD } from '../runs/day-index';
 import type { AlertReport, AlertSelector, TrainKey } from '../runs/feed-update';
 import { EARLIEST_PLAUSIBLE_TIME } from '../runs/freshness';
 import { isInMatchWindow, matchRun } from '../runs/match-run';
@@ -98,7 +99,7 @@ function resolveSelector(
  * of its routes, since the two files often disagree. Null when the timetable gives none.
  */
 function ownAgencyIds({ timetable }: Snapshot, reports: AlertReport[]): Set<string> | null {
-  const { agencyIds = [] } = timetable as { agencyIds?: string[] };
+  const { agencyIds } = timetable;
   if (agencyIds.length === 0) return null;
   const ids = new Set(agencyIds);
   for (const { agencyId, routeId } of reports.flatMap(({ scopes }) => scopes)) {

@@ -1,7 +1,7 @@
 import type { Station } from '@rail/shared/schemas/stations';
 import { LRUCache } from 'lru-cache';
-import { dayIndex } from '../runs/day-index';
 import { isPassengerStop } from '../runs/progress';
+import { partAt } from '../timetable/run-parts';
 import type { ScheduledRun, Timetable } from '../timetable/timetable';
 import { weakMemoize } from '../weak-memoize';
 
@@ -24,8 +24,11 @@ interface Ride {
 function toSections(rides: Ride[]): RouteSection[] {
   const sections = new Map<string, RouteSection>();
   for (const { run, first, last } of rides) {
-    for (const { stationId } of run.calls.slice(first, last + 1)) {
-      const { lineId, directionId } = run;
+    for (const { stationId, seq } of run.calls.slice(first, last + 1)) {
+      const { lineId, directionId } = partAt(
+        run,
+        Math.min(seq, run.calls[Math.max(first, last - 1)]!.seq),
+      );
       const key = `${directionId} ${lineId}`;
       if (!sections.has(key)) sections.set(key, { lineId, directionId, stationIds: new Set() });
       sections.get(key)!.stationIds.add(stationId);
@@ -84,7 +87,7 @@ function boardingsAt(timetable: Timetable, date: string, stationId: string): Rid
   const { boardings } = caches(timetable);
   let found = boardings.get(date + stationId);
   if (found) return found;
-  const departures = dayIndex(timetable, date).departures(stationId);
+  const departures = timetable.day(date).departures(stationId);
   const byPattern = new Map(departures.map((one) => [one.index + stoppingPattern(one.run), one]));
   found = [...byPattern.values()].map(({ run, index }) => ({ run, first: index, last: index }));
   boardings.set(date + stationId, found);

@@ -1,9 +1,8 @@
 import type { Freshness } from '@rail/shared/schemas/departures';
-import { calendarDate } from '@rail/shared/schemas/envelope';
 import type { Station } from '@rail/shared/schemas/stations';
 import type { Predictions } from '../history/predictions';
 import { weakMemoize } from '../weak-memoize';
-import { dayIndex, RunIndex } from '../runs/day-index';
+import { RunIndex } from '../runs/day-index';
 import { DELAYED_AFTER_MS, feedState, isStale } from '../runs/freshness';
 import { countPassed, expectedDeparture, lastReportedAt, runAsOf } from '../runs/progress';
 import type { Run, Snapshot, StopTime } from '../runs/run';
@@ -41,8 +40,13 @@ export class BoardContext {
     return indexLiveRuns(this.liveRuns);
   }
 
-  toIso(ms: number): string {
-    return isoInZone(ms, this.timetable.timeZone);
+  /** In the station's time zone, or else the operator's. */
+  toIso(ms: number, stationId?: string): string {
+    const { timetable } = this;
+    return isoInZone(
+      ms,
+      stationId === undefined ? timetable.timeZone : timetable.timeZoneOf(stationId),
+    );
   }
 
   /** How old this run's live data is. With several feeds, one run can be older than another. */
@@ -71,11 +75,7 @@ export class BoardContext {
   }
 
   findRun(id: string): Run | undefined {
-    const date = `${id.slice(0, 4)}-${id.slice(4, 6)}-${id.slice(6, 8)}`;
-    const plan =
-      this.liveRuns.get(id) ??
-      (calendarDate.safeParse(date).success &&
-        dayIndex(this.timetable, date).runsWith('id', id)[0]);
+    const plan = this.liveRuns.get(id) ?? this.timetable.findRun(id);
     const run = plan ? this.currentRun(plan) : undefined;
     return run?.hidden ? undefined : run;
   }

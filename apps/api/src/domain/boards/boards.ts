@@ -111,7 +111,7 @@ function possibleStops(context: BoardContext, { from, to }: BoardQuery): Possibl
         lineId: run.lineId,
         destination: destinationOf(context, run),
         stationId: from.id,
-        aroundAt: context.toIso(around),
+        aroundAt: context.toIso(around, from.id),
         evidenceCount: hint.evidenceCount,
         runCount: hint.runs.length,
       };

@@ -4,6 +4,7 @@ import { weakMemoize } from '../weak-memoize';
 import { findArrivalStopTime, type RunDeparture } from '../runs/day-index';
 import type { StopTime, Run } from '../runs/run';
 import { stationsById } from '../runs/stations';
+import { partAt } from '../timetable/run-parts';
 import type { BoardContext } from './board-context';
 import { arrivalAt, buildStopStatus, lastServedStop, withBasis } from './stop-status';
 
@@ -28,10 +29,12 @@ export function buildDepartureRow(
   const { run, index } = visit;
   const stopTime = run.calls[index]!;
   const row = buildStopStatus(context, run, stopTime, 'departure') as Departure;
-  row.tripNumber = run.number;
-  row.lineId = run.lineId;
+  const { number, lineId } = partAt(run, stopTime.seq);
+  row.tripNumber = number;
+  row.lineId = lineId;
   row.destination = destinationOf(context, run, stopTime);
-  row.mode = 'Rail';
+  row.mode = run.mode ?? 'Rail';
+  row.peak = run.peak ?? undefined;
   if (run.crowding && !stopTime.passed) row.crowding = run.crowding.crowding;
   row.extra = run.extra || !stopTime.listed;
   row.hints = context.predictions

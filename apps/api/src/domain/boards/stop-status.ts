@@ -20,13 +20,13 @@ export function endsAt(run: Run, stopTime: StopTime): boolean {
 
 export function arrivalAt(
   context: BoardContext,
-  { arrival, liveArrival, cancelled, skipped }: StopTime,
+  { stationId, arrival, liveArrival, cancelled, skipped }: StopTime,
 ): Pick<TripStop, 'arrivesAt' | 'scheduledArrivalAt'> {
   const expected = cancelled || skipped ? arrival : (liveArrival ?? arrival);
-  const arrivesAt = context.toIso(expected);
+  const arrivesAt = context.toIso(expected, stationId);
   return expected === arrival
     ? { arrivesAt }
-    : { arrivesAt, scheduledArrivalAt: context.toIso(arrival) };
+    : { arrivesAt, scheduledArrivalAt: context.toIso(arrival, stationId) };
 }
 
 /** One train's arrival or departure at one station, as last reported. `withBasis` finishes it. */
@@ -36,7 +36,7 @@ export function buildStopStatus(
   stopTime: StopTime,
   event: 'arrival' | 'departure',
 ): StopTimeReply {
-  const { stationId, announcement, skipped, passed: departed } = stopTime;
+  const { stationId, announcement, skipped, details, passed: departed } = stopTime;
   const isDeparture = event === 'departure';
   const endsHere = endsAt(run, stopTime);
   const cancelled = stopTime.cancelled || skipped || (endsHere && isDeparture);
@@ -57,8 +57,8 @@ export function buildStopStatus(
     tripId: run.id,
     seq: stopTime.seq,
     stationId,
-    scheduledAt: context.toIso(scheduledMs),
-    estimatedAt: estimatedMs === null ? null : context.toIso(estimatedMs),
+    scheduledAt: context.toIso(scheduledMs, stationId),
+    estimatedAt: estimatedMs === null ? null : context.toIso(estimatedMs, stationId),
     status,
     delayMin,
     track: posted ?? predicted?.track ?? null,
@@ -67,6 +67,9 @@ export function buildStopStatus(
     previousTrack: posted === null ? null : stopTime.previousTrack,
     skipped,
   };
+  if (details?.flagStop) reply.flagStop = true;
+  if (details?.notes.length) reply.notes = details.notes;
+  if (details?.mayLeaveEarly) reply.mayLeaveEarly = true;
   if (endsHere) reply.endsHere = true;
   if (cancelled) {
     const closures = closuresOf(context.snapshot.alerts).get(run.id);

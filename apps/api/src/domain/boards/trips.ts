@@ -8,9 +8,10 @@ import type {
 } from '@rail/shared/schemas/trips';
 import { roundCoordinate } from '../position/geometry';
 import { SHOW_BEFORE_START_MS, positionOf } from '../position/position';
-import { datesAround, dayIndex } from '../runs/day-index';
+import { datesAround } from '../runs/day-index';
 import { isPassengerStop } from '../runs/progress';
 import type { Run, StopTime } from '../runs/run';
+import { partAt } from '../timetable/run-parts';
 import type { BoardContext } from './board-context';
 import { destinationOf } from './rows';
 import { alertsForRun } from './service-alerts';
@@ -30,6 +31,7 @@ export function buildTripStop(context: BoardContext, run: Run, stopTime: StopTim
     official: stopTime.listed || run.extra,
     pickUp,
     setDown: stopTime.setDown,
+    plannedTrack: stopTime.details?.plannedTrack ?? undefined,
   });
 }
 
@@ -37,11 +39,13 @@ export function buildTripStop(context: BoardContext, run: Run, stopTime: StopTim
 function trainSummary(context: BoardContext, run: Run): Omit<RadarTrain, keyof TrainPosition> {
   const served = run.calls.filter((stopTime) => isPassengerStop(stopTime) && !stopTime.skipped);
   const next = served.find((stopTime) => !stopTime.passed) ?? served.at(-1) ?? run.calls[0]!;
+  const { number, lineId } = partAt(run, next.seq);
   return {
-    tripNumber: run.number,
-    lineId: run.lineId,
+    tripNumber: number,
+    lineId,
     destination: destinationOf(context, run),
-    mode: 'Rail',
+    mode: run.mode ?? 'Rail',
+    peak: run.peak ?? undefined,
     ...trainStatusAt(buildTripStop(context, run, next)),
   };
 }
@@ -91,10 +95,12 @@ function isDueToBeRunning(context: BoardContext, run: Run): boolean {
 export function buildActiveTrains(context: BoardContext, hasLiveSource: boolean): TrainsReply {
   const { timetable, now, liveRuns } = context;
   const planned = datesAround(timetable, now).flatMap((date) =>
-    dayIndex(timetable, date).runs.filter(
-      ({ id, calls }) =>
-        calls[0]!.departure < now && now <= calls.at(-1)!.departure && !liveRuns.has(id),
-    ),
+    timetable
+      .day(date)
+      .runs.filter(
+        ({ id, calls }) =>
+          calls[0]!.departure < now && now <= calls.at(-1)!.departure && !liveRuns.has(id),
+      ),
   );
   const live = context.liveIndex.runs.filter(
     ({ calls }) => calls[0]!.departure - now <= SHOW_BEFORE_START_MS && !calls.at(-1)!.passed,

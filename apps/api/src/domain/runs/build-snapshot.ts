@@ -1,7 +1,6 @@
 import { closuresOf, resolveAlerts } from '../alerts/alerts';
 import { runToCompletion, type SlicedTask } from '../sliced-task';
 import type { Timetable } from '../timetable/timetable';
-import { dayIndex } from './day-index';
 import { scheduleOfExtraRun } from './extra-run';
 import { HOUR_MS, isFromTheFuture } from './freshness';
 import { buildLiveRun, isUnderWay, type RunInput } from './live-run';
@@ -87,7 +86,7 @@ function* groupReportsByRun(
 function inputForUnreportedRun(timetable: Timetable, run: Run, at: number): RunInput | undefined {
   const plan = run.extra
     ? { ...run, calls: run.calls.filter((stopTime) => stopTime.listed) }
-    : dayIndex(timetable, run.serviceDate).runsWith('id', run.id)[0];
+    : timetable.day(run.serviceDate).runsWith('id', run.id)[0];
   return plan && isUnderWay(run, at) ? { plan, extra: run.extra, reports: [] } : undefined;
 }
 

@@ -1,7 +1,6 @@
 import { runId } from '../timetable/run-id';
 import type { ScheduledRun, Timetable } from '../timetable/timetable';
 import { shiftDate, localDate } from '../timetable/time-zone';
-import { datesAround, dayIndex } from './day-index';
 import { HOUR_MS } from './freshness';
 import { timeGapToRun, reportedStartTime } from './match-run';
 import type { TrainReport } from './feed-update';
@@ -37,13 +36,12 @@ function lineOf(timetable: Timetable, report: TrainReport): string | undefined {
 
 function duplicatedRun(
   timetable: Timetable,
+  feedTripId: string,
   report: TrainReport,
   date: string,
 ): ScheduledRun | undefined {
+  const original = timetable.runOfTrip(feedTripId, date);
   const start = reportedStartTime(timetable, report.key, date);
-  const [original] = datesAround(timetable, start ?? report.at).flatMap((day) =>
-    dayIndex(timetable, day).runsWith('feedTripId', report.copyOf!),
-  );
   if (!original || start === undefined) return undefined;
   const shift = start - original.calls[0]!.departure;
   const calls = original.calls.map((stopTime) => ({
@@ -51,7 +49,7 @@ function duplicatedRun(
     arrival: stopTime.arrival + shift,
     departure: stopTime.departure + shift,
   }));
-  return { ...original, calls };
+  return { ...original, calls, tripIndex: undefined, parts: undefined };
 }
 
 /** The plan of a train that the operator added. Unless it is a copy, its reports give its stops. */
@@ -63,23 +61,27 @@ export function scheduleOfExtraRun(
   const { key, copyOf } = report;
   const serviceDate = serviceDateOf(snapshot, report);
   const id = extraRunId(serviceDate, report);
-  const identity = { id, serviceDate, number: key.number ?? key.feedTripId ?? '' };
+  const identity = { id, serviceDate, number: key.number ?? '', feedTripId: key.feedTripId ?? '' };
   if (copyOf !== undefined) {
-    const copy = duplicatedRun(timetable, report, serviceDate);
-    return copy && { ...copy, ...identity, feedTripId: key.feedTripId ?? '' };
+    const copy = duplicatedRun(timetable, copyOf, report, serviceDate);
+    return copy && { ...copy, ...identity };
   }
   // A cancellation or a position names an added train without saying that it is one.
   const earlier = snapshot.liveRuns.get(id);
   if (earlier) return { ...earlier, calls: earlier.calls.filter((stopTime) => stopTime.listed) };
+  // The older form of a copy: ADDED, with the id of a trip and no times of its own.
+  const isCopy = report.mayBeExtra && key.feedTripId !== undefined && key.near === undefined;
+  const copy = isCopy && duplicatedRun(timetable, key.feedTripId!, report, serviceDate);
+  if (copy) return { ...copy, ...identity };
   const lineId = report.mayBeExtra ? lineOf(timetable, report) : undefined;
   if (lineId === undefined) return undefined;
   return {
     ...identity,
-    feedTripId: key.feedTripId ?? '',
     routeId: key.routeId ?? '',
     directionId: key.directionId ?? null,
     lineId,
     destination: report.destination ?? '',
+    mode: key.routeId === undefined ? 'Rail' : timetable.modeOfRoute(key.routeId),
     shapeId: null,
     calls: [],
   };

@@ -7,6 +7,7 @@ import { buildLiveStopTimes } from './live-stop-times';
 import { countPassed, isPassengerStop, unreportedStopTime } from './progress';
 import type { Run, StopTime } from './run';
 import { stationsById } from './stations';
+import { reportsOfWholeRun } from './through-trains';
 import { vehicleProgress } from './vehicle-progress';
 
 export interface RunInput {
@@ -93,7 +94,7 @@ export function buildLiveRun(
   feedAt: number,
 ): Run | undefined {
   const { plan, extra, closures = [] } = input;
-  const reports = currentReports(input.reports, feedAt);
+  const reports = reportsOfWholeRun(timetable, plan, currentReports(input.reports, feedAt));
   const updates = reports.filter((report) => !report.positionOnly);
   const stops = alignStops(timetable, plan.calls, before?.calls ?? [], reports);
   skipClosedStops(stops, closures);

@@ -1,6 +1,6 @@
 import type { ScheduledRun, Timetable } from '../timetable/timetable';
 import { DAY_MS, localDate, serviceDayOrigin, shiftDate } from '../timetable/time-zone';
-import { datesAround, dayIndex, DAYS_AHEAD } from './day-index';
+import { datesAround, DAYS_AHEAD } from './day-index';
 import { HOUR_MS } from './freshness';
 import type { TrainKey } from './feed-update';
 
@@ -30,8 +30,16 @@ export function timeGapToRun({ calls }: ScheduledRun, at: number): number {
 }
 
 function candidatesOn(timetable: Timetable, key: TrainKey, date: string): ScheduledRun[] {
-  const day = dayIndex(timetable, date);
-  if (key.feedTripId !== undefined) return day.runsWith('feedTripId', key.feedTripId);
+  const day = timetable.day(date);
+  if (key.feedTripId !== undefined) {
+    const { feedTripId } = key;
+    // The later part of a through train can have the next day's date.
+    const isOnDate = (run: ScheduledRun): boolean =>
+      (run.parts?.find((part) => part.feedTripId === feedTripId) ?? run).serviceDate === date;
+    const runs = day.runsWith('feedTripId', feedTripId).filter(isOnDate);
+    if (runs.length > 0) return runs;
+    return timetable.day(shiftDate(date, -1)).runsWith('feedTripId', feedTripId).filter(isOnDate);
+  }
   if (key.number !== undefined) return day.runsWith('number', key.number);
   const start = reportedStartTime(timetable, key, date);
   const alike = day

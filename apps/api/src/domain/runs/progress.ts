@@ -13,6 +13,7 @@ export function unreportedStopTime(plan: ScheduledStopTime, listed = true): Stop
     pickUp: plan.pickUp,
     setDown: plan.setDown,
     headsign: plan.headsign,
+    details: plan.details,
     listed,
     reported: false,
     liveArrival: null,

@@ -1,10 +1,9 @@
 import type { Station } from '@rail/shared/schemas/stations';
 import { HttpError } from '../../common/http/http-error';
 import type { BoardContext, BoardQuery } from '../../domain/boards/board-context';
-import { stationsById } from '../../domain/runs/stations';
 
 export function requireStation({ timetable }: BoardContext, id: string, role = 'station'): Station {
-  const station = stationsById(timetable).get(id);
+  const station = timetable.station(id);
   if (!station) throw new HttpError(404, 'unknown_station', `There is no such ${role}.`);
   return station;
 }

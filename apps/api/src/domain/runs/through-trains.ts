@@ -1,0 +1,130 @@
+import type { RunPart, ScheduledRun, ScheduledStopTime, Timetable } from '../timetable/timetable';
+import { reportedTime } from './align-stops';
+import type { StopReport, TrainReport } from './feed-update';
+import { resolveStationId } from './stations';
+
+/** A stop report, and the stop of the run that it names. */
+interface PlacedStop {
+  stop: StopReport;
+  plan: ScheduledStopTime | undefined;
+}
+
+function stopsOf({ calls }: ScheduledRun, part: RunPart): ScheduledStopTime[] {
+  return calls.slice(part.firstIndex, part.lastIndex + 1);
+}
+
+/** Undefined for a report that speaks of the whole train, such as by a number that its parts share. */
+function partOf({ parts = [] }: ScheduledRun, { key }: TrainReport): RunPart | undefined {
+  const named = parts.filter(({ feedTripId, number }) =>
+    key.feedTripId === undefined ? number === key.number : feedTripId === key.feedTripId,
+  );
+  return named.length === 1 ? named[0] : undefined;
+}
+
+/** The same train published twice, as against two trips that meet at one stop. */
+function hasTwin({ parts = [] }: ScheduledRun, part: RunPart): boolean {
+  return parts.some(
+    (other) =>
+      other !== part && other.firstIndex < part.lastIndex && part.firstIndex < other.lastIndex,
+  );
+}
+
+function delayOf({ stop, plan }: PlacedStop): number | undefined {
+  const event = stop.departure ? 'departure' : 'arrival';
+  const time = plan && !stop.state ? reportedTime(stop[event], plan[event]) : undefined;
+  return time === undefined ? undefined : time - plan![event];
+}
+
+/** Where two parts meet, the first knows the arrival and the second the departure. */
+function atJunction(
+  { calls }: ScheduledRun,
+  part: RunPart,
+  { stop, plan }: PlacedStop,
+): StopReport {
+  const { arrival, departure, progress, ...rest } = stop;
+  if (part.firstIndex > 0 && plan === calls[part.firstIndex]) {
+    const leaves = departure ?? arrival;
+    return { ...rest, ...(leaves && { departure: leaves }), ...(progress && { progress }) };
+  }
+  if (plan !== calls[part.lastIndex] || plan === calls.at(-1)) return stop;
+  const isLate = departure?.time === undefined && (departure?.delayMs ?? 0) > 0;
+  return {
+    ...rest,
+    arrival: arrival ?? departure,
+    ...(isLate && { departure }),
+    ...(progress && { progress: progress === 'departed' ? 'arrived' : progress }),
+  };
+}
+
+const skipOf = ({ seq }: ScheduledStopTime): StopReport => ({ seq, state: 'skipped' });
+
+/**
+ * Puts the reports of a joined run's trips into the run's own terms, in the order of travel. A
+ * cancelled part skips its stops, and a part cannot run earlier than the one before it allows.
+ */
+export function reportsOfWholeRun(
+  timetable: Timetable,
+  run: ScheduledRun,
+  reports: TrainReport[],
+): TrainReport[] {
+  if (!run.parts) return reports;
+  const byPart = reports
+    .map((report) => ({ report, part: partOf(run, report) }))
+    .sort((a, b) => (a.part?.firstIndex ?? 0) - (b.part?.firstIndex ?? 0));
+  const stillServed = new Set(
+    run.parts
+      .filter((one) => !byPart.some(({ part, report }) => part === one && report.state))
+      .flatMap((part) => stopsOf(run, part)),
+  );
+  /** The delay at the end of each part so far, by the index of its last stop. */
+  const delays = new Map<number, number>();
+
+  return byPart.flatMap(({ report, part }): TrainReport[] => {
+    if (!part || (report.state && hasTwin(run, part))) return [report];
+    const { state, listsEveryStop, delayMs, nextSeq, ...rest } = report;
+    const own = stopsOf(run, part);
+    if (state) return [{ ...rest, stops: own.filter((one) => !stillServed.has(one)).map(skipOf) }];
+
+    const placed = report.stops.map((given): PlacedStop => {
+      const stop = { ...given, seq: part.seqs.get(given.seq ?? NaN) };
+      const stationId = resolveStationId(timetable, stop);
+      return {
+        stop,
+        plan: own.find((one) =>
+          stop.seq === undefined ? one.stationId === stationId : one.seq === stop.seq,
+        ),
+      };
+    });
+    const isMissing = (one: ScheduledStopTime): boolean => !placed.some(({ plan }) => plan === one);
+    const skips =
+      listsEveryStop && placed.length > 0 ? own.filter((one) => one.pickUp && isMissing(one)) : [];
+    const start = own[0]!;
+    const startsLater = part.firstIndex > 0 && !hasTwin(run, part);
+    if (delayMs !== undefined && startsLater && isMissing(start)) {
+      placed.unshift({ stop: { seq: start.seq, departure: { delayMs } }, plan: start });
+    }
+
+    const inherited = (delays.get(part.firstIndex) ?? 0) - (start.departure - start.arrival);
+    const ownDelays = placed.flatMap((one) => delayOf(one) ?? []);
+    // Once its first stop has gone from its list, a part is under way and knows best.
+    const isUnaware = inherited > Math.max(0, ownDelays[0] ?? 0) && !isMissing(start);
+    const lastDelay = isUnaware ? inherited : (ownDelays.at(-1) ?? delayMs);
+    if (lastDelay !== undefined) delays.set(part.lastIndex, lastDelay);
+    const stops = placed.map((one) => {
+      const stop = { ...atJunction(run, part, one) };
+      if (isUnaware && (delayOf(one) ?? Infinity) < inherited) {
+        delete stop.arrival;
+        delete stop.departure;
+      }
+      return stop;
+    });
+    return [
+      {
+        ...rest,
+        stops: [...stops, ...skips.map(skipOf)],
+        delayMs: startsLater ? undefined : delayMs,
+        nextSeq: part.seqs.get(nextSeq ?? NaN),
+      },
+    ];
+  });
+}
