@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import { LIMITS } from './limits';
 
+const PIECE_BYTES = 32_768;
 const QUOTED = String.raw`[^\S\n]*("[^"]*(?:""[^"]*)*")[^\S\n]*`;
 const FIELD = `(?:${QUOTED}|[^",\\n]*)`;
 /** A row whose quotes are all in place. */
@@ -19,19 +20,15 @@ export async function readCsv(
   let line = 1;
 
   function parseSoundRows(rows: string): void {
-    if (!rows) return;
-    const quoted = rows.includes('"');
+    if (!rows.includes('"')) return splitPlainRows(rows, (fields) => onRow(fields, line++));
     // Papa Parse reads a quote after a space as text, which shifts the columns.
-    const unpadded = quoted ? rows.replace(PADDED_FIELD, '$1') : rows;
+    const unpadded = rows.replace(PADDED_FIELD, '$1');
     const { data } = Papa.parse<string[]>(unpadded, { delimiter: ',', newline: '\n' });
     // The last line break gives an empty row.
-    data.pop();
-    for (const fields of data) {
+    for (const fields of data.slice(0, -1)) {
       onRow(fields, line);
-      line += quoted ? fields.join('').split('\n').length : 1;
+      line += fields.join('').split('\n').length;
     }
-    // The parser outlives this call, and would keep the rows from being collected young.
-    data.length = 0;
   }
 
   /** Returns the end of the text, where more is needed to make a row of it. */
@@ -64,6 +61,21 @@ export async function readCsv(
   if (rest) parse(rest.endsWith('\n') ? rest : `${rest}\n`, true);
 }
 
+/** Text with no quote in it needs no parser. Each line ends with a line break. */
+function splitPlainRows(text: string, onRow: (fields: string[]) => void): void {
+  for (let start = 0, comma = text.indexOf(','); start < text.length; ) {
+    const end = text.indexOf('\n', start);
+    const fields: string[] = [];
+    for (; comma >= 0 && comma < end; comma = text.indexOf(',', start)) {
+      fields.push(text.slice(start, comma));
+      start = comma + 1;
+    }
+    fields.push(text.slice(start, end));
+    onRow(fields);
+    start = end + 1;
+  }
+}
+
 /** Where the first row that is unfinished, or has a stray quote, starts. */
 function endOfSoundRows(text: string): number {
   for (let end = 0; ; end = SOUND_ROW.lastIndex) {
@@ -78,7 +90,11 @@ function endOfSoundRows(text: string): number {
 async function* decode(file: string, bytes: AsyncIterable<Buffer>): AsyncGenerator<string> {
   const utf8 = new TextDecoder('utf-8', { fatal: true });
   try {
-    for await (const chunk of bytes) yield utf8.decode(chunk, { stream: true });
+    for await (const chunk of bytes) {
+      for (let at = 0; at < chunk.length; at += PIECE_BYTES) {
+        yield utf8.decode(chunk.subarray(at, at + PIECE_BYTES), { stream: true });
+      }
+    }
     yield utf8.decode();
   } catch (cause) {
     if ((cause as { code?: string }).code !== 'ERR_ENCODING_INVALID_ENCODED_DATA') throw cause;

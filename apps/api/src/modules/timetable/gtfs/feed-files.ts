@@ -1,12 +1,16 @@
 import { createReadStream } from 'node:fs';
 import { readdir, stat } from 'node:fs/promises';
 import { join, posix } from 'node:path';
+import { pipeline, type Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { promisify } from 'node:util';
-import { crc32 } from 'node:zlib';
+import { crc32, createInflateRaw } from 'node:zlib';
 import { fromBuffer, type Entry, type Options, type ZipFile } from 'yauzl';
 import { isUrl, readSource } from '../../../common/read-source';
 import { LIMITS } from './limits';
+
+/** A zip's number for the usual compression method. */
+const DEFLATE = 8;
 
 interface FeedFile {
   path: string;
@@ -97,7 +101,16 @@ async function listZip(bytes: Buffer): Promise<FeedFile[]> {
     }));
 }
 
-/** yauzl holds an entry to its stated size, but leaves the checksum to its caller. */
+/** yauzl's own inflation works 16 kB at a time, which made a large feed a third slower to read. */
+async function openZipEntry(zip: ZipFile, entry: Entry): Promise<AsyncIterable<Buffer>> {
+  const open = promisify<Entry, object, Readable>(zip.openReadStream.bind(zip) as never);
+  if (entry.compressionMethod !== DEFLATE) return open(entry, {});
+  const compressed = await open(entry, { decodeFileData: false });
+  // A failure reaches whoever reads the stream.
+  return pipeline(compressed, createInflateRaw({ chunkSize: 2 ** 20 }), () => {});
+}
+
+/** Holds an entry to its stated size and checksum. */
 async function* readZipEntry(zip: ZipFile, entry: Entry): AsyncGenerator<Buffer> {
   const { fileName, compressedSize, uncompressedSize } = entry;
   if (
@@ -106,8 +119,9 @@ async function* readZipEntry(zip: ZipFile, entry: Entry): AsyncGenerator<Buffer>
     throw new Error(`${fileName} unpacks to over ${LIMITS.compressionRatio} times its size.`);
   }
   try {
-    let checksum = 0;
-    for await (const chunk of await promisify(zip.openReadStream.bind(zip))(entry)) {
+    let [size, checksum] = [0, 0];
+    for await (const chunk of await openZipEntry(zip, entry)) {
+      if ((size += chunk.length) > uncompressedSize) throw new Error('it is larger than it says');
       checksum = crc32(chunk, checksum);
       yield chunk;
     }

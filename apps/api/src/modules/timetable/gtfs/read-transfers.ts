@@ -80,6 +80,7 @@ export function packTransfers(
 
   const table = new NumberTable(TRANSFER_COLUMNS);
   const written = new Set<string>();
+  const hasStationRules = transfers.some(stationCount);
   let count = 0;
   transfers.sort((a, b) => stationCount(a) - stationCount(b));
   for (const { from, to, type, minSeconds } of transfers) {
@@ -97,9 +98,11 @@ export function packTransfers(
     }
     for (let combination = 0; combination < combinations; combination += 1) {
       const selectors = pickCombination(choices, combination);
-      const key = selectors.join();
-      if (!written.has(key)) table.add(...selectors, type, minSeconds);
-      written.add(key);
+      if (hasStationRules) {
+        if (written.has(selectors.join())) continue;
+        written.add(selectors.join());
+      }
+      table.add(...selectors, type, minSeconds);
     }
   }
   return table.finish();

@@ -2,14 +2,28 @@ import { DAY_MS } from '../../../domain/timetable/time-zone';
 import { RowError, type BadRows } from './bad-rows';
 import { LIMITS } from './limits';
 
+const ZERO = '0'.charCodeAt(0);
 const TIME = /^\d{1,3}:[0-5]\d:[0-5]\d$/;
+
+/** Reads the digits in place, since a large feed has millions of times. */
+function secondsOf(time: string): number {
+  let seconds = 0;
+  let part = 0;
+  for (let at = 0; at < time.length; at += 1) {
+    if (time[at] === ':') {
+      seconds = (seconds + part) * 60;
+      part = 0;
+    } else {
+      part = part * 10 + time.charCodeAt(at) - ZERO;
+    }
+  }
+  return seconds + part;
+}
 
 /** The row of a table that is being read. A value that does not fit fails by file and line. */
 export class Row {
   fields: string[] = [];
   line = 0;
-  /** A feed has few distinct times, and a look-up is quicker than a parse. */
-  private readonly times = new Map<string, number>();
 
   constructor(
     private readonly file: string,
@@ -48,7 +62,8 @@ export class Row {
 
   /** Text for riders, on one line. */
   name(column: string): string {
-    return this.text(column).replace(/\s+/g, ' ');
+    const text = this.text(column);
+    return text && text.replace(/\s+/g, ' ');
   }
 
   required(column: string): string {
@@ -91,15 +106,9 @@ export class Row {
   time(column: string, byDefault?: number): number {
     const text = this.text(column);
     if (!text && byDefault !== undefined) return byDefault;
-    let seconds = this.times.get(text);
-    if (seconds === undefined) {
-      seconds = text.split(':').reduce((sum, part) => sum * 60 + Number(part), 0);
-      if (!TIME.test(text) || seconds > LIMITS.hours * 3600) {
-        throw this.invalid(column, `a time like 08:05:00, up to hour ${LIMITS.hours}`);
-      }
-      this.times.set(text, seconds);
-    }
-    return seconds;
+    const seconds = TIME.test(text) ? secondsOf(text) : Infinity;
+    if (seconds <= LIMITS.hours * 3600) return seconds;
+    throw this.invalid(column, `a time like 08:05:00, up to hour ${LIMITS.hours}`);
   }
 
   /** A date, in days from 1970. */
