@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { calendarDate } from './envelope';
+import { calendarDate, instant } from './envelope';
 
 const station = z.object({
   id: z.string(),
@@ -58,3 +58,18 @@ export type ShapesReply = z.infer<typeof shapesReply>;
 /** GET /v1/trips/{tripId}/shape */
 export const tripShapeReply = z.object({ points });
 export type TripShapeReply = z.infer<typeof tripShapeReply>;
+
+const foundTrain = z.object({
+  tripId: z.string(),
+  tripNumber: z.string(),
+  lineId: z.string(),
+  /** Where and when the timetable has it start. */
+  fromStationId: z.string(),
+  scheduledAt: instant,
+  destination: z.string(),
+});
+export type FoundTrain = z.infer<typeof foundTrain>;
+
+/** GET /v1/train-search?number=: the runs with that number on the first day that has one left. */
+export const trainSearchReply = z.object({ trains: z.array(foundTrain) });
+export type TrainSearchReply = z.infer<typeof trainSearchReply>;

@@ -57,7 +57,7 @@ function combine(a: DaySet, b: DaySet, keeps: (inA: boolean, inB: boolean) => bo
   return result;
 }
 
-export const union = (a: DaySet, b: DaySet): DaySet => combine(a, b, (x, y) => x || y);
+const union = (a: DaySet, b: DaySet): DaySet => combine(a, b, (x, y) => x || y);
 export const intersection = (a: DaySet, b: DaySet): DaySet => combine(a, b, (x, y) => x && y);
 export const difference = (a: DaySet, b: DaySet): DaySet => combine(a, b, (x, y) => x && !y);
 

@@ -5,7 +5,13 @@ import { splitTrainKey, trainKey, trainKeyOf } from './run-id';
 import { ServiceDay } from './service-day';
 import { shiftDate } from './time-zone';
 import type { ScheduledRun, Timetable } from './timetable';
-import { endpointsOf, tripsNumbered, tripsStartingAt, withParts } from './trip-lookups';
+import {
+  endpointsOf,
+  trainNumbers,
+  tripsNumbered,
+  tripsStartingAt,
+  withParts,
+} from './trip-lookups';
 
 // Riders' phones and recorded history hold ids from before stops were grouped or trips joined.
 
@@ -30,27 +36,30 @@ function longKeyOf(packed: PackedTimetable, trip: number): string {
   return trainKeyOf([...(number ? [number] : []), ...endpointsOf(packed, trip)]);
 }
 
-/** The one run of a day that had, or has a part that had, this key. */
+/** The one run that had this key on a date, or that has a part which had it. */
 export function findRunByFormerKey(
   timetable: Timetable,
-  day: ServiceDay,
+  date: string,
   formerKey: string,
 ): ScheduledRun | undefined {
   const { packed } = timetable;
   const key = withCurrentStations(timetable, formerKey).replace(/\.\d+$/, '');
-  const parts = splitTrainKey(key);
-  const start = Number(parts.at(-2));
+  const names = splitTrainKey(key);
+  const start = Number(names.at(-2));
+  const number = names.length === 1 ? trainNumbers(packed).get(names[0]!) : undefined;
   const hadKey = (trip: number): boolean =>
-    startSecondsOf(packed, trip) === start && longKeyOf(packed, trip) === key;
-  const trips =
-    parts.length === 1
-      ? tripsNumbered(packed, parts[0]!)
-      : [
-          ...tripsStartingAt(packed, start).filter(hadKey),
-          ...packed.parts.joined.filter((_, row) => hadKey(packed.parts.trip[row]!)),
-        ];
-  const [trip, another] = new Set([...trips].filter((it) => day.has(it)));
-  return trip === undefined || another !== undefined ? undefined : day.run(trip);
+    packed.trips.number[trip] === number ||
+    (startSecondsOf(packed, trip) === start && longKeyOf(packed, trip) === key);
+
+  const runs = new Set<ScheduledRun>();
+  function addIfRunning(trip: number, daysBefore: number): void {
+    const day = timetable.day(shiftDate(date, -daysBefore));
+    if (runs.size < 2 && day.has(trip)) runs.add(day.run(trip));
+  }
+  for (const trip of tripsStartingAt(packed, start)) if (hadKey(trip)) addIfRunning(trip, 0);
+  const { joined, trip: parts, dayOffset } = packed.parts;
+  parts.forEach((part, row) => hadKey(part) && addIfRunning(joined[row]!, dayOffset[row]!));
+  return runs.size === 1 ? [...runs][0] : undefined;
 }
 
 /** From the keys of parts to that of their joined train, unless a train still runs under them. */

@@ -50,7 +50,7 @@ export function openTimetable(packed: PackedTimetable): Timetable {
       const date = serviceDateOfRunId(id);
       if (date === undefined) return undefined;
       const [run] = day(date).runsWith('id', id);
-      return run ?? findRunByFormerKey(timetable, day(date), trainKey(id));
+      return run ?? findRunByFormerKey(timetable, date, trainKey(id));
     },
     runOfTrip(feedTripId, date): ScheduledRun | undefined {
       const trip = tripWithFeedId(packed, feedTripId);

@@ -63,7 +63,7 @@ export async function readCsv(
 
 /** Text with no quote in it needs no parser. Each line ends with a line break. */
 function splitPlainRows(text: string, onRow: (fields: string[]) => void): void {
-  for (let start = 0, comma = text.indexOf(','); start < text.length; ) {
+  for (let start = 0, comma = text.indexOf(','); start < text.length;) {
     const end = text.indexOf('\n', start);
     const fields: string[] = [];
     for (; comma >= 0 && comma < end; comma = text.indexOf(',', start)) {

@@ -17,8 +17,6 @@ export const LIMITS = {
   longTableLines: 10_000_000,
   /** Lines of any other table, and trips once frequencies are expanded. */
   tableLines: 1_000_000,
-  /** Stop times that `frequencies.txt` makes. */
-  repeatedStopTimes: 1_000_000,
   /** Trains that `frequencies.txt` makes of one trip: one every 30 seconds for 25 hours. */
   repeatsOfTrip: 3000,
   /** On the busiest date. Four days are held as objects, which at these limits takes about 600 MB. */

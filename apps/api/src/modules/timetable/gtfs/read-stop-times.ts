@@ -35,7 +35,16 @@ export async function readStopTimes(
   const [table, details] = [new NumberTable(COLUMNS), new DetailsPool()];
   const unknownStops = new Set<string>();
 
+  const previous = { trip: NONE, seq: NONE, stop: NONE };
+
   function addStopTime(row: Row, trip: FeedTrip, stop: FeedStop): void {
+    const seq = row.integer('stop_sequence', 2 ** 31 - 1);
+    if (seq === previous.seq && stop.index === previous.stop && trip.index === previous.trip) {
+      return row.ignore('stop_sequence', 'unique');
+    }
+    previous.trip = trip.index;
+    previous.seq = seq;
+    previous.stop = stop.index;
     const arrival = row.time('arrival_time', NONE);
     const departure = row.time('departure_time', arrival);
     const headsign = row.name('stop_headsign');
@@ -45,7 +54,7 @@ export async function readStopTimes(
     if (note?.isBus) trip.flags |= BUS;
     const isFlagStop = pickUp > NOT_AVAILABLE || dropOff > NOT_AVAILABLE;
     table.add(
-      row.integer('stop_sequence', 2 ** 31 - 1),
+      seq,
       stop.index,
       arrival === NONE ? departure : arrival,
       departure,
