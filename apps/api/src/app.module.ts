@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { PublicReadModule } from './common/http/public-read.module';
 import { AlertsModule } from './modules/alerts/alerts.module';
 import { ClusterModule } from './modules/cluster/cluster.module';
+import { ConnectionsModule } from './modules/connections/connections.module';
 import { DeparturesModule } from './modules/departures/departures.module';
 import { ExplainModule } from './modules/explain/explain.module';
 import { HealthModule } from './modules/health/health.module';
@@ -24,6 +25,7 @@ import { TrainsModule } from './modules/trains/trains.module';
     PublicReadModule,
     StationsModule,
     DeparturesModule,
+    ConnectionsModule,
     TrainsModule,
     AlertsModule,
     HealthModule,

@@ -24,6 +24,8 @@ export const operatorSettings = z.object({
     .string()
     .transform((list) => list.split(',').flatMap((source) => source.trim() || []))
     .optional(),
+  /** The least time to change trains where the timetable gives none. */
+  CHANGE_MINUTES: z.coerce.number().min(0).max(180).default(5),
   POLL_SECONDS: z.coerce.number().positive().default(15),
   NJT_USERNAME: z.string().optional(),
   NJT_PASSWORD: z.string().optional(),

@@ -1,3 +1,4 @@
+import { calendarDate } from '@rail/shared/schemas/envelope';
 import type { Station } from '@rail/shared/schemas/stations';
 import { HttpError } from '../../common/http/http-error';
 import type { BoardContext, BoardQuery } from '../../domain/boards/board-context';
@@ -14,4 +15,11 @@ export function toBoardQuery(
 ): BoardQuery {
   const from = requireStation(context, id);
   return { from, to: to === undefined ? undefined : requireStation(context, to, '"to" station') };
+}
+
+export function parseDate(date?: string): string | undefined {
+  if (date !== undefined && !(date.startsWith('20') && calendarDate.safeParse(date).success)) {
+    throw new HttpError(400, 'invalid_request', 'date: Give a day of this century as YYYY-MM-DD.');
+  }
+  return date;
 }

@@ -1,13 +1,11 @@
 import { Controller } from '@nestjs/common';
 import { boardReply, dayTimetableReply, departedReply } from '@rail/shared/schemas/departures';
 import type { BoardReply, DayTimetableReply, DepartedReply } from '@rail/shared/schemas/departures';
-import { calendarDate } from '@rail/shared/schemas/envelope';
 import { PublicRead } from '../../common/http/public-read';
-import { HttpError } from '../../common/http/http-error';
 import { buildBoard, buildRecentlyDeparted } from '../../domain/boards/boards';
 import { buildDayTimetable } from '../../domain/boards/day-timetable';
 import { LiveService } from '../live/live.service';
-import { requireStation, toBoardQuery } from './board-query';
+import { parseDate, requireStation, toBoardQuery } from './board-query';
 
 interface BoardParams {
   id: string;
@@ -36,14 +34,7 @@ export class DeparturesController {
     'to',
   ])
   timetable(params: BoardParams): DayTimetableReply {
-    const { date } = params;
-    if (date !== undefined && !(date.startsWith('20') && calendarDate.safeParse(date).success)) {
-      throw new HttpError(
-        400,
-        'invalid_request',
-        'date: Give a day of this century as YYYY-MM-DD.',
-      );
-    }
+    const date = parseDate(params.date);
     const context = this.live.boardContext();
     return buildDayTimetable(context, toBoardQuery(context, params), date);
   }

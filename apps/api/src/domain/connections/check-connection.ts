@@ -1,0 +1,172 @@
+import type {
+  Connection,
+  ConnectionCheckReply,
+  ConnectionProblem,
+} from '@rail/shared/schemas/connections';
+import type { BoardContext } from '../boards/board-context';
+import type { Run } from '../runs/run';
+import { DROP_OFF, NONE } from '../timetable/packed';
+import { withBestChangeStations } from './change-stations';
+import type { ConnectionKey, StopKey } from './connection-id';
+import { buildConnection, hasLeft, runOf, type StationPair } from './connection-reply';
+import { FORWARD } from './hops';
+import { networkOf } from './network';
+import { scan } from './scan';
+import {
+  allows,
+  isServed,
+  liveSearchRun,
+  toSeconds,
+  type Itinerary,
+  type Ride,
+} from './search-run';
+import { stopIndexOf } from './stop-index';
+import { FORBIDDEN, type TransferRules } from './transfer-rules';
+
+/** The nearest `seq` wins, since a new timetable may renumber a run's stops. */
+function findStop({ timetable }: BoardContext, { calls }: Run, [stationId, seq]: StopKey): number {
+  const [nearest] = calls
+    .filter((stopTime) => stopTime.stationId === timetable.station(stationId)?.id)
+    .sort((a, b) => Math.abs(a.seq - seq) - Math.abs(b.seq - seq));
+  return nearest ? calls.indexOf(nearest) : NONE;
+}
+
+function walkSeconds(
+  { timetable }: BoardContext,
+  rules: TransferRules,
+  fromId: string,
+  toId: string,
+): number {
+  const { stations } = stopIndexOf(timetable);
+  const links = rules.linksOf(stations.get(fromId)!, FORWARD);
+  return links.find(({ station }) => station === stations.get(toId))?.walk ?? NONE;
+}
+
+/** Undefined when the timetable no longer has one of its trains, stops, changes or walks. */
+function findItinerary(
+  context: BoardContext,
+  rules: TransferRules,
+  stations: StationPair,
+  legs: ConnectionKey[2],
+): Itinerary | undefined {
+  const rides: Ride[] = [];
+  for (const [tripId, fromKey, toKey] of legs) {
+    // A train that the operator has hidden is a cancelled one to the rider who chose it.
+    const current = context.findRun(tripId) ?? context.liveRuns.get(tripId);
+    if (!current) return undefined;
+    const run = liveSearchRun(context.timetable, current, NONE, null);
+    const [from, to] = [findStop(context, current, fromKey), findStop(context, current, toKey)];
+    if (from === NONE || to <= from) return undefined;
+    const last = rides.at(-1);
+    if (last && rules.secondsToChange(last.run, last.to, run, from) === FORBIDDEN) return undefined;
+    rides.push({ run, from, to });
+  }
+  const stationAt = (ride: Ride, end: 'from' | 'to'): string =>
+    ride.run.unpack().calls[ride[end]]!.stationId;
+  const walkBefore = walkSeconds(
+    context,
+    rules,
+    stations.fromStationId,
+    stationAt(rides[0]!, 'from'),
+  );
+  const walkAfter = walkSeconds(
+    context,
+    rules,
+    stationAt(rides.at(-1)!, 'to'),
+    stations.toStationId,
+  );
+  return walkBefore === NONE || walkAfter === NONE ? undefined : { rides, walkBefore, walkAfter };
+}
+
+function findProblem(
+  context: BoardContext,
+  { rides }: Itinerary,
+  { changes }: Connection,
+): ConnectionProblem | null {
+  for (const [legIndex, ride] of rides.entries()) {
+    const { calls } = runOf(context, ride);
+    const problemAt = (index: number, kind: ConnectionProblem['kind']): ConnectionProblem => ({
+      kind,
+      legIndex,
+      stationId: calls[index]!.stationId,
+    });
+    const unservedAt = (index: number): ConnectionProblem =>
+      problemAt(index, calls[index]!.cancelled ? 'Cancelled' : 'Skipped');
+    const status = changes[legIndex - 1]?.status;
+    if (!isServed(calls[ride.from]!)) return unservedAt(ride.from);
+    if (status === 'Missed') return problemAt(ride.from, 'MissedChange');
+    // Once the next train has left, a rider who kept to a tight change is taken to be on it.
+    if (status === 'Tight' && !hasLeft(context, ride, ride.from))
+      return problemAt(ride.from, 'TightChange');
+    if (!isServed(calls[ride.to]!)) return unservedAt(ride.to);
+  }
+  return null;
+}
+
+/** Where a rider who has boarded can still get off, or else where they must have. */
+function possibleExits(context: BoardContext, ride: Ride): number[] {
+  const exits = Array.from({ length: ride.run.stopCount }, (_, index) => index).filter(
+    (index) => index > ride.from && allows(ride.run, index, DROP_OFF),
+  );
+  const ahead = exits.filter((index) => !hasLeft(context, ride, index));
+  if (exits.includes(ride.to) && !ahead.includes(ride.to)) return [ride.to];
+  return ahead.length > 0 ? ahead : exits.slice(-1);
+}
+
+/** The earliest arrival from wherever the connection has brought the rider so far. */
+function findWayOn(
+  context: BoardContext,
+  rules: TransferRules,
+  stations: StationPair,
+  { rides, walkBefore }: Itinerary,
+  { kind, legIndex }: ConnectionProblem,
+): Itinerary | undefined {
+  const network = networkOf(context.snapshot);
+  const query = {
+    ...stations,
+    direction: FORWARD,
+    time: toSeconds(context.now),
+    count: 1,
+  } as const;
+  const current = rides
+    .slice(0, kind === 'MissedChange' ? legIndex : legIndex + 1)
+    .findLastIndex(
+      (ride) =>
+        isServed(runOf(context, ride).calls[ride.from]!) &&
+        hasLeft(context, ride, ride.from) &&
+        possibleExits(context, ride).length > 0,
+    );
+  const ride = rides[current];
+  if (!ride) {
+    const { run, from } = rides[0]!;
+    const plannedStart = toSeconds(run.unpack().calls[from]!.departure) - walkBefore;
+    const [found] = scan(network, rules, { ...query, time: Math.max(query.time, plannedStart) });
+    return found && { ...found, rides: withBestChangeStations(rules, found.rides) };
+  }
+  const exits = possibleExits(context, ride);
+  const [found] = scan(network, rules, {
+    ...query,
+    ridesUnderWay: exits.map((to) => ({ ...ride, to })),
+  });
+  if (!found) return undefined;
+  const onward = withBestChangeStations(rules, found.rides, exits);
+  return { rides: [...rides.slice(0, current), ...onward], walkBefore, walkAfter: found.walkAfter };
+}
+
+/** A connection as it stands now. Undefined when the timetable no longer has it. */
+export function checkConnection(
+  context: BoardContext,
+  rules: TransferRules,
+  [fromId, toId, legs]: ConnectionKey,
+): ConnectionCheckReply | undefined {
+  const [from, to] = [context.timetable.station(fromId), context.timetable.station(toId)];
+  if (!from || !to || from === to) return undefined;
+  const stations = { fromStationId: from.id, toStationId: to.id };
+  const itinerary = findItinerary(context, rules, stations, legs);
+  if (!itinerary) return undefined;
+  const connection = buildConnection(context, rules, stations, itinerary);
+  const problem = findProblem(context, itinerary, connection);
+  const wayOn = problem && findWayOn(context, rules, stations, itinerary, problem);
+  const alternative = wayOn ? buildConnection(context, rules, stations, wayOn) : null;
+  return { connection, problem, alternative, ...context.freshness };
+}

@@ -1,0 +1,113 @@
+import type { Change, Connection, ConnectionLeg } from '@rail/shared/schemas/connections';
+import type { BoardContext } from '../boards/board-context';
+import { buildDepartureRow } from '../boards/rows';
+import { buildStopStatus, withBasis } from '../boards/stop-status';
+import type { Run } from '../runs/run';
+import { encodeConnectionId } from './connection-id';
+import {
+  arrivalAt,
+  departureAt,
+  isServed,
+  toSeconds,
+  type Itinerary,
+  type Ride,
+} from './search-run';
+import type { TransferRules } from './transfer-rules';
+
+export interface StationPair {
+  fromStationId: string;
+  toStationId: string;
+}
+
+export const runOf = (context: BoardContext, { run }: Ride): Run =>
+  context.currentRun(run.unpack());
+
+/** Whether a ride's train has left the stop at `index`, as its board has it. */
+export function hasLeft(context: BoardContext, ride: Ride, index: number): boolean {
+  const run = runOf(context, ride);
+  return context.hasLeft(run, run.calls[index]!);
+}
+
+const wholeMinutes = (seconds: number): number => Math.floor(seconds / 60);
+
+/** The times that the search went by. A stop that is not served has only its scheduled ones. */
+function timesOf(ride: Ride, { calls }: Run): { departure: number; arrival: number } {
+  const [on, off] = [calls[ride.from]!, calls[ride.to]!];
+  return {
+    departure: isServed(on) ? departureAt(ride.run, ride.from) : toSeconds(on.departure),
+    arrival: isServed(off) ? arrivalAt(ride.run, ride.to) : toSeconds(off.arrival),
+  };
+}
+
+function buildLeg(context: BoardContext, ride: Ride): ConnectionLeg {
+  const run = runOf(context, ride);
+  const [on, off] = [run.calls[ride.from]!, run.calls[ride.to]!];
+  const { departure, arrival } = timesOf(ride, run);
+  const status = withBasis(context, run, off, buildStopStatus(context, run, off, 'arrival'));
+  const { seq, scheduledAt, estimatedAt, delayMin, track, trackPredicted } = status;
+  const boarding = { run, index: ride.from, departure: on.departure };
+  const leg = buildDepartureRow(context, boarding, off.stationId) as ConnectionLeg;
+  leg.fromStationId = on.stationId;
+  leg.toStationId = off.stationId;
+  leg.departsAt = context.toIso(departure * 1000, on.stationId);
+  leg.arrivesAt = context.toIso(arrival * 1000, off.stationId);
+  leg.arrivalSkipped = off.skipped;
+  leg.arrival = {
+    seq,
+    scheduledAt,
+    estimatedAt,
+    delayMin,
+    track,
+    trackPredicted,
+    passed: off.passed,
+  };
+  return leg;
+}
+
+function buildChange(
+  context: BoardContext,
+  rules: TransferRules,
+  first: Ride,
+  second: Ride,
+): Change {
+  const [firstRun, secondRun] = [runOf(context, first), runOf(context, second)];
+  const [off, on] = [firstRun.calls[first.to]!, secondRun.calls[second.from]!];
+  const needed = rules.secondsToChange(first.run, first.to, second.run, second.from);
+  const wait = timesOf(second, secondRun).departure - timesOf(first, firstRun).arrival;
+  return {
+    stationId: off.stationId,
+    toStationId: on.stationId,
+    timed: rules.isTimed(first.run, first.to, second.run, second.from),
+    waitMin: wholeMinutes(wait),
+    spareMin: wholeMinutes(wait - needed),
+    plannedSpareMin: wholeMinutes(toSeconds(on.departure - off.arrival) - needed),
+    status: wait >= needed ? 'Ok' : wait >= 0 ? 'Tight' : 'Missed',
+    history: null,
+  };
+}
+
+export function buildConnection(
+  context: BoardContext,
+  rules: TransferRules,
+  { fromStationId, toStationId }: StationPair,
+  { rides, walkBefore, walkAfter }: Itinerary,
+): Connection {
+  const legs = rides.map((ride) => buildLeg(context, ride));
+  return {
+    id: encodeConnectionId([
+      fromStationId,
+      toStationId,
+      legs.map((leg) => [
+        leg.tripId,
+        [leg.fromStationId, leg.seq],
+        [leg.toStationId, leg.arrival.seq],
+      ]),
+    ]),
+    departsAt: context.toIso(Date.parse(legs[0]!.departsAt) - walkBefore * 1000, fromStationId),
+    arrivesAt: context.toIso(Date.parse(legs.at(-1)!.arrivesAt) + walkAfter * 1000, toStationId),
+    walkBeforeMin: Math.ceil(walkBefore / 60),
+    walkAfterMin: Math.ceil(walkAfter / 60),
+    legs,
+    changes: rides.slice(1).map((ride, at) => buildChange(context, rules, rides[at]!, ride)),
+  };
+}

@@ -1,0 +1,115 @@
+import type {
+  Connection,
+  ConnectionsReply,
+  DayConnectionsReply,
+} from '@rail/shared/schemas/connections';
+import { BoardContext } from '../boards/board-context';
+import { NO_PREDICTIONS } from '../boards/boards';
+import { emptySnapshot } from '../runs/build-snapshot';
+import { expectedDeparture } from '../runs/progress';
+import { endOfNight } from '../timetable/night';
+import { localDate, wallClockToInstant } from '../timetable/time-zone';
+import { weakMemoize } from '../weak-memoize';
+import { withBestChangeStations } from './change-stations';
+import { buildConnection, hasLeft, type StationPair } from './connection-reply';
+import { BACKWARD, FORWARD, HOUR_SECONDS } from './hops';
+import { networkOf } from './network';
+import { MAX_JOURNEY_SECONDS, scan, type ScanQuery } from './scan';
+import { departureAt, toSeconds, type Itinerary } from './search-run';
+import type { TransferRules } from './transfer-rules';
+
+const LISTED_CONNECTIONS = 6;
+/** A train that is still on the board this long after its estimate no longer has one to plan by. */
+const MAX_OVERDUE_SECONDS = 5 * 60;
+/** A day's night is over this long after its first midnight, also when the clocks go back. */
+const LONGEST_DAY_SECONDS = 30 * HOUR_SECONDS;
+
+/** With neither time, the rider leaves now. Times are milliseconds since 1970. */
+export interface ConnectionsQuery extends StationPair {
+  departAt?: number;
+  arriveBy?: number;
+}
+
+const startOf = ({ rides, walkBefore }: Itinerary): number =>
+  departureAt(rides[0]!.run, rides[0]!.from) - walkBefore;
+
+function findItineraries(
+  context: BoardContext,
+  rules: TransferRules,
+  query: ScanQuery,
+): Itinerary[] {
+  return scan(networkOf(context.snapshot), rules, query).sort((a, b) => startOf(a) - startOf(b));
+}
+
+function describe(
+  context: BoardContext,
+  rules: TransferRules,
+  stations: StationPair,
+  itineraries: Itinerary[],
+): Connection[] {
+  return itineraries.map((itinerary) =>
+    buildConnection(context, rules, stations, {
+      ...itinerary,
+      rides: withBestChangeStations(rules, itinerary.rides),
+    }),
+  );
+}
+
+/** How long ago the trains that are still on a station's board were expected to leave, at most. */
+function overdueSeconds(context: BoardContext, stationId: string): number {
+  let overdue = 0;
+  for (const { run, index } of context.liveIndex.departures(stationId)) {
+    const seconds = toSeconds(context.now) - toSeconds(expectedDeparture(run.calls[index]!));
+    if (seconds > overdue && seconds <= MAX_OVERDUE_SECONDS && !run.calls[index]!.passed)
+      overdue = seconds;
+  }
+  return overdue;
+}
+
+export function buildConnections(
+  context: BoardContext,
+  rules: TransferRules,
+  { fromStationId, toStationId, departAt, arriveBy }: ConnectionsQuery,
+): ConnectionsReply {
+  const { now } = context;
+  const time = arriveBy ?? departAt ?? now;
+  const query: ScanQuery = {
+    fromStationId,
+    toStationId,
+    direction: arriveBy === undefined ? FORWARD : BACKWARD,
+    time: toSeconds(time),
+    count: LISTED_CONNECTIONS,
+    overdue: (arriveBy ?? departAt) === undefined ? overdueSeconds(context, fromStationId) : 0,
+  };
+  // Only a question about the past is answered with trains that have left.
+  const itineraries = findItineraries(context, rules, query).filter(
+    ({ rides }) => time < now || !rides.some((ride) => hasLeft(context, ride, ride.from)),
+  );
+  return { connections: describe(context, rules, query, itineraries), ...context.freshness };
+}
+
+const timetableOnly = weakMemoize(emptySnapshot);
+
+/** Every planned connection that leaves on a calendar day, or in the night that follows it. */
+export function buildDayConnections(
+  { timetable, now }: BoardContext,
+  rules: TransferRules,
+  stations: StationPair,
+  day?: string,
+): DayConnectionsReply {
+  const timeZone = timetable.timeZoneOf(stations.fromStationId);
+  const today = localDate(now, timeZone);
+  const date = day ?? today;
+  const context = new BoardContext(timetableOnly(timetable), NO_PREDICTIONS, now);
+  const found = findItineraries(context, rules, {
+    ...stations,
+    direction: FORWARD,
+    time: toSeconds(wallClockToInstant(Date.parse(date), timeZone)),
+    startWithin: LONGEST_DAY_SECONDS,
+    endWithin: LONGEST_DAY_SECONDS + MAX_JOURNEY_SECONDS,
+  });
+  const startsMs = found.map((itinerary) => startOf(itinerary) * 1000);
+  const end = endOfNight(startsMs, date, timeZone);
+  const itineraries = found.filter((_, at) => startsMs[at]! < end);
+  return { date, today, connections: describe(context, rules, stations, itineraries) };
+}

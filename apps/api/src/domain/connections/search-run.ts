@@ -1,0 +1,134 @@
+import type { Run, StopTime } from '../runs/run';
+import { DROP_OFF, NONE, PICK_UP } from '../timetable/packed';
+import { DAY_MS } from '../timetable/time-zone';
+import type { ScheduledRun, Timetable } from '../timetable/timetable';
+import { stopIndexOf } from './stop-index';
+
+/** A run as the search reads it: rows of numbers. Times are in seconds. */
+export interface SearchRun {
+  /** Differs between any two runs that one search can meet. */
+  key: number;
+  /** Positions in the packed timetable, or `NONE`. */
+  trip: number;
+  route: number;
+  stopTimes: Record<'stop' | 'arrival' | 'departure' | 'access', Int32Array>;
+  firstRow: number;
+  stopCount: number;
+  /** Added to a row's times, it gives seconds since 1970. */
+  origin: number;
+  startsAt: number;
+  endsAt: number;
+  /** The run as an object. Only the runs of a result are unpacked. */
+  unpack(): ScheduledRun;
+}
+
+/** Part of a run, between the indexes of two of its stops. */
+export interface Ride {
+  run: SearchRun;
+  from: number;
+  to: number;
+}
+
+/** A result of the search. The walks at its two ends are in seconds. */
+export interface Itinerary {
+  rides: Ride[];
+  walkBefore: number;
+  walkAfter: number;
+}
+
+export const toSeconds = (ms: number): number => Math.floor(ms / 1000);
+
+export const stopAt = (run: SearchRun, index: number): number =>
+  run.stopTimes.stop[run.firstRow + index]!;
+
+export const arrivalAt = (run: SearchRun, index: number): number =>
+  run.origin + run.stopTimes.arrival[run.firstRow + index]!;
+
+export const departureAt = (run: SearchRun, index: number): number =>
+  run.origin + run.stopTimes.departure[run.firstRow + index]!;
+
+/** `access` is `PICK_UP` or `DROP_OFF`. */
+export const allows = (run: SearchRun, index: number, access: number): boolean =>
+  (run.stopTimes.access[run.firstRow + index]! & access) !== 0;
+
+export const isServed = (stopTime: StopTime): boolean => !stopTime.cancelled && !stopTime.skipped;
+
+/** No search spans this many service dates. */
+const KEY_CYCLE_DAYS = 64;
+
+/** The runs of a service date. They point into the packed timetable, and copy none of its rows. */
+export function scheduledSearchRuns(timetable: Timetable, date: string): SearchRun[] {
+  const { trips, stopTimes } = timetable.packed;
+  const day = timetable.day(date);
+  const dayKey = (Date.parse(date) / DAY_MS) % KEY_CYCLE_DAYS;
+  return day.trips.map((trip) => {
+    const firstRow = trips.firstStopTime[trip]!;
+    const stopCount = trips.stopTimeCount[trip]!;
+    const origin = toSeconds(day.originOf(trip));
+    return {
+      key: trip * KEY_CYCLE_DAYS + dayKey,
+      trip,
+      route: trips.route[trip]!,
+      stopTimes,
+      firstRow,
+      stopCount,
+      origin,
+      startsAt: origin + stopTimes.departure[firstRow]!,
+      endsAt: origin + stopTimes.arrival[firstRow + stopCount - 1]!,
+      unpack: () => day.run(trip),
+    };
+  });
+}
+
+/** A run with its estimates, skips and cancellation, as the live feed had them at `feedAt`. */
+export function liveSearchRun(
+  timetable: Timetable,
+  run: Run,
+  key: number,
+  feedAt: number | null,
+): SearchRun {
+  const { stations, stops, routes, stationOfStop } = stopIndexOf(timetable);
+  const stopCount = run.calls.length;
+  const column = (): Int32Array => new Int32Array(stopCount);
+  const stopTimes = { stop: column(), arrival: column(), departure: column(), access: column() };
+  const origin = toSeconds(run.calls[0]!.departure);
+  let previous = run.calls.find(isServed) ?? run.calls[0]!;
+  let departure = Math.min(
+    previous.liveArrival ?? previous.arrival,
+    previous.liveDeparture ?? Infinity,
+  );
+
+  run.calls.forEach((stopTime, index) => {
+    let arrival = departure;
+    if (isServed(stopTime)) {
+      // Where estimates end, a late train cannot be back on time before it has got there.
+      const runningMs = Math.max(0, stopTime.arrival - previous.departure);
+      const planned = stopTime.arrival >= departure ? stopTime.arrival : departure + runningMs;
+      arrival = Math.max(departure, stopTime.liveArrival ?? planned);
+      departure = Math.max(arrival, stopTime.liveDeparture ?? stopTime.departure);
+      previous = stopTime;
+      const leftEarly = stopTime.passed && departure > (feedAt ?? Infinity);
+      stopTimes.access[index] =
+        (stopTime.pickUp && !leftEarly ? PICK_UP : 0) | (stopTime.setDown ? DROP_OFF : 0);
+    }
+    // An added stop may be known only by its station.
+    stopTimes.stop[index] =
+      stops.get(stopTime.stopId) ?? stationOfStop.indexOf(stations.get(stopTime.stationId) ?? NONE);
+    stopTimes.arrival[index] = toSeconds(arrival) - origin;
+    stopTimes.departure[index] = toSeconds(departure) - origin;
+  });
+
+  return {
+    key,
+    // By its id, since a live run can be older than the edition.
+    trip: timetable.day(run.serviceDate).runsWith('id', run.id)[0]?.tripIndex ?? NONE,
+    route: routes.get(run.routeId) ?? NONE,
+    stopTimes,
+    firstRow: 0,
+    stopCount,
+    origin,
+    startsAt: origin + stopTimes.departure[0]!,
+    endsAt: origin + stopTimes.arrival[stopCount - 1]!,
+    unpack: () => run,
+  };
+}

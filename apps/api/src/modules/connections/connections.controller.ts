@@ -1,0 +1,71 @@
+import { Controller, Inject } from '@nestjs/common';
+import {
+  connectionCheckReply,
+  connectionsReply,
+  dayConnectionsReply,
+  type ConnectionCheckReply,
+  type ConnectionsReply,
+  type DayConnectionsReply,
+} from '@rail/shared/schemas/connections';
+import { HttpError } from '../../common/http/http-error';
+import { PublicRead } from '../../common/http/public-read';
+import { SETTINGS, type Settings } from '../../common/settings/settings';
+import { checkConnection } from '../../domain/connections/check-connection';
+import { buildConnections, buildDayConnections } from '../../domain/connections/connections';
+import { TransferRules } from '../../domain/connections/transfer-rules';
+import type { Timetable } from '../../domain/timetable/timetable';
+import { weakMemoize } from '../../domain/weak-memoize';
+import { parseDate } from '../departures/board-query';
+import { LiveService } from '../live/live.service';
+import { parseConnectionId, parseQuery, parseStations, type ConnectionsParams } from './parameters';
+
+@Controller()
+export class ConnectionsController {
+  private readonly rulesOf: (timetable: Timetable) => TransferRules;
+
+  constructor(
+    private readonly live: LiveService,
+    @Inject(SETTINGS) settings: Settings,
+  ) {
+    const changeSeconds = Math.round(settings.CHANGE_MINUTES * 60);
+    this.rulesOf = weakMemoize((timetable) => new TransferRules(timetable, changeSeconds));
+  }
+
+  @PublicRead('/v1/connections', 'The best ways between two stations', connectionsReply, [
+    'from',
+    'to',
+    'departAt',
+    'arriveBy',
+  ])
+  connections(params: ConnectionsParams): ConnectionsReply {
+    const context = this.live.boardContext();
+    return buildConnections(context, this.rulesOf(context.timetable), parseQuery(context, params));
+  }
+
+  @PublicRead('/v1/connections/day', 'One day’s planned connections', dayConnectionsReply, [
+    'from',
+    'to',
+    'date',
+  ])
+  day(params: ConnectionsParams & { date?: string }): DayConnectionsReply {
+    const context = this.live.boardContext();
+    const rules = this.rulesOf(context.timetable);
+    return buildDayConnections(
+      context,
+      rules,
+      parseStations(context, params),
+      parseDate(params.date),
+    );
+  }
+
+  @PublicRead('/v1/connections/check', 'A connection as it stands now', connectionCheckReply, [
+    'id',
+  ])
+  check({ id }: { id?: string }): ConnectionCheckReply {
+    const context = this.live.boardContext();
+    const reply = checkConnection(context, this.rulesOf(context.timetable), parseConnectionId(id));
+    if (!reply)
+      throw new HttpError(404, 'unknown_connection', 'The timetable has no such connection.');
+    return reply;
+  }
+}
