@@ -1,25 +1,50 @@
 import { readFileSync } from 'node:fs';
 import Papa from 'papaparse';
+import { BoardContext } from '../src/domain/boards/board-context';
+import { NO_PREDICTIONS } from '../src/domain/boards/boards';
+import { buildDayTimetable } from '../src/domain/boards/day-timetable';
+import { emptySnapshot } from '../src/domain/runs/build-snapshot';
 import { isoInZone, localDate, shiftDate } from '../src/domain/timetable/time-zone';
 import { loadTimetable } from '../src/modules/timetable/load-timetable';
 import { stationFromName } from '../src/operators/njt/stations';
 import { describeWithRealData, realDataPath } from './harness';
 
 describeWithRealData('Real timetables', () => {
-  test('Metro-North has six lines, and its yard is no station', async () => {
-    const timetable = await loadTimetable({ source: realDataPath('mnr/gtfsmnr_2026-06-18.zip') });
-    const ids = timetable.stations.map(({ id }) => id);
-    expect([timetable.lines.length, ids.includes('1'), ids.includes('184')]).toEqual([
+  let metroNorth;
+  beforeAll(async () => {
+    const source = realDataPath('mnr/gtfsmnr_2026-06-18.zip');
+    metroNorth = await loadTimetable({ source, dialect: 'mnr' });
+  });
+
+  test('Metro-North has six lines, and its yard is no station', () => {
+    const ids = metroNorth.stations.map(({ id }) => id);
+    expect([metroNorth.lines.length, ids.includes('1'), ids.includes('184')]).toEqual([
       6,
       true,
       false,
     ]);
-    expect(timetable.runsOn('2026-06-20').find(({ number }) => number === '6371')).toMatchObject({
+    expect(metroNorth.runsOn('2026-06-20').find(({ number }) => number === '6371')).toMatchObject({
       id: '20260620-6371',
       calls: expect.arrayContaining([
         expect.objectContaining({ departure: Date.parse('2026-06-21T00:08-04:00') }),
       ]),
     });
+  });
+
+  test('Metro-North’s Saturday from Grand Central to Stamford runs on until 01:53', () => {
+    const context = new BoardContext(emptySnapshot(metroNorth), NO_PREDICTIONS, 0);
+    const query = { from: metroNorth.station('1'), to: metroNorth.station('124') };
+    const { departures, afterMidnight } = buildDayTimetable(context, query, '2026-06-20');
+    expect(departures.at(-1).scheduledAt).toBe('2026-06-20T23:38:00-04:00');
+    expect(afterMidnight).toHaveLength(6);
+    expect(afterMidnight.at(-1).scheduledAt).toBe('2026-06-21T01:53:00-04:00');
+  });
+
+  test('Metro-North’s timed transfers and early departures are all read', () => {
+    const { transfers, stopTimes, details, report } = metroNorth.packed;
+    expect(transfers.type.filter((type) => type === 1)).toHaveLength(13_480);
+    expect(stopTimes.details.filter((at) => details[at]?.mayLeaveEarly)).toHaveLength(31_832);
+    expect(report.warnings).toEqual([]);
   });
 
   test('Caltrain’s two platforms are one station', async () => {

@@ -95,3 +95,27 @@ describe('A train’s number', () => {
     await http.get('/v1/train-search').expect(400);
   });
 });
+
+test.each([
+  [
+    ['23:38', '24:08', '01:53', '04:50'],
+    ['00:08', '01:53'],
+  ],
+  [
+    ['23:38', '25:50', '03:10', '05:40'],
+    ['01:50', '03:10'],
+  ],
+  [['20:00', '01:30', '05:00'], ['01:30']],
+  [['23:00', '27:50', '04:30', '05:10'], []],
+])('With trains at %j, a day’s timetable runs on to %j', async (times, night) => {
+  const { get } = await serve({
+    trips: times.map((time) => trip(time, time, [`A ${time}`, `B ${time}:30`])),
+  });
+  const { departures, afterMidnight } = await get('/v1/stations/A/timetable?to=B');
+  expect(departures.map(({ scheduledAt }) => scheduledAt.slice(0, 10))).toEqual(
+    times.map(() => DAY),
+  );
+  expect(afterMidnight.map(({ scheduledAt }) => scheduledAt.slice(0, 16))).toEqual(
+    night.map((time) => `2027-01-06T${time}`),
+  );
+});

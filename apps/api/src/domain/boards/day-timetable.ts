@@ -2,32 +2,45 @@ import type { DayTimetableReply } from '@rail/shared/schemas/departures';
 import { emptySnapshot } from '../runs/build-snapshot';
 import { datesAround, inTimetableOrder } from '../runs/day-index';
 import { unreportedRun } from '../runs/progress';
+import { endOfNight } from '../timetable/night';
 import { DAY_MS, localDate, wallClockToInstant } from '../timetable/time-zone';
 import { BoardContext, type BoardQuery } from './board-context';
 import { NO_PREDICTIONS, scheduledDepartures } from './boards';
 import { buildDepartureRow } from './rows';
 import { alertsForRider } from './service-alerts';
 
-/** Every planned departure of one calendar day, midnight to midnight. */
+/** Every scheduled departure of one day by the station's clock, and those that end its night. */
 export function buildDayTimetable(
   context: BoardContext,
   query: BoardQuery,
   day?: string,
 ): DayTimetableReply {
   const { timetable, now } = context;
-  const today = localDate(now, timetable.timeZone);
+  const zone = timetable.timeZoneOf(query.from.id);
+  const today = localDate(now, zone);
   const date = day ?? today;
   const plan = new BoardContext(emptySnapshot(timetable), NO_PREDICTIONS, now);
-  const midnight = (days: number): number =>
-    wallClockToInstant(Date.parse(date) + days * DAY_MS, timetable.timeZone);
-  const dates = datesAround(timetable, midnight(0.5));
-  const departures = scheduledDepartures(plan, query, dates, [midnight(0), midnight(1)])
-    .sort(inTimetableOrder)
-    .map((visit) =>
-      buildDepartureRow(plan, { ...visit, run: unreportedRun(visit.run) }, query.to?.id),
-    );
-  const alerts = alertsForRider(context, query, [midnight(0), midnight(1) - 1], ({ id }) =>
-    departures.some(({ tripId }) => tripId === id),
+  const [start, noon, midnight, nextNoon] = [0, 0.5, 1, 1.5].map((days) =>
+    wallClockToInstant(Date.parse(date) + days * DAY_MS, zone),
+  ) as [number, number, number, number];
+  const scheduled = scheduledDepartures(plan, query, datesAround(timetable, noon), [
+    start,
+    nextNoon,
+  ]);
+  const times = scheduled.sort(inTimetableOrder).map(({ departure }) => departure);
+  const end = endOfNight(times, date, zone);
+  const rows = scheduled
+    .filter(({ departure }) => departure < end)
+    .map((it) => buildDepartureRow(plan, { ...it, run: unreportedRun(it.run) }, query.to?.id));
+  const beforeMidnight = times.filter((time) => time < midnight).length;
+  const alerts = alertsForRider(context, query, [start, midnight - 1], ({ id }) =>
+    rows.some(({ tripId }) => tripId === id),
   );
-  return { date, today, departures, alerts };
+  return {
+    date,
+    today,
+    departures: rows.slice(0, beforeMidnight),
+    afterMidnight: rows.slice(beforeMidnight),
+    alerts,
+  };
 }
