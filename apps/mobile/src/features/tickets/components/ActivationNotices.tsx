@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,6 +16,7 @@ export function ActivationNotices(): ReactElement[] {
     ({ current, steps }) =>
       current >= 0 || !steps.some(({ view, sent }) => sent && view.displayStatus === 'Expired'),
   );
+  if (!useIsFocused()) return [];
   return batches.map(({ id, summary, current, waitingIds }) => (
     <Notice key={id} tone={summary.tone} icon={summary.icon} text={summary.label}>
       <View style={styles.actions}>

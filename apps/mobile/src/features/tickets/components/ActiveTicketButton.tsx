@@ -14,7 +14,7 @@ export function ActiveTicketButton({ onOpen }: TicketShortcutProps): ReactElemen
   const { t } = useTranslation('tickets');
   const active = useActiveTicket();
   if (!active) return null;
-  const { view, label, icon, ink, fill } = active;
+  const { view, count, label, icon, ink, fill } = active;
 
   function open(): void {
     Keyboard.dismiss();
@@ -32,7 +32,7 @@ export function ActiveTicketButton({ onOpen }: TicketShortcutProps): ReactElemen
     >
       <Icon name={icon} size={20} color={ink} />
       <Text preset="captionStrong" color={ink} maxFontSizeMultiplier={1} style={styles.label}>
-        {t('show.title')}
+        {t(count > 1 ? 'title' : 'show.title')}
       </Text>
     </PressableScale>
   );

@@ -4,10 +4,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBoard } from '@/api/boards';
 import { useStations } from '@/api/stations';
+import { useTrip } from '@/api/trips';
 import { isBoardable } from '@/components/rail/trainLabels';
 import { Notice } from '@/components/ui/Notice';
 import { expectedAt } from '@/lib/staleness';
 import { formatTime } from '@/lib/times';
+import { useMyTrainLegs } from '@/storage/myTrain';
 import { serverNow } from '@/storage/serverClock';
 import { useMyStations } from '@/storage/useMyStations';
 import type { StoredTicket } from '../model/storedTicket';
@@ -32,18 +34,30 @@ function NextTrainWarning({ from, to }: { from: Station; to: Station }): ReactEl
   return train?.peak ? <PeakNotice departsAt={train.scheduledAt} station={from.name} /> : null;
 }
 
+function MyTrainWarning({ tripId, from }: { tripId: string; from: Station }): ReactElement | null {
+  const trip = useTrip(tripId).reply;
+  const stop = trip?.stops.find(({ stationId }) => stationId === from.id);
+  return trip?.peak && stop ? (
+    <PeakNotice departsAt={stop.scheduledAt} station={from.name} />
+  ) : null;
+}
+
 /**
  * Warns when an off-peak ticket is about to start for a train that is known to be peak: the one
- * that it was offered for, or else the next between its stations.
+ * that it was offered for, the rider's pinned train, or else the next between its stations.
  */
 export function PeakWarning({ ticket }: { ticket: StoredTicket }): ReactElement | null {
   const { departsAt, peak } = useLocalSearchParams<{ departsAt?: string; peak?: string }>();
   const stations = useStations().railway;
   const myFrom = stations?.station(useMyStations.getState().fromId);
+  const [myTrain] = useMyTrainLegs();
   if (departsAt)
     return peak ? (
       <PeakNotice departsAt={departsAt} station={myFrom?.name ?? ticket.origin} />
     ) : null;
+
+  const boardsAt = stations?.station(myTrain?.fromStationId);
+  if (myTrain && boardsAt) return <MyTrainWarning tripId={myTrain.tripId} from={boardsAt} />;
 
   const [origin, destination] = (['origin', 'destination'] as const).map((end) =>
     stations?.stations.find((station) => isTicketEnd(ticket, end, station)),

@@ -7,6 +7,8 @@ import { useTicketViews } from './useTicketViews';
 
 interface ActiveTicket {
   view: TicketView;
+  /** How many are Active. */
+  count: number;
   label: string;
   icon: IconName;
   ink: string;
@@ -22,7 +24,13 @@ export function useActiveTicket(): ActiveTicket | null {
   const active = inUse.filter(({ displayStatus }) => displayStatus === 'Active');
   const view = active[0] ?? inUse[0];
   if (!view) return null;
-  if (active.length === 0) return { view, ...appearanceOf(view), ...tones.warning };
+  if (active.length === 0) return { view, count: 0, ...appearanceOf(view), ...tones.warning };
   const colors = view.warning ? tones.warning : { ink: onButton, fill: button[0] };
-  return { view, label: t('bar.show', { count: active.length }), icon: 'qr-code', ...colors };
+  return {
+    view,
+    count: active.length,
+    label: t('bar.show', { count: active.length }),
+    icon: 'qr-code',
+    ...colors,
+  };
 }
