@@ -14,7 +14,8 @@ export function endOfNight(departures: readonly number[], date: string, zone: st
   const times = [
     departures.findLast((time) => time < earliest) ?? earliest - DAY_MS,
     ...departures.filter((time) => time >= earliest && time < latest),
-    departures.find((time) => time >= latest) ?? latest + DAY_MS / 2,
+    // A long pause after 06:00 does not make the morning’s first train a night train.
+    Math.min(departures.find((time) => time >= latest) ?? Infinity, latest + HOUR_MS),
   ];
   const pauses = times.slice(1).map((time, at) => time - times[at]!);
   return Math.max(earliest, times[pauses.indexOf(Math.max(...pauses))]! + 1);
