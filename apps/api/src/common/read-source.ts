@@ -6,7 +6,12 @@ export interface ReadLimits {
   timeoutMs: number;
   /** Ends the read early, as at shutdown. */
   signal?: AbortSignal;
+  /** Sent to the source's own host, and to no other. */
+  headers?: Record<string, string>;
 }
+
+const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
+const MAX_REDIRECTS = 10;
 
 export function isUrl(source: string): boolean {
   return /^https?:\/\//i.test(source);
@@ -24,7 +29,7 @@ export function readSource(source: string, limits: ReadLimits): Promise<Buffer> 
       checkSize((await stat(source)).size, limits.maxBytes);
       return collectBytes(createReadStream(source, { signal }), limits.maxBytes);
     }
-    const response = await fetch(source, { signal });
+    const response = await fetchWithHeaders(source, limits.headers, signal);
     if (!response.ok) throw new ReadError(`it answered HTTP ${response.status}`);
     return bodyOf(response, limits.maxBytes);
   });
@@ -46,6 +51,22 @@ export function postForm(
 }
 
 class ReadError extends Error {}
+
+/** Follows redirects itself, since `fetch` would take a key in a header along to another host. */
+async function fetchWithHeaders(source: string, headers: ReadLimits['headers'], signal: AbortSignal): Promise<Response> {
+  const { origin, host } = new URL(source);
+  const isOwnHost = (url: string): boolean => [origin, `https://${host}`].includes(new URL(url).origin);
+  let url = source;
+  for (let count = 0; count <= MAX_REDIRECTS; count += 1) {
+    const response = await fetch(url, { signal, redirect: 'manual', headers: isOwnHost(url) ? headers : undefined });
+    const location = response.headers.get('location');
+    if (!location || !REDIRECT_STATUSES.includes(response.status)) return response;
+    await response.body?.cancel();
+    url = new URL(location, url).href;
+    if (!isUrl(url)) throw new ReadError('it redirects to something other than HTTP');
+  }
+  throw new ReadError('it redirects too often');
+}
 
 async function withLimits<T>(
   source: string,

@@ -20,10 +20,20 @@ export interface PollContext {
   signal: AbortSignal;
 }
 
+/** One of a source's feeds, as `/health` shows it to anyone. */
+export interface FeedHealth {
+  /** The last part of its path, since the rest can hold a key. */
+  name: string;
+  ageSeconds: number | null;
+  /** Why its last fetch brought nothing new. */
+  problem: string | null;
+}
+
 /** An operator's live data. Only one `read` runs at a time, and one that throws is backed off. */
 export interface LiveSource {
-  /** Plain data that the source keeps between polls. It is handed to a backend that takes over. */
+  /** Plain data that the source keeps between polls. It outlives a restart or a takeover. */
   memory?: unknown;
+  health?(now: number): FeedHealth[];
   /** A source that asks for only part each time keeps the rest, and gives it again with its age. */
   read(context: PollContext): Promise<FeedUpdate>;
 }

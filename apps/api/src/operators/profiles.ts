@@ -12,6 +12,8 @@ export interface OperatorProfile {
   dialect: DialectName;
   feedUrls?: string[];
   realtime: RealtimeDialect;
+  /** What its alerts call it, where the timetable has another `agency_id`. */
+  alertAgencyId?: string;
   /** A live service other than GTFS-Realtime, or null where the settings give no access to it. */
   liveSource?: (deps: LiveSourceDeps) => LiveSource | null;
 }
@@ -23,6 +25,7 @@ export const profiles: Record<Settings['OPERATOR'], OperatorProfile> = {
     dialect: 'mnr',
     feedUrls: MNR_FEEDS,
     realtime: mnrRealtime,
+    alertAgencyId: 'MNR',
   },
   njt: {
     timetableUrl: 'https://www.njtransit.com/rail_data.zip',
@@ -34,11 +37,11 @@ export const profiles: Record<Settings['OPERATOR'], OperatorProfile> = {
 
 /** Null for a deployment that serves only the timetable. */
 export function createLiveSource(deps: LiveSourceDeps): LiveSource | null {
-  const { OPERATOR, GTFS_SOURCE, GTFS_RT_SOURCES } = deps.settings;
-  const { feedUrls = [], realtime, liveSource } = profiles[OPERATOR];
+  const { OPERATOR, GTFS_SOURCE, GTFS_RT_SOURCES, FEED_HEADERS: headers } = deps.settings;
+  const { feedUrls = [], realtime: dialect, alertAgencyId, liveSource } = profiles[OPERATOR];
   // The operator's own feeds go only with its own timetable.
   const feeds = GTFS_RT_SOURCES ?? (GTFS_SOURCE ? [] : feedUrls);
   return feeds.length > 0
-    ? new GtfsRealtimeSource(feeds, realtime, deps.log)
+    ? new GtfsRealtimeSource(feeds, { dialect, alertAgencyId, headers }, deps.log)
     : (liveSource?.(deps) ?? null);
 }

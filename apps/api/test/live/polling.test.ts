@@ -1,3 +1,5 @@
+import { readdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { firstValueFrom, skip } from 'rxjs';
 import { LiveService } from '../../src/modules/live/live.service';
 import { nextPollDelayMs, Poller } from '../../src/modules/live/poller';
@@ -6,11 +8,11 @@ import { encodeFeed } from '../../src/operators/gtfs/realtime-messages';
 import { parseFeed } from '../../src/operators/gtfs/realtime-reader';
 import { profiles } from '../../src/operators/profiles';
 import { gtfsFiles, gtfsFolder, zipBytes } from '../gtfs-files';
-import { FakeClock, startBackend } from '../harness';
+import { FakeClock, makeTempDir, startBackend } from '../harness';
 import { serveOnLoopback } from '../loopback';
 import { startReadyBackend } from './backend';
 import {
-  FOUR_STOPS,
+  cancellation, isoAt, FOUR_STOPS,
   delayAt,
   departureAt,
   ms,
@@ -41,10 +43,11 @@ beforeEach(() => {
 });
 afterEach(() => backend?.close().then(() => (backend = undefined)));
 
-async function start(...paths) {
+async function startWith(env, ...paths) {
   const GTFS_RT_SOURCES = paths.map((path) => `${origin}${path}?key=secret`).join();
-  backend = await startReadyBackend({ GTFS_SOURCE, GTFS_RT_SOURCES }, clock);
+  backend = await startReadyBackend({ GTFS_SOURCE, GTFS_RT_SOURCES, ...env }, clock);
 }
+const start = (...paths) => startWith({}, ...paths);
 const poll = () => backend.app.get(Poller).pollNow();
 const get = async (path) => (await backend.http.get(path).expect(200)).body.data;
 async function boardSummary() {
@@ -213,4 +216,91 @@ test('OPERATOR=mnr needs no other setting', async () => {
 test('with its own timetable given, Metro-North’s feeds are not read', async () => {
   backend = await startReadyBackend({ OPERATOR: 'mnr', GTFS_SOURCE }, clock);
   expect((await get('/v1/stations')).operator).toMatchObject({ live: false, demo: false });
+});
+
+async function pollAt(time, planned) {
+  clock.ms = ms(time);
+  responses = planned;
+  await poll();
+}
+
+test('with one of two feeds down, only its trains age, also across a restart', async () => {
+  const trips = [...FOUR_STOPS.trips, { trip_id: 'T2', calls: ['A 10:05', 'X 10:20'] }];
+  const env = { GTFS_SOURCE: gtfsFolder(gtfsFiles({ trips })), DATA_DIR: makeTempDir() };
+  responses['/other'] = feedAt('09:30', [tripUpdate([delayAt(1, 1800)], { tripId: 'T2' })]);
+  await startWith(env, '/trips', '/other');
+  await backend.close();
+  clock.ms = ms('09:41');
+  responses = { '/trips': feedAt('09:41', [cancellation()]) };
+  await startWith(env, '/trips', '/other');
+  expect(await get('/v1/stations/A/departures')).toMatchObject({
+    feed: 'Live',
+    departures: [{ status: 'Cancelled', basis: 'Reported' }, { delayMin: 30, basis: 'LastKnown', lastKnownAt: isoAt('09:30') }],
+  });
+  expect((await get('/health')).feeds).toEqual([
+    { name: '/trips', ageSeconds: 0, problem: null },
+    { name: '/other', ageSeconds: 660, problem: '/other could not be read: it answered HTTP 503.' },
+  ]);
+});
+
+test('a restart in an outage forgets nothing, and a damaged copy costs only itself', async () => {
+  const DATA_DIR = makeTempDir();
+  const restart = () => backend.close().then(() => startWith({ DATA_DIR }, '/trips'));
+  responses = { '/trips': feedAt('09:30', [cancellation(), ALERT]) };
+  await startWith({ DATA_DIR }, '/trips');
+  await pollAt('09:45', {});
+  const before = await get('/v1/stations/A/departures');
+  expect(before).toMatchObject({ departures: [{ status: 'Cancelled' }], alerts: [{ lastKnownAt: isoAt('09:30') }] });
+  await restart();
+  expect(await get('/v1/stations/A/departures')).toEqual(before);
+
+  const folder = join(DATA_DIR, 'live');
+  writeFileSync(join(folder, readdirSync(folder)[0]), 'damaged');
+  await restart();
+  expect(await boardSummary()).toBe('Timetable Scheduled 0');
+  expect(await get('/v1/alerts')).toMatchObject({ feed: 'Timetable', updatedAt: null });
+  expect(backend.logLines.join()).toContain('snapshot_not_read');
+});
+
+test('a header from the future neither blocks the next feed nor keeps a frozen one live', async () => {
+  await start('/trips');
+  await pollAt('09:31', { '/trips': feedAt('09:35:40', [tripUpdate([delayAt(1, 0)])]) });
+  await pollAt('09:31:15', { '/trips': feedAt('09:30:55', [cancellation()]) });
+  expect(await boardSummary()).toBe('Live Cancelled 0');
+  const frozen = { '/trips': feedAt('09:36:40', [tripUpdate([delayAt(1, 600)])]) };
+  await pollAt('09:32', frozen);
+  await pollAt('09:34', frozen);
+  expect(await boardSummary()).toBe('Delayed Late 10');
+});
+
+test('an empty feed is an outage while trains are due, and sound when none is', async () => {
+  responses = { '/trips': feedAt('09:30', [tripUpdate([delayAt(1, 1800)]), ALERT]), '/alerts': feedAt('09:30', []) };
+  await start('/trips', '/alerts');
+  const emptyAt = (time) => pollAt(time, { '/trips': feedAt(time, []), '/alerts': feedAt(time, []) });
+  await emptyAt('10:05');
+  expect(await boardSummary()).toBe('Timetable Late 30');
+  expect((await get('/v1/alerts')).alerts).toMatchObject([{ lastKnownAt: isoAt('09:30') }]);
+  expect((await get('/health')).feeds).toMatchObject([{ problem: expect.stringContaining('no trains') }, { problem: null }]);
+  await emptyAt('14:00');
+  expect(await get('/v1/stations/A/departures')).toMatchObject({ feed: 'Live', alerts: [] });
+});
+
+test('FEED_HEADERS go to the operator, for the timetable too, and to no other host or log', async () => {
+  const keysSeen = {};
+  const record = (request) => (keysSeen[request.url] = request.headers['x-api-key']);
+  const elsewhere = await serveOnLoopback((request, response) => {
+    record(request);
+    response.end(responses['/trips']);
+  });
+  const operator = await serveOnLoopback((request, response) => {
+    record(request);
+    const location = { '/feed': '/moved', '/moved': `${elsewhere}/mirror` }[request.url];
+    if (location) response.writeHead(302, { location }).end();
+    else response.end(zipBytes(gtfsFiles(FOUR_STOPS)));
+  });
+  backend = await startReadyBackend({ GTFS_SOURCE: `${operator}/gtfs.zip`, GTFS_RT_SOURCES: `${operator}/feed,${operator}/rubbish`, FEED_HEADERS: ' Accept: */*\r\n\nX-Api-Key : se:cret ' }, clock);
+  expect(await boardSummary()).toBe('Live Late 10');
+  expect(keysSeen).toStrictEqual({ '/gtfs.zip': 'se:cret', '/feed': 'se:cret', '/moved': 'se:cret', '/rubbish': 'se:cret', '/mirror': undefined });
+  expect(JSON.stringify([backend.logLines, await get('/health')])).not.toContain('se:cret');
+  await expect(startBackend({ FEED_HEADERS: 'secret' })).rejects.toThrow(/FEED_HEADERS: give one "Name: value" a line$/);
 });

@@ -5,6 +5,7 @@ import { trainsReply, tripReply } from '@rail/shared/schemas/trips';
 import { formatClockTime } from '@rail/shared/rules/wall-clock';
 import { buildBoard, NO_PREDICTIONS } from '../../src/domain/boards/boards';
 import { BoardContext } from '../../src/domain/boards/board-context';
+import { buildTrip } from '../../src/domain/boards/trips';
 import { buildSnapshot, emptySnapshot } from '../../src/domain/runs/build-snapshot';
 import { LiveService } from '../../src/modules/live/live.service';
 import { loadTimetable } from '../../src/modules/timetable/load-timetable';
@@ -13,6 +14,13 @@ import { describeWithRealData, FakeClock, realDataPath } from '../harness';
 import { startReadyBackend } from './backend';
 
 const timeOf = (row) => `${row.tripNumber} at ${formatClockTime(row.scheduledAt)}`;
+
+const recordedAlerts = (now) => parseFeed(readFileSync(realDataPath('mnr/alerts_2026-07-03T032805Z.pb')), now);
+
+function withRecordedAlerts(timetable, time) {
+  const now = new Date(time).getTime();
+  return new BoardContext(buildSnapshot(emptySnapshot(timetable), timetable, recordedAlerts(now), now), NO_PREDICTIONS, now);
+}
 
 describeWithRealData('Metro-North’s recording', () => {
   let backend;
@@ -127,23 +135,30 @@ describeWithRealData('Metro-North’s recording', () => {
   test('the recorded alerts are plain text, and reach only the stations that they name', () => {
     const now = Date.parse('2026-07-03T03:28:05Z');
     const { timetable } = backend.app.get(LiveService).snapshot;
-    const feedUpdate = parseFeed(
-      readFileSync(realDataPath('mnr/alerts_2026-07-03T032805Z.pb')),
-      now,
-    );
+    const feedUpdate = recordedAlerts(now);
     expect(feedUpdate.alerts).toHaveLength(9);
     expect(JSON.stringify(feedUpdate.alerts)).not.toMatch(/<\/?\w+>/);
-    const context = new BoardContext(
-      buildSnapshot(emptySnapshot(timetable), timetable, feedUpdate, now),
-      NO_PREDICTIONS,
-      now,
-    );
+    const context = withRecordedAlerts(timetable, now);
     const alertsAt = (id) =>
       buildBoard(context, { from: timetable.stations.find((s) => s.id === id) }).alerts;
     expect(alertsAt('108').map(({ text }) => text)).toEqual([
       expect.stringMatching(/^The elevator/),
     ]);
     expect(alertsAt('110')).toEqual([]);
+  });
+
+  test('the recorded alerts follow a rider’s lines, direction and day', () => {
+    const { timetable } = backend.app.get(LiveService).snapshot;
+    const station = (name) => timetable.stations.find((one) => one.name === name);
+    const headlines = (at, from, to) =>
+      buildBoard(withRecordedAlerts(timetable, at), { from: station(from), to: station(to) }).alerts.map(({ text }) => text.slice(0, 20));
+    expect(headlines('2026-07-21T12:00Z', 'Grand Central', 'Waterbury')).toEqual(['Buses replace trains']);
+    expect(headlines('2026-07-07T12:00Z', 'Woodlawn', 'Grand Central')).toEqual([]);
+    expect(headlines('2026-07-07T12:00Z', 'Grand Central', 'Woodlawn')).toEqual(['Temporary platforms ']);
+
+    const context = withRecordedAlerts(timetable, '2026-07-03T03:28:05Z');
+    const [tomorrow] = timetable.day('2026-07-03').departures('1', '124').slice(10);
+    expect(buildTrip(context, context.findRun(tomorrow.run.id), true).alerts).toContainEqual(expect.objectContaining({ upcoming: true, text: expect.stringContaining('Sunday schedule on July 3') }));
   });
 });
 

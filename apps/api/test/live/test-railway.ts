@@ -69,6 +69,7 @@ export async function createTestRailway(feed = FOUR_STOPS, dialect = undefined) 
     day: (time, date, from, to) => buildDayTimetable(line.at(time), boardQuery(from, to), date),
     trip: (time, id = '20270105-101') => buildTrip(line.at(time), line.at(time).findRun(id), true),
     alerts: (time, from, to) => buildAlerts(line.at(time), from && boardQuery(from, to)),
+    radar: (time) => buildActiveTrains(line.at(time), true),
     trains: (time, hasSource = true) => buildActiveTrains(line.at(time), hasSource).trains,
     outcomes: (id = '20270105-101') =>
       line.snapshot.liveRuns
@@ -78,3 +79,8 @@ export async function createTestRailway(feed = FOUR_STOPS, dialect = undefined) 
   };
   return line;
 }
+
+export const cancellation = (trip = {}) => tripUpdate([], { scheduleRelationship: 3, ...trip });
+export const translated = (text, language) => ({ translation: [{ text, language }] });
+export const alertEntity = (id, more = {}) => ({ id, alert: { headerText: translated(id), ...more } });
+export const isoAt = (time) => `2027-01-05T${time}:00-05:00`;

@@ -68,6 +68,16 @@ describeWithRealData('RailData’s recording of 26 October 2024', () => {
     );
   });
 
+  test('Train 7865 is lightly loaded, and a train with no count says nothing', async () => {
+    expect(await get('trips/20241026-7865')).toMatchObject({
+      crowding: 'Light',
+      crowdingBySection: ['Front', 'Middle', 'Back'].map((position) => ({ position, crowding: 'Light' })),
+    });
+    const { departures } = await get('stations/rahway/departures');
+    expect(departures.find((row) => row.tripNumber === '7865').crowding).toBe('Light');
+    expect(await get('trips/20241026-7860')).not.toHaveProperty('crowding');
+  });
+
   test('Train 7860 leaves Trenton at its DEP_TIME', async () => {
     const { stops } = await get('trips/20241026-7860');
     expect(stops[0]).toMatchObject({

@@ -7,6 +7,17 @@ function expandRange(range: string): number[] {
   return Array.from({ length: last - first + 1 }, (_, step) => first + step);
 }
 
+const HEADER_LINE = /^([\w!#$%&'*+.^`|~-]+)\s*:\s*([\x20-\x7e]+)$/;
+
+/** `Name: value`, one a line. */
+const headerLines = z
+  .string()
+  .transform((text) => text.split(/[\r\n]+/).flatMap((line) => line.trim() || []))
+  .refine((lines) => lines.every((line) => HEADER_LINE.test(line)), 'give one "Name: value" a line')
+  .transform((lines): Record<string, string> =>
+    Object.fromEntries(lines.map((line) => HEADER_LINE.exec(line)!.slice(1))),
+  );
+
 export const operatorSettings = z.object({
   OPERATOR: z.enum(['gtfs', 'mnr', 'njt'], 'required; one of gtfs, mnr, njt'),
   GTFS_SOURCE: z.string().optional(),
@@ -26,6 +37,7 @@ export const operatorSettings = z.object({
     .optional(),
   /** The least time to change trains where the timetable gives none. */
   CHANGE_MINUTES: z.coerce.number().min(0).max(180).default(5),
+  FEED_HEADERS: headerLines.optional(),
   POLL_SECONDS: z.coerce.number().positive().default(15),
   NJT_USERNAME: z.string().optional(),
   NJT_PASSWORD: z.string().optional(),

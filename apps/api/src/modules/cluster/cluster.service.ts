@@ -7,9 +7,10 @@ import { Database, databaseErrorFields } from '../../common/database/database';
 import { Log } from '../../common/log';
 import { SETTINGS, type Settings } from '../../common/settings/settings';
 import { Poller } from '../live/poller';
+import { SNAPSHOT_FORMAT } from '../live/snapshot-message';
 import { EDITION_FORMAT } from '../timetable/edition-store';
 import { STARTUP_WAIT_MS, TimetableService } from '../timetable/timetable.service';
-import { SNAPSHOT_FORMAT, SnapshotRelay } from './snapshot-relay';
+import { SnapshotRelay } from './snapshot-relay';
 import { LeaderLock, LEADER_TIMEOUT_MS } from './leader-lock';
 
 const HEARTBEAT_MS = 500;

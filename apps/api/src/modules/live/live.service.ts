@@ -12,7 +12,7 @@ import type { Timetable } from '../../domain/timetable/timetable';
 import { HistoryService } from '../history/history.service';
 import { TimetableService } from '../timetable/timetable.service';
 
-/** Holds the current snapshot. It comes from a reading, or from the backend that polls. */
+/** Holds the current snapshot. It comes from a feed update, or from the backend that polls. */
 @Injectable()
 export class LiveService implements OnModuleInit {
   private readonly latest = new BehaviorSubject<Snapshot | null>(null);
@@ -44,13 +44,13 @@ export class LiveService implements OnModuleInit {
     if (!(await this.tryToApply(feedUpdate))) await this.apply(feedUpdate);
   }
 
-  /** False when another backend's snapshot would take the boards back, or is wrongly dated. */
-  acceptsLeaderSnapshot({ feedAt }: Pick<Snapshot, 'feedAt'>): boolean {
+  /** False when a published or saved snapshot would take the boards back, or is wrongly dated. */
+  acceptsSnapshot({ feedAt }: Pick<Snapshot, 'feedAt'>): boolean {
     const at = feedAt ?? 0;
     return at >= (this.snapshot?.feedAt ?? 0) && !isFromTheFuture(at, this.clock.now());
   }
 
-  /** Serves another backend's snapshot, which must have been made on the edition in use. */
+  /** Serves a snapshot that was published or saved, and so has been recorded already. */
   applyLeaderSnapshot(published: Omit<Snapshot, 'timetable'>): void {
     const next = { ...published, timetable: this.timetables.require() };
     this.lastFeedUpdate = undefined;
@@ -64,7 +64,7 @@ export class LiveService implements OnModuleInit {
     return new BoardContext(snapshot, this.history.predictions(snapshot), this.clock.now());
   }
 
-  /** The last edition goes on serving until the last reading has been matched to the new one. */
+  /** The last edition goes on serving until the last update has been matched to the new one. */
   private switchTimetable(timetable: Timetable): void {
     // Whatever overtakes this is on the new edition already.
     if (this.lastFeedUpdate) return void this.tryToApply(this.lastFeedUpdate);

@@ -5,12 +5,14 @@ import { Clock } from '../../common/clock';
 import { Database } from '../../common/database/database';
 import { Log } from '../../common/log';
 import { SETTINGS, type Settings } from '../../common/settings/settings';
-import type { LiveSource } from '../../operators/live-source';
+import type { FeedHealth, LiveSource } from '../../operators/live-source';
 import { createLiveSource } from '../../operators/profiles';
 import { LiveService } from './live.service';
+import type { PollerState } from './snapshot-message';
+import { SnapshotStore } from './snapshot-store';
 
 const POLL_TIMEOUT_MS = 30_000;
-/** Back-off stops here, well short of the ten minutes at which live claims are dropped. */
+/** Back-off stops here, well short of the ten minutes at which live data goes stale. */
 const MAX_RETRY_DELAY_MS = 120_000;
 const MAX_DOUBLINGS = 3;
 
@@ -20,13 +22,9 @@ export function nextPollDelayMs(pollMs: number, failures: number): number {
   return Math.max(pollMs, Math.min(pollMs * 2 ** doublings, MAX_RETRY_DELAY_MS));
 }
 
-/** What another backend needs to go on where this one stopped. */
-export interface PollerState {
-  failures: number;
-  memory: unknown;
-}
 
-/** Fetches readings from the operator, one at a time, and hands them to `LiveService`. */
+
+/** Fetches feed updates from the operator, one at a time, and hands them to `LiveService`. */
 @Injectable()
 export class Poller implements OnModuleInit, OnModuleDestroy {
   /** True once the first poll has ended, well or badly, here or on the backend that is followed. */
@@ -42,6 +40,7 @@ export class Poller implements OnModuleInit, OnModuleDestroy {
 
   constructor(
     private readonly live: LiveService,
+    private readonly store: SnapshotStore,
     private readonly clock: Clock,
     private readonly log: Log,
     database: Database,
@@ -57,6 +56,10 @@ export class Poller implements OnModuleInit, OnModuleDestroy {
   get state(): PollerState {
     return { failures: this.failures, memory: this.source?.memory };
   }
+
+  get feeds(): FeedHealth[] {
+ return this.source?.health?.(this.clock.now()) ?? [];
+}
 
   resume({ failures, memory }: PollerState): void {
     this.failures = failures;
@@ -89,9 +92,18 @@ export class Poller implements OnModuleInit, OnModuleDestroy {
     return this.polls.runExclusive(() => this.poll());
   }
 
+  /** Goes on from what this backend knew when it last stopped. */
+  private async restore(): Promise<void> {
+    const saved = await this.store.load();
+    if (!saved || !this.live.acceptsSnapshot(saved.snapshot)) return;
+    this.live.applyLeaderSnapshot(saved.snapshot);
+    this.resume(saved.poller);
+  }
+
   private async poll(): Promise<void> {
     const { session, source } = this;
     await session?.beforePoll();
+    if (session && source && this.live.snapshot && !this.hasPolled) await this.restore();
     const { snapshot } = this.live;
     const isStillActive = (): boolean => session !== undefined && session === this.session;
     if (!snapshot || !isStillActive()) return;
@@ -108,6 +120,7 @@ export class Poller implements OnModuleInit, OnModuleDestroy {
         if (!isStillActive()) return;
         await this.live.apply(feedUpdate);
         this.failures = 0;
+        await this.store.save(this.live.snapshot!, this.state);
       } catch (error) {
         if (!isStillActive()) return;
         this.failures += 1;

@@ -1,10 +1,11 @@
-import { createHash, randomUUID } from 'node:crypto';
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
-import { dirname, join, resolve } from 'node:path';
+import { createHash } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { deserialize, serialize } from 'node:v8';
 import { gunzip, gzip } from 'node:zlib';
 import { isUrl } from '../../common/read-source';
+import { replaceFile } from '../../common/replace-file';
 import type { PackedTimetable } from '../../domain/timetable/packed';
 import type { TimetableSource } from './load-timetable';
 import { upgradeEdition, type EditionFormat1 } from './upgrade-edition';
@@ -51,15 +52,7 @@ export class EditionStore {
     return null;
   }
 
-  /** The old copy stays until the new one is whole, so a crash or a full disk cannot spoil it. */
-  async write(bytes: Uint8Array): Promise<void> {
-    const tempPath = `${this.path}.${randomUUID()}`;
-    await mkdir(dirname(this.path), { recursive: true });
-    try {
-      await writeFile(tempPath, bytes, { flush: true });
-      await rename(tempPath, this.path);
-    } finally {
-      await rm(tempPath, { force: true });
-    }
-  }
+  write(bytes: Uint8Array): Promise<void> {
+ return replaceFile(this.path, bytes);
+}
 }

@@ -10,12 +10,13 @@ export interface TimetableSource {
   /** A zip, a folder or a URL. */
   source: string;
   dialect?: DialectName;
+  headers?: Record<string, string>;
   innerZip?: string;
   routeTypes?: number[];
 }
 
 export async function readTimetable(from: TimetableSource): Promise<PackedTimetable> {
-  const tables = new FeedTables(await openFeed(from.source, from.innerZip));
+  const tables = new FeedTables(await openFeed(from.source, from.innerZip, from.headers));
   return packFeed(tables, dialects[from.dialect ?? 'standard'], from.routeTypes);
 }
 

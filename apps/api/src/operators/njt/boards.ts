@@ -1,5 +1,7 @@
 import { isStale } from '../../domain/runs/freshness';
 import type { StopReport } from '../../domain/runs/feed-update';
+import type { TrainCrowding } from '../../domain/runs/run';
+import { readCrowding } from './crowding';
 import type { BoardRow } from './replies';
 import { readStatus } from './status';
 import { normalizeTrainNumber } from './timetable-dialect';
@@ -30,6 +32,7 @@ export interface BoardEntry {
   at: number;
   planned: number;
   stop: StopReport;
+  crowding?: TrainCrowding;
 }
 
 export interface StationBoardRef {
@@ -54,7 +57,7 @@ function readRow({ code, stationId }: StationBoardRef, row: BoardRow, at: number
     ...(estimated && { departure: { time: planned + Math.max(0, row.SEC_LATE!) * 1000, planned } }),
   };
   if (planned > at + HORIZON_MS && !stop.state) return [];
-  return [{ number: normalizeTrainNumber(row.TRAIN_ID), at, planned, stop }];
+  return [{ number: normalizeTrainNumber(row.TRAIN_ID), at, planned, stop, crowding: readCrowding(row.CAPACITY, at) }];
 }
 
 /** A board never says that a train has left. Its row goes, once its time has come. */

@@ -31,10 +31,20 @@ const stop = z.object({
 });
 export type Stop = z.infer<typeof stop>;
 
+const section = z.object({ SECTION_POSITION: text, CUR_CAPACITY_COLOR: text });
+
+/** Passenger counts. A bad one costs only itself. */
+const capacity = z
+  .array(z.object({ CREATED_TIME: text, CUR_CAPACITY_COLOR: text, SECTIONS: z.array(section).max(20).catch([]) }))
+  .max(20)
+  .catch([]);
+export type Capacity = z.infer<typeof capacity>;
+
 /** For a train that RailData does not know, every field is null. A bad stop spoils the list. */
 const stopList = z.object({
   LINECODE: text,
   DESTINATION: text,
+  CAPACITY: capacity,
   STOPS: z.array(stop).max(200).nullable(),
 });
 export type StopList = z.infer<typeof stopList>;
@@ -42,6 +52,7 @@ export type StopList = z.infer<typeof stopList>;
 const boardRow = z.object({
   TRAIN_ID: name,
   SCHED_DEP_DATE: name,
+  CAPACITY: capacity,
   TRACK: text,
   STATUS: text,
   SEC_LATE: amount,

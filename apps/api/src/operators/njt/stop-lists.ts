@@ -1,4 +1,6 @@
 import type { StopReport } from '../../domain/runs/feed-update';
+import type { TrainCrowding } from '../../domain/runs/run';
+import { readCrowding } from './crowding';
 import type { Stop, StopList } from './replies';
 import { stationFromName } from './stations';
 import { readStatus } from './status';
@@ -11,6 +13,7 @@ export interface TrainStopList {
   near: number;
   lineCode: string;
 
+  crowding?: TrainCrowding;
   stops: StopReport[];
   /** False until RailData follows the train. Its times are then only the timetable's. */
   tracked: boolean;
@@ -55,7 +58,7 @@ export function readStopList(list: StopList, at: number): TrainStopList | undefi
     at,
     near: list.STOPS.map((stop) => parseTrainTime(stop.TIME, at)).find(Boolean) ?? at,
     lineCode: list.LINECODE,
-
+crowding: readCrowding(list.CAPACITY, at),
     stops,
     tracked: list.STOPS.some((stop) => stop.STOP_STATUS || isSet(stop.DEPARTED)),
     complete: stops.at(-1)!.stationId === destination.id,

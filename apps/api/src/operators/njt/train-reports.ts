@@ -51,12 +51,13 @@ export function reportFromStopList(
     listsOnlyRealStops: true,
     mayBeExtra: !!lineId,
     lineId,
+crowding: list.crowding,
   };
 }
 
 /** A board row adds its track. Of the rest, it gives only what a later stop list has not replaced. */
 export function reportFromBoardEntry(
-  { number, at, planned, stop }: BoardEntry,
+  { number, at, planned, stop, crowding }: BoardEntry,
   latest: TrainStopList | undefined,
   now: number,
 ): TrainReport[] {
@@ -76,7 +77,7 @@ export function reportFromBoardEntry(
     ...(announcement && now - at < ANNOUNCEMENT_TTL_MS && { announcement }),
     ...(progress && !stillToCome && { progress }),
   };
-  return [{ key: { number, near: list?.near ?? planned }, at, stops: [stopReport] }];
+  return [{ key: { number, near: list?.near ?? planned }, at, stops: [stopReport], crowding: replaced ? (list.crowding ?? crowding) : crowding }];
 }
 
 export function reportFromVehicle(timetable: Timetable, vehicleReport: VehicleReport): TrainReport {

@@ -22,9 +22,9 @@ interface FeedFile {
 export type FeedFiles = Map<string, FeedFile>;
 
 /** Finds the feed in a folder, a zip or a URL: at its root, in one folder, or in one inner zip. */
-export async function openFeed(source: string, innerZip?: string): Promise<FeedFiles> {
+export async function openFeed(source: string, innerZip?: string, headers?: Record<string, string>): Promise<FeedFiles> {
   const isFolder = !isUrl(source) && (await stat(source).catch(() => null))?.isDirectory();
-  const limits = { maxBytes: LIMITS.zipBytes, timeoutMs: LIMITS.downloadMs };
+  const limits = { maxBytes: LIMITS.zipBytes, timeoutMs: LIMITS.downloadMs, headers };
   let files = isFolder ? await listFolder(source) : await listZip(await readSource(source, limits));
   const zips = files.filter(({ path }) => /\.zip$/i.test(path));
   if (zips.length > 0 && (innerZip || feedFolders(files).length === 0)) {
