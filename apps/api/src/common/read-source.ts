@@ -53,12 +53,21 @@ export function postForm(
 class ReadError extends Error {}
 
 /** Follows redirects itself, since `fetch` would take a key in a header along to another host. */
-async function fetchWithHeaders(source: string, headers: ReadLimits['headers'], signal: AbortSignal): Promise<Response> {
+async function fetchWithHeaders(
+  source: string,
+  headers: ReadLimits['headers'],
+  signal: AbortSignal,
+): Promise<Response> {
   const { origin, host } = new URL(source);
-  const isOwnHost = (url: string): boolean => [origin, `https://${host}`].includes(new URL(url).origin);
+  const isOwnHost = (url: string): boolean =>
+    [origin, `https://${host}`].includes(new URL(url).origin);
   let url = source;
   for (let count = 0; count <= MAX_REDIRECTS; count += 1) {
-    const response = await fetch(url, { signal, redirect: 'manual', headers: isOwnHost(url) ? headers : undefined });
+    const response = await fetch(url, {
+      signal,
+      redirect: 'manual',
+      headers: isOwnHost(url) ? headers : undefined,
+    });
     const location = response.headers.get('location');
     if (!location || !REDIRECT_STATUSES.includes(response.status)) return response;
     await response.body?.cancel();

@@ -1,4 +1,13 @@
-import { alertEntity as alert, delayAt, tripUpdate, translated, FOUR_STOPS, createTestRailway, seconds, T1 } from './test-railway';
+import {
+  alertEntity as alert,
+  delayAt,
+  tripUpdate,
+  translated,
+  FOUR_STOPS,
+  createTestRailway,
+  seconds,
+  T1,
+} from './test-railway';
 
 const TWO_LINES = {
   trips: [...FOUR_STOPS.trips, { trip_id: 'T2', route_id: 'Q', calls: ['B 11:00', 'X 11:10'] }],
@@ -90,7 +99,12 @@ test('every field of a selector must match, and any one selector is enough', asy
 });
 
 describe('whom an alert concerns', () => {
-  const agency = (agency_id) => ({ agency_id, agency_name: agency_id, agency_url: 'https://example.com', agency_timezone: 'America/New_York' });
+  const agency = (agency_id) => ({
+    agency_id,
+    agency_name: agency_id,
+    agency_url: 'https://example.com',
+    agency_timezone: 'America/New_York',
+  });
   const NETWORK = {
     trips: [
       { ...FOUR_STOPS.trips[0], direction_id: 0 },
@@ -98,7 +112,10 @@ describe('whom an alert concerns', () => {
       { trip_id: 'other', route_id: 'Q', calls: ['A 10:05', 'B 10:15', 'X 10:30'] },
       { trip_id: 'branch', route_id: 'W', calls: ['D 10:40', 'Y 11:00'] },
     ],
-    routes: [...['R', 'Q', 'W'].map((route_id) => ({ route_id, agency_id: 'rail' })), { route_id: 'bus', route_type: 3, agency_id: 'buses' }],
+    routes: [
+      ...['R', 'Q', 'W'].map((route_id) => ({ route_id, agency_id: 'rail' })),
+      { route_id: 'bus', route_type: 3, agency_id: 'buses' },
+    ],
     files: { 'agency.txt': ['rail', 'buses'].map(agency) },
   };
   const SELECTORS = {
@@ -120,7 +137,10 @@ describe('whom an alert concerns', () => {
     ['A', 'Y', ['the railway', 'the branch', 'the railway by another id', 'on the way']],
   ])('from %s to %s', async (from, to, expected) => {
     const line = await createTestRailway(NETWORK);
-    line.poll('09:50', Object.entries(SELECTORS).map(([id, selector]) => alert(id, { informedEntity: [selector] })));
+    line.poll(
+      '09:50',
+      Object.entries(SELECTORS).map(([id, selector]) => alert(id, { informedEntity: [selector] })),
+    );
     expect(ids(line.board('09:50', from, to).alerts)).toEqual(expected);
     expect(line.alerts('09:50', from, to).ownIds).toEqual(expected);
     expect(line.alerts('09:50').alerts).toHaveLength(6);
@@ -129,15 +149,23 @@ describe('whom an alert concerns', () => {
 
 test('an alert for tomorrow is upcoming today, and is on tomorrow’s trains in place of today’s', async () => {
   const line = await createTestRailway();
-  const activePeriod = [{ start: seconds('2027-01-06T04:00-05:00'), end: seconds('2027-01-07T02:00-05:00') }];
+  const activePeriod = [
+    { start: seconds('2027-01-06T04:00-05:00'), end: seconds('2027-01-07T02:00-05:00') },
+  ];
   line.poll('09:50', [alert('holiday', { activePeriod }), alert('today')]);
-  expect(line.alerts('09:50')).toMatchObject({ alerts: [{ id: 'today' }], upcoming: [{ id: 'holiday', upcoming: true }] });
-  expect(['05', '06', '09'].map((day) => ids(line.trip('09:50', `202701${day}-101`).alerts))).toEqual([['today'], ['holiday'], []]);
+  expect(line.alerts('09:50')).toMatchObject({
+    alerts: [{ id: 'today' }],
+    upcoming: [{ id: 'holiday', upcoming: true }],
+  });
+  expect(
+    ['05', '06', '09'].map((day) => ids(line.trip('09:50', `202701${day}-101`).alerts)),
+  ).toEqual([['today'], ['holiday'], []]);
   expect(ids(line.day('09:50', '2027-01-06', 'A').alerts)).toEqual(['holiday']);
 });
 
 describe('an alert of no service', () => {
-  const noService = (selector, more) => alert('No crew', { effect: 1, informedEntity: [selector], ...more });
+  const noService = (selector, more) =>
+    alert('No crew', { effect: 1, informedEntity: [selector], ...more });
 
   test.each([
     ['alone', []],
@@ -145,7 +173,9 @@ describe('an alert of no service', () => {
   ])('cancels the train that it names until it is withdrawn: %s', async (_, others) => {
     const line = await createTestRailway();
     line.poll('09:50', [noService({ trip: T1 }), ...others]);
-    expect(line.rows('09:50', 'B')).toMatchObject([{ status: 'Cancelled', reason: 'No crew', basis: 'Reported' }]);
+    expect(line.rows('09:50', 'B')).toMatchObject([
+      { status: 'Cancelled', reason: 'No crew', basis: 'Reported' },
+    ]);
     expect(line.trip('09:50', '20270106-101').status).toBe('Scheduled');
     line.poll('09:51', [alert('other'), ...others]);
     expect(line.trip('09:51').status).not.toBe('Cancelled');
@@ -153,14 +183,26 @@ describe('an alert of no service', () => {
 
   test('skips one stop when it names one, and cancels nothing when it names no train', async () => {
     const line = await createTestRailway();
-    line.poll('09:50', [noService({ trip: T1, stopId: 'C' }), { ...noService({ routeId: 'R' }), id: 'line' }]);
-    expect(line.trip('09:50').stops.map(({ status }) => status)).toEqual(['Scheduled', 'Scheduled', 'Cancelled', 'Scheduled']);
+    line.poll('09:50', [
+      noService({ trip: T1, stopId: 'C' }),
+      { ...noService({ routeId: 'R' }), id: 'line' },
+    ]);
+    expect(line.trip('09:50').stops.map(({ status }) => status)).toEqual([
+      'Scheduled',
+      'Scheduled',
+      'Cancelled',
+      'Scheduled',
+    ]);
   });
 
   test('with no date, cancels the train on each day of its period', async () => {
     const line = await createTestRailway();
-    const activePeriod = [{ start: seconds('2027-01-06T00:00-05:00'), end: seconds('2027-01-08T00:00-05:00') }];
+    const activePeriod = [
+      { start: seconds('2027-01-06T00:00-05:00'), end: seconds('2027-01-08T00:00-05:00') },
+    ];
     line.poll('09:50', [noService({ trip: { tripId: 'T1' } }, { activePeriod })]);
-    expect(['05', '06', '07', '08'].map((day) => line.trip('09:50', `202701${day}-101`).status)).toEqual(['Scheduled', 'Cancelled', 'Cancelled', 'Scheduled']);
+    expect(
+      ['05', '06', '07', '08'].map((day) => line.trip('09:50', `202701${day}-101`).status),
+    ).toEqual(['Scheduled', 'Cancelled', 'Cancelled', 'Scheduled']);
   });
 });

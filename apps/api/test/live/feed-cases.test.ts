@@ -1,8 +1,26 @@
 import { formatClockTime } from '@rail/shared/rules/wall-clock';
-import { STOP_RELATION, TRIP_RELATION, VEHICLE_STATUS } from '../../src/operators/gtfs/realtime-messages';
-import { cancellation, createTestRailway, delayAt, departureAt, estimatedTimes, FOUR_STOPS, isoAt, seconds, skippedStop, T1, tripUpdate } from './test-railway';
+import {
+  STOP_RELATION,
+  TRIP_RELATION,
+  VEHICLE_STATUS,
+} from '../../src/operators/gtfs/realtime-messages';
+import {
+  cancellation,
+  createTestRailway,
+  delayAt,
+  departureAt,
+  estimatedTimes,
+  FOUR_STOPS,
+  isoAt,
+  seconds,
+  skippedStop,
+  T1,
+  tripUpdate,
+} from './test-railway';
 
-const oneTrain = (calls, more = {}) => ({ trips: [{ trip_id: 'T1', trip_short_name: '101', calls, ...more }] });
+const oneTrain = (calls, more = {}) => ({
+  trips: [{ trip_id: 'T1', trip_short_name: '101', calls, ...more }],
+});
 const arrivalAt = (stopId, time) => ({ stopId, arrival: { time: seconds(time) } });
 const vehicle = (fields, trip = T1) => ({ id: 'vehicle', vehicle: { trip, ...fields } });
 const atLatitude = (latitude) => ({ position: { latitude, longitude: -74 } });
@@ -12,21 +30,34 @@ const scheduledTimes = (rows) => rows.map((row) => formatClockTime(row.scheduled
 describe('a held train, whose update has an old time of its own', () => {
   test('is late, on the board and on the radar', async () => {
     const line = await createTestRailway();
-    line.poll('10:12', [tripUpdate([departureAt('B', '10:30')], {}, { timestamp: seconds('10:01') })]);
-    expect(line.rows('10:12', 'B')).toMatchObject([{ status: 'Late', estimatedAt: isoAt('10:30'), basis: 'Reported' }]);
-    expect(line.trains('10:12')).toMatchObject([{ nextStop: { stationId: 'B', at: isoAt('10:30') } }]);
+    line.poll('10:12', [
+      tripUpdate([departureAt('B', '10:30')], {}, { timestamp: seconds('10:01') }),
+    ]);
+    expect(line.rows('10:12', 'B')).toMatchObject([
+      { status: 'Late', estimatedAt: isoAt('10:30'), basis: 'Reported' },
+    ]);
+    expect(line.trains('10:12')).toMatchObject([
+      { nextStop: { stationId: 'B', at: isoAt('10:30') } },
+    ]);
   });
 
   test('is not known to have left when an estimate made before the hold goes by', async () => {
     const line = await createTestRailway();
-    line.poll('10:15', [tripUpdate([departureAt('B', '10:12')], {}, { timestamp: seconds('10:01') })]);
-    expect(line.departed('10:15', 'B')).toMatchObject([{ basis: 'LastKnown', lastKnownAt: isoAt('10:01') }]);
+    line.poll('10:15', [
+      tripUpdate([departureAt('B', '10:12')], {}, { timestamp: seconds('10:01') }),
+    ]);
+    expect(line.departed('10:15', 'B')).toMatchObject([
+      { basis: 'LastKnown', lastKnownAt: isoAt('10:01') },
+    ]);
     expect(line.outcomes()).toContain('B unknown');
   });
 
   test('is not sent on by a position that contradicts its estimate', async () => {
     const line = await createTestRailway();
-    line.poll('10:12', [tripUpdate([departureAt('B', '10:30')]), vehicle({ currentStopSequence: 4 })]);
+    line.poll('10:12', [
+      tripUpdate([departureAt('B', '10:30')]),
+      vehicle({ currentStopSequence: 4 }),
+    ]);
     expect(line.rows('10:12', 'B')).toHaveLength(1);
   });
 });
@@ -68,20 +99,38 @@ test.each([
 ])('in a timetabled wait, a train that arrives at %s leaves at %s', async (arrives, leaves) => {
   const line = await createTestRailway(oneTrain(['A 10:00', 'B 10:10 10:20', 'C 10:30']));
   line.poll('10:05', [tripUpdate([arrivalAt('B', arrives), arrivalAt('C', '10:30')])]);
-  expect(line.trip('10:05').stops[1]).toMatchObject({ arrivesAt: isoAt(arrives), estimatedAt: isoAt(leaves) });
+  expect(line.trip('10:05').stops[1]).toMatchObject({
+    arrivesAt: isoAt(arrives),
+    estimatedAt: isoAt(leaves),
+  });
 });
 
 describe('a through train', () => {
   const part = (trip_id, calls) => ({ trip_id, trip_short_name: '101', block_id: 'K', calls });
-  const start = () => createTestRailway({ trips: [part('T1', ['A 10:00', 'B 10:10']), part('T2', ['B 10:10', 'C 10:20', 'D 10:30'])] });
+  const start = () =>
+    createTestRailway({
+      trips: [part('T1', ['A 10:00', 'B 10:10']), part('T2', ['B 10:10', 'C 10:20', 'D 10:30'])],
+    });
   const second = { tripId: 'T2' };
 
   test.each([
     ['the first part alone', [tripUpdate([delayAt(1, 600)])], ['10:10', '10:20', '10:30', '10:40']],
     ['its last stop', [tripUpdate([departureAt('B', '10:20')])], [null, '10:20', '10:30', '10:40']],
-    ['the second part, by its own sequence', [tripUpdate([delayAt(2, 600)], second)], [null, null, '10:30', '10:40']],
-    ['the second part as a whole', [tripUpdate([], second, { delay: 600 })], [null, '10:20', '10:30', '10:40']],
-    ['both, of which the second still reads on time', [tripUpdate([delayAt(1, 0), delayAt(2, 0)], second), tripUpdate([delayAt(1, 600)])], ['10:10', '10:20', '10:30', '10:40']],
+    [
+      'the second part, by its own sequence',
+      [tripUpdate([delayAt(2, 600)], second)],
+      [null, null, '10:30', '10:40'],
+    ],
+    [
+      'the second part as a whole',
+      [tripUpdate([], second, { delay: 600 })],
+      [null, '10:20', '10:30', '10:40'],
+    ],
+    [
+      'both, of which the second still reads on time',
+      [tripUpdate([delayAt(1, 0), delayAt(2, 0)], second), tripUpdate([delayAt(1, 600)])],
+      ['10:10', '10:20', '10:30', '10:40'],
+    ],
   ])('takes its delay from %s', async (_, entities, times) => {
     const line = await start();
     line.poll('09:55', entities);
@@ -90,7 +139,10 @@ describe('a through train', () => {
 
   test('loses only the part that is cancelled', async () => {
     const line = await start();
-    const statusesAfter = (entities) => (line.poll('09:55', entities), ['A', 'B', 'C'].map((id) => line.rows('09:55', id)[0].status));
+    const statusesAfter = (entities) => (
+      line.poll('09:55', entities),
+      ['A', 'B', 'C'].map((id) => line.rows('09:55', id)[0].status)
+    );
     expect(statusesAfter([cancellation()])).toEqual(['Cancelled', 'Scheduled', 'Scheduled']);
     expect(statusesAfter([cancellation(second)])).toEqual(['Scheduled', 'Cancelled', 'Cancelled']);
     statusesAfter([cancellation(), cancellation(second)]);
@@ -100,7 +152,8 @@ describe('a through train', () => {
 
 describe('a train after midnight, dated by the calendar', () => {
   const start = () => createTestRailway(oneTrain(['A 24:30', 'B 24:40']));
-  const statuses = (line) => ['20270104-101', '20270105-101'].map((id) => line.trip('00:20', id).status);
+  const statuses = (line) =>
+    ['20270104-101', '20270105-101'].map((id) => line.trip('00:20', id).status);
 
   test.each([
     ['its estimate', tripUpdate([departureAt('A', '00:40')]), ['Late', 'Scheduled']],
@@ -111,27 +164,48 @@ describe('a train after midnight, dated by the calendar', () => {
     expect(statuses(line)).toEqual(expected);
   });
 
-  test.each([undefined, '24:30:00'])('is tomorrow’s when nothing says otherwise: start %s', async (startTime) => {
-    const line = await start();
-    line.poll('00:20', [cancellation({ startTime })]);
-    expect(statuses(line)).toEqual(['Scheduled', 'Cancelled']);
-  });
+  test.each([undefined, '24:30:00'])(
+    'is tomorrow’s when nothing says otherwise: start %s',
+    async (startTime) => {
+      const line = await start();
+      line.poll('00:20', [cancellation({ startTime })]);
+      expect(statuses(line)).toEqual(['Scheduled', 'Cancelled']);
+    },
+  );
 });
 
 describe('planned times in the feed', () => {
-  const planned = (stopId, time) => ({ stopId, scheduleRelationship: STOP_RELATION.noData, departure: { scheduledTime: seconds(time) } });
+  const planned = (stopId, time) => ({
+    stopId,
+    scheduleRelationship: STOP_RELATION.noData,
+    departure: { scheduledTime: seconds(time) },
+  });
 
   test('make a new train, which is Scheduled and shows no internal id', async () => {
     const line = await createTestRailway();
-    line.poll('09:30', [tripUpdate([planned('A', '09:40'), planned('C', '09:55')], relation('new', { tripId: 'x_1' }))]);
-    expect(line.rows('09:30', 'A', 'C')[0]).toMatchObject({ tripNumber: '', status: 'Scheduled', scheduledAt: isoAt('09:40'), estimatedAt: null, arrivesAt: isoAt('09:55') });
+    line.poll('09:30', [
+      tripUpdate(
+        [planned('A', '09:40'), planned('C', '09:55')],
+        relation('new', { tripId: 'x_1' }),
+      ),
+    ]);
+    expect(line.rows('09:30', 'A', 'C')[0]).toMatchObject({
+      tripNumber: '',
+      status: 'Scheduled',
+      scheduledAt: isoAt('09:40'),
+      estimatedAt: null,
+      arrivesAt: isoAt('09:55'),
+    });
   });
 
   test('retime a replacement, whose lateness counts from the new plan', async () => {
     const line = await createTestRailway();
-    const poll = (first) => line.poll('09:30', [tripUpdate([first, planned('D', '10:15')], relation('replacement'))]);
+    const poll = (first) =>
+      line.poll('09:30', [tripUpdate([first, planned('D', '10:15')], relation('replacement'))]);
     poll(planned('A', '09:45'));
-    expect(line.rows('09:30', 'A')).toMatchObject([{ status: 'Scheduled', scheduledAt: isoAt('09:45') }]);
+    expect(line.rows('09:30', 'A')).toMatchObject([
+      { status: 'Scheduled', scheduledAt: isoAt('09:45') },
+    ]);
     poll({ stopId: 'A', departure: { scheduledTime: seconds('09:45'), time: seconds('09:52') } });
     expect(line.rows('09:30', 'A')).toMatchObject([{ status: 'Late', delayMin: 7 }]);
   });
@@ -141,24 +215,40 @@ describe('planned times in the feed', () => {
     const stops = [planned('A', '09:45'), planned('B', '09:55'), planned('D', '10:15')];
     line.poll('09:46', [tripUpdate(stops, relation('replacement'))]);
     line.poll('09:47', [cancellation()]);
-    expect(line.trip('09:47').stops.slice(0, 2)).toMatchObject([{ status: 'Departed', scheduledAt: isoAt('09:45') }, { status: 'Cancelled', scheduledAt: isoAt('09:55') }]);
+    expect(line.trip('09:47').stops.slice(0, 2)).toMatchObject([
+      { status: 'Departed', scheduledAt: isoAt('09:45') },
+      { status: 'Cancelled', scheduledAt: isoAt('09:55') },
+    ]);
   });
 });
 
 describe('a copy of another day’s trip', () => {
   const saturdayOnly = {
-    trips: [{ ...FOUR_STOPS.trips[0], service_id: 'saturday' }, { trip_id: 'T2', calls: ['A 20:00', 'D 20:30'] }],
-    files: { 'calendar_dates.txt': [{ service_id: 'saturday', date: 20270109, exception_type: 1 }] },
+    trips: [
+      { ...FOUR_STOPS.trips[0], service_id: 'saturday' },
+      { trip_id: 'T2', calls: ['A 20:00', 'D 20:30'] },
+    ],
+    files: {
+      'calendar_dates.txt': [{ service_id: 'saturday', date: 20270109, exception_type: 1 }],
+    },
   };
   const startTime = '10:40:00';
-  const duplicated = tripUpdate([], relation('duplicated', { startDate: undefined }), { tripProperties: { tripId: 'copy', startDate: '20270105', startTime } });
-  const added = (tripId, stops = [departureAt('A', '10:40'), departureAt('B', '10:50'), departureAt('D', '11:10')]) => tripUpdate(stops, relation('added', { tripId, startTime }));
+  const duplicated = tripUpdate([], relation('duplicated', { startDate: undefined }), {
+    tripProperties: { tripId: 'copy', startDate: '20270105', startTime },
+  });
+  const added = (
+    tripId,
+    stops = [departureAt('A', '10:40'), departureAt('B', '10:50'), departureAt('D', '11:10')],
+  ) => tripUpdate(stops, relation('added', { tripId, startTime }));
 
   test.each([
     ['DUPLICATED', [duplicated]],
     ['that, and ADDED under the original’s id', [added('T1'), duplicated]],
     ['that, and ADDED under the copy’s id', [added('copy'), duplicated]],
-    ['that, and its position', [duplicated, vehicle(atLatitude(40), relation('duplicated', { tripId: 'copy' }))]],
+    [
+      'that, and its position',
+      [duplicated, vehicle(atLatitude(40), relation('duplicated', { tripId: 'copy' }))],
+    ],
     ['ADDED with only a delay', [added('T1', [delayAt(1, 0)])]],
   ])('is shown once when sent as %s', async (_, entities) => {
     const line = await createTestRailway(saturdayOnly);
@@ -177,7 +267,10 @@ test.each([
   ['a relationship', tripUpdate([late], { scheduleRelationship: 99 })],
   ['a timestamp of 1970', tripUpdate([late], {}, { timestamp: 1 })],
   ['a timestamp in milliseconds', tripUpdate([late], {}, { timestamp: seconds('09:55') * 1000 })],
-  ['the first time of an undated trip', tripUpdate([{ stopId: 'A', departure: { time: 5 } }, late], { startDate: undefined })],
+  [
+    'the first time of an undated trip',
+    tripUpdate([{ stopId: 'A', departure: { time: 5 } }, late], { startDate: undefined }),
+  ],
   ['an arrival', tripUpdate([{ ...late, arrival: { time: -1 } }])],
   ['a sequence', tripUpdate([{ ...late, stopSequence: 77 }])],
   ['a stop id', tripUpdate([{ ...late, stopSequence: 2, stopId: '?' }])],
@@ -191,18 +284,36 @@ test.each([
   ['only a time', { arrival: { time: seconds('10:12') } }, false],
   ['a dwell', { arrival: { time: seconds('10:11') } }, true],
   ['a pick-up', { stopTimeProperties: { pickupType: 0 } }, true],
-])('whether an express stops at a station for which its update gives %s', async (_, more, stops) => {
-  const line = await createTestRailway({ trips: [...oneTrain(['A 10:00', 'D 10:30']).trips, { trip_id: 'T2', calls: ['B 20:00', 'D 20:30'] }] });
-  const entities = [tripUpdate([departureAt('A', '10:00'), departureAt('B', '10:12', more), departureAt('D', '10:30')])];
-  line.poll('10:10', entities);
-  expect(line.rows('10:10', 'B')).toHaveLength(Number(stops));
-  line.poll('10:13', entities);
-  expect(line.outcomes().includes('B served')).toBe(stops);
-});
+])(
+  'whether an express stops at a station for which its update gives %s',
+  async (_, more, stops) => {
+    const line = await createTestRailway({
+      trips: [
+        ...oneTrain(['A 10:00', 'D 10:30']).trips,
+        { trip_id: 'T2', calls: ['B 20:00', 'D 20:30'] },
+      ],
+    });
+    const entities = [
+      tripUpdate([
+        departureAt('A', '10:00'),
+        departureAt('B', '10:12', more),
+        departureAt('D', '10:30'),
+      ]),
+    ];
+    line.poll('10:10', entities);
+    expect(line.rows('10:10', 'B')).toHaveLength(Number(stops));
+    line.poll('10:13', entities);
+    expect(line.outcomes().includes('B served')).toBe(stops);
+  },
+);
 
 describe('platforms', () => {
   const platform = (stop_id, platform_code) => ({ stop_id, platform_code, parent_station: 'B' });
-  const start = () => createTestRailway({ ...oneTrain(['A 10:00', 'B1 10:10', 'C 10:20']), stops: [{ stop_id: 'B', location_type: 1 }, platform('B1', '1'), platform('B2', '2')] });
+  const start = () =>
+    createTestRailway({
+      ...oneTrain(['A 10:00', 'B1 10:10', 'C 10:20']),
+      stops: [{ stop_id: 'B', location_type: 1 }, platform('B1', '1'), platform('B2', '2')],
+    });
 
   test('the timetable’s is only planned until the feed names it too', async () => {
     const line = await start();
@@ -221,7 +332,9 @@ describe('platforms', () => {
   ])('a change that is sent as a skip is none, with %s', async (_, stops) => {
     const line = await start();
     line.poll('10:08', [tripUpdate(stops)]);
-    expect(line.rows('10:08', 'B')).toMatchObject([{ status: 'OnTime', track: '2', skipped: false }]);
+    expect(line.rows('10:08', 'B')).toMatchObject([
+      { status: 'OnTime', track: '2', skipped: false },
+    ]);
     line.poll('10:11', [tripUpdate(stops)]);
     expect(line.outcomes()).toBe('A unknown, B served, C unknown');
   });
@@ -229,13 +342,29 @@ describe('platforms', () => {
 
 test('the timetable’s mode, peak, notes, flag stops and time zones reach rows and trips', async () => {
   const line = await createTestRailway({
-    ...oneTrain(['A 10:00', ['B 10:10', { pickup_type: 3, note_id: 'H' }], 'C 10:20'], { peak_offpeak: 1 }),
+    ...oneTrain(['A 10:00', ['B 10:10', { pickup_type: 3, note_id: 'H' }], 'C 10:20'], {
+      peak_offpeak: 1,
+    }),
     routes: [{ route_id: 'R', route_type: 2 }],
     stops: [{ stop_id: 'B', stop_timezone: 'America/Chicago' }],
-    files: { 'notes.txt': [{ note_id: 'H', note_mark: 'H', note_desc: 'Train may depart 5 minutes earlier than the time shown' }] },
+    files: {
+      'notes.txt': [
+        {
+          note_id: 'H',
+          note_mark: 'H',
+          note_desc: 'Train may depart 5 minutes earlier than the time shown',
+        },
+      ],
+    },
   });
   line.poll('09:55', [tripUpdate([delayAt(1, 60)])]);
-  const atB = { flagStop: true, notes: [expect.stringContaining('earlier')], estimatedAt: '2027-01-05T09:11:00-06:00' };
-  expect(line.rows('09:55', 'B', 'C')).toMatchObject([{ ...atB, mode: 'Rail', peak: true, arrivesAt: isoAt('10:21') }]);
+  const atB = {
+    flagStop: true,
+    notes: [expect.stringContaining('earlier')],
+    estimatedAt: '2027-01-05T09:11:00-06:00',
+  };
+  expect(line.rows('09:55', 'B', 'C')).toMatchObject([
+    { ...atB, mode: 'Rail', peak: true, arrivesAt: isoAt('10:21') },
+  ]);
   expect(line.trip('09:55')).toMatchObject({ mode: 'Rail', peak: true, stops: [{}, atB, {}] });
 });

@@ -12,7 +12,9 @@ import { FakeClock, makeTempDir, startBackend } from '../harness';
 import { serveOnLoopback } from '../loopback';
 import { startReadyBackend } from './backend';
 import {
-  cancellation, isoAt, FOUR_STOPS,
+  cancellation,
+  isoAt,
+  FOUR_STOPS,
   delayAt,
   departureAt,
   ms,
@@ -235,7 +237,10 @@ test('with one of two feeds down, only its trains age, also across a restart', a
   await startWith(env, '/trips', '/other');
   expect(await get('/v1/stations/A/departures')).toMatchObject({
     feed: 'Live',
-    departures: [{ status: 'Cancelled', basis: 'Reported' }, { delayMin: 30, basis: 'LastKnown', lastKnownAt: isoAt('09:30') }],
+    departures: [
+      { status: 'Cancelled', basis: 'Reported' },
+      { delayMin: 30, basis: 'LastKnown', lastKnownAt: isoAt('09:30') },
+    ],
   });
   expect((await get('/health')).feeds).toEqual([
     { name: '/trips', ageSeconds: 0, problem: null },
@@ -250,7 +255,10 @@ test('a restart in an outage forgets nothing, and a damaged copy costs only itse
   await startWith({ DATA_DIR }, '/trips');
   await pollAt('09:45', {});
   const before = await get('/v1/stations/A/departures');
-  expect(before).toMatchObject({ departures: [{ status: 'Cancelled' }], alerts: [{ lastKnownAt: isoAt('09:30') }] });
+  expect(before).toMatchObject({
+    departures: [{ status: 'Cancelled' }],
+    alerts: [{ lastKnownAt: isoAt('09:30') }],
+  });
   await restart();
   expect(await get('/v1/stations/A/departures')).toEqual(before);
 
@@ -274,13 +282,20 @@ test('a header from the future neither blocks the next feed nor keeps a frozen o
 });
 
 test('an empty feed is an outage while trains are due, and sound when none is', async () => {
-  responses = { '/trips': feedAt('09:30', [tripUpdate([delayAt(1, 1800)]), ALERT]), '/alerts': feedAt('09:30', []) };
+  responses = {
+    '/trips': feedAt('09:30', [tripUpdate([delayAt(1, 1800)]), ALERT]),
+    '/alerts': feedAt('09:30', []),
+  };
   await start('/trips', '/alerts');
-  const emptyAt = (time) => pollAt(time, { '/trips': feedAt(time, []), '/alerts': feedAt(time, []) });
+  const emptyAt = (time) =>
+    pollAt(time, { '/trips': feedAt(time, []), '/alerts': feedAt(time, []) });
   await emptyAt('10:05');
   expect(await boardSummary()).toBe('Timetable Late 30');
   expect((await get('/v1/alerts')).alerts).toMatchObject([{ lastKnownAt: isoAt('09:30') }]);
-  expect((await get('/health')).feeds).toMatchObject([{ problem: expect.stringContaining('no trains') }, { problem: null }]);
+  expect((await get('/health')).feeds).toMatchObject([
+    { problem: expect.stringContaining('no trains') },
+    { problem: null },
+  ]);
   await emptyAt('14:00');
   expect(await get('/v1/stations/A/departures')).toMatchObject({ feed: 'Live', alerts: [] });
 });
@@ -298,9 +313,24 @@ test('FEED_HEADERS go to the operator, for the timetable too, and to no other ho
     if (location) response.writeHead(302, { location }).end();
     else response.end(zipBytes(gtfsFiles(FOUR_STOPS)));
   });
-  backend = await startReadyBackend({ GTFS_SOURCE: `${operator}/gtfs.zip`, GTFS_RT_SOURCES: `${operator}/feed,${operator}/rubbish`, FEED_HEADERS: ' Accept: */*\r\n\nX-Api-Key : se:cret ' }, clock);
+  backend = await startReadyBackend(
+    {
+      GTFS_SOURCE: `${operator}/gtfs.zip`,
+      GTFS_RT_SOURCES: `${operator}/feed,${operator}/rubbish`,
+      FEED_HEADERS: ' Accept: */*\r\n\nX-Api-Key : se:cret ',
+    },
+    clock,
+  );
   expect(await boardSummary()).toBe('Live Late 10');
-  expect(keysSeen).toStrictEqual({ '/gtfs.zip': 'se:cret', '/feed': 'se:cret', '/moved': 'se:cret', '/rubbish': 'se:cret', '/mirror': undefined });
+  expect(keysSeen).toStrictEqual({
+    '/gtfs.zip': 'se:cret',
+    '/feed': 'se:cret',
+    '/moved': 'se:cret',
+    '/rubbish': 'se:cret',
+    '/mirror': undefined,
+  });
   expect(JSON.stringify([backend.logLines, await get('/health')])).not.toContain('se:cret');
-  await expect(startBackend({ FEED_HEADERS: 'secret' })).rejects.toThrow(/FEED_HEADERS: give one "Name: value" a line$/);
+  await expect(startBackend({ FEED_HEADERS: 'secret' })).rejects.toThrow(
+    /FEED_HEADERS: give one "Name: value" a line$/,
+  );
 });

@@ -15,11 +15,16 @@ import { startReadyBackend } from './backend';
 
 const timeOf = (row) => `${row.tripNumber} at ${formatClockTime(row.scheduledAt)}`;
 
-const recordedAlerts = (now) => parseFeed(readFileSync(realDataPath('mnr/alerts_2026-07-03T032805Z.pb')), now);
+const recordedAlerts = (now) =>
+  parseFeed(readFileSync(realDataPath('mnr/alerts_2026-07-03T032805Z.pb')), now);
 
 function withRecordedAlerts(timetable, time) {
   const now = new Date(time).getTime();
-  return new BoardContext(buildSnapshot(emptySnapshot(timetable), timetable, recordedAlerts(now), now), NO_PREDICTIONS, now);
+  return new BoardContext(
+    buildSnapshot(emptySnapshot(timetable), timetable, recordedAlerts(now), now),
+    NO_PREDICTIONS,
+    now,
+  );
 }
 
 describeWithRealData('Metro-North’s recording', () => {
@@ -151,14 +156,26 @@ describeWithRealData('Metro-North’s recording', () => {
     const { timetable } = backend.app.get(LiveService).snapshot;
     const station = (name) => timetable.stations.find((one) => one.name === name);
     const headlines = (at, from, to) =>
-      buildBoard(withRecordedAlerts(timetable, at), { from: station(from), to: station(to) }).alerts.map(({ text }) => text.slice(0, 20));
-    expect(headlines('2026-07-21T12:00Z', 'Grand Central', 'Waterbury')).toEqual(['Buses replace trains']);
+      buildBoard(withRecordedAlerts(timetable, at), {
+        from: station(from),
+        to: station(to),
+      }).alerts.map(({ text }) => text.slice(0, 20));
+    expect(headlines('2026-07-21T12:00Z', 'Grand Central', 'Waterbury')).toEqual([
+      'Buses replace trains',
+    ]);
     expect(headlines('2026-07-07T12:00Z', 'Woodlawn', 'Grand Central')).toEqual([]);
-    expect(headlines('2026-07-07T12:00Z', 'Grand Central', 'Woodlawn')).toEqual(['Temporary platforms ']);
+    expect(headlines('2026-07-07T12:00Z', 'Grand Central', 'Woodlawn')).toEqual([
+      'Temporary platforms ',
+    ]);
 
     const context = withRecordedAlerts(timetable, '2026-07-03T03:28:05Z');
     const [tomorrow] = timetable.day('2026-07-03').departures('1', '124').slice(10);
-    expect(buildTrip(context, context.findRun(tomorrow.run.id), true).alerts).toContainEqual(expect.objectContaining({ upcoming: true, text: expect.stringContaining('Sunday schedule on July 3') }));
+    expect(buildTrip(context, context.findRun(tomorrow.run.id), true).alerts).toContainEqual(
+      expect.objectContaining({
+        upcoming: true,
+        text: expect.stringContaining('Sunday schedule on July 3'),
+      }),
+    );
   });
 });
 

@@ -82,5 +82,8 @@ export async function createTestRailway(feed = FOUR_STOPS, dialect = undefined) 
 
 export const cancellation = (trip = {}) => tripUpdate([], { scheduleRelationship: 3, ...trip });
 export const translated = (text, language) => ({ translation: [{ text, language }] });
-export const alertEntity = (id, more = {}) => ({ id, alert: { headerText: translated(id), ...more } });
+export const alertEntity = (id, more = {}) => ({
+  id,
+  alert: { headerText: translated(id), ...more },
+});
 export const isoAt = (time) => `2027-01-05T${time}:00-05:00`;

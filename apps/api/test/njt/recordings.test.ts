@@ -71,7 +71,10 @@ describeWithRealData('RailData’s recording of 26 October 2024', () => {
   test('Train 7865 is lightly loaded, and a train with no count says nothing', async () => {
     expect(await get('trips/20241026-7865')).toMatchObject({
       crowding: 'Light',
-      crowdingBySection: ['Front', 'Middle', 'Back'].map((position) => ({ position, crowding: 'Light' })),
+      crowdingBySection: ['Front', 'Middle', 'Back'].map((position) => ({
+        position,
+        crowding: 'Light',
+      })),
     });
     const { departures } = await get('stations/rahway/departures');
     expect(departures.find((row) => row.tripNumber === '7865').crowding).toBe('Light');

@@ -25,8 +25,15 @@ function cancelledStopTimes(stops: AlignedStop[], at: number): StopTime[] {
     if (before?.passed && !before.cancelled) return { ...before, seq: plan.seq, reported: false };
     // The last estimate keeps a late train's row on the board, for those who are waiting for it.
     const { liveArrival = null, liveDeparture = null } = before ?? {};
-const { arrival, departure } = before ?? plan;
-    return { ...unreportedStopTime(plan, listed), cancelled: true, arrival, departure, liveArrival, liveDeparture };
+    const { arrival, departure } = before ?? plan;
+    return {
+      ...unreportedStopTime(plan, listed),
+      cancelled: true,
+      arrival,
+      departure,
+      liveArrival,
+      liveDeparture,
+    };
   });
   const passed = countPassed(stopTimes, at, at);
   return stopTimes.map((stopTime, index) =>

@@ -9,11 +9,7 @@ import { decodeSnapshot, encodeSnapshot } from '../live/snapshot-message';
 import { TimetableService } from '../timetable/timetable.service';
 import type { Publication, LeaderLock } from './leader-lock';
 
-
-
 const HISTORY_TIMEOUT_MS = 2000;
-
-
 
 /** Carries what the poller knows to the other backends, through the database. */
 @Injectable()
@@ -63,7 +59,7 @@ export class SnapshotRelay {
   }
 
   private async encode(snapshot: Snapshot): Promise<Publication[]> {
-const { timetable } = snapshot;
+    const { timetable } = snapshot;
     const { edition } = timetable;
     const copy = this.timetables.serialized(timetable);
     const [body] = await Promise.all([

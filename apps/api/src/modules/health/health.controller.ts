@@ -24,7 +24,13 @@ const healthReply = z.object({
   feedAgeSeconds: z.number().nullable(),
   failedPolls: z.number(),
   /** Each GTFS-Realtime feed, in the order of the settings, named by the last part of its path. */
-  feeds: z.array(z.object({ name: z.string(), ageSeconds: z.number().nullable(), problem: z.string().nullable() })),
+  feeds: z.array(
+    z.object({
+      name: z.string(),
+      ageSeconds: z.number().nullable(),
+      problem: z.string().nullable(),
+    }),
+  ),
   /** Of the last poll's current trains, the share found in the timetable. */
   matchedShare: z.number().nullable(),
   trains: z.record(z.string(), z.number()),
@@ -60,7 +66,7 @@ export class HealthController {
       feed: feedState(feedAt, now),
       feedAgeSeconds: feedAt === null ? null : Math.max(0, Math.round((now - feedAt) / 1000)),
       failedPolls: this.poller.failures,
-feeds: this.poller.feeds,
+      feeds: this.poller.feeds,
       matchedShare: current > 0 ? tally!.matched / current : null,
       trains: { ...tally },
       unsavedRuns: this.history.unsavedRuns,

@@ -22,8 +22,6 @@ export function nextPollDelayMs(pollMs: number, failures: number): number {
   return Math.max(pollMs, Math.min(pollMs * 2 ** doublings, MAX_RETRY_DELAY_MS));
 }
 
-
-
 /** Fetches feed updates from the operator, one at a time, and hands them to `LiveService`. */
 @Injectable()
 export class Poller implements OnModuleInit, OnModuleDestroy {
@@ -58,8 +56,8 @@ export class Poller implements OnModuleInit, OnModuleDestroy {
   }
 
   get feeds(): FeedHealth[] {
- return this.source?.health?.(this.clock.now()) ?? [];
-}
+    return this.source?.health?.(this.clock.now()) ?? [];
+  }
 
   resume({ failures, memory }: PollerState): void {
     this.failures = failures;

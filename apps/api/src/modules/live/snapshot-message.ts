@@ -22,7 +22,10 @@ export interface SnapshotMessage {
   poller: PollerState;
 }
 
-export function encodeSnapshot({ timetable, ...snapshot }: Snapshot, poller: PollerState): Promise<Buffer> {
+export function encodeSnapshot(
+  { timetable, ...snapshot }: Snapshot,
+  poller: PollerState,
+): Promise<Buffer> {
   const message: SnapshotMessage = { edition: timetable.edition, snapshot, poller };
   return promisify(gzip)(serialize(message), { level: 1 });
 }

@@ -7,7 +7,13 @@ import { sourceLabel } from '../../common/read-source';
 import { replaceFile } from '../../common/replace-file';
 import { SETTINGS, type Settings } from '../../common/settings/settings';
 import type { Snapshot } from '../../domain/runs/run';
-import { decodeSnapshot, encodeSnapshot, SNAPSHOT_FORMAT, type PollerState, type SnapshotMessage } from './snapshot-message';
+import {
+  decodeSnapshot,
+  encodeSnapshot,
+  SNAPSHOT_FORMAT,
+  type PollerState,
+  type SnapshotMessage,
+} from './snapshot-message';
 
 /**
  * Keeps the last snapshot on disk, so that a restart in an outage forgets nothing. On PostgreSQL the

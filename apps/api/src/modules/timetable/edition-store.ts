@@ -53,6 +53,6 @@ export class EditionStore {
   }
 
   write(bytes: Uint8Array): Promise<void> {
- return replaceFile(this.path, bytes);
-}
+    return replaceFile(this.path, bytes);
+  }
 }

@@ -7,5 +7,11 @@ export function timetableSourceOf(settings: Settings): TimetableSource {
   const { timetableUrl, dialect } = profiles[settings.OPERATOR];
   const source = settings.GTFS_SOURCE ?? timetableUrl;
   if (!source) throw new Error('Set GTFS_SOURCE to the timetable: a zip, a folder or a URL.');
-  return { source, dialect, headers: settings.FEED_HEADERS, innerZip: settings.GTFS_INNER_ZIP, routeTypes: settings.ROUTE_TYPES };
+  return {
+    source,
+    dialect,
+    headers: settings.FEED_HEADERS,
+    innerZip: settings.GTFS_INNER_ZIP,
+    routeTypes: settings.ROUTE_TYPES,
+  };
 }

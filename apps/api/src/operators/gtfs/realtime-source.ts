@@ -86,25 +86,37 @@ export class GtfsRealtimeSource implements LiveSource {
   }
 
   private async parse({ bytes, fetchedAt }: Download): Promise<ParsedFeed> {
-    const feed = this.parsed.get(bytes) ?? (await runInSlices(parseFeedTask(bytes, fetchedAt, this.options.dialect)));
+    const feed =
+      this.parsed.get(bytes) ??
+      (await runInSlices(parseFeedTask(bytes, fetchedAt, this.options.dialect)));
     this.parsed.set(bytes, feed);
     return feed;
   }
 
   private async fetch(source: string, context: PollContext): Promise<void> {
     const { headers } = this.options;
-    const bytes = await readSource(source, { maxBytes: MAX_FEED_BYTES, timeoutMs: TIMEOUT_MS, signal: context.signal, headers });
+    const bytes = await readSource(source, {
+      maxBytes: MAX_FEED_BYTES,
+      timeoutMs: TIMEOUT_MS,
+      signal: context.signal,
+      headers,
+    });
     const memory = this.memoryOf(source);
     try {
       const wasEmpty = memory.problem === EMPTY;
       await this.accept(memory, { bytes, fetchedAt: context.now }, context);
-      if (memory.problem === EMPTY && !wasEmpty) this.log.write('warn', 'feed_empty', { source: sourceLabel(source) });
+      if (memory.problem === EMPTY && !wasEmpty)
+        this.log.write('warn', 'feed_empty', { source: sourceLabel(source) });
     } catch (cause) {
       throw new Error(`${sourceLabel(source)} was refused. ${(cause as Error).message}`, { cause });
     }
   }
 
-  private async accept(memory: FeedMemory, download: Download, { snapshot, now }: PollContext): Promise<void> {
+  private async accept(
+    memory: FeedMemory,
+    download: Download,
+    { snapshot, now }: PollContext,
+  ): Promise<void> {
     const { publishedAt, at, trains, alerts, hasTripUpdates } = await this.parse(download);
     if (isFromTheFuture(publishedAt, now)) throw new Error('It is dated in the future.');
     if (isOutOfOrder(publishedAt, memory.publishedAt ?? 0, now)) {
@@ -119,9 +131,13 @@ export class GtfsRealtimeSource implements LiveSource {
 
     const lacksTrains = trains.length === 0 && areTrainsDue(snapshot, now);
     // A frozen feed keeps the time at which it was first seen, even if it is undated or dated ahead.
-    const isFrozen = trains.length > 0 && memory.trains && Buffer.compare(memory.trains.bytes, download.bytes) === 0;
+    const isFrozen =
+      trains.length > 0 &&
+      memory.trains &&
+      Buffer.compare(memory.trains.bytes, download.bytes) === 0;
     const speaksOfTrains = holds.trains || !holds.alerts;
-    if (speaksOfTrains && !lacksTrains && !isFrozen) memory.trains = { ...download, at: at ?? Math.min(publishedAt, now) };
+    if (speaksOfTrains && !lacksTrains && !isFrozen)
+      memory.trains = { ...download, at: at ?? Math.min(publishedAt, now) };
     memory.problem = lacksTrains && holds.trains ? EMPTY : undefined;
     if (memory.problem && alerts.length === 0) return;
     memory.alerts = download;
@@ -134,7 +150,10 @@ export class GtfsRealtimeSource implements LiveSource {
     const knowsTrainFeeds = memories.some(({ holds }) => holds.trains);
     const feeds: ParsedFeed[] = [];
     for (const { trains, alerts, alertsAt = 0, holds } of memories) {
-      const [ofTrains, ofAlerts] = [trains && (await this.parse(trains)), alerts && (await this.parse(alerts))];
+      const [ofTrains, ofAlerts] = [
+        trains && (await this.parse(trains)),
+        alerts && (await this.parse(alerts)),
+      ];
       const latest = ofAlerts ?? ofTrains;
       if (!latest) continue;
       feeds.push({
@@ -149,9 +168,15 @@ export class GtfsRealtimeSource implements LiveSource {
     const update = mergeFeeds(feeds);
     // Until one feed has shown an alert, any of them may be the one that carries them.
     const alertFeeds = memories.filter(({ holds }) => holds.alerts);
-    const alertsAt = Math.min(...(alertFeeds.length > 0 ? alertFeeds : memories).map((one) => one.alertsAt ?? 0));
+    const alertsAt = Math.min(
+      ...(alertFeeds.length > 0 ? alertFeeds : memories).map((one) => one.alertsAt ?? 0),
+    );
     // Order is judged above, feed by feed, so the whole never goes back.
-    return { ...update, at: update.at && Math.max(update.at, snapshot.feedAt ?? 0), alertsAt: alertsAt || null };
+    return {
+      ...update,
+      at: update.at && Math.max(update.at, snapshot.feedAt ?? 0),
+      alertsAt: alertsAt || null,
+    };
   }
 
   private asSeenAt(alert: AlertReport, seenAt: number): AlertReport {

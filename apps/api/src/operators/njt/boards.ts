@@ -57,7 +57,15 @@ function readRow({ code, stationId }: StationBoardRef, row: BoardRow, at: number
     ...(estimated && { departure: { time: planned + Math.max(0, row.SEC_LATE!) * 1000, planned } }),
   };
   if (planned > at + HORIZON_MS && !stop.state) return [];
-  return [{ number: normalizeTrainNumber(row.TRAIN_ID), at, planned, stop, crowding: readCrowding(row.CAPACITY, at) }];
+  return [
+    {
+      number: normalizeTrainNumber(row.TRAIN_ID),
+      at,
+      planned,
+      stop,
+      crowding: readCrowding(row.CAPACITY, at),
+    },
+  ];
 }
 
 /** A board never says that a train has left. Its row goes, once its time has come. */

@@ -14,7 +14,11 @@ const LEVEL_BY_COLOR = new Map<string, Crowding>([
   ['#FFD300', 'Moderate'],
 ]);
 
-function levelOf({ CUR_CAPACITY_COLOR: color }: { CUR_CAPACITY_COLOR: string }): Crowding | undefined {
+function levelOf({
+  CUR_CAPACITY_COLOR: color,
+}: {
+  CUR_CAPACITY_COLOR: string;
+}): Crowding | undefined {
   // The boards' third colour is red, in a shade that no recording shows.
   const isRed = /^#[89a-f].[0-5].[0-5].$/i.test(color);
   return LEVEL_BY_COLOR.get(color.toUpperCase()) ?? (isRed ? 'Heavy' : undefined);
@@ -23,7 +27,8 @@ function levelOf({ CUR_CAPACITY_COLOR: color }: { CUR_CAPACITY_COLOR: string }):
 /** Undefined where RailData gives no recent count. */
 export function readCrowding([capacity]: Capacity, now: number): TrainCrowding | undefined {
   const crowding = capacity && levelOf(capacity);
-  if (!crowding || now - (parseTrainTime(capacity.CREATED_TIME, now) ?? now) > MAX_AGE_MS) return undefined;
+  if (!crowding || now - (parseTrainTime(capacity.CREATED_TIME, now) ?? now) > MAX_AGE_MS)
+    return undefined;
   const crowdingBySection = POSITIONS.flatMap((position) => {
     const section = capacity.SECTIONS.find((one) => one.SECTION_POSITION === position);
     const level = section && levelOf(section);

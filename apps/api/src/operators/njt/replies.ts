@@ -35,7 +35,13 @@ const section = z.object({ SECTION_POSITION: text, CUR_CAPACITY_COLOR: text });
 
 /** Passenger counts. A bad one costs only itself. */
 const capacity = z
-  .array(z.object({ CREATED_TIME: text, CUR_CAPACITY_COLOR: text, SECTIONS: z.array(section).max(20).catch([]) }))
+  .array(
+    z.object({
+      CREATED_TIME: text,
+      CUR_CAPACITY_COLOR: text,
+      SECTIONS: z.array(section).max(20).catch([]),
+    }),
+  )
   .max(20)
   .catch([]);
 export type Capacity = z.infer<typeof capacity>;

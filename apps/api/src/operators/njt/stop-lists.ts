@@ -58,7 +58,7 @@ export function readStopList(list: StopList, at: number): TrainStopList | undefi
     at,
     near: list.STOPS.map((stop) => parseTrainTime(stop.TIME, at)).find(Boolean) ?? at,
     lineCode: list.LINECODE,
-crowding: readCrowding(list.CAPACITY, at),
+    crowding: readCrowding(list.CAPACITY, at),
     stops,
     tracked: list.STOPS.some((stop) => stop.STOP_STATUS || isSet(stop.DEPARTED)),
     complete: stops.at(-1)!.stationId === destination.id,

@@ -51,7 +51,7 @@ export function reportFromStopList(
     listsOnlyRealStops: true,
     mayBeExtra: !!lineId,
     lineId,
-crowding: list.crowding,
+    crowding: list.crowding,
   };
 }
 
@@ -77,7 +77,14 @@ export function reportFromBoardEntry(
     ...(announcement && now - at < ANNOUNCEMENT_TTL_MS && { announcement }),
     ...(progress && !stillToCome && { progress }),
   };
-  return [{ key: { number, near: list?.near ?? planned }, at, stops: [stopReport], crowding: replaced ? (list.crowding ?? crowding) : crowding }];
+  return [
+    {
+      key: { number, near: list?.near ?? planned },
+      at,
+      stops: [stopReport],
+      crowding: replaced ? (list.crowding ?? crowding) : crowding,
+    },
+  ];
 }
 
 export function reportFromVehicle(timetable: Timetable, vehicleReport: VehicleReport): TrainReport {

@@ -22,7 +22,11 @@ interface FeedFile {
 export type FeedFiles = Map<string, FeedFile>;
 
 /** Finds the feed in a folder, a zip or a URL: at its root, in one folder, or in one inner zip. */
-export async function openFeed(source: string, innerZip?: string, headers?: Record<string, string>): Promise<FeedFiles> {
+export async function openFeed(
+  source: string,
+  innerZip?: string,
+  headers?: Record<string, string>,
+): Promise<FeedFiles> {
   const isFolder = !isUrl(source) && (await stat(source).catch(() => null))?.isDirectory();
   const limits = { maxBytes: LIMITS.zipBytes, timeoutMs: LIMITS.downloadMs, headers };
   let files = isFolder ? await listFolder(source) : await listZip(await readSource(source, limits));
