@@ -105,7 +105,7 @@ test('a train that may also stop is listed apart from the board, and between its
   await auditScreen(page, 'trip-may-also-stop');
 });
 
-test('From and To are remembered and can be swapped, and a pair with no direct train says so', async ({
+test('From and To are remembered and can be swapped, and a pair with no direct train gets a connection', async ({
   page,
   server,
 }) => {
@@ -127,10 +127,8 @@ test('From and To are remembered and can be swapped, and a pair with no direct t
     'To',
     others.find(({ lineIds }) => lineIds[0] !== from.lineIds[0]).name,
   );
-  await expect(page.getByRole('heading', { name: 'No direct train' })).toBeVisible();
+  await expect(button(page, /^Next train, .*Change at /)).toBeVisible();
   await auditScreen(page, 'no-direct-train');
-  await button(page, 'Show all trains').click();
-  await expect(button(page, /^Next train, /)).toBeVisible();
 });
 
 test('the timetable shows a chosen day, and Recently departed opens with a subscription', async ({

@@ -29,6 +29,7 @@ export interface CacheBucket<Reply> {
   load: () => Promise<void>;
   /** The saved reply, if the bucket has been loaded and the reply can be read. */
   peek: (id: string) => CachedReply<Reply> | undefined;
+  peekLatest: () => CachedReply<Reply> | undefined;
   get: (id: string) => Promise<CachedReply<Reply> | null>;
   /** When the saved reply came, without the cost of parsing it. */
   receivedMs: (id: string) => Promise<number | undefined>;
@@ -89,5 +90,12 @@ export function createCacheBucket<Reply>(
     return entries!.find((saved) => saved.id === id)?.receivedMs;
   }
 
-  return { load, peek, set, receivedMs, get: (id) => load().then(() => peek(id) ?? null) };
+  return {
+    load,
+    peek,
+    peekLatest: () => entries?.[0] && peek(entries[0].id),
+    set,
+    receivedMs,
+    get: (id) => load().then(() => peek(id) ?? null),
+  };
 }

@@ -34,5 +34,3 @@ export function minutesUntil(at: string, { kept, feed }: Staleness, nowMs: numbe
   if (kept || (left < 0 && feed !== 'Live')) return null;
   return Math.max(0, Math.floor(left / 60_000));
 }
-
-export { ageStop as withoutStaleStatus } from '@rail/shared/rules/last-known';

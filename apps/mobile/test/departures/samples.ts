@@ -9,7 +9,7 @@ export const at = (minutes) => isoWithOffsetOf(EIGHT_AM, msAt(minutes));
 
 export const LIVE = { kept: false, feed: 'Live' };
 
-/** A call as the backend would describe it. `late` is in minutes, and null for no live data. */
+/** A stop time as the backend would describe it. `late` is in minutes, and null for no live data. */
 export function stopTime({
   due = 10,
   late = 0,
@@ -51,5 +51,6 @@ export function boardOf(departures, rest) {
 
 export const railway = {
   stationName: (id) => ({ A: 'Alder', B: 'Birch' })[id],
+  station: (id) => ({ id }),
   line: () => ({ name: 'River Line' }),
 };

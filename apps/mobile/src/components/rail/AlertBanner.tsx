@@ -8,6 +8,9 @@ import { Sheet } from '@/components/ui/Sheet';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import type { StationIndex } from '@/api/stations';
+import { joinWithDots } from '@/lib/labels';
+import { formatDateTime } from '@/lib/times';
+import { serverNow } from '@/storage/serverClock';
 import { useIsNarrow } from '@/theme/typography';
 import { useThemeColors } from '@/theme/colors';
 import { radii, space } from '@/theme/scales';
@@ -24,8 +27,13 @@ export function AlertBanner({ alerts, railway }: AlertBannerProps): ReactElement
   const { ink, fill } = useThemeColors().tones.warning;
   const narrow = useIsNarrow();
   const [open, setOpen] = useState(false);
-  const headline = alerts[0]?.text.split('\n')[0];
-  if (headline === undefined) return null;
+  const [first] = alerts;
+  if (!first) return null;
+  const start = first.upcoming && first.startsAt && formatDateTime(first.startsAt, serverNow());
+  const headline = joinWithDots(
+    start && t('alerts.from', { time: start }),
+    first.text.split('\n')[0],
+  );
   const title = t('alerts.banner', { count: alerts.length });
   return (
     <>
@@ -41,7 +49,7 @@ export function AlertBanner({ alerts, railway }: AlertBannerProps): ReactElement
           </Text>
           {!narrow && `: ${headline}`}
         </Text>
-        <Icon name="chevron-forward" size={18} color={ink} />
+        {!narrow && <Icon name="chevron-forward" size={18} color={ink} />}
       </PressableScale>
       {open && (
         <Sheet title={t('alerts.title')} onClose={() => setOpen(false)}>
@@ -62,7 +70,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    padding: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
     borderRadius: radii.md,
   },
   fill: { flex: 1 },

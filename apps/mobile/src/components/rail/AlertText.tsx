@@ -28,6 +28,8 @@ export function AlertText({
     alert.stationIds.map(railway.stationName).join(', '),
     alert.startsAt && t('alerts.from', { time: formatDateTime(alert.startsAt, serverNow()) }),
     alert.endsAt && t('alerts.until', { time: formatDateTime(alert.endsAt, serverNow()) }),
+    alert.lastKnownAt &&
+      t('status.lastKnown', { time: formatDateTime(alert.lastKnownAt, serverNow()) }),
   );
   return (
     <View style={styles.alert}>

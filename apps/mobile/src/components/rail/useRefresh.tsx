@@ -11,7 +11,7 @@ interface RefreshProps {
 }
 
 /** A page's refresh button and its pull to refresh. */
-export function useRefresh(): RefreshProps {
+export function useRefresh({ raised = true } = {}): RefreshProps {
   const { t } = useTranslation('departures');
   const { accent } = useThemeColors();
   const [running, setRunning] = useState<'pull' | 'button' | null>(null);
@@ -22,7 +22,7 @@ export function useRefresh(): RefreshProps {
   return {
     actions: (
       <IconButton
-        raised
+        raised={raised}
         icon={running ? 'ellipsis-horizontal' : 'refresh'}
         label={t('refresh')}
         aria-busy={running !== null}

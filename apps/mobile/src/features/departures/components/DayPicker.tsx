@@ -1,12 +1,10 @@
-import { addDays } from 'date-fns/addDays';
-import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { space } from '@/theme/scales';
 import { formatDate } from '@/lib/times';
+import { dateAfter } from '../model/timetable';
 
 const MAX_DAYS = 90;
 
@@ -22,7 +20,7 @@ export function DayPicker({ today, last, ...choice }: DayPickerProps): ReactElem
   const { t } = useTranslation('departures');
   const names = [t('day.today'), t('day.tomorrow')];
   const options = Array.from({ length: MAX_DAYS }, (_, ahead) => {
-    const value = formatISO(addDays(parseISO(today), ahead), { representation: 'date' });
+    const value = dateAfter(today, ahead);
     return { value, label: names[ahead] ?? formatDate(value) };
   }).filter(({ value }) => value === today || value <= last);
   return (

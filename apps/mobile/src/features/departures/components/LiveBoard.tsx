@@ -1,23 +1,29 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
-import { QueryFallback } from '@/components/ui/QueryFallback';
-import { Notice } from '@/components/ui/Notice';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { chooseStation } from '@/storage/useMyStations';
-import { serverNow } from '@/storage/serverClock';
-import { useLiveBoard } from '../hooks/useLiveBoard';
-import { alertsOnRoute, unusableBefore } from '../model/board';
 import { AlertBanner } from '@/components/rail/AlertBanner';
-import type { SelectedStations } from './RequireStations';
-import { FreshnessLine } from '@/components/rail/FreshnessLine';
+import { StaleDataNotice, UpdatedStamp } from '@/components/rail/FreshnessLine';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Notice } from '@/components/ui/Notice';
+import { QueryFallback } from '@/components/ui/QueryFallback';
+import { ReadyTicketOffer } from '@/features/tickets';
+import { serverNow } from '@/storage/serverClock';
+import { chooseStation } from '@/storage/useMyStations';
+import { useLiveBoard } from '../hooks/useLiveBoard';
+import { comingRows, isSoon } from '../model/board';
 import { NextTrainCard } from './NextTrainCard';
 import { PossibleStops } from './PossibleStops';
-import { Shortcuts } from './Shortcuts';
+import type { SelectedStations } from './RequireStations';
 import { TimetableEnded } from './TimetableEnded';
 import { TrainGroup } from './TrainGroup';
 
-function NoTrains({ railway, from, to }: SelectedStations): ReactElement {
+function NoTrains({
+  railway,
+  from,
+  to,
+  directOnly,
+}: SelectedStations & { directOnly: boolean }): ReactElement {
   const { t } = useTranslation('departures');
   const { timetableEnds } = railway.operator;
   if (Date.parse(timetableEnds) < serverNow()) return <TimetableEnded lastDay={timetableEnds} />;
@@ -25,46 +31,75 @@ function NoTrains({ railway, from, to }: SelectedStations): ReactElement {
     const text = t('board.noTrainsText', { from: from.name });
     return <EmptyState icon="moon" title={t('board.noTrains')} text={text} />;
   }
-  const text = t('board.noDirectText', { from: from.name, to: to.name });
+  const kind = directOnly ? 'noDirect' : 'noRoute';
   return (
-    <EmptyState icon="git-branch" title={t('board.noDirect')} text={text}>
+    <EmptyState
+      icon="git-branch"
+      title={t(`board.${kind}`)}
+      text={t(`board.${kind}Text`, { from: from.name, to: to.name })}
+    >
       <Button label={t('board.showAll')} onPress={() => chooseStation('to', undefined)} />
     </EmptyState>
   );
 }
 
-/** Everything under the lead card, once the rider has chosen a station. */
-export function LiveBoard(route: SelectedStations): ReactElement {
-  const { t } = useTranslation('departures');
-  const { railway, from, to } = route;
-  const { reply, board, freshness, error } = useLiveBoard(from.id, to?.id);
-  if (!reply || !board)
-    return <QueryFallback error={error} failed={t('failed')} loading={t('loading')} />;
+interface LiveBoardProps extends SelectedStations {
+  /** What would push the next train off a small screen, and so comes after it there. */
+  afterNextTrain: ReactElement | false;
+}
 
-  const first = reply.departures[0] ?? reply.later[0];
-  const shared = { railway, toId: to?.id };
-  const group = { ...shared, nowMs: freshness.nowMs };
+/** The alerts, the next train and the rows, once the rider has chosen a station. */
+export function LiveBoard({ afterNextTrain, ...stations }: LiveBoardProps): ReactElement {
+  const { t } = useTranslation('departures');
+  const { railway, from, to } = stations;
+  const { board, alerts, mayAlsoStop, freshness, directOnly, error } = useLiveBoard(
+    from.id,
+    to?.id,
+  );
+  if (!board)
+    return (
+      <>
+        {afterNextTrain}
+        <QueryFallback error={error} failed={t('failed')} loading={t('loading')} />
+      </>
+    );
+
+  const { nowMs } = freshness;
+  const coming = comingRows(board);
+  const first = coming[0] ?? board.past[0];
+  const context = { railway, toId: to?.id, nowMs };
+  const group = { ...context, alternatives: coming };
   return (
     <>
-      <FreshnessLine freshness={freshness} demo={railway.operator.demo} like={first?.scheduledAt} />
-      <AlertBanner alerts={alertsOnRoute(reply.alerts, from, to)} railway={railway} />
-      {!first && <NoTrains {...route} />}
-      {first && reply.departures.length === 0 && !freshness.kept && (
-        <Notice icon="moon" text={t(to ? 'board.quietDirect' : 'board.quiet')} />
+      <AlertBanner alerts={alerts} railway={railway} />
+      {!afterNextTrain && <StaleDataNotice {...freshness} />}
+      {board.next && <NextTrainCard {...context} row={board.next} board={board} />}
+      {afterNextTrain && <StaleDataNotice {...freshness} />}
+      {directOnly && <Notice icon="git-branch" text={t('board.directOnly')} />}
+      {afterNextTrain}
+      {to && <ReadyTicketOffer from={from} to={to} train={board.next} />}
+      <UpdatedStamp freshness={freshness} demo={railway.operator.demo} like={first?.scheduledAt} />
+      {!first && <NoTrains {...stations} directOnly={directOnly} />}
+      {first && !freshness.kept && !coming.some((row) => isSoon(row, nowMs)) && (
+        <Notice icon="moon" text={t(directOnly ? 'board.quietDirect' : 'board.quiet')} />
       )}
-      {board.next && (
-        <NextTrainCard
-          {...shared}
-          train={board.next}
-          freshness={freshness}
-          unusableBefore={unusableBefore(board)}
+      <TrainGroup {...group} rows={board.soon} />
+      <PossibleStops stops={mayAlsoStop} railway={railway} toId={to?.id} />
+      <TrainGroup
+        {...group}
+        title={t('board.later')}
+        rows={board.later}
+        below={board.soon.length > 0}
+      />
+      {to && first && (
+        <Button
+          compact
+          kind="plain"
+          label={t('board.more')}
+          onPress={() => router.navigate('/timetable')}
         />
       )}
-      <Shortcuts />
-      <TrainGroup {...group} title={t('board.soon')} trains={board.soon} />
-      <PossibleStops stops={board.mayAlsoStop} />
-      <TrainGroup {...group} title={t('board.later')} trains={board.later} below />
-      <TrainGroup {...group} title={t('board.past')} trains={board.past} below />
+      <TrainGroup {...context} title={t('board.past')} rows={board.past} below />
     </>
   );
 }

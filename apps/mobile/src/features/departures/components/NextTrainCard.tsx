@@ -1,84 +1,96 @@
-import type { Departure } from '@rail/shared/schemas/departures';
-import { formatTime } from '@/lib/times';
+import { isLate } from '@rail/shared/rules/status';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { BadgeRow, SpaceBetween } from '@/components/rail/Badges';
+import { ClockTime } from '@/components/rail/ClockTime';
+import { trainName } from '@/components/rail/trainLabels';
 import { Card } from '@/components/ui/Card';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
-import { useThemeColors } from '@/theme/colors';
-import { space } from '@/theme/scales';
-import type { DataFreshness } from '@/components/rail/useDataFreshness';
-import { joinWithDots, joinWithCommas, statusLabel } from '@/lib/labels';
+import { joinWithCommas, joinWithDots } from '@/lib/labels';
 import { expectedAt, minutesUntil } from '@/lib/staleness';
-import { countdownLabel, formatOtherDay } from '@/lib/times';
-import {
-  arrivalSkippedLabel,
-  trainName,
-  trainLabels,
-  type BoardTrain,
-} from '@/components/rail/trainLabels';
-import { openTrip } from '@/lib/navigation';
-import { SpaceBetween, BadgeRow, LineBadge } from '@/components/rail/Badges';
-import { LargeTime } from '@/components/rail/LargeTime';
-import { TrainSummary } from '@/components/rail/TrainSummary';
+import { countdownLabel, formatOtherDay, formatTime } from '@/lib/times';
+import { useThemeColors } from '@/theme/colors';
+import { useLineColor } from '@/theme/contrast';
+import { radii, space } from '@/theme/scales';
+import { useIsNarrow } from '@/theme/typography';
+import type { Board } from '../model/board';
+import { nextTrainRemarks } from '../model/nextTrainRemarks';
+import { rowLabels, type RowContext } from '../model/rowLabels';
+import { LIVE } from '../model/rows';
+import { openRow } from '../store/openedConnection';
+import { LargeTrack } from './LargeTrack';
+import { Facts, LineWithBadge } from './RowParts';
 
-interface NextTrainProps extends BoardTrain {
-  freshness: DataFreshness;
-  /** Earlier trains that a rider may have come for, and that are of no use today. */
-  unusableBefore: Departure[];
+interface NextTrainCardProps extends RowContext {
+  board: Board;
+  nowMs: number;
 }
 
-export function NextTrainCard({
-  freshness,
-  unusableBefore,
-  ...facts
-}: NextTrainProps): ReactElement {
+/** The countdown, time and track come first, so that they show on the smallest screen. */
+export function NextTrainCard({ board, nowMs, ...context }: NextTrainCardProps): ReactElement {
   const { t } = useTranslation('departures');
-  const { tones } = useThemeColors();
-  const { train, railway, toId } = facts;
-  const day = formatOtherDay(expectedAt(train), freshness.nowMs);
-  const { arrival, spoken, notes, ...labels } = trainLabels({ ...facts, day });
-  const countdown = countdownLabel(minutesUntil(expectedAt(train), freshness, freshness.nowMs));
-  const title = t(freshness.refreshProblem ? 'board.nextKept' : 'board.next');
-  const warnings = unusableBefore.map((other) => {
-    const stopsHere = other.status !== 'Cancelled';
-    const reason =
-      stopsHere && toId ? arrivalSkippedLabel(railway.stationName(toId)) : statusLabel(other);
-    const time = formatTime(other.scheduledAt);
-    return t('board.passedOver', { time, destination: other.destination, reason: reason.text });
-  });
+  const { tones, accent } = useThemeColors();
+  const { row, railway, toId } = context;
+  const line = railway.line(row.lineId);
+  const staleness = row.staleness ?? LIVE;
+  const day = formatOtherDay(expectedAt(row), nowMs);
+  const { status, notes, warnings, arrival, via, spoken } = rowLabels({ ...context, day });
+  const countdown = countdownLabel(minutesUntil(expectedAt(row), staleness, nowMs));
+  const title = t(staleness.kept ? 'board.nextLastKnown' : 'board.next');
+  const remarks = nextTrainRemarks(context, board);
+  const size = useIsNarrow() ? 'heading' : 'display';
   return (
     <PressableScale
-      spokenLabel={joinWithCommas(title, countdown?.spoken, spoken, ...warnings)}
-      onPress={() => openTrip(train, toId)}
+      spokenLabel={joinWithCommas(
+        title,
+        countdown?.spoken,
+        spoken,
+        ...remarks.map(({ text }) => text),
+      )}
+      onPress={() => openRow(row, toId)}
     >
-      <Card style={styles.card}>
+      <Card flush style={styles.card}>
         <SpaceBetween>
           <Text preset="captionStrong" secondary>
             {joinWithDots(title, day)}
           </Text>
-          <LineBadge line={railway.line(train.lineId)} />
+          {countdown && (
+            <Text preset="heading" tabular color={accent}>
+              {countdown.text}
+            </Text>
+          )}
         </SpaceBetween>
-        <LargeTime stopTime={train} countdown={countdown?.text} />
-        <TrainSummary
-          {...labels}
-          large
-          title={train.destination}
-          facts={[arrival, trainName(train)]}
-        />
-        {notes.length > 0 && <BadgeRow labels={notes} style={styles.notes} />}
-        {warnings.length > 0 && (
-          <Text preset="caption" color={tones.danger.ink}>
-            {warnings.join('\n')}
+        <SpaceBetween>
+          <ClockTime at={expectedAt(row)} preset={size} />
+          <LargeTrack row={row} preset={size} />
+        </SpaceBetween>
+        <LineWithBadge label={status}>
+          <Facts struck={isLate(row) && formatTime(row.scheduledAt)} />
+          <Text preset="subheading">{row.destination}</Text>
+        </LineWithBadge>
+        {arrival && (
+          <Text preset="caption" tabular>
+            {joinWithDots(t('row.arrives', { time: arrival.time }), arrival.duration, via)}
           </Text>
         )}
+        <LineWithBadge label={null}>
+          <View style={[styles.dot, { backgroundColor: useLineColor(line?.color) }]} />
+          <Facts facts={[line?.name, trainName(row)]} notes={notes} />
+        </LineWithBadge>
+        {warnings.length > 0 && <BadgeRow labels={warnings} />}
+        {remarks.map(({ text, tone }) => (
+          <Text key={text} preset="caption" color={tones[tone].ink}>
+            {text}
+          </Text>
+        ))}
       </Card>
     </PressableScale>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.xs, paddingVertical: space.lg },
-  notes: { marginTop: space.xs },
+  card: { gap: 2, paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.md },
+  dot: { width: 10, height: 10, borderRadius: radii.pill },
 });

@@ -1,30 +1,48 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Tile, Tiles } from '@/components/ui/Tiles';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { useUnlocked } from '@/features/paywall';
+import { space } from '@/theme/scales';
 
-/** The ways from a board to the station's other lists. */
-export function Shortcuts(): ReactElement {
-  const { t } = useTranslation('departures');
+/** The ways to the station's other lists, and any further buttons, on the title's line. */
+export function Shortcuts({ children }: { children: ReactNode }): ReactElement {
+  const { t } = useTranslation(['departures', 'common']);
+  const locked = !useUnlocked('departed');
+  const departed = t('departed.title');
   return (
-    <Tiles>
-      <Tile
+    <Card flush style={styles.buttons}>
+      <IconButton
         icon="calendar-outline"
         label={t('timetable.title')}
-        onPress={() => router.push('/timetable')}
+        onPress={() => router.navigate('/timetable')}
       />
-      <Tile
-        icon="time-outline"
-        label={t('departed.title')}
-        locked={!useUnlocked('departed')}
-        onPress={() => router.push('/departed')}
-      />
-      <Tile
+      <View>
+        <IconButton
+          icon="time-outline"
+          label={locked ? t('common:locked', { label: departed }) : departed}
+          onPress={() => router.navigate('/departed')}
+        />
+        {locked && (
+          <View style={styles.lock}>
+            <Icon name="lock-closed" size={11} />
+          </View>
+        )}
+      </View>
+      <IconButton
         icon="megaphone-outline"
         label={t('alerts.short')}
-        onPress={() => router.push('/alerts')}
+        onPress={() => router.navigate('/alerts')}
       />
-    </Tiles>
+      {children}
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row' },
+  lock: { position: 'absolute', top: space.xs, right: 2, pointerEvents: 'none' },
+});

@@ -1,16 +1,21 @@
-import type { Departure } from '@rail/shared/schemas/departures';
-import { useDeferredValue, type ReactElement } from 'react';
-import { RowGroup } from '@/components/ui/Card';
+import { Fragment, useDeferredValue, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card, Divider, GroupTitle } from '@/components/ui/Card';
 import { formatOtherDay } from '@/lib/times';
-import { stopTimeKey, type BoardTrain } from '@/components/rail/trainLabels';
+import { useMyTrainLegs } from '@/storage/myTrain';
+import { space } from '@/theme/scales';
+import { adviceFor, type RowContext } from '../model/rowLabels';
+import { rowKey, type BoardRow } from '../model/rows';
 import { TrainRow } from './TrainRow';
 
 /** As many as a tall phone shows under the next train. The rest are drawn after the first frame. */
-const INITIAL_ROWS = 3;
+const INITIAL_ROWS = 7;
 
-interface TrainGroupProps extends Pick<BoardTrain, 'railway' | 'toId'> {
-  title: string;
-  trains: Departure[];
+interface TrainGroupProps extends Pick<RowContext, 'railway' | 'toId'> {
+  title?: string;
+  rows: BoardRow[];
+  /** The rows from which one is named in place of a train that is cancelled or may skip. */
+  alternatives?: BoardRow[];
   nowMs: number;
   /** It stands under another group, so none of it is in the first frame. */
   below?: boolean;
@@ -18,23 +23,39 @@ interface TrainGroupProps extends Pick<BoardTrain, 'railway' | 'toId'> {
 
 export function TrainGroup({
   title,
-  trains,
+  rows,
+  alternatives = [],
   nowMs,
   below,
-  ...row
+  ...context
 }: TrainGroupProps): ReactElement | null {
-  const rows = useDeferredValue(Infinity, below ? 0 : INITIAL_ROWS);
-  if (trains.length === 0 || rows === 0) return null;
+  const count = useDeferredValue(Infinity, below ? 0 : INITIAL_ROWS);
+  const myLegs = useMyTrainLegs();
+  const isPinned = ({ connection, tripId }: BoardRow): boolean =>
+    myLegs.some((leg) => (connection ? leg.connectionId === connection.id : leg.tripId === tripId));
+  if (rows.length === 0 || count === 0) return null;
   return (
-    <RowGroup title={title}>
-      {trains.slice(0, rows).map((train) => (
-        <TrainRow
-          key={stopTimeKey(train)}
-          train={train}
-          day={formatOtherDay(train.scheduledAt, nowMs)}
-          {...row}
-        />
-      ))}
-    </RowGroup>
+    <View style={styles.group}>
+      {title && <GroupTitle>{title}</GroupTitle>}
+      <Card flush style={styles.card}>
+        {rows.slice(0, count).map((row, index) => (
+          <Fragment key={rowKey(row)}>
+            {index > 0 && <Divider />}
+            <TrainRow
+              {...context}
+              row={row}
+              day={formatOtherDay(row.scheduledAt, nowMs)}
+              advice={adviceFor(row, alternatives)}
+              pinned={isPinned(row)}
+            />
+          </Fragment>
+        ))}
+      </Card>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  group: { gap: space.sm },
+  card: { paddingVertical: 6 },
+});

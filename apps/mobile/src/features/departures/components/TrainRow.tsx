@@ -1,51 +1,98 @@
+import { isLate } from '@rail/shared/rules/status';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PressableScale } from '@/components/ui/PressableScale';
-import { useLineColor } from '@/theme/contrast';
-import { useIsNarrow } from '@/theme/typography';
-import { radii, space } from '@/theme/scales';
-import { trainName, trainLabels, type BoardTrain } from '@/components/rail/trainLabels';
-import { openTrip } from '@/lib/navigation';
 import { BadgeRow } from '@/components/rail/Badges';
-import { DepartureTime } from '@/components/rail/DepartureTime';
-import { TrainSummary } from '@/components/rail/TrainSummary';
+import { ClockTime } from '@/components/rail/ClockTime';
+import { trainName } from '@/components/rail/trainLabels';
+import { Icon } from '@/components/ui/Icon';
+import { PressableScale } from '@/components/ui/PressableScale';
+import { Text } from '@/components/ui/Text';
+import { joinWithCommas } from '@/lib/labels';
+import { useRegion } from '@/lib/region';
+import { expectedAt } from '@/lib/staleness';
+import { formatTime } from '@/lib/times';
+import { useThemeColors } from '@/theme/colors';
+import { useLineColor } from '@/theme/contrast';
+import { radii, space } from '@/theme/scales';
+import { rowLabels, type RowContext } from '../model/rowLabels';
+import { openRow } from '../store/openedConnection';
+import { Facts, LineWithBadge } from './RowParts';
 
-function UnmemoizedTrainRow(facts: BoardTrain): ReactElement {
-  const { train, railway, toId, day } = facts;
-  const { arrival, spoken, notes, ...labels } = trainLabels(facts);
-  const narrow = useIsNarrow();
-  const line = railway.line(train.lineId);
+function UnmemoizedTrainRow({
+  pinned,
+  ...context
+}: RowContext & { pinned?: boolean }): ReactElement {
+  const { t } = useTranslation('departures');
+  const { row, railway, toId, day, advice } = context;
+  const { status, track, notes, warnings, arrival, via, spoken } = rowLabels(context);
+  const { tones, accent } = useThemeColors();
+  const line = railway.line(row.lineId);
+  const late = isLate(row);
+  useRegion();
   return (
-    <PressableScale spokenLabel={spoken} onPress={() => openTrip(train, toId)} style={styles.row}>
-      <View style={[styles.stripe, { backgroundColor: useLineColor(line?.color) }]} />
+    <PressableScale
+      spokenLabel={joinWithCommas(spoken, pinned && t('row.pinned'))}
+      onPress={() => openRow(row, toId)}
+      style={styles.row}
+    >
+      <View style={styles.stripes}>
+        {(row.connection?.legs ?? [row]).map(({ lineId }, index) => (
+          <Stripe key={index} color={railway.line(lineId)?.color} />
+        ))}
+      </View>
       <View style={styles.body}>
-        <View style={!narrow && styles.beside}>
-          <DepartureTime stopTime={train} beside={narrow} />
-          <TrainSummary
-            {...labels}
-            title={train.destination}
-            facts={[day, line?.name, arrival ?? trainName(train)]}
+        <LineWithBadge label={status}>
+          <ClockTime
+            at={expectedAt(row)}
+            preset="bodyStrong"
+            color={late ? tones.warning.ink : undefined}
+            struck={row.status === 'Cancelled'}
           />
-        </View>
-        {notes.length > 0 && <BadgeRow labels={notes} />}
+          {arrival ? (
+            <>
+              <Icon name="arrow-forward" size={14} />
+              <Text tabular>{arrival.time}</Text>
+              <Facts facts={[arrival.duration]} />
+            </>
+          ) : (
+            <Text preset="bodyStrong">{row.destination}</Text>
+          )}
+          {pinned && <Icon name="pin" size={16} color={accent} />}
+        </LineWithBadge>
+        <LineWithBadge label={track}>
+          <Facts
+            struck={late && formatTime(row.scheduledAt)}
+            facts={arrival ? [day, via ?? row.destination] : [day, line?.name, trainName(row)]}
+            notes={notes}
+          />
+        </LineWithBadge>
+        {warnings.length > 0 && <BadgeRow labels={warnings} />}
+        {advice && <Text preset="caption">{advice}</Text>}
       </View>
     </PressableScale>
   );
 }
 
+function Stripe({ color }: { color: string | undefined }): ReactElement {
+  return <View style={[styles.stripe, { backgroundColor: useLineColor(color) }]} />;
+}
+
 /** Compared by value: every refresh brings new objects, and a train leaving shifts them all. */
-export const TrainRow = memo(UnmemoizedTrainRow, (was, now) => replaceEqualDeep(was, now) === was);
+export const TrainRow = memo(
+  UnmemoizedTrainRow,
+  (before, after) => replaceEqualDeep(before, after) === before,
+);
 
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     gap: space.sm,
-    paddingLeft: space.md,
-    paddingRight: space.lg,
-    paddingVertical: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
   },
-  stripe: { width: 4, marginVertical: 2, borderRadius: radii.pill },
-  body: { flex: 1, gap: space.xs },
-  beside: { flexDirection: 'row', gap: space.md },
+  stripes: { width: 4, gap: 2, marginVertical: space.xs },
+  stripe: { flex: 1, borderRadius: radii.pill },
+  body: { flex: 1, gap: 1 },
 });

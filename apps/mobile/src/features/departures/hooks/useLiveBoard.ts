@@ -1,25 +1,74 @@
-import type { BoardReply } from '@rail/shared/schemas/departures';
-import { useEffect } from 'react';
+import { ageAlert } from '@rail/shared/rules/last-known';
+import type { ServiceAlert } from '@rail/shared/schemas/alerts';
+import type { PossibleStop } from '@rail/shared/schemas/departures';
+import { useDeferredValue, useEffect } from 'react';
 import { useBoard } from '@/api/boards';
-import type { ResourceState } from '@/api/resource';
-import { groupBoard, type Board } from '../model/board';
-import { preloadScreens } from '../preloadScreens';
+import { connectionsResource } from '@/api/connections';
+import { useApiResource } from '@/api/resource';
 import { useDataFreshness, type DataFreshness } from '@/components/rail/useDataFreshness';
 import { useTrackAnnouncements } from '@/components/rail/useTrackAnnouncements';
+import { groupBoard, type Board } from '../model/board';
+import { ageRow, connectionRow, extendRows, PLANNED } from '../model/rows';
+import { preloadScreens } from '../preloadScreens';
+import { useSavedPlan } from '../store/savedPlans';
 
-interface LiveBoardModel extends ResourceState<BoardReply> {
+/** The rest of a saved plan is in the Timetable. */
+const MAX_PLANNED_ROWS = 12;
+
+export interface LiveBoardModel {
+  /** Undefined while there is nothing to show. */
   board: Board | undefined;
+  alerts: ServiceAlert[];
+  mayAlsoStop: PossibleStop[];
   freshness: DataFreshness;
+  /** There is a To, but no word on whether a change would be quicker. */
+  directOnly: boolean;
+  error: Error | null;
 }
 
+/** Direct trains, then connections among them, then the saved plan where those are out of date. */
 export function useLiveBoard(fromId: string, toId: string | undefined): LiveBoardModel {
-  const fetched = useBoard(fromId, toId);
-  const freshness = useDataFreshness(fetched);
-  const { reply } = fetched;
-  const shown = reply !== undefined;
+  const direct = useBoard(fromId, toId);
+  const search = useApiResource(connectionsResource(fromId, toId));
+  const freshness = useDataFreshness(direct);
+  const searchFreshness = useDataFreshness(search);
+  // Deferred, so that unpacking the plan does not hold up the first frame.
+  const plan = useSavedPlan(fromId, toId, useDeferredValue(searchFreshness.kept, false));
+  const { reply, error } = direct;
+  const { nowMs } = freshness;
+
+  const hasReply = reply !== undefined;
   useEffect(() => {
-    if (shown) preloadScreens();
-  }, [shown]);
-  useTrackAnnouncements(reply?.departures ?? []);
-  return { ...fetched, freshness, board: reply && groupBoard(reply, freshness, freshness.nowMs) };
+    if (hasReply) preloadScreens();
+  }, [hasReply]);
+
+  const directRows = [reply?.departures ?? [], reply?.later ?? []]
+    .flat()
+    .map((row) => ageRow(row, freshness));
+  const searchRows = (search.reply?.connections ?? []).map((connection) =>
+    ageRow(connectionRow(connection), searchFreshness),
+  );
+  const plannedRows = plan
+    .flatMap(({ connections }) => connections)
+    .filter(({ departsAt }) => Date.parse(departsAt) >= nowMs)
+    .slice(0, MAX_PLANNED_ROWS)
+    .map((connection) => ageRow(connectionRow(connection), PLANNED));
+  const rows = [searchRows, plannedRows].reduce(extendRows, directRows);
+  useTrackAnnouncements(rows);
+
+  // A direct train hours away must not stand as the answer while the search is on its way.
+  const unsearched = toId !== undefined && !search.reply && plannedRows.length === 0;
+  const searching = unsearched && !search.error && !freshness.kept;
+  const ready = hasReply ? !searching : rows.length > 0;
+  return {
+    board: ready ? groupBoard(rows, nowMs) : undefined,
+    alerts: reply?.alerts.map((alert) => ageAlert(alert, freshness)) ?? [],
+    mayAlsoStop: (reply?.mayAlsoStop ?? []).filter(
+      ({ boarding, aroundAt }) =>
+        !freshness.kept || Date.parse(boarding?.departsAt ?? aroundAt) >= nowMs,
+    ),
+    freshness,
+    directOnly: unsearched,
+    error,
+  };
 }

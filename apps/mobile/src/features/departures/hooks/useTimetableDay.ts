@@ -1,20 +1,73 @@
-import type { DayTimetableReply } from '@rail/shared/schemas/departures';
+import type { ServiceAlert } from '@rail/shared/schemas/alerts';
 import { useState } from 'react';
 import { useDayTimetable } from '@/api/boards';
-import type { ResourceState } from '@/api/resource';
+import { dayConnectionsResource } from '@/api/connections';
+import { useApiResource } from '@/api/resource';
 import { serverNow } from '@/storage/serverClock';
-import { operatorToday } from '../model/hours';
+import { connectionRow, mergeRows, type BoardRow } from '../model/rows';
+import { stationNow } from '../model/timetable';
+import { useSavedPlan } from '../store/savedPlans';
 
-interface TimetableDay extends ResourceState<DayTimetableReply> {
+export interface TimetableDay {
+  date: string;
+  /** Direct trains and connections, on to the last of the night. */
+  rows: BoardRow[];
+  alerts: ServiceAlert[];
+  /** There is a To, but its connections could not be loaded. */
+  directOnly: boolean;
+}
+
+interface DayState {
+  day: TimetableDay | undefined;
+  error: Error | null;
+  /** The time on the station's clock, once any train has given its offset. */
+  now: string | undefined;
+}
+
+/** With no date, the server's today, or the day last stored as such. */
+function useDay(
+  fromId: string,
+  toId: string | undefined,
+  date: string | undefined,
+  wantedDate?: string,
+): DayState {
+  const direct = useDayTimetable(fromId, { to: toId, date });
+  const search = useApiResource(dayConnectionsResource(fromId, toId, date));
+  const savedDays = useSavedPlan(fromId, toId, search.fromCache);
+  const error = direct.error ?? search.error;
+
+  // Copies on the phone may be of different days, so only those of one date are put together.
+  const plans = [search.reply ?? [], savedDays].flat();
+  const shownDate = wantedDate ?? direct.reply?.date ?? plans[0]?.date;
+  const trains = direct.reply?.date === shownDate ? direct.reply : undefined;
+  const plan = plans.find((day) => day.date === shownDate);
+  const rows = mergeRows(
+    [trains?.departures ?? [], trains?.afterMidnight ?? []].flat(),
+    plan?.connections.map(connectionRow) ?? [],
+  );
+  const directOnly = toId !== undefined && !plan;
+  const ready = shownDate && (plan || (trains && (!directOnly || search.error)));
+  return {
+    day: ready ? { date: shownDate, rows, alerts: trains?.alerts ?? [], directOnly } : undefined,
+    error,
+    now: stationNow(rows, serverNow()),
+  };
+}
+
+interface TimetableModel extends DayState {
   /** Only a reply tells the operator's date, so there are no days before the first. */
   days: { today: string; selected: string; onSelect: (date: string) => void } | undefined;
 }
 
-export function useTimetableDay(fromId: string, to: string | undefined): TimetableDay {
+export function useTimetableDay(fromId: string, toId: string | undefined): TimetableModel {
   const [picked, onSelect] = useState<string>();
-  const first = useDayTimetable(fromId, { to }).reply;
-  const today = first && operatorToday(first, serverNow());
-  const date = picked ?? today;
-  const fetched = useDayTimetable(fromId, { to, date: date === first?.date ? undefined : date });
-  return { ...fetched, days: today ? { today, selected: picked ?? today, onSelect } : undefined };
+  const { day: first, now } = useDay(fromId, toId, undefined);
+  const today = now?.slice(0, 10) ?? first?.date;
+  const selected = picked ?? today;
+  const state = useDay(fromId, toId, selected === first?.date ? undefined : selected, selected);
+  return {
+    ...state,
+    now,
+    days: today ? { today, selected: picked ?? today, onSelect } : undefined,
+  };
 }

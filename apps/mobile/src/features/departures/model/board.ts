@@ -1,61 +1,59 @@
+import { isInDoubt } from '@rail/shared/rules/hints';
 import { isBoardable } from '@/components/rail/trainLabels';
-import type { ServiceAlert } from '@rail/shared/schemas/alerts';
-import type { BoardReply, Departure, PossibleStop } from '@rail/shared/schemas/departures';
-import type { Station } from '@rail/shared/schemas/stations';
-import { withoutStaleStatus, expectedAt, type Staleness } from '@/lib/staleness';
+import { expectedAt } from '@/lib/staleness';
+import { minutesBetween } from '@/lib/times';
+import type { BoardRow } from './rows';
 
-/** A board, in the groups that the screen shows. Every train is in exactly one of them. */
+const SOON_MS = 90 * 60_000;
+
+/** A board, in the groups that the screen shows. Every row is in exactly one of them. */
 export interface Board {
   /** The first train that the rider can really take. */
-  next: Departure | undefined;
+  next: BoardRow | undefined;
   /** The others of the next 90 minutes, in timetable order. */
-  soon: Departure[];
-  later: Departure[];
-  /** On a kept board, the trains whose time has passed since. */
-  past: Departure[];
-  mayAlsoStop: PossibleStop[];
+  soon: BoardRow[];
+  later: BoardRow[];
+  /** Rows that are no longer refreshed, and whose time has passed since. */
+  past: BoardRow[];
 }
 
-function expectedMs(train: Departure): number {
-  return Date.parse(expectedAt(train));
+function expectedMs(row: BoardRow): number {
+  return Date.parse(expectedAt(row));
 }
 
-export function groupBoard(reply: BoardReply, staleness: Staleness, nowMs: number): Board {
-  const [soon, later] = [reply.departures, reply.later].map((trains) =>
-    trains.map((train) => withoutStaleStatus(train, staleness)),
-  ) as [Departure[], Departure[]];
-  // While the board is refreshed, the server alone decides that a train has left.
-  const isPast = (ms: number): boolean => staleness.kept && ms < nowMs;
-  const all = [...soon, ...later];
-  const past = all.filter((train) => isPast(expectedMs(train)));
-  const [next] = all
-    .filter((train) => isBoardable(train) && !past.includes(train))
-    .sort((a, b) => expectedMs(a) - expectedMs(b));
-  const isListed = (train: Departure): boolean => train !== next && !past.includes(train);
+export function isSoon(row: BoardRow, nowMs: number): boolean {
+  return Date.parse(row.scheduledAt) <= nowMs + SOON_MS;
+}
+
+export function groupBoard(rows: BoardRow[], nowMs: number): Board {
+  // While a row is refreshed, the server alone decides that its train has left.
+  const isPast = (row: BoardRow): boolean =>
+    row.staleness?.kept === true && expectedMs(row) < nowMs;
+  const coming = rows.filter((row) => !isPast(row));
+  const [next] = coming.filter(isBoardable).sort((a, b) => expectedMs(a) - expectedMs(b));
+  const listed = coming.filter((row) => row !== next);
   return {
     next,
-    soon: soon.filter(isListed),
-    later: later.filter(isListed),
-    past,
-    mayAlsoStop: reply.mayAlsoStop.filter(({ aroundAt }) => !isPast(Date.parse(aroundAt))),
+    soon: listed.filter((row) => isSoon(row, nowMs)),
+    later: listed.filter((row) => !isSoon(row, nowMs)),
+    past: rows.filter(isPast),
   };
 }
 
-/** The trains due before the next one that will not take the rider there. */
-export function unusableBefore({ next, soon }: Board): Departure[] {
-  return soon.filter(
-    (train) => next && !isBoardable(train) && expectedMs(train) <= expectedMs(next),
-  );
+export function comingRows({ next, soon, later }: Board): BoardRow[] {
+  return [next ?? [], soon, later].flat();
 }
 
-/** With a destination, leaves out the alerts that are only about lines which do not go there. */
-export function alertsOnRoute(alerts: ServiceAlert[], from: Station, to?: Station): ServiceAlert[] {
-  const direct = from.lineIds.filter((id) => to?.lineIds.includes(id));
-  if (direct.length === 0) return alerts;
-  return alerts.filter(
-    ({ lineIds, stationIds }) =>
-      lineIds.length === 0 ||
-      lineIds.some((id) => direct.includes(id)) ||
-      stationIds.some((id) => id === from.id || id === to?.id),
-  );
+/** The trains due before the next one that will not take the rider there. */
+export function unusableBefore({ next, soon }: Board): BoardRow[] {
+  return soon.filter((row) => next && !isBoardable(row) && expectedMs(row) <= expectedMs(next));
+}
+
+/** The row that reaches To first, when that is not the next train. */
+export function fasterThanNext({ next, soon, later }: Board): BoardRow | undefined {
+  if (!next?.arrivesAt) return undefined;
+  const minutesSaved = (row: BoardRow): number => minutesBetween(row.arrivesAt!, next.arrivesAt!);
+  return [...soon, ...later]
+    .filter((row) => row.arrivesAt && isBoardable(row) && !isInDoubt(row) && minutesSaved(row) > 0)
+    .sort((a, b) => minutesSaved(b) - minutesSaved(a))[0];
 }

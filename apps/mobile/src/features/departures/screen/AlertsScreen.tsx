@@ -1,41 +1,102 @@
-import type { ReactElement } from 'react';
+import { ageAlert } from '@rail/shared/rules/last-known';
+import type { ServiceAlert } from '@rail/shared/schemas/alerts';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryFallback } from '@/components/ui/QueryFallback';
-import { Page } from '@/components/ui/Page';
-import { Card } from '@/components/ui/Card';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { useAlerts } from '@/api/alerts';
-import { useStations } from '@/api/stations';
+import { useStations, type StationIndex } from '@/api/stations';
 import { AlertText } from '@/components/rail/AlertText';
-import { DemoLabel, CachedDataNotice } from '@/components/rail/FreshnessLine';
+import { CachedDataNotice, UpdatedStamp } from '@/components/rail/FreshnessLine';
+import { useDataFreshness } from '@/components/rail/useDataFreshness';
 import { useRefresh } from '@/components/rail/useRefresh';
+import { Card, GroupTitle } from '@/components/ui/Card';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Page } from '@/components/ui/Page';
+import { QueryFallback } from '@/components/ui/QueryFallback';
+import { useMyStations } from '@/storage/useMyStations';
 
-function Alerts(): ReactElement {
-  const { t } = useTranslation('departures');
-  const { railway, error: railwayError } = useStations();
-  const { reply, error } = useAlerts();
-  if (!reply || !railway)
-    return (
-      <QueryFallback
-        error={error ?? railwayError}
-        failed={t('alerts.failed')}
-        loading={t('alerts.loading')}
-      />
-    );
+interface AlertGroupProps {
+  title: string;
+  alerts: ServiceAlert[];
+  railway: StationIndex;
+}
+
+function AlertGroup({ title, alerts, railway }: AlertGroupProps): ReactElement | null {
+  if (alerts.length === 0) return null;
   return (
     <>
-      {railway.operator.demo && <DemoLabel />}
-      {error && <CachedDataNotice text={t('alerts.kept')} />}
-      {reply.alerts.map((alert) => (
+      <GroupTitle>{title}</GroupTitle>
+      {alerts.map((alert) => (
         <Card key={alert.id}>
           <AlertText alert={alert} railway={railway} />
         </Card>
       ))}
-      {reply.alerts.length === 0 && (
+    </>
+  );
+}
+
+function Alerts({ railway }: { railway: StationIndex }): ReactElement {
+  const { t } = useTranslation('departures');
+  const { fromId, toId } = useMyStations();
+  const from = railway.station(fromId);
+  const to = from && railway.station(toId);
+  const fetched = useAlerts(from?.id, to?.id);
+  const freshness = useDataFreshness(fetched);
+  const [scope, setScope] = useState<'own' | 'other'>('own');
+  const { reply, error } = fetched;
+  if (!reply)
+    return (
+      <QueryFallback error={error} failed={t('alerts.failed')} loading={t('alerts.loading')} />
+    );
+
+  const all = [...reply.alerts, ...(reply.upcoming ?? [])].map((alert) =>
+    ageAlert(alert, freshness),
+  );
+  const own = from && reply.ownIds?.flatMap((id) => all.filter((alert) => alert.id === id));
+  const others = all.filter((alert) => !own?.includes(alert));
+  const shown = own && scope === 'own' ? own : others;
+  // With no word from the operator, an empty list does not mean that there are no alerts.
+  const known = !freshness.kept && freshness.feed !== 'Timetable';
+  const empty = !railway.operator.live
+    ? 'noFeed'
+    : !known
+      ? 'unknown'
+      : all.length > 0
+        ? scope
+        : 'none';
+  return (
+    <>
+      {own && (
+        <ChipGroup
+          label={t('alerts.scope')}
+          options={[
+            {
+              value: 'own',
+              label: t(to ? 'alerts.ownTrip' : 'alerts.ownStation', { total: own.length }),
+            },
+            { value: 'other', label: t('alerts.others', { total: others.length }) },
+          ]}
+          selected={scope}
+          onSelect={setScope}
+        />
+      )}
+      <UpdatedStamp freshness={freshness} demo={railway.operator.demo} />
+      {freshness.refreshProblem && <CachedDataNotice text={t('alerts.lastKnown')} />}
+      <AlertGroup
+        title={t('alerts.current')}
+        alerts={shown.filter((alert) => !alert.upcoming)}
+        railway={railway}
+      />
+      <AlertGroup
+        title={t('alerts.upcoming')}
+        alerts={shown.filter((alert) => alert.upcoming)}
+        railway={railway}
+      />
+      {shown.length === 0 && (
         <EmptyState
           icon="megaphone"
-          title={t('alerts.none')}
-          text={t(railway.operator.live ? 'alerts.noneText' : 'alerts.noFeed')}
+          title={t(`alerts.empty.${empty}.title`)}
+          text={t(`alerts.empty.${empty}.text`)}
         />
       )}
     </>
@@ -44,9 +105,14 @@ function Alerts(): ReactElement {
 
 export function AlertsScreen(): ReactElement {
   const { t } = useTranslation('departures');
+  const { railway, error } = useStations();
   return (
     <Page title={t('alerts.title')} {...useRefresh()}>
-      <Alerts />
+      {railway ? (
+        <Alerts railway={railway} />
+      ) : (
+        <QueryFallback error={error} failed={t('alerts.failed')} loading={t('alerts.loading')} />
+      )}
     </Page>
   );
 }

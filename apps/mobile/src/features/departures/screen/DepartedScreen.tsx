@@ -1,3 +1,4 @@
+import { isOutage } from '@rail/shared/rules/freshness';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryFallback } from '@/components/ui/QueryFallback';
@@ -7,6 +8,7 @@ import { PaywallGate } from '@/features/paywall';
 import { useDeparted } from '@/api/boards';
 import { RequireStations, type SelectedStations } from '../components/RequireStations';
 import { FreshnessLine } from '@/components/rail/FreshnessLine';
+import { ageRow } from '../model/rows';
 import { TrainGroup } from '../components/TrainGroup';
 import { useRefresh } from '@/components/rail/useRefresh';
 import { useDataFreshness } from '@/components/rail/useDataFreshness';
@@ -17,7 +19,9 @@ function DepartedTrains({ railway, from }: SelectedStations): ReactElement {
   const freshness = useDataFreshness(fetched);
   const { reply, error } = fetched;
   if (!reply) return <QueryFallback error={error} failed={t('failed')} loading={t('loading')} />;
-  const [station, trains] = [from.name, reply.departures];
+  const [station, trains] = [from.name, reply.departures.map((row) => ageRow(row, freshness))];
+  const lastKnown = freshness.kept || isOutage(freshness);
+  const empty = lastKnown ? 'unknown' : 'none';
   return (
     <>
       <FreshnessLine
@@ -26,16 +30,16 @@ function DepartedTrains({ railway, from }: SelectedStations): ReactElement {
         like={trains[0]?.scheduledAt}
       />
       <TrainGroup
-        title={t(freshness.kept ? 'departed.fromKept' : 'departed.from', { station })}
-        trains={trains}
+        title={t(lastKnown ? 'departed.fromLastKnown' : 'departed.from', { station })}
+        rows={trains}
         railway={railway}
         nowMs={freshness.nowMs}
       />
       {trains.length === 0 && (
         <EmptyState
           icon="time"
-          title={t('departed.none')}
-          text={t(freshness.kept ? 'departed.noneKept' : 'departed.noneText', { station })}
+          title={t(`departed.${empty}`)}
+          text={t(`departed.${empty}Text`, { station })}
         />
       )}
     </>

@@ -1,0 +1,120 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AlertBanner } from '@/components/rail/AlertBanner';
+import { CachedDataNotice, DemoLabel } from '@/components/rail/FreshnessLine';
+import { Button } from '@/components/ui/Button';
+import { CardList } from '@/components/ui/CardList';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { TimeField } from '@/components/ui/TimeField';
+import { formatDate, formatTime } from '@/lib/times';
+import { space } from '@/theme/scales';
+import type { TimetableDay } from '../hooks/useTimetableDay';
+import { PLANNED, rowKey } from '../model/rows';
+import { groupByHour, selectRows, type TimetableQuery } from '../model/timetable';
+import type { SelectedStations } from './RequireStations';
+import { TimetableEnded } from './TimetableEnded';
+import { TrainRow } from './TrainRow';
+
+const MODES = ['leaveAt', 'arriveBy'] as const;
+
+interface TimetableListProps extends SelectedStations {
+  day: TimetableDay;
+  now: string | undefined;
+  query: TimetableQuery;
+  onQueryChange: (query: TimetableQuery) => void;
+  refreshFailed: boolean;
+}
+
+/** One day's rows, from a time or up to one. Today's earlier rows are a tap away. */
+export function TimetableList({
+  railway,
+  from,
+  to,
+  day,
+  now,
+  query,
+  ...props
+}: TimetableListProps): ReactElement {
+  const { t } = useTranslation('departures');
+  const [expandedFor, setExpandedFor] = useState<TimetableQuery>();
+  const { wallTime, rows, earlierCount } = selectRows(day, query, now, expandedFor === query);
+  const { timetableEnds } = railway.operator;
+  const deadline = { time: formatTime(wallTime), date: formatDate(wallTime) };
+  const empty = day.rows.length === 0 ? 'none' : 'noneInTime';
+  return (
+    <CardList
+      groups={
+        query.mode === 'arriveBy'
+          ? [{ title: t('timetable.arrivingBy', deadline), items: rows }]
+          : groupByHour(rows, day.date)
+      }
+      keyOf={rowKey}
+      ListHeaderComponent={
+        <View style={styles.head}>
+          <View>
+            <Text preset="subheading">
+              {to ? t('timetable.route', { from: from.name, to: to.name }) : from.name}
+            </Text>
+            <Text preset="caption" secondary>
+              {t('timetable.note')}
+            </Text>
+            {railway.operator.demo && <DemoLabel />}
+          </View>
+          <View style={styles.query}>
+            {to ? (
+              <ChipGroup
+                label={t('timetable.mode')}
+                options={MODES.map((mode) => ({ value: mode, label: t(`timetable.${mode}`) }))}
+                selected={query.mode}
+                onSelect={(mode) => props.onQueryChange({ ...query, mode })}
+              />
+            ) : (
+              <Text preset="captionStrong">{t('timetable.leaveAt')}</Text>
+            )}
+            <TimeField
+              label={t('timetable.time')}
+              value={wallTime.slice(11)}
+              onChange={(time) => props.onQueryChange({ ...query, time })}
+            />
+          </View>
+          <AlertBanner alerts={day.alerts} railway={railway} />
+          {props.refreshFailed && <CachedDataNotice text={t('timetable.offlineCopy')} />}
+          {day.directOnly && <Notice icon="git-branch" text={t('board.directOnly')} />}
+          {earlierCount > 0 && (
+            <Button
+              compact
+              kind="tinted"
+              icon="time-outline"
+              label={t('timetable.earlier', { count: earlierCount })}
+              onPress={() => setExpandedFor(query)}
+            />
+          )}
+        </View>
+      }
+      ListEmptyComponent={
+        day.date > timetableEnds ? (
+          <TimetableEnded lastDay={timetableEnds} />
+        ) : (
+          <EmptyState
+            icon="calendar"
+            title={t(`timetable.${empty}`)}
+            text={t(`timetable.${empty}Text`)}
+          />
+        )
+      }
+    >
+      {(row) => (
+        <TrainRow planned row={{ ...row, staleness: PLANNED }} railway={railway} toId={to?.id} />
+      )}
+    </CardList>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { gap: space.sm, paddingTop: space.xs },
+  query: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+});

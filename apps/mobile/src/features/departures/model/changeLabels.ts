@@ -1,0 +1,38 @@
+import type { Change, Connection } from '@rail/shared/schemas/connections';
+import i18next from 'i18next';
+import type { StationIndex } from '@/api/stations';
+import { plainLabel, trackLabel, type BadgeLabel } from '@/lib/labels';
+import { durationLabel } from '@/lib/times';
+
+const t = i18next.getFixedT(null, 'departures');
+
+export function marginLabel({ status, spareMin, plannedSpareMin }: Change): BadgeLabel {
+  if (status === 'Missed') return plainLabel(t('change.missed'), 'danger');
+  if (status === 'Tight') return plainLabel(t('change.tight'), 'warning');
+  const text = t('change.spare', { duration: durationLabel(spareMin).text });
+  return plainLabel(text, spareMin < plannedSpareMin ? 'warning' : 'accent');
+}
+
+/** The lines under a change's title. */
+export function changeDetails(
+  { legs, changes }: Connection,
+  index: number,
+  railway: StationIndex,
+): string[] {
+  const { stationId, toStationId, timed, waitMin, spareMin, plannedSpareMin, history } =
+    changes[index]!;
+  const [arrival, departure] = [legs[index]!.arrival, legs[index + 1]!].map(trackLabel);
+  const unknown = t('change.unknownTrack');
+  return [
+    toStationId !== stationId && t('change.walk', { station: railway.stationName(toStationId) }),
+    (arrival ?? departure) &&
+      t('change.tracks', {
+        arrival: arrival?.text ?? unknown,
+        departure: departure?.text ?? unknown,
+      }),
+    waitMin >= 0 &&
+      t(timed ? 'change.timed' : 'change.wait', { duration: durationLabel(waitMin).text }),
+    spareMin < plannedSpareMin && t('change.shortened', { count: plannedSpareMin - spareMin }),
+    history && t('change.history', history),
+  ].filter((line) => typeof line === 'string');
+}

@@ -1,0 +1,141 @@
+import { findAlternative, isInDoubt } from '@rail/shared/rules/hints';
+import type { Connection } from '@rail/shared/schemas/connections';
+import i18next from 'i18next';
+import type { StationIndex } from '@/api/stations';
+import {
+  arrivalSkippedLabel,
+  changedTime,
+  hintLabel,
+  isBoardable,
+  trainName,
+} from '@/components/rail/trainLabels';
+import {
+  joinWithCommas,
+  lastKnownLabel,
+  plainLabel,
+  serviceNotes,
+  statusLabel,
+  trackLabel,
+  type BadgeLabel,
+} from '@/lib/labels';
+import { expectedAt } from '@/lib/staleness';
+import {
+  durationLabel,
+  formatOtherDay,
+  formatTime,
+  formatTimeAt,
+  minutesBetween,
+} from '@/lib/times';
+import { LIVE, type BoardRow } from './rows';
+
+const t = i18next.getFixedT(null, 'departures');
+
+/** A row, and what is needed to put it into words. */
+export interface RowContext {
+  row: BoardRow;
+  railway: StationIndex;
+  toId?: string;
+  /** Its day, when that is not today. */
+  day?: string;
+  /** It is a line of the timetable, which says nothing of how the train is running. */
+  planned?: boolean;
+  /** The train to take in its place. */
+  advice?: string;
+}
+
+interface RowLabels {
+  status: BadgeLabel | null;
+  track: BadgeLabel | null;
+  /** Brief facts such as Peak, which share a line with the train's name. */
+  notes: BadgeLabel[];
+  /** What the rider must know before boarding. These get a line of their own. */
+  warnings: BadgeLabel[];
+  arrival: { time: string; duration: string } | undefined;
+  /** Where the rider changes or walks. */
+  via: string | undefined;
+  /** All of it, as one sentence for a screen reader. */
+  spoken: string;
+}
+
+function viaText(
+  { legs, changes, walkBeforeMin, walkAfterMin }: Connection,
+  railway: StationIndex,
+): string {
+  const stations = changes.map(({ stationId }) => railway.stationName(stationId)).join(', ');
+  return joinWithCommas(
+    walkBeforeMin > 0 &&
+      t('connection.walk', {
+        count: walkBeforeMin,
+        station: railway.stationName(legs[0]!.fromStationId),
+      }),
+    stations && t('connection.changeAt', { stations }),
+    walkAfterMin > 0 && t('connection.walkAfter', { count: walkAfterMin }),
+  );
+}
+
+function warningLabels({ row, railway, toId }: RowContext): BadgeLabel[] {
+  const skipsTo = row.status !== 'Cancelled' && row.arrivalSkipped;
+  const laterBus = row.connection?.legs.slice(1).some(({ mode }) => mode === 'Bus');
+  return [
+    skipsTo && toId ? arrivalSkippedLabel(railway.stationName(toId)) : null,
+    laterBus ? plainLabel(t('connection.partByBus'), 'warning') : null,
+    row.extra ? plainLabel(t('row.extra'), 'neutral') : null,
+    ...(isBoardable(row) ? row.hints : []).map((hint) => hintLabel(hint, railway)),
+    lastKnownLabel(row, row.staleness ?? LIVE),
+  ].filter((label) => label !== null);
+}
+
+export function rowLabels(context: RowContext): RowLabels {
+  const { row, railway, toId, day, planned, advice } = context;
+  const [status, track] = planned
+    ? [null, null]
+    : [statusLabel(row, row.staleness), trackLabel(row)];
+  const notes = isBoardable(row) ? serviceNotes(row) : [];
+  const warnings = warningLabels(context);
+  const via = row.connection && viaText(row.connection, railway);
+  const expected = changedTime(row);
+  const arrival =
+    toId && row.arrivesAt && isBoardable(row)
+      ? {
+          station: railway.stationName(toId),
+          time: formatTimeAt(row.arrivesAt, railway.station(toId), row.scheduledAt),
+          duration: durationLabel(minutesBetween(expectedAt(row), row.arrivesAt)),
+        }
+      : undefined;
+  return {
+    status,
+    track,
+    notes,
+    warnings,
+    via,
+    arrival: arrival && { time: arrival.time, duration: arrival.duration.text },
+    spoken: joinWithCommas(
+      day,
+      t('row.spoken', { time: formatTime(row.scheduledAt), destination: row.destination }),
+      expected && t('row.expected', { time: expected }),
+      ...[status, track, ...warnings].map((label) => label?.spoken),
+      via,
+      arrival && t('row.spokenArrives', { station: arrival.station, time: arrival.time }),
+      arrival?.duration.spoken,
+      ...notes.map(({ spoken }) => spoken),
+      railway.line(row.lineId)?.name,
+      trainName(row),
+      advice,
+    ),
+  };
+}
+
+/** For a train that is cancelled, skips or may skip: the next one that does not, and what it costs. */
+export function adviceFor(row: BoardRow, candidates: BoardRow[]): string | undefined {
+  const alternative = isInDoubt(row) && findAlternative(row, candidates);
+  if (!alternative) return undefined;
+  const { departure, extraMinutes } = alternative;
+  const leavesAt = expectedAt(departure);
+  const day = formatOtherDay(leavesAt, Date.parse(row.scheduledAt));
+  const time = day ? `${formatTime(leavesAt)} (${day})` : formatTime(leavesAt);
+  const cost =
+    extraMinutes > 0
+      ? t('advice.later', { duration: durationLabel(extraMinutes).text })
+      : t('advice.noLater');
+  return t(isBoardable(row) ? 'advice.maySkip' : 'advice.instead', { time, cost });
+}
