@@ -82,3 +82,27 @@ for (const look of ['light', 'dark', 'large']) {
     await auditScreen(page, `stack-revealed-${look}`);
   });
 }
+
+test('the selection’s button is clear of the tab bar at every size, also after Back', async ({
+  page,
+  server,
+}) => {
+  await openWith(page, server, { tickets: 4, active: 1 });
+  for (const index of [0, 1, 2]) await page.getByRole('checkbox').nth(index).click();
+  const activate = button(page, 'Activate 3 tickets');
+  for (const [width, height] of [
+    [390, 844],
+    [320, 568],
+  ]) {
+    await activate.click();
+    await page.setViewportSize({ width, height });
+    await button(page, 'Back').click();
+    await expect(activate).toBeInViewport({ ratio: 1 });
+    const [own, tabs] = [
+      await activate.boundingBox(),
+      await page.getByRole('navigation').boundingBox(),
+    ];
+    expect(own.y + own.height).toBeLessThan(tabs.y);
+    await auditScreen(page, `tickets-selected-${width}`);
+  }
+});

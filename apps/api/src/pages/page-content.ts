@@ -14,7 +14,7 @@ export const PAGES: Record<string, Page> = {
       <ul>
         <li>An account id, and a keyed hash of your e-mail address.</li>
         <li>Your address, encrypted so that it opens only while your phone is making a request.</li>
-        <li>Your tickets, encrypted, and which of them have a Wallet pass.</li>
+        <li>Your tickets, encrypted, and which of them have a Wallet pass, with a one-way hash of the id that Wallet gives each device.</li>
         <li>If you turn it on, a backup of your tickets. Your phone encrypts it, and the server cannot read it.</li>
         <li>For up to two days: keyed hashes of codes, receipt numbers and network addresses, to limit misuse, and the encrypted purchase address of a receipt that you are recovering.</li>
       </ul>

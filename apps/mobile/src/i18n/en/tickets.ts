@@ -195,7 +195,7 @@ export const tickets = {
     stop_other: 'Stop the {{count}} not yet sent',
     stopped: 'You stopped it in time. The ticket is still unused.',
     seeResults: 'See results',
-    seeProgress: 'See progress',
+    seeProgress: 'Details',
     waiting: 'Waiting',
     sending: 'Activating',
     notSent: 'Not sent',

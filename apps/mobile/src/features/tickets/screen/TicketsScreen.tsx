@@ -118,7 +118,7 @@ export function TicketsScreen({ notices }: { notices?: ReactNode }): ReactElemen
         }}
       />
       {selected.length > 0 && (
-        <Card flush style={[styles.selection, { bottom: bottomInset - space.md }]}>
+        <Card flush style={[styles.selection, { bottom: bottomInset - space.sm }]}>
           <IconButton icon="close" label={t('card.clear')} onPress={list.clearSelection} />
           <View style={styles.fill}>
             <Button
