@@ -1,7 +1,13 @@
-import { Injectable, type OnApplicationBootstrap, type OnModuleDestroy } from '@nestjs/common';
+import {
+  Inject,
+  Injectable,
+  type OnApplicationBootstrap,
+  type OnModuleDestroy,
+} from '@nestjs/common';
 import { lt } from 'drizzle-orm';
 import { Clock } from '../../common/clock';
 import { Database } from '../../common/database/database';
+import { SETTINGS, type Settings } from '../../common/settings/settings';
 import { sessions, signInCodes } from '../accounts/accounts.tables';
 import { allowances } from '../quotas/quotas.tables';
 import { recoveries } from '../recoveries/recoveries.tables';
@@ -25,6 +31,7 @@ export class Sweeper implements OnApplicationBootstrap, OnModuleDestroy {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    @Inject(SETTINGS) private readonly settings: Settings,
   ) {}
 
   onApplicationBootstrap(): void {
@@ -37,8 +44,10 @@ export class Sweeper implements OnApplicationBootstrap, OnModuleDestroy {
   }
 
   async sweep(): Promise<void> {
+    // By a shifted clock, rows that are still in use would seem to have expired.
+    const columns = this.settings.CLOCK_START ? [] : EXPIRY_COLUMNS;
     await this.database.run(async (db) => {
-      for (const column of EXPIRY_COLUMNS)
+      for (const column of columns)
         await db.delete(column.table).where(lt(column, this.clock.now() - HOUR_MS));
     });
     await this.database.reclaimSpace();
