@@ -1,5 +1,11 @@
 import fc from 'fast-check';
-import { HistoryIndex, RUNS_IN_MEMORY } from '../../src/domain/history/history-index';
+import { HistoryIndex } from '../../src/domain/history/history-index';
+import {
+  emptyRuns,
+  RUNS_PER_TRAIN,
+  unpackRuns,
+  putRun,
+} from '../../src/domain/history/packed-runs';
 import { mergeRecords, outcomeOf, toRunRecord } from '../../src/domain/history/run-record';
 import { timetableOf } from '../gtfs-files';
 import { daysAgo, RAILWAY, runsOf, SKIPPED, UNSEEN } from './runs';
@@ -75,8 +81,41 @@ test('memory holds only each train’s latest runs, and lets old trains go', () 
   const history = new HistoryIndex();
   const runs = Array.from({ length: 60 }, (_, at) => finished((at * 7) % 60));
   history.observe(runs, 1, timetable);
-  const dates = history.recordsByTrain()[0].map(({ serviceDate }) => serviceDate);
-  expect(dates).toEqual(Array.from({ length: RUNS_IN_MEMORY }, (_, days) => daysAgo(days)));
-  history.forgetBefore(daysAgo(-1));
-  expect(history.recordsByTrain()).toEqual([]);
+  const runsHeld = history.historyBefore(upcoming({}, { date: daysAgo(-1) })).runs();
+  expect([...runsHeld].map(({ serviceDate }) => serviceDate)).toEqual(
+    Array.from({ length: RUNS_PER_TRAIN }, (_, days) => daysAgo(days)),
+  );
+  history.compactBefore(daysAgo(-180));
+  expect([...history.trains]).toHaveLength(1);
+  history.compactBefore(daysAgo(-181));
+  expect([...history.trains]).toEqual([]);
+});
+
+test('packed runs come back as they went in: the last version of each of the latest dates', () => {
+  const track = fc.option(fc.constantFrom('1', '2', '10b'));
+  const minutes = fc.integer({ min: -3000, max: 3000 });
+  const stop = fc.record({
+    stationId: fc.constantFrom(...'ABC'),
+    listed: fc.boolean(),
+    outcome: fc.constantFrom('served', 'skipped', 'unknown'),
+    track,
+    plannedTrack: track,
+    scheduledMin: minutes,
+    arrivedMin: fc.option(minutes),
+    leftMin: fc.option(minutes),
+  });
+  const run = fc
+    .tuple(fc.nat(70).map(daysAgo), fc.boolean(), fc.array(stop, { maxLength: 3 }))
+    .map(([serviceDate, cancelled, stops]) => ({
+      serviceDate,
+      cancelled,
+      stops: stops.map((one) => ({ ...one, serviceDate })),
+    }));
+  const property = fc.property(fc.array(run, { maxLength: 120, size: 'max' }), (runs) => {
+    const expected = [...new Map(runs.map((it) => [it.serviceDate, it])).values()]
+      .sort((a, b) => b.serviceDate.localeCompare(a.serviceDate))
+      .slice(0, RUNS_PER_TRAIN);
+    expect([...unpackRuns(runs.reduce(putRun, emptyRuns()))]).toEqual(expected);
+  });
+  fc.assert(property, { seed: 3, numRuns: 60 });
 });

@@ -1,8 +1,14 @@
 import { connectMemory } from '../../src/common/database/connections';
 import { HistoryService } from '../../src/modules/history/history.service';
-import { recordedRuns } from '../../src/modules/history/history.tables';
+import {
+  packedTrains,
+  predictionScores,
+  recordedRuns,
+} from '../../src/modules/history/history.tables';
 import { LiveService } from '../../src/modules/live/live.service';
 import { Poller } from '../../src/modules/live/poller';
+import { allowances } from '../../src/modules/quotas/quotas.tables';
+import { Sweeper } from '../../src/modules/sweeper/sweeper';
 import { TimetableService } from '../../src/modules/timetable/timetable.service';
 import { gtfsFiles, gtfsFolder } from '../gtfs-files';
 import { FakeClock, startBackend } from '../harness';
@@ -14,24 +20,32 @@ beforeAll(async () => (database = await connectMemory()));
 afterAll(() => database.close());
 beforeEach(async () => {
   [databaseUp, backends] = [true, []];
-  await database.sql.delete(recordedRuns);
+  for (const table of [recordedRuns, packedTrains, predictionScores])
+    await database.sql.delete(table);
 });
 afterEach(() => Promise.all(backends.map((backend) => backend.close())));
 
 const stored = () => database.sql.select().from(recordedRuns).orderBy(recordedRuns.serviceDate);
 
 /** A backend on the shared database, which `watch` moves through a day's polls. */
-async function start(days, { agency = 'Test Railway' } = {}) {
-  const clock = new FakeClock(moment(days, '09:00'));
+async function start(
+  days,
+  { agency = 'Test Railway', railway = RAILWAY, env, startsAt = '09:00' } = {},
+) {
+  const clock = new FakeClock(moment(days, startsAt));
   const live = liveFile();
-  live.show(days, '09:00');
+  live.show(days, startsAt);
   const files = { 'agency.txt': [{ agency_name: agency, agency_timezone: 'America/New_York' }] };
   const connect = async () => {
     if (!databaseUp) throw new Error('Down.');
     return { sql: database.sql, close: async () => {} };
   };
   const backend = await startBackend(
-    { GTFS_SOURCE: gtfsFolder(gtfsFiles({ ...RAILWAY, files })), GTFS_RT_SOURCES: live.path },
+    {
+      GTFS_SOURCE: gtfsFolder(gtfsFiles({ ...railway, files })),
+      GTFS_RT_SOURCES: live.path,
+      ...env,
+    },
     { clock, connect },
   );
   backends.push(backend);
@@ -44,11 +58,14 @@ async function start(days, { agency = 'Test Railway' } = {}) {
       await backend.app.get(HistoryService).settled();
     }
   };
-  await watch(days, ['09:00']);
+  await watch(days, [startsAt]);
   const data = async (path) => (await backend.http.get(path).expect(200)).body.data;
   const tomorrow = async (day) => data(`/v1/trips/${daysAgo(day - 1).replaceAll('-', '')}-101`);
-  return { ...backend, watch, data, tomorrow };
+  return { ...backend, clock, watch, data, tomorrow };
 }
+
+/** While the train is still to come, the feed announces its skip, which leaves nothing to hint. */
+const AFTER_THE_TRAIN = { startsAt: '12:00' };
 
 test('a run is stored once, with each stop’s outcome, time and track', async () => {
   await (await start(1)).watch(1);
@@ -106,7 +123,17 @@ test('a restarted backend has its own railway’s history, and no other’s', as
   for (const day of [3, 2, 1]) await first.watch(day);
   const [same, other] = [await start(0), await start(0, { agency: 'Another Railway' })];
   expect(await same.data('/v1/stations/A/insights')).toEqual({
-    trains: [{ tripNumber: '101', runs: 3, medianDelayMin: 0, lateRuns: 0 }],
+    trains: [
+      {
+        tripNumber: '101',
+        time: '10:00',
+        destination: 'Station D',
+        lineId: 'R',
+        runs: 3,
+        medianDelayMin: 0,
+        lateRuns: 0,
+      },
+    ],
     // Today's track is posted already.
     tracks: [{ track: '3', count: 4 }],
   });
@@ -122,4 +149,109 @@ test('runs are kept for 400 days', async () => {
   for (const day of [402, 399]) await backend.watch(day);
   await backend.watch(0, ['10:50']);
   expect((await stored()).map((row) => row.serviceDate)).toEqual([daysAgo(399)]);
+});
+
+test('a clock set a year ahead deletes nothing, and leaves the hints as they were', async () => {
+  const first = await start(3);
+  for (const day of [3, 2, 1]) await first.watch(day);
+  const before = await stored();
+  const ahead = await start(-450, { env: { CLOCK_START: moment(-450, '09:00') } });
+  await ahead.watch(-451, ['10:50']);
+  expect(await stored()).toEqual(expect.arrayContaining(before));
+  expect((await (await start(1, AFTER_THE_TRAIN)).tomorrow(1)).hints).toMatchObject([
+    { evidenceCount: 3 },
+  ]);
+});
+
+test.each([
+  ['a clock set ahead', { CLOCK_START: moment(-365, '09:00') }, 1],
+  ['the real clock', {}, 0],
+])(
+  'under %s, a row that seems long expired stays only if the clock is shifted',
+  async (_name, env, left) => {
+    const row = { key: 'k', spent: 1, expiresAt: Date.parse(moment(0, '09:00')) };
+    await database.sql.insert(allowances).values(row).onConflictDoNothing();
+    await (await start(-365, { env })).app.get(Sweeper).sweep();
+    expect(await database.sql.select().from(allowances)).toHaveLength(left);
+  },
+);
+
+test('a system clock that the feed contradicts deletes nothing', async () => {
+  const backend = await start(1);
+  await backend.watch(1);
+  backend.clock.set(moment(-450, '09:00'));
+  await backend.app.get(Poller).pollNow();
+  await backend.app.get(HistoryService).settled();
+  expect(await stored()).toHaveLength(1);
+});
+
+test('a run that is stored late, behind runs already packed, is read at the next start', async () => {
+  const [first, late] = [await start(5), await start(6)];
+  for (const day of [5, 4]) await first.watch(day);
+  expect((await (await start(1, AFTER_THE_TRAIN)).tomorrow(1)).hints).toEqual([]);
+  expect(await database.sql.select().from(packedTrains)).toMatchObject([{ lastDate: daysAgo(4) }]);
+  await late.watch(6);
+  for (const backend of [await start(1, AFTER_THE_TRAIN), await start(1, AFTER_THE_TRAIN)]) {
+    expect((await backend.tomorrow(1)).hints).toMatchObject([{ evidenceCount: 3 }]);
+  }
+});
+
+test('a hint is stored as it stood with its outcome, and is counted once by two backends', async () => {
+  const pair = [await start(4), await start(4)];
+  for (const backend of pair) {
+    for (const day of [4, 3, 2, 1]) await backend.watch(day, [...POLLS, '11:00']);
+  }
+  const pattern = 'trains=none opposite=0 rule latest';
+  expect((await stored()).map((row) => row.predictions)).toEqual([
+    ...[null, null, null],
+    [{ kind: 'MaySkip', stationId: 'B', pattern, confidence: 0.65, right: true }],
+  ]);
+  const [one, none] = [
+    { right: 1, total: 1 },
+    { right: 0, total: 0 },
+  ];
+  for (const backend of [...pair, await start(0)]) {
+    expect(await backend.data('/v1/scorecard')).toEqual({
+      hints: [
+        { kind: 'MaySkip', strong: one, weak: none, patterns: [{ pattern, ...one }] },
+        { kind: 'MayAdd', strong: none, weak: none, patterns: [] },
+      ],
+      tracks: none,
+    });
+  }
+
+  // A restarted backend has learned as much as one that kept running.
+  for (const day of [0, -1, -2]) await pair[0].watch(day, [...POLLS, '11:00']);
+  for (const backend of [pair[0], await start(-2, AFTER_THE_TRAIN)]) {
+    expect((await backend.tomorrow(-2)).hints).toMatchObject([{ confidence: 0.71 }]);
+  }
+});
+
+describe('history follows a train', () => {
+  const [train, ...others] = RAILWAY.trips;
+  async function todaysTrip(recordedOn, railway) {
+    const first = await start(3, { railway: recordedOn });
+    for (const day of [3, 2, 1]) await first.watch(day);
+    const backend = await start(1, { railway, ...AFTER_THE_TRAIN });
+    const { later } = await backend.data('/v1/stations/A/departures');
+    return backend.data(`/v1/trips/${later[0].tripId}`);
+  }
+
+  test('Feed case 19: that has no number, into an edition with new trip ids', async () => {
+    const withId = (trip_id) => ({
+      trips: [{ ...train, trip_id, trip_short_name: '' }, ...others],
+    });
+    const trip = await todaysTrip(withId('T1'), withId('LK_LK101_V1_A'));
+    expect(trip.hints).toMatchObject([{ stationId: 'B', evidenceCount: 3 }]);
+    expect(trip.trackHistory).toMatchObject(Array(3).fill({ tripNumber: '', track: '3' }));
+  });
+
+  test('whose stop has become part of a larger station', async () => {
+    const stops = [
+      { stop_id: 'B', parent_station: 'BIRCH' },
+      { stop_id: 'BIRCH', location_type: 1 },
+    ];
+    const trip = await todaysTrip(RAILWAY, { ...RAILWAY, stops });
+    expect(trip.hints).toMatchObject([{ stationId: 'BIRCH', evidenceCount: 3 }]);
+  });
 });

@@ -24,7 +24,7 @@ const SERVED = { passed: true, outcome: 'served' };
 export const SKIPPED = { passed: true, outcome: 'skipped', skipped: true };
 export const UNSEEN = { passed: true, outcome: 'unknown' };
 
-/** Builds runs of a timetable, and the outlook that follows from recording them. */
+/** Builds runs of a timetable, and the predictions that follow from recording them. */
 export function runsOf(timetable) {
   const upcoming = (changes = {}, { number = '101', date = TODAY, ...rest } = {}) => {
     const run = unreportedRun(timetable.runsOn(date).find((it) => it.number === number));
@@ -53,12 +53,12 @@ export function runsOf(timetable) {
     return { ...run, calls: run.calls.toSpliced(index, 0, call) };
   };
 
-  const outlookAfter = (past, live = []) => {
+  const predictionsAfter = (past, live = []) => {
     const history = new HistoryIndex();
     history.observe([...past, ...live], 1, timetable);
     const liveRuns = new Map(live.map((run) => [run.id, run]));
     return new SnapshotPredictions({ ...emptySnapshot(timetable), liveRuns }, history);
   };
 
-  return { timetable, upcoming, finished, adding, outlookAfter };
+  return { timetable, upcoming, finished, adding, predictionsAfter };
 }

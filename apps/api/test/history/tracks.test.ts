@@ -1,17 +1,17 @@
 import fc from 'fast-check';
 import { timetableOf } from '../gtfs-files';
-import { daysAgo, RAILWAY, runsOf, SKIPPED, UNSEEN } from './runs';
+import { daysAgo, RAILWAY, runsOf, SKIPPED, TODAY, UNSEEN } from './runs';
 
-let upcoming, finished, outlookAfter;
+let upcoming, finished, predictionsAfter;
 beforeAll(async () => {
-  ({ upcoming, finished, outlookAfter } = runsOf(await timetableOf(RAILWAY)));
+  ({ upcoming, finished, predictionsAfter } = runsOf(await timetableOf(RAILWAY)));
 });
 
 /** One past run for each track at A, yesterday's first. A dash posted none. */
 const pastOf = (tracks) =>
   [...tracks].map((track, at) => finished(at + 1, { A: { track: track === '-' ? null : track } }));
 const predicted = (tracks, { today = upcoming(), others = [] } = {}) =>
-  outlookAfter(pastOf(tracks), [today, ...others]).predictTrack(today, today.calls[0]);
+  predictionsAfter(pastOf(tracks), [today, ...others]).predictTrack(today, today.calls[0]);
 const FIFTEEN_OF_TWENTY = '3334'.repeat(5);
 
 test('Acceptance check 2: 15 of 20 runs on track 3 predict track 3', () => {
@@ -34,10 +34,46 @@ test('a prediction is the commonest of the last 20 tracks, given 10 and a share 
   fc.assert(property, { seed: 3, numRuns: 200 });
 });
 
+describe('with a planned track', () => {
+  const planned = (plannedTrack, track = null) => ({ A: { track, details: { plannedTrack } } });
+  /** Each part is a number of days, their planned track and their posted one. The latest is first. */
+  const predictedAfter = (plannedToday, ...parts) => {
+    const days = parts.flatMap(([count, ...tracks]) => Array(count).fill(planned(...tracks)));
+    const today = upcoming(planned(plannedToday));
+    const past = days.map((changes, at) => finished(at + 1, changes));
+    return predictionsAfter(past).predictTrack(today, today.calls[0])?.track;
+  };
+
+  test('a prediction is withheld while the runs behind it followed another plan', () => {
+    expect(predictedAfter('1', [20, '1', '1'])).toBe('1');
+    expect(predictedAfter('2', [20, '1', '1'])).toBeUndefined();
+    expect(predictedAfter('2', [5, '2', '2'], [15, '1', '1'])).toBeUndefined();
+    expect(predictedAfter('2', [12, '2', '2'], [8, '1', '1'])).toBe('2');
+  });
+
+  test('a train that departs from an unchanged plan is predicted to, despite one day of works', () => {
+    expect(predictedAfter('1', [9, '1', '3'], [1, '2', '2'], [10, '1', '3'])).toBe('3');
+  });
+
+  test('Feed case 12: runs recorded without their usual track do not make the exception the rule', () => {
+    const weeks = (usual, plan) =>
+      Array(5)
+        .fill([
+          [2, plan, '2'],
+          [5, plan, usual],
+        ])
+        .flat();
+    expect(predictedAfter('1', ...weeks('1', '1'))).toBe('1');
+    expect(predictedAfter('1', ...weeks(null, '1'))).toBeUndefined();
+    // As 0.2.0 recorded them.
+    expect(predictedAfter('1', ...weeks(null, null))).toBeUndefined();
+  });
+});
+
 test('today’s run does not count toward the ten', () => {
   const today = finished(0, { A: { track: '3' } });
-  const outlook = outlookAfter(pastOf('3'.repeat(9)), [today]);
-  expect(outlook.predictTrack(upcoming(), upcoming().calls[0])).toBeNull();
+  const predictions = predictionsAfter(pastOf('3'.repeat(9)), [today]);
+  expect(predictions.predictTrack(upcoming(), upcoming().calls[0])).toBeNull();
 });
 
 test('a track posted for another train at that time is not predicted', () => {
@@ -61,7 +97,7 @@ test('nothing is predicted for a train that is cancelled, skips the stop or has 
 
 test('a train that uses many tracks shows its last 10 and the spread of 20, and no prediction', () => {
   const tracks = '1213'.repeat(6);
-  const { trackHistory, trackSpreads } = outlookAfter(pastOf(tracks)).tracksOf(upcoming());
+  const { trackHistory, trackSpreads } = predictionsAfter(pastOf(tracks)).tracksOf(upcoming());
   expect(predicted(tracks)).toBeNull();
   expect(trackHistory.map((row) => row.track).join('')).toBe(tracks.slice(0, 10));
   expect(trackHistory[0]).toEqual({
@@ -87,8 +123,18 @@ test('insights count only the runs that were seen to serve the station', () => {
       { ...late(8, 9, '1'), cancelled: true },
     ],
   ];
-  expect(outlookAfter(past).insightsAt('B')).toEqual({
-    trains: [{ tripNumber: '101', runs: 5, medianDelayMin: 4, lateRuns: 2 }],
+  expect(predictionsAfter(past).insightsAt('B', Date.parse(TODAY))).toEqual({
+    trains: [
+      {
+        tripNumber: '101',
+        time: '10:10',
+        destination: 'Station D',
+        lineId: upcoming().lineId,
+        runs: 5,
+        medianDelayMin: 4,
+        lateRuns: 2,
+      },
+    ],
     tracks: [
       { track: '2', count: 3 },
       { track: '1', count: 1 },

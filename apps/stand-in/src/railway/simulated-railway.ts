@@ -1,5 +1,7 @@
 import { HttpError } from '@rail/api/common/http/http-error';
+import { groupBy } from '@rail/api/domain/group-by';
 import { datesAround } from '@rail/api/domain/runs/day-index';
+import { HOUR_MS } from '@rail/api/domain/runs/freshness';
 import type { Snapshot } from '@rail/api/domain/runs/run';
 import type { ScheduledRun, Timetable } from '@rail/api/domain/timetable/timetable';
 import { DAY_MS, localDate, shiftDate } from '@rail/api/domain/timetable/time-zone';
@@ -55,20 +57,27 @@ export class SimulatedRailway {
     ]);
   }
 
-  /** A snapshot for each service date, of the runs that ended between two moments. */
+  /**
+   * A snapshot for each hour between two moments, of the runs that ended in it. The backend scores
+   * its hints from one to the next, as it does from poll to poll.
+   */
   *snapshotsBetween(from: number, until: number): Generator<Snapshot> {
     const { timeZone } = this.timetable;
+    const runs: SimulatedRun[] = [];
     const last = localDate(until, timeZone);
     for (
       let date = localDate(from - 2 * DAY_MS, timeZone);
       date <= last;
       date = shiftDate(date, 1)
     ) {
-      const ended = this.timetable
-        .runsOn(date)
-        .map((run) => this.simulate(run))
-        .filter((simulated) => endTimeOf(simulated) > from && endTimeOf(simulated) <= until);
-      yield snapshotOfFinishedRuns(this.timetable, ended, until);
+      runs.push(...this.timetable.runsOn(date).map((run) => this.simulate(run)));
+    }
+    const hourOf = (ms: number): number => Math.ceil((ms - from) / HOUR_MS);
+    const ended = runs.filter((run) => endTimeOf(run) <= until);
+    const byHour = groupBy(ended, (run) => hourOf(endTimeOf(run)));
+    for (let hour = 1; hour <= hourOf(until); hour += 1) {
+      const at = Math.min(from + hour * HOUR_MS, until);
+      yield snapshotOfFinishedRuns(this.timetable, byHour.get(hour) ?? [], at);
     }
   }
 

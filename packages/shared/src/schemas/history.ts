@@ -91,3 +91,17 @@ export const insightsReply = z.object({
   tracks: trackCounts,
 });
 export type InsightsReply = z.infer<typeof insightsReply>;
+
+/** GET /v1/scorecard: how this deployment's hints and predicted tracks have come out. */
+export const scorecardReply = z.object({
+  hints: z.array(
+    z.object({
+      kind: hintKind,
+      strong: score,
+      weak: score,
+      patterns: z.array(score.extend({ pattern: z.string() })),
+    }),
+  ),
+  tracks: score,
+});
+export type ScorecardReply = z.infer<typeof scorecardReply>;

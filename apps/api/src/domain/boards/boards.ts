@@ -1,5 +1,6 @@
-import type { BoardReply, DepartedReply, PossibleStop } from '@rail/shared/schemas/departures';
+import type { BoardReply, DepartedReply } from '@rail/shared/schemas/departures';
 import type { Station } from '@rail/shared/schemas/stations';
+import { NO_TRAIN_HISTORY } from '../history/history-index';
 import type { Predictions } from '../history/predictions';
 import {
   datesAround,
@@ -13,7 +14,8 @@ import { expectedDeparture } from '../runs/progress';
 import type { Run } from '../runs/run';
 import { shiftDate } from '../timetable/time-zone';
 import type { BoardContext, BoardQuery } from './board-context';
-import { destinationOf, cachedDepartureRow } from './rows';
+import { possibleStops } from './possible-stops';
+import { cachedDepartureRow } from './rows';
 import { alertsForRider } from './service-alerts';
 
 const BOARD_SPAN_MS = 90 * MINUTE_MS;
@@ -26,6 +28,7 @@ export const NO_PREDICTIONS: Predictions = {
   hintsFor: () => [],
   mayAlsoStop: () => [],
   tracksOf: () => ({ trackHistory: [], trackSpreads: [] }),
+  historyOf: () => NO_TRAIN_HISTORY,
 };
 
 function firstIndexAtOrAfter(visits: readonly RunDeparture[], at: number): number {
@@ -96,28 +99,6 @@ function isOver(context: BoardContext, visit: RunDeparture<Run>): boolean {
   return passed || ((cancelled || skipped) && hasLeft(context, visit));
 }
 
-function possibleStops(context: BoardContext, { from, to }: BoardQuery): PossibleStop[] {
-  const { now, predictions: outlook } = context;
-  return outlook
-    .mayAlsoStop(from.id, now, now + BOARD_SPAN_MS)
-    .flatMap(({ runId, hint, around }) => {
-      const run = context.findRun(runId);
-      const onward =
-        run?.calls.filter((stopTime) => stopTime.seq > hint.seq && stopTime.setDown) ?? [];
-      if (!run || !onward.some((stopTime) => !to || stopTime.stationId === to.id)) return [];
-      return {
-        tripId: run.id,
-        tripNumber: run.number,
-        lineId: run.lineId,
-        destination: destinationOf(context, run),
-        stationId: from.id,
-        aroundAt: context.toIso(around, from.id),
-        evidenceCount: hint.evidenceCount,
-        runCount: hint.runs.length,
-      };
-    });
-}
-
 export function buildBoard(context: BoardContext, query: BoardQuery): BoardReply {
   const { from, to } = query;
   const { now, timetable } = context;
@@ -141,7 +122,7 @@ export function buildBoard(context: BoardContext, query: BoardQuery): BoardReply
   return {
     departures: coming.map((visit) => cachedDepartureRow(context, visit, to?.id)),
     later: later.map((visit) => cachedDepartureRow(context, visit, to?.id)),
-    mayAlsoStop: possibleStops(context, query),
+    mayAlsoStop: possibleStops(context, query, end),
     alerts: alertsForRider(context, query, [now, until], ({ id }) =>
       shown.some(({ run }) => run.id === id),
     ),

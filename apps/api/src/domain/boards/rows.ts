@@ -1,3 +1,4 @@
+import { isStrongHint } from '@rail/shared/rules/hints';
 import type { Departure, Freshness } from '@rail/shared/schemas/departures';
 import type { Predictions } from '../history/predictions';
 import { weakMemoize } from '../weak-memoize';
@@ -37,11 +38,12 @@ export function buildDepartureRow(
   row.peak = run.peak ?? undefined;
   if (run.crowding && !stopTime.passed) row.crowding = run.crowding.crowding;
   row.extra = run.extra || !stopTime.listed;
+  const arrivalStop = to === undefined ? undefined : findArrivalStopTime(visit, to);
   row.hints = context.predictions
     .hintsFor(run)
     .filter(({ stationId }) => stationId === stopTime.stationId || stationId === to)
-    .map(({ stationId, kind }) => ({ stationId, kind }));
-  const arrivalStop = to === undefined ? undefined : findArrivalStopTime(visit, to);
+    .filter(isStrongHint)
+    .map(({ stationId, kind, confidence, reason }) => ({ stationId, kind, confidence, reason }));
   if (arrivalStop) {
     Object.assign(row, arrivalAt(context, arrivalStop));
     row.arrivalSkipped = arrivalStop.skipped;

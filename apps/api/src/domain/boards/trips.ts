@@ -80,7 +80,7 @@ export function buildTrip(context: BoardContext, run: Run, hasLiveSource: boolea
     stops,
     position: trainPosition(context, run, hasLiveSource),
     ...context.predictions.tracksOf(run),
-    hints: context.predictions.hintsFor(run),
+    hints: context.predictions.hintsFor(run, context.now),
     alerts: alertsForRun(context, run),
     ...context.freshness,
   };

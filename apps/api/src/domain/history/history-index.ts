@@ -1,30 +1,43 @@
 import type { Run } from '../runs/run';
 import { trainKey } from '../timetable/run-id';
 import type { Timetable } from '../timetable/timetable';
-import { TrainHistory } from './train-history';
-import { mergeRecords, toRunRecord, hasSameFacts, type RunRecord } from './run-record';
+import { LineHistory } from './line-history';
+import { emptyRuns, RUNS_PER_TRAIN, unpackRuns, putRun, type PackedRuns } from './packed-runs';
+import { toPastRun } from './past-run';
+import { hasSameFacts, mergeRecords, toRunRecord, type RunRecord } from './run-record';
+import { Scorecard } from './scorecard';
+import { spanBefore, TrainHistory } from './train-history';
 
-/** Twice the 20 that a track prediction reads, since some runs are cancelled or post no track. */
-export const RUNS_IN_MEMORY = 40;
+type RunKey = Pick<Run, 'id' | 'serviceDate'>;
 
-interface Train {
-  /** Newest first. */
+/** A train's last runs, with the number and line of the latest. */
+export interface PackedTrain extends Pick<RunRecord, 'train' | 'number' | 'lineId'> {
+  runs: PackedRuns;
+}
+
+interface IndexedTrain extends PackedTrain {
+  /** In full, the runs that the feed may still report on. Newest first. */
   records: RunRecord[];
   /** By the service date that each looks back from. */
-  pasts: Map<string, TrainHistory>;
+  histories: Map<string, TrainHistory>;
 }
 
 /** A database key can hold nothing else, and one refused row would hold up every other. */
-const STORABLE_NUMBER = /^[^\p{Cc}\p{Cs}]{1,200}$/u;
-const EMPTY_HISTORY = new TrainHistory([]);
+const STORABLE_NUMBER = /^[^\p{Cc}\p{Cs}]{0,200}$/u;
+export const NO_TRAIN_HISTORY = new TrainHistory(emptyRuns(), '2000-01-01');
+const NO_LINE_HISTORY = new LineHistory();
 /** Yesterday's, today's and tomorrow's runs can be on one board. Other dates come and go. */
 const MAX_CACHED_DATES = 4;
 
 /** The latest runs of every train, in memory. */
 export class HistoryIndex {
-  private readonly trains = new Map<string, Train>();
-  /** The few trains seen at a stop that their timetable lacked: only they can have a MayAdd hint. */
-  readonly trainsWithExtraStops = new Set<string>();
+  scorecard = new Scorecard();
+  private readonly byTrain = new Map<string, IndexedTrain>();
+  private readonly byLine = new Map<string, LineHistory>();
+
+  get trains(): Iterable<PackedTrain> {
+    return this.byTrain.values();
+  }
 
   /** Records what the feed shows of these runs, and returns the records that changed. */
   observe(runs: Iterable<Run>, seenAt: number, timetable: Timetable): RunRecord[] {
@@ -33,47 +46,68 @@ export class HistoryIndex {
       .flatMap((run) => this.merge(toRunRecord(run, seenAt, timetable)) ?? []);
   }
 
-  /** Merges a record in. Returns the result, or null when it told nothing new. */
+  /** Merges a record in. Returns the result, or null when it added nothing. */
   merge(record: RunRecord): RunRecord | null {
-    const train: Train = this.trains.get(record.train) ?? { records: [], pasts: new Map() };
-    this.trains.set(record.train, train);
-    if (record.stops.some(({ listed }) => !listed)) this.trainsWithExtraStops.add(record.train);
-    const { records, pasts } = train;
+    const train = this.byTrain.get(record.train) ?? this.addTrain({ ...record, runs: emptyRuns() });
+    const { records, histories } = train;
     const at = records.findLastIndex((it) => it.serviceDate > record.serviceDate) + 1;
     const known = records[at]?.serviceDate === record.serviceDate ? records[at] : undefined;
     const merged = known ? mergeRecords(known, record) : record;
     records.splice(at, known ? 1 : 0, merged);
-    records.splice(RUNS_IN_MEMORY);
+    records.splice(RUNS_PER_TRAIN);
     if (known && hasSameFacts(known, merged)) return null;
-    for (const date of pasts.keys()) if (date > record.serviceDate) pasts.delete(date);
+
+    const { number, lineId } = merged;
+    if (at === 0) Object.assign(train, { number, lineId });
+    train.runs = putRun(train.runs, toPastRun(merged));
+    for (const date of histories.keys()) if (date > record.serviceDate) histories.delete(date);
+    if (lineId !== null) {
+      if (!this.byLine.has(lineId)) this.byLine.set(lineId, new LineHistory());
+      this.byLine.get(lineId)!.add(merged);
+    }
     return merged;
   }
 
-  /** A train's runs before a service date. */
-  historyBefore({ id, serviceDate }: Pick<Run, 'id' | 'serviceDate'>): TrainHistory {
-    const train = this.trains.get(trainKey(id));
-    if (!train) return EMPTY_HISTORY;
-    let past = train.pasts.get(serviceDate);
-    if (!past) {
-      if (train.pasts.size >= MAX_CACHED_DATES) train.pasts.clear();
-      past = new TrainHistory(train.records.filter((it) => it.serviceDate < serviceDate));
-      train.pasts.set(serviceDate, past);
-    }
-    return past;
+  /** Replaces a train's runs with stored ones. Those held in full stay, since they may be newer. */
+  restore(stored: PackedTrain): void {
+    const held = this.byTrain.get(stored.train)?.records ?? [];
+    this.addTrain(stored);
+    for (const record of held) this.merge(record);
   }
 
-  /** Each train's records, newest first. */
-  recordsByTrain(): (readonly RunRecord[])[] {
-    return [...this.trains.values()].map(({ records }) => records);
+  /** Keeps only the packed form of runs before a date, and drops trains that have stopped running. */
+  compactBefore(serviceDate: string): void {
+    const span = spanBefore(serviceDate);
+    for (const [key, train] of this.byTrain) {
+      train.records = train.records.filter((record) => record.serviceDate >= serviceDate);
+      const hasRuns = train.records.length > 0 || !unpackRuns(train.runs, span).next().done;
+      if (!hasRuns) this.byTrain.delete(key);
+    }
   }
 
-  forgetBefore(serviceDate: string): void {
-    for (const [key, { records }] of this.trains) {
-      const kept = records.filter((it) => it.serviceDate >= serviceDate);
-      if (kept.length === 0) this.trains.delete(key);
-      else this.trains.set(key, { records: kept, pasts: new Map() });
+  recordOf({ id, serviceDate }: RunKey): RunRecord | undefined {
+    return this.byTrain.get(trainKey(id))?.records.find((it) => it.serviceDate === serviceDate);
+  }
+
+  /** The earlier runs of a run's train. */
+  historyBefore({ id, serviceDate }: RunKey): TrainHistory {
+    const train = this.byTrain.get(trainKey(id));
+    if (!train) return NO_TRAIN_HISTORY;
+    let history = train.histories.get(serviceDate);
+    if (!history) {
+      if (train.histories.size >= MAX_CACHED_DATES) train.histories.clear();
+      train.histories.set(serviceDate, (history = new TrainHistory(train.runs, serviceDate)));
     }
-    for (const key of this.trainsWithExtraStops)
-      if (!this.trains.has(key)) this.trainsWithExtraStops.delete(key);
+    return history;
+  }
+
+  lineHistory(lineId: string): LineHistory {
+    return this.byLine.get(lineId) ?? NO_LINE_HISTORY;
+  }
+
+  private addTrain({ train, number, lineId, runs }: PackedTrain): IndexedTrain {
+    const added = { train, number, lineId, runs, records: [], histories: new Map() };
+    this.byTrain.set(train, added);
+    return added;
   }
 }

@@ -1,8 +1,9 @@
 import { isPassengerStop } from '../runs/progress';
 import type { StopTime, Run } from '../runs/run';
 import { stationsById } from '../runs/stations';
-import { trainKey } from '../timetable/run-id';
+import { runIdOfTrain, trainKey } from '../timetable/run-id';
 import type { Timetable } from '../timetable/timetable';
+import type { ScoredPrediction } from './scorecard';
 
 /** What one run did at one station. Times are seconds since 1970, and unknown is null. */
 export interface RecordedStop {
@@ -10,13 +11,15 @@ export interface RecordedStop {
   /** Whether that day's timetable listed the stop. */
   listed: boolean;
   outcome: StopTime['outcome'];
-  /** The operator's last word on a skip while the stop was still ahead. It can be taken back. */
+  /** Whether the operator last announced a skip while the stop was ahead. It can be withdrawn. */
   toldSkip: boolean | null;
   scheduled: number;
   arrived: number | null;
   left: number | null;
   /** The last track that was posted. */
   track: string | null;
+  /** That day's timetable's track. Absent where it had none, and in runs recorded by 0.2.0. */
+  plannedTrack?: string;
 }
 
 /** What one train did on one service date. */
@@ -25,14 +28,25 @@ export interface RunRecord {
   train: string;
   number: string;
   serviceDate: string;
+  /** Null in runs recorded by 0.2.0. */
+  lineId: string | null;
+  directionId: number | null;
   /** The feed's time when this was seen, in milliseconds. Of two records, the later is believed. */
   seenAt: number;
   cancelled: boolean;
   /** In the order of travel. Staff stops are left out. */
   stops: RecordedStop[];
+  /** Its hints and predicted tracks, and how they came out. Set once, after the run has ended. */
+  predictions: ScoredPrediction[] | null;
 }
 
+export const runIdOf = ({ serviceDate, train }: RunRecord): string =>
+  runIdOfTrain(serviceDate, train);
+
 const seconds = (ms: number | null): number | null => (ms === null ? null : Math.floor(ms / 1000));
+
+export const plannedTrackOf = (stopTime: StopTime): string | undefined =>
+  stopTime.details?.plannedTrack ?? undefined;
 
 export function toRunRecord(run: Run, seenAt: number, timetable: Timetable): RunRecord {
   const stations = stationsById(timetable);
@@ -51,10 +65,22 @@ export function toRunRecord(run: Run, seenAt: number, timetable: Timetable): Run
         arrived: served ? seconds(stopTime.liveArrival) : null,
         left: served ? seconds(stopTime.liveDeparture) : null,
         track: stopTime.track,
+        plannedTrack: plannedTrackOf(stopTime),
       };
     });
-  const { number, serviceDate, cancelled } = run;
-  return { train: trainKey(run.id), number, serviceDate, seenAt, cancelled, stops };
+  const { number, serviceDate, lineId, directionId, cancelled } = run;
+  const train = trainKey(run.id);
+  return {
+    train,
+    number,
+    serviceDate,
+    lineId,
+    directionId,
+    seenAt,
+    cancelled,
+    stops,
+    predictions: null,
+  };
 }
 
 /** What happened at a stop. The operator's SKIPPED stands even if the feed then went silent. */
@@ -72,6 +98,7 @@ function mergeStops(older: RecordedStop, newer: RecordedStop): RecordedStop {
     arrived: newer.arrived ?? older.arrived,
     left: newer.left ?? older.left,
     track: newer.track ?? older.track,
+    plannedTrack: newer.plannedTrack ?? older.plannedTrack,
   };
 }
 
@@ -94,7 +121,7 @@ export function mergeRecords(a: RunRecord, b: RunRecord): RunRecord {
       next += 1;
     }
   }
-  return { ...newer, stops };
+  return { ...newer, stops, predictions: a.predictions ?? b.predictions };
 }
 
 export const atStation =
@@ -102,11 +129,25 @@ export const atStation =
   (stop: { stationId: string }): boolean =>
     stop.stationId === stationId;
 
+function isSameStop(a: RecordedStop, b: RecordedStop): boolean {
+  return (
+    a.stationId === b.stationId &&
+    a.listed === b.listed &&
+    a.outcome === b.outcome &&
+    a.toldSkip === b.toldSkip &&
+    a.scheduled === b.scheduled &&
+    a.arrived === b.arrived &&
+    a.left === b.left &&
+    a.track === b.track &&
+    a.plannedTrack === b.plannedTrack
+  );
+}
+
 export function hasSameFacts(a: RunRecord, b: RunRecord): boolean {
-  const fields = Object.keys(a.stops[0] ?? {}) as (keyof RecordedStop)[];
   return (
     a.cancelled === b.cancelled &&
+    (a.predictions === null) === (b.predictions === null) &&
     a.stops.length === b.stops.length &&
-    a.stops.every((stop, index) => fields.every((name) => stop[name] === b.stops[index]![name]))
+    a.stops.every((stop, index) => isSameStop(stop, b.stops[index]!))
   );
 }

@@ -1,7 +1,7 @@
-import type { TrackHistoryRow, TrackSpread } from '@rail/shared/schemas/history';
+import type { TrackSpread } from '@rail/shared/schemas/history';
 import { expectedDeparture } from '../runs/progress';
 import type { StopTime } from '../runs/run';
-import { atStation, outcomeOf, type RunRecord } from './run-record';
+import type { PastStop } from './past-run';
 
 const RUNS_COUNTED = 20;
 /** One run would read as 100%. */
@@ -12,40 +12,47 @@ const CLEARANCE_MS = 5 * 60_000;
 /** A train stands at its first stop for at least this long before it leaves. */
 const BOARDING_MS = 5 * 60_000;
 
-/** The tracks that one train used at one station, newest first, and how often each. */
-export interface TrackLog {
-  rows: TrackHistoryRow[];
-  counts: TrackSpread['counts'];
-}
-
 export interface TrackPrediction {
   track: string;
   confidence: number;
 }
 
+type TrackedStop = PastStop & { track: string };
+
 /** Most used first; of equals, the one met first. */
-export function countTracks(rows: readonly { track: string }[]): TrackSpread['counts'] {
+export function countTracks(visits: readonly { track: string }[]): TrackSpread['counts'] {
   const counts = new Map<string, number>();
-  for (const { track } of rows) counts.set(track, (counts.get(track) ?? 0) + 1);
+  for (const { track } of visits) counts.set(track, (counts.get(track) ?? 0) + 1);
   return [...counts].map(([track, count]) => ({ track, count })).sort((a, b) => b.count - a.count);
 }
 
-/** `records` are one train's, newest first. */
-export function trackLogAt(records: readonly RunRecord[], stationId: string): TrackLog {
-  const rows = records
-    .flatMap(({ number, serviceDate, cancelled, stops }): TrackHistoryRow[] => {
-      const stop = stops.find(atStation(stationId));
-      if (cancelled || !stop?.track || outcomeOf(stop) === 'skipped') return [];
-      return [{ tripNumber: number, stationId, date: serviceDate, track: stop.track }];
-    })
+/** Of one train's visits to a station, newest first, the last 20 with a posted track. */
+export function trackedVisits(visits: readonly PastStop[]): TrackedStop[] {
+  return visits
+    .filter((visit): visit is TrackedStop => Boolean(visit.track) && visit.outcome !== 'skipped')
     .slice(0, RUNS_COUNTED);
-  return { rows, counts: countTracks(rows) };
 }
 
-export function predictTrackFrom({ rows, counts: [top] }: TrackLog): TrackPrediction | null {
-  if (!top || rows.length < RUNS_NEEDED) return null;
-  const confidence = top.count / rows.length;
-  return confidence >= SHARE_NEEDED ? { track: top.track, confidence } : null;
+/** The most used of the last 20 tracks, unless today's `plannedTrack` puts those runs in doubt. */
+export function predictTrackFrom(
+  visits: readonly PastStop[],
+  plannedTrack?: string,
+): TrackPrediction | null {
+  const tracked = trackedVisits(visits);
+  if (tracked.length < RUNS_NEEDED) return null;
+  const { track, count } = countTracks(tracked)[0]!;
+
+  const hasOtherPlan = (visit: PastStop): boolean =>
+    Boolean(plannedTrack && visit.plannedTrack && visit.plannedTrack !== plannedTrack);
+  const supporting = tracked.filter((visit) => visit.track === track && !hasOtherPlan(visit));
+  // Some feeds name a track only when it differs from the plan, so the runs with none count too.
+  const since = tracked[RUNS_COUNTED - 1]?.serviceDate ?? '';
+  const untracked =
+    plannedTrack && plannedTrack !== track
+      ? visits.filter((it) => !it.track && it.outcome === 'served' && it.serviceDate >= since)
+      : [];
+  const share = supporting.length / (tracked.length + untracked.length);
+  return share >= SHARE_NEEDED ? { track, confidence: count / tracked.length } : null;
 }
 
 /** The time for which a train takes up a platform. */

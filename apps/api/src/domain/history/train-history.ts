@@ -1,21 +1,91 @@
-import { findPatterns, type StopPattern } from './hints';
-import type { RunRecord } from './run-record';
-import { trackLogAt, type TrackLog } from './tracks';
+import type { HintKind, StopChangeHint, StopOutcome } from '@rail/shared/schemas/history';
+import { shiftDate } from '../timetable/time-zone';
+import { meetsRunsRule, RUNS_COUNTED } from './evidence';
+import { unpackRuns, unpackStopsAt, type DateSpan, type PackedRuns } from './packed-runs';
+import type { PastRun, PastStop } from './past-run';
+import { atStation } from './run-record';
 
-/** One train's earlier runs, newest first. What they suggest is worked out once, when asked. */
+/** Long enough for 20 runs of a train that runs once a week. */
+const LOOK_BACK_DAYS = 180;
+
+export const spanBefore = (before: string): DateSpan => ({
+  since: shiftDate(before, -LOOK_BACK_DAYS),
+  before,
+});
+
+/** A run whose own timetable differed from today's at the station is no evidence about today. */
+export function outcomeAt({ stops }: PastRun, stationId: string, kind: HintKind): StopOutcome {
+  const visits = stops.filter(atStation(stationId));
+  if (kind === 'MayAdd' && visits.length === 0) {
+    // Only a run that was reported throughout is known not to have stopped.
+    return stops.every(({ outcome }) => outcome !== 'unknown') ? 'Skipped' : 'Unknown';
+  }
+  if (visits.some(({ listed }) => listed) !== (kind === 'MaySkip')) return 'Unknown';
+  if (visits.some(({ outcome }) => outcome === 'served')) return 'Served';
+  return visits.every(({ outcome }) => outcome === 'skipped') ? 'Skipped' : 'Unknown';
+}
+
+/** The stations where at least 3 of a train's last 5 runs differed from the timetable. */
+interface RepeatedChanges {
+  skips: string[];
+  /** Each with the latest run that stopped there. */
+  additions: { stationId: string; example: PastRun }[];
+}
+
+/** One train's runs before a service date. */
 export class TrainHistory {
-  private found?: StopPattern[];
-  private readonly logs = new Map<string, TrackLog>();
+  private readonly span: DateSpan;
+  private changes?: RepeatedChanges;
 
-  constructor(private readonly records: readonly RunRecord[]) {}
-
-  get patterns(): StopPattern[] {
-    return (this.found ??= findPatterns(this.records));
+  constructor(
+    private readonly packed: PackedRuns,
+    serviceDate: string,
+  ) {
+    this.span = spanBefore(serviceDate);
   }
 
-  tracksAt(stationId: string): TrackLog {
-    let log = this.logs.get(stationId);
-    if (!log) this.logs.set(stationId, (log = trackLogAt(this.records, stationId)));
-    return log;
+  get repeatedChanges(): RepeatedChanges {
+    return (this.changes ??= this.findRepeatedChanges());
+  }
+
+  /** What its last five runs did at a station, newest first. */
+  outcomesAt(stationId: string, kind: HintKind, runs = this.lastRuns()): StopChangeHint['runs'] {
+    return runs.map((run) => ({ date: run.serviceDate, outcome: outcomeAt(run, stationId, kind) }));
+  }
+
+  /** Newest first, cancelled ones included. */
+  runs(): Iterable<PastRun> {
+    return unpackRuns(this.packed, this.span);
+  }
+
+  /** Its stops at a station on the runs that were not cancelled, newest first. */
+  stopsAt(stationId: string): PastStop[] {
+    return unpackStopsAt(this.packed, stationId, this.span);
+  }
+
+  /** Cancelled runs, and runs that the feed never reported, are not among them. */
+  private lastRuns(): PastRun[] {
+    const runs: PastRun[] = [];
+    for (const run of this.runs()) {
+      if (!run.cancelled && runs.push(run) === RUNS_COUNTED) break;
+    }
+    return runs;
+  }
+
+  private findRepeatedChanges(): RepeatedChanges {
+    const runs = this.lastRuns();
+    const changed = runs
+      .flatMap(({ stops }) => stops)
+      .filter(({ listed, outcome }) => outcome === (listed ? 'skipped' : 'served'));
+    const stationIds = [...new Set(changed.map(({ stationId }) => stationId))];
+    const repeated = (kind: HintKind): string[] =>
+      stationIds.filter((id) => meetsRunsRule(kind, this.outcomesAt(id, kind, runs)));
+    return {
+      skips: repeated('MaySkip'),
+      additions: repeated('MayAdd').map((stationId) => ({
+        stationId,
+        example: runs.find((run) => outcomeAt(run, stationId, 'MayAdd') === 'Served')!,
+      })),
+    };
   }
 }

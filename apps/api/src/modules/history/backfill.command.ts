@@ -23,16 +23,18 @@ runProgram(async () => {
   const timetable = await loadTimetable(timetableSourceOf(settings));
 
   await withHistory(settings, async (repository) => {
-    const recorder = new Recorder(railwayKey(settings, timetable), repository, new Log());
+    const recorder = new Recorder(railwayKey(settings, timetable), new Log());
+    // Hints are scored as they would have stood, which takes the runs already stored.
+    await recorder.refresh(repository, timetable, feeds.files[0]!.at);
     const runIds = new Set<string>();
     let [polls, writes, unmatched] = [0, 0, 0];
     for await (const snapshot of feeds.snapshots(timetable)) {
       recorder.observe(snapshot);
       for (const id of snapshot.liveRuns.keys()) runIds.add(id);
       unmatched += snapshot.tally.unmatched;
-      if ((polls += 1) % POLLS_PER_SAVE === 0) writes += await recorder.save();
+      if ((polls += 1) % POLLS_PER_SAVE === 0) writes += await recorder.save(repository);
     }
-    writes += await recorder.save();
+    writes += await recorder.save(repository);
     if (runIds.size === 0 && unmatched > 0) {
       const span = `${timetable.firstDate} to ${timetable.lastDate}`;
       throw new Error(

@@ -2,11 +2,11 @@ import { Module } from '@nestjs/common';
 import { PublicReadModule } from '../../common/http/public-read.module';
 import { HistoryRepository } from './history.repository';
 import { HistoryService } from './history.service';
-import { InsightsController } from './insights.controller';
+import { HistoryController } from './history.controller';
 
 @Module({
   imports: [PublicReadModule],
-  controllers: [InsightsController],
+  controllers: [HistoryController],
   providers: [HistoryRepository, HistoryService],
   exports: [HistoryService],
 })

@@ -1,13 +1,77 @@
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, getTableColumns, gte, inArray, lt, sql } from 'drizzle-orm';
+import { and, eq, gte, inArray, lt, sql } from 'drizzle-orm';
+import type { Sql } from '../../common/database/connections';
 import { Database } from '../../common/database/database';
-import { mergeRecords, hasSameFacts, type RunRecord } from '../../domain/history/run-record';
-import { recordedRuns } from './history.tables';
+import {
+  hasSameFacts,
+  mergeRecords,
+  runIdOf,
+  type RunRecord,
+} from '../../domain/history/run-record';
+import { DECAY, Scorecard, type ScoreRow } from '../../domain/history/scorecard';
+import { packedTrains, predictionScores, recordedRuns } from './history.tables';
+import {
+  listTrains,
+  railwayColumn,
+  readRuns,
+  readTrains,
+  RECORD_COLUMNS,
+  savePacked,
+  type StoredTrain,
+  type TrainPage,
+} from './stored-trains';
 
-const { railway: railwayColumn, ...RECORD } = getTableColumns(recordedRuns);
 const WRITERS_LOCK = 7_245_002;
+/** The embedded database shares the request thread, so each read is kept to about this many runs. */
+const RUNS_PER_READ = 400;
+const TRAINS_PER_READ = { min: 10, max: 100 };
 
-export const recordKey = ({ serviceDate, train }: RunRecord): string => serviceDate + train;
+async function addScores(db: Sql, railway: string, rows: ScoreRow[]): Promise<void> {
+  if (rows.length === 0) return;
+  const { kind, pattern, right, total, strongRight, strongTotal, recentRight } = predictionScores;
+  await db
+    .insert(predictionScores)
+    .values(rows.map((row) => ({ railway, ...row })))
+    .onConflictDoUpdate({
+      target: [predictionScores.railway, kind, pattern],
+      set: {
+        right: sql`${right} + excluded.right`,
+        total: sql`${total} + excluded.total`,
+        strongRight: sql`${strongRight} + excluded.strong_right`,
+        strongTotal: sql`${strongTotal} + excluded.strong_total`,
+        recentRight: sql`${recentRight} * ${DECAY}::float8 ^ excluded.total + excluded.recent_right`,
+      },
+    });
+}
+
+async function saveRuns(db: Sql, railway: string, records: RunRecord[]): Promise<void> {
+  await db
+    .insert(recordedRuns)
+    .values(records.map((record) => ({ railway, ...record })))
+    .onConflictDoUpdate({
+      target: [railwayColumn, RECORD_COLUMNS.train, RECORD_COLUMNS.serviceDate],
+      set: {
+        seenAt: sql`excluded.seen_at`,
+        cancelled: sql`excluded.cancelled`,
+        stops: sql`excluded.stops`,
+        lineId: sql`excluded.line_id`,
+        directionId: sql`excluded.direction_id`,
+        predictions: sql`excluded.predictions`,
+      },
+    });
+  // A backfill can change runs that are packed already. Those trains are packed again when read.
+  const [earliest] = records.map(({ serviceDate }) => serviceDate).sort();
+  const trains = records.map(({ train }) => train);
+  await db
+    .delete(packedTrains)
+    .where(
+      and(
+        eq(packedTrains.railway, railway),
+        inArray(packedTrains.train, trains),
+        gte(packedTrains.lastDate, earliest!),
+      ),
+    );
+}
 
 @Injectable()
 export class HistoryRepository {
@@ -17,57 +81,83 @@ export class HistoryRepository {
   merge(railway: string, records: RunRecord[]): Promise<number> {
     const among = and(
       eq(railwayColumn, railway),
-      inArray(RECORD.serviceDate, [...new Set(records.map((it) => it.serviceDate))]),
-      inArray(RECORD.train, [...new Set(records.map((it) => it.train))]),
+      inArray(RECORD_COLUMNS.serviceDate, [...new Set(records.map((it) => it.serviceDate))]),
+      inArray(RECORD_COLUMNS.train, [...new Set(records.map((it) => it.train))]),
     );
-    return this.database.run((db) =>
-      db.transaction(async (tx) => {
-        // Two backends take turns, or one could overwrite what the other has just added.
-        await tx.execute(sql`select pg_advisory_xact_lock(${WRITERS_LOCK})`);
-        const rows = await tx.select(RECORD).from(recordedRuns).where(among);
-        const stored = new Map(rows.map((row) => [recordKey(row), row]));
-        const changed = records.flatMap((record) => {
-          const known = stored.get(recordKey(record));
-          const merged = known ? mergeRecords(known, record) : record;
-          return known && hasSameFacts(known, merged) ? [] : { railway, ...merged };
-        });
-        if (changed.length === 0) return 0;
-        await tx
-          .insert(recordedRuns)
-          .values(changed)
-          .onConflictDoUpdate({
-            target: [railwayColumn, RECORD.train, RECORD.serviceDate],
-            set: {
-              seenAt: sql`excluded.seen_at`,
-              cancelled: sql`excluded.cancelled`,
-              stops: sql`excluded.stops`,
-            },
-          });
-        return changed.length;
-      }),
-    );
+    return this.asOnlyWriter(async (tx) => {
+      const rows = await tx.select(RECORD_COLUMNS).from(recordedRuns).where(among);
+      const stored = new Map(rows.map((row) => [runIdOf(row), row]));
+      const newScores = new Scorecard();
+      const changed = records.flatMap((record) => {
+        const known = stored.get(runIdOf(record));
+        if (!known?.predictions) newScores.add(record.predictions ?? []);
+        const merged = known ? mergeRecords(known, record) : record;
+        return known && hasSameFacts(known, merged) ? [] : merged;
+      });
+      if (changed.length > 0) await saveRuns(tx, railway, changed);
+      await addScores(tx, railway, newScores.rows);
+      return changed.length;
+    });
   }
 
-  /** Each train's latest runs since a date, newest first. A query a train keeps each one short. */
-  async *trains(railway: string, since: string, runsEach: number): AsyncGenerator<RunRecord[]> {
-    const recent = and(eq(railwayColumn, railway), gte(RECORD.serviceDate, since));
-    const trains = await this.database.run((db) =>
-      db.selectDistinct({ train: RECORD.train }).from(recordedRuns).where(recent),
-    );
-    for (const { train } of trains) {
-      yield await this.database.run((db) =>
-        db
-          .select(RECORD)
-          .from(recordedRuns)
-          .where(and(recent, eq(RECORD.train, train)))
-          .orderBy(desc(RECORD.serviceDate))
-          .limit(runsEach),
-      );
+  /** Every train, a page at a time, with its runs from `recentFrom` on in full. */
+  async *trains(railway: string, recentFrom: string): AsyncGenerator<StoredTrain[]> {
+    const { min, max } = TRAINS_PER_READ;
+    for (let page = { railway, after: '', size: min }; ;) {
+      const { trains, runsRead } = await this.readAndPack(page, recentFrom);
+      yield trains;
+      if (trains.length < page.size) return;
+      const size = Math.floor((page.size * RUNS_PER_READ) / Math.max(1, runsRead));
+      page = { railway, after: trains.at(-1)!.train, size: Math.max(min, Math.min(max, size)) };
     }
   }
 
-  async deleteBefore(railway: string, serviceDate: string): Promise<void> {
-    const old = and(eq(railwayColumn, railway), lt(RECORD.serviceDate, serviceDate));
-    await this.database.run((db) => db.delete(recordedRuns).where(old));
+  /** Each train's latest runs in full, newest first. */
+  async *recordsByTrain(railway: string, runsEach: number): AsyncGenerator<RunRecord[]> {
+    const page = { railway, after: '', size: Number.MAX_SAFE_INTEGER };
+    for (const name of await this.database.run((db) => listTrains(db, page))) {
+      const wanted = [{ name, after: '-infinity' }];
+      yield* (await this.database.run((db) => readRuns(db, railway, wanted, runsEach))).values();
+    }
+  }
+
+  async scorecard(railway: string): Promise<Scorecard> {
+    const rows = await this.database.run((db) =>
+      db.select().from(predictionScores).where(eq(predictionScores.railway, railway)),
+    );
+    return new Scorecard(rows);
+  }
+
+  deleteBefore(railway: string, serviceDate: string): Promise<void> {
+    return this.asOnlyWriter(async (tx) => {
+      await tx
+        .delete(recordedRuns)
+        .where(and(eq(railwayColumn, railway), lt(RECORD_COLUMNS.serviceDate, serviceDate)));
+      await tx
+        .delete(packedTrains)
+        .where(and(eq(packedTrains.railway, railway), lt(packedTrains.lastDate, serviceDate)));
+    });
+  }
+
+  private async readAndPack(page: TrainPage, recentFrom: string): ReturnType<typeof readTrains> {
+    let read: Awaited<ReturnType<typeof readTrains>> | undefined;
+    await this.asOnlyWriter(async (tx) => {
+      read = await readTrains(tx, page, recentFrom);
+      await savePacked(tx, read.repacked);
+    }).catch((error: unknown) => {
+      // On a full disk the cache cannot be saved, but what was read is still good.
+      if (!read) throw error;
+    });
+    return read!;
+  }
+
+  /** Two backends take turns, or one could overwrite what the other has just added. */
+  private asOnlyWriter<T>(work: (tx: Sql) => Promise<T>): Promise<T> {
+    return this.database.run((db) =>
+      db.transaction(async (tx) => {
+        await tx.execute(sql`select pg_advisory_xact_lock(${WRITERS_LOCK})`);
+        return work(tx);
+      }),
+    );
   }
 }

@@ -1,5 +1,5 @@
 import { Inject, Injectable, type OnModuleDestroy } from '@nestjs/common';
-import type { InsightsReply } from '@rail/shared/schemas/history';
+import type { InsightsReply, ScorecardReply } from '@rail/shared/schemas/history';
 import { Mutex } from 'async-mutex';
 import { Clock } from '../../common/clock';
 import { HttpError } from '../../common/http/http-error';
@@ -10,18 +10,24 @@ import type { Predictions } from '../../domain/history/predictions';
 import { SnapshotPredictions } from '../../domain/history/snapshot-predictions';
 import type { Snapshot } from '../../domain/runs/run';
 import { stationsById } from '../../domain/runs/stations';
+import { DAY_MS } from '../../domain/timetable/time-zone';
 import { HistoryRepository } from './history.repository';
 import { railwayKey, Recorder } from './recorder';
+
+export const RETENTION_DAYS = 400;
+/** Only a history that has never been packed takes longer. The rest is read while serving. */
+const MAX_LOAD_WAIT_MS = 5000;
 
 /** Records each snapshot, and answers from memory: no request waits for the database. */
 @Injectable()
 export class HistoryService implements OnModuleDestroy {
-  /** True once the first read of the database has ended, well or badly. */
+  /** True once the first read of the database has ended, well or badly, or has taken too long. */
   loaded = false;
   private recorder?: Recorder;
   private latest?: SnapshotPredictions;
   private readonly syncs = new Mutex();
   private queued = false;
+  private deletedBefore = '';
 
   constructor(
     private readonly repository: HistoryRepository,
@@ -54,12 +60,15 @@ export class HistoryService implements OnModuleDestroy {
   }
 
   insights(stationId: string): InsightsReply {
-    if (!this.latest)
-      throw new HttpError(503, 'timetable_unavailable', 'The timetable is not loaded yet.');
-    if (!stationsById(this.latest.snapshot.timetable).has(stationId)) {
+    const latest = this.requireLatest();
+    if (!stationsById(latest.snapshot.timetable).has(stationId)) {
       throw new HttpError(404, 'unknown_station', 'There is no such station.');
     }
-    return this.latest.insightsAt(stationId);
+    return latest.insightsAt(stationId, this.clock.now());
+  }
+
+  scorecard(): ScorecardReply {
+    return this.recorderOf(this.requireLatest().snapshot).index.scorecard.toReply();
   }
 
   /** Resolves once every snapshot so far has been written, or has failed to be. */
@@ -72,6 +81,11 @@ export class HistoryService implements OnModuleDestroy {
     return this.settled();
   }
 
+  private requireLatest(): SnapshotPredictions {
+    if (this.latest) return this.latest;
+    throw new HttpError(503, 'timetable_unavailable', 'The timetable is not loaded yet.');
+  }
+
   private rebuildPredictions(snapshot: Snapshot): SnapshotPredictions {
     return (this.latest = new SnapshotPredictions(snapshot, this.recorderOf(snapshot).index));
   }
@@ -79,7 +93,7 @@ export class HistoryService implements OnModuleDestroy {
   private recorderOf({ timetable }: Snapshot): Recorder {
     const railway = railwayKey(this.settings, timetable);
     if (this.recorder?.railway !== railway) {
-      this.recorder = new Recorder(railway, this.repository, this.log);
+      this.recorder = new Recorder(railway, this.log);
     }
     return this.recorder;
   }
@@ -97,12 +111,33 @@ export class HistoryService implements OnModuleDestroy {
     // The next poll tries again.
     const failed = (event: string) => (error: unknown) =>
       this.log.write('warn', event, errorFields(error));
-    if (recorder.isRefreshDue(now)) {
-      await recorder.refresh(now).catch(failed('history_not_read'));
+    const { timetable } = this.latest!.snapshot;
+    if (recorder.isRefreshDue(timetable, now)) {
+      let firstPageAt: number | undefined;
+      const onPage = (): void => {
+        this.loaded ||= performance.now() - (firstPageAt ??= performance.now()) > MAX_LOAD_WAIT_MS;
+      };
+      await recorder
+        .refresh(this.repository, timetable, now, onPage)
+        .catch(failed('history_not_read'));
       this.rebuildPredictions(this.latest!.snapshot);
       this.replies.expire();
       this.loaded = true;
     }
-    await recorder.save().catch(failed('history_not_saved'));
+    await recorder
+      .save(this.repository)
+      .then(() => this.deleteOldRuns(recorder.railway))
+      .catch(failed('history_not_saved'));
+  }
+
+  /** A run is old only when the operator's feed agrees, so a wrong clock deletes nothing. */
+  private async deleteOldRuns(railway: string): Promise<void> {
+    const { feedAt } = this.latest!.snapshot;
+    if (this.settings.CLOCK_START || feedAt === null) return;
+    const oldest = Math.min(feedAt, this.clock.now()) - RETENTION_DAYS * DAY_MS;
+    const serviceDate = new Date(oldest).toISOString().slice(0, 10);
+    if (serviceDate === this.deletedBefore) return;
+    await this.repository.deleteBefore(railway, serviceDate);
+    this.deletedBefore = serviceDate;
   }
 }

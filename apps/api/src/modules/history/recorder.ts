@@ -1,24 +1,22 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import type { Log } from '../../common/log';
 import type { Settings } from '../../common/settings/settings';
-import { HistoryIndex, RUNS_IN_MEMORY } from '../../domain/history/history-index';
-import { mergeRecords, type RunRecord } from '../../domain/history/run-record';
+import { HistoryIndex } from '../../domain/history/history-index';
+import { PendingPredictions } from '../../domain/history/pending-predictions';
+import { TrainRestorer } from '../../domain/history/train-restorer';
+import { mergeRecords, runIdOf, type RunRecord } from '../../domain/history/run-record';
+import { SnapshotPredictions } from '../../domain/history/snapshot-predictions';
+import { datesAround } from '../../domain/runs/day-index';
 import { isStale } from '../../domain/runs/freshness';
 import type { Snapshot } from '../../domain/runs/run';
-import type { Timetable } from '../../domain/timetable/timetable';
 import { DAY_MS } from '../../domain/timetable/time-zone';
-import { recordKey, type HistoryRepository } from './history.repository';
+import type { Timetable } from '../../domain/timetable/timetable';
+import type { HistoryRepository } from './history.repository';
 
-export const RETENTION_DAYS = 400;
-/** Long enough for 20 runs of a train that runs once a week. */
-const MEMORY_DAYS = 180;
 /** About four weeks of a large railway. */
 const MAX_UNSAVED_RUNS = 20_000;
 /** The embedded database shares the request thread, so each write is kept short. */
 const RUNS_PER_WRITE = 100;
-
-const daysBefore = (ms: number, days: number): string =>
-  new Date(ms - days * DAY_MS).toISOString().slice(0, 10);
 
 /** Whose history this is. Any railway can be behind the `gtfs` profile, so its agency is named. */
 export function railwayKey({ OPERATOR }: Settings, timetable: Timetable): string {
@@ -28,13 +26,13 @@ export function railwayKey({ OPERATOR }: Settings, timetable: Timetable): string
 /** One railway's history: in memory at once, and in the database as soon as that answers. */
 export class Recorder {
   readonly index = new HistoryIndex();
+  private readonly pending = new PendingPredictions();
   private readonly unsaved = new Map<string, RunRecord>();
-  private refreshedAt = -Infinity;
-  private lastFollowedAt = Infinity;
+  private previous?: Snapshot;
+  private refreshed?: { at: number; edition: string };
 
   constructor(
     readonly railway: string,
-    private readonly repository: HistoryRepository,
     private readonly log: Log,
   ) {}
 
@@ -42,11 +40,10 @@ export class Recorder {
     return this.unsaved.size;
   }
 
-  observe({ timetable, feedAt, liveRuns }: Snapshot): void {
-    if (feedAt === null) return;
-    for (const record of this.index.observe(liveRuns.values(), feedAt, timetable)) {
-      const waiting = this.unsaved.get(recordKey(record));
-      this.unsaved.set(recordKey(record), waiting ? mergeRecords(waiting, record) : record);
+  observe(snapshot: Snapshot): void {
+    for (const record of this.addToIndex(snapshot)) {
+      const waiting = this.unsaved.get(runIdOf(record));
+      this.unsaved.set(runIdOf(record), waiting ? mergeRecords(waiting, record) : record);
     }
     const excess = this.unsaved.size - MAX_UNSAVED_RUNS;
     if (excess <= 0) return;
@@ -55,42 +52,66 @@ export class Recorder {
   }
 
   /** Notes what another backend saves. After a gap, what was missed is read from the database. */
-  observeAsFollower({ timetable, feedAt, liveRuns }: Snapshot): void {
-    if (feedAt === null) return;
-    if (isStale(this.lastFollowedAt, feedAt)) this.refreshedAt = -Infinity;
-    this.lastFollowedAt = feedAt;
-    this.index.observe(liveRuns.values(), feedAt, timetable);
+  observeAsFollower(snapshot: Snapshot): void {
+    if (isStale(this.previous?.feedAt ?? Infinity, snapshot.feedAt ?? 0))
+      this.refreshed = undefined;
+    this.addToIndex(snapshot);
   }
 
   /** Writes what is waiting, and returns how many rows changed. After a failure it still waits. */
-  async save(): Promise<number> {
+  async save(repository: Pick<HistoryRepository, 'merge'>): Promise<number> {
     const waiting = [...this.unsaved.values()];
     let changed = 0;
     while (waiting.length > 0) {
       const batch = waiting.splice(0, RUNS_PER_WRITE);
-      changed += await this.repository.merge(this.railway, batch);
+      changed += await repository.merge(this.railway, batch);
       for (const record of batch) {
         // A poll may have brought a later view of the run meanwhile.
-        if (this.unsaved.get(recordKey(record)) === record) this.unsaved.delete(recordKey(record));
+        if (this.unsaved.get(runIdOf(record)) === record) this.unsaved.delete(runIdOf(record));
       }
       await yieldToRequests();
     }
     return changed;
   }
 
-  isRefreshDue(now: number): boolean {
-    return now - this.refreshedAt >= DAY_MS;
+  /** Daily, and for each edition, since an edition can group stations and trips in a new way. */
+  isRefreshDue({ edition }: Timetable, now: number): boolean {
+    return this.refreshed?.edition !== edition || now - this.refreshed.at >= DAY_MS;
   }
 
-  /** Reads in what other processes have recorded, and applies the retention. */
-  async refresh(now: number): Promise<void> {
-    const since = daysBefore(now, MEMORY_DAYS);
-    this.index.forgetBefore(since);
-    for await (const records of this.repository.trains(this.railway, since, RUNS_IN_MEMORY)) {
-      for (const record of records) this.index.merge(record);
+  /** Reads in what is stored, by this process or another. `onPage` is called as it goes. */
+  async refresh(
+    repository: HistoryRepository,
+    timetable: Timetable,
+    now: number,
+    onPage = (): void => {},
+  ): Promise<void> {
+    const scorecard = await repository.scorecard(this.railway);
+    for (const { predictions } of this.unsaved.values()) scorecard.add(predictions ?? []);
+    this.index.scorecard = scorecard;
+
+    const recentFrom = datesAround(timetable, now)[0]!;
+    const restorer = new TrainRestorer(this.index, timetable);
+    for await (const trains of repository.trains(this.railway, recentFrom)) {
+      for (const { recent, ...packed } of trains) restorer.restore(packed, recent);
+      onPage();
       await yieldToRequests();
     }
-    await this.repository.deleteBefore(this.railway, daysBefore(now, RETENTION_DAYS));
-    this.refreshedAt = now;
+    this.index.compactBefore(recentFrom);
+    this.refreshed = { at: now, edition: timetable.edition };
+  }
+
+  /** Returns the records that changed. */
+  private addToIndex(snapshot: Snapshot): RunRecord[] {
+    const { timetable, feedAt, liveRuns } = snapshot;
+    if (feedAt === null) return [];
+    const { previous, index } = this;
+    this.previous = snapshot;
+    // First, so that no prediction is noted with the help of what came after it.
+    if (previous && previous.feedAt! < feedAt) {
+      this.pending.note(new SnapshotPredictions(previous, index), previous.feedAt!, feedAt);
+    }
+    const updated = [...liveRuns.values()].filter((run) => run !== previous?.liveRuns.get(run.id));
+    return [...index.observe(updated, feedAt, timetable), ...this.pending.score(index, feedAt)];
   }
 }

@@ -1,13 +1,9 @@
-import { median } from '../../src/domain/history/insights';
-import { scorePositions } from '../../src/modules/history/backtest/caltrain-positions';
-import { repeatRecording } from '../../src/modules/history/backtest/mnr-recording';
-import {
-  StopChangeBacktest,
-  LOSSLESS,
-  LOSSY,
-} from '../../src/modules/history/backtest/njt-changes';
-import { scoreSeptaLog } from '../../src/modules/history/backtest/septa-tracks';
-import { describeWithRealData, realDataPath } from '../harness';
+import { median } from '@rail/api/domain/history/insights';
+import { scorePositions } from '../src/recordings/caltrain-positions';
+import { repeatRecording } from '../src/recordings/mnr-recording';
+import { StopChangeBacktest, LOSSLESS, LOSSY } from '../src/recordings/njt-changes';
+import { scoreSeptaLog } from '../src/recordings/septa-tracks';
+import { describeWithRealData, realDataPath } from '@rail/api/test/harness';
 
 describeWithRealData('back-tests', () => {
   let trial;
@@ -38,7 +34,7 @@ describeWithRealData('back-tests', () => {
 
   test('the track rule is right 169 times in 170 on the SEPTA log', async () => {
     const scores = await scoreSeptaLog(realDataPath('septa/trainview_media_wawa.csv'));
-    expect(scores.total()).toEqual({ calls: 6395, predicted: 170, right: 169 });
+    expect(scores.total()).toEqual({ stops: 6395, predicted: 170, right: 169 });
   });
 
   test('positions are at most half as far from Caltrain’s fixes as the timetable is', async () => {

@@ -1,12 +1,12 @@
-import type { ScheduledRun } from '../../../domain/timetable/timetable';
+import type { ScheduledRun } from '@rail/api/domain/timetable/timetable';
 import {
   encodeFeed,
   STOP_RELATION,
   type FeedEntity,
   type FeedStopUpdate,
-} from '../../../operators/gtfs/realtime-messages';
-import { standardRealtime } from '../../../operators/gtfs/realtime-trains';
-import { mnrRealtime } from '../../../operators/mnr/realtime-dialect';
+} from '@rail/api/operators/gtfs/realtime-messages';
+import { standardRealtime } from '@rail/api/operators/gtfs/realtime-trains';
+import { mnrRealtime } from '@rail/api/operators/mnr/realtime-dialect';
 
 /** The two ways in which a feed can show a skip, and the dialect that reads each. */
 export const STYLES = {
@@ -25,6 +25,9 @@ export interface SimulatedRun {
 
 /** A train is in the feed from this long before its start until this long after its end. */
 const MARGIN_MS = 5 * 60_000;
+
+/** Without a wait there, an unlisted stop would read as a point that the train only passes. */
+const DWELL_MS = 30_000;
 
 const seconds = (ms: number): number => Math.floor(ms / 1000);
 
@@ -47,7 +50,10 @@ function updatesOf(style: Style, simulatedRun: SimulatedRun, now: number): FeedS
       stopId: stop.stopId,
       ...(skips.includes(stop)
         ? { scheduleRelationship: STOP_RELATION.skipped }
-        : { departure: { time: seconds(stop.at) } }),
+        : {
+            arrival: { time: seconds(stop.at - DWELL_MS) },
+            departure: { time: seconds(stop.at) },
+          }),
     }));
 }
 

@@ -1,10 +1,15 @@
 import { Controller } from '@nestjs/common';
-import { insightsReply, type InsightsReply } from '@rail/shared/schemas/history';
+import {
+  insightsReply,
+  scorecardReply,
+  type InsightsReply,
+  type ScorecardReply,
+} from '@rail/shared/schemas/history';
 import { PublicRead } from '../../common/http/public-read';
 import { HistoryService } from './history.service';
 
 @Controller()
-export class InsightsController {
+export class HistoryController {
   constructor(private readonly history: HistoryService) {}
 
   @PublicRead(
@@ -14,5 +19,10 @@ export class InsightsController {
   )
   insights({ id }: { id: string }): InsightsReply {
     return this.history.insights(id);
+  }
+
+  @PublicRead('/v1/scorecard', 'How often hints and predicted tracks came true', scorecardReply)
+  scorecard(): ScorecardReply {
+    return this.history.scorecard();
   }
 }

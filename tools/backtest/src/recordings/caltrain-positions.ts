@@ -1,13 +1,13 @@
 import { join } from 'node:path';
-import { pointAlongPath, metresBetween, type Point } from '../../../domain/position/geometry';
-import { positionOf } from '../../../domain/position/position';
-import { buildSnapshot, emptySnapshot } from '../../../domain/runs/build-snapshot';
-import { stationsById } from '../../../domain/runs/stations';
-import type { ScheduledRun, Timetable } from '../../../domain/timetable/timetable';
-import { wallClockToInstant, shiftDate } from '../../../domain/timetable/time-zone';
-import { encodeFeed } from '../../../operators/gtfs/realtime-messages';
-import { parseFeed } from '../../../operators/gtfs/realtime-reader';
-import { loadTimetable } from '../../timetable/load-timetable';
+import { pointAlongPath, metresBetween, type Point } from '@rail/api/domain/position/geometry';
+import { positionOf } from '@rail/api/domain/position/position';
+import { buildSnapshot, emptySnapshot } from '@rail/api/domain/runs/build-snapshot';
+import { stationsById } from '@rail/api/domain/runs/stations';
+import type { ScheduledRun, Timetable } from '@rail/api/domain/timetable/timetable';
+import { wallClockToInstant, shiftDate } from '@rail/api/domain/timetable/time-zone';
+import { encodeFeed } from '@rail/api/operators/gtfs/realtime-messages';
+import { parseFeed } from '@rail/api/operators/gtfs/realtime-reader';
+import { loadTimetable } from '@rail/api/modules/timetable/load-timetable';
 import { readRows } from './rows';
 
 type Column = 'trip_id' | 'stop_id' | 'vehicle_lat' | 'vehicle_lon' | 'timestamp';

@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
 import { join } from 'node:path';
-import { HOUR_MS } from '../../../domain/runs/freshness';
-import type { ScheduledRun, Timetable } from '../../../domain/timetable/timetable';
-import { serviceDayOrigin } from '../../../domain/timetable/time-zone';
-import { loadTimetable } from '../../timetable/load-timetable';
+import { HOUR_MS } from '@rail/api/domain/runs/freshness';
+import type { ScheduledRun, Timetable } from '@rail/api/domain/timetable/timetable';
+import { serviceDayOrigin } from '@rail/api/domain/timetable/time-zone';
+import { loadTimetable } from '@rail/api/modules/timetable/load-timetable';
 import { simulatedFeed, STYLES, type SimulatedRun, type Style } from './simulated-feed';
 import { Replay, type FoundHint } from './replay';
 import { readRows } from './rows';

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { mnrRealtime } from '../../../operators/mnr/realtime-dialect';
-import { loadTimetable } from '../../timetable/load-timetable';
+import { mnrRealtime } from '@rail/api/operators/mnr/realtime-dialect';
+import { loadTimetable } from '@rail/api/modules/timetable/load-timetable';
 import { Replay } from './replay';
 
 const RECORDED_AT = Date.parse('2026-06-21T01:51:32Z');
