@@ -1,11 +1,12 @@
 import { useAutoBackup } from '@/features/backup';
 import { useFinalizePendingOrder } from '@/features/checkout';
-import { useAutomaticImport } from '@/features/recovery';
+import { useAutomaticImport, useRecoveryAttempt } from '@/features/recovery';
 
 /** The background work that brings tickets in and backs them up. */
 export function PurchaseBackgroundTasks(): null {
   useFinalizePendingOrder();
   useAutomaticImport();
+  useRecoveryAttempt();
   useAutoBackup();
   return null;
 }

@@ -7,7 +7,6 @@ import { zustandStorage } from './persistence';
 const storedPreferences = z.object({
   /** Minutes before arrival that a new reminder starts with. */
   reminderLeadMin: z.int().positive().catch(5),
-  backup: z.boolean().catch(false),
   diagnostics: z.boolean().catch(false),
 });
 export type Preferences = z.infer<typeof storedPreferences>;

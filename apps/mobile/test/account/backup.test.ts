@@ -1,21 +1,25 @@
 import { sellAndRecoverTickets, sellTickets } from '@rail/stand-in/test/accounts';
 import { network } from '../hardware';
-import { newPhone, openApp } from '../phone';
-import { lapse, signIn } from '../rider';
+import { newPhone, openApp, setOnline } from '../phone';
+import { lapse, signIn, subscribe } from '../rider';
 import { ticket } from '../tickets/samples';
-import { returnToApp, setOffice, signedInAccountId, withStandIn, ticketsOnPhone } from './helpers';
+import {
+  returnToApp,
+  serverBackupOf,
+  setOffice,
+  signedInAccountId,
+  withStandIn,
+  ticketsOnPhone,
+} from './helpers';
 
 const server = withStandIn();
-
-const serverBackupOf = async ({ token }) =>
-  (await server.http.get('/v1/backup').auth(token, { type: 'bearer' })).body.data;
 
 const barcodes = (tickets) =>
   Object.fromEntries(tickets.map((ticket) => [ticket.operatorTicketId, ticket.barcodePayload]));
 
 async function turnBackupOn() {
   const app = openApp(server.url, '/backup');
-  await app.tap('Subscribe');
+  await subscribe();
   await app.tap(/Back up my tickets/, 'switch');
   return app;
 }
@@ -25,10 +29,10 @@ test('a backup made on one empty install restores on another, with the same barc
   const tickets = await sellAndRecoverTickets(server, account, { tickets: 3 });
   let app = await turnBackupOn();
   const code = (await app.screen.findByTestId('recovery-code')).props.children;
-  expect((await serverBackupOf(account)).ciphertext).toBeNull();
+  expect((await serverBackupOf(server, account)).ciphertext).toBeNull();
   await app.tap('I have saved it');
   await app.screen.findByText('Up to date, with 3 tickets');
-  const copy = await serverBackupOf(account);
+  const copy = await serverBackupOf(server, account);
   const sent = JSON.stringify(network().requests.map(({ url, data }) => [url, data]));
   expect(sent).not.toContain(code.replace(/\s/g, ''));
   expect(Buffer.from(copy.ciphertext, 'base64').includes(tickets[0].operatorTicketId)).toBe(false);
@@ -47,7 +51,7 @@ test('a backup made on one empty install restores on another, with the same barc
   await app.screen.findByText('3 tickets restored.');
   await app.screen.findByText('Up to date, with 3 tickets');
   expect(barcodes(await ticketsOnPhone())).toEqual(barcodes(tickets));
-  expect(await serverBackupOf(account)).toEqual(copy);
+  expect(await serverBackupOf(server, account)).toEqual(copy);
 
   await setOffice(server, 'up');
   const { operatorTicketId } = tickets[0];
@@ -65,7 +69,7 @@ test('a backup made on one empty install restores on another, with the same barc
   await app.tap(/Back up my tickets/, 'switch');
   await app.tap('Delete the backup');
   await app.screen.findByRole('button', { name: 'Subscribe' });
-  expect((await serverBackupOf(account)).ciphertext).toBeNull();
+  expect((await serverBackupOf(server, account)).ciphertext).toBeNull();
   expect(await ticketsOnPhone()).toHaveLength(4);
 });
 
@@ -77,7 +81,7 @@ test('a backup that was deleted on another phone is not made again unasked', asy
   await server.http.delete('/v1/backup').auth(account.token, { type: 'bearer' });
   returnToApp();
   await screen.findByText(/This account has no backup now/);
-  expect((await serverBackupOf(account)).ciphertext).toBeNull();
+  expect((await serverBackupOf(server, account)).ciphertext).toBeNull();
 });
 
 test('an update that another phone overtakes keeps both phones’ tickets, and one too large changes nothing', async () => {
@@ -86,9 +90,14 @@ test('an update that another phone overtakes keeps both phones’ tickets, and o
   await tap('I have saved it');
   await screen.findByText('Up to date, with 0 tickets');
   const { ticketStore } = require('@/features/tickets/storedTickets');
-  const code = await require('@/features/backup/backupApi').storedCode();
-  const ciphertext = await require('@/features/backup/backupFormat').sealBackup([ticket(1)], code);
-  const { interceptors } = require('@/api/client').backend;
+  const code = await require('@/features/backup/backupApi').findRecoveryCode(
+    await signedInAccountId(),
+  );
+  const ciphertext = await require('@/features/backup/backupFormat').encryptBackup(
+    [ticket(1)],
+    code,
+  );
+  const { interceptors } = require('@/api/client').httpClient;
   const otherPhone = interceptors.request.use(async (request) => {
     if (request.method !== 'put') return request;
     interceptors.request.eject(otherPhone);
@@ -99,11 +108,46 @@ test('an update that another phone overtakes keeps both phones’ tickets, and o
   await ticketStore.receive([ticket(2)], await signedInAccountId());
   await screen.findByText('Up to date, with 2 tickets');
 
-  const copy = await serverBackupOf(account);
+  const copy = await serverBackupOf(server, account);
   await ticketStore.receive(
     [ticket(3, { status: 'Used', product: 'x'.repeat(1_500_000) })],
     await signedInAccountId(),
   );
   await screen.findByText(/too many tickets for one backup/);
-  expect(await serverBackupOf(account)).toEqual(copy);
+  expect(await serverBackupOf(server, account)).toEqual(copy);
+});
+
+test('on a new phone with no subscription, a rider can delete their backup but not restore it', async () => {
+  const account = await signIn(server);
+  await server.http
+    .put('/v1/backup')
+    .auth(account.token, { type: 'bearer' })
+    .send({ ciphertext: 'RTB1', version: 0 });
+  const { screen, tap } = openApp(server.url, '/backup');
+  await tap(/Back up my tickets/, 'switch');
+  await screen.findByRole('button', { name: 'Subscribe' });
+  await tap('Back');
+  await tap('Delete the copy');
+  await tap('Delete the backup');
+  await screen.findByRole('button', { name: 'Subscribe' });
+  expect((await serverBackupOf(server, account)).ciphertext).toBeNull();
+});
+
+test('a first backup whose reply is lost is never called off, and is on once the server is reached', async () => {
+  await signIn(server);
+  const { screen, tap } = await turnBackupOn();
+  require('@/api/client').httpClient.interceptors.response.use((response) => {
+    if (response.config.method !== 'put') return response;
+    setOnline(false);
+    throw new Error('Network Error');
+  });
+  const code = (await screen.findByTestId('recovery-code')).props.children;
+  await tap('I have saved it');
+  await screen.findByText(/could not be reached/);
+  await tap('Cancel');
+  await screen.findByText('Your backup could not be checked');
+  setOnline(true);
+  await screen.findByText('Up to date, with 0 tickets');
+  await tap('Show recovery code');
+  expect((await screen.findByTestId('recovery-code')).props.children).toBe(code);
 });

@@ -1,18 +1,17 @@
-import { storage } from '../hardware';
 import { openApp } from '../phone';
-import { signIn, subscribe } from '../rider';
-import { setOffice, withStandIn, ticketsOnPhone } from './helpers';
+import { lapse, signIn, subscribe } from '../rider';
+import {
+  returnToApp,
+  setOffice,
+  storedOrders,
+  submitCheckout,
+  withStandIn,
+  ticketsOnPhone,
+} from './helpers';
 
 const server = withStandIn();
 
-const pendingOrders = () => JSON.parse(storage().get('pending-orders'));
-
-/** Submits the page's form, and gives the address that the page then goes to. */
-async function submit(page, form) {
-  const path = new URL(page.props.source.uri).pathname;
-  const { headers } = await server.http.post(path).type('form').send(form).expect(303);
-  return new URL(headers.location, server.url).href;
-}
+const submit = (page, form) => submitCheckout(server, page.props.source.uri, form);
 
 test('Field case 26: a paid order that fails to finalize is shown and resumed, with one charge', async () => {
   const { email } = await signIn(server);
@@ -20,7 +19,7 @@ test('Field case 26: a paid order that fails to finalize is shown and resumed, w
   await app.tap('Subscribe');
   await app.tap('Open checkout');
   const page = await app.screen.findByTestId('checkout-page');
-  expect(pendingOrders()).toHaveLength(1);
+  expect(storedOrders()).toHaveLength(1);
   const url = await submit(page, { action: 'pay', tickets: '2' });
   await setOffice(server, 'down');
   expect(page.props.onShouldStartLoadWithRequest({ url })).toBe(false);
@@ -34,7 +33,7 @@ test('Field case 26: a paid order that fails to finalize is shown and resumed, w
 
   await setOffice(server, 'up');
   app = openApp(server.url, '/settings');
-  await app.waitFor(() => expect(pendingOrders()).toEqual([]));
+  await app.waitFor(() => expect(storedOrders()).toEqual([]));
   expect((await ticketsOnPhone()).map(({ source }) => source)).toEqual(['Purchase', 'Purchase']);
   expect((await server.http.get('/stand-in/ledger')).body.data.charges[email]).toBe(1);
 });
@@ -48,6 +47,9 @@ test('the checkout follows no outside link, and an unpaid order is reopened unti
   expect(first.onShouldStartLoadWithRequest({ url: first.source.uri })).toBe(true);
   expect(first.onShouldStartLoadWithRequest({ url: 'https://elsewhere.example/' })).toBe(false);
   await screen.findByText(/leads outside the checkout/);
+  expect(
+    first.onShouldStartLoadWithRequest({ url: 'https://bank.example/3ds', isTopFrame: false }),
+  ).toBe(true);
 
   await tap('Leave checkout');
   await tap('Continue checkout');
@@ -60,6 +62,45 @@ test('the checkout follows no outside link, and an unpaid order is reopened unti
   await setOffice(server, 'down');
   await tap('Start a new order');
   await screen.findByText(/ticket (office|service)/i);
-  expect(pendingOrders()).toEqual([]);
+  expect(storedOrders()).toEqual([]);
   expect(await ticketsOnPhone()).toEqual([]);
+});
+
+test('cancelling is free and frees Buy, and a payment that was under way still brings its ticket', async () => {
+  await signIn(server);
+  const { screen, tap, waitFor } = openApp(server.url, '/buy');
+  await subscribe();
+  await tap('Open checkout');
+  const first = (await screen.findByTestId('checkout-page')).props.source.uri;
+  await tap('Leave checkout');
+  await lapse();
+  await tap('Cancel this order');
+  await screen.findByText('Order cancelled');
+
+  require('@/platform/entitlements').entitlements.current.mockRestore();
+  await subscribe();
+  await tap('Start a new order');
+  expect((await screen.findByTestId('checkout-page')).props.source.uri).not.toBe(first);
+  await lapse();
+  await submitCheckout(server, first, { action: 'pay' });
+  await waitFor(() => {
+    returnToApp();
+    expect(storedOrders()).toHaveLength(1);
+  });
+  expect(await ticketsOnPhone()).toHaveLength(1);
+  screen.getByTestId('checkout-page');
+});
+
+test('the stations in Buy’s address are chosen in the checkout', async () => {
+  await signIn(server);
+  const { screen, tap } = openApp(
+    server.url,
+    '/buy?origin=Port%20Calloway&destination=Larkhaven%20Union',
+  );
+  await subscribe();
+  await screen.findByText(/^For Port Calloway to Larkhaven Union/);
+  await tap('Open checkout');
+  const { uri } = (await screen.findByTestId('checkout-page')).props.source;
+  const { text } = await server.http.get(uri.slice(server.url.length));
+  expect(text).toMatch(/selected>Port Calloway.*selected>Larkhaven Union/s);
 });

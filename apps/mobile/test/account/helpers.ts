@@ -46,3 +46,29 @@ export async function enterSignInCode({ tap, type, screen }, server, email) {
   await type('Sign-in code', await latestCode(server, email));
   await tap('Sign in');
 }
+
+/** Signs out in Settings, and signs in there with another address. */
+export async function changeAccount(app, server, email) {
+  require('expo-router').router.dismissTo('/settings');
+  await app.tap('Sign out');
+  await app.tap('Sign out now');
+  await app.tap(/^Sign in/);
+  await app.type('E-mail address', email);
+  await enterSignInCode(app, server, email);
+  await app.screen.findByText('Signed in');
+}
+
+export const serverBackupOf = async ({ http }, { token }) =>
+  (await http.get('/v1/backup').auth(token, { type: 'bearer' }).expect(200)).body.data;
+
+/** Submits the checkout's form, and gives the address that the page then goes to. */
+export async function submitCheckout({ http, url }, address, form) {
+  const { headers } = await http
+    .post(new URL(address, url).pathname)
+    .type('form')
+    .send(form)
+    .expect(303);
+  return new URL(headers.location, url).href;
+}
+
+export const storedOrders = () => JSON.parse(storage().get('pending-orders'));

@@ -1,5 +1,5 @@
 import { uniqueEmail, latestCode, sellTickets } from '@rail/stand-in/test/accounts';
-import { network, storage } from '../hardware';
+import { network } from '../hardware';
 import { openApp, setOnline } from '../phone';
 import { signIn, subscribe } from '../rider';
 import { enterSignInCode, returnToApp, withStandIn, storedText, ticketsOnPhone } from './helpers';
@@ -7,6 +7,8 @@ import { enterSignInCode, returnToApp, withStandIn, storedText, ticketsOnPhone }
 const server = withStandIn();
 
 const wrongCodeFor = (code) => (code === '000000' ? '111111' : '000000');
+
+const storedAttempt = () => require('@/features/recovery/recoveryApi').loadAttempt();
 
 test('Acceptance check 9: a confirmed recovery imports the ticket once, and again adds none', async () => {
   const email = uniqueEmail();
@@ -73,7 +75,7 @@ test('a recovery that fails says why, and keeps what was typed', async () => {
   await screen.findByText(/A new code is on its way/);
 
   const code = wrongCodeFor(await latestCode(server, email));
-  const { id } = JSON.parse(storage().get('recovery-attempt')).state;
+  const { id } = await storedAttempt();
   const guess = () =>
     server.http.post(`/v1/recoveries/${id}/confirm`).auth(token, { type: 'bearer' }).send({ code });
   while ((await guess()).body.data.state !== 'Failed');
@@ -98,7 +100,7 @@ test('a look-up that the office is slow with is asked after until it ends', asyn
   await tap('Find tickets');
   await waitFor(() => expect(calls().length).toBeGreaterThan(1));
   screen.getByText(/^Looking up/);
-  expect(JSON.parse(storage().get('recovery-attempt')).state.id).toBeNull();
+  expect((await storedAttempt()).id).toBeNull();
   slow = false;
   await screen.findByText('1 ticket imported');
   expect(calls().filter(({ method }) => method === 'post')).toHaveLength(1);

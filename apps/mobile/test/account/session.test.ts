@@ -22,8 +22,8 @@ test('a 401 leads to Settings sign-in only once the open ticket is closed, and t
   const app = openApp(server.url, `/ticket/${id}`);
   const { screen, waitFor } = app;
   await waitFor(async () => expect(await ticketsOnPhone()).toHaveLength(1));
-  const { useTicketOnShow } = require('@/storage/ticketScreenState');
-  await waitFor(() => expect(useTicketOnShow.getState().open).toBe(true));
+  const { useTicketScreenState } = require('@/storage/ticketScreenState');
+  await waitFor(() => expect(useTicketScreenState.getState().open).toBe(true));
 
   await withToken(server.http.post('/v1/sign-out'), account.token);
   returnToApp();
@@ -39,6 +39,15 @@ test('a 401 leads to Settings sign-in only once the open ticket is closed, and t
   await screen.findByText('ri•••@example.com');
   expect(screen.queryByText('You were signed out')).toBeNull();
   expect(await ticketsOnPhone()).toHaveLength(1);
+});
+
+test('a mistyped long code is told how long it is', async () => {
+  const { screen, tap, type } = openApp(server.url, '/sign-in');
+  await type('E-mail address', uniqueEmail());
+  await tap('I already have a code');
+  await type('Sign-in code', '1234 5678 9012 345');
+  await tap('Sign in');
+  await screen.findByText(/the long code has 16/);
 });
 
 test('a rider signs in with a code from before a restart, and leaving the account keeps the tickets', async () => {

@@ -9,7 +9,7 @@ import { useRevocations } from './revocations';
 /** Keeps the session and the subscription current, and leads to sign-in when the session ends. */
 export function AccountTasks(): null {
   useQuery({
-    queryKey: ['standing'],
+    queryKey: ['session-and-entitlement'],
     // Run on each return to the app too, which retries a keychain that was locked.
     queryFn: () => Promise.all([checkEntitlement(), sessionToken()]).then(() => null),
     refetchInterval: 60_000,

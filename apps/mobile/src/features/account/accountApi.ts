@@ -1,6 +1,7 @@
 import { doneReply, signInReply } from '@rail/shared/schemas/account';
+import { requireAccountId } from '@/api/account';
 import { request } from '@/api/client';
-import { usePreferences } from '@/storage/preferences';
+import { eraseAccountSecrets } from '@/storage/accountSecrets';
 import { beginSession, endSession, sessionToken } from '@/storage/session';
 import { queueRevocation, flushRevocations } from './revocations';
 
@@ -27,7 +28,7 @@ export async function signOut(): Promise<void> {
 }
 
 export async function deleteAccount(): Promise<void> {
-  await request(doneReply, { method: 'DELETE', url: '/v1/account', signedIn: true });
-  usePreferences.setState({ backup: false });
-  await endSession({ lapsed: false });
+  const accountId = await requireAccountId();
+  await request(doneReply, { method: 'DELETE', url: '/v1/account', signedIn: true, accountId });
+  await Promise.all([eraseAccountSecrets(accountId), endSession({ lapsed: false })]);
 }

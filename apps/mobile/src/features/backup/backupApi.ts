@@ -1,94 +1,107 @@
 import { doneReply } from '@rail/shared/schemas/account';
 import { backupReply, backupRequest, type BackupReply } from '@rail/shared/schemas/backup';
-import type { IssuedTicket } from '@rail/shared/schemas/tickets';
 import { syncTickets, ticketStore } from '@/features/tickets';
-import { requireAccountId } from '@/api/account';
 import { request } from '@/api/client';
 import { cipher } from '@/platform/cipher';
 import { rejectionCode } from '@/api/errors';
-import { keychain } from '@/platform/keychain';
-import { usePreferences } from '@/storage/preferences';
 import { BackupError, decryptBackup, encryptBackup } from './backupFormat';
 import { mergeTickets } from './model/merge';
 import { recoveryCodeFromBytes } from './model/recoveryCode';
+import { storedCodes } from './storedCodes';
 
-const CODE_KEYCHAIN_KEY = 'backup-code';
 const BACKUP_REQUEST = { url: '/v1/backup', signedIn: true, timeout: 30_000 };
 
-const downloadBackup = (): Promise<BackupReply> => request(backupReply, BACKUP_REQUEST);
+const downloadBackup = (accountId: string): Promise<BackupReply> =>
+  request(backupReply, { ...BACKUP_REQUEST, accountId });
 
 /** The server refuses unless `version` is the one that it holds. */
-async function uploadBackup(tickets: IssuedTicket[], code: string, version: number): Promise<void> {
-  const { data } = backupRequest.safeParse({
-    ciphertext: await encryptBackup(tickets, code),
-    version,
-  });
+async function uploadBackup(accountId: string, ciphertext: string, version: number): Promise<void> {
+  const { data } = backupRequest.safeParse({ ciphertext, version });
   if (!data) throw new BackupError('tooLarge');
-  await request(backupReply, { ...BACKUP_REQUEST, method: 'PUT', data });
+  await request(backupReply, { ...BACKUP_REQUEST, accountId, method: 'PUT', data });
 }
 
-export const storedRecoveryCode = (): Promise<string | null> => keychain.read(CODE_KEYCHAIN_KEY);
+export async function hasBackup(accountId: string): Promise<boolean> {
+  return (await downloadBackup(accountId)).ciphertext !== null;
+}
+
+/** The account's recovery code, or null while its backup is off on this phone. */
+export async function findRecoveryCode(accountId: string): Promise<string | null> {
+  const unproven = await storedCodes.readUnproven(accountId);
+  const proven = await storedCodes.read(accountId);
+  if (proven || unproven.length === 0) return proven;
+  const { ciphertext } = await downloadBackup(accountId);
+  if (ciphertext === null) return null;
+  for (const code of unproven) {
+    if (!(await decryptBackup(ciphertext, code).catch(() => null))) continue;
+    await storedCodes.save(accountId, code);
+    return code;
+  }
+  return null;
+}
 
 export type BackupSetupStep =
   { kind: 'newCode'; code: string } | { kind: 'askCode' } | { kind: 'on'; restored: number };
 
 /** What turning backup on needs next. A copy that exists is joined, and never replaced. */
-export async function beginBackup(): Promise<BackupSetupStep> {
-  if ((await downloadBackup()).ciphertext === null)
+export async function beginBackup(accountId: string): Promise<BackupSetupStep> {
+  if (!(await hasBackup(accountId)))
     return { kind: 'newCode', code: recoveryCodeFromBytes(await cipher.newKey()) };
-  const code = await storedRecoveryCode();
+  const code = await findRecoveryCode(accountId);
   if (!code) return { kind: 'askCode' };
   try {
-    return { kind: 'on', restored: await restoreBackup(code) };
+    return { kind: 'on', restored: await restoreBackup(accountId, code) };
   } catch (error) {
     if (error instanceof BackupError && error.kind === 'wrongCode') return { kind: 'askCode' };
     throw error;
   }
 }
 
-/** Makes the first copy. The code is saved first, since the write may succeed unheard. */
-export async function createBackup(code: string): Promise<void> {
-  await keychain.write(CODE_KEYCHAIN_KEY, code);
-  const { ciphertext, version } = await downloadBackup();
-  if (ciphertext !== null) return void (await restoreBackup(code));
-  await uploadBackup(await ticketStore.listForBackup(await requireAccountId()), code, version);
-  usePreferences.setState({ backup: true });
+/** Makes the first copy. The code is saved before it is sent, since the reply may be lost. */
+export async function createBackup(accountId: string, code: string): Promise<void> {
+  if (await hasBackup(accountId)) return void (await restoreBackup(accountId, code));
+  const ciphertext = await encryptBackup(await ticketStore.listForBackup(accountId), code);
+  await storedCodes.saveUnproven(accountId, code);
+  try {
+    await uploadBackup(accountId, ciphertext, 0);
+    await storedCodes.save(accountId, code);
+  } catch (error) {
+    if (!(await findRecoveryCode(accountId))) throw error;
+  }
 }
 
 /** Adds the backup's tickets to the phone, turns backup on, and gives how many were new. */
-export async function restoreBackup(code: string): Promise<number> {
-  const { ciphertext } = await downloadBackup();
+export async function restoreBackup(accountId: string, code: string): Promise<number> {
+  const { ciphertext } = await downloadBackup(accountId);
   if (ciphertext === null) throw new BackupError('gone');
   const added = await ticketStore.restore(await decryptBackup(ciphertext, code));
-  await keychain.write(CODE_KEYCHAIN_KEY, code);
-  // The copy may be days old, so the office has the last word on each status.
+  await storedCodes.save(accountId, code);
+  // The copy may be days old, so the server has the last word on each status and owner.
   await syncTickets();
-  usePreferences.setState({ backup: true });
   return added.length;
 }
 
-/** Adds the phone's tickets to the copy, and gives how many it then holds. It removes none. */
-export async function updateBackup(triesLeft = 3): Promise<number> {
-  const { ciphertext, version } = await downloadBackup();
+/** Adds the account's tickets to its copy, and gives how many that then holds. It removes none. */
+export async function updateBackup(accountId: string, triesLeft = 3): Promise<number> {
+  const code = await storedCodes.read(accountId);
+  if (!code) throw new BackupError('noCode');
+  const { ciphertext, version } = await downloadBackup(accountId);
   // It was deleted from another phone, whose rider does not expect it back.
   if (ciphertext === null) throw new BackupError('gone');
-  const code = await storedRecoveryCode();
-  if (!code) throw new BackupError('noCode');
   const backedUp = await decryptBackup(ciphertext, code);
-  const merged = mergeTickets(backedUp, await ticketStore.listForBackup(await requireAccountId()));
+  const merged = mergeTickets(backedUp, await ticketStore.listForBackup(accountId));
   try {
     if (JSON.stringify(merged) !== JSON.stringify(backedUp))
-      await uploadBackup(merged, code, version);
+      await uploadBackup(accountId, await encryptBackup(merged, code), version);
     return merged.length;
   } catch (error) {
     if (rejectionCode(error) === 'backup_changed' && triesLeft > 1)
-      return updateBackup(triesLeft - 1);
+      return updateBackup(accountId, triesLeft - 1);
     throw error;
   }
 }
 
-export async function deleteBackup(): Promise<void> {
-  await request(doneReply, { ...BACKUP_REQUEST, method: 'DELETE' });
-  usePreferences.setState({ backup: false });
-  await keychain.remove(CODE_KEYCHAIN_KEY);
+export async function deleteBackup(accountId: string): Promise<void> {
+  await request(doneReply, { ...BACKUP_REQUEST, accountId, method: 'DELETE' });
+  await storedCodes.remove(accountId);
 }

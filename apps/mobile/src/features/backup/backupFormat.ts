@@ -1,15 +1,20 @@
-import { issuedTicket, type IssuedTicket } from '@rail/shared/schemas/tickets';
+import type { IssuedTicket } from '@rail/shared/schemas/tickets';
 import { fromByteArray, toByteArray } from 'base64-js';
 import { CryptoDigestAlgorithm, CryptoEncoding, digestStringAsync } from 'expo-crypto';
 import { z } from 'zod';
+import { backupTicketFormat } from '@/features/tickets';
 import { cipher, type Cipher } from '@/platform/cipher';
 
-/** Names the format and its version. Four characters of base64, so that the whole is base64. */
+/** Names the encryption. Four characters of base64, so that the whole is base64. */
 const HEADER = 'RTB1';
 
-const backupContentsSchema = z.object({ tickets: z.array(issuedTicket) });
+const backupContentsSchema = z.object({
+  /** The version of `backupTicketFormat` that the tickets have. */
+  version: z.int().max(backupTicketFormat.version).default(1),
+  tickets: z.array(z.unknown()),
+});
 
-/** Why a backup cannot be read or written, where no failed call is to blame. */
+/** Why a backup cannot be read or written, where no failed request is to blame. */
 export class BackupError extends Error {
   constructor(readonly kind: 'wrongCode' | 'newerFormat' | 'noCode' | 'gone' | 'tooLarge') {
     super(kind);
@@ -24,7 +29,9 @@ async function cipherForCode(code: string): Promise<Cipher> {
 }
 
 export async function encryptBackup(tickets: IssuedTicket[], code: string): Promise<string> {
-  const plain = new TextEncoder().encode(JSON.stringify({ tickets }));
+  const plain = new TextEncoder().encode(
+    JSON.stringify({ version: backupTicketFormat.version, tickets }),
+  );
   return HEADER + fromByteArray(await (await cipherForCode(code)).encrypt(plain, HEADER));
 }
 
@@ -36,7 +43,12 @@ export async function decryptBackup(ciphertext: string, code: string): Promise<I
     .catch(() => {
       throw new BackupError('wrongCode');
     });
-  const read = backupContentsSchema.safeParse(JSON.parse(new TextDecoder().decode(plain)));
-  if (!read.success) throw new BackupError('newerFormat');
-  return read.data.tickets;
+  try {
+    const { version, tickets } = backupContentsSchema.parse(
+      JSON.parse(new TextDecoder().decode(plain)),
+    );
+    return tickets.map((ticket) => backupTicketFormat.parse(ticket, version));
+  } catch {
+    throw new BackupError('newerFormat');
+  }
 }

@@ -4,52 +4,88 @@ import { ticketStore } from '@/features/tickets';
 import { requireAccountId } from '@/api/account';
 import { request, OFFICE_REQUEST } from '@/api/client';
 import { RequestError, rejectionCode } from '@/api/errors';
-import { NO_ATTEMPT, useRecoveryAttempt } from './recoveryAttempt';
+import { queryClient } from '@/api/queryClient';
+import { sessionToken, useSession } from '@/storage/session';
+import {
+  NO_ATTEMPT,
+  readAttempt,
+  readOwnerlessAttempt,
+  removeOwnerlessAttempt,
+  writeAttempt,
+  type RecoveryAttempt,
+} from './recoveryAttempt';
 import { stepAfter, type RecoveryStep } from './model/steps';
 
 const POLL_MS = 1500;
 const MAX_POLLS = 20;
 
-/** Makes a call, waits out LookingUp and stores any tickets. The attempt ends only after that. */
+export const ATTEMPT_QUERY_KEY = ['recovery-attempt'];
+
+/** If the keychain fails, the recovery still goes on for as long as its screen is open. */
+async function saveAttempt(accountId: string, attempt: RecoveryAttempt | null): Promise<void> {
+  await writeAttempt(accountId, attempt).catch(() => {});
+  void queryClient.invalidateQueries({ queryKey: ATTEMPT_QUERY_KEY });
+}
+
+export function abandonAttempt(): void {
+  const { accountId } = useSession.getState();
+  if (accountId) void saveAttempt(accountId, null);
+}
+
+/** The signed-in account's attempt. One with no owner becomes the account's if the server says so. */
+export async function loadAttempt(): Promise<RecoveryAttempt> {
+  const ownerless = await readOwnerlessAttempt().catch(() => null);
+  if (!(await sessionToken())) return NO_ATTEMPT;
+  const accountId = await requireAccountId();
+  const own = await readAttempt(accountId);
+  if (own || !ownerless) return own ?? NO_ATTEMPT;
+
+  const config = { ...OFFICE_REQUEST, accountId, url: `/v1/recoveries/${ownerless.id}` };
+  if (!(await request(recoveryReply, config).catch(() => null))) return NO_ATTEMPT;
+  await writeAttempt(accountId, ownerless);
+  await removeOwnerlessAttempt();
+  return ownerless;
+}
+
+/** Sends a request, waits out LookingUp and stores any tickets. The attempt ends only after that. */
 async function requestNextStep(
-  method: 'GET' | 'POST',
-  path: string,
-  data?: object,
+  { id, receiptNumber }: RecoveryAttempt,
+  firstRequest: { url: string; method?: 'POST'; data?: object },
 ): Promise<RecoveryStep> {
   const accountId = await requireAccountId();
+  const config = { ...OFFICE_REQUEST, accountId };
+  if (!id) await saveAttempt(accountId, { receiptNumber, id });
   try {
-    let reply = await request(recoveryReply, {
-      ...OFFICE_REQUEST,
-      accountId,
-      method,
-      url: `/v1/recoveries${path}`,
-      data,
-    });
+    let reply = await request(recoveryReply, { ...config, ...firstRequest });
     for (let polls = 0; reply.state === 'LookingUp'; polls += 1) {
       if (polls === MAX_POLLS) throw new RequestError('unavailable');
       await new Promise((resolve) => setTimeout(resolve, POLL_MS));
-      reply = await request(recoveryReply, {
-        ...OFFICE_REQUEST,
-        url: `/v1/recoveries/${reply.id}`,
-      });
+      reply = await request(recoveryReply, { ...config, url: `/v1/recoveries/${reply.id}` });
     }
     const added = await ticketStore.receive(reply.tickets, accountId);
-    if (reply.state === 'Imported') useRecoveryAttempt.setState(NO_ATTEMPT);
-    else useRecoveryAttempt.setState({ id: reply.state === 'Failed' ? null : reply.id });
+    const attempt = { receiptNumber, id: reply.state === 'Failed' ? null : reply.id };
+    await saveAttempt(accountId, reply.state === 'Imported' ? null : attempt);
     return stepAfter(reply, added.length);
   } catch (error) {
     if (rejectionCode(error) !== 'recovery_not_found') throw error;
-    useRecoveryAttempt.setState({ id: null });
+    await saveAttempt(accountId, { receiptNumber, id: null });
     return { kind: 'failed', reason: 'forgotten' };
   }
 }
 
 export const recoveryApi = {
-  start: (receipt: { receiptNumber: string; email: string }) =>
-    requestNextStep('POST', '', receipt),
-  resume: (id: string) => requestNextStep('GET', `/${id}`),
-  confirm: (id: string, code: string) => requestNextStep('POST', `/${id}/confirm`, { code }),
-  resend: (id: string) => requestNextStep('POST', `/${id}/resend`),
+  start: (data: { receiptNumber: string; email: string }) =>
+    requestNextStep({ ...data, id: null }, { method: 'POST', url: '/v1/recoveries', data }),
+  resume: (attempt: RecoveryAttempt) =>
+    requestNextStep(attempt, { url: `/v1/recoveries/${attempt.id}` }),
+  confirm: (attempt: RecoveryAttempt, code: string) =>
+    requestNextStep(attempt, {
+      method: 'POST',
+      url: `/v1/recoveries/${attempt.id}/confirm`,
+      data: { code },
+    }),
+  resend: (attempt: RecoveryAttempt) =>
+    requestNextStep(attempt, { method: 'POST', url: `/v1/recoveries/${attempt.id}/resend` }),
 };
 
 /** Stores every ticket that was bought with the account's verified address, each once. */

@@ -2,6 +2,7 @@ export { TicketBackgroundTasks } from './TicketBackgroundTasks';
 export { ActiveTicketBar } from './components/ActiveTicketBar';
 export { syncTickets } from './hooks/useTicketSync';
 export { compareStatus } from './model/storedTicket';
+export { backupTicketFormat } from './model/ticketFormats';
 export { ticketStore, useStoredTickets } from './storedTickets';
 export { ActiveTicketButton } from './components/ActiveTicketButton';
 export { ReadyTicketOffer } from './components/ReadyTicketOffer';

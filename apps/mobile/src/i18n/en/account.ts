@@ -38,7 +38,7 @@ export const account = {
     guidance: 'Enter the code that we sent to {{email}}.',
     label: 'Sign-in code',
     help: 'Nothing yet? Look in your spam folder.',
-    invalid: 'A code has six digits.',
+    invalid: 'A code has six digits, and the long code has 16.',
     resend: 'Send a new code',
     resent: 'A new code is on its way. Use the newest one.',
     change: 'Use another address',
@@ -56,9 +56,9 @@ export const account = {
     row: 'Sign out',
     title: 'Sign out?',
     stays:
-      'Your tickets stay on this phone, and you can still show Active ones. Your favorites, passport, subscription and backup are kept too.',
+      'Your tickets stay on this phone, and you can still show Active ones. Anyone who uses this phone can open them. Your favorites, passport, subscription and backup are kept too.',
     goes: 'Until you sign in again, tickets cannot be activated, updated or backed up. With no connection, the session on the server ends when this app is next online.',
-    verb: 'Sign out now',
+    confirm: 'Sign out now',
   },
   deleteAccount: {
     row: 'Delete account',
@@ -66,6 +66,6 @@ export const account = {
     stays:
       'Your tickets stay on this phone and stay valid with the operator. Your favorites and passport stay too. A subscription runs on until you cancel it in your app store.',
     goes: 'The server erases your account, its copy of your tickets and your backup, for good. To activate a Ready ticket later, sign in and recover it from its receipt.',
-    verb: 'Delete for good',
+    confirm: 'Delete for good',
   },
 } as const;

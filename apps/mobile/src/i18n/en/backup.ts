@@ -10,13 +10,21 @@ export const backup = {
   restored_one: '{{count}} ticket restored.',
   restored_other: '{{count}} tickets restored.',
   status: {
-    off: 'Off',
+    off: 'Off on this phone',
+    checking: 'Checking',
+    unknown: 'Could not be checked',
     lapsed: 'Paused: no subscription',
-    signedOut: 'Paused: signed out',
+    signedOut: 'Needs an account',
     working: 'Backing up',
     failed: 'Not up to date',
     current_one: 'Up to date, with {{count}} ticket',
     current_other: 'Up to date, with {{count}} tickets',
+  },
+  unknown: 'Your backup could not be checked',
+  copyExists: {
+    title: 'There is a copy on the server',
+    text: 'Turn backup on to restore it, which needs a subscription and its recovery code. Deleting it is free.',
+    erase: 'Delete the copy',
   },
   lapsed: {
     text: 'Your copy is kept, but it is not updated or restored without a subscription.',
@@ -43,7 +51,7 @@ export const backup = {
     title: 'Delete the backup?',
     goes: 'The copy on the server is deleted for good, and backup stops on all your phones.',
     stays: 'Tickets on this phone stay. You can turn backup on again, with a new code.',
-    verb: 'Delete the backup',
+    confirm: 'Delete the backup',
   },
   problems: {
     wrongCode: 'That code does not open this backup. It may have been made again with a new code.',

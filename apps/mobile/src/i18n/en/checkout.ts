@@ -1,7 +1,6 @@
 export const checkout = {
   title: 'Buy tickets',
   whySignIn: 'Your tickets are issued to your sign-in address.',
-  signInToFinish: 'An order is unfinished. Sign in with the same address to see what became of it.',
   insecure: 'The operator’s checkout is not on a secure address, so it was not opened.',
   finalizing: 'Finalizing your order',
   check: 'Check again',
@@ -9,6 +8,7 @@ export const checkout = {
     title: 'Buy from the operator',
     text: 'You choose and pay on the operator’s own checkout page. The tickets then arrive here.',
     open: 'Open checkout',
+    stations: 'For {{origin}} to {{destination}}. Check the stations before you pay.',
     fares: 'The operator’s payment provider charges the full fare. This app never sees your card.',
   },
   page: {
@@ -24,6 +24,7 @@ export const checkout = {
     title: 'This order is not paid yet',
     text: 'If you have just paid, check again in a moment. Otherwise go on to pay or cancel it. One order is never charged twice.',
     resume: 'Continue checkout',
+    cancel: 'Cancel this order',
   },
   unknown: {
     title: 'Your order is still finalizing',
@@ -33,6 +34,10 @@ export const checkout = {
     title: 'Order closed',
     text: 'It was cancelled or timed out, and nothing was charged.',
     again: 'Start a new order',
+  },
+  cancelled: {
+    title: 'Order cancelled',
+    text: 'If you had already confirmed a payment, it may still go through. Its tickets then arrive by themselves.',
   },
   paid: {
     title_one: '{{count}} ticket added',

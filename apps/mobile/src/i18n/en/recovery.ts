@@ -1,8 +1,9 @@
 export const recovery = {
-  title: 'Recover tickets',
+  title: 'Recover from receipt',
+  opening: 'Opening',
   lookingUp: 'Looking up your tickets with the operator',
   form: {
-    title: 'From a receipt',
+    title: 'Add a ticket you already bought',
     guidance: 'Enter both details, or copy the whole receipt and paste it into either field.',
     submit: 'Find tickets',
     signInNext: 'You sign in next, with a code by mail. What you typed is kept.',
@@ -36,15 +37,16 @@ export const recovery = {
   confirm: {
     title: 'Confirm that it is yours',
     guidance:
-      'The operator mailed a code to the address that bought receipt {{receiptNumber}}. You can leave the app to read it: this step will wait.',
+      'A code was mailed to the address that bought receipt {{receiptNumber}}. You can leave the app to read it: this step will wait.',
     label: 'Confirmation code',
     submit: 'Confirm',
+    invalid: 'A code has six digits.',
     wrong_code: 'That is not the code. Check the newest mail and try again.',
     expired_code: 'That code has expired. Send a new one.',
     giveUp: 'Start over',
   },
   pending: {
-    text: 'Receipt {{receiptNumber}} is waiting for the code that the operator mailed.',
+    text: 'Receipt {{receiptNumber}} is waiting for the code that was mailed to its buyer.',
     resume: 'Enter the code',
   },
   imported: {
@@ -66,11 +68,11 @@ export const recovery = {
     },
     too_many_tries: {
       title: 'Too many wrong codes',
-      text: 'The operator ended this attempt. Your tickets are untouched. Look the receipt up again for a new code.',
+      text: 'This attempt has ended. Your tickets are untouched. Look the receipt up again for a new code.',
     },
     forgotten: {
       title: 'This attempt has ended',
-      text: 'It is too old, or was started under another account. Look the receipt up again for a new code.',
+      text: 'It is more than a day old. Look the receipt up again for a new code.',
     },
     no_purchases: {
       title: 'No purchases found',

@@ -43,7 +43,7 @@ export function AccountRows(): ReactElement {
         <ConfirmSheet
           title={t(`${confirming}.title`)}
           paragraphs={[t(`${confirming}.stays`), t(`${confirming}.goes`)]}
-          confirmLabel={t(`${confirming}.verb`)}
+          confirmLabel={t(`${confirming}.confirm`)}
           onConfirm={CONFIRMED_ACTIONS[confirming]}
           onClose={() => setConfirming(undefined)}
         />

@@ -7,8 +7,10 @@ import { KEYPADS, OneFieldForm } from '@/components/ui/OneFieldForm';
 
 interface CodeEntryProps {
   label: string;
-  rule: ZodType<string, string>;
-  verb: string;
+  schema: ZodType<string, string>;
+  /** Shown when what was typed does not fit the schema. */
+  invalid: string;
+  submitLabel: string;
   verifying: boolean;
   codeError: string | undefined;
   verifyCode: (code: string) => void;
@@ -28,10 +30,10 @@ export function CodeEntry(props: CodeEntryProps): ReactElement {
         autoFocus
         label={props.label}
         help={t('code.help')}
-        schema={props.rule}
-        invalid={t('code.invalid')}
+        schema={props.schema}
+        invalid={props.invalid}
         error={props.codeError}
-        submitLabel={props.verb}
+        submitLabel={props.submitLabel}
         busy={props.verifying}
         onSubmit={props.verifyCode}
       />

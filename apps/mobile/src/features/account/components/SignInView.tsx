@@ -37,8 +37,9 @@ export function SignInView(model: SignInModel): ReactElement {
           <CodeEntry
             {...model}
             label={t('code.label')}
-            rule={signInCodeField}
-            verb={t('signIn')}
+            invalid={t('code.invalid')}
+            schema={signInCodeField}
+            submitLabel={t('signIn')}
             resend={() => model.send(sentTo)}
           />
           <Button compact kind="plain" label={t('code.change')} onPress={model.changeAddress} />

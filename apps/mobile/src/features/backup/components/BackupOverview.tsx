@@ -8,6 +8,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Spinner } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
 import { backupErrorText, type BackupModel } from '../hooks/useBackup';
+import { refreshBackup } from '../hooks/useBackupStatus';
 
 interface BackupOverviewProps extends BackupModel {
   askToErase: () => void;
@@ -19,7 +20,19 @@ export function BackupOverview(props: BackupOverviewProps): ReactElement {
   const { step, status, begin, askToErase } = props;
   const on = status.kind !== 'off';
   const restored = step.kind === 'overview' ? step.restored : undefined;
-  if (props.busy) return <Spinner label={t('working')} />;
+  if (props.busy || status.kind === 'checking' || (!on && props.hasCopy === undefined))
+    return <Spinner label={t('working')} />;
+  if (status.kind === 'unknown')
+    return (
+      <Notice
+        tone="warning"
+        icon="alert-circle"
+        title={t('unknown')}
+        text={backupErrorText(status.error)}
+      >
+        <Button compact kind="outline" label={t('common:tryAgain')} onPress={refreshBackup} />
+      </Notice>
+    );
   return (
     <>
       {restored !== undefined && (
@@ -35,6 +48,9 @@ export function BackupOverview(props: BackupOverviewProps): ReactElement {
           <Button compact kind="outline" label={t('lapsed.renew')} onPress={props.subscribe} />
         </Notice>
       )}
+      {!on && props.hasCopy && (
+        <Notice icon="cloud-done" title={t('copyExists.title')} text={t('copyExists.text')} />
+      )}
       <RowGroup>
         <SwitchRow
           icon="cloud-upload"
@@ -46,6 +62,9 @@ export function BackupOverview(props: BackupOverviewProps): ReactElement {
         {on && <Row icon="key" title={t('code.show')} onPress={props.showCode} />}
         {status.kind === 'current' && (
           <Row icon="cloud-download" title={t('restoreNow')} onPress={begin} />
+        )}
+        {!on && props.hasCopy && (
+          <Row icon="trash" tone="danger" title={t('copyExists.erase')} onPress={askToErase} />
         )}
       </RowGroup>
       <Text preset="caption" secondary>

@@ -53,7 +53,7 @@ export function BackupView(props: BackupModel & { subscribe: () => void }): Reac
         <ConfirmSheet
           title={t('erase.title')}
           paragraphs={[t('erase.goes'), t('erase.stays')]}
-          confirmLabel={t('erase.verb')}
+          confirmLabel={t('erase.confirm')}
           onConfirm={props.erase}
           onClose={() => setErasing(false)}
         />

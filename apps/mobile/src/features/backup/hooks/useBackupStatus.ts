@@ -2,35 +2,60 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useUnlocked } from '@/features/paywall';
 import { ticketStore } from '@/features/tickets';
-import { usePreferences } from '@/storage/preferences';
+import { requireAccountId } from '@/api/account';
 import { queryClient } from '@/api/queryClient';
-import { useSignedIn } from '@/storage/session';
-import { updateBackup } from '../backupApi';
+import { useAccountId, useSignedIn } from '@/storage/session';
+import { findRecoveryCode, hasBackup, updateBackup } from '../backupApi';
 
-const queryKey = ['backup'];
+const SWITCH_KEY = ['backup-switch'];
+const UPDATE_KEY = ['backup-update'];
 
 /** Activating several tickets changes them one by one, and one write covers them all. */
 const DEBOUNCE_MS = 1500;
 
 export type BackupStatus =
-  | { kind: 'off' | 'lapsed' | 'signedOut' | 'working' }
-  | { kind: 'failed'; error: Error }
+  | { kind: 'off' | 'lapsed' | 'signedOut' | 'checking' | 'working' }
+  | { kind: 'unknown' | 'failed'; error: Error }
   | { kind: 'current'; count: number };
 
-export const refreshBackup = (): Promise<void> => queryClient.invalidateQueries({ queryKey });
+const refreshCopy = (): Promise<void> => queryClient.invalidateQueries({ queryKey: UPDATE_KEY });
 
-/** While backup is on, updates it now and on each return to the app. */
+/** Resolves once it is known whether backup is on. The copy's update goes on after that. */
+export async function refreshBackup(): Promise<void> {
+  void refreshCopy();
+  await queryClient.invalidateQueries({ queryKey: SWITCH_KEY });
+}
+
+/** Whether the server has a copy for the account. Undefined until it has answered or failed to. */
+export function useHasBackup(enabled: boolean): boolean | undefined {
+  const accountId = useAccountId();
+  const { data, isFetched } = useQuery({
+    queryKey: [...SWITCH_KEY, accountId, 'on-server'],
+    queryFn: () => hasBackup(accountId!),
+    enabled: enabled && accountId !== null,
+    gcTime: 0,
+  });
+  return isFetched ? data === true : undefined;
+}
+
+/** While the account's backup is on, updates it now and on each return to the app. */
 export function useBackupStatus(): BackupStatus {
-  const on = usePreferences((preferences) => preferences.backup);
   const unlocked = useUnlocked('backup');
   const signedIn = useSignedIn();
-  const { data, error, isFetching } = useQuery({
-    queryKey,
-    queryFn: () => updateBackup(),
-    enabled: on && unlocked && signedIn,
+  const accountId = useAccountId();
+  const on = useQuery({
+    queryKey: [...SWITCH_KEY, accountId],
+    queryFn: async () => (await findRecoveryCode(accountId ?? (await requireAccountId()))) !== null,
+    enabled: signedIn,
   });
-  if (!on) return { kind: 'off' };
+  const { data, error, isFetching } = useQuery({
+    queryKey: [...UPDATE_KEY, accountId],
+    queryFn: () => updateBackup(accountId!),
+    enabled: on.data === true && unlocked && accountId !== null,
+  });
   if (!signedIn) return { kind: 'signedOut' };
+  if (on.error) return { kind: 'unknown', error: on.error };
+  if (!on.data) return { kind: on.isPending ? 'checking' : 'off' };
   if (!unlocked) return { kind: 'lapsed' };
   if (error && !isFetching) return { kind: 'failed', error };
   return data === undefined || isFetching ? { kind: 'working' } : { kind: 'current', count: data };
@@ -43,7 +68,7 @@ export function useAutoBackup(): void {
     let timer: ReturnType<typeof setTimeout>;
     const stop = ticketStore.state.subscribe(({ phase }) => {
       clearTimeout(timer);
-      if (phase === 'open') timer = setTimeout(refreshBackup, DEBOUNCE_MS);
+      if (phase === 'open') timer = setTimeout(refreshCopy, DEBOUNCE_MS);
     });
     return () => {
       stop();

@@ -8,7 +8,11 @@ export function mergeTickets(backedUp: IssuedTicket[], onPhone: IssuedTicket[]):
     const existing = merged.get(ticket.operatorTicketId);
     // Two phones may have come by a ticket in different ways, which is no reason to write again.
     if (!existing || compareStatus(ticket, existing) >= 0)
-      merged.set(ticket.operatorTicketId, { ...ticket, source: (existing ?? ticket).source });
+      merged.set(ticket.operatorTicketId, {
+        ...ticket,
+        source: (existing ?? ticket).source,
+        barcodePayload: ticket.barcodePayload || (existing ?? ticket).barcodePayload,
+      });
   }
   return [...merged.values()];
 }

@@ -1,26 +1,31 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '@/components/ui/Page';
-import { SignInRequired } from '@/features/account';
-import { PaywallGate, openPaywall } from '@/features/paywall';
-import { useSignedIn } from '@/storage/session';
+import { SignInRequired, useAccountKey } from '@/features/account';
+import { PaywallGate, openPaywall, useUnlocked } from '@/features/paywall';
 import { BackupView } from '../components/BackupView';
 import { useBackup } from '../hooks/useBackup';
 
 export function BackupScreen(): ReactElement {
+  return <AccountBackup key={useAccountKey()} />;
+}
+
+function AccountBackup(): ReactElement {
   const { t } = useTranslation('backup');
   const backup = useBackup();
+  const unlocked = useUnlocked('backup');
+  const subscribe = (): void => openPaywall('backup');
   const page = (
     <Page key={backup.step.kind} title={t('title')}>
-      {useSignedIn() ? (
-        <BackupView {...backup} subscribe={() => openPaywall('backup')} />
-      ) : (
+      {backup.status.kind === 'signedOut' ? (
         <SignInRequired reason={t('whySignIn')} />
+      ) : (
+        <BackupView {...backup} begin={unlocked ? backup.begin : subscribe} subscribe={subscribe} />
       )}
     </Page>
   );
-  // A rider whose subscription has lapsed can still read their code and delete their copy.
-  if (backup.status.kind !== 'off') return page;
+  // Reading the code and deleting the copy are free, so the paywall shows only when there is neither.
+  if (unlocked || backup.status.kind !== 'off' || backup.hasCopy !== false) return page;
   return (
     <PaywallGate feature="backup" title={t('title')}>
       {page}

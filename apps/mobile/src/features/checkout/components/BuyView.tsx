@@ -1,3 +1,4 @@
+import type { CheckoutPrefill } from '@rail/shared/schemas/checkout';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
@@ -13,10 +14,12 @@ const STEP_ICONS = {
   unpaid: { icon: 'hourglass', tone: 'warning' },
   unknown: { icon: 'hourglass', tone: 'warning' },
   closed: { icon: 'close', tone: 'neutral' },
+  cancelled: { icon: 'close', tone: 'neutral' },
   paid: { icon: 'checkmark' },
 } as const;
 
 interface BuyViewProps extends BuyModel {
+  prefill: CheckoutPrefill;
   showTickets: () => void;
 }
 
@@ -26,6 +29,8 @@ export function BuyView({
   failure,
   open,
   finalize,
+  cancel,
+  prefill: { origin, destination },
   showTickets,
 }: BuyViewProps): ReactElement {
   const { t } = useTranslation('checkout');
@@ -52,6 +57,7 @@ export function BuyView({
     ),
     unknown: checkAgain,
     closed: toCheckout(t('closed.again')),
+    cancelled: toCheckout(t('closed.again')),
     paid: <Button label={t('paid.show')} onPress={showTickets} />,
   };
   return (
@@ -65,6 +71,12 @@ export function BuyView({
           title={t(`${step.kind}.title`, { count: step.kind === 'paid' ? step.count : 0 })}
           text={t(`${step.kind}.text`)}
         />
+      )}
+      {step.kind === 'unpaid' && (
+        <Button compact kind="plain" label={t('unpaid.cancel')} onPress={cancel} />
+      )}
+      {step.kind === 'start' && origin && destination && (
+        <Notice tone="accent" icon="train" text={t('start.stations', { origin, destination })} />
       )}
       {step.kind === 'start' && <Notice icon="card" text={t('start.fares')} />}
       {step.kind === 'unknown' && <Notice text={errorText(step.error)} />}

@@ -12,7 +12,7 @@ export interface CheckoutPageProps {
   onEnd: () => void;
 }
 
-/** The operator's checkout, kept within its bounds. */
+/** The operator's checkout, limited to its allowlist. */
 export function CheckoutPage({ allowlist, onEnd }: CheckoutPageProps): ReactElement {
   const { t } = useTranslation('checkout');
   const [refused, setRefused] = useState(false);
@@ -32,7 +32,8 @@ export function CheckoutPage({ allowlist, onEnd }: CheckoutPageProps): ReactElem
         // it passes everything, and the decision is made below.
         originWhitelist={['*']}
         onShouldStartLoadWithRequest={({ url, isTopFrame }) => {
-          const decision = decideNavigation(url, allowlist);
+          // Only iOS asks about inner HTTPS frames. Android loads them unasked, and gives no `isTopFrame`.
+          const decision = decideNavigation(url, allowlist, isTopFrame);
           if (decision === 'return') onEnd();
           if (decision === 'refuse' && isTopFrame !== false) setRefused(true);
           return decision === 'load';

@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { useOrders, usePendingOrderId } from '../orders';
+import { useOrderOutcome } from '../orders';
+import { usePendingOrderId } from '../storedOrders';
 
 export function PendingOrderNotice(): ReactElement | null {
   const { t } = useTranslation('checkout');
-  const unpaid = useOrders(({ outcome }) => outcome?.kind === 'unpaid');
+  const unpaid = useOrderOutcome(({ outcome }) => outcome?.kind === 'unpaid');
   if (!usePendingOrderId()) return null;
   return (
     <Notice tone="warning" icon="hourglass" text={t(unpaid ? 'pending.unpaid' : 'pending.unknown')}>

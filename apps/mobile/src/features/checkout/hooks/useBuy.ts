@@ -1,3 +1,4 @@
+import type { CheckoutPrefill } from '@rail/shared/schemas/checkout';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,14 +6,15 @@ import { isUnlocked, openPaywall } from '@/features/paywall';
 import { errorText } from '@/api/errors';
 import type { CheckoutAllowlist } from '../model/allowlist';
 import {
+  cancelOrder,
   finalizeOrder,
   InsecureCheckoutError,
   isFinalOutcome,
   openCheckout,
-  useOrders,
-  usePendingOrderId,
+  useOrderOutcome,
   type OrderOutcome,
 } from '../orders';
+import { usePendingOrderId } from '../storedOrders';
 import { useFinalizePendingOrder } from './useFinalizePendingOrder';
 
 type BuyStep =
@@ -25,9 +27,10 @@ export interface BuyModel {
   open: () => void;
   /** Leaves the checkout page, if it is showing, and asks what became of the order. */
   finalize: () => void;
+  cancel: () => void;
 }
 
-export function useBuy(): BuyModel {
+export function useBuy(prefill: CheckoutPrefill): BuyModel {
   const { t } = useTranslation('checkout');
   useFinalizePendingOrder();
   const {
@@ -35,14 +38,16 @@ export function useBuy(): BuyModel {
     reset,
     data: checkout,
     isPending,
-    error,
+    error: openError,
   } = useMutation({ mutationFn: openCheckout });
+  const cancel = useMutation({ mutationFn: cancelOrder, onSuccess: () => reset() });
+  const error = cancel.error ?? openError;
   const pendingId = usePendingOrderId();
   // An order that ends while this screen is open stays on it, to show how it ended.
   const [orderId, setOrderId] = useState(pendingId);
   if (pendingId && pendingId !== orderId && !isPending) setOrderId(pendingId);
-  const outcome = useOrders((orders) =>
-    orders.outcome?.orderId === orderId ? orders.outcome : undefined,
+  const outcome = useOrderOutcome((last) =>
+    last.outcome?.orderId === orderId ? last.outcome : undefined,
   );
 
   // However the page is left, Back included, the rider may have paid on it.
@@ -60,7 +65,8 @@ export function useBuy(): BuyModel {
         ? t('insecure')
         : errorText(error)
       : undefined,
-    open: () => (isUnlocked('buy') ? mutate() : openPaywall('buy')),
+    open: () => (isUnlocked('buy') ? mutate(prefill) : openPaywall('buy')),
+    cancel: () => orderId && cancel.mutate(orderId),
     finalize: () => {
       if (checkout) reset();
       else if (orderId) void finalizeOrder(orderId);

@@ -31,3 +31,11 @@ test('a checkout over plain HTTP opens only on the host of a backend that uses i
     'http://127.0.0.1:3000/pay',
   );
 });
+
+test.each([
+  ['https://bank.example/3ds', 'load'],
+  ['http://bank.example/3ds', 'refuse'],
+  ['bankapp://verify', 'refuse'],
+])('a frame inside the checkout that asks for "%s" is told to %s', (address, decision) => {
+  expect(decideNavigation(address, checkoutAllowlistOf(reply, SERVER), false)).toBe(decision);
+});

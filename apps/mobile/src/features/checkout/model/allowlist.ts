@@ -31,13 +31,19 @@ export function checkoutAllowlistOf(
   return { start, end, origins: [start, ...extraOrigins].map(({ origin }) => origin) };
 }
 
+/**
+ * Limits the top frame to the allowlist. A frame inside it may be any HTTPS page, since each bank
+ * serves 3-D Secure from its own origin.
+ */
 export function decideNavigation(
   address: string,
   { end, origins }: CheckoutAllowlist,
+  isTopFrame = true,
 ): 'return' | 'load' | 'refuse' {
   // Payment forms build their frames from these, which have no origin of their own.
   if (address === 'about:blank' || address === 'about:srcdoc') return 'load';
   const url = parse(address);
   if (url?.origin === end.origin && url.pathname === end.pathname) return 'return';
+  if (!isTopFrame && url?.protocol === 'https:') return 'load';
   return url && origins.includes(url.origin) ? 'load' : 'refuse';
 }

@@ -1,8 +1,9 @@
-import { router } from 'expo-router';
+import { checkoutPrefill } from '@rail/shared/schemas/checkout';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '@/components/ui/Page';
-import { TicketingNotConnected, SignInRequired } from '@/features/account';
+import { TicketingNotConnected, SignInRequired, useAccountKey } from '@/features/account';
 import { PaywallGate } from '@/features/paywall';
 import { useSignedIn } from '@/storage/session';
 import { useTicketing } from '@/api/ticketing';
@@ -10,8 +11,13 @@ import { BuyView } from '../components/BuyView';
 import { useBuy } from '../hooks/useBuy';
 
 export function BuyScreen(): ReactElement {
+  return <AccountOrder key={useAccountKey()} />;
+}
+
+function AccountOrder(): ReactElement {
   const { t } = useTranslation('checkout');
-  const buy = useBuy();
+  const prefill = checkoutPrefill.safeParse(useLocalSearchParams()).data ?? {};
+  const buy = useBuy(prefill);
   const signedIn = useSignedIn();
   if (useTicketing()?.connected === false)
     return (
@@ -22,10 +28,14 @@ export function BuyScreen(): ReactElement {
 
   const begun = buy.step.kind !== 'start';
   const page = signedIn ? (
-    <BuyView {...buy} showTickets={() => router.dismissTo('/tickets?show=Ready')} />
+    <BuyView
+      {...buy}
+      prefill={prefill}
+      showTickets={() => router.dismissTo('/tickets?show=Ready')}
+    />
   ) : (
     <Page title={t('title')}>
-      <SignInRequired reason={t(begun ? 'signInToFinish' : 'whySignIn')} />
+      <SignInRequired reason={t('whySignIn')} />
     </Page>
   );
   // An order that has begun may have been paid, so a lapse must not hide it.

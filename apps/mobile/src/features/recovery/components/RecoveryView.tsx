@@ -51,8 +51,9 @@ export function RecoveryView(props: RecoveryViewProps): ReactElement {
           <StepCard title={t('confirm.title')} guidance={t('confirm.guidance', { receiptNumber })}>
             <CodeEntry
               label={t('confirm.label')}
-              rule={codeField}
-              verb={t('confirm.submit')}
+              invalid={t('confirm.invalid')}
+              schema={codeField}
+              submitLabel={t('confirm.submit')}
               verifying={lastRequest.action === 'confirm' && lastRequest.busy}
               codeError={
                 lastRequest.action === 'confirm'

@@ -1,15 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 import { useUnlocked } from '@/features/paywall';
-import { useSignedIn } from '@/storage/session';
+import { useAccountId } from '@/storage/session';
 import { importPurchases } from '../recoveryApi';
 
 /** Brings a subscriber's new tickets in at launch and on each return to the app. */
 export function useAutomaticImport(): void {
   const unlocked = useUnlocked('autoImport');
-  const signedIn = useSignedIn();
+  const accountId = useAccountId();
   useQuery({
-    queryKey: ['automatic-import'],
+    queryKey: ['automatic-import', accountId],
     queryFn: () => importPurchases().then(() => null),
-    enabled: unlocked && signedIn,
+    enabled: unlocked && accountId !== null,
   });
 }

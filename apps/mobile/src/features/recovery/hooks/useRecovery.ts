@@ -4,9 +4,9 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { isUnlocked, openPaywall } from '@/features/paywall';
 import { errorText } from '@/api/errors';
 import { useSession } from '@/storage/session';
-import { useRecoveryAttempt } from '../recoveryAttempt';
+import type { RecoveryAttempt } from '../recoveryAttempt';
 import type { RecoveryStep } from '../model/steps';
-import { importPurchases, recoveryApi } from '../recoveryApi';
+import { abandonAttempt, importPurchases, recoveryApi } from '../recoveryApi';
 
 type RecoveryAction = 'lookUp' | 'findPurchases' | 'resume' | 'confirm' | 'resend';
 
@@ -27,12 +27,11 @@ export interface RecoveryModel {
   startOver: () => void;
 }
 
-/** Call it once the stored attempt has been read. */
-export function useRecovery(): RecoveryModel {
-  const receiptNumber = useRecoveryAttempt((attempt) => attempt.receiptNumber);
-  const [unfinished] = useState(() => useRecoveryAttempt.getState().id);
+/** `stored` is the attempt that the screen opened with. */
+export function useRecovery(stored: RecoveryAttempt): RecoveryModel {
+  const [receiptNumber, setReceiptNumber] = useState(stored.receiptNumber);
   const [step, setStep] = useState<RecoveryStep>(
-    unfinished ? { kind: 'confirm', id: unfinished } : { kind: 'form' },
+    stored.id ? { kind: 'confirm', id: stored.id } : { kind: 'form' },
   );
   const { mutate, reset, variables, isPending, error } = useMutation({
     mutationFn: ({ run }: RecoveryTask) => run(),
@@ -44,8 +43,8 @@ export function useRecovery(): RecoveryModel {
 
   // The recovery may have ended while the app was closed, with its reply unheard.
   useEffect(() => {
-    if (unfinished) perform({ action: 'resume', run: () => recoveryApi.resume(unfinished) });
-  }, [unfinished, perform]);
+    if (stored.id) perform({ action: 'resume', run: () => recoveryApi.resume(stored) });
+  }, [stored, perform]);
 
   // What a signed-out rider asked for is done on their return, if they did sign in.
   const deferred = useRef<RecoveryTask>(undefined);
@@ -70,18 +69,19 @@ export function useRecovery(): RecoveryModel {
       failure: error ? errorText(error) : undefined,
     },
     lookUp: (receipt) => {
-      useRecoveryAttempt.setState({ receiptNumber: receipt.receiptNumber, id: null });
+      setReceiptNumber(receipt.receiptNumber);
       onceSignedIn('lookUp', () => recoveryApi.start(receipt));
     },
     findPurchases: () =>
       isUnlocked('purchaseRecovery')
         ? onceSignedIn('findPurchases', importPurchases)
         : openPaywall('purchaseRecovery'),
-    confirm: (id, code) => onceSignedIn('confirm', () => recoveryApi.confirm(id, code)),
-    resend: (id) => onceSignedIn('resend', () => recoveryApi.resend(id)),
+    confirm: (id, code) =>
+      onceSignedIn('confirm', () => recoveryApi.confirm({ id, receiptNumber }, code)),
+    resend: (id) => onceSignedIn('resend', () => recoveryApi.resend({ id, receiptNumber })),
     startOver: () => {
       reset();
-      useRecoveryAttempt.setState({ id: null });
+      if (step.kind === 'confirm') abandonAttempt();
       setStep({ kind: 'form' });
     },
   };

@@ -1,26 +1,45 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Spinner } from '@/components/ui/EmptyState';
 import { Page } from '@/components/ui/Page';
-import { TicketingNotConnected } from '@/features/account';
+import { TicketingNotConnected, useAccountKey } from '@/features/account';
 import { useUnlocked } from '@/features/paywall';
 import { useSignedIn } from '@/storage/session';
 import { useTicketing } from '@/api/ticketing';
-import { useRecoveryAttempt } from '../recoveryAttempt';
+import { useRecoveryAttempt } from '../hooks/useRecoveryAttempt';
+import { NO_ATTEMPT, type RecoveryAttempt } from '../recoveryAttempt';
 import { RecoveryView } from '../components/RecoveryView';
 import { useReceiptForm } from '../hooks/useReceiptForm';
 import { useRecovery } from '../hooks/useRecovery';
 
 export function RecoveryScreen(): ReactElement {
-  const { t } = useTranslation('recovery');
-  const loaded = useRecoveryAttempt((attempt) => attempt.loaded);
-  const connected = useTicketing()?.connected !== false;
-  if (connected && loaded) return <RecoverySteps title={t('title')} />;
-  return <Page title={t('title')}>{!connected && <TicketingNotConnected />}</Page>;
+  return <AccountRecovery key={useAccountKey()} />;
 }
 
-function RecoverySteps({ title }: { title: string }): ReactElement {
-  const recovery = useRecovery();
+function AccountRecovery(): ReactElement {
+  const { t } = useTranslation('recovery');
+  const { data = NO_ATTEMPT, isFetching } = useRecoveryAttempt();
+  // Taken once, so that signing in midway does not replace what the rider has typed.
+  const [stored, setStored] = useState<RecoveryAttempt>();
+  if (!stored && !isFetching) setStored(data);
+  const connected = useTicketing()?.connected !== false;
+  if (connected && stored) return <RecoverySteps title={t('title')} stored={stored} />;
+  return (
+    <Page title={t('title')}>
+      {connected ? <Spinner label={t('opening')} /> : <TicketingNotConnected />}
+    </Page>
+  );
+}
+
+function RecoverySteps({
+  title,
+  stored,
+}: {
+  title: string;
+  stored: RecoveryAttempt;
+}): ReactElement {
+  const recovery = useRecovery(stored);
   const form = useReceiptForm(recovery.receiptNumber, recovery.lookUp);
   const { step } = recovery;
   const anyReady = step.kind === 'imported' && step.tickets.some((t) => t.status === 'Ready');

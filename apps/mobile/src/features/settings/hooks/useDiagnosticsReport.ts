@@ -1,10 +1,10 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
+import { useBackupStatus } from '@/features/backup';
 import { useEntitlement } from '@/features/paywall';
 import { useStoredTickets } from '@/features/tickets';
 import { useConnectivity } from '@/platform/connectivity';
 import { useDiagnostics } from '@/storage/diagnostics';
-import { usePreferences } from '@/storage/preferences';
 import { useSignedIn } from '@/storage/session';
 
 /** The whole report, exactly as it is shown and shared. A field that is not named here is not in it. */
@@ -15,7 +15,7 @@ export function useDiagnosticsReport(): string {
     offline: useConnectivity().offline,
     signedIn: useSignedIn(),
     subscribed: useEntitlement()?.pro === true,
-    backup: usePreferences().backup,
+    backup: useBackupStatus().kind,
     ticketStorage: useStoredTickets().phase,
   };
   const calls = useDiagnostics().calls.map(

@@ -14,6 +14,7 @@ import { useEntitlement } from '@/features/paywall';
 import { ReminderSettings } from '@/features/reminders';
 import { setDiagnosticsEnabled } from '@/storage/diagnostics';
 import { usePreferences } from '@/storage/preferences';
+import { useSession } from '@/storage/session';
 import { useStations } from '@/api/stations';
 
 export function SettingsScreen(): ReactElement {
@@ -22,8 +23,10 @@ export function SettingsScreen(): ReactElement {
   const backup = useBackupStatus();
   const diagnostics = usePreferences((preferences) => preferences.diagnostics);
   const operator = useStations().railway?.operator.name ?? t('about.theOperator');
+  const lapsed = useSession((session) => session.lapsed);
   return (
-    <Page title={t('title')}>
+    // A new page starts at the top, where the notice of an ended session and Sign in are.
+    <Page key={String(lapsed)} title={t('title')}>
       <AccountRows />
       <RowGroup title={t('subscription.group')}>
         {entitlement?.pro ? (
