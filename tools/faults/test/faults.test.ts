@@ -1,18 +1,14 @@
-import { startTicketHarness } from '@rail/stand-in/test/ticket-harness';
+import { AccountsService } from '@rail/api/modules/accounts/accounts.service';
+import { dataOf, startTicketHarness } from '@rail/stand-in/test/ticket-harness';
 import fc from 'fast-check';
-import { beginSession } from '@/storage/session';
-import { SimulatedPhone } from './simulated-phone';
-import { REQUEST_FAULTS, injectNetworkFaults } from './network-faults';
-
-// The parts of the app's one way to the backend that need a phone.
-jest.mock('@/platform/connectivity', () => ({ reportResponse() {}, reportNoResponse() {} }));
-jest.mock('@/storage/diagnostics', () => ({ recordRequest() {} }));
-jest.mock('@/storage/serverClock', () => ({ recordServerTime() {} }));
-jest.mock('@/platform/keychain', () => ({ keychain: { write() {}, async remove() {} } }));
+import { ACTIONS } from './actions';
+import { expectInvariants, expectNothingLost } from './invariants';
+import { bundleApp } from './load-app';
+import { REQUEST_FAULTS } from './network-faults';
+import { startScenario } from './scenario';
 
 const SEQUENCES = Number(process.env.FAULT_SEQUENCES ?? 100);
 const SEED = Number(process.env.FAULT_SEED ?? 1);
-const TICKETS = 3;
 
 const weighted = (weights) =>
   fc.oneof(
@@ -20,26 +16,24 @@ const weighted = (weights) =>
   );
 
 const action = fc.record({
-  does: weighted({
-    activate: 8,
-    doubleTap: 2,
-    settle: 3,
-    sync: 2,
-    lateArrival: 3,
-    otherPhone: 1,
-    refund: 1,
-  }),
-  which: fc.uniqueArray(fc.nat(TICKETS - 1), { minLength: 1 }),
-  // The first call of an activation is its read, so a fault that is rarer there reaches its POST.
-  faults: fc.tuple(
-    ...[80, 10, 40, 10, 40, 10].map((none) =>
-      weighted({
-        ...Object.fromEntries(Object.keys(REQUEST_FAULTS).map((name) => [name, 3])),
-        serverRestarts: 1,
-        none,
-      }),
-    ),
+  name: weighted(
+    Object.fromEntries(Object.entries(ACTIONS).map(([name, [weight]]) => [name, weight])),
   ),
+  phoneIndex: fc.constantFrom(0, 0, 1),
+  picks: fc.uniqueArray(fc.nat(5), { minLength: 1, maxLength: 3 }),
+  // The first request of an activation is its read, so a fault that is rarer there reaches its POST.
+  faults: fc.oneof(fc.constant([]), {
+    weight: 2,
+    arbitrary: fc.tuple(
+      ...[80, 10, 40, 10, 40, 10].map((none) =>
+        weighted({
+          ...Object.fromEntries(Object.keys(REQUEST_FAULTS).map((name) => [name, 3])),
+          serverRestarts: 1,
+          none,
+        }),
+      ),
+    ),
+  }),
   killAfter: fc.oneof(fc.constant(Infinity), fc.constant(Infinity), fc.nat(24)),
   diskFailsAt: fc.oneof({ weight: 5, arbitrary: fc.constant(-1) }, fc.nat(8)),
   /** The worst order: a status read comes back, and only then does a late request arrive. */
@@ -48,113 +42,90 @@ const action = fc.record({
 });
 
 let harness;
-let rider;
+const riders = [];
 beforeAll(async () => {
-  harness = await startTicketHarness();
+  await bundleApp();
+  harness = await startTicketHarness({ RATE_LIMIT_PER_MINUTE: '1000000' });
+  // The phone shows both as ma•••@example.com.
+  for (const email of ['maria@example.com', 'mark@example.com']) {
+    const rider = await harness.signIn(email);
+    const row = await harness.app.get(AccountsService).findRiderByToken(rider.token);
+    riders.push({ ...rider, ...(await dataOf(rider.get('account'))), rowId: row.accountId });
+  }
 });
 afterAll(() => harness.close());
 
 const eventCounts = {};
 const countEvent = (what, times = 1) => (eventCounts[what] = (eventCounts[what] ?? 0) + times);
 
-async function runSequence(actions) {
-  const { tickets: registry } = harness.office.sample;
-  harness.clock.advance(3_600_000);
-  if (countEvent('sequences') % 100 === 1) rider = await harness.signIn();
-  await harness.database.sql.execute('DELETE FROM tickets');
-  const bought = await rider.buy({ tickets: TICKETS });
-  const network = injectNetworkFaults(harness, bought, countEvent);
-  const phone = new SimulatedPhone(harness.clock);
-  await phone.launch();
-  await phone.store.receive(bought, 'rider');
+async function perform(
+  scenario,
+  { name, phoneIndex, picks, faults, killAfter, diskFailsAt, thenWaitMs, thenOvertake },
+) {
+  const { accounts, network } = scenario;
+  const phone = scenario.phones[phoneIndex];
+  if (!phone.accountId) await phone.signIn(accounts[phoneIndex === 0 ? picks[0] % 2 : 0]);
+  const account = accounts.find(({ accountId }) => accountId === phone.accountId);
 
-  const confirmed = new Set();
-  const touchedElsewhere = new Set();
-  const atOffice = ({ operatorTicketId }) => registry.read([operatorTicketId]).tickets[0];
-  const activate = (chosen) => {
-    chosen.forEach(({ id }) => confirmed.add(id));
-    return phone.desk.activate(
-      chosen.map(({ id }) => id),
-      () => {},
-    );
-  };
-  const elsewhere =
-    (change) =>
-    async ([{ id, operatorTicketId }]) => {
-      touchedElsewhere.add(id);
-      change(operatorTicketId);
-    };
-  const actionHandlers = {
-    activate,
-    doubleTap: (chosen) => Promise.all([activate(chosen), activate(chosen)]),
-    settle: () => phone.desk.resolvePending(),
-    sync: () => phone.sync(),
-    lateArrival: async () => Promise.all(network.late.splice(0).map((deliver) => deliver())),
-    otherPhone: elsewhere((id) => registry.activate(id)),
-    refund: elsewhere((id) => registry.change(id, { status: 'Refunded' })),
-  };
-
-  /** At every moment: no ticket is missing, and none claims a status that the office denies. */
-  function expectPhoneMatchesOffice() {
-    expect(phone.tickets).toHaveLength(TICKETS);
-    for (const ticket of phone.tickets) {
-      const starts = registry.activations.get(ticket.operatorTicketId);
-      const allowed = confirmed.has(ticket.id) || touchedElsewhere.has(ticket.id);
-      expect(starts).toBeLessThanOrEqual(allowed ? 1 : 0);
-      if (ticket.status === 'Active') expect(ticket.activeUntil).toBe(atOffice(ticket).activeUntil);
-      if (ticket.status === 'Ready' && ticket.intentDeadline === null) {
-        if (!touchedElsewhere.has(ticket.id)) expect(starts).toBe(0);
-        // The rider has been told that it is unused, so only a new confirmation may start it.
-        confirmed.delete(ticket.id);
-      }
-    }
-  }
-
-  for (const { does, which, faults, killAfter, diskFailsAt, thenWaitMs, thenOvertake } of actions) {
-    await beginSession({ token: rider.token, accountId: 'rider' }, rider.email);
-    network.faults = [...faults];
-    let statements = 0;
-    phone.disk.fails = (sql) => /^(BEGIN|INSERT|COMMIT)/.test(sql) && statements++ === diskFailsAt;
-    await phone.run(() => actionHandlers[does](which.map((index) => bought[index])), killAfter);
-    await Promise.allSettled(network.inFlight);
-    expectPhoneMatchesOffice();
-    harness.clock.advance(thenWaitMs);
-    if (!thenOvertake || network.late.length === 0) continue;
-    network.faults = [];
-    await phone.run(actionHandlers.settle);
-    await actionHandlers.lateArrival();
-    expectPhoneMatchesOffice();
-  }
-
+  network.faults = [...faults];
+  let statements = 0;
+  phone.disk.fails = (sql) =>
+    /^(BEGIN|INSERT|DELETE|COMMIT)/.test(sql) && statements++ === diskFailsAt;
+  const [, act] = ACTIONS[name];
+  await phone.run(() => act({ ...scenario, phone, account, picks }), killAfter);
+  await network.idle;
   network.faults = [];
   phone.disk.fails = () => false;
-  await beginSession({ token: rider.token, accountId: 'rider' }, rider.email);
-  await phone.launch();
-  expectPhoneMatchesOffice();
+  await expectInvariants(scenario);
+
+  harness.clock.advance(thenWaitMs);
+  if (!thenOvertake || network.late.length === 0) return;
+  await phone.run(() => phone.app.ticketActivator.resolvePending(phone.accountId));
+  await expectInvariants(scenario);
+  await network.deliverLate();
+  await expectInvariants(scenario);
+}
+
+async function runSequence(actions) {
+  const scenario = await startScenario(harness, riders, countEvent);
+  for (const each of actions) await perform(scenario, each);
+
+  const { accounts, phones, network } = scenario;
+  const sessions = [
+    [phones[0], accounts[1]],
+    [phones[0], accounts[0]],
+    [phones[1], accounts[0]],
+  ];
   harness.clock.advance(22_000);
-  await phone.desk.resolvePending();
-  await actionHandlers.lateArrival();
-  expectPhoneMatchesOffice();
-  await phone.sync();
-  await phone.launch();
-  for (const ticket of phone.tickets) {
-    const { status, activeUntil, barcodePayload: payload } = atOffice(ticket);
-    expect(ticket).toMatchObject({ status, activeUntil, intentDeadline: null, unsaved: false });
-    expect(await phone.store.decryptBarcode(ticket.operatorTicketId)).toEqual({
-      kind: 'open',
-      payload,
-    });
-    countEvent(`ended ${status}`);
+  for (const phone of phones) await phone.launch();
+  await expectInvariants(scenario);
+  for (const [phone, account] of sessions) {
+    await phone.signIn(account);
+    await phone.app.finalizeOrders(account.accountId);
+    await phone.run(() => phone.app.ticketActivator.resolvePending(account.accountId));
   }
-  countEvent('kills', phone.kills);
-  // sql.js can hold only about 4,000 files open.
-  phone.disk.connection.close();
+  await network.deliverLate();
+  await expectInvariants(scenario);
+  for (const [phone, account] of sessions) {
+    await phone.signIn(account);
+    await phone.app.syncTickets();
+  }
+  for (const phone of phones) await phone.launch();
+  for (const [phone, account] of sessions) await expectNothingLost(scenario, phone, account);
+
+  // Nothing else clears the rows that sequences leave behind.
+  if (countEvent('sequences') % 50 === 0) await harness.database.reclaimSpace();
+  for (const phone of phones) {
+    countEvent('kills', phone.kills);
+    // sql.js can hold only about 4,000 files open.
+    phone.disk.connection.close();
+  }
 }
 
 test(
-  `no ticket is lost, wasted or misreported in ${SEQUENCES} sequences of faults`,
+  `no ticket is lost, wasted, misreported or given away in ${SEQUENCES} sequences of faults`,
   async () => {
-    const sequence = fc.array(action, { minLength: 2, maxLength: 6 });
+    const sequence = fc.array(action, { minLength: 3, maxLength: 7 });
     const run = { seed: SEED, numRuns: SEQUENCES, unbiased: true, endOnFailure: true };
     await fc.assert(fc.asyncProperty(sequence, runSequence), run);
 
@@ -162,11 +133,15 @@ test(
       `get ${name}`,
       `post ${name}`,
     ]);
-    expect(Object.keys(eventCounts)).toEqual(
-      expect.arrayContaining([...everyFault, 'ended Active']),
-    );
-    if (process.env.FAULT_SEQUENCES)
-      process.stdout.write(`${JSON.stringify(eventCounts, null, 2)}\n`);
+    const outcomes = [
+      'ended Active',
+      'paid orders',
+      'shared receipts',
+      'backups grown',
+      'interrupted batches',
+    ];
+    expect(Object.keys(eventCounts)).toEqual(expect.arrayContaining([...everyFault, ...outcomes]));
+    if (process.env.FAULT_SEQUENCES) process.stdout.write(`${JSON.stringify(eventCounts)}\n`);
   },
-  SEQUENCES * 3000,
+  SEQUENCES * 5000,
 );

@@ -1,5 +1,4 @@
 import axios, { AxiosHeaders } from 'axios';
-import { httpClient } from '@/api/client';
 
 const overHttp = axios.getAdapter('http');
 const lost = () => Promise.reject(new Error('Network Error'));
@@ -8,12 +7,12 @@ const gatewayError = () => ({ status: 502, headers: {}, data: 'Bad Gateway' });
 /** Has the office meet `fault` when this call activates a ticket. */
 const officeFault =
   (fault) =>
-  ({ deliver, office, tickets }) => {
-    tickets.forEach(({ operatorTicketId }) => office.faults.set(operatorTicketId, fault));
+  ({ deliver, office, soldIds }) => {
+    soldIds.forEach((id) => office.faults.set(id, fault));
     return deliver().finally(() => office.faults.clear());
   };
 
-/** What can befall one call. */
+/** What can happen to one request. */
 export const REQUEST_FAULTS = {
   none: ({ deliver }) => deliver(),
   requestLost: lost,
@@ -30,7 +29,7 @@ export const REQUEST_FAULTS = {
     return deliver().finally(() => (office.state = 'up'));
   },
   /** The backend goes down once the office has been asked, or else as soon as it has answered. */
-  serverRestarts: async ({ deliver, office, rig: harness }) => {
+  serverRestarts: async ({ deliver, office, harness }) => {
     const read = jest.spyOn(office.tickets, 'read');
     const reply = deliver().catch(Boolean);
     const officeAsked = new Promise((resolve) =>
@@ -48,20 +47,36 @@ export const REQUEST_FAULTS = {
   },
 };
 
-/** Puts the faults between the app's one axios instance and the backend, one for each call. */
-export function injectNetworkFaults(harness, tickets, countEvent) {
-  const network = { faults: [], late: [], inFlight: [] };
-  httpClient.defaults.adapter = (config) => {
-    const fault = network.faults.shift() ?? 'none';
-    countEvent(`${config.method} ${fault}`);
-    const deliver = (changes) => overHttp({ ...config, baseURL: harness.url, ...changes });
-    const office = harness.office.sample;
-    // One at a time, so that a fault touches only its own call and a seed replays exactly.
-    const reply = Promise.allSettled(network.inFlight).then(() =>
-      REQUEST_FAULTS[fault]({ deliver, rig: harness, office, tickets, late: network.late }),
-    );
-    network.inFlight = [reply];
-    return reply;
+/** The network between the phones and the backend. Each request meets the next of `faults`. */
+export function faultyNetwork(harness, soldIds, countEvent) {
+  const network = {
+    faults: [],
+    late: [],
+    /** The server may have changed since this was last cleared. */
+    sawWrite: false,
+    idle: Promise.resolve(),
+    send(config) {
+      const fault = network.faults.shift() ?? 'none';
+      countEvent(`${config.method} ${fault}`);
+      const deliver = (changes) => {
+        network.sawWrite ||= config.method !== 'get';
+        return overHttp({
+          ...config,
+          baseURL: harness.url,
+          maxRedirects: 0,
+          proxy: false,
+          ...changes,
+        });
+      };
+      const office = harness.office.sample;
+      // One at a time, so that a fault touches only its own request.
+      const reply = network.idle.then(() =>
+        REQUEST_FAULTS[fault]({ deliver, harness, office, soldIds, late: network.late }),
+      );
+      network.idle = reply.catch(() => {});
+      return reply;
+    },
+    deliverLate: () => Promise.all(network.late.splice(0).map((deliver) => deliver())),
   };
   return network;
 }

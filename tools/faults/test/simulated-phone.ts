@@ -1,57 +1,41 @@
-import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
-import { TicketActivator } from '@/features/tickets/activation/ticketActivator';
-import { TicketStore } from '@/features/tickets/storage/ticketStore';
-import { ticketsApi } from '@/features/tickets/ticketsApi';
 import { newDisk, openOn } from '../../../apps/mobile/test/sqlite';
-
-const cipher = {
-  newKey: async () => randomBytes(32),
-  withKey: async (key) => ({
-    async encrypt(plain, label) {
-      const nonce = randomBytes(12);
-      const aes = createCipheriv('aes-256-gcm', key, nonce).setAAD(Buffer.from(label));
-      return new Uint8Array(
-        Buffer.concat([nonce, aes.update(plain), aes.final(), aes.getAuthTag()]),
-      );
-    },
-    async decrypt(sealed, label) {
-      const aes = createDecipheriv('aes-256-gcm', key, sealed.subarray(0, 12));
-      aes.setAAD(Buffer.from(label)).setAuthTag(sealed.subarray(-16));
-      return Buffer.concat([aes.update(sealed.subarray(12, -16)), aes.final()]);
-    },
-  }),
-};
+import { loadApp } from './load-app';
 
 const never = () => new Promise(() => {});
 
-/** The app's own store and activation code, on a phone that can be killed between any two steps. */
+/** Runs the app's own code, and can kill it between any two steps. */
 export class SimulatedPhone {
   disk = newDisk();
   secrets = new Map();
-  notes = new Map();
+  entries = new Map();
   kills = 0;
 
-  constructor(clock) {
-    this.clock = clock;
+  constructor(network) {
+    this.network = network;
   }
 
   get tickets() {
-    return this.store.state.getState().tickets;
+    return this.app.ticketStore.state.getState().tickets;
+  }
+
+  get accountId() {
+    return this.app.useSession.getState().accountId;
   }
 
   async launch() {
-    const life = (this.life = { stepsLeft: Infinity });
-    life.over = new Promise((resolve) => (life.end = resolve));
-    const step = () => (life.stepsLeft -= 1) < 0 && (life.end(true), never());
+    if (this.process) this.process.stepsLeft = 0;
+    const process = (this.process = { stepsLeft: Infinity });
+    process.killed = new Promise((resolve) => (process.kill = resolve));
+    const step = () => (process.stepsLeft -= 1) < 0 && (process.kill(true), never());
     // A step is the moment before, and the moment after, each use of the disk, keychain or network.
-    const killable = (port) =>
+    const killable = (methods) =>
       Object.fromEntries(
-        Object.entries(port).map(([name, use]) => [
+        Object.entries(methods).map(([name, method]) => [
           name,
           async (...args) => {
             await step();
             try {
-              return await use(...args);
+              return await method(...args);
             } finally {
               await step();
             }
@@ -59,35 +43,46 @@ export class SimulatedPhone {
         ]),
       );
 
-    this.store = new TicketStore({
-      cipher,
+    this.app = loadApp({
       openDatabase: async (file) => killable(await openOn(this.disk, file)),
       keyValueStorage: killable({
-        getItem: (name) => this.notes.get(name) ?? null,
-        setItem: (name, text) => this.notes.set(name, text),
+        getItem: (name) => this.entries.get(name) ?? null,
+        setItem: (name, text) => this.entries.set(name, text),
+        removeItem: (name) => this.entries.delete(name),
       }),
       keychain: killable({
         read: (name) => this.secrets.get(name) ?? null,
         write: (name, value) => this.secrets.set(name, value),
+        remove: (name) => this.secrets.delete(name),
       }),
     });
-    this.calls = killable(ticketsApi);
-    const wallMs = () => this.clock.now();
-    this.desk = new TicketActivator({ store: this.store, api: this.calls, deviceNowMs: wallMs });
-    await this.store.open();
+    this.app.httpClient.defaults.adapter = killable({ send: this.network.send }).send;
+    await Promise.all([this.app.ticketStore.open(), this.app.sessionToken()]);
   }
 
   /** Does the work, unless the app is killed after `steps` steps of it and started again. */
   async run(work, steps = Infinity) {
-    this.life.stepsLeft = steps;
-    // The app shows a failed read and carries on.
-    const survived = Promise.allSettled([work()]).then(() => false);
-    if (await Promise.race([survived, this.life.over])) {
+    this.process.stepsLeft = steps;
+    const survived = work().then(
+      () => false,
+      (error) => {
+        // The app shows these and carries on. Anything else is a fault in the app or the test.
+        if (
+          !/^(Request|Backup|NotSaved)Error$/.test(error.constructor.name) &&
+          !/disk is full|no transaction/.test(error.message)
+        )
+          throw error;
+        return false;
+      },
+    );
+    if (await Promise.race([survived, this.process.killed])) {
       this.kills += 1;
       await this.launch();
     }
-    this.life.stepsLeft = Infinity;
+    this.process.stepsLeft = Infinity;
   }
 
-  sync = () => this.store.syncFromServer(this.calls.readAll);
+  signIn(account) {
+    return this.app.beginSession(account, account.email);
+  }
 }

@@ -67,7 +67,7 @@ test('boards, a train, the timetable, alerts and favorites open offline', async 
 test('the passport, the tracked ride, the reminder, settings and diagnostics open offline', async () => {
   const { screen, tap } = await openOffline('/passport');
   await screen.findByText('Cape Ansel to Larkhaven Union');
-screen.getByText('Larkhaven Union to Port Calloway');
+  screen.getByText('Larkhaven Union to Port Calloway');
   await screen.findByText(`Riding to ${known.trackedRide.stationName}`);
   await tap('Settings', 'tab');
   await screen.findByText('ma•••@example.com');

@@ -46,8 +46,6 @@ export async function openCheckout(prefill: CheckoutPrefill): Promise<Checkout> 
     const config = { ...OFFICE_REQUEST, accountId, method: 'POST', url: '/v1/checkout', data };
     const allowlist = checkoutAllowlistOf(await request(checkoutReply, config), SERVER_URL);
     if (!allowlist) throw new InsecureCheckoutError();
-    // The rider may pay now, so an earlier "unpaid" no longer holds.
-    useOrderOutcome.setState({ outcome: undefined });
     return { orderId, allowlist };
   } catch (error) {
     // Its page was never shown, so it cannot have been paid.
@@ -72,6 +70,12 @@ async function fetchOrderOutcome(orderId: string, accountId: string): Promise<Or
 
 export function isFinalOutcome(outcome: OrderOutcome | undefined): boolean {
   return outcome?.kind === 'paid' || outcome?.kind === 'closed';
+}
+
+/** The rider has been on the checkout page, so an earlier "unpaid" may no longer hold. */
+export function forgetUnpaidOutcome(): void {
+  if (useOrderOutcome.getState().outcome?.kind === 'unpaid')
+    useOrderOutcome.setState({ outcome: undefined });
 }
 
 /** Asks what became of a pending order. It stays until its tickets are on disk or it is closed. */

@@ -8,6 +8,7 @@ import type { CheckoutAllowlist } from '../model/allowlist';
 import {
   cancelOrder,
   finalizeOrder,
+  forgetUnpaidOutcome,
   InsecureCheckoutError,
   isFinalOutcome,
   openCheckout,
@@ -68,6 +69,7 @@ export function useBuy(prefill: CheckoutPrefill): BuyModel {
     open: () => (isUnlocked('buy') ? mutate(prefill) : openPaywall('buy')),
     cancel: () => orderId && cancel.mutate(orderId),
     finalize: () => {
+      forgetUnpaidOutcome();
       if (checkout) reset();
       else if (orderId) void finalizeOrder(orderId);
     },
