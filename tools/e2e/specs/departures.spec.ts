@@ -79,8 +79,9 @@ test('Acceptance check 11: a stop skipped on 4 of 5 runs is marked Unconfirmed i
   await expect(stop).toContainText('May skip – Unconfirmed');
   await stop.click();
   const sheet = page.getByRole('dialog');
-  await expect(sheet.getByRole('listitem')).toHaveCount(5);
-  await expect(sheet.getByText('Did not stop')).toHaveCount(4);
+  const runs = sheet.getByRole('list', { name: 'This train’s last runs' });
+  await expect(runs.getByRole('listitem')).toHaveCount(5);
+  await expect(runs.getByText('Did not stop')).toHaveCount(4);
   await expect(sheet).toContainText('The operator has not confirmed this');
   await auditScreen(page, 'hint-evidence');
 });

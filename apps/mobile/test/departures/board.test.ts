@@ -84,8 +84,9 @@ test('Acceptance check 11: a stop skipped on 4 of 5 runs is marked Unconfirmed i
 
   await tap(new RegExp(`^${example.stationName},.*May skip – Unconfirmed`));
   await screen.findByText('The operator has not confirmed this');
-  expect(screen.getAllByText('Did not stop')).toHaveLength(4);
-  expect(screen.getAllByText('Stopped')).toHaveLength(1);
+  const runs = within(screen.getByLabelText('This train’s last runs'));
+  expect(runs.getAllByText('Did not stop')).toHaveLength(4);
+  expect(runs.getAllByText('Stopped')).toHaveLength(1);
 });
 
 test('Field case 31: a screen reader’s cursor starts at the rider’s station', async () => {

@@ -43,26 +43,7 @@ export const journey = {
   hint: {
     MaySkip: 'May skip – Unconfirmed',
     MayAdd: 'May also stop – Unconfirmed',
-    open: 'Shows the recent runs',
-    basis: 'It did on {{count}} of its last {{runs, number}} runs',
-    others_one: 'and {{count}} more possible stop change',
-    others_other: 'and {{count}} more possible stop changes',
-  },
-  evidence: {
-    title: { MaySkip: 'May skip {{station}}', MayAdd: 'May also stop at {{station}}' },
-    several: 'Possible stop changes',
-    summary: {
-      MaySkip: 'This train skipped the stop on {{count}} of its last {{runs, number}} runs.',
-      MayAdd: 'This train stopped here on {{count}} of its last {{runs, number}} runs.',
-    },
-    Served: 'Stopped',
-    Skipped: 'Did not stop',
-    Unknown: 'Not known',
-    unconfirmed: 'The operator has not confirmed this',
-    advice: {
-      MaySkip: 'The stop is still in the official list. Ask the crew or check the station’s signs.',
-      MayAdd: 'The stop is not in the official list, so do not count on it. Ask the crew.',
-    },
+    open: 'Shows the evidence',
   },
   about: {
     title: 'About this train',

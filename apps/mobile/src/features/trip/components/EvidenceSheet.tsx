@@ -1,4 +1,9 @@
-import type { StopChangeHint } from '@rail/shared/schemas/history';
+import type {
+  HintKind,
+  RecentTrain,
+  StopChangeHint,
+  StopOutcome,
+} from '@rail/shared/schemas/history';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,28 +12,50 @@ import { Pill } from '@/components/ui/Pill';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { SpaceBetween } from '@/components/rail/Badges';
-import { joinWithCommas } from '@/lib/labels';
-import { formatDate } from '@/lib/times';
+import { hintCaption } from '@/components/rail/hintText';
+import { trainName } from '@/components/rail/trainLabels';
+import { joinWithCommas, joinWithDots } from '@/lib/labels';
+import { formatDate, formatTime } from '@/lib/times';
 import type { StationIndex } from '@/api/stations';
 import { space } from '@/theme/scales';
 
 const OUTCOME_ICONS = { Served: 'checkmark', Skipped: 'close', Unknown: 'help' } as const;
 
-function Evidence({ kind, evidenceCount, runs }: StopChangeHint): ReactElement {
-  const { t } = useTranslation('journey');
+interface OutcomeRow {
+  when: string;
+  train?: string;
+  outcome: StopOutcome;
+}
+
+interface OutcomeListProps {
+  title: string;
+  kind: HintKind;
+  rows: OutcomeRow[];
+}
+
+function OutcomeList({ title, kind, rows }: OutcomeListProps): ReactElement | null {
+  const { t } = useTranslation('hints');
+  if (rows.length === 0) return null;
   const unusual = kind === 'MaySkip' ? 'Skipped' : 'Served';
   return (
-    <>
-      <Text>{t(`evidence.summary.${kind}`, { count: evidenceCount, runs: runs.length })}</Text>
-      <View role="list" style={styles.runs}>
-        {runs.map(({ date, outcome }) => {
-          const [day, what] = [formatDate(date), t(`evidence.${outcome}`)];
+    <View style={styles.list}>
+      <Text preset="captionStrong" secondary>
+        {title}
+      </Text>
+      <View role="list" aria-label={title} style={styles.list}>
+        {rows.map(({ when, train, outcome }, index) => {
+          const label = t(`evidence.${outcome}`);
           return (
-            <View key={date} accessible role="listitem" aria-label={joinWithCommas(day, what)}>
+            <View
+              key={index}
+              accessible
+              role="listitem"
+              aria-label={joinWithCommas(when, train, label)}
+            >
               <SpaceBetween>
-                <Text tabular>{day}</Text>
+                <Text tabular>{joinWithDots(when, train)}</Text>
                 <Pill
-                  label={what}
+                  label={label}
                   icon={OUTCOME_ICONS[outcome]}
                   tone={outcome === unusual ? 'warning' : 'neutral'}
                 />
@@ -37,7 +64,48 @@ function Evidence({ kind, evidenceCount, runs }: StopChangeHint): ReactElement {
           );
         })}
       </View>
+    </View>
+  );
+}
+
+const trainRow = (train: RecentTrain): OutcomeRow => ({
+  when: formatTime(train.scheduledAt),
+  train: trainName(train),
+  outcome: train.outcome,
+});
+
+function Evidence({ hint, station }: { hint: StopChangeHint; station: string }): ReactElement {
+  const { t } = useTranslation('hints');
+  const { kind, confidence, score, reason, runs, trains = [], oppositeTrains = [] } = hint;
+  const rows = {
+    trains: trains.map(trainRow),
+    oppositeTrains: oppositeTrains.map(trainRow),
+    runs: runs.map(({ date, outcome }) => ({ when: formatDate(date), outcome })),
+  };
+  const order: (keyof typeof rows)[] =
+    reason?.basis === 'Trains'
+      ? ['trains', 'oppositeTrains', 'runs']
+      : ['runs', 'trains', 'oppositeTrains'];
+  return (
+    <>
+      <View style={styles.summary}>
+        {/* In a reply stored by 0.2.0, which has no score, the confidence is not a chance. */}
+        {score !== undefined && (
+          <Text preset="bodyStrong">
+            {t('evidence.chance', { percent: Math.round(100 * confidence) })}
+          </Text>
+        )}
+        <Text>{hintCaption(hint, station)}</Text>
+        {score !== undefined && (
+          <Text preset="caption" secondary>
+            {score ? t('evidence.score', score) : t('evidence.noScore')}
+          </Text>
+        )}
+      </View>
       <Notice tone="hint" title={t('evidence.unconfirmed')} text={t(`evidence.advice.${kind}`)} />
+      {order.map((name) => (
+        <OutcomeList key={name} title={t(`evidence.${name}`)} kind={kind} rows={rows[name]} />
+      ))}
     </>
   );
 }
@@ -48,9 +116,9 @@ interface EvidenceSheetProps {
   onClose: () => void;
 }
 
-/** The runs behind one or more hints, date by date, so that the rider can judge them. */
+/** The trains and runs behind one or more hints, so that the rider can judge them. */
 export function EvidenceSheet({ hints, railway, onClose }: EvidenceSheetProps): ReactElement {
-  const { t } = useTranslation('journey');
+  const { t } = useTranslation('hints');
   const titles = hints.map(({ kind, stationId }) =>
     t(`evidence.title.${kind}`, { station: railway.stationName(stationId) }),
   );
@@ -64,11 +132,11 @@ export function EvidenceSheet({ hints, railway, onClose }: EvidenceSheetProps): 
               {titles[index]}
             </Text>
           )}
-          <Evidence {...hint} />
+          <Evidence hint={hint} station={railway.stationName(hint.stationId)} />
         </Fragment>
       ))}
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ runs: { gap: space.md } });
+const styles = StyleSheet.create({ summary: { gap: space.xs }, list: { gap: space.sm } });

@@ -12,8 +12,10 @@ import { trainProgressText } from '@/components/rail/trainProgress';
 import { trainName } from '@/components/rail/trainLabels';
 import type { StationIndex } from '@/api/stations';
 import { space } from '@/theme/scales';
+import { doubtfulRideOf } from '../hooks/useAlternative';
 import { statusSummary } from '../model/statusSummary';
 import type { TripDetail } from '../model/tripDetail';
+import { AlternativeTrain } from './AlternativeTrain';
 import { HintBanner } from './HintBanner';
 
 interface StatusCardProps {
@@ -36,6 +38,7 @@ export function StatusCard({ detail, railway, freshness }: StatusCardProps): Rea
     : null;
   const day = formatOtherDay(at, freshness.nowMs);
   const progress = trainProgressText(trip, freshness, railway);
+  const ride = doubtfulRideOf(detail);
   const spoken = labels.map((label) => label.spoken);
   return (
     <Card style={styles.card}>
@@ -75,6 +78,7 @@ export function StatusCard({ detail, railway, freshness }: StatusCardProps): Rea
         </Text>
       </View>
       <HintBanner hints={detail.hints} railway={railway} />
+      {ride && <AlternativeTrain ride={ride} railway={railway} nowMs={freshness.nowMs} />}
     </Card>
   );
 }
