@@ -4,7 +4,7 @@ import { startTicketOffice } from '../src/office/start-office';
 import { sellAndRecoverTickets, createAccount } from './accounts';
 
 /**
- * The real backend and the stand-in's office in this process, on one held clock. The office and
+ * The real backend and the stand-in's office in this process, on one fake clock. The office and
  * the database outlive any backend.
  */
 export async function startTicketHarness(env = {}) {

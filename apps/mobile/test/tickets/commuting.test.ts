@@ -74,6 +74,44 @@ test('Departures offers the ticket for the trip until a pass covers it, and Conf
   expect(screen.queryByText(/^Activate ticket/)).toBeNull();
 });
 
+test('a pass to the end of the line covers a shorter trip, and Confirm warns for a pinned peak train', async () => {
+  const { stations } = await getData('/v1/stations');
+  const { tripId } = (await getData('/v1/stations/larkhaven-union/departures')).departures.at(-1);
+  const { stops } = await getData(`/v1/trips/${tripId}`);
+  const [from, to, last] = [0, -2, -1].map((index) =>
+    stations.find(({ id }) => id === stops.at(index).stationId),
+  );
+  storeFromTo(from.id, to.id);
+  const account = await signIn(standIn);
+  const [ride] = await seedTickets(standIn, account, {
+    origin: from.name,
+    destination: to.name,
+    farePeriod: 'OffPeak',
+  });
+  const app = openApp(standIn.url, '/');
+  const { screen } = app;
+  await screen.findByText(/^Activate ticket/);
+  await seedTickets(standIn, account, {
+    origin: last.name,
+    destination: from.name,
+    product: 'monthly',
+    active: 1,
+  });
+  await require('@/features/tickets').syncTickets();
+  await screen.findByRole('button', { name: /^Show active ticket/ });
+  await waitForIdle(app);
+  expect(screen.queryByText(/^Activate ticket/)).toBeNull();
+
+  changeReplies((reply) => reply.stops && (reply.peak = true));
+  require('@/lib/navigation').openTrip({ tripId, stationId: from.id }, to.id);
+  await app.tap(/^Pin /);
+  await screen.findByRole('button', { name: /^Unpin/ });
+  require('@/lib/navigation').openActivation([ride.id]);
+  await screen.findByText(
+    `The ${stops[0].scheduledAt.slice(11, 16)} from ${from.name} is a peak train`,
+  );
+});
+
 test.each(['Buy', 'Buy again'])('%s carries the stations into the checkout', async (button) => {
   const route = await chooseTrip();
   const homeward = { origin: route.destination, destination: route.origin };

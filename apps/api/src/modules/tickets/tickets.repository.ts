@@ -49,7 +49,7 @@ export class TicketsRepository {
     );
   }
 
-  /** The ids of the account's tickets with an intent that could still take effect at `moment`. */
+  /** The ids of the account's tickets with an intent that could still take effect at `atMs`. */
   async findIdsWithOpenIntent(accountId: string, atMs: number): Promise<Set<string>> {
     const rows = await this.database.run((db) =>
       db

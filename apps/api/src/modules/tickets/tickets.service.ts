@@ -84,7 +84,7 @@ export class TicketsService {
   }
 
   /**
-   * Stores what the office said of the account's tickets. This is also what settles an intent: a Ready that
+   * Stores what the office said of these tickets. This also resolves an intent: a Ready that
    * the office read at or after the intent's deadline can no longer change through it.
    */
   async applyOfficeUpdate(

@@ -6,3 +6,4 @@ export { backupTicketFormat } from './model/ticketFormats';
 export { ticketStore, useStoredTickets } from './storedTickets';
 export { ActiveTicketButton } from './components/ActiveTicketButton';
 export { ReadyTicketOffer } from './components/ReadyTicketOffer';
+export { ExpiryNoticeSettings } from './notices/ExpiryNoticeSettings';

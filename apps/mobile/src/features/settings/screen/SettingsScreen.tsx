@@ -12,6 +12,7 @@ import { useBackupStatus } from '@/features/backup';
 import { LocationRow } from '@/features/maps';
 import { useEntitlement } from '@/features/paywall';
 import { ReminderSettings } from '@/features/reminders';
+import { ExpiryNoticeSettings } from '@/features/tickets';
 import { setDiagnosticsEnabled } from '@/storage/diagnostics';
 import { usePreferences } from '@/storage/preferences';
 import { useSession } from '@/storage/session';
@@ -50,6 +51,7 @@ export function SettingsScreen(): ReactElement {
         />
       </RowGroup>
       <ReminderSettings />
+      <ExpiryNoticeSettings />
       <RowGroup title={t('privacy')}>
         <LocationRow />
         <SwitchRow

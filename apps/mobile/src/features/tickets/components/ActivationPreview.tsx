@@ -29,7 +29,7 @@ interface ActivationPreviewProps {
 export function ActivationPreview({ ready, all }: ActivationPreviewProps): ReactElement {
   const { t } = useTranslation('tickets');
   const { accent } = useThemeColors();
-  const largeText = useIsNarrow();
+  const narrow = useIsNarrow();
   const nowMs = useServerNow(1000);
   const tickets = ready.map(({ ticket }) => ticket);
   const { riders, mixedRoutes, alreadyActive } = activationPlanOf(tickets, all);
@@ -40,8 +40,8 @@ export function ActivationPreview({ ready, all }: ActivationPreviewProps): React
     durationText(ticket.activeMinutes * 60_000);
   const endOf = (group: ActivationGroup): string =>
     group.endsAt
-      ? t('span.until', { time: ticketTimeText(group.endsAt, nowMs) })
-      : t('activate.for', { span: lengthOf(group) });
+      ? t('duration.until', { time: ticketTimeText(group.endsAt, nowMs) })
+      : t('activate.for', { duration: lengthOf(group) });
   const headingKey = soonest.endsAt ? (endTogether ? 'until' : 'firstEnds') : 'lasts';
 
   return (
@@ -64,7 +64,7 @@ export function ActivationPreview({ ready, all }: ActivationPreviewProps): React
       {mixedRoutes && <Notice tone="warning" icon="warning" text={t('activate.mixedRoutes')} />}
       <Card flush>
         <View style={styles.part}>
-          <Text preset={largeText ? 'bodyStrong' : 'heading'} role="heading" aria-level={2}>
+          <Text preset={narrow ? 'bodyStrong' : 'heading'} role="heading" aria-level={2}>
             {t('activate.summary', {
               tickets: t('count', { count: tickets.length }),
               riders: t('riders', { count: riders }),
@@ -74,14 +74,14 @@ export function ActivationPreview({ ready, all }: ActivationPreviewProps): React
             <Text preset="captionStrong" secondary>
               {t(`activate.${headingKey}`)}
             </Text>
-            <Text preset={largeText ? 'heading' : 'display'} color={accent} tabular>
+            <Text preset={narrow ? 'heading' : 'display'} color={accent} tabular>
               {soonest.endsAt ? ticketTimeText(soonest.endsAt, nowMs) : lengthOf(soonest)}
             </Text>
             <Text preset="caption" secondary>
               {soonest.cutShort
                 ? t(soonest.ticket.validFrom ? 'activate.calendarEnd' : 'activate.cutShort')
                 : t(`activate.${soonest.endsAt ? 'window' : 'startsNow'}`, {
-                    span: lengthOf(soonest),
+                    duration: lengthOf(soonest),
                   })}
             </Text>
           </View>

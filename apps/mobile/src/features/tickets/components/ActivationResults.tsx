@@ -70,13 +70,13 @@ function StepResult({ view, attempt, isCurrent, isOnly }: StepResultProps): Reac
 
 /** Each ticket's result. It follows the store, so one that is being checked changes in place. */
 export function ActivationResults({ batch }: { batch: BatchView }): ReactElement {
-  const largeText = useIsNarrow();
+  const narrow = useIsNarrow();
   const { steps, summary, current } = batch;
   return (
     <>
       <View style={styles.summary}>
-        {!largeText && <IconTile name={summary.icon} tone={summary.tone} />}
-        <Text preset={largeText ? 'subheading' : 'heading'} role="status" aria-live="polite">
+        {!narrow && <IconTile name={summary.icon} tone={summary.tone} />}
+        <Text preset={narrow ? 'subheading' : 'heading'} role="status" aria-live="polite">
           {summary.label}
         </Text>
       </View>

@@ -23,7 +23,7 @@ export function hideActiveTicketBar(): () => void {
 /** Sits over the tab bar while a ticket is Active or being checked, and opens it in one tap. */
 export function ActiveTicketBar(): ReactElement | null {
   const { shadowOverMap } = useThemeColors();
-  const largeText = useIsNarrow();
+  const narrow = useIsNarrow();
   const hidden = useBarHidden();
   const active = useActiveTicket();
   if (!active || hidden) return null;
@@ -31,19 +31,19 @@ export function ActiveTicketBar(): ReactElement | null {
   const { view, label, icon, ink, fill } = active;
   return (
     <PressableScale
-      accessibilityHint={largeText ? label : undefined}
+      accessibilityHint={narrow ? label : undefined}
       onPress={() => openTicket(view.ticket.id)}
       style={[styles.bar, { backgroundColor: fill, boxShadow: shadowOverMap }]}
     >
       <Icon name={icon} size={20} color={ink} />
       <Text preset="captionStrong" color={ink} style={styles.label}>
-        {largeText ? appearanceOf(view).label : label}
+        {narrow ? appearanceOf(view).label : label}
       </Text>
       {view.displayStatus === 'Active' && (
         <Countdown
-          labelled={!largeText}
+          labelled={!narrow}
           view={view}
-          preset={largeText ? 'captionStrong' : 'bodyStrong'}
+          preset={narrow ? 'captionStrong' : 'bodyStrong'}
           color={ink}
         />
       )}

@@ -27,7 +27,7 @@ export function Countdown({ view, preset, color, labelled }: CountdownProps): Re
       </Text>
       {labelled && (
         <Text aria-hidden preset="captionStrong" color={color}>
-          {t('span.leftLabel')}
+          {t('duration.leftLabel')}
         </Text>
       )}
     </View>

@@ -28,7 +28,7 @@ interface FullTicketProps {
 /** All that a conductor looks at. */
 export function FullTicket({ view, revealed, onReveal }: FullTicketProps): ReactElement {
   const { t } = useTranslation('tickets');
-  const largeText = useIsNarrow();
+  const narrow = useIsNarrow();
   const maxWidth = useTicketWidth() - 2 * space.sm;
   const maxHeight = useWindowDimensions().height * BARCODE_HEIGHT_RATIO;
 
@@ -36,7 +36,7 @@ export function FullTicket({ view, revealed, onReveal }: FullTicketProps): React
   const details = [
     t('show.number', { id: ticket.operatorTicketId }),
     ticket.activatedAt &&
-      t('show.activated', { moment: ticketTimeText(ticket.activatedAt, serverNow()) }),
+      t('show.activated', { time: ticketTimeText(ticket.activatedAt, serverNow()) }),
     filterOf(view) === 'Ready' && endText(view, serverNow()),
   ].filter((detail) => typeof detail === 'string');
 
@@ -57,9 +57,9 @@ export function FullTicket({ view, revealed, onReveal }: FullTicketProps): React
       </View>
       <Perforation />
       <View style={styles.facts}>
-        <View style={[styles.stations, !largeText && styles.sideBySide]}>
+        <View style={[styles.stations, !narrow && styles.sideBySide]}>
           {(['origin', 'destination'] as const).map((end) => (
-            <View key={end} accessible style={!largeText && styles.half}>
+            <View key={end} accessible style={!narrow && styles.half}>
               <Text preset="caption" secondary>
                 {t(`show.${end}`)}
               </Text>

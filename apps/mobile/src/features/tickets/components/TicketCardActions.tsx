@@ -30,7 +30,7 @@ export interface TicketCardActionsProps {
 function UsableTicketActions(props: TicketCardActionsProps): ReactElement {
   const { t } = useTranslation('tickets');
   const { accent } = useThemeColors();
-  const largeText = useIsNarrow();
+  const narrow = useIsNarrow();
   const { view, selected, selecting } = props;
   const { ticket } = view;
   const ready = view.displayStatus === 'Ready';
@@ -65,7 +65,7 @@ function UsableTicketActions(props: TicketCardActionsProps): ReactElement {
           label={t('card.activate')}
           disabled={props.offline}
           onPress={() => openActivation([ticket.id])}
-          style={largeText && styles.whole}
+          style={narrow && styles.whole}
         />
       )}
     </>

@@ -17,8 +17,8 @@ import { Countdown } from './Countdown';
 export function TicketStatusHeader({ view }: { view: TicketView }): ReactElement {
   const { t } = useTranslation('tickets');
   const { button, onButton, tones } = useThemeColors();
-  const largeText = useIsNarrow();
-  const preset = largeText ? 'subheading' : 'display';
+  const narrow = useIsNarrow();
+  const preset = narrow ? 'subheading' : 'display';
   const { displayStatus, warning } = view;
   const { label, icon } = appearanceOf(view);
   const ended = filterOf(view) === 'Expired';
@@ -36,7 +36,7 @@ export function TicketStatusHeader({ view }: { view: TicketView }): ReactElement
   return (
     <View style={[styles.header, { backgroundColor: fill }]}>
       <View style={styles.status}>
-        {!largeText && <Icon name={icon} size={20} color={ink} />}
+        {!narrow && <Icon name={icon} size={20} color={ink} />}
         <Text preset="bodyStrong" color={ink} centered>
           {ended ? t(certainlyEnded ? 'show.notValid' : 'show.timeUnconfirmed') : label}
         </Text>

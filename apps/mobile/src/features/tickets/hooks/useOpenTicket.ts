@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 import { keepScreenBright } from '@/platform/brightScreen';
-import { useFocusEffect, useIsFocused } from 'expo-router';
+import { router, useFocusEffect, useIsFocused } from 'expo-router';
 import { filterOf, type TicketView } from '../model/ticketView';
 import { useTicketScreenState } from '@/storage/ticketScreenState';
 import { useSignedIn } from '@/storage/session';
@@ -46,11 +46,10 @@ function useStatusCheck(view: TicketView | undefined): void {
 }
 
 /** The ticket in view stays in view when its status changes; only its neighbours change. */
-export function useOpenTicket(openedId: string): OpenTicketState {
+export function useOpenTicket(id: string): OpenTicketState {
   useFocusEffect(markTicketOpen);
   const all = useTicketViews(({ views }) => views);
-  const [paged, setPaged] = useState({ from: openedId, to: openedId });
-  const id = paged.from === openedId ? paged.to : openedId;
+
   const view = all?.find(({ ticket }) => ticket.id === id);
   useStatusCheck(view);
   const group = useMemo(
@@ -61,9 +60,9 @@ export function useOpenTicket(openedId: string): OpenTicketState {
   const onPage = useCallback(
     (step: number) => {
       const next = group[index + step];
-      if (next) setPaged({ from: openedId, to: next.ticket.id });
+      if (next) router.setParams({ id: next.ticket.id });
     },
-    [group, index, openedId],
+    [group, index],
   );
   if (!view) return { kind: all ? 'missing' : 'opening' };
   return { kind: 'shown', view, position: index + 1, count: group.length, onPage };

@@ -39,12 +39,12 @@ export function ticketNameText(ticket: StoredTicket): string {
 
 /** `2 hours 45 minutes` or `30 days`, rounded down so that it never promises too much. */
 export function durationText(ms: number): string {
-  if (ms >= SHOW_DAYS_FROM_MS) return t('span.days', { count: Math.floor(ms / DAY_MS) });
+  if (ms >= SHOW_DAYS_FROM_MS) return t('duration.days', { count: Math.floor(ms / DAY_MS) });
   const whole = Math.floor(ms / MINUTE_MS);
   const [hours, minutes] = [Math.floor(whole / 60), whole % 60];
   return [
-    hours > 0 && t('span.hours', { count: hours }),
-    (minutes > 0 || hours === 0) && t('span.minutes', { count: minutes }),
+    hours > 0 && t('duration.hours', { count: hours }),
+    (minutes > 0 || hours === 0) && t('duration.minutes', { count: minutes }),
   ]
     .filter(Boolean)
     .join(' ');
@@ -56,7 +56,7 @@ export function countdownOf(
   nowMs: number,
 ): { text: string; spoken: string } {
   const leftMs = Math.max(0, endsMs - nowMs);
-  const spoken = t('span.left', { span: durationText(leftMs) });
+  const spoken = t('duration.left', { duration: durationText(leftMs) });
   if (leftMs >= SHOW_DAYS_FROM_MS) return { text: durationText(leftMs), spoken };
   const hours = Math.floor(leftMs / (60 * MINUTE_MS));
   const rest = new Date(leftMs).toISOString().slice(14, 19);
@@ -84,23 +84,23 @@ function dayAndTimeText(iso: string, nowMs: number): string {
 export function alreadyActivatedText({ activatedAt }: StoredTicket, nowMs: number): string {
   if (!activatedAt) return t('activate.already');
   const key = daysAhead(activatedAt, nowMs) === 0 ? 'activate.alreadyAt' : 'activate.alreadyOn';
-  return t(key, { moment: ticketTimeText(activatedAt, nowMs) });
+  return t(key, { time: ticketTimeText(activatedAt, nowMs) });
 }
 
 /** When a ticket that is not yet valid can be used. Midnight goes without saying. */
 export function validFromText({ validFrom = '' }: StoredTicket, nowMs: number): string {
   const format = validFrom.slice(11, 16) === '00:00' ? ticketDateText : dayAndTimeText;
-  return t('card.usableFrom', { moment: format(validFrom, nowMs) });
+  return t('card.usableFrom', { time: format(validFrom, nowMs) });
 }
 
 /** When the ticket ends, or how it ended. */
 export function endText({ ticket, displayStatus, endsAt }: TicketView, nowMs: number): string {
   if (displayStatus === 'Used' || displayStatus === 'Refunded') return t(`end.${displayStatus}`);
-  if (displayStatus === 'Active') return t('end.until', { moment: ticketTimeText(endsAt, nowMs) });
-  const moment = dayAndTimeText(endsAt, nowMs);
-  if (displayStatus !== 'Expired') return t('end.expires', { moment });
+  if (displayStatus === 'Active') return t('end.until', { time: ticketTimeText(endsAt, nowMs) });
+  const time = dayAndTimeText(endsAt, nowMs);
+  if (displayStatus !== 'Expired') return t('end.expires', { time });
   const unused = !ticket.activatedAt && ticket.intentDeadline === null;
-  return t(unused ? 'end.unused' : 'end.ended', { moment });
+  return t(unused ? 'end.unused' : 'end.ended', { time });
 }
 
 /** A card's line about time. The hour of a Ready ticket's expiry is in its note, once that is near. */
@@ -111,7 +111,7 @@ export function cardCaption(view: TicketView, nowMs: number): string {
     displayStatus === 'Upcoming'
       ? validFromText(ticket, nowMs)
       : !view.otherAccount && t('card.beforeBoarding'),
-    t('end.expires', { moment: ticketDateText(endsAt, nowMs).replaceAll(' ', '\u00a0') }),
+    t('end.expires', { time: ticketDateText(endsAt, nowMs).replaceAll(' ', '\u00a0') }),
   );
 }
 
@@ -133,7 +133,7 @@ export function notesOf(view: TicketView, nowMs: number): TicketNote[] {
   if (warning)
     notes.push({
       tone: 'warning',
-      text: t(`warning.${warning}`, { moment: dayAndTimeText(endsAt, nowMs) }),
+      text: t(`warning.${warning}`, { time: dayAndTimeText(endsAt, nowMs) }),
     });
   if (ticket.unsaved) notes.push({ tone: 'danger', text: t('note.unsaved') });
   return notes;

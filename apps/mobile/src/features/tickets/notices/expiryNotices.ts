@@ -56,7 +56,7 @@ export function planExpiryNotices(all: TicketView[], nowMs: number): ExpiryNotic
       body: t('body', {
         product: ticket.product,
         route: routeText(ticket),
-        moment: ticketTimeText(endsAt, atMs),
+        time: ticketTimeText(endsAt, atMs),
       }),
       link: { ticketId: ticket.id },
       atMs,
