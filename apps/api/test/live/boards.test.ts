@@ -189,6 +189,7 @@ test('a day’s timetable shows the plan alone, and nothing outside the edition'
   });
   expect(line.day('12:00', '2050-01-01', 'A')).toEqual({
     date: '2050-01-01',
+    afterMidnight: [],
     today: '2027-01-05',
     departures: [],
     alerts: [],

@@ -13,7 +13,7 @@ test('Browsing 30 dates unpacks only that stationâ€™s trains, and leaves todayâ€
   const timetable = app.get(TimetableService).current;
   await app.get(TimetableService).check();
   const today = timetable.runsOn(DAY);
-  const unpack = jest.spyOn(ServiceDay.prototype, 'run');
+  const unpack = jest.spyOn(ServiceDay.prototype, 'unpack');
   for (let days = 20; days < 50; days += 1) {
     const { departures } = await get(`/v1/stations/A/timetable?date=${shiftDate(DAY, days)}`);
     await get(`/v1/trips/${departures[0].tripId}`);
@@ -24,6 +24,22 @@ test('Browsing 30 dates unpacks only that stationâ€™s trains, and leaves todayâ€
   const later = unpacked.filter(({ serviceDate }) => serviceDate > shiftDate(DAY, 10));
   expect(new Set(later.map(({ number }) => number))).toEqual(new Set(['101']));
   expect(timetable.runsOn(DAY)).toBe(today);
+});
+
+test('A board does not wait for timetables that were asked for before it', async () => {
+  const trips = Array.from({ length: 300 }, (_, at) => trip(at, at));
+  const { url } = await serve({ trips });
+  const paths = Array.from({ length: 30 }, (_, at) => `timetable?date=${shiftDate(DAY, 20 + at)}`);
+  const answered = [];
+  await Promise.all(
+    [...paths, 'departures'].map(async (path) => {
+      const reply = await fetch(`${url}/v1/stations/A/${path}`);
+      answered.push(reply.ok && path);
+      await reply.text();
+    }),
+  );
+  expect(answered.toSorted()).toEqual(['departures', ...paths]);
+  expect(answered.indexOf('departures')).toBeLessThan(20);
 });
 
 test('On random railways, a look-up finds what a scan of the whole day does', async () => {

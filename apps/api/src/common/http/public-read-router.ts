@@ -10,6 +10,7 @@ import { sendError } from './error.filter';
 import { clientKey, RateLimiter } from './rate-limit';
 import { parametersOf, type ReadRoute } from './read-routes';
 import { HttpError } from './http-error';
+import { LowPriorityQueue } from './low-priority-queue';
 import type { EncodedReply, ReplyCache } from './reply-cache';
 
 /**
@@ -52,6 +53,14 @@ function send(response: ServerResponse, headers: string[], reply: EncodedReply):
   response.writeHead(200, headers).end(body);
 }
 
+/** A read of a whole day, or of another time than now. It costs many boards, and gives way to them. */
+function isPlanningRead({ query }: ReadRoute, url: string): boolean {
+  if (query.includes('date')) return true;
+  if (!query.includes('departAt')) return false;
+  const given = new URLSearchParams(url.slice(url.indexOf('?')));
+  return given.has('departAt') || given.has('arriveBy');
+}
+
 interface RouterOptions {
   routes: ReadRoute[];
   cache: ReplyCache;
@@ -75,6 +84,8 @@ export function publicReadRouter(options: RouterOptions, next: RequestListener):
     pages: new RateLimiter(settings.RATE_LIMIT_PER_MINUTE),
   };
 
+  const planningReads = new LowPriorityQueue();
+
   return async (request, response) => {
     const { method, url = '' } = request;
     const now = clock.now();
@@ -85,12 +96,19 @@ export function publicReadRouter(options: RouterOptions, next: RequestListener):
     let reply: EncodedReply | undefined;
     try {
       const limiter = limiters[route ? 'reads' : url.startsWith('/v1/') ? 'api' : 'pages'];
-      const wait = await limiter.consume(clientKey(request, settings.TRUST_PROXY_HOPS));
+      const client = clientKey(request, settings.TRUST_PROXY_HOPS);
+      const wait = await limiter.consume(client);
       if (wait > 0) {
         headers.push('retry-after', String(wait));
         throw new HttpError(429, 'too_many_requests', 'Too many requests. Try again in a minute.');
       }
-      reply = route && cache.replyTo(url, now, () => route.handler(parametersOf(route, url)));
+      if (route) {
+        const answer = (at: number): EncodedReply =>
+          cache.replyTo(url, at, () => route.handler(parametersOf(route, url)));
+        reply = isPlanningRead(route, url)
+          ? await planningReads.run(client, () => answer(clock.now()))
+          : answer(now);
+      }
     } catch (error) {
       setHeaders(response, headers);
       return sendError(response, error, log, route?.path);

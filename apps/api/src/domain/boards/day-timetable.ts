@@ -5,7 +5,7 @@ import { unreportedRun } from '../runs/progress';
 import { endOfNight } from '../timetable/night';
 import { DAY_MS, localDate, wallClockToInstant } from '../timetable/time-zone';
 import { BoardContext, type BoardQuery } from './board-context';
-import { NO_PREDICTIONS, scheduledDepartures } from './boards';
+import { NO_PREDICTIONS } from './boards';
 import { buildDepartureRow } from './rows';
 import { alertsForRider } from './service-alerts';
 
@@ -20,13 +20,12 @@ export function buildDayTimetable(
   const today = localDate(now, zone);
   const date = day ?? today;
   const plan = new BoardContext(emptySnapshot(timetable), NO_PREDICTIONS, now);
-  const [start, noon, midnight, nextNoon] = [0, 0.5, 1, 1.5].map((days) =>
+  const [start, noon, midnight, morning] = [0, 0.5, 1, 1.25].map((days) =>
     wallClockToInstant(Date.parse(date) + days * DAY_MS, zone),
   ) as [number, number, number, number];
-  const scheduled = scheduledDepartures(plan, query, datesAround(timetable, noon), [
-    start,
-    nextNoon,
-  ]);
+  const scheduled = datesAround(timetable, noon).flatMap((serviceDate) =>
+    timetable.day(serviceDate).departuresBetween([start, morning], query.from.id, query.to?.id),
+  );
   const times = scheduled.sort(inTimetableOrder).map(({ departure }) => departure);
   const end = endOfNight(times, date, zone);
   const rows = scheduled

@@ -32,8 +32,8 @@ export function unreportedStopTime(plan: ScheduledStopTime, listed = true): Stop
 }
 
 export function unreportedRun(plan: ScheduledRun): Run {
-  return {
-    ...plan,
+  // A spread with further fields is many times slower.
+  return Object.assign({}, plan, {
     calls: plan.calls.map((stopTime) => unreportedStopTime(stopTime)),
     cancelled: false,
     hidden: false,
@@ -41,7 +41,7 @@ export function unreportedRun(plan: ScheduledRun): Run {
     confirmedAt: null,
     extra: false,
     fix: null,
-  };
+  });
 }
 
 export function isPassengerStop(stopTime: ScheduledStopTime): boolean {

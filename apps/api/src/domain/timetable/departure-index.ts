@@ -23,6 +23,21 @@ export function findArrivalStopTime<R extends ScheduledRun>(
   );
 }
 
+/** Where riders can board these runs at `from`, for `to` if it is given, in timetable order. */
+export function departuresOf<R extends ScheduledRun>(runs: Iterable<R>, from: string, to?: string): RunDeparture<R>[] {
+    const found: RunDeparture<R>[] = [];
+    for (const run of runs) {
+      const end = run.calls.findLastIndex(
+        ({ setDown, stationId }) => setDown && (to === undefined || stationId === to),
+      );
+      for (let index = 0; index < end; index += 1) {
+        const { stationId, pickUp, departure } = run.calls[index]!;
+        if (stationId === from && pickUp) found.push({ run, index, departure });
+      }
+    }
+return found.sort(inTimetableOrder);
+}
+
 /** The departures of a set of runs. Each list is made when it is first asked for. */
 export abstract class DepartureIndex<R extends ScheduledRun> {
   /** By the station left, and then the one that the rider is going to. */
@@ -36,18 +51,9 @@ export abstract class DepartureIndex<R extends ScheduledRun> {
   departures(from: string, to?: string): readonly RunDeparture<R>[] {
     const cached = this.cache.get(from)?.get(to);
     if (cached) return cached;
-    const found: RunDeparture<R>[] = [];
-    for (const run of this.candidates(from, to)) {
-      const end = run.calls.findLastIndex(
-        ({ setDown, stationId }) => setDown && (to === undefined || stationId === to),
-      );
-      for (let index = 0; index < end; index += 1) {
-        const { stationId, pickUp, departure } = run.calls[index]!;
-        if (stationId === from && pickUp) found.push({ run, index, departure });
-      }
-    }
+    const found = departuresOf(this.candidates(from, to), from, to);
     if ((this.cachedCount += 1) % MAX_CACHED_STATION_PAIRS === 0) this.cache.clear();
     this.cache.set(from, (this.cache.get(from) ?? new Map()).set(to, found));
-    return found.sort(inTimetableOrder);
+    return found;
   }
 }

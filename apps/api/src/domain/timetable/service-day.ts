@@ -1,5 +1,5 @@
 import { addToGroup } from '../group-by';
-import { DepartureIndex } from './departure-index';
+import { DepartureIndex, departuresOf, type RunDeparture } from './departure-index';
 import { hasDay } from './day-set';
 import { NONE, startSecondsOf, stationIdAt, textAt, valuesAt } from './packed';
 import type { PackedTimetable } from './packed';
@@ -73,12 +73,7 @@ export class ServiceDay extends DepartureIndex<ScheduledRun> {
   }
 
   run(trip: number): ScheduledRun {
-    let run = this.unpacked.get(trip);
-    if (!run) {
-      const when = { id: this.runIdOf(trip), serviceDate: this.date, origin: this.originOf(trip) };
-      this.unpacked.set(trip, (run = unpackRun(this.packed, trip, when)));
-    }
-    return run;
+    return this.unpacked.get(trip) ?? this.unpacked.set(trip, this.unpack(trip)).get(trip)!;
   }
 
   /** The runs with this value, or with a part that has it. */
@@ -119,14 +114,40 @@ export class ServiceDay extends DepartureIndex<ScheduledRun> {
     return alike.length === 0 ? id : `${id}.${1 + alike.filter((other) => other < trip).length}`;
   }
 
+  /** Those of `departures` from `since` to before `until`. It leaves nothing more in memory. */
+  departuresBetween(
+    [since, until]: [number, number],
+    from: string,
+    to?: string,
+  ): RunDeparture[] {
+    const { trips, stopTimes } = this.packed;
+    const runs = this.tripsBetween(from, to)
+      .filter((trip) => {
+        const last = trips.firstStopTime[trip]! + trips.stopTimeCount[trip]! - 1;
+        const arrival = this.originOf(trip) + stopTimes.arrival[last]! * 1000;
+        return arrival >= since && this.departureOf(trip) < until;
+      })
+      .map((trip) => this.unpacked.get(trip) ?? this.unpack(trip));
+    return departuresOf([...this.inherited, ...runs], from, to).filter(
+      ({ departure }) => departure >= since && departure < until,
+    );
+  }
+
   protected candidates(from: string, to?: string): ScheduledRun[] {
-    const runs = [...this.inherited];
+    return [...this.inherited, ...this.tripsBetween(from, to).map((trip) => this.run(trip))];
+  }
+
+  private unpack(trip: number): ScheduledRun {
+    const when = { id: this.runIdOf(trip), serviceDate: this.date, origin: this.originOf(trip) };
+    return unpackRun(this.packed, trip, when);
+  }
+
+  private tripsBetween(from: string, to?: string): number[] {
+    const trips: number[] = [];
     for (const trip of tripsFrom(this.packed, from)) {
-      if (this.has(trip) && (to === undefined || this.goesBetween(trip, from, to))) {
-        runs.push(this.run(trip));
-      }
+      if (this.has(trip) && (to === undefined || this.goesBetween(trip, from, to))) trips.push(trip);
     }
-    return runs;
+    return trips;
   }
 
   private goesBetween(trip: number, from: string, to: string): boolean {
