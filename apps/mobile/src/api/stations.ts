@@ -1,8 +1,10 @@
 import {
   stationsReply,
+  trainSearchReply,
   type Line,
   type Station,
   type StationsReply,
+  type TrainSearchReply,
 } from '@rail/shared/schemas/stations';
 import { useMemo } from 'react';
 import { offlineCache } from './offlineCache';
@@ -16,9 +18,17 @@ export interface StationIndex extends StationsReply {
   line: (id: string) => Line | undefined;
 }
 
+/** By id, and by the ids that were saved before the backend grouped stops or routes. */
+function byEveryId<Item extends Station | Line>(items: Item[]): Map<string, Item> {
+  return new Map([
+    ...items.flatMap((item) => (item.otherIds ?? []).map((id) => [id, item] as const)),
+    ...items.map((item) => [item.id, item] as const),
+  ]);
+}
+
 function indexStations(reply: StationsReply): StationIndex {
-  const stations = new Map(reply.stations.map((station) => [station.id, station]));
-  const lines = new Map(reply.lines.map((line) => [line.id, line]));
+  const stations = byEveryId(reply.stations);
+  const lines = byEveryId(reply.lines);
   return {
     ...reply,
     station: (id) => (id ? stations.get(id) : undefined),
@@ -37,4 +47,13 @@ export function useStations(): Omit<ResourceState<unknown>, 'reply'> & {
     staleTimeMs: 3_600_000,
   });
   return { ...rest, railway: useMemo(() => reply && indexStations(reply), [reply]) };
+}
+
+export function useTrainSearch(number: string | undefined): ResourceState<TrainSearchReply> {
+  return useApiResource({
+    schema: trainSearchReply,
+    url: '/v1/train-search',
+    params: { number },
+    enabled: number !== undefined,
+  });
 }

@@ -19,14 +19,34 @@ export type MyStations = z.infer<typeof myStationsSchema>;
 export type TripEnd = 'from' | 'to';
 type FromTo = Pick<MyStations, 'fromId' | 'toId'>;
 
-/** Choosing the station at the other end turns the journey round, so the two never coincide. */
+/**
+ * Choosing the station at the other end turns the trip round, so the two never coincide. With no To
+ * there is nothing to turn round, and From stays.
+ */
 export function withStation(
   { fromId, toId }: FromTo,
   end: TripEnd,
   stationId: string | undefined,
 ): FromTo {
   if (end === 'from') return { fromId: stationId, toId: stationId === toId ? fromId : toId };
-  return { fromId: stationId === fromId ? toId : fromId, toId: stationId };
+  if (stationId !== fromId) return { fromId, toId: stationId };
+  return fromId && toId ? { fromId: toId, toId: fromId } : { fromId, toId: undefined };
+}
+
+/** The same stations under the ids that they have now. Two that have become one count once. */
+export function withCurrentIds(
+  { fromId, toId, favorites }: MyStations,
+  currentId: (id: string) => string,
+): MyStations {
+  const [from, to] = [fromId, toId].map((id) => id && currentId(id));
+  const renamed = favorites.map((saved) => ({ ...saved, stationId: currentId(saved.stationId) }));
+  return {
+    fromId: from,
+    toId: to === from ? undefined : to,
+    favorites: renamed.filter(
+      (saved) => saved === renamed.find(({ stationId }) => stationId === saved.stationId),
+    ),
+  };
 }
 
 /** Stars a station, or takes its star away. */

@@ -2,6 +2,7 @@ import { create } from 'zustand';
 import { serverNow } from './serverClock';
 import {
   myStationsSchema,
+  withCurrentIds,
   withStation,
   withFavoriteToggled,
   type TripEnd,
@@ -63,6 +64,13 @@ export function retryMyStations(): Promise<void> {
 function update(edit: (current: MyStations) => Partial<MyStations>): void {
   useMyStations.setState(edit);
   void save();
+}
+
+/** Follows a timetable that has regrouped its stations. It writes only when an id has changed. */
+export function updateStationIds(currentId: (id: string) => string): void {
+  const { fromId, toId, favorites } = useMyStations.getState();
+  const ids = [fromId, toId, ...favorites.map(({ stationId }) => stationId)];
+  if (ids.some((id) => id && currentId(id) !== id)) update((old) => withCurrentIds(old, currentId));
 }
 
 export function chooseStation(end: TripEnd, stationId: string | undefined): void {

@@ -24,18 +24,22 @@ export function findArrivalStopTime<R extends ScheduledRun>(
 }
 
 /** Where riders can board these runs at `from`, for `to` if it is given, in timetable order. */
-export function departuresOf<R extends ScheduledRun>(runs: Iterable<R>, from: string, to?: string): RunDeparture<R>[] {
-    const found: RunDeparture<R>[] = [];
-    for (const run of runs) {
-      const end = run.calls.findLastIndex(
-        ({ setDown, stationId }) => setDown && (to === undefined || stationId === to),
-      );
-      for (let index = 0; index < end; index += 1) {
-        const { stationId, pickUp, departure } = run.calls[index]!;
-        if (stationId === from && pickUp) found.push({ run, index, departure });
-      }
+export function departuresOf<R extends ScheduledRun>(
+  runs: Iterable<R>,
+  from: string,
+  to?: string,
+): RunDeparture<R>[] {
+  const found: RunDeparture<R>[] = [];
+  for (const run of runs) {
+    const end = run.calls.findLastIndex(
+      ({ setDown, stationId }) => setDown && (to === undefined || stationId === to),
+    );
+    for (let index = 0; index < end; index += 1) {
+      const { stationId, pickUp, departure } = run.calls[index]!;
+      if (stationId === from && pickUp) found.push({ run, index, departure });
     }
-return found.sort(inTimetableOrder);
+  }
+  return found.sort(inTimetableOrder);
 }
 
 /** The departures of a set of runs. Each list is made when it is first asked for. */

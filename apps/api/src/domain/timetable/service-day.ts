@@ -115,11 +115,7 @@ export class ServiceDay extends DepartureIndex<ScheduledRun> {
   }
 
   /** Those of `departures` from `since` to before `until`. It leaves nothing more in memory. */
-  departuresBetween(
-    [since, until]: [number, number],
-    from: string,
-    to?: string,
-  ): RunDeparture[] {
+  departuresBetween([since, until]: [number, number], from: string, to?: string): RunDeparture[] {
     const { trips, stopTimes } = this.packed;
     const runs = this.tripsBetween(from, to)
       .filter((trip) => {
@@ -145,7 +141,8 @@ export class ServiceDay extends DepartureIndex<ScheduledRun> {
   private tripsBetween(from: string, to?: string): number[] {
     const trips: number[] = [];
     for (const trip of tripsFrom(this.packed, from)) {
-      if (this.has(trip) && (to === undefined || this.goesBetween(trip, from, to))) trips.push(trip);
+      if (this.has(trip) && (to === undefined || this.goesBetween(trip, from, to)))
+        trips.push(trip);
     }
     return trips;
   }

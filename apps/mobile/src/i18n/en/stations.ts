@@ -1,7 +1,7 @@
 export const stations = {
   title: { from: 'Leaving from', to: 'Going to' },
   search: 'Search stations',
-  placeholder: 'Station name',
+  placeholder: 'Station or train number',
   loading: 'Loading stations',
   failed: 'Stations could not be loaded',
   favorites: 'Favorites',
@@ -17,6 +17,15 @@ export const stations = {
   unread: {
     title: 'Your saved stations could not be read',
     text: 'They are untouched. What you choose now lasts only until the app closes.',
+  },
+  trains: {
+    title: 'Trains',
+    name: 'Train {{number}} to {{destination}}',
+    start: '{{time}} from {{station}}',
+    loading: 'Looking for that train',
+    failed: 'Trains could not be searched',
+    none: 'No train {{number}}',
+    noneText: 'No train with that number runs in the next week.',
   },
   none: 'No station by that name',
   noneText: 'Check the spelling, or type less of it.',

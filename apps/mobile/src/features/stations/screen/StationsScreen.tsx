@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -13,20 +13,25 @@ import { useStations, type StationIndex } from '@/api/stations';
 import { space } from '@/theme/scales';
 import { StationRow } from '../components/StationRow';
 import { StationsStorageNotice } from '../components/StationsStorageNotice';
-import { chooseStation, toggleFavorite, useMyStations } from '@/storage/useMyStations';
+import { chooseStation, updateStationIds, useMyStations } from '@/storage/useMyStations';
 import type { TripEnd } from '@/storage/myStations';
-import { searchStations } from '../model/search';
+import { TrainMatches } from '../components/TrainMatches';
+import { useListedFavorites } from '../hooks/useListedFavorites';
+import { createStationSearch, trainNumberIn } from '../model/search';
 
 const MAX_SEARCH_LENGTH = 80;
 
 function StationPicker({ end, railway }: { end: TripEnd; railway: StationIndex }): ReactElement {
   const { t } = useTranslation('stations');
-  const { favorites, toId } = useMyStations();
+  const { favorites, toId, loaded } = useMyStations();
   const [search, setSearch] = useState('');
-  const found = useMemo(() => searchStations(railway.stations, search), [railway, search]);
-  const starred = favorites.flatMap(
-    ({ stationId }) => found.find(({ id }) => id === stationId) ?? [],
-  );
+  const searchStations = useMemo(() => createStationSearch(railway.stations), [railway]);
+  const found = useMemo(() => searchStations(search), [searchStations, search]);
+  const trainNumber = trainNumberIn(search);
+  useEffect(() => updateStationIds((id) => railway.station(id)?.id ?? id), [railway, loaded]);
+
+  const { listed, toggleFavorite } = useListedFavorites(search);
+  const starred = listed.flatMap(({ stationId }) => found.find(({ id }) => id === stationId) ?? []);
   const others = found.filter((station) => !starred.includes(station));
   const choose = useCallback(
     (stationId?: string) => {
@@ -56,24 +61,35 @@ function StationPicker({ end, railway }: { end: TripEnd; railway: StationIndex }
         ]}
         keyOf={({ id }) => id}
         ListHeaderComponent={
-          end === 'to' && toId ? (
-            <Button
-              compact
-              kind="tinted"
-              icon="close"
-              label={t('anywhere')}
-              onPress={() => choose()}
-              style={styles.clear}
-            />
-          ) : null
+          <>
+            {end === 'to' && toId && (
+              <Button
+                compact
+                kind="tinted"
+                icon="close"
+                label={t('anywhere')}
+                onPress={() => choose()}
+                style={styles.clear}
+              />
+            )}
+            {trainNumber && (
+              <TrainMatches
+                number={trainNumber}
+                railway={railway}
+                isOnlyResult={found.length === 0}
+              />
+            )}
+          </>
         }
-        ListEmptyComponent={<EmptyState icon="search" title={t('none')} text={t('noneText')} />}
+        ListEmptyComponent={
+          trainNumber ? null : <EmptyState icon="search" title={t('none')} text={t('noneText')} />
+        }
       >
         {(station) => (
           <StationRow
             station={station}
             railway={railway}
-            starred={starred.includes(station)}
+            starred={favorites.some(({ stationId }) => stationId === station.id)}
             onChoose={choose}
             onStar={toggleFavorite}
           />
