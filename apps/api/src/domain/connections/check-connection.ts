@@ -38,7 +38,7 @@ function walkSeconds(
   toId: string,
 ): number {
   const { stations } = stopIndexOf(timetable);
-  const links = rules.linksOf(stations.get(fromId)!, FORWARD);
+  const links = rules.links(FORWARD)[stations.get(fromId)!]!;
   return links.find(({ station }) => station === stations.get(toId))?.walk ?? NONE;
 }
 

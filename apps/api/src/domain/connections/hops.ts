@@ -30,6 +30,15 @@ export const HOP_SIZE = 6;
 export interface HourOfHops {
   runs: SearchRun[];
   hops: Int32Array;
+  positionsBefore?: number[];
+}
+
+/** Each run's position in the hour before, or `NONE` if it is new. */
+export function positionsInHourBefore(hour: HourOfHops, before?: HourOfHops): number[] {
+  if (!before) return hour.runs.map(() => NONE);
+  if (hour.positionsBefore) return hour.positionsBefore;
+  const positions = new Map(before.runs.map(({ key }, position) => [key, position]));
+  return (hour.positionsBefore = hour.runs.map(({ key }) => positions.get(key) ?? NONE));
 }
 
 /** Reads runs in one direction of time. */
@@ -65,18 +74,29 @@ export class RunReader {
 const sortKey = (hops: number[], at: number): number =>
   2 * hops[at + HOP.leaves]! + (hops[at + HOP.reaches]! > hops[at + HOP.leaves]! ? 1 : 0);
 
-/** A counting sort, which keeps the hops of one run in their order. */
+const DIGIT_BITS = 7;
+
+/** One pass of a radix sort: `order` rearranged by a digit of its keys, with equals kept in order. */
+function sortByDigit(order: number[], keys: number[], shift: number): number[] {
+  const mask = (1 << DIGIT_BITS) - 1;
+  const positions: number[] = new Array(mask + 2).fill(0);
+  for (const key of keys) positions[((key >> shift) & mask) + 1]! += 1;
+  for (let digit = 1; digit <= mask; digit += 1) positions[digit]! += positions[digit - 1]!;
+  const sorted = order.slice();
+  for (const hop of order) sorted[positions[(keys[hop]! >> shift) & mask]!++] = hop;
+  return sorted;
+}
+
 function sortHops(hops: number[]): Int32Array {
-  const positions = new Int32Array(2 * HOUR_SECONDS + 1);
-  for (let at = 0; at < hops.length; at += HOP_SIZE) positions[sortKey(hops, at) + 1]! += HOP_SIZE;
-  for (let key = 1; key < positions.length; key += 1) positions[key]! += positions[key - 1]!;
+  const keys: number[] = [];
+  for (let at = 0; at < hops.length; at += HOP_SIZE) keys.push(sortKey(hops, at));
+  const order = sortByDigit(sortByDigit(keys.map((_, hop) => hop), keys, 0), keys, DIGIT_BITS);
   const sorted = new Int32Array(hops.length);
-  for (let at = 0; at < hops.length; at += HOP_SIZE) {
-    const key = sortKey(hops, at);
-    const position = positions[key]!;
-    for (let field = 0; field < HOP_SIZE; field += 1) sorted[position + field] = hops[at + field]!;
-    positions[key] = position + HOP_SIZE;
-  }
+  order.forEach((hop, position) => {
+    for (let field = 0; field < HOP_SIZE; field += 1) {
+      sorted[position * HOP_SIZE + field] = hops[hop * HOP_SIZE + field]!;
+    }
+  });
   return sorted;
 }
 
@@ -88,11 +108,11 @@ export function buildHour(reader: RunReader, hour: number, runs: SearchRun[]): H
   runs.forEach((run, position) => {
     const last = direction === FORWARD ? run.stopCount - 1 : 0;
     for (let index = run.stopCount - 1 - last; index !== last; index += direction) {
-      const leaves = reader.leavesAt(run, index) - start;
+      const leaves = (reader.leavesAt(run, index) - start) | 0;
       if (leaves < 0) continue;
       if (leaves >= HOUR_SECONDS) break;
       const next = index + direction;
-      const reaches = reader.reachesAt(run, next) - start;
+      const reaches = (reader.reachesAt(run, next) - start) | 0;
       hops.push(
         leaves,
         reaches,

@@ -16,28 +16,45 @@ export interface Label {
   /** For a rider who gets off: from then on, they can get on any train at the station. */
   readyAt: number;
   previous: Label | null;
+  /** The next rider in the list of those who wait at the same station. */
+  next: Label | null;
 }
 
-/** Entry `n` is the label that sets out latest, of those with at most `n` changes. */
-export type BestLabels = Label[];
+export const LEVELS = MAX_CHANGES + 1;
+export const UNREACHED = -500_000_000;
 
-const UNREACHED: Label = {
-  start: -1_000_000_000,
-  changes: -1,
-  run: undefined as never,
-  index: 0,
-  time: 0,
-  readyAt: 0,
-  previous: null,
-};
-const ALL_UNREACHED = Array.from({ length: MAX_CHANGES + 1 }, () => UNREACHED);
+/**
+ * Whether any of the `MAX_CHANGES` starts from `a[i]` on is later than its like from `b[j]` on. Every
+ * hop asks this twice, so it tests the sign of all the differences at once.
+ */
+export const startsLater = (a: number[], i: number, b: number[], j: number): boolean =>
+  ((b[j]! - a[i]!) | (b[j + 1]! - a[i + 1]!) | (b[j + 2]! - a[i + 2]!)) < 0;
 
-export const noLabels = (): BestLabels => ALL_UNREACHED.slice();
+/**
+ * The best labels of many stations or runs, in rows of `LEVELS` entries. Entry `row + n` is the
+ * label that sets out latest, of those with at most `n` changes.
+ */
+export class LabelTable {
+  /** Apart from the labels, since most hops need only compare these. */
+  readonly starts: number[] = [];
+  readonly labels: (Label | null)[] = [];
 
-export function addLabel(best: BestLabels, label: Label): void {
-  if (label.start <= best[label.changes]!.start) return;
-  for (let n = label.changes; n <= MAX_CHANGES && label.start >= best[n]!.start; n += 1) {
-    best[n] = label;
+  addRow(): number {
+    for (let n = 0; n < LEVELS; n += 1) {
+      this.starts.push(UNREACHED);
+      this.labels.push(null);
+    }
+    return this.starts.length - LEVELS;
+  }
+
+  add(row: number, label: Label): void {
+    const { starts, labels } = this;
+    const { start, changes } = label;
+    if (start <= starts[row + changes]!) return;
+    for (let at = row + changes; at < row + LEVELS && start >= starts[at]!; at += 1) {
+      starts[at] = start;
+      labels[at] = label;
+    }
   }
 }
 
@@ -47,7 +64,7 @@ const beats = (a: Label, b: Label): boolean =>
 /** The ways to the destination that no other beats on start, arrival and changes together. */
 export class Results {
   /** Of the results that have arrived. Whatever sets out no later than these is of no use. */
-  readonly best = noLabels();
+  private readonly best = new LabelTable();
   /** When the next of `pending` arrives. */
   nextTime = Infinity;
   readonly listed: Label[] = [];
@@ -59,10 +76,16 @@ export class Results {
   constructor(
     private count: number,
     private lastStart: number,
-  ) {}
+  ) {
+    this.best.addRow();
+  }
+
+  isBeaten(start: number, changes: number): boolean {
+    return start <= this.best.starts[changes]!;
+  }
 
   add(label: Label): void {
-    if (label.start <= this.best[label.changes]!.start) return;
+    if (this.isBeaten(label.start, label.changes)) return;
     if (this.pending.some((other) => beats(other, label))) return;
     this.pending = this.pending.filter((other) => !beats(label, other));
     this.pending.push(label);
@@ -85,7 +108,7 @@ export class Results {
   }
 
   private accept(label: Label): void {
-    addLabel(this.best, label);
+    this.best.add(0, label);
     if (!this.isWanted(label)) {
       this.isFull = true;
       return;

@@ -1,11 +1,11 @@
 import { NONE } from '../timetable/packed';
-import { BACKWARD, FORWARD, HOP, HOP_SIZE, HOUR_SECONDS, RunReader } from './hops';
+import { BACKWARD, FORWARD, HOP, HOP_SIZE, HOUR_SECONDS, positionsInHourBefore, RunReader } from './hops';
 import type { Direction, HourOfHops } from './hops';
-import { addLabel, MAX_CHANGES, noLabels, Results, type BestLabels, type Label } from './labels';
+import { LabelTable, LEVELS, MAX_CHANGES, Results, startsLater, UNREACHED, type Label } from './labels';
 import type { Network } from './network';
 import type { Itinerary, Ride, SearchRun } from './search-run';
 import { stopIndexOf } from './stop-index';
-import type { TransferRules } from './transfer-rules';
+import type { StationLinks, TransferRules } from './transfer-rules';
 
 export const MAX_JOURNEY_SECONDS = 24 * HOUR_SECONDS;
 
@@ -27,11 +27,8 @@ export interface ScanQuery {
   ridesUnderWay?: Ride[];
 }
 
-interface StationState {
-  /** Riders who can get on any train from now on. */
-  ready: BestLabels;
-  /** Riders who are still to arrive, or for whom it depends on the train. */
-  waiting: Label[];
+function boardingLabel(start: number, changes: number, run: SearchRun, index: number, previous: Label | null): Label {
+  return { start, changes, run, index, time: 0, readyAt: 0, previous, next: null };
 }
 
 /**
@@ -42,11 +39,16 @@ interface StationState {
 class Scan {
   private readonly reader: RunReader;
   private readonly results: Results;
-  private readonly stations: (StationState | undefined)[];
-  private readonly aboardByRun = new Map<number, BestLabels>();
+  /** By station: riders who can get on any train from now on. */
+  private readonly ready = new LabelTable();
+  /** By station: riders who are still to arrive, or for whom it depends on the train. */
+  private readonly waiting: (Label | null)[] = [];
+  /** By run: riders who are on it. */
+  private readonly aboard = new LabelTable();
   /** By station: the walk from where the scan starts, and to where it ends, or `NONE`. */
   private readonly walksFromStart: Int32Array;
   private readonly walksToEnd: Int32Array;
+  private readonly links: StationLinks;
   /** The query's time in the scan's direction. Labels count from it. */
   private readonly zero: number;
   private readonly firstStart: number;
@@ -63,7 +65,11 @@ class Scan {
     const to = stations.get(query.toStationId)!;
     this.reader = new RunReader(direction, stationOfStop);
     this.results = new Results(query.count ?? Infinity, query.startWithin ?? Infinity);
-    this.stations = new Array(stations.size);
+    for (let station = 0; station < stations.size; station += 1) {
+      this.ready.addRow();
+      this.waiting.push(null);
+    }
+    this.links = rules.links(direction);
     this.zero = direction * query.time;
     this.firstStart = 0 - (query.overdue ?? 0);
     this.lastTime = query.endWithin ?? MAX_JOURNEY_SECONDS;
@@ -76,66 +82,64 @@ class Scan {
     this.walksFromStart = direction === FORWARD ? walksBefore : walksAfter;
     this.walksToEnd = direction === FORWARD ? walksAfter : walksBefore;
     for (const ride of ridesUnderWay ?? []) {
-      this.getOffAt(this.getOn(0, 0, ride.run, ride.from, null), ride.to);
+      this.getOffAt(boardingLabel(0, 0, ride.run, ride.from, null), ride.to);
     }
   }
 
   run(): Itinerary[] {
     const lastHour = Math.floor((this.zero + this.lastTime) / HOUR_SECONDS);
-    let hour = Math.floor((this.zero + this.firstStart) / HOUR_SECONDS);
-    for (let done = false; !done && hour <= lastHour; hour += 1) {
-      done = this.scanHour(this.network.hopsOf(this.reader, hour), hour * HOUR_SECONDS - this.zero);
+    const firstHour = Math.floor((this.zero + this.firstStart) / HOUR_SECONDS);
+    let previous: HourOfHops | undefined;
+    let rows: number[] = [];
+    for (let hour = firstHour; hour <= lastHour; hour += 1) {
+      const current = this.network.hopsOf(this.reader, hour);
+      rows = positionsInHourBefore(current, previous).map((position) =>
+        position === NONE ? this.aboard.addRow() : rows[position]!,
+      );
+      // As a small integer, which the engine stores in a label without boxing it.
+      if (this.scanHour(current, rows, (hour * HOUR_SECONDS - this.zero) | 0)) break;
+      previous = current;
     }
     this.results.advanceTo(Infinity);
     return this.results.listed.map((label) => this.toItinerary(label));
   }
 
-  /** True once there are enough results. */
-  private scanHour({ runs, hops }: HourOfHops, hourStart: number): boolean {
-    const { results, stations, walksFromStart } = this;
-    const aboardRuns = runs.map((run) => this.aboardByRun.get(run.key));
+  /** `rows` gives each run's row in `aboard`. True once there are enough results. */
+  private scanHour({ runs, hops }: HourOfHops, rows: number[], hourStart: number): boolean {
+    const { results, waiting, walksFromStart, walksToEnd, links } = this;
+    const [aboard, ready] = [this.aboard.starts, this.ready.starts];
     for (let at = 0; at < hops.length; at += HOP_SIZE) {
       const time = hourStart + hops[at + HOP.leaves]!;
       if (time < this.firstStart) continue;
       if (time > results.nextTime && results.advanceTo(time)) return true;
-      const from = hops[at + HOP.from]!;
-      const position = hops[at + HOP.run]!;
+      const run = runs[hops[at + HOP.run]!]!;
+      const row = rows[hops[at + HOP.run]!]!;
       const index = hops[at + HOP.index]!;
-      let aboard = aboardRuns[position];
 
-      if (from !== NONE && (stations[from] || walksFromStart[from] !== NONE)) {
-        const run = runs[position]!;
-        if (!aboard) this.aboardByRun.set(run.key, (aboard = aboardRuns[position] = noLabels()));
-        if (walksFromStart[from] !== NONE)
-          this.setOut(aboard, run, index, time - walksFromStart[from]!);
-        if (stations[from]) this.changeTrains(stations[from], aboard, run, index, time);
+      const from = hops[at + HOP.from]!;
+      if (from !== NONE) {
+        if (walksFromStart[from] !== NONE) this.setOut(row, run, index, time - walksFromStart[from]!);
+        if (waiting[from] !== null) this.boardWaiting(from, row, run, index, time);
+        if (startsLater(ready, from * LEVELS, aboard, row + 1)) this.boardReady(from, row, run, index);
       }
 
       const to = hops[at + HOP.to]!;
-      if (!aboard || to === NONE) continue;
-      for (let changes = 0; changes <= MAX_CHANGES; changes += 1) {
-        const label = aboard[changes]!;
-        if (label.changes !== changes || label.start <= results.best[changes]!.start) continue;
-        this.getOff(label, index + this.reader.direction, to, hourStart + hops[at + HOP.reaches]!);
+      if (to === NONE) continue;
+      if (startsLater(aboard, row, ready, to * LEVELS) || walksToEnd[to] !== NONE || links[to]!.length > 1) {
+        const arrival = hourStart + hops[at + HOP.reaches]!;
+        for (let n = 0, earlier = UNREACHED; n < LEVELS; earlier = aboard[row + n++]!) {
+          if (aboard[row + n]! <= earlier) continue;
+          this.getOff(this.aboard.labels[row + n]!, index + this.reader.direction, to, arrival);
+        }
       }
     }
     return results.advanceTo(hourStart + HOUR_SECONDS);
   }
 
-  private getOn(
-    start: number,
-    changes: number,
-    run: SearchRun,
-    index: number,
-    previous: Label | null,
-  ): Label {
-    return { start, changes, run, index, time: 0, readyAt: 0, previous };
-  }
-
-  private setOut(aboard: BestLabels, run: SearchRun, index: number, start: number): void {
+  private setOut(row: number, run: SearchRun, index: number, start: number): void {
     if (start < this.firstStart) return;
-    const label = this.getOn(start, 0, run, index, null);
-    addLabel(aboard, label);
+    const label = boardingLabel(start, 0, run, index, null);
+    this.aboard.add(row, label);
     // A direct train is made known at once, so that the scan does not stop before it arrives.
     const { direction } = this.reader;
     for (let exit = index + direction; exit >= 0 && exit < run.stopCount; exit += direction) {
@@ -144,33 +148,31 @@ class Scan {
     }
   }
 
-  private changeTrains(
-    { ready, waiting }: StationState,
-    aboard: BestLabels,
-    run: SearchRun,
-    index: number,
-    time: number,
-  ): void {
-    for (let at = waiting.length - 1; at >= 0; at -= 1) {
-      const label = waiting[at]!;
+  /** Also moves the riders who have now waited long enough for any train to `ready`. */
+  private boardWaiting(station: number, row: number, run: SearchRun, index: number, time: number): void {
+    let lastKept: Label | null = null;
+    for (let label = this.waiting[station] ?? null; label !== null; label = label.next) {
       const { start, changes } = label;
-      if (label.readyAt <= time || start <= this.results.best[changes]!.start) {
-        if (label.readyAt <= time) addLabel(ready, label);
-        waiting[at] = waiting[waiting.length - 1]!;
-        waiting.pop();
-      } else if (
-        label.time <= time &&
-        start > aboard[changes + 1]!.start &&
-        label.time + this.secondsToChange(label, run, index) <= time
-      ) {
-        addLabel(aboard, this.getOn(start, changes + 1, run, index, label));
+      if (label.readyAt <= time) this.ready.add(station * LEVELS, label);
+      if (label.readyAt <= time || this.results.isBeaten(start, changes + 1)) {
+        if (lastKept) lastKept.next = label.next;
+        else this.waiting[station] = label.next;
+        continue;
+      }
+      lastKept = label;
+      const isBetter = start > this.aboard.starts[row + changes + 1]! && label.time <= time;
+      if (isBetter && label.time + this.secondsToChange(label, run, index) <= time) {
+        this.aboard.add(row, boardingLabel(start, changes + 1, run, index, label));
       }
     }
+  }
+
+  private boardReady(station: number, row: number, run: SearchRun, index: number): void {
     for (let changes = 0; changes < MAX_CHANGES; changes += 1) {
-      const label = ready[changes]!;
-      if (label.start > aboard[changes + 1]!.start) {
-        addLabel(aboard, this.getOn(label.start, changes + 1, run, index, label));
-      }
+      const start = this.ready.starts[station * LEVELS + changes]!;
+      if (start <= this.aboard.starts[row + changes + 1]!) continue;
+      const label = this.ready.labels[station * LEVELS + changes]!;
+      this.aboard.add(row, boardingLabel(start, changes + 1, run, index, label));
     }
   }
 
@@ -190,20 +192,20 @@ class Scan {
     const { start, changes, run } = previous;
     const walk = this.walksToEnd[station]!;
     if (walk !== NONE && time + walk <= Math.min(this.lastTime, start + MAX_JOURNEY_SECONDS)) {
-      this.results.add({ start, changes, run, index, time: time + walk, readyAt: 0, previous });
+      this.results.add({ start, changes, run, index, time: time + walk, readyAt: 0, previous, next: null });
     }
-    if (changes === MAX_CHANGES || start <= this.results.best[changes + 1]!.start) return;
-    for (const link of this.rules.linksOf(station, this.reader.direction)) {
-      const state = (this.stations[link.station] ??= { ready: noLabels(), waiting: [] });
-      if (start <= state.ready[changes]!.start) continue;
+    if (changes === MAX_CHANGES || this.results.isBeaten(start, changes + 1)) return;
+    for (const link of this.links[station]!) {
+      if (start <= this.ready.starts[link.station * LEVELS + changes]!) continue;
       const readyAt = time + link.longestChange;
-      state.waiting.push({ start, changes, run, index, time, readyAt, previous });
+      const next = this.waiting[link.station] ?? null;
+      this.waiting[link.station] = { start, changes, run, index, time, readyAt, previous, next };
     }
   }
 
   private walksAround(station: number, direction: Direction): Int32Array {
-    const walks = new Int32Array(this.stations.length).fill(NONE);
-    for (const link of this.rules.linksOf(station, direction)) walks[link.station] = link.walk;
+    const walks = new Int32Array(this.waiting.length).fill(NONE);
+    for (const link of this.rules.links(direction)[station]!) walks[link.station] = link.walk;
     return walks;
   }
 

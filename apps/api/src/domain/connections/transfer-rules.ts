@@ -13,13 +13,16 @@ const NOT_POSSIBLE = 3;
 const IN_SEAT = 4;
 
 /** Leads from a station to one where a rider can change to: itself, or another by a walk. */
-export interface StationLink {
+interface StationLink {
   station: number;
   /** After this many seconds, every change over the link can be made, whatever the two trains. */
   longestChange: number;
   /** The walk in seconds for a rider who starts or ends there, or `NONE` if only some trains are joined. */
   walk: number;
 }
+
+/** By station. Its link to itself comes first. */
+export type StationLinks = readonly (readonly StationLink[])[];
 
 /** What a change of trains takes, by `transfers.txt` or else by default. It holds for every date. */
 export class TransferRules {
@@ -51,9 +54,8 @@ export class TransferRules {
     for (let row = 0; row < transfers.type.length; row += 1) this.addRow(row);
   }
 
-  /** The station's link to itself comes first. */
-  linksOf(station: number, direction: Direction): readonly StationLink[] {
-    return (direction === FORWARD ? this.linksOut : this.linksIn)[station]!;
+  links(direction: Direction): StationLinks {
+    return direction === FORWARD ? this.linksOut : this.linksIn;
   }
 
   /** The least time from one run's arrival at a stop to another's departure, or `FORBIDDEN`. */
