@@ -46,7 +46,6 @@ describe('a small railway with CHANGE_MINUTES=2', () => {
     expect((await plan('2099-12-31')).connections).toEqual([]);
   });
 
-  const idOf = (...legs) => Buffer.from(JSON.stringify(['A', 'C', legs])).toString('base64url');
   test.each([
     ['?to=C', 400, /^from: /],
     ['?from=A&to=', 400, /^to: /],
@@ -60,9 +59,10 @@ describe('a small railway with CHANGE_MINUTES=2', () => {
     ['?from=A&to=C&arriveBy=2027-01-05T25:00Z', 400, /^arriveBy: /],
     ['?from=A&to=C&departAt=2027-01-05T10:00&arriveBy=2027-01-05T11:00', 400, /not both/],
     ['/day?from=A&to=C&date=tomorrow', 400, /^date: /],
+    ['/check?id=A~_zzzz_~20270105-1~A~1~B~2', 404, /no such connection/],
     ['/check', 400, /^id: /],
     ['/check?id=nonsense', 400, /^id: /],
-    [`/check?id=${idOf(['20270105-1', ['A', 1], ['B', 2]])}`, 404, /no such connection/],
+    ['/check?id=A~C~20270105-1~A~1~B~2', 404, /no such connection/],
   ])('%s is refused with its cause', async (path, status, message) => {
     expect((await get(path).expect(status)).body.error.message).toMatch(message);
   });

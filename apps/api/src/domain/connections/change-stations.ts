@@ -13,15 +13,16 @@ export function withBestChangeStations(
   found: readonly Ride[],
   firstExits?: number[],
 ): Ride[] {
-  const rides = found.map((ride) => ({ ...ride }));
+  const rides = found.map(({ run, from, to }) => ({ run, from, to }));
   for (let at = 1; at < rides.length; at += 1) {
     const [first, second] = [rides[at - 1]!, rides[at]!];
     const [arrivals, departures] = [first.run.unpack().calls, second.run.unpack().calls];
     let mostSpareMs = -Infinity;
     for (let off = first.from + 1; off < arrivals.length; off += 1) {
       if (at === 1 && firstExits && !firstExits.includes(off)) continue;
+      const station = rules.stationAt(first.run, off);
       for (let on = 0; on < second.to; on += 1) {
-        if (arrivals[off]!.stationId !== departures[on]!.stationId) continue;
+        if (rules.stationAt(second.run, on) !== station) continue;
         if (!allows(first.run, off, DROP_OFF) || !allows(second.run, on, PICK_UP)) continue;
         const needed = rules.secondsToChange(first.run, off, second.run, on);
         if (arrivalAt(first.run, off) + needed > departureAt(second.run, on)) continue;

@@ -24,7 +24,7 @@ import { stopIndexOf } from './stop-index';
 import { FORBIDDEN, type TransferRules } from './transfer-rules';
 
 /** The nearest `seq` wins, since a new timetable may renumber a run's stops. */
-function findStop({ timetable }: BoardContext, { calls }: Run, [stationId, seq]: StopKey): number {
+function findStop({ timetable }: BoardContext, { calls }: Run, { stationId, seq }: StopKey): number {
   const [nearest] = calls
     .filter((stopTime) => stopTime.stationId === timetable.station(stationId)?.id)
     .sort((a, b) => Math.abs(a.seq - seq) - Math.abs(b.seq - seq));
@@ -47,10 +47,10 @@ function findItinerary(
   context: BoardContext,
   rules: TransferRules,
   stations: StationPair,
-  legs: ConnectionKey[2],
+  legs: ConnectionKey['legs'],
 ): Itinerary | undefined {
   const rides: Ride[] = [];
-  for (const [tripId, fromKey, toKey] of legs) {
+  for (const { tripId, from: fromKey, to: toKey } of legs) {
     // A train that the operator has hidden is a cancelled one to the rider who chose it.
     const current = context.findRun(tripId) ?? context.liveRuns.get(tripId);
     if (!current) return undefined;
@@ -157,9 +157,9 @@ function findWayOn(
 export function checkConnection(
   context: BoardContext,
   rules: TransferRules,
-  [fromId, toId, legs]: ConnectionKey,
+  { fromStationId, toStationId, legs }: ConnectionKey,
 ): ConnectionCheckReply | undefined {
-  const [from, to] = [context.timetable.station(fromId), context.timetable.station(toId)];
+  const [from, to] = [context.timetable.station(fromStationId), context.timetable.station(toStationId)];
   if (!from || !to || from === to) return undefined;
   const stations = { fromStationId: from.id, toStationId: to.id };
   const itinerary = findItinerary(context, rules, stations, legs);

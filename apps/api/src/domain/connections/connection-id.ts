@@ -1,32 +1,41 @@
-import { z } from 'zod';
+import type { ConnectionLeg } from '@rail/shared/schemas/connections';
+import { splitTrainKey, urlSafe } from '../timetable/run-id';
 
-/** A stop of a run: its station and its `seq`. */
-const stopKey = z.tuple([z.string(), z.number()]);
-export type StopKey = z.infer<typeof stopKey>;
+export interface StopKey {
+  stationId: string;
+  seq: number;
+}
+
+export interface ConnectionKey {
+  fromStationId: string;
+  toStationId: string;
+  legs: { tripId: string; from: StopKey; to: StopKey }[];
+}
 
 /** More than a search gives, since a way on is added to the legs already ridden. */
 const MAX_LEGS = 12;
-
-/** The first and last stations, then each leg's `tripId` and two stops. */
-const connectionKey = z.tuple([
-  z.string(),
-  z.string(),
-  z
-    .array(z.tuple([z.string(), stopKey, stopKey]))
-    .min(1)
-    .max(MAX_LEGS),
-]);
-export type ConnectionKey = z.infer<typeof connectionKey>;
+const STATION = '(\\w+)';
+const STOP = `~${STATION}~(-?\\d+(?:\\.\\d+)?)`;
+const LEG = new RegExp(`~([\\w.-]+)${STOP}${STOP}`, 'g');
+const ID = new RegExp(`^${STATION}~${STATION}((?:${LEG.source}){1,${MAX_LEGS}})$`);
 
 /** The id holds the whole connection, so any backend can check it, also after a restart. */
-export function encodeConnectionId(key: ConnectionKey): string {
-  return Buffer.from(JSON.stringify(key)).toString('base64url');
+export function encodeConnectionId(from: string, to: string, legs: ConnectionLeg[]): string {
+  const parts: (string | number)[] = [urlSafe(from), urlSafe(to)];
+  for (const leg of legs) {
+    parts.push(leg.tripId, urlSafe(leg.fromStationId), leg.seq, urlSafe(leg.toStationId), leg.arrival.seq);
+  }
+  return parts.join('~');
 }
 
 export function decodeConnectionId(id: string): ConnectionKey | undefined {
-  try {
-    return connectionKey.parse(JSON.parse(Buffer.from(id, 'base64url').toString()));
-  } catch {
-    return undefined;
-  }
+  const [, from, to, legs] = ID.exec(id) ?? [];
+  if (!legs) return undefined;
+  const stationIdOf = (text = ''): string => splitTrainKey(text)[0]!;
+  const stopOf = (station?: string, seq?: string): StopKey => ({ stationId: stationIdOf(station), seq: Number(seq) });
+  return {
+    fromStationId: stationIdOf(from),
+    toStationId: stationIdOf(to),
+    legs: [...legs.matchAll(LEG)].map((leg) => ({ tripId: leg[1]!, from: stopOf(leg[2], leg[3]), to: stopOf(leg[4], leg[5]) })),
+  };
 }

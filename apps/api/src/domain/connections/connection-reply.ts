@@ -3,6 +3,7 @@ import type { BoardContext } from '../boards/board-context';
 import { buildDepartureRow } from '../boards/rows';
 import { buildStopStatus, withBasis } from '../boards/stop-status';
 import type { Run } from '../runs/run';
+import { changeHistory, pastVisits } from './change-history';
 import { encodeConnectionId } from './connection-id';
 import {
   arrivalAt,
@@ -82,7 +83,15 @@ function buildChange(
     spareMin: wholeMinutes(wait - needed),
     plannedSpareMin: wholeMinutes(toSeconds(on.departure - off.arrival) - needed),
     status: wait >= needed ? 'Ok' : wait >= 0 ? 'Tight' : 'Missed',
-    history: null,
+    // Past runs are paired by their service date.
+    history:
+      firstRun.serviceDate === secondRun.serviceDate
+        ? changeHistory(
+            pastVisits(context.predictions.historyOf(firstRun), off.stationId),
+            pastVisits(context.predictions.historyOf(secondRun), on.stationId),
+            needed,
+          )
+        : null,
   };
 }
 
@@ -93,18 +102,12 @@ export function buildConnection(
   { rides, walkBefore, walkAfter }: Itinerary,
 ): Connection {
   const legs = rides.map((ride) => buildLeg(context, ride));
+  const timeAt = (stationId: string, trainTime: string, walk: number): string =>
+    walk === 0 ? trainTime : context.toIso(Date.parse(trainTime) + walk * 1000, stationId);
   return {
-    id: encodeConnectionId([
-      fromStationId,
-      toStationId,
-      legs.map((leg) => [
-        leg.tripId,
-        [leg.fromStationId, leg.seq],
-        [leg.toStationId, leg.arrival.seq],
-      ]),
-    ]),
-    departsAt: context.toIso(Date.parse(legs[0]!.departsAt) - walkBefore * 1000, fromStationId),
-    arrivesAt: context.toIso(Date.parse(legs.at(-1)!.arrivesAt) + walkAfter * 1000, toStationId),
+    id: encodeConnectionId(fromStationId, toStationId, legs),
+    departsAt: timeAt(fromStationId, legs[0]!.departsAt, -walkBefore),
+    arrivesAt: timeAt(toStationId, legs.at(-1)!.arrivesAt, walkAfter),
     walkBeforeMin: Math.ceil(walkBefore / 60),
     walkAfterMin: Math.ceil(walkAfter / 60),
     legs,

@@ -27,7 +27,7 @@ export const UNREACHED = -500_000_000;
  * Whether any of the `MAX_CHANGES` starts from `a[i]` on is later than its like from `b[j]` on. Every
  * hop asks this twice, so it tests the sign of all the differences at once.
  */
-export const startsLater = (a: number[], i: number, b: number[], j: number): boolean =>
+export const startsLater = (a: Int32Array, i: number, b: Int32Array, j: number): boolean =>
   ((b[j]! - a[i]!) | (b[j + 1]! - a[i + 1]!) | (b[j + 2]! - a[i + 2]!)) < 0;
 
 /**
@@ -36,15 +36,27 @@ export const startsLater = (a: number[], i: number, b: number[], j: number): boo
  */
 export class LabelTable {
   /** Apart from the labels, since most hops need only compare these. */
-  readonly starts: number[] = [];
+  starts = new Int32Array(LEVELS);
+  private size = 0;
   readonly labels: (Label | null)[] = [];
 
-  addRow(): number {
-    for (let n = 0; n < LEVELS; n += 1) {
-      this.starts.push(UNREACHED);
-      this.labels.push(null);
+  /** Gives the first of the new rows. It may replace `starts`. */
+  addRows(count: number): number {
+    const first = this.size;
+    this.size += count * LEVELS;
+    if (this.size > this.starts.length) {
+      const grown = new Int32Array(2 * this.size);
+      grown.set(this.starts);
+      this.starts = grown;
     }
-    return this.starts.length - LEVELS;
+    for (let at = first; at < this.size; at += 1) this.starts[at] = UNREACHED;
+    while (this.labels.length < this.size) this.labels.push(null);
+    return first;
+  }
+
+  clear(): void {
+    this.labels.fill(null, 0, this.size);
+    this.size = 0;
   }
 
   add(row: number, label: Label): void {
@@ -77,7 +89,7 @@ export class Results {
     private count: number,
     private lastStart: number,
   ) {
-    this.best.addRow();
+    this.best.addRows(1);
   }
 
   isBeaten(start: number, changes: number): boolean {

@@ -5,18 +5,10 @@ import type { Snapshot } from '../runs/run';
 import type { Timetable } from '../timetable/timetable';
 import { weakMemoize } from '../weak-memoize';
 import { buildHour, FORWARD, HOUR_SECONDS, type HourOfHops, type RunReader } from './hops';
-import { liveSearchRun, scheduledSearchRuns, type SearchRun } from './search-run';
+import { scheduledRunsBetween } from './scheduled-runs';
+import { arrivalAt, departureAt, liveSearchRun, type SearchRun } from './search-run';
 
-const CACHED_DATES = 12;
 const CACHED_HOURS = 150;
-
-const scheduledRunsOf = weakMemoize(
-  (timetable: Timetable) =>
-    new LRUCache<string, SearchRun[]>({
-      max: CACHED_DATES,
-      memoMethod: (date) => scheduledSearchRuns(timetable, date),
-    }),
-);
 
 /**
  * The trains of one snapshot, an hour at a time. An hour is built when a search first reaches it,
@@ -52,12 +44,11 @@ export class Network {
   }
 
   private runsBetween(start: number, end: number): SearchRun[] {
-    const isRunning = (run: SearchRun): boolean => run.startsAt <= end && run.endsAt >= start;
-    const runs = this.unpackedRuns.filter(isRunning);
+    const runs = this.unpackedRuns.filter((run) => departureAt(run, 0) <= end && arrivalAt(run, run.stopCount - 1) >= start);
     for (const date of datesAround(this.timetable, start * 1000)) {
       const replaced = this.replacedTrips.get(date);
-      for (const run of scheduledRunsOf(this.timetable).memo(date)) {
-        if (isRunning(run) && !replaced?.has(run.trip)) runs.push(run);
+      for (const run of scheduledRunsBetween(this.timetable, date, start, end)) {
+        if (!replaced?.has(run.trip)) runs.push(run);
       }
     }
     return runs;

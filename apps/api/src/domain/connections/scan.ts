@@ -27,6 +27,9 @@ export interface ScanQuery {
   ridesUnderWay?: Ride[];
 }
 
+/** Scans never overlap, so they all use the same tables, which are costly to allocate. */
+const TABLES = { ready: new LabelTable(), aboard: new LabelTable() };
+
 function boardingLabel(start: number, changes: number, run: SearchRun, index: number, previous: Label | null): Label {
   return { start, changes, run, index, time: 0, readyAt: 0, previous, next: null };
 }
@@ -40,11 +43,11 @@ class Scan {
   private readonly reader: RunReader;
   private readonly results: Results;
   /** By station: riders who can get on any train from now on. */
-  private readonly ready = new LabelTable();
+  private readonly ready = TABLES.ready;
   /** By station: riders who are still to arrive, or for whom it depends on the train. */
-  private readonly waiting: (Label | null)[] = [];
+  private readonly waiting: (Label | null)[];
   /** By run: riders who are on it. */
-  private readonly aboard = new LabelTable();
+  private readonly aboard = TABLES.aboard;
   /** By station: the walk from where the scan starts, and to where it ends, or `NONE`. */
   private readonly walksFromStart: Int32Array;
   private readonly walksToEnd: Int32Array;
@@ -65,10 +68,8 @@ class Scan {
     const to = stations.get(query.toStationId)!;
     this.reader = new RunReader(direction, stationOfStop);
     this.results = new Results(query.count ?? Infinity, query.startWithin ?? Infinity);
-    for (let station = 0; station < stations.size; station += 1) {
-      this.ready.addRow();
-      this.waiting.push(null);
-    }
+    this.waiting = new Array(stations.size).fill(null);
+    this.ready.addRows(stations.size);
     this.links = rules.links(direction);
     this.zero = direction * query.time;
     this.firstStart = 0 - (query.overdue ?? 0);
@@ -94,7 +95,7 @@ class Scan {
     for (let hour = firstHour; hour <= lastHour; hour += 1) {
       const current = this.network.hopsOf(this.reader, hour);
       rows = positionsInHourBefore(current, previous).map((position) =>
-        position === NONE ? this.aboard.addRow() : rows[position]!,
+        position === NONE ? this.aboard.addRows(1) : rows[position]!,
       );
       // As a small integer, which the engine stores in a label without boxing it.
       if (this.scanHour(current, rows, (hour * HOUR_SECONDS - this.zero) | 0)) break;
@@ -230,5 +231,10 @@ class Scan {
 
 /** The unbeaten itineraries in the order of arrival, or going backward, the latest departure first. */
 export function scan(network: Network, rules: TransferRules, query: ScanQuery): Itinerary[] {
-  return new Scan(network, rules, query).run();
+  try {
+    return new Scan(network, rules, query).run();
+  } finally {
+    TABLES.ready.clear();
+    TABLES.aboard.clear();
+  }
 }

@@ -1,6 +1,5 @@
 import type { Run, StopTime } from '../runs/run';
 import { DROP_OFF, NONE, PICK_UP } from '../timetable/packed';
-import { DAY_MS } from '../timetable/time-zone';
 import type { ScheduledRun, Timetable } from '../timetable/timetable';
 import { stopIndexOf } from './stop-index';
 
@@ -16,8 +15,6 @@ export interface SearchRun {
   stopCount: number;
   /** Added to a row's times, it gives seconds since 1970. */
   origin: number;
-  startsAt: number;
-  endsAt: number;
   /** The run as an object. Only the runs of a result are unpacked. */
   unpack(): ScheduledRun;
 }
@@ -52,33 +49,6 @@ export const allows = (run: SearchRun, index: number, access: number): boolean =
   (run.stopTimes.access[run.firstRow + index]! & access) !== 0;
 
 export const isServed = (stopTime: StopTime): boolean => !stopTime.cancelled && !stopTime.skipped;
-
-/** No search spans this many service dates. */
-const KEY_CYCLE_DAYS = 64;
-
-/** The runs of a service date. They point into the packed timetable, and copy none of its rows. */
-export function scheduledSearchRuns(timetable: Timetable, date: string): SearchRun[] {
-  const { trips, stopTimes } = timetable.packed;
-  const day = timetable.day(date);
-  const dayKey = (Date.parse(date) / DAY_MS) % KEY_CYCLE_DAYS;
-  return day.trips.map((trip) => {
-    const firstRow = trips.firstStopTime[trip]!;
-    const stopCount = trips.stopTimeCount[trip]!;
-    const origin = toSeconds(day.originOf(trip));
-    return {
-      key: trip * KEY_CYCLE_DAYS + dayKey,
-      trip,
-      route: trips.route[trip]!,
-      stopTimes,
-      firstRow,
-      stopCount,
-      origin,
-      startsAt: origin + stopTimes.departure[firstRow]!,
-      endsAt: origin + stopTimes.arrival[firstRow + stopCount - 1]!,
-      unpack: () => day.run(trip),
-    };
-  });
-}
 
 /** A run with its estimates, skips and cancellation, as the live feed had them at `feedAt`. */
 export function liveSearchRun(
@@ -127,8 +97,6 @@ export function liveSearchRun(
     firstRow: 0,
     stopCount,
     origin,
-    startsAt: origin + stopTimes.departure[0]!,
-    endsAt: origin + stopTimes.arrival[stopCount - 1]!,
     unpack: () => run,
   };
 }

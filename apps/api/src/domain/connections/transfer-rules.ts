@@ -58,6 +58,10 @@ export class TransferRules {
     return direction === FORWARD ? this.linksOut : this.linksIn;
   }
 
+  stationAt(run: SearchRun, index: number): number {
+    return this.stationOfStop[stopAt(run, index)] ?? NONE;
+  }
+
   /** The least time from one run's arrival at a stop to another's departure, or `FORBIDDEN`. */
   secondsToChange(from: SearchRun, fromIndex: number, to: SearchRun, toIndex: number): number {
     const fromStop = stopAt(from, fromIndex);
@@ -95,13 +99,12 @@ export class TransferRules {
   /** The most specific row that applies, and of equals the strictest. */
   private findRow(from: SearchRun, fromStop: number, to: SearchRun, toStop: number): number {
     const { rows } = this;
-    const lists = [
-      from.trip === NONE ? NONE : this.firstByFromTrip[from.trip]!,
-      to.trip === NONE ? NONE : this.firstByToTrip[to.trip]!,
-      this.firstByFromStop[fromStop] ?? NONE,
-    ];
+    const byFromTrip = from.trip === NONE ? NONE : this.firstByFromTrip[from.trip]!;
+    const byToTrip = to.trip === NONE ? NONE : this.firstByToTrip[to.trip]!;
+    const byStop = this.firstByFromStop[fromStop] ?? NONE;
+    if (byFromTrip === NONE && byToTrip === NONE && byStop === NONE) return NONE;
     let best = NONE;
-    for (const first of lists) {
+    for (const first of [byFromTrip, byToTrip, byStop]) {
       for (let row = first; row !== NONE; row = this.nextRow[row]!) {
         const applies =
           rows.fromStop[row] === fromStop &&

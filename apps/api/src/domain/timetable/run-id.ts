@@ -1,7 +1,7 @@
 import { calendarDate } from '@rail/shared/schemas/envelope';
 
 /** Keeps letters and digits, and spells out every other character so that no two texts collide. */
-function urlSafe(text: string): string {
+export function urlSafe(text: string): string {
   return text.replace(
     /[^A-Za-z0-9]/gu,
     (character) => `_${character.codePointAt(0)!.toString(36)}_`,

@@ -7,7 +7,7 @@ export const DAY_MS = 86_400_000;
 
 /** Clocks change only on a quarter of an hour, so one look-up serves the whole quarter. */
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
-const MAX_CACHED_OFFSETS = 10_000;
+const MAX_CACHED_OFFSETS = 40_000;
 
 interface ZoneOffset {
   offsetMs: number;
