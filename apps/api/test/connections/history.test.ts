@@ -13,15 +13,22 @@ beforeAll(async () => {
 });
 
 const first = (days, changes, options) => runs.finished(days, changes, options);
-const second = (days, changes, options) => runs.finished(days, changes, { number: '102', ...options });
-const late = (days, minutes) => first(days, { B: { liveArrival: first(days).calls[1].arrival + minutes * 60_000 } });
+const second = (days, changes, options) =>
+  runs.finished(days, changes, { number: '102', ...options });
+const late = (days, minutes) =>
+  first(days, { B: { liveArrival: first(days).calls[1].arrival + minutes * 60_000 } });
 const onTime = (fromDays, count) =>
   Array.from({ length: count }, (_, at) => [first(fromDays + at), second(fromDays + at)]).flat();
 
 function connectionAfter(past) {
   const predictions = runs.predictionsAfter(past);
-  const context = new BoardContext(predictions.snapshot, predictions, Date.parse(`${TODAY}T09:45-05:00`));
-  return buildConnections(context, network.rules, { fromStationId: 'A', toStationId: 'C' }).connections[0];
+  const context = new BoardContext(
+    predictions.snapshot,
+    predictions,
+    Date.parse(`${TODAY}T09:45-05:00`),
+  );
+  return buildConnections(context, network.rules, { fromStationId: 'A', toStationId: 'C' })
+    .connections[0];
 }
 
 test('a change was made on 17 of the last 20 days after a delay, a skip and a cancellation', () => {
@@ -38,11 +45,17 @@ test('a change was made on 17 of the last 20 days after a delay, a skip and a ca
 test('days that the feed did not show are not counted, and fewer than five say nothing', () => {
   const unknown = [first(1), first(2, { B: UNSEEN }), second(2)];
   expect(connectionAfter([...unknown, ...onTime(3, 4)]).changes[0].history).toBeNull();
-  expect(connectionAfter([...unknown, ...onTime(3, 5)]).changes[0].history).toEqual({ made: 5, days: 5 });
+  expect(connectionAfter([...unknown, ...onTime(3, 5)]).changes[0].history).toEqual({
+    made: 5,
+    days: 5,
+  });
 });
 
 test('a hint at the station of a change shows on its leg, and changes no result', () => {
   const hinted = connectionAfter([1, 2, 3, 4, 5].map((days) => first(days, { B: SKIPPED })));
   expect(summary(hinted)).toBe(summary(connectionAfter([])));
-  expect(hinted.legs).toMatchObject([{ hints: [{ stationId: 'B', kind: 'MaySkip' }] }, { hints: [] }]);
+  expect(hinted.legs).toMatchObject([
+    { hints: [{ stationId: 'B', kind: 'MaySkip' }] },
+    { hints: [] },
+  ]);
 });

@@ -125,6 +125,21 @@ test('a train that may also stop is listed for riders going there, and not for t
   expect(beyond.mayAlsoStop.map((stop) => stop.tripId)).not.toContain(tripId);
 });
 
+test('the branch has a timed transfer with a record, and a delay breaks it', async () => {
+  const { tripId, onwardTripId, fromStationId, stationId, toStationId } = examples.connection;
+  const { connections } = await get(`/v1/connections?from=${fromStationId}&to=${toStationId}`);
+  const connection = connections.find(({ legs }) => legs[0].tripId === tripId);
+  expect(connection).toMatchObject({
+    legs: [{}, { tripId: onwardTripId }],
+    changes: [{ stationId, timed: true, plannedSpareMin: 4, history: { days: 20 } }],
+  });
+
+  await control('delays', { tripId, minutes: 45 }).expect(200);
+  const { problem, alternative } = await get(`/v1/connections/check?id=${connection.id}`);
+  expect(problem).toEqual({ kind: 'MissedChange', legIndex: 1, stationId });
+  expect(Date.parse(alternative.arrivesAt)).toBeGreaterThan(Date.parse(connection.arrivesAt));
+});
+
 test('a delay and a cancellation are on the boards when their call returns', async () => {
   const { tripId, passedStationId } = examples.enRoute;
   await control('delays', { tripId, minutes: 41 }).expect(200);

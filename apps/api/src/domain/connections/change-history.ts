@@ -32,7 +32,10 @@ const visitsByStation = weakMemoize<TrainHistory, Map<string, PastVisit[]>>(() =
 export function pastVisits(history: TrainHistory, stationId: string): PastVisit[] {
   const byStation = visitsByStation(history);
   if (!byStation.has(stationId)) {
-    byStation.set(stationId, Array.from(history.runs(), (run) => visitOf(run, stationId)));
+    byStation.set(
+      stationId,
+      Array.from(history.runs(), (run) => visitOf(run, stationId)),
+    );
   }
   return byStation.get(stationId)!;
 }
@@ -41,7 +44,11 @@ export function pastVisits(history: TrainHistory, stationId: string): PastVisit[
  * On how many recent days a change could be made. A cancellation or a skip counts against it. A day
  * on which the feed did not show both trains is left out.
  */
-export function changeHistory(arrivals: PastVisit[], departures: PastVisit[], neededSeconds: number): Change['history'] {
+export function changeHistory(
+  arrivals: PastVisit[],
+  departures: PastVisit[],
+  neededSeconds: number,
+): Change['history'] {
   let [made, days, at] = [0, 0, 0];
   for (const first of arrivals) {
     while (at < departures.length && departures[at]!.serviceDate > first.serviceDate) at += 1;

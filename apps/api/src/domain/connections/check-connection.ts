@@ -24,7 +24,11 @@ import { stopIndexOf } from './stop-index';
 import { FORBIDDEN, type TransferRules } from './transfer-rules';
 
 /** The nearest `seq` wins, since a new timetable may renumber a run's stops. */
-function findStop({ timetable }: BoardContext, { calls }: Run, { stationId, seq }: StopKey): number {
+function findStop(
+  { timetable }: BoardContext,
+  { calls }: Run,
+  { stationId, seq }: StopKey,
+): number {
   const [nearest] = calls
     .filter((stopTime) => stopTime.stationId === timetable.station(stationId)?.id)
     .sort((a, b) => Math.abs(a.seq - seq) - Math.abs(b.seq - seq));
@@ -159,7 +163,10 @@ export function checkConnection(
   rules: TransferRules,
   { fromStationId, toStationId, legs }: ConnectionKey,
 ): ConnectionCheckReply | undefined {
-  const [from, to] = [context.timetable.station(fromStationId), context.timetable.station(toStationId)];
+  const [from, to] = [
+    context.timetable.station(fromStationId),
+    context.timetable.station(toStationId),
+  ];
   if (!from || !to || from === to) return undefined;
   const stations = { fromStationId: from.id, toStationId: to.id };
   const itinerary = findItinerary(context, rules, stations, legs);

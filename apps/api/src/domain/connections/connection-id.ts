@@ -23,7 +23,13 @@ const ID = new RegExp(`^${STATION}~${STATION}((?:${LEG.source}){1,${MAX_LEGS}})$
 export function encodeConnectionId(from: string, to: string, legs: ConnectionLeg[]): string {
   const parts: (string | number)[] = [urlSafe(from), urlSafe(to)];
   for (const leg of legs) {
-    parts.push(leg.tripId, urlSafe(leg.fromStationId), leg.seq, urlSafe(leg.toStationId), leg.arrival.seq);
+    parts.push(
+      leg.tripId,
+      urlSafe(leg.fromStationId),
+      leg.seq,
+      urlSafe(leg.toStationId),
+      leg.arrival.seq,
+    );
   }
   return parts.join('~');
 }
@@ -32,10 +38,17 @@ export function decodeConnectionId(id: string): ConnectionKey | undefined {
   const [, from, to, legs] = ID.exec(id) ?? [];
   if (!legs) return undefined;
   const stationIdOf = (text = ''): string => splitTrainKey(text)[0]!;
-  const stopOf = (station?: string, seq?: string): StopKey => ({ stationId: stationIdOf(station), seq: Number(seq) });
+  const stopOf = (station?: string, seq?: string): StopKey => ({
+    stationId: stationIdOf(station),
+    seq: Number(seq),
+  });
   return {
     fromStationId: stationIdOf(from),
     toStationId: stationIdOf(to),
-    legs: [...legs.matchAll(LEG)].map((leg) => ({ tripId: leg[1]!, from: stopOf(leg[2], leg[3]), to: stopOf(leg[4], leg[5]) })),
+    legs: [...legs.matchAll(LEG)].map((leg) => ({
+      tripId: leg[1]!,
+      from: stopOf(leg[2], leg[3]),
+      to: stopOf(leg[4], leg[5]),
+    })),
   };
 }

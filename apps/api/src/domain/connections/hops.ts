@@ -90,7 +90,15 @@ function sortByDigit(order: number[], keys: number[], shift: number): number[] {
 function sortHops(hops: number[]): Int32Array {
   const keys: number[] = [];
   for (let at = 0; at < hops.length; at += HOP_SIZE) keys.push(sortKey(hops, at));
-  const order = sortByDigit(sortByDigit(keys.map((_, hop) => hop), keys, 0), keys, DIGIT_BITS);
+  const order = sortByDigit(
+    sortByDigit(
+      keys.map((_, hop) => hop),
+      keys,
+      0,
+    ),
+    keys,
+    DIGIT_BITS,
+  );
   const sorted = new Int32Array(hops.length);
   order.forEach((hop, position) => {
     for (let field = 0; field < HOP_SIZE; field += 1) {

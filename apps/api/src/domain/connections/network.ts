@@ -44,7 +44,9 @@ export class Network {
   }
 
   private runsBetween(start: number, end: number): SearchRun[] {
-    const runs = this.unpackedRuns.filter((run) => departureAt(run, 0) <= end && arrivalAt(run, run.stopCount - 1) >= start);
+    const runs = this.unpackedRuns.filter(
+      (run) => departureAt(run, 0) <= end && arrivalAt(run, run.stopCount - 1) >= start,
+    );
     for (const date of datesAround(this.timetable, start * 1000)) {
       const replaced = this.replacedTrips.get(date);
       for (const run of scheduledRunsBetween(this.timetable, date, start, end)) {

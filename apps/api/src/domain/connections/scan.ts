@@ -1,7 +1,23 @@
 import { NONE } from '../timetable/packed';
-import { BACKWARD, FORWARD, HOP, HOP_SIZE, HOUR_SECONDS, positionsInHourBefore, RunReader } from './hops';
+import {
+  BACKWARD,
+  FORWARD,
+  HOP,
+  HOP_SIZE,
+  HOUR_SECONDS,
+  positionsInHourBefore,
+  RunReader,
+} from './hops';
 import type { Direction, HourOfHops } from './hops';
-import { LabelTable, LEVELS, MAX_CHANGES, Results, startsLater, UNREACHED, type Label } from './labels';
+import {
+  LabelTable,
+  LEVELS,
+  MAX_CHANGES,
+  Results,
+  startsLater,
+  UNREACHED,
+  type Label,
+} from './labels';
 import type { Network } from './network';
 import type { Itinerary, Ride, SearchRun } from './search-run';
 import { stopIndexOf } from './stop-index';
@@ -30,7 +46,13 @@ export interface ScanQuery {
 /** Scans never overlap, so they all use the same tables, which are costly to allocate. */
 const TABLES = { ready: new LabelTable(), aboard: new LabelTable() };
 
-function boardingLabel(start: number, changes: number, run: SearchRun, index: number, previous: Label | null): Label {
+function boardingLabel(
+  start: number,
+  changes: number,
+  run: SearchRun,
+  index: number,
+  previous: Label | null,
+): Label {
   return { start, changes, run, index, time: 0, readyAt: 0, previous, next: null };
 }
 
@@ -119,14 +141,20 @@ class Scan {
 
       const from = hops[at + HOP.from]!;
       if (from !== NONE) {
-        if (walksFromStart[from] !== NONE) this.setOut(row, run, index, time - walksFromStart[from]!);
+        if (walksFromStart[from] !== NONE)
+          this.setOut(row, run, index, time - walksFromStart[from]!);
         if (waiting[from] !== null) this.boardWaiting(from, row, run, index, time);
-        if (startsLater(ready, from * LEVELS, aboard, row + 1)) this.boardReady(from, row, run, index);
+        if (startsLater(ready, from * LEVELS, aboard, row + 1))
+          this.boardReady(from, row, run, index);
       }
 
       const to = hops[at + HOP.to]!;
       if (to === NONE) continue;
-      if (startsLater(aboard, row, ready, to * LEVELS) || walksToEnd[to] !== NONE || links[to]!.length > 1) {
+      if (
+        startsLater(aboard, row, ready, to * LEVELS) ||
+        walksToEnd[to] !== NONE ||
+        links[to]!.length > 1
+      ) {
         const arrival = hourStart + hops[at + HOP.reaches]!;
         for (let n = 0, earlier = UNREACHED; n < LEVELS; earlier = aboard[row + n++]!) {
           if (aboard[row + n]! <= earlier) continue;
@@ -150,7 +178,13 @@ class Scan {
   }
 
   /** Also moves the riders who have now waited long enough for any train to `ready`. */
-  private boardWaiting(station: number, row: number, run: SearchRun, index: number, time: number): void {
+  private boardWaiting(
+    station: number,
+    row: number,
+    run: SearchRun,
+    index: number,
+    time: number,
+  ): void {
     let lastKept: Label | null = null;
     for (let label = this.waiting[station] ?? null; label !== null; label = label.next) {
       const { start, changes } = label;
@@ -193,7 +227,16 @@ class Scan {
     const { start, changes, run } = previous;
     const walk = this.walksToEnd[station]!;
     if (walk !== NONE && time + walk <= Math.min(this.lastTime, start + MAX_JOURNEY_SECONDS)) {
-      this.results.add({ start, changes, run, index, time: time + walk, readyAt: 0, previous, next: null });
+      this.results.add({
+        start,
+        changes,
+        run,
+        index,
+        time: time + walk,
+        readyAt: 0,
+        previous,
+        next: null,
+      });
     }
     if (changes === MAX_CHANGES || this.results.isBeaten(start, changes + 1)) return;
     for (const link of this.links[station]!) {

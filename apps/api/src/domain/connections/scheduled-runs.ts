@@ -20,7 +20,10 @@ class ScheduledRuns {
   private readonly lastEnd: number;
   private readonly dayKey: number;
 
-  constructor(private readonly timetable: Timetable, private readonly date: string) {
+  constructor(
+    private readonly timetable: Timetable,
+    private readonly date: string,
+  ) {
     const { firstStopTime, stopTimeCount } = timetable.packed.trips;
     const { arrival, departure } = timetable.packed.stopTimes;
     const day = timetable.day(date);
@@ -73,6 +76,11 @@ const cacheOf = weakMemoize(
 );
 
 /** The runs of a service date that are under way at some time from `start` to `end`. */
-export function scheduledRunsBetween(timetable: Timetable, date: string, start: number, end: number): SearchRun[] {
+export function scheduledRunsBetween(
+  timetable: Timetable,
+  date: string,
+  start: number,
+  end: number,
+): SearchRun[] {
   return cacheOf(timetable).memo(date).between(start, end);
 }
