@@ -252,6 +252,15 @@ test('When RailData’s trains stop moving, boards fall back to the timetable un
   expect(await feed()).toBe('Live');
 });
 
+test('A skip stays, as last known, when stop lists fail and vehicles go on', async () => {
+  lists['0067'] = stopList(['NY 10:00', 'TS 10:10', 'TR 11:00']);
+  await pollAt('10:00');
+  lists['0067'] = { errorMessage: 'GTFS error' };
+  service.methods.getVehicleData = () => [vehicle('10:12')];
+  await pollAt('10:12');
+  expect(await board('metropark')).toMatchObject([{ skipped: true, lastKnownAt: timeOnDay('10:00') }]);
+});
+
 test('One failing method costs only itself, and no secret reaches the log', async () => {
   service.methods.getVehicleData = () => new Response('Null');
   await pollAt('10:00');

@@ -65,7 +65,8 @@ export function vehicleProgress(
   useGps: boolean,
 ): VehicleProgress | undefined {
   if (!useGps && feedAt - at >= POSITION_MAX_AGE_MS) return undefined;
-  const stationId = resolveStationId(timetable, { stopId: nextStopId });
+  // A moving vehicle's stop id is the stop behind it in some feeds, so estimates come before it.
+ const stationId = useGps || isStopped ? resolveStationId(timetable, { stopId: nextStopId }) : undefined;
   const named =
     stops.find(({ plan, listed }) => listed && plan.seq === nextSeq) ??
     firstAhead(stops.filter(({ plan }) => plan.stationId === stationId));

@@ -45,8 +45,7 @@ function isOutOfOrder(publishedAt: number, last: number, now: number): boolean {
 
 /** GTFS-Realtime files or URLs, read together. One that fails lends its last good content, which ages. */
 export class GtfsRealtimeSource implements LiveSource {
-  /** By a hash of the feed's address, which can hold a key. */
-  memory: Record<string, FeedMemory> = {};
+  private readonly feeds = new Map<string, FeedMemory>();
   private readonly parsed = new WeakMap<Uint8Array, ParsedFeed>();
 
   constructor(
@@ -54,6 +53,15 @@ export class GtfsRealtimeSource implements LiveSource {
     private readonly options: SourceOptions,
     private readonly log: Log,
   ) {}
+
+  /** By a hash of each feed's address, which can hold a key. */
+  get memory(): Record<string, FeedMemory> {
+    return Object.fromEntries(this.sources.map((source) => [hash('sha256', source), this.memoryOf(source)]));
+  }
+
+  set memory(saved: Record<string, FeedMemory>) {
+    for (const source of this.sources) this.feeds.set(source, saved[hash('sha256', source)] ?? this.memoryOf(source));
+  }
 
   health(now: number): FeedHealth[] {
     return this.sources.map((source) => {
@@ -82,7 +90,7 @@ export class GtfsRealtimeSource implements LiveSource {
   }
 
   private memoryOf(source: string): FeedMemory {
-    return (this.memory[hash('sha256', source)] ??= { holds: {} });
+    return this.feeds.get(source) ?? this.feeds.set(source, { holds: {} }).get(source)!;
   }
 
   private async parse({ bytes, fetchedAt }: Download): Promise<ParsedFeed> {

@@ -11,6 +11,12 @@ import type { VehicleReport } from './vehicles';
 /** A delay that has moved by this much makes a stop list's times worth reading again. */
 const DRIFT_MS = 2 * MINUTE_MS;
 
+function hasSkips(timetable: Timetable, number: string, list: TrainStopList): boolean {
+  const planned = list.complete ? (matchRun(timetable, { number }, list.near)?.calls ?? []) : [];
+  const listedIds = new Set(list.stops.map(({ stationId }) => stationId));
+  return list.stops.some(({ state }) => state) || planned.some(({ stationId }) => !listedIds.has(stationId));
+}
+
 /** The latest of everything that RailData has said. Each poll renews only a part of it. */
 export class RailDataState {
   /** When RailData last spoke of trains. */
@@ -19,6 +25,7 @@ export class RailDataState {
   rejected = 0;
   boards: StationBoardRef[] = [];
   alerts: AlertReport[] = [];
+  alertsAt: number | null = null;
   /** By station code. */
   readonly boardEntries = new Map<string, BoardEntry[]>();
   /** These two are by train number. */
@@ -58,8 +65,17 @@ export class RailDataState {
   }
 
   toFeedUpdate(timetable: Timetable, now: number): FeedUpdate {
-    for (const byNumber of [this.stopLists, this.vehicleReports]) {
-      for (const [number, { at }] of byNumber) if (isStale(at, now)) byNumber.delete(number);
+    for (const [number, { at }] of this.vehicleReports) {
+      if (isStale(at, now)) this.vehicleReports.delete(number);
+    }
+    // Only a stop list tells of skips, so an old one that has any lasts while its train is moving.
+    const lastKnownAt = new Map<string | undefined, number>();
+    for (const [number, list] of this.stopLists) {
+      if (!isStale(list.at, now)) continue;
+      if (this.vehicleReports.has(number) && hasSkips(timetable, number, list)) {
+        lastKnownAt.set(number, list.at);
+        list.tracked = false;
+      } else this.stopLists.delete(number);
     }
     // A cancellation stands until the board is read again, or the train's time has gone by.
     const boardEntries = [...this.boardEntries.values()]
@@ -85,7 +101,8 @@ export class RailDataState {
       ...[...this.vehicleReports.values()].map((vehicleReport) =>
         reportFromVehicle(timetable, vehicleReport),
       ),
-    ];
-    return { at: this.at, trains, alerts: this.alerts, rejected: this.rejected };
+    ].map((report) => ({ ...report, feedAt: lastKnownAt.get(report.key.number) }));
+ const { at, alerts, alertsAt, rejected } = this;
+ return { at, trains, alerts, alertsAt, rejected };
   }
 }
