@@ -53,12 +53,14 @@ export function buildDepartureRow(
 
 interface CachedRows {
   feed?: Freshness['feed'];
-  /** By the station that the rider is bound for, then the index of the stop. */
-  byStation: Map<string | undefined, Departure[]>;
+  /** By the index of the stop. */
+  withoutTo: Departure[];
+  /** The same, by the station that the rider is bound for. */
+  byTo?: Map<string, Departure[]>;
 }
 
 const rowCache = weakMemoize<Predictions, (run: Run) => CachedRows>(() =>
-  weakMemoize(() => ({ byStation: new Map() })),
+  weakMemoize(() => ({ withoutTo: [] })),
 );
 
 /**
@@ -71,10 +73,10 @@ export function cachedDepartureRow(
   to?: string,
 ): Departure {
   const cached = rowCache(context.predictions)(visit.run);
-  const { byStation } = cached;
+  
   const feed = context.feedStateOf(visit.run);
-  if (feed !== (cached.feed ?? feed)) byStation.clear();
-  cached.feed = feed;
-  const rows = byStation.get(to) ?? byStation.set(to, []).get(to)!;
+  if (feed !== (cached.feed ??= feed)) Object.assign(cached, { feed, withoutTo: [], byTo: undefined });
+  let rows = cached.withoutTo;
+  if (to !== undefined) rows = (cached.byTo ??= new Map()).get(to) ?? cached.byTo.set(to, []).get(to)!;
   return (rows[visit.index] ??= Object.freeze(buildDepartureRow(context, visit, to)));
 }

@@ -24,15 +24,15 @@ export function buildTripStop(context: BoardContext, run: Run, stopTime: StopTim
     stopTime.pickUp &&
     stopTime === run.calls.find((one) => one.pickUp && !one.skipped) &&
     stopTime !== run.calls.at(-1);
-  return withBasis(context, run, stopTime, {
-    ...buildStopStatus(context, run, stopTime, pickUp || isOrigin ? 'departure' : 'arrival'),
-    ...arrivalAt(context, stopTime),
+  const event = pickUp || isOrigin ? 'departure' : 'arrival';
+  const stop: TripStop = Object.assign(buildStopStatus(context, run, stopTime, event), arrivalAt(context, stopTime), {
     passed: stopTime.passed,
     official: stopTime.listed || run.extra,
     pickUp,
     setDown: stopTime.setDown,
     plannedTrack: stopTime.details?.plannedTrack ?? undefined,
   });
+  return withBasis(context, run, stopTime, stop);
 }
 
 /** A train as a whole: as at its next stop, or at its last once it has finished. */
@@ -110,7 +110,7 @@ export function buildActiveTrains(context: BoardContext, hasLiveSource: boolean)
   for (const plan of [...live, ...planned]) {
     const run = context.currentRun(plan);
     const position = trainPosition(context, run, hasLiveSource);
-    if (position) trains.push({ ...position, ...trainSummary(context, run) });
+    if (position) trains.push(Object.assign(position, trainSummary(context, run)));
     else if (isDueToBeRunning(context, run)) unlocatedCount += 1;
   }
   return { trains, unlocatedCount, ...context.freshness };

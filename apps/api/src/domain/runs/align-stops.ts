@@ -9,7 +9,9 @@ export interface AlignedStop {
   plan: ScheduledStopTime;
   listed: boolean;
   before?: StopTime;
-  report?: StopReport & { at: number };
+  report?: StopReport;
+  /** When the operator made `report`. */
+  reportedAt?: number;
 }
 
 /** A time further than this from its plan is a fault in the feed. */
@@ -152,10 +154,17 @@ function isRealStop({ arrival, departure, pickUp, setDown }: StopReport): boolea
   return Boolean(pickUp || setDown) || (departure?.time ?? 0) > (arrival?.time ?? Infinity);
 }
 
+/** The later report wins, in each field that it gives. */
+function mergeReports(earlier: StopReport, later: StopReport): StopReport {
+  const given = Object.entries(later).filter(([, value]) => value !== undefined);
+  return { ...earlier, ...Object.fromEntries(given) };
+}
+
 function applyReport(timetable: Timetable, stops: AlignedStop[], train: TrainReport): void {
   const { at, hasOwnSchedule } = train;
   const attach = (aligned: AlignedStop, stop: StopReport): AlignedStop => {
-    aligned.report = Object.assign({}, aligned.report, stop, { at });
+    aligned.report = aligned.report ? mergeReports(aligned.report, stop) : stop;
+aligned.reportedAt = at;
     if (hasOwnSchedule) aligned.plan = retimed(aligned.plan, stop);
     return aligned;
   };
@@ -192,6 +201,6 @@ export function alignStops(
   reports: readonly TrainReport[],
 ): AlignedStop[] {
   const stops = alignWithPreviousPoll(planned, previous);
-  for (const report of reports) applyReport(timetable, stops, report);
+  for (const report of reports) if (report.stops.length > 0) applyReport(timetable, stops, report);
   return stops;
 }

@@ -2,7 +2,7 @@ import type { TrainCrowding } from './run';
 
 /**
  * What one poll said, in no operator's terms. It is plain JSON. Times are milliseconds since 1970,
- * and a field that the operator did not send is absent.
+ * and a field that the operator did not send is undefined.
  */
 export interface FeedUpdate {
   /** The feed's own time, or null when only alerts were read. */

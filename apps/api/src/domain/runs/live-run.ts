@@ -8,7 +8,7 @@ import { countPassed, isPassengerStop, unreportedStopTime } from './progress';
 import type { Run, StopTime } from './run';
 import { stationsById } from './stations';
 import { reportsOfWholeRun } from './through-trains';
-import { vehicleProgress } from './vehicle-progress';
+import { vehicleProgress, type VehicleProgress } from './vehicle-progress';
 
 export interface RunInput {
   plan: ScheduledRun;
@@ -47,9 +47,9 @@ function skipsEveryStop(stops: AlignedStop[]): boolean {
 
 function skipClosedStops(stops: AlignedStop[], closures: Closure[]): void {
   for (const stop of closures.length > 0 ? stops : []) {
-    const closure = closures.find(({ stationId }) => stationId === stop.plan.stationId);
+    const isClosed = closures.some(({ stationId }) => stationId === stop.plan.stationId);
     const wasServed = stop.before?.passed && !stop.before.skipped;
-    if (closure && !wasServed) stop.report = { state: 'skipped', at: closure.seenAt };
+    if (isClosed && !wasServed) stop.report = { state: 'skipped' };
   }
 }
 
@@ -94,6 +94,20 @@ function hasChangesAhead({ calls }: Run): boolean {
   );
 }
 
+function listsEveryStop(reports: TrainReport[], stops: AlignedStop[]): boolean {
+  return reports.some((report) => report.listsEveryStop && report.stops.length > 0) && stops.some(({ report }) => report);
+}
+
+function locateVehicle(timetable: Timetable, plan: ScheduledRun, stops: AlignedStop[], reports: TrainReport[], estimatesAt: number): VehicleProgress | undefined {
+  let position = reports.findLast(({ nextSeq, nextStopId, fix }) => (nextSeq ?? nextStopId ?? fix) !== undefined);
+  if (!position) return undefined;
+  // A whole list can number its stops afresh, and says itself how far the train is.
+  if (listsEveryStop(reports, stops)) position = { key: position.key, at: position.at, fix: position.fix, stops: [] };
+  const hasEstimates = latestReported(reports, 'delayMs') !== undefined || stops.some(({ report }) => report && !report.state);
+  const useGps = !hasEstimates || isStale(estimatesAt, position.at);
+  return vehicleProgress(timetable, plan, stops, position, useGps);
+}
+
 /** One run after one poll, or undefined when too little is known to make a run of it. */
 export function buildLiveRun(
   timetable: Timetable,
@@ -119,32 +133,15 @@ export function buildLiveRun(
   const measuredAt = newest(leading.map((report) => report.at));
   // An estimate that is older than its feed gets a minute's grace, in which it can be put back.
   const at = carriedAt === undefined ? feedAt : Math.max(measuredAt!, carriedAt - DELAYED_AFTER_MS);
-  const listsEveryStop =
-    updates.some((report) => report.listsEveryStop && report.stops.length > 0) &&
-    stops.some(({ report }) => report);
-  const position = reports.findLast(
-    (report) => (report.nextSeq ?? report.nextStopId ?? report.fix) !== undefined,
-  );
-  const delayMs = latestReported(reports, 'delayMs');
-  const hasEstimates = delayMs !== undefined || stops.some(({ report }) => report && !report.state);
   const calls = cancelled
     ? cancelledStopTimes(stops, at)
     : buildLiveStopTimes(timetable, stops, {
         at,
         measuredAt: updates.length > 0 ? measuredAt : undefined,
         silenceMs: at - (before?.confirmedAt ?? -Infinity),
-        delayMs,
-        vehicle:
-          position &&
-          vehicleProgress(
-            timetable,
-            plan,
-            stops,
-            // A list of the feed's own can number its stops afresh, and says itself how far the train is.
-            listsEveryStop ? { ...position, nextSeq: undefined, nextStopId: undefined } : position,
-            !hasEstimates || isStale(at, position.at),
-          ),
-        listsEveryStop,
+        delayMs: latestReported(reports, 'delayMs'),
+        vehicle: locateVehicle(timetable, plan, stops, reports, at),
+        listsEveryStop: listsEveryStop(reports, stops),
         keepsLastKnown,
       });
   if (calls.length < 2) return undefined;

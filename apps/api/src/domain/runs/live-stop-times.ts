@@ -91,7 +91,7 @@ function markProgress(stopTimes: StopTime[], stops: AlignedStop[], update: RunUp
     left = Math.max(left, index === stops.length - 1 ? stops.length : index);
   });
   stopTimes.forEach((stopTime, index) => {
-    const { report, before } = stops[index]!;
+    const { report, reportedAt = update.at, before } = stops[index]!;
     stopTime.passed = index < left;
     const justLeft = stopTime.passed && before?.held && update.silenceMs <= MAX_REPORT_GAP_MS;
     if (justLeft && stopTime.liveDeparture === null) {
@@ -105,7 +105,7 @@ function markProgress(stopTimes: StopTime[], stops: AlignedStop[], update: RunUp
     stopTime.held = waits && !stopTime.passed && !stopTime.skipped && isCurrent;
     stopTime.arrived =
       stopTime.held && (report?.progress === 'arrived' || (isNext && vehicle.isStopped));
-    const overdue = (report?.at ?? update.at) - dueAt;
+    const overdue = reportedAt - dueAt;
     if (stopTime.held && overdue >= OVERDUE_MS && stopTime.liveDeparture !== null) {
       stopTime.liveDeparture += overdue;
     }
@@ -189,13 +189,12 @@ function keepTimesInOrder(stopTimes: StopTime[]): void {
 
 function outcomeOf(
   stopTime: StopTime,
-  { report }: AlignedStop,
-  leftByReport: boolean,
+  { reportedAt }: AlignedStop, leftByReport: boolean,
 ): StopTime['outcome'] {
   if (!isPassengerStop(stopTime)) return 'unknown';
   if (stopTime.skipped) return 'skipped';
-  if (!report || !stopTime.reported) return stopTime.outcome;
-  const timeWentBy = stopTime.liveDeparture !== null && stopTime.liveDeparture < report.at;
+  if (reportedAt === undefined || !stopTime.reported) return stopTime.outcome;
+  const timeWentBy = stopTime.liveDeparture !== null && stopTime.liveDeparture < reportedAt;
   return leftByReport || timeWentBy ? 'served' : 'unknown';
 }
 

@@ -1,7 +1,7 @@
 import { htmlToPlainText } from '../../domain/alerts/plain-text';
 import type { AlertReport, AlertSelector } from '../../domain/runs/feed-update';
 import { ALERT_EFFECT, type FeedAlert, type FeedText } from './realtime-messages';
-import { secondsToMs, omitUndefined, trimmedText, trainKeyOf } from './realtime-trains';
+import { secondsToMs, trimmedText, trainKeyOf } from './realtime-trains';
 
 const MAX_SELECTORS = 1000;
 
@@ -41,7 +41,7 @@ export function toAlertReports(
     .filter(({ routeType, routeId, trip }) => routeId || trip || isRailType(routeType))
     .map(({ agencyId, routeId, stopId, directionId, trip = {} }): AlertSelector => {
       const namesTrain = trip.tripId || trip.startTime;
-      return omitUndefined({
+      return ({
         agencyId: trimmedText(agencyId),
         routeId: trimmedText(routeId ?? trip.routeId),
         stopId: trimmedText(stopId),
@@ -56,12 +56,12 @@ export function toAlertReports(
     pickTranslation(alert.ttsDescriptionText) || body,
   );
   return [
-    omitUndefined({
+    ({
       id: trimmedText(id)!,
       text: written,
       spokenText: spoken === written ? undefined : spoken,
       periods: activePeriod.map(({ start, end }) =>
-        omitUndefined({ start: secondsToMs(start), end: secondsToMs(end) }),
+        ({ start: secondsToMs(start), end: secondsToMs(end) }),
       ),
       scopes,
       noService: noService || undefined,

@@ -34,12 +34,7 @@ const RAILROAD_STATUSES = new Map<string, Pick<StopReport, 'progress' | 'announc
   ['departed', { progress: 'departed' }],
 ]);
 
-/** Leaves out what was not sent, so that merged reports never blank each other's fields. */
-export function omitUndefined<T extends object>(fields: T): T {
-  const defined: Partial<T> = {};
-  for (const name in fields) if (fields[name] !== undefined) defined[name] = fields[name];
-  return defined as T;
-}
+
 
 export function trimmedText(
   value: string | undefined,
@@ -67,7 +62,7 @@ function measuredAt(timestamp: number | undefined, publishedAt: number): number 
 
 export function trainKeyOf(trip: FeedTrip): TrainKey {
   const start = /^(\d{1,3}):(\d\d):(\d\d)$/.exec(trip.startTime?.trim() ?? '');
-  return omitUndefined({
+  return ({
     feedTripId: trimmedText(trip.tripId),
     routeId: trimmedText(trip.routeId),
     directionId: trip.directionId,
@@ -91,7 +86,7 @@ function toTimeReport(
   const delayMs = event.delay === undefined ? undefined : event.delay * 1000;
   return (time ?? planned ?? delayMs) === undefined
     ? undefined
-    : omitUndefined({ time, delayMs, planned });
+    : ({ time, delayMs, planned });
 }
 
 function toStopReport(
@@ -103,8 +98,9 @@ function toStopReport(
   const { track, trainStatus } = Object.assign({}, ...(update.railroad ?? []));
   const allowed = (type?: number): boolean | undefined =>
     type === undefined ? undefined : type !== NOT_ALLOWED;
+  const status = RAILROAD_STATUSES.get(trainStatus?.toLowerCase().replace(/[^a-z]/g, ''));
   const noData = relation === STOP_RELATION.noData ? 'noData' : undefined;
-  return omitUndefined({
+  return ({
     seq: keepSequence ? update.stopSequence : undefined,
     stopId: trimmedText(update.stopId),
     arrival: toTimeReport(update.arrival, publishedAt),
@@ -114,7 +110,8 @@ function toStopReport(
     assignedStopId: trimmedText(properties.assignedStopId),
     pickUp: allowed(properties.pickupType),
     setDown: allowed(properties.dropOffType),
-    ...RAILROAD_STATUSES.get(trainStatus?.toLowerCase().replace(/[^a-z]/g, '')),
+progress: status?.progress,
+announcement: status?.announcement,
   });
 }
 
@@ -128,8 +125,8 @@ function fromTripUpdate(update: FeedTripUpdate, publishedAt: number): TrainRepor
   const stops = stopTimeUpdate.map((stop) => toStopReport(stop, !hasOwnStopList, publishedAt));
   const key = trainKeyOf(is('duplicated') ? { ...trip, ...properties } : trip);
   const near = stops.map(absoluteTimeOf).find(Boolean);
-  return omitUndefined({
-    key: omitUndefined({ ...key, number: trimmedText(properties.tripShortName), near }),
+  return ({
+    key: ({ ...key, number: trimmedText(properties.tripShortName), near }),
     at: measuredAt(update.timestamp, publishedAt),
     feedAt: publishedAt,
     state: is('canceled') ? 'cancelled' : is('deleted') && 'deleted',
@@ -148,7 +145,7 @@ function fromVehiclePosition(vehicle: FeedVehicle, publishedAt: number): TrainRe
   const at = measuredAt(vehicle.timestamp, publishedAt);
   const { latitude: lat = 0, longitude: lon = 0 } = vehicle.position ?? {};
   const isValidPosition = Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0);
-  return omitUndefined({
+  return ({
     key: { ...trainKeyOf(vehicle.trip ?? {}), near: at },
     at,
     feedAt: publishedAt,

@@ -1,6 +1,6 @@
 import type { TrainKey } from '../../domain/runs/feed-update';
 import { wallClockToInstant } from '../../domain/timetable/time-zone';
-import { omitUndefined, trimmedText, type RealtimeDialect } from '../gtfs/realtime-trains';
+import { trimmedText, type RealtimeDialect } from '../gtfs/realtime-trains';
 
 const ZONE = 'America/New_York';
 
@@ -21,7 +21,7 @@ function startOf({ serviceDate, startSeconds, near }: TrainKey): number | undefi
  */
 export const mnrRealtime: RealtimeDialect = (report, entity) => ({
   ...report,
-  key: omitUndefined({
+  key: ({
     number: trimmedText(entity.id),
     routeId: report.key.routeId,
     near: startOf(report.key),
