@@ -1,21 +1,21 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import fc from 'fast-check';
-import { Log } from '../../../apps/api/src/common/log';
-import { buildSnapshot, emptySnapshot } from '../../../apps/api/src/domain/runs/build-snapshot';
+import { Log } from '@rail/api/common/log';
+import { buildSnapshot, emptySnapshot } from '@rail/api/domain/runs/build-snapshot';
 import {
   decodeSnapshot,
   encodeSnapshot,
-} from '../../../apps/api/src/modules/live/snapshot-message';
+} from '@rail/api/modules/live/snapshot-message';
 import {
   encodeFeed,
   STOP_RELATION,
   TRIP_RELATION,
-} from '../../../apps/api/src/operators/gtfs/realtime-messages';
-import { GtfsRealtimeSource } from '../../../apps/api/src/operators/gtfs/realtime-source';
-import { standardRealtime } from '../../../apps/api/src/operators/gtfs/realtime-trains';
-import { makeTempDir } from '../../../apps/api/test/harness';
-import { createTestRailway, ms } from '../../../apps/api/test/live/test-railway';
+} from '@rail/api/operators/gtfs/realtime-messages';
+import { GtfsRealtimeSource } from '@rail/api/operators/gtfs/realtime-source';
+import { standardRealtime } from '@rail/api/operators/gtfs/realtime-trains';
+import { makeTempDir } from '@rail/api/test/harness';
+import { createTestRailway, ms } from '@rail/api/test/live/test-railway';
 
 const MINUTE = 60_000;
 export const STATIONS = ['A', 'B', 'C', 'D'];

@@ -17,7 +17,8 @@ describeWithPostgres('an outage of the feed, on PostgreSQL', () => {
     postgres = await startPostgres();
     let feed = encodeFeed({ timestamp: seconds('09:30') }, [cancellation(), alertEntity('Works')]);
     const origin = await serveOnLoopback((_, response) => response.writeHead(feed ? 200 : 503).end(feed));
-    const env = { OPERATOR: 'gtfs', GTFS_SOURCE: gtfsFolder(gtfsFiles(FOUR_STOPS)), GTFS_RT_SOURCES: `${origin}/live`, DATABASE_URL: postgres.url };
+    const env = { OPERATOR: 'gtfs', GTFS_SOURCE: gtfsFolder(gtfsFiles(FOUR_STOPS)), GTFS_RT_SOURCES: `${origin}/live`, DATABASE_URL: postgres.url,
+TICKET_SECRET: 's'.repeat(32) };
     const startTwo = async (time) => {
       while (servers.length < 2) servers.push(await launchServer({ ...env, CLOCK_START: isoAt(time) }));
     };

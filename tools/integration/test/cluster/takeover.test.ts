@@ -6,6 +6,7 @@ import { moment } from '@rail/api/test/history/feeds';
 import { RAILWAY } from '@rail/api/test/history/runs';
 import { serveOnLoopback } from '@rail/api/test/loopback';
 import { launchServer, retryUntilPasses } from '@rail/stand-in/test/launch';
+import known from '../released/0.1.0/known.json';
 import { describeWithPostgres, startPostgres } from '../postgres';
 import { errorCodeOf, dataOf } from '@rail/stand-in/test/ticket-harness';
 
@@ -46,6 +47,7 @@ describeWithPostgres('several backends on one PostgreSQL', () => {
       POLL_SECONDS: '0.1',
       CLOCK_START: moment(0, '10:04'),
       DATABASE_URL: postgres.url,
+TICKET_SECRET: known.secret,
     });
     servers.push(server);
     return { ...server, name };
