@@ -3,10 +3,7 @@ import { join } from 'node:path';
 import fc from 'fast-check';
 import { Log } from '@rail/api/common/log';
 import { buildSnapshot, emptySnapshot } from '@rail/api/domain/runs/build-snapshot';
-import {
-  decodeSnapshot,
-  encodeSnapshot,
-} from '@rail/api/modules/live/snapshot-message';
+import { decodeSnapshot, encodeSnapshot } from '@rail/api/modules/live/snapshot-message';
 import {
   encodeFeed,
   STOP_RELATION,

@@ -54,6 +54,14 @@ function assertMatchesReality({ now, feedState, trains, trips }) {
   );
 }
 
+function assertPastStays(previous, { trips }) {
+  previous.trips.forEach((trip, train) =>
+    trip.stops.forEach((stop, index) => {
+      if (isConfirmedDeparted(stop)) assert.ok(isConfirmedDeparted(trips[train].stops[index]));
+    }),
+  );
+}
+
 /** `known` is the last step at which the feed was up. */
 function assertNoBetterThan(known, { now, trips, radar }) {
   const isStale = now - known.now > 600_000;
@@ -82,6 +90,7 @@ test(
         for await (const step of play(day)) {
           assertRepliesAgree(step);
           assertMatchesReality(step);
+          assertPastStays(known ?? step, step);
           // An empty feed is sound once no train is due.
           const isSound = step.feedState === 'up' || Date.parse(step.radar.updatedAt) > known.now;
           if (isSound) known = step;

@@ -177,3 +177,9 @@ test.each([
     ]);
   },
 );
+
+test('a train whose remaining stops are skipped after it has left a station still left it', async () => {
+  const line = await lastPolled('10:11', tripUpdate([departureAt('B', '10:10')]));
+  for (const time of ['10:12', '10:13']) line.poll(time, [tripUpdate(['C', 'D'].map(skippedStop))]);
+  expect(line.departed('10:13', 'B')).toMatchObject([{ status: 'Departed', basis: 'Reported' }]);
+});

@@ -258,7 +258,9 @@ test('A skip stays, as last known, when stop lists fail and vehicles go on', asy
   lists['0067'] = { errorMessage: 'GTFS error' };
   service.methods.getVehicleData = () => [vehicle('10:12')];
   await pollAt('10:12');
-  expect(await board('metropark')).toMatchObject([{ skipped: true, lastKnownAt: timeOnDay('10:00') }]);
+  expect(await board('metropark')).toMatchObject([
+    { skipped: true, lastKnownAt: timeOnDay('10:00') },
+  ]);
 });
 
 test('One failing method costs only itself, and no secret reaches the log', async () => {

@@ -82,7 +82,7 @@ export function tripDescriptorOf({ planned, extra, cancelled }: SimulatedRun): F
   };
 }
 
-/** What the operator's live feed says of one journey at a moment. */
+/** What the operator's live feed says of one run at a moment. */
 export function feedEntitiesOf(journey: SimulatedRun, now: number): FeedEntity[] {
   const { number, serviceDate, destination } = journey.planned;
   const id = `${serviceDate}-${number}`;

@@ -1,6 +1,6 @@
 import type { TripReply, TripStop } from '../schemas/trips';
 
-/** Finds a call again in a newer reply. The nearest `seq` wins, since a new timetable may renumber. */
+/** Finds a stop again in a newer reply. The nearest `seq` wins, since a new timetable may renumber. */
 export function findStop(trip: TripReply, stationId: string, seq: number): TripStop | undefined {
   return trip.stops
     .filter((stop) => stop.stationId === stationId)

@@ -32,7 +32,7 @@ export const serviceDetails = z.object({
 /** What a board row and a trip's stop both say about one train at one station. */
 export const stopTimeReply = z.object({
   tripId: z.string(),
-  /** With `tripId` it names one call, also where a train visits a station twice. */
+  /** With `tripId` it names one stop, also where a train visits a station twice. */
   seq: z.number(),
   stationId: z.string(),
   scheduledAt: instant,
@@ -93,7 +93,7 @@ const possibleStop = z.object({
   lineId: z.string(),
   destination: z.string(),
   stationId: z.string(),
-  /** About when it would call, going by past runs. Never an official time. */
+  /** About when it would stop, going by past runs. Never an official time. */
   aroundAt: instant,
   evidenceCount: z.number(),
   /** How many runs were counted. */

@@ -47,7 +47,7 @@ describeWithPostgres('several backends on one PostgreSQL', () => {
       POLL_SECONDS: '0.1',
       CLOCK_START: moment(0, '10:04'),
       DATABASE_URL: postgres.url,
-TICKET_SECRET: known.secret,
+      TICKET_SECRET: known.secret,
     });
     servers.push(server);
     return { ...server, name };

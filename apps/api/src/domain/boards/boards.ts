@@ -31,11 +31,11 @@ export const NO_PREDICTIONS: Predictions = {
   historyOf: () => NO_TRAIN_HISTORY,
 };
 
-function firstIndexAtOrAfter(visits: readonly RunDeparture[], at: number): number {
-  let [low, high] = [0, visits.length];
+function firstIndexAtOrAfter(runDepartures: readonly RunDeparture[], at: number): number {
+  let [low, high] = [0, runDepartures.length];
   while (low < high) {
     const middle = (low + high) >> 1;
-    if (visits[middle]!.departure < at) low = middle + 1;
+    if (runDepartures[middle]!.departure < at) low = middle + 1;
     else high = middle;
   }
   return low;
@@ -51,16 +51,16 @@ export function scheduledDepartures(
 ): RunDeparture[] {
   const found: RunDeparture[] = [];
   for (const date of dates) {
-    const visits = dayIndex(context.timetable, date).departures(from.id, to?.id);
+    const runDepartures = dayIndex(context.timetable, date).departures(from.id, to?.id);
     const limit = found.length + maxPerDate;
     for (
-      let at = firstIndexAtOrAfter(visits, since);
-      at < visits.length && found.length < limit;
+      let at = firstIndexAtOrAfter(runDepartures, since);
+      at < runDepartures.length && found.length < limit;
       at += 1
     ) {
-      const visit = visits[at]!;
-      if (visit.departure >= until) break;
-      if (!context.liveRuns.has(visit.run.id)) found.push(visit);
+      const runDeparture = runDepartures[at]!;
+      if (runDeparture.departure >= until) break;
+      if (!context.liveRuns.has(runDeparture.run.id)) found.push(runDeparture);
     }
   }
   return found;
@@ -94,9 +94,9 @@ function hasLeft(context: BoardContext, { run, index }: RunDeparture<Run>): bool
 }
 
 /** A row that left the board in an outage is not listed as departed. A cancelled one is listed as such. */
-function isOver(context: BoardContext, visit: RunDeparture<Run>): boolean {
-  const { passed, cancelled, skipped } = visit.run.calls[visit.index]!;
-  return passed || ((cancelled || skipped) && hasLeft(context, visit));
+function isOver(context: BoardContext, runDeparture: RunDeparture<Run>): boolean {
+  const { passed, cancelled, skipped } = runDeparture.run.calls[runDeparture.index]!;
+  return passed || ((cancelled || skipped) && hasLeft(context, runDeparture));
 }
 
 export function buildBoard(context: BoardContext, query: BoardQuery): BoardReply {
@@ -106,9 +106,9 @@ export function buildBoard(context: BoardContext, query: BoardQuery): BoardReply
   const dates = datesAround(timetable, now);
   const live = context.liveIndex.departures(from.id, to?.id);
   const split = firstIndexAtOrAfter(live, end);
-  const waiting = live.slice(0, split).filter((visit) => !hasLeft(context, visit));
+  const waiting = live.slice(0, split).filter((runDeparture) => !hasLeft(context, runDeparture));
   const coming = [...waiting, ...scheduledDepartures(context, query, dates, [now, end])]
-    .map((visit) => withCurrentRun(context, visit))
+    .map((runDeparture) => withCurrentRun(context, runDeparture))
     .sort(inTimetableOrder);
   const later = [
     ...live.slice(split, split + LATER_ROWS),
@@ -116,12 +116,12 @@ export function buildBoard(context: BoardContext, query: BoardQuery): BoardReply
   ]
     .sort(inTimetableOrder)
     .slice(0, LATER_ROWS)
-    .map((visit) => withCurrentRun(context, visit));
+    .map((runDeparture) => withCurrentRun(context, runDeparture));
   const shown = [...coming, ...later];
   const until = Math.max(end, shown.at(-1)?.departure ?? end);
   return {
-    departures: coming.map((visit) => cachedDepartureRow(context, visit, to?.id)),
-    later: later.map((visit) => cachedDepartureRow(context, visit, to?.id)),
+    departures: coming.map((runDeparture) => cachedDepartureRow(context, runDeparture, to?.id)),
+    later: later.map((runDeparture) => cachedDepartureRow(context, runDeparture, to?.id)),
     mayAlsoStop: possibleStops(context, query, end),
     alerts: alertsForRider(context, query, [now, until], ({ id }) =>
       shown.some(({ run }) => run.id === id),
@@ -140,9 +140,9 @@ export function buildRecentlyDeparted(context: BoardContext, from: Station): Dep
     now,
   ]);
   const departures = [...context.liveIndex.departures(from.id), ...planned]
-    .map((visit) => withCurrentRun(context, visit))
-    .filter((visit) => isOver(context, visit) && leftAt(visit) >= since)
+    .map((runDeparture) => withCurrentRun(context, runDeparture))
+    .filter((runDeparture) => isOver(context, runDeparture) && leftAt(runDeparture) >= since)
     .sort((a, b) => leftAt(b) - leftAt(a))
-    .map((visit) => cachedDepartureRow(context, visit));
+    .map((runDeparture) => cachedDepartureRow(context, runDeparture));
   return { departures, ...context.freshness };
 }

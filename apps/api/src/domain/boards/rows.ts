@@ -24,10 +24,10 @@ export function destinationOf({ timetable }: BoardContext, run: Run, stopTime?: 
 
 export function buildDepartureRow(
   context: BoardContext,
-  visit: RunDeparture<Run>,
+  runDeparture: RunDeparture<Run>,
   to?: string,
 ): Departure {
-  const { run, index } = visit;
+  const { run, index } = runDeparture;
   const stopTime = run.calls[index]!;
   const row = buildStopStatus(context, run, stopTime, 'departure') as Departure;
   const { number, lineId } = partAt(run, stopTime.seq);
@@ -38,7 +38,7 @@ export function buildDepartureRow(
   row.peak = run.peak ?? undefined;
   if (run.crowding && !stopTime.passed) row.crowding = run.crowding.crowding;
   row.extra = run.extra || !stopTime.listed;
-  const arrivalStop = to === undefined ? undefined : findArrivalStopTime(visit, to);
+  const arrivalStop = to === undefined ? undefined : findArrivalStopTime(runDeparture, to);
   row.hints = context.predictions
     .hintsFor(run)
     .filter(({ stationId }) => stationId === stopTime.stationId || stationId === to)
@@ -69,14 +69,16 @@ const rowCache = weakMemoize<Predictions, (run: Run) => CachedRows>(() =>
  */
 export function cachedDepartureRow(
   context: BoardContext,
-  visit: RunDeparture<Run>,
+  runDeparture: RunDeparture<Run>,
   to?: string,
 ): Departure {
-  const cached = rowCache(context.predictions)(visit.run);
-  
-  const feed = context.feedStateOf(visit.run);
-  if (feed !== (cached.feed ??= feed)) Object.assign(cached, { feed, withoutTo: [], byTo: undefined });
+  const cached = rowCache(context.predictions)(runDeparture.run);
+
+  const feed = context.feedStateOf(runDeparture.run);
+  if (feed !== (cached.feed ??= feed))
+    Object.assign(cached, { feed, withoutTo: [], byTo: undefined });
   let rows = cached.withoutTo;
-  if (to !== undefined) rows = (cached.byTo ??= new Map()).get(to) ?? cached.byTo.set(to, []).get(to)!;
-  return (rows[visit.index] ??= Object.freeze(buildDepartureRow(context, visit, to)));
+  if (to !== undefined)
+    rows = (cached.byTo ??= new Map()).get(to) ?? cached.byTo.set(to, []).get(to)!;
+  return (rows[runDeparture.index] ??= Object.freeze(buildDepartureRow(context, runDeparture, to)));
 }

@@ -13,6 +13,7 @@ export function lastServedStop(run: Run): StopTime | undefined {
 
 /** The train was to go further, but every later stop is skipped. */
 export function endsAt(run: Run, stopTime: StopTime): boolean {
+  if (stopTime.departedOnward) return false;
   const planned = run.calls.findLast((one) => one.setDown);
   if (!planned?.skipped || stopTime.skipped || planned.seq < stopTime.seq) return false;
   return (lastServedStop(run)?.seq ?? -Infinity) <= stopTime.seq;

@@ -25,13 +25,17 @@ export function buildTripStop(context: BoardContext, run: Run, stopTime: StopTim
     stopTime === run.calls.find((one) => one.pickUp && !one.skipped) &&
     stopTime !== run.calls.at(-1);
   const event = pickUp || isOrigin ? 'departure' : 'arrival';
-  const stop: TripStop = Object.assign(buildStopStatus(context, run, stopTime, event), arrivalAt(context, stopTime), {
-    passed: stopTime.passed,
-    official: stopTime.listed || run.extra,
-    pickUp,
-    setDown: stopTime.setDown,
-    plannedTrack: stopTime.details?.plannedTrack ?? undefined,
-  });
+  const stop: TripStop = Object.assign(
+    buildStopStatus(context, run, stopTime, event),
+    arrivalAt(context, stopTime),
+    {
+      passed: stopTime.passed,
+      official: stopTime.listed || run.extra,
+      pickUp,
+      setDown: stopTime.setDown,
+      plannedTrack: stopTime.details?.plannedTrack ?? undefined,
+    },
+  );
   return withBasis(context, run, stopTime, stop);
 }
 

@@ -164,7 +164,7 @@ function applyReport(timetable: Timetable, stops: AlignedStop[], train: TrainRep
   const { at, hasOwnSchedule } = train;
   const attach = (aligned: AlignedStop, stop: StopReport): AlignedStop => {
     aligned.report = aligned.report ? mergeReports(aligned.report, stop) : stop;
-aligned.reportedAt = at;
+    aligned.reportedAt = at;
     if (hasOwnSchedule) aligned.plan = retimed(aligned.plan, stop);
     return aligned;
   };

@@ -95,15 +95,29 @@ function hasChangesAhead({ calls }: Run): boolean {
 }
 
 function listsEveryStop(reports: TrainReport[], stops: AlignedStop[]): boolean {
-  return reports.some((report) => report.listsEveryStop && report.stops.length > 0) && stops.some(({ report }) => report);
+  return (
+    reports.some((report) => report.listsEveryStop && report.stops.length > 0) &&
+    stops.some(({ report }) => report)
+  );
 }
 
-function locateVehicle(timetable: Timetable, plan: ScheduledRun, stops: AlignedStop[], reports: TrainReport[], estimatesAt: number): VehicleProgress | undefined {
-  let position = reports.findLast(({ nextSeq, nextStopId, fix }) => (nextSeq ?? nextStopId ?? fix) !== undefined);
+function locateVehicle(
+  timetable: Timetable,
+  plan: ScheduledRun,
+  stops: AlignedStop[],
+  reports: TrainReport[],
+  estimatesAt: number,
+): VehicleProgress | undefined {
+  let position = reports.findLast(
+    ({ nextSeq, nextStopId, fix }) => (nextSeq ?? nextStopId ?? fix) !== undefined,
+  );
   if (!position) return undefined;
   // A whole list can number its stops afresh, and says itself how far the train is.
-  if (listsEveryStop(reports, stops)) position = { key: position.key, at: position.at, fix: position.fix, stops: [] };
-  const hasEstimates = latestReported(reports, 'delayMs') !== undefined || stops.some(({ report }) => report && !report.state);
+  if (listsEveryStop(reports, stops))
+    position = { key: position.key, at: position.at, fix: position.fix, stops: [] };
+  const hasEstimates =
+    latestReported(reports, 'delayMs') !== undefined ||
+    stops.some(({ report }) => report && !report.state);
   const useGps = !hasEstimates || isStale(estimatesAt, position.at);
   return vehicleProgress(timetable, plan, stops, position, useGps);
 }

@@ -189,7 +189,8 @@ function keepTimesInOrder(stopTimes: StopTime[]): void {
 
 function outcomeOf(
   stopTime: StopTime,
-  { reportedAt }: AlignedStop, leftByReport: boolean,
+  { reportedAt }: AlignedStop,
+  leftByReport: boolean,
 ): StopTime['outcome'] {
   if (!isPassengerStop(stopTime)) return 'unknown';
   if (stopTime.skipped) return 'skipped';
@@ -230,9 +231,12 @@ export function buildLiveStopTimes(
       listed || passed || update.keepsLastKnown || stops[index]!.report,
   );
   const passed = countPassed(stopTimes, update.at, update.at);
+  const lastServed = stopTimes.findLastIndex(({ setDown, skipped }) => setDown && !skipped);
   const confirmed = countConfirmed(stopTimes, update);
   stopTimes.forEach((stopTime, index) => {
     stopTime.passed = index < passed;
+    stopTime.departedOnward =
+      stopTime.passed && (index < lastServed || stops[index]!.before?.departedOnward === true);
     stopTime.presumed = stopTime.passed && index >= confirmed;
     if (stopTime.passed)
       stopTime.outcome = outcomeOf(stopTime, stops[index]!, index < leftByReport);

@@ -22,6 +22,7 @@ export function unreportedStopTime(plan: ScheduledStopTime, listed = true): Stop
     cancelled: false,
     passed: false,
     presumed: false,
+    departedOnward: false,
     arrived: false,
     held: false,
     outcome: 'unknown',

@@ -19,6 +19,8 @@ export interface StopTime extends ScheduledStopTime {
   passed: boolean;
   /** It is `passed` only because the timetable's time, or an old estimate, has gone by. */
   presumed: boolean;
+  /** It left here with a stop still to serve, so later skips do not make this its end. */
+  departedOnward: boolean;
   /** The operator says that the train is standing here. */
   arrived: boolean;
   /** The operator says that the train has not left here, whatever the clock says. */

@@ -66,7 +66,8 @@ export function vehicleProgress(
 ): VehicleProgress | undefined {
   if (!useGps && feedAt - at >= POSITION_MAX_AGE_MS) return undefined;
   // A moving vehicle's stop id is the stop behind it in some feeds, so estimates come before it.
- const stationId = useGps || isStopped ? resolveStationId(timetable, { stopId: nextStopId }) : undefined;
+  const stationId =
+    useGps || isStopped ? resolveStationId(timetable, { stopId: nextStopId }) : undefined;
   const named =
     stops.find(({ plan, listed }) => listed && plan.seq === nextSeq) ??
     firstAhead(stops.filter(({ plan }) => plan.stationId === stationId));

@@ -41,13 +41,13 @@ export function toAlertReports(
     .filter(({ routeType, routeId, trip }) => routeId || trip || isRailType(routeType))
     .map(({ agencyId, routeId, stopId, directionId, trip = {} }): AlertSelector => {
       const namesTrain = trip.tripId || trip.startTime;
-      return ({
+      return {
         agencyId: trimmedText(agencyId),
         routeId: trimmedText(routeId ?? trip.routeId),
         stopId: trimmedText(stopId),
         directionId: directionId ?? trip.directionId,
         train: namesTrain ? trainKeyOf(trip) : undefined,
-      });
+      };
     });
   if (scopes.length === 0 && informedEntity.length > 0) return [];
   const written = joinHeadlineAndBody(headline, body);
@@ -56,16 +56,17 @@ export function toAlertReports(
     pickTranslation(alert.ttsDescriptionText) || body,
   );
   return [
-    ({
+    {
       id: trimmedText(id)!,
       text: written,
       spokenText: spoken === written ? undefined : spoken,
-      periods: activePeriod.map(({ start, end }) =>
-        ({ start: secondsToMs(start), end: secondsToMs(end) }),
-      ),
+      periods: activePeriod.map(({ start, end }) => ({
+        start: secondsToMs(start),
+        end: secondsToMs(end),
+      })),
       scopes,
       noService: noService || undefined,
       seenAt: now,
-    }),
+    },
   ];
 }

@@ -56,11 +56,14 @@ export class GtfsRealtimeSource implements LiveSource {
 
   /** By a hash of each feed's address, which can hold a key. */
   get memory(): Record<string, FeedMemory> {
-    return Object.fromEntries(this.sources.map((source) => [hash('sha256', source), this.memoryOf(source)]));
+    return Object.fromEntries(
+      this.sources.map((source) => [hash('sha256', source), this.memoryOf(source)]),
+    );
   }
 
   set memory(saved: Record<string, FeedMemory>) {
-    for (const source of this.sources) this.feeds.set(source, saved[hash('sha256', source)] ?? this.memoryOf(source));
+    for (const source of this.sources)
+      this.feeds.set(source, saved[hash('sha256', source)] ?? this.memoryOf(source));
   }
 
   health(now: number): FeedHealth[] {

@@ -34,8 +34,6 @@ const RAILROAD_STATUSES = new Map<string, Pick<StopReport, 'progress' | 'announc
   ['departed', { progress: 'departed' }],
 ]);
 
-
-
 export function trimmedText(
   value: string | undefined,
   maxChars = MAX_ID_CHARS,
@@ -62,13 +60,13 @@ function measuredAt(timestamp: number | undefined, publishedAt: number): number 
 
 export function trainKeyOf(trip: FeedTrip): TrainKey {
   const start = /^(\d{1,3}):(\d\d):(\d\d)$/.exec(trip.startTime?.trim() ?? '');
-  return ({
+  return {
     feedTripId: trimmedText(trip.tripId),
     routeId: trimmedText(trip.routeId),
     directionId: trip.directionId,
     serviceDate: serviceDateOf(trip.startDate),
     startSeconds: start?.slice(1).reduce((sum, part) => sum * 60 + Number(part), 0),
-  });
+  };
 }
 
 function plausibleTime(seconds: number | undefined, publishedAt: number): number | undefined {
@@ -84,9 +82,7 @@ function toTimeReport(
   const time = plausibleTime(event.time, publishedAt);
   const planned = plausibleTime(event.scheduledTime, publishedAt);
   const delayMs = event.delay === undefined ? undefined : event.delay * 1000;
-  return (time ?? planned ?? delayMs) === undefined
-    ? undefined
-    : ({ time, delayMs, planned });
+  return (time ?? planned ?? delayMs) === undefined ? undefined : { time, delayMs, planned };
 }
 
 function toStopReport(
@@ -100,7 +96,7 @@ function toStopReport(
     type === undefined ? undefined : type !== NOT_ALLOWED;
   const status = RAILROAD_STATUSES.get(trainStatus?.toLowerCase().replace(/[^a-z]/g, ''));
   const noData = relation === STOP_RELATION.noData ? 'noData' : undefined;
-  return ({
+  return {
     seq: keepSequence ? update.stopSequence : undefined,
     stopId: trimmedText(update.stopId),
     arrival: toTimeReport(update.arrival, publishedAt),
@@ -110,9 +106,9 @@ function toStopReport(
     assignedStopId: trimmedText(properties.assignedStopId),
     pickUp: allowed(properties.pickupType),
     setDown: allowed(properties.dropOffType),
-progress: status?.progress,
-announcement: status?.announcement,
-  });
+    progress: status?.progress,
+    announcement: status?.announcement,
+  };
 }
 
 function fromTripUpdate(update: FeedTripUpdate, publishedAt: number): TrainReport {
@@ -125,8 +121,8 @@ function fromTripUpdate(update: FeedTripUpdate, publishedAt: number): TrainRepor
   const stops = stopTimeUpdate.map((stop) => toStopReport(stop, !hasOwnStopList, publishedAt));
   const key = trainKeyOf(is('duplicated') ? { ...trip, ...properties } : trip);
   const near = stops.map(absoluteTimeOf).find(Boolean);
-  return ({
-    key: ({ ...key, number: trimmedText(properties.tripShortName), near }),
+  return {
+    key: { ...key, number: trimmedText(properties.tripShortName), near },
     at: measuredAt(update.timestamp, publishedAt),
     feedAt: publishedAt,
     state: is('canceled') ? 'cancelled' : is('deleted') && 'deleted',
@@ -138,14 +134,14 @@ function fromTripUpdate(update: FeedTripUpdate, publishedAt: number): TrainRepor
     listsOnlyRealStops: hasOwnStopList,
     hasOwnSchedule: hasOwnStopList ?? is('duplicated'),
     delayMs: update.delay === undefined ? undefined : update.delay * 1000,
-  });
+  };
 }
 
 function fromVehiclePosition(vehicle: FeedVehicle, publishedAt: number): TrainReport {
   const at = measuredAt(vehicle.timestamp, publishedAt);
   const { latitude: lat = 0, longitude: lon = 0 } = vehicle.position ?? {};
   const isValidPosition = Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0);
-  return ({
+  return {
     key: { ...trainKeyOf(vehicle.trip ?? {}), near: at },
     at,
     feedAt: publishedAt,
@@ -155,7 +151,7 @@ function fromVehiclePosition(vehicle: FeedVehicle, publishedAt: number): TrainRe
     nextStopId: trimmedText(vehicle.stopId),
     isStopped: vehicle.currentStatus === VEHICLE_STATUS.stoppedAt || undefined,
     fix: isValidPosition ? { lat, lon, at } : undefined,
-  });
+  };
 }
 
 /** What one entity says of trains. A vehicle with no trip says nothing. */

@@ -21,11 +21,11 @@ function startOf({ serviceDate, startSeconds, near }: TrainKey): number | undefi
  */
 export const mnrRealtime: RealtimeDialect = (report, entity) => ({
   ...report,
-  key: ({
+  key: {
     number: trimmedText(entity.id),
     routeId: report.key.routeId,
     near: startOf(report.key),
-  }),
+  },
   mayBeExtra: true,
   listsEveryStop: true,
   listsOnlyRealStops: true,

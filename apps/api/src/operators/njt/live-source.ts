@@ -108,7 +108,7 @@ class RailDataSource implements LiveSource {
     const messages = async (): Promise<void> => {
       const { items } = await railData.request('getStationMSG', { station: '', line: '' }, signal);
       state.alerts = alertsOf(snapshot.timetable, items, now);
-state.alertsAt = now;
+      state.alertsAt = now;
     };
     const stationList = async (): Promise<void> => {
       const { items } = await railData.request('getStationList', {}, signal);

@@ -14,7 +14,10 @@ const DRIFT_MS = 2 * MINUTE_MS;
 function hasSkips(timetable: Timetable, number: string, list: TrainStopList): boolean {
   const planned = list.complete ? (matchRun(timetable, { number }, list.near)?.calls ?? []) : [];
   const listedIds = new Set(list.stops.map(({ stationId }) => stationId));
-  return list.stops.some(({ state }) => state) || planned.some(({ stationId }) => !listedIds.has(stationId));
+  return (
+    list.stops.some(({ state }) => state) ||
+    planned.some(({ stationId }) => !listedIds.has(stationId))
+  );
 }
 
 /** The latest of everything that RailData has said. Each poll renews only a part of it. */
@@ -102,7 +105,7 @@ export class RailDataState {
         reportFromVehicle(timetable, vehicleReport),
       ),
     ].map((report) => ({ ...report, feedAt: lastKnownAt.get(report.key.number) }));
- const { at, alerts, alertsAt, rejected } = this;
- return { at, trains, alerts, alertsAt, rejected };
+    const { at, alerts, alertsAt, rejected } = this;
+    return { at, trains, alerts, alertsAt, rejected };
   }
 }
