@@ -71,25 +71,28 @@ test('the radar pans and zooms, shows a delay, and opens a train from the map or
   await expect(page.getByTestId(`train-${enRoute.tripId}`)).toContainText(/\+[89] min/);
   await auditScreen(page, 'radar');
 
-  // Positions are compared on a station, which a refresh does not move.
-  const station = page.getByTestId('drawn-map').locator('circle').first();
-  const start = await station.boundingBox();
+  // Positions are compared on the stations, which a refresh does not move.
+  const stations = page.getByTestId('drawn-map').locator('path').first();
+  const start = await stations.boundingBox();
   const map = await page.getByTestId('drawn-map').boundingBox();
   await page.mouse.move(map.x + 10, map.y + 30);
   await page.mouse.down();
   await page.mouse.move(map.x + 50, map.y + 60, { steps: 4 });
   await page.mouse.up();
-  await expect.poll(async () => (await station.boundingBox()).x).toBeCloseTo(start.x + 40, 0);
+  await expect.poll(async () => (await stations.boundingBox()).x).toBeCloseTo(start.x + 40, 0);
   await button(page, 'Zoom in').click();
-  await expect.poll(async () => (await station.boundingBox()).y).not.toBeCloseTo(start.y + 30, 0);
+  await expect.poll(async () => (await stations.boundingBox()).y).not.toBeCloseTo(start.y + 30, 0);
   await auditScreen(page, 'radar-zoomed');
   await button(page, 'Fit the map').click();
-  await expect.poll(async () => (await station.boundingBox()).x).toBeCloseTo(start.x, 0);
+  await expect.poll(async () => (await stations.boundingBox()).x).toBeCloseTo(start.x, 0);
 
-  await page
-    .getByTestId(/^train-/)
-    .last()
-    .click();
+  // Zoomed out, every marker overlaps another.
+  for (let step = 0; step < 4; step += 1) await button(page, 'Zoom out').click();
+  await page.getByTestId(`train-${enRoute.tripId}`).click({ force: true });
+  await expect(page.getByText('Which train?')).toBeVisible();
+  await auditScreen(page, 'radar-choice');
+  await button(page, new RegExp(`^Train ${enRoute.tripNumber},.*Next: .* \\d\\d:\\d\\d`)).click();
+  await expect(page).toHaveURL(new RegExp(enRoute.tripId));
   await expect(page.getByRole('list', { name: 'Stops' })).toBeAttached();
   await button(page, 'Back').click();
   await page.getByRole('radio', { name: 'List' }).click();
@@ -117,6 +120,35 @@ test('over the map, the rider’s stop and a hint are in view at once', async ({
   await expect.poll(async () => (await handle.boundingBox()).y).toBeCloseTo(740 * (1 - 0.38), 0);
   await hint.click();
   await expect(page.getByRole('dialog').getByText('Did not stop')).toHaveCount(4);
+});
+
+test('from a station far along the line, the actions and the alert stay in view, and no notice covers the zoom buttons', async ({
+  page,
+  server,
+}) => {
+  const { maySkip } = await getData(server, '/stand-in/examples');
+  const { stops } = await getData(server, `/v1/trips/${maySkip.tripId}`);
+  const { stations } = await getData(server, '/v1/stations');
+  await server.http
+    .post('/stand-in/alerts')
+    .send({
+      text: 'This train has two cars fewer than usual, and may be crowded',
+      tripId: maySkip.tripId,
+    })
+    .expect(200);
+  await page.setViewportSize({ width: 360, height: 740 });
+  await openAsSubscriber(page);
+  await chooseStation(page, 'From', stations.find(({ id }) => id === stops[6].stationId).name);
+  await departureRow(page, maySkip).click();
+  await expect(page.getByTestId('drawn-map')).toBeVisible();
+  await expect(page.getByRole('listitem', { name: /Your station/ })).toBeInViewport({ ratio: 1 });
+  for (const name of ['Remind me', 'Explain', /alerts?:/i])
+    await expect(button(page, name)).toBeInViewport({ ratio: 1 });
+
+  await page.context().setOffline(true);
+  await expect(page.getByText('You are offline').filter({ visible: true })).toBeVisible();
+  await button(page, 'Zoom in').click();
+  await auditScreen(page, 'trip-map-offline');
 });
 
 test('when the map’s code cannot be fetched, the radar’s list and a train’s stops still work', async ({

@@ -43,7 +43,7 @@ export function Tiles({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
   tile: {
     flexGrow: 1,
     alignItems: 'center',

@@ -31,6 +31,7 @@ export const maps = {
     nextStop: 'Next: {{station}} {{time}}',
     unlocated_one: '{{count}} train is due to be running, but its position is unknown.',
     unlocated_other: '{{count}} trains are due to be running, but their positions are unknown.',
+    moreUnlocated: '{{count}} more due to be running, position unknown',
     unknown: 'Live data is down, so it is unknown whether any train is running.',
     choose: 'Which train?',
     none: 'No trains are running right now.',

@@ -2,7 +2,7 @@ export const myTrain = {
   title: 'My train',
   pin: 'Pin as My train',
   unpin: 'Unpin My train',
-  tile: { pin: 'Pin train', unpin: 'Unpin' },
+  tile: { pin: 'Pin', unpin: 'Unpin' },
   unsaved: 'That could not be saved on this phone, so My train is unchanged.',
   unread: 'Your pinned train could not be read',
   route: '{{from}} to {{to}}',

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
@@ -34,28 +34,32 @@ export function TrainIcon({ color, reported }: TrainAppearance): ReactElement {
   );
 }
 
-/** A train on the map, with its delay badge above it. */
-export function TrainMarker({
-  lateMin,
-  ...appearance
-}: TrainAppearance & Pick<MapTrain, 'lateMin'>): ReactElement {
+function DelayBadge({ minutes }: { minutes: number }): ReactElement {
   const { t } = useTranslation('maps');
   const { ink, fill } = useThemeColors().tones.warning;
   return (
-    <View style={styles.train}>
-      <TrainIcon {...appearance} />
-      {lateMin !== null && (
-        <View style={styles.above}>
-          <View style={[styles.badge, { backgroundColor: fill, borderColor: ink }]}>
-            <Text preset="small" color={ink} tabular maxFontSizeMultiplier={1} style={styles.delay}>
-              {t('delay', { count: lateMin })}
-            </Text>
-          </View>
-        </View>
-      )}
+    <View style={styles.above}>
+      <View style={[styles.badge, { backgroundColor: fill, borderColor: ink }]}>
+        <Text preset="small" color={ink} tabular maxFontSizeMultiplier={1} style={styles.delay}>
+          {t('delay', { count: minutes })}
+        </Text>
+      </View>
     </View>
   );
 }
+
+/** A train on the map, with its delay badge above it. Moving it does not draw it again. */
+export const TrainMarker = memo(function TrainMarker({
+  lateMin,
+  ...appearance
+}: TrainAppearance & Pick<MapTrain, 'lateMin'>): ReactElement {
+  return (
+    <View style={styles.train}>
+      <TrainIcon {...appearance} />
+      {lateMin !== null && <DelayBadge minutes={lateMin} />}
+    </View>
+  );
+});
 
 const RIDER_SIZE = 32;
 

@@ -60,7 +60,7 @@ export function SvgMap({
             onPress={() => onPressTrains?.(tappedTrains(placed, train.tripId, TOUCH_AREA))}
             style={[styles.train, { left: x, top: y, zIndex: train.lateMin ? 1 : 0 }]}
           >
-            <TrainMarker {...train} />
+            <TrainMarker color={train.color} reported={train.reported} lateMin={train.lateMin} />
           </PressableScale>
         ))}
       </View>

@@ -1,5 +1,5 @@
 import { Fragment, memo, type ReactElement } from 'react';
-import Svg, { Circle, G, Polyline, Text } from 'react-native-svg';
+import Svg, { G, Path, Polyline, Text } from 'react-native-svg';
 import { contrastRatio } from '@/theme/contrast';
 import { useThemeColors } from '@/theme/colors';
 import { FONT_FAMILIES } from '@/theme/fonts';
@@ -25,6 +25,8 @@ export const SvgNetwork = memo(function SvgNetwork({
     ...station,
     ...toScreen(station, camera, viewport),
   }));
+  // A very short line with round ends is a dot, so one path draws every station.
+  const dots = stations.map(({ x, y }) => `M${x.toFixed(1)} ${y.toFixed(1)}h0.01`).join('');
   return (
     <Svg width="100%" height="100%">
       <G fill="none" strokeLinecap="round" strokeLinejoin="round">
@@ -43,10 +45,9 @@ export const SvgNetwork = memo(function SvgNetwork({
           );
         })}
       </G>
-      <G fill={card} stroke={inkSoft} strokeWidth={1.5}>
-        {stations.map(({ id, x, y }) => (
-          <Circle key={id} cx={x} cy={y} r={3.25} />
-        ))}
+      <G strokeLinecap="round">
+        <Path d={dots} stroke={inkSoft} strokeWidth={8} />
+        <Path d={dots} stroke={card} strokeWidth={5} />
       </G>
       <G fill={inkSoft} fontFamily={FONT_FAMILIES.bold} fontSize={NAME_SIZE} textAnchor="middle">
         {layoutStationNames(stations, viewport).map(({ id, name, x, y }) => (

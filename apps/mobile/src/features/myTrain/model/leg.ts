@@ -153,7 +153,5 @@ export function advanceLeg(
     ...(!outdated && { endMs, arrivesAt: to.arrivesAt }),
     stationIds: trip.stops.map(({ stationId }) => stationId),
   };
-  return isConfirmedDeparted({ basis: 'Reported', ...to })
-    ? { leg, state: 'arrived' }
-    : unlessPast(leg, to.passed);
+  return isConfirmedDeparted(to) ? { leg, state: 'arrived' } : unlessPast(leg, to.passed);
 }

@@ -28,8 +28,14 @@ function MissingTrainsNotice({
 }: RadarData): ReactElement | null {
   const { t } = useTranslation('maps', { keyPrefix: 'radar' });
   if (outdated) return <Notice text={t('outdated')} />;
+  if (entries.length > 0)
+    return unlocatedCount > 0 ? (
+      <Text preset="small" secondary>
+        {t('moreUnlocated', { count: unlocatedCount })}
+      </Text>
+    ) : null;
   if (unlocatedCount > 0) return <Notice text={t('unlocated', { count: unlocatedCount })} />;
-  return entries.length > 0 ? null : <Notice text={t(isOutage(freshness) ? 'unknown' : 'none')} />;
+  return <Notice text={t(isOutage(freshness) ? 'unknown' : 'none')} />;
 }
 
 export function RadarView({ radar, listFirst, onOpen }: RadarViewProps): ReactElement {

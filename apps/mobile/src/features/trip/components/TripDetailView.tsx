@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/ui/Icon';
 import { Page } from '@/components/ui/Page';
@@ -34,6 +34,8 @@ export function TripDetailView({ detail, railway, freshness }: TripDetailViewPro
   const refresh = useRefresh();
   const { trip, boarding, focus } = detail;
   const title = t('title', { destination: trip.destination });
+  // What follows the stops is out of view at first.
+  const pastFirstFrame = useDeferredValue(true, false);
   const trackStop = boarding ?? focus;
 
   const summary = (
@@ -54,12 +56,16 @@ export function TripDetailView({ detail, railway, freshness }: TripDetailViewPro
       <TrackedRides railway={railway} tripId={trip.tripId} />
       <ReminderList tripId={trip.tripId} />
       <Timeline detail={detail} railway={railway} />
-      <ServiceFacts detail={detail} railway={railway} />
-      <TrackHistory
-        trip={trip}
-        stop={trackStop}
-        station={railway.stationName(trackStop.stationId)}
-      />
+      {pastFirstFrame && (
+        <>
+          <ServiceFacts detail={detail} railway={railway} />
+          <TrackHistory
+            trip={trip}
+            stop={trackStop}
+            station={railway.stationName(trackStop.stationId)}
+          />
+        </>
+      )}
     </>
   );
   if (mapUnlocked && TripMapLayout) {

@@ -28,7 +28,11 @@ function useRiderStations(trip: TripReply | undefined, linked: RiderStations): R
   const current = (id: string | null | undefined): string | undefined =>
     railway?.station(id)?.id ?? id ?? undefined;
   if (!trip || linked.stationId || linked.toId)
-    return { ...linked, stationId: current(linked.stationId), toId: current(linked.toId) };
+    return {
+      ...linked,
+      stationId: current(linked.stationId),
+      toId: current(linked.toId ?? leg?.toStationId),
+    };
   if (leg)
     return {
       stationId: current(leg.fromStationId),
