@@ -45,7 +45,7 @@ test('Acceptance check 10: with location denied the map has no dot, and the ques
   await openTripDetail(page, server);
   await expect.poll(() => permissionRequests).toEqual(['getCurrentPosition']);
   await expect(rider(page)).toHaveCount(0);
-  await auditScreen(page, 'journey-map');
+  await auditScreen(page, 'trip-map');
   await button(page, 'Show more of the stops').click();
   await button(page, 'Show more of the stops').click();
   await expect(button(page, 'Show more of the map')).toBeVisible();
@@ -119,7 +119,9 @@ test('over the map, the rider’s stop and a hint are in view at once', async ({
   await handle.evaluate((node) => node.scrollIntoView({ block: 'start' }));
   await expect.poll(async () => (await handle.boundingBox()).y).toBeCloseTo(740 * (1 - 0.38), 0);
   await hint.click();
-  await expect(page.getByRole('dialog').getByText('Did not stop')).toHaveCount(4);
+  await expect(
+    page.getByRole('list', { name: 'This train’s last runs' }).getByText('Did not stop'),
+  ).toHaveCount(4);
 });
 
 test('from a station far along the line, the actions and the alert stay in view, and no notice covers the zoom buttons', async ({
@@ -189,7 +191,7 @@ test('the rider’s position is drawn, and is in no request or stored byte', asy
   await openTripDetail(page, server);
   await expect(rider(page)).toHaveAccessibleName('You are off the map, this way');
   await expect(rider(page)).toBeInViewport({ ratio: 0.9 });
-  await auditScreen(page, 'journey-pointer');
+  await auditScreen(page, 'trip-pointer');
   await button(page, 'Explain').click();
   await expect(page.getByText('Cloud', { exact: true })).toBeVisible();
   await button(page, 'Close').click();

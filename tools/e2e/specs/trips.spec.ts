@@ -89,14 +89,16 @@ test('a tracked ride enters the passport on arrival, and can be deleted', async 
 }) => {
   await page.emulateMedia({ colorScheme: 'dark' });
   const train = await openTripDetail(page, server);
-  await auditScreen(page, 'journey-map-dark');
+  await auditScreen(page, 'trip-map-dark');
   await button(page, 'I’m on this train').click();
-  await button(page, /Change where you boarded/).click();
-  await page
+  // The train is over half an hour from the rider's From, so they cannot have boarded there.
+  const firstStop = page
     .getByRole('dialog')
     .getByRole('button', { name: /\d\d:\d\d/ })
-    .first()
-    .click();
+    .first();
+  await firstStop.click();
+  await button(page, /Change where you boarded/).click();
+  await firstStop.click();
   await auditScreen(page, 'ride-dark');
   await page.getByRole('dialog').getByRole('button', { name: train.stationName }).click();
   await button(page, 'Back').click();

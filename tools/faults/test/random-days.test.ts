@@ -2,6 +2,10 @@ import assert from 'node:assert/strict';
 import { isConfirmedDeparted } from '../../../packages/shared/src/rules/status';
 import fc from 'fast-check';
 import { createDayPlayer, randomDay } from './random-day';
+import { assertDetailMatchesBoard, createRider } from './random-day-rider';
+
+// The phone's settings come from a native module.
+jest.mock('@/lib/region', () => ({ useRegion: { getState: () => ({ uses24HourClock: true }) } }));
 
 const DAYS = Number(process.env.RANDOM_DAYS ?? 100);
 
@@ -80,17 +84,24 @@ function assertNoBetterThan(known, { now, trips, radar }) {
 }
 
 test(
-  'on random days every reply agrees, and an outage makes no train look better or further along',
+  'on random days every reply, explanation, reminder and ride agrees, and an outage makes no train look better or further along',
   async () => {
     const play = await createDayPlayer();
     let staleSteps = 0;
+    const statesSeen = new Set();
     await fc.assert(
       fc.asyncProperty(randomDay, async (day) => {
         let known;
+        let riders;
         for await (const step of play(day)) {
           assertRepliesAgree(step);
           assertMatchesReality(step);
           assertPastStays(known ?? step, step);
+          assertDetailMatchesBoard(step);
+          riders ??= step.trips.flatMap(({ stops }, train) =>
+            stops.slice(1).map((_, index) => createRider(step, train, index + 1)),
+          );
+          for (const state of riders.flatMap((follow) => follow(step))) statesSeen.add(state);
           // An empty feed is sound once no train is due.
           const isSound = step.feedState === 'up' || Date.parse(step.radar.updatedAt) > known.now;
           if (isSound) known = step;
@@ -101,6 +112,9 @@ test(
       { seed: 12, numRuns: DAYS },
     );
     expect(staleSteps).toBeGreaterThan(DAYS);
+    expect([...statesSeen]).toEqual(
+      expect.arrayContaining(['Scheduled', 'Fired', 'Stale', 'running', 'arrived']),
+    );
   },
   60_000 + DAYS * 500,
 );

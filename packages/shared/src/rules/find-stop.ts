@@ -1,8 +1,17 @@
 import type { TripReply, TripStop } from '../schemas/trips';
 
-/** Finds a stop again in a newer reply. The nearest `seq` wins, since a new timetable may renumber. */
-export function findStop(trip: TripReply, stationId: string, seq: number): TripStop | undefined {
+/**
+ * Finds a saved stop again in a newer reply. A new timetable may renumber stops, so the nearest `seq`
+ * wins. It may also give a station another id, which `stations` resolves.
+ */
+export function findStop(
+  trip: TripReply,
+  stationId: string,
+  seq: number,
+  stations?: { station(id: string): { id: string } | undefined },
+): TripStop | undefined {
+  const ids = [stationId, stations?.station(stationId)?.id];
   return trip.stops
-    .filter((stop) => stop.stationId === stationId)
+    .filter((stop) => ids.includes(stop.stationId))
     .sort((a, b) => Math.abs(a.seq - seq) - Math.abs(b.seq - seq))[0];
 }

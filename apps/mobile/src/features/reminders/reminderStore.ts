@@ -8,6 +8,7 @@ import { createPersistedList } from '@/storage/persistedList';
 import { scheduler } from '@/platform/scheduler';
 import { clockRestored, serverNow } from '@/storage/serverClock';
 import {
+  changedReminder,
   reminderBlocker,
   dueMs,
   isExpired,
@@ -53,7 +54,7 @@ async function scheduleNotification(reminder: Reminder): Promise<Reminder> {
 
 const restoredNoticeId = ({ notificationId }: Reminder): string => `${notificationId}/restored`;
 
-async function restore(reminder: Reminder): Promise<Reminder> {
+async function announceRestored(reminder: Reminder): Promise<void> {
   const facts = notificationFacts(reminder);
   await scheduler.schedule({
     id: restoredNoticeId(reminder),
@@ -62,7 +63,6 @@ async function restore(reminder: Reminder): Promise<Reminder> {
     body: t('notification.restoredBody', facts),
     inMs: 0,
   });
-  return scheduleNotification(reminder);
 }
 
 async function applyChange(
@@ -71,25 +71,10 @@ async function applyChange(
   railway?: StationIndex,
 ): Promise<Reminder> {
   const change = reminderChange(reminder, trip, serverNow(), railway);
-  switch (change.kind) {
-    case 'keep':
-      return reminder;
-    case 'fired':
-      return { ...reminder, state: 'Fired' };
-    case 'finish':
-      return { ...reminder, state: reminder.reason ? 'Stale' : 'Fired', finished: true };
-    case 'move':
-      return scheduleNotification({ ...reminder, state: 'Scheduled', arrivesAt: change.arrivesAt });
-    case 'restore':
-      return restore({
-        ...reminder,
-        state: 'Scheduled',
-        reason: undefined,
-        arrivesAt: change.arrivesAt,
-      });
-    case 'withdraw':
-      return scheduleNotification({ ...reminder, state: 'Stale', reason: change.reason });
-  }
+  const changed = changedReminder(reminder, change);
+  if (change.kind === 'restore') await announceRestored(changed);
+  if (['move', 'restore', 'withdraw'].includes(change.kind)) await scheduleNotification(changed);
+  return changed;
 }
 
 /** Brings the reminders up to date with the clock, and with the latest reply on one train. */

@@ -19,7 +19,9 @@ function MapLoadError({ viewport }: Pick<MapProps, 'viewport'>): ReactElement {
 export const platformMap = lazyModule('PlatformMap', () => import('./PlatformMap'));
 
 interface RailMapProps
-  extends Pick<MapProps, 'network' | 'trains' | 'onPressTrains'>, Pick<ViewProps, 'style'> {
+  extends
+    Pick<MapProps, 'network' | 'trains' | 'controlsTop' | 'onPressTrains'>,
+    Pick<ViewProps, 'style'> {
   /** What a screen reader says of the map. */
   label: string;
   /** The heights of what floats over the map's top and bottom. */

@@ -29,7 +29,7 @@ export function SvgMap({
   trains,
   rider,
   viewport,
-  insetBottom,
+  controlsTop = space.md,
   onPressTrains,
 }: MapProps): ReactElement {
   const { t } = useTranslation('maps');
@@ -64,7 +64,7 @@ export function SvgMap({
           </PressableScale>
         ))}
       </View>
-      <View style={[styles.controls, { bottom: insetBottom + space.sm }]}>
+      <View style={[styles.controls, { top: controlsTop }]}>
         {moved && <IconButton raised icon="scan" label={t('fit')} onPress={() => setMoved(null)} />}
         <IconButton
           raised

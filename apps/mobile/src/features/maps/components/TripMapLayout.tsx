@@ -100,7 +100,8 @@ export default function TripMapLayout({
         <RailMap
           {...mapData}
           label={t('tripMap')}
-          insetTop={Math.min(headerHeight, height - sheetHeight - MIN_MAP_HEIGHT)}
+          controlsTop={headerHeight}
+          insetTop={Math.min(headerHeight + space.xl, height - sheetHeight - MIN_MAP_HEIGHT)}
           insetBottom={sheetHeight}
           style={StyleSheet.absoluteFill}
         />

@@ -29,6 +29,8 @@ export interface MapProps {
   viewport: Viewport;
   /** The height of what covers the bottom of the view. */
   insetBottom: number;
+  /** Where the zoom buttons go, below whatever covers the top of the view. */
+  controlsTop?: number;
   /** Gets every train that a tap may have been meant for. */
   onPressTrains?: (tripIds: string[]) => void;
 }

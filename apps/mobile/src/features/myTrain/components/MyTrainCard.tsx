@@ -6,7 +6,7 @@ import { connectionCheckResource } from '@/api/connections';
 import { useApiResource } from '@/api/resource';
 import { useStations, type StationIndex } from '@/api/stations';
 import { useTrip } from '@/api/trips';
-import { BadgeRow, SpaceBetween } from '@/components/rail/Badges';
+import { BadgeRow } from '@/components/rail/Badges';
 import { useDataFreshness } from '@/components/rail/useDataFreshness';
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -45,7 +45,7 @@ function PinnedCard({ legs, lastLeg, railway }: PinnedCardProps): ReactElement {
   const { mutate, isError } = useMutation({ mutationFn: unpin });
 
   const { reply } = resource;
-  const { headline, disrupted, labels, lines } = myTrainSummary({
+  const { headline, countdown, disrupted, labels, lines } = myTrainSummary({
     leg,
     lastLeg,
     reply,
@@ -56,23 +56,24 @@ function PinnedCard({ legs, lastLeg, railway }: PinnedCardProps): ReactElement {
   const problem = check && problemMessage(check, railway, freshness.nowMs);
   return (
     <Card flush style={[styles.card, { borderColor: accent }]}>
-      <View style={styles.row}>
+      <View>
         <PressableScale
           spokenLabel={joinWithCommas(
             t('title'),
             headline,
+            countdown?.spoken,
             ...labels.map(({ spoken }) => spoken),
             ...lines,
           )}
           onPress={() => openMyTrain(legs.slice(legs.indexOf(leg)))}
           style={styles.summary}
         >
-          <SpaceBetween>
+          <BadgeRow style={styles.header}>
             <Text preset="captionStrong" color={accent}>
-              {joinWithDots(t('title'), reply?.tripNumber)}
+              {joinWithDots(t('title'), countdown?.text)}
             </Text>
             <BadgeRow labels={labels} style={styles.badges} />
-          </SpaceBetween>
+          </BadgeRow>
           <Text preset="bodyStrong" color={disrupted ? tones.danger.ink : undefined} tabular>
             {headline}
           </Text>
@@ -82,7 +83,7 @@ function PinnedCard({ legs, lastLeg, railway }: PinnedCardProps): ReactElement {
             </Text>
           ))}
         </PressableScale>
-        <IconButton icon="close" label={t('unpin')} onPress={() => mutate()} />
+        <IconButton icon="close" label={t('unpin')} onPress={() => mutate()} style={styles.unpin} />
       </View>
       {problem && (
         <View style={styles.notice}>
@@ -120,8 +121,9 @@ export function MyTrainCard(): ReactElement | null {
 
 const styles = StyleSheet.create({
   card: { borderWidth: 1.5 },
-  row: { flexDirection: 'row', alignItems: 'flex-start' },
-  summary: { flex: 1, paddingLeft: space.lg, paddingVertical: 10 },
+  unpin: { position: 'absolute', top: 0, right: 0 },
+  header: { justifyContent: 'space-between', paddingRight: space.xxl },
+  summary: { paddingHorizontal: space.lg, paddingVertical: 10 },
   badges: { flexShrink: 1 },
   notice: { paddingHorizontal: space.sm, paddingBottom: space.sm },
 });

@@ -26,7 +26,7 @@ export function PinButton({ connection, label }: PinButtonProps): ReactElement |
       <Button
         compact
         kind={pinned ? 'tinted' : 'filled'}
-        icon={pinned ? 'bookmark' : 'bookmark-outline'}
+        icon={pinned ? 'pin' : 'pin-outline'}
         label={pinned ? t('unpin') : (label ?? t('pin'))}
         onPress={() => mutate(pinned ? [] : legs)}
       />

@@ -19,7 +19,7 @@ export function PinTile({ trip, ...stops }: LegStops & { trip: TripReply }): Rea
   return (
     <>
       <Tile
-        icon={pinned ? 'bookmark' : 'bookmark-outline'}
+        icon={pinned ? 'pin' : 'pin-outline'}
         label={t(pinned ? 'tile.unpin' : 'tile.pin')}
         onPress={() => mutate(leg ? [leg] : [])}
       />

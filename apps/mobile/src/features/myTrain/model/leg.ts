@@ -1,9 +1,9 @@
+import { findStop } from '@rail/shared/rules/find-stop';
 import { isConfirmedDeparted } from '@rail/shared/rules/status';
 import type { Connection } from '@rail/shared/schemas/connections';
 import type { StopTimeReply } from '@rail/shared/schemas/departures';
 import type { TripReply, TripStop } from '@rail/shared/schemas/trips';
 import type { StationIndex } from '@/api/stations';
-import { findSavedStop } from '@/api/trips';
 import { expectedAt } from '@/lib/staleness';
 import type { LegStatus, PinnedLeg } from '@/storage/myTrain';
 
@@ -25,8 +25,8 @@ export interface LegStops {
 
 export function legStops(leg: PinnedLeg, trip: TripReply, railway?: StationIndex): LegStops {
   return {
-    from: findSavedStop(trip, leg.fromStationId, leg.fromSeq, railway),
-    to: findSavedStop(trip, leg.toStationId, leg.toSeq, railway),
+    from: findStop(trip, leg.fromStationId, leg.fromSeq, railway),
+    to: findStop(trip, leg.toStationId, leg.toSeq, railway),
   };
 }
 

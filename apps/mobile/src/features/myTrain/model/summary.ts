@@ -31,6 +31,7 @@ interface SummaryInput {
 
 interface MyTrainSummary {
   headline: string;
+  countdown?: ReturnType<typeof countdownLabel>;
   /** The train does not take the rider where they are going. */
   disrupted?: boolean;
   labels: BadgeLabel[];
@@ -97,9 +98,9 @@ export function myTrainSummary(input: SummaryInput): MyTrainSummary {
       ? joinWithDots(
           formatOtherDay(at, freshness.nowMs),
           t('card.leaves', { station: ends.from, time: formatTime(at) }),
-          countdownLabel(minutesUntil(at, freshness, freshness.nowMs))?.text,
         )
       : joinWithDots(trainProgressText(trip, freshness, railway), formatTime(at)),
+    countdown: waiting ? countdownLabel(minutesUntil(at, freshness, freshness.nowMs)) : null,
     labels: [
       statusLabel(stop, freshness),
       waiting ? trackLabel(stop) : null,

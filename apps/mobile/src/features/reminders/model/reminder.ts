@@ -1,10 +1,10 @@
 import { instant } from '@rail/shared/schemas/envelope';
 import type { TripReply, TripStop } from '@rail/shared/schemas/trips';
+import { findStop } from '@rail/shared/rules/find-stop';
 import { isConfirmedDeparted, LATE_FROM_MIN } from '@rail/shared/rules/status';
 import { isoWithOffsetOf } from '@rail/shared/rules/wall-clock';
 import { z } from 'zod';
 import type { StationIndex } from '@/api/stations';
-import { findSavedStop } from '@/api/trips';
 import { formatTime } from '@/lib/times';
 
 export const LEAD_TIMES_MIN = [2, 5, 10, 15];
@@ -100,7 +100,7 @@ export function reminderChange(
   const unchanged: ReminderChange = { kind: state === 'Scheduled' && !pending ? 'fired' : 'keep' };
   if (trip?.tripId !== reminder.tripId || !isFollowed(reminder, nowMs)) return unchanged;
 
-  const stop = findSavedStop(trip, reminder.stopStationId, reminder.stopSeq, railway);
+  const stop = findStop(trip, reminder.stopStationId, reminder.stopSeq, railway);
   if (stop && isConfirmedDeparted(stop))
     return pending ? { kind: 'withdraw', reason: 'passed' } : { kind: 'finish' };
   const reason = disruptionAt(trip, stop);
@@ -119,4 +119,20 @@ export function reminderChange(
     ? Math.abs(shiftMs) >= RESCHEDULE_THRESHOLD_MS
     : shiftMs >= REPEAT_THRESHOLD_MS && nowMs < dueMs({ arrivesAt, leadMin });
   return moves ? { kind: 'move', arrivesAt } : unchanged;
+}
+
+export function changedReminder(reminder: Reminder, change: ReminderChange): Reminder {
+  switch (change.kind) {
+    case 'keep':
+      return reminder;
+    case 'fired':
+      return { ...reminder, state: 'Fired' };
+    case 'finish':
+      return { ...reminder, state: reminder.reason ? 'Stale' : 'Fired', finished: true };
+    case 'move':
+    case 'restore':
+      return { ...reminder, state: 'Scheduled', reason: undefined, arrivesAt: change.arrivesAt };
+    case 'withdraw':
+      return { ...reminder, state: 'Stale', reason: change.reason };
+  }
 }
