@@ -32,7 +32,7 @@ test('insights give typical lateness and track use, each with its sample size', 
   const total = tracks.reduce((sum, { count }) => sum + count, 0);
   storeFromTo(stationId);
   const { screen } = await openPassport();
-  await screen.findByText(new RegExp(`Train ${latest.tripNumber}$`));
+  await screen.findByText(`${latest.time} to ${latest.destination} · Train ${latest.tripNumber}`);
   expect(
     screen.getAllByText(
       `Usually ${latest.medianDelayMin} min behind 5 min or more late on ${latest.lateRuns} of ${latest.runs} recorded runs`,
