@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { encodeFeed } from '@rail/api/operators/gtfs/realtime-messages';
 import { launchServer, WEB_DIR } from '@rail/stand-in/test/launch';
 import { test as plainTest } from '@playwright/test';
-import { openBoard, departureRow } from '../board-helpers';
+import { chooseStation, openBoard, departureRow } from '../board-helpers';
 import { expect, auditScreen } from '../fixtures';
 
 /** Each test starts the real backend on a feed of its own. */
@@ -44,6 +44,56 @@ test('Grand Central’s board shows the Metro-North recording, and opens a train
   await expect(stops.nth(1)).toContainText('Harlem-125 St');
   await expect(stops.filter({ hasText: 'Highbridge Yard' })).toHaveCount(0);
   await auditScreen(page, 'grand-central-trip');
+});
+
+test.describe('on a phone in the US, in the dark', () => {
+  test.use({ locale: 'en-US', colorScheme: 'dark' });
+
+  test('New York Penn to Westfield at 5:30 PM leads with a change, and is saved for offline', async ({ page, serve, context }) => {
+    test.skip(!existsSync(MNR), '../shared/data is absent');
+    const GTFS_SOURCE = join(MNR, '../njt/rail_2025-10.zip');
+    const url = await serve({ OPERATOR: 'njt', GTFS_SOURCE, CLOCK_START: '2025-10-28T21:30:00Z' });
+    const { stations } = (await (await page.request.get(`${url}/v1/stations`)).json()).data;
+    const nameOf = (pattern) => stations.find(({ name }) => pattern.test(name)).name;
+    await openBoard(page, nameOf(/^new york/i), url);
+    await chooseStation(page, 'To', nameOf(/^westfield/i));
+    await expect(nextTrain(page)).toContainText(/Arrives 6:28 PM.*Change at Newark/i);
+    await page.getByRole('button', { name: 'Save this trip' }).click();
+    await auditScreen(page, 'westfield');
+    await page.waitForFunction(() => JSON.parse(localStorage['kept.plans'] ?? '[]').length === 2);
+    await context.setOffline(true);
+    await page.getByRole('button', { name: 'Swap From and To' }).click();
+    await expect(nextTrain(page)).toHaveAccessibleName(/Scheduled.*arrives at New York/i);
+    await auditScreen(page, 'westfield-offline');
+    await context.setOffline(false); //TMP
+    await chooseStation(page, 'From', nameOf(/secaucus/i)); //TMP
+    await page.getByRole('button', { name: 'Save this trip' }).click(); //TMP
+    await page.waitForFunction(() => JSON.parse(localStorage['kept.plans'] ?? '[]').length === 4); //TMP
+    console.log((await page.evaluate(() => JSON.parse(localStorage['kept.plans']))).map(e=>[e.json.length, require('zlib').inflateRawSync(Buffer.from(e.json,'base64')).length])); //TMP
+  });
+
+  test('Grand Central to Waterbury is headed by its own alert, and Stamford’s timetable runs into the night', async ({ page, serve }) => {
+    test.skip(!existsSync(MNR), '../shared/data is absent');
+    const url = await serve({
+      OPERATOR: 'mnr',
+      GTFS_SOURCE: join(MNR, 'gtfsmnr_2026-06-18.zip'),
+      GTFS_RT_SOURCES: join(MNR, 'alerts_2026-07-03T032805Z.pb'),
+      CLOCK_START: '2026-07-03T03:28:05Z',
+    });
+    await openBoard(page, 'Grand Central', url);
+    await chooseStation(page, 'To', 'Waterbury');
+    await expect(page.getByRole('button', { name: /service alerts?: .*Buses replace trains/i })).toBeVisible();
+    await auditScreen(page, 'waterbury');
+    await page.getByRole('button', { name: 'Alerts', exact: true }).click();
+    await expect(page.getByRole('article').filter({ hasText: /Sunday schedule/i }).first()).toBeVisible();
+    await auditScreen(page, 'waterbury-alerts');
+    await page.getByRole('button', { name: 'Back' }).click();
+
+    await chooseStation(page, 'To', 'Stamford');
+    await page.getByRole('button', { name: 'Timetable' }).click();
+    await expect(page.getByRole('heading', { name: 'Fri, Jul 3, 1:00 AM' })).toBeVisible();
+    await auditScreen(page, 'stamford-timetable');
+  });
 });
 
 const NIGHT_STOPS = ['Ahorn', 'Birke', 'Eiche', 'Erle', 'Linde', 'Ulme', 'Weide'];

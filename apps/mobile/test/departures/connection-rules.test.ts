@@ -15,7 +15,7 @@ function withChange(due, arrives, change) {
     arrivesAt: at(arrives),
     walkBeforeMin: 0,
     walkAfterMin: 0,
-    legs: [first, direct(due + 18, arrives, { track: '5', trackPredicted: true })],
+    legs: [first, direct(due + 18, arrives, { departsAt: at(due + 18), track: '5', trackPredicted: true })],
     changes: [
       {
         stationId: 'A',
@@ -85,7 +85,7 @@ test('a strong hint, a cancellation and a skip each name the next train with no 
   ];
   expect(remarks(rows)).toEqual([
     'Skipped Birch on 4 of its last 5 runs',
-    'The 08:20 is not in doubt: 17 min later',
+    'To be safe, take the 08:20: 17 min later',
   ]);
   expect(rows.slice(1).map((row) => adviceFor(row, rows))).toEqual([
     'Take the 08:20 instead: 12 min later',

@@ -98,13 +98,13 @@ export const departures = {
   },
   largeTrack: {
     before: 'Track ',
-    none: '–',
+    none: 'No track yet',
     predicted: ' predicted',
     changed: ', was {{previousTrack}}',
   },
   advice: {
     instead: 'Take the {{time}} instead: {{cost}}',
-    maySkip: 'The {{time}} is not in doubt: {{cost}}',
+    maySkip: 'To be safe, take the {{time}}: {{cost}}',
     later: '{{duration}} later',
     noLater: 'no time lost',
   },
@@ -177,6 +177,7 @@ export const departures = {
     spoken: '{{time}} to {{destination}}',
     train: 'Train {{number}}',
     expected: 'expected at {{time}}',
+    duration: '{{duration}} trip',
     arrives: 'Arrives {{time}}',
     spokenArrives: 'arrives at {{station}} at {{time}}',
     arrivalSkipped: 'Not stopping at {{station}}',

@@ -15,12 +15,20 @@ export function LargeTrack({
 }: {
   row: Departure;
   preset: 'display' | 'heading';
-}): ReactElement {
+}): ReactElement | null {
   const { t } = useTranslation('departures');
   const colors = useThemeColors();
   const tone = trackLabel(row)?.tone ?? 'neutral';
   const { ink, fill } = colors.tones[tone];
   const { track, trackPredicted, previousTrack } = row;
+  // With no live data, a track may well have been posted.
+  if (!track && row.staleness) return null;
+  if (!track)
+    return (
+      <Text preset="caption" secondary>
+        {t('largeTrack.none')}
+      </Text>
+    );
   const small = (text: string): ReactElement => (
     <Text preset={preset === 'display' ? 'captionStrong' : 'small'} color={ink} style={inlineText}>
       {text}
@@ -35,10 +43,10 @@ export function LargeTrack({
         tone === 'hint' && styles.dashed,
       ]}
     >
-      <Text preset={preset} tabular color={track && tone === 'neutral' ? colors.ink : ink}>
+      <Text preset={preset} tabular color={tone === 'neutral' ? colors.ink : ink}>
         {small(t('largeTrack.before'))}
-        {track ?? t('largeTrack.none')}
-        {track &&
+        {track}
+        {
           (trackPredicted
             ? small(t('largeTrack.predicted'))
             : previousTrack && small(t('largeTrack.changed', { previousTrack })))}

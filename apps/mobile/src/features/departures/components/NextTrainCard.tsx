@@ -72,7 +72,7 @@ export function NextTrainCard({ board, nowMs, ...context }: NextTrainCardProps):
         </LineWithBadge>
         {arrival && (
           <Text preset="caption" tabular>
-            {joinWithDots(t('row.arrives', { time: arrival.time }), arrival.duration, via)}
+            {joinWithDots(t('row.arrives', { time: arrival.time }), t('row.duration', arrival), via)}
           </Text>
         )}
         <LineWithBadge label={null}>
@@ -91,6 +91,6 @@ export function NextTrainCard({ board, nowMs, ...context }: NextTrainCardProps):
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 2, paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.md },
+  card: { gap: space.xs, paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.md },
   dot: { width: 10, height: 10, borderRadius: radii.pill },
 });

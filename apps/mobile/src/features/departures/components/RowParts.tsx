@@ -17,7 +17,7 @@ export function LineWithBadge({
   const narrow = useIsNarrow();
   return (
     <View style={styles.line}>
-      <View style={[styles.words, !narrow && styles.beside]}>{children}</View>
+      <View style={[styles.words, narrow ? styles.spread : styles.beside]}>{children}</View>
       <Badge label={label} />
     </View>
   );
@@ -64,5 +64,6 @@ const styles = StyleSheet.create({
   },
   // A badge that would leave the words less than this goes beneath them.
   beside: { flexBasis: 136 },
+  spread: { columnGap: space.lg },
   struck: { textDecorationLine: 'line-through' },
 });

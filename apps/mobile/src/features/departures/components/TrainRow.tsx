@@ -59,7 +59,7 @@ function UnmemoizedTrainRow({
           ) : (
             <Text preset="bodyStrong">{row.destination}</Text>
           )}
-          {pinned && <Icon name="pin" size={16} color={accent} />}
+          {pinned && <Icon name="bookmark" size={16} color={accent} />}
         </LineWithBadge>
         <LineWithBadge label={track}>
           <Facts

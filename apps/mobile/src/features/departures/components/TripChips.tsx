@@ -45,7 +45,7 @@ export function TripChips({ railway }: { railway: StationIndex }): ReactElement 
             onPress={() => chooseTrip(fromId, toId)}
           >
             <View style={[styles.chip, { backgroundColor: fill }]}>
-              <Icon name={kind === 'saved' ? 'bookmark' : 'time-outline'} size={14} color={ink} />
+              <Icon name={kind === 'saved' ? 'star' : 'time-outline'} size={14} color={ink} />
               <Text preset="small" color={ink}>
                 {t('trips.chip', names)}
               </Text>

@@ -38,7 +38,7 @@ export function TripChooser({ railway }: { railway: StationIndex }): ReactElemen
       <FromToBar from={from?.name} to={to?.name}>
         {trip && (
           <IconButton
-            icon={saved ? 'bookmark' : 'bookmark-outline'}
+            icon={saved ? 'star' : 'star-outline'}
             label={t(saved ? 'trips.remove' : 'trips.save')}
             onPress={() => mutate(trip)}
           />

@@ -32,8 +32,10 @@ export function useLiveBoard(fromId: string, toId: string | undefined): LiveBoar
   const search = useApiResource(connectionsResource(fromId, toId));
   const freshness = useDataFreshness(direct);
   const searchFreshness = useDataFreshness(search);
+  const { kept, feed, refreshProblem } = searchFreshness;
+  const needsPlan = refreshProblem !== null || (kept && feed === 'Timetable');
   // Deferred, so that unpacking the plan does not hold up the first frame.
-  const plan = useSavedPlan(fromId, toId, useDeferredValue(searchFreshness.kept, false));
+  const plan = useSavedPlan(fromId, toId, useDeferredValue(needsPlan, false));
   const { reply, error } = direct;
   const { nowMs } = freshness;
 

@@ -2,7 +2,7 @@ import type { Change, Connection } from '@rail/shared/schemas/connections';
 import i18next from 'i18next';
 import type { StationIndex } from '@/api/stations';
 import { plainLabel, trackLabel, type BadgeLabel } from '@/lib/labels';
-import { durationLabel } from '@/lib/times';
+import { durationLabel, minutesBetween } from '@/lib/times';
 
 const t = i18next.getFixedT(null, 'departures');
 
@@ -19,9 +19,10 @@ export function changeDetails(
   index: number,
   railway: StationIndex,
 ): string[] {
-  const { stationId, toStationId, timed, waitMin, spareMin, plannedSpareMin, history } =
+  const { stationId, toStationId, timed, status, spareMin, plannedSpareMin, history } =
     changes[index]!;
   const [arrival, departure] = [legs[index]!.arrival, legs[index + 1]!].map(trackLabel);
+  const waitMin = minutesBetween(legs[index]!.arrivesAt, legs[index + 1]!.departsAt);
   const unknown = t('change.unknownTrack');
   return [
     toStationId !== stationId && t('change.walk', { station: railway.stationName(toStationId) }),
@@ -30,7 +31,7 @@ export function changeDetails(
         arrival: arrival?.text ?? unknown,
         departure: departure?.text ?? unknown,
       }),
-    waitMin >= 0 &&
+    status !== 'Missed' && waitMin >= 0 &&
       t(timed ? 'change.timed' : 'change.wait', { duration: durationLabel(waitMin).text }),
     spareMin < plannedSpareMin && t('change.shortened', { count: plannedSpareMin - spareMin }),
     history && t('change.history', history),

@@ -22,6 +22,7 @@ import {
   formatTimeAt,
   minutesBetween,
 } from '@/lib/times';
+import { useMyTrainLegs } from '@/storage/myTrain';
 import { ChangeStep } from '../components/ChangeStep';
 import { LegCard } from '../components/LegCard';
 import { TrainGroup } from '../components/TrainGroup';
@@ -133,6 +134,7 @@ export function ConnectionScreen(): ReactElement {
   const reply =
     checked.reply ?? (opened ? { ...opened, problem: null, alternative: null } : undefined);
   const freshness = useDataFreshness({ ...checked, reply });
+  const pinned = useMyTrainLegs().some(({ connectionId }) => connectionId === id);
   const page = { title: t('connection.title'), ...useRefresh() };
   if (!reply || !railway)
     return (
@@ -146,9 +148,10 @@ export function ConnectionScreen(): ReactElement {
     );
 
   const { connection } = reply;
+  const possible = !reply.problem || reply.problem.kind === 'TightChange';
   const context = { railway, freshness };
   return (
-    <Page key={id} {...page} footer={<PinButton connection={connection} />}>
+    <Page key={id} {...page} footer={(pinned || possible) && <PinButton connection={connection} />}>
       {reply.problem ? (
         <Problem {...context} reply={reply} />
       ) : (

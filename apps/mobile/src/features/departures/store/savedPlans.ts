@@ -1,5 +1,6 @@
 import type { DayConnectionsReply } from '@rail/shared/schemas/connections';
 import { useQueries, useQuery } from '@tanstack/react-query';
+import { Mutex } from 'async-mutex';
 import { request } from '@/api/client';
 import { dayConnectionsResource } from '@/api/connections';
 import { offlineCache } from '@/api/offlineCache';
@@ -10,6 +11,9 @@ import { reversed, type StationPair } from '../model/trips';
 
 const CHECK_MS = 5 * 60_000;
 const NO_PLAN: DayConnectionsReply[] = [];
+
+/** One at a time, so that they do not hold up the board's own requests. */
+const downloads = new Mutex();
 
 const planKey = (fromId: string, toId: string | undefined): string =>
   JSON.stringify([fromId, toId]);
@@ -36,7 +40,7 @@ export function usePlanDownloads(trips: StationPair[]): void {
   useQueries({
     queries: [...trips, ...trips.map(reversed)].map((trip) => ({
       queryKey: ['plan-download', trip],
-      queryFn: () => downloadPlan(trip),
+      queryFn: () => downloads.runExclusive(() => downloadPlan(trip)),
       refetchInterval: CHECK_MS,
     })),
   });
