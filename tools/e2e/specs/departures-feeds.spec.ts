@@ -49,7 +49,11 @@ test('Grand Central’s board shows the Metro-North recording, and opens a train
 test.describe('on a phone in the US, in the dark', () => {
   test.use({ locale: 'en-US', colorScheme: 'dark' });
 
-  test('New York Penn to Westfield at 5:30 PM leads with a change, and is saved for offline', async ({ page, serve, context }) => {
+  test('New York Penn to Westfield at 5:30 PM leads with a change, and is saved for offline', async ({
+    page,
+    serve,
+    context,
+  }) => {
     test.skip(!existsSync(MNR), '../shared/data is absent');
     const GTFS_SOURCE = join(MNR, '../njt/rail_2025-10.zip');
     const url = await serve({ OPERATOR: 'njt', GTFS_SOURCE, CLOCK_START: '2025-10-28T21:30:00Z' });
@@ -64,15 +68,15 @@ test.describe('on a phone in the US, in the dark', () => {
     await context.setOffline(true);
     await page.getByRole('button', { name: 'Swap From and To' }).click();
     await expect(nextTrain(page)).toHaveAccessibleName(/Scheduled.*arrives at New York/i);
+    await expect(page.getByRole('heading', { name: 'Later' })).toBeVisible();
+    await expect(page.getByText(/^Updated/)).toHaveCount(0);
     await auditScreen(page, 'westfield-offline');
-    await context.setOffline(false); //TMP
-    await chooseStation(page, 'From', nameOf(/secaucus/i)); //TMP
-    await page.getByRole('button', { name: 'Save this trip' }).click(); //TMP
-    await page.waitForFunction(() => JSON.parse(localStorage['kept.plans'] ?? '[]').length === 4); //TMP
-    console.log((await page.evaluate(() => JSON.parse(localStorage['kept.plans']))).map(e=>[e.json.length, require('zlib').inflateRawSync(Buffer.from(e.json,'base64')).length])); //TMP
   });
 
-  test('Grand Central to Waterbury is headed by its own alert, and Stamford’s timetable runs into the night', async ({ page, serve }) => {
+  test('Grand Central to Waterbury is headed by its own alert, and Stamford’s timetable runs into the night', async ({
+    page,
+    serve,
+  }) => {
     test.skip(!existsSync(MNR), '../shared/data is absent');
     const url = await serve({
       OPERATOR: 'mnr',
@@ -82,10 +86,17 @@ test.describe('on a phone in the US, in the dark', () => {
     });
     await openBoard(page, 'Grand Central', url);
     await chooseStation(page, 'To', 'Waterbury');
-    await expect(page.getByRole('button', { name: /service alerts?: .*Buses replace trains/i })).toBeVisible();
+    await expect(
+      page.getByRole('button', { name: /service alerts?: .*Buses replace trains/i }),
+    ).toBeVisible();
     await auditScreen(page, 'waterbury');
     await page.getByRole('button', { name: 'Alerts', exact: true }).click();
-    await expect(page.getByRole('article').filter({ hasText: /Sunday schedule/i }).first()).toBeVisible();
+    await expect(
+      page
+        .getByRole('article')
+        .filter({ hasText: /Sunday schedule/i })
+        .first(),
+    ).toBeVisible();
     await auditScreen(page, 'waterbury-alerts');
     await page.getByRole('button', { name: 'Back' }).click();
 

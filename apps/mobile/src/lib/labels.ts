@@ -27,7 +27,10 @@ function routineLabel(text: string, tone: Tone = 'neutral'): BadgeLabel {
   return { ...plainLabel(text, tone), routine: true };
 }
 
-export function statusLabel(stop: StatusFields, staleness?: Pick<Staleness, 'kept'>): BadgeLabel {
+export function statusLabel(
+  stop: StatusFields,
+  staleness?: Pick<Staleness, 'outdated'>,
+): BadgeLabel {
   const { status, delayMin: count } = stop;
   if (stop.skipped) return plainLabel(t('status.skipped'), 'danger');
   if (stop.endsHere) return plainLabel(t('status.endsHere'), 'danger');
@@ -37,7 +40,7 @@ export function statusLabel(stop: StatusFields, staleness?: Pick<Staleness, 'kep
   if (status === 'Departed' && !isConfirmedDeparted({ status, basis }))
     return routineLabel(t(basis === 'LastKnown' ? 'status.expectedLeft' : 'status.scheduledLeft'));
   if (status === 'OnTime')
-    return staleness?.kept
+    return staleness?.outdated
       ? routineLabel(t('status.wasOnTime'))
       : routineLabel(t('status.OnTime'), 'accent');
   const delayed = {

@@ -7,19 +7,20 @@ const REFRESH_OVERDUE_MS = 45_000;
 /** How far the reply on screen can be trusted now. Its `feed` ages while it is not refreshed. */
 export interface Staleness extends Freshness {
   /** It is no longer being refreshed, so trains may have come and gone. */
-  kept: boolean;
+  outdated: boolean;
 }
 
 interface FetchInfo {
   receivedMs: number;
   /** It came from disk, the phone is offline, or the latest refresh failed. */
-  cutOff: boolean;
+  notRefreshing: boolean;
 }
 
 export function stalenessOf(reply: Freshness, fetchInfo: FetchInfo, nowMs: number): Staleness {
-  const kept = fetchInfo.cutOff || Math.abs(nowMs - fetchInfo.receivedMs) > REFRESH_OVERDUE_MS;
-  const { feed, updatedAt } = kept ? agedFreshness(reply, nowMs) : reply;
-  return { kept, feed, updatedAt };
+  const outdated =
+    fetchInfo.notRefreshing || Math.abs(nowMs - fetchInfo.receivedMs) > REFRESH_OVERDUE_MS;
+  const { feed, updatedAt } = outdated ? agedFreshness(reply, nowMs) : reply;
+  return { outdated, feed, updatedAt };
 }
 
 /** The estimate, or the timetable's time where there is none. */
@@ -28,9 +29,13 @@ export function expectedAt(stopTime: StopTimeReply): string {
 }
 
 /** Whole minutes to `at`, or null when no countdown can be vouched for. */
-export function minutesUntil(at: string, { kept, feed }: Staleness, nowMs: number): number | null {
+export function minutesUntil(
+  at: string,
+  { outdated, feed }: Staleness,
+  nowMs: number,
+): number | null {
   const left = Date.parse(at) - nowMs;
   // Only a live feed knows that a train whose time has passed is still to come.
-  if (kept || (left < 0 && feed !== 'Live')) return null;
+  if (outdated || (left < 0 && feed !== 'Live')) return null;
   return Math.max(0, Math.floor(left / 60_000));
 }

@@ -15,7 +15,10 @@ function withChange(due, arrives, change) {
     arrivesAt: at(arrives),
     walkBeforeMin: 0,
     walkAfterMin: 0,
-    legs: [first, direct(due + 18, arrives, { departsAt: at(due + 18), track: '5', trackPredicted: true })],
+    legs: [
+      first,
+      direct(due + 18, arrives, { departsAt: at(due + 18), track: '5', trackPredicted: true }),
+    ],
     changes: [
       {
         stationId: 'A',

@@ -84,8 +84,10 @@ test('the last board and trip open offline after a restart, stamped, with no cou
   await first.screen.findByRole('button', { name: /^Next train, (in|due)/ });
   await first.tap(rowNameOf(example));
   await first.screen.findByLabelText('Stops');
-  const kept = () => [...storage().keys()].filter((key) => key.startsWith('kept.')).sort();
-  await first.waitFor(() => expect(kept()).toEqual(['kept.board', 'kept.stations', 'kept.trip']));
+  const cachedKinds = () => [...storage().keys()].filter((key) => key.startsWith('kept.')).sort();
+  await first.waitFor(() =>
+    expect(cachedKinds()).toEqual(['kept.board', 'kept.stations', 'kept.trip']),
+  );
 
   setOnline(false);
   const { screen, tap } = openApp(standIn.url);
@@ -100,7 +102,7 @@ test('the last board and trip open offline after a restart, stamped, with no cou
   expect(screen.queryByText('You are offline')).toBeNull();
 });
 
-test('with nothing kept and no network, the board says why and recovers when the network is back', async () => {
+test('with nothing stored and no network, the board says why and recovers when the network is back', async () => {
   storeFromTo(STATION);
   setOnline(false);
   const { screen } = openApp(standIn.url);

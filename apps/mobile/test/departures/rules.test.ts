@@ -23,12 +23,12 @@ const anyDisplayedBoard = fc
   .record({
     trains: fc.uniqueArray(anyTrain, { selector: ({ tripId }) => tripId, maxLength: 8 }),
     feed: fc.constantFrom('Live', 'Delayed'),
-    cutOff: fc.boolean(),
+    notRefreshing: fc.boolean(),
     minutes: fc.oneof(fc.constant(0), fc.integer({ min: -1500, max: 1500 }), fc.nat(20)),
   })
-  .map(({ trains, feed, cutOff, minutes }) => {
+  .map(({ trains, feed, notRefreshing, minutes }) => {
     const [reply, nowMs] = [boardOf(trains, { feed }), msAt(minutes)];
-    const staleness = stalenessOf(reply, { receivedMs: msAt(0), cutOff }, nowMs);
+    const staleness = stalenessOf(reply, { receivedMs: msAt(0), notRefreshing }, nowMs);
     const board = groupBoard(
       trains.map((row) => ageRow(row, staleness)),
       nowMs,
@@ -41,7 +41,7 @@ const anyDisplayedBoard = fc
       staleness,
       board,
       shown,
-      current: feed === 'Live' && !cutOff && !minutes,
+      current: feed === 'Live' && !notRefreshing && !minutes,
     };
   });
 const assertForAnyBoard = (rule) =>
@@ -95,7 +95,7 @@ test('the focus names the earlier trains that are of no use', () => {
 });
 
 test('a long delay outlasts the feed, and a train that nobody saw leave is only scheduled to have left', () => {
-  const old = { kept: true, feed: 'Timetable' };
+  const old = { outdated: true, feed: 'Timetable' };
   expect(statusLabel(ageRow(stopTime({ late: 12, announcement: 'Boarding' }), old)).text).toBe(
     'Late 12 min',
   );
@@ -142,7 +142,11 @@ test.each([
 });
 
 test('offline for 11 minutes, a train 4 minutes late keeps the estimate at both ends', () => {
-  const staleness = stalenessOf(boardOf([]), { receivedMs: msAt(0), cutOff: true }, msAt(11));
+  const staleness = stalenessOf(
+    boardOf([]),
+    { receivedMs: msAt(0), notRefreshing: true },
+    msAt(11),
+  );
   const row = ageRow(
     train({ due: 20, late: 4, arrivesAt: at(54), scheduledArrivalAt: at(50) }),
     staleness,

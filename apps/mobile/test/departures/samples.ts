@@ -7,7 +7,7 @@ export const msAt = (minutes) => Date.parse(EIGHT_AM) + minutes * 60_000;
 /** So many minutes after 08:00. */
 export const at = (minutes) => isoWithOffsetOf(EIGHT_AM, msAt(minutes));
 
-export const LIVE = { kept: false, feed: 'Live' };
+export const LIVE = { outdated: false, feed: 'Live' };
 
 /** A stop time as the backend would describe it. `late` is in minutes, and null for no live data. */
 export function stopTime({

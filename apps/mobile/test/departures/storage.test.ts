@@ -45,7 +45,7 @@ test('every screen opens offline from what version 1 stored', async () => {
   await screen.findByText(/^Not allowed\. Maps work without your dot/);
 });
 
-test('yesterday’s kept timetable is not shown as today’s', async () => {
+test('yesterday’s stored timetable is not shown as today’s', async () => {
   const { screen } = openStoredAt('2027-01-07T06:00:00-05:00', '/timetable');
   await screen.findByRole('radio', { name: 'Today', checked: true });
   await screen.findByText(/The server could not be reached/);

@@ -146,7 +146,8 @@ test('the card gives the departure, then the next stop, and says when it has onl
   });
   expect(card(sampleTrip({ passed: 2 })).headline).toBe('Next stop: Cedar · 08:20');
   expect(
-    card(sampleTrip({ passed: 2 }), { kept: true, feed: 'Delayed', updatedAt: at(11) }).headline,
+    card(sampleTrip({ passed: 2 }), { outdated: true, feed: 'Delayed', updatedAt: at(11) })
+      .headline,
   ).toMatch(/^Next stop, as last known/);
   expect(card(cancelledTrip())).toMatchObject({
     headline: 'Your train to Damson is cancelled',

@@ -67,15 +67,18 @@ test('on a loop, the detail opens at the visit that was tapped', () => {
 test('where the train is says how that is known, and an offline copy has no position and no Boarding', () => {
   const where = (trip, staleness = LIVE) =>
     trainProgressOf(tripDetailOf(trip, {}, staleness).trip, staleness);
-  const kept = { kept: true, feed: 'Delayed' };
+  const outdated = { outdated: true, feed: 'Delayed' };
   expect(where(tripThrough('ABC', 0))).toBe('waiting');
   expect(where(tripThrough('ABC', 1))).toBe('seen');
-  expect(where(tripThrough('ABC', 1), kept)).toBe('lastSeen');
+  expect(where(tripThrough('ABC', 1), outdated)).toBe('lastSeen');
   expect(where(tripThrough('ABC', 1, { late: null }))).toBe('planned');
   expect(where(tripThrough('ABC', 3))).toBe('finished');
   expect(where(tripThrough('ABC', 0, { cancelled: true, status: 'Cancelled' }))).toBe('cancelled');
   const boarding = tripThrough('ABC', 0, { announcement: 'Boarding', status: 'Boarding' });
-  expect(tripDetailOf(boarding, {}, kept).trip).toMatchObject({ status: 'OnTime', position: null });
+  expect(tripDetailOf(boarding, {}, outdated).trip).toMatchObject({
+    status: 'OnTime',
+    position: null,
+  });
 });
 
 test('a hint about the rider’s own station leads the card, however far down the line it is', () => {
@@ -155,7 +158,7 @@ test('a stop that the train left before it was cancelled stays passed', () => {
 });
 
 test('after 11 minutes offline, a short delay stays in both the departure and the arrival', () => {
-  const offline = { kept: true, feed: 'Timetable', updatedAt: at(1) };
+  const offline = { outdated: true, feed: 'Timetable', updatedAt: at(1) };
   expect(cardOf(sampleTrip({ late: 4 }), { stationId: 'C', toId: 'E' }, offline)).toMatchObject({
     at: at(24),
     arrival: 'Arrives at Elm at 08:44',

@@ -20,7 +20,7 @@ interface FreshnessProps {
 /** Warns when what is on screen is not live. */
 export function StaleDataNotice(freshness: DataFreshness): ReactElement | null {
   const { t } = useTranslation('departures');
-  const { refreshProblem, kept, feed } = freshness;
+  const { refreshProblem, outdated, feed } = freshness;
   if (refreshProblem) {
     const title = t(`freshness.${refreshProblem}`);
     return (
@@ -33,7 +33,7 @@ export function StaleDataNotice(freshness: DataFreshness): ReactElement | null {
     );
   }
   // An old reply is being refreshed this moment. Its stamp marks it, and so nothing moves at launch.
-  if (kept || feed === 'Live') return null;
+  if (outdated || feed === 'Live') return null;
   if (isOutage(freshness))
     return (
       <Notice
@@ -48,11 +48,14 @@ export function StaleDataNotice(freshness: DataFreshness): ReactElement | null {
 }
 
 /** Says when the data is from, whether it is live, and whether the railway is the made-up one. */
-export function UpdatedStamp({ freshness, demo, like }: FreshnessProps): ReactElement {
+export function UpdatedStamp({ freshness, demo, like }: FreshnessProps): ReactElement | null {
   const { t } = useTranslation('departures');
   const { accent, tones } = useThemeColors();
   const { updatedAt, receivedMs, nowMs, feed } = freshness;
-  const stamp = updatedAt ?? (freshness.kept && like && isoWithOffsetOf(like, receivedMs));
+  const stamp =
+    updatedAt ??
+    (freshness.outdated && receivedMs > 0 && like && isoWithOffsetOf(like, receivedMs));
+  if (!stamp && !demo && !freshness.outdated) return null;
   return (
     <View style={styles.line}>
       <View style={styles.stamp}>
@@ -61,7 +64,7 @@ export function UpdatedStamp({ freshness, demo, like }: FreshnessProps): ReactEl
             {t('freshness.live')}
           </Text>
         )}
-        {freshness.kept && (
+        {freshness.outdated && (
           <Text
             preset="small"
             color={tones.warning.ink}

@@ -15,14 +15,14 @@ type TrainProgress =
   'cancelled' | 'finished' | 'presumedFinished' | 'waiting' | 'seen' | 'lastSeen' | 'planned';
 
 /** How far the train has come, and how that is known. */
-export function trainProgressOf(trip: TripReply, { kept }: Staleness): TrainProgress {
+export function trainProgressOf(trip: TripReply, { outdated }: Staleness): TrainProgress {
   const next = nextStopOf(trip);
   const lastPassed = trip.stops.findLast((stop) => stop.passed && !stop.skipped);
   if (trip.status === 'Cancelled') return 'cancelled';
   if (!next) return lastPassed && isConfirmedDeparted(lastPassed) ? 'finished' : 'presumedFinished';
   if (!lastPassed) return 'waiting';
   if (next.basis === 'Timetable') return 'planned';
-  return kept || next.basis === 'LastKnown' ? 'lastSeen' : 'seen';
+  return outdated || next.basis === 'LastKnown' ? 'lastSeen' : 'seen';
 }
 
 export function trainProgressText(

@@ -26,7 +26,7 @@ export function useDataFreshness({
   const replyFreshness = { feed: reply?.feed ?? 'Timetable', updatedAt: reply?.updatedAt ?? null };
   const staleness = stalenessOf(
     replyFreshness,
-    { receivedMs, cutOff: fromCache || !!refreshProblem },
+    { receivedMs, notRefreshing: fromCache || !!refreshProblem },
     nowMs,
   );
   return { ...staleness, nowMs, receivedMs, refreshProblem };

@@ -1,4 +1,3 @@
-import type { Departure } from '@rail/shared/schemas/departures';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,13 +6,14 @@ import { Text } from '@/components/ui/Text';
 import { trackLabel } from '@/lib/labels';
 import { useThemeColors } from '@/theme/colors';
 import { radii, space } from '@/theme/scales';
+import type { BoardRow } from '../model/rows';
 
 /** The track, with its number as large as the time beside it. */
 export function LargeTrack({
   row,
   preset,
 }: {
-  row: Departure;
+  row: BoardRow;
   preset: 'display' | 'heading';
 }): ReactElement | null {
   const { t } = useTranslation('departures');
@@ -46,10 +46,9 @@ export function LargeTrack({
       <Text preset={preset} tabular color={tone === 'neutral' ? colors.ink : ink}>
         {small(t('largeTrack.before'))}
         {track}
-        {
-          (trackPredicted
-            ? small(t('largeTrack.predicted'))
-            : previousTrack && small(t('largeTrack.changed', { previousTrack })))}
+        {trackPredicted
+          ? small(t('largeTrack.predicted'))
+          : previousTrack && small(t('largeTrack.changed', { previousTrack }))}
       </Text>
     </View>
   );

@@ -80,7 +80,7 @@ export function LiveBoard({ afterNextTrain, ...stations }: LiveBoardProps): Reac
       {to && <ReadyTicketOffer from={from} to={to} train={board.next} />}
       <UpdatedStamp freshness={freshness} demo={railway.operator.demo} like={first?.scheduledAt} />
       {!first && <NoTrains {...stations} directOnly={directOnly} />}
-      {first && !freshness.kept && !coming.some((row) => isSoon(row, nowMs)) && (
+      {first && !freshness.outdated && !coming.some((row) => isSoon(row, nowMs)) && (
         <Notice icon="moon" text={t(directOnly ? 'board.quietDirect' : 'board.quiet')} />
       )}
       <TrainGroup {...group} rows={board.soon} />

@@ -38,7 +38,7 @@ export function NextTrainCard({ board, nowMs, ...context }: NextTrainCardProps):
   const day = formatOtherDay(expectedAt(row), nowMs);
   const { status, notes, warnings, arrival, via, spoken } = rowLabels({ ...context, day });
   const countdown = countdownLabel(minutesUntil(expectedAt(row), staleness, nowMs));
-  const title = t(staleness.kept ? 'board.nextLastKnown' : 'board.next');
+  const title = t(staleness.outdated ? 'board.nextLastKnown' : 'board.next');
   const remarks = nextTrainRemarks(context, board);
   const size = useIsNarrow() ? 'heading' : 'display';
   return (
@@ -71,9 +71,12 @@ export function NextTrainCard({ board, nowMs, ...context }: NextTrainCardProps):
           <Text preset="subheading">{row.destination}</Text>
         </LineWithBadge>
         {arrival && (
-          <Text preset="caption" tabular>
-            {joinWithDots(t('row.arrives', { time: arrival.time }), t('row.duration', arrival), via)}
-          </Text>
+          <LineWithBadge label={null}>
+            <Text preset="caption" tabular>
+              {joinWithDots(t('row.arrives', arrival), t('row.duration', arrival))}
+            </Text>
+            {via && <Text preset="captionStrong">{via}</Text>}
+          </LineWithBadge>
         )}
         <LineWithBadge label={null}>
           <View style={[styles.dot, { backgroundColor: useLineColor(line?.color) }]} />
@@ -91,6 +94,11 @@ export function NextTrainCard({ board, nowMs, ...context }: NextTrainCardProps):
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.xs, paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.md },
+  card: {
+    gap: space.xs,
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+    paddingBottom: space.md,
+  },
   dot: { width: 10, height: 10, borderRadius: radii.pill },
 });

@@ -44,9 +44,13 @@ export function Facts({ struck, facts = [], notes = [] }: FactsProps): ReactElem
           {fact}
         </Text>
       ))}
-      {notes.map((note) => (
-        <Badge key={note.text} label={note} />
-      ))}
+      {notes.map((note) =>
+        note.tone === 'neutral' ? (
+          <Facts key={note.text} facts={[note.text]} />
+        ) : (
+          <Badge key={note.text} label={note} />
+        ),
+      )}
     </>
   );
 }

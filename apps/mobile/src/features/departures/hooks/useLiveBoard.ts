@@ -32,8 +32,8 @@ export function useLiveBoard(fromId: string, toId: string | undefined): LiveBoar
   const search = useApiResource(connectionsResource(fromId, toId));
   const freshness = useDataFreshness(direct);
   const searchFreshness = useDataFreshness(search);
-  const { kept, feed, refreshProblem } = searchFreshness;
-  const needsPlan = refreshProblem !== null || (kept && feed === 'Timetable');
+  const { outdated, feed, refreshProblem } = searchFreshness;
+  const needsPlan = refreshProblem !== null || (outdated && feed === 'Timetable');
   // Deferred, so that unpacking the plan does not hold up the first frame.
   const plan = useSavedPlan(fromId, toId, useDeferredValue(needsPlan, false));
   const { reply, error } = direct;
@@ -60,14 +60,14 @@ export function useLiveBoard(fromId: string, toId: string | undefined): LiveBoar
 
   // A direct train hours away must not stand as the answer while the search is on its way.
   const unsearched = toId !== undefined && !search.reply && plannedRows.length === 0;
-  const searching = unsearched && !search.error && !freshness.kept;
+  const searching = unsearched && !search.error && !freshness.outdated;
   const ready = hasReply ? !searching : rows.length > 0;
   return {
     board: ready ? groupBoard(rows, nowMs) : undefined,
     alerts: reply?.alerts.map((alert) => ageAlert(alert, freshness)) ?? [],
     mayAlsoStop: (reply?.mayAlsoStop ?? []).filter(
       ({ boarding, aroundAt }) =>
-        !freshness.kept || Date.parse(boarding?.departsAt ?? aroundAt) >= nowMs,
+        !freshness.outdated || Date.parse(boarding?.departsAt ?? aroundAt) >= nowMs,
     ),
     freshness,
     directOnly: unsearched,

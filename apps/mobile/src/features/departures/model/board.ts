@@ -28,7 +28,7 @@ export function isSoon(row: BoardRow, nowMs: number): boolean {
 export function groupBoard(rows: BoardRow[], nowMs: number): Board {
   // While a row is refreshed, the server alone decides that its train has left.
   const isPast = (row: BoardRow): boolean =>
-    row.staleness?.kept === true && expectedMs(row) < nowMs;
+    row.staleness?.outdated === true && expectedMs(row) < nowMs;
   const coming = rows.filter((row) => !isPast(row));
   const [next] = coming.filter(isBoardable).sort((a, b) => expectedMs(a) - expectedMs(b));
   const listed = coming.filter((row) => row !== next);

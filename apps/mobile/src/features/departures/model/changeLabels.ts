@@ -31,7 +31,8 @@ export function changeDetails(
         arrival: arrival?.text ?? unknown,
         departure: departure?.text ?? unknown,
       }),
-    status !== 'Missed' && waitMin >= 0 &&
+    status !== 'Missed' &&
+      waitMin >= 0 &&
       t(timed ? 'change.timed' : 'change.wait', { duration: durationLabel(waitMin).text }),
     spareMin < plannedSpareMin && t('change.shortened', { count: plannedSpareMin - spareMin }),
     history && t('change.history', history),

@@ -12,10 +12,10 @@ export interface BoardRow extends Departure {
   staleness?: Staleness;
 }
 
-export const LIVE: Staleness = { kept: false, feed: 'Live', updatedAt: null };
+export const LIVE: Staleness = { outdated: false, feed: 'Live', updatedAt: null };
 
 /** For rows of a day's plan, which knows nothing of how the trains are running. */
-export const PLANNED: Staleness = { kept: true, feed: 'Timetable', updatedAt: null };
+export const PLANNED: Staleness = { outdated: true, feed: 'Timetable', updatedAt: null };
 
 export function rowKey(row: BoardRow): string {
   return row.connection?.id ?? stopTimeKey(row);
@@ -35,9 +35,9 @@ export function connectionRow(connection: Connection): BoardRow {
 }
 
 /** What may still be said of a row, given the age of the reply that it came in. */
-export function ageRow(row: BoardRow, { kept, feed, updatedAt }: Staleness): BoardRow {
-  if (!kept && feed === 'Live') return row;
-  const staleness = { kept, feed, updatedAt };
+export function ageRow(row: BoardRow, { outdated, feed, updatedAt }: Staleness): BoardRow {
+  if (!outdated && feed === 'Live') return row;
+  const staleness = { outdated, feed, updatedAt };
   return { ...ageStop(row, staleness), staleness };
 }
 

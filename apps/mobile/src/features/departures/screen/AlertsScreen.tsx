@@ -56,7 +56,7 @@ function Alerts({ railway }: { railway: StationIndex }): ReactElement {
   const others = all.filter((alert) => !own?.includes(alert));
   const shown = own && scope === 'own' ? own : others;
   // With no word from the operator, an empty list does not mean that there are no alerts.
-  const known = !freshness.kept && freshness.feed !== 'Timetable';
+  const known = !freshness.outdated && freshness.feed !== 'Timetable';
   const empty = !railway.operator.live
     ? 'noFeed'
     : !known

@@ -20,7 +20,7 @@ function DepartedTrains({ railway, from }: SelectedStations): ReactElement {
   const { reply, error } = fetched;
   if (!reply) return <QueryFallback error={error} failed={t('failed')} loading={t('loading')} />;
   const [station, trains] = [from.name, reply.departures.map((row) => ageRow(row, freshness))];
-  const lastKnown = freshness.kept || isOutage(freshness);
+  const lastKnown = freshness.outdated || isOutage(freshness);
   const empty = lastKnown ? 'unknown' : 'none';
   return (
     <>

@@ -46,11 +46,11 @@ export function useTripDetail(tripId: string, linked: RiderStations): TripDetail
   const resource = useTrip(tripId);
   const freshness = useDataFreshness(resource);
   const { reply } = resource;
-  const { kept, feed, updatedAt } = freshness;
+  const { outdated, feed, updatedAt } = freshness;
   const { stationId, seq, toId } = useRiderStations(reply, linked);
   const detail = useMemo(
-    () => reply && tripDetailOf(reply, { stationId, seq, toId }, { kept, feed, updatedAt }),
-    [reply, stationId, seq, toId, kept, feed, updatedAt],
+    () => reply && tripDetailOf(reply, { stationId, seq, toId }, { outdated, feed, updatedAt }),
+    [reply, stationId, seq, toId, outdated, feed, updatedAt],
   );
   useTrackAnnouncements(detail ? [{ ...detail.focus, destination: detail.trip.destination }] : []);
   return { ...resource, detail, freshness };

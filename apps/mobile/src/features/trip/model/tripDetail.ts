@@ -108,7 +108,7 @@ export function tripDetailOf(
 
   const trip = {
     ...aged,
-    position: staleness.kept ? null : aged.position,
+    position: staleness.outdated ? null : aged.position,
     alerts: alertsOnTheWay(aged, fromSeq, alighting?.seq),
   };
   const entries = timelineOf(trip, next);
