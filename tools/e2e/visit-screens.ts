@@ -28,6 +28,8 @@ export async function visitTrainScreens(page, server, onScreen) {
   await tap('Back');
 
   await chooseStation(page, 'From', 'Larkhaven Union');
+  await chooseStation(page, 'To', 'Vesper Lake');
+  await visit(/Change at Wrenfield/, 'connection', / to spare$/, 'Back');
   await chooseStation(page, 'To', maySkip.stationName);
   await see('board-from-to', /^Arrives/);
   await visit('Timetable', 'timetable', /^Planned times/, 'Back');

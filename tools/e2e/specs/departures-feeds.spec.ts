@@ -73,7 +73,7 @@ test.describe('on a phone in the US, in the dark', () => {
     await auditScreen(page, 'westfield-offline');
   });
 
-  test('Grand Central to Waterbury is headed by its own alert, and Stamford’s timetable runs into the night', async ({
+  test('Grand Central to Waterbury has its own and tomorrow’s alerts, and Stamford’s timetable runs into the night', async ({
     page,
     serve,
   }) => {
@@ -86,17 +86,17 @@ test.describe('on a phone in the US, in the dark', () => {
     });
     await openBoard(page, 'Grand Central', url);
     await chooseStation(page, 'To', 'Waterbury');
-    await expect(
-      page.getByRole('button', { name: /service alerts?: .*Buses replace trains/i }),
-    ).toBeVisible();
+    await expect(nextTrain(page)).toContainText(/Tomorrow.*Change at Bridgeport/);
     await auditScreen(page, 'waterbury');
+    await page.getByRole('button', { name: /^2 service alerts/ }).click();
+    await expect(page.getByRole('article')).toHaveText([/New Rochelle/, /Sunday schedule/]);
+    await page.getByRole('button', { name: 'Close', exact: true }).click();
     await page.getByRole('button', { name: 'Alerts', exact: true }).click();
-    await expect(
-      page
-        .getByRole('article')
-        .filter({ hasText: /Sunday schedule/i })
-        .first(),
-    ).toBeVisible();
+    await expect(page.getByRole('article')).toHaveText([
+      /New Rochelle/,
+      /Buses replace trains/,
+      /Sunday schedule/,
+    ]);
     await auditScreen(page, 'waterbury-alerts');
     await page.getByRole('button', { name: 'Back' }).click();
 

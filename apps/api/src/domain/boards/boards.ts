@@ -12,7 +12,7 @@ import {
 import { HOUR_MS, MINUTE_MS } from '../runs/freshness';
 import { expectedDeparture } from '../runs/progress';
 import type { Run } from '../runs/run';
-import { shiftDate } from '../timetable/time-zone';
+import { DAY_MS, shiftDate } from '../timetable/time-zone';
 import type { BoardContext, BoardQuery } from './board-context';
 import { possibleStops } from './possible-stops';
 import { cachedDepartureRow } from './rows';
@@ -118,7 +118,8 @@ export function buildBoard(context: BoardContext, query: BoardQuery): BoardReply
     .slice(0, LATER_ROWS)
     .map((runDeparture) => withCurrentRun(context, runDeparture));
   const shown = [...coming, ...later];
-  const until = Math.max(end, shown.at(-1)?.departure ?? end);
+  // With no direct train, the rider is offered connections, which may leave up to a day from now.
+  const until = Math.max(end, shown.at(-1)?.departure ?? now + DAY_MS);
   return {
     departures: coming.map((runDeparture) => cachedDepartureRow(context, runDeparture, to?.id)),
     later: later.map((runDeparture) => cachedDepartureRow(context, runDeparture, to?.id)),
