@@ -90,6 +90,7 @@ test('a strong hint, a cancellation and a skip each name the next train with no 
     'Skipped Birch on 4 of its last 5 runs',
     'To be safe, take the 08:20: 17 min later',
   ]);
+  expect(remarks(rows.slice(0, 3))).toContain('No later train listed here is a safer choice.');
   expect(rows.slice(1).map((row) => adviceFor(row, rows))).toEqual([
     'Take the 08:20 instead: 12 min later',
     'Take the 08:20 instead: 7 min later',

@@ -39,7 +39,7 @@ test('the countdown ticks with no row redrawn', async () => {
   // Backwards, since a countdown that is already at Now cannot fall.
   const before = countdown();
   const { recordServerTime, serverNow } = require('@/storage/serverClock');
-  recordServerTime(serverNow() - 600_000);
+  recordServerTime(serverNow() - 600_000, { current: true });
   fireTimers(5000);
   await waitFor(() => expect(countdown()).not.toBe(before));
   expect(rows().filter((props) => !drawn.includes(props))).toHaveLength(0);
@@ -111,7 +111,7 @@ test('with nothing stored and no network, the board says why and recovers when t
   await screen.findByRole('button', { name: /^Next train, / });
 });
 
-test('a silent feed is first said to be delayed, and then the board is the timetable alone', async () => {
+test('a silent feed is first said to be delayed, and then to be unavailable', async () => {
   storeFromTo(STATION);
   const { screen, tap } = openApp(standIn.url);
   await screen.findByText('Live');
@@ -123,6 +123,6 @@ test('a silent feed is first said to be delayed, and then the board is the timet
 
   await standIn.control('clock', { minutes: 10 });
   await tap('Refresh');
-  await screen.findByText(/^Timetable only/);
+  await screen.findByText('Live data is unavailable');
   expect(screen.queryByText('On time')).toBeNull();
 });

@@ -1,6 +1,7 @@
 import { storage } from '../hardware';
 import { openApp, setOnline } from '../phone';
 import { subscribe } from '../rider';
+import { gps } from '../trip/deviceState';
 import { storeFromTo, withStandIn } from './standIn';
 import stored from './storage-v1.json';
 
@@ -26,6 +27,7 @@ function openStoredAt(time, location) {
 }
 
 test('every screen opens offline from what version 1 stored', async () => {
+  gps().answered = true;
   const { screen, tap } = openStoredAt('2027-01-06T08:01:00-05:00');
   await subscribe();
   const visit = async (opener, expected) => {

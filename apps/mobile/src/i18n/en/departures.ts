@@ -106,6 +106,7 @@ export const departures = {
     instead: 'Take the {{time}} instead: {{cost}}',
     maySkip: 'To be safe, take the {{time}}: {{cost}}',
     later: '{{duration}} later',
+    none: 'No later train listed here is a safer choice.',
     noLater: 'no time lost',
   },
   connection: {

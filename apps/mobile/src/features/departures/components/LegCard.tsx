@@ -34,9 +34,12 @@ export function LegCard({ leg, railway, staleness }: LegCardProps): ReactElement
   const { status, track, notes, warnings, arrival, spoken } = rowLabels({ row, railway, toId });
   const line = railway.line(leg.lineId);
   const from = railway.stationName(leg.fromStationId);
+  const arrivalOnceLeft =
+    leg.status === 'Departed' &&
+    t('row.spokenArrives', { station: railway.stationName(toId), time: formatTime(leg.arrivesAt) });
   return (
     <PressableScale
-      spokenLabel={joinWithCommas(t('connection.from', { station: from }), spoken)}
+      spokenLabel={joinWithCommas(t('connection.from', { station: from }), spoken, arrivalOnceLeft)}
       onPress={() => openTrip(leg, toId)}
     >
       <Card flush style={styles.card}>

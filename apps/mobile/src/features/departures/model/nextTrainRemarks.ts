@@ -1,3 +1,4 @@
+import { isInDoubt } from '@rail/shared/rules/hints';
 import i18next from 'i18next';
 import { hintReason } from '@/components/rail/hintText';
 import { arrivalSkippedLabel } from '@/components/rail/trainLabels';
@@ -19,6 +20,7 @@ export function nextTrainRemarks({ row, railway, toId }: RowContext, board: Boar
         duration: durationLabel(minutesBetween(faster.arrivesAt!, row.arrivesAt!)).text,
       })
     : adviceFor(row, comingRows(board));
+  const noSaferTrain = isInDoubt(row) && !suggestion ? t('advice.none') : '';
   const unusable = unusableBefore(board).map((other) => {
     const skipsTo = other.status !== 'Cancelled' && toId;
     const reason = skipsTo ? arrivalSkippedLabel(railway.stationName(toId)) : statusLabel(other);
@@ -28,6 +30,7 @@ export function nextTrainRemarks({ row, railway, toId }: RowContext, board: Boar
   return [
     ...reasons.map((text) => plainLabel(text, 'hint')),
     plainLabel(suggestion ?? '', 'accent'),
+    plainLabel(noSaferTrain, 'neutral'),
     ...unusable.map((text) => plainLabel(text, 'danger')),
   ].filter(({ text }) => text !== '');
 }
