@@ -87,6 +87,10 @@ test('Field case 26: a paid order that fails to finalize is shown and resumed, w
   await tap(page, 'Open checkout');
   await tap(page, 'Leave checkout');
   await see(page, 'This order is not paid yet', 'buy-unpaid');
+  await tap(page, 'Cancel this order');
+  await see(page, 'Order cancelled', 'buy-cancelled');
+  await tap(page, 'Start a new order');
+  await tap(page, 'Leave checkout');
   await tap(page, 'Continue checkout');
   const checkout = page.frameLocator('iframe');
   await checkout.getByLabel('How many').selectOption('2');
@@ -136,6 +140,10 @@ test('a checkout on another origin opens in a new tab, and its tickets arrive on
 test('a backup made in one browser restores in an empty one', async ({ page, browser, server }) => {
   const turnOn = async (phone) => {
     await phone.goto(`${server.url}/backup`);
+    if (phone !== page) {
+      await see(phone, 'There is a copy on the server', 'backup-new-phone');
+      await phone.getByRole('switch').click();
+    }
     await subscribe(phone);
     await phone.getByRole('switch').click();
   };
@@ -194,8 +202,72 @@ test('Settings keeps its switches, shares diagnostics and says what leaving keep
   await page.goto('/tickets');
   await see(page, 'You were signed out', 'settings-lapsed');
   await page.getByRole('button', { name: /Ticket backup/ }).click();
-  await subscribe(page);
   await see(page, 'Sign in first', 'sign-in-first');
+});
+
+test('after a 401, Settings shows the notice and Sign in, wherever it was scrolled', async ({
+  page,
+  server,
+}) => {
+  await page.setViewportSize({ width: 390, height: 600 });
+  const { token } = await signIn(page, server);
+  await page.goto('/settings');
+  await see(page, 'Signed in');
+  await page.getByText('Version', { exact: true }).scrollIntoViewIfNeeded();
+  await expect(page.getByText('Signed in')).not.toBeInViewport();
+  await page.getByRole('tab', { name: 'Tickets' }).click();
+  await server.http.post('/v1/sign-out').auth(token, { type: 'bearer' });
+  await page.evaluate(() =>
+    document.dispatchEvent(new Event('visibilitychange', { bubbles: true })),
+  );
+  await expect(page.getByText('You were signed out')).toBeInViewport();
+  await expect(page.getByText('To recover, activate and buy tickets')).toBeInViewport();
+});
+
+test('another account’s tickets are set apart, until they are added from the receipt or removed', async ({
+  page,
+  server,
+}) => {
+  const buyer = await signIn(page, server);
+  const { receiptNumber } = await sellTickets(server, buyer.email);
+  await server.http
+    .post('/v1/recoveries')
+    .auth(buyer.token, { type: 'bearer' })
+    .send({ receiptNumber, email: buyer.email });
+  await sellAndRecoverTickets(server, buyer);
+  await page.goto('/tickets');
+  const activate = page.getByRole('button', { name: 'Activate', exact: true });
+  await expect(activate).toHaveCount(2);
+
+  const email = uniqueEmail();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await tap(page, 'Sign out');
+  await tap(page, 'Sign out now');
+  await page.getByRole('button', { name: /^Sign in/ }).click();
+  await field(page, 'E-mail address').fill(email);
+  await tap(page, 'Send code');
+  await see(page, 'Check your mail');
+  await field(page, 'Sign-in code').fill(await latestCode(server, email));
+  await tap(page, 'Sign in');
+  await page.getByRole('tab', { name: 'Tickets' }).click();
+  await see(page, 'Not in this account', 'tickets-other-account');
+  await expect(activate).toHaveCount(0);
+
+  await page.getByRole('button', { name: 'Add from receipt' }).first().click();
+  await field(page, 'Receipt number').fill(`Receipt ${receiptNumber} for ${buyer.email}`);
+  await tap(page, 'Find tickets');
+  await see(page, 'Confirm that it is yours');
+  await field(page, 'Confirmation code').fill(await latestCode(server, buyer.email));
+  await tap(page, 'Confirm');
+  await see(page, '1 ticket imported');
+  await tap(page, 'Show my tickets');
+  await expect(activate).toHaveCount(1);
+
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await tap(page, 'Remove from this phone');
+  await see(page, 'Remove this ticket?', 'tickets-remove');
+  await tap(page, 'Remove');
+  await expect(page.getByText('Not in this account')).toBeHidden();
 });
 
 test('with no ticket office, Recover and Buy say that tickets are not connected', async ({

@@ -20,7 +20,7 @@ test.each([
   ['http://plain.example/', 'refuse'],
   ['tel:5550100', 'refuse'],
   ['', 'refuse'],
-])('the checkout’s verdict on "%s" is to %s', (address, decision) => {
+])('the checkout’s decision on "%s" is to %s', (address, decision) => {
   expect(decideNavigation(address, checkoutAllowlistOf(reply, SERVER))).toBe(decision);
 });
 
