@@ -46,7 +46,8 @@ function useDay(
     plan?.connections.map(connectionRow) ?? [],
   );
   const directOnly = toId !== undefined && !plan;
-  const ready = shownDate && (plan || (trains && (!directOnly || search.error)));
+  const ready =
+    shownDate && (plan || (trains && (!directOnly || search.error || direct.fromCache)));
   return {
     day: ready ? { date: shownDate, rows, alerts: trains?.alerts ?? [], directOnly } : undefined,
     error,
