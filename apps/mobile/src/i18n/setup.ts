@@ -7,7 +7,6 @@ import { common } from './en/common';
 import { departures } from './en/departures';
 import { explain } from './en/explain';
 import { hints } from './en/hints';
-import { journey } from './en/journey';
 import { maps } from './en/maps';
 import { myTrain } from './en/myTrain';
 import { passport } from './en/passport';
@@ -17,6 +16,7 @@ import { reminders } from './en/reminders';
 import { settings } from './en/settings';
 import { stations } from './en/stations';
 import { tickets } from './en/tickets';
+import { trip } from './en/trip';
 
 const en = {
   account,
@@ -26,7 +26,6 @@ const en = {
   departures,
   explain,
   hints,
-  journey,
   maps,
   myTrain,
   passport,
@@ -36,6 +35,7 @@ const en = {
   settings,
   stations,
   tickets,
+  trip,
 };
 
 declare module 'i18next' {

@@ -141,7 +141,8 @@ test('the card gives the departure, then the next stop, and says when it has onl
       freshness: { ...staleness, nowMs: msAt(5) },
     });
   expect(card(sampleTrip())).toMatchObject({
-    headline: expect.stringMatching(/^Leaves Birch 08:10 · .*5 min/),
+    headline: 'Leaves Birch 08:10',
+    countdown: { text: '5 min' },
     lines: ['Arrives Damson 08:30'],
   });
   expect(card(sampleTrip({ passed: 2 })).headline).toBe('Next stop: Cedar · 08:20');

@@ -4,7 +4,7 @@ import i18next from 'i18next';
 import type { StationIndex } from '@/api/stations';
 import type { Staleness } from '@/lib/staleness';
 
-const t = i18next.getFixedT(null, 'journey');
+const t = i18next.getFixedT(null, 'trip');
 
 /** None once the train has finished, or when it is cancelled. */
 export function nextStopOf({ stops }: TripReply): TripStop | undefined {

@@ -17,7 +17,7 @@ export const passport = {
   },
   rides: 'Rides',
   more: 'Show earlier rides',
-  private: 'Your rides stay on this phone.',
+  private: 'Your rides stay on this phone and in its own backup.',
   route: '{{from}} to {{to}}',
   source: { tracked: 'tracked', ticket: 'activated ticket' },
   remove: {

@@ -12,7 +12,7 @@ interface ServiceFactsProps {
 }
 
 export function ServiceFacts({ detail, railway }: ServiceFactsProps): ReactElement | null {
-  const { t } = useTranslation('journey');
+  const { t } = useTranslation('trip');
   const facts = serviceFacts(detail, railway);
   if (facts.length === 0) return null;
   return (

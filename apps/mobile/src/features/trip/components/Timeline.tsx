@@ -26,7 +26,7 @@ export const Timeline = memo(function Timeline({
   detail: TripDetail;
   railway: StationIndex;
 }): ReactElement {
-  const { t } = useTranslation('journey');
+  const { t } = useTranslation('trip');
   const { outline } = useThemeColors();
   const { trip, entries, initialIndex } = detail;
   const [hiddenCount, setHiddenCount] = useState(initialIndex > 2 ? initialIndex - 1 : 0);

@@ -31,7 +31,7 @@ export function TimelineRow({
   onEvidence,
   ref,
 }: TimelineRowProps): ReactElement {
-  const { t } = useTranslation('journey');
+  const { t } = useTranslation('trip');
   const { tones } = useThemeColors();
   const narrow = useIsNarrow();
   const { caption, labels, spoken } = timelineLabels(entry, detail, railway);

@@ -18,7 +18,7 @@ interface TrackHistoryProps {
 
 /** The tracks that this train has used at one station: the counts, then the last 10 runs. */
 export function TrackHistory({ trip, stop, station }: TrackHistoryProps): ReactElement {
-  const { t } = useTranslation('journey');
+  const { t } = useTranslation('trip');
   const { tones, outline, hairline } = useThemeColors();
   const narrow = useIsNarrow();
   const spread = trip.trackSpreads.find(({ stationId }) => stationId === stop.stationId);

@@ -28,7 +28,7 @@ interface TripDetailViewProps {
 
 /** A subscriber sees the parts over a map. Without a map, the same parts fill a plain page. */
 export function TripDetailView({ detail, railway, freshness }: TripDetailViewProps): ReactElement {
-  const { t } = useTranslation('journey');
+  const { t } = useTranslation('trip');
   const mapUnlocked = useUnlocked('journeyMap');
   const TripMapLayout = tripMapLayout.useModule(mapUnlocked).data?.default;
   const refresh = useRefresh();

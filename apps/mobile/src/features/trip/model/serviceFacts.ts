@@ -5,7 +5,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { joinWithCommas, joinWithDots, serviceNotes } from '@/lib/labels';
 import type { TripDetail } from './tripDetail';
 
-const t = i18next.getFixedT(null, 'journey', 'about');
+const t = i18next.getFixedT(null, 'trip', 'about');
 
 interface ServiceFact {
   icon: IconName;

@@ -16,7 +16,7 @@ import { expectedAt } from '@/lib/staleness';
 import { formatTimeAt } from '@/lib/times';
 import type { TripDetail } from './tripDetail';
 
-const t = i18next.getFixedT(null, 'journey');
+const t = i18next.getFixedT(null, 'trip');
 
 /** What the status card says of the one stop that matters most. */
 interface Headline {

@@ -17,7 +17,7 @@ import { hintCaption } from '@/components/rail/hintText';
 import { formatTime } from '@/lib/times';
 import { positionOf, type TripDetail, type TimelineEntry } from './tripDetail';
 
-const t = i18next.getFixedT(null, 'journey');
+const t = i18next.getFixedT(null, 'trip');
 
 export interface TimelineLabels {
   caption: string;

@@ -12,7 +12,7 @@ import { useTripDetail } from '../hooks/useTripDetail';
 type Params = { tripId: string; stationId?: string; seq?: string; toId?: string };
 
 export function TripDetailScreen(): ReactElement {
-  const { t } = useTranslation('journey');
+  const { t } = useTranslation('trip');
   const { tripId, stationId, seq, toId } = useLocalSearchParams<Params>();
   const { railway, error: stationsError } = useStations();
   const { reply, detail, freshness, error } = useTripDetail(tripId, {

@@ -1,4 +1,4 @@
-export const journey = {
+export const trip = {
   title: 'To {{destination}}',
   untitled: 'Train',
   loading: 'Loading the train',
