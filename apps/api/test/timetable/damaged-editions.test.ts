@@ -133,8 +133,8 @@ describe('A small feed that would make too many trains', () => {
 
   test.each([
     [2, 1, undefined, 'frequencies.txt line 2: the limit is 3000 trains from one trip'],
-    [20, 30, undefined, 'make 57600 trains on one day. The limit is 50000.'],
-    [2, 30, MANY_STOPS, 'make 576000 stop times on one day. The limit is 500000.'],
+    [20, 30, undefined, 'make 57600 trains on one day. The limit is 30000.'],
+    [2, 30, MANY_STOPS, 'make 576000 stop times on one day. The limit is 300000.'],
   ])(
     '%i trips every %i s are refused within a 32 MB heap and 30 s',
     async (count, headway, stopTimes, message) => {

@@ -25,7 +25,7 @@ import { warmUp } from './warm-up';
 const HOUR_MS = 3_600_000;
 const FIRST_RETRY_MS = 2000;
 const SLOWEST_RETRY_MS = 60_000;
-/** How long a start waits for the source before it serves the kept edition. */
+/** How long a start waits for the source before it serves the stored edition. */
 export const STARTUP_WAIT_MS = 5000;
 const WARNING_DAYS = 7;
 

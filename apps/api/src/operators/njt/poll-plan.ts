@@ -11,7 +11,7 @@ export const POLL_INTERVAL_MS = {
   vehicles: 25_000,
   messages: 115_000,
   stationList: 24 * 60 * MINUTE_MS,
-  /** Runs that go unheard for five minutes are not trusted as history. */
+  /** Runs with no report for five minutes are not trusted as history. */
   stopList: 265_000,
   /** A stop list whose train is cancelled on a board, or whose delay has moved. */
   changedStopList: 55_000,
@@ -21,7 +21,7 @@ export const POLL_INTERVAL_MS = {
   board: 535_000,
 };
 
-/** Tracks are posted late at these, and boarding calls last only minutes. */
+/** Tracks are posted late at these, and boarding announcements last only minutes. */
 const TERMINALS = ['new-york-penn', 'hoboken'];
 const JUNCTIONS = ['newark-penn', 'secaucus-junction', 'trenton'];
 
@@ -68,7 +68,7 @@ export function boardPollIntervals(runs: Run[], now: number): Map<string, number
   return intervals;
 }
 
-/** The calls that recording every run will take until midnight. Boards get only what is over. */
+/** The requests that recording every run will take until midnight. Boards get only what is left. */
 export function requestsToReserve(timetable: Timetable, now: number): number {
   const midnight = wallClockToInstant(Date.parse(shiftDate(localDate(now, EASTERN), 1)), EASTERN);
   let lists = 0;

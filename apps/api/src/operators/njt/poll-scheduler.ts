@@ -1,6 +1,6 @@
 import type { Clock } from '../../common/clock';
 
-/** One call that is to be made again and again. */
+/** One request that is to be made again and again. */
 export interface PollTask {
   key: string;
   intervalMs: number;
@@ -8,20 +8,20 @@ export interface PollTask {
 }
 
 const CONCURRENCY = 4;
-/** What a round has not begun by then waits for the next poll. */
+/** A task that has not begun by then waits for the next poll. */
 const TIME_BUDGET_MS = 4000;
-/** So many failures are an outage, and more calls would only waste the day's allowance. */
+/** So many failures are an outage, and more requests would only waste the day's quota. */
 const MAX_FAILURES = 4;
 const RETRY_MS = 55_000;
 const ATTEMPT_TTL_MS = 48 * 3_600_000;
 
-/** Runs the errands that are due, and remembers when each last ran. */
+/** Runs the tasks that are due, and remembers when each last ran. */
 export class PollScheduler {
   lastAttempts = new Map<string, { at: number; failed: boolean }>();
 
   constructor(private readonly clock: Clock) {}
 
-  /** When an errand last worked, or 0 if its last try failed. */
+  /** When a task last worked, or 0 if its last try failed. */
   lastSuccessAt(key: string): number {
     const last = this.lastAttempts.get(key);
     return last && !last.failed ? last.at : 0;

@@ -11,7 +11,7 @@ import {
   type Usage,
 } from './usage';
 
-/** Calls are booked before they are made, this many at a time, so a crash can only overcount. */
+/** Requests are reserved before they are made, this many at a time, so a crash can only overcount. */
 const RESERVATION_SIZE = 50;
 
 interface UsageChange {
@@ -48,7 +48,7 @@ export class RailDataQuota {
     return this.reserved.day === this.today.day ? this.reserved.calls : 0;
   }
 
-  /** False once the day's calls are used up. */
+  /** False once the day's requests are used up. */
   async takeRequest(): Promise<boolean> {
     while (this.reservedLeft === 0) {
       if (this.requestsLeft <= 0) return false;

@@ -72,7 +72,7 @@ export class RailDataClient {
     }
   }
 
-  /** The stored token, or a new one. Asking is booked first, so only one backend asks. */
+  /** The stored token, or a new one. The request is counted first, so only one backend asks. */
   private async findToken(): Promise<string> {
     const now = this.clock.now();
     const { before, after } = await this.quota.update((usage) =>

@@ -19,9 +19,9 @@ export const LIMITS = {
   tableLines: 1_000_000,
   /** Trains that `frequencies.txt` makes of one trip: one every 30 seconds for 25 hours. */
   repeatsOfTrip: 3000,
-  /** On the busiest date. Four days are held as objects, which at these limits takes about 600 MB. */
-  trainsPerDay: 50_000,
-  stopTimesPerDay: 500_000,
+  /** On the busiest date. Four days of two editions, as during a swap, must fit a 1 GB heap. */
+  trainsPerDay: 30_000,
+  stopTimesPerDay: 300_000,
   /** Rules of `transfers.txt`, once stations and repeated trips are expanded. */
   transferRules: 2_000_000,
   /** Bad rows may spoil this many trips or stops, or this share of them if that is more. */
