@@ -1,4 +1,5 @@
-import { datesAround, groupBy } from '../../src/domain/runs/day-index';
+import { datesAround } from '../../src/domain/runs/day-index';
+import { groupBy } from '../../src/domain/group-by';
 import { stationFromName } from '../../src/operators/njt/stations';
 import { fakeRailData, formatRailDataTime, UNKNOWN_TRAIN } from './raildata-server';
 

@@ -2,13 +2,8 @@ import type { BoardReply, DepartedReply } from '@rail/shared/schemas/departures'
 import type { Station } from '@rail/shared/schemas/stations';
 import { NO_TRAIN_HISTORY } from '../history/history-index';
 import type { Predictions } from '../history/predictions';
-import {
-  datesAround,
-  dayIndex,
-  DAYS_AHEAD,
-  inTimetableOrder,
-  type RunDeparture,
-} from '../runs/day-index';
+import { datesAround, DAYS_AHEAD } from '../runs/day-index';
+import { inTimetableOrder, type RunDeparture } from '../timetable/departure-index';
 import { HOUR_MS, MINUTE_MS } from '../runs/freshness';
 import { expectedDeparture } from '../runs/progress';
 import type { Run } from '../runs/run';
@@ -51,7 +46,7 @@ export function scheduledDepartures(
 ): RunDeparture[] {
   const found: RunDeparture[] = [];
   for (const date of dates) {
-    const runDepartures = dayIndex(context.timetable, date).departures(from.id, to?.id);
+    const runDepartures = context.timetable.day(date).departures(from.id, to?.id);
     const limit = found.length + maxPerDate;
     for (
       let at = firstIndexAtOrAfter(runDepartures, since);

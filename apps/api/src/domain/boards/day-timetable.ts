@@ -1,6 +1,7 @@
 import type { DayTimetableReply } from '@rail/shared/schemas/departures';
 import { emptySnapshot } from '../runs/build-snapshot';
-import { datesAround, inTimetableOrder } from '../runs/day-index';
+import { datesAround } from '../runs/day-index';
+import { inTimetableOrder } from '../timetable/departure-index';
 import { unreportedRun } from '../runs/progress';
 import { endOfNight } from '../timetable/night';
 import { DAY_MS, localDate, wallClockToInstant } from '../timetable/time-zone';

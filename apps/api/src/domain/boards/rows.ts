@@ -2,7 +2,7 @@ import { isStrongHint } from '@rail/shared/rules/hints';
 import type { Departure, Freshness } from '@rail/shared/schemas/departures';
 import type { Predictions } from '../history/predictions';
 import { weakMemoize } from '../weak-memoize';
-import { findArrivalStopTime, type RunDeparture } from '../runs/day-index';
+import { findArrivalStopTime, type RunDeparture } from '../timetable/departure-index';
 import type { StopTime, Run } from '../runs/run';
 import { stationsById } from '../runs/stations';
 import { partAt } from '../timetable/run-parts';

@@ -1,12 +1,7 @@
 import { addToGroup } from '../group-by';
 import { DepartureIndex } from '../timetable/departure-index';
-import type { ServiceDay } from '../timetable/service-day';
 import { localDate, shiftDate } from '../timetable/time-zone';
 import type { ScheduledRun, Timetable } from '../timetable/timetable';
-
-export { groupBy } from '../group-by';
-export { findArrivalStopTime, inTimetableOrder } from '../timetable/departure-index';
-export type { RunDeparture } from '../timetable/departure-index';
 
 /** How many days ahead live reports are matched and next trains are looked for. */
 export const DAYS_AHEAD = 7;
@@ -28,10 +23,6 @@ export class RunIndex<R extends ScheduledRun> extends DepartureIndex<R> {
     }
     return new Set(this.runsByStation.get(from));
   }
-}
-
-export function dayIndex(timetable: Timetable, date: string): ServiceDay {
-  return timetable.day(date);
 }
 
 /**

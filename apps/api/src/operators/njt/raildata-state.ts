@@ -1,4 +1,4 @@
-import { groupBy } from '../../domain/runs/day-index';
+import { groupBy } from '../../domain/group-by';
 import { isStale, MINUTE_MS } from '../../domain/runs/freshness';
 import { matchRun } from '../../domain/runs/match-run';
 import type { AlertReport, FeedUpdate } from '../../domain/runs/feed-update';

@@ -1,7 +1,7 @@
 export const stations = {
   title: { from: 'Leaving from', to: 'Going to' },
   search: 'Search stations',
-  placeholder: 'Station or train number',
+  placeholder: 'Station or train no.',
   loading: 'Loading stations',
   failed: 'Stations could not be loaded',
   favorites: 'Favorites',
