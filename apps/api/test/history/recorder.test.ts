@@ -1,3 +1,4 @@
+import { writeFileSync } from 'node:fs';
 import { connectMemory } from '../../src/common/database/connections';
 import { HistoryService } from '../../src/modules/history/history.service';
 import {
@@ -10,6 +11,7 @@ import { Poller } from '../../src/modules/live/poller';
 import { allowances } from '../../src/modules/quotas/quotas.tables';
 import { Sweeper } from '../../src/modules/sweeper/sweeper';
 import { TimetableService } from '../../src/modules/timetable/timetable.service';
+import { encodeFeed, STOP_RELATION } from '../../src/operators/gtfs/realtime-messages';
 import { gtfsFiles, gtfsFolder } from '../gtfs-files';
 import { FakeClock, startBackend } from '../harness';
 import { liveFile, moment, POLLS, summaryOf, WHOLE_RUN } from './feeds';
@@ -61,7 +63,7 @@ async function start(
   await watch(days, [startsAt]);
   const data = async (path) => (await backend.http.get(path).expect(200)).body.data;
   const tomorrow = async (day) => data(`/v1/trips/${daysAgo(day - 1).replaceAll('-', '')}-101`);
-  return { ...backend, clock, watch, data, tomorrow };
+  return { ...backend, clock, live, watch, data, tomorrow };
 }
 
 /** While the train is still to come, the feed announces its skip, which leaves nothing to hint. */
@@ -186,7 +188,7 @@ test('a system clock that the feed contradicts deletes nothing', async () => {
 });
 
 test('a run that is stored late, behind runs already packed, is read at the next start', async () => {
-  const [first, late] = [await start(5), await start(6)];
+  const [first, late] = [await start(5), await start(7, AFTER_THE_TRAIN)];
   for (const day of [5, 4]) await first.watch(day);
   expect((await (await start(1, AFTER_THE_TRAIN)).tomorrow(1)).hints).toEqual([]);
   expect(await database.sql.select().from(packedTrains)).toMatchObject([{ lastDate: daysAgo(4) }]);
@@ -199,7 +201,7 @@ test('a run that is stored late, behind runs already packed, is read at the next
 test('a hint is stored as it stood with its outcome, and is counted once by two backends', async () => {
   const pair = [await start(4), await start(4)];
   for (const backend of pair) {
-    for (const day of [4, 3, 2, 1]) await backend.watch(day, [...POLLS, '11:00']);
+    for (const day of [4, 3, 2, 1]) await backend.watch(day, [...POLLS, '10:58']);
   }
   const pattern = 'trains=none opposite=0 rule latest';
   expect((await stored()).map((row) => row.predictions)).toEqual([
@@ -221,9 +223,42 @@ test('a hint is stored as it stood with its outcome, and is counted once by two 
   }
 
   // A restarted backend has learned as much as one that kept running.
-  for (const day of [0, -1, -2]) await pair[0].watch(day, [...POLLS, '11:00']);
+  for (const day of [0, -1, -2]) await pair[0].watch(day, [...POLLS, '10:58']);
   for (const backend of [pair[0], await start(-2, AFTER_THE_TRAIN)]) {
     expect((await backend.tomorrow(-2)).hints).toMatchObject([{ confidence: 0.71 }]);
+  }
+});
+
+test('on its first day a backend hints from today’s feed, and still does after a restart', async () => {
+  const trips = [6, 7, 8, 9, 10].map((hour) => ({
+    trip_id: `H${hour}`,
+    trip_short_name: String(hour),
+    calls: [`A ${hour}:00`, `B ${hour}:10`, `C ${hour}:50`],
+  }));
+  const options = { railway: { trips }, startsAt: '09:30' };
+  const first = await start(0, options);
+  const stopTimeUpdate = [
+    { stopId: 'A', departure: { delay: 0 } },
+    { stopId: 'B', scheduleRelationship: STOP_RELATION.skipped },
+  ];
+  const entities = trips.slice(0, 4).map(({ trip_id: tripId }) => ({
+    id: tripId,
+    tripUpdate: { trip: { tripId, startDate: '20270129' }, stopTimeUpdate },
+  }));
+  first.clock.set(moment(0, '09:31'));
+  writeFileSync(first.live.path, encodeFeed({ timestamp: first.clock.now() / 1000 }, entities));
+  await first.app.get(Poller).pollNow();
+  await first.app.get(HistoryService).settled();
+
+  for (const backend of [first, await start(0, { ...options, startsAt: '09:40' })]) {
+    const { departures } = await backend.data('/v1/stations/A/departures?to=B');
+    expect(departures).toMatchObject([
+      {
+        tripNumber: '10',
+        arrivalSkipped: false,
+        hints: [{ stationId: 'B', reason: { basis: 'Trains', count: 4 } }],
+      },
+    ]);
   }
 });
 
@@ -244,6 +279,36 @@ describe('history follows a train', () => {
     const trip = await todaysTrip(withId('T1'), withId('LK_LK101_V1_A'));
     expect(trip.hints).toMatchObject([{ stationId: 'B', evidenceCount: 3 }]);
     expect(trip.trackHistory).toMatchObject(Array(3).fill({ tripNumber: '', track: '3' }));
+  });
+
+  test('that was recorded as two trips, and is now one through train', async () => {
+    const parts = (more) => ({
+      trips: [
+        { ...train, calls: train.calls.slice(0, 3), ...more },
+        { ...train, trip_id: 'T2', calls: train.calls.slice(2), ...more },
+      ],
+    });
+    const first = await start(3);
+    for (const day of [3, 2, 1]) await first.watch(day);
+    const split = (await stored()).flatMap((row) => [
+      { ...row, train: '101-A-36000-C', stops: row.stops.slice(0, 3) },
+      {
+        ...row,
+        train: '101-C-37800-D',
+        stops: row.stops.slice(2).map((stop) => ({ ...stop, track: '9' })),
+      },
+    ]);
+    await database.sql.delete(recordedRuns);
+    await database.sql.insert(recordedRuns).values(split);
+
+    const backend = await start(0, { railway: parts({ block_id: 'one' }), ...AFTER_THE_TRAIN });
+    const trip = await backend.tomorrow(0);
+    expect(trip.hints).toMatchObject([{ stationId: 'B', evidenceCount: 3 }]);
+    expect(trip.trackSpreads.map(({ stationId, runs }) => stationId + runs)).toEqual([
+      'A3',
+      'C3',
+      'D3',
+    ]);
   });
 
   test('whose stop has become part of a larger station', async () => {

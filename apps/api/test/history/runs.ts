@@ -14,7 +14,7 @@ export const RAILWAY = {
     {
       trip_id: 'T3',
       trip_short_name: '103',
-      calls: ['A 10:03', 'X 10:25', ['Y 10:30', { pickup_type: 1, drop_off_type: 1 }], 'D 10:50'],
+      calls: ['A 10:03', 'X 10:25', ['Y 10:30', { pickup_type: 1, drop_off_type: 1 }], 'D 10:38'],
     },
     { trip_id: 'T5', trip_short_name: '105', calls: ['A 11:00', 'W 11:30'] },
   ],

@@ -40,6 +40,8 @@ function hintRows(records: RunRecord[], kind: HintKind): Record<'strong' | 'all'
 }
 
 function reportHints(records: RunRecord[], kind: HintKind): void {
+  const hints = predictionsOf(records, kind);
+  if (hints.length === 0) return console.log('There were no hints.');
   const { strong, all, rule } = hintRows(records, kind);
   const months = [...groupBy(records, ({ serviceDate }) => serviceDate.slice(0, 7))];
   console.table({
@@ -51,7 +53,6 @@ function reportHints(records: RunRecord[], kind: HintKind): void {
     'The 3-of-5 rule alone': rule,
   });
 
-  const hints = predictionsOf(records, kind);
   const bands = BANDS.map((from) => {
     const band = hints.filter(({ confidence }) => confidence >= from && confidence < from + 0.25);
     const expected = band.reduce((sum, { confidence }) => sum + confidence, 0);

@@ -10,13 +10,17 @@ import { countTracks, trackedVisits } from './tracks';
 
 const RUNS_COUNTED = 20;
 
-const { compare } = new Intl.Collator('en', { numeric: true });
+/** Puts "9" before "10". A numeric collator does too, but takes many times as long. */
+const compare = (a: string, b: string): number =>
+  a.length - b.length || Number(a > b) - Number(a < b);
 
-/** Of one train's visits to a station, newest first, the last 20 with a reported time. */
-export function timedVisits(visits: readonly PastStop[]): PastStop[] {
-  return visits
-    .filter((visit) => visit.outcome === 'served' && (visit.leftMin ?? visit.arrivedMin) !== null)
-    .slice(0, RUNS_COUNTED);
+function delaysOf(visits: readonly PastStop[]): number[] {
+  const delays: number[] = [];
+  for (const { outcome, leftMin, arrivedMin } of visits) {
+    const delay = leftMin ?? arrivedMin;
+    if (outcome === 'served' && delay !== null) delays.push(Math.max(0, delay));
+  }
+  return delays;
 }
 
 export function median(values: number[]): number {
@@ -40,11 +44,11 @@ export function insightsAt(
   const trains: InsightsReply['trains'] = [];
   const tracked: { track: string }[] = [];
   for (const train of allTrains) {
-    const visits = unpackStopsAt(train.runs, stationId, span);
+    const visits = unpackStopsAt(train.runs, stationId, span, RUNS_COUNTED);
     const [latest] = visits;
     if (!latest) continue;
     tracked.push(...trackedVisits(visits));
-    const delays = timedVisits(visits).map((it) => Math.max(0, it.leftMin ?? it.arrivedMin!));
+    const delays = delaysOf(visits);
     if (delays.length === 0) continue;
     const [lastRun] = unpackRuns(train.runs, span);
     const lastStop = lastRun!.stops.findLast(({ listed }) => listed);

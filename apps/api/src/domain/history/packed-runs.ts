@@ -24,6 +24,8 @@ const FIRST_DAY = Date.UTC(2020, 0);
 const NULL = -32_768;
 const OUTCOMES = ['unknown', 'served', 'skipped'] as const;
 
+export const dayOf = (date: string): number => (Date.parse(date) - FIRST_DAY) / DAY_MS;
+
 const dates = new Map<number, string>();
 
 function dateOf(day: number): string {
@@ -63,7 +65,7 @@ function unpackStop({ stations, tracks, values }: PackedRuns, date: string, at: 
 /** Adds a run to `packed`, in place of any of the same date. The oldest goes when it is full. */
 export function putRun(packed: PackedRuns, run: PastRun): PackedRuns {
   const { stations, tracks, values: old } = packed;
-  const day = (Date.parse(run.serviceDate) - FIRST_DAY) / DAY_MS;
+  const day = dayOf(run.serviceDate);
   const added = [day, Number(run.cancelled), run.stops.length];
   for (const stop of run.stops) {
     added.push(
@@ -99,21 +101,22 @@ export function putRun(packed: PackedRuns, run: PastRun): PackedRuns {
   return Object.assign(packed, { values });
 }
 
-/** Service dates from `since` up to, but not including, `before`. */
+/** Service dates from `since` up to, but not including, `before`, as given by `dayOf`. */
 export interface DateSpan {
-  since: string;
-  before: string;
+  since: number;
+  before: number;
 }
 
-const ALL_DATES: DateSpan = { since: '0000', before: '9999' };
+const ALL_DATES: DateSpan = { since: -Infinity, before: Infinity };
 
 /** The runs within `span`, newest first, unpacked one at a time. */
 export function* unpackRuns(packed: PackedRuns, span = ALL_DATES): Generator<PastRun, undefined> {
   const { values } = packed;
   for (let start = 0; start < values.length; start = endOfRun(values, start)) {
-    const serviceDate = dateOf(values[start]!);
-    if (serviceDate < span.since) return;
-    if (serviceDate >= span.before) continue;
+    const day = values[start]!;
+    if (day < span.since) return;
+    if (day >= span.before) continue;
+    const serviceDate = dateOf(day);
     const stops: PastStop[] = [];
     for (let at = start + HEADER_SIZE, end = endOfRun(values, start); at < end; at += STOP_SIZE) {
       stops.push(unpackStop(packed, serviceDate, at));
@@ -122,19 +125,28 @@ export function* unpackRuns(packed: PackedRuns, span = ALL_DATES): Generator<Pas
   }
 }
 
-/** The same runs' first stops at one station. Cancelled runs are left out. */
-export function unpackStopsAt(packed: PackedRuns, stationId: string, span: DateSpan): PastStop[] {
+/** The same runs' first stops at one station, until `maxServed` were served. None was cancelled. */
+export function unpackStopsAt(
+  packed: PackedRuns,
+  stationId: string,
+  span: DateSpan,
+  maxServed = Infinity,
+): PastStop[] {
   const { stations, values } = packed;
   const stops: PastStop[] = [];
   if (!stations.includes(stationId)) return stops;
-  for (let start = 0, end; start < values.length; start = end) {
+  const isWanted = stations.map((id) => id === stationId);
+  for (let start = 0, end, served = 0; start < values.length && served < maxServed; start = end) {
     end = endOfRun(values, start);
-    const serviceDate = dateOf(values[start]!);
-    if (serviceDate < span.since) break;
-    if (serviceDate >= span.before || values[start + 1]) continue;
+    const day = values[start]!;
+    if (day < span.since) break;
+    if (day >= span.before || values[start + 1]) continue;
     let at = start + HEADER_SIZE;
-    while (at < end && stations[values[at]!] !== stationId) at += STOP_SIZE;
-    if (at < end) stops.push(unpackStop(packed, serviceDate, at));
+    while (at < end && !isWanted[values[at]!]) at += STOP_SIZE;
+    if (at === end) continue;
+    const stop = unpackStop(packed, dateOf(day), at);
+    stops.push(stop);
+    served += Number(stop.outcome === 'served');
   }
   return stops;
 }

@@ -23,8 +23,8 @@ export interface ScoreRow extends Score {
   recentRight: number;
 }
 
-/** About the last 1,000 outcomes of a pattern set its confidence, so that it can follow a change. */
-export const DECAY = 0.999;
+/** About the last 700 outcomes of a pattern set its confidence, so that it can follow a change. */
+export const DECAY = 1 - 1 / 700;
 
 const NO_OUTCOMES = { right: 0, total: 0, strongRight: 0, strongTotal: 0, recentRight: 0 };
 

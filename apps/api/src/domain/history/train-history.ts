@@ -1,17 +1,16 @@
 import type { HintKind, StopChangeHint, StopOutcome } from '@rail/shared/schemas/history';
-import { shiftDate } from '../timetable/time-zone';
 import { meetsRunsRule, RUNS_COUNTED } from './evidence';
-import { unpackRuns, unpackStopsAt, type DateSpan, type PackedRuns } from './packed-runs';
+import { dayOf, unpackRuns, unpackStopsAt, type DateSpan, type PackedRuns } from './packed-runs';
 import type { PastRun, PastStop } from './past-run';
 import { atStation } from './run-record';
 
 /** Long enough for 20 runs of a train that runs once a week. */
 const LOOK_BACK_DAYS = 180;
 
-export const spanBefore = (before: string): DateSpan => ({
-  since: shiftDate(before, -LOOK_BACK_DAYS),
-  before,
-});
+export function spanBefore(date: string): DateSpan {
+  const before = dayOf(date);
+  return { since: before - LOOK_BACK_DAYS, before };
+}
 
 /** A run whose own timetable differed from today's at the station is no evidence about today. */
 export function outcomeAt({ stops }: PastRun, stationId: string, kind: HintKind): StopOutcome {
