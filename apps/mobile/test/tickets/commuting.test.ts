@@ -4,7 +4,7 @@ import { network } from '../hardware';
 import { openApp } from '../phone';
 import { signIn, subscribe } from '../rider';
 import { notifications } from '../trip/deviceState';
-import { BARCODE, cardsWithStatus, tapWhenEnabled, withStandIn } from './standIn';
+import { BARCODE, cardsWithStatus, tapWhenEnabled, waitForIdle, withStandIn } from './standIn';
 
 const standIn = withStandIn({ CLOCK_START: '2027-01-06T13:00:00Z' });
 const getData = async (path) => (await standIn.http.get(path)).body.data;
