@@ -4,7 +4,7 @@ import { RequestError } from '@/api/errors';
 import { keychain } from '@/platform/keychain';
 import { queryClient } from '@/api/queryClient';
 
-/** Tokens that the rider has signed out of and the server may still accept, parted by spaces. */
+/** Tokens that the rider has signed out of and the server may still accept, separated by spaces. */
 const KEYCHAIN_KEY = 'ended-sessions';
 
 const queryKey = ['revocations'];

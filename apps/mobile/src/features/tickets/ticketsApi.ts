@@ -19,7 +19,7 @@ async function fetchStatus(
   return { ...reply.data, accountId, readAt: Date.parse(headers[SERVER_TIME_HEADER]) };
 }
 
-/** The calls that give a ticket's status, each with the server's time of that very reply. */
+/** The requests that give a ticket's status, each with the server's time of that very reply. */
 export const ticketsApi = {
   async readAll(): Promise<TicketStatusResult> {
     const result = await fetchStatus(ticketListReply, {

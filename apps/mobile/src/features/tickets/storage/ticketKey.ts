@@ -10,7 +10,7 @@ export interface TicketKeyDeps {
 }
 
 interface TicketKey extends Cipher {
-  /** Stored beside each barcode, so that one sealed under a lost key is known without trying. */
+  /** Stored beside each barcode, so that one encrypted under a lost key is known without trying. */
   id: string;
 }
 
