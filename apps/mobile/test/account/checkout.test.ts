@@ -20,8 +20,8 @@ test('Field case 26: a paid order that fails to finalize is shown and resumed, w
   await app.tap('Open checkout');
   const page = await app.screen.findByTestId('checkout-page');
   expect(storedOrders()).toHaveLength(1);
-  const url = await submit(page, { action: 'pay', tickets: '2' });
   await setOffice(server, 'down');
+  const url = await submit(page, { action: 'pay', tickets: '2' });
   expect(page.props.onShouldStartLoadWithRequest({ url })).toBe(false);
   await app.screen.findByText('Your order is still finalizing');
 

@@ -46,7 +46,7 @@ export function useBackup(): BackupModel {
   const { mutate, reset, isPending, error } = useMutation({
     mutationFn: (work: (accountId: string) => Promise<BackupStep>) =>
       requireAccountId().then(work).finally(refreshBackup),
-    onSuccess: setStep,
+    onSuccess: (next) => setStep(next),
   });
   const close = (): void => {
     reset();

@@ -23,7 +23,9 @@ export function ImportedTickets({ tickets, added, children }: ImportedTicketsPro
         icon="checkmark"
         title={added > 0 ? t('imported.title', { count: added }) : t('imported.nothingNew')}
         text={
-          alreadyStored > 0 ? t('imported.alreadyStored', { count: alreadyStored }) : t('imported.offline')
+          alreadyStored > 0
+            ? t('imported.alreadyStored', { count: alreadyStored })
+            : t('imported.offline')
         }
       >
         {children}
