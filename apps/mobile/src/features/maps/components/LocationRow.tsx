@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/ui/Row';
 import { openSystemSettings } from '@/platform/permission';
-import { locationPermission } from '../locationPermission';
+import { locationPermission } from '../ensureLocationPermission';
 
 /** The state of the location permission, for Settings. It never asks. */
 export function LocationRow(): ReactElement {

@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useIsForeground } from '@/lib/useIsForeground';
 import { deviceLocation, type Coordinates } from '@/platform/location';
-import { ensureLocationPermission } from '../locationPermission';
+import { ensureLocationPermission } from '../ensureLocationPermission';
 
 /** Where the rider is, for as long as this map is in view. This state is its only copy. */
 export function useRiderPosition(): Coordinates | null {
