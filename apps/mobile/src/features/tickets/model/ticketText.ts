@@ -64,7 +64,7 @@ export function countdownOf(
 }
 
 /** Tickets last long enough for a date to need its year, unless that is this year. */
-export function ticketDateText(iso: string, nowMs: number): string {
+function ticketDateText(iso: string, nowMs: number): string {
   const thisYear = iso.slice(0, 4) === isoWithOffsetOf(iso, nowMs).slice(0, 4);
   return formatDate(iso, thisYear ? 'weekday' : 'withYear');
 }
