@@ -33,7 +33,7 @@ export async function visitTrainScreens(page, server, onScreen) {
   await chooseStation(page, 'To', maySkip.stationName);
   await see('board-from-to', /^Arrives/);
   await visit('Timetable', 'timetable', /^Planned times/, 'Back');
-  await visit(/^Alerts/, 'alerts', /^Until|^From|^No service/, 'Back');
+  await visit(/^Alerts/, 'alerts', /^Until|^From|^No service|^No alerts on your way/, 'Back');
   await departureRow(page, maySkip).click();
   await see('trip', 'May skip – Unconfirmed');
   await visit(/May skip – Unconfirmed/, 'evidence', 'Did not stop', 'Close');

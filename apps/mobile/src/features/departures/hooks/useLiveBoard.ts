@@ -63,7 +63,7 @@ export function useLiveBoard(fromId: string, toId: string | undefined): LiveBoar
   const searching = unsearched && !search.error && !freshness.outdated;
   const ready = hasReply ? !searching : rows.length > 0;
   return {
-    board: ready ? groupBoard(rows, nowMs) : undefined,
+    board: ready ? groupBoard(rows, nowMs, reply?.departures.at(-1)?.scheduledAt) : undefined,
     alerts: reply?.alerts.map((alert) => ageAlert(alert, freshness)) ?? [],
     mayAlsoStop: (reply?.mayAlsoStop ?? []).filter(
       ({ boarding, aroundAt }) =>

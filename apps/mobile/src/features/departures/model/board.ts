@@ -25,7 +25,11 @@ export function isSoon(row: BoardRow, nowMs: number): boolean {
   return Date.parse(row.scheduledAt) <= nowMs + SOON_MS;
 }
 
-export function groupBoard(rows: BoardRow[], nowMs: number): Board {
+/** Rows up to `serverSoonUntil` stay among the soon ones, even if the clock is corrected backwards. */
+export function groupBoard(rows: BoardRow[], nowMs: number, serverSoonUntil?: string): Board {
+  const soonFromMs = serverSoonUntil
+    ? Math.max(nowMs, Date.parse(serverSoonUntil) - SOON_MS)
+    : nowMs;
   // While a row is refreshed, the server alone decides that its train has left.
   const isPast = (row: BoardRow): boolean =>
     row.staleness?.outdated === true && expectedMs(row) < nowMs;
@@ -34,8 +38,8 @@ export function groupBoard(rows: BoardRow[], nowMs: number): Board {
   const listed = coming.filter((row) => row !== next);
   return {
     next,
-    soon: listed.filter((row) => isSoon(row, nowMs)),
-    later: listed.filter((row) => !isSoon(row, nowMs)),
+    soon: listed.filter((row) => isSoon(row, soonFromMs)),
+    later: listed.filter((row) => !isSoon(row, soonFromMs)),
     past: rows.filter(isPast),
   };
 }
