@@ -15,14 +15,14 @@ import { makeTempDir } from '@rail/api/test/harness';
 import { createTestRailway, ms } from '@rail/api/test/live/test-railway';
 
 const MINUTE = 60_000;
-export const STATIONS = ['A', 'B', 'C', 'D'];
+const STATIONS = ['A', 'B', 'C', 'D'];
 const TIMES = {
   101: ['10:00', '10:10', '10:20', '10:30'],
   102: ['10:15', '10:25', '10:35', '10:45'],
   103: ['10:40', '10:50', '11:00', '11:10'],
 };
 const NUMBERS = Object.keys(TIMES);
-export const TRIP_IDS = NUMBERS.map((number) => `20270105-${number}`);
+const TRIP_IDS = NUMBERS.map((number) => `20270105-${number}`);
 
 const train = fc.nat(NUMBERS.length - 1);
 const stop = fc.nat(STATIONS.length - 1);

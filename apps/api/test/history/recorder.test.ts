@@ -111,7 +111,7 @@ test('runs that wait for the database get one more try at shutdown', async () =>
 test('a follower that was cut off reads in the runs that it missed', async () => {
   const [poller, follower] = [await start(3), await start(3)];
   const catchUp = async () => {
-    follower.app.get(LiveService).applyLeaderSnapshot(poller.app.get(LiveService).snapshot);
+    follower.app.get(LiveService).applySnapshot(poller.app.get(LiveService).snapshot);
     await follower.app.get(HistoryService).settled();
   };
   await catchUp();

@@ -49,7 +49,7 @@ export class SnapshotRelay {
         if (!copy) return;
         await this.timetables.adopt(copy);
       }
-      this.live.applyLeaderSnapshot(snapshot);
+      this.live.applySnapshot(snapshot);
       this.poller.resume(poller);
       // A backend that starts as the poller may find a message days old, and is not ready on that.
       if (!lock.holdsLock) this.poller.hasPolled = true;

@@ -51,7 +51,7 @@ export class LiveService implements OnModuleInit {
   }
 
   /** Serves a snapshot that was published or saved, and so has been recorded already. */
-  applyLeaderSnapshot(published: Omit<Snapshot, 'timetable'>): void {
+  applySnapshot(published: Omit<Snapshot, 'timetable'>): void {
     const next = { ...published, timetable: this.timetables.require() };
     this.lastFeedUpdate = undefined;
     this.history.follow(next);

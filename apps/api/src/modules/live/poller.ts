@@ -94,7 +94,7 @@ export class Poller implements OnModuleInit, OnModuleDestroy {
   private async restore(): Promise<void> {
     const saved = await this.store.load();
     if (!saved || !this.live.acceptsSnapshot(saved.snapshot)) return;
-    this.live.applyLeaderSnapshot(saved.snapshot);
+    this.live.applySnapshot(saved.snapshot);
     this.resume(saved.poller);
   }
 
