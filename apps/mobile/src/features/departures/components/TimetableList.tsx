@@ -66,12 +66,14 @@ export function TimetableList({
           </View>
           <View style={styles.query}>
             {to ? (
-              <ChipGroup
-                label={t('timetable.mode')}
-                options={MODES.map((mode) => ({ value: mode, label: t(`timetable.${mode}`) }))}
-                selected={query.mode}
-                onSelect={(mode) => props.onQueryChange({ ...query, mode })}
-              />
+              <View style={styles.modes}>
+                <ChipGroup
+                  label={t('timetable.mode')}
+                  options={MODES.map((mode) => ({ value: mode, label: t(`timetable.${mode}`) }))}
+                  selected={query.mode}
+                  onSelect={(mode) => props.onQueryChange({ ...query, mode })}
+                />
+              </View>
             ) : (
               <Text preset="captionStrong">{t('timetable.leaveAt')}</Text>
             )}
@@ -116,5 +118,6 @@ export function TimetableList({
 
 const styles = StyleSheet.create({
   head: { gap: space.sm, paddingTop: space.xs },
+  modes: { maxWidth: '100%' },
   query: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
 });
