@@ -6,6 +6,8 @@ import { startReadyBackend } from '../live/backend';
 import { summary, trip } from './test-network';
 
 describe('a small railway with CHANGE_MINUTES=2', () => {
+  const START = '2027-01-05T09:55:00-05:00';
+  const clock = new FakeClock(START);
   let backend;
   const get = (path) => backend.http.get(`/v1/connections${path}`);
   beforeAll(async () => {
@@ -15,9 +17,18 @@ describe('a small railway with CHANGE_MINUTES=2', () => {
       trip(3, 'A 09:50', 'C 10:30'),
     ];
     const env = { GTFS_SOURCE: gtfsFolder(gtfsFiles({ trips })), CHANGE_MINUTES: '2' };
-    backend = await startReadyBackend(env, new FakeClock('2027-01-05T09:55:00-05:00'));
+    backend = await startReadyBackend(env, clock);
   });
+  afterEach(() => clock.set(START));
   afterAll(() => backend.close());
+
+  test('a cached list does not outlast its first train', async () => {
+    const countAt = async (time) => {
+      clock.set(`2027-01-05T${time}-05:00`);
+      return (await get('?from=A&to=B')).body.data.connections.length;
+    };
+    expect([await countAt('09:59:55'), await countAt('10:00:05')]).toEqual([1, 0]);
+  });
 
   test.each([
     '',

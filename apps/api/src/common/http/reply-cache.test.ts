@@ -1,4 +1,4 @@
-import { ReplyCache } from './reply-cache';
+import { ReplyCache, unchangedUntil } from './reply-cache';
 
 const BOARDS = Array.from({ length: 500 }, (_, at) => `/board/${at}`);
 
@@ -27,4 +27,19 @@ test('After a poll in a rush, boards are renewed in turn, and all within the sec
 
 test.each([15_000, 9000])('No rush serves a reply of 10,000 ms at %i ms', (now) => {
   expect(rush()('new', now)).toBe(BOARDS.length);
+});
+
+test('A reply that the clock does not change is kept until its time, or until new data', () => {
+  const cache = new ReplyCache();
+  let count = 0;
+  const countAt = (now) =>
+    JSON.parse(cache.replyTo('/', now, () => unchangedUntil(now + 20_000, { count: (count += 1) })).json).data.count;
+  expect([10_000, 29_999, 30_000, 31_000].map(countAt)).toEqual([1, 1, 2, 2]);
+  cache.expire();
+  expect(countAt(31_000)).toBe(3);
+});
+
+test('A long reply reads the same uncompressed', () => {
+  const data = { name: 'Tanner’s Cross'.repeat(1000) };
+  expect(new ReplyCache().replyTo('/', 0, () => data).json).toBe(JSON.stringify({ data }));
 });

@@ -1,10 +1,11 @@
 import { hash } from 'node:crypto';
-import { gzipSync } from 'node:zlib';
+import { gunzipSync, gzipSync } from 'node:zlib';
 import { LRUCache } from 'lru-cache';
 import { replyJson } from './reply-json';
 
 const MAX_CHARS = 32_000_000;
 const ENTRY_OVERHEAD = 500;
+const MAX_TEXT_CHARS = 4000;
 /** Replies are renewed no faster than this, after a first burst, so that no queue builds up. */
 const RENEWAL_MS = 2;
 const BURST_MS = 100;
@@ -17,21 +18,37 @@ function compress(json: string): Buffer {
   return gzipSync(json, { level: 2, memLevel: 5, windowBits, chunkSize: 1024 });
 }
 
-/** A reply's body in both its forms. */
+/** A reply's body. A long one is kept only compressed, which is how nearly all callers take it. */
 export class EncodedReply {
   readonly gzip: Buffer;
   readonly etag: string;
+  readonly shortText?: string;
 
-  constructor(readonly json: string) {
+  constructor(json: string) {
+    this.shortText = json.length <= MAX_TEXT_CHARS ? json : undefined;
     this.gzip = compress(json);
     // Weak, since both forms share it. The compressed one is an eighth as much to hash.
     this.etag = `W/"${hash('sha1', this.gzip, 'base64url')}"`;
   }
+
+  get json(): string {
+    return this.shortText ?? gunzipSync(this.gzip).toString();
+  }
+}
+
+const UNCHANGED_UNTIL = Symbol('unchanged until');
+type ReplyData = object & { [UNCHANGED_UNTIL]?: number };
+
+/** Marks a costly reply that the clock alone will not change before `ms`. New data still renews it. */
+export function unchangedUntil<Reply extends object>(ms: number, reply: Reply): Reply {
+  return Object.assign(reply, { [UNCHANGED_UNTIL]: ms });
 }
 
 interface Entry {
   reply: EncodedReply;
+  /** A second in which it was current, and the last in which it is, given the same data. */
   second: number;
+  lastSecond: number;
   generation: number;
 }
 
@@ -45,7 +62,8 @@ const isRecent = (entry: Entry, second: number): boolean =>
 export class ReplyCache {
   private readonly entries = new LRUCache<string, Entry>({
     maxSize: MAX_CHARS,
-    sizeCalculation: ({ reply }, url) => reply.json.length + url.length + ENTRY_OVERHEAD,
+    sizeCalculation: ({ reply }, url) =>
+      reply.gzip.length + (reply.shortText?.length ?? 0) + url.length + ENTRY_OVERHEAD,
   });
   private generation = 0;
   private lastRequestSecond = 0;
@@ -54,22 +72,31 @@ export class ReplyCache {
 
   /** Call it when the data behind the replies has changed. Only recent replies stay. */
   expire(): void {
+    const second = this.lastRequestSecond;
+    for (const [url, entry] of [...this.entries]) {
+      if (this.isCurrent(entry, second)) entry.second = second;
+      if (!isRecent(entry, second)) this.entries.delete(url);
+    }
     this.generation += 1;
-    for (const [url, entry] of [...this.entries])
-      if (!isRecent(entry, this.lastRequestSecond)) this.entries.delete(url);
   }
 
-  replyTo(url: string, now: number, compute: () => object): EncodedReply {
+  replyTo(url: string, now: number, compute: () => ReplyData): EncodedReply {
     const second = (this.lastRequestSecond = Math.floor(now / 1000));
     const entry = this.entries.get(url);
     const { generation } = this;
     const sameData = entry?.generation === generation;
-    if (sameData && entry.second === second) return entry.reply;
+    if (entry && this.isCurrent(entry, second)) return entry.reply;
     if (entry && isRecent(entry, second) && !this.reserveRenewal()) return entry.reply;
-    const json = replyJson(compute());
-    const reply = sameData && json === entry.reply.json ? entry.reply : new EncodedReply(json);
-    this.entries.set(url, { reply, second, generation });
+    const data = compute();
+    const lastSecond = Math.max(second, Math.floor((data[UNCHANGED_UNTIL] ?? 0) / 1000) - 1);
+    const json = replyJson(data);
+    const reply = sameData && json === entry.reply.shortText ? entry.reply : new EncodedReply(json);
+    this.entries.set(url, { reply, second, lastSecond, generation });
     return reply;
+  }
+
+  private isCurrent(entry: Entry, second: number): boolean {
+    return entry.generation === this.generation && second >= entry.second && second <= entry.lastSecond;
   }
 
   private reserveRenewal(): boolean {

@@ -7,6 +7,7 @@ test('a reply reads as JSON.stringify would write it, with shared rows or withou
   const reply = fc.record({
     rows,
     later: rows,
+    connections: fc.array(rows.map((legs) => ({ id: 'a', legs }))),
     other: fc.option(fc.jsonValue(), { nil: undefined }),
   });
   fc.assert(

@@ -1,8 +1,11 @@
 import type { Change, Connection, ConnectionLeg } from '@rail/shared/schemas/connections';
+import { freshness } from '@rail/shared/schemas/departures';
 import type { BoardContext } from '../boards/board-context';
 import { buildDepartureRow } from '../boards/rows';
 import { buildStopStatus, withBasis } from '../boards/stop-status';
+import type { Predictions } from '../history/predictions';
 import type { Run } from '../runs/run';
+import { weakMemoize } from '../weak-memoize';
 import { changeHistory, pastVisits } from './change-history';
 import { encodeConnectionId } from './connection-id';
 import {
@@ -40,8 +43,7 @@ function timesOf(ride: Ride, { calls }: Run): { departure: number; arrival: numb
   };
 }
 
-function buildLeg(context: BoardContext, ride: Ride): ConnectionLeg {
-  const run = runOf(context, ride);
+function buildLeg(context: BoardContext, ride: Ride, run: Run): ConnectionLeg {
   const [on, off] = [run.calls[ride.from]!, run.calls[ride.to]!];
   const { departure, arrival } = timesOf(ride, run);
   const status = withBasis(context, run, off, buildStopStatus(context, run, off, 'arrival'));
@@ -62,6 +64,22 @@ function buildLeg(context: BoardContext, ride: Ride): ConnectionLeg {
     trackPredicted,
     passed: off.passed,
   };
+  return leg;
+}
+
+const FEED_STATES = freshness.shape.feed.options;
+const legCache = weakMemoize<Predictions, (run: Run) => Map<number, ConnectionLeg>>(() =>
+  weakMemoize(() => new Map()),
+);
+
+/** Replies share a leg as they do a board's row: until its run, the predictions or its age change. */
+function cachedLeg(context: BoardContext, ride: Ride): ConnectionLeg {
+  const run = runOf(context, ride);
+  const legs = legCache(context.predictions)(run);
+  const stops = ride.from * run.calls.length + ride.to;
+  const key = stops * FEED_STATES.length + FEED_STATES.indexOf(context.feedStateOf(run));
+  let leg = legs.get(key);
+  if (!leg) legs.set(key, (leg = Object.freeze(buildLeg(context, ride, run))));
   return leg;
 }
 
@@ -101,7 +119,7 @@ export function buildConnection(
   { fromStationId, toStationId }: StationPair,
   { rides, walkBefore, walkAfter }: Itinerary,
 ): Connection {
-  const legs = rides.map((ride) => buildLeg(context, ride));
+  const legs = rides.map((ride) => cachedLeg(context, ride));
   const timeAt = (stationId: string, trainTime: string, walk: number): string =>
     walk === 0 ? trainTime : context.toIso(Date.parse(trainTime) + walk * 1000, stationId);
   return {

@@ -6,6 +6,7 @@ import type {
 import { BoardContext } from '../boards/board-context';
 import { NO_PREDICTIONS } from '../boards/boards';
 import { emptySnapshot } from '../runs/build-snapshot';
+import { feedState } from '../runs/freshness';
 import { expectedDeparture } from '../runs/progress';
 import { endOfNight } from '../timetable/night';
 import { localDate, wallClockToInstant } from '../timetable/time-zone';
@@ -23,6 +24,9 @@ const LISTED_CONNECTIONS = 6;
 const MAX_OVERDUE_SECONDS = 5 * 60;
 /** A day's night is over this long after its first midnight, also when the clocks go back. */
 const LONGEST_DAY_SECONDS = 30 * HOUR_SECONDS;
+
+/** A list is searched again this often, since later trains keep coming within its 24 hours. */
+const MAX_UNCHANGED_MS = 30_000;
 
 /** With neither time, the rider leaves now. Times are milliseconds since 1970. */
 export interface ConnectionsQuery extends StationPair {
@@ -86,6 +90,13 @@ export function buildConnections(
     ({ rides }) => time < now || !rides.some((ride) => hasLeft(context, ride, ride.from)),
   );
   return { connections: describe(context, rules, query, itineraries), ...context.freshness };
+}
+
+/** Without new data, a list changes only when its first train leaves, or its live data ages. */
+export function nextChangeOf({ now, snapshot }: BoardContext, { connections, feed }: ConnectionsReply): number {
+  const firstLeaves = connections[0] ? Date.parse(connections[0].departsAt) : Infinity;
+  const until = Math.min(firstLeaves, now + MAX_UNCHANGED_MS);
+  return feedState(snapshot.feedAt, until) === feed ? until : now;
 }
 
 const timetableOnly = weakMemoize(emptySnapshot);

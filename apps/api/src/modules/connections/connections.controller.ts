@@ -9,9 +9,10 @@ import {
 } from '@rail/shared/schemas/connections';
 import { HttpError } from '../../common/http/http-error';
 import { PublicRead } from '../../common/http/public-read';
+import { unchangedUntil } from '../../common/http/reply-cache';
 import { SETTINGS, type Settings } from '../../common/settings/settings';
 import { checkConnection } from '../../domain/connections/check-connection';
-import { buildConnections, buildDayConnections } from '../../domain/connections/connections';
+import { buildConnections, buildDayConnections, nextChangeOf } from '../../domain/connections/connections';
 import { TransferRules } from '../../domain/connections/transfer-rules';
 import type { Timetable } from '../../domain/timetable/timetable';
 import { weakMemoize } from '../../domain/weak-memoize';
@@ -39,7 +40,9 @@ export class ConnectionsController {
   ])
   connections(params: ConnectionsParams): ConnectionsReply {
     const context = this.live.boardContext();
-    return buildConnections(context, this.rulesOf(context.timetable), parseQuery(context, params));
+    const query = parseQuery(context, params);
+    const reply = buildConnections(context, this.rulesOf(context.timetable), query);
+    return unchangedUntil(nextChangeOf(context, reply), reply);
   }
 
   @PublicRead('/v1/connections/day', 'One day’s planned connections', dayConnectionsReply, [
