@@ -48,6 +48,7 @@ const FEATURES = {
   maySkip: 'May skip',
   mayAdd: 'May also stop',
   enRoute: 'Under way, due',
+  connection: 'Timed transfer for Vesper Lake',
 };
 
 async function ask(path, body) {

@@ -26,20 +26,21 @@ function statusAt(
   return now >= departure - BOARDING_MS ? 'Boarding' : undefined;
 }
 
-function stopUpdates({ stops: halts, extra }: SimulatedRun, now: number): FeedStopUpdate[] {
-  return halts.flatMap((stopTime, index): FeedStopUpdate[] => {
+function stopUpdates({ stops, extra }: SimulatedRun, now: number): FeedStopUpdate[] {
+  return stops.flatMap((stopTime, index): FeedStopUpdate[] => {
     const {
       stationId,
       plan,
       arrival,
       departure,
       skipped,
-      announcedAt: toldAt,
+      announcedAt,
       trackPostings: postings,
     } = stopTime;
     const stop = { stopId: stationId, stopSequence: plan?.seq };
-    if (!plan && now < toldAt) return [];
-    if (skipped && now >= toldAt) return [{ ...stop, scheduleRelationship: STOP_RELATION.skipped }];
+    if (!plan && now < announcedAt) return [];
+    if (skipped && now >= announcedAt)
+      return [{ ...stop, scheduleRelationship: STOP_RELATION.skipped }];
     const track = postings.findLast(({ at }) => at <= now)?.track;
     // A train that is about to run through is never said to have arrived.
     const trainStatus =
@@ -49,7 +50,7 @@ function stopUpdates({ stops: halts, extra }: SimulatedRun, now: number): FeedSt
       {
         ...stop,
         arrival: {
-          time: toSeconds(index === halts.length - 1 ? departure : arrival),
+          time: toSeconds(index === stops.length - 1 ? departure : arrival),
           scheduledTime,
         },
         departure: { time: toSeconds(departure), scheduledTime },
@@ -60,13 +61,10 @@ function stopUpdates({ stops: halts, extra }: SimulatedRun, now: number): FeedSt
 }
 
 /** Only some trains carry a GPS unit. */
-function gpsPositionOf(
-  { train, stops: halts }: SimulatedRun,
-  now: number,
-): FeedVehicle['position'] {
-  const next = halts.findIndex(({ departure }) => departure > now);
+function gpsPositionOf({ train, stops }: SimulatedRun, now: number): FeedVehicle['position'] {
+  const next = stops.findIndex(({ departure }) => departure > now);
   if (next < 1 || seededRandom('gps', train.number) < 0.5) return undefined;
-  const [from, to] = [halts[next - 1]!, halts[next]!];
+  const [from, to] = [stops[next - 1]!, stops[next]!];
   const points = shapeBetween(train.route, from.stationId, to.stationId);
   const share = Math.min(1, (now - from.departure) / Math.max(1, to.arrival - from.departure));
   const [latitude, longitude] = points[Math.round(share * (points.length - 1))]!;
@@ -83,20 +81,20 @@ export function tripDescriptorOf({ planned, extra, cancelled }: SimulatedRun): F
 }
 
 /** What the operator's live feed says of one run at a moment. */
-export function feedEntitiesOf(journey: SimulatedRun, now: number): FeedEntity[] {
-  const { number, serviceDate, destination } = journey.planned;
+export function feedEntitiesOf(run: SimulatedRun, now: number): FeedEntity[] {
+  const { number, serviceDate, destination } = run.planned;
   const id = `${serviceDate}-${number}`;
-  const trip = tripDescriptorOf(journey);
+  const trip = tripDescriptorOf(run);
   const timestamp = toSeconds(now);
-  if (journey.cancelled) return [{ id, tripUpdate: { trip, timestamp } }];
-  const tripProperties = journey.extra
+  if (run.cancelled) return [{ id, tripUpdate: { trip, timestamp } }];
+  const tripProperties = run.extra
     ? { tripShortName: number, tripHeadsign: destination }
     : undefined;
-  const position = gpsPositionOf(journey, now);
+  const position = gpsPositionOf(run, now);
   return [
     {
       id,
-      tripUpdate: { trip, timestamp, tripProperties, stopTimeUpdate: stopUpdates(journey, now) },
+      tripUpdate: { trip, timestamp, tripProperties, stopTimeUpdate: stopUpdates(run, now) },
     },
     ...(position ? [{ id: `${id}-gps`, vehicle: { trip, position, timestamp } }] : []),
   ];

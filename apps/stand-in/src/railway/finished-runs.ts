@@ -29,11 +29,11 @@ function toStopTime({
   });
 }
 
-function toRun({ planned, cancelled, stops: halts }: SimulatedRun): Run {
-  return { ...unreportedRun({ ...planned, calls: [] }), cancelled, calls: halts.map(toStopTime) };
+function toRun({ planned, cancelled, stops }: SimulatedRun): Run {
+  return { ...unreportedRun({ ...planned, calls: [] }), cancelled, calls: stops.map(toStopTime) };
 }
 
-/** Finished journeys as the backend would hold them, had it been watching the feed. */
+/** Finished runs as the backend would hold them, had it been watching the feed. */
 export function snapshotOfFinishedRuns(
   timetable: Timetable,
   runs: SimulatedRun[],

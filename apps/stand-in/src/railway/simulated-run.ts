@@ -7,7 +7,7 @@ const DWELL_MS = 40_000;
 const POSTED_AHEAD_MS = 12 * MINUTE;
 const CHANGED_AHEAD_MS = 6 * MINUTE;
 
-/** What really happens at one station, and from when the operator admits it. */
+/** What really happens at one station, and from when the feed reports it. */
 export interface SimulatedStop {
   stationId: string;
   /** Null for a stop that the timetable lacks. */
@@ -79,26 +79,26 @@ function trackPostingsAt(
   ];
 }
 
-/** Works out one run's day. Trains with a habit are never cancelled, so their counts are exact. */
+/** Works out one run's day. Trains that show hints are never cancelled, so counts are exact. */
 export function simulateRun(
   planned: ScheduledRun,
   overrides: RunOverrides = {},
   extra = false,
 ): SimulatedRun {
   const train = TRAINS.get(planned.feedTripId)!;
-  const { routeStops: passages, stopChangeAt: habitAt } = train;
+  const { routeStops, stopChangeAt } = train;
   const random = (what: string): number => seededRandom(what, planned.number, planned.serviceDate);
-  const ordinary = habitAt === null && !extra;
-  const changedStationId = !extra && isUsualDay(planned, 5) ? habitAt : null;
+  const ordinary = stopChangeAt === null && !extra;
+  const changedStationId = !extra && isUsualDay(planned, 5) ? stopChangeAt : null;
   const announced =
     ordinary && random('skip') < 0.04
-      ? seededPick(passages.slice(1, -1), random('which')).station.id
+      ? seededPick(routeStops.slice(1, -1), random('which')).station.id
       : null;
   const delayMs = delayOf(planned);
-  const delayedFrom = Math.floor(random('onset') ** 2 * passages.length);
-  const startsAt = planned.calls[0]!.departure - passages[0]!.minute * MINUTE;
+  const delayedFrom = Math.floor(random('onset') ** 2 * routeStops.length);
+  const startsAt = planned.calls[0]!.departure - routeStops[0]!.minute * MINUTE;
 
-  const halts = passages.flatMap(
+  const stops = routeStops.flatMap(
     ({ station: { id: stationId }, minute }, index): SimulatedStop[] => {
       const plan = planned.calls.find((stopTime) => stopTime.stationId === stationId) ?? null;
       if (!plan && stationId !== changedStationId) return [];
@@ -110,7 +110,7 @@ export function simulateRun(
       const arrival = departure - DWELL_MS;
       const announcedSkip = overrides.skips?.[stationId] ?? (stationId === announced || undefined);
       const trackOverride = overrides.tracks?.[stationId];
-      const isLast = index === passages.length - 1;
+      const isLast = index === routeStops.length - 1;
       const defaultPostings = isLast ? [] : trackPostingsAt(planned, train, stationId, scheduledAt);
       return [
         {
@@ -128,7 +128,7 @@ export function simulateRun(
     },
   );
   const cancelled = overrides.cancelled ?? (ordinary && random('cancel') < 0.025);
-  return { planned, train, extra, cancelled, stops: halts };
+  return { planned, train, extra, cancelled, stops };
 }
 
 const EXTRA_AFTER_MS = 38 * MINUTE;

@@ -33,7 +33,9 @@ test('A reply that the clock does not change is kept until its time, or until ne
   const cache = new ReplyCache();
   let count = 0;
   const countAt = (now) =>
-    JSON.parse(cache.replyTo('/', now, () => unchangedUntil(now + 20_000, { count: (count += 1) })).json).data.count;
+    JSON.parse(
+      cache.replyTo('/', now, () => unchangedUntil(now + 20_000, { count: (count += 1) })).json,
+    ).data.count;
   expect([10_000, 29_999, 30_000, 31_000].map(countAt)).toEqual([1, 1, 2, 2]);
   cache.expire();
   expect(countAt(31_000)).toBe(3);

@@ -96,7 +96,9 @@ export class ReplyCache {
   }
 
   private isCurrent(entry: Entry, second: number): boolean {
-    return entry.generation === this.generation && second >= entry.second && second <= entry.lastSecond;
+    return (
+      entry.generation === this.generation && second >= entry.second && second <= entry.lastSecond
+    );
   }
 
   private reserveRenewal(): boolean {

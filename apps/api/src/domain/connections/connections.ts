@@ -93,7 +93,10 @@ export function buildConnections(
 }
 
 /** Without new data, a list changes only when its first train leaves, or its live data ages. */
-export function nextChangeOf({ now, snapshot }: BoardContext, { connections, feed }: ConnectionsReply): number {
+export function nextChangeOf(
+  { now, snapshot }: BoardContext,
+  { connections, feed }: ConnectionsReply,
+): number {
   const firstLeaves = connections[0] ? Date.parse(connections[0].departsAt) : Infinity;
   const until = Math.min(firstLeaves, now + MAX_UNCHANGED_MS);
   return feedState(snapshot.feedAt, until) === feed ? until : now;

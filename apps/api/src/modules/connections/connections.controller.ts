@@ -12,7 +12,11 @@ import { PublicRead } from '../../common/http/public-read';
 import { unchangedUntil } from '../../common/http/reply-cache';
 import { SETTINGS, type Settings } from '../../common/settings/settings';
 import { checkConnection } from '../../domain/connections/check-connection';
-import { buildConnections, buildDayConnections, nextChangeOf } from '../../domain/connections/connections';
+import {
+  buildConnections,
+  buildDayConnections,
+  nextChangeOf,
+} from '../../domain/connections/connections';
 import { TransferRules } from '../../domain/connections/transfer-rules';
 import type { Timetable } from '../../domain/timetable/timetable';
 import { weakMemoize } from '../../domain/weak-memoize';
