@@ -147,6 +147,30 @@ describe('whom an alert concerns', () => {
   });
 });
 
+test('an alert that names a train of a connection concerns the rider until that train has left', async () => {
+  const trips = [
+    { trip_id: 'first', calls: ['W 09:55', 'A 10:00', 'B 10:10', 'C 10:20'] },
+    { trip_id: 'second', route_id: 'Q', calls: ['B 10:20', 'X 10:30', 'Y 10:40'] },
+    { trip_id: 'late', calls: ['A 09:30', 'B 09:40'] },
+    { trip_id: 'gone', calls: ['A 09:45', 'B 09:55', 'C 10:05'] },
+    { trip_id: 'back', route_id: 'Q', calls: ['X 10:20', 'B 10:30'] },
+    { trip_id: 'beyond', route_id: 'Q', calls: ['X 11:00', 'Y 11:10'] },
+    { trip_id: 'elsewhere', route_id: 'Z', calls: ['B 10:20', 'D 10:30'] },
+  ];
+  const line = await createTestRailway({ trips });
+  line.poll('09:50', [
+    tripUpdate([delayAt(1, 1800)], { tripId: 'late' }),
+    ...trips.map(({ trip_id: tripId }) =>
+      alert(tripId, { informedEntity: [{ trip: { ...T1, tripId } }] }),
+    ),
+  ]);
+  const legs = ['first', 'second', 'late'];
+  expect(ids(line.board('09:50', 'A', 'X').alerts)).toEqual(legs);
+  expect(line.alerts('09:50', 'A', 'X').ownIds).toEqual(legs);
+  expect(ids(line.day('09:50', '2027-01-05', 'A', 'X').alerts)).toEqual([...legs, 'gone']);
+  expect(line.day('09:50', '2027-01-06', 'A', 'X').alerts).toEqual([]);
+});
+
 test('an alert for tomorrow is upcoming today, and is on tomorrow’s trains in place of today’s', async () => {
   const line = await createTestRailway();
   const activePeriod = [

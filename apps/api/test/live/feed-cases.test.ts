@@ -105,6 +105,20 @@ test.each([
   });
 });
 
+test('where estimates end, a late train still arrives after it leaves, with no estimate claimed', async () => {
+  const line = await createTestRailway();
+  const noData = { stopId: 'C', scheduleRelationship: STOP_RELATION.noData };
+  line.poll('10:05', [tripUpdate([departureAt('B', '10:40'), noData])]);
+  const atD = { arrivesAt: isoAt('11:00'), scheduledArrivalAt: isoAt('10:30') };
+  for (const time of ['10:05', '10:25']) {
+    expect(line.rows(time, 'B', 'D')).toMatchObject([{ estimatedAt: isoAt('10:40'), ...atD }]);
+    expect(line.trip(time).stops.slice(2)).toMatchObject([
+      { status: 'Scheduled', estimatedAt: null, arrivesAt: isoAt('10:50') },
+      { status: 'Scheduled', estimatedAt: null, ...atD },
+    ]);
+  }
+});
+
 describe('a through train', () => {
   const part = (trip_id, calls) => ({ trip_id, trip_short_name: '101', block_id: 'K', calls });
   const start = () =>
@@ -135,6 +149,27 @@ describe('a through train', () => {
     const line = await start();
     line.poll('09:55', entities);
     expect(estimatedTimes(line.trip('09:55').stops)).toEqual(times);
+  });
+
+  test('that changes number and line has, at each stop, those of that station’s board', async () => {
+    const line = await createTestRailway({
+      trips: [
+        part('T1', ['A 10:00', 'B 10:10']),
+        { ...part('T2', ['B 10:10', 'C 10:20', 'D 10:30']), trip_short_name: '202', route_id: 'Q' },
+      ],
+      files: { 'transfers.txt': [{ from_trip_id: 'T1', to_trip_id: 'T2', transfer_type: 4 }] },
+    });
+    const label = ({ tripNumber, lineId }) => `${tripNumber} ${lineId}`;
+    const rows = ['A', 'B', 'C'].map((id) => line.rows('09:55', id)[0]);
+    expect(rows.map(label)).toEqual(['101 R', '202 Q', '202 Q']);
+    for (const time of ['09:55', '10:15'])
+      expect(line.trip(time, rows[2].tripId).stops.map(label)).toEqual([
+        '101 R',
+        '202 Q',
+        '202 Q',
+        '202 Q',
+      ]);
+    expect((await start()).trip('09:55').stops[2]).not.toHaveProperty('tripNumber');
   });
 
   test('loses only the part that is cancelled', async () => {

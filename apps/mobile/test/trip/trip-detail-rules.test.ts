@@ -59,6 +59,16 @@ test('the focus is the rider’s station until the train has left it, and then t
   expect(focus(4, {})).toBe('D');
 });
 
+test('a through train has the number and line of the stop where the rider boards', () => {
+  const first = { tripNumber: '101', lineId: 'lake' };
+  const second = { tripNumber: '202', lineId: 'hill' };
+  const trip = { ...tripThrough('ABCD', 0), ...first };
+  trip.stops.forEach((stop, index) => Object.assign(stop, index === 0 ? first : second));
+  expect(tripDetailOf(trip, { stationId: 'C' }, LIVE).trip).toMatchObject(second);
+  expect(tripDetailOf(trip, { stationId: 'A', toId: 'D' }, LIVE).trip).toMatchObject(first);
+  expect(tripDetailOf(trip, {}, LIVE).trip).toMatchObject(first);
+});
+
 test('on a loop, the detail opens at the visit that was tapped', () => {
   const detail = tripDetailOf(tripThrough('ABCAB', 0), { stationId: 'A', seq: 4, toId: 'B' }, LIVE);
   expect([detail.boarding.seq, detail.alighting.seq, detail.initialIndex]).toEqual([4, 5, 3]);

@@ -77,7 +77,7 @@ const departure = stopTimeReply.extend({
       reason: hintReason.optional(),
     }),
   ),
-  /** With `to`: the estimated arrival there, or the scheduled one where there is no estimate. */
+  /** With `to`: the arrival there, as on that stop of the trip. */
   arrivesAt: instant.optional(),
   /** The scheduled arrival, where `arrivesAt` differs from it. */
   scheduledArrivalAt: instant.optional(),

@@ -6,7 +6,7 @@ import { freshness, provenance } from './freshness';
 import { stopChangeHint, trackHistoryRow, trackSpread } from './history';
 
 const tripStop = stopTimeReply.extend({
-  /** The estimated arrival, or the scheduled one where there is no estimate. */
+  /** The estimated arrival, or else the scheduled one, put back if an earlier delay rules it out. */
   arrivesAt: instant,
   /** The scheduled arrival, where `arrivesAt` differs from it. */
   scheduledArrivalAt: instant.optional(),
@@ -18,6 +18,9 @@ const tripStop = stopTimeReply.extend({
   setDown: z.boolean(),
   /** The timetable's track, which is only a plan. */
   plannedTrack: z.string().optional(),
+  /** The number and line at this stop, for a through train that changes them on its way. */
+  tripNumber: z.string().optional(),
+  lineId: z.string().optional(),
 });
 export type TripStop = z.infer<typeof tripStop>;
 

@@ -12,6 +12,8 @@ export interface RouteSection {
   lineId: string;
   directionId: number | null;
   stationIds: Set<string>;
+  /** The stations, in order, of each ride that uses this section. */
+  paths: string[][];
 }
 
 /** A train's stops from `first` to `last`, as indexes. */
@@ -24,14 +26,19 @@ interface Ride {
 function toSections(rides: Ride[]): RouteSection[] {
   const sections = new Map<string, RouteSection>();
   for (const { run, first, last } of rides) {
-    for (const { stationId, seq } of run.calls.slice(first, last + 1)) {
+    const stops = run.calls.slice(first, last + 1);
+    const path = stops.map(({ stationId }) => stationId);
+    for (const { stationId, seq } of stops) {
       const { lineId, directionId } = partAt(
         run,
         Math.min(seq, run.calls[Math.max(first, last - 1)]!.seq),
       );
       const key = `${directionId} ${lineId}`;
-      if (!sections.has(key)) sections.set(key, { lineId, directionId, stationIds: new Set() });
-      sections.get(key)!.stationIds.add(stationId);
+      if (!sections.has(key))
+        sections.set(key, { lineId, directionId, stationIds: new Set(), paths: [] });
+      const { stationIds, paths } = sections.get(key)!;
+      stationIds.add(stationId);
+      if (paths.at(-1) !== path) paths.push(path);
     }
   }
   return [...sections.values()];
@@ -39,6 +46,25 @@ function toSections(rides: Ride[]): RouteSection[] {
 
 export function routeOfRun(run: ScheduledRun): RouteSection[] {
   return toSections([{ run, first: 0, last: run.calls.length - 1 }]);
+}
+
+/** Whether a run, boarded at the stop at `index`, takes a rider further along a section of a route. */
+export function servesSection(route: RouteSection[], run: ScheduledRun, index: number): boolean {
+  const boarding = run.calls[index]!;
+  const goesAlong = (path: string[]): boolean => {
+    const start = path.indexOf(boarding.stationId);
+    return (
+      start >= 0 &&
+      run.calls
+        .slice(index + 1)
+        .some(({ stationId, setDown }) => setDown && path.includes(stationId, start + 1))
+    );
+  };
+  const { lineId } = partAt(run, boarding.seq);
+  return (
+    boarding.pickUp &&
+    route.some((section) => section.lineId === lineId && section.paths.some(goesAlong))
+  );
 }
 
 /** Every ride that lies on a way from one station to another with the fewest trains, whatever the hour. */
@@ -115,7 +141,7 @@ export function riderRoute(
   const unserved = ends.flatMap(({ id, lineIds }) =>
     lineIds
       .filter((lineId) => !ridden.some((section) => section.lineId === lineId))
-      .map((lineId) => ({ lineId, directionId: null, stationIds: new Set([id]) })),
+      .map((lineId) => ({ lineId, directionId: null, stationIds: new Set([id]), paths: [] })),
   );
   routes.set(key, (route = [...ridden, ...unserved]));
   return route;

@@ -45,7 +45,7 @@ export function buildDepartureRow(
     .filter(isStrongHint)
     .map(({ stationId, kind, confidence, reason }) => ({ stationId, kind, confidence, reason }));
   if (arrivalStop) {
-    Object.assign(row, arrivalAt(context, arrivalStop));
+    Object.assign(row, arrivalAt(context, run, arrivalStop));
     row.arrivalSkipped = arrivalStop.skipped;
   }
   return withBasis(context, run, stopTime, row);

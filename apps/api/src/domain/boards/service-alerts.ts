@@ -1,6 +1,6 @@
 import type { AlertsReply, ServiceAlert } from '@rail/shared/schemas/alerts';
 import { overlaps, type ActivePeriod, type Alert, type ResolvedSelector } from '../alerts/alerts';
-import { riderRoute, routeOfRun, type RouteSection } from '../alerts/rider-route';
+import { riderRoute, routeOfRun, servesSection, type RouteSection } from '../alerts/rider-route';
 import { HOUR_MS, isStale } from '../runs/freshness';
 import { expectedArrival } from '../runs/progress';
 import type { Run } from '../runs/run';
@@ -11,6 +11,8 @@ import type { BoardContext, BoardQuery } from './board-context';
 
 /** An alert that holds now and states no end is about today, and about the night that follows. */
 const OPEN_END_MS = 4 * HOUR_MS;
+/** A connection's later trains are taken to leave within this long of its first. */
+const LATER_LEG_MS = 2 * HOUR_MS;
 
 /** Where and when a rider travels. */
 interface Travel {
@@ -103,16 +105,34 @@ function alertsFor(context: BoardContext, travel: Travel): ServiceAlert[] {
   return found.sort((a, b) => a.rank - b.rank).map(({ alert }) => alert);
 }
 
-/** The alerts for a rider who leaves a station between two moments, on one of some trains. */
+function isDirect({ calls }: ScheduledRun, { from, to }: BoardQuery): boolean {
+  const first = calls.findIndex(({ stationId, pickUp }) => stationId === from.id && pickUp);
+  return first >= 0 && calls.slice(first + 1).some(({ stationId }) => !to || stationId === to.id);
+}
+
+/**
+ * The alerts for a rider who leaves a station between two moments, on one of the listed direct
+ * trains or on a connection.
+ */
 export function alertsForRider(
   context: BoardContext,
   query: BoardQuery,
   [from, until]: [number, number],
-  mayTake: Travel['mayTake'],
+  isListed: Travel['mayTake'],
 ): ServiceAlert[] {
-  const { timetable, snapshot } = context;
+  const { timetable, snapshot, now } = context;
   if (snapshot.alerts.length === 0) return [];
   const route = riderRoute(timetable, localDate(from, timetable.timeZone), query.from, query.to);
+  const mayBeLeg = (run: Run): boolean =>
+    run.calls.some(
+      (stopTime, index) =>
+        stopTime.departure <= until + LATER_LEG_MS &&
+        servesSection(route, run, index) &&
+        (stopTime.departure >= from || (from <= now && !context.hasLeft(run, stopTime))),
+    );
+  const mayTake = (run: ScheduledRun): boolean =>
+    isListed(run) ||
+    (query.to !== undefined && !isDirect(run, query) && mayBeLeg(context.currentRun(run)));
   return alertsFor(context, { route, endIds: [query.from.id, query.to?.id], mayTake, from, until });
 }
 
@@ -126,11 +146,6 @@ export function alertsForRun(context: BoardContext, run: Run): ServiceAlert[] {
   });
 }
 
-function serves({ calls }: ScheduledRun, { from, to }: BoardQuery): boolean {
-  const first = calls.findIndex(({ stationId, pickUp }) => stationId === from.id && pickUp);
-  return first >= 0 && calls.slice(first + 1).some(({ stationId }) => !to || stationId === to.id);
-}
-
 /** Every alert that is not over and, given a rider's stations, which of them are the rider's own. */
 export function buildAlerts(context: BoardContext, query?: BoardQuery): AlertsReply {
   const { now, snapshot } = context;
@@ -138,7 +153,8 @@ export function buildAlerts(context: BoardContext, query?: BoardQuery): AlertsRe
     const period = periodDuring(context, alert, now, Infinity);
     return period ? toServiceAlert(context, alert, period) : [];
   });
-  const own = query && alertsForRider(context, query, [now, Infinity], (run) => serves(run, query));
+  const own =
+    query && alertsForRider(context, query, [now, Infinity], (run) => isDirect(run, query));
   const { alertsAt } = snapshot;
   return {
     alerts: all.filter(({ upcoming }) => !upcoming),

@@ -3,6 +3,7 @@ import { computeStatus } from '@rail/shared/rules/status';
 import type { StopTimeReply } from '@rail/shared/schemas/departures';
 import type { TripStop } from '@rail/shared/schemas/trips';
 import { closuresOf } from '../alerts/alerts';
+import { expectedTimes, isServed } from '../runs/expected-times';
 import type { Run, StopTime } from '../runs/run';
 import type { BoardContext } from './board-context';
 
@@ -21,9 +22,13 @@ export function endsAt(run: Run, stopTime: StopTime): boolean {
 
 export function arrivalAt(
   context: BoardContext,
-  { stationId, arrival, liveArrival, cancelled, skipped }: StopTime,
+  run: Run,
+  stopTime: StopTime,
 ): Pick<TripStop, 'arrivesAt' | 'scheduledArrivalAt'> {
-  const expected = cancelled || skipped ? arrival : (liveArrival ?? arrival);
+  const { stationId, arrival } = stopTime;
+  const expected = isServed(stopTime)
+    ? expectedTimes(run)[run.calls.indexOf(stopTime)]!.arrival
+    : arrival;
   const arrivesAt = context.toIso(expected, stationId);
   return expected === arrival
     ? { arrivesAt }

@@ -27,7 +27,7 @@ export function buildTripStop(context: BoardContext, run: Run, stopTime: StopTim
   const event = pickUp || isOrigin ? 'departure' : 'arrival';
   const stop: TripStop = Object.assign(
     buildStopStatus(context, run, stopTime, event),
-    arrivalAt(context, stopTime),
+    arrivalAt(context, run, stopTime),
     {
       passed: stopTime.passed,
       official: stopTime.listed || run.extra,
@@ -73,15 +73,28 @@ function trainPosition(
   };
 }
 
+/** Where a through train changes its number or line, each stop says which it has there. */
+function buildTripStops(context: BoardContext, run: Run): TripStop[] {
+  const changes = (label: 'number' | 'lineId'): boolean =>
+    new Set(run.parts?.map((part) => part[label])).size > 1;
+  const [changesNumber, changesLine] = [changes('number'), changes('lineId')];
+  return run.calls.filter(isPassengerStop).map((stopTime) => {
+    const stop = buildTripStop(context, run, stopTime);
+    const { number, lineId } = partAt(run, stopTime.seq);
+    if (changesNumber) stop.tripNumber = number;
+    if (changesLine) stop.lineId = lineId;
+    return stop;
+  });
+}
+
 export function buildTrip(context: BoardContext, run: Run, hasLiveSource: boolean): TripReply {
-  const stops = run.calls.filter(isPassengerStop).map((one) => buildTripStop(context, run, one));
   return {
     tripId: run.id,
     ...trainSummary(context, run),
     ...(context.feedStateOf(run) !== 'Timetable' && run.crowding),
     serviceDate: run.serviceDate,
     extra: run.extra,
-    stops,
+    stops: buildTripStops(context, run),
     position: trainPosition(context, run, hasLiveSource),
     ...context.predictions.tracksOf(run),
     hints: context.predictions.hintsFor(run, context.now),

@@ -1,4 +1,5 @@
-import type { Run, StopTime } from '../runs/run';
+import { expectedTimes, isServed } from '../runs/expected-times';
+import type { Run } from '../runs/run';
 import { DROP_OFF, NONE, PICK_UP } from '../timetable/packed';
 import type { ScheduledRun, Timetable } from '../timetable/timetable';
 import { stopIndexOf } from './stop-index';
@@ -48,7 +49,7 @@ export const departureAt = (run: SearchRun, index: number): number =>
 export const allows = (run: SearchRun, index: number, access: number): boolean =>
   (run.stopTimes.access[run.firstRow + index]! & access) !== 0;
 
-export const isServed = (stopTime: StopTime): boolean => !stopTime.cancelled && !stopTime.skipped;
+export { isServed };
 
 /** A run with its estimates, skips and cancellation, as the live feed had them at `feedAt`. */
 export function liveSearchRun(
@@ -62,21 +63,11 @@ export function liveSearchRun(
   const column = (): Int32Array => new Int32Array(stopCount);
   const stopTimes = { stop: column(), arrival: column(), departure: column(), access: column() };
   const origin = toSeconds(run.calls[0]!.departure);
-  let previous = run.calls.find(isServed) ?? run.calls[0]!;
-  let departure = Math.min(
-    previous.liveArrival ?? previous.arrival,
-    previous.liveDeparture ?? Infinity,
-  );
+  const times = expectedTimes(run);
 
   run.calls.forEach((stopTime, index) => {
-    let arrival = departure;
+    const { arrival, departure } = times[index]!;
     if (isServed(stopTime)) {
-      // Where estimates end, a late train cannot be back on time before it has got there.
-      const runningMs = Math.max(0, stopTime.arrival - previous.departure);
-      const planned = stopTime.arrival >= departure ? stopTime.arrival : departure + runningMs;
-      arrival = Math.max(departure, stopTime.liveArrival ?? planned);
-      departure = Math.max(arrival, stopTime.liveDeparture ?? stopTime.departure);
-      previous = stopTime;
       const leftEarly = stopTime.passed && departure > (feedAt ?? Infinity);
       stopTimes.access[index] =
         (stopTime.pickUp && !leftEarly ? PICK_UP : 0) | (stopTime.setDown ? DROP_OFF : 0);

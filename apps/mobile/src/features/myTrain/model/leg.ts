@@ -68,8 +68,8 @@ function legTimes(
 export function tripLeg(trip: TripReply, from: TripStop, to: TripStop): NewLeg {
   return {
     tripId: trip.tripId,
-    tripNumber: trip.tripNumber,
-    lineId: trip.lineId,
+    tripNumber: from.tripNumber ?? trip.tripNumber,
+    lineId: from.lineId ?? trip.lineId,
     fromStationId: from.stationId,
     fromSeq: from.seq,
     toStationId: to.stationId,

@@ -106,8 +106,11 @@ export function tripDetailOf(
   const focus = riderStop ?? next ?? stops.find((stop) => !stop.passed) ?? stops.at(-1);
   if (!focus) return undefined;
 
+  const fromStop = stops.find(({ seq }) => seq === fromSeq);
   const trip = {
     ...aged,
+    tripNumber: fromStop?.tripNumber ?? aged.tripNumber,
+    lineId: fromStop?.lineId ?? aged.lineId,
     position: staleness.outdated ? null : aged.position,
     alerts: alertsOnTheWay(aged, fromSeq, alighting?.seq),
   };
