@@ -8,7 +8,7 @@ import { launchServer, spawnServer, retryUntilPasses } from '@rail/stand-in/test
 import { describeWithPostgres, startPostgres } from '../postgres';
 import { errorCodeOf, dataOf } from '@rail/stand-in/test/ticket-harness';
 
-const PUBLIC_READS = /^get \/v1\/(stations|trips|trains|alerts|shapes)/;
+const PUBLIC_READS = /^get \/v1\/(stations|trips|trains|alerts|shapes|connections|scorecard)/;
 const SIGN_INS_A_MINUTE = 20;
 
 describeWithPostgres('two production processes on one PostgreSQL', () => {
