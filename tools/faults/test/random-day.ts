@@ -67,13 +67,15 @@ function applyEvent(trains, { kind, ...event }, now) {
   }
 }
 
-function entitiesOf(trains, now, dropsPassed) {
+function entitiesOf(trains, now, { dropsPassed, noDataFrom }) {
   return trains.flatMap(({ number, cancelled, stops }) => {
     const listed = stops.filter(({ at }) => !dropsPassed || at >= now);
     const stopTimeUpdate = listed.map(({ stationId: stopId, at, skipped, track }) =>
       skipped
         ? { stopId, scheduleRelationship: STOP_RELATION.skipped }
-        : { stopId, departure: { time: at / 1000 }, railroad: [{ track }] },
+        : noDataFrom && stopId >= noDataFrom
+          ? { stopId, scheduleRelationship: STOP_RELATION.noData }
+          : { stopId, departure: { time: at / 1000 }, railroad: [{ track }] },
     );
     const trip = {
       tripId: number,
@@ -95,6 +97,9 @@ function repliesAt(line, now) {
     JSON.stringify({
       trips,
       boards: byStation(line.board),
+      rowsByTo: byStation((_, to) =>
+        STATIONS.filter((from) => from < to).flatMap((from) => line.rows(time, from, to)),
+      ),
       departed: byStation(line.departed),
       radar: line.radar(time),
     }),
@@ -117,7 +122,7 @@ export async function createDayPlayer() {
   const newSource = () =>
     new GtfsRealtimeSource([path], { dialect: standardRealtime }, new Log(() => {}));
 
-  return async function* play({ dropsPassed, events }) {
+  return async function* play({ events, ...feedHabits }) {
     const trains = NUMBERS.map((number) => ({
       number,
       cancelled: false,
@@ -142,7 +147,7 @@ export async function createDayPlayer() {
         line.snapshot = { ...saved.snapshot, timetable: line.timetable };
         source = Object.assign(newSource(), saved.poller);
       }
-      const entities = feedState === 'up' ? entitiesOf(trains, now, dropsPassed) : [];
+      const entities = feedState === 'up' ? entitiesOf(trains, now, feedHabits) : [];
       if (feedState !== 'frozen')
         writeFileSync(
           path,

@@ -11,6 +11,7 @@ const DAYS = Number(process.env.RANDOM_DAYS ?? 100);
 
 const pick = (record, names) => names.map((name) => record[name]);
 const FACTS = ['status', 'delayMin', 'estimatedAt', 'track', 'skipped', 'basis', 'lastKnownAt'];
+const ARRIVAL = ['arrivesAt', 'scheduledArrivalAt'];
 const expectedMs = (stop) => Date.parse(stop.estimatedAt ?? stop.scheduledAt);
 
 function assertRepliesAgree({ now, trips, boards, departed, radar }) {
@@ -40,6 +41,18 @@ function assertRepliesAgree({ now, trips, boards, departed, radar }) {
         pick(trip, [...summary, 'nextStop']),
       );
   }
+}
+
+function assertArrivalsAgree({ trips, rowsByTo }) {
+  for (const [to, rows] of Object.entries(rowsByTo))
+    for (const row of rows) {
+      const { stops } = trips.find(({ tripId }) => tripId === row.tripId);
+      const stop = stops.find(({ stationId }) => stationId === to);
+      assert.deepEqual(pick(row, ARRIVAL), pick(stop, ARRIVAL));
+      assert.equal(row.arrivalSkipped, stop.skipped);
+      if (row.status !== 'Cancelled' && stop.status !== 'Cancelled')
+        assert.ok(Date.parse(row.arrivesAt) >= expectedMs(row), 'it arrives after it leaves');
+    }
 }
 
 function assertMatchesReality({ now, feedState, trains, trips }) {
@@ -95,6 +108,7 @@ test(
         let riders;
         for await (const step of play(day)) {
           assertRepliesAgree(step);
+          assertArrivalsAgree(step);
           assertMatchesReality(step);
           assertPastStays(known ?? step, step);
           assertDetailMatchesBoard(step);
@@ -114,6 +128,20 @@ test(
     expect(staleSteps).toBeGreaterThan(DAYS);
     expect([...statesSeen]).toEqual(
       expect.arrayContaining(['Scheduled', 'Fired', 'Stale', 'running', 'arrived']),
+    );
+  },
+  60_000 + DAYS * 500,
+);
+
+test(
+  'on random days whose estimates end part of the way, no train arrives before it leaves',
+  async () => {
+    const play = await createDayPlayer();
+    await fc.assert(
+      fc.asyncProperty(randomDay, fc.constantFrom('B', 'C', 'D'), async (day, noDataFrom) => {
+        for await (const step of play({ ...day, noDataFrom })) assertArrivalsAgree(step);
+      }),
+      { seed: 12, numRuns: Math.ceil(DAYS / 4) },
     );
   },
   60_000 + DAYS * 500,

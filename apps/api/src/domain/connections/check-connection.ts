@@ -4,6 +4,7 @@ import type {
   ConnectionProblem,
 } from '@rail/shared/schemas/connections';
 import type { BoardContext } from '../boards/board-context';
+import { isServed } from '../runs/expected-times';
 import type { Run } from '../runs/run';
 import { DROP_OFF, NONE } from '../timetable/packed';
 import { withBestChangeStations } from './change-stations';
@@ -12,14 +13,7 @@ import { buildConnection, hasLeft, runOf, type StationPair } from './connection-
 import { FORWARD } from './hops';
 import { networkOf } from './network';
 import { scan } from './scan';
-import {
-  allows,
-  isServed,
-  liveSearchRun,
-  toSeconds,
-  type Itinerary,
-  type Ride,
-} from './search-run';
+import { allows, liveSearchRun, toSeconds, type Itinerary, type Ride } from './search-run';
 import { stopIndexOf } from './stop-index';
 import { FORBIDDEN, type TransferRules } from './transfer-rules';
 

@@ -3,19 +3,13 @@ import { freshness } from '@rail/shared/schemas/departures';
 import type { BoardContext } from '../boards/board-context';
 import { buildDepartureRow } from '../boards/rows';
 import { buildStopStatus, withBasis } from '../boards/stop-status';
+import { isServed } from '../runs/expected-times';
 import type { Predictions } from '../history/predictions';
 import type { Run } from '../runs/run';
 import { weakMemoize } from '../weak-memoize';
 import { changeHistory, pastVisits } from './change-history';
 import { encodeConnectionId } from './connection-id';
-import {
-  arrivalAt,
-  departureAt,
-  isServed,
-  toSeconds,
-  type Itinerary,
-  type Ride,
-} from './search-run';
+import { arrivalAt, departureAt, toSeconds, type Itinerary, type Ride } from './search-run';
 import type { TransferRules } from './transfer-rules';
 
 export interface StationPair {

@@ -49,8 +49,6 @@ export const departureAt = (run: SearchRun, index: number): number =>
 export const allows = (run: SearchRun, index: number, access: number): boolean =>
   (run.stopTimes.access[run.firstRow + index]! & access) !== 0;
 
-export { isServed };
-
 /** A run with its estimates, skips and cancellation, as the live feed had them at `feedAt`. */
 export function liveSearchRun(
   timetable: Timetable,
