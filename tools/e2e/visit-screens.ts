@@ -48,6 +48,9 @@ export async function visitTrainScreens(page, server, onScreen) {
   await onScreen('trip-map');
   await visit('Remind me', 'remind', 'Choose a stop', 'Close');
   await visit('Explain', 'explain', /^Built only/, 'Close');
+  await tap('Back');
+  // Boarding can be confirmed only on a train that leaves soon.
+  await tap(/^Next train/);
   await tap('I’m on this train');
   await see('ride', 'Where will you get off?');
   await page.getByRole('dialog').getByRole('button', { name: maySkip.stationName }).click();
