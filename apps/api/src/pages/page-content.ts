@@ -14,13 +14,16 @@ export const PAGES: Record<string, Page> = {
       <ul>
         <li>An account id, and a keyed hash of your e-mail address.</li>
         <li>Your address, encrypted so that it opens only while your phone is making a request.</li>
-        <li>Your tickets, encrypted, and which of them have a Wallet pass, with a one-way hash of the id that Wallet gives each device.</li>
+        <li>A keyed hash of each session’s token, kept for a year or until you sign out.</li>
+        <li>Your tickets, encrypted, how each was added (purchase, import or recovery), and which of them have a Wallet pass, with a one-way hash of the id that Wallet gives each device.</li>
+        <li>For up to two hours: a record of each activation, with the ticket’s id and a time.</li>
         <li>If you turn it on, a backup of your tickets. Your phone encrypts it, and the server cannot read it.</li>
         <li>For up to two days: keyed hashes of codes, receipt numbers and network addresses, to limit misuse, and the encrypted purchase address of a receipt that you are recovering.</li>
       </ul>
       <p>The server’s log holds no e-mail address, receipt, barcode or position.</p>
       <h2>What stays on your phone</h2>
       <p>Your stations, trips, reminders and passport stay on your phone and in its system backup. The app asks the server for the stations and trains that you look at, without your account, and the server keeps no record of who asked. Your position is never stored or sent. Diagnostics leave the phone only if you share them.</p>
+      <p>Your tickets are also stored on your phone, with their barcodes encrypted.</p>
       <h2>Who else receives data</h2>
       <ul>
         <li>The rail operator’s ticket office gets your e-mail address, receipt numbers, orders and activations. Its payment provider takes your payment, which this server never sees.</li>

@@ -16,6 +16,14 @@ async function everyRow() {
   return JSON.stringify(await Promise.all(tables.map((t) => query(`table "${t.tablename}"`))));
 }
 
+test('the privacy page names sessions, ticket sources, activation records and the phone’s copy', async () => {
+  const { text } = await harness.http.get('/privacy').expect(200);
+  expect(text).toContain('session’s token, kept for a year');
+  expect(text).toContain('how each was added');
+  expect(text).toContain('two hours: a record of each activation');
+  expect(text).toContain('on your phone, with their barcodes encrypted');
+});
+
 test('neither the database nor the log holds a barcode, receipt, address, route or token', async () => {
   const rider = await harness.signIn('needle.rider@example.com');
   const email = 'needle.buyer@example.com';
