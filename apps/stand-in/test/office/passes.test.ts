@@ -144,6 +144,20 @@ test('a link serves its one pass with no token, on any backend, for five minutes
   expect(await errorCodeOf(harness.http.get(path), 404)).toBe('link_expired');
 });
 
+test('with the office down, a link is refused for a Ready ticket and works for an Active one', async () => {
+  const [ready] = await rider.buy();
+  await activate();
+  harness.office.sample.state = 'down';
+  try {
+    const refused = rider.post(`tickets/${ready.id}/pass-link`);
+    expect(await errorCodeOf(refused, 503)).toBe('office_unavailable');
+    const { path } = await dataOf(rider.post(`tickets/${ticket.id}/pass-link`));
+    await download(harness.http.get(path));
+  } finally {
+    harness.office.sample.state = 'up';
+  }
+});
+
 test('a key with a passphrase signs too', async () => {
   const locked = { type: 'pkcs8', format: 'pem', cipher: 'aes-256-cbc', passphrase: 'open up' };
   const PASS_KEY = createPrivateKey(harness.office.env.PASS_KEY).export(locked);

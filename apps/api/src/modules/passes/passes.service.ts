@@ -73,7 +73,8 @@ export class PassesService implements OnModuleInit {
     ticketId: string,
   ): Promise<{ path: string; expiresAt: string }> {
     this.requireIdentity();
-    const ticket = await this.tickets.getStored(accountId, ticketId);
+    // The same read as the link will make, so that the app gets the error and not the browser.
+    const ticket = await this.tickets.read(accountId, ticketId);
     const link: PassLink = [accountId, ticket.id, this.clock.now() + LINK_TTL_MS];
     return {
       path: `/v1/passes/${this.vault.seal(['pass-link'], link)}`,
