@@ -1,3 +1,4 @@
+import { createAccount } from '@rail/stand-in/test/accounts';
 import { disk, network, secureStore } from '../hardware';
 import { openApp, setOnline } from '../phone';
 import {
@@ -154,6 +155,54 @@ test('after Back in mid-batch, cards say that they wait, one can be stopped, and
   await tap('Done');
   await screen.findByRole('button', cardsWithStatus('Active'));
   await waitFor(() => expect(screen.queryByText('See results')).toBeNull());
+});
+
+test('a batch stops when another account signs in', async () => {
+  const tickets = await standIn.riderWith({ tickets: 3 });
+  const { token } = await createAccount(standIn);
+  const { body } = await standIn.http.get('/v1/account').auth(token, { type: 'bearer' });
+  const app = openApp(standIn.url, `/activate?ids=${tickets.map(({ id }) => id)}`);
+  const sentByNextAccount = [];
+  require('@/api/client').httpClient.interceptors.response.use(async (reply) => {
+    const { url, headers } = reply.config;
+    if (headers.Authorization === `Bearer ${token}`) sentByNextAccount.push(url);
+    if (url.endsWith('/activate'))
+      await require('@/storage/session').beginSession({ ...body.data, token }, 'mark@example.com');
+    return reply;
+  });
+  await tapWhenEnabled(app, 'Confirm 3 activations');
+  await app.screen.findByText('1 of 3 tickets active');
+  expect(app.screen.getAllByText(/^That account is no longer signed in/)).toHaveLength(2);
+  expect(sentByNextAccount.filter((url) => url.startsWith('/v1/tickets/'))).toEqual([]);
+  expect(await standIn.activations(tickets)).toEqual([1, 0, 0]);
+});
+
+test('a ticket that the office leaves out stays Ready, unconfirmed, and is sent only once confirmed', async () => {
+  await standIn.riderWith({ tickets: 1 });
+  const app = openApp(standIn.url, '/tickets');
+  const { screen, tap } = app;
+  await screen.findByRole('button', cardsWithStatus('Ready'));
+  const replies = require('@/api/client').httpClient.interceptors.response;
+  const leftOut = replies.use((reply) => {
+    if (reply.config.url.startsWith('/v1/tickets'))
+      for (const ticket of reply.data.data.tickets ?? [reply.data.data])
+        Object.assign(ticket, { activationPending: true, noActivationSent: true });
+    return reply;
+  });
+  await tap('Activate');
+  await tapWhenEnabled(app, 'Confirm activation');
+  await screen.findByText('Your ticket is not active');
+  screen.getByText(/^Status unconfirmed/);
+  await tap('Done');
+  await screen.findByRole('button', cardsWithStatus('Ready'));
+  expect(screen.queryByText('Checking activation')).toBeNull();
+  expect(activationsSent()).toEqual([]);
+
+  replies.eject(leftOut);
+  await tap('Activate');
+  await tapWhenEnabled(app, 'Confirm activation');
+  await screen.findByText('Your ticket is active');
+  expect(screen.queryByText(/^Status unconfirmed/)).toBeNull();
 });
 
 test('a ticket that another phone activated two hours ago says so, and another is offered', async () => {

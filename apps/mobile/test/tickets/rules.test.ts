@@ -22,6 +22,7 @@ import { ACTIVE, ticket } from './samples';
 const HOUR = 3_600_000;
 const EIGHT_AM = Date.parse(ACTIVE.activatedAt);
 const stored = (n, fields) => ({ ...mergeServerTicket(undefined, ticket(n), {}), ...fields });
+const requireAccountId = async () => 'account';
 const at = (ms) => ({ atLeast: ms, likely: ms, setBack: false });
 
 describe('the clock', () => {
@@ -216,7 +217,12 @@ test('a phone that sleeps in the middle of a batch does not send the rest on wak
     activate: jest.fn(async (id) => ((nowMs += HOUR), statusResult(id, ACTIVE))),
   };
 
-  const activator = new TicketActivator({ store, api: calls, deviceNowMs: () => nowMs });
+  const activator = new TicketActivator({
+    store,
+    api: calls,
+    requireAccountId,
+    deviceNowMs: () => nowMs,
+  });
   await activator.activate([tickets[0].id, tickets[1].id]);
   const attempts = activator.batches.state
     .getState()
@@ -239,9 +245,25 @@ test('Stop holds back a ticket whose status is being read, and cannot take back 
     readOne: async (id) => (id === ids[0] && activator.stop([id]), reply(id)),
     activate: jest.fn(async (id) => (activator.stop(ids), reply(id, ACTIVE))),
   };
-  const activator = new TicketActivator({ store, api, deviceNowMs: () => EIGHT_AM });
+  const activator = new TicketActivator({
+    store,
+    api,
+    requireAccountId,
+    deviceNowMs: () => EIGHT_AM,
+  });
   await Promise.all([activator.activate(ids), activator.activate(ids.slice(1))]);
   const steps = activator.batches.state.getState().batches.flatMap((batch) => batch.steps);
   expect(steps.map(({ attempt }) => attempt.kind)).toEqual(['stopped', 'decided', 'stopped']);
   expect(api.activate.mock.calls.map(([id]) => id)).toEqual([ids[1]]);
+});
+
+test('a ticket that the office leaves out is Checking only if an activation was sent', () => {
+  const statusAfter = (intentDeadline, noActivationSent) => {
+    const reply = { ...ticket(1), activationPending: true, noActivationSent };
+    const merged = mergeServerTicket(stored(1, { intentDeadline }), reply, { readAt: EIGHT_AM });
+    return toTicketView(merged, at(EIGHT_AM)).displayStatus;
+  };
+  expect(statusAfter(null, true)).toBe('Ready');
+  expect(statusAfter(null, undefined)).toBe('Checking');
+  expect(statusAfter(EIGHT_AM - HOUR, true)).toBe('Checking');
 });

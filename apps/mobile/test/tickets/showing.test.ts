@@ -94,6 +94,15 @@ test('a refunded ticket opens at once from the bar, and turns Refunded while it 
   expect(screen.queryByRole('timer')).toBeNull();
 });
 
+test('another account’s Active ticket is marked in the bar, and says that it cannot be checked', async () => {
+  await storeTickets({ tickets: 1, active: 1 });
+  await signIn(standIn);
+  const { screen, tap } = openApp(standIn.url, '/');
+  await tap(/^Another account’s ticket/);
+  await screen.findByRole('img', BARCODE);
+  screen.getByText(/^Its status cannot be checked from this account/);
+});
+
 test('Field case 25: stored tickets open at once while every ticket call hangs', async () => {
   await storeTickets({ tickets: 2, active: 1 });
   await standIn.control('office', { state: 'hanging' });

@@ -218,3 +218,14 @@ test('rubbish from the office is not known, and a ticket that it has lost is not
   expect(await read()).toMatchObject({ status: 'Ready', activationPending: true });
   expect(await errorCodeOf(activate(), 503)).toBe('activation_unknown');
 });
+
+test('a ticket that the office leaves out says whether an activation was sent, also past its deadline', async () => {
+  const { tickets: registry } = harness.office.sample;
+  registry.update(ticket.operatorTicketId, { riders: 'one' });
+  expect(await read()).toMatchObject({ status: 'Ready', noActivationSent: true });
+  expect(await errorCodeOf(activate(), 503)).toBe('activation_unknown');
+  harness.clock.advance(2 * ACTIVATION_DEADLINE_MS);
+  const unanswered = await read();
+  expect(unanswered.activationPending).toBe(true);
+  expect(unanswered).not.toHaveProperty('noActivationSent');
+});

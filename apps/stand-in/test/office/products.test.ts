@@ -63,7 +63,10 @@ test('a bad optional field costs only itself, and an unreadable ticket withholds
   const [odd, unreadable] = await rider.buy({ tickets: 2 });
   change(odd, { farePeriod: 'Shoulder', validFrom: null });
   change(unreadable, { expiresAt: 'soon' });
-  expect(await listed(odd, unreadable)).toEqual([odd, { ...unreadable, activationPending: true }]);
+  expect(await listed(odd, unreadable)).toEqual([
+    odd,
+    { ...unreadable, activationPending: true, noActivationSent: true },
+  ]);
   expect(harness.logLines.join()).toMatch(
     /"Invalid fields: tickets\.(farePeriod|expiresAt), tickets\.(farePeriod|expiresAt)"/,
   );

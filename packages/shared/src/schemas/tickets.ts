@@ -47,6 +47,8 @@ export type IssuedTicket = z.infer<typeof issuedTicket>;
 export const ticketReply = issuedTicket.extend({
   /** An activation may still take effect, so `Ready` is not yet an answer. */
   activationPending: z.boolean(),
+  /** It is pending only because the office gave no status for it. No activation is on record. */
+  noActivationSent: z.boolean().optional(),
 });
 export type TicketReply = z.infer<typeof ticketReply>;
 

@@ -106,7 +106,7 @@ export class PassUpdatesService {
     await this.quotas.consume({ label: 'pass updates', subject: accountId, max: 120, minutes: 1 });
   }
 
-  private contentHash({ activationPending, ...shown }: TicketReply): string {
+  private contentHash({ activationPending, noActivationSent, ...shown }: TicketReply): string {
     return this.vault.hash(['pass-content', JSON.stringify(shown)]);
   }
 

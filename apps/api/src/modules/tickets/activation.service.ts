@@ -96,7 +96,8 @@ export class ActivationService {
         unknownResultError(),
       );
     }
-    await this.repository.deleteIntent(intentId);
+    // A reply without the ticket is no answer, so the intent stays.
+    if (officeTicket) await this.repository.deleteIntent(intentId);
     const [ticket] = await this.tickets.applyOfficeUpdate(accountId, [stored], reply);
     const reason = reply.reason ?? 'The operator refused to activate this ticket.';
     return requireActive(ticket!, new HttpError(409, 'activation_refused', reason));

@@ -104,8 +104,16 @@ export class TicketsService {
       accountId,
       Date.parse(officeReply.asOf),
     );
-    return current.map((ticket) =>
+    const replies = current.map((ticket) =>
       this.toReply(ticket, pendingIds.has(ticket.id) || !officeTickets.has(ticket.id)),
+    );
+    if (replies.every(({ id }) => officeTickets.has(id))) return replies;
+    // A reply that leaves a ticket out resolves none of its intents, however old.
+    const sentIds = await this.repository.findIdsWithOpenIntent(accountId, 0);
+    return replies.map((reply) =>
+      reply.activationPending && !sentIds.has(reply.id)
+        ? { ...reply, noActivationSent: true }
+        : reply,
     );
   }
 

@@ -12,7 +12,7 @@ async function fetchStatus(
   schema: ZodType<TicketListReply>,
   request: Parameters<typeof sendRequest>[0],
 ): Promise<TicketStatusResult> {
-  const accountId = await requireAccountId();
+  const accountId = request.accountId ?? (await requireAccountId());
   const { data, headers, status } = await sendRequest({ ...request, ...OFFICE_REQUEST, accountId });
   const reply = schema.safeParse(data?.data);
   if (!reply.success) throw new RequestError('unavailable', status);
@@ -28,11 +28,13 @@ export const ticketsApi = {
     });
     return { ...result, complete: !result.withheld };
   },
-  readOne: (id: string) => fetchStatus(singleTicketAsList, { url: `/v1/tickets/${id}` }),
-  activate: (id: string, deadlineMs: number) =>
+  readOne: (id: string, accountId?: string) =>
+    fetchStatus(singleTicketAsList, { url: `/v1/tickets/${id}`, accountId }),
+  activate: (id: string, deadlineMs: number, accountId: string) =>
     fetchStatus(singleTicketAsList, {
       method: 'POST',
       url: `/v1/tickets/${id}/activate`,
       data: { deadline: new Date(deadlineMs).toISOString() },
+      accountId,
     }),
 };

@@ -60,6 +60,10 @@ export const tickets = {
   note: {
     checking:
       'No answer came, so it is not yet known whether this ticket was activated. The app keeps checking. Wait for the result before you use another ticket.',
+    otherAccount:
+      'Its status cannot be checked from this account, so it may have been used or refunded.',
+    unconfirmed:
+      'Status unconfirmed. The operator gave no status for this ticket, and it cannot be activated until it does. Try again later, or ask the operator.',
     refused: 'Not activated. {{message}}',
     lapsed: 'Not activated. The request did not get through, and the ticket is still unused.',
     unsaved: 'Not saved on this phone yet. Free some storage and keep the app open.',
@@ -120,6 +124,7 @@ export const tickets = {
   bar: {
     show_one: 'Show active ticket',
     show_other: 'Show {{count}} active tickets',
+    otherAccount: 'Another account’s ticket',
     showUnconfirmed: 'Show ticket. {{status}}',
   },
   show: {

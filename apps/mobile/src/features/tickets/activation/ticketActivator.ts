@@ -13,6 +13,7 @@ import {
 interface ActivatorDeps {
   store: TicketStore;
   api: typeof ticketsApi;
+  requireAccountId(): Promise<string>;
   /** The phone's own clock, which runs on while the phone sleeps. */
   deviceNowMs(): number;
 }
@@ -50,10 +51,13 @@ export class TicketActivator {
   async activate(ids: string[], onStart?: (batchId: number) => void): Promise<void> {
     const batch = this.batches.add(ids, this.deps.deviceNowMs());
     onStart?.(batch.id);
+    // The whole batch is for the account that confirmed it. The first attempt reports a failure here.
+    const account = this.deps.requireAccountId();
+    account.catch(Boolean);
     let blockingFailure: ActivationAttempt | undefined;
     for (const { ticketId } of batch.steps) {
       if (!this.batches.waitingIds(batch.id).includes(ticketId)) continue;
-      const attempt = blockingFailure ?? (await this.attempt(ticketId, batch));
+      const attempt = blockingFailure ?? (await this.attempt(ticketId, batch, account));
       // What kept one ticket from being sent would keep the next too, each after a long wait.
       if (['failed', 'notRecorded', 'interrupted'].includes(attempt.kind))
         blockingFailure = attempt;
@@ -81,7 +85,11 @@ export class TicketActivator {
     await Promise.all(pending.map(({ id }) => this.readStatus(id)));
   }
 
-  private async attempt(id: string, batch: ActivationBatch): Promise<ActivationAttempt> {
+  private async attempt(
+    id: string,
+    batch: ActivationBatch,
+    account: Promise<string>,
+  ): Promise<ActivationAttempt> {
     const { store, deviceNowMs } = this.deps;
     const ticket = this.findTicket(id);
     if (!ticket || !isReady(ticket)) return resultIfNotReady(ticket);
@@ -90,7 +98,7 @@ export class TicketActivator {
     // doubt. It also gives a deadline that does not depend on the phone's clock.
     let deadline: number;
     try {
-      deadline = (await this.readStatus(id)) + ACTIVATION_DEADLINE_MS;
+      deadline = (await this.readStatus(id, await account)) + ACTIVATION_DEADLINE_MS;
     } catch (error) {
       const setback = refusalOf(error);
       if (!setback) return { kind: 'failed', error };
@@ -99,18 +107,19 @@ export class TicketActivator {
     }
     if (!this.batches.waitingIds(batch.id).includes(id)) return { kind: 'stopped' };
     const current = this.findTicket(id);
-    if (!current || !isReady(current)) return resultIfNotReady(current);
+    if (!current || !isReady(current) || current.unconfirmed) return resultIfNotReady(current);
     if (Math.abs(deviceNowMs() - batch.confirmedAt) > CONFIRMATION_TTL_MS)
       return { kind: 'interrupted' };
 
     this.batches.update(batch.id, id, { sent: true });
     this.inFlight.add(id);
-    return this.send(ticket, deadline).finally(() => this.inFlight.delete(id));
+    return this.send(ticket, deadline, await account).finally(() => this.inFlight.delete(id));
   }
 
   private async send(
     { id, operatorTicketId }: StoredTicket,
     deadline: number,
+    accountId: string,
   ): Promise<ActivationAttempt> {
     const { store, api } = this.deps;
     if (!(await store.updateLocal(operatorTicketId, { intentDeadline: deadline, setback: null }))) {
@@ -118,7 +127,7 @@ export class TicketActivator {
       return { kind: 'notRecorded' };
     }
     try {
-      await store.syncFromServer(() => api.activate(id, deadline));
+      await store.syncFromServer(() => api.activate(id, deadline, accountId));
     } catch (error) {
       // With no definite answer the intent stays, and the ticket reads "Checking activation".
       if (!(error instanceof RequestError) || error.kind !== 'refused') return DECIDED;
@@ -126,7 +135,7 @@ export class TicketActivator {
       await store.updateLocal(operatorTicketId, { intentDeadline: null, setback });
       if (!setback) return { kind: 'failed', error };
       // The refusal may mean a refund or a use. If this read fails, the next sync shows it.
-      await this.readStatus(id).catch(Boolean);
+      await this.readStatus(id, accountId).catch(Boolean);
     }
     return DECIDED;
   }
@@ -136,8 +145,8 @@ export class TicketActivator {
   }
 
   /** Stores the ticket's status, and gives the server's time of the reply. */
-  private async readStatus(id: string): Promise<number> {
+  private async readStatus(id: string, accountId?: string): Promise<number> {
     const { store, api } = this.deps;
-    return (await store.syncFromServer(() => api.readOne(id))).readAt;
+    return (await store.syncFromServer(() => api.readOne(id, accountId))).readAt;
   }
 }

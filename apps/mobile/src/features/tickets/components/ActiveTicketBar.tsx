@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { create } from 'zustand';
 import { Icon } from '@/components/ui/Icon';
@@ -22,6 +23,7 @@ export function hideActiveTicketBar(): () => void {
 
 /** Sits over the tab bar while a ticket is Active or being checked, and opens it in one tap. */
 export function ActiveTicketBar(): ReactElement | null {
+  const { t } = useTranslation('tickets');
   const { shadowOverMap } = useThemeColors();
   const narrow = useIsNarrow();
   const hidden = useBarHidden();
@@ -29,6 +31,7 @@ export function ActiveTicketBar(): ReactElement | null {
   if (!active || hidden) return null;
 
   const { view, label, icon, ink, fill } = active;
+  const shortLabel = view.otherAccount ? t('otherAccount.badge') : appearanceOf(view).label;
   return (
     <PressableScale
       accessibilityHint={narrow ? label : undefined}
@@ -37,7 +40,7 @@ export function ActiveTicketBar(): ReactElement | null {
     >
       <Icon name={icon} size={20} color={ink} />
       <Text preset="captionStrong" color={ink} style={styles.label}>
-        {narrow ? appearanceOf(view).label : label}
+        {narrow ? shortLabel : label}
       </Text>
       {view.displayStatus === 'Active' && (
         <Countdown

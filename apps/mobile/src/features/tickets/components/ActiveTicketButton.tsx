@@ -24,9 +24,7 @@ export function ActiveTicketButton({ onOpen }: TicketShortcutProps): ReactElemen
 
   return (
     <PressableScale
-      aria-label={
-        view.displayStatus === 'Active' ? label : t('bar.showUnconfirmed', { status: label })
-      }
+      aria-label={count > 0 ? label : t('bar.showUnconfirmed', { status: label })}
       onPress={open}
       style={[styles.button, { backgroundColor: fill }]}
     >

@@ -7,7 +7,7 @@ import { useTicketViews } from './useTicketViews';
 
 interface ActiveTicket {
   view: TicketView;
-  /** How many are Active. */
+  /** How many of the account's own are Active. */
   count: number;
   label: string;
   icon: IconName;
@@ -21,9 +21,18 @@ export function useActiveTicket(): ActiveTicket | null {
   const { button, onButton, tones } = useThemeColors();
   const inUse =
     useTicketViews(({ views }) => views)?.filter((each) => filterOf(each) === 'Active') ?? [];
-  const active = inUse.filter(({ displayStatus }) => displayStatus === 'Active');
-  const view = active[0] ?? inUse[0];
+  const own = inUse.filter(({ otherAccount }) => !otherAccount);
+  const active = own.filter(({ displayStatus }) => displayStatus === 'Active');
+  const view = active[0] ?? own[0] ?? inUse[0];
   if (!view) return null;
+  if (view.otherAccount)
+    return {
+      view,
+      count: 0,
+      label: t('bar.otherAccount'),
+      icon: 'person-circle',
+      ...tones.warning,
+    };
   if (active.length === 0) return { view, count: 0, ...appearanceOf(view), ...tones.warning };
   const colors = view.warning ? tones.warning : { ink: onButton, fill: button[0] };
   return {

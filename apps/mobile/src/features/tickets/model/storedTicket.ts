@@ -61,7 +61,7 @@ export function withOwnership(
 /** The record after a report, or null when the report may be older than the record. */
 export function mergeServerTicket(
   stored: TicketRecord | undefined,
-  { activationPending, barcodePayload, ...issued }: TicketReply,
+  { activationPending, noActivationSent, barcodePayload, ...issued }: TicketReply,
   { readAt = 0, fresh = false }: StatusUpdateContext,
 ): TicketRecord | null {
   if (stored && !fresh && compareStatus(issued, stored) < 0) return null;
@@ -77,8 +77,11 @@ export function mergeServerTicket(
   if (issued.status !== 'Ready') return record;
 
   const deadline = stored?.intentDeadline ?? null;
+  const ready = { ...record, setback: stored?.setback ?? null };
+  // The phone's own intent counts even when the server has no record of it.
+  if (noActivationSent && deadline === null) return { ...ready, unconfirmed: true };
   if (activationPending) return { ...record, intentDeadline: Math.max(deadline ?? 0, readAt) };
-  if (deadline === null) return { ...record, setback: stored?.setback ?? null };
+  if (deadline === null) return ready;
   // Until the deadline, a request that is still on its way could yet activate the ticket.
   return readAt > deadline + CLOCK_SKEW_MS
     ? { ...record, setback: { kind: 'lapsed' } }

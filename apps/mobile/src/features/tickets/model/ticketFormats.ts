@@ -51,6 +51,8 @@ const recordV2 = recordV1.extend({
   setback: z
     .discriminatedUnion('kind', [refusedV1.extend({ code: z.string().optional() }), lapsedV1])
     .nullable(),
+  /** Ready is its last known status: the office gave none when last asked. */
+  unconfirmed: z.boolean().optional(),
   /** What the pass showed when it was last handed over, and how it was handed over. */
   walletPass: z.object({ state: z.string(), method: z.enum(['link', 'share']) }).optional(),
   /** By account id, whether the server lists the ticket for it. Absent until the server has said. */

@@ -4,7 +4,7 @@ import { joinWithDots } from '@/lib/labels';
 import { formatDate, formatTime } from '@/lib/times';
 import type { Tone } from '@/theme/colors';
 import type { StoredTicket } from './storedTicket';
-import type { TicketView } from './ticketView';
+import { filterOf, type TicketView } from './ticketView';
 
 const t = i18next.getFixedT(null, 'tickets');
 
@@ -120,11 +120,20 @@ interface TicketNote {
   text: string;
 }
 
+/** Why a ticket that has not ended may not have the status that it shows. */
+function statusDoubtOf(view: TicketView): 'otherAccount' | 'checking' | 'unconfirmed' | null {
+  if (filterOf(view) === 'Expired') return null;
+  if (view.otherAccount) return 'otherAccount';
+  if (view.displayStatus === 'Checking') return 'checking';
+  return view.ticket.unconfirmed ? 'unconfirmed' : null;
+}
+
 /** What the rider should know of this ticket beyond its status. */
 export function notesOf(view: TicketView, nowMs: number): TicketNote[] {
   const { ticket, displayStatus, warning, endsAt } = view;
   const notes: TicketNote[] = [];
-  if (displayStatus === 'Checking') notes.push({ tone: 'warning', text: t('note.checking') });
+  const doubt = statusDoubtOf(view);
+  if (doubt) notes.push({ tone: 'warning', text: t(`note.${doubt}`) });
   if (displayStatus === 'Ready' && ticket.setback) {
     const { setback } = ticket;
     const text = setback.kind === 'refused' ? t('note.refused', setback) : t('note.lapsed');
