@@ -3,6 +3,7 @@ import { changeDetails, marginLabel } from '@/features/departures/model/changeLa
 import { nextTrainRemarks } from '@/features/departures/model/nextTrainRemarks';
 import { adviceFor, rowLabels } from '@/features/departures/model/rowLabels';
 import { connectionRow, extendRows, rowKey } from '@/features/departures/model/rows';
+import { isBeyondSearch } from '@/features/departures/model/search';
 import { groupByHour, selectRows } from '@/features/departures/model/timetable';
 import { at, msAt, railway, train } from './samples';
 
@@ -12,6 +13,7 @@ function withChange(due, arrives, change) {
   const first = direct(due, due + 10, { arrival: { track: '2' } });
   return connectionRow({
     id: `via-${due}`,
+    departsAt: at(due),
     arrivesAt: at(arrives),
     walkBeforeMin: 0,
     walkAfterMin: 0,
@@ -33,6 +35,8 @@ function withChange(due, arrives, change) {
     ],
   });
 }
+
+const searched = (rows, rest) => ({ rows, mode: 'leaveAt', atMs: msAt(0), ...rest });
 
 const remarks = (rows) => {
   const board = groupBoard(rows, msAt(0));
@@ -59,13 +63,24 @@ test('an older source doubles no row, and brings back none that has left or is c
     direct(30, 60),
     direct(30, 60),
   ];
-  expect(extendRows(known, older).map(rowKey)).toEqual([
+  const beyond = older.filter(
+    (row) => !row.connection || isBeyondSearch(row, searched(known.slice(0, 2))),
+  );
+  expect(extendRows(known, beyond).map(rowKey)).toEqual([
     'via-8',
     'train-10 1',
     'train-20 1',
     'via-25',
     'train-30 1',
   ]);
+});
+
+test('the plan brings back no connection that the last search left out', () => {
+  const plan = [withChange(5, 50), withChange(35, 80), withChange(1445, 1490)];
+  const added = (search) => plan.filter((row) => isBeyondSearch(row, search)).map(rowKey);
+  expect(added(searched([direct(10, 60), direct(30, 80)]))).toEqual(['via-35', 'via-1445']);
+  expect(added(searched([direct(10, 60)], { exhaustive: true }))).toEqual(['via-1445']);
+  expect(added(searched([], { exhaustive: true }))).toEqual(['via-1445']);
 });
 
 test('the card names a later train that arrives sooner, unless that one is in doubt', () => {
@@ -126,8 +141,10 @@ describe('the timetable', () => {
     date: '2027-01-06',
     rows: [-470, -30, 5, 20, 70, 970].map((due) => direct(due, due + 40)),
   };
-  const leaving = (query, now) =>
-    selectRows(day, query, now, false).rows.map(({ scheduledAt }) => scheduledAt.slice(8, 16));
+  const leaving = (query, now, search) =>
+    selectRows(day, query, now, false, search).rows.map(({ scheduledAt }) =>
+      scheduledAt.slice(8, 16),
+    );
 
   test('is grouped by the hour on the station clock, and dates the hours after midnight', () => {
     expect(
@@ -146,6 +163,19 @@ describe('the timetable', () => {
     expect(leaving(query, at(0))).toEqual(['06T08:20', '06T08:05']);
     expect(selectRows(day, query, at(0), false).earlierCount).toBe(2);
     expect(leaving(query, at(-1440))).toHaveLength(4);
+  });
+
+  test('a live search replaces the plan as far as it went', () => {
+    const arriveBy = { mode: 'arriveBy', time: '09:00' };
+    expect(leaving(arriveBy, at(0), searched([direct(5, 45)], arriveBy))).toEqual(['06T08:05']);
+    const found = [direct(-30, 45, { late: 35 }), direct(20, 60)];
+    expect(leaving({ mode: 'leaveAt' }, at(0), searched(found))).toEqual([
+      '06T07:30',
+      '06T08:20',
+      '06T09:10',
+      '07T00:10',
+    ]);
+    expect(leaving({ mode: 'leaveAt' }, at(900), searched([direct(1410, 1450)]))).toEqual([]);
   });
 
   test('01:00 means the coming night, except just after midnight', () => {

@@ -12,10 +12,10 @@ function openBranchBoard(location) {
   return openApp(standIn.url, location);
 }
 
-test('the Timetable has connections, and Arrive by puts the last one in time first', async () => {
+test('the Timetable has connections, and Arrive by puts the last one in time first, until it is cancelled', async () => {
   const { connections } = await standIn.read(`/v1/connections/day?from=${CITY}&to=${BRANCH}`);
   const last = connections.findLast(({ arrivesAt }) => arrivesAt < '2027-01-06T14:01');
-  const { screen, tap, waitFor } = openBranchBoard('/timetable');
+  const { screen, tap, waitFor, act } = openBranchBoard('/timetable');
   await tap('Arrive by', 'radio');
   if (Platform.OS === 'android') await tap(/^Time of day/);
   const picker =
@@ -30,6 +30,14 @@ test('the Timetable has connections, and Arrive by puts the last one in time fir
       screen.getAllByRole('button', { name: WITH_CHANGE })[0].props.accessibilityLabel,
     ).toContain(`Vesper Lake at ${last.arrivesAt.slice(11, 16)}`),
   );
+
+  const { tripId } = last.legs.at(-1);
+  const name = new RegExp(`Vesper Lake at ${last.arrivesAt.slice(11, 16)}`);
+  await standIn.control('cancellations', { tripId });
+  await act(() => require('@/api/resource').refetchActiveResources());
+  await waitFor(() => expect(screen.queryAllByRole('button', { name })).toHaveLength(0));
+  expect(screen.getAllByRole('button', { name: WITH_CHANGE })).not.toHaveLength(0);
+  await standIn.control('cancellations', { tripId, cancelled: false });
 });
 
 test('a saved trip opens offline the other way, today and tomorrow, though it was never looked at', async () => {

@@ -7,6 +7,7 @@ export function sampleTrip({ late = 0, passed = 1, changes = {}, ...rest } = {})
   const stops = [...'ABCDE'].map((stationId, index) => ({
     ...stopTime({ stationId, seq: index + 1, due: index * 10, late, passed: index < passed }),
     arrivesAt: at(index * 10 + (late ?? 0)),
+    ...(late && { scheduledArrivalAt: at(index * 10) }),
     basis: late === null ? 'Timetable' : 'Reported',
     official: true,
     pickUp: true,
@@ -35,6 +36,11 @@ export function cancelledTrip(options) {
       stop.passed ? stop : { ...stop, status: 'Cancelled', estimatedAt: null, delayMin: 0 },
     ),
   };
+}
+
+/** It reaches B 8 minutes late, and a timetabled wait lets it leave there on time. */
+export function lateIntoWait() {
+  return sampleTrip({ changes: { B: { scheduledArrivalAt: at(1), arrivesAt: at(9) } } });
 }
 
 export const SKIPPED = { skipped: true, status: 'Cancelled', estimatedAt: null };

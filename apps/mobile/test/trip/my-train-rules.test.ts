@@ -9,7 +9,7 @@ import {
 } from '@/features/myTrain/model/leg';
 import { myTrainSummary } from '@/features/myTrain/model/summary';
 import { at, LIVE, msAt } from '../departures/samples';
-import { cancelledTrip, sampleStations, sampleTrip, SKIPPED } from './helpers';
+import { cancelledTrip, lateIntoWait, sampleStations, sampleTrip, SKIPPED } from './helpers';
 
 /** From B at 08:10 to D at 08:30. */
 const leg = tripLeg(sampleTrip(), sampleTrip().stops[1], sampleTrip().stops[3]);
@@ -155,4 +155,18 @@ test('the card gives the departure, then the next stop, and says when it has onl
     lines: [],
   });
   expect(card(undefined).lines).toContain('Arrives Damson 08:30, as last known');
+});
+
+test('a late arrival is announced and shown as late, though the train leaves there on time', () => {
+  const reply = lateIntoWait();
+  const pinned = tripLeg(sampleTrip(), ...sampleTrip().stops);
+  expect(statusChanges(pinned.announced, reply, legStops(pinned, reply))).toEqual({ delayMin: 8 });
+  const { labels } = myTrainSummary({
+    leg: pinned,
+    lastLeg: pinned,
+    reply,
+    railway: sampleStations(),
+    freshness: { ...LIVE, nowMs: msAt(5) },
+  });
+  expect(labels.map(({ text }) => text)).toEqual(['Late 8 min']);
 });

@@ -5,7 +5,7 @@ import { serviceFacts } from '@/features/trip/model/serviceFacts';
 import { statusSummary } from '@/features/trip/model/statusSummary';
 import { ownStationsOn, tripDetailOf } from '@/features/trip/model/tripDetail';
 import { at, msAt, stopTime, LIVE } from '../departures/samples';
-import { cancelledTrip, sampleStations, sampleTrip, SKIPPED } from './helpers';
+import { cancelledTrip, lateIntoWait, sampleStations, sampleTrip, SKIPPED } from './helpers';
 
 const railway = sampleStations();
 
@@ -242,4 +242,38 @@ test('zones are named only where a train’s stops mix them', () => {
   expect(cardOf(trip, { stationId: 'B', toId: 'E' }, LIVE, mixed).arrival).toBe(
     'Arrives at Elm at 07:40 CT',
   );
+});
+
+test('at a timetabled wait, a rider who gets off has the arrival’s delay, and one who gets on the departure’s', () => {
+  const trip = lateIntoWait();
+  const toBirch = { stationId: 'A', toId: 'B' };
+  expect(cardOf(trip, toBirch).labels).toEqual(['Late 8 min']);
+  expect(cardOf(trip, { stationId: 'B' }).labels).toEqual(['On time']);
+  const offline = { outdated: true, feed: 'Timetable', updatedAt: at(1) };
+  expect(cardOf(trip, toBirch, offline).labels[0]).toBe('Late 8 min');
+  const facts = explainFactsOf(trip, railway.stationName, 2, 2);
+  expect(facts).toMatchObject({ status: 'Late', delayMin: 8, statusAt: 'Birch' });
+  expect(facts.stops[1]).toMatchObject({ scheduled: '08:01', estimated: '08:09' });
+
+  const labelsWith = (B) => cardOf(sampleTrip({ late: 8, changes: { B } }), toBirch).labels;
+  expect(labelsWith({ scheduledArrivalAt: undefined, arrivesAt: at(10) })).toEqual(['On time']);
+  // As 0.2.0 stored a late stop.
+  expect(labelsWith({ scheduledArrivalAt: undefined })).toEqual(['Late 8 min']);
+});
+
+test('a To where the train may also stop is kept, and counted down to once the train has left', () => {
+  const hints = [{ kind: 'MayAdd', seq: 3, stationId: 'X', aroundAt: at(25) }];
+  const card = (stationId) => cardOf(sampleTrip({ hints }), { stationId, toId: 'X' });
+  expect(card('C')).toMatchObject({
+    place: 'From Cedar',
+    arrival: 'May also stop at Oak at about 08:25 – Unconfirmed',
+  });
+  expect(card('A')).toMatchObject({
+    place: 'Reaches Oak at about',
+    at: at(25),
+    countsDown: true,
+    labels: ['May also stop – Unconfirmed'],
+    arrival: undefined,
+  });
+  expect(card('D').arrival).toBeUndefined();
 });

@@ -1,5 +1,5 @@
 import type { StopTimeReply, TrainStatus } from '../schemas/departures';
-import type { TripReply } from '../schemas/trips';
+import type { TripReply, TripStop } from '../schemas/trips';
 
 export const LATE_FROM_MIN = 5;
 
@@ -30,6 +30,26 @@ export function computeStatus(facts: StatusInput): { status: TrainStatus; delayM
 /** Also true of a train that is boarding, or has left, behind its time. */
 export function isLate({ delayMin }: { delayMin: number }): boolean {
   return delayMin >= LATE_FROM_MIN;
+}
+
+/**
+ * A stop as the rider who gets off there sees it, with the times, delay and status of the arrival.
+ * A train with a timetabled wait can arrive late and still leave on time.
+ */
+export function asArrival(stop: TripStop): TripStop {
+  if (stop.status === 'Cancelled') return stop;
+  const { arrivesAt, scheduledArrivalAt: scheduledAt = arrivesAt } = stop;
+  // A late stop stored by 0.2.0 has no scheduled arrival, so its own delay is all that is known.
+  if (Date.parse(scheduledAt) > Date.parse(stop.scheduledAt)) return stop;
+  const delayMin = minutesLate(Date.parse(scheduledAt), Date.parse(arrivesAt));
+  const estimatedAt = stop.estimatedAt || stop.scheduledArrivalAt ? arrivesAt : null;
+  const arrival = { ...stop, scheduledAt, estimatedAt, delayMin };
+  if (stop.status === 'Departed') return arrival;
+  if (isLate(arrival)) return { ...arrival, status: 'Late' };
+  // "Late" outlasts an outage, and must not turn into an "on time" that would have lapsed.
+  const unconfirmed =
+    stop.status === 'Scheduled' || (stop.status === 'Late' && stop.basis === 'LastKnown');
+  return { ...arrival, status: unconfirmed ? 'Scheduled' : 'OnTime' };
 }
 
 /** The operator's data shows that the train has left. Nothing irreversible may rest on less. */

@@ -66,6 +66,8 @@ export type Connection = z.infer<typeof connection>;
 export const connectionsReply = freshness.extend({
   /** In the order of leaving. Direct trains are among them. */
   connections: z.array(connection),
+  /** The search went through all its 24 hours, and did not stop at the first few results. */
+  exhaustive: z.boolean().optional(),
 });
 export type ConnectionsReply = z.infer<typeof connectionsReply>;
 

@@ -85,11 +85,16 @@ export function buildConnections(
     count: LISTED_CONNECTIONS,
     overdue: (arriveBy ?? departAt) === undefined ? overdueSeconds(context, fromStationId) : 0,
   };
+  const found = findItineraries(context, rules, query);
   // Only a question about the past is answered with trains that have left.
-  const itineraries = findItineraries(context, rules, query).filter(
+  const itineraries = found.filter(
     ({ rides }) => time < now || !rides.some((ride) => hasLeft(context, ride, ride.from)),
   );
-  return { connections: describe(context, rules, query, itineraries), ...context.freshness };
+  return {
+    connections: describe(context, rules, query, itineraries),
+    exhaustive: found.length < LISTED_CONNECTIONS,
+    ...context.freshness,
+  };
 }
 
 /** Without new data, a list changes only when its first train leaves, or its live data ages. */

@@ -199,6 +199,7 @@ export const departures = {
     title: 'Timetable',
     route: '{{from}} to {{to}}',
     note: 'Planned times. Delays and cancellations show in Departures.',
+    searchedNote: 'Planned times. Only rows with a status allow for delays and cancellations.',
     mode: 'Search by',
     leaveAt: 'Leave at',
     arriveBy: 'Arrive by',

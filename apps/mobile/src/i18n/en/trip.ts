@@ -7,6 +7,7 @@ export const trip = {
     from: 'From {{station}}',
     to: 'Arrival at {{station}}',
     arrives: 'Arrives at {{station}} at {{time}}',
+    mayArrive: 'May also stop at {{station}} at about {{time}} – Unconfirmed',
     at: 'At {{station}}',
     around: 'Reaches {{station}} at about',
     arrived: 'Arrived',

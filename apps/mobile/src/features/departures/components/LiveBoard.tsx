@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AlertBanner } from '@/components/rail/AlertBanner';
 import { StaleDataNotice, UpdatedStamp } from '@/components/rail/FreshnessLine';
+import { useTrackAnnouncements } from '@/components/rail/useTrackAnnouncements';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
@@ -52,10 +53,11 @@ interface LiveBoardProps extends SelectedStations {
 export function LiveBoard({ afterNextTrain, ...stations }: LiveBoardProps): ReactElement {
   const { t } = useTranslation('departures');
   const { railway, from, to } = stations;
-  const { board, alerts, mayAlsoStop, freshness, directOnly, error } = useLiveBoard(
+  const { board, rows, alerts, mayAlsoStop, freshness, directOnly, error } = useLiveBoard(
     from.id,
     to?.id,
   );
+  useTrackAnnouncements(rows);
   if (!board)
     return (
       <>

@@ -8,11 +8,13 @@ import { CardList } from '@/components/ui/CardList';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
+import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Text } from '@/components/ui/Text';
 import { TimeField } from '@/components/ui/TimeField';
 import { formatDate, formatTime } from '@/lib/times';
 import { space } from '@/theme/scales';
 import type { TimetableDay } from '../hooks/useTimetableDay';
+import { useTimetableSearch } from '../hooks/useTimetableSearch';
 import { PLANNED, rowKey } from '../model/rows';
 import { groupByHour, selectRows, type TimetableQuery } from '../model/timetable';
 import type { SelectedStations } from './RequireStations';
@@ -41,7 +43,16 @@ export function TimetableList({
 }: TimetableListProps): ReactElement {
   const { t } = useTranslation('departures');
   const [expandedFor, setExpandedFor] = useState<TimetableQuery>();
-  const { wallTime, rows, earlierCount } = selectRows(day, query, now, expandedFor === query);
+  const { search, searching, failed } = useTimetableSearch(
+    from.id,
+    to?.id,
+    query,
+    now?.startsWith(day.date) ? now : undefined,
+  );
+  const selection = selectRows(day, query, now, expandedFor === query, search);
+  const { wallTime, earlierCount } = selection;
+  // The plan may hold a cancelled train, so it does not stand in while the search is on its way.
+  const rows = searching ? [] : selection.rows;
   const { timetableEnds } = railway.operator;
   const deadline = { time: formatTime(wallTime), date: formatDate(wallTime) };
   const empty = day.rows.length === 0 ? 'none' : 'noneInTime';
@@ -60,7 +71,7 @@ export function TimetableList({
               {to ? t('timetable.route', { from: from.name, to: to.name }) : from.name}
             </Text>
             <Text preset="caption" secondary>
-              {t('timetable.note')}
+              {t(search ? 'timetable.searchedNote' : 'timetable.note')}
             </Text>
             {railway.operator.demo && <DemoLabel />}
           </View>
@@ -71,7 +82,7 @@ export function TimetableList({
                   label={t('timetable.mode')}
                   options={MODES.map((mode) => ({ value: mode, label: t(`timetable.${mode}`) }))}
                   selected={query.mode}
-                  onSelect={(mode) => props.onQueryChange({ ...query, mode })}
+                  onSelect={(mode) => props.onQueryChange({ ...query, mode, askedAt: now })}
                 />
               </View>
             ) : (
@@ -84,7 +95,9 @@ export function TimetableList({
             />
           </View>
           <AlertBanner alerts={day.alerts} railway={railway} />
-          {props.refreshFailed && <CachedDataNotice text={t('timetable.offlineCopy')} />}
+          {(props.refreshFailed || failed) && (
+            <CachedDataNotice text={t('timetable.offlineCopy')} />
+          )}
           {day.directOnly && <Notice icon="git-branch" text={t('board.directOnly')} />}
           {earlierCount > 0 && (
             <Button
@@ -98,7 +111,9 @@ export function TimetableList({
         </View>
       }
       ListEmptyComponent={
-        day.date > timetableEnds ? (
+        searching ? (
+          <QueryFallback error={null} failed={t('failed')} loading={t('loading')} />
+        ) : day.date > timetableEnds ? (
           <TimetableEnded lastDay={timetableEnds} />
         ) : (
           <EmptyState
@@ -109,9 +124,13 @@ export function TimetableList({
         )
       }
     >
-      {(row) => (
-        <TrainRow planned row={{ ...row, staleness: PLANNED }} railway={railway} toId={to?.id} />
-      )}
+      {(row) =>
+        search?.rows.includes(row) ? (
+          <TrainRow row={row} railway={railway} toId={to?.id} />
+        ) : (
+          <TrainRow planned row={{ ...row, staleness: PLANNED }} railway={railway} toId={to?.id} />
+        )
+      }
     </CardList>
   );
 }

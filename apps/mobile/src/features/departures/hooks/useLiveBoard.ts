@@ -6,9 +6,9 @@ import { useBoard } from '@/api/boards';
 import { connectionsResource } from '@/api/connections';
 import { useApiResource } from '@/api/resource';
 import { useDataFreshness, type DataFreshness } from '@/components/rail/useDataFreshness';
-import { useTrackAnnouncements } from '@/components/rail/useTrackAnnouncements';
 import { groupBoard, type Board } from '../model/board';
-import { ageRow, connectionRow, extendRows, PLANNED } from '../model/rows';
+import { ageRow, connectionRow, extendRows, PLANNED, type BoardRow } from '../model/rows';
+import { isBeyondSearch, searchOf } from '../model/search';
 import { preloadScreens } from '../preloadScreens';
 import { useSavedPlan } from '../store/savedPlans';
 
@@ -18,6 +18,8 @@ const MAX_PLANNED_ROWS = 12;
 export interface LiveBoardModel {
   /** Undefined while there is nothing to show. */
   board: Board | undefined;
+  /** The same rows, ungrouped. */
+  rows: BoardRow[];
   alerts: ServiceAlert[];
   mayAlsoStop: PossibleStop[];
   freshness: DataFreshness;
@@ -47,16 +49,16 @@ export function useLiveBoard(fromId: string, toId: string | undefined): LiveBoar
   const directRows = [reply?.departures ?? [], reply?.later ?? []]
     .flat()
     .map((row) => ageRow(row, freshness));
-  const searchRows = (search.reply?.connections ?? []).map((connection) =>
-    ageRow(connectionRow(connection), searchFreshness),
-  );
+  const lastSearch =
+    search.reply && searchOf(search.reply, searchFreshness, 'leaveAt', search.receivedMs);
   const plannedRows = plan
     .flatMap(({ connections }) => connections)
     .filter(({ departsAt }) => Date.parse(departsAt) >= nowMs)
+    .map(connectionRow)
+    .filter((row) => !lastSearch || isBeyondSearch(row, lastSearch))
     .slice(0, MAX_PLANNED_ROWS)
-    .map((connection) => ageRow(connectionRow(connection), PLANNED));
-  const rows = [searchRows, plannedRows].reduce(extendRows, directRows);
-  useTrackAnnouncements(rows);
+    .map((row) => ageRow(row, PLANNED));
+  const rows = [lastSearch?.rows ?? [], plannedRows].reduce(extendRows, directRows);
 
   // A direct train hours away must not stand as the answer while the search is on its way.
   const unsearched = toId !== undefined && !search.reply && plannedRows.length === 0;
@@ -64,6 +66,7 @@ export function useLiveBoard(fromId: string, toId: string | undefined): LiveBoar
   const ready = hasReply ? !searching : rows.length > 0;
   return {
     board: ready ? groupBoard(rows, nowMs, reply?.departures.at(-1)?.scheduledAt) : undefined,
+    rows,
     alerts: reply?.alerts.map((alert) => ageAlert(alert, freshness)) ?? [],
     mayAlsoStop: (reply?.mayAlsoStop ?? []).filter(
       ({ boarding, aroundAt }) =>

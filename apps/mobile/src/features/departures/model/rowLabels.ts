@@ -57,7 +57,7 @@ interface RowLabels {
   spoken: string;
 }
 
-function viaText(
+export function viaText(
   { legs, changes, walkBeforeMin, walkAfterMin }: Connection,
   railway: StationIndex,
 ): string {

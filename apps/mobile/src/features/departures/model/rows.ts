@@ -54,18 +54,17 @@ export function mergeRows(rows: BoardRow[], more: BoardRow[]): BoardRow[] {
 }
 
 /**
- * Continues `rows` from a source that may be older. Direct trains and connections each go on only
- * from where `rows` has its last, so that nothing which has left or been cancelled comes back.
+ * Continues `rows` from a source that may be older. Direct trains go on only from where `rows` has
+ * its last, so that none which has left comes back, and no row starts on a cancelled train.
  */
 export function extendRows(rows: BoardRow[], more: BoardRow[]): BoardRow[] {
   const lastDirectMs = Math.max(...rows.filter((row) => !row.connection).map(scheduledMs));
-  const lastConnectionMs = Math.max(...rows.filter((row) => row.connection).map(scheduledMs));
   const cancelled = rows.filter(({ status }) => status === 'Cancelled').map(stopTimeKey);
   return mergeRows(
     rows,
     more.filter(
       (row) =>
-        scheduledMs(row) > (row.connection ? lastConnectionMs : lastDirectMs) &&
+        (row.connection || scheduledMs(row) > lastDirectMs) &&
         !cancelled.includes(stopTimeKey(row)),
     ),
   );

@@ -2,8 +2,10 @@ import { isoWithOffsetOf } from '@rail/shared/rules/wall-clock';
 import { addDays } from 'date-fns/addDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
+import { expectedAt } from '@/lib/staleness';
 import { formatDate, formatTime } from '@/lib/times';
-import type { BoardRow } from './rows';
+import { mergeRows, type BoardRow } from './rows';
+import { isBeyondSearch, type Search } from './search';
 
 /** A rider who asks for an earlier time than this on some day means that day's night. */
 const NIGHT_ENDS = '03:00';
@@ -18,6 +20,8 @@ export interface TimetableQuery {
   mode: 'leaveAt' | 'arriveBy';
   /** `hh:mm` on the station's clock. Unset until the rider chooses one. */
   time?: string;
+  /** When the rider chose the mode. A deadline that they have not set counts from then. */
+  askedAt?: string;
 }
 
 export function dateAfter(date: string, days: number): string {
@@ -43,9 +47,9 @@ export function groupByHour(
 }
 
 /** The date and time, with no offset, that the query means on `date`. */
-function wallTimeOf(
+export function wallTimeOf(
   date: string,
-  { mode, time }: TimetableQuery,
+  { mode, time, askedAt }: TimetableQuery,
   nowToday: string | undefined,
 ): string {
   if (time) {
@@ -53,7 +57,8 @@ function wallTimeOf(
     return `${time < NIGHT_ENDS && !stillThatNight ? dateAfter(date, 1) : date}T${time}`;
   }
   if (!nowToday) return `${date}T${DEFAULTS[mode].otherDays}`;
-  return isoWithOffsetOf(nowToday, Date.parse(nowToday) + DEFAULTS[mode].fromNowMs).slice(0, 16);
+  const start = mode === 'arriveBy' ? (askedAt ?? nowToday) : nowToday;
+  return isoWithOffsetOf(nowToday, Date.parse(start) + DEFAULTS[mode].fromNowMs).slice(0, 16);
 }
 
 interface Selection {
@@ -64,19 +69,37 @@ interface Selection {
   earlierCount: number;
 }
 
+interface Day {
+  date: string;
+  rows: BoardRow[];
+}
+
+/** The day's plan, with the search's rows in place of those that it covered from `earliest` on. */
+function withSearch({ date, rows }: Day, search: Search, earliest: string): BoardRow[] {
+  const lastAt = rows.at(-1)?.scheduledAt ?? '';
+  const found = search.rows.filter(
+    ({ scheduledAt }) =>
+      scheduledAt.startsWith(date) || (scheduledAt > date && scheduledAt <= lastAt),
+  );
+  const planned = rows.filter((row) => row.scheduledAt < earliest || isBeyondSearch(row, search));
+  return mergeRows(found, planned);
+}
+
 export function selectRows(
-  day: { date: string; rows: BoardRow[] },
+  day: Day,
   query: TimetableQuery,
   now: string | undefined,
   showEarlier: boolean,
+  search?: Search,
 ): Selection {
   const nowToday = now?.startsWith(day.date) ? now : undefined;
   const wallTime = wallTimeOf(day.date, query, nowToday);
   const arriveBy = query.mode === 'arriveBy';
-  const matching = arriveBy
-    ? day.rows.filter(({ arrivesAt }) => arrivesAt && arrivesAt.slice(0, 16) <= wallTime).reverse()
-    : day.rows;
   const earliest = arriveBy ? (nowToday?.slice(0, 16) ?? '') : wallTime;
-  const rows = matching.filter(({ scheduledAt }) => showEarlier || scheduledAt >= earliest);
+  const all = search ? withSearch(day, search, earliest) : day.rows;
+  const matching = arriveBy
+    ? all.filter(({ arrivesAt }) => arrivesAt && arrivesAt.slice(0, 16) <= wallTime).reverse()
+    : all;
+  const rows = matching.filter((row) => showEarlier || expectedAt(row) >= earliest);
   return { wallTime, rows, earlierCount: matching.length - rows.length };
 }

@@ -1,7 +1,7 @@
 import { FACT_LIMITS, type TripFacts } from '@rail/shared/schemas/explain';
 import type { TripReply } from '@rail/shared/schemas/trips';
 import { isStrongHint } from '@rail/shared/rules/hints';
-import { isConfirmedDeparted } from '@rail/shared/rules/status';
+import { asArrival, isConfirmedDeparted } from '@rail/shared/rules/status';
 import { formatClockTime } from '@rail/shared/rules/wall-clock';
 import { nextStopOf } from '@/components/rail/trainProgress';
 import { useRegion } from '@/lib/region';
@@ -15,11 +15,15 @@ export function explainFactsOf(
   trip: TripReply,
   stationName: (id: string) => string,
   highlightedSeq: number | undefined,
+  alightingSeq?: number,
 ): TripFacts {
+  const stops = trip.stops.map((stop) =>
+    stop.seq === alightingSeq && !stop.passed ? asArrival(stop) : stop,
+  );
   const statusStop =
-    trip.stops.find(
+    stops.find(
       ({ seq, passed, status }) => seq === highlightedSeq && !passed && status !== 'Cancelled',
-    ) ?? nextStopOf(trip);
+    ) ?? nextStopOf({ ...trip, stops });
   const { status, delayMin, lastKnownAt } = statusStop ?? trip;
   return {
     destination: truncate(trip.destination),
@@ -29,7 +33,7 @@ export function explainFactsOf(
     lastKnownAt: lastKnownAt && formatClockTime(lastKnownAt),
     hour12: !useRegion.getState().uses24HourClock,
     feed: trip.feed,
-    stops: trip.stops.slice(-FACT_LIMITS.stops).map((stop) => ({
+    stops: stops.slice(-FACT_LIMITS.stops).map((stop) => ({
       name: truncate(stationName(stop.stationId)),
       scheduled: formatClockTime(stop.scheduledAt),
       estimated: stop.estimatedAt && formatClockTime(stop.estimatedAt),

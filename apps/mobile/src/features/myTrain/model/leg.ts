@@ -1,5 +1,5 @@
 import { findStop } from '@rail/shared/rules/find-stop';
-import { isConfirmedDeparted } from '@rail/shared/rules/status';
+import { asArrival, isConfirmedDeparted } from '@rail/shared/rules/status';
 import type { Connection } from '@rail/shared/schemas/connections';
 import type { StopTimeReply } from '@rail/shared/schemas/departures';
 import type { TripReply, TripStop } from '@rail/shared/schemas/trips';
@@ -30,9 +30,9 @@ export function legStops(leg: PinnedLeg, trip: TripReply, railway?: StationIndex
   };
 }
 
-/** Where the rider boards until the train has left it, and then where they get off. */
+/** Where the rider boards until the train has left it, and then their arrival. */
 export function currentStop({ from, to }: LegStops): TripStop | undefined {
-  return from && !from.passed ? from : to;
+  return from && !from.passed ? from : to && asArrival(to);
 }
 
 function postedTrack({ track, trackPredicted }: StopTimeReply): string | null {

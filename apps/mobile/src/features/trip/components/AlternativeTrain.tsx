@@ -5,8 +5,8 @@ import type { StationIndex } from '@/api/stations';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
-import { joinWithCommas } from '@/lib/labels';
-import { openTrip } from '@/lib/navigation';
+import { openRow, viaText } from '@/features/departures';
+import { joinWithCommas, joinWithDots } from '@/lib/labels';
 import { expectedAt } from '@/lib/staleness';
 import { durationLabel, formatOtherDay, formatTime } from '@/lib/times';
 import { space } from '@/theme/scales';
@@ -42,18 +42,19 @@ export function AlternativeTrain({
       ? t('alternative.arrives', { station: railway.stationName(ride.toId), duration })
       : t('alternative.leaves', { duration });
   };
+  const via = departure.connection && viaText(departure.connection, railway);
   const { text, spoken } = durationLabel(extraMinutes);
   return (
     <PressableScale
-      spokenLabel={joinWithCommas(title, cost(spoken))}
+      spokenLabel={joinWithCommas(title, via, cost(spoken))}
       accessibilityHint={t('alternative.open')}
-      onPress={() => openTrip(departure, ride.toId)}
+      onPress={() => openRow(departure, ride.toId)}
       style={styles.row}
     >
       <View style={styles.text}>
         <Text preset="captionStrong">{title}</Text>
         <Text preset="caption" secondary>
-          {cost(text)}
+          {joinWithDots(via, cost(text))}
         </Text>
       </View>
       <Icon name="chevron-forward" size={18} />

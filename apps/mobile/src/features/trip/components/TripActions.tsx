@@ -73,7 +73,7 @@ export function TripActions({ detail, railway }: TripActionsProps): ReactElement
       {open === 'passport' && <BoardingSheet {...sheetProps} boardingSeq={boarding?.seq} />}
       {open === 'explain' && (
         <ExplainSheet
-          facts={explainFactsOf(trip, railway.stationName, focus.seq)}
+          facts={explainFactsOf(trip, railway.stationName, focus.seq, alighting?.seq)}
           onClose={sheetProps.onClose}
         />
       )}

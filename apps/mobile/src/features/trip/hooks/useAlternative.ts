@@ -5,10 +5,10 @@ import {
   type Alternative,
   type DepartureFacts,
 } from '@rail/shared/rules/hints';
-import type { Departure, StopTimeReply } from '@rail/shared/schemas/departures';
-import { useBoard } from '@/api/boards';
+import type { StopTimeReply } from '@rail/shared/schemas/departures';
 import { connectionsResource } from '@/api/connections';
 import { useApiResource } from '@/api/resource';
+import { comingRows, connectionRow, useLiveBoard, type BoardRow } from '@/features/departures';
 import { expectedAt } from '@/lib/staleness';
 import type { TripDetail } from '../model/tripDetail';
 
@@ -19,14 +19,15 @@ export function doubtfulRideOf({
   trip,
   boarding,
   alighting,
+  possibleAlighting,
 }: TripDetail): DoubtfulRide | undefined {
   if (!boarding || boarding.status === 'Departed') return undefined;
   const ride = {
     ...boarding,
     lineId: trip.lineId,
     destination: trip.destination,
-    toId: alighting?.stationId,
-    arrivesAt: alighting?.arrivesAt,
+    toId: (alighting ?? possibleAlighting)?.stationId,
+    arrivesAt: alighting?.arrivesAt ?? possibleAlighting?.aroundAt,
     arrivalSkipped: alighting?.skipped,
     hints: trip.hints.filter(
       (hint) => isStrongHint(hint) && (hint.seq === boarding.seq || hint.seq === alighting?.seq),
@@ -35,11 +36,11 @@ export function doubtfulRideOf({
   return isInDoubt(ride) ? ride : undefined;
 }
 
-/** The next train in no doubt: from the board or, beyond its end, from a search for connections. */
-export function useAlternative(ride: DoubtfulRide): Alternative<Departure> | undefined {
+/** The next way in no doubt: the one that the board names or, beyond its end, one from a search. */
+export function useAlternative(ride: DoubtfulRide): Alternative<BoardRow> | undefined {
   const { stationId, toId } = ride;
-  const board = useBoard(stationId, toId).reply;
-  const onBoard = board && findAlternative(ride, [...board.departures, ...board.later]);
+  const { board } = useLiveBoard(stationId, toId);
+  const onBoard = board && findAlternative(ride, comingRows(board));
   const search = connectionsResource(stationId, toId);
   const { reply } = useApiResource({
     ...search,
@@ -47,8 +48,5 @@ export function useAlternative(ride: DoubtfulRide): Alternative<Departure> | und
     cache: undefined,
     enabled: search.enabled && board !== undefined && !onBoard,
   });
-  const direct = (reply?.connections ?? [])
-    .flatMap(({ legs }) => legs)
-    .filter((leg) => leg.fromStationId === stationId && leg.toStationId === toId);
-  return onBoard ?? findAlternative(ride, direct);
+  return onBoard ?? findAlternative(ride, reply?.connections.map(connectionRow) ?? []);
 }

@@ -1,4 +1,5 @@
-import { isConfirmedDeparted } from '@rail/shared/rules/status';
+import { asArrival, isConfirmedDeparted } from '@rail/shared/rules/status';
+import type { StopChangeHint } from '@rail/shared/schemas/history';
 import type { TripStop } from '@rail/shared/schemas/trips';
 import i18next from 'i18next';
 import type { StationIndex } from '@/api/stations';
@@ -39,12 +40,22 @@ function arrivedLabel(stop: TripStop): BadgeLabel {
   return plainLabel(t(`card.${isConfirmedDeparted(stop) ? 'arrived' : unconfirmed}`), 'neutral');
 }
 
+/** The rider's next own station, when the train only may stop there. */
+function possibleStopAhead({
+  boarding,
+  possibleBoarding,
+  possibleAlighting,
+}: TripDetail): StopChangeHint | undefined {
+  return boarding && !boarding.passed ? undefined : (possibleBoarding ?? possibleAlighting);
+}
+
 function headlineOf(detail: TripDetail, railway: StationIndex, freshness: DataFreshness): Headline {
-  const { focus, boarding, alighting, possibleBoarding } = detail;
-  if (possibleBoarding?.aroundAt) {
+  const { focus, boarding, alighting } = detail;
+  const possibleStop = possibleStopAhead(detail);
+  if (possibleStop?.aroundAt) {
     return {
-      place: t('card.around', { station: railway.stationName(possibleBoarding.stationId) }),
-      at: possibleBoarding.aroundAt,
+      place: t('card.around', { station: railway.stationName(possibleStop.stationId) }),
+      at: possibleStop.aroundAt,
       departure: false,
       countsDown: true,
       labels: [plainLabel(t('hint.MayAdd'), 'hint')],
@@ -59,7 +70,9 @@ function headlineOf(detail: TripDetail, railway: StationIndex, freshness: DataFr
     countsDown:
       focus.status !== 'Cancelled' && !focus.passed && !(focus === boarding && focus.endsHere),
     labels: [
-      arriving && focus.status === 'Departed' ? arrivedLabel(focus) : statusLabel(focus, freshness),
+      arriving && focus.status === 'Departed'
+        ? arrivedLabel(focus)
+        : statusLabel(focus === alighting ? asArrival(focus) : focus, freshness),
       trackLabel(focus),
       lastKnownLabel(focus, freshness),
       ...(focus.passed
@@ -70,6 +83,19 @@ function headlineOf(detail: TripDetail, railway: StationIndex, freshness: DataFr
           })),
     ],
   };
+}
+
+function possibleArrival(
+  detail: TripDetail,
+  railway: StationIndex,
+  headlineAt: string,
+): string | undefined {
+  const hint = detail.possibleAlighting;
+  if (!hint?.aroundAt || hint === possibleStopAhead(detail)) return undefined;
+  return t('card.mayArrive', {
+    station: railway.stationName(hint.stationId),
+    time: formatTimeAt(hint.aroundAt, railway.station(hint.stationId), headlineAt),
+  });
 }
 
 export function statusSummary(
@@ -96,6 +122,6 @@ export function statusSummary(
             station,
             time: formatTimeAt(onward.arrivesAt, railway.station(onward.stationId), headline.at),
           })
-        : undefined,
+        : possibleArrival(detail, railway, headline.at),
   };
 }

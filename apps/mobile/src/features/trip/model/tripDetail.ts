@@ -26,7 +26,9 @@ export interface TripDetail {
   alighting: TripStop | undefined;
   /** The rider's station is not an official stop, but the train may stop there. */
   possibleBoarding: StopChangeHint | undefined;
-  /** The stop whose time matters most to the rider now. */
+  /** The same for their destination. */
+  possibleAlighting: StopChangeHint | undefined;
+  /** The official stop whose time matters most to the rider now. */
   focus: TripStop;
   /** Those about the rider's own stations come first. */
   hints: StopChangeHint[];
@@ -102,7 +104,14 @@ export function tripDetailOf(
     (stop) =>
       stop.stationId === riderStations.toId && stop.setDown && stop.seq > (fromSeq ?? -Infinity),
   );
-  const riderStop = boarding && !boarding.passed ? boarding : (alighting ?? boarding);
+  const possibleAlighting = alighting
+    ? undefined
+    : aged.hints.find(
+        ({ kind, stationId, seq }) =>
+          kind === 'MayAdd' && stationId === riderStations.toId && seq >= (fromSeq ?? -Infinity),
+      );
+  const onwardStop = possibleAlighting ? next : alighting;
+  const riderStop = boarding && !boarding.passed ? boarding : (onwardStop ?? boarding);
   const focus = riderStop ?? next ?? stops.find((stop) => !stop.passed) ?? stops.at(-1);
   if (!focus) return undefined;
 
@@ -112,7 +121,7 @@ export function tripDetailOf(
     tripNumber: fromStop?.tripNumber ?? aged.tripNumber,
     lineId: fromStop?.lineId ?? aged.lineId,
     position: staleness.outdated ? null : aged.position,
-    alerts: alertsOnTheWay(aged, fromSeq, alighting?.seq),
+    alerts: alertsOnTheWay(aged, fromSeq, (alighting ?? possibleAlighting)?.seq),
   };
   const entries = timelineOf(trip, next);
   const initialIndex = entries.findIndex((entry) =>
@@ -123,7 +132,17 @@ export function tripDetailOf(
   const isRiderStation = ({ stationId }: StopChangeHint): number =>
     Number(stationId === riderStations.stationId || stationId === riderStations.toId);
   const hints = [...trip.hints].sort((a, b) => isRiderStation(b) - isRiderStation(a));
-  return { trip, boarding, alighting, possibleBoarding, focus, hints, entries, initialIndex };
+  return {
+    trip,
+    boarding,
+    alighting,
+    possibleBoarding,
+    possibleAlighting,
+    focus,
+    hints,
+    entries,
+    initialIndex,
+  };
 }
 
 /**
