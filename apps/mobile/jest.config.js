@@ -10,8 +10,8 @@ const device = readdirSync(join(__dirname, 'test/device')).map(
 /** Packages whose files Node cannot load as they are. */
 const UNBUILT = ['@?react-native', '@?expo', '@gorhom', 'standard-navigation', 'pretendard-std'];
 
-/** It runs Expo's tools, which serve both platforms at once. */
-const NATIVE_PROJECTS_TEST = '<rootDir>/test/native-projects.test.ts';
+/** These test what Expo's tools produce, for both platforms, and need no jest-expo. */
+const BUILD_TESTS = '<rootDir>/test/release-build/';
 
 module.exports = {
   testTimeout: 360_000,
@@ -21,7 +21,7 @@ module.exports = {
       preset: `jest-expo/${platform}`,
       displayName: platform,
       testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
-      testPathIgnorePatterns: [NATIVE_PROJECTS_TEST],
+      testPathIgnorePatterns: [BUILD_TESTS],
       setupFiles: device,
       transformIgnorePatterns: [
         `/node_modules/(?!${UNBUILT.join('|')})`,
@@ -37,7 +37,7 @@ module.exports = {
     })),
     {
       displayName: 'build',
-      testMatch: [NATIVE_PROJECTS_TEST],
+      testMatch: [`${BUILD_TESTS}*.test.ts`],
       transform: require('@rail/config/jest-node').transform,
     },
   ],

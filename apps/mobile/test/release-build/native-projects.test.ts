@@ -12,10 +12,10 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import plist from '@expo/plist';
 import { XML } from 'expo/config-plugins';
-import brand from '../brand.json';
-import { dependencies } from '../package.json';
+import brand from '../../brand.json';
+import { dependencies } from '../../package.json';
 
-const APP = join(__dirname, '..');
+const APP = join(__dirname, '../..');
 
 function expo(args, cwd, env) {
   return execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
@@ -65,7 +65,7 @@ async function prebuild(env, brandChanges) {
 function mergedPermissions(manifest) {
   const ofLibraries = Object.keys(dependencies)
     .map((name) =>
-      join(__dirname, '../../../node_modules', name, 'android/src/main/AndroidManifest.xml'),
+      join(APP, '../../node_modules', name, 'android/src/main/AndroidManifest.xml'),
     )
     .filter(existsSync)
     .flatMap((file) => [
