@@ -12,7 +12,9 @@ import { dataOf, riderClient } from '@rail/stand-in/test/ticket-harness';
 import known from './0.1.0/known.json';
 
 const RELEASED = join(__dirname, '0.1.0');
-const DUMP = readFileSync(join(RELEASED, 'database.sql'), 'utf8');
+/** The database of 0.2.0 is that of 0.1.0, after 0.2.0 has run on it. */
+const VERSIONS = ['0.1.0', '0.2.0'];
+const dumpOf = (version) => readFileSync(join(__dirname, version, 'database.sql'), 'utf8');
 const clock = new FakeClock(known.at);
 
 /** `restore` loads the dump into a database, and gives the settings that name it. */
@@ -76,27 +78,27 @@ function testStoredData(restore) {
   });
 
   test('RailData’s token and count are taken up', async () => {
-    const ledger = new RailDataQuota('rider at 127.0.0.1', backend.app.get(Database), clock);
-    expect((await ledger.update((usage) => usage)).after.token).toBe('made-up-token');
-    expect(ledger.requestsLeft).toBe(REQUESTS_PER_DAY - 1250);
+    const quota = new RailDataQuota('rider at 127.0.0.1', backend.app.get(Database), clock);
+    expect((await quota.update((usage) => usage)).after.token).toBe('made-up-token');
+    expect(quota.requestsLeft).toBe(REQUESTS_PER_DAY - 1250);
   });
 }
 
-describe('what version 0.1.0 stored in DATA_DIR', () => {
+describe.each(VERSIONS)('what version %s stored in DATA_DIR', (version) => {
   testStoredData(async (dataDir) => {
     const folder = join(dataDir, 'database');
     const pglite = new PGlite(folder);
-    await pglite.exec(DUMP).finally(() => pglite.close());
+    await pglite.exec(dumpOf(version)).finally(() => pglite.close());
     // A PGlite on another major version of PostgreSQL could not open users' folders.
     expect(readFileSync(join(folder, 'PG_VERSION'), 'utf8')).toBe('19\n');
   });
 });
 
-describeWithPostgres('what version 0.1.0 stored in PostgreSQL', () => {
+for (const version of VERSIONS) describeWithPostgres(`what version ${version} stored in PostgreSQL`, () => {
   let postgres;
   testStoredData(async () => {
     postgres = await startPostgres();
-    await postgres.execute(DUMP);
+    await postgres.execute(dumpOf(version));
     return { DATABASE_URL: postgres.url };
   });
   afterAll(() => postgres?.stop());
