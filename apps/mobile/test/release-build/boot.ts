@@ -20,23 +20,29 @@ const LIKE_HERMES = `
 export async function bootReleaseBuild(options) {
   const { fileMetadata } = JSON.parse(readFileSync(join(EXPORT, 'metadata.json')));
   const filename = join(EXPORT, fileMetadata[options.platform].bundle);
-  const views = createViewTree();
+  /** Libraries take only objects of the app's own realm for plain ones. */
+  const toAppValue = (value) => runInContext('JSON', global).parse(JSON.stringify(value));
+  const views = createViewTree(toAppValue);
   const errors = [];
   const timers = new Set();
   let closed = false;
 
-  const guard = (task) => (...args) => {
-    try {
-      if (!closed) task(...args);
-    } catch (error) {
-      errors.push(error.stack);
-    }
-  };
-  const timer = (start) => (task, ...args) => {
-    const id = Number(start(guard(task), ...args));
-    timers.add(id);
-    return id;
-  };
+  const guard =
+    (task) =>
+    (...args) => {
+      try {
+        if (!closed) task(...args);
+      } catch (error) {
+        errors.push(error.stack);
+      }
+    };
+  const timer =
+    (start) =>
+    (task, ...args) => {
+      const id = Number(start(guard(task), ...args));
+      timers.add(id);
+      return id;
+    };
   const global = createContext({
     RN$Bridgeless: true,
     RN$registerCallableModule() {},
@@ -59,9 +65,12 @@ export async function bootReleaseBuild(options) {
     btoa,
   });
   const emit = guard((...event) => global.__rctDeviceEventEmitter.emit(...event));
-  const phone = { ...options, global, errors, guard, emit };
+  const phone = { ...options, global, errors, guard, emit, toAppValue };
   const findModule = turboModules(phone);
-  global.nativeModuleProxy = new Proxy({}, { get: (made, name) => (made[name] ??= findModule(name)) });
+  global.nativeModuleProxy = new Proxy(
+    {},
+    { get: (made, name) => (made[name] ??= findModule(name)) },
+  );
   global.expo = await expoGlobal(phone);
 
   runInContext(LIKE_HERMES, global);

@@ -28,7 +28,9 @@ function aesModule(toAppBytes) {
     async encryptAsync(plain, { key }, options) {
       const nonce = randomBytes(12);
       const cipher = createCipheriv('aes-256-gcm', key, nonce).setAAD(label(options));
-      return SealedData.fromCombined(Buffer.concat([nonce, cipher.update(plain), cipher.final(), cipher.getAuthTag()]));
+      return SealedData.fromCombined(
+        Buffer.concat([nonce, cipher.update(plain), cipher.final(), cipher.getAuthTag()]),
+      );
     },
     async decryptAsync({ bytes }, { key }, options) {
       const cipher = createDecipheriv('aes-256-gcm', key, bytes.subarray(0, 12));
@@ -82,7 +84,10 @@ export async function expoGlobal(phone) {
     ExpoLocation: { getForegroundPermissionsAsync: granted },
     ExponentConstants: {
       executionEnvironment: 'bare',
-      manifest: { scheme: brand.scheme, extra: { googleMaps: { [phone.platform]: phone.googleMaps } } },
+      manifest: {
+        scheme: brand.scheme,
+        extra: { googleMaps: { [phone.platform]: phone.googleMaps } },
+      },
     },
     ExpoNotificationPermissionsModule: { getPermissionsAsync: granted },
     ExpoNotificationScheduler: { getAllScheduledNotificationsAsync: async () => [] },
@@ -93,9 +98,21 @@ export async function expoGlobal(phone) {
       deleteValueWithKeyAsync: async (key) => void phone.keychain.delete(key),
     },
     ExpoSQLite: await sqliteModule(toAppBytes),
-    FileSystem: { cacheDirectory: 'file:///cache/', FileSystemFile: FileSystemEntry, FileSystemDirectory: FileSystemEntry },
+    FileSystem: {
+      cacheDirectory: 'file:///cache/',
+      FileSystemFile: FileSystemEntry,
+      FileSystemDirectory: FileSystemEntry,
+    },
   };
-  const modules = new Proxy({}, { get: (made, name) => (ABSENT.test(name) ? undefined : (made[name] ??= standInModule({ ...new EventEmitter(), ...known[name] }))) });
+  const modules = new Proxy(
+    {},
+    {
+      get: (made, name) =>
+        ABSENT.test(name)
+          ? undefined
+          : (made[name] ??= standInModule({ ...new EventEmitter(), ...known[name] })),
+    },
+  );
   return {
     modules,
     EventEmitter,

@@ -64,9 +64,7 @@ async function prebuild(env, brandChanges) {
 /** Gradle adds the permissions that each library declares, unless the app removes them. */
 function mergedPermissions(manifest) {
   const ofLibraries = Object.keys(dependencies)
-    .map((name) =>
-      join(APP, '../../node_modules', name, 'android/src/main/AndroidManifest.xml'),
-    )
+    .map((name) => join(APP, '../../node_modules', name, 'android/src/main/AndroidManifest.xml'))
     .filter(existsSync)
     .flatMap((file) => [
       ...readFileSync(file, 'utf8').matchAll(/<uses-permission\s+android:name="(.+?)"/g),

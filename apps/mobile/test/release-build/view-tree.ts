@@ -5,13 +5,18 @@ export const SCREEN = { x: 0, y: 0, width: 390, height: 844 };
 const flatten = (node) => [node, ...node.children.flatMap(flatten)];
 
 /** Fabric's native side: it keeps the tree of views that React commits, and sends events back. */
-export function createViewTree() {
+export function createViewTree(toAppValue) {
   let roots = [];
   let dispatch;
   const laidOut = new Set();
   const all = () => roots.flatMap(flatten);
-  const send = (node, event, payload) => dispatch(node.handle, event, { target: node.tag, ...payload });
-  const clone = (node, props, children) => ({ ...node, props: { ...node.props, ...props }, children });
+  const send = (node, event, payload) =>
+    dispatch(node.handle, event, toAppValue({ target: node.tag, ...payload }));
+  const clone = (node, props, children) => ({
+    ...node,
+    props: { ...node.props, ...props },
+    children,
+  });
 
   /** Nothing is measured: each view is told once that it fills the screen. */
   function layOut() {
@@ -19,7 +24,10 @@ export function createViewTree() {
       laidOut.add(node.tag);
       if (node.props.onLayout) send(node, 'topLayout', { layout: SCREEN });
       if (node.name === 'RNCSafeAreaProvider')
-        send(node, 'topInsetsChange', { frame: SCREEN, insets: { top: 47, right: 0, bottom: 34, left: 0 } });
+        send(node, 'topInsetsChange', {
+          frame: SCREEN,
+          insets: { top: 47, right: 0, bottom: 34, left: 0 },
+        });
     }
   }
 
@@ -27,7 +35,13 @@ export function createViewTree() {
     unstable_DefaultEventPriority: 0,
     unstable_getCurrentEventPriority: () => 0,
     registerEventHandler: (handler) => (dispatch = handler),
-    createNode: (tag, name, _root, props, handle) => ({ tag, name, props: { ...props }, handle, children: [] }),
+    createNode: (tag, name, _root, props, handle) => ({
+      tag,
+      name,
+      props: { ...props },
+      handle,
+      children: [],
+    }),
     cloneNode: (node) => clone(node, {}, [...node.children]),
     cloneNodeWithNewProps: (node, props) => clone(node, props, [...node.children]),
     cloneNodeWithNewChildren: (node) => clone(node, {}, []),
@@ -44,14 +58,20 @@ export function createViewTree() {
     return node;
   }
 
-  const textOf = (node) => flatten(node).map(({ name, props }) => (name === 'RCTRawText' ? props.text : '')).join('');
+  const textOf = (node) =>
+    flatten(node)
+      .map(({ name, props }) => (name === 'RCTRawText' ? props.text : ''))
+      .join('');
   return {
     uiManager,
     all,
     layOut,
-    texts: () => all().filter(({ name }) => name === 'RCTText').map(textOf),
+    texts: () =>
+      all()
+        .filter(({ name }) => name === 'RCTText')
+        .map(textOf),
     tap: (label) => send(labelled(label), 'topClick'),
- /** The names of the native views under a label. */
- viewsUnder: (label) => flatten(labelled(label)).map(({ name }) => name),
+    /** The names of the native views under a label. */
+    viewsUnder: (label) => flatten(labelled(label)).map(({ name }) => name),
   };
 }

@@ -94,12 +94,13 @@ describe.each(VERSIONS)('what version %s stored in DATA_DIR', (version) => {
   });
 });
 
-for (const version of VERSIONS) describeWithPostgres(`what version ${version} stored in PostgreSQL`, () => {
-  let postgres;
-  testStoredData(async () => {
-    postgres = await startPostgres();
-    await postgres.execute(dumpOf(version));
-    return { DATABASE_URL: postgres.url };
+for (const version of VERSIONS)
+  describeWithPostgres(`what version ${version} stored in PostgreSQL`, () => {
+    let postgres;
+    testStoredData(async () => {
+      postgres = await startPostgres();
+      await postgres.execute(dumpOf(version));
+      return { DATABASE_URL: postgres.url };
+    });
+    afterAll(() => postgres?.stop());
   });
-  afterAll(() => postgres?.stop());
-});
