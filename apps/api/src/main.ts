@@ -1,8 +1,8 @@
-import { runProgram } from './common/program';
+import { runCliCommand } from './common/program';
 import { readSettings } from './common/settings/settings';
 import { serve } from './serve';
 
-runProgram(async () => {
+runCliCommand(async () => {
   await serve(readSettings(process.env));
   process.exit(0);
 });

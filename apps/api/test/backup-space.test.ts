@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
-import { connectFolder } from '../src/common/database/connections';
+import { connectPgliteOnDisk } from '../src/common/database/connections';
 import { Database } from '../src/common/database/database';
 import { Log } from '../src/common/log';
 import { accounts } from '../src/modules/accounts/accounts.tables';
@@ -18,7 +18,7 @@ test('rewriting a 2 MB backup 150 times reuses the embedded database’s space',
   const folder = makeTempDir();
   const logLines = [];
   const database = new Database(
-    () => connectFolder(folder),
+    () => connectPgliteOnDisk(folder),
     new Log((line) => logLines.push(line)),
   );
   try {

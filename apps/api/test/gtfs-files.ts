@@ -12,8 +12,8 @@ export function csv(rows) {
 }
 
 /** `'A 10:00'`, `'A 10:00 10:02'` (arrives, leaves), `'A'` (no time), or one of those and more columns. */
-function stopTimeRow(call) {
-  const [text, columns] = [call].flat();
+function stopTimeRow(stopTime) {
+  const [text, columns] = [stopTime].flat();
   const [stop_id, ...times] = text.split(' ');
   const [arrival_time = '', departure_time = arrival_time] = times.map((time) =>
     time.split(':').length === 2 ? `${time}:00` : time,
@@ -44,7 +44,7 @@ export function gtfsFiles({
     ...trip,
   }));
   const stopTimes = trips.flatMap(({ trip_id, calls }) =>
-    calls.map((call, at) => ({ trip_id, stop_sequence: at + 1, ...stopTimeRow(call) })),
+    calls.map((stopTime, at) => ({ trip_id, stop_sequence: at + 1, ...stopTimeRow(stopTime) })),
   );
   const rowsWithDefaults = (key, referencingRows, given, defaultsFor) =>
     [...new Set([...referencingRows, ...given].map((row) => row[key]))].map((id, at) => ({

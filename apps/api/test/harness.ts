@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import supertest from 'supertest';
 import { createBackend } from '../src/backend';
 import { Clock } from '../src/common/clock';
-import { connectMemory } from '../src/common/database/connections';
+import { connectPgliteInMemory } from '../src/common/database/connections';
 import { Log } from '../src/common/log';
 import { readSettings } from '../src/common/settings/settings';
 
@@ -51,7 +51,7 @@ export async function startBackend(env, options = {}) {
   const app = await createBackend({
     settings: readSettings({ OPERATOR: 'gtfs', DATA_DIR: makeTempDir(), ...env }),
     log: new Log((line) => logLines.push(line)),
-    connect: connectMemory,
+    connect: connectPgliteInMemory,
     ...options,
   });
   await app.listen(0, '127.0.0.1');

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { readSource } from '../src/common/read-source';
+import { readFileOrUrl } from '../src/common/read-source';
 import { gtfsFolder } from './gtfs-files';
 import { serveOnLoopback } from './loopback';
 
@@ -21,8 +21,8 @@ beforeAll(async () => {
 });
 
 test('A file and a URL are read whole', async () => {
-  expect(String(await readSource(`${url}/small`, LIMITS))).toBe('hello');
-  expect(String(await readSource(join(gtfsFolder({ file: 'hello' }), 'file'), LIMITS))).toBe(
+  expect(String(await readFileOrUrl(`${url}/small`, LIMITS))).toBe('hello');
+  expect(String(await readFileOrUrl(join(gtfsFolder({ file: 'hello' }), 'file'), LIMITS))).toBe(
     'hello',
   );
 });
@@ -30,27 +30,27 @@ test('A file and a URL are read whole', async () => {
 test.each(['/stated', '/unstated', '/packed'])(
   'A reply over the limit is refused (%s)',
   async (path) => {
-    await expect(readSource(url + path, LIMITS)).rejects.toThrow('over the limit of 0.001 MB');
+    await expect(readFileOrUrl(url + path, LIMITS)).rejects.toThrow('over the limit of 0.001 MB');
   },
 );
 
 test('A file over the limit is refused', async () => {
   const file = join(gtfsFolder({ file: Buffer.alloc(1001) }), 'file');
-  await expect(readSource(file, LIMITS)).rejects.toThrow('over the limit');
+  await expect(readFileOrUrl(file, LIMITS)).rejects.toThrow('over the limit');
 });
 
 test('A reply that stalls ends at the time limit, or when the caller stops', async () => {
-  await expect(readSource(`${url}/stalled`, { ...LIMITS, timeoutMs: 50 })).rejects.toThrow(
+  await expect(readFileOrUrl(`${url}/stalled`, { ...LIMITS, timeoutMs: 50 })).rejects.toThrow(
     'it took over 0.05 s',
   );
   const signal = AbortSignal.timeout(50);
-  await expect(readSource(`${url}/stalled`, { ...LIMITS, signal })).rejects.toThrow(
+  await expect(readFileOrUrl(`${url}/stalled`, { ...LIMITS, signal })).rejects.toThrow(
     'the read was stopped',
   );
 });
 
 test('A failure names the source without its key', async () => {
-  await expect(readSource(`${url}/missing?key=secret`, LIMITS)).rejects.toThrow(
+  await expect(readFileOrUrl(`${url}/missing?key=secret`, LIMITS)).rejects.toThrow(
     new Error(`${url}/missing could not be read: it answered HTTP 404.`),
   );
 });

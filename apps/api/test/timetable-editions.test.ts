@@ -100,7 +100,7 @@ test('After a restart with a new edition waiting, the old one is never served', 
   expect(train()).toBe('2');
 });
 
-test('A source that hangs at a restart does not hold back the kept edition', async () => {
+test('A source that hangs at a restart does not delay the stored edition', async () => {
   let onRequest = (response) => response.end(zipBytes(edition('1')));
   const url = await serveOnLoopback((_, response) => onRequest(response));
   const env = { GTFS_SOURCE: url, DATA_DIR: makeTempDir() };
@@ -112,7 +112,7 @@ test('A source that hangs at a restart does not hold back the kept edition', asy
   expect(train()).toBe('1');
 });
 
-test('The edition kept for another operator or source is never used', async () => {
+test('The edition stored for another operator or source is never used', async () => {
   const env = { GTFS_SOURCE: gtfsFolder(edition('1')), DATA_DIR: makeTempDir() };
   await startChecked(env);
   gtfsFolder(BROKEN, env.GTFS_SOURCE);

@@ -78,7 +78,7 @@ describeWithRealData('NJ TRANSIT’s timetables', () => {
       const now = Date.parse(from);
       const departures = [-1, 0]
         .flatMap((days) => runsOn(shiftDate(localDate(now, timeZone), days)))
-        .flatMap(({ number, calls }) => calls.slice(0, -1).map((call) => ({ number, ...call })))
+        .flatMap(({ number, calls }) => calls.slice(0, -1).map((stopTime) => ({ number, ...stopTime })))
         .filter(({ departure }) => departure >= now && departure <= now + 90 * 60_000);
       const penn = departures
         .filter(({ stationId }) => stationId === 'new-york-penn')

@@ -9,7 +9,7 @@ const CALENDAR_HEADER =
   'service_id,monday,tuesday,wednesday,thursday,friday,saturday,sunday,start_date,end_date\n';
 
 const local = (ms) => isoInZone(ms, 'America/New_York');
-const clockTimes = (run) => run.calls.map((call) => local(call.departure).slice(11, 19));
+const clockTimes = (run) => run.calls.map((stopTime) => local(stopTime.departure).slice(11, 19));
 const runsOf = async (feed) => (await timetableOf(feed)).runsOn(DAY);
 const daysRun = (timetable, days) => days.filter((day) => timetable.runsOn(day).length > 0);
 
@@ -63,7 +63,7 @@ describe('Days', () => {
 });
 
 describe('Stops', () => {
-  test('Calls are sorted by sequence as a number, and a stop can come twice', async () => {
+  test('Stop times are sorted by sequence as a number, and a stop can come twice', async () => {
     const calls = [
       ['A 10:30', { stop_sequence: 100 }],
       ['A 10:00', { stop_sequence: 9 }],

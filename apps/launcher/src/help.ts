@@ -8,7 +8,7 @@ Commands:
   backfill DIR   Record history from a folder of saved GTFS-Realtime files
   check-office RECEIPT EMAIL
                  Check the ticket office at TICKET_OFFICE_URL. Activates one test ticket
-  backtest       Replay recorded history, and print how often predictions held
+  backtest       Replay recorded history, and print how often predictions were right
 
 Options:
   -h, --help     Show this text

@@ -11,7 +11,7 @@ export async function signIn(server, email) {
 /** Subscribes in the app that is running. Call it after each `openApp`. */
 export async function subscribe() {
   await require('@/platform/entitlements').entitlements.purchase('monthly');
-  await require('@/features/paywall/hooks/useUnlocked').checkEntitlement();
+  await require('@/features/paywall/hooks/useIsFeatureUnlocked').checkEntitlement();
 }
 
 /** Has the store say, from now on, that the subscription is over. */
@@ -19,5 +19,5 @@ export async function lapse() {
   const { entitlements } = require('@/platform/entitlements');
   const over = { ...(await entitlements.current()), pro: false };
   jest.spyOn(entitlements, 'current').mockResolvedValue(over);
-  await require('@/features/paywall/hooks/useUnlocked').checkEntitlement();
+  await require('@/features/paywall/hooks/useIsFeatureUnlocked').checkEntitlement();
 }

@@ -1,7 +1,7 @@
 import { Log } from '@rail/api/common/log';
-import { runProgram } from '@rail/api/common/program';
+import { runCliCommand } from '@rail/api/common/program';
 import { startStandIn } from './stand-in';
 
-runProgram(async () => {
+runCliCommand(async () => {
   new Log().write('info', 'listening', { url: await startStandIn(process.env) });
 });

@@ -1,4 +1,4 @@
-import { connectMemory } from '@rail/api/common/database/connections';
+import { connectPgliteInMemory } from '@rail/api/common/database/connections';
 import { FakeClock, startBackend } from '@rail/api/test/harness';
 import { startTicketOffice } from '../src/office/start-office';
 import { sellAndRecoverTickets, createAccount } from './accounts';
@@ -11,7 +11,7 @@ export async function startTicketHarness(env = {}) {
   const clock = new FakeClock('2027-01-06T08:00:00-05:00');
   const [office, database] = await Promise.all([
     startTicketOffice({ clock, timeZone: 'America/New_York', stations: ['Alder', 'Birch & <Co>'] }),
-    connectMemory(),
+    connectPgliteInMemory(),
   ]);
   const running = new Set();
 

@@ -109,7 +109,7 @@ test.describe('on a phone in the US, in the dark', () => {
 
 const NIGHT_STOPS = ['Ahorn', 'Birke', 'Eiche', 'Erle', 'Linde', 'Ulme', 'Weide'];
 
-/** A Berlin line with one train, daily from 23:37, that calls every 15 minutes. */
+/** A Berlin line with one train, daily from 23:37, that stops every 15 minutes. */
 function nightLine(now, entities) {
   const folder = test.info().outputPath('feed');
   const times = ['23:37', '23:52', '24:07', '24:22', '24:37', '24:52', '25:07'];

@@ -98,7 +98,7 @@ for (const [name, viewport, largeText] of [
     expect(await countOnFirstScreen(page, card.getByTestId('track'))).toBe(1);
   });
 
-test('a connection shows its legs and its change, and the next way on once a delay breaks it', async ({
+test('a connection shows its legs and its change, and an alternative once a delay breaks it', async ({
   page,
   server,
 }) => {
@@ -110,6 +110,6 @@ test('a connection shows its legs and its change, and the next way on once a del
   await auditScreen(page, 'connection');
   await control(server, 'delays', { tripId: connection.tripId, minutes: 30 });
   await button(page, 'Refresh').click();
-  await expect(page.getByRole('heading', { name: 'The next way on' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Next available connection' })).toBeVisible();
   await auditScreen(page, 'connection-broken');
 });

@@ -1,4 +1,4 @@
-import { ridesToSpend, stackTickets } from '@/features/tickets/model/ticketStacks';
+import { ridesToActivate, stackTickets } from '@/features/tickets/model/ticketStacks';
 import { toTicketView } from '@/features/tickets/model/ticketView';
 
 const pickFrom = (list, picks) =>
@@ -18,12 +18,12 @@ function ridesOfFirstStack({ phone, harness }, riders) {
     toTicketView(
       ticket,
       { atLeast: now, likely: now },
-      { otherAccount: phone.app.isOtherAccounts(ticket, phone.accountId) },
+      { otherAccount: phone.app.belongsToOtherAccount(ticket, phone.accountId) },
     ),
   );
   const stack = stackTickets(views).find(({ total }) => total !== null);
   if (!stack) return [];
-  const rides = ridesToSpend(stack, riders, []);
+  const rides = ridesToActivate(stack, riders, []);
   // A ride that the office refused goes last, whenever it expires.
   for (const unspent of stack.views.filter(
     (view) => !rides.includes(view) && view.ticket.setback?.kind !== 'refused',
@@ -116,7 +116,7 @@ async function recoverForwardedReceipt({
 
 async function removeOtherAccountsTickets({ phone }) {
   const ids = phone.tickets
-    .filter((ticket) => phone.app.isOtherAccounts(ticket, phone.accountId))
+    .filter((ticket) => phone.app.belongsToOtherAccount(ticket, phone.accountId))
     .map(({ operatorTicketId }) => operatorTicketId);
   ids.forEach((id) => phone.savedIds.delete(id));
   await phone.app.ticketStore.remove(ids);

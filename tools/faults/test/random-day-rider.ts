@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { explainFactsOf } from '@/features/explain/model/facts';
 import { advanceLeg, legStatus, legStops, tripLeg } from '@/features/myTrain/model/leg';
-import { changedReminder, dueMs, reminderChange } from '@/features/reminders/model/reminder';
+import { applyReminderChange, reminderDueMs, reminderChange } from '@/features/reminders/model/reminder';
 import { tripDetailOf } from '@/features/trip/model/tripDetail';
 import { isConfirmedDeparted } from '../../../packages/shared/src/rules/status';
 import { tripFacts } from '../../../packages/shared/src/schemas/explain';
@@ -42,7 +42,7 @@ export function createRider(firstStep, train, index) {
     const stop = trip.stops[index];
     const real = trains[train].stops[index];
     const arrivalMs = Date.parse(stop.arrivesAt);
-    reminder = changedReminder(reminder, reminderChange(reminder, trip, now));
+    reminder = applyReminderChange(reminder, reminderChange(reminder, trip, now));
     if (ride.state === 'running') ride = advanceLeg(ride.leg, trip, now);
 
     if (ride.state === 'arrived' || reminder.reason === 'passed' || reminder.finished)
@@ -56,7 +56,7 @@ export function createRider(firstStep, train, index) {
       if (ride.state === 'running') assert.ok(ride.leg.endMs >= arrivalMs);
       if (stop.estimatedAt && arrivalMs - now > 7 * 60_000) {
         assert.equal(reminder.state, 'Scheduled');
-        assert.ok(Math.abs(dueMs(reminder) - (arrivalMs - 120_000)) < 120_000);
+        assert.ok(Math.abs(reminderDueMs(reminder) - (arrivalMs - 120_000)) < 120_000);
       }
     }
     return [reminder.state, ride.state];

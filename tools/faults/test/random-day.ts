@@ -6,11 +6,11 @@ import { buildSnapshot, emptySnapshot } from '@rail/api/domain/runs/build-snapsh
 import { decodeSnapshot, encodeSnapshot } from '@rail/api/modules/live/snapshot-message';
 import {
   encodeFeed,
-  STOP_RELATION,
-  TRIP_RELATION,
+  STOP_SCHEDULE_RELATIONSHIP,
+  TRIP_SCHEDULE_RELATIONSHIP,
 } from '@rail/api/operators/gtfs/realtime-messages';
 import { GtfsRealtimeSource } from '@rail/api/operators/gtfs/realtime-source';
-import { standardRealtime } from '@rail/api/operators/gtfs/realtime-trains';
+import { standardRealtimeDialect } from '@rail/api/operators/gtfs/realtime-trains';
 import { makeTempDir } from '@rail/api/test/harness';
 import { createTestRailway, ms } from '@rail/api/test/live/test-railway';
 
@@ -72,15 +72,15 @@ function entitiesOf(trains, now, { dropsPassed, noDataFrom }) {
     const listed = stops.filter(({ at }) => !dropsPassed || at >= now);
     const stopTimeUpdate = listed.map(({ stationId: stopId, at, skipped, track }) =>
       skipped
-        ? { stopId, scheduleRelationship: STOP_RELATION.skipped }
+        ? { stopId, scheduleRelationship: STOP_SCHEDULE_RELATIONSHIP.skipped }
         : noDataFrom && stopId >= noDataFrom
-          ? { stopId, scheduleRelationship: STOP_RELATION.noData }
+          ? { stopId, scheduleRelationship: STOP_SCHEDULE_RELATIONSHIP.noData }
           : { stopId, departure: { time: at / 1000 }, railroad: [{ track }] },
     );
     const trip = {
       tripId: number,
       startDate: '20270105',
-      scheduleRelationship: TRIP_RELATION[cancelled ? 'canceled' : 'scheduled'],
+      scheduleRelationship: TRIP_SCHEDULE_RELATIONSHIP[cancelled ? 'canceled' : 'scheduled'],
     };
     return listed.length > 0
       ? { id: number, tripUpdate: cancelled ? { trip } : { trip, stopTimeUpdate } }
@@ -120,7 +120,7 @@ export async function createDayPlayer() {
   const line = await createTestRailway({ trips });
   const path = join(makeTempDir(), 'feed.pb');
   const newSource = () =>
-    new GtfsRealtimeSource([path], { dialect: standardRealtime }, new Log(() => {}));
+    new GtfsRealtimeSource([path], { dialect: standardRealtimeDialect }, new Log(() => {}));
 
   return async function* play({ events, ...feedHabits }) {
     const trains = NUMBERS.map((number) => ({

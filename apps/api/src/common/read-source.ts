@@ -1,7 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 
-export interface ReadLimits {
+export interface DownloadOptions {
   maxBytes: number;
   timeoutMs: number;
   /** Ends the read early, as at shutdown. */
@@ -18,12 +18,12 @@ export function isUrl(source: string): boolean {
 }
 
 /** A source as it may be logged: a URL's user and query often hold a key. */
-export function sourceLabel(source: string): string {
+export function redactSourceUrl(source: string): string {
   return isUrl(source) ? source.replace(/[?#].*/s, '').replace(/\/\/.*@/, '//') : source;
 }
 
 /** Reads a whole file or URL. A failure's message names the source and the cause, and no key. */
-export function readSource(source: string, limits: ReadLimits): Promise<Buffer> {
+export function readFileOrUrl(source: string, limits: DownloadOptions): Promise<Buffer> {
   return withLimits(source, limits, async (signal) => {
     if (!isUrl(source)) {
       checkSize((await stat(source)).size, limits.maxBytes);
@@ -39,7 +39,7 @@ export function readSource(source: string, limits: ReadLimits): Promise<Buffer> 
 export function postForm(
   url: string,
   fields: Record<string, string>,
-  limits: ReadLimits,
+  limits: DownloadOptions,
 ): Promise<{ status: number; body: Buffer }> {
   const form = new FormData();
   for (const [name, value] of Object.entries(fields)) form.set(name, value);
@@ -55,7 +55,7 @@ class ReadError extends Error {}
 /** Follows redirects itself, since `fetch` would take a key in a header along to another host. */
 async function fetchWithHeaders(
   source: string,
-  headers: ReadLimits['headers'],
+  headers: DownloadOptions['headers'],
   signal: AbortSignal,
 ): Promise<Response> {
   const { origin, host } = new URL(source);
@@ -79,7 +79,7 @@ async function fetchWithHeaders(
 
 async function withLimits<T>(
   source: string,
-  { timeoutMs, signal }: ReadLimits,
+  { timeoutMs, signal }: DownloadOptions,
   read: (signal: AbortSignal) => Promise<T>,
 ): Promise<T> {
   const controller = new AbortController();
@@ -93,7 +93,7 @@ async function withLimits<T>(
   } catch (error) {
     const cause: unknown = controller.signal.reason ?? error;
     // eslint-disable-next-line preserve-caught-error -- the original can quote the URL's key
-    throw new Error(`${sourceLabel(source)} could not be read: ${causeOf(cause)}.`);
+    throw new Error(`${redactSourceUrl(source)} could not be read: ${causeOf(cause)}.`);
   } finally {
     clearTimeout(timer);
     signal?.removeEventListener('abort', stop);

@@ -3,7 +3,7 @@ import type { SlicedTask } from '../domain/sliced-task';
 
 const SLICE_MS = 4;
 
-/** Does chores a slice at a time, and lets requests through before, between and after. */
+/** Runs a task a slice at a time, and lets requests through before, between and after. */
 export async function runInSlices<Result>(task: SlicedTask<Result>): Promise<Result> {
   for (;;) {
     await nextTurn();

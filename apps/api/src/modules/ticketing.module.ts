@@ -5,7 +5,7 @@ import { BackupModule } from './backup/backup.module';
 import { CheckoutModule } from './checkout/checkout.module';
 import { PassesModule } from './passes/passes.module';
 import { RecoveriesModule } from './recoveries/recoveries.module';
-import { Sweeper } from './sweeper/sweeper';
+import { ExpiredRowSweeper } from './sweeper/sweeper';
 import { TicketingController } from './ticketing.controller';
 import { TicketsModule } from './tickets/tickets.module';
 import { TimetableModule } from './timetable/timetable.module';
@@ -24,6 +24,6 @@ import { VaultModule } from './vault/vault.module';
     TimetableModule,
   ],
   controllers: [TicketingController],
-  providers: [Sweeper],
+  providers: [ExpiredRowSweeper],
 })
 export class TicketingModule {}

@@ -1,8 +1,8 @@
 import type { Settings } from '../common/settings/settings';
 import { GtfsRealtimeSource } from './gtfs/realtime-source';
-import { standardRealtime, type RealtimeDialect } from './gtfs/realtime-trains';
+import { standardRealtimeDialect, type RealtimeDialect } from './gtfs/realtime-trains';
 import type { LiveSource, LiveSourceDeps } from './live-source';
-import { MNR_FEEDS, mnrRealtime } from './mnr/realtime-dialect';
+import { MNR_FEEDS, mnrRealtimeDialect } from './mnr/realtime-dialect';
 import { njtLiveSource } from './njt/live-source';
 import type { DialectName } from './timetable-dialects';
 
@@ -18,19 +18,19 @@ export interface OperatorProfile {
   liveSource?: (deps: LiveSourceDeps) => LiveSource | null;
 }
 
-export const profiles: Record<Settings['OPERATOR'], OperatorProfile> = {
-  gtfs: { dialect: 'standard', realtime: standardRealtime },
+export const operatorProfiles: Record<Settings['OPERATOR'], OperatorProfile> = {
+  gtfs: { dialect: 'standard', realtime: standardRealtimeDialect },
   mnr: {
     timetableUrl: 'https://rrgtfsfeeds.s3.amazonaws.com/gtfsmnr.zip',
     dialect: 'mnr',
     feedUrls: MNR_FEEDS,
-    realtime: mnrRealtime,
+    realtime: mnrRealtimeDialect,
     alertAgencyId: 'MNR',
   },
   njt: {
     timetableUrl: 'https://www.njtransit.com/rail_data.zip',
     dialect: 'njt',
-    realtime: standardRealtime,
+    realtime: standardRealtimeDialect,
     liveSource: njtLiveSource,
   },
 };
@@ -38,7 +38,7 @@ export const profiles: Record<Settings['OPERATOR'], OperatorProfile> = {
 /** Null for a deployment that serves only the timetable. */
 export function createLiveSource(deps: LiveSourceDeps): LiveSource | null {
   const { OPERATOR, GTFS_SOURCE, GTFS_RT_SOURCES, FEED_HEADERS: headers } = deps.settings;
-  const { feedUrls = [], realtime: dialect, alertAgencyId, liveSource } = profiles[OPERATOR];
+  const { feedUrls = [], realtime: dialect, alertAgencyId, liveSource } = operatorProfiles[OPERATOR];
   // The operator's own feeds go only with its own timetable.
   const feeds = GTFS_RT_SOURCES ?? (GTFS_SOURCE ? [] : feedUrls);
   return feeds.length > 0

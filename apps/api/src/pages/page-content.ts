@@ -5,7 +5,7 @@ interface Page {
 }
 
 /** The default pages that the app links to, by path. They must stay true to the database's tables. */
-export const PAGES: Record<string, Page> = {
+export const DEFAULT_WEB_PAGES: Record<string, Page> = {
   '/privacy': {
     title: 'Privacy',
     body: (contact) => `

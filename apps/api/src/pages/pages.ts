@@ -1,9 +1,9 @@
 import { join } from 'node:path';
 import escapeHtml from 'escape-html';
 import express, { Router } from 'express';
-import { PAGES } from './page-content';
+import { DEFAULT_WEB_PAGES } from './page-content';
 
-const LINKS = Object.entries(PAGES).map(([path, { title }]) => `<a href="${path}">${title}</a>`);
+const LINKS = Object.entries(DEFAULT_WEB_PAGES).map(([path, { title }]) => `<a href="${path}">${title}</a>`);
 
 /** Serves the privacy, terms, support and account-deletion pages that the app stores ask for. */
 export function servePages(supportEmail: string | undefined): Router {
@@ -12,7 +12,7 @@ export function servePages(supportEmail: string | undefined): Router {
     ? `For questions, write to <a href="mailto:${address}">${address}</a>.`
     : 'For questions, use the contact on the app’s page in your app store.';
   const router = Router().use('/page-assets', express.static(join(__dirname, 'page-assets')));
-  for (const [path, { title, body }] of Object.entries(PAGES)) {
+  for (const [path, { title, body }] of Object.entries(DEFAULT_WEB_PAGES)) {
     const html = `<!doctype html>
       <html lang="en">
       <meta charset="utf-8">

@@ -40,7 +40,7 @@ test('a connection that holds is the same when checked, before, during and after
   }
 });
 
-test('a delay that eats the margin is reported, with the next way on', () => {
+test('a delay that uses up the spare time is reported, with an alternative', () => {
   expect(checkAt('10:10', delayed(1, 6, 2))).toMatchObject({
     change: { status: 'Tight', waitMin: 2, spareMin: -3 },
     problem: { kind: 'TightChange', legIndex: 1, stationId: 'B' },

@@ -1,4 +1,4 @@
-import { connectionCheckReply, connectionsReply } from '@rail/shared/schemas/connections';
+import { trainConnectionCheckReply, connectionsReply } from '@rail/shared/schemas/connections';
 import { checkConnection } from '../../src/domain/connections/check-connection';
 import { decodeConnectionId } from '../../src/domain/connections/connection-id';
 import { buildConnections, buildDayConnections } from '../../src/domain/connections/connections';
@@ -60,7 +60,7 @@ export async function createTestNetwork(
     dayPlan: (fromStationId, toStationId, date) =>
       buildDayConnections(railway.at('09:00'), rules, { fromStationId, toStationId }, date),
     check: (now, { id }) =>
-      connectionCheckReply
+      trainConnectionCheckReply
         .optional()
         .parse(checkConnection(railway.at(now), rules, decodeConnectionId(id))),
   });

@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { connectFolder } from '../../src/common/database/connections';
+import { connectPgliteOnDisk } from '../../src/common/database/connections';
 import { recordedRuns } from '../../src/modules/history/history.tables';
 import { gtfsFiles, gtfsFolder } from '../gtfs-files';
 import { makeTempDir } from '../harness';
@@ -20,7 +20,7 @@ const command = (name, ...args) =>
   promisify(execFile)(process.execPath, [built(`${name}.command.js`), ...args], { env });
 
 async function stored() {
-  const { sql, close } = await connectFolder(env.DATA_DIR);
+  const { sql, close } = await connectPgliteOnDisk(env.DATA_DIR);
   return sql.select().from(recordedRuns).orderBy(recordedRuns.serviceDate).finally(close);
 }
 

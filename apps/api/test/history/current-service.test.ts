@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { Log } from '../../src/common/log';
 import { SnapshotPredictions } from '../../src/domain/history/snapshot-predictions';
 import { emptySnapshot } from '../../src/domain/runs/build-snapshot';
-import { Recorder } from '../../src/modules/history/recorder';
+import { HistoryRecorder } from '../../src/modules/history/recorder';
 import { timetableOf } from '../gtfs-files';
 import { daysAgo, runsOf, SKIPPED, TODAY, UNSEEN } from './runs';
 
@@ -123,7 +123,7 @@ describe.each([
 
   /** Records 30 days on which four trains skip B, and gives today's hint on the train after them. */
   function learnFrom(outcome, announced = {}) {
-    const recorder = new Recorder('test', new Log());
+    const recorder = new HistoryRecorder('test', new Log());
     const observe = (days, time, runs) => {
       const feedAt = Date.parse(`${daysAgo(days)}T${time}:00-05:00`);
       const liveRuns = new Map(runs.map((run) => [run.id, run]));

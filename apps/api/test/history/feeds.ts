@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { outcomeOf } from '../../src/domain/history/run-record';
-import { encodeFeed, STOP_RELATION } from '../../src/operators/gtfs/realtime-messages';
+import { recordedStopOutcome } from '../../src/domain/history/run-record';
+import { encodeFeed, STOP_SCHEDULE_RELATIONSHIP } from '../../src/operators/gtfs/realtime-messages';
 import { makeTempDir } from '../harness';
 import { daysAgo } from './runs';
 
@@ -12,7 +12,7 @@ const seconds = (days, time) => Date.parse(moment(days, time)) / 1000;
 export function feedAt(days, time) {
   const stops = [
     ['10:00', { stopId: 'A', railroad: [{ track: '3' }] }],
-    ['10:10', { stopId: 'B', scheduleRelationship: STOP_RELATION.skipped }],
+    ['10:10', { stopId: 'B', scheduleRelationship: STOP_SCHEDULE_RELATIONSHIP.skipped }],
     ['10:30', { stopId: 'C' }],
     ['10:40', { stopId: 'D' }],
   ];
@@ -31,7 +31,7 @@ export const POLLS = ['09:59', '10:01', '10:09', '10:11', '10:29', '10:31', '10:
 export const WHOLE_RUN = ['A served 3', 'B skipped', 'C served', 'D served'];
 
 export const summaryOf = ({ stops }) =>
-  stops.map((stop) => `${stop.stationId} ${outcomeOf(stop)} ${stop.track ?? ''}`.trim());
+  stops.map((stop) => `${stop.stationId} ${recordedStopOutcome(stop)} ${stop.track ?? ''}`.trim());
 
 /** A file that a backend polls, and a way to put a new feed in it. */
 export function liveFile() {

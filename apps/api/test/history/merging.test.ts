@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { HistoryIndex } from '../../src/domain/history/history-index';
 import {
-  emptyRuns,
+  emptyPackedRuns,
   RUNS_PER_TRAIN,
   unpackRuns,
-  putRun,
+  upsertPackedRun,
 } from '../../src/domain/history/packed-runs';
-import { mergeRecords, outcomeOf, toRunRecord } from '../../src/domain/history/run-record';
+import { mergeRunRecords, recordedStopOutcome, toRunRecord } from '../../src/domain/history/run-record';
 import { timetableOf } from '../gtfs-files';
 import { daysAgo, RAILWAY, runsOf, SKIPPED, UNSEEN } from './runs';
 
@@ -16,7 +16,7 @@ beforeAll(async () => {
 });
 
 const record = (run, seenAt) => toRunRecord(run, seenAt, timetable);
-const outcomes = ({ stops }) => stops.map((stop) => `${stop.stationId} ${outcomeOf(stop)}`);
+const outcomes = ({ stops }) => stops.map((stop) => `${stop.stationId} ${recordedStopOutcome(stop)}`);
 
 test('partial views of a run add up to the whole, in any order and with any repeats', () => {
   const whole = record(adding(finished(0, { A: { track: '4' }, B: SKIPPED }), 'X', 2), 0);
@@ -31,7 +31,7 @@ test('partial views of a run add up to the whole, in any order and with any repe
   });
   const view = fc.tuple(fc.subarray([0, 1, 2, 3, 4]), fc.nat(5));
   const property = fc.property(fc.array(view, { minLength: 1 }), (views) => {
-    const merged = views.map(([known, at]) => viewOf(known, at)).reduce(mergeRecords);
+    const merged = views.map(([known, at]) => viewOf(known, at)).reduce(mergeRunRecords);
     const everSeen = views.flatMap(([known]) => known);
     expect(merged).toEqual(viewOf(everSeen, Math.max(...views.map(([, at]) => at))));
   });
@@ -46,7 +46,7 @@ test('the later view decides a track, a cancellation and a skip that was taken b
     [earlier, cancelled, later],
     [later, cancelled, earlier],
   ]) {
-    const merged = views.reduce(mergeRecords);
+    const merged = views.reduce(mergeRunRecords);
     expect([merged.cancelled, merged.stops[0].track, outcomes(merged)[1]]).toEqual([
       false,
       '7',
@@ -57,7 +57,7 @@ test('the later view decides a track, a cancellation and a skip that was taken b
 
 test('each visit of a loop keeps its own outcome', () => {
   const loop = (changes) => finished(0, { ...changes, C: { stationId: 'A', ...changes.C } });
-  const merged = mergeRecords(
+  const merged = mergeRunRecords(
     record(loop({ C: UNSEEN }), 1),
     record(loop({ A: UNSEEN, C: SKIPPED }), 2),
   );
@@ -81,8 +81,8 @@ test('memory holds only each train’s latest runs, and lets old trains go', () 
   const history = new HistoryIndex();
   const runs = Array.from({ length: 60 }, (_, at) => finished((at * 7) % 60));
   history.observe(runs, 1, timetable);
-  const runsHeld = history.historyBefore(upcoming({}, { date: daysAgo(-1) })).runs();
-  expect([...runsHeld].map(({ serviceDate }) => serviceDate)).toEqual(
+  const retainedRuns = history.historyBefore(upcoming({}, { date: daysAgo(-1) })).runs();
+  expect([...retainedRuns].map(({ serviceDate }) => serviceDate)).toEqual(
     Array.from({ length: RUNS_PER_TRAIN }, (_, days) => daysAgo(days)),
   );
   history.compactBefore(daysAgo(-180));
@@ -115,7 +115,7 @@ test('packed runs come back as they went in: the last version of each of the lat
     const expected = [...new Map(runs.map((it) => [it.serviceDate, it])).values()]
       .sort((a, b) => b.serviceDate.localeCompare(a.serviceDate))
       .slice(0, RUNS_PER_TRAIN);
-    expect([...unpackRuns(runs.reduce(putRun, emptyRuns()))]).toEqual(expected);
+    expect([...unpackRuns(runs.reduce(upsertPackedRun, emptyPackedRuns()))]).toEqual(expected);
   });
   fc.assert(property, { seed: 3, numRuns: 60 });
 });

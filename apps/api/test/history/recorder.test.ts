@@ -1,5 +1,5 @@
 import { writeFileSync } from 'node:fs';
-import { connectMemory } from '../../src/common/database/connections';
+import { connectPgliteInMemory } from '../../src/common/database/connections';
 import { HistoryService } from '../../src/modules/history/history.service';
 import {
   packedTrains,
@@ -8,17 +8,17 @@ import {
 } from '../../src/modules/history/history.tables';
 import { LiveService } from '../../src/modules/live/live.service';
 import { Poller } from '../../src/modules/live/poller';
-import { allowances } from '../../src/modules/quotas/quotas.tables';
-import { Sweeper } from '../../src/modules/sweeper/sweeper';
+import { quotaAllowances } from '../../src/modules/quotas/quotas.tables';
+import { ExpiredRowSweeper } from '../../src/modules/sweeper/sweeper';
 import { TimetableService } from '../../src/modules/timetable/timetable.service';
-import { encodeFeed, STOP_RELATION } from '../../src/operators/gtfs/realtime-messages';
+import { encodeFeed, STOP_SCHEDULE_RELATIONSHIP } from '../../src/operators/gtfs/realtime-messages';
 import { gtfsFiles, gtfsFolder } from '../gtfs-files';
 import { FakeClock, startBackend } from '../harness';
 import { liveFile, moment, POLLS, summaryOf, WHOLE_RUN } from './feeds';
 import { daysAgo, RAILWAY } from './runs';
 
 let database, databaseUp, backends;
-beforeAll(async () => (database = await connectMemory()));
+beforeAll(async () => (database = await connectPgliteInMemory()));
 afterAll(() => database.close());
 beforeEach(async () => {
   [databaseUp, backends] = [true, []];
@@ -172,9 +172,9 @@ test.each([
   'under %s, a row that seems long expired stays only if the clock is shifted',
   async (_name, env, left) => {
     const row = { key: 'k', spent: 1, expiresAt: Date.parse(moment(0, '09:00')) };
-    await database.sql.insert(allowances).values(row).onConflictDoNothing();
-    await (await start(-365, { env })).app.get(Sweeper).sweep();
-    expect(await database.sql.select().from(allowances)).toHaveLength(left);
+    await database.sql.insert(quotaAllowances).values(row).onConflictDoNothing();
+    await (await start(-365, { env })).app.get(ExpiredRowSweeper).sweep();
+    expect(await database.sql.select().from(quotaAllowances)).toHaveLength(left);
   },
 );
 
@@ -239,7 +239,7 @@ test('on its first day a backend hints from today’s feed, and still does after
   const first = await start(0, options);
   const stopTimeUpdate = [
     { stopId: 'A', departure: { delay: 0 } },
-    { stopId: 'B', scheduleRelationship: STOP_RELATION.skipped },
+    { stopId: 'B', scheduleRelationship: STOP_SCHEDULE_RELATIONSHIP.skipped },
   ];
   const entities = trips.slice(0, 4).map(({ trip_id: tripId }) => ({
     id: tripId,

@@ -28,19 +28,19 @@ export const UNSEEN = { passed: true, outcome: 'unknown' };
 export function runsOf(timetable) {
   const upcoming = (changes = {}, { number = '101', date = TODAY, ...rest } = {}) => {
     const run = unreportedRun(timetable.runsOn(date).find((it) => it.number === number));
-    const calls = run.calls.map((call) => ({ ...call, ...changes[call.stationId] }));
+    const calls = run.calls.map((stopTime) => ({ ...stopTime, ...changes[stopTime.stationId] }));
     return { ...run, calls, ...rest };
   };
 
   /** A run that served every stop on time, but for `changes` by station. */
   const finished = (days, changes = {}, options = {}) => {
     const run = upcoming({}, { date: daysAgo(days), ...options });
-    const calls = run.calls.map((call) => ({
-      ...call,
+    const calls = run.calls.map((stopTime) => ({
+      ...stopTime,
       ...SERVED,
-      liveArrival: call.arrival,
-      liveDeparture: call.departure,
-      ...changes[call.stationId],
+      liveArrival: stopTime.arrival,
+      liveDeparture: stopTime.departure,
+      ...changes[stopTime.stationId],
     }));
     return { ...run, calls };
   };
@@ -49,8 +49,8 @@ export function runsOf(timetable) {
   const adding = (run, stationId, index, changes = {}) => {
     const time = run.calls[Math.max(0, index - 1)].departure + (index > 0 ? 480_000 : -480_000);
     const plan = { ...run.calls[0], seq: index + 0.5, stationId, arrival: time, departure: time };
-    const call = { ...unreportedStopTime(plan, false), ...SERVED, liveDeparture: time, ...changes };
-    return { ...run, calls: run.calls.toSpliced(index, 0, call) };
+    const stopTime = { ...unreportedStopTime(plan, false), ...SERVED, liveDeparture: time, ...changes };
+    return { ...run, calls: run.calls.toSpliced(index, 0, stopTime) };
   };
 
   const predictionsAfter = (past, live = []) => {

@@ -57,7 +57,7 @@ test('Field case 12: a late train stays until it has left, in timetable order', 
   expect(line.rows('21:00', 'A')).toMatchObject([{ delayMin: 262 }]);
 });
 
-test('Field case 18: a set-down-only call, a staff stop and a last stop are no departures', async () => {
+test('Field case 18: a drop-off-only stop, a staff stop and a last stop are no departures', async () => {
   const staff = ['Y 10:15', { pickup_type: 1, drop_off_type: 1 }];
   const line = await createTestRailway({
     trips: [train(1, ['A 10:00', ['B 10:10', { pickup_type: 1 }], staff, 'C 10:20'])],
@@ -120,7 +120,7 @@ test('a stop with no data is not passed before the late stop ahead of it', async
   expect(line.rows('10:15', 'B')).toMatchObject([{ status: 'Scheduled' }]);
 });
 
-test('a boarding call holds a train on the board past its time, and Departed ends it early', async () => {
+test('a boarding announcement keeps a train on the board past its time, and Departed ends it early', async () => {
   const line = await createTestRailway();
   const statusAfter = (time, words) => {
     line.poll(time, [tripUpdate([departureAt('A', '10:00', railroadStatus(words))])]);

@@ -1,4 +1,4 @@
-import { mnrRealtime } from '../../src/operators/mnr/realtime-dialect';
+import { mnrRealtimeDialect } from '../../src/operators/mnr/realtime-dialect';
 import {
   FOUR_STOPS,
   delayAt,
@@ -122,7 +122,7 @@ describe('in a feed that lists every stop', () => {
     'D 10:30',
   ];
   const start = () =>
-    createTestRailway({ trips: [{ trip_id: 'T1', trip_short_name: '101', calls }] }, mnrRealtime);
+    createTestRailway({ trips: [{ trip_id: 'T1', trip_short_name: '101', calls }] }, mnrRealtimeDialect);
   const listing = (stops, id = '101') => ({
     ...tripUpdate(stops, { tripId: '9', startTime: '10:00:00' }),
     id,

@@ -1,7 +1,7 @@
 import { formatClockTime } from '@rail/shared/rules/wall-clock';
 import {
-  STOP_RELATION,
-  TRIP_RELATION,
+  STOP_SCHEDULE_RELATIONSHIP,
+  TRIP_SCHEDULE_RELATIONSHIP,
   VEHICLE_STATUS,
 } from '../../src/operators/gtfs/realtime-messages';
 import {
@@ -24,7 +24,7 @@ const oneTrain = (calls, more = {}) => ({
 const arrivalAt = (stopId, time) => ({ stopId, arrival: { time: seconds(time) } });
 const vehicle = (fields, trip = T1) => ({ id: 'vehicle', vehicle: { trip, ...fields } });
 const atLatitude = (latitude) => ({ position: { latitude, longitude: -74 } });
-const relation = (name, more) => ({ scheduleRelationship: TRIP_RELATION[name], ...more });
+const relation = (name, more) => ({ scheduleRelationship: TRIP_SCHEDULE_RELATIONSHIP[name], ...more });
 const scheduledTimes = (rows) => rows.map((row) => formatClockTime(row.scheduledAt));
 
 describe('a held train, whose update has an old time of its own', () => {
@@ -107,7 +107,7 @@ test.each([
 
 test('where estimates end, a late train still arrives after it leaves, with no estimate claimed', async () => {
   const line = await createTestRailway();
-  const noData = { stopId: 'C', scheduleRelationship: STOP_RELATION.noData };
+  const noData = { stopId: 'C', scheduleRelationship: STOP_SCHEDULE_RELATIONSHIP.noData };
   line.poll('10:05', [tripUpdate([departureAt('B', '10:40'), noData])]);
   const atD = { arrivesAt: isoAt('11:00'), scheduledArrivalAt: isoAt('10:30') };
   for (const time of ['10:05', '10:25']) {
@@ -212,7 +212,7 @@ describe('a train after midnight, dated by the calendar', () => {
 describe('planned times in the feed', () => {
   const planned = (stopId, time) => ({
     stopId,
-    scheduleRelationship: STOP_RELATION.noData,
+    scheduleRelationship: STOP_SCHEDULE_RELATIONSHIP.noData,
     departure: { scheduledTime: seconds(time) },
   });
 

@@ -86,7 +86,7 @@ test.each([
   expect((await backend.http.get(path).expect(status)).body.error.code).toBe(code);
 });
 
-test('a body with thousands of faults is told only the first', async () => {
+test('a body with thousands of faults gets only the first in its error', async () => {
   const { body } = await backend.http.post('/v1/explain').send({ stops: Array(2000).fill({}) });
   expect(body.error.code).toBe('invalid_request');
   expect(body.error.message.length).toBeLessThan(2000);

@@ -1,5 +1,5 @@
-import { ageStop, ageTrip } from '@rail/shared/rules/last-known';
-import { TRIP_RELATION } from '../../src/operators/gtfs/realtime-messages';
+import { toLastKnownStop, toLastKnownTrip } from '@rail/shared/rules/last-known';
+import { TRIP_SCHEDULE_RELATIONSHIP } from '../../src/operators/gtfs/realtime-messages';
 import {
   cancellation,
   createTestRailway,
@@ -38,7 +38,7 @@ describe('twelve minutes into an outage', () => {
   });
 
   test('an added train stays', async () => {
-    const trip = { tripId: 'X', scheduleRelationship: TRIP_RELATION.new };
+    const trip = { tripId: 'X', scheduleRelationship: TRIP_SCHEDULE_RELATIONSHIP.new };
     const line = await lastPolled(
       '09:55',
       tripUpdate([departureAt('A', '10:15'), departureAt('D', '10:45')], trip),
@@ -70,7 +70,7 @@ describe('twelve minutes into an outage', () => {
     ]);
   });
 
-  test('on time, a boarding call and a position lapse, and the train is counted as unlocated', async () => {
+  test('on time, a boarding announcement and a position expire, and the train is counted as unlocated', async () => {
     const line = await lastPolled(
       '10:05',
       tripUpdate([delayAt(1, 0), departureAt('C', '10:20', railroadStatus('Boarding'))]),
@@ -94,7 +94,7 @@ describe('twelve minutes into an outage', () => {
   });
 
   test.each([0, 30, 240, 1800])(
-    'a reply that a phone has kept ages as the backend’s own do: %i s late',
+    'a reply that a phone has cached ages as the backend’s own do: %i s late',
     async (delay) => {
       const line = await lastPolled(
         '09:45',
@@ -104,10 +104,10 @@ describe('twelve minutes into an outage', () => {
         ]),
       );
       const freshness = { feed: 'Timetable', updatedAt: isoAt('09:45') };
-      expect(ageStop(line.rows('09:45', 'A', 'D')[0], freshness)).toEqual(
+      expect(toLastKnownStop(line.rows('09:45', 'A', 'D')[0], freshness)).toEqual(
         line.rows('09:57', 'A', 'D')[0],
       );
-      expect(plain(ageTrip(line.trip('09:45'), freshness))).toEqual(plain(line.trip('09:57')));
+      expect(plain(toLastKnownTrip(line.trip('09:45'), freshness))).toEqual(plain(line.trip('09:57')));
     },
   );
 });

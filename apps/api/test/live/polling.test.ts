@@ -6,7 +6,7 @@ import { nextPollDelayMs, Poller } from '../../src/modules/live/poller';
 import { TimetableService } from '../../src/modules/timetable/timetable.service';
 import { encodeFeed } from '../../src/operators/gtfs/realtime-messages';
 import { parseFeed } from '../../src/operators/gtfs/realtime-reader';
-import { profiles } from '../../src/operators/profiles';
+import { operatorProfiles } from '../../src/operators/profiles';
 import { gtfsFiles, gtfsFolder, zipBytes } from '../gtfs-files';
 import { FakeClock, makeTempDir, startBackend } from '../harness';
 import { serveOnLoopback } from '../loopback';
@@ -130,7 +130,7 @@ test('one failing source costs only itself, and fresh alerts do not hide frozen 
   expect((await get('/v1/alerts')).alerts).toMatchObject([{ text: 'Works' }]);
 });
 
-test('a new edition reaches the board with the last reading already applied', async () => {
+test('a new edition reaches the board with the last feed update already applied', async () => {
   const folder = gtfsFolder(gtfsFiles(FOUR_STOPS));
   backend = await startReadyBackend(
     { GTFS_SOURCE: folder, GTFS_RT_SOURCES: `${origin}/trips` },
@@ -147,7 +147,7 @@ test('a new edition reaches the board with the last reading already applied', as
   expect(row.estimatedAt).toBe('2027-01-05T10:13:00-05:00');
 });
 
-test('of two readings that are applied at once, neither is lost', async () => {
+test('of two feed updates that are applied at once, neither is lost', async () => {
   await start('/trips');
   const live = backend.app.get(LiveService);
   const apply = (entities) => live.apply(parseFeed(feedAt('09:30', entities), clock.now()));
@@ -199,9 +199,9 @@ test('OPERATOR=mnr needs no other setting', async () => {
     .mockImplementation((url, init) => realFetch(toLoopback(url), init));
   // The timetable is read in a worker, which the spy cannot reach.
   const timetable = jest.replaceProperty(
-    profiles.mnr,
+    operatorProfiles.mnr,
     'timetableUrl',
-    toLoopback(profiles.mnr.timetableUrl),
+    toLoopback(operatorProfiles.mnr.timetableUrl),
   );
   try {
     backend = await startReadyBackend({ OPERATOR: 'mnr' }, clock);

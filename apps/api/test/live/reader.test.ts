@@ -63,7 +63,7 @@ function expectValidReplies(line, time) {
     expect(stops.map((stop) => stop.seq)).toEqual(
       [...new Set(stops.map((stop) => stop.seq))].sort((a, b) => a - b),
     );
-    expect(run.calls.filter((call) => call.outcome !== 'unknown' && !call.passed)).toEqual([]);
+    expect(run.calls.filter((stopTime) => stopTime.outcome !== 'unknown' && !stopTime.passed)).toEqual([]);
   }
 }
 

@@ -82,7 +82,7 @@ describeWithRealData('Metro-North’s recording', () => {
     expect(data.trains).toEqual({ matched: 92, outdated: 27, added: 0, unmatched: 0, rejected: 0 });
   });
 
-  test('a set-down-only call that the feed leaves out is not a skip', async () => {
+  test('a drop-off-only stop that the feed leaves out is not a skip', async () => {
     for (const number of ['6361', '6565']) {
       const harlem = (await tripOf(number)).stops.find((stop) => stop.stationId === '4');
       expect(harlem).toMatchObject({
@@ -94,7 +94,7 @@ describeWithRealData('Metro-North’s recording', () => {
     const calls = [...backend.app.get(LiveService).snapshot.liveRuns.values()].flatMap(
       (run) => run.calls,
     );
-    expect(calls.filter((call) => call.skipped || !call.listed)).toEqual([]);
+    expect(calls.filter((stopTime) => stopTime.skipped || !stopTime.listed)).toEqual([]);
   });
 
   test('Highbridge Yard is neither a station nor a stop of any train', async () => {
@@ -113,7 +113,7 @@ describeWithRealData('Metro-North’s recording', () => {
     expect(stops[0]).toMatchObject({ estimatedAt: '2026-06-21T00:08:00-04:00', status: 'OnTime' });
   });
 
-  test('every other call gives what its schema promises', async () => {
+  test('every other endpoint gives what its schema promises', async () => {
     const toStamford = await boardAt('1', '?to=124');
     expect(toStamford.departures[0]).toMatchObject({ tripNumber: '6566', arrivalSkipped: false });
     expect((await get('/v1/stations/1/departed', departedReply)).departures[0].status).toBe(

@@ -74,7 +74,7 @@ export async function createTestRailway(feed = FOUR_STOPS, dialect = undefined) 
     outcomes: (id = '20270105-101') =>
       line.snapshot.liveRuns
         .get(id)
-        .calls.map((call) => `${call.stationId} ${call.outcome}`)
+        .calls.map((stopTime) => `${stopTime.stationId} ${stopTime.outcome}`)
         .join(', '),
   };
   return line;

@@ -1,4 +1,4 @@
-import { STOP_RELATION, TRIP_RELATION } from '../../src/operators/gtfs/realtime-messages';
+import { STOP_SCHEDULE_RELATIONSHIP, TRIP_SCHEDULE_RELATIONSHIP } from '../../src/operators/gtfs/realtime-messages';
 import { timetableOf } from '../gtfs-files';
 import {
   estimatedTimes,
@@ -18,7 +18,7 @@ test('a delay carries forward to the next update, never backward, and NO_DATA en
   const line = await createTestRailway({
     trips: [{ trip_id: 'T1', trip_short_name: '101', calls }],
   });
-  const noData = { stopSequence: 10, scheduleRelationship: STOP_RELATION.noData };
+  const noData = { stopSequence: 10, scheduleRelationship: STOP_SCHEDULE_RELATIONSHIP.noData };
   line.poll('09:00', [tripUpdate([delayAt(3, 300), delayAt(8, 60), noData])]);
   const delays = line.trip('09:00').stops.map((stop) => stop.estimatedAt && stop.delayMin);
   expect(delays).toEqual([null, null, 5, 5, 5, 5, 5, 1, 1, null, null]);
@@ -64,7 +64,7 @@ test('Field case 11: an absent number stays unknown, and a sent 0 means on time'
 
 test('Field case 13: a cancelled train stays, marked, until its time, and is off the map', async () => {
   const line = await createTestRailway();
-  line.poll('10:05', [tripUpdate([], { scheduleRelationship: TRIP_RELATION.canceled })]);
+  line.poll('10:05', [tripUpdate([], { scheduleRelationship: TRIP_SCHEDULE_RELATIONSHIP.canceled })]);
   expect(line.rows('10:05', 'B')).toMatchObject([
     { status: 'Cancelled', scheduledAt: '2027-01-05T10:10:00-05:00' },
   ]);
@@ -88,13 +88,13 @@ test('Field case 13: a cancellation can be undone, and a part of one is not show
 test('a late train that is then cancelled stays in sight of those who wait for it', async () => {
   const line = await createTestRailway();
   line.poll('10:14', [tripUpdate([delayAt(1, 1800)])]);
-  line.poll('10:15', [tripUpdate([], { scheduleRelationship: TRIP_RELATION.canceled })]);
+  line.poll('10:15', [tripUpdate([], { scheduleRelationship: TRIP_SCHEDULE_RELATIONSHIP.canceled })]);
   expect(line.rows('10:20', 'A')).toMatchObject([{ status: 'Cancelled', estimatedAt: null }]);
 });
 
 test('a deleted train is hidden', async () => {
   const line = await createTestRailway();
-  line.poll('09:50', [tripUpdate([], { scheduleRelationship: TRIP_RELATION.deleted })]);
+  line.poll('09:50', [tripUpdate([], { scheduleRelationship: TRIP_SCHEDULE_RELATIONSHIP.deleted })]);
   expect(line.rows('09:50', 'A')).toEqual([]);
   expect(line.at('09:50').findRun('20270105-101')).toBeUndefined();
 });
@@ -103,7 +103,7 @@ test.each(['added', 'new'])(
   'Field case 14: a train that is %s appears, beside a broken one',
   async (kind) => {
     const line = await createTestRailway();
-    const trip = { scheduleRelationship: TRIP_RELATION[kind], startDate: undefined };
+    const trip = { scheduleRelationship: TRIP_SCHEDULE_RELATIONSHIP[kind], startDate: undefined };
     line.poll('09:50', [
       tripUpdate([departureAt('nowhere', '10:01'), departureAt('C', '10:02')], {
         ...trip,
@@ -135,7 +135,7 @@ test('a duplicated trip is a shifted copy that leaves the original alone', async
   line.poll('09:50', [
     tripUpdate(
       [delayAt(1, 60)],
-      { scheduleRelationship: TRIP_RELATION.duplicated },
+      { scheduleRelationship: TRIP_SCHEDULE_RELATIONSHIP.duplicated },
       { tripProperties },
     ),
   ]);
@@ -148,7 +148,7 @@ test('a replacement’s own list adds and drops stops', async () => {
   });
   const stops = [departureAt('A', '10:00'), departureAt('X', '10:12'), departureAt('D', '10:33')];
   const numbered = stops.map((stop, at) => ({ ...stop, stopSequence: at + 1 }));
-  line.poll('09:50', [tripUpdate(numbered, { scheduleRelationship: TRIP_RELATION.replacement })]);
+  line.poll('09:50', [tripUpdate(numbered, { scheduleRelationship: TRIP_SCHEDULE_RELATIONSHIP.replacement })]);
   const seen = line
     .trip('09:50')
     .stops.map((stop) => [stop.stationId, stop.official, stop.skipped].join());
@@ -272,8 +272,8 @@ test('what is known of a run outlives a new edition with other ids and sequences
   line.poll('10:03', [
     tripUpdate([departureAt('A', '10:02', railroadStatus('Departed', '9')), delayAt(2, 120)]),
   ]);
-  const calls = FOUR_STOPS.trips[0].calls.map((call, at) => [
-    call,
+  const calls = FOUR_STOPS.trips[0].calls.map((stopTime, at) => [
+    stopTime,
     { stop_sequence: 10 * (at + 1) },
   ]);
   line.timetable = await timetableOf({

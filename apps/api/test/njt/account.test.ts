@@ -1,4 +1,4 @@
-import { connectMemory } from '../../src/common/database/connections';
+import { connectPgliteInMemory } from '../../src/common/database/connections';
 import { Database } from '../../src/common/database/database';
 import { Log } from '../../src/common/log';
 import { RailDataQuota } from '../../src/operators/njt/raildata-quota';
@@ -9,7 +9,7 @@ import { PASSWORD, fakeRailData, settingsFor } from './raildata-server';
 
 const MINUTE = 60_000;
 const silentLog = new Log(() => {});
-const shared = new Database(connectMemory, silentLog);
+const shared = new Database(connectPgliteInMemory, silentLog);
 afterAll(() => shared.onApplicationShutdown());
 
 let clock, service, url;

@@ -98,7 +98,7 @@ beforeEach(() => {
   Object.assign(service.methods, { getVehicleData: () => [], getStationMSG: () => [] });
 });
 
-test('A train is Scheduled, then boards, calls All Aboard, and has left when its row goes', async () => {
+test('A train is Scheduled, then boards, shows All Aboard, and has left when its row goes', async () => {
   const amtrak = row('10:05', { TRAIN_ID: 'A639' });
   lists['0067'] = stopList(ON_TIME.map((stop) => [stop, { STOP_STATUS: '' }]));
   boards.NY = [row('10:00', { SEC_LATE: '-60' }), amtrak, { TRAIN_ID: null }];

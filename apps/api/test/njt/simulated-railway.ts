@@ -1,4 +1,4 @@
-import { datesAround } from '../../src/domain/runs/day-index';
+import { serviceDatesAround } from '../../src/domain/runs/day-index';
 import { groupBy } from '../../src/domain/group-by';
 import { stationFromName } from '../../src/operators/njt/stations';
 import { fakeRailData, formatRailDataTime, UNKNOWN_TRAIN } from './raildata-server';
@@ -13,14 +13,14 @@ const delayOf = ({ number, calls }, index) =>
 /** A `railData` whose trains follow a timetable around the clock's day. */
 export function simulatedRailway(timetable, stationList, clock) {
   const names = new Map(timetable.stations.map(({ id, name }) => [id, name]));
-  const trains = datesAround(timetable, clock.now())
+  const trains = serviceDatesAround(timetable, clock.now())
     .flatMap((date) => timetable.runsOn(date))
     .map((run) => ({
       ...run,
-      calls: run.calls.map((call, index) => ({
-        ...call,
+      calls: run.calls.map((stopTime, index) => ({
+        ...stopTime,
         run,
-        leaves: call.departure + delayOf(run, index),
+        leaves: stopTime.departure + delayOf(run, index),
       })),
     }));
   for (const run of trains) [run.leaves, run.ends] = [run.calls[0].leaves, run.calls.at(-1).leaves];
@@ -32,7 +32,7 @@ export function simulatedRailway(timetable, stationList, clock) {
   const stationIds = new Map(
     stationList.map((one) => [one.STATION_2CHAR, stationFromName(one.STATIONNAME).id]),
   );
-  const lateness = (call) => String(Math.round((call.leaves - call.departure) / 1000));
+  const lateness = (stopTime) => String(Math.round((stopTime.leaves - stopTime.departure) / 1000));
 
   const isMoving = (run) =>
     run.leaves <= clock.now() && clock.now() <= run.ends + 5 * MINUTE && !isCancelled(run);
@@ -56,12 +56,12 @@ export function simulatedRailway(timetable, stationList, clock) {
         .get(stationIds.get(station))
         .filter(({ leaves }) => leaves > clock.now())
         .slice(0, 19)
-        .map((call) => ({
-          TRAIN_ID: call.run.number.padStart(4, '0'),
-          SCHED_DEP_DATE: formatRailDataTime(call.departure),
-          SEC_LATE: lateness(call),
-          STATUS: isCancelled(call.run) ? 'CANCELLED' : ' ',
-          TRACK: call.leaves - clock.now() < 10 * MINUTE || station !== 'NY' ? '7' : '',
+        .map((stopTime) => ({
+          TRAIN_ID: stopTime.run.number.padStart(4, '0'),
+          SCHED_DEP_DATE: formatRailDataTime(stopTime.departure),
+          SEC_LATE: lateness(stopTime),
+          STATUS: isCancelled(stopTime.run) ? 'CANCELLED' : ' ',
+          TRACK: stopTime.leaves - clock.now() < 10 * MINUTE || station !== 'NY' ? '7' : '',
         })),
     }),
     getTrainStopList({ train }) {

@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
-import { connectMemory } from '../../src/common/database/connections';
+import { connectPgliteInMemory } from '../../src/common/database/connections';
 import { Database } from '../../src/common/database/database';
 import { Log } from '../../src/common/log';
 import { readSettings } from '../../src/common/settings/settings';
-import { mergeRecords, toRunRecord } from '../../src/domain/history/run-record';
+import { mergeRunRecords, toRunRecord } from '../../src/domain/history/run-record';
 import { buildSnapshot, emptySnapshot } from '../../src/domain/runs/build-snapshot';
 import { loadTimetable } from '../../src/modules/timetable/load-timetable';
 import { runEndTime } from '../../src/operators/njt/poll-plan';
@@ -19,7 +19,7 @@ const HOUR = 3_600_000;
 
 describeWithRealData('A simulated NJ TRANSIT weekday', () => {
   const log = new Log(() => {});
-  const database = new Database(connectMemory, log);
+  const database = new Database(connectPgliteInMemory, log);
   let timetable;
   beforeAll(async () => {
     timetable = await loadTimetable({
@@ -81,7 +81,7 @@ describeWithRealData('A simulated NJ TRANSIT weekday', () => {
         if (now > runEndTime(run) + HOUR / 2) snapshot.liveRuns.delete(run.id);
         if (!listed.has(run.number) && now < runEndTime(run)) continue;
         const record = toRunRecord(run, now, timetable);
-        records.set(run.id, mergeRecords(records.get(run.id) ?? record, record));
+        records.set(run.id, mergeRunRecords(records.get(run.id) ?? record, record));
       }
     }
     const runs = timetable

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { currentTrainKey } from '../../src/domain/timetable/former-ids';
-import { partAt } from '../../src/domain/timetable/run-parts';
+import { trainLabelsAtStop } from '../../src/domain/timetable/run-parts';
 import { shiftDate } from '../../src/domain/timetable/time-zone';
 import { ALL_STOPS, calendar, DAY, load, stopsOf, trip } from './lake-line';
 
@@ -49,7 +49,7 @@ describe('Feed case 5: a through train', () => {
     );
     const [run] = timetable.runsOn(DAY);
     expect(timetable.runsOn(DAY).map(stopsOf)).toEqual([ALL_STOPS]);
-    expect(run.calls.map(({ seq }) => partAt(run, seq).lineId)).toEqual(['R0', 'R1', 'R2', 'R2']);
+    expect(run.calls.map(({ seq }) => trainLabelsAtStop(run, seq).lineId)).toEqual(['R0', 'R1', 'R2', 'R2']);
     expect(timetable.day(DAY).runsWith('number', '102')).toEqual([run]);
     expect(timetable.findRun('20270105-102')).toBe(run);
     expect(currentTrainKey(timetable, '102')).toBe('100');

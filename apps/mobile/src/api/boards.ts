@@ -18,7 +18,7 @@ export function useBoard(stationId: string, to?: string): ResourceState<BoardRep
   return useApiResource({ schema: boardReply, url, params: { to }, cache: offlineCache.board });
 }
 
-export function useDeparted(stationId: string): ResourceState<DepartedReply> {
+export function useDepartedTrains(stationId: string): ResourceState<DepartedReply> {
   return useApiResource({
     schema: departedReply,
     url: stationUrl(stationId, 'departed'),

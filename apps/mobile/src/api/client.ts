@@ -25,7 +25,7 @@ interface RequestConfig extends AxiosRequestConfig {
 }
 
 /** For a call that reaches the ticket office. It outwaits the backend, whose answer says more. */
-export const OFFICE_REQUEST = { signedIn: true, timeout: 12_000 };
+export const OFFICE_REQUEST_OPTIONS = { signedIn: true, timeout: 12_000 };
 
 let clockCheck: Promise<unknown> | undefined;
 

@@ -1,8 +1,8 @@
 import {
-  connectionCheckReply,
+  trainConnectionCheckReply,
   connectionsReply,
   dayConnectionsReply,
-  type ConnectionCheckReply,
+  type TrainConnectionCheckReply,
   type ConnectionsReply,
   type DayConnectionsReply,
 } from '@rail/shared/schemas/connections';
@@ -40,10 +40,10 @@ export function dayConnectionsResource(
   };
 }
 
-/** A connection as it stands now, with the next way on if it no longer works. */
-export function connectionCheckResource(id: string): ApiResource<ConnectionCheckReply> {
+/** A connection as it stands now, with an alternative if it no longer works. */
+export function trainConnectionCheckResource(id: string): ApiResource<TrainConnectionCheckReply> {
   return {
-    schema: connectionCheckReply,
+    schema: trainConnectionCheckReply,
     url: '/v1/connections/check',
     params: { id },
     cache: offlineCache.connectionCheck,

@@ -27,6 +27,6 @@ export function errorText(error: unknown): string {
 }
 
 /** The API's code for why it said no, when `error` is such a refusal. */
-export function rejectionCode(error: unknown): string | undefined {
+export function serverErrorCodeOf(error: unknown): string | undefined {
   return error instanceof RequestError && error.kind === 'refused' ? error.reason?.code : undefined;
 }

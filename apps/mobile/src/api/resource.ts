@@ -37,7 +37,7 @@ function resourceKey<Reply>({ url, params }: ApiResource<Reply>): string {
   return JSON.stringify([url, params]);
 }
 
-/** Polls every 30 s while the app is in front. A lasting reply is polled only after a failure. */
+/** Polls every 30 s in the foreground. With `staleTimeMs`, it polls only after a failure. */
 export function resourceQuery<Reply>(resource: ApiResource<Reply>): UseQueryOptions<Reply> {
   const { schema, url, params, cache, staleTimeMs } = resource;
   return queryOptions<Reply>({

@@ -38,7 +38,7 @@ function indexStations(reply: StationsReply): StationIndex {
 }
 
 export function useStations(): Omit<ResourceState<unknown>, 'reply'> & {
-  railway: StationIndex | undefined;
+  stationIndex: StationIndex | undefined;
 } {
   const { reply, ...rest } = useApiResource({
     schema: stationsReply,
@@ -46,7 +46,7 @@ export function useStations(): Omit<ResourceState<unknown>, 'reply'> & {
     cache: offlineCache.stations,
     staleTimeMs: 3_600_000,
   });
-  return { ...rest, railway: useMemo(() => reply && indexStations(reply), [reply]) };
+  return { ...rest, stationIndex: useMemo(() => reply && indexStations(reply), [reply]) };
 }
 
 export function useTrainSearch(number: string | undefined): ResourceState<TrainSearchReply> {

@@ -47,15 +47,15 @@ export function advanceClock(
 }
 
 /** A slow reply never turns the time back; a server whose own clock was corrected does. */
-export function syncToServer(state: ClockSyncState, serverMs: number): ClockSyncState {
+export function syncClockToServer(state: ClockSyncState, serverMs: number): ClockSyncState {
   const lagMs = state.atLeast - serverMs;
   const atLeast = lagMs > 0 && lagMs < REPLY_LAG_MS ? state.atLeast : serverMs;
   return { at: state.at, offsetMs: atLeast - state.at.wallMs, atLeast };
 }
 
 /** For a time that may have waited in a cache: it has been reached, but may be long past. */
-export function advanceToServer(state: ClockSyncState, serverMs: number): ClockSyncState {
-  if (serverMs >= estimateServerTime(state).likely) return syncToServer(state, serverMs);
+export function advanceClockToServer(state: ClockSyncState, serverMs: number): ClockSyncState {
+  if (serverMs >= estimateServerTime(state).likely) return syncClockToServer(state, serverMs);
   return { ...state, atLeast: Math.max(state.atLeast, serverMs) };
 }
 

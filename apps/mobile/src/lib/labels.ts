@@ -1,4 +1,4 @@
-import { lastKnownMark } from '@rail/shared/rules/last-known';
+import { lastKnownTimeToShow } from '@rail/shared/rules/last-known';
 import { isConfirmedDeparted, isLate } from '@rail/shared/rules/status';
 import type { Departure, Freshness, StopTimeReply } from '@rail/shared/schemas/departures';
 import i18next from 'i18next';
@@ -8,7 +8,7 @@ import { formatDateTime } from './times';
 
 const t = i18next.getFixedT(null, 'departures');
 
-/** A badge's words, and the same as a screen reader should say them. */
+/** A badge's text, and its screen-reader version. */
 export interface BadgeLabel {
   text: string;
   spoken: string;
@@ -19,12 +19,12 @@ export interface BadgeLabel {
 
 type StatusFields = Pick<StopTimeReply, 'status' | 'delayMin'> & Partial<StopTimeReply>;
 
-export function plainLabel(text: string, tone: Tone): BadgeLabel {
+export function plainBadgeLabel(text: string, tone: Tone): BadgeLabel {
   return { text, spoken: text, tone };
 }
 
 function routineLabel(text: string, tone: Tone = 'neutral'): BadgeLabel {
-  return { ...plainLabel(text, tone), routine: true };
+  return { ...plainBadgeLabel(text, tone), routine: true };
 }
 
 export function statusLabel(
@@ -32,9 +32,9 @@ export function statusLabel(
   staleness?: Pick<Staleness, 'outdated'>,
 ): BadgeLabel {
   const { status, delayMin: count } = stop;
-  if (stop.skipped) return plainLabel(t('status.skipped'), 'danger');
-  if (stop.endsHere) return plainLabel(t('status.endsHere'), 'danger');
-  if (status === 'Cancelled') return plainLabel(t('status.Cancelled'), 'danger');
+  if (stop.skipped) return plainBadgeLabel(t('status.skipped'), 'danger');
+  if (stop.endsHere) return plainBadgeLabel(t('status.endsHere'), 'danger');
+  if (status === 'Cancelled') return plainBadgeLabel(t('status.Cancelled'), 'danger');
   // A copy stored by 0.2.0 has no `basis`. There, only a reported departure has an estimate.
   const basis = stop.basis ?? (stop.estimatedAt === null ? 'Timetable' : 'Reported');
   if (status === 'Departed' && !isConfirmedDeparted({ status, basis }))
@@ -47,17 +47,17 @@ export function statusLabel(
     text: t(`delay.${status}`, { count }),
     spoken: t(`spokenDelay.${status}`, { count }),
   };
-  // "On time" has lapsed, but the short delay behind the shown estimate is still the last word.
+  // "On time" has lapsed, but the short delay behind the shown estimate is still the latest report.
   if (status === 'Scheduled')
     return { ...routineLabel(t('status.Scheduled')), ...(count > 0 && delayed) };
   if (isLate(stop)) return { ...delayed, tone: 'warning' };
   if (status === 'Departed') return routineLabel(t('status.Departed'));
-  return plainLabel(t(`status.${status}`), status === 'Boarding' ? 'accent' : 'warning');
+  return plainBadgeLabel(t(`status.${status}`), status === 'Boarding' ? 'accent' : 'warning');
 }
 
 /** Says when a delay, cancellation or track was last reported, once the feed no longer confirms it. */
 export function lastKnownLabel(stop: StopTimeReply, freshness: Freshness): BadgeLabel | null {
-  const knownAt = lastKnownMark(stop, freshness);
+  const knownAt = lastKnownTimeToShow(stop, freshness);
   if (!knownAt) return null;
   const time = formatDateTime(knownAt, Date.parse(stop.scheduledAt));
   return routineLabel(t('status.lastKnown', { time }), 'warning');
@@ -74,7 +74,7 @@ export function serviceNotes({
   Pick<Departure, 'mode' | 'mayLeaveEarly' | 'flagStop' | 'peak' | 'crowding'>
 >): BadgeLabel[] {
   return [
-    mode === 'Bus' ? plainLabel(t('note.bus'), 'warning') : null,
+    mode === 'Bus' ? plainBadgeLabel(t('note.bus'), 'warning') : null,
     mayLeaveEarly ? routineLabel(t('note.mayLeaveEarly'), 'warning') : null,
     flagStop ? routineLabel(t('note.flagStop'), 'warning') : null,
     peak === undefined ? null : routineLabel(t(peak ? 'note.peak' : 'note.offPeak')),
@@ -90,9 +90,9 @@ export function trackLabel(
 ): BadgeLabel | null {
   const { track, previousTrack } = stopTime;
   if (track === null) return null;
-  if (stopTime.trackPredicted) return plainLabel(t('track.predicted', { track }), 'hint');
-  if (!previousTrack) return plainLabel(t('track.posted', { track }), 'neutral');
-  return plainLabel(t('track.changed', { track, previousTrack }), 'warning');
+  if (stopTime.trackPredicted) return plainBadgeLabel(t('track.predicted', { track }), 'hint');
+  if (!previousTrack) return plainBadgeLabel(t('track.posted', { track }), 'neutral');
+  return plainBadgeLabel(t('track.changed', { track, previousTrack }), 'warning');
 }
 
 /** Joins what there is to say into one sentence. */

@@ -10,7 +10,7 @@ interface TripLink {
   tripId: string;
   /** The rider's station, at which the detail opens. */
   stationId?: string;
-  /** Which call, where the train visits that station twice. */
+  /** Which stop, where the train visits that station twice. */
   seq?: number;
 }
 

@@ -23,9 +23,9 @@ function readRegion(): Region {
 }
 
 /** How the phone writes times and dates. A memoized view that shows a time subscribes to this. */
-export const useRegion = create(readRegion);
+export const useRegionalFormats = create(readRegion);
 
 // The app keeps running while the rider changes these settings.
 AppState.addEventListener('change', (state) => {
-  if (state === 'active') useRegion.setState(readRegion());
+  if (state === 'active') useRegionalFormats.setState(readRegion());
 });

@@ -1,4 +1,4 @@
-import { agedFreshness } from '@rail/shared/rules/freshness';
+import { cachedReplyFreshness } from '@rail/shared/rules/freshness';
 import type { Freshness, StopTimeReply } from '@rail/shared/schemas/departures';
 
 /** A refresh every 30 s that takes its full timeout still comes sooner than this. */
@@ -19,7 +19,7 @@ interface FetchInfo {
 export function stalenessOf(reply: Freshness, fetchInfo: FetchInfo, nowMs: number): Staleness {
   const outdated =
     fetchInfo.notRefreshing || Math.abs(nowMs - fetchInfo.receivedMs) > REFRESH_OVERDUE_MS;
-  const { feed, updatedAt } = outdated ? agedFreshness(reply, nowMs) : reply;
+  const { feed, updatedAt } = outdated ? cachedReplyFreshness(reply, nowMs) : reply;
   return { outdated, feed, updatedAt };
 }
 

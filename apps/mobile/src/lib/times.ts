@@ -1,16 +1,16 @@
-import { formatClockTime, daysAhead } from '@rail/shared/rules/wall-clock';
+import { formatClockTime, calendarDaysUntil } from '@rail/shared/rules/wall-clock';
 import type { Station } from '@rail/shared/schemas/stations';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import i18next from 'i18next';
-import { useRegion } from './region';
+import { useRegionalFormats } from './region';
 
 const t = i18next.getFixedT(null, 'departures');
 
 /** `5:42` and `PM`, or `17:42` alone, for a view that sets them in different sizes. */
 export function timeParts(iso: string): { digits: string; period?: string } {
   const digits = formatClockTime(iso);
-  if (useRegion.getState().uses24HourClock) return { digits };
+  if (useRegionalFormats.getState().uses24HourClock) return { digits };
   const hour = Number(digits.slice(0, 2));
   return {
     digits: `${hour % 12 || 12}${digits.slice(2)}`,
@@ -25,7 +25,7 @@ export function formatTime(iso: string): string {
 }
 
 /** A time at `station`, with the zone's name when the time shown beside it is in another zone. */
-export function formatTimeAt(iso: string, station: Station | undefined, besideIso: string): string {
+export function formatTimeAtStation(iso: string, station: Station | undefined, besideIso: string): string {
   const zone = iso.slice(19) !== besideIso.slice(19) && station?.timeZoneName;
   return zone ? `${formatTime(iso)} ${zone}` : formatTime(iso);
 }
@@ -57,7 +57,7 @@ const DATE_PATTERNS = {
 
 /** The date that a date or a time begins with, in the region's order: `Wed 6 Jan` or `Wed, Jan 6`. */
 export function formatDate(iso: string, style: keyof typeof DATE_PATTERNS = 'weekday'): string {
-  const order = useRegion.getState().dayBeforeMonth ? 'dayFirst' : 'monthFirst';
+  const order = useRegionalFormats.getState().dayBeforeMonth ? 'dayFirst' : 'monthFirst';
   return format(parseISO(iso.slice(0, 10)), DATE_PATTERNS[style][order]);
 }
 
@@ -65,15 +65,15 @@ export function formatDate(iso: string, style: keyof typeof DATE_PATTERNS = 'wee
 const SAME_NIGHT_MS = 90 * 60_000;
 
 /** The day of a time that is not today's. */
-export function formatOtherDay(iso: string, nowMs: number): string | undefined {
-  const days = daysAhead(iso, nowMs);
+export function formatDayUnlessToday(iso: string, nowMs: number): string | undefined {
+  const days = calendarDaysUntil(iso, nowMs);
   if (days === 0 || Math.abs(Date.parse(iso) - nowMs) <= SAME_NIGHT_MS) return undefined;
   return days === 1 ? t('day.tomorrow') : formatDate(iso);
 }
 
 /** The time, after the date when that is not today's. */
 export function formatDateTime(iso: string, nowMs: number): string {
-  return daysAhead(iso, nowMs) === 0 ? formatTime(iso) : `${formatDate(iso)}, ${formatTime(iso)}`;
+  return calendarDaysUntil(iso, nowMs) === 0 ? formatTime(iso) : `${formatDate(iso)}, ${formatTime(iso)}`;
 }
 
 /** Further off, the time itself says more than a countdown. */

@@ -6,7 +6,7 @@ export interface Entitlement {
   checkedAt: string;
 }
 
-export interface Offer {
+export interface SubscriptionOffer {
   id: string;
   /** A month's price, as the store prints it. */
   price: string;
@@ -16,7 +16,7 @@ export interface Offer {
 
 /** The app stores' billing. It sells the subscription, and never a fare. */
 export interface Entitlements {
-  getOffers(): Promise<Offer[]>;
+  getOffers(): Promise<SubscriptionOffer[]>;
   purchase(offerId: string): Promise<Entitlement>;
   restore(): Promise<Entitlement>;
   current(): Promise<Entitlement>;

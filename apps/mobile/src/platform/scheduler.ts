@@ -109,7 +109,7 @@ const createScheduler = <Link extends Record<string, string>>({
 
 const TICKET_NOTICE_ID = /^ticket-/;
 
-export const scheduler = createScheduler<TrainLink>({
+export const arrivalScheduler = createScheduler<TrainLink>({
   channelId: 'arrivals',
   name: () => i18next.t('reminders:channel'),
   interruptionLevel: 'timeSensitive',

@@ -37,5 +37,5 @@ function createScheduler<Link>(): NotificationScheduler<Link> {
   };
 }
 
-export const scheduler: NotificationScheduler = createScheduler();
+export const arrivalScheduler: NotificationScheduler = createScheduler();
 export const ticketScheduler = createScheduler<{ ticketId: string }>();

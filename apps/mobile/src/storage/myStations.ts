@@ -23,7 +23,7 @@ type FromTo = Pick<MyStations, 'fromId' | 'toId'>;
  * Choosing the station at the other end turns the trip round, so the two never coincide. With no To
  * there is nothing to turn round, and From stays.
  */
-export function withStation(
+export function withChosenStation(
   { fromId, toId }: FromTo,
   end: TripEnd,
   stationId: string | undefined,
@@ -34,7 +34,7 @@ export function withStation(
 }
 
 /** The same stations under the ids that they have now. Two that have become one count once. */
-export function withCurrentIds(
+export function withCurrentStationIds(
   { fromId, toId, favorites }: MyStations,
   currentId: (id: string) => string,
 ): MyStations {

@@ -1,4 +1,4 @@
-import { calendarDate, instant } from '@rail/shared/schemas/envelope';
+import { calendarDate, isoInstant } from '@rail/shared/schemas/envelope';
 import { z } from 'zod';
 import { createPersistedList } from './persistedList';
 
@@ -25,7 +25,7 @@ const pinnedLegSchema = z.object({
   /** The last known arrival. */
   endMs: z.number(),
   /** The same with the station's UTC offset. A ride tracked by 0.2.0 has none until it is polled. */
-  arrivesAt: instant.optional(),
+  arrivesAt: isoInstant.optional(),
   /** Every stop of the train in order, by which the Passport tells whether a ticket was for it. */
   stationIds: z.array(z.string()).optional(),
   /** A subscriber confirmed boarding, so the leg becomes a Passport ride. */

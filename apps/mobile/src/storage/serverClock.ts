@@ -3,10 +3,10 @@ import { AppState } from 'react-native';
 import { z } from 'zod';
 import {
   advanceClock,
-  advanceToServer,
+  advanceClockToServer,
   estimateServerTime,
   REPLY_LAG_MS,
-  syncToServer,
+  syncClockToServer,
   type PhoneClocks,
   type ClockSyncState,
   type ServerTime,
@@ -62,7 +62,7 @@ AppState.addEventListener('change', (state) => {
  */
 export function recordServerTime(serverMs: number, { current }: { current: boolean }): boolean {
   const firstEver = restored && !synced;
-  syncState = (current || firstEver ? syncToServer : advanceToServer)(updateSyncState(), serverMs);
+  syncState = (current || firstEver ? syncClockToServer : advanceClockToServer)(updateSyncState(), serverMs);
   synced ||= current || firstEver;
   saveServerTime();
   return !current && serverNow() - serverMs > REPLY_LAG_MS;

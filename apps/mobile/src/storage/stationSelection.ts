@@ -9,11 +9,11 @@ export type StationSelection =
   | { kind: 'gone'; end: TripEnd }
   | { kind: 'chosen'; from: Station; to: Station | undefined };
 
-export function resolveSelection(
+export function resolveStationSelection(
   { fromId, toId }: MyStations,
-  railway: StationIndex,
+  stationIndex: StationIndex,
 ): StationSelection {
-  const [from, to] = [railway.station(fromId), railway.station(toId)];
+  const [from, to] = [stationIndex.station(fromId), stationIndex.station(toId)];
   if (!fromId) return { kind: 'unchosen' };
   if (!from) return { kind: 'gone', end: 'from' };
   if (toId && !to) return { kind: 'gone', end: 'to' };

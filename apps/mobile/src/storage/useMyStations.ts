@@ -2,8 +2,8 @@ import { create } from 'zustand';
 import { serverNow } from './serverClock';
 import {
   myStationsSchema,
-  withCurrentIds,
-  withStation,
+  withCurrentStationIds,
+  withChosenStation,
   withFavoriteToggled,
   type TripEnd,
   type MyStations,
@@ -70,11 +70,11 @@ function update(edit: (current: MyStations) => Partial<MyStations>): void {
 export function updateStationIds(currentId: (id: string) => string): void {
   const { fromId, toId, favorites } = useMyStations.getState();
   const ids = [fromId, toId, ...favorites.map(({ stationId }) => stationId)];
-  if (ids.some((id) => id && currentId(id) !== id)) update((old) => withCurrentIds(old, currentId));
+  if (ids.some((id) => id && currentId(id) !== id)) update((old) => withCurrentStationIds(old, currentId));
 }
 
 export function chooseStation(end: TripEnd, stationId: string | undefined): void {
-  update((current) => withStation(current, end, stationId));
+  update((current) => withChosenStation(current, end, stationId));
 }
 
 export function chooseTrip(fromId: string, toId: string): void {

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { storedCodes } from '@/features/backup/storedCodes';
+import { storedRecoveryCodes } from '@/features/backup/storedRecoveryCodes';
 import { decryptBackup, encryptBackup } from '@/features/backup/backupFormat';
 import { mergeTickets } from '@/features/backup/model/merge';
 import {
@@ -36,7 +36,7 @@ test('a session, a recovery code, the clock and diagnostics stored in format 1 a
   secureStore().entries = new Map(Object.entries(session.keychain));
   expect(await sessionToken()).toBe('a-token');
   expect(useSession.getState().account).toBe('an•••@example.com');
-  expect(await storedCodes.readUnproven('ann')).toEqual([session.keychain['backup-code']]);
+  expect(await storedRecoveryCodes.readUnproven('ann')).toEqual([session.keychain['backup-code']]);
   await useDiagnostics.persist.rehydrate();
   expect(useDiagnostics.getState()).toEqual(session.storage.diagnostics.state);
 

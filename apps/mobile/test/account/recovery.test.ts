@@ -8,7 +8,7 @@ const server = withStandIn();
 
 const wrongCodeFor = (code) => (code === '000000' ? '111111' : '000000');
 
-const storedAttempt = () => require('@/features/recovery/recoveryApi').loadAttempt();
+const storedAttempt = () => require('@/features/recovery/recoveryApi').loadRecoveryAttempt();
 
 test('Acceptance check 9: a confirmed recovery imports the ticket once, and again adds none', async () => {
   const email = uniqueEmail();

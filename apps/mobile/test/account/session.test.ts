@@ -22,8 +22,8 @@ test('a 401 leads to Settings sign-in only once the open ticket is closed, and t
   const app = openApp(server.url, `/ticket/${id}`);
   const { screen, waitFor } = app;
   await waitFor(async () => expect(await ticketsOnPhone()).toHaveLength(1));
-  const { useTicketScreenState } = require('@/storage/ticketScreenState');
-  await waitFor(() => expect(useTicketScreenState.getState().open).toBe(true));
+  const { useTicketScreenOpenStore } = require('@/storage/ticketScreenOpenStore');
+  await waitFor(() => expect(useTicketScreenOpenStore.getState().open).toBe(true));
 
   await withToken(server.http.post('/v1/sign-out'), account.token);
   returnToApp();

@@ -21,7 +21,7 @@ test('Acceptance check 6: a free rider who taps Radar gets the paywall, with far
   const { entitlements } = require('@/platform/entitlements');
   const { expiresAt } = await entitlements.current();
   jest.useFakeTimers({ now: Date.parse(expiresAt) });
-  const checked = require('@/features/paywall/hooks/useUnlocked').checkEntitlement();
+  const checked = require('@/features/paywall/hooks/useIsFeatureUnlocked').checkEntitlement();
   jest.useRealTimers();
   await checked;
   await screen.findByText(/^Fares are separate/);

@@ -1,11 +1,11 @@
-import { fasterThanNext, groupBoard } from '@/features/departures/model/board';
-import { changeDetails, marginLabel } from '@/features/departures/model/changeLabels';
+import { rowFasterThanNextTrain, groupBoard } from '@/features/departures/model/board';
+import { changeDetailLines, changeMarginLabel } from '@/features/departures/model/changeLabels';
 import { nextTrainRemarks } from '@/features/departures/model/nextTrainRemarks';
-import { adviceFor, rowLabels } from '@/features/departures/model/rowLabels';
-import { connectionRow, extendRows, rowKey } from '@/features/departures/model/rows';
+import { alternativeTrainAdvice, rowLabels } from '@/features/departures/model/rowLabels';
+import { connectionRow, appendLaterBoardRows, rowKey } from '@/features/departures/model/rows';
 import { isBeyondSearch } from '@/features/departures/model/search';
-import { groupByHour, selectRows } from '@/features/departures/model/timetable';
-import { at, msAt, railway, train } from './samples';
+import { groupByHour, selectTimetableRows } from '@/features/departures/model/timetable';
+import { at, msAt, sampleIndex, train } from './samples';
 
 const direct = (due, arrives, facts) => train({ due, arrivesAt: at(arrives), ...facts });
 
@@ -40,12 +40,12 @@ const searched = (rows, rest) => ({ rows, mode: 'leaveAt', atMs: msAt(0), ...res
 
 const remarks = (rows) => {
   const board = groupBoard(rows, msAt(0));
-  return nextTrainRemarks({ row: board.next, railway, toId: 'B' }, board).map(({ text }) => text);
+  return nextTrainRemarks({ row: board.next, stationIndex: sampleIndex, toId: 'B' }, board).map(({ text }) => text);
 };
 
 test('a connection that leaves now leads the board, and a direct train hours away stays listed', () => {
-  const board = groupBoard(extendRows([direct(198, 250)], [withChange(5, 58)]), msAt(0));
-  expect(rowLabels({ row: board.next, railway, toId: 'B' })).toMatchObject({
+  const board = groupBoard(appendLaterBoardRows([direct(198, 250)], [withChange(5, 58)]), msAt(0));
+  expect(rowLabels({ row: board.next, stationIndex: sampleIndex, toId: 'B' })).toMatchObject({
     via: 'Change at Alder',
     arrival: { time: '08:58', duration: '53 min' },
   });
@@ -66,7 +66,7 @@ test('an older source doubles no row, and brings back none that has left or is c
   const beyond = older.filter(
     (row) => !row.connection || isBeyondSearch(row, searched(known.slice(0, 2))),
   );
-  expect(extendRows(known, beyond).map(rowKey)).toEqual([
+  expect(appendLaterBoardRows(known, beyond).map(rowKey)).toEqual([
     'via-8',
     'train-10 1',
     'train-20 1',
@@ -88,7 +88,7 @@ test('the card names a later train that arrives sooner, unless that one is in do
     'With a change, the 08:09 gets there 25 min sooner',
   ]);
   const doubtful = direct(9, 45, { hints: [{ stationId: 'B', kind: 'MaySkip' }] });
-  expect(fasterThanNext(groupBoard([direct(5, 70), doubtful], msAt(0)))).toBeUndefined();
+  expect(rowFasterThanNextTrain(groupBoard([direct(5, 70), doubtful], msAt(0)))).toBeUndefined();
 });
 
 test('a strong hint, a cancellation and a skip each name the next train with no doubt, and its cost', () => {
@@ -106,7 +106,7 @@ test('a strong hint, a cancellation and a skip each name the next train with no 
     'To be safe, take the 08:20: 17 min later',
   ]);
   expect(remarks(rows.slice(0, 3))).toContain('No later train listed here is a safer choice.');
-  expect(rows.slice(1).map((row) => adviceFor(row, rows))).toEqual([
+  expect(rows.slice(1).map((row) => alternativeTrainAdvice(row, rows))).toEqual([
     'Take the 08:20 instead: 12 min later',
     'Take the 08:20 instead: 7 min later',
     undefined,
@@ -115,11 +115,11 @@ test('a strong hint, a cancellation and a skip each name the next train with no 
 
 test('a change gives its margin, both tracks, what delays have cost it and how often it was made', () => {
   const { connection } = withChange(5, 58, { plannedSpareMin: 7, history: { made: 17, days: 20 } });
-  expect(marginLabel(connection.changes[0])).toMatchObject({
+  expect(changeMarginLabel(connection.changes[0])).toMatchObject({
     text: '3 min to spare',
     tone: 'warning',
   });
-  expect(changeDetails(connection, 0, railway)).toEqual([
+  expect(changeDetailLines(connection, 0, sampleIndex)).toEqual([
     'Track 2 to Track 5 predicted',
     '8 min between the trains',
     'Delays have taken 4 min from this change',
@@ -128,9 +128,9 @@ test('a change gives its margin, both tracks, what delays have cost it and how o
 });
 
 test('an arrival in another zone names it, and the duration is the real one', () => {
-  const zoned = { ...railway, station: () => ({ timeZoneName: 'CT' }) };
+  const zoned = { ...sampleIndex, station: () => ({ timeZoneName: 'CT' }) };
   const row = train({ arrivesAt: '2027-01-06T08:25:00-06:00' });
-  expect(rowLabels({ row, railway: zoned, toId: 'B' }).arrival).toEqual({
+  expect(rowLabels({ row, stationIndex: zoned, toId: 'B' }).arrival).toEqual({
     time: '08:25 CT',
     duration: '1 h 15 min',
   });
@@ -142,7 +142,7 @@ describe('the timetable', () => {
     rows: [-470, -30, 5, 20, 70, 970].map((due) => direct(due, due + 40)),
   };
   const leaving = (query, now, search) =>
-    selectRows(day, query, now, false, search).rows.map(({ scheduledAt }) =>
+    selectTimetableRows(day, query, now, false, search).rows.map(({ scheduledAt }) =>
       scheduledAt.slice(8, 16),
     );
 
@@ -161,7 +161,7 @@ describe('the timetable', () => {
   test('Arrive by lists the latest first, and hides trains that have left', () => {
     const query = { mode: 'arriveBy', time: '09:00' };
     expect(leaving(query, at(0))).toEqual(['06T08:20', '06T08:05']);
-    expect(selectRows(day, query, at(0), false).earlierCount).toBe(2);
+    expect(selectTimetableRows(day, query, at(0), false).earlierCount).toBe(2);
     expect(leaving(query, at(-1440))).toHaveLength(4);
   });
 

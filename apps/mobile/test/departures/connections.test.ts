@@ -97,7 +97,7 @@ test('the app opens on the usual direction for the hour, and keeps a swap throug
   expect(network().requests.filter(({ method }) => method !== 'get')).toEqual([]);
 });
 
-test('a connection opens its legs and a leg its train, and a delay that breaks it gives the next way on', async () => {
+test('a connection opens its legs and a leg its train, and a delay that breaks it gives an alternative', async () => {
   const { tripId, tripNumber, onwardTripNumber } = standIn.examples.connection;
   const { screen, tap } = openBranchBoard();
   await tap(new RegExp(`${WITH_CHANGE.source}.*, Train ${tripNumber}\\b`));

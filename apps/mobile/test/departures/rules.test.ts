@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { isBoardable } from '@/components/rail/trainLabels';
-import { groupBoard, unusableBefore } from '@/features/departures/model/board';
+import { groupBoard, unboardableBeforeNext } from '@/features/departures/model/board';
 import { rowLabels } from '@/features/departures/model/rowLabels';
-import { ageRow } from '@/features/departures/model/rows';
+import { toLastKnownRow } from '@/features/departures/model/rows';
 import { statusLabel } from '@/lib/labels';
 import { expectedAt, minutesUntil, stalenessOf } from '@/lib/staleness';
-import { countdownLabel, formatDateTime, formatOtherDay } from '@/lib/times';
-import { at, boardOf, stopTime, LIVE, msAt, railway, train } from './samples';
+import { countdownLabel, formatDateTime, formatDayUnlessToday } from '@/lib/times';
+import { at, boardOf, stopTime, LIVE, msAt, sampleIndex, train } from './samples';
 
 const anyTrain = fc
   .record({
@@ -30,7 +30,7 @@ const anyDisplayedBoard = fc
     const [reply, nowMs] = [boardOf(trains, { feed }), msAt(minutes)];
     const staleness = stalenessOf(reply, { receivedMs: msAt(0), notRefreshing }, nowMs);
     const board = groupBoard(
-      trains.map((row) => ageRow(row, staleness)),
+      trains.map((row) => toLastKnownRow(row, staleness)),
       nowMs,
     );
     const shown = [board.next ?? [], board.soon, board.later, board.past].flat();
@@ -91,12 +91,12 @@ test('the focus names the earlier trains that are of no use', () => {
   ];
   const board = groupBoard(trains, msAt(0));
   expect(board.next).toBe(trains[2]);
-  expect(unusableBefore(board)).toEqual([trains[0]]);
+  expect(unboardableBeforeNext(board)).toEqual([trains[0]]);
 });
 
 test('a long delay outlasts the feed, and a train that nobody saw leave is only scheduled to have left', () => {
   const old = { outdated: true, feed: 'Timetable' };
-  expect(statusLabel(ageRow(stopTime({ late: 12, announcement: 'Boarding' }), old)).text).toBe(
+  expect(statusLabel(toLastKnownRow(stopTime({ late: 12, announcement: 'Boarding' }), old)).text).toBe(
     'Late 12 min',
   );
   expect(statusLabel(stopTime({ passed: true, late: null })).text).toBe('Scheduled to have left');
@@ -107,7 +107,7 @@ test('a long delay outlasts the feed, and a train that nobody saw leave is only 
 test('Field case 31: a row is one sentence, and its minutes are spoken as minutes', () => {
   const hints = [{ stationId: 'B', kind: 'MaySkip' }];
   const late = train({ late: 11, track: '7', previousTrack: '5', arrivesAt: at(45), hints });
-  expect(rowLabels({ row: late, railway, toId: 'B' }).spoken).toBe(
+  expect(rowLabels({ row: late, stationIndex: sampleIndex, toId: 'B' }).spoken).toBe(
     '08:10 to Cedar, expected at 08:21, Late by 11 minutes, Track 7, was 5, ' +
       'May skip Birch – Unconfirmed, arrives at Birch at 08:45, 24 minutes, River Line, Train 101',
   );
@@ -120,7 +120,7 @@ test('Field case 31: a row is one sentence, and its minutes are spoken as minute
 test('a train that skips the destination says so and promises no arrival', () => {
   const words = rowLabels({
     row: train({ arrivesAt: at(45), arrivalSkipped: true }),
-    railway,
+    stationIndex: sampleIndex,
     toId: 'B',
   });
   expect(words.arrival).toBeUndefined();
@@ -147,17 +147,17 @@ test('offline for 11 minutes, a train 4 minutes late keeps the estimate at both 
     { receivedMs: msAt(0), notRefreshing: true },
     msAt(11),
   );
-  const row = ageRow(
+  const row = toLastKnownRow(
     train({ due: 20, late: 4, arrivesAt: at(54), scheduledArrivalAt: at(50) }),
     staleness,
   );
-  expect(rowLabels({ row, railway, toId: 'B' }).spoken).toContain(
+  expect(rowLabels({ row, stationIndex: sampleIndex, toId: 'B' }).spoken).toContain(
     'expected at 08:24, 4 minutes late, Last known 08:00, arrives at Birch at 08:54',
   );
 });
 
 test('a row has the operator’s notes in brief', () => {
-  const notes = (facts) => rowLabels({ row: train(facts), railway }).notes.map(({ text }) => text);
+  const notes = (facts) => rowLabels({ row: train(facts), stationIndex: sampleIndex }).notes.map(({ text }) => text);
   expect(
     notes({ mode: 'Bus', mayLeaveEarly: true, flagStop: true, peak: false, crowding: 'Heavy' }),
   ).toEqual(['Bus', 'May leave early', 'Flag stop', 'Off-peak', 'Heavy crowding']);
@@ -166,6 +166,6 @@ test('a row has the operator’s notes in brief', () => {
 
 test('just before midnight, the first morning train is tomorrow’s and the last night train is not', () => {
   const [lateEvening, lastTrain, firstTrain] = [950, 980, 1260];
-  expect(formatOtherDay(at(lastTrain), msAt(lateEvening))).toBeUndefined();
-  expect(formatOtherDay(at(firstTrain), msAt(lateEvening))).toBe('Tomorrow');
+  expect(formatDayUnlessToday(at(lastTrain), msAt(lateEvening))).toBeUndefined();
+  expect(formatDayUnlessToday(at(firstTrain), msAt(lateEvening))).toBe('Tomorrow');
 });

@@ -1,4 +1,4 @@
-import { computeStatus } from '@rail/shared/rules/status';
+import { computeTrainStatus } from '@rail/shared/rules/status';
 import { isoWithOffsetOf } from '@rail/shared/rules/wall-clock';
 import '@/i18n/setup';
 
@@ -26,7 +26,7 @@ export function stopTime({
     stationId: 'A',
     scheduledAt: at(due),
     estimatedAt: estimatedMs && at(due + late),
-    ...computeStatus({
+    ...computeTrainStatus({
       scheduledMs: msAt(due),
       estimatedMs,
       cancelled: off,
@@ -49,7 +49,7 @@ export function boardOf(departures, rest) {
   return { departures, later: [], mayAlsoStop: [], updatedAt: at(0), feed: 'Live', ...rest };
 }
 
-export const railway = {
+export const sampleIndex = {
   stationName: (id) => ({ A: 'Alder', B: 'Birch' })[id],
   station: (id) => ({ id }),
   line: () => ({ name: 'River Line' }),

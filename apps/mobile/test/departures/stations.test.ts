@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { withStation, withFavoriteToggled } from '@/storage/myStations';
+import { withChosenStation, withFavoriteToggled } from '@/storage/myStations';
 import { createStationSearch, trainNumberIn } from '@/features/stations/model/search';
 
 const NAMES = [
@@ -54,7 +54,7 @@ test('From and To are never the same station', () => {
   const choice = fc.tuple(fc.constantFrom('from', 'to'), fc.constantFrom('A', 'B', 'C'));
   fc.assert(
     fc.property(fc.array(choice, { minLength: 1 }), (choices) => {
-      const ends = choices.reduce((before, [end, id]) => withStation(before, end, id), {});
+      const ends = choices.reduce((before, [end, id]) => withChosenStation(before, end, id), {});
       const [end, id] = choices.at(-1);
       expect(ends[`${end}Id`] ?? ends.fromId).toBe(id);
       expect(ends.fromId).not.toBe(ends.toId);
@@ -64,9 +64,9 @@ test('From and To are never the same station', () => {
 });
 
 test('choosing the From station as To keeps From, or turns a whole trip round', () => {
-  expect(withStation({ fromId: 'A' }, 'to', 'A')).toEqual({ fromId: 'A' });
-  expect(withStation({ fromId: 'A', toId: 'B' }, 'to', 'A')).toEqual({ fromId: 'B', toId: 'A' });
-  expect(withStation({ fromId: 'A' }, 'to', 'B')).toEqual({ fromId: 'A', toId: 'B' });
+  expect(withChosenStation({ fromId: 'A' }, 'to', 'A')).toEqual({ fromId: 'A' });
+  expect(withChosenStation({ fromId: 'A', toId: 'B' }, 'to', 'A')).toEqual({ fromId: 'B', toId: 'A' });
+  expect(withChosenStation({ fromId: 'A' }, 'to', 'B')).toEqual({ fromId: 'A', toId: 'B' });
 });
 
 test.each([

@@ -86,7 +86,7 @@ test('stations that could not be read are not written over', async () => {
   await screen.findByRole('button', { name: 'From: Canal Street' });
 });
 
-test('an unreadable passport says so, and is written over only at the rider’s word', async () => {
+test('an unreadable passport says so, and is written over only when the rider confirms', async () => {
   storage().set('passport', '[{"state":"comple');
   const { screen, tap } = openApp(standIn.url, '/passport');
   await tap('Subscribe');

@@ -1,8 +1,8 @@
 import '@/i18n/setup';
 import fc from 'fast-check';
 import { mergeServerTicket } from '@/features/tickets/model/storedTicket';
-import { findOffer, passSpansTrip } from '@/features/tickets/model/ticketOffer';
-import { ridesToSpend, stackTickets } from '@/features/tickets/model/ticketStacks';
+import { findTicketToOffer, passSpansTrip } from '@/features/tickets/model/ticketOffer';
+import { ridesToActivate, stackTickets } from '@/features/tickets/model/ticketStacks';
 import { compareTicketViews, toTicketView } from '@/features/tickets/model/ticketView';
 import { planExpiryNotices } from '@/features/tickets/notices/expiryNotices';
 import { ACTIVE, ticket } from './samples';
@@ -58,7 +58,7 @@ describe('stacks of rides', () => {
       const stacks = stackTickets(all);
       expect(idsOf(stacks.flatMap(({ views }) => views)).sort()).toEqual(idsOf(all).sort());
       for (const stack of stacks.filter(({ views }) => views.length > 1)) {
-        const [spent] = ridesToSpend(stack, 1, [stack.views.at(-1).ticket.id]);
+        const [spent] = ridesToActivate(stack, 1, [stack.views.at(-1).ticket.id]);
         for (const view of stack.views) {
           expect(view).toMatchObject({
             displayStatus: 'Ready',
@@ -75,7 +75,7 @@ describe('stacks of rides', () => {
   test('the ride that was picked goes first among equals, and a refused one blocks no other', () => {
     const ride = { bundle: { id: 'a', size: 10 } };
     const [stack] = stackTickets(viewsOf({ ...ride, setback: { kind: 'refused' } }, ride, ride));
-    expect(idsOf(ridesToSpend(stack, 3, [ticket(2).id]))).toEqual(['T2', 'T1', 'T0']);
+    expect(idsOf(ridesToActivate(stack, 3, [ticket(2).id]))).toEqual(['T2', 'T1', 'T0']);
   });
 });
 
@@ -110,14 +110,14 @@ describe('the ticket offered for Alder to Birch', () => {
       undefined,
     ],
   ])('%s', (_, tickets, id) => {
-    expect(findOffer(viewsOf(...tickets), { ...trip, peak: null })?.ticket.operatorTicketId).toBe(
+    expect(findTicketToOffer(viewsOf(...tickets), { ...trip, peak: null })?.ticket.operatorTicketId).toBe(
       id,
     );
   });
 
   test('is off-peak for a train known to be off-peak, or when there is no other', () => {
     const offered = (peak, ...tickets) =>
-      findOffer(viewsOf(...tickets), { ...trip, peak }).ticket.farePeriod;
+      findTicketToOffer(viewsOf(...tickets), { ...trip, peak }).ticket.farePeriod;
     expect(
       [true, null, false].map((peak) => offered(peak, offPeak, { farePeriod: 'Peak' })),
     ).toEqual(['Peak', 'Peak', 'OffPeak']);

@@ -8,15 +8,15 @@ import {
   activationWindowOf,
 } from '@/features/tickets/model/activationPlan';
 import { mergeServerTicket } from '@/features/tickets/model/storedTicket';
-import { appearanceOf } from '@/features/tickets/model/ticketAppearance';
+import { ticketAppearanceOf } from '@/features/tickets/model/ticketAppearance';
 import { activationSummaryOf } from '@/features/tickets/model/activationSummary';
 import { compareTicketViews, toTicketView } from '@/features/tickets/model/ticketView';
-import { cardCaption, countdownOf, endText } from '@/features/tickets/model/ticketText';
+import { cardCaption, ticketCountdownOf, ticketEndText } from '@/features/tickets/model/ticketText';
 import { TicketStore } from '@/features/tickets/storage/ticketStore';
 import { cipher } from '@/platform/cipher';
 import { openDatabase } from '@/platform/database';
 import { keychain } from '@/platform/keychain';
-import { advanceClock, advanceToServer, estimateServerTime, syncToServer } from '@/lib/clockSync';
+import { advanceClock, advanceClockToServer, estimateServerTime, syncClockToServer } from '@/lib/clockSync';
 import { ACTIVE, ticket } from './samples';
 
 const HOUR = 3_600_000;
@@ -26,7 +26,7 @@ const requireAccountId = async () => 'account';
 const at = (ms) => ({ atLeast: ms, likely: ms, setBack: false });
 
 describe('the clock', () => {
-  const synced = syncToServer(
+  const synced = syncClockToServer(
     { at: { wallMs: 5, monotonicMs: 0 }, offsetMs: 0, atLeast: 0 },
     EIGHT_AM,
   );
@@ -71,14 +71,14 @@ describe('the clock', () => {
     const late = after(synced, { asleep: 3 * HOUR });
     const unconfirmed = toTicketView(stored(1, ACTIVE), estimateServerTime(late));
     expect(unconfirmed).toMatchObject({ displayStatus: 'Expired', warning: 'endUnconfirmed' });
-    expect(appearanceOf(unconfirmed)).toMatchObject({
+    expect(ticketAppearanceOf(unconfirmed)).toMatchObject({
       label: 'Expired, time unconfirmed',
       tone: 'warning',
     });
-    const toldAt = (ms) =>
-      toTicketView(stored(1, ACTIVE), estimateServerTime(syncToServer(late, ms)));
-    expect(toldAt(EIGHT_AM + 3 * HOUR)).toMatchObject({ displayStatus: 'Expired', warning: null });
-    expect(toldAt(EIGHT_AM + HOUR)).toMatchObject({ displayStatus: 'Active', warning: null });
+    const displayedAt = (ms) =>
+      toTicketView(stored(1, ACTIVE), estimateServerTime(syncClockToServer(late, ms)));
+    expect(displayedAt(EIGHT_AM + 3 * HOUR)).toMatchObject({ displayStatus: 'Expired', warning: null });
+    expect(displayedAt(EIGHT_AM + HOUR)).toMatchObject({ displayStatus: 'Active', warning: null });
   });
 
   test('a reply that may come from a cache never turns either time back', () => {
@@ -87,7 +87,7 @@ describe('the clock', () => {
       fc.integer({ min: -HOUR, max: 2 * HOUR }),
       (asleep, sentAt) => {
         const time = estimateServerTime(
-          advanceToServer(after(synced, { asleep }), EIGHT_AM + sentAt),
+          advanceClockToServer(after(synced, { asleep }), EIGHT_AM + sentAt),
         );
         expect(time.atLeast).toBe(EIGHT_AM + Math.max(0, sentAt));
         expect(time.likely).toBe(EIGHT_AM + Math.max(asleep, sentAt));
@@ -97,31 +97,31 @@ describe('the clock', () => {
   });
 
   test('a slow reply does not turn the time back, but a corrected server does', () => {
-    expect(estimateServerTime(syncToServer(synced, EIGHT_AM - 9000))).toEqual(at(EIGHT_AM));
-    expect(estimateServerTime(syncToServer(synced, EIGHT_AM - HOUR))).toEqual(at(EIGHT_AM - HOUR));
+    expect(estimateServerTime(syncClockToServer(synced, EIGHT_AM - 9000))).toEqual(at(EIGHT_AM));
+    expect(estimateServerTime(syncClockToServer(synced, EIGHT_AM - HOUR))).toEqual(at(EIGHT_AM - HOUR));
   });
 });
 
 test('a ticket ends at its expiry or the end of its window, whichever is first', () => {
   const cutShort = stored(1, { ...ACTIVE, expiresAt: '2027-01-06T09:00:00-05:00' });
   expect(toTicketView(cutShort, at(EIGHT_AM + HOUR - 1)).displayStatus).toBe('Active');
-  expect(endText(toTicketView(cutShort, at(EIGHT_AM + HOUR)), EIGHT_AM)).toBe('Ended today, 09:00');
+  expect(ticketEndText(toTicketView(cutShort, at(EIGHT_AM + HOUR)), EIGHT_AM)).toBe('Ended today, 09:00');
   const expiry = Date.parse(ticket(2).expiresAt);
   expect(toTicketView(stored(2), at(expiry - 73 * HOUR)).warning).toBeNull();
   expect(toTicketView(stored(2), at(expiry - 72 * HOUR)).warning).toBe('expiresSoon');
-  expect(endText(toTicketView(stored(2), at(expiry)), expiry)).toBe('Expired unused today, 08:00');
+  expect(ticketEndText(toTicketView(stored(2), at(expiry)), expiry)).toBe('Expired unused today, 08:00');
 });
 
 test('a date in another year gives its year', () => {
   const view = toTicketView(stored(1, { expiresAt: '2028-01-09T08:00:00-05:00' }), at(EIGHT_AM));
   expect(cardCaption(view, EIGHT_AM)).toMatch(/Expires Sun\s9\sJan\s2028$/);
-  expect(endText(view, EIGHT_AM)).toBe('Expires Sun 9 Jan 2028, 08:00');
-  expect(endText(toTicketView(stored(1), at(EIGHT_AM)), EIGHT_AM)).toBe('Expires Fri 5 Feb, 08:00');
+  expect(ticketEndText(view, EIGHT_AM)).toBe('Expires Sun 9 Jan 2028, 08:00');
+  expect(ticketEndText(toTicketView(stored(1), at(EIGHT_AM)), EIGHT_AM)).toBe('Expires Fri 5 Feb, 08:00');
 });
 
 test('a countdown ticks in seconds, is spoken in words, and reads as days for a pass', () => {
   const left = (activeUntil) =>
-    countdownOf(toTicketView(stored(1, { ...ACTIVE, activeUntil }), at(EIGHT_AM)), EIGHT_AM);
+    ticketCountdownOf(toTicketView(stored(1, { ...ACTIVE, activeUntil }), at(EIGHT_AM)), EIGHT_AM);
   expect(left('2027-01-06T10:01:05-05:00')).toEqual({
     text: '2:01:05',
     spoken: '2 hours 1 minute left',

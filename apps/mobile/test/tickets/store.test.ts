@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { issuedTicket } from '@rail/shared/schemas/tickets';
-import { isOtherAccounts } from '@/features/tickets/model/storedTicket';
+import { belongsToOtherAccount } from '@/features/tickets/model/storedTicket';
 import { NotSavedError, TicketStore } from '@/features/tickets/storage/ticketStore';
 import { cipher } from '@/platform/cipher';
 import { openDatabase } from '@/platform/database';
@@ -252,7 +252,7 @@ test('every field of an issued ticket is stored, and reaches a backup', async ()
 describe('ownership', () => {
   const listFor = (accountId, ...tickets) => ({ tickets, readAt: 0, accountId, complete: true });
   const setApart = (store, accountId) =>
-    storedTickets(store).map((each) => isOtherAccounts(each, accountId));
+    storedTickets(store).map((each) => belongsToOtherAccount(each, accountId));
 
   test('a ticket is an account’s only once the server lists it, and may have several owners', async () => {
     const store = await launchWith(ticket(1));

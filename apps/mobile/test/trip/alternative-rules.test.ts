@@ -4,8 +4,8 @@ import { createElement } from 'react';
 import { connectionsResource } from '@/api/connections';
 import { resourceQuery } from '@/api/resource';
 import { comingRows, useLiveBoard } from '@/features/departures';
-import { adviceFor } from '@/features/departures/model/rowLabels';
-import { useAlternative } from '@/features/trip/hooks/useAlternative';
+import { alternativeTrainAdvice } from '@/features/departures/model/rowLabels';
+import { useAlternativeDeparture } from '@/features/trip/hooks/useAlternativeDeparture';
 import { at, boardOf, train } from '../departures/samples';
 
 // A screen that is not in view asks for nothing, and shows the replies that it has.
@@ -31,10 +31,10 @@ test('the board and the detail name the same connection in place of a cancelled 
   reply(connectionsResource('A', 'B'), { feed: 'Live', connections: [connection] });
 
   const { result } = renderHook(
-    () => [useLiveBoard('A', 'B').board, useAlternative({ ...cancelled, toId: 'B' })],
+    () => [useLiveBoard('A', 'B').board, useAlternativeDeparture({ ...cancelled, toId: 'B' })],
     { wrapper: ({ children }) => createElement(QueryClientProvider, { client }, children) },
   );
   const [board, alternative] = result.current;
-  expect(adviceFor(cancelled, comingRows(board))).toBe('Take the 08:15 instead: 15 min later');
+  expect(alternativeTrainAdvice(cancelled, comingRows(board))).toBe('Take the 08:15 instead: 15 min later');
   expect(alternative).toMatchObject({ departure: { connection }, extraMinutes: 15 });
 });

@@ -1,6 +1,6 @@
 import { tripFacts } from '@rail/shared/schemas/explain';
 import { explainFactsOf } from '@/features/explain/model/facts';
-import { matchesFacts } from '@/features/explain/model/matchesFacts';
+import { answerMatchesFacts } from '@/features/explain/model/answerMatchesFacts';
 import { sampleTrip } from './helpers';
 
 const NAMES = { A: 'Alder', B: 'Birch', C: '14th Street', D: 'Damson', E: 'Elm' };
@@ -12,7 +12,7 @@ test.each([
   'It is 7 minutes late, and leaves Birch at 08:17 from track 5.',
   'It leaves Birch at 8:17 AM.',
   'Track 3 is predicted at 14th Street.',
-])('a model may say: %s', (answer) => expect(matchesFacts(answer, factsWith())).toBe(true));
+])('a model may say: %s', (answer) => expect(answerMatchesFacts(answer, factsWith())).toBe(true));
 
 test.each([
   '',
@@ -28,7 +28,7 @@ test.each([
   'It uses tracks 5 and 6.',
   'It leaves Elm from track 5.',
   'It leaves 14th Street from track 3.',
-])('a model may not say: %s', (answer) => expect(matchesFacts(answer, factsWith())).toBe(false));
+])('a model may not say: %s', (answer) => expect(answerMatchesFacts(answer, factsWith())).toBe(false));
 
 test('a model must tell a hint, and must call it unconfirmed', () => {
   const hint = {
@@ -40,9 +40,9 @@ test('a model must tell a hint, and must call it unconfirmed', () => {
     runs: Array(5),
   };
   const facts = factsWith({ hints: [hint] });
-  expect(matchesFacts('It may skip Damson, but that is unconfirmed.', facts)).toBe(true);
-  expect(matchesFacts('It skips Damson. That is unconfirmed.', facts)).toBe(false);
-  expect(matchesFacts('It is 7 minutes late.', facts)).toBe(false);
+  expect(answerMatchesFacts('It may skip Damson, but that is unconfirmed.', facts)).toBe(true);
+  expect(answerMatchesFacts('It skips Damson. That is unconfirmed.', facts)).toBe(false);
+  expect(answerMatchesFacts('It is 7 minutes late.', facts)).toBe(false);
 });
 
 test('the facts of a train with many long alerts still fit the request, and hold no id or date', () => {
@@ -54,6 +54,6 @@ test('the facts of a train with many long alerts still fit the request, and hold
 
 test('a model must say that an old delay is only the last known one', () => {
   const facts = { ...factsWith(), lastKnownAt: '07:55' };
-  expect(matchesFacts('It is 7 minutes late.', facts)).toBe(false);
-  expect(matchesFacts('As last known at 07:55, it is 7 minutes late.', facts)).toBe(true);
+  expect(answerMatchesFacts('It is 7 minutes late.', facts)).toBe(false);
+  expect(answerMatchesFacts('As last known at 07:55, it is 7 minutes late.', facts)).toBe(true);
 });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { withoutOverlappingBadges } from '@/features/maps/model/badges';
-import { fitCamera, toScreen, riderIndicator, panAndZoom } from '@/features/maps/model/camera';
-import { mapTrain } from '@/features/maps/model/mapData';
+import { fitCamera, toScreenPoint, riderIndicator, panAndZoom } from '@/features/maps/model/camera';
+import { toMapTrain } from '@/features/maps/model/mapData';
 import { layoutStationNames } from '@/features/maps/model/stationNames';
 import { tappedTrains } from '@/features/maps/model/tappedTrains';
 import { at, msAt } from '../departures/samples';
@@ -21,7 +21,7 @@ test('a fitted map shows every station, also when there is only one', () => {
   const nearby = fc.record({ lat: degrees(5).map((lat) => lat + 45), lon: degrees(5) });
   fc.assert(
     fc.property(fc.array(nearby, { minLength: 1 }), (places) =>
-      places.every((place) => inViewport(toScreen(place, fitCamera(places, viewport), viewport))),
+      places.every((place) => inViewport(toScreenPoint(place, fitCamera(places, viewport), viewport))),
     ),
     { seed: 10 },
   );
@@ -32,7 +32,7 @@ test('the rider’s marker stays in view from anywhere, and is a dot only where 
     fc.property(fc.record({ lat: degrees(89), lon: degrees(180) }), (rider) => {
       const point = riderIndicator(rider, camera, viewport);
       expect(inViewport(point)).toBe(true);
-      expect(point.kind).toBe(inViewport(toScreen(rider, camera, viewport)) ? 'dot' : 'pointer');
+      expect(point.kind).toBe(inViewport(toScreenPoint(rider, camera, viewport)) ? 'dot' : 'pointer');
     }),
     { seed: 10, examples: [[{ lat: 40.5, lon: -74.5 }]] },
   );
@@ -51,8 +51,8 @@ test('the pointer sits on the side of the rider, and points at them', () => {
 
 test('a drag moves the map by as much as the finger', () => {
   const place = { lat: 40.2, lon: -74.1 };
-  const { x, y } = toScreen(place, camera, viewport);
-  expect(toScreen(place, panAndZoom(camera, { x: 30, y: -12 }, 1), viewport)).toEqual({
+  const { x, y } = toScreenPoint(place, camera, viewport);
+  expect(toScreenPoint(place, panAndZoom(camera, { x: 30, y: -12 }, 1), viewport)).toEqual({
     x: expect.closeTo(x + 30),
     y: expect.closeTo(y - 12),
   });
@@ -60,7 +60,7 @@ test('a drag moves the map by as much as the finger', () => {
 
 test('a train is filled only while its reported fix is under two minutes old', () => {
   const mark = (source, minutes, delayMin = 0) =>
-    mapTrain({ source, reportedAt: at(0), delayMin }, undefined, msAt(minutes));
+    toMapTrain({ source, reportedAt: at(0), delayMin }, undefined, msAt(minutes));
   expect(mark('Reported', 1.9).reported).toBe(true);
   expect(mark('Reported', 2).reported).toBe(false);
   expect(mark('Estimated', 0).reported).toBe(false);

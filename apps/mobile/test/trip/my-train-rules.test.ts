@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { knownProblems, statusChanges } from '@/features/myTrain/model/changes';
+import { announcedChangeProblems, legStatusChanges } from '@/features/myTrain/model/changes';
 import {
   advanceLeg,
   canHaveBoarded,
@@ -19,7 +19,7 @@ const stateAt = (trip, minute, saved = leg) => advanceLeg(saved, trip, msAt(minu
 function announcementsOf(trips) {
   let { announced } = leg;
   return trips.map((trip) => {
-    const changes = statusChanges(announced, trip, legStops(leg, trip));
+    const changes = legStatusChanges(announced, trip, legStops(leg, trip));
     announced = { ...announced, ...changes };
     return changes;
   });
@@ -122,9 +122,9 @@ test('a change that wavers around tight is announced once, until it has been saf
     connection: { changes: [{ spareMin, plannedSpareMin: 4 }] },
     problem: spareMin < 0 ? { kind: 'TightChange', stationId: 'D' } : null,
   });
-  const known = knownProblems([], check(-1));
+  const known = announcedChangeProblems([], check(-1));
   expect(known).toHaveLength(1);
-  expect([0, -2, 3].map((spareMin) => knownProblems(known, check(spareMin)))).toEqual([
+  expect([0, -2, 3].map((spareMin) => announcedChangeProblems(known, check(spareMin)))).toEqual([
     known,
     known,
     [],
@@ -137,7 +137,7 @@ test('the card gives the departure, then the next stop, and says when it has onl
       leg,
       lastLeg: leg,
       reply,
-      railway: sampleStations(),
+      stationIndex: sampleStations(),
       freshness: { ...staleness, nowMs: msAt(5) },
     });
   expect(card(sampleTrip())).toMatchObject({
@@ -160,12 +160,12 @@ test('the card gives the departure, then the next stop, and says when it has onl
 test('a late arrival is announced and shown as late, though the train leaves there on time', () => {
   const reply = lateIntoWait();
   const pinned = tripLeg(sampleTrip(), ...sampleTrip().stops);
-  expect(statusChanges(pinned.announced, reply, legStops(pinned, reply))).toEqual({ delayMin: 8 });
+  expect(legStatusChanges(pinned.announced, reply, legStops(pinned, reply))).toEqual({ delayMin: 8 });
   const { labels } = myTrainSummary({
     leg: pinned,
     lastLeg: pinned,
     reply,
-    railway: sampleStations(),
+    stationIndex: sampleStations(),
     freshness: { ...LIVE, nowMs: msAt(5) },
   });
   expect(labels.map(({ text }) => text)).toEqual(['Late 8 min']);

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { tripLeg } from '@/features/myTrain/model/leg';
 import { ownTrainsFirst } from '@/features/passport/model/insights';
-import { ticketRide } from '@/features/passport/model/entry';
-import { ridesOf, visitedStationsAndLines } from '@/features/passport/model/rides';
+import { rideFromTicket } from '@/features/passport/model/entry';
+import { completedRidesOf, visitedStationsAndLines } from '@/features/passport/model/rides';
 import { at } from '../departures/samples';
 import { sampleStations, sampleTrip } from './helpers';
 
@@ -12,12 +12,12 @@ const stations = [
   { id: 'D', name: 'Damson', lineIds: ['R'] },
 ];
 const ticket = (id, minute, origin = 'ST ALDER', destination = 'Damson', status = 'Active') =>
-  ticketRide(
+  rideFromTicket(
     { id, origin, destination, status, activatedAt: minute === null ? null : at(minute) },
     stations,
   );
 
-const railway = sampleStations({
+const sampleIndex = sampleStations({
   A: stations[0],
   B: stations[1],
   X: { lineIds: ['S'] },
@@ -49,18 +49,18 @@ test.each([
       { ...ticket('1', -15), fromStationId, toStationId },
       trackedRide(sampleTrip(), 1, 3),
     ];
-    expect(ridesOf(entries, railway)).toHaveLength(count);
+    expect(completedRidesOf(entries, sampleIndex)).toHaveLength(count);
   },
 );
 
 test('a ticket that is good in either direction belongs to a ride the other way', () => {
   const reversed = { ...ticket('1', 0, 'Damson', 'St. Alder'), eitherDirection: true };
-  expect(ridesOf([reversed, tracked], railway)).toHaveLength(1);
+  expect(completedRidesOf([reversed, tracked], sampleIndex)).toHaveLength(1);
 });
 
 test('a ticket activated for a train that then runs 35 minutes late is the same ride', () => {
   expect(
-    ridesOf([ticket('1', -3), trackedRide(sampleTrip({ late: 35 }), 0, 3)], railway),
+    completedRidesOf([ticket('1', -3), trackedRide(sampleTrip({ late: 35 }), 0, 3)], sampleIndex),
   ).toHaveLength(1);
 });
 
@@ -94,7 +94,7 @@ test('a ride counts once, however many tickets were activated for it', () => {
           ...minutes.map((minute, id) => ticket(`${id}`, minute)),
           ...(onBoard ? [tracked] : []),
         ];
-        expect(ridesOf(entries, railway).map(({ entryIds }) => entryIds.length)).toEqual([
+        expect(completedRidesOf(entries, sampleIndex).map(({ entryIds }) => entryIds.length)).toEqual([
           entries.length,
         ]);
       },
@@ -104,9 +104,9 @@ test('a ride counts once, however many tickets were activated for it', () => {
 });
 
 test('the way back, and the same way later, are rides of their own', () => {
-  const rides = ridesOf(
+  const rides = completedRidesOf(
     [ticket('out', 0), ticket('back', 25, 'Damson', 'St. Alder'), ticket('later', 240)],
-    railway,
+    sampleIndex,
   );
   expect(rides.map(({ id }) => id)).toEqual(['later', 'back', 'out']);
   expect(visitedStationsAndLines(rides)).toEqual({ stationIds: ['A', 'D'], lineIds: ['R'] });

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { reminderBlocker, dueMs, reminderChange } from '@/features/reminders/model/reminder';
+import { reminderBlocker, reminderDueMs, reminderChange } from '@/features/reminders/model/reminder';
 import { at, msAt } from '../departures/samples';
 import { cancelledTrip, sampleStations, sampleTrip } from './helpers';
 
@@ -44,7 +44,7 @@ test('small moves add up, so a reminder is never two minutes from its right time
       for (const step of steps) {
         late += step;
         current = { ...current, ...reminderChange(current, sampleTrip({ late }), msAt(6)) };
-        expect(Math.abs(dueMs(current) - msAt(25 + late))).toBeLessThan(120_000);
+        expect(Math.abs(reminderDueMs(current) - msAt(25 + late))).toBeLessThan(120_000);
       }
     }),
     { seed: 4 },

@@ -3,11 +3,11 @@ import { trainProgressOf } from '@/components/rail/trainProgress';
 import { explainFactsOf } from '@/features/explain/model/facts';
 import { serviceFacts } from '@/features/trip/model/serviceFacts';
 import { statusSummary } from '@/features/trip/model/statusSummary';
-import { ownStationsOn, tripDetailOf } from '@/features/trip/model/tripDetail';
+import { riderStationsOnTrip, tripDetailOf } from '@/features/trip/model/tripDetail';
 import { at, msAt, stopTime, LIVE } from '../departures/samples';
 import { cancelledTrip, lateIntoWait, sampleStations, sampleTrip, SKIPPED } from './helpers';
 
-const railway = sampleStations();
+const sampleIndex = sampleStations();
 
 /** A train over one-letter stations, of which it has passed the first few. */
 function tripThrough(stations, passed, { hints = [], status = 'OnTime', ...facts } = {}) {
@@ -41,10 +41,10 @@ test('a hint takes its place in the timeline and leaves the official list as it 
   expect(drawn(detail)).toBe('(W)AB(X)CD');
   expect(detail.trip.stops).toEqual(trip.stops);
   expect(detail.boarding).toBeUndefined();
-  expect(timelineLabels(detail.entries[detail.initialIndex], detail, railway).spoken).toBe(
+  expect(timelineLabels(detail.entries[detail.initialIndex], detail, sampleIndex).spoken).toBe(
     'Oak, May also stop – Unconfirmed, Not an official stop',
   );
-  expect(timelineLabels(detail.entries[4], detail, railway).spoken).toBe(
+  expect(timelineLabels(detail.entries[4], detail, sampleIndex).spoken).toBe(
     'Cedar, scheduled at 08:20, May skip – Unconfirmed',
   );
 });
@@ -108,12 +108,12 @@ test('a hint about the rider’s own station leads the card, however far down th
 test('the destination’s row gives the arrival when the train waits there', () => {
   const detail = tripDetailOf(tripThrough('ABC', 0), { stationId: 'A', toId: 'B' }, LIVE);
   detail.alighting.arrivesAt = at(7);
-  expect(timelineLabels(detail.entries[1], detail, railway).caption).toBe(
+  expect(timelineLabels(detail.entries[1], detail, sampleIndex).caption).toBe(
     'Your destination · Arrives 08:07',
   );
 });
 
-function cardOf(trip, stations, staleness = LIVE, stationIndex = railway) {
+function cardOf(trip, stations, staleness = LIVE, stationIndex = sampleIndex) {
   const summary = statusSummary(tripDetailOf(trip, stations, staleness), stationIndex, {
     ...staleness,
     nowMs: msAt(5),
@@ -124,21 +124,21 @@ const lateBy = (due, late) => ({ ...stopTime({ due, late }), arrivesAt: at(due +
 
 test('on time now and late further on: the card and Explain give the delay at the rider’s station', () => {
   const trip = sampleTrip({ changes: { D: { ...lateBy(30, 13), stationId: 'D', seq: 4 } } });
-  for (const stations of [{ stationId: 'D' }, ownStationsOn(trip, { fromId: 'D' })])
+  for (const stations of [{ stationId: 'D' }, riderStationsOnTrip(trip, { fromId: 'D' })])
     expect(cardOf(trip, stations)).toMatchObject({ place: 'From Damson', labels: ['Late 13 min'] });
-  expect(explainFactsOf(trip, railway.stationName, 4)).toMatchObject({
+  expect(explainFactsOf(trip, sampleIndex.stationName, 4)).toMatchObject({
     status: 'Late',
     delayMin: 13,
     statusAt: 'Damson',
   });
-  expect(cardOf(trip, ownStationsOn(trip, { fromId: 'X' }))).toMatchObject({
+  expect(cardOf(trip, riderStationsOnTrip(trip, { fromId: 'X' }))).toMatchObject({
     place: 'At Birch',
     labels: ['On time'],
   });
 });
 
 test('a train opened with no station uses the rider’s own that it has still to reach, either way round', () => {
-  const own = (fromId, toId) => ownStationsOn(sampleTrip(), { fromId, toId });
+  const own = (fromId, toId) => riderStationsOnTrip(sampleTrip(), { fromId, toId });
   expect(own('B', 'D')).toEqual({ stationId: 'B', toId: 'D' });
   expect(own('D', 'B')).toEqual({ stationId: 'B', toId: 'D' });
   expect(cardOf(sampleTrip(), own('A', 'D')).place).toBe('Arrival at Damson');
@@ -160,7 +160,7 @@ test('a late train that is boarding says both', () => {
 
 test('a stop that the train left before it was cancelled stays passed', () => {
   const detail = tripDetailOf(cancelledTrip(), {}, LIVE);
-  const spoken = detail.entries.map((entry) => timelineLabels(entry, detail, railway).spoken);
+  const spoken = detail.entries.map((entry) => timelineLabels(entry, detail, sampleIndex).spoken);
   expect(spoken.slice(0, 2)).toEqual([
     'Alder, scheduled at 08:00, passed',
     'Birch, scheduled at 08:10, Cancelled',
@@ -229,7 +229,7 @@ test('the detail gives in full what the operator says of the train and its stops
     'May leave early · Step-free',
   );
   expect(cardOf(trip, { stationId: 'B' }).labels).toEqual(['On time', 'May leave early', 'Bus']);
-  expect(serviceFacts(tripDetailOf(sampleTrip(), {}, LIVE), railway)).toEqual([]);
+  expect(serviceFacts(tripDetailOf(sampleTrip(), {}, LIVE), sampleIndex)).toEqual([]);
 });
 
 test('zones are named only where a train’s stops mix them', () => {
@@ -251,7 +251,7 @@ test('at a timetabled wait, a rider who gets off has the arrival’s delay, and 
   expect(cardOf(trip, { stationId: 'B' }).labels).toEqual(['On time']);
   const offline = { outdated: true, feed: 'Timetable', updatedAt: at(1) };
   expect(cardOf(trip, toBirch, offline).labels[0]).toBe('Late 8 min');
-  const facts = explainFactsOf(trip, railway.stationName, 2, 2);
+  const facts = explainFactsOf(trip, sampleIndex.stationName, 2, 2);
   expect(facts).toMatchObject({ status: 'Late', delayMin: 8, statusAt: 'Birch' });
   expect(facts.stops[1]).toMatchObject({ scheduled: '08:01', estimated: '08:09' });
 

@@ -5,7 +5,7 @@ import { errorHandler } from './error-handler';
 import { PRODUCTS } from './sale';
 import type { SampleOffice } from './sample-office';
 
-export const CHECKOUT_DONE = '/stand-in/checkout-done';
+export const CHECKOUT_DONE_PATH = '/stand-in/checkout-done';
 
 export const checkoutPath = (orderId: string): string => `/stand-in/checkout/${orderId}`;
 
@@ -77,13 +77,13 @@ function orderForm(stations: readonly string[], prefill: CheckoutPrefill): strin
 export function checkoutPages({ orders, network }: SampleOffice): Router {
   const path = '/stand-in/checkout/:orderId';
   return Router()
-    .get(CHECKOUT_DONE, (_request, response) => {
+    .get(CHECKOUT_DONE_PATH, (_request, response) => {
       response.send(renderPage('<p>This checkout is over. Return to the app.</p>'));
     })
     .get(path, (request, response) => {
       const order = orders.payable(request.params.orderId);
       if (order) response.send(renderPage(orderForm(network.stations, order.prefill)));
-      else response.redirect(303, CHECKOUT_DONE);
+      else response.redirect(303, CHECKOUT_DONE_PATH);
     })
     .post(path, urlencoded(), (request, response) => {
       const form = Object.fromEntries(
@@ -91,7 +91,7 @@ export function checkoutPages({ orders, network }: SampleOffice): Router {
       );
       if (form.action === 'cancel') orders.cancel(request.params.orderId);
       else orders.pay(request.params.orderId, form);
-      response.redirect(303, CHECKOUT_DONE);
+      response.redirect(303, CHECKOUT_DONE_PATH);
     })
     .use(errorHandler);
 }

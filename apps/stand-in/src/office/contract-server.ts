@@ -5,7 +5,7 @@ import {
   type OfficeRequest,
 } from '@rail/api/modules/office/office-contract';
 import express, { type Express } from 'express';
-import { CHECKOUT_DONE, checkoutPath } from './checkout-page';
+import { CHECKOUT_DONE_PATH, checkoutPath } from './checkout-page';
 import { errorHandler } from './error-handler';
 import type { SampleOffice } from './sample-office';
 
@@ -33,14 +33,14 @@ function handlersOf({ tickets, recoveries, orders, faults, clock }: SampleOffice
     '/recoveries/resend': ({ recoveryId }) => recoveries.resend(recoveryId),
     '/orders/open': ({ orderId, email, ...prefill }) => {
       orders.open(orderId, email, prefill);
-      return { url: checkoutPath(orderId), returnUrl: CHECKOUT_DONE, origins: [] };
+      return { url: checkoutPath(orderId), returnUrl: CHECKOUT_DONE_PATH, origins: [] };
     },
     '/orders/status': ({ orderId }) => orders.status(orderId),
   };
 }
 
 /** Serves the ticket-office contract to a backend that has the key. */
-export function contractServer(office: SampleOffice, key: string): Express {
+export function officeContractServer(office: SampleOffice, key: string): Express {
   const app = express().use((request, response, next) => {
     if (request.get('authorization') !== `Bearer ${key}`) response.sendStatus(401);
     else if (office.state === 'down') response.sendStatus(503);

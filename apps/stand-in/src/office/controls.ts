@@ -4,10 +4,10 @@ import { z } from 'zod';
 import { errorHandler } from './error-handler';
 import { PANEL_SCRIPT, PANEL_SCRIPT_PATH } from './panel';
 import { saleRequest } from './sale';
-import { FAULTS, OFFICE_STATES, type SampleOffice } from './sample-office';
+import { OFFICE_FAULTS, OFFICE_STATES, type SampleOffice } from './sample-office';
 
 const oneTicket = z.object({ operatorTicketId: z.string().trim() });
-const faultRequest = oneTicket.extend({ fault: z.enum(FAULTS) });
+const faultRequest = oneTicket.extend({ fault: z.enum(OFFICE_FAULTS) });
 const eventRequest = oneTicket.extend({ event: z.enum(['refund', 'use', 'activate']) });
 const stateRequest = z.object({ state: z.enum(OFFICE_STATES) });
 const mailQuery = z.object({ to: z.string().trim().toLowerCase().optional() });

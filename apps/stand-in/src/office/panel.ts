@@ -1,5 +1,5 @@
 import { PRODUCTS } from './sale';
-import { FAULTS, OFFICE_STATES } from './sample-office';
+import { OFFICE_FAULTS, OFFICE_STATES } from './sample-office';
 
 export const PANEL_SCRIPT_PATH = '/stand-in/office.js';
 
@@ -72,7 +72,7 @@ const SECTIONS = {
     select('Event', 'event', ['refund', 'use', 'activate']),
   ),
   'Ticket office faults':
-    form('faults', 'Set fault', TICKET_ID, select('Next activation', 'fault', FAULTS)) +
+    form('faults', 'Set fault', TICKET_ID, select('Next activation', 'fault', OFFICE_FAULTS)) +
     form('office', 'Set state', select('The whole office is', 'state', OFFICE_STATES)),
 };
 

@@ -4,7 +4,7 @@ import { OrderService } from './order-service';
 import { RecoveryService } from './recovery-service';
 import { TicketRegistry, type OfficeNetwork } from './ticket-registry';
 
-export const FAULTS = ['refuse', 'lose-reply', 'hang'] as const;
+export const OFFICE_FAULTS = ['refuse', 'lose-reply', 'hang'] as const;
 export const OFFICE_STATES = ['up', 'down', 'hanging'] as const;
 
 /** All that the made-up ticket office knows, and the faults that it has been told to meet. */
@@ -14,7 +14,7 @@ export class SampleOffice {
   readonly recoveries: RecoveryService;
   readonly orders: OrderService;
   /** What each ticket's next activation meets. */
-  readonly faults = new Map<string, (typeof FAULTS)[number]>();
+  readonly faults = new Map<string, (typeof OFFICE_FAULTS)[number]>();
   state: (typeof OFFICE_STATES)[number] = 'up';
 
   constructor(

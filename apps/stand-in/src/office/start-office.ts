@@ -5,7 +5,7 @@ import type { Clock } from '@rail/api/common/clock';
 import { Router } from 'express';
 import { startSmtp } from '../mail/smtp';
 import { checkoutPages } from './checkout-page';
-import { contractServer } from './contract-server';
+import { officeContractServer } from './contract-server';
 import { officeControls } from './controls';
 import { createPassCertificates } from './pass-certificates';
 import { SampleOffice } from './sample-office';
@@ -29,7 +29,7 @@ export async function startTicketOffice({
 }: OfficeNetwork & { clock: Clock }): Promise<RunningOffice> {
   const sample = new SampleOffice(clock, network);
   const key = newSecret();
-  const server = contractServer(sample, key).listen(0, '127.0.0.1');
+  const server = officeContractServer(sample, key).listen(0, '127.0.0.1');
   const [smtp, passCertificates] = await Promise.all([
     startSmtp(sample.inbox),
     createPassCertificates(),

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import type { Clock } from '@rail/api/common/clock';
-import { statusAt } from '@rail/api/domain/tickets/ticket-rules';
+import { ticketStatusAt } from '@rail/api/domain/tickets/ticket-rules';
 import { isoInZone, wallClockToInstant } from '@rail/api/domain/timetable/time-zone';
 import type { OfficeTicket, OfficeTicketList } from '@rail/api/modules/office/office-contract';
 import { isNotYetValid } from '@rail/shared/rules/ticket-end';
@@ -68,7 +68,7 @@ export class TicketRegistry {
     const now = this.clock.now();
     const tickets = operatorTicketIds
       .flatMap((id) => this.tickets.get(id) ?? [])
-      .map((ticket) => ({ ...ticket, status: statusAt(ticket, now) }));
+      .map((ticket) => ({ ...ticket, status: ticketStatusAt(ticket, now) }));
     return { tickets, asOf: new Date(now).toISOString() };
   }
 
@@ -81,7 +81,7 @@ export class TicketRegistry {
   activate(operatorTicketId: string): void {
     const now = this.clock.now();
     const ticket = this.tickets.get(operatorTicketId);
-    if (!ticket || statusAt(ticket, now) !== 'Ready' || isNotYetValid(ticket, now)) return;
+    if (!ticket || ticketStatusAt(ticket, now) !== 'Ready' || isNotYetValid(ticket, now)) return;
     const end = Math.min(now + ticket.activeMinutes * 60_000, Date.parse(ticket.expiresAt));
     const window = { activatedAt: this.toLocalIso(now), activeUntil: this.toLocalIso(end) };
     this.update(operatorTicketId, { status: 'Active', ...window });

@@ -3,7 +3,7 @@ import { json, Router } from 'express';
 import { z } from 'zod';
 import { errorHandler } from '../office/error-handler';
 import { alertEntity } from './alerts';
-import { findConnectionExample, findExamples } from './examples';
+import { findConnectionExample, findExampleRuns } from './examples';
 import { toSeconds } from './feed';
 import { MINUTE, type RunOverrides } from './simulated-run';
 import type { Simulation } from './simulation';
@@ -93,7 +93,7 @@ export function railwayControls(simulation: Simulation): Router {
 
   router.get('/stand-in/examples', (_request, response) => {
     const now = clock.now();
-    const examples = findExamples(simulation.railway.runsInFeedAt(now), now);
+    const examples = findExampleRuns(simulation.railway.runsInFeedAt(now), now);
     const connection = findConnectionExample(simulation.railway, now);
     response.json({ data: { ...examples, connection, ...state() } });
   });

@@ -1,10 +1,10 @@
 import { MINUTE, type SimulatedStop, type SimulatedRun } from './simulated-run';
-import { STATIONS, TERMINAL } from './network';
+import { STATIONS, TERMINAL_STATION } from './network';
 import type { SimulatedRailway } from './simulated-railway';
 import { INNER_STOP_INDEX, JUNCTION_INDEX, TIMED_TRANSFERS, TRANSFER_STATION } from './trains';
 
 /** One run at one station. */
-export interface Example {
+export interface ExampleRun {
   tripId: string;
   tripNumber: string;
   destination: string;
@@ -12,29 +12,29 @@ export interface Example {
   stationName: string;
 }
 
-export interface Examples {
+export interface ExampleRuns {
   /** On track 3 in exactly 15 of its last 20 runs, with no track posted yet. */
-  predictedTrack: Example | null;
+  predictedTrack: ExampleRun | null;
   /** The station was skipped on exactly 4 of the last 5 runs. */
-  maySkip: (Example & { fromStationId: string }) | null;
+  maySkip: (ExampleRun & { fromStationId: string }) | null;
   /** The station is not in its timetable, but was served on exactly 4 of the last 5 runs. */
-  mayAdd: (Example & { fromStationId: string }) | null;
+  mayAdd: (ExampleRun & { fromStationId: string }) | null;
   /** Under way: it has left `passedStationId`, and reaches the station in 15 minutes or more. */
-  enRoute: (Example & { passedStationId: string }) | null;
+  enRoute: (ExampleRun & { passedStationId: string }) | null;
 }
 
 /** Far enough off that no track is posted, and near enough to be on the 90-minute board. */
 const MIN_LEAD_MS = 25 * MINUTE;
 
-function exampleAt({ planned }: SimulatedRun, stationId: string): Example {
+function exampleAt({ planned }: SimulatedRun, stationId: string): ExampleRun {
   const { id: tripId, number: tripNumber, destination } = planned;
   return { tripId, tripNumber, destination, stationId, stationName: STATIONS.get(stationId)!.name };
 }
 
 /** Upcoming runs that show each feature, whatever the hour. `runs` are earliest first. */
-export function findExamples(runs: SimulatedRun[], now: number): Examples {
+export function findExampleRuns(runs: SimulatedRun[], now: number): ExampleRuns {
   const running = runs.filter(({ cancelled, extra }) => !cancelled && !extra);
-  const next = (routeId: string, index: number): Example | undefined => {
+  const next = (routeId: string, index: number): ExampleRun | undefined => {
     const run = running.find(
       ({ train: { route, stopChangeAt, routeStops }, planned }) =>
         route.id === routeId &&
@@ -44,9 +44,9 @@ export function findExamples(runs: SimulatedRun[], now: number): Examples {
     );
     return run && exampleAt(run, run.train.route.stations[index]!.id);
   };
-  const hinted = (routeId: string): Examples['maySkip'] => {
+  const hinted = (routeId: string): ExampleRuns['maySkip'] => {
     const example = next(routeId, INNER_STOP_INDEX);
-    return example ? { ...example, fromStationId: TERMINAL.id } : null;
+    return example ? { ...example, fromStationId: TERMINAL_STATION.id } : null;
   };
 
   const stopsAhead = ({ stops }: SimulatedRun): SimulatedStop[] =>
@@ -69,7 +69,7 @@ export function findExamples(runs: SimulatedRun[], now: number): Examples {
 }
 
 /** The first train of a connection, at the station where the rider changes. */
-export interface ConnectionExample extends Example {
+export interface ConnectionExample extends ExampleRun {
   fromStationId: string;
   toStationId: string;
   toStationName: string;
@@ -94,7 +94,7 @@ export function findConnectionExample(
         continue;
       return {
         ...exampleAt(run, stop.stationId),
-        fromStationId: TERMINAL.id,
+        fromStationId: TERMINAL_STATION.id,
         toStationId: onward.stops.at(-1)!.stationId,
         toStationName: onward.planned.destination,
         onwardTripId: onward.planned.id,

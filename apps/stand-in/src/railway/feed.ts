@@ -1,6 +1,6 @@
 import {
-  STOP_RELATION,
-  TRIP_RELATION,
+  STOP_SCHEDULE_RELATIONSHIP,
+  TRIP_SCHEDULE_RELATIONSHIP,
   type FeedEntity,
   type FeedStopUpdate,
   type FeedTrip,
@@ -40,7 +40,7 @@ function stopUpdates({ stops, extra }: SimulatedRun, now: number): FeedStopUpdat
     const stop = { stopId: stationId, stopSequence: plan?.seq };
     if (!plan && now < announcedAt) return [];
     if (skipped && now >= announcedAt)
-      return [{ ...stop, scheduleRelationship: STOP_RELATION.skipped }];
+      return [{ ...stop, scheduleRelationship: STOP_SCHEDULE_RELATIONSHIP.skipped }];
     const track = postings.findLast(({ at }) => at <= now)?.track;
     // A train that is about to run through is never said to have arrived.
     const trainStatus =
@@ -76,7 +76,7 @@ export function tripDescriptorOf({ planned, extra, cancelled }: SimulatedRun): F
     tripId: planned.number,
     routeId: planned.routeId,
     startDate: planned.serviceDate.replaceAll('-', ''),
-    scheduleRelationship: TRIP_RELATION[cancelled ? 'canceled' : extra ? 'new' : 'scheduled'],
+    scheduleRelationship: TRIP_SCHEDULE_RELATIONSHIP[cancelled ? 'canceled' : extra ? 'new' : 'scheduled'],
   };
 }
 

@@ -73,7 +73,7 @@ function extendLine(
 }
 
 const TERMINAL_NAME = 'Larkhaven Union';
-export const TERMINAL: NetworkStation = {
+export const TERMINAL_STATION: NetworkStation = {
   id: idOf(TERMINAL_NAME),
   name: TERMINAL_NAME,
   point: [40.92, -77.62],
@@ -81,8 +81,8 @@ export const TERMINAL: NetworkStation = {
   minutesFromPrevious: 0,
 };
 
-const NORTH = extendLine([TERMINAL], [20, 10], ['Canal Street', 'Foundry Junction']);
-const SOUTH = extendLine([TERMINAL], [170, 160], ['Market St', 'Tanner’s Cross']);
+const NORTH = extendLine([TERMINAL_STATION], [20, 10], ['Canal Street', 'Foundry Junction']);
+const SOUTH = extendLine([TERMINAL_STATION], [170, 160], ['Market St', 'Tanner’s Cross']);
 
 const names = (list: string): string[] => list.split(', ');
 const tracks = (first: number, count: number): string[] =>
@@ -148,7 +148,7 @@ export const ROUTES: Route[] = [
     color: '7B45B5',
     terminalTracks: tracks(17, 1),
     stations: extendLine(
-      [TERMINAL],
+      [TERMINAL_STATION],
       [250, 275],
       names('14th Street, Fairgrounds, Kestrel Park, Brickyard Road, Larkhaven Regional Airport'),
     ),
@@ -156,7 +156,7 @@ export const ROUTES: Route[] = [
 ];
 
 /** A shuttle that meets the River Line's locals at Wrenfield. */
-export const BRANCH: Route = {
+export const BRANCH_ROUTE: Route = {
   id: 'VES',
   name: 'Vesper Branch',
   color: '0B7F86',
@@ -168,7 +168,7 @@ export const BRANCH: Route = {
   ),
 };
 
-export const ALL_ROUTES = [...ROUTES, BRANCH];
+export const ALL_ROUTES = [...ROUTES, BRANCH_ROUTE];
 
 export const STATIONS = new Map(
   ALL_ROUTES.flatMap(({ stations }) => stations.map((it) => [it.id, it])),

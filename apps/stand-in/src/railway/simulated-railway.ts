@@ -1,6 +1,6 @@
 import { HttpError } from '@rail/api/common/http/http-error';
 import { groupBy } from '@rail/api/domain/group-by';
-import { datesAround } from '@rail/api/domain/runs/day-index';
+import { serviceDatesAround } from '@rail/api/domain/runs/day-index';
 import { HOUR_MS } from '@rail/api/domain/runs/freshness';
 import type { Snapshot } from '@rail/api/domain/runs/run';
 import type { ScheduledRun, Timetable } from '@rail/api/domain/timetable/timetable';
@@ -101,7 +101,7 @@ export class SimulatedRailway {
       stationId !== undefined &&
       !run.calls.some((stopTime) => stopTime.stationId === stationId)
     ) {
-      throw new HttpError(404, 'unknown_station', `Train ${run.number} does not call there.`);
+      throw new HttpError(404, 'unknown_station', `Train ${run.number} does not stop there.`);
     }
     if (!this.overrides.has(tripId)) this.overrides.set(tripId, {});
     return this.overrides.get(tripId)!;
@@ -115,7 +115,7 @@ export class SimulatedRailway {
   }
 
   private runsAround(now: number): ScheduledRun[] {
-    return datesAround(this.timetable, now).flatMap((date) => this.timetable.runsOn(date));
+    return serviceDatesAround(this.timetable, now).flatMap((date) => this.timetable.runsOn(date));
   }
 
   private simulate(run: ScheduledRun): SimulatedRun {

@@ -1,5 +1,5 @@
 import { seededRandom, seededPick } from './seeded-random';
-import { BRANCH, ROUTES, type NetworkStation, type Route } from './network';
+import { BRANCH_ROUTE, ROUTES, type NetworkStation, type Route } from './network';
 
 /** A station that a train runs through. Times are minutes into the service day. */
 export interface RouteStop {
@@ -80,21 +80,21 @@ const MAIN_LINE_TRAINS = ROUTES.flatMap((_, line) =>
   ]),
 );
 
-export const TRANSFER_STATION = BRANCH.stations[0]!;
+export const TRANSFER_STATION = BRANCH_ROUTE.stations[0]!;
 /** Less than an ordinary change takes, so the trains connect only because the transfer is timed. */
 const TRANSFER_MINUTES = 4;
 
 /** The branch train that leaves just after an outbound local, or arrives just before an inbound one. */
 function buildShuttle({ number, outbound, routeStops }: Train): Train {
   const { minute } = routeStops.find(({ station }) => station === TRANSFER_STATION)!;
-  const runningMinutes = routeStopsOf(BRANCH, outbound, false, 0).at(-1)!.minute;
+  const runningMinutes = routeStopsOf(BRANCH_ROUTE, outbound, false, 0).at(-1)!.minute;
   const start = outbound ? minute + TRANSFER_MINUTES : minute - TRANSFER_MINUTES - runningMinutes;
   return {
     number: `6${number.slice(1)}`,
-    route: BRANCH,
+    route: BRANCH_ROUTE,
     outbound,
     weekdaysOnly: false,
-    routeStops: routeStopsOf(BRANCH, outbound, false, start),
+    routeStops: routeStopsOf(BRANCH_ROUTE, outbound, false, start),
     stopChangeAt: null,
   };
 }

@@ -195,7 +195,7 @@ test('an expired ticket is refused', async () => {
   expect(await errorCodeOf(activate(), 409)).toBe('ticket_expired');
 });
 
-test('a slow old reading does not undo a newer one in the stored copy', async () => {
+test('a slow, older status reply does not undo a newer one in the stored copy', async () => {
   const { tickets: registry } = harness.office.sample;
   const old = registry.read([ticket.operatorTicketId]);
   const repository = harness.app.get(TicketsRepository);

@@ -1,4 +1,4 @@
-import { Sweeper } from '@rail/api/modules/sweeper/sweeper';
+import { ExpiredRowSweeper } from '@rail/api/modules/sweeper/sweeper';
 import { uniqueEmail, latestCode, latestLongCode } from '../accounts';
 import { errorCodeOf, dataOf, startTicketHarness } from '../ticket-harness';
 
@@ -78,7 +78,7 @@ test('unused codes for one address are limited across backends, and spare its ne
 test('a stranger who uses up an address’s mails and guesses never shuts its owner out', async () => {
   const second = await harness.startAnotherBackend();
   await newCode();
-  let [mails, judged] = [1, 0];
+  let [mails, checkedGuesses] = [1, 0];
   async function floodWithRequests() {
     const asked = await Promise.all(
       [harness, second, harness, second, harness, second].map((via) => requestCode(via)),
@@ -86,14 +86,14 @@ test('a stranger who uses up an address’s mails and guesses never shuts its ow
     mails += asked.filter(({ status }) => status === 200).length;
     const wrong = other(await latestCode(harness, email));
     for (const via of [harness, second, harness, second, harness, second])
-      if ((await errorCodeOf(enter(wrong, via), 400)) === 'wrong_code') judged += 1;
+      if ((await errorCodeOf(enter(wrong, via), 400)) === 'wrong_code') checkedGuesses += 1;
   }
   for (let halfHour = 0; halfHour < 10; halfHour += 1) {
     harness.clock.advance(30 * 60_000);
     await floodWithRequests();
   }
   // Past the day's 20, a mail goes out only when the last one's long code has run out.
-  expect({ mails, judged }).toEqual({ mails: 20 + 3, judged: 20 });
+  expect({ mails, judged: checkedGuesses }).toEqual({ mails: 20 + 3, judged: 20 });
   expect(await errorCodeOf(enter(await latestCode(harness, email)), 400)).toBe('too_many_tries');
 
   for (let phone = 1; phone <= 2; phone += 1) {
@@ -182,7 +182,7 @@ test('a session ends after a year, and the sweep removes only what has ended', a
   harness.clock.advance(366 * 86_400_000);
   await old.get('tickets').expect(401);
   const fresh = await harness.signIn();
-  await harness.app.get(Sweeper).sweep();
+  await harness.app.get(ExpiredRowSweeper).sweep();
   const { rows } = await harness.database.sql.execute(`select
     (select count(*) from sessions) as sessions,
     (select count(*) from sign_in_codes) + (select count(*) from recoveries) +

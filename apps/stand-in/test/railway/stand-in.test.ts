@@ -160,7 +160,7 @@ test('a control names what is wrong with its input', async () => {
   const { tripId } = examples.maySkip;
   await control('tracks', { tripId }).expect(400, /stationId/);
   await control('delays', { tripId: 'none', minutes: 1 }).expect(404, /unknown_trip/);
-  await control('skips', { tripId, stationId: 'cape-ansel' }).expect(404, /does not call there/);
+  await control('skips', { tripId, stationId: 'cape-ansel' }).expect(404, /does not stop there/);
   await control('clock', { minutes: -1 }).expect(400, /minutes/);
 });
 

@@ -4,7 +4,7 @@ import type { TripReply, TripStop } from '../schemas/trips';
  * Finds a saved stop again in a newer reply. A new timetable may renumber stops, so the nearest `seq`
  * wins. It may also give a station another id, which `stations` resolves.
  */
-export function findStop(
+export function findSavedStopInTrip(
   trip: TripReply,
   stationId: string,
   seq: number,

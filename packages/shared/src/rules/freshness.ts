@@ -20,7 +20,7 @@ export function isOutage({ feed, updatedAt }: Partial<Freshness>): boolean {
 }
 
 /** The freshness of a reply that is no longer being refreshed. It is never `Live`. */
-export function agedFreshness({ feed, updatedAt }: Freshness, nowMs: number): Freshness {
+export function cachedReplyFreshness({ feed, updatedAt }: Freshness, nowMs: number): Freshness {
   // A reply from far in the future means a wrong clock, and so an unknown age.
   const age = updatedAt === null ? Infinity : Math.abs(nowMs - Date.parse(updatedAt));
   return {

@@ -1,4 +1,4 @@
-import { findAlternative, isInDoubt, isStrongHint } from './hints';
+import { findAlternativeDeparture, isAtRisk, isStrongHint } from './hints';
 
 const at = (time) => `2027-01-06T${time}:00-05:00`;
 const train = (leaves, arrives, more = {}) => ({
@@ -14,32 +14,32 @@ const train = (leaves, arrives, more = {}) => ({
   ...more,
 });
 const MAY_SKIP = { hints: [{ stationId: 'birch', kind: 'MaySkip' }] };
-const DOUBTS = [{ status: 'Cancelled' }, { skipped: true }, { arrivalSkipped: true }, MAY_SKIP];
+const AT_RISK_CASES = [{ status: 'Cancelled' }, { skipped: true }, { arrivalSkipped: true }, MAY_SKIP];
 
 test('a hint is strong from a confidence of 0.5', () => {
   expect([0.49, 0.5].map((confidence) => isStrongHint({ confidence }))).toEqual([false, true]);
 });
 
-test.each(DOUBTS)('a train with %j is in doubt, and is never the alternative', (doubt) => {
+test.each(AT_RISK_CASES)('a train with %j is in doubt, and is never the alternative', (doubt) => {
   const trains = [
     train('07:50', '08:20'),
     train('08:00', '08:30', doubt),
     train('08:10', '08:40', doubt),
     train('08:20', '08:55'),
   ];
-  expect(trains.map(isInDoubt)).toEqual([false, true, true, false]);
-  expect(findAlternative(trains[1], trains)).toEqual({ departure: trains[3], extraMinutes: 25 });
-  expect(findAlternative(trains[1], trains.slice(0, 3))).toBeUndefined();
+  expect(trains.map(isAtRisk)).toEqual([false, true, true, false]);
+  expect(findAlternativeDeparture(trains[1], trains)).toEqual({ departure: trains[3], extraMinutes: 25 });
+  expect(findAlternativeDeparture(trains[1], trains.slice(0, 3))).toBeUndefined();
 });
 
 test('an earlier train that runs late can be the next one, and a faster one costs nothing', () => {
   const late = train('07:50', '08:25', { estimatedAt: at('08:05') });
-  const found = findAlternative(train('08:00', '08:30', MAY_SKIP), [train('08:10', '08:40'), late]);
+  const found = findAlternativeDeparture(train('08:00', '08:30', MAY_SKIP), [train('08:10', '08:40'), late]);
   expect(found).toEqual({ departure: late, extraMinutes: 0 });
 });
 
 test('with no To, the alternative goes to the same place, and costs the wait', () => {
   const trains = [train('08:05', undefined, { destination: 'Alder' }), train('08:20')];
-  const found = findAlternative(train('08:00', undefined, MAY_SKIP), trains);
+  const found = findAlternativeDeparture(train('08:00', undefined, MAY_SKIP), trains);
   expect(found).toEqual({ departure: trains[1], extraMinutes: 20 });
 });

@@ -23,7 +23,7 @@ export type DepartureFacts = Pick<
 >;
 
 /** Cancelled, announced to skip From or To, or with a strong hint that it will. */
-export function isInDoubt({ status, skipped, arrivalSkipped, hints }: DepartureFacts): boolean {
+export function isAtRisk({ status, skipped, arrivalSkipped, hints }: DepartureFacts): boolean {
   return (
     status === 'Cancelled' ||
     skipped ||
@@ -32,7 +32,7 @@ export function isInDoubt({ status, skipped, arrivalSkipped, hints }: DepartureF
   );
 }
 
-export interface Alternative<T> {
+export interface AlternativeDeparture<T> {
   departure: T;
   /** How much later it reaches To or, with no To, leaves. Zero when it is no later. */
   extraMinutes: number;
@@ -45,17 +45,17 @@ const leavesAt = (train: DepartureFacts): number =>
 const toMinute = (ms: number): number => Math.floor(ms / 60_000);
 
 /** The next train in no doubt. With no To, it must be on the same line to the same destination. */
-export function findAlternative<T extends DepartureFacts>(
+export function findAlternativeDeparture<T extends DepartureFacts>(
   train: DepartureFacts,
   candidates: readonly T[],
-): Alternative<T> | undefined {
+): AlternativeDeparture<T> | undefined {
   const goesThere = (other: T): boolean =>
     train.arrivesAt === undefined
       ? other.lineId === train.lineId && other.destination === train.destination
       : other.arrivesAt !== undefined;
   const [departure] = candidates
     .filter((other) => other.tripId !== train.tripId && other.status !== 'Departed')
-    .filter((other) => goesThere(other) && !isInDoubt(other) && leavesAt(other) >= leavesAt(train))
+    .filter((other) => goesThere(other) && !isAtRisk(other) && leavesAt(other) >= leavesAt(train))
     .sort((a, b) => leavesAt(a) - leavesAt(b));
   if (!departure) return undefined;
   const minuteOf = (one: DepartureFacts): number =>

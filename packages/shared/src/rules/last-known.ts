@@ -3,7 +3,7 @@ import type { Departure, StopTimeReply } from '../schemas/departures';
 import type { Freshness, Provenance } from '../schemas/freshness';
 import type { TripReply } from '../schemas/trips';
 import { isOutage } from './freshness';
-import { LATE_FROM_MIN, minutesLate, trainStatusAt } from './status';
+import { LATE_THRESHOLD_MINUTES, minutesLate, trainStatusAt } from './status';
 
 type Stop = StopTimeReply &
   Pick<Departure, 'arrivesAt' | 'scheduledArrivalAt' | 'arrivalSkipped' | 'crowding'>;
@@ -37,13 +37,13 @@ export function hasLiveData(stop: Stop): boolean {
 
 /**
  * What may still be said of a board row or a trip's stop when its data has this freshness. Boarding
- * calls need a live feed, and "on time" a recent one. All else stays, marked as last known.
+ * announcements need a live feed, and "on time" a recent one. All else stays, marked as last known.
  */
-export function ageStop<T extends Stop>(stop: T, { feed, updatedAt }: Freshness): T {
+export function toLastKnownStop<T extends Stop>(stop: T, { feed, updatedAt }: Freshness): T {
   if (feed === 'Live' || stop.status === 'Departed') return stop;
   let aged = { ...stop };
   if (stop.status === 'Boarding' || stop.status === 'AllAboard') {
-    const byDelay = stop.delayMin >= LATE_FROM_MIN ? 'Late' : 'OnTime';
+    const byDelay = stop.delayMin >= LATE_THRESHOLD_MINUTES ? 'Late' : 'OnTime';
     aged.status = stop.estimatedAt === null ? 'Scheduled' : byDelay;
   }
   if (feed === 'Timetable') aged = withoutOnTime(aged);
@@ -56,9 +56,9 @@ export function ageStop<T extends Stop>(stop: T, { feed, updatedAt }: Freshness)
 }
 
 /** The same for a whole trip. Its position and crowding lapse with "on time". */
-export function ageTrip(trip: TripReply, freshness: Freshness): TripReply {
+export function toLastKnownTrip(trip: TripReply, freshness: Freshness): TripReply {
   if (freshness.feed === 'Live') return trip;
-  const stops = trip.stops.map((stop) => ageStop(stop, freshness));
+  const stops = trip.stops.map((stop) => toLastKnownStop(stop, freshness));
   const next = stops.find((stop) => !stop.passed && !stop.skipped);
   const lapsed = { position: null, crowding: undefined, crowdingBySection: undefined };
   return {
@@ -67,18 +67,18 @@ export function ageTrip(trip: TripReply, freshness: Freshness): TripReply {
     ...(freshness.feed === 'Timetable' && lapsed),
     feed: freshness.feed,
     stops,
-    alerts: trip.alerts.map((alert) => ageAlert(alert, freshness)),
+    alerts: trip.alerts.map((alert) => toLastKnownAlert(alert, freshness)),
   };
 }
 
 /** For a reply that is no longer being refreshed. In a new one, the server has marked the alerts. */
-export function ageAlert(alert: ServiceAlert, freshness: Freshness): ServiceAlert {
+export function toLastKnownAlert(alert: ServiceAlert, freshness: Freshness): ServiceAlert {
   if (alert.lastKnownAt || !isOutage(freshness)) return alert;
   return { ...alert, lastKnownAt: freshness.updatedAt! };
 }
 
 /** The time to print beside a status. A feed that merely lags is said once, for the whole screen. */
-export function lastKnownMark({ lastKnownAt }: Provenance, reply: Freshness): string | undefined {
+export function lastKnownTimeToShow({ lastKnownAt }: Provenance, reply: Freshness): string | undefined {
   const merelyLags =
     reply.feed === 'Delayed' && Date.parse(lastKnownAt ?? '') === Date.parse(reply.updatedAt ?? '');
   return merelyLags ? undefined : lastKnownAt;

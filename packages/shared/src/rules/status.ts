@@ -1,9 +1,9 @@
 import type { StopTimeReply, TrainStatus } from '../schemas/departures';
 import type { TripReply, TripStop } from '../schemas/trips';
 
-export const LATE_FROM_MIN = 5;
+export const LATE_THRESHOLD_MINUTES = 5;
 
-export interface StatusInput {
+export interface TrainStatusInput {
   scheduledMs: number;
   /** Null when the operator has said nothing about this stop. */
   estimatedMs: number | null;
@@ -18,18 +18,18 @@ export function minutesLate(scheduledMs: number, estimatedMs: number | null): nu
 }
 
 /** The one place that decides what a train's status and delay are, for every screen. */
-export function computeStatus(facts: StatusInput): { status: TrainStatus; delayMin: number } {
+export function computeTrainStatus(facts: TrainStatusInput): { status: TrainStatus; delayMin: number } {
   if (facts.cancelled) return { status: 'Cancelled', delayMin: 0 };
   const delayMin = minutesLate(facts.scheduledMs, facts.estimatedMs);
   if (facts.departed) return { status: 'Departed', delayMin };
   if (facts.announcement) return { status: facts.announcement, delayMin };
   if (facts.estimatedMs === null) return { status: 'Scheduled', delayMin };
-  return { status: delayMin >= LATE_FROM_MIN ? 'Late' : 'OnTime', delayMin };
+  return { status: delayMin >= LATE_THRESHOLD_MINUTES ? 'Late' : 'OnTime', delayMin };
 }
 
 /** Also true of a train that is boarding, or has left, behind its time. */
 export function isLate({ delayMin }: { delayMin: number }): boolean {
-  return delayMin >= LATE_FROM_MIN;
+  return delayMin >= LATE_THRESHOLD_MINUTES;
 }
 
 /**

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { isoWithOffsetOf, formatClockTime, daysAhead } from './wall-clock';
+import { isoWithOffsetOf, formatClockTime, calendarDaysUntil } from './wall-clock';
 
 test('a time reads as the station clock shows it', () => {
   expect(formatClockTime('2027-01-06T08:00:00+01:00')).toBe('08:00');
@@ -7,8 +7,8 @@ test('a time reads as the station clock shows it', () => {
 
 test('the day turns at midnight in the operator’s zone', () => {
   const now = Date.parse('2027-01-06T23:50:00-05:00');
-  expect(daysAhead('2027-01-06T23:59:00-05:00', now)).toBe(0);
-  expect(daysAhead('2027-01-07T00:10:00-05:00', now)).toBe(1);
+  expect(calendarDaysUntil('2027-01-06T23:59:00-05:00', now)).toBe(0);
+  expect(calendarDaysUntil('2027-01-07T00:10:00-05:00', now)).toBe(1);
 });
 
 test('writing a moment at another offset keeps the moment', () => {

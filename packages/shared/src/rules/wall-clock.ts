@@ -21,7 +21,7 @@ export function isoWithOffsetOf(like: string, ms: number): string {
 }
 
 /** Calendar days from the day of `nowMs` to the day of `iso`: 0 today, 1 tomorrow. */
-export function daysAhead(iso: string, nowMs: number): number {
+export function calendarDaysUntil(iso: string, nowMs: number): number {
   const today = isoWithOffsetOf(iso, nowMs).slice(0, 10);
   return (Date.parse(iso.slice(0, 10)) - Date.parse(today)) / 86_400_000;
 }

@@ -8,7 +8,7 @@ const digits = z
   .max(32)
   .overwrite((typed) => typed.replace(/[\s-]/g, ''));
 
-export const codeField = digits.regex(/^\d{6}$/, 'A code has six digits');
+export const sixDigitCodeField = digits.regex(/^\d{6}$/, 'A code has six digits');
 
 /** A sign-in mail has two codes. The long one cannot be guessed, so no limit ever blocks it. */
 export const LONG_CODE_DIGITS = 16;

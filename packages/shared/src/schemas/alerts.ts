@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instant } from './envelope';
+import { isoInstant } from './envelope';
 import { freshness } from './freshness';
 
 export const serviceAlert = z.object({
@@ -10,8 +10,8 @@ export const serviceAlert = z.object({
   text: z.string(),
   /** The operator's wording for screen readers, where it gives one. */
   spokenText: z.string().optional(),
-  startsAt: instant.nullable(),
-  endsAt: instant.nullable(),
+  startsAt: isoInstant.nullable(),
+  endsAt: isoInstant.nullable(),
   /** The period from `startsAt` to `endsAt` has not begun. */
   upcoming: z.boolean().optional(),
   /** The trains that it names, if any. */
@@ -19,7 +19,7 @@ export const serviceAlert = z.object({
   /** The GTFS `direction_id`, if it concerns only one direction. */
   directionId: z.number().optional(),
   /** When it was last fetched, once that is over 10 minutes ago. */
-  lastKnownAt: instant.optional(),
+  lastKnownAt: isoInstant.optional(),
 });
 export type ServiceAlert = z.infer<typeof serviceAlert>;
 

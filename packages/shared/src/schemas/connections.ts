@@ -1,14 +1,14 @@
 import { z } from 'zod';
 import { boardReply, freshness, stopTimeReply } from './departures';
-import { calendarDate, instant } from './envelope';
+import { calendarDate, isoInstant } from './envelope';
 
 /** One train of a connection: its board row where the rider gets on, and where they get off. */
 const connectionLeg = boardReply.shape.departures.element.extend({
   fromStationId: z.string(),
   toStationId: z.string(),
   /** The estimates, or the scheduled times where there are none. */
-  departsAt: instant,
-  arrivesAt: instant,
+  departsAt: isoInstant,
+  arrivesAt: isoInstant,
   /** The stop at `toStationId`. Its times and delay are those of the arrival. */
   arrival: stopTimeReply
     .pick({
@@ -44,15 +44,15 @@ const change = z.object({
   /** On how many of the last recorded `days` there was time for it. Null with too few days. */
   history: z.object({ made: z.number(), days: z.number() }).nullable(),
 });
-export type Change = z.infer<typeof change>;
+export type ConnectionChange = z.infer<typeof change>;
 
 /** One way from a station to another, on one train or several. */
 export const connection = z.object({
   /** Opaque and safe in a URL. Delays do not change it. */
   id: z.string(),
   /** From the first station and at the last, walks included. */
-  departsAt: instant,
-  arrivesAt: instant,
+  departsAt: isoInstant,
+  arrivesAt: isoInstant,
   /** A walk to the first train's station, and from the last one's. Usually 0. */
   walkBeforeMin: z.number(),
   walkAfterMin: z.number(),
@@ -89,10 +89,10 @@ const connectionProblem = z.object({
 export type ConnectionProblem = z.infer<typeof connectionProblem>;
 
 /** GET /v1/connections/check?id=: a connection as it stands now, also once it is under way. */
-export const connectionCheckReply = freshness.extend({
+export const trainConnectionCheckReply = freshness.extend({
   connection,
   problem: connectionProblem.nullable(),
   /** With a problem: the quickest way that is left. It begins with the legs already ridden. */
   alternative: connection.nullable(),
 });
-export type ConnectionCheckReply = z.infer<typeof connectionCheckReply>;
+export type TrainConnectionCheckReply = z.infer<typeof trainConnectionCheckReply>;

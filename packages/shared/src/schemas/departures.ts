@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { serviceAlert } from './alerts';
-import { calendarDate, instant } from './envelope';
+import { calendarDate, isoInstant } from './envelope';
 import { freshness, provenance } from './freshness';
 import { hintKind, hintReason } from './history';
 
@@ -35,8 +35,8 @@ export const stopTimeReply = z.object({
   /** With `tripId` it names one stop, also where a train visits a station twice. */
   seq: z.number(),
   stationId: z.string(),
-  scheduledAt: instant,
-  estimatedAt: instant.nullable(),
+  scheduledAt: isoInstant,
+  estimatedAt: isoInstant.nullable(),
   status: trainStatus,
   delayMin: z.number(),
   track: z.string().nullable(),
@@ -78,9 +78,9 @@ const departure = stopTimeReply.extend({
     }),
   ),
   /** With `to`: the arrival there, as on that stop of the trip. */
-  arrivesAt: instant.optional(),
+  arrivesAt: isoInstant.optional(),
   /** The scheduled arrival, where `arrivesAt` differs from it. */
-  scheduledArrivalAt: instant.optional(),
+  scheduledArrivalAt: isoInstant.optional(),
   /** With `to`: the operator says that this run does not stop there. */
   arrivalSkipped: z.boolean().optional(),
 });
@@ -94,14 +94,14 @@ const possibleStop = z.object({
   destination: z.string(),
   stationId: z.string(),
   /** About when it would stop, going by past runs. Never an official time. */
-  aroundAt: instant,
+  aroundAt: isoInstant,
   evidenceCount: z.number(),
   /** How many runs were counted. */
   runCount: z.number(),
   confidence: z.number().optional(),
   reason: hintReason.optional(),
   /** Where `stationId` is the `to` station: the official stop at which the rider boards. */
-  boarding: z.object({ stationId: z.string(), seq: z.number(), departsAt: instant }).optional(),
+  boarding: z.object({ stationId: z.string(), seq: z.number(), departsAt: isoInstant }).optional(),
 });
 export type PossibleStop = z.infer<typeof possibleStop>;
 

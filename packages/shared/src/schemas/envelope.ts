@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** ISO 8601 with the operator's UTC offset, such as `2027-01-06T08:00:00-05:00`. */
-export const instant = z.iso.datetime({ offset: true });
+export const isoInstant = z.iso.datetime({ offset: true });
 
 export const calendarDate = z.iso.date();
 

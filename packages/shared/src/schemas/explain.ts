@@ -2,9 +2,9 @@ import { z } from 'zod';
 import { freshness, trainStatus } from './departures';
 import { hintKind, hintReason } from './history';
 
-export const FACT_LIMITS = { stops: 120, hints: 20, alerts: 5, name: 100, alert: 300 } as const;
+export const TRIP_FACTS_LIMITS = { stops: 120, hints: 20, alerts: 5, name: 100, alert: 300 } as const;
 
-const name = z.string().max(FACT_LIMITS.name);
+const name = z.string().max(TRIP_FACTS_LIMITS.name);
 const count = z.int().min(0).max(10_000);
 
 /** `HH:mm` on the operator's clock. With no date, it does not name one run. */
@@ -40,7 +40,7 @@ export const tripFacts = z.strictObject({
   /** The rider reads times as `5:42 PM`. */
   hour12: z.boolean().optional(),
   feed: freshness.shape.feed,
-  stops: z.array(stopFacts).max(FACT_LIMITS.stops),
+  stops: z.array(stopFacts).max(TRIP_FACTS_LIMITS.stops),
   hints: z
     .array(
       z.strictObject({
@@ -51,8 +51,8 @@ export const tripFacts = z.strictObject({
         reason: hintReason.strict().optional(),
       }),
     )
-    .max(FACT_LIMITS.hints),
-  alerts: z.array(z.string().max(FACT_LIMITS.alert)).max(FACT_LIMITS.alerts),
+    .max(TRIP_FACTS_LIMITS.hints),
+  alerts: z.array(z.string().max(TRIP_FACTS_LIMITS.alert)).max(TRIP_FACTS_LIMITS.alerts),
 });
 export type TripFacts = z.infer<typeof tripFacts>;
 

@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { instant } from './envelope';
+import { isoInstant } from './envelope';
 
 /** How old a reply's live data is. */
 export const freshness = z.object({
   /** The live feed's own time, or null when none has been read. */
-  updatedAt: instant.nullable(),
+  updatedAt: isoInstant.nullable(),
   /**
    * `Delayed` past 60 s of lag. `Timetable` with no live source, or past 10 minutes, when the reply
    * holds the timetable and the changes that were last known.
@@ -21,6 +21,6 @@ export const provenance = z.object({
    */
   basis: z.enum(['Reported', 'LastKnown', 'Timetable']).optional(),
   /** With `LastKnown`: when the operator last said so. */
-  lastKnownAt: instant.optional(),
+  lastKnownAt: isoInstant.optional(),
 });
 export type Provenance = z.infer<typeof provenance>;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { calendarDate, instant } from './envelope';
+import { calendarDate, isoInstant } from './envelope';
 
 export const hintKind = z.enum(['MaySkip', 'MayAdd']);
 export type HintKind = z.infer<typeof hintKind>;
@@ -20,11 +20,11 @@ export type HintReason = z.infer<typeof hintReason>;
 
 /** Of `total` predictions with a known outcome, how many came true. */
 const score = z.object({ right: z.number(), total: z.number() });
-export type Score = z.infer<typeof score>;
+export type PredictionScore = z.infer<typeof score>;
 
 const recentTrain = z.object({
   tripNumber: z.string(),
-  scheduledAt: instant,
+  scheduledAt: isoInstant,
   outcome: stopOutcome,
 });
 export type RecentTrain = z.infer<typeof recentTrain>;
@@ -43,7 +43,7 @@ export const stopChangeHint = z.object({
   /** The train's own last runs, newest first. */
   runs: z.array(z.object({ date: calendarDate, outcome: stopOutcome })),
   /** About when the train reaches the station. Never an official time. */
-  aroundAt: instant.optional(),
+  aroundAt: isoInstant.optional(),
   reason: hintReason.optional(),
   /** The last trains of the same line and direction at the station, newest first. */
   trains: z.array(recentTrain).optional(),
@@ -66,12 +66,12 @@ export type TrackHistoryRow = z.infer<typeof trackHistoryRow>;
 const trackCounts = z.array(z.object({ track: z.string(), count: z.number() }));
 
 /** The tracks that a train used at one station over its last `runs` runs, 20 at most. */
-export const trackSpread = z.object({
+export const trackUsage = z.object({
   stationId: z.string(),
   runs: z.number(),
   counts: trackCounts,
 });
-export type TrackSpread = z.infer<typeof trackSpread>;
+export type TrackUsage = z.infer<typeof trackUsage>;
 
 /** GET /v1/stations/{id}/insights */
 export const insightsReply = z.object({

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { codeField, emailField } from './account';
+import { sixDigitCodeField, emailField } from './account';
 import { ticketReply } from './tickets';
 
 const receiptField = z
@@ -12,7 +12,7 @@ const receiptField = z
 export const recoveryRequest = z.object({ receiptNumber: receiptField, email: emailField });
 
 /** POST /v1/recoveries/{id}/confirm */
-export const confirmationRequest = z.object({ code: codeField });
+export const confirmationRequest = z.object({ code: sixDigitCodeField });
 
 /** Also the reply to GET /v1/recoveries/{id} and POST /v1/recoveries/{id}/resend. */
 export const recoveryReply = z.object({

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { calendarDate, instant } from './envelope';
+import { calendarDate, isoInstant } from './envelope';
 
 const station = z.object({
   id: z.string(),
@@ -65,7 +65,7 @@ const foundTrain = z.object({
   lineId: z.string(),
   /** Where and when the timetable has it start. */
   fromStationId: z.string(),
-  scheduledAt: instant,
+  scheduledAt: isoInstant,
   destination: z.string(),
 });
 export type FoundTrain = z.infer<typeof foundTrain>;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instant } from './envelope';
+import { isoInstant } from './envelope';
 
 /** What an office may add about a ticket. An absent field means that it did not say. */
 export const ticketTerms = z
@@ -8,7 +8,7 @@ export const ticketTerms = z
     bundle: z
       .object({ id: z.string(), size: z.int().positive() })
       .describe('Shared by rides sold as one product, such as the ten of a ten-trip.'),
-    validFrom: instant.describe('It cannot be activated before this time.'),
+    validFrom: isoInstant.describe('It cannot be activated before this time.'),
     farePeriod: z.enum(['Peak', 'OffPeak']).describe('`OffPeak` is not good on a peak train.'),
     eitherDirection: z.boolean().describe('Whether it is also good from destination to origin.'),
     originId: z.string().describe('The origin’s station id in the timetable.'),
@@ -26,9 +26,9 @@ export const issuedTicket = z.object({
   destination: z.string(),
   riders: z.int(),
   status: z.enum(['Ready', 'Active', 'Expired', 'Used', 'Refunded']),
-  activatedAt: instant.nullable(),
-  activeUntil: instant.nullable(),
-  expiresAt: instant,
+  activatedAt: isoInstant.nullable(),
+  activeUntil: isoInstant.nullable(),
+  expiresAt: isoInstant,
   /** How long the ticket stays Active once activated. */
   activeMinutes: z.int(),
   /** The barcode's exact bytes, in base64. */
@@ -71,10 +71,10 @@ export const ACTIVATION_DEADLINE_MS = 20_000;
  * POST /v1/tickets/{id}/activate. No activation starts after `deadline`, so a `Ready` that was
  * read from the office after that time, with `activationPending` false, is final.
  */
-export const activationRequest = z.object({ deadline: instant.optional() });
+export const activationRequest = z.object({ deadline: isoInstant.optional() });
 
 /** POST /v1/tickets/{id}/pass-link: a short-lived path that serves one pass with no token. */
-export const passLinkReply = z.object({ path: z.string(), expiresAt: instant });
+export const passLinkReply = z.object({ path: z.string(), expiresAt: isoInstant });
 
 /** GET /v1/ticketing. Needs no token. */
 export const ticketingReply = z.object({
@@ -83,8 +83,8 @@ export const ticketingReply = z.object({
   /** False when the deployment has no pass certificate. */
   wallet: z.boolean(),
   /** The time now, with the operator's UTC offset. Null until a timetable is loaded. */
-  localTime: instant.nullable(),
+  localTime: isoInstant.nullable(),
   /** The first moment of each new offset in the next 400 days, since a phone may know no zones. */
-  clockChanges: z.array(instant).default([]),
+  clockChanges: z.array(isoInstant).default([]),
 });
 export type TicketingReply = z.infer<typeof ticketingReply>;

@@ -1,15 +1,15 @@
 import { z } from 'zod';
 import { serviceAlert } from './alerts';
 import { crowding, serviceDetails, stopTimeReply, trainStatus } from './departures';
-import { calendarDate, instant } from './envelope';
+import { calendarDate, isoInstant } from './envelope';
 import { freshness, provenance } from './freshness';
-import { stopChangeHint, trackHistoryRow, trackSpread } from './history';
+import { stopChangeHint, trackHistoryRow, trackUsage } from './history';
 
 const tripStop = stopTimeReply.extend({
   /** The estimated arrival, or else the scheduled one, put back if an earlier delay rules it out. */
-  arrivesAt: instant,
+  arrivesAt: isoInstant,
   /** The scheduled arrival, where `arrivesAt` differs from it. */
-  scheduledArrivalAt: instant.optional(),
+  scheduledArrivalAt: isoInstant.optional(),
   /** `basis` says how this is known. While the feed is down, it stays as it was last known. */
   passed: z.boolean(),
   /** False for a stop that the operator added to this run. A hint is never a stop. */
@@ -28,7 +28,7 @@ const trainPosition = z.object({
   tripId: z.string(),
   lat: z.number(),
   lon: z.number(),
-  reportedAt: instant,
+  reportedAt: isoInstant,
   source: z.enum(['Reported', 'Estimated']),
 });
 export type TrainPosition = z.infer<typeof trainPosition>;
@@ -44,7 +44,7 @@ const train = z.object({
   ...provenance.shape,
   ...serviceDetails.shape,
   /** Where `status` and `delayMin` apply, and its time there. None once finished or cancelled. */
-  nextStop: z.object({ stationId: z.string(), at: instant }).optional(),
+  nextStop: z.object({ stationId: z.string(), at: isoInstant }).optional(),
 });
 
 /** GET /v1/trips/{tripId} */
@@ -61,7 +61,7 @@ export const tripReply = z.object({
     .optional(),
   /** The last 10 runs at each station, newest first. */
   trackHistory: z.array(trackHistoryRow),
-  trackSpreads: z.array(trackSpread),
+  trackSpreads: z.array(trackUsage),
   hints: z.array(stopChangeHint),
   alerts: z.array(serviceAlert),
 });

@@ -7,7 +7,7 @@ import { unreportedRun, unreportedStopTime } from '@rail/api/domain/runs/progres
 import type { Run, StopTime } from '@rail/api/domain/runs/run';
 import { runId } from '@rail/api/domain/timetable/run-id';
 import { DAY_MS } from '@rail/api/domain/timetable/time-zone';
-import { Recorder } from '@rail/api/modules/history/recorder';
+import { HistoryRecorder } from '@rail/api/modules/history/recorder';
 import type { PairedRun, PairedStop } from './edition';
 import { scheduledRunOf, scheduledStopOf, timetableOf } from './edition-timetable';
 
@@ -55,7 +55,7 @@ const nextMinute = (ms: number): number => Math.ceil(ms / MINUTE_MS) * MINUTE_MS
 export async function replayRuns(runs: PairedRun[]): Promise<RunRecord[]> {
   if (runs.length === 0) throw new Error('No run in the file serves two listed stops.');
   const timetable = timetableOf(runs);
-  const recorder = new Recorder('backtest', new Log());
+  const recorder = new HistoryRecorder('backtest', new Log());
   const stored = new Map<string, RunRecord>();
   const repository = {
     async merge(_railway: string, records: RunRecord[]): Promise<number> {

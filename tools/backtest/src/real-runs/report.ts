@@ -2,7 +2,7 @@ import type { RecordedStop, RunRecord } from '@rail/api/domain/history/run-recor
 import type { ScoredPrediction } from '@rail/api/domain/history/scorecard';
 import { TrackScores } from '@rail/api/domain/history/track-score';
 import { groupBy } from '@rail/api/domain/group-by';
-import { percent, trackRow } from '@rail/api/modules/history/score-tables';
+import { formatPercent, trackScoreRow } from '@rail/api/modules/history/score-tables';
 import { isStrongHint } from '@rail/shared/rules/hints';
 import type { HintKind } from '@rail/shared/schemas/history';
 import Papa from 'papaparse';
@@ -32,8 +32,8 @@ function hintRows(records: RunRecord[], kind: HintKind): Record<'strong' | 'all'
   const row = (some: ScoredPrediction[]): object => ({
     hints: some.length,
     right: countRight(some),
-    'hit rate': percent(countRight(some), some.length),
-    'changes caught': percent(countRight(some), changes),
+    'hit rate': formatPercent(countRight(some), some.length),
+    'changes caught': formatPercent(countRight(some), changes),
     'times the rule': caughtByRule ? Number((countRight(some) / caughtByRule).toFixed(2)) : 'n/a',
   });
   return { strong: row(hints.filter(isStrongHint)), all: row(hints), rule: row(byRule) };
@@ -60,8 +60,8 @@ function reportHints(records: RunRecord[], kind: HintKind): void {
       `Confidence ${from} to ${from + 0.25}`,
       {
         hints: band.length,
-        'mean confidence': percent(expected, band.length),
-        'hit rate': percent(countRight(band), band.length),
+        'mean confidence': formatPercent(expected, band.length),
+        'hit rate': formatPercent(countRight(band), band.length),
       },
     ];
   });
@@ -75,9 +75,9 @@ function reportTracks(records: RunRecord[]): void {
   const shown = predictionsOf(records, 'Track');
   const { stops } = byRule.total();
   console.table({
-    'Predictions shown': trackRow({ stops, predicted: shown.length, right: countRight(shown) }),
-    'The rule, with none withheld': trackRow(byRule.total()),
-    'The planned track': trackRow({
+    'Predictions shown': trackScoreRow({ stops, predicted: shown.length, right: countRight(shown) }),
+    'The rule, with none withheld': trackScoreRow(byRule.total()),
+    'The planned track': trackScoreRow({
       stops,
       predicted: countStops(records, ({ track, plannedTrack }) => track && plannedTrack),
       right: countStops(records, ({ track, plannedTrack }) => track === plannedTrack),

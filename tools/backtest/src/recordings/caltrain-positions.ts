@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { pointAlongPath, metresBetween, type Point } from '@rail/api/domain/position/geometry';
-import { positionOf } from '@rail/api/domain/position/position';
+import { runPositionAt } from '@rail/api/domain/position/position';
 import { buildSnapshot, emptySnapshot } from '@rail/api/domain/runs/build-snapshot';
 import { stationsById } from '@rail/api/domain/runs/stations';
 import type { ScheduledRun, Timetable } from '@rail/api/domain/timetable/timetable';
@@ -28,7 +28,7 @@ export interface PositionErrors {
 
 /** The baseline: where the timetable alone puts a train, on straight lines between stations. */
 function byTimetable(timetable: Timetable, { calls }: ScheduledRun, now: number): Point {
-  const next = calls.findIndex((call) => call.arrival > now);
+  const next = calls.findIndex((stopTime) => stopTime.arrival > now);
   const [from, to] =
     next < 0 ? [calls.at(-1)!, calls.at(-1)!] : [calls[next - 1] ?? calls[0]!, calls[next]!];
   const share = (now - from.departure) / Math.max(1, to.arrival - from.departure);
@@ -64,7 +64,7 @@ export async function scorePositions(
       const { run, stopId, at } = sample;
       const vehicle = {
         trip: { tripId: run.feedTripId, startDate: run.serviceDate.replaceAll('-', '') },
-        currentStopSequence: run.calls.find((call) => call.stopId === stopId)?.seq,
+        currentStopSequence: run.calls.find((stopTime) => stopTime.stopId === stopId)?.seq,
       };
       const fix = known &&
         given === 'earlier fixes' && {
@@ -80,7 +80,7 @@ export async function scorePositions(
       // The log repeats a fix until the next one comes.
       if (known?.lat === sample.lat && known.lon === sample.lon) continue;
       const live = snapshot.liveRuns.get(run.id);
-      const position = live && positionOf(timetable, live, at);
+      const position = live && runPositionAt(timetable, live, at);
       if (known && position) {
         errors.backend.push(metresBetween(position, sample));
         errors.baseline.push(metresBetween(byTimetable(timetable, run, at), sample));

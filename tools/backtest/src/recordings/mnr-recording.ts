@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { mnrRealtime } from '@rail/api/operators/mnr/realtime-dialect';
+import { mnrRealtimeDialect } from '@rail/api/operators/mnr/realtime-dialect';
 import { loadTimetable } from '@rail/api/modules/timetable/load-timetable';
 import { Replay } from './replay';
 
@@ -11,7 +11,7 @@ const DAYS = 5;
 export async function repeatRecording(data: string): Promise<{ runs: number; hints: string[] }> {
   const timetable = await loadTimetable({ source: join(data, 'mnr/gtfsmnr_2026-06-18.zip') });
   const feed = await readFile(join(data, 'mnr/feed_2026-06-21T015132Z.pb'));
-  const replay = new Replay(timetable, mnrRealtime);
+  const replay = new Replay(timetable, mnrRealtimeDialect);
   const nameOf = (id: string): string => timetable.stations.find((it) => it.id === id)?.name ?? id;
   const days = Array.from({ length: DAYS }, () => {
     replay.poll(feed, RECORDED_AT);

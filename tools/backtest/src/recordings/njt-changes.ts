@@ -86,7 +86,7 @@ export class StopChangeBacktest {
           const shift = Date.parse(OFFICIAL_DATE) - Date.parse(ACTUAL_DATE) + delay;
           return {
             plan,
-            stops: actual.calls.map((call) => ({ ...call, at: call.departure + shift })),
+            stops: actual.calls.map((stopTime) => ({ ...stopTime, at: stopTime.departure + shift })),
           };
         });
       const times = simulatedRuns.flatMap(({ stops }) => [stops[0]!.at, stops.at(-1)!.at]);

@@ -1,4 +1,4 @@
-import { findPossibleChanges } from '@rail/api/domain/history/hints';
+import { findPossibleStopChanges } from '@rail/api/domain/history/hints';
 import { HistoryIndex } from '@rail/api/domain/history/history-index';
 import { buildSnapshot, emptySnapshot } from '@rail/api/domain/runs/build-snapshot';
 import { unreportedRun } from '@rail/api/domain/runs/progress';
@@ -47,7 +47,7 @@ export class Replay {
     this.snapshot = emptySnapshot(this.timetable);
     this.daysPlayed += 1;
     return runs.flatMap((run) =>
-      findPossibleChanges(this.onPlayedDay(unreportedRun(run)), this.history).map(
+      findPossibleStopChanges(this.onPlayedDay(unreportedRun(run)), this.history).map(
         ({ stationId, evidence }) => ({ number: run.number, stationId, kind: evidence.kind }),
       ),
     );

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { median } from '@rail/api/domain/history/insights';
-import { percent, trackTable } from '@rail/api/modules/history/score-tables';
+import { formatPercent, trackScoreTable } from '@rail/api/modules/history/score-tables';
 import { scorePositions } from './caltrain-positions';
 import { repeatRecording } from './mnr-recording';
 import { LOSSLESS, LOSSY, StopChangeBacktest } from './njt-changes';
@@ -19,7 +19,7 @@ async function reportHints(data: string): Promise<void> {
       const { found } = days.at(-1)!;
       const wrong = new Set(days.flatMap(({ falseHints }) => falseHints));
       const feed = style === 'marked' ? 'Skips marked SKIPPED' : 'Skips missing from full lists';
-      const figures = `${found} (${percent(found, total)}) found by run ${days.length}`;
+      const figures = `${found} (${formatPercent(found, total)}) found by run ${days.length}`;
       console.log(`  ${feed}, ${losses}: ${figures}, ${wrong.size} false`, ...wrong);
     }
   }
@@ -45,6 +45,6 @@ export async function reportRecordings(data: string): Promise<void> {
   await reportHints(data);
   console.log('Tracks, on the SEPTA log');
   const scores = await scoreSeptaLog(join(data, 'septa/trainview_media_wawa.csv'));
-  console.table(trackTable(scores, (id) => id));
+  console.table(trackScoreTable(scores, (id) => id));
   await reportPositions(data);
 }

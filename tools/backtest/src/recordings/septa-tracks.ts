@@ -1,4 +1,4 @@
-import { mergeRecords, type RunRecord } from '@rail/api/domain/history/run-record';
+import { mergeRunRecords, type RunRecord } from '@rail/api/domain/history/run-record';
 import { TrackScores } from '@rail/api/domain/history/track-score';
 import { groupBy } from '@rail/api/domain/group-by';
 import { readRows } from './rows';
@@ -29,7 +29,7 @@ export async function scoreSeptaLog(path: string): Promise<TrackScores> {
   const scores = new TrackScores();
   for (const ofTrain of groupBy(polls, ({ train }) => train).values()) {
     const byDate = groupBy(ofTrain, ({ serviceDate }) => serviceDate);
-    scores.add([...byDate.values()].map((ofRun) => ofRun.reduce(mergeRecords)).reverse());
+    scores.add([...byDate.values()].map((ofRun) => ofRun.reduce(mergeRunRecords)).reverse());
   }
   return scores;
 }

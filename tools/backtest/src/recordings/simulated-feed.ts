@@ -1,19 +1,19 @@
 import type { ScheduledRun } from '@rail/api/domain/timetable/timetable';
 import {
   encodeFeed,
-  STOP_RELATION,
+  STOP_SCHEDULE_RELATIONSHIP,
   type FeedEntity,
   type FeedStopUpdate,
 } from '@rail/api/operators/gtfs/realtime-messages';
-import { standardRealtime } from '@rail/api/operators/gtfs/realtime-trains';
-import { mnrRealtime } from '@rail/api/operators/mnr/realtime-dialect';
+import { standardRealtimeDialect } from '@rail/api/operators/gtfs/realtime-trains';
+import { mnrRealtimeDialect } from '@rail/api/operators/mnr/realtime-dialect';
 
 /** The two ways in which a feed can show a skip, and the dialect that reads each. */
 export const STYLES = {
   /** A skip is marked SKIPPED, and passed stops are dropped. */
-  marked: standardRealtime,
+  marked: standardRealtimeDialect,
   /** Every stop is listed, passed ones too, and a skip is only missing from the list. */
-  listed: mnrRealtime,
+  listed: mnrRealtimeDialect,
 };
 export type Style = keyof typeof STYLES;
 
@@ -31,12 +31,12 @@ const DWELL_MS = 30_000;
 
 const seconds = (ms: number): number => Math.floor(ms / 1000);
 
-/** The official stops that a journey passes by, each at the time of the next stop that it makes. */
+/** The official stops that a run skips, each at the time of the next stop that it makes. */
 function skipsOf({ plan, stops }: SimulatedRun): SimulatedRun['stops'] {
   const made = new Map(stops.map((stop) => [stop.stationId, stop.at]));
   return plan.calls.flatMap(({ stopId, stationId }, index) => {
     if (made.has(stationId)) return [];
-    const next = plan.calls.slice(index).find((call) => made.has(call.stationId));
+    const next = plan.calls.slice(index).find((stopTime) => made.has(stopTime.stationId));
     return { stopId, stationId, at: next ? made.get(next.stationId)! - 1 : stops.at(-1)!.at + 1 };
   });
 }
@@ -49,7 +49,7 @@ function updatesOf(style: Style, simulatedRun: SimulatedRun, now: number): FeedS
     .map((stop) => ({
       stopId: stop.stopId,
       ...(skips.includes(stop)
-        ? { scheduleRelationship: STOP_RELATION.skipped }
+        ? { scheduleRelationship: STOP_SCHEDULE_RELATIONSHIP.skipped }
         : {
             arrival: { time: seconds(stop.at - DWELL_MS) },
             departure: { time: seconds(stop.at) },
@@ -57,7 +57,7 @@ function updatesOf(style: Style, simulatedRun: SimulatedRun, now: number): FeedS
     }));
 }
 
-/** The GTFS-Realtime file that an operator would publish for these journeys at a moment. */
+/** The GTFS-Realtime file that an operator would publish for these runs at a moment. */
 export function simulatedFeed(
   style: Style,
   simulatedRuns: SimulatedRun[],

@@ -1,7 +1,7 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { connectFolder } from '@rail/api/common/database/connections';
+import { connectPgliteOnDisk } from '@rail/api/common/database/connections';
 import { connectPostgres } from '@rail/api/common/database/postgres';
 import { recordedRuns } from '@rail/api/modules/history/history.tables';
 import { makeTempDir } from '@rail/api/test/harness';
@@ -88,7 +88,7 @@ describe('the embedded database', () => {
   test('kill -9 during writes loses nothing that was confirmed, and doubles nothing', async () => {
     const DATA_DIR = makeTempDir();
     await killAndResume({ DATA_DIR }, (server) => server.stop('SIGKILL'));
-    expect(await storedIn(await connectFolder(DATA_DIR))).toEqual([BOTH_HALVES]);
+    expect(await storedIn(await connectPgliteOnDisk(DATA_DIR))).toEqual([BOTH_HALVES]);
   }, 180_000);
 
   test('one that a kill left half made is made again', async () => {

@@ -65,7 +65,7 @@ beforeAll(async () => {
 });
 afterAll(() => server?.stop());
 
-/** Every request is a new rider's, at an address that has no kept reply. */
+/** Every request is a new rider's, at an address that has no cached reply. */
 async function get(path) {
   riders += 1;
   const headers = { 'x-forwarded-for': `2001:db8::${riders}` };

@@ -41,7 +41,7 @@ function testStoredData(restore) {
   });
   afterAll(() => backend?.close());
 
-  test('the kept timetable is served while its source is gone', async () => {
+  test('the stored timetable is served while its source is gone', async () => {
     const { stations, lines } = await dataOf(rider.get('stations'));
     expect(stations.map(({ id }) => id)).toEqual(['A', 'B', 'C', 'D', 'W', 'X']);
     expect(lines).toMatchObject([{ name: 'Line R', color: '#0039A6' }]);

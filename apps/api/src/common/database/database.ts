@@ -3,28 +3,28 @@ import type { OnApplicationShutdown } from '@nestjs/common';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { HttpError } from '../http/http-error';
 import { errorFields, type Log, type LogFields } from '../log';
-import { ConnectionError, type Connection, type Sql } from './connections';
+import { DatabaseConnectionError, type DatabaseConnection, type DrizzleDatabase } from './connections';
 
 const RETRY_MS = 5000;
 
 /** What may be logged of a failure. The driver's own message quotes the query's parameters. */
 export function databaseErrorFields(error: unknown): LogFields {
-  return error instanceof ConnectionError ? { reason: error.message } : errorFields(error);
+  return error instanceof DatabaseConnectionError ? { reason: error.message } : errorFields(error);
 }
 
 /** Connects on first use and again after a failure, so that boards work with the database down. */
 export class Database implements OnApplicationShutdown {
   /** Run on each new connection. One that throws keeps the connection from being used. */
-  readonly checks: ((sql: Sql) => Promise<void>)[] = [];
-  private connection?: Promise<Connection>;
+  readonly checks: ((sql: DrizzleDatabase) => Promise<void>)[] = [];
+  private connection?: Promise<DatabaseConnection>;
 
   constructor(
-    private readonly connect: () => Promise<Connection>,
+    private readonly connect: () => Promise<DatabaseConnection>,
     private readonly log: Log,
   ) {}
 
   /** Runs queries. Any failure becomes a 503. */
-  async run<T>(work: (sql: Sql) => PromiseLike<T>): Promise<T> {
+  async run<T>(work: (sql: DrizzleDatabase) => PromiseLike<T>): Promise<T> {
     try {
       return await work((await this.connected()).sql);
     } catch (error) {
@@ -45,7 +45,7 @@ export class Database implements OnApplicationShutdown {
       try {
         return void (await this.connected());
       } catch (error) {
-        if (error instanceof ConnectionError && error.permanent) throw error;
+        if (error instanceof DatabaseConnectionError && error.permanent) throw error;
         await sleep(RETRY_MS, null, { ref: false });
       }
     }
@@ -56,21 +56,21 @@ export class Database implements OnApplicationShutdown {
     await connection?.close();
   }
 
-  private async connected(): Promise<Connection> {
+  private async connected(): Promise<DatabaseConnection> {
     const pending = this.connection ?? this.reconnect();
     const connection = await pending;
     if (!connection.hasCrashed?.()) return connection;
     return pending === this.connection ? this.reconnect(connection) : this.connected();
   }
 
-  private reconnect(crashed?: Connection): Promise<Connection> {
+  private reconnect(crashed?: DatabaseConnection): Promise<DatabaseConnection> {
     return (this.connection = this.connectChecked(crashed).catch((error: unknown) => {
       this.connection = undefined;
       throw error;
     }));
   }
 
-  private async connectChecked(crashed?: Connection): Promise<Connection> {
+  private async connectChecked(crashed?: DatabaseConnection): Promise<DatabaseConnection> {
     await crashed?.close();
     const connection = await this.connect();
     try {

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { Client, Pool, type ClientConfig } from 'pg';
-import { ConnectionError, MIGRATIONS, NAMING, type Connection, type Sql } from './connections';
+import { DatabaseConnectionError, MIGRATION_CONFIG, DRIZZLE_CASING, type DatabaseConnection, type DrizzleDatabase } from './connections';
 
 const LIMITS = { connectionTimeoutMillis: 3000, query_timeout: 5000 };
 const MIGRATION_TIMEOUT_MS = 60_000;
@@ -32,36 +32,36 @@ function createClient(config: ClientConfig): Client {
     const problem = path
       ? `its sslrootcert, sslcert or sslkey file ${path} cannot be read (${code})`
       : message;
-    throw new ConnectionError(`DATABASE_URL cannot be used: ${problem}.`, true);
+    throw new DatabaseConnectionError(`DATABASE_URL cannot be used: ${problem}.`, true);
   }
 }
 
 /** A connection of the caller's own. A loss of it shows at its next query. */
-export async function openSession(
+export async function openPostgresSession(
   connectionString: string,
   query_timeout = LIMITS.query_timeout,
-): Promise<{ client: Client; sql: Sql }> {
+): Promise<{ client: Client; sql: DrizzleDatabase }> {
   const client = createClient({ ...LIMITS, connectionString, query_timeout });
   await client.connect().catch((error: NodeJS.ErrnoException) => {
     void client.end();
     const permanent = isPermanent(error);
     const what = permanent ? 'refused DATABASE_URL' : 'cannot be reached';
     const where = `PostgreSQL at ${client.host}:${client.port}`;
-    throw new ConnectionError(`${where} ${what}: ${error.message || error.code}.`, permanent);
+    throw new DatabaseConnectionError(`${where} ${what}: ${error.message || error.code}.`, permanent);
   });
-  return { client, sql: drizzle(client, NAMING) };
+  return { client, sql: drizzle(client, DRIZZLE_CASING) };
 }
 
 /**
  * After a timeout, Drizzle would put a connection back in the pool with its transaction open, and
  * later writes on it would never be committed. So a failed transaction's connection is closed.
  */
-function transactionsOn(pool: Pool): Sql['transaction'] {
+function transactionsOn(pool: Pool): DrizzleDatabase['transaction'] {
   return async (work) => {
     const client = await pool.connect();
     let failed = true;
     try {
-      const result = await drizzle(client, NAMING).transaction(async (tx) => {
+      const result = await drizzle(client, DRIZZLE_CASING).transaction(async (tx) => {
         // A process that freezes here must not keep its row locks.
         await tx.execute(sql`set local idle_in_transaction_session_timeout = '10s'`);
         return work(tx);
@@ -74,15 +74,15 @@ function transactionsOn(pool: Pool): Sql['transaction'] {
   };
 }
 
-export async function connectPostgres(connectionString: string): Promise<Connection> {
-  const { client } = await openSession(connectionString, MIGRATION_TIMEOUT_MS);
+export async function connectPostgres(connectionString: string): Promise<DatabaseConnection> {
+  const { client } = await openPostgresSession(connectionString, MIGRATION_TIMEOUT_MS);
   try {
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
-    await migrate(drizzle(client, NAMING), MIGRATIONS);
+    await migrate(drizzle(client, DRIZZLE_CASING), MIGRATION_CONFIG);
   } catch (error) {
     const { code, message } = Object((error as Error).cause);
     if (code !== NOT_PERMITTED) throw error;
-    throw new ConnectionError(`The user in DATABASE_URL may not make tables: ${message}.`, true);
+    throw new DatabaseConnectionError(`The user in DATABASE_URL may not make tables: ${message}.`, true);
   } finally {
     // Ending the session frees the lock.
     void client.end();
@@ -91,7 +91,7 @@ export async function connectPostgres(connectionString: string): Promise<Connect
   // A dropped connection also fails its next query, which is where it is reported.
   pool.on('error', () => {}).on('connect', (pooled) => pooled.on('error', () => {}));
   return {
-    sql: Object.assign(drizzle(pool, NAMING), { transaction: transactionsOn(pool) }),
+    sql: Object.assign(drizzle(pool, DRIZZLE_CASING), { transaction: transactionsOn(pool) }),
     close: () => pool.end(),
   };
 }

@@ -6,7 +6,7 @@ import type { Observable } from 'rxjs';
 import type { Settings } from '../settings/settings';
 import { HttpError } from './http-error';
 import { parseJsonBody } from './parse-json-body';
-import { clientKey } from './rate-limit';
+import { clientIpKey } from './rate-limit';
 
 const DEFAULT_LIMIT_KB = 48;
 /** What the bodies of one limit may hold at once, each counted at that limit. */
@@ -31,7 +31,7 @@ export class JsonBodyInterceptor implements NestInterceptor {
     const [request, response] = context.getArgs<[Request, Response]>();
     if (request.is('json')) {
       const limitKb = this.reflector.get(BodyLimitKb, context.getHandler()) ?? DEFAULT_LIMIT_KB;
-      const client = clientKey(request, this.settings.TRUST_PROXY_HOPS);
+      const client = clientIpKey(request, this.settings.TRUST_PROXY_HOPS);
       this.holdSlot(`${limitKb} ${client}`, IN_FLIGHT_KB.perClient / limitKb, response);
       this.holdSlot(`${limitKb}`, IN_FLIGHT_KB.total / limitKb, response);
       await parseJsonBody(request, response, limitKb, this.settings.BODY_TIMEOUT_SECONDS);

@@ -7,8 +7,8 @@ import type { Clock } from '../clock';
 import type { Log } from '../log';
 import type { Settings } from '../settings/settings';
 import { sendError } from './error.filter';
-import { clientKey, RateLimiter } from './rate-limit';
-import { parametersOf, type ReadRoute } from './read-routes';
+import { clientIpKey, RateLimiter } from './rate-limit';
+import { parseRouteParameters, type ReadRoute } from './read-routes';
 import { HttpError } from './http-error';
 import { LowPriorityQueue } from './low-priority-queue';
 import type { EncodedReply, ReplyCache } from './reply-cache';
@@ -96,7 +96,7 @@ export function publicReadRouter(options: RouterOptions, next: RequestListener):
     let reply: EncodedReply | undefined;
     try {
       const limiter = limiters[route ? 'reads' : url.startsWith('/v1/') ? 'api' : 'pages'];
-      const client = clientKey(request, settings.TRUST_PROXY_HOPS);
+      const client = clientIpKey(request, settings.TRUST_PROXY_HOPS);
       const wait = await limiter.consume(client);
       if (wait > 0) {
         headers.push('retry-after', String(wait));
@@ -104,7 +104,7 @@ export function publicReadRouter(options: RouterOptions, next: RequestListener):
       }
       if (route) {
         const answer = (at: number): EncodedReply =>
-          cache.replyTo(url, at, () => route.handler(parametersOf(route, url)));
+          cache.replyTo(url, at, () => route.handler(parseRouteParameters(route, url)));
         reply = isPlanningRead(route, url)
           ? await planningReads.run(client, () => answer(clock.now()))
           : answer(now);

@@ -11,7 +11,7 @@ const ADDRESS_CHARS = 45;
  * The caller: the address that the outermost trusted proxy saw, or for IPv6 its /56 network.
  * Anything left of that address in the header is the caller's own claim.
  */
-export function clientKey(request: IncomingMessage, trustedHops: number): string {
+export function clientIpKey(request: IncomingMessage, trustedHops: number): string {
   const header = trustedHops > 0 ? (request.headers['x-forwarded-for'] as string) : undefined;
   const forwarded = header?.split(',').slice(-trustedHops)[0]!.trim();
   return ipKeyGenerator(forwarded?.slice(0, ADDRESS_CHARS) || (request.socket.remoteAddress ?? ''));

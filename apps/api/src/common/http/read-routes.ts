@@ -68,7 +68,7 @@ export function findReadRoutes(app: INestApplication): ReadRoute[] {
 }
 
 /** A blank query parameter counts as absent. */
-export function parametersOf(route: ReadRoute, url: string): Parameters {
+export function parseRouteParameters(route: ReadRoute, url: string): Parameters {
   const match = route.pattern.exec(url)!;
   const query = new URLSearchParams(url.slice(match[0].length));
   const parameters: Parameters = {};

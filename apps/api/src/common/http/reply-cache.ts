@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { LRUCache } from 'lru-cache';
-import { replyJson } from './reply-json';
+import { stringifyReply } from './reply-json';
 
 const MAX_CHARS = 32_000_000;
 const ENTRY_OVERHEAD = 500;
@@ -89,7 +89,7 @@ export class ReplyCache {
     if (entry && isRecent(entry, second) && !this.reserveRenewal()) return entry.reply;
     const data = compute();
     const lastSecond = Math.max(second, Math.floor((data[UNCHANGED_UNTIL] ?? 0) / 1000) - 1);
-    const json = replyJson(data);
+    const json = stringifyReply(data);
     const reply = sameData && json === entry.reply.shortText ? entry.reply : new EncodedReply(json);
     this.entries.set(url, { reply, second, lastSecond, generation });
     return reply;

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { replyJson } from './reply-json';
+import { stringifyReply } from './reply-json';
 
 test('a reply reads as JSON.stringify would write it, with shared rows or without', () => {
   const row = fc.dictionary(fc.string(), fc.jsonValue({ maxDepth: 1 }));
@@ -12,7 +12,7 @@ test('a reply reads as JSON.stringify would write it, with shared rows or withou
   });
   fc.assert(
     fc.property(reply, (data) => {
-      expect([replyJson(data), replyJson(data)]).toEqual(Array(2).fill(JSON.stringify({ data })));
+      expect([stringifyReply(data), stringifyReply(data)]).toEqual(Array(2).fill(JSON.stringify({ data })));
     }),
     { seed: 1 },
   );

@@ -31,6 +31,6 @@ function objectJson(object: object): string {
  * `JSON.stringify({ data })`. Writing it costs more than working a board out, so a frozen item of
  * one of its lists, which is how replies share a row, is written only once.
  */
-export function replyJson(data: object): string {
+export function stringifyReply(data: object): string {
   return `{"data":${objectJson(data)}}`;
 }

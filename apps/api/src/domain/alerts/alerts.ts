@@ -1,5 +1,5 @@
 import { groupBy } from '../group-by';
-import { datesAround, DAYS_AHEAD } from '../runs/day-index';
+import { serviceDatesAround, LOOK_AHEAD_DAYS } from '../runs/day-index';
 import type { AlertReport, AlertSelector, TrainKey } from '../runs/feed-update';
 import { EARLIEST_PLAUSIBLE_TIME } from '../runs/freshness';
 import { isInMatchWindow, matchRun } from '../runs/match-run';
@@ -27,20 +27,20 @@ export interface Alert extends Omit<AlertReport, 'scopes'> {
 }
 
 /** A run, or with `stationId` one of its stops, that an alert takes out of service. */
-export interface Closure {
+export interface AlertClosure {
   run: ScheduledRun;
   stationId?: string;
   seenAt: number;
   reason: string;
 }
 
-export function overlaps(period: ActivePeriod, from: number, until: number): boolean {
+export function activePeriodOverlaps(period: ActivePeriod, from: number, until: number): boolean {
   const { start = -Infinity, end = Infinity } = period;
   return start <= until && from < end;
 }
 
 function overlapsRun(period: ActivePeriod, { calls }: ScheduledRun): boolean {
-  return overlaps(period, calls[0]!.departure, calls.at(-1)!.arrival);
+  return activePeriodOverlaps(period, calls[0]!.departure, calls.at(-1)!.arrival);
 }
 
 /** A trip with no date means its run on each day of a stated period, or else the nearest. */
@@ -51,8 +51,8 @@ function runsNamed(
   now: number,
 ): ScheduledRun[] {
   if (!isInMatchWindow(timetable, train, now)) return [];
-  const around = datesAround(timetable, now);
-  const ahead = Array.from({ length: DAYS_AHEAD - 1 }, (_, day) =>
+  const around = serviceDatesAround(timetable, now);
+  const ahead = Array.from({ length: LOOK_AHEAD_DAYS - 1 }, (_, day) =>
     shiftDate(around.at(-1)!, day + 1),
   );
   const runs = periods.flatMap((period) => {
@@ -63,7 +63,7 @@ function runsNamed(
       if (within.length > 0) return within;
     }
     const run = matchRun(timetable, train, Math.max(now, period.start ?? now));
-    return run && (overlapsRun(period, run) || overlaps(period, now, now)) ? run : [];
+    return run && (overlapsRun(period, run) || activePeriodOverlaps(period, now, now)) ? run : [];
   });
   if (runs.length > 0) return [...new Set(runs)];
   return [...liveRuns.values()].filter(
@@ -125,10 +125,10 @@ export function resolveAlerts(snapshot: Snapshot, reports: AlertReport[], now: n
     const periods = (report.periods.length > 0 ? report.periods : [{}])
       .map(withOpenBounds)
       .sort((a, b) => (a.start ?? 0) - (b.start ?? 0));
-    const unended = periods.filter((period) => overlaps(period, now, Infinity));
+    const unended = periods.filter((period) => activePeriodOverlaps(period, now, Infinity));
     const selectors = (scopes.length > 0 ? scopes : [{}])
       .filter((given) => !isOtherAgency(given))
-      .flatMap((given) => resolveSelector(snapshot, given, unended.slice(0, DAYS_AHEAD + 1), now));
+      .flatMap((given) => resolveSelector(snapshot, given, unended.slice(0, LOOK_AHEAD_DAYS + 1), now));
     return selectors.length > 0 && unended.length > 0
       ? { ...report, selectors, periods: unended }
       : [];
@@ -136,7 +136,7 @@ export function resolveAlerts(snapshot: Snapshot, reports: AlertReport[], now: n
 }
 
 /** By run id. Only an alert that names a train cancels it: one for a whole line is too often loose. */
-export const closuresOf = weakMemoize((alerts: readonly Alert[]): Map<string, Closure[]> => {
+export const alertClosuresByRun = weakMemoize((alerts: readonly Alert[]): Map<string, AlertClosure[]> => {
   const closures = alerts
     .filter((alert) => alert.noService)
     .flatMap(({ selectors, seenAt, text }) =>

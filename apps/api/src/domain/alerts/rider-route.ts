@@ -1,7 +1,7 @@
 import type { Station } from '@rail/shared/schemas/stations';
 import { LRUCache } from 'lru-cache';
 import { isPassengerStop } from '../runs/progress';
-import { partAt } from '../timetable/run-parts';
+import { trainLabelsAtStop } from '../timetable/run-parts';
 import type { ScheduledRun, Timetable } from '../timetable/timetable';
 import { weakMemoize } from '../weak-memoize';
 
@@ -29,7 +29,7 @@ function toSections(rides: Ride[]): RouteSection[] {
     const stops = run.calls.slice(first, last + 1);
     const path = stops.map(({ stationId }) => stationId);
     for (const { stationId, seq } of stops) {
-      const { lineId, directionId } = partAt(
+      const { lineId, directionId } = trainLabelsAtStop(
         run,
         Math.min(seq, run.calls[Math.max(first, last - 1)]!.seq),
       );
@@ -44,7 +44,7 @@ function toSections(rides: Ride[]): RouteSection[] {
   return [...sections.values()];
 }
 
-export function routeOfRun(run: ScheduledRun): RouteSection[] {
+export function routeSectionsOfRun(run: ScheduledRun): RouteSection[] {
   return toSections([{ run, first: 0, last: run.calls.length - 1 }]);
 }
 
@@ -60,7 +60,7 @@ export function servesSection(route: RouteSection[], run: ScheduledRun, index: n
         .some(({ stationId, setDown }) => setDown && path.includes(stationId, start + 1))
     );
   };
-  const { lineId } = partAt(run, boarding.seq);
+  const { lineId } = trainLabelsAtStop(run, boarding.seq);
   return (
     boarding.pickUp &&
     route.some((section) => section.lineId === lineId && section.paths.some(goesAlong))
@@ -124,7 +124,7 @@ function boardingsAt(timetable: Timetable, date: string, stationId: string): Rid
  * The lines, directions and stations of a rider's way on a date, across any changes. With no `to`,
  * those of the trains that leave `from`.
  */
-export function riderRoute(
+export function riderRouteSections(
   timetable: Timetable,
   date: string,
   from: Station,

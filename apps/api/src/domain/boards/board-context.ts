@@ -4,7 +4,7 @@ import type { Predictions } from '../history/predictions';
 import { weakMemoize } from '../weak-memoize';
 import { RunIndex } from '../runs/day-index';
 import { DELAYED_AFTER_MS, feedState, isStale } from '../runs/freshness';
-import { countPassed, expectedDeparture, lastReportedAt, runAsOf } from '../runs/progress';
+import { countPassedStops, expectedDeparture, lastReportedAt, runAsOf } from '../runs/progress';
 import type { Run, Snapshot, StopTime } from '../runs/run';
 import type { ScheduledRun, Timetable } from '../timetable/timetable';
 import { isoInZone } from '../timetable/time-zone';
@@ -67,7 +67,7 @@ export class BoardContext {
       ? run.calls
           .slice(0, index)
           .every((earlier) => earlier.passed || expectedDeparture(earlier) < now)
-      : index < countPassed(run.calls, now - DELAYED_AFTER_MS, now);
+      : index < countPassedStops(run.calls, now - DELAYED_AFTER_MS, now);
   }
 
   currentRun(plan: ScheduledRun): Run {

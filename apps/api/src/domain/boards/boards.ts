@@ -2,14 +2,14 @@ import type { BoardReply, DepartedReply } from '@rail/shared/schemas/departures'
 import type { Station } from '@rail/shared/schemas/stations';
 import { NO_TRAIN_HISTORY } from '../history/history-index';
 import type { Predictions } from '../history/predictions';
-import { datesAround, DAYS_AHEAD } from '../runs/day-index';
+import { serviceDatesAround, LOOK_AHEAD_DAYS } from '../runs/day-index';
 import { inTimetableOrder, type RunDeparture } from '../timetable/departure-index';
 import { HOUR_MS, MINUTE_MS } from '../runs/freshness';
 import { expectedDeparture } from '../runs/progress';
 import type { Run } from '../runs/run';
 import { DAY_MS, shiftDate } from '../timetable/time-zone';
 import type { BoardContext, BoardQuery } from './board-context';
-import { possibleStops } from './possible-stops';
+import { buildPossibleStops } from './possible-stops';
 import { cachedDepartureRow } from './rows';
 import { alertsForRider } from './service-alerts';
 
@@ -70,7 +70,7 @@ function laterDepartures(
   const found = scheduledDepartures(context, query, dates, [since, Infinity], LATER_ROWS);
   const dayBeforeFirst = shiftDate(context.timetable.firstDate, -1);
   let date = dates.at(-1)! > dayBeforeFirst ? dates.at(-1)! : dayBeforeFirst;
-  for (let days = 0; days < DAYS_AHEAD && found.length < LATER_ROWS; days += 1) {
+  for (let days = 0; days < LOOK_AHEAD_DAYS && found.length < LATER_ROWS; days += 1) {
     date = shiftDate(date, 1);
     found.push(...scheduledDepartures(context, query, [date], [since, Infinity], LATER_ROWS));
   }
@@ -98,7 +98,7 @@ export function buildBoard(context: BoardContext, query: BoardQuery): BoardReply
   const { from, to } = query;
   const { now, timetable } = context;
   const end = now + BOARD_SPAN_MS + 1;
-  const dates = datesAround(timetable, now);
+  const dates = serviceDatesAround(timetable, now);
   const live = context.liveIndex.departures(from.id, to?.id);
   const split = firstIndexAtOrAfter(live, end);
   const waiting = live.slice(0, split).filter((runDeparture) => !hasLeft(context, runDeparture));
@@ -118,7 +118,7 @@ export function buildBoard(context: BoardContext, query: BoardQuery): BoardReply
   return {
     departures: coming.map((runDeparture) => cachedDepartureRow(context, runDeparture, to?.id)),
     later: later.map((runDeparture) => cachedDepartureRow(context, runDeparture, to?.id)),
-    mayAlsoStop: possibleStops(context, query, end),
+    mayAlsoStop: buildPossibleStops(context, query, end),
     alerts: alertsForRider(context, query, [now, until], ({ id }) =>
       shown.some(({ run }) => run.id === id),
     ),
@@ -131,7 +131,7 @@ export function buildRecentlyDeparted(context: BoardContext, from: Station): Dep
   const since = now - DEPARTED_SPAN_MS;
   const leftAt = ({ run, index }: RunDeparture<Run>): number =>
     expectedDeparture(run.calls[index]!);
-  const planned = scheduledDepartures(context, { from }, datesAround(timetable, since), [
+  const planned = scheduledDepartures(context, { from }, serviceDatesAround(timetable, since), [
     since,
     now,
   ]);

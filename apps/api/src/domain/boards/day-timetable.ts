@@ -1,6 +1,6 @@
 import type { DayTimetableReply } from '@rail/shared/schemas/departures';
 import { emptySnapshot } from '../runs/build-snapshot';
-import { datesAround } from '../runs/day-index';
+import { serviceDatesAround } from '../runs/day-index';
 import { inTimetableOrder } from '../timetable/departure-index';
 import { unreportedRun } from '../runs/progress';
 import { endOfNight } from '../timetable/night';
@@ -24,7 +24,7 @@ export function buildDayTimetable(
   const [start, noon, midnight, morning] = [0, 0.5, 1, 1.25].map((days) =>
     wallClockToInstant(Date.parse(date) + days * DAY_MS, zone),
   ) as [number, number, number, number];
-  const scheduled = datesAround(timetable, noon).flatMap((serviceDate) =>
+  const scheduled = serviceDatesAround(timetable, noon).flatMap((serviceDate) =>
     timetable.day(serviceDate).departuresBetween([start, morning], query.from.id, query.to?.id),
   );
   const times = scheduled.sort(inTimetableOrder).map(({ departure }) => departure);

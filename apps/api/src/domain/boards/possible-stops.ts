@@ -22,7 +22,7 @@ function toPossibleStop(context: BoardContext, run: Run, found: PossibleExtraSto
 }
 
 /** The trains that leave by `until` and would serve the rider if they made a hinted extra stop. */
-export function possibleStops(
+export function buildPossibleStops(
   context: BoardContext,
   { from, to }: BoardQuery,
   until: number,

@@ -5,11 +5,11 @@ import { weakMemoize } from '../weak-memoize';
 import { findArrivalStopTime, type RunDeparture } from '../timetable/departure-index';
 import type { StopTime, Run } from '../runs/run';
 import { stationsById } from '../runs/stations';
-import { partAt } from '../timetable/run-parts';
+import { trainLabelsAtStop } from '../timetable/run-parts';
 import type { BoardContext } from './board-context';
-import { arrivalAt, buildStopStatus, lastServedStop, withBasis } from './stop-status';
+import { buildArrivalFields, buildStopStatus, lastServedStop, withProvenance } from './stop-status';
 
-/** The operator's own words, unless the train has been cut short. */
+/** The operator's headsign, unless the train has been cut short. */
 export function destinationOf({ timetable }: BoardContext, run: Run, stopTime?: StopTime): string {
   const cutShort = !stopTime?.skipped && run.calls.findLast((one) => one.setDown)?.skipped;
   const end = cutShort
@@ -30,7 +30,7 @@ export function buildDepartureRow(
   const { run, index } = runDeparture;
   const stopTime = run.calls[index]!;
   const row = buildStopStatus(context, run, stopTime, 'departure') as Departure;
-  const { number, lineId } = partAt(run, stopTime.seq);
+  const { number, lineId } = trainLabelsAtStop(run, stopTime.seq);
   row.tripNumber = number;
   row.lineId = lineId;
   row.destination = destinationOf(context, run, stopTime);
@@ -45,10 +45,10 @@ export function buildDepartureRow(
     .filter(isStrongHint)
     .map(({ stationId, kind, confidence, reason }) => ({ stationId, kind, confidence, reason }));
   if (arrivalStop) {
-    Object.assign(row, arrivalAt(context, run, arrivalStop));
+    Object.assign(row, buildArrivalFields(context, run, arrivalStop));
     row.arrivalSkipped = arrivalStop.skipped;
   }
-  return withBasis(context, run, stopTime, row);
+  return withProvenance(context, run, stopTime, row);
 }
 
 interface CachedRows {

@@ -1,6 +1,6 @@
 import type { AlertsReply, ServiceAlert } from '@rail/shared/schemas/alerts';
-import { overlaps, type ActivePeriod, type Alert, type ResolvedSelector } from '../alerts/alerts';
-import { riderRoute, routeOfRun, servesSection, type RouteSection } from '../alerts/rider-route';
+import { activePeriodOverlaps, type ActivePeriod, type Alert, type ResolvedSelector } from '../alerts/alerts';
+import { riderRouteSections, routeSectionsOfRun, servesSection, type RouteSection } from '../alerts/rider-route';
 import { HOUR_MS, isStale } from '../runs/freshness';
 import { expectedArrival } from '../runs/progress';
 import type { Run } from '../runs/run';
@@ -66,7 +66,7 @@ function periodDuring(
     localDate(from, timetable.timeZone) !== localDate(now, timetable.timeZone);
   return alert.periods.find((period) => {
     const isAboutToday = period.end === undefined && (period.start ?? 0) <= now;
-    return overlaps(period, Math.max(from, now), until) && !(isAboutToday && isAnotherDay);
+    return activePeriodOverlaps(period, Math.max(from, now), until) && !(isAboutToday && isAnotherDay);
   });
 }
 
@@ -122,7 +122,7 @@ export function alertsForRider(
 ): ServiceAlert[] {
   const { timetable, snapshot, now } = context;
   if (snapshot.alerts.length === 0) return [];
-  const route = riderRoute(timetable, localDate(from, timetable.timeZone), query.from, query.to);
+  const route = riderRouteSections(timetable, localDate(from, timetable.timeZone), query.from, query.to);
   const mayBeLeg = (run: Run): boolean =>
     run.calls.some(
       (stopTime, index) =>
@@ -139,7 +139,7 @@ export function alertsForRider(
 export function alertsForRun(context: BoardContext, run: Run): ServiceAlert[] {
   const last = run.calls.at(-1)!;
   return alertsFor(context, {
-    route: routeOfRun(run),
+    route: routeSectionsOfRun(run),
     mayTake: ({ id }) => id === run.id,
     from: run.calls[0]!.departure,
     until: Math.max(expectedArrival(last), last.passed ? 0 : context.now),

@@ -1,8 +1,8 @@
-import { ageStop, hasLiveData } from '@rail/shared/rules/last-known';
-import { computeStatus } from '@rail/shared/rules/status';
+import { toLastKnownStop, hasLiveData } from '@rail/shared/rules/last-known';
+import { computeTrainStatus } from '@rail/shared/rules/status';
 import type { StopTimeReply } from '@rail/shared/schemas/departures';
 import type { TripStop } from '@rail/shared/schemas/trips';
-import { closuresOf } from '../alerts/alerts';
+import { alertClosuresByRun } from '../alerts/alerts';
 import { expectedTimes, isServed } from '../runs/expected-times';
 import type { Run, StopTime } from '../runs/run';
 import type { BoardContext } from './board-context';
@@ -13,14 +13,14 @@ export function lastServedStop(run: Run): StopTime | undefined {
 }
 
 /** The train was to go further, but every later stop is skipped. */
-export function endsAt(run: Run, stopTime: StopTime): boolean {
+export function terminatesEarlyAt(run: Run, stopTime: StopTime): boolean {
   if (stopTime.departedOnward) return false;
   const planned = run.calls.findLast((one) => one.setDown);
   if (!planned?.skipped || stopTime.skipped || planned.seq < stopTime.seq) return false;
   return (lastServedStop(run)?.seq ?? -Infinity) <= stopTime.seq;
 }
 
-export function arrivalAt(
+export function buildArrivalFields(
   context: BoardContext,
   run: Run,
   stopTime: StopTime,
@@ -44,12 +44,12 @@ export function buildStopStatus(
 ): StopTimeReply {
   const { stationId, announcement, skipped, details, passed: departed } = stopTime;
   const isDeparture = event === 'departure';
-  const endsHere = endsAt(run, stopTime);
+  const endsHere = terminatesEarlyAt(run, stopTime);
   const cancelled = stopTime.cancelled || skipped || (endsHere && isDeparture);
   const scheduledMs = stopTime[event];
   const liveMs = isDeparture ? stopTime.liveDeparture : stopTime.liveArrival;
   const estimatedMs = cancelled ? null : liveMs;
-  const { status, delayMin } = computeStatus({
+  const { status, delayMin } = computeTrainStatus({
     scheduledMs,
     estimatedMs,
     cancelled,
@@ -78,14 +78,14 @@ export function buildStopStatus(
   if (details?.mayLeaveEarly) reply.mayLeaveEarly = true;
   if (endsHere) reply.endsHere = true;
   if (cancelled) {
-    const closures = closuresOf(context.snapshot.alerts).get(run.id);
+    const closures = alertClosuresByRun(context.snapshot.alerts).get(run.id);
     reply.reason = closures?.find((one) => (one.stationId ?? stationId) === stationId)?.reason;
   }
   return reply;
 }
 
 /** Adds how a finished row or stop is known, and takes out what has lapsed. */
-export function withBasis<T extends StopTimeReply>(
+export function withProvenance<T extends StopTimeReply>(
   context: BoardContext,
   run: Run,
   stopTime: StopTime,
@@ -100,5 +100,5 @@ export function withBasis<T extends StopTimeReply>(
     reply.lastKnownAt = context.toIso(Math.min(run.heardAt ?? Infinity, stopTime.liveDeparture));
   }
   const feed = context.feedStateOf(run);
-  return feed === 'Live' ? reply : ageStop(reply, { feed, updatedAt: context.toIso(confirmedAt!) });
+  return feed === 'Live' ? reply : toLastKnownStop(reply, { feed, updatedAt: context.toIso(confirmedAt!) });
 }

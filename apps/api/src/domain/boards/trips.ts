@@ -7,19 +7,19 @@ import type {
   TripStop,
 } from '@rail/shared/schemas/trips';
 import { roundCoordinate } from '../position/geometry';
-import { SHOW_BEFORE_START_MS, positionOf } from '../position/position';
-import { datesAround } from '../runs/day-index';
+import { SHOW_BEFORE_START_MS, runPositionAt } from '../position/position';
+import { serviceDatesAround } from '../runs/day-index';
 import { isPassengerStop } from '../runs/progress';
 import type { Run, StopTime } from '../runs/run';
-import { partAt } from '../timetable/run-parts';
+import { trainLabelsAtStop } from '../timetable/run-parts';
 import type { BoardContext } from './board-context';
 import { destinationOf } from './rows';
 import { alertsForRun } from './service-alerts';
-import { arrivalAt, buildStopStatus, endsAt, lastServedStop, withBasis } from './stop-status';
+import { buildArrivalFields, buildStopStatus, terminatesEarlyAt, lastServedStop, withProvenance } from './stop-status';
 
 /** A stop's departure, or its arrival where nobody boards. */
 export function buildTripStop(context: BoardContext, run: Run, stopTime: StopTime): TripStop {
-  const pickUp = stopTime.pickUp && stopTime !== run.calls.at(-1) && !endsAt(run, stopTime);
+  const pickUp = stopTime.pickUp && stopTime !== run.calls.at(-1) && !terminatesEarlyAt(run, stopTime);
   const isOrigin =
     stopTime.pickUp &&
     stopTime === run.calls.find((one) => one.pickUp && !one.skipped) &&
@@ -27,7 +27,7 @@ export function buildTripStop(context: BoardContext, run: Run, stopTime: StopTim
   const event = pickUp || isOrigin ? 'departure' : 'arrival';
   const stop: TripStop = Object.assign(
     buildStopStatus(context, run, stopTime, event),
-    arrivalAt(context, run, stopTime),
+    buildArrivalFields(context, run, stopTime),
     {
       passed: stopTime.passed,
       official: stopTime.listed || run.extra,
@@ -36,14 +36,14 @@ export function buildTripStop(context: BoardContext, run: Run, stopTime: StopTim
       plannedTrack: stopTime.details?.plannedTrack ?? undefined,
     },
   );
-  return withBasis(context, run, stopTime, stop);
+  return withProvenance(context, run, stopTime, stop);
 }
 
 /** A train as a whole: as at its next stop, or at its last once it has finished. */
 function trainSummary(context: BoardContext, run: Run): Omit<RadarTrain, keyof TrainPosition> {
   const served = run.calls.filter((stopTime) => isPassengerStop(stopTime) && !stopTime.skipped);
   const next = served.find((stopTime) => !stopTime.passed) ?? served.at(-1) ?? run.calls[0]!;
-  const { number, lineId } = partAt(run, next.seq);
+  const { number, lineId } = trainLabelsAtStop(run, next.seq);
   return {
     tripNumber: number,
     lineId,
@@ -61,7 +61,7 @@ function trainPosition(
   hasLiveSource: boolean,
 ): TrainPosition | null {
   if (hasLiveSource && run.heardAt === null) return null;
-  const position = positionOf(context.timetable, run, context.now);
+  const position = runPositionAt(context.timetable, run, context.now);
   if (!position) return null;
   const { lat, lon, at, source } = position;
   return {
@@ -80,7 +80,7 @@ function buildTripStops(context: BoardContext, run: Run): TripStop[] {
   const [changesNumber, changesLine] = [changes('number'), changes('lineId')];
   return run.calls.filter(isPassengerStop).map((stopTime) => {
     const stop = buildTripStop(context, run, stopTime);
-    const { number, lineId } = partAt(run, stopTime.seq);
+    const { number, lineId } = trainLabelsAtStop(run, stopTime.seq);
     if (changesNumber) stop.tripNumber = number;
     if (changesLine) stop.lineId = lineId;
     return stop;
@@ -111,7 +111,7 @@ function isDueToBeRunning(context: BoardContext, run: Run): boolean {
 
 export function buildActiveTrains(context: BoardContext, hasLiveSource: boolean): TrainsReply {
   const { timetable, now, liveRuns } = context;
-  const planned = datesAround(timetable, now).flatMap((date) =>
+  const planned = serviceDatesAround(timetable, now).flatMap((date) =>
     timetable
       .day(date)
       .runs.filter(

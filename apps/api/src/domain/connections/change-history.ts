@@ -1,4 +1,4 @@
-import type { Change } from '@rail/shared/schemas/connections';
+import type { ConnectionChange } from '@rail/shared/schemas/connections';
 import type { PastRun } from '../history/past-run';
 import type { TrainHistory } from '../history/train-history';
 import { weakMemoize } from '../weak-memoize';
@@ -29,7 +29,7 @@ function visitOf({ serviceDate, cancelled, stops }: PastRun, stationId: string):
 const visitsByStation = weakMemoize<TrainHistory, Map<string, PastVisit[]>>(() => new Map());
 
 /** A train's earlier runs at a station, newest first. */
-export function pastVisits(history: TrainHistory, stationId: string): PastVisit[] {
+export function pastVisitsToStation(history: TrainHistory, stationId: string): PastVisit[] {
   const byStation = visitsByStation(history);
   if (!byStation.has(stationId)) {
     byStation.set(
@@ -44,11 +44,11 @@ export function pastVisits(history: TrainHistory, stationId: string): PastVisit[
  * On how many recent days a change could be made. A cancellation or a skip counts against it. A day
  * on which the feed did not show both trains is left out.
  */
-export function changeHistory(
+export function changeSuccessHistory(
   arrivals: PastVisit[],
   departures: PastVisit[],
   neededSeconds: number,
-): Change['history'] {
+): ConnectionChange['history'] {
   let [made, days, at] = [0, 0, 0];
   for (const first of arrivals) {
     while (at < departures.length && departures[at]!.serviceDate > first.serviceDate) at += 1;

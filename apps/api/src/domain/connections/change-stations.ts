@@ -1,5 +1,5 @@
-import { DROP_OFF, PICK_UP } from '../timetable/packed';
-import { allows, arrivalAt, departureAt, type Ride } from './search-run';
+import { ACCESS_DROP_OFF, ACCESS_PICK_UP } from '../timetable/packed';
+import { stopAllowsAccess, arrivalSecondsAt, departureSecondsAt, type ItineraryRide } from './search-run';
 import type { TransferRules } from './transfer-rules';
 
 /**
@@ -10,9 +10,9 @@ import type { TransferRules } from './transfer-rules';
  */
 export function withBestChangeStations(
   rules: TransferRules,
-  found: readonly Ride[],
+  found: readonly ItineraryRide[],
   firstExits?: number[],
-): Ride[] {
+): ItineraryRide[] {
   const rides = found.map(({ run, from, to }) => ({ run, from, to }));
   for (let at = 1; at < rides.length; at += 1) {
     const [first, second] = [rides[at - 1]!, rides[at]!];
@@ -23,9 +23,9 @@ export function withBestChangeStations(
       const station = rules.stationAt(first.run, off);
       for (let on = 0; on < second.to; on += 1) {
         if (rules.stationAt(second.run, on) !== station) continue;
-        if (!allows(first.run, off, DROP_OFF) || !allows(second.run, on, PICK_UP)) continue;
+        if (!stopAllowsAccess(first.run, off, ACCESS_DROP_OFF) || !stopAllowsAccess(second.run, on, ACCESS_PICK_UP)) continue;
         const needed = rules.secondsToChange(first.run, off, second.run, on);
-        if (arrivalAt(first.run, off) + needed > departureAt(second.run, on)) continue;
+        if (arrivalSecondsAt(first.run, off) + needed > departureSecondsAt(second.run, on)) continue;
         const spareMs = departures[on]!.departure - arrivals[off]!.arrival - needed * 1000;
         if (spareMs > mostSpareMs) [mostSpareMs, first.to, second.from] = [spareMs, off, on];
       }

@@ -1,21 +1,21 @@
 import type {
   Connection,
-  ConnectionCheckReply,
+  TrainConnectionCheckReply,
   ConnectionProblem,
 } from '@rail/shared/schemas/connections';
 import type { BoardContext } from '../boards/board-context';
 import { isServed } from '../runs/expected-times';
 import type { Run } from '../runs/run';
-import { DROP_OFF, NONE } from '../timetable/packed';
+import { ACCESS_DROP_OFF, NO_INDEX } from '../timetable/packed';
 import { withBestChangeStations } from './change-stations';
 import type { ConnectionKey, StopKey } from './connection-id';
-import { buildConnection, hasLeft, runOf, type StationPair } from './connection-reply';
-import { FORWARD } from './hops';
-import { networkOf } from './network';
-import { scan } from './scan';
-import { allows, liveSearchRun, toSeconds, type Itinerary, type Ride } from './search-run';
+import { buildConnection, hasRideLeftStop, currentRunOfRide, type StationPair } from './connection-reply';
+import { SEARCH_FORWARD } from './hops';
+import { hopIndexOf } from './hop-index';
+import { scanItineraries } from './scan';
+import { stopAllowsAccess, liveSearchRun, toSeconds, type Itinerary, type ItineraryRide } from './search-run';
 import { stopIndexOf } from './stop-index';
-import { FORBIDDEN, type TransferRules } from './transfer-rules';
+import { FORBIDDEN_TRANSFER_SECONDS, type TransferRules } from './transfer-rules';
 
 /** The nearest `seq` wins, since a new timetable may renumber a run's stops. */
 function findStop(
@@ -26,7 +26,7 @@ function findStop(
   const [nearest] = calls
     .filter((stopTime) => stopTime.stationId === timetable.station(stationId)?.id)
     .sort((a, b) => Math.abs(a.seq - seq) - Math.abs(b.seq - seq));
-  return nearest ? calls.indexOf(nearest) : NONE;
+  return nearest ? calls.indexOf(nearest) : NO_INDEX;
 }
 
 function walkSeconds(
@@ -36,8 +36,8 @@ function walkSeconds(
   toId: string,
 ): number {
   const { stations } = stopIndexOf(timetable);
-  const links = rules.links(FORWARD)[stations.get(fromId)!]!;
-  return links.find(({ station }) => station === stations.get(toId))?.walk ?? NONE;
+  const links = rules.links(SEARCH_FORWARD)[stations.get(fromId)!]!;
+  return links.find(({ station }) => station === stations.get(toId))?.walk ?? NO_INDEX;
 }
 
 /** Undefined when the timetable no longer has one of its trains, stops, changes or walks. */
@@ -47,19 +47,19 @@ function findItinerary(
   stations: StationPair,
   legs: ConnectionKey['legs'],
 ): Itinerary | undefined {
-  const rides: Ride[] = [];
+  const rides: ItineraryRide[] = [];
   for (const { tripId, from: fromKey, to: toKey } of legs) {
     // A train that the operator has hidden is a cancelled one to the rider who chose it.
     const current = context.findRun(tripId) ?? context.liveRuns.get(tripId);
     if (!current) return undefined;
-    const run = liveSearchRun(context.timetable, current, NONE, null);
+    const run = liveSearchRun(context.timetable, current, NO_INDEX, null);
     const [from, to] = [findStop(context, current, fromKey), findStop(context, current, toKey)];
-    if (from === NONE || to <= from) return undefined;
+    if (from === NO_INDEX || to <= from) return undefined;
     const last = rides.at(-1);
-    if (last && rules.secondsToChange(last.run, last.to, run, from) === FORBIDDEN) return undefined;
+    if (last && rules.secondsToChange(last.run, last.to, run, from) === FORBIDDEN_TRANSFER_SECONDS) return undefined;
     rides.push({ run, from, to });
   }
-  const stationAt = (ride: Ride, end: 'from' | 'to'): string =>
+  const stationAt = (ride: ItineraryRide, end: 'from' | 'to'): string =>
     ride.run.unpack().calls[ride[end]]!.stationId;
   const walkBefore = walkSeconds(
     context,
@@ -73,7 +73,7 @@ function findItinerary(
     stationAt(rides.at(-1)!, 'to'),
     stations.toStationId,
   );
-  return walkBefore === NONE || walkAfter === NONE ? undefined : { rides, walkBefore, walkAfter };
+  return walkBefore === NO_INDEX || walkAfter === NO_INDEX ? undefined : { rides, walkBefore, walkAfter };
 }
 
 function findProblem(
@@ -82,7 +82,7 @@ function findProblem(
   { changes }: Connection,
 ): ConnectionProblem | null {
   for (const [legIndex, ride] of rides.entries()) {
-    const { calls } = runOf(context, ride);
+    const { calls } = currentRunOfRide(context, ride);
     const problemAt = (index: number, kind: ConnectionProblem['kind']): ConnectionProblem => ({
       kind,
       legIndex,
@@ -94,7 +94,7 @@ function findProblem(
     if (!isServed(calls[ride.from]!)) return unservedAt(ride.from);
     if (status === 'Missed') return problemAt(ride.from, 'MissedChange');
     // Once the next train has left, a rider who kept to a tight change is taken to be on it.
-    if (status === 'Tight' && !hasLeft(context, ride, ride.from))
+    if (status === 'Tight' && !hasRideLeftStop(context, ride, ride.from))
       return problemAt(ride.from, 'TightChange');
     if (!isServed(calls[ride.to]!)) return unservedAt(ride.to);
   }
@@ -102,27 +102,27 @@ function findProblem(
 }
 
 /** Where a rider who has boarded can still get off, or else where they must have. */
-function possibleExits(context: BoardContext, ride: Ride): number[] {
+function possibleExits(context: BoardContext, ride: ItineraryRide): number[] {
   const exits = Array.from({ length: ride.run.stopCount }, (_, index) => index).filter(
-    (index) => index > ride.from && allows(ride.run, index, DROP_OFF),
+    (index) => index > ride.from && stopAllowsAccess(ride.run, index, ACCESS_DROP_OFF),
   );
-  const ahead = exits.filter((index) => !hasLeft(context, ride, index));
+  const ahead = exits.filter((index) => !hasRideLeftStop(context, ride, index));
   if (exits.includes(ride.to) && !ahead.includes(ride.to)) return [ride.to];
   return ahead.length > 0 ? ahead : exits.slice(-1);
 }
 
 /** The earliest arrival from wherever the connection has brought the rider so far. */
-function findWayOn(
+function findOnwardItinerary(
   context: BoardContext,
   rules: TransferRules,
   stations: StationPair,
   { rides, walkBefore }: Itinerary,
   { kind, legIndex }: ConnectionProblem,
 ): Itinerary | undefined {
-  const network = networkOf(context.snapshot);
+  const network = hopIndexOf(context.snapshot);
   const query = {
     ...stations,
-    direction: FORWARD,
+    direction: SEARCH_FORWARD,
     time: toSeconds(context.now),
     count: 1,
   } as const;
@@ -130,19 +130,19 @@ function findWayOn(
     .slice(0, kind === 'MissedChange' ? legIndex : legIndex + 1)
     .findLastIndex(
       (ride) =>
-        isServed(runOf(context, ride).calls[ride.from]!) &&
-        hasLeft(context, ride, ride.from) &&
+        isServed(currentRunOfRide(context, ride).calls[ride.from]!) &&
+        hasRideLeftStop(context, ride, ride.from) &&
         possibleExits(context, ride).length > 0,
     );
   const ride = rides[current];
   if (!ride) {
     const { run, from } = rides[0]!;
     const plannedStart = toSeconds(run.unpack().calls[from]!.departure) - walkBefore;
-    const [found] = scan(network, rules, { ...query, time: Math.max(query.time, plannedStart) });
+    const [found] = scanItineraries(network, rules, { ...query, time: Math.max(query.time, plannedStart) });
     return found && { ...found, rides: withBestChangeStations(rules, found.rides) };
   }
   const exits = possibleExits(context, ride);
-  const [found] = scan(network, rules, {
+  const [found] = scanItineraries(network, rules, {
     ...query,
     ridesUnderWay: exits.map((to) => ({ ...ride, to })),
   });
@@ -156,7 +156,7 @@ export function checkConnection(
   context: BoardContext,
   rules: TransferRules,
   { fromStationId, toStationId, legs }: ConnectionKey,
-): ConnectionCheckReply | undefined {
+): TrainConnectionCheckReply | undefined {
   const [from, to] = [
     context.timetable.station(fromStationId),
     context.timetable.station(toStationId),
@@ -167,7 +167,7 @@ export function checkConnection(
   if (!itinerary) return undefined;
   const connection = buildConnection(context, rules, stations, itinerary);
   const problem = findProblem(context, itinerary, connection);
-  const wayOn = problem && findWayOn(context, rules, stations, itinerary, problem);
+  const wayOn = problem && findOnwardItinerary(context, rules, stations, itinerary, problem);
   const alternative = wayOn ? buildConnection(context, rules, stations, wayOn) : null;
   return { connection, problem, alternative, ...context.freshness };
 }

@@ -1,5 +1,5 @@
 import type { ConnectionLeg } from '@rail/shared/schemas/connections';
-import { splitTrainKey, urlSafe } from '../timetable/run-id';
+import { splitTrainKey, escapeIdPart } from '../timetable/run-id';
 
 export interface StopKey {
   stationId: string;
@@ -21,13 +21,13 @@ const ID = new RegExp(`^${STATION}~${STATION}((?:${LEG.source}){1,${MAX_LEGS}})$
 
 /** The id holds the whole connection, so any backend can check it, also after a restart. */
 export function encodeConnectionId(from: string, to: string, legs: ConnectionLeg[]): string {
-  const parts: (string | number)[] = [urlSafe(from), urlSafe(to)];
+  const parts: (string | number)[] = [escapeIdPart(from), escapeIdPart(to)];
   for (const leg of legs) {
     parts.push(
       leg.tripId,
-      urlSafe(leg.fromStationId),
+      escapeIdPart(leg.fromStationId),
       leg.seq,
-      urlSafe(leg.toStationId),
+      escapeIdPart(leg.toStationId),
       leg.arrival.seq,
     );
   }

@@ -1,15 +1,15 @@
-import type { Change, Connection, ConnectionLeg } from '@rail/shared/schemas/connections';
+import type { ConnectionChange, Connection, ConnectionLeg } from '@rail/shared/schemas/connections';
 import { freshness } from '@rail/shared/schemas/departures';
 import type { BoardContext } from '../boards/board-context';
 import { buildDepartureRow } from '../boards/rows';
-import { buildStopStatus, withBasis } from '../boards/stop-status';
+import { buildStopStatus, withProvenance } from '../boards/stop-status';
 import { isServed } from '../runs/expected-times';
 import type { Predictions } from '../history/predictions';
 import type { Run } from '../runs/run';
 import { weakMemoize } from '../weak-memoize';
-import { changeHistory, pastVisits } from './change-history';
+import { changeSuccessHistory, pastVisitsToStation } from './change-history';
 import { encodeConnectionId } from './connection-id';
-import { arrivalAt, departureAt, toSeconds, type Itinerary, type Ride } from './search-run';
+import { arrivalSecondsAt, departureSecondsAt, toSeconds, type Itinerary, type ItineraryRide } from './search-run';
 import type { TransferRules } from './transfer-rules';
 
 export interface StationPair {
@@ -17,30 +17,30 @@ export interface StationPair {
   toStationId: string;
 }
 
-export const runOf = (context: BoardContext, { run }: Ride): Run =>
+export const currentRunOfRide = (context: BoardContext, { run }: ItineraryRide): Run =>
   context.currentRun(run.unpack());
 
 /** Whether a ride's train has left the stop at `index`, as its board has it. */
-export function hasLeft(context: BoardContext, ride: Ride, index: number): boolean {
-  const run = runOf(context, ride);
+export function hasRideLeftStop(context: BoardContext, ride: ItineraryRide, index: number): boolean {
+  const run = currentRunOfRide(context, ride);
   return context.hasLeft(run, run.calls[index]!);
 }
 
 const wholeMinutes = (seconds: number): number => Math.floor(seconds / 60);
 
 /** The times that the search went by. A stop that is not served has only its scheduled ones. */
-function timesOf(ride: Ride, { calls }: Run): { departure: number; arrival: number } {
+function timesOf(ride: ItineraryRide, { calls }: Run): { departure: number; arrival: number } {
   const [on, off] = [calls[ride.from]!, calls[ride.to]!];
   return {
-    departure: isServed(on) ? departureAt(ride.run, ride.from) : toSeconds(on.departure),
-    arrival: isServed(off) ? arrivalAt(ride.run, ride.to) : toSeconds(off.arrival),
+    departure: isServed(on) ? departureSecondsAt(ride.run, ride.from) : toSeconds(on.departure),
+    arrival: isServed(off) ? arrivalSecondsAt(ride.run, ride.to) : toSeconds(off.arrival),
   };
 }
 
-function buildLeg(context: BoardContext, ride: Ride, run: Run): ConnectionLeg {
+function buildLeg(context: BoardContext, ride: ItineraryRide, run: Run): ConnectionLeg {
   const [on, off] = [run.calls[ride.from]!, run.calls[ride.to]!];
   const { departure, arrival } = timesOf(ride, run);
-  const status = withBasis(context, run, off, buildStopStatus(context, run, off, 'arrival'));
+  const status = withProvenance(context, run, off, buildStopStatus(context, run, off, 'arrival'));
   const { seq, scheduledAt, estimatedAt, delayMin, track, trackPredicted } = status;
   const boarding = { run, index: ride.from, departure: on.departure };
   const leg = buildDepartureRow(context, boarding, off.stationId) as ConnectionLeg;
@@ -67,8 +67,8 @@ const legCache = weakMemoize<Predictions, (run: Run) => Map<number, ConnectionLe
 );
 
 /** Replies share a leg as they do a board's row: until its run, the predictions or its age change. */
-function cachedLeg(context: BoardContext, ride: Ride): ConnectionLeg {
-  const run = runOf(context, ride);
+function cachedLeg(context: BoardContext, ride: ItineraryRide): ConnectionLeg {
+  const run = currentRunOfRide(context, ride);
   const legs = legCache(context.predictions)(run);
   const stops = ride.from * run.calls.length + ride.to;
   const key = stops * FEED_STATES.length + FEED_STATES.indexOf(context.feedStateOf(run));
@@ -80,10 +80,10 @@ function cachedLeg(context: BoardContext, ride: Ride): ConnectionLeg {
 function buildChange(
   context: BoardContext,
   rules: TransferRules,
-  first: Ride,
-  second: Ride,
-): Change {
-  const [firstRun, secondRun] = [runOf(context, first), runOf(context, second)];
+  first: ItineraryRide,
+  second: ItineraryRide,
+): ConnectionChange {
+  const [firstRun, secondRun] = [currentRunOfRide(context, first), currentRunOfRide(context, second)];
   const [off, on] = [firstRun.calls[first.to]!, secondRun.calls[second.from]!];
   const needed = rules.secondsToChange(first.run, first.to, second.run, second.from);
   const wait = timesOf(second, secondRun).departure - timesOf(first, firstRun).arrival;
@@ -98,9 +98,9 @@ function buildChange(
     // Past runs are paired by their service date.
     history:
       firstRun.serviceDate === secondRun.serviceDate
-        ? changeHistory(
-            pastVisits(context.predictions.historyOf(firstRun), off.stationId),
-            pastVisits(context.predictions.historyOf(secondRun), on.stationId),
+        ? changeSuccessHistory(
+            pastVisitsToStation(context.predictions.historyOf(firstRun), off.stationId),
+            pastVisitsToStation(context.predictions.historyOf(secondRun), on.stationId),
             needed,
           )
         : null,

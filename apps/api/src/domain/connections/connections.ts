@@ -12,11 +12,11 @@ import { endOfNight } from '../timetable/night';
 import { localDate, wallClockToInstant } from '../timetable/time-zone';
 import { weakMemoize } from '../weak-memoize';
 import { withBestChangeStations } from './change-stations';
-import { buildConnection, hasLeft, type StationPair } from './connection-reply';
-import { BACKWARD, FORWARD, HOUR_SECONDS } from './hops';
-import { networkOf } from './network';
-import { MAX_JOURNEY_SECONDS, scan, type ScanQuery } from './scan';
-import { departureAt, toSeconds, type Itinerary } from './search-run';
+import { buildConnection, hasRideLeftStop, type StationPair } from './connection-reply';
+import { SEARCH_BACKWARD, SEARCH_FORWARD, HOUR_SECONDS } from './hops';
+import { hopIndexOf } from './hop-index';
+import { MAX_JOURNEY_SECONDS, scanItineraries, type ItineraryScanQuery } from './scan';
+import { departureSecondsAt, toSeconds, type Itinerary } from './search-run';
 import type { TransferRules } from './transfer-rules';
 
 const LISTED_CONNECTIONS = 6;
@@ -35,14 +35,14 @@ export interface ConnectionsQuery extends StationPair {
 }
 
 const startOf = ({ rides, walkBefore }: Itinerary): number =>
-  departureAt(rides[0]!.run, rides[0]!.from) - walkBefore;
+  departureSecondsAt(rides[0]!.run, rides[0]!.from) - walkBefore;
 
 function findItineraries(
   context: BoardContext,
   rules: TransferRules,
-  query: ScanQuery,
+  query: ItineraryScanQuery,
 ): Itinerary[] {
-  return scan(networkOf(context.snapshot), rules, query).sort((a, b) => startOf(a) - startOf(b));
+  return scanItineraries(hopIndexOf(context.snapshot), rules, query).sort((a, b) => startOf(a) - startOf(b));
 }
 
 function describe(
@@ -77,10 +77,10 @@ export function buildConnections(
 ): ConnectionsReply {
   const { now } = context;
   const time = arriveBy ?? departAt ?? now;
-  const query: ScanQuery = {
+  const query: ItineraryScanQuery = {
     fromStationId,
     toStationId,
-    direction: arriveBy === undefined ? FORWARD : BACKWARD,
+    direction: arriveBy === undefined ? SEARCH_FORWARD : SEARCH_BACKWARD,
     time: toSeconds(time),
     count: LISTED_CONNECTIONS,
     overdue: (arriveBy ?? departAt) === undefined ? overdueSeconds(context, fromStationId) : 0,
@@ -88,7 +88,7 @@ export function buildConnections(
   const found = findItineraries(context, rules, query);
   // Only a question about the past is answered with trains that have left.
   const itineraries = found.filter(
-    ({ rides }) => time < now || !rides.some((ride) => hasLeft(context, ride, ride.from)),
+    ({ rides }) => time < now || !rides.some((ride) => hasRideLeftStop(context, ride, ride.from)),
   );
   return {
     connections: describe(context, rules, query, itineraries),
@@ -122,7 +122,7 @@ export function buildDayConnections(
   const context = new BoardContext(timetableOnly(timetable), NO_PREDICTIONS, now);
   const found = findItineraries(context, rules, {
     ...stations,
-    direction: FORWARD,
+    direction: SEARCH_FORWARD,
     time: toSeconds(wallClockToInstant(Date.parse(date), timeZone)),
     startWithin: LONGEST_DAY_SECONDS,
     endWithin: LONGEST_DAY_SECONDS + MAX_JOURNEY_SECONDS,

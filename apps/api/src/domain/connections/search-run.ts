@@ -1,6 +1,6 @@
 import { expectedTimes, isServed } from '../runs/expected-times';
 import type { Run } from '../runs/run';
-import { DROP_OFF, NONE, PICK_UP } from '../timetable/packed';
+import { ACCESS_DROP_OFF, NO_INDEX, ACCESS_PICK_UP } from '../timetable/packed';
 import type { ScheduledRun, Timetable } from '../timetable/timetable';
 import { stopIndexOf } from './stop-index';
 
@@ -21,7 +21,7 @@ export interface SearchRun {
 }
 
 /** Part of a run, between the indexes of two of its stops. */
-export interface Ride {
+export interface ItineraryRide {
   run: SearchRun;
   from: number;
   to: number;
@@ -29,24 +29,24 @@ export interface Ride {
 
 /** A result of the search. The walks at its two ends are in seconds. */
 export interface Itinerary {
-  rides: Ride[];
+  rides: ItineraryRide[];
   walkBefore: number;
   walkAfter: number;
 }
 
 export const toSeconds = (ms: number): number => Math.floor(ms / 1000);
 
-export const stopAt = (run: SearchRun, index: number): number =>
+export const stopIndexAt = (run: SearchRun, index: number): number =>
   run.stopTimes.stop[run.firstRow + index]!;
 
-export const arrivalAt = (run: SearchRun, index: number): number =>
+export const arrivalSecondsAt = (run: SearchRun, index: number): number =>
   run.origin + run.stopTimes.arrival[run.firstRow + index]!;
 
-export const departureAt = (run: SearchRun, index: number): number =>
+export const departureSecondsAt = (run: SearchRun, index: number): number =>
   run.origin + run.stopTimes.departure[run.firstRow + index]!;
 
 /** `access` is `PICK_UP` or `DROP_OFF`. */
-export const allows = (run: SearchRun, index: number, access: number): boolean =>
+export const stopAllowsAccess = (run: SearchRun, index: number, access: number): boolean =>
   (run.stopTimes.access[run.firstRow + index]! & access) !== 0;
 
 /** A run with its estimates, skips and cancellation, as the live feed had them at `feedAt`. */
@@ -68,11 +68,11 @@ export function liveSearchRun(
     if (isServed(stopTime)) {
       const leftEarly = stopTime.passed && departure > (feedAt ?? Infinity);
       stopTimes.access[index] =
-        (stopTime.pickUp && !leftEarly ? PICK_UP : 0) | (stopTime.setDown ? DROP_OFF : 0);
+        (stopTime.pickUp && !leftEarly ? ACCESS_PICK_UP : 0) | (stopTime.setDown ? ACCESS_DROP_OFF : 0);
     }
     // An added stop may be known only by its station.
     stopTimes.stop[index] =
-      stops.get(stopTime.stopId) ?? stationOfStop.indexOf(stations.get(stopTime.stationId) ?? NONE);
+      stops.get(stopTime.stopId) ?? stationOfStop.indexOf(stations.get(stopTime.stationId) ?? NO_INDEX);
     stopTimes.arrival[index] = toSeconds(arrival) - origin;
     stopTimes.departure[index] = toSeconds(departure) - origin;
   });
@@ -80,8 +80,8 @@ export function liveSearchRun(
   return {
     key,
     // By its id, since a live run can be older than the edition.
-    trip: timetable.day(run.serviceDate).runsWith('id', run.id)[0]?.tripIndex ?? NONE,
-    route: routes.get(run.routeId) ?? NONE,
+    trip: timetable.day(run.serviceDate).runsWith('id', run.id)[0]?.tripIndex ?? NO_INDEX,
+    route: routes.get(run.routeId) ?? NO_INDEX,
     stopTimes,
     firstRow: 0,
     stopCount,

@@ -1,4 +1,4 @@
-import { NONE } from '../timetable/packed';
+import { NO_INDEX } from '../timetable/packed';
 import type { Timetable } from '../timetable/timetable';
 import { weakMemoize } from '../weak-memoize';
 
@@ -22,7 +22,7 @@ export const stopIndexOf = weakMemoize(({ stations, packed }: Timetable): StopIn
     routes: positionsById(packed.routes),
     stationOfStop: Int32Array.from(
       packed.stops,
-      ({ stationId }) => positions.get(stationId) ?? NONE,
+      ({ stationId }) => positions.get(stationId) ?? NO_INDEX,
     ),
   };
 });

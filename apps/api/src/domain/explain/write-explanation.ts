@@ -55,7 +55,7 @@ function describeTrack({ name, track, trackPredicted }: StopFacts): string[] {
   ];
 }
 
-/** The next stop, the highlighted one and the last, each told once. */
+/** The next stop, the highlighted one and the last, each mentioned once. */
 function describeProgress({ stops }: TripFacts): string[] {
   const ahead = stops.filter((stop) => !stop.passed && !stop.skipped);
   const hasStarted = stops.some((stop) => stop.passed);

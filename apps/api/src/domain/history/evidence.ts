@@ -1,16 +1,16 @@
 import type {
   HintKind,
   HintReason,
-  Score,
+  PredictionScore,
   StopChangeHint,
   StopOutcome,
 } from '@rail/shared/schemas/history';
 import { shiftDate } from '../timetable/time-zone';
 
-export const RUNS_COUNTED = 5;
+export const EVIDENCE_RUN_COUNT = 5;
 const RUNS_NEEDED = 3;
-export const TRAINS_COUNTED = 4;
-export const OPPOSITE_TRAINS_COUNTED = 2;
+export const EVIDENCE_TRAIN_COUNT = 4;
+export const EVIDENCE_OPPOSITE_TRAIN_COUNT = 2;
 /** A weekly train's last run is still recent. */
 const RECENT_DAYS = 7;
 
@@ -23,7 +23,7 @@ export interface TrainOutcome {
 }
 
 /** All that is known for and against one change to one run. Each list is newest first. */
-export interface Evidence {
+export interface HintEvidence {
   kind: HintKind;
   runs: StopChangeHint['runs'];
   trains: TrainOutcome[];
@@ -43,15 +43,15 @@ export interface EvidencePattern {
 
 export const SUPPORTING_OUTCOME = { MaySkip: 'Skipped', MayAdd: 'Served' } as const;
 
-export function countSupporting(kind: HintKind, runs: Evidence['runs']): number {
+export function countSupportingRuns(kind: HintKind, runs: HintEvidence['runs']): number {
   return runs.filter(({ outcome }) => outcome === SUPPORTING_OUTCOME[kind]).length;
 }
 
-export function meetsRunsRule(kind: HintKind, runs: Evidence['runs']): boolean {
-  return countSupporting(kind, runs) >= RUNS_NEEDED;
+export function hasEnoughSupportingRuns(kind: HintKind, runs: HintEvidence['runs']): boolean {
+  return countSupportingRuns(kind, runs) >= RUNS_NEEDED;
 }
 
-export function patternOf(evidence: Evidence, serviceDate: string): EvidencePattern {
+export function evidencePatternOf(evidence: HintEvidence, serviceDate: string): EvidencePattern {
   const { kind, runs, trains, oppositeTrains } = evidence;
   const inARow = (list: TrainOutcome[]): number => {
     const end = list.findIndex(({ outcome }) => outcome !== SUPPORTING_OUTCOME[kind]);
@@ -61,7 +61,7 @@ export function patternOf(evidence: Evidence, serviceDate: string): EvidencePatt
   return {
     trains: trains.length === 0 ? null : inARow(trains),
     oppositeTrains: inARow(oppositeTrains),
-    runsRule: meetsRunsRule(kind, runs),
+    runsRule: hasEnoughSupportingRuns(kind, runs),
     latestRun:
       latest?.outcome === SUPPORTING_OUTCOME[kind] &&
       latest.date >= shiftDate(serviceDate, -RECENT_DAYS),
@@ -74,7 +74,7 @@ export function raisesHint({ trains, runsRule, latestRun }: EvidencePattern): bo
 }
 
 /** Such as `trains=4 opposite=2 rule latest`. The scorecard is stored under these keys. */
-export function patternKey(pattern: EvidencePattern): string {
+export function evidencePatternKey(pattern: EvidencePattern): string {
   const { trains, oppositeTrains, runsRule, latestRun } = pattern;
   const own = `${runsRule ? ' rule' : ''}${latestRun ? ' latest' : ''}`;
   return `trains=${trains ?? 'none'} opposite=${oppositeTrains}${own}`;
@@ -97,10 +97,10 @@ const PRIOR_ODDS = {
 const PRIOR_WEIGHT = { runsRule: 20, todayAlone: 50 };
 
 /** The share of hints with this pattern that came true, starting from the prior. Never 0 or 1. */
-export function confidenceOf(
+export function hintConfidenceOf(
   kind: HintKind,
   pattern: EvidencePattern,
-  { right, total }: Score,
+  { right, total }: PredictionScore,
 ): number {
   const seenToday = (pattern.trains ?? 0) + pattern.oppositeTrains > 0;
   const odds =
@@ -115,9 +115,9 @@ export function confidenceOf(
   return Math.max(1, Math.floor(100 * chance)) / 100;
 }
 
-export function reasonOf({ kind, runs }: Evidence, pattern: EvidencePattern): HintReason {
+export function hintReasonOf({ kind, runs }: HintEvidence, pattern: EvidencePattern): HintReason {
   const trains = pattern.trains ?? 0;
-  return pattern.runsRule && trains < TRAINS_COUNTED
-    ? { basis: 'Runs', count: countSupporting(kind, runs), total: runs.length }
+  return pattern.runsRule && trains < EVIDENCE_TRAIN_COUNT
+    ? { basis: 'Runs', count: countSupportingRuns(kind, runs), total: runs.length }
     : { basis: 'Trains', count: trains, total: trains };
 }

@@ -2,20 +2,20 @@ import type { HintKind } from '@rail/shared/schemas/history';
 import { MINUTE_MS } from '../runs/freshness';
 import { expectedDeparture, isPassengerStop } from '../runs/progress';
 import type { Run, StopTime } from '../runs/run';
-import { patternOf, raisesHint, type Evidence, type EvidencePattern } from './evidence';
+import { evidencePatternOf, raisesHint, type HintEvidence, type EvidencePattern } from './evidence';
 import type { HistoryIndex } from './history-index';
-import type { Gap } from './line-history';
+import type { UnlistedStopGap } from './line-history';
 import type { PastRun, PastStop } from './past-run';
-import { atStation } from './run-record';
+import { matchesStationId } from './run-record';
 
 /** A change that a run may make to its official stops. */
-export interface PossibleChange {
+export interface PossibleStopChange {
   stationId: string;
   /** A skipped stop's own, or that of the official stop before an added one. */
   seq: number;
   /** About when the run reaches the station. */
   around: number;
-  evidence: Evidence;
+  evidence: HintEvidence;
   pattern: EvidencePattern;
 }
 
@@ -34,19 +34,19 @@ function maySkip({ skipped, passed, arrived, announcement }: StopTime): boolean 
   return !skipped && !passed && !arrived && announcement === null;
 }
 
-export function findSkips(run: Run, history: HistoryIndex, isWanted: TimeFilter): PossibleChange[] {
+export function findPossibleSkips(run: Run, history: HistoryIndex, isWanted: TimeFilter): PossibleStopChange[] {
   if (run.cancelled || run.extra) return [];
   const kind: HintKind = 'MaySkip';
-  const found: PossibleChange[] = [];
+  const found: PossibleStopChange[] = [];
   for (const stopTime of run.calls) {
     const { stationId, seq } = stopTime;
     if (!isWanted(stopTime.departure) || !isOfficial(stopTime) || !maySkip(stopTime)) continue;
     const [train, line] = [history.historyBefore(run), history.lineHistory(run.lineId)];
     if (!line.hasSkipped(stationId) && !train.repeatedChanges.skips.includes(stationId)) continue;
-    if (found.some(atStation(stationId))) continue;
+    if (found.some(matchesStationId(stationId))) continue;
     const runs = train.outcomesAt(stationId, kind);
     const evidence = { kind, runs, ...line.trainsAtStop(run, stopTime) };
-    const pattern = patternOf(evidence, run.serviceDate);
+    const pattern = evidencePatternOf(evidence, run.serviceDate);
     if (!raisesHint(pattern)) continue;
     found.push({ stationId, seq, around: expectedDeparture(stopTime), evidence, pattern });
   }
@@ -58,10 +58,10 @@ function placeAddition(
   official: StopTime[],
   stationId: string,
   { stops }: PastRun,
-): (Gap & { around: number }) | undefined {
-  const at = stops.findIndex(atStation(stationId));
+): (UnlistedStopGap & { around: number }) | undefined {
+  const at = stops.findIndex(matchesStationId(stationId));
   const todayAt = (stop: PastStop): StopTime | undefined =>
-    official.find(atStation(stop.stationId));
+    official.find(matchesStationId(stop.stationId));
   const isTimed = (stop: PastStop): boolean => stop.outcome === 'served' && Boolean(todayAt(stop));
   const [earlier, later] = [stops.slice(0, at), stops.slice(at + 1)];
   const before = earlier.findLast(todayAt);
@@ -78,38 +78,38 @@ function placeAddition(
   };
 }
 
-export function findAdditions(
+export function findPossibleExtraStops(
   run: Run,
   history: HistoryIndex,
   isWanted = ANY_TIME,
-): PossibleChange[] {
+): PossibleStopChange[] {
   if (run.cancelled || run.extra) return [];
   const [train, line] = [history.historyBefore(run), history.lineHistory(run.lineId)];
   const kind: HintKind = 'MayAdd';
   const own = train.repeatedChanges.additions;
-  const others = line.additionsFor(run).filter((it) => !own.some(atStation(it.stationId)));
+  const others = line.additionsFor(run).filter((it) => !own.some(matchesStationId(it.stationId)));
   if (own.length + others.length === 0) return [];
 
   const official = run.calls.filter(isOfficial);
   return [...own, ...others].flatMap(({ stationId, example }) => {
-    if (run.calls.some(atStation(stationId))) return [];
+    if (run.calls.some(matchesStationId(stationId))) return [];
     const gap = placeAddition(official, stationId, example);
     if (!gap || !isWanted(gap.scheduled) || gap.next?.passed || gap.next?.arrived) return [];
     const runs = train.outcomesAt(stationId, kind);
     const evidence = { kind, runs, ...line.trainsInGap(run, stationId, gap) };
-    const pattern = patternOf(evidence, run.serviceDate);
+    const pattern = evidencePatternOf(evidence, run.serviceDate);
     const seq = gap.previous?.seq ?? official[0]!.seq - 1;
     return raisesHint(pattern) ? { stationId, seq, around: gap.around, evidence, pattern } : [];
   });
 }
 
 /** The changes with enough evidence for a hint, in the order of travel. */
-export function findPossibleChanges(
+export function findPossibleStopChanges(
   run: Run,
   history: HistoryIndex,
   isWanted = ANY_TIME,
-): PossibleChange[] {
-  return findSkips(run, history, isWanted)
-    .concat(findAdditions(run, history, isWanted))
+): PossibleStopChange[] {
+  return findPossibleSkips(run, history, isWanted)
+    .concat(findPossibleExtraStops(run, history, isWanted))
     .sort((a, b) => a.seq - b.seq || a.around - b.around);
 }

@@ -2,11 +2,11 @@ import type { Run } from '../runs/run';
 import { trainKey } from '../timetable/run-id';
 import type { Timetable } from '../timetable/timetable';
 import { LineHistory } from './line-history';
-import { emptyRuns, RUNS_PER_TRAIN, unpackRuns, putRun, type PackedRuns } from './packed-runs';
+import { emptyPackedRuns, RUNS_PER_TRAIN, unpackRuns, upsertPackedRun, type PackedRuns } from './packed-runs';
 import { toPastRun } from './past-run';
-import { hasSameFacts, mergeRecords, toRunRecord, type RunRecord } from './run-record';
+import { areRunRecordsEquivalent, mergeRunRecords, toRunRecord, type RunRecord } from './run-record';
 import { Scorecard } from './scorecard';
-import { spanBefore, TrainHistory } from './train-history';
+import { lookBackSpanBefore, TrainHistory } from './train-history';
 
 type RunKey = Pick<Run, 'id' | 'serviceDate'>;
 
@@ -24,7 +24,7 @@ interface IndexedTrain extends PackedTrain {
 
 /** A database key can hold nothing else, and one refused row would hold up every other. */
 const STORABLE_NUMBER = /^[^\p{Cc}\p{Cs}]{0,200}$/u;
-export const NO_TRAIN_HISTORY = new TrainHistory(emptyRuns(), '2000-01-01');
+export const NO_TRAIN_HISTORY = new TrainHistory(emptyPackedRuns(), '2000-01-01');
 const NO_LINE_HISTORY = new LineHistory();
 /** Yesterday's, today's and tomorrow's runs can be on one board. Other dates come and go. */
 const MAX_CACHED_DATES = 4;
@@ -48,18 +48,18 @@ export class HistoryIndex {
 
   /** Merges a record in. Returns the result, or null when it added nothing. */
   merge(record: RunRecord): RunRecord | null {
-    const train = this.byTrain.get(record.train) ?? this.addTrain({ ...record, runs: emptyRuns() });
+    const train = this.byTrain.get(record.train) ?? this.addTrain({ ...record, runs: emptyPackedRuns() });
     const { records, histories } = train;
     const at = records.findLastIndex((it) => it.serviceDate > record.serviceDate) + 1;
     const known = records[at]?.serviceDate === record.serviceDate ? records[at] : undefined;
-    const merged = known ? mergeRecords(known, record) : record;
+    const merged = known ? mergeRunRecords(known, record) : record;
     records.splice(at, known ? 1 : 0, merged);
     records.splice(RUNS_PER_TRAIN);
-    if (known && hasSameFacts(known, merged)) return null;
+    if (known && areRunRecordsEquivalent(known, merged)) return null;
 
     const { number, lineId } = merged;
     if (at === 0) Object.assign(train, { number, lineId });
-    train.runs = putRun(train.runs, toPastRun(merged));
+    train.runs = upsertPackedRun(train.runs, toPastRun(merged));
     for (const date of histories.keys()) if (date > record.serviceDate) histories.delete(date);
     if (lineId !== null) {
       if (!this.byLine.has(lineId)) this.byLine.set(lineId, new LineHistory());
@@ -68,16 +68,16 @@ export class HistoryIndex {
     return merged;
   }
 
-  /** Replaces a train's runs with stored ones. Those held in full stay, since they may be newer. */
+  /** Replaces a train's runs with stored ones. Full records in memory stay, since they may be newer. */
   restore(stored: PackedTrain): void {
-    const held = this.byTrain.get(stored.train)?.records ?? [];
+    const fullRecords = this.byTrain.get(stored.train)?.records ?? [];
     this.addTrain(stored);
-    for (const record of held) this.merge(record);
+    for (const record of fullRecords) this.merge(record);
   }
 
   /** Keeps only the packed form of runs before a date, and drops trains that have stopped running. */
   compactBefore(serviceDate: string): void {
-    const span = spanBefore(serviceDate);
+    const span = lookBackSpanBefore(serviceDate);
     for (const [key, train] of this.byTrain) {
       train.records = train.records.filter((record) => record.serviceDate >= serviceDate);
       const hasRuns = train.records.length > 0 || !unpackRuns(train.runs, span).next().done;

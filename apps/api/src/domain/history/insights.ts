@@ -1,4 +1,4 @@
-import { LATE_FROM_MIN } from '@rail/shared/rules/status';
+import { LATE_THRESHOLD_MINUTES } from '@rail/shared/rules/status';
 import type { InsightsReply } from '@rail/shared/schemas/history';
 import { trainKeyOf } from '../timetable/run-id';
 import { isoInZone } from '../timetable/time-zone';
@@ -6,7 +6,7 @@ import type { Timetable } from '../timetable/timetable';
 import type { PackedTrain } from './history-index';
 import { unpackRuns, unpackStopsAt, type DateSpan } from './packed-runs';
 import { scheduledTimeOf, type PastStop } from './past-run';
-import { countTracks, trackedVisits } from './tracks';
+import { countVisitsByTrack, recentVisitsWithTrack } from './tracks';
 
 const RUNS_COUNTED = 20;
 
@@ -35,7 +35,7 @@ function publicNumber({ train, number }: PackedTrain): string {
 }
 
 /** Typical lateness by train, and track use, over each train's last 20 runs at a station. */
-export function insightsAt(
+export function buildStationInsights(
   timetable: Timetable,
   stationId: string,
   allTrains: Iterable<PackedTrain>,
@@ -47,7 +47,7 @@ export function insightsAt(
     const visits = unpackStopsAt(train.runs, stationId, span, RUNS_COUNTED);
     const [latest] = visits;
     if (!latest) continue;
-    tracked.push(...trackedVisits(visits));
+    tracked.push(...recentVisitsWithTrack(visits));
     const delays = delaysOf(visits);
     if (delays.length === 0) continue;
     const [lastRun] = unpackRuns(train.runs, span);
@@ -59,11 +59,11 @@ export function insightsAt(
       lineId: train.lineId,
       runs: delays.length,
       medianDelayMin: Math.floor(median(delays)),
-      lateRuns: delays.filter((minutes) => minutes >= LATE_FROM_MIN).length,
+      lateRuns: delays.filter((minutes) => minutes >= LATE_THRESHOLD_MINUTES).length,
     });
   }
   trains.sort((a, b) => compare(a.tripNumber, b.tripNumber) || compare(a.time!, b.time!));
-  const tracks = countTracks(tracked).sort(
+  const tracks = countVisitsByTrack(tracked).sort(
     (a, b) => b.count - a.count || compare(a.track, b.track),
   );
   return { trains, tracks };

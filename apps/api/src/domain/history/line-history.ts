@@ -2,23 +2,23 @@ import { HOUR_MS, MINUTE_MS } from '../runs/freshness';
 import type { Run, StopTime } from '../runs/run';
 import { weakMemoize } from '../weak-memoize';
 import {
-  OPPOSITE_TRAINS_COUNTED,
-  TRAINS_COUNTED,
-  type Evidence,
+  EVIDENCE_OPPOSITE_TRAIN_COUNT,
+  EVIDENCE_TRAIN_COUNT,
+  type HintEvidence,
   type TrainOutcome,
 } from './evidence';
 import { toPastRun, type PastRun } from './past-run';
-import { atStation, runIdOf, type RecordedStop, type RunRecord } from './run-record';
+import { matchesStationId, runIdOf, type RecordedStop, type RunRecord } from './run-record';
 
 /** A train is evidence about another that is due at the station within this time of it. */
 const WINDOW_MS = 4 * HOUR_MS;
 /** How long a train gets to show up at a station beyond its last listed stop. */
 const EXTENSION_GRACE_MS = 5 * MINUTE_MS;
 
-type RecentTrains = Pick<Evidence, 'trains' | 'oppositeTrains'>;
+type RecentTrains = Pick<HintEvidence, 'trains' | 'oppositeTrains'>;
 
 /** Where in a run an unlisted stop would be. A missing neighbour means the end of the run. */
-export interface Gap {
+export interface UnlistedStopGap {
   previous: StopTime | undefined;
   next: StopTime | undefined;
   /** When the run would be there, if it were on time. */
@@ -45,7 +45,7 @@ function isSameDirection({ directionId, stops }: RunRecord, run: Run): boolean |
   if (directionId !== null && run.directionId !== null) return directionId === run.directionId;
   let first = -1;
   for (const { stationId } of stops) {
-    const index = run.calls.findIndex(atStation(stationId));
+    const index = run.calls.findIndex(matchesStationId(stationId));
     if (first < 0) first = index;
     else if (index >= 0 && index !== first) return index > first;
   }
@@ -91,7 +91,7 @@ export class LineHistory {
   additionsFor(run: Run): { stationId: string; example: PastRun }[] {
     const found = [];
     for (const [stationId, entries] of this.findChanges().additions) {
-      if (run.calls.some(atStation(stationId))) continue;
+      if (run.calls.some(matchesStationId(stationId))) continue;
       const entry = entries.find(({ record }) => isSameDirection(record, run));
       if (entry) found.push({ stationId, example: pastRunOf(entry.record) });
     }
@@ -102,7 +102,7 @@ export class LineHistory {
   trainsAtStop(run: Run, { stationId, departure }: StopTime): RecentTrains {
     const [same, opposite]: [TrainOutcome[], TrainOutcome[]] = [[], []];
     for (const { runId, record } of this.entries.values()) {
-      const stop = record.stops.find(atStation(stationId));
+      const stop = record.stops.find(matchesStationId(stationId));
       if (!stop?.listed || runId === run.id) continue;
       const isSame = isSameDirection(record, run);
       if (isSame === undefined) continue;
@@ -113,34 +113,34 @@ export class LineHistory {
       });
     }
     return {
-      trains: latest(same, departure, TRAINS_COUNTED),
-      oppositeTrains: latest(opposite, departure, OPPOSITE_TRAINS_COUNTED),
+      trains: latest(same, departure, EVIDENCE_TRAIN_COUNT),
+      oppositeTrains: latest(opposite, departure, EVIDENCE_OPPOSITE_TRAIN_COUNT),
     };
   }
 
   /** The last trains that, like `run`, were due to cross `gap` without stopping at the station. */
-  trainsInGap(run: Run, stationId: string, { previous, next, scheduled }: Gap): RecentTrains {
+  trainsInGap(run: Run, stationId: string, { previous, next, scheduled }: UnlistedStopGap): RecentTrains {
     const others = [...this.entries.values()].filter(({ runId }) => runId !== run.id);
-    const crossing = (gap: Gap): TrainOutcome[] =>
+    const crossing = (gap: UnlistedStopGap): TrainOutcome[] =>
       others.flatMap(({ record }) => this.outcomeInGap(record, stationId, gap) ?? []);
     return {
-      trains: latest(crossing({ previous, next, scheduled }), scheduled, TRAINS_COUNTED),
+      trains: latest(crossing({ previous, next, scheduled }), scheduled, EVIDENCE_TRAIN_COUNT),
       oppositeTrains: latest(
         crossing({ previous: next, next: previous, scheduled }),
         scheduled,
-        OPPOSITE_TRAINS_COUNTED,
+        EVIDENCE_OPPOSITE_TRAIN_COUNT,
       ),
     };
   }
 
-  private outcomeInGap(record: RunRecord, stationId: string, gap: Gap): TrainOutcome | undefined {
+  private outcomeInGap(record: RunRecord, stationId: string, gap: UnlistedStopGap): TrainOutcome | undefined {
     const { previous, next } = gap;
     const listed = record.stops.filter((stop) => stop.listed);
-    const from = previous ? listed.findIndex(atStation(previous.stationId)) : -1;
-    const to = next ? listed.findIndex(atStation(next.stationId)) : listed.length;
+    const from = previous ? listed.findIndex(matchesStationId(previous.stationId)) : -1;
+    const to = next ? listed.findIndex(matchesStationId(next.stationId)) : listed.length;
     const crosses = previous && next ? from >= 0 && to > from : to === from + 1;
     const neighbour = listed[from] ?? listed[to];
-    const stop = record.stops.find(atStation(stationId));
+    const stop = record.stops.find(matchesStationId(stationId));
     if (!crosses || !neighbour || stop?.listed) return undefined;
 
     const tripNumber = record.number;

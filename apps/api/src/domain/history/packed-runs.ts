@@ -14,7 +14,7 @@ export interface PackedRuns {
   values: Int16Array;
 }
 
-export const emptyRuns = (): PackedRuns => ({ stations: [], tracks: [], values: new Int16Array() });
+export const emptyPackedRuns = (): PackedRuns => ({ stations: [], tracks: [], values: new Int16Array() });
 
 /** Days since `FIRST_DAY`, whether it was cancelled, and how many stops follow. */
 const HEADER_SIZE = 3;
@@ -24,7 +24,7 @@ const FIRST_DAY = Date.UTC(2020, 0);
 const NULL = -32_768;
 const OUTCOMES = ['unknown', 'served', 'skipped'] as const;
 
-export const dayOf = (date: string): number => (Date.parse(date) - FIRST_DAY) / DAY_MS;
+export const toPackedDayNumber = (date: string): number => (Date.parse(date) - FIRST_DAY) / DAY_MS;
 
 const dates = new Map<number, string>();
 
@@ -63,9 +63,9 @@ function unpackStop({ stations, tracks, values }: PackedRuns, date: string, at: 
 }
 
 /** Adds a run to `packed`, in place of any of the same date. The oldest goes when it is full. */
-export function putRun(packed: PackedRuns, run: PastRun): PackedRuns {
+export function upsertPackedRun(packed: PackedRuns, run: PastRun): PackedRuns {
   const { stations, tracks, values: old } = packed;
-  const day = dayOf(run.serviceDate);
+  const day = toPackedDayNumber(run.serviceDate);
   const added = [day, Number(run.cancelled), run.stops.length];
   for (const stop of run.stops) {
     added.push(
@@ -152,7 +152,7 @@ export function unpackStopsAt(
 }
 
 /** Adds the runs of `b` to those of `a`, date by date, for two trains that are now one. */
-export function joinRuns(a: PackedRuns, b: PackedRuns): PackedRuns {
+export function mergePackedRuns(a: PackedRuns, b: PackedRuns): PackedRuns {
   const stopsByDate = new Map([...unpackRuns(a)].map((run) => [run.serviceDate, run.stops]));
   return [...unpackRuns(b)].reduce((joined, run) => {
     const stops = [stopsByDate.get(run.serviceDate) ?? [], run.stops]
@@ -161,6 +161,6 @@ export function joinRuns(a: PackedRuns, b: PackedRuns): PackedRuns {
       .sort((x, y) => x.scheduledMin - y.scheduledMin)
       // Where one part ends and the next starts, the departure is the one that riders ask about.
       .filter((stop, index, all) => stop.stationId !== all[index + 1]?.stationId);
-    return putRun(joined, { ...run, stops });
+    return upsertPackedRun(joined, { ...run, stops });
   }, a);
 }

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../runs/freshness';
 import type { StopTime } from '../runs/run';
-import { outcomeOf, type RunRecord } from './run-record';
+import { recordedStopOutcome, type RunRecord } from './run-record';
 
 /** A recorded stop as the rules read it. Times are whole minutes, and unknown is null. */
 export interface PastStop {
@@ -35,7 +35,7 @@ export function toPastRun({ serviceDate, cancelled, stops }: RunRecord): PastRun
       serviceDate,
       stationId: stop.stationId,
       listed: stop.listed,
-      outcome: outcomeOf(stop),
+      outcome: recordedStopOutcome(stop),
       track: stop.track,
       plannedTrack: stop.plannedTrack ?? null,
       scheduledMin: minutesBetween(midnight, stop.scheduled)!,

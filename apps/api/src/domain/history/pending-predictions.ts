@@ -4,11 +4,11 @@ import { DAY_MS } from '../timetable/time-zone';
 import { SUPPORTING_OUTCOME } from './evidence';
 import type { HistoryIndex } from './history-index';
 import { toPastRun, type PastRun } from './past-run';
-import { atStation, type RunRecord } from './run-record';
+import { matchesStationId, type RunRecord } from './run-record';
 import type { Prediction, ScoredPrediction } from './scorecard';
 import type { SnapshotPredictions } from './snapshot-predictions';
-import { trackedVisits } from './tracks';
-import { outcomeAt } from './train-history';
+import { recentVisitsWithTrack } from './tracks';
+import { pastOutcomeAtStation } from './train-history';
 
 /** A prediction is scored as it stood this long before its stop, when a rider could still act. */
 const LEAD_MS = 30 * MINUTE_MS;
@@ -26,10 +26,10 @@ interface PendingRun extends Pick<Run, 'id' | 'serviceDate'> {
 function cameTrue(prediction: Prediction, run: PastRun): boolean | undefined {
   const { kind, stationId } = prediction;
   if (kind === 'Track') {
-    const [visit] = trackedVisits(run.stops.filter(atStation(stationId)));
+    const [visit] = recentVisitsWithTrack(run.stops.filter(matchesStationId(stationId)));
     return visit && visit.track === prediction.track;
   }
-  const outcome = outcomeAt(run, stationId, kind);
+  const outcome = pastOutcomeAtStation(run, stationId, kind);
   return outcome === 'Unknown' ? undefined : outcome === SUPPORTING_OUTCOME[kind];
 }
 

@@ -1,4 +1,4 @@
-import type { StopChangeHint, TrackHistoryRow, TrackSpread } from '@rail/shared/schemas/history';
+import type { StopChangeHint, TrackHistoryRow, TrackUsage } from '@rail/shared/schemas/history';
 import type { StopTime, Run } from '../runs/run';
 import type { TrainHistory } from './train-history';
 
@@ -17,7 +17,7 @@ export interface Predictions {
   hintsFor(run: Run, now?: number): StopChangeHint[];
   /** Runs with a strong MayAdd hint at the station, expected between `from` and `until`. */
   mayAlsoStop(stationId: string, from: number, until: number): PossibleExtraStop[];
-  tracksOf(run: Run): { trackHistory: TrackHistoryRow[]; trackSpreads: TrackSpread[] };
+  tracksOf(run: Run): { trackHistory: TrackHistoryRow[]; trackSpreads: TrackUsage[] };
   /** The train's earlier runs. The same object comes back until they change. */
   historyOf(run: Pick<Run, 'id' | 'serviceDate'>): TrainHistory;
 }

@@ -84,7 +84,7 @@ export function toRunRecord(run: Run, seenAt: number, timetable: Timetable): Run
 }
 
 /** What happened at a stop. The operator's SKIPPED stands even if the feed then went silent. */
-export function outcomeOf(stop: RecordedStop): StopTime['outcome'] {
+export function recordedStopOutcome(stop: RecordedStop): StopTime['outcome'] {
   return stop.outcome === 'unknown' && stop.toldSkip ? 'skipped' : stop.outcome;
 }
 
@@ -106,7 +106,7 @@ function mergeStops(older: RecordedStop, newer: RecordedStop): RecordedStop {
  * Joins two views of one run. The later view wins wherever it knows something, and erases nothing,
  * so a repeat, a restart or a second writer neither loses nor doubles a fact.
  */
-export function mergeRecords(a: RunRecord, b: RunRecord): RunRecord {
+export function mergeRunRecords(a: RunRecord, b: RunRecord): RunRecord {
   const [older, newer] = a.seenAt <= b.seenAt ? [a, b] : [b, a];
   const stops = [...newer.stops];
   // Both lists are in the order of travel, which pairs up the visits of a loop.
@@ -116,7 +116,7 @@ export function mergeRecords(a: RunRecord, b: RunRecord): RunRecord {
     if (at >= 0) {
       stops[at] = mergeStops(stop, stops[at]!);
       next = at + 1;
-    } else if (outcomeOf(stop) !== 'unknown' && !stops.some(atStation(stop.stationId))) {
+    } else if (recordedStopOutcome(stop) !== 'unknown' && !stops.some(matchesStationId(stop.stationId))) {
       stops.splice(next, 0, stop);
       next += 1;
     }
@@ -124,7 +124,7 @@ export function mergeRecords(a: RunRecord, b: RunRecord): RunRecord {
   return { ...newer, stops, predictions: a.predictions ?? b.predictions };
 }
 
-export const atStation =
+export const matchesStationId =
   (stationId: string) =>
   (stop: { stationId: string }): boolean =>
     stop.stationId === stationId;
@@ -143,7 +143,7 @@ function isSameStop(a: RecordedStop, b: RecordedStop): boolean {
   );
 }
 
-export function hasSameFacts(a: RunRecord, b: RunRecord): boolean {
+export function areRunRecordsEquivalent(a: RunRecord, b: RunRecord): boolean {
   return (
     a.cancelled === b.cancelled &&
     (a.predictions === null) === (b.predictions === null) &&

@@ -2,7 +2,7 @@ import { isStrongHint } from '@rail/shared/rules/hints';
 import {
   hintKind,
   type HintKind,
-  type Score,
+  type PredictionScore,
   type ScorecardReply,
 } from '@rail/shared/schemas/history';
 
@@ -13,7 +13,7 @@ export type Prediction = { stationId: string; confidence: number } & (
 
 export type ScoredPrediction = Prediction & { right: boolean };
 
-export interface ScoreRow extends Score {
+export interface ScoreRow extends PredictionScore {
   kind: Prediction['kind'];
   /** Empty for tracks. */
   pattern: string;
@@ -24,13 +24,13 @@ export interface ScoreRow extends Score {
 }
 
 /** About the last 700 outcomes of a pattern set its confidence, so that it can follow a change. */
-export const DECAY = 1 - 1 / 700;
+export const SCORE_DECAY_FACTOR = 1 - 1 / 700;
 
 const NO_OUTCOMES = { right: 0, total: 0, strongRight: 0, strongTotal: 0, recentRight: 0 };
 
 const rowKey = (kind: string, pattern: string): string => `${kind} ${pattern}`;
 
-function sum(scores: Score[]): Score {
+function sum(scores: PredictionScore[]): PredictionScore {
   return {
     right: scores.reduce((count, { right }) => count + right, 0),
     total: scores.reduce((count, { total }) => count + total, 0),
@@ -59,20 +59,20 @@ export class Scorecard {
       row.total += 1;
       row.strongRight += right * strong;
       row.strongTotal += strong;
-      row.recentRight = row.recentRight * DECAY + right;
+      row.recentRight = row.recentRight * SCORE_DECAY_FACTOR + right;
       this.byKey.set(rowKey(kind, pattern), row);
     }
   }
 
-  scoreOf(kind: HintKind, pattern: string): Score {
+  scoreOf(kind: HintKind, pattern: string): PredictionScore {
     const { right, total } = this.byKey.get(rowKey(kind, pattern)) ?? NO_OUTCOMES;
     return { right, total };
   }
 
   /** The same, with older outcomes counting for less. */
-  recentScoreOf(kind: HintKind, pattern: string): Score {
+  recentScoreOf(kind: HintKind, pattern: string): PredictionScore {
     const { recentRight, total } = this.byKey.get(rowKey(kind, pattern)) ?? NO_OUTCOMES;
-    return { right: recentRight, total: (1 - DECAY ** total) / (1 - DECAY) };
+    return { right: recentRight, total: (1 - SCORE_DECAY_FACTOR ** total) / (1 - SCORE_DECAY_FACTOR) };
   }
 
   toReply(): ScorecardReply {

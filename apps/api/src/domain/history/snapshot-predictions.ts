@@ -1,30 +1,30 @@
 import { isStrongHint } from '@rail/shared/rules/hints';
 import type { InsightsReply, RecentTrain, StopChangeHint } from '@rail/shared/schemas/history';
 import { groupBy } from '../group-by';
-import { datesAround } from '../runs/day-index';
+import { serviceDatesAround } from '../runs/day-index';
 import { HOUR_MS, MINUTE_MS } from '../runs/freshness';
 import { runAsOf } from '../runs/progress';
 import type { Run, Snapshot, StopTime } from '../runs/run';
 import { isoInZone, localDate, shiftDate } from '../timetable/time-zone';
 import type { ScheduledRun } from '../timetable/timetable';
 import { weakMemoize } from '../weak-memoize';
-import { confidenceOf, countSupporting, patternKey, reasonOf, type TrainOutcome } from './evidence';
-import { findAdditions, findPossibleChanges, findSkips, type PossibleChange } from './hints';
+import { hintConfidenceOf, countSupportingRuns, evidencePatternKey, hintReasonOf, type TrainOutcome } from './evidence';
+import { findPossibleExtraStops, findPossibleStopChanges, findPossibleSkips, type PossibleStopChange } from './hints';
 import type { HistoryIndex } from './history-index';
-import { insightsAt } from './insights';
+import { buildStationInsights } from './insights';
 import type { PossibleExtraStop, Predictions } from './predictions';
 import { plannedTrackOf } from './run-record';
 import type { Prediction } from './scorecard';
 import {
-  countTracks,
-  occupancyOf,
-  overlaps,
+  countVisitsByTrack,
+  trackOccupancyOf,
+  occupanciesOverlap,
   predictTrackFrom,
-  trackedVisits,
+  recentVisitsWithTrack,
   type TrackOccupancy,
   type TrackPrediction,
 } from './tracks';
-import { spanBefore, type TrainHistory } from './train-history';
+import { lookBackSpanBefore, type TrainHistory } from './train-history';
 
 const TRACK_ROWS_SHOWN = 10;
 /** With fewer outcomes than this, a hint's score says more about luck than about the hint. */
@@ -60,7 +60,7 @@ export class SnapshotPredictions implements Predictions {
   private postedTracks?: Map<string, PostedTrack[]>;
   private additions?: { hour: number; byStation: Map<string, PossibleExtraStop[]> };
   private readonly insights = new Map<string, InsightsReply>();
-  private readonly changesOf = weakMemoize((run: Run) => findPossibleChanges(run, this.history));
+  private readonly changesOf = weakMemoize((run: Run) => findPossibleStopChanges(run, this.history));
 
   constructor(
     readonly snapshot: Snapshot,
@@ -76,10 +76,10 @@ export class SnapshotPredictions implements Predictions {
     const visits = this.historyOf(run).stopsAt(stopTime.stationId);
     const prediction = predictTrackFrom(visits, plannedTrackOf(stopTime));
     if (!prediction) return null;
-    const needed = occupancyOf(stopTime, stopTime.seq === run.calls[0]?.seq);
+    const needed = trackOccupancyOf(stopTime, stopTime.seq === run.calls[0]?.seq);
     const taken = this.postedTracksAt(stopTime.stationId).some(
       (other) =>
-        other.track === prediction.track && other.runId !== run.id && overlaps(needed, other),
+        other.track === prediction.track && other.runId !== run.id && occupanciesOverlap(needed, other),
     );
     return taken ? null : prediction;
   }
@@ -102,7 +102,7 @@ export class SnapshotPredictions implements Predictions {
   tracksOf(run: Run): ReturnType<Predictions['tracksOf']> {
     const history = this.historyOf(run);
     const byStation = [...new Set(run.calls.map(({ stationId }) => stationId))]
-      .map((stationId) => ({ stationId, visits: trackedVisits(history.stopsAt(stationId)) }))
+      .map((stationId) => ({ stationId, visits: recentVisitsWithTrack(history.stopsAt(stationId)) }))
       .filter(({ visits }) => visits.length > 0);
     return {
       trackHistory: byStation
@@ -116,7 +116,7 @@ export class SnapshotPredictions implements Predictions {
       trackSpreads: byStation.map(({ stationId, visits }) => ({
         stationId,
         runs: visits.length,
-        counts: countTracks(visits),
+        counts: countVisitsByTrack(visits),
       })),
     };
   }
@@ -125,7 +125,7 @@ export class SnapshotPredictions implements Predictions {
     const { timetable } = this.snapshot;
     const tomorrow = shiftDate(localDate(now, timetable.timeZone), 1);
     return getOrCreate(this.insights, stationId, () =>
-      insightsAt(timetable, stationId, this.history.trains, spanBefore(tomorrow)),
+      buildStationInsights(timetable, stationId, this.history.trains, lookBackSpanBefore(tomorrow)),
     );
   }
 
@@ -136,7 +136,7 @@ export class SnapshotPredictions implements Predictions {
     for (const plan of this.scheduledBetween(from, until)) {
       if (!plan.calls.some(({ departure }) => isDue(departure))) continue;
       const run = this.runOf(plan, now);
-      for (const skip of findSkips(run, this.history, isDue)) yield [run, this.toPrediction(skip)];
+      for (const skip of findPossibleSkips(run, this.history, isDue)) yield [run, this.toPrediction(skip)];
       for (const stopTime of run.calls) {
         const track = isDue(stopTime.departure) && this.predictTrack(run, stopTime);
         if (track) yield [run, { kind: 'Track', stationId: stopTime.stationId, ...track }];
@@ -148,18 +148,18 @@ export class SnapshotPredictions implements Predictions {
     if (start === end) return;
     for (const plan of this.scheduledBetween(start - EXTENSION_MS, end + EXTENSION_MS)) {
       const run = this.runOf(plan, now);
-      const additions = findAdditions(run, this.history, (at) => at >= start && at < end);
+      const additions = findPossibleExtraStops(run, this.history, (at) => at >= start && at < end);
       for (const addition of additions) yield [run, this.toPrediction(addition)];
     }
   }
 
-  private toPrediction({ stationId, evidence: { kind }, pattern }: PossibleChange): Prediction {
-    const key = patternKey(pattern);
-    const confidence = confidenceOf(kind, pattern, this.history.scorecard.recentScoreOf(kind, key));
+  private toPrediction({ stationId, evidence: { kind }, pattern }: PossibleStopChange): Prediction {
+    const key = evidencePatternKey(pattern);
+    const confidence = hintConfidenceOf(kind, pattern, this.history.scorecard.recentScoreOf(kind, key));
     return { kind, stationId, pattern: key, confidence };
   }
 
-  private toHint(run: Run, change: PossibleChange): StopChangeHint {
+  private toHint(run: Run, change: PossibleStopChange): StopChangeHint {
     const { stationId, seq, around, evidence, pattern } = change;
     const { kind, runs } = evidence;
     const toIso = (ms: number): string =>
@@ -169,17 +169,17 @@ export class SnapshotPredictions implements Predictions {
       scheduledAt: toIso(scheduled),
       outcome,
     });
-    const score = this.history.scorecard.scoreOf(kind, patternKey(pattern));
+    const score = this.history.scorecard.scoreOf(kind, evidencePatternKey(pattern));
     return {
       tripId: run.id,
       stationId,
       kind,
-      evidenceCount: countSupporting(kind, runs),
+      evidenceCount: countSupportingRuns(kind, runs),
       confidence: this.toPrediction(change).confidence,
       seq,
       runs,
       aroundAt: toIso(around),
-      reason: reasonOf(evidence, pattern),
+      reason: hintReasonOf(evidence, pattern),
       trains: evidence.trains.map(toRecentTrain),
       oppositeTrains: evidence.oppositeTrains.map(toRecentTrain),
       score: score.total >= MIN_OUTCOMES_SHOWN ? score : null,
@@ -194,7 +194,7 @@ export class SnapshotPredictions implements Predictions {
   private scheduledBetween(from: number, until: number): ScheduledRun[] {
     const { timetable } = this.snapshot;
     const found: ScheduledRun[] = [];
-    for (const date of datesAround(timetable, from)) {
+    for (const date of serviceDatesAround(timetable, from)) {
       const runs = timetable.runsOn(date);
       const { starts, ends } = timeSpansOf(runs);
       for (let at = 0; at < runs.length; at += 1) {
@@ -213,7 +213,7 @@ export class SnapshotPredictions implements Predictions {
     ]);
     const additions = [...runs]
       .flatMap((run) =>
-        findAdditions(run, this.history).map((change) => ({
+        findPossibleExtraStops(run, this.history).map((change) => ({
           runId: run.id,
           hint: this.toHint(run, change),
           around: change.around,
@@ -233,7 +233,7 @@ export class SnapshotPredictions implements Predictions {
           getOrCreate(this.postedTracks, stopTime.stationId, () => []).push({
             runId: run.id,
             track: stopTime.track,
-            ...occupancyOf(stopTime, stopTime === run.calls[0]),
+            ...trackOccupancyOf(stopTime, stopTime === run.calls[0]),
           });
         }
       }

@@ -1,8 +1,8 @@
 import { groupBy } from '../group-by';
 import { RUNS_PER_TRAIN } from './packed-runs';
 import { toPastRun, type PastStop } from './past-run';
-import { atStation, type RunRecord } from './run-record';
-import { predictTrackFrom, trackedVisits } from './tracks';
+import { matchesStationId, type RunRecord } from './run-record';
+import { predictTrackFrom, recentVisitsWithTrack } from './tracks';
 
 export interface TrackScore {
   /** Stops at which a track was posted. */
@@ -22,7 +22,7 @@ export class TrackScores {
       .filter(({ cancelled }) => !cancelled)
       .map(toPastRun)
       .flatMap(({ stops }) =>
-        stops.filter((stop) => stop === stops.find(atStation(stop.stationId))),
+        stops.filter((stop) => stop === stops.find(matchesStationId(stop.stationId))),
       );
     for (const [stationId, atOne] of groupBy(visits, (visit) => visit.stationId)) {
       this.addStation(stationId, atOne);
@@ -38,7 +38,7 @@ export class TrackScores {
   private addStation(stationId: string, visits: PastStop[]): void {
     const score = this.byStation.get(stationId) ?? { stops: 0, predicted: 0, right: 0 };
     visits.forEach((visit, index) => {
-      if (trackedVisits([visit]).length === 0) return;
+      if (recentVisitsWithTrack([visit]).length === 0) return;
       const prediction = predictTrackFrom(visits.slice(index + 1, index + RUNS_PER_TRAIN));
       score.stops += 1;
       score.predicted += Number(prediction !== null);

@@ -1,4 +1,4 @@
-import type { TrackSpread } from '@rail/shared/schemas/history';
+import type { TrackUsage } from '@rail/shared/schemas/history';
 import { expectedDeparture } from '../runs/progress';
 import type { StopTime } from '../runs/run';
 import type { PastStop } from './past-run';
@@ -20,14 +20,14 @@ export interface TrackPrediction {
 type TrackedStop = PastStop & { track: string };
 
 /** Most used first; of equals, the one met first. */
-export function countTracks(visits: readonly { track: string }[]): TrackSpread['counts'] {
+export function countVisitsByTrack(visits: readonly { track: string }[]): TrackUsage['counts'] {
   const counts = new Map<string, number>();
   for (const { track } of visits) counts.set(track, (counts.get(track) ?? 0) + 1);
   return [...counts].map(([track, count]) => ({ track, count })).sort((a, b) => b.count - a.count);
 }
 
 /** Of one train's visits to a station, newest first, the last 20 with a posted track. */
-export function trackedVisits(visits: readonly PastStop[]): TrackedStop[] {
+export function recentVisitsWithTrack(visits: readonly PastStop[]): TrackedStop[] {
   return visits
     .filter((visit): visit is TrackedStop => Boolean(visit.track) && visit.outcome !== 'skipped')
     .slice(0, RUNS_COUNTED);
@@ -38,9 +38,9 @@ export function predictTrackFrom(
   visits: readonly PastStop[],
   plannedTrack?: string,
 ): TrackPrediction | null {
-  const tracked = trackedVisits(visits);
+  const tracked = recentVisitsWithTrack(visits);
   if (tracked.length < RUNS_NEEDED) return null;
-  const { track, count } = countTracks(tracked)[0]!;
+  const { track, count } = countVisitsByTrack(tracked)[0]!;
 
   const hasOtherPlan = (visit: PastStop): boolean =>
     Boolean(plannedTrack && visit.plannedTrack && visit.plannedTrack !== plannedTrack);
@@ -61,12 +61,12 @@ export interface TrackOccupancy {
   until: number;
 }
 
-export function occupancyOf(stopTime: StopTime, isFirstStop: boolean): TrackOccupancy {
+export function trackOccupancyOf(stopTime: StopTime, isFirstStop: boolean): TrackOccupancy {
   const until = expectedDeparture(stopTime);
-  const standing = Math.max(stopTime.departure - stopTime.arrival, isFirstStop ? BOARDING_MS : 0);
-  return { from: until - standing, until };
+  const dwellMs = Math.max(stopTime.departure - stopTime.arrival, isFirstStop ? BOARDING_MS : 0);
+  return { from: until - dwellMs, until };
 }
 
-export function overlaps(a: TrackOccupancy, b: TrackOccupancy): boolean {
+export function occupanciesOverlap(a: TrackOccupancy, b: TrackOccupancy): boolean {
   return a.from <= b.until + CLEARANCE_MS && b.from <= a.until + CLEARANCE_MS;
 }

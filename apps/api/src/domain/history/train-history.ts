@@ -1,20 +1,20 @@
 import type { HintKind, StopChangeHint, StopOutcome } from '@rail/shared/schemas/history';
-import { meetsRunsRule, RUNS_COUNTED } from './evidence';
-import { dayOf, unpackRuns, unpackStopsAt, type DateSpan, type PackedRuns } from './packed-runs';
+import { hasEnoughSupportingRuns, EVIDENCE_RUN_COUNT } from './evidence';
+import { toPackedDayNumber, unpackRuns, unpackStopsAt, type DateSpan, type PackedRuns } from './packed-runs';
 import type { PastRun, PastStop } from './past-run';
-import { atStation } from './run-record';
+import { matchesStationId } from './run-record';
 
 /** Long enough for 20 runs of a train that runs once a week. */
 const LOOK_BACK_DAYS = 180;
 
-export function spanBefore(date: string): DateSpan {
-  const before = dayOf(date);
+export function lookBackSpanBefore(date: string): DateSpan {
+  const before = toPackedDayNumber(date);
   return { since: before - LOOK_BACK_DAYS, before };
 }
 
 /** A run whose own timetable differed from today's at the station is no evidence about today. */
-export function outcomeAt({ stops }: PastRun, stationId: string, kind: HintKind): StopOutcome {
-  const visits = stops.filter(atStation(stationId));
+export function pastOutcomeAtStation({ stops }: PastRun, stationId: string, kind: HintKind): StopOutcome {
+  const visits = stops.filter(matchesStationId(stationId));
   if (kind === 'MayAdd' && visits.length === 0) {
     // Only a run that was reported throughout is known not to have stopped.
     return stops.every(({ outcome }) => outcome !== 'unknown') ? 'Skipped' : 'Unknown';
@@ -40,7 +40,7 @@ export class TrainHistory {
     private readonly packed: PackedRuns,
     serviceDate: string,
   ) {
-    this.span = spanBefore(serviceDate);
+    this.span = lookBackSpanBefore(serviceDate);
   }
 
   get repeatedChanges(): RepeatedChanges {
@@ -49,7 +49,7 @@ export class TrainHistory {
 
   /** What its last five runs did at a station, newest first. */
   outcomesAt(stationId: string, kind: HintKind, runs = this.lastRuns()): StopChangeHint['runs'] {
-    return runs.map((run) => ({ date: run.serviceDate, outcome: outcomeAt(run, stationId, kind) }));
+    return runs.map((run) => ({ date: run.serviceDate, outcome: pastOutcomeAtStation(run, stationId, kind) }));
   }
 
   /** Newest first, cancelled ones included. */
@@ -66,7 +66,7 @@ export class TrainHistory {
   private lastRuns(): PastRun[] {
     const runs: PastRun[] = [];
     for (const run of this.runs()) {
-      if (!run.cancelled && runs.push(run) === RUNS_COUNTED) break;
+      if (!run.cancelled && runs.push(run) === EVIDENCE_RUN_COUNT) break;
     }
     return runs;
   }
@@ -78,12 +78,12 @@ export class TrainHistory {
       .filter(({ listed, outcome }) => outcome === (listed ? 'skipped' : 'served'));
     const stationIds = [...new Set(changed.map(({ stationId }) => stationId))];
     const repeated = (kind: HintKind): string[] =>
-      stationIds.filter((id) => meetsRunsRule(kind, this.outcomesAt(id, kind, runs)));
+      stationIds.filter((id) => hasEnoughSupportingRuns(kind, this.outcomesAt(id, kind, runs)));
     return {
       skips: repeated('MaySkip'),
       additions: repeated('MayAdd').map((stationId) => ({
         stationId,
-        example: runs.find((run) => outcomeAt(run, stationId, 'MayAdd') === 'Served')!,
+        example: runs.find((run) => pastOutcomeAtStation(run, stationId, 'MayAdd') === 'Served')!,
       })),
     };
   }

@@ -3,13 +3,13 @@ import { LRUCache } from 'lru-cache';
 import simplify from 'simplify-js';
 import { runToCompletion, type SlicedTask } from '../sliced-task';
 import { weakMemoize } from '../weak-memoize';
-import { DAYS_AHEAD } from '../runs/day-index';
+import { LOOK_AHEAD_DAYS } from '../runs/day-index';
 import { isPassengerStop } from '../runs/progress';
 import { stationsById } from '../runs/stations';
 import type { ScheduledRun, Timetable } from '../timetable/timetable';
 import { shiftDate } from '../timetable/time-zone';
 import { stationIdAt } from '../timetable/packed';
-import { withParts } from '../timetable/trip-lookups';
+import { tripAndJoinedParts } from '../timetable/trip-lookups';
 import { sliceShape, roundCoordinate, type Point } from './geometry';
 
 /** A station or a train further than this from a shape is not on it. */
@@ -23,7 +23,7 @@ const legPathCache = weakMemoize<Timetable, LRUCache<string, Point[]>>(
 );
 
 /** A run's way between two stations: along its shape, else its line's, else straight. */
-export function legPath(
+export function pathBetweenStations(
   timetable: Timetable,
   run: ScheduledRun,
   from: string,
@@ -58,11 +58,11 @@ export function passengerStopTimes<R extends ScheduledRun>(
   );
 }
 
-export function* runLegs(timetable: Timetable, run: ScheduledRun): SlicedTask<Point[][]> {
+export function* runLegPaths(timetable: Timetable, run: ScheduledRun): SlicedTask<Point[][]> {
   const ids = passengerStopTimes(timetable, run).map((stopTime) => stopTime.stationId);
   const legs: Point[][] = [];
   for (let at = 1; at < ids.length; at += 1) {
-    yield void legs.push(legPath(timetable, run, ids[at - 1]!, ids[at]!));
+    yield void legs.push(pathBetweenStations(timetable, run, ids[at - 1]!, ids[at]!));
   }
   return legs;
 }
@@ -72,7 +72,7 @@ const runPathCache = weakMemoize<ScheduledRun, Partial<TripShapeReply>>(() => ({
 /** A run's whole way, simplified for a map. */
 export function runPath(timetable: Timetable, run: ScheduledRun): TripShapeReply['points'] {
   return (runPathCache(run).points ??= simplify(
-    runToCompletion(runLegs(timetable, run)).flatMap((leg) =>
+    runToCompletion(runLegPaths(timetable, run)).flatMap((leg) =>
       leg.map(({ lat, lon }) => ({ x: lon, y: lat })),
     ),
     SIMPLIFY_DEGREES,
@@ -82,15 +82,15 @@ export function runPath(timetable: Timetable, run: ScheduledRun): TripShapeReply
 /** For each line, as few trains as reach all its stations in the week from `date`. */
 function* representativeRuns(timetable: Timetable, date: string): SlicedTask<ScheduledRun[]> {
   const { firstDate, lastDate } = timetable;
-  const latest = shiftDate(lastDate, 1 - DAYS_AHEAD);
+  const latest = shiftDate(lastDate, 1 - LOOK_AHEAD_DAYS);
   const start = [firstDate, date < latest ? date : latest].sort()[1]!;
   const { packed } = timetable;
   const { trips, stopTimes, routes } = packed;
   const byLength: number[][] = [];
-  for (let day = 0; day < DAYS_AHEAD; day += 1) {
+  for (let day = 0; day < LOOK_AHEAD_DAYS; day += 1) {
     for (const joined of timetable.day(shiftDate(start, day)).trips) {
       // Each part of a through train is drawn in the colour of its own line.
-      const [, ...parts] = withParts(packed, joined);
+      const [, ...parts] = tripAndJoinedParts(packed, joined);
       for (const trip of parts.length > 0 ? parts : [joined]) {
         (byLength[trips.stopTimeCount[trip]!] ??= []).push(trip);
       }
@@ -120,7 +120,7 @@ export function* buildNetworkShapes(
 ): SlicedTask<ShapesReply['shapes']> {
   const shapes: ShapesReply['shapes'] = [];
   for (const run of yield* representativeRuns(timetable, date)) {
-    yield* runLegs(timetable, run);
+    yield* runLegPaths(timetable, run);
     shapes.push({ lineId: run.lineId, points: runPath(timetable, run) });
   }
   networkShapeCache.set(timetable, shapes);

@@ -5,12 +5,12 @@ import { expectedDeparture, lastReportedAt } from '../runs/progress';
 import type { Run } from '../runs/run';
 import type { Timetable } from '../timetable/timetable';
 import { pointAlongPath, isNearShape, type Point } from './geometry';
-import { legPath, passengerStopTimes, MAX_DISTANCE_FROM_SHAPE_METRES } from './paths';
+import { pathBetweenStations, passengerStopTimes, MAX_DISTANCE_FROM_SHAPE_METRES } from './paths';
 
 /** Earlier than this before its start, a vehicle is likely still on its previous run. */
 export const SHOW_BEFORE_START_MS = 15 * MINUTE_MS;
 
-export interface Position extends Point {
+export interface RunPosition extends Point {
   /** The time of the fix, or of the last report that the estimate rests on. */
   at: number;
   source: 'Reported' | 'Estimated';
@@ -22,7 +22,7 @@ function freshGpsPosition(
   timetable: Timetable,
   { fix, shapeId }: Run,
   now: number,
-): Position | null {
+): RunPosition | null {
   if (!fix || now - fix.at >= POSITION_MAX_AGE_MS) return null;
   const shape = shapeId === null ? undefined : timetable.shape(shapeId);
   const onShape =
@@ -32,7 +32,7 @@ function freshGpsPosition(
 }
 
 /** Where a train is. `run` must be as of `now`. Finished, cancelled and stale runs have none. */
-export function positionOf(timetable: Timetable, run: Run, now: number): Position | null {
+export function runPositionAt(timetable: Timetable, run: Run, now: number): RunPosition | null {
   if (run.cancelled) return null;
   const calls = passengerStopTimes(timetable, run).filter((stopTime) => !stopTime.skipped);
   const index = calls.findIndex((stopTime) => !stopTime.passed);
@@ -45,7 +45,7 @@ export function positionOf(timetable: Timetable, run: Run, now: number): Positio
   const elapsed = (now - expectedDeparture(last)) / Math.max(1, next.arrival - last.departure);
   const share = Math.min(1, Math.max(0, elapsed));
   const { lat, lon } = pointAlongPath(
-    legPath(timetable, run, last.stationId, next.stationId),
+    pathBetweenStations(timetable, run, last.stationId, next.stationId),
     share,
   );
   return { lat, lon, at: run.heardAt ?? expectedDeparture(last), source: 'Estimated' };

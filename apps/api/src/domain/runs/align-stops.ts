@@ -26,7 +26,7 @@ export function reportedTime(report: TimeReport | undefined, planned: number): n
 }
 
 /** The stop's estimate, or else its planned time. */
-export function absoluteTimeOf({ arrival, departure }: StopReport): number | undefined {
+export function stopReportTimeOf({ arrival, departure }: StopReport): number | undefined {
   return departure?.time ?? arrival?.time ?? departure?.planned ?? arrival?.planned;
 }
 
@@ -65,7 +65,7 @@ function findAlignedStop(
     stationId === undefined ? unmatched : unmatched.filter((s) => s.plan.stationId === stationId);
   const bySeq = atStation.find(({ plan, listed }) => listed && plan.seq === stop.seq);
   if (bySeq || stationId === undefined) return bySeq;
-  const time = absoluteTimeOf(stop);
+  const time = stopReportTimeOf(stop);
   if (time === undefined || atStation.length < 2) return atStation[0];
   const gap = ({ plan }: AlignedStop): number => Math.abs(plan.departure - time);
   return atStation.reduce((best, aligned) => (gap(aligned) < gap(best) ? aligned : best));
@@ -85,7 +85,7 @@ function addedStopTime(
   seq: number,
   delay: number,
 ): ScheduledStopTime {
-  const time = absoluteTimeOf(stop)!;
+  const time = stopReportTimeOf(stop)!;
   const event = stop.departure?.time ? stop.departure : (stop.arrival ?? stop.departure);
   const { planned, delayMs = delay } = event!;
   const departure = reportedTime({ time: planned, delayMs: -delayMs }, time) ?? time;
@@ -118,7 +118,7 @@ function insertStop(
   const comesFirst = (other?: AlignedStop): boolean =>
     other !== undefined &&
     !matched.has(other) &&
-    other.plan.departure + delay < absoluteTimeOf(stop)!;
+    other.plan.departure + delay < stopReportTimeOf(stop)!;
   while (comesFirst(stops[index])) index += 1;
   const [low, high] = [stops[index - 1]?.plan.seq, stops[index]?.plan.seq];
   // The timetable's own sequence numbers must not move, so one between two is a fraction.
@@ -185,7 +185,7 @@ function applyReport(timetable: Timetable, stops: AlignedStop[], train: TrainRep
     after = found[index] ?? after;
     const stationId = resolveStationId(timetable, stop) ?? '';
     const isPlausible =
-      Math.abs((absoluteTimeOf(stop) ?? Infinity) - at) < 2 * MAX_PLAUSIBLE_DELAY_MS;
+      Math.abs((stopReportTimeOf(stop) ?? Infinity) - at) < 2 * MAX_PLAUSIBLE_DELAY_MS;
     const repeated = after?.plan.stationId === stationId;
     if (found[index] || repeated || stop.state === 'skipped' || !isPlausible) return;
     if (!stationsById(timetable).has(stationId) || !(allAreReal || isRealStop(stop))) return;

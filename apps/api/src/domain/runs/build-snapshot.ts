@@ -1,9 +1,9 @@
-import { closuresOf, resolveAlerts } from '../alerts/alerts';
+import { alertClosuresByRun, resolveAlerts } from '../alerts/alerts';
 import { runToCompletion, type SlicedTask } from '../sliced-task';
 import type { Timetable } from '../timetable/timetable';
 import { scheduleOfExtraRun } from './extra-run';
 import { HOUR_MS, isFromTheFuture } from './freshness';
-import { buildLiveRun, isUnderWay, type RunInput } from './live-run';
+import { buildLiveRun, isUnderWay, type LiveRunInput } from './live-run';
 import { isInMatchWindow, matchRun, reportedStartTime } from './match-run';
 import { expectedDeparture } from './progress';
 import type { FeedUpdate, TrainReport } from './feed-update';
@@ -34,7 +34,7 @@ export function emptySnapshot(timetable: Timetable): Snapshot {
 function findScheduledRun(
   snapshot: Snapshot,
   report: TrainReport,
-): Omit<RunInput, 'reports'> | undefined {
+): Omit<LiveRunInput, 'reports'> | undefined {
   const { timetable } = snapshot;
   const planned =
     report.copyOf === undefined ? matchRun(timetable, report.key, report.at) : undefined;
@@ -55,8 +55,8 @@ function* groupReportsByRun(
   feedUpdate: FeedUpdate,
   now: number,
   tally: PollCounts,
-): SlicedTask<Map<string, RunInput>> {
-  const inputs = new Map<string, RunInput>();
+): SlicedTask<Map<string, LiveRunInput>> {
+  const inputs = new Map<string, LiveRunInput>();
   const addReport = (report: TrainReport): boolean => {
     const found = findScheduledRun(snapshot, report);
     if (!found) return false;
@@ -83,7 +83,7 @@ function* groupReportsByRun(
 }
 
 /** A run that the feed has dropped keeps what is known of it, once it is under way. */
-function inputForUnreportedRun(timetable: Timetable, run: Run, at: number): RunInput | undefined {
+function inputForUnreportedRun(timetable: Timetable, run: Run, at: number): LiveRunInput | undefined {
   const plan = run.extra
     ? { ...run, calls: run.calls.filter((stopTime) => stopTime.listed) }
     : timetable.day(run.serviceDate).runsWith('id', run.id)[0];
@@ -120,7 +120,7 @@ export function* buildSnapshotTask(
     const input = inputs.get(id) ?? inputForUnreportedRun(timetable, run, asOf);
     if (input) inputs.set(id, input);
   }
-  for (const [id, closures] of closuresOf(snapshot.alerts)) {
+  for (const [id, closures] of alertClosuresByRun(snapshot.alerts)) {
     const { run } = closures[0]!;
     const input =
       inputs.get(id) ?? ('extra' in run ? undefined : { plan: run, extra: false, reports: [] });

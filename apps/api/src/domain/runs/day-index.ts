@@ -4,7 +4,7 @@ import { localDate, shiftDate } from '../timetable/time-zone';
 import type { ScheduledRun, Timetable } from '../timetable/timetable';
 
 /** How many days ahead live reports are matched and next trains are looked for. */
-export const DAYS_AHEAD = 7;
+export const LOOK_AHEAD_DAYS = 7;
 
 /** The departures of runs that are already objects, such as a snapshot's. */
 export class RunIndex<R extends ScheduledRun> extends DepartureIndex<R> {
@@ -29,7 +29,7 @@ export class RunIndex<R extends ScheduledRun> extends DepartureIndex<R> {
  * The service dates whose runs can be moving at `at`, oldest first. Tomorrow's is among them,
  * since a run can start at, or on a clock change before, midnight.
  */
-export function datesAround(timetable: Timetable, at: number): string[] {
+export function serviceDatesAround(timetable: Timetable, at: number): string[] {
   const { lookBackDays, timeZone } = timetable;
   const today = localDate(at, timeZone);
   const dates: string[] = [];

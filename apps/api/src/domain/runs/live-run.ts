@@ -1,22 +1,22 @@
-import type { Closure } from '../alerts/alerts';
+import type { AlertClosure } from '../alerts/alerts';
 import type { ScheduledRun, Timetable } from '../timetable/timetable';
 import { alignStops, type AlignedStop } from './align-stops';
 import type { TrainReport } from './feed-update';
 import { DELAYED_AFTER_MS, isStale } from './freshness';
 import { buildLiveStopTimes } from './live-stop-times';
-import { countPassed, isPassengerStop, unreportedStopTime } from './progress';
+import { countPassedStops, isPassengerStop, unreportedStopTime } from './progress';
 import type { Run, StopTime } from './run';
 import { stationsById } from './stations';
 import { reportsOfWholeRun } from './through-trains';
 import { vehicleProgress, type VehicleProgress } from './vehicle-progress';
 
-export interface RunInput {
+export interface LiveRunInput {
   plan: ScheduledRun;
   extra: boolean;
   /** Empty for a run that the feed has dropped. */
   reports: TrainReport[];
   /** What alerts take out of service. */
-  closures?: Closure[];
+  closures?: AlertClosure[];
 }
 
 /** The stops that the train had left stay as they were. */
@@ -35,7 +35,7 @@ function cancelledStopTimes(stops: AlignedStop[], at: number): StopTime[] {
       liveDeparture,
     };
   });
-  const passed = countPassed(stopTimes, at, at);
+  const passed = countPassedStops(stopTimes, at, at);
   return stopTimes.map((stopTime, index) =>
     stopTime.cancelled && index < passed ? { ...stopTime, passed: true, presumed: true } : stopTime,
   );
@@ -45,7 +45,7 @@ function skipsEveryStop(stops: AlignedStop[]): boolean {
   return stops.every(({ plan, report }) => !isPassengerStop(plan) || report?.state === 'skipped');
 }
 
-function skipClosedStops(stops: AlignedStop[], closures: Closure[]): void {
+function skipClosedStops(stops: AlignedStop[], closures: AlertClosure[]): void {
   for (const stop of closures.length > 0 ? stops : []) {
     const isClosed = closures.some(({ stationId }) => stationId === stop.plan.stationId);
     const wasServed = stop.before?.passed && !stop.before.skipped;
@@ -66,7 +66,7 @@ function newest(times: number[]): number | undefined {
 
 /**
  * The reports that still count. A trip update counts for as long as a feed carries it, whatever its
- * own time, unless that feed lags behind another that has the train. Boarding calls and positions
+ * own time, unless that feed lags behind another that has the train. Announcements and positions
  * lapse by their own time.
  */
 function currentReports(reports: TrainReport[], feedAt: number): TrainReport[] {
@@ -125,7 +125,7 @@ function locateVehicle(
 /** One run after one poll, or undefined when too little is known to make a run of it. */
 export function buildLiveRun(
   timetable: Timetable,
-  input: RunInput,
+  input: LiveRunInput,
   before: Run | undefined,
   feedAt: number,
 ): Run | undefined {

@@ -1,7 +1,7 @@
 import type { Timetable } from '../timetable/timetable';
 import { reportedTime, type AlignedStop } from './align-stops';
 import { MINUTE_MS } from './freshness';
-import { countPassed, expectedDeparture, isPassengerStop, unreportedStopTime } from './progress';
+import { countPassedStops, expectedDeparture, isPassengerStop, unreportedStopTime } from './progress';
 import type { StopTime } from './run';
 import type { VehicleProgress } from './vehicle-progress';
 
@@ -230,7 +230,7 @@ export function buildLiveStopTimes(
     ({ listed, passed }, index) =>
       listed || passed || update.keepsLastKnown || stops[index]!.report,
   );
-  const passed = countPassed(stopTimes, update.at, update.at);
+  const passed = countPassedStops(stopTimes, update.at, update.at);
   const lastServed = stopTimes.findLastIndex(({ setDown, skipped }) => setDown && !skipped);
   const confirmed = countConfirmed(stopTimes, update);
   stopTimes.forEach((stopTime, index) => {

@@ -1,6 +1,6 @@
 import type { ScheduledRun, Timetable } from '../timetable/timetable';
 import { DAY_MS, localDate, serviceDayOrigin, shiftDate } from '../timetable/time-zone';
-import { datesAround, DAYS_AHEAD } from './day-index';
+import { serviceDatesAround, LOOK_AHEAD_DAYS } from './day-index';
 import { HOUR_MS } from './freshness';
 import type { TrainKey } from './feed-update';
 
@@ -22,7 +22,7 @@ export function isInMatchWindow(timetable: Timetable, key: TrainKey, now: number
   const { serviceDate, near } = key;
   const at = serviceDate === undefined ? (near ?? now) : Date.parse(serviceDate);
   const daysBack = timetable.lookBackDays + (serviceDate === undefined ? 1 : 2);
-  return at > now - daysBack * DAY_MS && at < now + DAYS_AHEAD * DAY_MS;
+  return at > now - daysBack * DAY_MS && at < now + LOOK_AHEAD_DAYS * DAY_MS;
 }
 
 export function timeGapToRun({ calls }: ScheduledRun, at: number): number {
@@ -51,7 +51,7 @@ function candidatesOn(timetable: Timetable, key: TrainKey, date: string): Schedu
 
 function nearestRun(timetable: Timetable, key: TrainKey, at: number): ScheduledRun | undefined {
   const near = key.near ?? at;
-  const dates = key.serviceDate === undefined ? datesAround(timetable, near) : [key.serviceDate];
+  const dates = key.serviceDate === undefined ? serviceDatesAround(timetable, near) : [key.serviceDate];
   const byNumber = key.feedTripId === undefined && key.serviceDate === undefined;
   let best: ScheduledRun | undefined;
   let bestDistance = byNumber ? SAME_RUN_WITHIN_MS : Infinity;

@@ -64,10 +64,10 @@ export function lastReportedAt({ heardAt, confirmedAt }: Run): number | null {
 
 /**
  * How many stops the train is beyond: those already marked, then those whose time has gone by.
- * Estimates are held against `liveNow` and the timetable against `now`. A stop that is only
+ * Estimates are compared with `liveNow` and the timetable with `now`. A stop that is only
  * overdue by the timetable cannot be passed before a late stop that precedes it.
  */
-export function countPassed(calls: readonly StopTime[], liveNow: number, now: number): number {
+export function countPassedStops(calls: readonly StopTime[], liveNow: number, now: number): number {
   let count = calls.findLastIndex((stopTime) => stopTime.passed) + 1;
   for (let index = count; index < calls.length; index += 1) {
     const { held, liveDeparture, departure } = calls[index]!;
@@ -90,7 +90,7 @@ const progressCache = weakMemoize((source: ScheduledRun | Run) => {
 export function runAsOf(source: ScheduledRun | Run, now: number): Run {
   if ('heardAt' in source && source.heardAt !== null) return source;
   const cached = progressCache(source);
-  const passed = countPassed(cached.base.calls, now, now);
+  const passed = countPassedStops(cached.base.calls, now, now);
   if (passed !== cached.passed) {
     const calls = cached.base.calls.map((stopTime, index) =>
       index < passed && !stopTime.passed ? { ...stopTime, passed: true, presumed: true } : stopTime,

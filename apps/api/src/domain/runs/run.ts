@@ -44,7 +44,7 @@ export interface Run extends Omit<ScheduledRun, 'calls'> {
   cancelled: boolean;
   /** Cancelled, and the operator asks that riders do not see it. */
   hidden: boolean;
-  /** When the operator last measured this run's progress. It stands still while a train is held. */
+  /** When the operator last measured this run's progress. It does not advance while a train waits. */
   heardAt: number | null;
   /** The time of the last feed that carried this run's estimates. They age from then. */
   confirmedAt: number | null;

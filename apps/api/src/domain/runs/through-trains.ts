@@ -22,7 +22,7 @@ function partOf({ parts = [] }: ScheduledRun, { key }: TrainReport): RunPart | u
 }
 
 /** The same train published twice, as against two trips that meet at one stop. */
-function hasTwin({ parts = [] }: ScheduledRun, part: RunPart): boolean {
+function hasDuplicatePart({ parts = [] }: ScheduledRun, part: RunPart): boolean {
   return parts.some(
     (other) =>
       other !== part && other.firstIndex < part.lastIndex && part.firstIndex < other.lastIndex,
@@ -80,7 +80,7 @@ export function reportsOfWholeRun(
   const delays = new Map<number, number>();
 
   return byPart.flatMap(({ report, part }): TrainReport[] => {
-    if (!part || (report.state && hasTwin(run, part))) return [report];
+    if (!part || (report.state && hasDuplicatePart(run, part))) return [report];
     const { state, listsEveryStop, delayMs, nextSeq, ...rest } = report;
     const own = stopsOf(run, part);
     if (state) return [{ ...rest, stops: own.filter((one) => !stillServed.has(one)).map(skipOf) }];
@@ -99,7 +99,7 @@ export function reportsOfWholeRun(
     const skips =
       listsEveryStop && placed.length > 0 ? own.filter((one) => one.pickUp && isMissing(one)) : [];
     const start = own[0]!;
-    const startsLater = part.firstIndex > 0 && !hasTwin(run, part);
+    const startsLater = part.firstIndex > 0 && !hasDuplicatePart(run, part);
     if (delayMs !== undefined && startsLater && isMissing(start)) {
       placed.unshift({ stop: { seq: start.seq, departure: { delayMs } }, plan: start });
     }
@@ -107,12 +107,12 @@ export function reportsOfWholeRun(
     const inherited = (delays.get(part.firstIndex) ?? 0) - (start.departure - start.arrival);
     const ownDelays = placed.flatMap((one) => delayOf(one) ?? []);
     // Once its first stop has gone from its list, a part is under way and knows best.
-    const isUnaware = inherited > Math.max(0, ownDelays[0] ?? 0) && !isMissing(start);
-    const lastDelay = isUnaware ? inherited : (ownDelays.at(-1) ?? delayMs);
+    const shouldInheritDelay = inherited > Math.max(0, ownDelays[0] ?? 0) && !isMissing(start);
+    const lastDelay = shouldInheritDelay ? inherited : (ownDelays.at(-1) ?? delayMs);
     if (lastDelay !== undefined) delays.set(part.lastIndex, lastDelay);
     const stops = placed.map((one) => {
       const stop = { ...atJunction(run, part, one) };
-      if (isUnaware && (delayOf(one) ?? Infinity) < inherited) {
+      if (shouldInheritDelay && (delayOf(one) ?? Infinity) < inherited) {
         delete stop.arrival;
         delete stop.departure;
       }

@@ -1,4 +1,4 @@
-import { datesAround } from './day-index';
+import { serviceDatesAround } from './day-index';
 import { HOUR_MS } from './freshness';
 import { expectedArrival } from './progress';
 import type { Snapshot } from './run';
@@ -13,7 +13,7 @@ export function areTrainsDue({ timetable, liveRuns }: Snapshot, now: number): bo
   );
   return (
     isReportedTrainDue ||
-    datesAround(timetable, now).some((date) =>
+    serviceDatesAround(timetable, now).some((date) =>
       timetable
         .runsOn(date)
         .some(

@@ -1,6 +1,6 @@
 import { POSITION_MAX_AGE_MS } from '@rail/shared/rules/freshness';
 import { metresBetween, metresFromPath, type Point } from '../position/geometry';
-import { legPath, MAX_DISTANCE_FROM_SHAPE_METRES } from '../position/paths';
+import { pathBetweenStations, MAX_DISTANCE_FROM_SHAPE_METRES } from '../position/paths';
 import type { ScheduledRun, Timetable } from '../timetable/timetable';
 import type { AlignedStop } from './align-stops';
 import type { TrainReport } from './feed-update';
@@ -43,7 +43,7 @@ function nextStopByGps(
   const here = firstAhead(stops.filter((stop) => isAtStation(timetable, stop, fix)));
   if (here) return here;
   const legs = stops.slice(1).flatMap((end, index) => {
-    const path = legPath(timetable, run, stops[index]!.plan.stationId, end.plan.stationId);
+    const path = pathBetweenStations(timetable, run, stops[index]!.plan.stationId, end.plan.stationId);
     // With no shape the path is a straight line, from which the real track can stray far.
     const slack = path.length === 2 ? metresBetween(path[0]!, path[1]!) / 4 : 0;
     const metres = metresFromPath(path, fix);

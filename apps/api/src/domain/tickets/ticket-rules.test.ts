@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { z } from 'zod';
-import { statusAt, ticketIdOf } from './ticket-rules';
+import { ticketStatusAt, ticketIdOf } from './ticket-rules';
 
 const SEEDED = { seed: 4 };
 const moment = fc.integer({ min: 0, max: 50 });
@@ -26,7 +26,7 @@ test('time ends a Ready or Active ticket at its first end, and changes no other'
     fc.property(status, moment, moment, moment, (status, until, expiry, now) => {
       const activeUntil = status === 'Ready' ? null : iso(until);
       const over = { Ready: now >= expiry, Active: now >= expiry || now >= until }[status];
-      expect(statusAt({ status, activeUntil, expiresAt: iso(expiry) }, now)).toBe(
+      expect(ticketStatusAt({ status, activeUntil, expiresAt: iso(expiry) }, now)).toBe(
         over ? 'Expired' : status,
       );
     }),

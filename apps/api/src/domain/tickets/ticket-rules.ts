@@ -10,7 +10,7 @@ export function ticketIdOf(operatorTicketId: string): string {
 
 type Validity = Pick<IssuedTicket, 'status' | 'activeUntil' | 'expiresAt'>;
 
-export function statusAt(ticket: Validity, now: number): IssuedTicket['status'] {
+export function ticketStatusAt(ticket: Validity, now: number): IssuedTicket['status'] {
   const live = ticket.status === 'Ready' || ticket.status === 'Active';
   return live && now >= Date.parse(ticketEndsAt(ticket)) ? 'Expired' : ticket.status;
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { busiestDayTotal, dayRange, daySetOf, hasDay } from './day-set';
-import { difference, intersection, shiftDays } from './day-set';
+import { busiestDayTotal, daySetRange, daySetOf, daySetHas } from './day-set';
+import { subtractDaySets, intersectDaySets, shiftDays } from './day-set';
 
 const DAYS = Array.from({ length: 70 }, (_, at) => 20_000 + at);
 const anyDay = fc.integer({ min: 20_005, max: 20_060 });
@@ -19,13 +19,13 @@ test('Sets of days agree with going through the calendar day by day', () => {
   fc.assert(
     fc.property(anyCalendar, anyCalendar, fc.integer({ min: -3, max: 3 }), (a, b, shift) => {
       const [x, y] = [a, b].map(daySetOf);
-      const listed = (days) => DAYS.filter((day) => hasDay(days, day));
+      const listed = (days) => DAYS.filter((day) => daySetHas(days, day));
       const inA = DAYS.filter((day) => runsOn(a, day));
       expect(listed(x)).toEqual(inA);
-      expect(listed(intersection(x, y))).toEqual(inA.filter((day) => runsOn(b, day)));
-      expect(listed(difference(x, y))).toEqual(inA.filter((day) => !runsOn(b, day)));
+      expect(listed(intersectDaySets(x, y))).toEqual(inA.filter((day) => runsOn(b, day)));
+      expect(listed(subtractDaySets(x, y))).toEqual(inA.filter((day) => !runsOn(b, day)));
       expect(listed(shiftDays(x, shift))).toEqual(inA.map((day) => day + shift));
-      expect(dayRange(x)).toEqual([Math.min(...inA), Math.max(...inA)]);
+      expect(daySetRange(x)).toEqual([Math.min(...inA), Math.max(...inA)]);
       expect(busiestDayTotal([x, y], [2, 3])).toBe(
         Math.max(...DAYS.map((day) => 2 * runsOn(a, day) + 3 * runsOn(b, day))),
       );

@@ -32,10 +32,10 @@ export function daySetOf({ weekdays, from, to, exceptions }: ServiceCalendar): D
     (runs ? added : removed).push(positionOf(day), positionOf(day) + 1);
   }
   for (const positions of [weekly, added, removed]) positions.sort((a, b) => a - b);
-  return difference(union(weekly, added), removed);
+  return subtractDaySets(union(weekly, added), removed);
 }
 
-export function hasDay(days: DaySet, day: number): boolean {
+export function daySetHas(days: DaySet, day: number): boolean {
   const position = positionOf(day);
   let [low, high] = [0, days.length];
   while (low < high) {
@@ -58,15 +58,15 @@ function combine(a: DaySet, b: DaySet, keeps: (inA: boolean, inB: boolean) => bo
 }
 
 const union = (a: DaySet, b: DaySet): DaySet => combine(a, b, (x, y) => x || y);
-export const intersection = (a: DaySet, b: DaySet): DaySet => combine(a, b, (x, y) => x && y);
-export const difference = (a: DaySet, b: DaySet): DaySet => combine(a, b, (x, y) => x && !y);
+export const intersectDaySets = (a: DaySet, b: DaySet): DaySet => combine(a, b, (x, y) => x && y);
+export const subtractDaySets = (a: DaySet, b: DaySet): DaySet => combine(a, b, (x, y) => x && !y);
 
 export function shiftDays(days: DaySet, by: number): DaySet {
   return days.map((position) => positionOf(dayAt(position) + by)).sort((a, b) => a - b);
 }
 
 /** The first and last days of a set that is not empty. */
-export function dayRange(days: DaySet): [first: number, last: number] {
+export function daySetRange(days: DaySet): [first: number, last: number] {
   let [first, last] = [Infinity, -Infinity];
   for (let at = 0; at < days.length; at += 2) {
     first = Math.min(first, dayAt(days[at]!));

@@ -6,7 +6,7 @@ interface IdAndName {
 }
 
 /** What one of an operator's footnotes means. */
-export interface NoteMeaning {
+export interface FootnoteMeaning {
   /** Used where `notes.txt` gives no text. */
   text: string;
   mayLeaveEarly?: boolean;
@@ -27,7 +27,7 @@ export interface Dialect {
   /** True for a bus that the feed lists under a rail route. */
   isBus(trainNumber: string): boolean;
   /** By the `note_id` in `stop_times.txt`. */
-  notes: ReadonlyMap<string, NoteMeaning>;
+  notes: ReadonlyMap<string, FootnoteMeaning>;
   /**
    * True where a trip's first time is what the station clock shows. That differs from the GTFS rule
    * only on the two nights when the clocks change.

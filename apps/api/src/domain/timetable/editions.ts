@@ -17,7 +17,7 @@ function coversTime({ firstDate, lastDate, timeZone }: DateRange, ms: number): b
 }
 
 /** True when a swap would empty the boards, as with an edition published ahead of its first day. */
-export function isTooEarlyToSwap(candidate: DateRange, current: DateRange, now: number): boolean {
+export function isTooEarlyForEdition(candidate: DateRange, current: DateRange, now: number): boolean {
   const lastNight = now - NIGHT_MS;
   return coversTime(candidate, now)
     ? coversTime(current, now) && !coversTime(candidate, lastNight)
@@ -53,8 +53,8 @@ export function overnightRunsToInherit(
  * Why an edition looks cut off, while the one in use can go on instead; otherwise null. A railway
  * that cuts its service lists fewer trips. A damaged file lists them all, and lacks their rows.
  */
-export function cutOffReason(candidate: Timetable, current: Timetable, now: number): string | null {
-  if (daysLeft(current, now) < 0) return null;
+export function truncatedEditionReason(candidate: Timetable, current: Timetable, now: number): string | null {
+  if (daysUntilEditionEnds(current, now) < 0) return null;
   const [next, last] = [candidate.packed.report, current.packed.report];
   const reason = (share: number, lack: string): string =>
     `The new edition looks cut off: ${Math.round(share * 100)}% of its trips have no ${lack}.`;
@@ -67,6 +67,6 @@ export function cutOffReason(candidate: Timetable, current: Timetable, now: numb
 }
 
 /** Days from today to the edition's last: 0 on that day, and negative once it has run out. */
-export function daysLeft({ lastDate, timeZone }: DateRange, now: number): number {
+export function daysUntilEditionEnds({ lastDate, timeZone }: DateRange, now: number): number {
   return (Date.parse(lastDate) - Date.parse(localDate(now, timeZone))) / DAY_MS;
 }

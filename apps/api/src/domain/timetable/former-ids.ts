@@ -1,16 +1,16 @@
 import { weakMemoize } from '../weak-memoize';
-import { dayRange } from './day-set';
-import { startSecondsOf, textAt, type PackedTimetable } from './packed';
+import { daySetRange } from './day-set';
+import { tripStartSeconds, unpackText, type PackedTimetable } from './packed';
 import { splitTrainKey, trainKey, trainKeyOf } from './run-id';
 import { ServiceDay } from './service-day';
 import { shiftDate } from './time-zone';
 import type { ScheduledRun, Timetable } from './timetable';
 import {
-  endpointsOf,
+  tripEndpointsOf,
   trainNumbers,
-  tripsNumbered,
+  tripsWithTrainNumber,
   tripsStartingAt,
-  withParts,
+  tripAndJoinedParts,
 } from './trip-lookups';
 
 // Riders' phones and recorded history hold ids from before stops were grouped or trips joined.
@@ -32,8 +32,8 @@ function withCurrentStations(timetable: Timetable, key: string): string {
 
 /** The key that a trip has when its number does not name it alone. */
 function longKeyOf(packed: PackedTimetable, trip: number): string {
-  const number = textAt(packed, packed.trips.number[trip]!);
-  return trainKeyOf([...(number ? [number] : []), ...endpointsOf(packed, trip)]);
+  const number = unpackText(packed, packed.trips.number[trip]!);
+  return trainKeyOf([...(number ? [number] : []), ...tripEndpointsOf(packed, trip)]);
 }
 
 /** The one run that had this key on a date, or that has a part which had it. */
@@ -49,7 +49,7 @@ export function findRunByFormerKey(
   const number = names.length === 1 ? trainNumbers(packed).get(names[0]!) : undefined;
   const hadKey = (trip: number): boolean =>
     packed.trips.number[trip] === number ||
-    (startSecondsOf(packed, trip) === start && longKeyOf(packed, trip) === key);
+    (tripStartSeconds(packed, trip) === start && longKeyOf(packed, trip) === key);
 
   const runs = new Set<ScheduledRun>();
   function addIfRunning(trip: number, daysBefore: number): void {
@@ -67,14 +67,14 @@ const joinedKeys = weakMemoize((packed: PackedTimetable) => {
   const { trips, services } = packed;
   const keys = new Map<string, string>();
   for (const joined of new Set(packed.parts.joined)) {
-    const [firstDay] = dayRange(services[trips.service[joined]!]!);
+    const [firstDay] = daySetRange(services[trips.service[joined]!]!);
     const key = trainKey(new ServiceDay(packed, shiftDate('1970-01-01', firstDay)).runIdOf(joined));
-    for (const part of withParts(packed, joined).slice(1)) {
-      const number = textAt(packed, trips.number[part]!);
+    for (const part of tripAndJoinedParts(packed, joined).slice(1)) {
+      const number = unpackText(packed, trips.number[part]!);
       const runsAlone = services[trips.service[part]!]!.length > 0;
       if (number || !runsAlone) keys.set(longKeyOf(packed, part), key);
       const usesNumber = (trip: number): boolean => trips.number[trip] === trips.number[part];
-      if (number && !tripsNumbered(packed, number).some(usesNumber)) {
+      if (number && !tripsWithTrainNumber(packed, number).some(usesNumber)) {
         keys.set(trainKeyOf([number]), key);
       }
     }

@@ -1,10 +1,10 @@
 import { LRUCache } from 'lru-cache';
 import { findRunByFormerKey } from './former-ids';
-import { NONE, type PackedTimetable } from './packed';
+import { NO_INDEX, type PackedTimetable } from './packed';
 import { serviceDateOfRunId, trainKey } from './run-id';
 import { ServiceDay } from './service-day';
 import type { ScheduledRun, Timetable } from './timetable';
-import { tripWithFeedId } from './trip-lookups';
+import { findTripIndexByGtfsId } from './trip-lookups';
 
 const MAX_UNPINNED_DAYS = 12;
 
@@ -53,8 +53,8 @@ export function openTimetable(packed: PackedTimetable): Timetable {
       return run ?? findRunByFormerKey(timetable, date, trainKey(id));
     },
     runOfTrip(feedTripId, date): ScheduledRun | undefined {
-      const trip = tripWithFeedId(packed, feedTripId);
-      return trip === NONE ? undefined : { ...day(date).run(trip), tripIndex: undefined };
+      const trip = findTripIndexByGtfsId(packed, feedTripId);
+      return trip === NO_INDEX ? undefined : { ...day(date).run(trip), tripIndex: undefined };
     },
     shape(shapeId): Float32Array | undefined {
       const bounds = packed.shapeBounds.get(shapeId);

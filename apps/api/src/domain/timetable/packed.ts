@@ -1,16 +1,16 @@
 import type { Line, Station } from '@rail/shared/schemas/stations';
 import type { DaySet } from './day-set';
-import type { Mode, ScheduledRun, StopTimeDetails } from './timetable';
+import type { ServiceMode, ScheduledRun, StopTimeDetails } from './timetable';
 
 /** Stands for "none" in a column of indexes. */
-export const NONE = -1;
+export const NO_INDEX = -1;
 /** The bits of a stop time's `access`. */
-export const PICK_UP = 1;
-export const DROP_OFF = 2;
+export const ACCESS_PICK_UP = 1;
+export const ACCESS_DROP_OFF = 2;
 /** The bits of a trip's `flags`. */
-export const BUS = 1;
-export const PEAK = 2;
-export const OFF_PEAK = 4;
+export const TRIP_FLAG_BUS = 1;
+export const TRIP_FLAG_PEAK = 2;
+export const TRIP_FLAG_OFF_PEAK = 4;
 
 export const TRIP_COLUMNS = [
   'service',
@@ -54,7 +54,7 @@ export const TRANSFER_COLUMNS = [
   'minSeconds',
 ] as const;
 
-export type Columns<Names extends readonly string[]> = Record<Names[number], Int32Array>;
+export type PackedColumns<Names extends readonly string[]> = Record<Names[number], Int32Array>;
 
 /** The values of key `n` are those from `bounds[n]` to `bounds[n + 1]`. */
 export interface PackedIndex {
@@ -63,7 +63,7 @@ export interface PackedIndex {
 }
 
 /** What reading an edition left out. */
-export interface LoadReport {
+export interface TimetableLoadReport {
   /** Sentences for the log and `/health`. */
   warnings: string[];
   /** Of the trips that `trips.txt` lists, the shares that have no stop times, and no dates. */
@@ -88,16 +88,16 @@ export interface PackedTimetable {
   stations: Station[];
   lines: Line[];
   stops: { id: string; stationId: string; platform: string | null }[];
-  routes: { id: string; lineId: string; mode: Mode }[];
+  routes: { id: string; lineId: string; mode: ServiceMode }[];
   /** A trip that runs only as a part of a joined one has an empty set. */
   services: DaySet[];
   /** Text `n` is the UTF-8 from `bounds[n]` to `bounds[n + 1]`. */
   texts: { bytes: Uint8Array; bounds: Int32Array };
   details: StopTimeDetails[];
-  trips: Columns<typeof TRIP_COLUMNS>;
-  stopTimes: Columns<typeof STOP_TIME_COLUMNS>;
-  parts: Columns<typeof PART_COLUMNS>;
-  transfers: Columns<typeof TRANSFER_COLUMNS>;
+  trips: PackedColumns<typeof TRIP_COLUMNS>;
+  stopTimes: PackedColumns<typeof STOP_TIME_COLUMNS>;
+  parts: PackedColumns<typeof PART_COLUMNS>;
+  transfers: PackedColumns<typeof TRANSFER_COLUMNS>;
   /** These hold for every date, so no date needs an index of its own. */
   indexes: {
     /** By the position in `stations` of each station at which they pick riders up. */
@@ -110,26 +110,26 @@ export interface PackedTimetable {
   shapePoints: Float32Array;
   shapeBounds: Map<string, [start: number, end: number]>;
   shapeIdsByLine: Map<string, string[]>;
-  report: LoadReport;
+  report: TimetableLoadReport;
   /** Another edition's runs, of the day before this one's first. */
   inherited?: ScheduledRun[];
 }
 
 const utf8 = new TextDecoder();
 
-export function textAt(
+export function unpackText(
   { texts: { bytes, bounds } }: PackedTimetable,
   index: number,
 ): string | null {
-  return index === NONE ? null : utf8.decode(bytes.subarray(bounds[index], bounds[index + 1]));
+  return index === NO_INDEX ? null : utf8.decode(bytes.subarray(bounds[index], bounds[index + 1]));
 }
 
-export function valuesAt({ bounds, values }: PackedIndex, key: number): Int32Array {
+export function valuesForKey({ bounds, values }: PackedIndex, key: number): Int32Array {
   return key < 0 ? values.subarray(0, 0) : values.subarray(bounds[key] ?? 0, bounds[key + 1] ?? 0);
 }
 
 /** When a trip leaves its first stop, in seconds from the service day's origin. */
-export function startSecondsOf(
+export function tripStartSeconds(
   { trips, stopTimes }: Pick<PackedTimetable, 'trips' | 'stopTimes'>,
   trip: number,
 ): number {

@@ -1,7 +1,7 @@
 import { calendarDate } from '@rail/shared/schemas/envelope';
 
 /** Keeps letters and digits, and spells out every other character so that no two texts collide. */
-export function urlSafe(text: string): string {
+export function escapeIdPart(text: string): string {
   return text.replace(
     /[^A-Za-z0-9]/gu,
     (character) => `_${character.codePointAt(0)!.toString(36)}_`,
@@ -24,7 +24,7 @@ export function trainKey(id: string): string {
 }
 
 export function trainKeyOf(parts: string[]): string {
-  return parts.map(urlSafe).join('-');
+  return parts.map(escapeIdPart).join('-');
 }
 
 /** The reverse of `trainKeyOf`. */

@@ -3,7 +3,7 @@ import type { ScheduledRun } from './timetable';
 type TrainLabels = Pick<ScheduledRun, 'number' | 'lineId' | 'routeId' | 'directionId'>;
 
 /** The number and line under which a run leaves a stop. A through train can change them on its way. */
-export function partAt(run: ScheduledRun, seq: number): TrainLabels {
+export function trainLabelsAtStop(run: ScheduledRun, seq: number): TrainLabels {
   const goesBeyond = run.parts?.find(({ seqs }) => Math.max(...seqs.values()) > seq);
   return goesBeyond ?? run.parts?.reduce((a, b) => (b.lastIndex > a.lastIndex ? b : a)) ?? run;
 }

@@ -14,19 +14,19 @@ const PLATFORM_SUFFIX =
 type Position = Pick<Station, 'lat' | 'lon'>;
 
 /** "Alder" for "Alder (Northbound)" or "Alder Platform 2". */
-export function withoutPlatform(name: string): string {
+export function stripPlatformSuffix(name: string): string {
   // Only the end is searched, which keeps the pattern quick on any text.
   return name.slice(0, -40) + name.slice(-40).replace(PLATFORM_SUFFIX, '') || name;
 }
 
 /** Equal for names that differ only in case, punctuation or the platform. */
 export function stationNameKey(name: string): string {
-  return withoutPlatform(name)
+  return stripPlatformSuffix(name)
     .toLowerCase()
     .replace(/[^\p{L}\p{M}\p{N}]/gu, '');
 }
 
-export function isNearby(a: Position, b: Position): boolean {
+export function areStopsNearby(a: Position, b: Position): boolean {
   const east = (b.lon - a.lon) * Math.cos((a.lat * Math.PI) / 180);
   return Math.hypot(b.lat - a.lat, east) * METRES_PER_DEGREE <= SAME_STATION_METRES;
 }
@@ -45,7 +45,7 @@ export function withFormerStationIds(next: Timetable, last: Timetable): Station[
     const successor = [
       ...ids.flatMap((id) => next.station(id) ?? []),
       ...(namesakes.get(stationNameKey(old.name)) ?? []),
-    ].find((station) => isNearby(station, old));
+    ].find((station) => areStopsNearby(station, old));
     for (const id of successor ? lost.slice(0, MAX_FORMER_IDS) : []) {
       addToGroup(formerIds, successor, id);
     }

@@ -1,12 +1,12 @@
 import { addToGroup } from '../group-by';
 import { DepartureIndex, departuresOf, type RunDeparture } from './departure-index';
-import { hasDay } from './day-set';
-import { NONE, startSecondsOf, stationIdAt, textAt, valuesAt } from './packed';
+import { daySetHas } from './day-set';
+import { NO_INDEX, tripStartSeconds, stationIdAt, unpackText, valuesForKey } from './packed';
 import type { PackedTimetable } from './packed';
 import { runId, splitTrainKey, trainKey } from './run-id';
 import { DAY_MS, serviceDayOrigin, shiftDate, wallClockToInstant } from './time-zone';
 import type { ScheduledRun } from './timetable';
-import { endpointsOf, tripsFrom, tripsNumbered, tripsStartingAt, withParts } from './trip-lookups';
+import { tripEndpointsOf, tripsFromStation, tripsWithTrainNumber, tripsStartingAt, tripAndJoinedParts } from './trip-lookups';
 import { unpackRun } from './unpack-run';
 
 type RunField = 'id' | 'feedTripId' | 'number' | 'routeId';
@@ -67,7 +67,7 @@ export class ServiceDay extends DepartureIndex<ScheduledRun> {
     const { wallClockTimes, timeZone, trips } = this.packed;
     const shiftMs = trips.shift[trip]! * 1000;
     if (!wallClockTimes) return this.origin + shiftMs;
-    const startMs = startSecondsOf(this.packed, trip) * 1000;
+    const startMs = tripStartSeconds(this.packed, trip) * 1000;
     const wallClock = this.dayNumber * DAY_MS + startMs;
     return wallClockToInstant(wallClock, timeZone, wallClock - DAY_MS) - startMs + shiftMs;
   }
@@ -99,17 +99,17 @@ export class ServiceDay extends DepartureIndex<ScheduledRun> {
   runIdOf(trip: number): string {
     const { packed } = this;
     const numbers = packed.trips.number;
-    const number = textAt(packed, numbers[trip]!);
+    const number = unpackText(packed, numbers[trip]!);
     const sharesNumber = (other: number): boolean =>
       other !== trip && numbers[other] === numbers[trip] && this.isInCalendar(other);
-    if (number && !valuesAt(packed.indexes.tripsByNumber, numbers[trip]!).some(sharesNumber)) {
+    if (number && !valuesForKey(packed.indexes.tripsByNumber, numbers[trip]!).some(sharesNumber)) {
       return runId(this.date, number);
     }
-    const endpoints = endpointsOf(packed, trip);
+    const endpoints = tripEndpointsOf(packed, trip);
     const id = runId(this.date, ...(number ? [number] : []), ...endpoints);
-    const alike = tripsStartingAt(packed, startSecondsOf(packed, trip)).filter(
+    const alike = tripsStartingAt(packed, tripStartSeconds(packed, trip)).filter(
       (other) =>
-        sharesNumber(other) && endpointsOf(packed, other).every((it, at) => it === endpoints[at]),
+        sharesNumber(other) && tripEndpointsOf(packed, other).every((it, at) => it === endpoints[at]),
     );
     return alike.length === 0 ? id : `${id}.${1 + alike.filter((other) => other < trip).length}`;
   }
@@ -140,7 +140,7 @@ export class ServiceDay extends DepartureIndex<ScheduledRun> {
 
   private tripsBetween(from: string, to?: string): number[] {
     const trips: number[] = [];
-    for (const trip of tripsFrom(this.packed, from)) {
+    for (const trip of tripsFromStation(this.packed, from)) {
       if (this.has(trip) && (to === undefined || this.goesBetween(trip, from, to)))
         trips.push(trip);
     }
@@ -160,12 +160,12 @@ export class ServiceDay extends DepartureIndex<ScheduledRun> {
 
   private tripsWith(field: RunField, value: string): Iterable<number> {
     const { packed } = this;
-    if (field === 'number') return tripsNumbered(packed, value).filter((trip) => this.has(trip));
+    if (field === 'number') return tripsWithTrainNumber(packed, value).filter((trip) => this.has(trip));
     if (field === 'id') {
       const key = splitTrainKey(trainKey(value));
       const likely =
         key.length === 1
-          ? tripsNumbered(packed, key[0]!)
+          ? tripsWithTrainNumber(packed, key[0]!)
           : tripsStartingAt(packed, Number(key.at(-2)));
       return likely.filter((trip) => this.has(trip) && this.runIdOf(trip) === value);
     }
@@ -176,11 +176,11 @@ export class ServiceDay extends DepartureIndex<ScheduledRun> {
     const { packed } = this;
     const groups = new Map<string, number[]>();
     for (const trip of this.trips) {
-      for (const part of withParts(packed, trip)) {
+      for (const part of tripAndJoinedParts(packed, trip)) {
         const value =
           field === 'routeId'
             ? packed.routes[packed.trips.route[part]!]!.id
-            : textAt(packed, packed.trips.feedId[part]!)!;
+            : unpackText(packed, packed.trips.feedId[part]!)!;
         addToGroup(groups, value, trip);
       }
     }
@@ -190,7 +190,7 @@ export class ServiceDay extends DepartureIndex<ScheduledRun> {
   private isInCalendar(trip: number): boolean {
     const service = this.packed.trips.service[trip]!;
     if (this.serviceStates[service] === UNKNOWN) {
-      const isActive = hasDay(this.packed.services[service]!, this.dayNumber);
+      const isActive = daySetHas(this.packed.services[service]!, this.dayNumber);
       this.serviceStates[service] = isActive ? ACTIVE : INACTIVE;
     }
     return this.serviceStates[service] === ACTIVE;
@@ -201,11 +201,11 @@ export class ServiceDay extends DepartureIndex<ScheduledRun> {
     const { packed } = this;
     const { number, feedId, firstStopTime } = packed.trips;
     const before = (this.dayBefore ??= new ServiceDay(packed, shiftDate(this.date, -1)));
-    const start = startSecondsOf(packed, trip);
+    const start = tripStartSeconds(packed, trip);
     const latestStart = packed.indexes.tripsByStartMinute.bounds.length * 60;
     if (before.inherited.length === 0 && start + DAY_LENGTHS[0]! * 3600 > latestStart) return false;
 
-    const names = number[trip] === NONE ? feedId : number;
+    const names = number[trip] === NO_INDEX ? feedId : number;
     const stationId = stationIdAt(packed, firstStopTime[trip]!);
     const departure = this.departureOf(trip);
     const isSameTrip = (other: number): boolean =>
@@ -216,7 +216,7 @@ export class ServiceDay extends DepartureIndex<ScheduledRun> {
     const isSameRun = (run: ScheduledRun): boolean =>
       run.calls[0]!.departure === departure &&
       run.calls[0]!.stationId === stationId &&
-      (run.number || run.feedTripId) === textAt(packed, names[trip]!);
+      (run.number || run.feedTripId) === unpackText(packed, names[trip]!);
     return (
       before.inherited.some(isSameRun) ||
       DAY_LENGTHS.some((hours) => tripsStartingAt(packed, start + hours * 3600).some(isSameTrip))

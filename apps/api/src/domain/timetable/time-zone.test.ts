@@ -40,7 +40,7 @@ test.each([
   expect(isoInZone(serviceDayOrigin(date, NEW_YORK) + hours * 3_600_000, NEW_YORK)).toBe(expected);
 });
 
-test('A reading in the repeated autumn hour is the one nearer to a known moment', () => {
+test('A local time in the repeated autumn hour is the one nearer to a known moment', () => {
   const read = (near) =>
     isoInZone(
       wallClockToInstant(Date.parse('2026-11-01T01:30Z'), NEW_YORK, Date.parse(near)),

@@ -2,7 +2,7 @@ import type { Line, Station } from '@rail/shared/schemas/stations';
 import type { PackedTimetable } from './packed';
 import type { ServiceDay } from './service-day';
 
-export type Mode = 'Rail' | 'Bus';
+export type ServiceMode = 'Rail' | 'Bus';
 
 /** What the timetable says of a stop besides its times. Equal details are one shared object. */
 export interface StopTimeDetails {
@@ -65,7 +65,7 @@ export interface ScheduledRun {
   shapeId: string | null;
   calls: readonly ScheduledStopTime[];
   /** `Rail` where it is absent. */
-  mode?: Mode;
+  mode?: ServiceMode;
   /** Null or absent where the operator does not say. */
   peak?: boolean | null;
   /** Only for a through train, or a train published twice. The fields above are the first's. */
@@ -97,7 +97,7 @@ export interface Timetable {
   /** The station of any stop in the feed, and the stop's platform label. */
   stop(stopId: string): { stationId: string; platform: string | null } | undefined;
   lineOfRoute(routeId: string): string | undefined;
-  modeOfRoute(routeId: string): Mode;
+  modeOfRoute(routeId: string): ServiceMode;
   /** One service date. It costs next to nothing until its runs are asked for. */
   day(serviceDate: string): ServiceDay;
   /** Holds on to these dates, in place of the last ones given, whatever others are asked for. */

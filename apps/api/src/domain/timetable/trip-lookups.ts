@@ -1,5 +1,5 @@
 import { weakMemoize } from '../weak-memoize';
-import { NONE, startSecondsOf, stationIdAt, textAt, valuesAt } from './packed';
+import { NO_INDEX, tripStartSeconds, stationIdAt, unpackText, valuesForKey } from './packed';
 import type { PackedTimetable } from './packed';
 
 // Look-ups in `packed.trips`, whatever the date.
@@ -13,27 +13,27 @@ export const trainNumbers = weakMemoize((packed: PackedTimetable) => {
   const { bounds } = packed.indexes.tripsByNumber;
   const numbers = new Map<string, number>();
   for (let text = 0; text + 1 < bounds.length; text += 1) {
-    if (bounds[text + 1]! > bounds[text]!) numbers.set(textAt(packed, text)!, text);
+    if (bounds[text + 1]! > bounds[text]!) numbers.set(unpackText(packed, text)!, text);
   }
   return numbers;
 });
 
-export function tripsFrom(packed: PackedTimetable, stationId: string): Int32Array {
-  return valuesAt(packed.indexes.tripsByStation, stationIndexes(packed).get(stationId) ?? NONE);
+export function tripsFromStation(packed: PackedTimetable, stationId: string): Int32Array {
+  return valuesForKey(packed.indexes.tripsByStation, stationIndexes(packed).get(stationId) ?? NO_INDEX);
 }
 
 /** The trips with this number, and the joined trips with a part that has it. */
-export function tripsNumbered(packed: PackedTimetable, number: string): Int32Array {
-  return valuesAt(packed.indexes.tripsByNumber, trainNumbers(packed).get(number) ?? NONE);
+export function tripsWithTrainNumber(packed: PackedTimetable, number: string): Int32Array {
+  return valuesForKey(packed.indexes.tripsByNumber, trainNumbers(packed).get(number) ?? NO_INDEX);
 }
 
 /** The trips that start within the same minute as `seconds`. */
 export function tripsStartingAt(packed: PackedTimetable, seconds: number): Int32Array {
-  return valuesAt(packed.indexes.tripsByStartMinute, Math.floor(seconds / 60));
+  return valuesForKey(packed.indexes.tripsByStartMinute, Math.floor(seconds / 60));
 }
 
 /** A trip, and then the trips that were joined to make it. */
-export function withParts({ indexes, parts }: PackedTimetable, trip: number): number[] {
+export function tripAndJoinedParts({ indexes, parts }: PackedTimetable, trip: number): number[] {
   const { bounds } = indexes.partsByTrip;
   const trips = [trip];
   for (let row = bounds[trip]!; row < bounds[trip + 1]!; row += 1) trips.push(parts.trip[row]!);
@@ -41,14 +41,14 @@ export function withParts({ indexes, parts }: PackedTimetable, trip: number): nu
 }
 
 /** Where and when a trip starts, and where it ends. */
-export function endpointsOf(packed: PackedTimetable, trip: number): string[] {
+export function tripEndpointsOf(packed: PackedTimetable, trip: number): string[] {
   const first = packed.trips.firstStopTime[trip]!;
   const last = first + packed.trips.stopTimeCount[trip]! - 1;
-  return [stationIdAt(packed, first), `${startSecondsOf(packed, trip)}`, stationIdAt(packed, last)];
+  return [stationIdAt(packed, first), `${tripStartSeconds(packed, trip)}`, stationIdAt(packed, last)];
 }
 
 /** `NONE` where there is none. It compares bytes, since decoding every id would take far longer. */
-export function tripWithFeedId({ trips, texts }: PackedTimetable, feedTripId: string): number {
+export function findTripIndexByGtfsId({ trips, texts }: PackedTimetable, feedTripId: string): number {
   const wanted = new TextEncoder().encode(feedTripId);
   const { bytes, bounds } = texts;
   return trips.feedId.findIndex((text) => {

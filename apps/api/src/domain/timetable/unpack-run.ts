@@ -1,5 +1,5 @@
-import { BUS, DROP_OFF, NONE, OFF_PEAK, PEAK, PICK_UP } from './packed';
-import { textAt, valuesAt, type PackedTimetable } from './packed';
+import { TRIP_FLAG_BUS, ACCESS_DROP_OFF, NO_INDEX, TRIP_FLAG_OFF_PEAK, TRIP_FLAG_PEAK, ACCESS_PICK_UP } from './packed';
+import { unpackText, valuesForKey, type PackedTimetable } from './packed';
 import { isSameStopTime } from './run-parts';
 import { DAY_MS, shiftDate } from './time-zone';
 import type { RunPart, ScheduledRun, ScheduledStopTime } from './timetable';
@@ -12,7 +12,7 @@ export function unpackRun(
 ): ScheduledRun {
   const flags = packed.trips.flags[trip]!;
   const stopTimes = unpackStopTimes(packed, trip, origin);
-  const parts = Array.from(valuesAt(packed.indexes.partsByTrip, trip), (row): RunPart => {
+  const parts = Array.from(valuesForKey(packed.indexes.partsByTrip, trip), (row): RunPart => {
     const [part, dayOffset] = [packed.parts.trip[row]!, packed.parts.dayOffset[row]!];
     return {
       ...labelsOf(packed, part),
@@ -29,11 +29,11 @@ export function unpackRun(
     routeId,
     directionId,
     lineId,
-    destination: textAt(packed, packed.trips.destination[trip]!)!,
+    destination: unpackText(packed, packed.trips.destination[trip]!)!,
     shapeId,
     calls: stopTimes,
-    mode: flags & BUS ? 'Bus' : 'Rail',
-    peak: flags & (PEAK | OFF_PEAK) ? !!(flags & PEAK) : null,
+    mode: flags & TRIP_FLAG_BUS ? 'Bus' : 'Rail',
+    peak: flags & (TRIP_FLAG_PEAK | TRIP_FLAG_OFF_PEAK) ? !!(flags & TRIP_FLAG_PEAK) : null,
     parts: parts.length > 0 ? parts : undefined,
     tripIndex: trip,
   };
@@ -46,12 +46,12 @@ function labelsOf(
   const { trips } = packed;
   const route = packed.routes[trips.route[trip]!]!;
   return {
-    number: textAt(packed, trips.number[trip]!) ?? '',
-    feedTripId: textAt(packed, trips.feedId[trip]!)!,
+    number: unpackText(packed, trips.number[trip]!) ?? '',
+    feedTripId: unpackText(packed, trips.feedId[trip]!)!,
     routeId: route.id,
-    directionId: trips.direction[trip] === NONE ? null : trips.direction[trip]!,
+    directionId: trips.direction[trip] === NO_INDEX ? null : trips.direction[trip]!,
     lineId: route.lineId,
-    shapeId: textAt(packed, trips.shape[trip]!),
+    shapeId: unpackText(packed, trips.shape[trip]!),
   };
 }
 
@@ -72,10 +72,10 @@ function unpackStopTimes(
       stationId: stop.stationId,
       arrival: origin + stopTimes.arrival[row]! * 1000,
       departure: origin + stopTimes.departure[row]! * 1000,
-      pickUp: !!(stopTimes.access[row]! & PICK_UP),
-      setDown: !!(stopTimes.access[row]! & DROP_OFF),
-      headsign: textAt(packed, stopTimes.headsign[row]!),
-      details: details === NONE ? undefined : packed.details[details],
+      pickUp: !!(stopTimes.access[row]! & ACCESS_PICK_UP),
+      setDown: !!(stopTimes.access[row]! & ACCESS_DROP_OFF),
+      headsign: unpackText(packed, stopTimes.headsign[row]!),
+      details: details === NO_INDEX ? undefined : packed.details[details],
     });
   }
   return unpacked;
@@ -87,12 +87,12 @@ function locatePart(
   all: ScheduledStopTime[],
 ): Pick<RunPart, 'firstIndex' | 'lastIndex' | 'seqs'> {
   const seqs = new Map<number, number>();
-  let [firstIndex, lastIndex] = [NONE, NONE];
+  let [firstIndex, lastIndex] = [NO_INDEX, NO_INDEX];
   for (const stopTime of own) {
     const index = all.findIndex((other, at) => at > lastIndex && isSameStopTime(stopTime, other));
-    if (index === NONE) continue;
+    if (index === NO_INDEX) continue;
     seqs.set(stopTime.seq, all[index]!.seq);
-    if (firstIndex === NONE) firstIndex = index;
+    if (firstIndex === NO_INDEX) firstIndex = index;
     lastIndex = index;
   }
   return { firstIndex, lastIndex, seqs };

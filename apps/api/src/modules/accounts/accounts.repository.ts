@@ -27,7 +27,7 @@ export class AccountsRepository {
     return code;
   }
 
-  /** Counts the try before it is judged, so that guesses sent together are all counted. */
+  /** Counts the attempt before it is checked, so that guesses sent together are all counted. */
   async countAttempt(emailHash: string): Promise<CodeRow | undefined> {
     const [code] = await this.database.run((db) =>
       db

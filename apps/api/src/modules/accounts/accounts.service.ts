@@ -6,7 +6,7 @@ import { QuotaService, type Quota } from '../quotas/quota.service';
 import { SecretCheck } from '../vault/secret-check';
 import { Vault } from '../vault/vault';
 import { AccountsRepository } from './accounts.repository';
-import { SignInCodes, wrongCode } from './sign-in-codes';
+import { SignInCodes, wrongCodeError } from './sign-in-codes';
 
 const SESSION_MS = 365 * 86_400_000;
 
@@ -46,7 +46,7 @@ export class AccountsService {
       sealedEmail: this.vault.seal(['session', token], email),
       expiresAt: this.clock.now() + SESSION_MS,
     });
-    if (!redeemed) throw wrongCode();
+    if (!redeemed) throw wrongCodeError();
     await this.codes.refundQuotas(email);
     return token;
   }

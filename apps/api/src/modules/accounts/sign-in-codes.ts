@@ -2,8 +2,8 @@ import { Injectable } from '@nestjs/common';
 import { LONG_CODE_DIGITS } from '@rail/shared/schemas/account';
 import { Clock } from '../../common/clock';
 import { HttpError } from '../../common/http/http-error';
-import { inboxOf } from '../mail/inbox-of';
-import { CODE_MINUTES, randomCode, TRIES_PER_CODE } from '../mail/mailed-code';
+import { canonicalEmail } from '../mail/canonical-email';
+import { CODE_LIFETIME_MINUTES, randomCode, TRIES_PER_CODE } from '../mail/mailed-code';
 import { Mailer, type Mail } from '../mail/mailer';
 import { QuotaService, type Quota } from '../quotas/quota.service';
 import { Vault } from '../vault/vault';
@@ -16,7 +16,7 @@ const signInMail = (code: string, longCode: string): Mail => ({
   subject: 'Your Rail Ticket Departures sign-in code',
   text: `Your sign-in code is ${code}.
 
-It works once, for ${CODE_MINUTES} minutes. If you did not ask for it, ignore this message.
+It works once, for ${CODE_LIFETIME_MINUTES} minutes. If you did not ask for it, ignore this message.
 
 If the app asks for the long code, enter ${longCode.match(/.{4}/g)!.join(' ')} instead. That one lasts ${LONG_CODE_MINUTES} minutes.
 `,
@@ -25,8 +25,8 @@ If the app asks for the long code, enter ${longCode.match(/.{4}/g)!.join(' ')} i
 function mailQuotas(email: string): Quota[] {
   const label = 'sign-in codes for this e-mail address';
   return [
-    { label, subject: inboxOf(email), max: 5, minutes: 15 },
-    { label, subject: inboxOf(email), max: 20, minutes: 24 * 60 },
+    { label, subject: canonicalEmail(email), max: 5, minutes: 15 },
+    { label, subject: canonicalEmail(email), max: 20, minutes: 24 * 60 },
   ];
 }
 
@@ -41,7 +41,7 @@ const fallbackMailQuota = (email: string): Quota => ({
 /** An inbox has endless aliases, so those with no account share one mail past its limit. */
 const newAliasMailQuota = (email: string): Quota => ({
   label: 'sign-in codes for new aliases',
-  subject: inboxOf(email),
+  subject: canonicalEmail(email),
   max: 1,
   minutes: LONG_CODE_MINUTES,
 });
@@ -60,7 +60,7 @@ const wrongCodeQuota = (email: string): Quota => ({
   minutes: 24 * 60,
 });
 
-export const wrongCode = (): HttpError =>
+export const wrongCodeError = (): HttpError =>
   new HttpError(400, 'wrong_code', 'That code is not right. Use the one in the newest e-mail.');
 
 const tooManyTries = (): HttpError =>
@@ -86,7 +86,7 @@ export class SignInCodes {
 
   async send(email: string): Promise<void> {
     if (await this.tryConsume(mailQuotas(email))) return this.mail(email, mailQuotas(email));
-    if (email !== inboxOf(email)) {
+    if (email !== canonicalEmail(email)) {
       // Not awaited, so that neither the reply nor its timing says whether the alias has an account.
       // The database and the mailer log their own failures.
       this.mailAliasPastLimit(email).catch(() => {});
@@ -103,13 +103,13 @@ export class SignInCodes {
     const sent = await (long
       ? this.repository.findCode(emailHash)
       : this.repository.countAttempt(emailHash));
-    if (!sent) throw wrongCode();
+    if (!sent) throw wrongCodeError();
     if (this.longCodeExpired(sent) || (!long && sent.expiresAt <= this.clock.now()))
       throw new HttpError(400, 'expired_code', 'That code has expired. Ask for a new one.');
     if (!long && (sent.tries > TRIES_PER_CODE || !(await this.tryConsume([wrongCodeQuota(email)]))))
       throw tooManyTries();
     const hashOf = (digits: string): string => this.vault.hash(['code', email, digits]);
-    if (hashOf(code) !== (long ? hashOf(this.longCodeOf(sent)) : sent.codeHash)) throw wrongCode();
+    if (hashOf(code) !== (long ? hashOf(this.longCodeOf(sent)) : sent.codeHash)) throw wrongCodeError();
     return sent;
   }
 
@@ -141,7 +141,7 @@ export class SignInCodes {
       emailHash: this.vault.hash(['email', email]),
       codeHash: this.vault.hash(['code', email, code]),
       tries: 0,
-      expiresAt: this.clock.now() + CODE_MINUTES * 60_000,
+      expiresAt: this.clock.now() + CODE_LIFETIME_MINUTES * 60_000,
     };
     try {
       // Sent first, so that a code which never arrives does not replace one that did.
@@ -160,7 +160,7 @@ export class SignInCodes {
   }
 
   private longCodeExpired({ expiresAt }: CodeRow): boolean {
-    return expiresAt + (LONG_CODE_MINUTES - CODE_MINUTES) * 60_000 <= this.clock.now();
+    return expiresAt + (LONG_CODE_MINUTES - CODE_LIFETIME_MINUTES) * 60_000 <= this.clock.now();
   }
 
   private async tryConsume(limits: Quota[]): Promise<boolean> {

@@ -17,8 +17,8 @@ const HEARTBEAT_MS = 500;
 /** When the database returns, the poller that carried on gets this long to take its lock again. */
 const RELOCK_GRACE_MS = 3000;
 
-export const ROLES = ['poller', 'follower'] as const;
-type Role = (typeof ROLES)[number];
+export const CLUSTER_ROLES = ['poller', 'follower'] as const;
+type Role = (typeof CLUSTER_ROLES)[number];
 
 /** Backends work together only if they serve the same railway, and can read each other's data. */
 function clusterId({ OPERATOR, GTFS_SOURCE, GTFS_INNER_ZIP }: Settings): string {
@@ -103,7 +103,7 @@ export class ClusterService implements OnApplicationBootstrap, OnModuleDestroy {
 
     if (!lock.holdsLock) this.setRole('follower');
     try {
-      // Also on taking over, so as to go on from the last poller's last word.
+      // Also on taking over, so as to continue from what the previous poller last published.
       if (this.role === 'follower') await this.relay.catchUp(lock);
     } finally {
       if (lock.holdsLock) this.setRole('poller');
@@ -135,7 +135,7 @@ export class ClusterService implements OnApplicationBootstrap, OnModuleDestroy {
 
   private startPolling(): void {
     const checked = this.timetables.lead();
-    // An edition inherited at a start, like a kept one, gives the source a chance to replace it.
+    // An edition inherited at a start, like a stored one, gives the source a chance to replace it.
     const inherited = this.timetables.current && !this.poller.hasPolled;
     const begun =
       inherited && Promise.race([checked, sleep(STARTUP_WAIT_MS, null, { ref: false })]);

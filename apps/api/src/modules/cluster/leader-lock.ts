@@ -1,22 +1,22 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Client } from 'pg';
-import type { Sql } from '../../common/database/connections';
-import { openSession } from '../../common/database/postgres';
-import { publications, type Topic } from './cluster.tables';
+import type { DrizzleDatabase } from '../../common/database/connections';
+import { openPostgresSession } from '../../common/database/postgres';
+import { clusterPublications, type ClusterTopic } from './cluster.tables';
 
 /** A holder of the lock that has sent nothing for this long is frozen or gone. */
 export const LEADER_TIMEOUT_MS = 10_000;
 
 const POLLER_LOCKS = 7_245_003;
 
-export type Publication = Omit<typeof publications.$inferSelect, 'cluster'>;
+export type ClusterPublication = Omit<typeof clusterPublications.$inferSelect, 'cluster'>;
 
 /**
  * A backend's own session on PostgreSQL. The poller's lock lives and dies with it, and it is also
  * what the poller publishes through, so one that has lost the lock cannot publish.
  */
 export class LeaderLock {
-  private session?: { client: Client; sql: Sql; holdsLock: boolean };
+  private session?: { client: Client; sql: DrizzleDatabase; holdsLock: boolean };
   private readonly lockId: number;
 
   /** `cluster` is a hash in hexadecimal. */
@@ -34,7 +34,7 @@ export class LeaderLock {
   /** Shows the server that this backend is alive, on a new session if the last has died. */
   async keepAlive(): Promise<void> {
     await this.session?.client.query('select').catch(() => this.release());
-    this.session ??= { ...(await openSession(this.url)), holdsLock: false };
+    this.session ??= { ...(await openPostgresSession(this.url)), holdsLock: false };
   }
 
   /** Takes the lock if it is free. A silent holder's session is ended, which frees it. */
@@ -57,35 +57,35 @@ export class LeaderLock {
     this.session = undefined;
   }
 
-  async versions(): Promise<Partial<Record<Topic, string>>> {
-    const { topic, version, cluster } = publications;
+  async versions(): Promise<Partial<Record<ClusterTopic, string>>> {
+    const { topic, version, cluster } = clusterPublications;
     const rows = await this.session!.sql.select({ topic, version })
-      .from(publications)
+      .from(clusterPublications)
       .where(eq(cluster, this.cluster));
     return Object.fromEntries(rows.map((row) => [row.topic, row.version]));
   }
 
   /** Undefined when that version has been replaced meanwhile. */
-  async read(topic: Topic, version: string): Promise<Uint8Array | undefined> {
+  async read(topic: ClusterTopic, version: string): Promise<Uint8Array | undefined> {
     const [row] = await this.session!.sql.select()
-      .from(publications)
+      .from(clusterPublications)
       .where(
         and(
-          eq(publications.cluster, this.cluster),
-          eq(publications.topic, topic),
-          eq(publications.version, version),
+          eq(clusterPublications.cluster, this.cluster),
+          eq(clusterPublications.topic, topic),
+          eq(clusterPublications.version, version),
         ),
       );
     return row?.body;
   }
 
   /** Replaces these topics together. */
-  async write(rows: Publication[]): Promise<void> {
+  async write(rows: ClusterPublication[]): Promise<void> {
     if (rows.length === 0) return;
-    await this.session!.sql.insert(publications)
+    await this.session!.sql.insert(clusterPublications)
       .values(rows.map((row) => ({ ...row, cluster: this.cluster })))
       .onConflictDoUpdate({
-        target: [publications.cluster, publications.topic],
+        target: [clusterPublications.cluster, clusterPublications.topic],
         set: { version: sql`excluded.version`, body: sql`excluded.body` },
       });
   }

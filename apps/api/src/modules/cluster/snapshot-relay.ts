@@ -7,7 +7,7 @@ import { LiveService } from '../live/live.service';
 import { Poller } from '../live/poller';
 import { decodeSnapshot, encodeSnapshot } from '../live/snapshot-message';
 import { TimetableService } from '../timetable/timetable.service';
-import type { Publication, LeaderLock } from './leader-lock';
+import type { ClusterPublication, LeaderLock } from './leader-lock';
 
 const HISTORY_TIMEOUT_MS = 2000;
 
@@ -16,7 +16,7 @@ const HISTORY_TIMEOUT_MS = 2000;
 export class SnapshotRelay {
   /** The version of the last message that this backend made or read. */
   private version?: string;
-  private encoded?: { snapshot: Snapshot; failures: number; rows: Publication[] };
+  private encoded?: { snapshot: Snapshot; failures: number; rows: ClusterPublication[] };
 
   constructor(
     private readonly timetables: TimetableService,
@@ -58,7 +58,7 @@ export class SnapshotRelay {
     this.encoded = undefined;
   }
 
-  private async encode(snapshot: Snapshot): Promise<Publication[]> {
+  private async encode(snapshot: Snapshot): Promise<ClusterPublication[]> {
     const { timetable } = snapshot;
     const { edition } = timetable;
     const copy = this.timetables.serialized(timetable);

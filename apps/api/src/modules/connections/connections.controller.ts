@@ -1,9 +1,9 @@
 import { Controller, Inject } from '@nestjs/common';
 import {
-  connectionCheckReply,
+  trainConnectionCheckReply,
   connectionsReply,
   dayConnectionsReply,
-  type ConnectionCheckReply,
+  type TrainConnectionCheckReply,
   type ConnectionsReply,
   type DayConnectionsReply,
 } from '@rail/shared/schemas/connections';
@@ -22,7 +22,7 @@ import type { Timetable } from '../../domain/timetable/timetable';
 import { weakMemoize } from '../../domain/weak-memoize';
 import { parseDate } from '../departures/board-query';
 import { LiveService } from '../live/live.service';
-import { parseConnectionId, parseQuery, parseStations, type ConnectionsParams } from './parameters';
+import { parseConnectionId, parseConnectionsQuery, parseStationPair, type ConnectionsParams } from './parameters';
 
 @Controller()
 export class ConnectionsController {
@@ -44,7 +44,7 @@ export class ConnectionsController {
   ])
   connections(params: ConnectionsParams): ConnectionsReply {
     const context = this.live.boardContext();
-    const query = parseQuery(context, params);
+    const query = parseConnectionsQuery(context, params);
     const reply = buildConnections(context, this.rulesOf(context.timetable), query);
     return unchangedUntil(nextChangeOf(context, reply), reply);
   }
@@ -60,15 +60,15 @@ export class ConnectionsController {
     return buildDayConnections(
       context,
       rules,
-      parseStations(context, params),
+      parseStationPair(context, params),
       parseDate(params.date),
     );
   }
 
-  @PublicRead('/v1/connections/check', 'A connection as it stands now', connectionCheckReply, [
+  @PublicRead('/v1/connections/check', 'A connection as it stands now', trainConnectionCheckReply, [
     'id',
   ])
-  check({ id }: { id?: string }): ConnectionCheckReply {
+  check({ id }: { id?: string }): TrainConnectionCheckReply {
     const context = this.live.boardContext();
     const reply = checkConnection(context, this.rulesOf(context.timetable), parseConnectionId(id));
     if (!reply)

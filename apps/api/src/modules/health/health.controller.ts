@@ -5,14 +5,14 @@ import { Clock } from '../../common/clock';
 import { HttpError } from '../../common/http/http-error';
 import { ApiReply } from '../../common/http/api-reply';
 import { feedState } from '../../domain/runs/freshness';
-import { ClusterService, ROLES } from '../cluster/cluster.service';
+import { ClusterService, CLUSTER_ROLES } from '../cluster/cluster.service';
 import { HistoryService } from '../history/history.service';
 import { LiveService } from '../live/live.service';
 import { Poller } from '../live/poller';
 import { TimetableService } from '../timetable/timetable.service';
 
 const healthReply = z.object({
-  role: z.enum(ROLES),
+  role: z.enum(CLUSTER_ROLES),
   /** True while PostgreSQL cannot be reached to publish or to follow. */
   cutOff: z.boolean(),
   timetable: z.object({ edition: z.string(), lastDate: z.string() }).nullable(),

@@ -1,29 +1,29 @@
 import { resolve } from 'node:path';
 import { Log } from '../../common/log';
-import { runProgram } from '../../common/program';
+import { runCliCommand } from '../../common/program';
 import { readSettings } from '../../common/settings/settings';
-import { profiles } from '../../operators/profiles';
+import { operatorProfiles } from '../../operators/profiles';
 import { loadTimetable } from '../timetable/load-timetable';
 import { timetableSourceOf } from '../timetable/timetable-source';
-import { withHistory } from './open-history';
-import { railwayKey, Recorder } from './recorder';
+import { withHistoryRepository } from './open-history';
+import { railwayHistoryKey, HistoryRecorder } from './recorder';
 import { SavedFeeds } from './saved-feeds';
 
 const POLLS_PER_SAVE = 100;
 
-runProgram(async () => {
+runCliCommand(async () => {
   const [folder, ...rest] = process.argv.slice(2);
   if (!folder || rest.length > 0) {
     throw new Error('Name one folder of saved GTFS-Realtime files: backfill DIR');
   }
   const settings = readSettings(process.env);
-  const feeds = await SavedFeeds.open(resolve(folder), profiles[settings.OPERATOR].realtime);
+  const feeds = await SavedFeeds.open(resolve(folder), operatorProfiles[settings.OPERATOR].realtime);
   for (const reason of feeds.skipReasons) console.error(reason);
   if (feeds.files.length === 0) throw new Error(`${folder} holds no GTFS-Realtime trip updates.`);
   const timetable = await loadTimetable(timetableSourceOf(settings));
 
-  await withHistory(settings, async (repository) => {
-    const recorder = new Recorder(railwayKey(settings, timetable), new Log());
+  await withHistoryRepository(settings, async (repository) => {
+    const recorder = new HistoryRecorder(railwayHistoryKey(settings, timetable), new Log());
     // Hints are scored as they would have stood, which takes the runs already stored.
     await recorder.refresh(repository, timetable, feeds.files[0]!.at);
     const runIds = new Set<string>();

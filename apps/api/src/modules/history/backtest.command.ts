@@ -1,19 +1,19 @@
-import { runProgram } from '../../common/program';
+import { runCliCommand } from '../../common/program';
 import { readSettings } from '../../common/settings/settings';
 import { TrackScores } from '../../domain/history/track-score';
 import { stationsById } from '../../domain/runs/stations';
 import { loadTimetable } from '../timetable/load-timetable';
 import { timetableSourceOf } from '../timetable/timetable-source';
 import { RETENTION_DAYS } from './history.service';
-import { withHistory } from './open-history';
-import { railwayKey } from './recorder';
-import { scorecardTable, trackTable } from './score-tables';
+import { withHistoryRepository } from './open-history';
+import { railwayHistoryKey } from './recorder';
+import { scorecardTable, trackScoreTable } from './score-tables';
 
-runProgram(async () => {
+runCliCommand(async () => {
   const settings = readSettings(process.env);
   const timetable = await loadTimetable(timetableSourceOf(settings));
-  const railway = railwayKey(settings, timetable);
-  await withHistory(settings, async (repository) => {
+  const railway = railwayHistoryKey(settings, timetable);
+  await withHistoryRepository(settings, async (repository) => {
     console.log(
       `Scorecard of ${timetable.agencyName}: each as it stood 30 minutes before its stop`,
     );
@@ -26,6 +26,6 @@ runProgram(async () => {
     const nameOf = (id: string): string =>
       `${stationsById(timetable).get(id)?.name ?? 'Closed'} (${id})`;
     console.log('The track rule, replayed on the recorded history');
-    console.table(trackTable(scores, nameOf));
+    console.table(trackScoreTable(scores, nameOf));
   });
 });

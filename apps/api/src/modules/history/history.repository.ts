@@ -1,24 +1,24 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, gte, inArray, lt, sql } from 'drizzle-orm';
-import type { Sql } from '../../common/database/connections';
+import type { DrizzleDatabase } from '../../common/database/connections';
 import { Database } from '../../common/database/database';
 import {
-  hasSameFacts,
-  mergeRecords,
+  areRunRecordsEquivalent,
+  mergeRunRecords,
   runIdOf,
   type RunRecord,
 } from '../../domain/history/run-record';
-import { DECAY, Scorecard, type ScoreRow } from '../../domain/history/scorecard';
+import { SCORE_DECAY_FACTOR, Scorecard, type ScoreRow } from '../../domain/history/scorecard';
 import { packedTrains, predictionScores, recordedRuns } from './history.tables';
 import {
-  listTrains,
+  listStoredTrainKeys,
   railwayColumn,
-  readRuns,
-  readTrains,
+  readRecordedRuns,
+  readStoredTrains,
   RECORD_COLUMNS,
-  savePacked,
+  savePackedTrains,
   type StoredTrain,
-  type TrainPage,
+  type TrainPageQuery,
 } from './stored-trains';
 
 const WRITERS_LOCK = 7_245_002;
@@ -26,7 +26,7 @@ const WRITERS_LOCK = 7_245_002;
 const RUNS_PER_READ = 400;
 const TRAINS_PER_READ = { min: 10, max: 100 };
 
-async function addScores(db: Sql, railway: string, rows: ScoreRow[]): Promise<void> {
+async function addScores(db: DrizzleDatabase, railway: string, rows: ScoreRow[]): Promise<void> {
   if (rows.length === 0) return;
   const { kind, pattern, right, total, strongRight, strongTotal, recentRight } = predictionScores;
   await db
@@ -39,12 +39,12 @@ async function addScores(db: Sql, railway: string, rows: ScoreRow[]): Promise<vo
         total: sql`${total} + excluded.total`,
         strongRight: sql`${strongRight} + excluded.strong_right`,
         strongTotal: sql`${strongTotal} + excluded.strong_total`,
-        recentRight: sql`${recentRight} * ${DECAY}::float8 ^ excluded.total + excluded.recent_right`,
+        recentRight: sql`${recentRight} * ${SCORE_DECAY_FACTOR}::float8 ^ excluded.total + excluded.recent_right`,
       },
     });
 }
 
-async function saveRuns(db: Sql, railway: string, records: RunRecord[]): Promise<void> {
+async function saveRuns(db: DrizzleDatabase, railway: string, records: RunRecord[]): Promise<void> {
   await db
     .insert(recordedRuns)
     .values(records.map((record) => ({ railway, ...record })))
@@ -91,8 +91,8 @@ export class HistoryRepository {
       const changed = records.flatMap((record) => {
         const known = stored.get(runIdOf(record));
         if (!known?.predictions) newScores.add(record.predictions ?? []);
-        const merged = known ? mergeRecords(known, record) : record;
-        return known && hasSameFacts(known, merged) ? [] : merged;
+        const merged = known ? mergeRunRecords(known, record) : record;
+        return known && areRunRecordsEquivalent(known, merged) ? [] : merged;
       });
       if (changed.length > 0) await saveRuns(tx, railway, changed);
       await addScores(tx, railway, newScores.rows);
@@ -115,9 +115,9 @@ export class HistoryRepository {
   /** Each train's latest runs in full, newest first. */
   async *recordsByTrain(railway: string, runsEach: number): AsyncGenerator<RunRecord[]> {
     const page = { railway, after: '', size: Number.MAX_SAFE_INTEGER };
-    for (const name of await this.database.run((db) => listTrains(db, page))) {
+    for (const name of await this.database.run((db) => listStoredTrainKeys(db, page))) {
       const wanted = [{ name, after: '-infinity' }];
-      yield* (await this.database.run((db) => readRuns(db, railway, wanted, runsEach))).values();
+      yield* (await this.database.run((db) => readRecordedRuns(db, railway, wanted, runsEach))).values();
     }
   }
 
@@ -139,11 +139,11 @@ export class HistoryRepository {
     });
   }
 
-  private async readAndPack(page: TrainPage, recentFrom: string): ReturnType<typeof readTrains> {
-    let read: Awaited<ReturnType<typeof readTrains>> | undefined;
+  private async readAndPack(page: TrainPageQuery, recentFrom: string): ReturnType<typeof readStoredTrains> {
+    let read: Awaited<ReturnType<typeof readStoredTrains>> | undefined;
     await this.asOnlyWriter(async (tx) => {
-      read = await readTrains(tx, page, recentFrom);
-      await savePacked(tx, read.repacked);
+      read = await readStoredTrains(tx, page, recentFrom);
+      await savePackedTrains(tx, read.repacked);
     }).catch((error: unknown) => {
       // On a full disk the cache cannot be saved, but what was read is still good.
       if (!read) throw error;
@@ -152,7 +152,7 @@ export class HistoryRepository {
   }
 
   /** Two backends take turns, or one could overwrite what the other has just added. */
-  private asOnlyWriter<T>(work: (tx: Sql) => Promise<T>): Promise<T> {
+  private asOnlyWriter<T>(work: (tx: DrizzleDatabase) => Promise<T>): Promise<T> {
     return this.database.run((db) =>
       db.transaction(async (tx) => {
         await tx.execute(sql`select pg_advisory_xact_lock(${WRITERS_LOCK})`);

@@ -12,7 +12,7 @@ import type { Snapshot } from '../../domain/runs/run';
 import { stationsById } from '../../domain/runs/stations';
 import { DAY_MS } from '../../domain/timetable/time-zone';
 import { HistoryRepository } from './history.repository';
-import { railwayKey, Recorder } from './recorder';
+import { railwayHistoryKey, HistoryRecorder } from './recorder';
 
 export const RETENTION_DAYS = 400;
 /** Only a history that has never been packed takes longer. The rest is read while serving. */
@@ -23,7 +23,7 @@ const MAX_LOAD_WAIT_MS = 5000;
 export class HistoryService implements OnModuleDestroy {
   /** True once the first read of the database has ended, well or badly, or has taken too long. */
   loaded = false;
-  private recorder?: Recorder;
+  private recorder?: HistoryRecorder;
   private latest?: SnapshotPredictions;
   private readonly syncs = new Mutex();
   private queued = false;
@@ -90,10 +90,10 @@ export class HistoryService implements OnModuleDestroy {
     return (this.latest = new SnapshotPredictions(snapshot, this.recorderOf(snapshot).index));
   }
 
-  private recorderOf({ timetable }: Snapshot): Recorder {
-    const railway = railwayKey(this.settings, timetable);
+  private recorderOf({ timetable }: Snapshot): HistoryRecorder {
+    const railway = railwayHistoryKey(this.settings, timetable);
     if (this.recorder?.railway !== railway) {
-      this.recorder = new Recorder(railway, this.log);
+      this.recorder = new HistoryRecorder(railway, this.log);
     }
     return this.recorder;
   }

@@ -10,7 +10,7 @@ import { HistoryRepository } from './history.repository';
 class CommandModule {}
 
 /** Opens a deployment's history for a command, and closes it afterwards. */
-export async function withHistory<T>(
+export async function withHistoryRepository<T>(
   settings: Settings,
   work: (repository: HistoryRepository) => Promise<T>,
 ): Promise<T> {

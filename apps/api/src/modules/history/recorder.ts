@@ -3,10 +3,10 @@ import type { Log } from '../../common/log';
 import type { Settings } from '../../common/settings/settings';
 import { HistoryIndex } from '../../domain/history/history-index';
 import { PendingPredictions } from '../../domain/history/pending-predictions';
-import { TrainRestorer } from '../../domain/history/train-restorer';
-import { mergeRecords, runIdOf, type RunRecord } from '../../domain/history/run-record';
+import { TrainHistoryRestorer } from '../../domain/history/train-history-restorer';
+import { mergeRunRecords, runIdOf, type RunRecord } from '../../domain/history/run-record';
 import { SnapshotPredictions } from '../../domain/history/snapshot-predictions';
-import { datesAround } from '../../domain/runs/day-index';
+import { serviceDatesAround } from '../../domain/runs/day-index';
 import { isStale } from '../../domain/runs/freshness';
 import type { Snapshot } from '../../domain/runs/run';
 import { DAY_MS } from '../../domain/timetable/time-zone';
@@ -19,12 +19,12 @@ const MAX_UNSAVED_RUNS = 20_000;
 const RUNS_PER_WRITE = 100;
 
 /** Whose history this is. Any railway can be behind the `gtfs` profile, so its agency is named. */
-export function railwayKey({ OPERATOR }: Settings, timetable: Timetable): string {
+export function railwayHistoryKey({ OPERATOR }: Settings, timetable: Timetable): string {
   return OPERATOR === 'gtfs' ? `gtfs:${timetable.agencyName}` : OPERATOR;
 }
 
 /** One railway's history: in memory at once, and in the database as soon as that answers. */
-export class Recorder {
+export class HistoryRecorder {
   readonly index = new HistoryIndex();
   private readonly pending = new PendingPredictions();
   private readonly unsaved = new Map<string, RunRecord>();
@@ -43,7 +43,7 @@ export class Recorder {
   observe(snapshot: Snapshot): void {
     for (const record of this.addToIndex(snapshot)) {
       const waiting = this.unsaved.get(runIdOf(record));
-      this.unsaved.set(runIdOf(record), waiting ? mergeRecords(waiting, record) : record);
+      this.unsaved.set(runIdOf(record), waiting ? mergeRunRecords(waiting, record) : record);
     }
     const excess = this.unsaved.size - MAX_UNSAVED_RUNS;
     if (excess <= 0) return;
@@ -90,8 +90,8 @@ export class Recorder {
     for (const { predictions } of this.unsaved.values()) scorecard.add(predictions ?? []);
     this.index.scorecard = scorecard;
 
-    const recentFrom = datesAround(timetable, now)[0]!;
-    const restorer = new TrainRestorer(this.index, timetable);
+    const recentFrom = serviceDatesAround(timetable, now)[0]!;
+    const restorer = new TrainHistoryRestorer(this.index, timetable);
     for await (const trains of repository.trains(this.railway, recentFrom)) {
       for (const { recent, ...packed } of trains) restorer.restore(packed, recent);
       onPage();

@@ -1,6 +1,6 @@
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { readSource } from '../../common/read-source';
+import { readFileOrUrl } from '../../common/read-source';
 import { buildSnapshot, emptySnapshot } from '../../domain/runs/build-snapshot';
 import type { Snapshot } from '../../domain/runs/run';
 import type { Timetable } from '../../domain/timetable/timetable';
@@ -62,6 +62,6 @@ export class SavedFeeds {
 
   private async read(path: string): Promise<ParsedFeed> {
     // A saved file has no time of fetching to fall back on.
-    return parseFeed(await readSource(path, LIMITS), NaN, this.dialect);
+    return parseFeed(await readFileOrUrl(path, LIMITS), NaN, this.dialect);
   }
 }

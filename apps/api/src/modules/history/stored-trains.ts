@@ -1,10 +1,10 @@
 import { and, desc, eq, getTableColumns, gt, gte, lte, sql } from 'drizzle-orm';
-import type { Sql } from '../../common/database/connections';
+import type { DrizzleDatabase } from '../../common/database/connections';
 import type { PackedTrain } from '../../domain/history/history-index';
 import {
-  emptyRuns,
+  emptyPackedRuns,
   RUNS_PER_TRAIN,
-  putRun,
+  upsertPackedRun,
   type PackedRuns,
 } from '../../domain/history/packed-runs';
 import { toPastRun } from '../../domain/history/past-run';
@@ -21,7 +21,7 @@ export interface StoredTrain extends PackedTrain {
 
 type PackedRow = typeof packedTrains.$inferSelect;
 
-export interface TrainPage {
+export interface TrainPageQuery {
   railway: string;
   /** The last train of the page before. */
   after: string;
@@ -29,7 +29,7 @@ export interface TrainPage {
 }
 
 /** `select distinct` would read every run. This takes one step in the primary key for each train. */
-export async function listTrains(db: Sql, { railway, after, size }: TrainPage): Promise<string[]> {
+export async function listStoredTrainKeys(db: DrizzleDatabase, { railway, after, size }: TrainPageQuery): Promise<string[]> {
   const firstAfter = (train: unknown): unknown =>
     sql`(select train from ${recordedRuns} where railway = ${railway} and train > ${train} order by train limit 1)`;
   const rows = await db.select({ train: sql<string>`name` }).from(sql`(
@@ -41,8 +41,8 @@ export async function listTrains(db: Sql, { railway, after, size }: TrainPage): 
 }
 
 /** Each train's latest runs after its own date, newest first. */
-export async function readRuns(
-  db: Sql,
+export async function readRecordedRuns(
+  db: DrizzleDatabase,
   railway: string,
   wanted: { name: string; after: string }[],
   runsEach: number,
@@ -74,13 +74,13 @@ function fromRow({ stations, tracks, base64Values }: PackedRow): PackedRuns {
 }
 
 /** Reads a page of trains, and packs their runs before `recentFrom`. `repacked` is worth saving. */
-export async function readTrains(
-  db: Sql,
-  page: TrainPage,
+export async function readStoredTrains(
+  db: DrizzleDatabase,
+  page: TrainPageQuery,
   recentFrom: string,
 ): Promise<{ trains: StoredTrain[]; repacked: PackedRow[]; runsRead: number }> {
   const { railway, after } = page;
-  const names = await listTrains(db, page);
+  const names = await listStoredTrainKeys(db, page);
   if (names.length === 0) return { trains: [], repacked: [], runsRead: 0 };
   const rows = await db
     .select()
@@ -94,13 +94,13 @@ export async function readTrains(
     );
   const packed = new Map(rows.map((row) => [row.train, row]));
   const wanted = names.map((name) => ({ name, after: packed.get(name)?.lastDate ?? '-infinity' }));
-  const unpacked = await readRuns(db, railway, wanted, RUNS_PER_TRAIN);
+  const unpacked = await readRecordedRuns(db, railway, wanted, RUNS_PER_TRAIN);
 
   const repacked: PackedRow[] = [];
   const trains = names.map((train): StoredTrain => {
     const [row, records] = [packed.get(train), unpacked.get(train) ?? []];
     const older = records.filter(({ serviceDate }) => serviceDate < recentFrom);
-    const runs = older.map(toPastRun).reduce(putRun, row ? fromRow(row) : emptyRuns());
+    const runs = older.map(toPastRun).reduce(upsertPackedRun, row ? fromRow(row) : emptyPackedRuns());
     const { number, lineId } = older[0] ?? row ?? records[0]!;
     if (older[0]) {
       const { stations, tracks, values } = runs;
@@ -113,7 +113,7 @@ export async function readTrains(
   return { trains, repacked, runsRead: [...unpacked.values()].flat().length };
 }
 
-export async function savePacked(db: Sql, rows: PackedRow[]): Promise<void> {
+export async function savePackedTrains(db: DrizzleDatabase, rows: PackedRow[]): Promise<void> {
   if (rows.length === 0) return;
   await db
     .insert(packedTrains)

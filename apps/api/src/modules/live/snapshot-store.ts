@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Inject, Injectable } from '@nestjs/common';
 import { errorFields, Log } from '../../common/log';
-import { sourceLabel } from '../../common/read-source';
+import { redactSourceUrl } from '../../common/read-source';
 import { replaceFile } from '../../common/replace-file';
 import { SETTINGS, type Settings } from '../../common/settings/settings';
 import type { Snapshot } from '../../domain/runs/run';
@@ -28,7 +28,7 @@ export class SnapshotStore {
     @Inject(SETTINGS) settings: Settings,
   ) {
     const { DATABASE_URL, DATA_DIR, OPERATOR, GTFS_SOURCE = '', GTFS_RT_SOURCES = [] } = settings;
-    const sources = [GTFS_SOURCE, ...GTFS_RT_SOURCES].map(sourceLabel);
+    const sources = [GTFS_SOURCE, ...GTFS_RT_SOURCES].map(redactSourceUrl);
     const key = hash('sha256', JSON.stringify([SNAPSHOT_FORMAT, sources])).slice(0, 16);
     if (!DATABASE_URL) this.path = join(DATA_DIR, 'live', `${OPERATOR}-${key}.gz`);
   }

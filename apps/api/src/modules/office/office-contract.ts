@@ -1,6 +1,6 @@
-import { codeField } from '@rail/shared/schemas/account';
+import { sixDigitCodeField } from '@rail/shared/schemas/account';
 import { checkoutPrefill, checkoutReply } from '@rail/shared/schemas/checkout';
-import { instant } from '@rail/shared/schemas/envelope';
+import { isoInstant } from '@rail/shared/schemas/envelope';
 import { recoveryReply } from '@rail/shared/schemas/recoveries';
 import { issuedTicket } from '@rail/shared/schemas/tickets';
 import { z } from 'zod';
@@ -17,7 +17,7 @@ export type OfficeTicket = z.infer<typeof officeTicket>;
 
 const officeTicketList = z.object({
   tickets: z.array(officeTicket),
-  asOf: instant.describe('The office’s clock. The tickets show every activation begun before it.'),
+  asOf: isoInstant.describe('The office’s clock. The tickets show every activation begun before it.'),
 });
 export type OfficeTicketList = z.infer<typeof officeTicketList>;
 
@@ -44,7 +44,7 @@ export const OFFICE_ENDPOINTS = {
     summary:
       'Starts a Ready ticket’s window, but never at or after `deadline` by the office’s clock. ' +
       'Any other ticket is unchanged. A reply whose ticket is not Active is a final refusal.',
-    request: z.object({ operatorTicketId: z.string(), deadline: instant }),
+    request: z.object({ operatorTicketId: z.string(), deadline: isoInstant }),
     reply: officeTicketList.extend({
       reason: z.string().max(300).nullable().describe('Why it was refused, in words for riders.'),
     }),
@@ -68,7 +68,7 @@ export const OFFICE_ENDPOINTS = {
   },
   '/recoveries/confirm': {
     summary: 'Checks the mailed code. Codes expire and allow few tries.',
-    request: recoveryRequest.extend({ code: codeField }),
+    request: recoveryRequest.extend({ code: sixDigitCodeField }),
     reply: officeRecovery,
   },
   '/recoveries/resend': {

@@ -43,7 +43,7 @@ export class PassUpdatesService {
     await this.tickets.getStored(accountId, ticketId).catch((error: unknown) => {
       throw error instanceof HttpError && error.status === 404 ? unauthorized : error;
     });
-    await this.countCall(accountId);
+    await this.countRequest(accountId);
     return { accountId, ticketId };
   }
 
@@ -73,7 +73,7 @@ export class PassUpdatesService {
     const serialNumbers = new Set(registrations.map(({ ticketId }) => ticketId));
     const hashes = [];
     for (const accountId of new Set(registrations.map((each) => each.accountId))) {
-      await this.countCall(accountId);
+      await this.countRequest(accountId);
       const { tickets } = await this.tickets.list(accountId, true);
       hashes.push(
         ...tickets
@@ -102,7 +102,7 @@ export class PassUpdatesService {
     return passType === this.passes.requireIdentity().passTypeIdentifier;
   }
 
-  private async countCall(accountId: string): Promise<void> {
+  private async countRequest(accountId: string): Promise<void> {
     await this.quotas.consume({ label: 'pass updates', subject: accountId, max: 120, minutes: 1 });
   }
 

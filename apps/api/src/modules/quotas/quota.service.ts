@@ -4,7 +4,7 @@ import { Clock } from '../../common/clock';
 import { Database } from '../../common/database/database';
 import { HttpError } from '../../common/http/http-error';
 import { Vault } from '../vault/vault';
-import { allowances } from './quotas.tables';
+import { quotaAllowances } from './quotas.tables';
 
 /** `subject` may do `what` at most `most` times in `minutes`, counted from the first time. */
 export interface Quota {
@@ -26,18 +26,18 @@ export class QuotaService {
   /** Counts one use of each in turn, and refuses at the first that has run out. */
   async consume(...limits: Quota[]): Promise<void> {
     const now = this.clock.now();
-    const expired = sql`${allowances.expiresAt} <= ${now}`;
+    const expired = sql`${quotaAllowances.expiresAt} <= ${now}`;
     for (const limit of limits) {
       const fresh = { key: this.keyOf(limit), spent: 1, expiresAt: now + limit.minutes * 60_000 };
       const [row] = await this.database.run((db) =>
         db
-          .insert(allowances)
+          .insert(quotaAllowances)
           .values(fresh)
           .onConflictDoUpdate({
-            target: allowances.key,
+            target: quotaAllowances.key,
             set: {
-              spent: sql`case when ${expired} then 1 else ${allowances.spent} + 1 end`,
-              expiresAt: sql`case when ${expired} then ${fresh.expiresAt} else ${allowances.expiresAt} end`,
+              spent: sql`case when ${expired} then 1 else ${quotaAllowances.spent} + 1 end`,
+              expiresAt: sql`case when ${expired} then ${fresh.expiresAt} else ${quotaAllowances.expiresAt} end`,
             },
           })
           .returning(),
@@ -54,9 +54,9 @@ export class QuotaService {
     const keys = limits.map((limit) => this.keyOf(limit));
     await this.database.run((db) =>
       db
-        .update(allowances)
-        .set({ spent: sql`${allowances.spent} - 1` })
-        .where(and(inArray(allowances.key, keys), sql`${allowances.spent} > 0`)),
+        .update(quotaAllowances)
+        .set({ spent: sql`${quotaAllowances.spent} - 1` })
+        .where(and(inArray(quotaAllowances.key, keys), sql`${quotaAllowances.spent} > 0`)),
     );
   }
 

@@ -1,6 +1,6 @@
 import { bigint, integer, pgTable, text } from 'drizzle-orm/pg-core';
 
-export const allowances = pgTable('allowances', {
+export const quotaAllowances = pgTable('allowances', {
   /** A keyed hash of the limit's name and of whom it counts. */
   key: text().primaryKey(),
   spent: integer().notNull(),

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { RecoveryReply } from '@rail/shared/schemas/recoveries';
 import { Clock } from '../../common/clock';
-import { CODE_MINUTES, randomCode, TRIES_PER_CODE } from '../mail/mailed-code';
+import { CODE_LIFETIME_MINUTES, randomCode, TRIES_PER_CODE } from '../mail/mailed-code';
 import { Mailer, type Mail } from '../mail/mailer';
 import { Vault } from '../vault/vault';
 import { RecoveriesRepository, type RecoveryRow, type StoredCode } from './recoveries.repository';
@@ -10,7 +10,7 @@ const confirmationMail = (code: string): Mail => ({
   subject: 'Confirm the recovery of your tickets',
   text: `Your confirmation code is ${code}.
 
-Someone who signed in to Rail Ticket Departures with another address asked to add tickets that were bought with this one. With this code, they can use those tickets. It works for ${CODE_MINUTES} minutes.
+Someone who signed in to Rail Ticket Departures with another address asked to add tickets that were bought with this one. With this code, they can use those tickets. It works for ${CODE_LIFETIME_MINUTES} minutes.
 
 If that was not you, give the code to nobody. Your tickets stay as they are.
 `,
@@ -63,7 +63,7 @@ export class ConfirmationCodes {
   private toStored({ id }: RecoveryRow, code: string): StoredCode {
     return {
       codeHash: this.vault.hash(['confirmation code', id, code]),
-      codeExpiresAt: this.clock.now() + CODE_MINUTES * 60_000,
+      codeExpiresAt: this.clock.now() + CODE_LIFETIME_MINUTES * 60_000,
     };
   }
 

@@ -33,7 +33,7 @@ export class RecoveriesRepository {
     return rows.length > 0;
   }
 
-  /** Counts the try before it is judged, so that guesses sent together are all counted. */
+  /** Counts the attempt before it is checked, so that guesses sent together are all counted. */
   async countAttempt(id: string): Promise<RecoveryRow | undefined> {
     const [row] = await this.database.run((db) =>
       db

@@ -1,6 +1,6 @@
 import type { FoundTrain } from '@rail/shared/schemas/stations';
 import { groupBy } from '../../domain/group-by';
-import { DAYS_AHEAD } from '../../domain/runs/day-index';
+import { LOOK_AHEAD_DAYS } from '../../domain/runs/day-index';
 import type { Snapshot } from '../../domain/runs/run';
 import { isoInZone, localDate, shiftDate } from '../../domain/timetable/time-zone';
 import type { ScheduledRun, Timetable } from '../../domain/timetable/timetable';
@@ -34,7 +34,7 @@ export function searchTrains(
   const endOf = ({ id, calls }: ScheduledRun): number =>
     liveRuns.get(id)?.calls.at(-1)!.liveArrival ?? calls.at(-1)!.arrival;
   const today = localDate(now, timetable.timeZone);
-  for (let days = -timetable.lookBackDays; days <= DAYS_AHEAD; days += 1) {
+  for (let days = -timetable.lookBackDays; days <= LOOK_AHEAD_DAYS; days += 1) {
     const day = timetable.day(shiftDate(today, days));
     const found = numbers
       .flatMap((number) => day.runsWith('number', number).map((run) => ({ number, run })))

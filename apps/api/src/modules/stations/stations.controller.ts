@@ -4,7 +4,7 @@ import type { ShapesReply, StationsReply, TrainSearchReply } from '@rail/shared/
 import { Clock } from '../../common/clock';
 import { HttpError } from '../../common/http/http-error';
 import { PublicRead } from '../../common/http/public-read';
-import { DEMO } from '../../common/infra.module';
+import { DEMO_MODE } from '../../common/infra.module';
 import { networkShapes } from '../../domain/position/paths';
 import { localDate } from '../../domain/timetable/time-zone';
 import { LiveService } from '../live/live.service';
@@ -19,7 +19,7 @@ export class StationsController {
     private readonly live: LiveService,
     private readonly poller: Poller,
     private readonly clock: Clock,
-    @Inject(DEMO) private readonly demo: boolean,
+    @Inject(DEMO_MODE) private readonly demo: boolean,
   ) {}
 
   @PublicRead('/v1/stations', 'The stations, the lines and the operator', stationsReply)

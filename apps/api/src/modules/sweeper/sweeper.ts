@@ -9,7 +9,7 @@ import { Clock } from '../../common/clock';
 import { Database } from '../../common/database/database';
 import { SETTINGS, type Settings } from '../../common/settings/settings';
 import { sessions, signInCodes } from '../accounts/accounts.tables';
-import { allowances } from '../quotas/quotas.tables';
+import { quotaAllowances } from '../quotas/quotas.tables';
 import { recoveries } from '../recoveries/recoveries.tables';
 import { activationIntents } from '../tickets/tickets.tables';
 
@@ -18,14 +18,14 @@ const HOUR_MS = 3_600_000;
 const EXPIRY_COLUMNS = [
   sessions.expiresAt,
   signInCodes.expiresAt,
-  allowances.expiresAt,
+  quotaAllowances.expiresAt,
   recoveries.expiresAt,
   activationIntents.deadline,
 ];
 
 /** Deletes rows an hour after their end, which is far more than any two clocks should differ. */
 @Injectable()
-export class Sweeper implements OnApplicationBootstrap, OnModuleDestroy {
+export class ExpiredRowSweeper implements OnApplicationBootstrap, OnModuleDestroy {
   private timer?: NodeJS.Timeout;
 
   constructor(

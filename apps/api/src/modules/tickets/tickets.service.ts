@@ -3,7 +3,7 @@ import type { IssuedTicket, TicketListReply, TicketReply } from '@rail/shared/sc
 import { z } from 'zod';
 import { Clock } from '../../common/clock';
 import { HttpError } from '../../common/http/http-error';
-import { statusAt, ticketIdOf } from '../../domain/tickets/ticket-rules';
+import { ticketStatusAt, ticketIdOf } from '../../domain/tickets/ticket-rules';
 import type { Rider } from '../accounts/accounts.service';
 import { OfficeClient, OfficeUnavailableError } from '../office/office-client';
 import type { OfficeTicket, OfficeTicketList } from '../office/office-contract';
@@ -119,7 +119,7 @@ export class TicketsService {
 
   /** `unconfirmed` says that a Ready status may be out of date. */
   toReply({ revision, ...ticket }: AccountTicket, unconfirmed: boolean): TicketReply {
-    const status = statusAt(ticket, this.clock.now());
+    const status = ticketStatusAt(ticket, this.clock.now());
     return { ...ticket, status, activationPending: unconfirmed && status === 'Ready' };
   }
 

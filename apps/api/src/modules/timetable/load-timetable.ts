@@ -1,7 +1,7 @@
 import { openTimetable } from '../../domain/timetable/open-timetable';
 import type { PackedTimetable } from '../../domain/timetable/packed';
 import type { Timetable } from '../../domain/timetable/timetable';
-import { dialects, type DialectName } from '../../operators/timetable-dialects';
+import { timetableDialects, type DialectName } from '../../operators/timetable-dialects';
 import { openFeed } from './gtfs/feed-files';
 import { packFeed } from './gtfs/pack-feed';
 import { FeedTables } from './gtfs/tables';
@@ -17,7 +17,7 @@ export interface TimetableSource {
 
 export async function readTimetable(from: TimetableSource): Promise<PackedTimetable> {
   const tables = new FeedTables(await openFeed(from.source, from.innerZip, from.headers));
-  return packFeed(tables, dialects[from.dialect ?? 'standard'], from.routeTypes);
+  return packFeed(tables, timetableDialects[from.dialect ?? 'standard'], from.routeTypes);
 }
 
 /** Loads a timetable on this thread, for commands. A server uses `TimetableService`. */

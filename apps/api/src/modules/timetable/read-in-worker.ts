@@ -1,14 +1,14 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import type { PackedTimetable } from '../../domain/timetable/packed';
-import { LIMITS } from './gtfs/limits';
+import { GTFS_FEED_LIMITS } from './gtfs/limits';
 import type { TimetableSource } from './load-timetable';
 
 /** A feed that exhausts this ends its worker, and leaves the server running. */
 const WORKER_HEAP_MB = 1024;
 
 /** Reads a timetable on another thread, so that no request waits for it. */
-export async function readInWorker(
+export async function readTimetableInWorker(
   from: TimetableSource,
   signal?: AbortSignal,
 ): Promise<{ packed: PackedTimetable; bytes: Uint8Array }> {
@@ -16,8 +16,8 @@ export async function readInWorker(
     workerData: from,
     resourceLimits: { maxOldGenerationSizeMb: WORKER_HEAP_MB },
   });
-  const tooSlow = new Error(`Reading the timetable took over ${LIMITS.readMs / 60_000} minutes.`);
-  const deadline = setTimeout(() => worker.emit('error', tooSlow), LIMITS.readMs);
+  const tooSlow = new Error(`Reading the timetable took over ${GTFS_FEED_LIMITS.readMs / 60_000} minutes.`);
+  const deadline = setTimeout(() => worker.emit('error', tooSlow), GTFS_FEED_LIMITS.readMs);
   try {
     const [edition] = await once(worker, 'message', { signal });
     return edition;

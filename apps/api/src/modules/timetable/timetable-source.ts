@@ -1,10 +1,10 @@
 import type { Settings } from '../../common/settings/settings';
-import { profiles } from '../../operators/profiles';
+import { operatorProfiles } from '../../operators/profiles';
 import type { TimetableSource } from './load-timetable';
 
 /** Where the settings say that the timetable is. */
 export function timetableSourceOf(settings: Settings): TimetableSource {
-  const { timetableUrl, dialect } = profiles[settings.OPERATOR];
+  const { timetableUrl, dialect } = operatorProfiles[settings.OPERATOR];
   const source = settings.GTFS_SOURCE ?? timetableUrl;
   if (!source) throw new Error('Set GTFS_SOURCE to the timetable: a zip, a folder or a URL.');
   return {

@@ -3,13 +3,13 @@ import { BehaviorSubject, filter, type Observable } from 'rxjs';
 import { Clock } from '../../common/clock';
 import { HttpError } from '../../common/http/http-error';
 import { errorFields, Log } from '../../common/log';
-import { sourceLabel } from '../../common/read-source';
+import { redactSourceUrl } from '../../common/read-source';
 import { SETTINGS, type Settings } from '../../common/settings/settings';
 import {
-  cutOffReason,
-  daysLeft,
+  truncatedEditionReason,
+  daysUntilEditionEnds,
   overnightRunsToInherit,
-  isTooEarlyToSwap,
+  isTooEarlyForEdition,
 } from '../../domain/timetable/editions';
 import { openTimetable } from '../../domain/timetable/open-timetable';
 import type { PackedTimetable } from '../../domain/timetable/packed';
@@ -18,9 +18,9 @@ import type { Timetable } from '../../domain/timetable/timetable';
 import { DAY_MS } from '../../domain/timetable/time-zone';
 import { serializeEdition, deserializeEdition, EditionStore } from './edition-store';
 import type { TimetableSource } from './load-timetable';
-import { readInWorker } from './read-in-worker';
+import { readTimetableInWorker } from './read-in-worker';
 import { timetableSourceOf } from './timetable-source';
-import { warmUp } from './warm-up';
+import { warmUpTimetable } from './warm-up';
 
 const HOUR_MS = 3_600_000;
 const FIRST_RETRY_MS = 2000;
@@ -64,7 +64,7 @@ export class TimetableService implements OnModuleDestroy {
 
   /** For `/health`, which anyone can read, so the source's path or address is left out. */
   get health(): { problem: string | null; warnings: string[] } {
-    const source = sourceLabel(this.source.source);
+    const source = redactSourceUrl(this.source.source);
     return {
       problem: this.problem?.replaceAll(source, 'GTFS_SOURCE') ?? null,
       warnings: this.current?.packed.report.warnings ?? [],
@@ -131,7 +131,7 @@ export class TimetableService implements OnModuleDestroy {
     if (this.stopped) return;
     if (!signal.aborted) await this.readSource(signal);
     // An edition that has not changed is still prepared for the days that have come into view.
-    if (this.current) await warmUp(this.current, this.clock.now());
+    if (this.current) await warmUpTimetable(this.current, this.clock.now());
   }
 
   private async readSource(signal: AbortSignal): Promise<void> {
@@ -139,7 +139,7 @@ export class TimetableService implements OnModuleDestroy {
     const fallBack = (): void => this.activate(lastGood);
     const fallbackTimer = setTimeout(fallBack, STARTUP_WAIT_MS);
     try {
-      const { packed, bytes } = await readInWorker(this.source, signal);
+      const { packed, bytes } = await readTimetableInWorker(this.source, signal);
       clearTimeout(fallbackTimer);
       const isSame = packed.edition === lastGood?.edition;
       const timetable = isSame ? lastGood : await this.openNext(lastGood, packed, bytes);
@@ -164,10 +164,10 @@ export class TimetableService implements OnModuleDestroy {
   ): Promise<Timetable> {
     if (!last) return this.open(packed, bytes);
     const [candidate, now] = [openTimetable(packed), this.clock.now()];
-    if (isTooEarlyToSwap(candidate, last, now)) {
+    if (isTooEarlyForEdition(candidate, last, now)) {
       throw new Error(`The new edition covers only ${packed.firstDate} to ${packed.lastDate}.`);
     }
-    const cutOff = cutOffReason(candidate, last, now);
+    const cutOff = truncatedEditionReason(candidate, last, now);
     if (cutOff) throw new Error(cutOff);
 
     const stations = withFormerStationIds(candidate, last);
@@ -181,7 +181,7 @@ export class TimetableService implements OnModuleDestroy {
   private open(packed: PackedTimetable, bytes: Uint8Array): Promise<Timetable> {
     const timetable = openTimetable(packed);
     this.serializedEditions.set(timetable, bytes);
-    return warmUp(timetable, this.clock.now());
+    return warmUpTimetable(timetable, this.clock.now());
   }
 
   private activate(timetable: Timetable | null): void {
@@ -217,7 +217,7 @@ export class TimetableService implements OnModuleDestroy {
   }
 
   private warnIfExpiring(): void {
-    if (!this.current || daysLeft(this.current, this.clock.now()) > WARNING_DAYS) return;
+    if (!this.current || daysUntilEditionEnds(this.current, this.clock.now()) > WARNING_DAYS) return;
     const { edition, lastDate } = this.current;
     this.log.write('warn', 'timetable_running_out', {
       edition,
@@ -231,6 +231,6 @@ export class TimetableService implements OnModuleDestroy {
       this.retryMs = Math.min(delayMs * 2, SLOWEST_RETRY_MS);
       return delayMs;
     }
-    return this.problem || daysLeft(this.current, this.clock.now()) <= 1 ? HOUR_MS : DAY_MS;
+    return this.problem || daysUntilEditionEnds(this.current, this.clock.now()) <= 1 ? HOUR_MS : DAY_MS;
   }
 }

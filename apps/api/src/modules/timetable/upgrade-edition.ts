@@ -1,10 +1,10 @@
-import { withIndexes } from '../../domain/timetable/build-indexes';
+import { withTimetableIndexes } from '../../domain/timetable/build-indexes';
 import { daySetOf, type ServiceCalendar } from '../../domain/timetable/day-set';
-import { NONE, PART_COLUMNS, TRANSFER_COLUMNS } from '../../domain/timetable/packed';
+import { NO_INDEX, PART_COLUMNS, TRANSFER_COLUMNS } from '../../domain/timetable/packed';
 import type { PackedTimetable } from '../../domain/timetable/packed';
 import { splitTrainKey, trainKey } from '../../domain/timetable/run-id';
 import type { ScheduledRun, ScheduledStopTime } from '../../domain/timetable/timetable';
-import { NumberTable } from './gtfs/packing';
+import { GrowableIntTable } from './gtfs/packing';
 
 type UnchangedField =
   | ('edition' | 'agencyName' | 'timeZone' | 'firstDate' | 'lastDate' | 'lookBackDays')
@@ -24,7 +24,7 @@ export interface EditionFormat1 extends Pick<PackedTimetable, UnchangedField> {
 export function upgradeEdition(old: EditionFormat1): PackedTimetable {
   const { calls, trips, routes, services, inherited, ...unchanged } = old;
   const { firstCall, callCount, ...tripColumns } = trips;
-  return withIndexes({
+  return withTimetableIndexes({
     ...unchanged,
     agencyIds: [],
     wallClockTimes: false,
@@ -37,9 +37,9 @@ export function upgradeEdition(old: EditionFormat1): PackedTimetable {
       stopTimeCount: callCount,
       flags: new Int32Array(firstCall.length),
     },
-    stopTimes: { ...calls, details: new Int32Array(calls.seq.length).fill(NONE) },
-    parts: new NumberTable(PART_COLUMNS).finish(),
-    transfers: new NumberTable(TRANSFER_COLUMNS).finish(),
+    stopTimes: { ...calls, details: new Int32Array(calls.seq.length).fill(NO_INDEX) },
+    parts: new GrowableIntTable(PART_COLUMNS).finish(),
+    transfers: new GrowableIntTable(TRANSFER_COLUMNS).finish(),
     report: { warnings: [], shareWithoutStopTimes: 0, shareWithoutDates: 0 },
     inherited: inherited?.map(({ calls: stopTimes, ...run }) => ({
       ...run,

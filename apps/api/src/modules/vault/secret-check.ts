@@ -1,5 +1,5 @@
 import { Inject, Injectable } from '@nestjs/common';
-import { ConnectionError, type Sql } from '../../common/database/connections';
+import { DatabaseConnectionError, type DrizzleDatabase } from '../../common/database/connections';
 import { Database } from '../../common/database/database';
 import { SETTINGS, type Settings } from '../../common/settings/settings';
 import { accounts } from '../accounts/accounts.tables';
@@ -34,20 +34,20 @@ export class SecretCheck {
     return this.database.run((sql) => this.check(sql));
   }
 
-  private async check(sql: Sql): Promise<void> {
+  private async check(sql: DrizzleDatabase): Promise<void> {
     const value = this.vault.hash(['secret check']);
     if ((await sql.$count(secretChecks)) === 0 && (await this.fitsStoredData(sql)))
       await sql.insert(secretChecks).values({ name, value }).onConflictDoNothing();
     const [recorded] = await sql.select().from(secretChecks);
     if (recorded?.value === value) return;
-    throw new ConnectionError(
+    throw new DatabaseConnectionError(
       `${name} is not the one that this database was written with. Set it to that one. If the server ran without ${name}, that is the content of ${secretFileIn(this.settings.DATA_DIR)} on the machine where it ran.`,
       true,
     );
   }
 
-  /** Judges a database that has not recorded its secret: by a ticket, or else by the secret file. */
-  private async fitsStoredData(sql: Sql): Promise<boolean> {
+  /** Checks a database that has not recorded its secret: by a ticket, or else by the secret file. */
+  private async fitsStoredData(sql: DrizzleDatabase): Promise<boolean> {
     if ((await sql.$count(accounts)) === 0) return true;
     const [ticket] = await sql.select().from(tickets).limit(1);
     if (!ticket) {

@@ -1,12 +1,12 @@
 import { htmlToPlainText } from '../../domain/alerts/plain-text';
 import type { AlertReport, AlertSelector } from '../../domain/runs/feed-update';
-import { ALERT_EFFECT, type FeedAlert, type FeedText } from './realtime-messages';
+import { ALERT_EFFECT, type FeedAlert, type FeedTranslatedString } from './realtime-messages';
 import { secondsToMs, trimmedText, trainKeyOf } from './realtime-trains';
 
 const MAX_SELECTORS = 1000;
 
 /** The app speaks English, so: English, then unlabelled text, then whatever there is. */
-function pickTranslation(translated: FeedText | undefined): string {
+function pickTranslation(translated: FeedTranslatedString | undefined): string {
   const options = (translated?.translation ?? []).filter((option) => option.text?.trim());
   const chosen =
     options.find(({ language }) => language?.toLowerCase() === 'en') ??
@@ -24,7 +24,7 @@ function isRailType(routeType = 2): boolean {
   return routeType === 2 || routeType === 714 || (routeType >= 100 && routeType < 200);
 }
 
-/** None for an alert about other modes. It throws for one with no id or no words. */
+/** None for an alert about other modes. It throws for one with no id or no text. */
 export function toAlertReports(
   id: string | undefined,
   alert: FeedAlert,

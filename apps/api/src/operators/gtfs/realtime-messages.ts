@@ -65,7 +65,7 @@ const { root } = parse(`
   message Translation { optional string text = 1; optional string language = 2; }
 `);
 
-export const TRIP_RELATION = {
+export const TRIP_SCHEDULE_RELATIONSHIP = {
   scheduled: 0,
   added: 1,
   canceled: 3,
@@ -74,7 +74,7 @@ export const TRIP_RELATION = {
   deleted: 7,
   new: 8,
 } as const;
-export const STOP_RELATION = { scheduled: 0, skipped: 1, noData: 2 } as const;
+export const STOP_SCHEDULE_RELATIONSHIP = { scheduled: 0, skipped: 1, noData: 2 } as const;
 export const ALERT_EFFECT = { noService: 1 } as const;
 export const VEHICLE_STATUS = { incomingAt: 0, stoppedAt: 1, inTransitTo: 2 } as const;
 
@@ -130,7 +130,7 @@ export interface FeedVehicle {
   timestamp?: number;
 }
 
-export interface FeedText {
+export interface FeedTranslatedString {
   translation?: { text?: string; language?: string }[];
 }
 
@@ -145,10 +145,10 @@ export interface FeedAlert {
     directionId?: number;
   }[];
   effect?: number;
-  headerText?: FeedText;
-  descriptionText?: FeedText;
-  ttsHeaderText?: FeedText;
-  ttsDescriptionText?: FeedText;
+  headerText?: FeedTranslatedString;
+  descriptionText?: FeedTranslatedString;
+  ttsHeaderText?: FeedTranslatedString;
+  ttsDescriptionText?: FeedTranslatedString;
 }
 
 export interface FeedEntity {
@@ -160,9 +160,9 @@ export interface FeedEntity {
 }
 
 /** Decodes one message into a plain object, in which an absent field stays absent. */
-export function decodeMessage(name: 'Header', bytes: Uint8Array): FeedHeader;
-export function decodeMessage(name: 'Entity', bytes: Uint8Array): FeedEntity;
-export function decodeMessage(name: string, bytes: Uint8Array): object {
+export function decodeRealtimeMessage(name: 'Header', bytes: Uint8Array): FeedHeader;
+export function decodeRealtimeMessage(name: 'Entity', bytes: Uint8Array): FeedEntity;
+export function decodeRealtimeMessage(name: string, bytes: Uint8Array): object {
   const type = root.lookupType(name);
   return type.toObject(type.decode(bytes), { longs: Number });
 }

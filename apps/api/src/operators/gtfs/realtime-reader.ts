@@ -4,12 +4,12 @@ import { EARLIEST_PLAUSIBLE_TIME, isFromTheFuture } from '../../domain/runs/fres
 import type { FeedUpdate, TrainReport } from '../../domain/runs/feed-update';
 import { toAlertReports } from './realtime-alerts';
 import {
-  decodeMessage,
-  TRIP_RELATION,
+  decodeRealtimeMessage,
+  TRIP_SCHEDULE_RELATIONSHIP,
   type FeedEntity,
   type FeedHeader,
 } from './realtime-messages';
-import { standardRealtime, toTrainReports, type RealtimeDialect } from './realtime-trains';
+import { standardRealtimeDialect, toTrainReports, type RealtimeDialect } from './realtime-trains';
 
 export const MAX_FEED_BYTES = 10_000_000;
 const MAX_ENTITY_BYTES = 200_000;
@@ -29,14 +29,14 @@ export interface ParsedFeed extends FeedUpdate {
 }
 
 /** Cuts a feed into undecoded entities, so that a bad one costs only itself. */
-export function splitFeed(bytes: Uint8Array): { header: FeedHeader; entities: Uint8Array[] } {
+export function splitFeedEntities(bytes: Uint8Array): { header: FeedHeader; entities: Uint8Array[] } {
   const reader = Reader.create(bytes);
   const entities: Uint8Array[] = [];
   let header: FeedHeader | undefined;
   try {
     while (reader.pos < reader.len && entities.length <= MAX_ENTITIES) {
       const tag = reader.uint32();
-      if (tag === HEADER_TAG) header = decodeMessage('Header', reader.bytes());
+      if (tag === HEADER_TAG) header = decodeRealtimeMessage('Header', reader.bytes());
       else if (tag === ENTITY_TAG) entities.push(reader.bytes());
       else reader.skipType(tag & 7);
     }
@@ -60,7 +60,7 @@ export function* parseFeedTask(
   now: number,
   dialect: RealtimeDialect,
 ): SlicedTask<ParsedFeed> {
-  const { header, entities } = splitFeed(bytes);
+  const { header, entities } = splitFeedEntities(bytes);
   const publishedAt = header.timestamp ? header.timestamp * 1000 : now;
   if (publishedAt < EARLIEST_PLAUSIBLE_TIME) throw new Error('It is dated before the year 2000.');
   // An operator's clock that runs fast must neither send trains off early nor keep old data live.
@@ -80,7 +80,7 @@ export function* parseFeedTask(
     yield;
     try {
       if (entityBytes.length > MAX_ENTITY_BYTES) throw new Error('The entity is too large.');
-      const entity = decodeMessage('Entity', entityBytes);
+      const entity = decodeRealtimeMessage('Entity', entityBytes);
       if (entity.isDeleted) continue;
       parts += countParts(entity);
       if (entity.alert) alertBytes += entityBytes.length;
@@ -88,8 +88,8 @@ export function* parseFeedTask(
       feed.trains.push(...reports);
       const { trip, tripProperties } = entity.tripUpdate ?? {};
       const relation = trip?.scheduleRelationship;
-      if (relation === TRIP_RELATION.added) deprecated.set(reports[0]!, trip!.tripId);
-      if (relation === TRIP_RELATION.new || relation === TRIP_RELATION.duplicated) {
+      if (relation === TRIP_SCHEDULE_RELATIONSHIP.added) deprecated.set(reports[0]!, trip!.tripId);
+      if (relation === TRIP_SCHEDULE_RELATIONSHIP.new || relation === TRIP_SCHEDULE_RELATIONSHIP.duplicated) {
         supersededIds.add(trip!.tripId).add(tripProperties?.tripId);
       }
       feed.hasTripUpdates ||= entity.tripUpdate !== undefined;
@@ -112,7 +112,7 @@ export function* parseFeedTask(
 }
 
 /** The same with no break, for commands. */
-export function parseFeed(bytes: Uint8Array, now: number, dialect = standardRealtime): ParsedFeed {
+export function parseFeed(bytes: Uint8Array, now: number, dialect = standardRealtimeDialect): ParsedFeed {
   return runToCompletion(parseFeedTask(bytes, now, dialect));
 }
 

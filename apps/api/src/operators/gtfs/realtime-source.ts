@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { basename } from 'node:path';
 import type { Log } from '../../common/log';
-import { readSource, sourceLabel } from '../../common/read-source';
+import { readFileOrUrl, redactSourceUrl } from '../../common/read-source';
 import { runInSlices } from '../../common/run-in-slices';
 import type { AlertReport, FeedUpdate } from '../../domain/runs/feed-update';
 import { DELAYED_AFTER_MS, isFromTheFuture } from '../../domain/runs/freshness';
@@ -32,7 +32,7 @@ interface FeedMemory {
   alertsAt?: number;
   /** The header's time in the last download that was accepted. */
   publishedAt?: number;
-  /** What it has ever held, which an empty feed does not show. */
+  /** What it has ever contained, which an empty feed does not show. */
   holds: { tripUpdates?: boolean; trains?: boolean; alerts?: boolean };
   problem?: string;
 }
@@ -43,7 +43,7 @@ function isOutOfOrder(publishedAt: number, last: number, now: number): boolean {
   return publishedAt < last && !wasMisdated;
 }
 
-/** GTFS-Realtime files or URLs, read together. One that fails lends its last good content, which ages. */
+/** GTFS-Realtime files or URLs, read together. One that fails falls back to its last good content, which ages. */
 export class GtfsRealtimeSource implements LiveSource {
   private readonly feeds = new Map<string, FeedMemory>();
   private readonly parsed = new WeakMap<Uint8Array, ParsedFeed>();
@@ -69,7 +69,7 @@ export class GtfsRealtimeSource implements LiveSource {
   health(now: number): FeedHealth[] {
     return this.sources.map((source) => {
       const { trains, holds, alertsAt, problem } = this.memoryOf(source);
-      const label = sourceLabel(source);
+      const label = redactSourceUrl(source);
       const name = `/${basename(label)}`;
       const at = holds.trains ? trains?.at : alertsAt;
       const ageSeconds = at === undefined ? null : Math.max(0, Math.round((now - at) / 1000));
@@ -106,7 +106,7 @@ export class GtfsRealtimeSource implements LiveSource {
 
   private async fetch(source: string, context: PollContext): Promise<void> {
     const { headers } = this.options;
-    const bytes = await readSource(source, {
+    const bytes = await readFileOrUrl(source, {
       maxBytes: MAX_FEED_BYTES,
       timeoutMs: TIMEOUT_MS,
       signal: context.signal,
@@ -117,9 +117,9 @@ export class GtfsRealtimeSource implements LiveSource {
       const wasEmpty = memory.problem === EMPTY;
       await this.accept(memory, { bytes, fetchedAt: context.now }, context);
       if (memory.problem === EMPTY && !wasEmpty)
-        this.log.write('warn', 'feed_empty', { source: sourceLabel(source) });
+        this.log.write('warn', 'feed_empty', { source: redactSourceUrl(source) });
     } catch (cause) {
-      throw new Error(`${sourceLabel(source)} was refused. ${(cause as Error).message}`, { cause });
+      throw new Error(`${redactSourceUrl(source)} was refused. ${(cause as Error).message}`, { cause });
     }
   }
 
@@ -146,8 +146,8 @@ export class GtfsRealtimeSource implements LiveSource {
       trains.length > 0 &&
       memory.trains &&
       Buffer.compare(memory.trains.bytes, download.bytes) === 0;
-    const speaksOfTrains = holds.trains || !holds.alerts;
-    if (speaksOfTrains && !lacksTrains && !isFrozen)
+    const isTrainFeed = holds.trains || !holds.alerts;
+    if (isTrainFeed && !lacksTrains && !isFrozen)
       memory.trains = { ...download, at: at ?? Math.min(publishedAt, now) };
     memory.problem = lacksTrains && holds.trains ? EMPTY : undefined;
     if (memory.problem && alerts.length === 0) return;
@@ -182,7 +182,7 @@ export class GtfsRealtimeSource implements LiveSource {
     const alertsAt = Math.min(
       ...(alertFeeds.length > 0 ? alertFeeds : memories).map((one) => one.alertsAt ?? 0),
     );
-    // Order is judged above, feed by feed, so the whole never goes back.
+    // Order is checked above, feed by feed, so the whole never goes back.
     return {
       ...update,
       at: update.at && Math.max(update.at, snapshot.feedAt ?? 0),

@@ -1,10 +1,10 @@
-import { absoluteTimeOf } from '../../domain/runs/align-stops';
+import { stopReportTimeOf } from '../../domain/runs/align-stops';
 import { EARLIEST_PLAUSIBLE_TIME } from '../../domain/runs/freshness';
 import type { StopReport, TimeReport, TrainKey, TrainReport } from '../../domain/runs/feed-update';
 import { DAY_MS } from '../../domain/timetable/time-zone';
 import {
-  STOP_RELATION,
-  TRIP_RELATION,
+  STOP_SCHEDULE_RELATIONSHIP,
+  TRIP_SCHEDULE_RELATIONSHIP,
   VEHICLE_STATUS,
   type FeedEntity,
   type FeedStopEvent,
@@ -17,7 +17,7 @@ import {
 /** An operator's departures from the standard: it corrects each report, given its entity. */
 export type RealtimeDialect = (report: TrainReport, entity: FeedEntity) => TrainReport;
 
-export const standardRealtime: RealtimeDialect = (report) => report;
+export const standardRealtimeDialect: RealtimeDialect = (report) => report;
 
 const MAX_STOPS = 300;
 const MAX_ID_CHARS = 200;
@@ -95,13 +95,13 @@ function toStopReport(
   const allowed = (type?: number): boolean | undefined =>
     type === undefined ? undefined : type !== NOT_ALLOWED;
   const status = RAILROAD_STATUSES.get(trainStatus?.toLowerCase().replace(/[^a-z]/g, ''));
-  const noData = relation === STOP_RELATION.noData ? 'noData' : undefined;
+  const noData = relation === STOP_SCHEDULE_RELATIONSHIP.noData ? 'noData' : undefined;
   return {
     seq: keepSequence ? update.stopSequence : undefined,
     stopId: trimmedText(update.stopId),
     arrival: toTimeReport(update.arrival, publishedAt),
     departure: toTimeReport(update.departure, publishedAt),
-    state: relation === STOP_RELATION.skipped ? 'skipped' : noData,
+    state: relation === STOP_SCHEDULE_RELATIONSHIP.skipped ? 'skipped' : noData,
     track: trimmedText(track, MAX_TRACK_CHARS),
     assignedStopId: trimmedText(properties.assignedStopId),
     pickUp: allowed(properties.pickupType),
@@ -114,13 +114,13 @@ function toStopReport(
 function fromTripUpdate(update: FeedTripUpdate, publishedAt: number): TrainReport {
   const { trip = {}, tripProperties: properties = {}, stopTimeUpdate = [] } = update;
   if (stopTimeUpdate.length > MAX_STOPS) throw new Error('Too many stops.');
-  const is = (name: keyof typeof TRIP_RELATION): true | undefined =>
-    trip.scheduleRelationship === TRIP_RELATION[name] || undefined;
+  const is = (name: keyof typeof TRIP_SCHEDULE_RELATIONSHIP): true | undefined =>
+    trip.scheduleRelationship === TRIP_SCHEDULE_RELATIONSHIP[name] || undefined;
   // These number their stops afresh, so their sequences say nothing of the timetable's.
   const hasOwnStopList = is('new') ?? is('replacement');
   const stops = stopTimeUpdate.map((stop) => toStopReport(stop, !hasOwnStopList, publishedAt));
   const key = trainKeyOf(is('duplicated') ? { ...trip, ...properties } : trip);
-  const near = stops.map(absoluteTimeOf).find(Boolean);
+  const near = stops.map(stopReportTimeOf).find(Boolean);
   return {
     key: { ...key, number: trimmedText(properties.tripShortName), near },
     at: measuredAt(update.timestamp, publishedAt),

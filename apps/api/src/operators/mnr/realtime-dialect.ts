@@ -19,7 +19,7 @@ function startOf({ serviceDate, startSeconds, near }: TrainKey): number | undefi
  * Metro-North's live trip ids never match its timetable; the entity's id is the train number.
  * Runs from earlier weeks linger under the same numbers, and their start tells them apart.
  */
-export const mnrRealtime: RealtimeDialect = (report, entity) => ({
+export const mnrRealtimeDialect: RealtimeDialect = (report, entity) => ({
   ...report,
   key: {
     number: trimmedText(entity.id),

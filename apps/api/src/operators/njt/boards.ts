@@ -2,8 +2,8 @@ import { isStale } from '../../domain/runs/freshness';
 import type { StopReport } from '../../domain/runs/feed-update';
 import type { TrainCrowding } from '../../domain/runs/run';
 import { readCrowding } from './crowding';
-import type { BoardRow } from './replies';
-import { readStatus } from './status';
+import type { RailDataBoardRow } from './replies';
+import { parseStopStatusText } from './status';
 import { normalizeTrainNumber } from './timetable-dialect';
 import { parseTrainTime } from './times';
 
@@ -41,18 +41,18 @@ export interface StationBoardRef {
 }
 
 /** A is Amtrak, S is SEPTA and X carries no riders. */
-export function isOwnTrain(number: string): boolean {
+export function isNjtPassengerTrain(number: string): boolean {
   return !/^[ASX]\d/i.test(number);
 }
 
-function readRow({ code, stationId }: StationBoardRef, row: BoardRow, at: number): BoardEntry[] {
+function readRow({ code, stationId }: StationBoardRef, row: RailDataBoardRow, at: number): BoardEntry[] {
   const planned = parseTrainTime(row.SCHED_DEP_DATE, at);
-  if (!planned || !isOwnTrain(row.TRAIN_ID)) return [];
+  if (!planned || !isNjtPassengerTrain(row.TRAIN_ID)) return [];
   // A train that has not started reads -60, which is no estimate.
   const estimated = row.SEC_LATE !== undefined && (row.SEC_LATE >= 0 || row.STATUS !== '');
   const stop: StopReport = {
     stationId,
-    ...readStatus(row.STATUS),
+    ...parseStopStatusText(row.STATUS),
     ...(row.TRACK && { track: TRACK_LABELS.get(`${code} ${row.TRACK}`) ?? row.TRACK.slice(0, 12) }),
     ...(estimated && { departure: { time: planned + Math.max(0, row.SEC_LATE!) * 1000, planned } }),
   };
@@ -71,7 +71,7 @@ function readRow({ code, stationId }: StationBoardRef, row: BoardRow, at: number
 /** A board never says that a train has left. Its row goes, once its time has come. */
 export function readBoard(
   board: StationBoardRef,
-  rows: BoardRow[],
+  rows: RailDataBoardRow[],
   before: BoardEntry[],
   at: number,
 ): BoardEntry[] {

@@ -1,7 +1,7 @@
 import type { Crowding } from '@rail/shared/schemas/departures';
 import { MINUTE_MS } from '../../domain/runs/freshness';
 import type { TrainCrowding } from '../../domain/runs/run';
-import type { Capacity } from './replies';
+import type { RailDataCapacity } from './replies';
 import { parseTrainTime } from './times';
 
 /** An older count can be from several stops back, or from the train's previous run. */
@@ -25,7 +25,7 @@ function levelOf({
 }
 
 /** Undefined where RailData gives no recent count. */
-export function readCrowding([capacity]: Capacity, now: number): TrainCrowding | undefined {
+export function readCrowding([capacity]: RailDataCapacity, now: number): TrainCrowding | undefined {
   const crowding = capacity && levelOf(capacity);
   if (!crowding || now - (parseTrainTime(capacity.CREATED_TIME, now) ?? now) > MAX_AGE_MS)
     return undefined;

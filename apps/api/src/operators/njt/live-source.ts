@@ -13,7 +13,7 @@ import {
 } from './poll-plan';
 import { RailDataState } from './raildata-state';
 import { RailDataQuota } from './raildata-quota';
-import { alertsOf } from './messages';
+import { alertsFromMessages } from './messages';
 import { RailDataClient } from './raildata';
 import { PollScheduler, type PollTask } from './poll-scheduler';
 import { stationFromName } from './stations';
@@ -107,7 +107,7 @@ class RailDataSource implements LiveSource {
     };
     const messages = async (): Promise<void> => {
       const { items } = await railData.request('getStationMSG', { station: '', line: '' }, signal);
-      state.alerts = alertsOf(snapshot.timetable, items, now);
+      state.alerts = alertsFromMessages(snapshot.timetable, items, now);
       state.alertsAt = now;
     };
     const stationList = async (): Promise<void> => {
@@ -135,7 +135,7 @@ class RailDataSource implements LiveSource {
     const changed = hasSpareQuota ? state.changedTrains(now) : new Set<string>();
     const isOver = (run: Run): boolean =>
       this.scheduler.lastSuccessAt(keyOf(run.number)) > runEndTime(run);
-    // A train can be heard of outside its plan: it is early, very late or not in the timetable.
+    // A train can be reported outside its scheduled times: it is early, very late or not in the timetable.
     const unexpectedTrains = [
       ...state.vehicleReports.keys(),
       ...(hasSpareQuota ? state.unscheduledTrains(snapshot.timetable, now) : []),

@@ -3,7 +3,7 @@ import { htmlToPlainText } from '../../domain/alerts/plain-text';
 import type { AlertReport } from '../../domain/runs/feed-update';
 import type { Timetable } from '../../domain/timetable/timetable';
 import { lineIdForCode, lineCodesForName } from './lines';
-import type { Message } from './replies';
+import type { RailDataMessage } from './replies';
 import { stationFromName } from './stations';
 import { parseMessageTime } from './times';
 
@@ -19,7 +19,7 @@ function lineIds(timetable: Timetable, name: string): string[] {
 }
 
 /** Messages have no end time, and often no id. */
-export function alertsOf(timetable: Timetable, messages: Message[], seenAt: number): AlertReport[] {
+export function alertsFromMessages(timetable: Timetable, messages: RailDataMessage[], seenAt: number): AlertReport[] {
   return messages.flatMap((message) => {
     const text = htmlToPlainText(message.MSG_TEXT);
     if (!text) return [];

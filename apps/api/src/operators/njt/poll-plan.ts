@@ -1,10 +1,10 @@
-import { datesAround } from '../../domain/runs/day-index';
+import { serviceDatesAround } from '../../domain/runs/day-index';
 import { MINUTE_MS } from '../../domain/runs/freshness';
 import { expectedDeparture, unreportedRun } from '../../domain/runs/progress';
 import type { Run, Snapshot } from '../../domain/runs/run';
 import type { Timetable } from '../../domain/timetable/timetable';
 import { localDate, wallClockToInstant, shiftDate } from '../../domain/timetable/time-zone';
-import { EASTERN } from './times';
+import { EASTERN_TIME_ZONE } from './times';
 
 /** How often each thing is asked for. Each is just short of a round figure, to catch that poll. */
 export const POLL_INTERVAL_MS = {
@@ -39,7 +39,7 @@ export function runEndTime({ calls }: Run): number {
 
 /** The runs that are about to start, are under way or have just ended. */
 export function activeRuns({ timetable, liveRuns }: Snapshot, now: number): Run[] {
-  const withoutLiveData = datesAround(timetable, now)
+  const withoutLiveData = serviceDatesAround(timetable, now)
     .flatMap((date) => timetable.runsOn(date))
     .filter(({ id, calls }) => !liveRuns.has(id) && now < calls.at(-1)!.arrival + CATCH_UP_MS);
   return [
@@ -70,9 +70,9 @@ export function boardPollIntervals(runs: Run[], now: number): Map<string, number
 
 /** The requests that recording every run will take until midnight. Boards get only what is left. */
 export function requestsToReserve(timetable: Timetable, now: number): number {
-  const midnight = wallClockToInstant(Date.parse(shiftDate(localDate(now, EASTERN), 1)), EASTERN);
+  const midnight = wallClockToInstant(Date.parse(shiftDate(localDate(now, EASTERN_TIME_ZONE), 1)), EASTERN_TIME_ZONE);
   let lists = 0;
-  for (const { calls } of datesAround(timetable, now).flatMap((date) => timetable.runsOn(date))) {
+  for (const { calls } of serviceDatesAround(timetable, now).flatMap((date) => timetable.runsOn(date))) {
     const from = Math.max(now, calls[0]!.departure - LEAD_MS);
     const until = Math.min(midnight, calls.at(-1)!.arrival + LATENESS_MS);
     lists += Math.max(0, Math.ceil((until - from) / POLL_INTERVAL_MS.stopList));

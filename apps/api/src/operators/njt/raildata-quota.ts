@@ -5,18 +5,18 @@ import { raildataAccounts } from './raildata.tables';
 import {
   REQUESTS_PER_DAY,
   mergeUsage,
-  MARGIN_REQUESTS,
+  QUOTA_MARGIN_REQUESTS,
   EMPTY_USAGE,
-  usageAt,
-  type Usage,
+  resetUsageIfNewDay,
+  type RailDataUsage,
 } from './usage';
 
 /** Requests are reserved before they are made, this many at a time, so a crash can only overcount. */
 const RESERVATION_SIZE = 50;
 
 interface UsageChange {
-  before: Usage;
-  after: Usage;
+  before: RailDataUsage;
+  after: RailDataUsage;
 }
 
 /**
@@ -36,8 +36,8 @@ export class RailDataQuota {
     private readonly shared = false,
   ) {}
 
-  private get today(): Usage {
-    return usageAt(this.usage, this.clock.now());
+  private get today(): RailDataUsage {
+    return resetUsageIfNewDay(this.usage, this.clock.now());
   }
 
   get requestsLeft(): number {
@@ -59,9 +59,9 @@ export class RailDataQuota {
   }
 
   /** Applies a change with the row locked, and gives the usage on both sides of it. */
-  async update(edit: (usage: Usage) => Usage): Promise<UsageChange> {
+  async update(edit: (usage: RailDataUsage) => RailDataUsage): Promise<UsageChange> {
     const { account } = this;
-    const from = (before: Usage): UsageChange => ({
+    const from = (before: RailDataUsage): UsageChange => ({
       before,
       after: edit(before),
     });
@@ -73,7 +73,7 @@ export class RailDataQuota {
             .values({ account, usage: EMPTY_USAGE })
             .onConflictDoUpdate({ target: raildataAccounts.account, set: { account } })
             .returning();
-          const changed = from(mergeUsage(usageAt(stored!.usage, this.clock.now()), this.today));
+          const changed = from(mergeUsage(resetUsageIfNewDay(stored!.usage, this.clock.now()), this.today));
           await locked
             .update(raildataAccounts)
             .set({ usage: changed.after })
@@ -95,7 +95,7 @@ export class RailDataQuota {
   private allowUnstored(change: UsageChange): UsageChange {
     const { before, after } = change;
     this.unstoredRequests += after.calls - before.calls;
-    if (this.shared && (after.tokens > before.tokens || this.unstoredRequests > MARGIN_REQUESTS)) {
+    if (this.shared && (after.tokens > before.tokens || this.unstoredRequests > QUOTA_MARGIN_REQUESTS)) {
       throw new Error(
         'RailData is not asked until the database, which counts its limits, is back.',
       );

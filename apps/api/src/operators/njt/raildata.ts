@@ -2,11 +2,11 @@ import type { Clock } from '../../common/clock';
 import { postForm } from '../../common/read-source';
 import { localDate } from '../../domain/timetable/time-zone';
 import type { RailDataQuota } from './raildata-quota';
-import { errorReply, REPLIES, tokenReply, type Method, type Reply } from './replies';
-import { EASTERN } from './times';
+import { errorReply, RAILDATA_REPLY_SCHEMAS, tokenReply, type RailDataMethod, type RailDataReply } from './replies';
+import { EASTERN_TIME_ZONE } from './times';
 import { canRequestToken, TOKENS_PER_DAY } from './usage';
 
-export interface Credentials {
+export interface RailDataCredentials {
   url: string;
   username: string;
   password: string;
@@ -22,35 +22,35 @@ export class RailDataClient {
   private token?: Promise<string>;
   private refusedToken?: string;
   /** The day on which a method was refused. It is not known whether methods share one limit. */
-  private readonly refusedOn = new Map<Method, string>();
+  private readonly refusedOn = new Map<RailDataMethod, string>();
 
   constructor(
-    private readonly credentials: Credentials,
+    private readonly credentials: RailDataCredentials,
     private readonly quota: RailDataQuota,
     private readonly clock: Clock,
   ) {}
 
-  async request<M extends Method>(
+  async request<M extends RailDataMethod>(
     method: M,
     fields: Record<string, string>,
     signal: AbortSignal,
-  ): Promise<Reply<M>> {
+  ): Promise<RailDataReply<M>> {
     const send = (): Promise<unknown> => this.send(method, fields, signal);
     const reply = await send().catch((error: unknown) => {
       if (error instanceof InvalidTokenError) return send();
       throw error;
     });
-    const { data } = REPLIES[method].safeParse(reply);
+    const { data } = RAILDATA_REPLY_SCHEMAS[method].safeParse(reply);
     if (!data) throw new Error(`RailData's ${method} sent a reply of an unknown form.`);
-    return data as Reply<M>;
+    return data as RailDataReply<M>;
   }
 
   private async send(
-    method: Method,
+    method: RailDataMethod,
     fields: Record<string, string>,
     signal: AbortSignal,
   ): Promise<unknown> {
-    const today = localDate(this.clock.now(), EASTERN);
+    const today = localDate(this.clock.now(), EASTERN_TIME_ZONE);
     const pending = (this.token ??= this.findToken());
     const clearToken = (): void => void (this.token === pending && (this.token = undefined));
     const token = await pending.catch((error: unknown) => {
@@ -102,7 +102,7 @@ export class RailDataClient {
     return token;
   }
 
-  /** An error can come with any status, so the body is judged first. */
+  /** An error can come with any status, so the body is checked first. */
   private async post(
     method: string,
     fields: Record<string, string>,

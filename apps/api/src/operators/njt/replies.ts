@@ -29,7 +29,7 @@ const stop = z.object({
   DEPARTED: text,
   STOP_STATUS: text,
 });
-export type Stop = z.infer<typeof stop>;
+export type RailDataStop = z.infer<typeof stop>;
 
 const section = z.object({ SECTION_POSITION: text, CUR_CAPACITY_COLOR: text });
 
@@ -44,7 +44,7 @@ const capacity = z
   )
   .max(20)
   .catch([]);
-export type Capacity = z.infer<typeof capacity>;
+export type RailDataCapacity = z.infer<typeof capacity>;
 
 /** For a train that RailData does not know, every field is null. A bad stop spoils the list. */
 const stopList = z.object({
@@ -53,7 +53,7 @@ const stopList = z.object({
   CAPACITY: capacity,
   STOPS: z.array(stop).max(200).nullable(),
 });
-export type StopList = z.infer<typeof stopList>;
+export type RailDataStopList = z.infer<typeof stopList>;
 
 const boardRow = z.object({
   TRAIN_ID: name,
@@ -63,7 +63,7 @@ const boardRow = z.object({
   STATUS: text,
   SEC_LATE: amount,
 });
-export type BoardRow = z.infer<typeof boardRow>;
+export type RailDataBoardRow = z.infer<typeof boardRow>;
 
 const vehicle = z.object({
   ID: name,
@@ -73,7 +73,7 @@ const vehicle = z.object({
   LATITUDE: amount,
   LONGITUDE: amount,
 });
-export type Vehicle = z.infer<typeof vehicle>;
+export type RailDataVehicle = z.infer<typeof vehicle>;
 
 const message = z.object({
   MSG_TEXT: text,
@@ -81,18 +81,18 @@ const message = z.object({
   MSG_STATION_SCOPE: text,
   MSG_LINE_SCOPE: text,
 });
-export type Message = z.infer<typeof message>;
+export type RailDataMessage = z.infer<typeof message>;
 
 /** The fields that are read from each data method's reply. */
-export const REPLIES = {
+export const RAILDATA_REPLY_SCHEMAS = {
   getStationList: listOf(z.object({ STATION_2CHAR: name, STATIONNAME: name })),
   getStationMSG: listOf(message),
   getTrainSchedule19Rec: z.object({ ITEMS: listOf(boardRow).nullable() }),
   getTrainStopList: stopList,
   getVehicleData: listOf(vehicle),
 };
-export type Method = keyof typeof REPLIES;
-export type Reply<M extends Method> = z.infer<(typeof REPLIES)[M]>;
+export type RailDataMethod = keyof typeof RAILDATA_REPLY_SCHEMAS;
+export type RailDataReply<M extends RailDataMethod> = z.infer<(typeof RAILDATA_REPLY_SCHEMAS)[M]>;
 
 /** A wrong password gives an empty token. */
 export const tokenReply = z.object({ UserToken: text });

@@ -1,9 +1,9 @@
 import type { StopReport } from '../../domain/runs/feed-update';
 import type { TrainCrowding } from '../../domain/runs/run';
 import { readCrowding } from './crowding';
-import type { Stop, StopList } from './replies';
+import type { RailDataStop, RailDataStopList } from './replies';
 import { stationFromName } from './stations';
-import { readStatus } from './status';
+import { parseStopStatusText } from './status';
 import { parseTrainTime } from './times';
 
 /** One reply of `getTrainStopList`. */
@@ -24,7 +24,7 @@ export interface TrainStopList {
 const isSet = (flag: string): boolean => !/^(|no|false)$/i.test(flag);
 
 /** `TIME` and `DEP_TIME` swap roles after the first stop, and the last `DEP_TIME` is another run's. */
-function timesOf(stop: Stop, index: number, count: number, at: number): StopReport {
+function timesOf(stop: RailDataStop, index: number, count: number, at: number): StopReport {
   const [time, depTime] = [parseTrainTime(stop.TIME, at), parseTrainTime(stop.DEP_TIME, at)];
   if (index === 0) return depTime ? { departure: { time: depTime } } : {};
   if (!time) return {};
@@ -33,16 +33,16 @@ function timesOf(stop: Stop, index: number, count: number, at: number): StopRepo
   return { arrival: { time, planned: depTime && Math.min(time, depTime) }, departure };
 }
 
-function progressOf(stop: Stop, isLast: boolean): StopReport {
+function progressOf(stop: RailDataStop, isLast: boolean): StopReport {
   if (isSet(stop.DEPARTED)) return { progress: 'departed' };
   return isLast ? {} : { progress: 'waiting' };
 }
 
 /** Undefined for a train that RailData does not know. */
-export function readStopList(list: StopList, at: number): TrainStopList | undefined {
+export function readStopList(list: RailDataStopList, at: number): TrainStopList | undefined {
   if (!list.STOPS?.length) return undefined;
   const stops = list.STOPS.map((stop, index, { length }): StopReport => {
-    const status = readStatus(stop.STOP_STATUS);
+    const status = parseStopStatusText(stop.STOP_STATUS);
     return {
       stationId: stationFromName(stop.STATIONNAME).id,
       ...status,

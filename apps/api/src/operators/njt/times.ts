@@ -1,7 +1,7 @@
 import { parse } from 'date-fns';
 import { wallClockToInstant } from '../../domain/timetable/time-zone';
 
-export const EASTERN = 'America/New_York';
+export const EASTERN_TIME_ZONE = 'America/New_York';
 
 const MONTHS = 'JanFebMarAprMayJunJulAugSepOctNovDec';
 const TRAIN_TIME = /^(\d\d)-([A-Z][a-z]{2})-(\d{4}) (\d\d):(\d\d):(\d\d) ([AP])M$/;
@@ -21,7 +21,7 @@ export function parseTrainTime(text: string, near: number): number | undefined {
     Number(second),
   );
   return MONTHS.includes(month) && wallClock > 0
-    ? wallClockToInstant(wallClock, EASTERN, near)
+    ? wallClockToInstant(wallClock, EASTERN_TIME_ZONE, near)
     : undefined;
 }
 

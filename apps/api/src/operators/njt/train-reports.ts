@@ -6,7 +6,7 @@ import { lineIdForCode } from './lines';
 import type { TrainStopList } from './stop-lists';
 import type { VehicleReport } from './vehicles';
 
-/** A boarding call that has not been heard again for this long is over. */
+/** A boarding announcement that is not repeated for this long expires. */
 const ANNOUNCEMENT_TTL_MS = 2 * 60_000;
 /** A board row further than this from a stop list is about another day's run. */
 const SAME_RUN_MS = 8 * 3_600_000;

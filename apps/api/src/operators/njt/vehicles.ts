@@ -1,6 +1,6 @@
 import type { TrainReport } from '../../domain/runs/feed-update';
-import { isOwnTrain } from './boards';
-import type { Vehicle } from './replies';
+import { isNjtPassengerTrain } from './boards';
+import type { RailDataVehicle } from './replies';
 import { stationFromName } from './stations';
 import { normalizeTrainNumber } from './timetable-dialect';
 import { parseTrainTime } from './times';
@@ -14,11 +14,11 @@ export interface VehicleReport {
   fix: TrainReport['fix'];
 }
 
-export function readVehicles(vehicles: Vehicle[], now: number): VehicleReport[] {
+export function readVehicles(vehicles: RailDataVehicle[], now: number): VehicleReport[] {
   return vehicles.flatMap((vehicle) => {
     const { LATITUDE: lat, LONGITUDE: lon, SEC_LATE: late } = vehicle;
     const at = Math.min(parseTrainTime(vehicle.LAST_MODIFIED, now) ?? NaN, now);
-    if (!at || !isOwnTrain(vehicle.ID)) return [];
+    if (!at || !isNjtPassengerTrain(vehicle.ID)) return [];
     const hasPosition = lat && lon && Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
     return {
       number: normalizeTrainNumber(vehicle.ID),

@@ -18,11 +18,11 @@ import { AlertText } from './AlertText';
 
 interface AlertBannerProps {
   alerts: ServiceAlert[];
-  railway: StationIndex;
+  stationIndex: StationIndex;
 }
 
 /** The first alert's headline. A tap shows every alert in full. */
-export function AlertBanner({ alerts, railway }: AlertBannerProps): ReactElement | null {
+export function AlertBanner({ alerts, stationIndex }: AlertBannerProps): ReactElement | null {
   const { t } = useTranslation('departures');
   const { ink, fill } = useThemeColors().tones.warning;
   const narrow = useIsNarrow();
@@ -56,7 +56,7 @@ export function AlertBanner({ alerts, railway }: AlertBannerProps): ReactElement
           {alerts.map((alert, index) => (
             <Fragment key={alert.id}>
               {index > 0 && <Divider />}
-              <AlertText alert={alert} railway={railway} />
+              <AlertText alert={alert} stationIndex={stationIndex} />
             </Fragment>
           ))}
         </Sheet>

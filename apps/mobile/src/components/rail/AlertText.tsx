@@ -16,16 +16,16 @@ const MAX_HEADLINE_LENGTH = 140;
 /** One alert in full, with the lines, stations and times that it is about. */
 export function AlertText({
   alert,
-  railway,
+  stationIndex,
 }: {
   alert: ServiceAlert;
-  railway: StationIndex;
+  stationIndex: StationIndex;
 }): ReactElement {
   const { t } = useTranslation('departures');
   const [headline = '', ...rest] = alert.text.split('\n');
   const body = rest.join('\n').trim();
   const scope = joinWithDots(
-    alert.stationIds.map(railway.stationName).join(', '),
+    alert.stationIds.map(stationIndex.stationName).join(', '),
     alert.startsAt && t('alerts.from', { time: formatDateTime(alert.startsAt, serverNow()) }),
     alert.endsAt && t('alerts.until', { time: formatDateTime(alert.endsAt, serverNow()) }),
     alert.lastKnownAt &&
@@ -36,7 +36,7 @@ export function AlertText({
       {alert.lineIds.length > 0 && (
         <BadgeRow>
           {alert.lineIds.map((id) => (
-            <LineBadge key={id} line={railway.line(id)} />
+            <LineBadge key={id} line={stationIndex.line(id)} />
           ))}
         </BadgeRow>
       )}

@@ -19,7 +19,7 @@ export function ClockTime({ at, preset, color, struck }: ClockTimeProps): ReactE
     <Text preset={preset} tabular {...ink} style={struck && styles.struck}>
       {digits}
       {period && (
-        <Text preset={preset === 'display' ? 'bodyStrong' : 'small'} {...ink} style={inlineText}>
+        <Text preset={preset === 'display' ? 'bodyStrong' : 'small'} {...ink} style={nestedTextStyle}>
           {` ${period}`}
         </Text>
       )}
@@ -28,6 +28,6 @@ export function ClockTime({ at, preset, color, struck }: ClockTimeProps): ReactE
 }
 
 /** For small text inside larger text. A phone would give the whole line the smaller line height. */
-export const inlineText = { lineHeight: undefined };
+export const nestedTextStyle = { lineHeight: undefined };
 
 const styles = StyleSheet.create({ struck: { textDecorationLine: 'line-through' } });

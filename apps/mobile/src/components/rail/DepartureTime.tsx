@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useThemeColors } from '@/theme/colors';
 import { space } from '@/theme/scales';
 import { expectedAt } from '@/lib/staleness';
-import { useRegion } from '@/lib/region';
+import { useRegionalFormats } from '@/lib/region';
 
 interface DepartureTimeProps {
   stopTime: StopTimeReply;
@@ -22,7 +22,7 @@ export function DepartureTime({ stopTime, beside, faded }: DepartureTimeProps): 
   const { tones } = useThemeColors();
   const late = isLate(stopTime);
   const cancelled = stopTime.status === 'Cancelled';
-  const minWidth = useRegion(({ uses24HourClock }) => (uses24HourClock ? 48 : 76));
+  const minWidth = useRegionalFormats(({ uses24HourClock }) => (uses24HourClock ? 48 : 76));
   return (
     <View style={beside ? styles.beside : [styles.column, { minWidth }]}>
       {(late || cancelled) && (

@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
   lines: { flexGrow: 1, flexShrink: 1, gap: space.xs },
   line: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
   stacked: { gap: space.xs },
-  // A badge that would leave the words less than this goes beneath them.
+  // A badge that would leave the text less room than this goes beneath it.
   words: { flexBasis: 96, flexGrow: 1 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, paddingVertical: 2 },
 });

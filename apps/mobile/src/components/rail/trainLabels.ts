@@ -2,26 +2,26 @@ import type { Departure, StopTimeReply } from '@rail/shared/schemas/departures';
 import { formatTime } from '@/lib/times';
 import i18next from 'i18next';
 import type { StationIndex } from '@/api/stations';
-import { plainLabel, type BadgeLabel } from '@/lib/labels';
+import { plainBadgeLabel, type BadgeLabel } from '@/lib/labels';
 import { expectedAt } from '@/lib/staleness';
 
 const t = i18next.getFixedT(null, 'departures');
 
 /** The expected time, when a station clock would show it as another minute than the planned one. */
-export function changedTime(stopTime: StopTimeReply): string | undefined {
+export function expectedTimeIfChanged(stopTime: StopTimeReply): string | undefined {
   const expected = formatTime(expectedAt(stopTime));
   return expected === formatTime(stopTime.scheduledAt) ? undefined : expected;
 }
 
 export function arrivalSkippedLabel(station: string): BadgeLabel {
-  return plainLabel(t('row.arrivalSkipped', { station }), 'danger');
+  return plainBadgeLabel(t('row.arrivalSkipped', { station }), 'danger');
 }
 
 export function hintLabel(
   { kind, stationId }: Departure['hints'][number],
-  railway: StationIndex,
+  stationIndex: StationIndex,
 ): BadgeLabel {
-  return plainLabel(t(`row.${kind}`, { station: railway.stationName(stationId) }), 'hint');
+  return plainBadgeLabel(t(`row.${kind}`, { station: stationIndex.stationName(stationId) }), 'hint');
 }
 
 /** Some feeds give their trains no numbers. */

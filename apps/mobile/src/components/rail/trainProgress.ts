@@ -28,9 +28,9 @@ export function trainProgressOf(trip: TripReply, { outdated }: Staleness): Train
 export function trainProgressText(
   trip: TripReply,
   staleness: Staleness,
-  railway: StationIndex,
+  stationIndex: StationIndex,
 ): string {
   const next = nextStopOf(trip);
-  const station = next ? railway.stationName(next.stationId) : '';
+  const station = next ? stationIndex.stationName(next.stationId) : '';
   return t(`where.${trainProgressOf(trip, staleness)}`, { station });
 }

@@ -6,7 +6,7 @@ import { stalenessOf, type Staleness } from '@/lib/staleness';
 
 const TICK_MS = 5000;
 
-/** How far what is on screen can be trusted, judged anew as the server's clock moves. */
+/** How far what is on screen can be trusted, recomputed as the server's clock moves. */
 export interface DataFreshness extends Staleness {
   nowMs: number;
   receivedMs: number;

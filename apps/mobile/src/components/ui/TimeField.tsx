@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { lightFormat } from 'date-fns/lightFormat';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { useRegion } from '@/lib/region';
+import { useRegionalFormats } from '@/lib/region';
 import { formatTime } from '@/lib/times';
 import { useThemeColors } from '@/theme/colors';
 import { Button } from './Button';
@@ -17,7 +17,7 @@ export interface TimeFieldProps {
 /** The system's own time picker. */
 export function TimeField({ label, value, onChange }: TimeFieldProps): ReactElement {
   const { accent } = useThemeColors();
-  const is24Hour = useRegion((region) => region.uses24HourClock);
+  const is24Hour = useRegionalFormats((region) => region.uses24HourClock);
   // The picker wants a date. On this one, no zone's clocks changed.
   const wallTime = `2001-01-10T${value}`;
   const picker = {

@@ -2,9 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { checkEntitlement } from '@/features/paywall';
-import { useTicketScreenState } from '@/storage/ticketScreenState';
+import { useTicketScreenOpenStore } from '@/storage/ticketScreenOpenStore';
 import { sessionToken, useSession } from '@/storage/session';
-import { useRevocations } from './revocations';
+import { useSessionRevocationRetry } from './revocations';
 
 /** Keeps the session and the subscription current, and leads to sign-in when the session ends. */
 export function AccountTasks(): null {
@@ -14,10 +14,10 @@ export function AccountTasks(): null {
     queryFn: () => Promise.all([checkEntitlement(), sessionToken()]).then(() => null),
     refetchInterval: 60_000,
   });
-  useRevocations();
+  useSessionRevocationRetry();
 
   const lapsed = useSession((session) => session.lapsed);
-  const ticketOpen = useTicketScreenState((ticket) => ticket.open);
+  const ticketOpen = useTicketScreenOpenStore((ticket) => ticket.open);
   const redirected = useRef(false);
   useEffect(() => {
     if (!lapsed) redirected.current = false;

@@ -4,4 +4,4 @@ export { CodeEntry } from './components/CodeEntry';
 export { DemoMailNotice } from './components/DemoMailNotice';
 export { SignInRequired } from './components/SignInRequired';
 export { TicketingNotConnected } from './components/TicketingNotConnected';
-export { useAccountKey } from './hooks/useAccountKey';
+export { useAccountRemountKey } from './hooks/useAccountRemountKey';

@@ -34,7 +34,7 @@ async function revokeQueued(): Promise<null> {
 }
 
 /** Tries at launch, on each return to the app or the network, and each minute after a failure. */
-export function useRevocations(): void {
+export function useSessionRevocationRetry(): void {
   useQuery({
     queryKey,
     queryFn: revokeQueued,

@@ -3,11 +3,11 @@ import { backupReply, backupRequest, type BackupReply } from '@rail/shared/schem
 import { syncTickets, ticketStore } from '@/features/tickets';
 import { request } from '@/api/client';
 import { cipher } from '@/platform/cipher';
-import { rejectionCode } from '@/api/errors';
+import { serverErrorCodeOf } from '@/api/errors';
 import { BackupError, decryptBackup, encryptBackup } from './backupFormat';
 import { mergeTickets } from './model/merge';
 import { recoveryCodeFromBytes } from './model/recoveryCode';
-import { storedCodes } from './storedCodes';
+import { storedRecoveryCodes } from './storedRecoveryCodes';
 
 const BACKUP_REQUEST = { url: '/v1/backup', signedIn: true, timeout: 30_000 };
 
@@ -27,14 +27,14 @@ export async function hasBackup(accountId: string): Promise<boolean> {
 
 /** The account's recovery code, or null while its backup is off on this phone. */
 export async function findRecoveryCode(accountId: string): Promise<string | null> {
-  const unproven = await storedCodes.readUnproven(accountId);
-  const proven = await storedCodes.read(accountId);
+  const unproven = await storedRecoveryCodes.readUnproven(accountId);
+  const proven = await storedRecoveryCodes.read(accountId);
   if (proven || unproven.length === 0) return proven;
   const { ciphertext } = await downloadBackup(accountId);
   if (ciphertext === null) return null;
   for (const code of unproven) {
     if (!(await decryptBackup(ciphertext, code).catch(() => null))) continue;
-    await storedCodes.save(accountId, code);
+    await storedRecoveryCodes.save(accountId, code);
     return code;
   }
   return null;
@@ -61,10 +61,10 @@ export async function beginBackup(accountId: string): Promise<BackupSetupStep> {
 export async function createBackup(accountId: string, code: string): Promise<void> {
   if (await hasBackup(accountId)) return void (await restoreBackup(accountId, code));
   const ciphertext = await encryptBackup(await ticketStore.listForBackup(accountId), code);
-  await storedCodes.saveUnproven(accountId, code);
+  await storedRecoveryCodes.saveUnproven(accountId, code);
   try {
     await uploadBackup(accountId, ciphertext, 0);
-    await storedCodes.save(accountId, code);
+    await storedRecoveryCodes.save(accountId, code);
   } catch (error) {
     if (!(await findRecoveryCode(accountId))) throw error;
   }
@@ -75,15 +75,15 @@ export async function restoreBackup(accountId: string, code: string): Promise<nu
   const { ciphertext } = await downloadBackup(accountId);
   if (ciphertext === null) throw new BackupError('gone');
   const added = await ticketStore.restore(await decryptBackup(ciphertext, code));
-  await storedCodes.save(accountId, code);
-  // The copy may be days old, so the server has the last word on each status and owner.
+  await storedRecoveryCodes.save(accountId, code);
+  // The copy may be days old, so the server decides each status and owner.
   await syncTickets();
   return added.length;
 }
 
 /** Adds the account's tickets to its copy, and gives how many that then holds. It removes none. */
 export async function updateBackup(accountId: string, triesLeft = 3): Promise<number> {
-  const code = await storedCodes.read(accountId);
+  const code = await storedRecoveryCodes.read(accountId);
   if (!code) throw new BackupError('noCode');
   const { ciphertext, version } = await downloadBackup(accountId);
   // It was deleted from another phone, whose rider does not expect it back.
@@ -95,7 +95,7 @@ export async function updateBackup(accountId: string, triesLeft = 3): Promise<nu
       await uploadBackup(accountId, await encryptBackup(merged, code), version);
     return merged.length;
   } catch (error) {
-    if (rejectionCode(error) === 'backup_changed' && triesLeft > 1)
+    if (serverErrorCodeOf(error) === 'backup_changed' && triesLeft > 1)
       return updateBackup(accountId, triesLeft - 1);
     throw error;
   }
@@ -103,5 +103,5 @@ export async function updateBackup(accountId: string, triesLeft = 3): Promise<nu
 
 export async function deleteBackup(accountId: string): Promise<void> {
   await request(doneReply, { ...BACKUP_REQUEST, accountId, method: 'DELETE' });
-  await storedCodes.remove(accountId);
+  await storedRecoveryCodes.remove(accountId);
 }

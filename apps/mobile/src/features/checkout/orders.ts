@@ -3,8 +3,8 @@ import { ticketsReply } from '@rail/shared/schemas/tickets';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { requireAccountId } from '@/api/account';
-import { request, OFFICE_REQUEST } from '@/api/client';
-import { rejectionCode } from '@/api/errors';
+import { request, OFFICE_REQUEST_OPTIONS } from '@/api/client';
+import { serverErrorCodeOf } from '@/api/errors';
 import { ticketStore } from '@/features/tickets';
 import { SERVER_URL } from '@/platform/serverAddress';
 import { checkoutAllowlistOf, type CheckoutAllowlist } from './model/allowlist';
@@ -43,7 +43,7 @@ export async function openCheckout(prefill: CheckoutPrefill): Promise<Checkout> 
   });
   try {
     const data = { ...prefill, orderId };
-    const config = { ...OFFICE_REQUEST, accountId, method: 'POST', url: '/v1/checkout', data };
+    const config = { ...OFFICE_REQUEST_OPTIONS, accountId, method: 'POST', url: '/v1/checkout', data };
     const allowlist = checkoutAllowlistOf(await request(checkoutReply, config), SERVER_URL);
     if (!allowlist) throw new InsecureCheckoutError();
     return { orderId, allowlist };
@@ -57,12 +57,12 @@ export async function openCheckout(prefill: CheckoutPrefill): Promise<Checkout> 
 async function fetchOrderOutcome(orderId: string, accountId: string): Promise<OrderOutcome> {
   try {
     const url = '/v1/checkout/finalize';
-    const config = { ...OFFICE_REQUEST, accountId, method: 'POST', url, data: { orderId } };
+    const config = { ...OFFICE_REQUEST_OPTIONS, accountId, method: 'POST', url, data: { orderId } };
     const { tickets } = await request(ticketsReply, config);
     await ticketStore.receive(tickets, accountId);
     return { kind: 'paid', count: tickets.length };
   } catch (error) {
-    const code = rejectionCode(error);
+    const code = serverErrorCodeOf(error);
     if (code === 'order_closed') return { kind: 'closed' };
     return code === 'order_unpaid' ? { kind: 'unpaid' } : { kind: 'unknown', error };
   }

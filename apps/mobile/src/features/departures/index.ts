@@ -2,4 +2,4 @@ export { useLiveBoard } from './hooks/useLiveBoard';
 export { comingRows } from './model/board';
 export { viaText } from './model/rowLabels';
 export { connectionRow, type BoardRow } from './model/rows';
-export { openRow } from './store/openedConnection';
+export { openBoardRow } from './store/openedConnection';

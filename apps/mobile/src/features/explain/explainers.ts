@@ -1,7 +1,7 @@
 import { explainReply, type TripFacts } from '@rail/shared/schemas/explain';
 import { request } from '@/api/client';
 import { deviceModel } from '@/platform/deviceModel';
-import { matchesFacts } from './model/matchesFacts';
+import { answerMatchesFacts } from './model/answerMatchesFacts';
 
 interface Explanation {
   text: string;
@@ -32,7 +32,7 @@ const onDevice: Explainer<Explanation | null> = {
       new Promise<string>((resolve) => (timer = setTimeout(resolve, TIMEOUT_MS, ''))),
     ]);
     clearTimeout(timer);
-    return matchesFacts(answer, facts) ? { text: answer.trim(), source: 'device' } : null;
+    return answerMatchesFacts(answer, facts) ? { text: answer.trim(), source: 'device' } : null;
   },
 };
 

@@ -1,21 +1,21 @@
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
-import { useUnlocked } from '@/features/paywall';
-import { platformMap } from './components/RailMap';
+import { useIsFeatureUnlocked } from '@/features/paywall';
+import { lazyPlatformMap } from './components/RailMap';
 import { lazyModule } from './lazyModule';
 
-export const tripMapLayout = lazyModule(
+export const lazyTripMapLayout = lazyModule(
   'TripMapLayout',
   () => import('./components/TripMapLayout'),
 );
 
 /** Has a subscriber's browser fetch the maps' code early, so that they open quickly and offline. */
 export function MapPreloader(): null {
-  const unlocked = useUnlocked('journeyMap');
+  const unlocked = useIsFeatureUnlocked('journeyMap');
   useEffect(() => {
     if (!unlocked || Platform.OS !== 'web') return;
-    platformMap.preload();
-    tripMapLayout.preload();
+    lazyPlatformMap.preload();
+    lazyTripMapLayout.preload();
   }, [unlocked]);
   return null;
 }

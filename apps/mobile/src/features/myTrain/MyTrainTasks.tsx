@@ -1,38 +1,38 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
-import { connectionCheckResource } from '@/api/connections';
+import { trainConnectionCheckResource } from '@/api/connections';
 import { RequestError } from '@/api/errors';
 import { resourceQuery } from '@/api/resource';
 import { useStations } from '@/api/stations';
 import { tripQuery } from '@/api/trips';
 import { useMyTrainLegs, type PinnedLeg } from '@/storage/myTrain';
-import { updateConnection, updateLeg } from './myTrainActions';
+import { updatePinnedConnection, updatePinnedLeg } from './myTrainActions';
 
 /** A write that fails is made again at the next refresh. */
 const ignoreError = (): void => {};
 
 function LegPoller({ id, tripId }: Pick<PinnedLeg, 'id' | 'tripId'>): null {
-  const { railway } = useStations();
+  const { stationIndex } = useStations();
   const { data, error, dataUpdatedAt, errorUpdatedAt, isFetchedAfterMount } = useQuery(
     tripQuery(tripId),
   );
   useEffect(() => {
     // A reply from before the pin could be older than what the rider saw when pinning.
-    if (!railway || !isFetchedAfterMount) return;
+    if (!stationIndex || !isFetchedAfterMount) return;
     const notFound = error instanceof RequestError && error.status === 404;
     const trip = notFound ? 'notFound' : error ? 'unreachable' : data;
-    if (trip) updateLeg(id, trip, railway).catch(ignoreError);
-  }, [id, data, error, dataUpdatedAt, errorUpdatedAt, isFetchedAfterMount, railway]);
+    if (trip) updatePinnedLeg(id, trip, stationIndex).catch(ignoreError);
+  }, [id, data, error, dataUpdatedAt, errorUpdatedAt, isFetchedAfterMount, stationIndex]);
   return null;
 }
 
 function ConnectionPoller({ id }: { id: string }): null {
-  const { railway } = useStations();
-  const { data, isFetchedAfterMount } = useQuery(resourceQuery(connectionCheckResource(id)));
+  const { stationIndex } = useStations();
+  const { data, isFetchedAfterMount } = useQuery(resourceQuery(trainConnectionCheckResource(id)));
   useEffect(() => {
-    if (railway && data && isFetchedAfterMount)
-      updateConnection(id, data, railway).catch(ignoreError);
-  }, [id, data, isFetchedAfterMount, railway]);
+    if (stationIndex && data && isFetchedAfterMount)
+      updatePinnedConnection(id, data, stationIndex).catch(ignoreError);
+  }, [id, data, isFetchedAfterMount, stationIndex]);
   return null;
 }
 

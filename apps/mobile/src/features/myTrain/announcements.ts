@@ -1,24 +1,24 @@
 import { create } from 'zustand';
 import { announce } from '@/platform/announce';
-import type { Message } from './model/messages';
+import type { BannerMessage } from './model/messages';
 
 /** What the banner shows, until the rider dismisses it. */
-export const useAnnouncements = create(() => ({ messages: [] as Message[] }));
+export const useBannerMessages = create(() => ({ messages: [] as BannerMessage[] }));
 
-export function removeMessages(matches: (message: Message) => boolean): void {
-  const { messages } = useAnnouncements.getState();
+export function removeBannerMessages(matches: (message: BannerMessage) => boolean): void {
+  const { messages } = useBannerMessages.getState();
   if (messages.some(matches))
-    useAnnouncements.setState({ messages: messages.filter((message) => !matches(message)) });
+    useBannerMessages.setState({ messages: messages.filter((message) => !matches(message)) });
 }
 
-export function clearMessages(): void {
-  removeMessages(() => true);
+export function clearBannerMessages(): void {
+  removeBannerMessages(() => true);
 }
 
 /** Shows messages in the banner, and has a screen reader say them. */
-export function showMessages(added: Message[]): void {
+export function showBannerMessages(added: BannerMessage[]): void {
   if (added.length === 0) return;
-  removeMessages(({ topic }) => added.some((message) => message.topic === topic));
-  useAnnouncements.setState(({ messages }) => ({ messages: [...messages, ...added] }));
+  removeBannerMessages(({ topic }) => added.some((message) => message.topic === topic));
+  useBannerMessages.setState(({ messages }) => ({ messages: [...messages, ...added] }));
   announce(added.flatMap(({ title, text }) => (text ? [title, text] : title)).join('. '));
 }

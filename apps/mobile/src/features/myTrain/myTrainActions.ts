@@ -1,12 +1,12 @@
-import type { ConnectionCheckReply } from '@rail/shared/schemas/connections';
+import type { TrainConnectionCheckReply } from '@rail/shared/schemas/connections';
 import { randomUUID } from 'expo-crypto';
 import i18next from 'i18next';
 import type { StationIndex } from '@/api/stations';
 import { recordRides } from '@/features/passport';
 import { myTrainStore, type PinnedLeg } from '@/storage/myTrain';
 import { clockRestored, serverNow } from '@/storage/serverClock';
-import { clearMessages, removeMessages, showMessages } from './announcements';
-import { knownProblems, statusChanges } from './model/changes';
+import { clearBannerMessages, removeBannerMessages, showBannerMessages } from './announcements';
+import { announcedChangeProblems, legStatusChanges } from './model/changes';
 import { advanceLeg, currentStop, legStops, type NewLeg } from './model/leg';
 import { CONNECTION_TOPIC, problemMessage, statusMessages } from './model/messages';
 
@@ -26,19 +26,19 @@ function replaceLegs(
       ({ id, boarded }) => boarded && legs.every((leg) => leg.id !== id),
     );
     await recordRides(dropped, 'unconfirmed');
-    clearMessages();
+    clearBannerMessages();
     if (dropped.length > 0)
-      showMessages([{ topic: 'ride', tone: 'neutral', title: i18next.t('myTrain:news.rideKept') }]);
+      showBannerMessages([{ topic: 'ride', tone: 'neutral', title: i18next.t('myTrain:news.rideKept') }]);
     return legs;
   });
 }
 
-export function pin(legs: NewLeg[]): Promise<void> {
+export function pinMyTrain(legs: NewLeg[]): Promise<void> {
   return replaceLegs(() => legs);
 }
 
-export function unpin(): Promise<void> {
-  return pin([]);
+export function unpinMyTrain(): Promise<void> {
+  return pinMyTrain([]);
 }
 
 /** "I'm on this train". A pinned connection stays pinned when this is one of its legs. */
@@ -53,47 +53,47 @@ export function confirmBoarding(ride: NewLeg): Promise<void> {
 }
 
 /** Applies one poll of a leg's train: announces what changed, and removes the leg once it is over. */
-export async function updateLeg(
+export async function updatePinnedLeg(
   id: string,
   trip: Parameters<typeof advanceLeg>[1],
-  railway: StationIndex,
+  stationIndex: StationIndex,
 ): Promise<void> {
   await clockRestored;
   await myTrainStore.update(async (legs) => {
     const saved = legs.find((leg) => leg.id === id);
     if (!saved) return legs;
-    const { leg, state } = advanceLeg(saved, trip, serverNow(), railway);
+    const { leg, state } = advanceLeg(saved, trip, serverNow(), stationIndex);
     if (state !== 'running') {
       if (leg.boarded) await recordRides([leg], state === 'arrived' ? 'completed' : 'unconfirmed');
-      removeMessages(
+      removeBannerMessages(
         ({ topic }) => topic.startsWith(id) || (legs.length === 1 && topic === CONNECTION_TOPIC),
       );
       return legs.filter((other) => other !== saved);
     }
     if (typeof trip === 'string') return legs;
 
-    const stops = legStops(leg, trip, railway);
-    const changes = statusChanges(leg.announced, trip, stops);
+    const stops = legStops(leg, trip, stationIndex);
+    const changes = legStatusChanges(leg.announced, trip, stops);
     const delayStationId = currentStop(stops)?.stationId ?? leg.toStationId;
-    showMessages(statusMessages(leg, changes, delayStationId, railway));
+    showBannerMessages(statusMessages(leg, changes, delayStationId, stationIndex));
     const updated = { ...leg, announced: { ...leg.announced, ...changes } };
     return legs.map((other) => (other === saved ? updated : other));
   });
 }
 
 /** Announces a change that has become tight or missed. A leg announces its own cancellation. */
-export function updateConnection(
+export function updatePinnedConnection(
   id: string,
-  check: ConnectionCheckReply,
-  railway: StationIndex,
+  check: TrainConnectionCheckReply,
+  stationIndex: StationIndex,
 ): Promise<void> {
   return myTrainStore.update((legs) => {
     if (legs[0]?.connectionId !== id) return legs;
     const before = legs[0].announcedProblems ?? [];
-    const announcedProblems = knownProblems(before, check);
-    const message = problemMessage(check, railway, serverNow());
-    if (!message) removeMessages(({ topic }) => topic === CONNECTION_TOPIC);
-    else if (announcedProblems.length > before.length) showMessages([message]);
+    const announcedProblems = announcedChangeProblems(before, check);
+    const message = problemMessage(check, stationIndex, serverNow());
+    if (!message) removeBannerMessages(({ topic }) => topic === CONNECTION_TOPIC);
+    else if (announcedProblems.length > before.length) showBannerMessages([message]);
     return legs.map((leg) => ({ ...leg, announcedProblems }));
   });
 }

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { useUnlocked } from '@/features/paywall';
+import { useIsFeatureUnlocked } from '@/features/paywall';
 import { useStoredTickets } from '@/features/tickets';
 import { useStations } from '@/api/stations';
 import { moveToMyTrain, passportStore, syncTicketRides, usePassportEntries } from './passportStore';
@@ -9,11 +9,11 @@ const ignoreError = (): void => {};
 
 function TicketRideRecorder(): null {
   const { tickets } = useStoredTickets();
-  const { railway } = useStations();
+  const { stationIndex } = useStations();
   const readFailed = passportStore.useReadFailed();
   useEffect(() => {
-    if (railway && !readFailed) syncTicketRides(tickets, railway.stations).catch(ignoreError);
-  }, [tickets, railway, readFailed]);
+    if (stationIndex && !readFailed) syncTicketRides(tickets, stationIndex.stations).catch(ignoreError);
+  }, [tickets, stationIndex, readFailed]);
   return null;
 }
 
@@ -24,5 +24,5 @@ export function PassportTasks(): ReactElement | null {
   useEffect(() => {
     if (olderRide) moveToMyTrain(olderRide).catch(ignoreError);
   }, [olderRide]);
-  return useUnlocked('passport') ? <TicketRideRecorder /> : null;
+  return useIsFeatureUnlocked('passport') ? <TicketRideRecorder /> : null;
 }

@@ -4,7 +4,7 @@ import { createPersistedList } from '@/storage/persistedList';
 import {
   passportEntrySchema,
   recordedRide,
-  ticketRide,
+  rideFromTicket,
   type PassportEntry,
   type RecordedRide,
 } from './model/entry';
@@ -15,7 +15,7 @@ export const usePassportEntries = passportStore.useEntries;
 
 /** Adds a ride for each newly activated ticket, and removes those of refunded ones. */
 export function syncTicketRides(
-  tickets: readonly Parameters<typeof ticketRide>[0][],
+  tickets: readonly Parameters<typeof rideFromTicket>[0][],
   stations: readonly Station[],
 ): Promise<void> {
   const refunded = new Set(
@@ -25,7 +25,7 @@ export function syncTicketRides(
     const known = new Set(all.map(({ id }) => id));
     const added = tickets
       .filter(({ id }) => !known.has(id))
-      .flatMap((ticket) => ticketRide(ticket, stations) ?? []);
+      .flatMap((ticket) => rideFromTicket(ticket, stations) ?? []);
     return [...all.filter(({ id }) => !refunded.has(id)), ...added];
   });
 }

@@ -1,8 +1,8 @@
 export { PaywallGate } from './components/PaywallGate';
 export {
   checkEntitlement,
-  isUnlocked,
+  isFeatureUnlocked,
   openPaywall,
   useEntitlement,
-  useUnlocked,
-} from './hooks/useUnlocked';
+  useIsFeatureUnlocked,
+} from './hooks/useIsFeatureUnlocked';

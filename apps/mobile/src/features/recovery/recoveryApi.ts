@@ -2,47 +2,47 @@ import { recoveryReply } from '@rail/shared/schemas/recoveries';
 import { ticketsReply } from '@rail/shared/schemas/tickets';
 import { ticketStore } from '@/features/tickets';
 import { requireAccountId } from '@/api/account';
-import { request, OFFICE_REQUEST } from '@/api/client';
-import { RequestError, rejectionCode } from '@/api/errors';
+import { request, OFFICE_REQUEST_OPTIONS } from '@/api/client';
+import { RequestError, serverErrorCodeOf } from '@/api/errors';
 import { queryClient } from '@/api/queryClient';
 import { sessionToken, useSession } from '@/storage/session';
 import {
-  NO_ATTEMPT,
-  readAttempt,
+  NO_RECOVERY_ATTEMPT,
+  readRecoveryAttempt,
   readOwnerlessAttempt,
   removeOwnerlessAttempt,
-  writeAttempt,
+  writeRecoveryAttempt,
   type RecoveryAttempt,
 } from './recoveryAttempt';
-import { stepAfter, type RecoveryStep } from './model/steps';
+import { recoveryStepAfter, type RecoveryStep } from './model/steps';
 
 const POLL_MS = 1500;
 const MAX_POLLS = 20;
 
-export const ATTEMPT_QUERY_KEY = ['recovery-attempt'];
+export const RECOVERY_ATTEMPT_QUERY_KEY = ['recovery-attempt'];
 
 /** If the keychain fails, the recovery still goes on for as long as its screen is open. */
 async function saveAttempt(accountId: string, attempt: RecoveryAttempt | null): Promise<void> {
-  await writeAttempt(accountId, attempt).catch(() => {});
-  void queryClient.invalidateQueries({ queryKey: ATTEMPT_QUERY_KEY });
+  await writeRecoveryAttempt(accountId, attempt).catch(() => {});
+  void queryClient.invalidateQueries({ queryKey: RECOVERY_ATTEMPT_QUERY_KEY });
 }
 
-export function abandonAttempt(): void {
+export function abandonRecoveryAttempt(): void {
   const { accountId } = useSession.getState();
   if (accountId) void saveAttempt(accountId, null);
 }
 
 /** The signed-in account's attempt. One with no owner becomes the account's if the server says so. */
-export async function loadAttempt(): Promise<RecoveryAttempt> {
+export async function loadRecoveryAttempt(): Promise<RecoveryAttempt> {
   const ownerless = await readOwnerlessAttempt().catch(() => null);
-  if (!(await sessionToken())) return NO_ATTEMPT;
+  if (!(await sessionToken())) return NO_RECOVERY_ATTEMPT;
   const accountId = await requireAccountId();
-  const own = await readAttempt(accountId);
-  if (own || !ownerless) return own ?? NO_ATTEMPT;
+  const own = await readRecoveryAttempt(accountId);
+  if (own || !ownerless) return own ?? NO_RECOVERY_ATTEMPT;
 
-  const config = { ...OFFICE_REQUEST, accountId, url: `/v1/recoveries/${ownerless.id}` };
-  if (!(await request(recoveryReply, config).catch(() => null))) return NO_ATTEMPT;
-  await writeAttempt(accountId, ownerless);
+  const config = { ...OFFICE_REQUEST_OPTIONS, accountId, url: `/v1/recoveries/${ownerless.id}` };
+  if (!(await request(recoveryReply, config).catch(() => null))) return NO_RECOVERY_ATTEMPT;
+  await writeRecoveryAttempt(accountId, ownerless);
   await removeOwnerlessAttempt();
   return ownerless;
 }
@@ -53,7 +53,7 @@ async function requestNextStep(
   firstRequest: { url: string; method?: 'POST'; data?: object },
 ): Promise<RecoveryStep> {
   const accountId = await requireAccountId();
-  const config = { ...OFFICE_REQUEST, accountId };
+  const config = { ...OFFICE_REQUEST_OPTIONS, accountId };
   if (!id) await saveAttempt(accountId, { receiptNumber, id });
   try {
     let reply = await request(recoveryReply, { ...config, ...firstRequest });
@@ -65,9 +65,9 @@ async function requestNextStep(
     const added = await ticketStore.receive(reply.tickets, accountId);
     const attempt = { receiptNumber, id: reply.state === 'Failed' ? null : reply.id };
     await saveAttempt(accountId, reply.state === 'Imported' ? null : attempt);
-    return stepAfter(reply, added.length);
+    return recoveryStepAfter(reply, added.length);
   } catch (error) {
-    if (rejectionCode(error) !== 'recovery_not_found') throw error;
+    if (serverErrorCodeOf(error) !== 'recovery_not_found') throw error;
     await saveAttempt(accountId, { receiptNumber, id: null });
     return { kind: 'failed', reason: 'forgotten' };
   }
@@ -92,7 +92,7 @@ export const recoveryApi = {
 export async function importPurchases(): Promise<RecoveryStep> {
   const accountId = await requireAccountId();
   const { tickets } = await request(ticketsReply, {
-    ...OFFICE_REQUEST,
+    ...OFFICE_REQUEST_OPTIONS,
     accountId,
     url: '/v1/tickets/import',
   });

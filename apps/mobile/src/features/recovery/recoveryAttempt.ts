@@ -13,14 +13,14 @@ const storedAttempt = z.object({
 });
 export type RecoveryAttempt = z.infer<typeof storedAttempt>;
 
-export const NO_ATTEMPT: RecoveryAttempt = { receiptNumber: '', id: null };
+export const NO_RECOVERY_ATTEMPT: RecoveryAttempt = { receiptNumber: '', id: null };
 
-export async function readAttempt(accountId: string): Promise<RecoveryAttempt | null> {
+export async function readRecoveryAttempt(accountId: string): Promise<RecoveryAttempt | null> {
   const text = await keychain.read(accountSecretKey('recovery-attempt', accountId));
   return text === null ? null : storedAttempt.parse(JSON.parse(text));
 }
 
-export function writeAttempt(accountId: string, attempt: RecoveryAttempt | null): Promise<void> {
+export function writeRecoveryAttempt(accountId: string, attempt: RecoveryAttempt | null): Promise<void> {
   const key = accountSecretKey('recovery-attempt', accountId);
   return attempt ? keychain.write(key, JSON.stringify(attempt)) : keychain.remove(key);
 }

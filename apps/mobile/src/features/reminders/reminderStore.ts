@@ -5,13 +5,13 @@ import type { StationIndex } from '@/api/stations';
 import { trainName } from '@/components/rail/trainLabels';
 import { formatTime } from '@/lib/times';
 import { createPersistedList } from '@/storage/persistedList';
-import { scheduler } from '@/platform/scheduler';
+import { arrivalScheduler } from '@/platform/scheduler';
 import { clockRestored, serverNow } from '@/storage/serverClock';
 import {
-  changedReminder,
+  applyReminderChange,
   reminderBlocker,
-  dueMs,
-  isExpired,
+  reminderDueMs,
+  isReminderExpired,
   reminderSchema,
   reminderChange,
   type Reminder,
@@ -34,7 +34,7 @@ function notificationFacts(reminder: Reminder): Record<'stop' | 'train' | 'time'
 /** A reminder keeps one notification id for life, so scheduling it again can never add a second. */
 async function scheduleNotification(reminder: Reminder): Promise<Reminder> {
   const facts = notificationFacts(reminder);
-  await scheduler.schedule({
+  await arrivalScheduler.schedule({
     id: reminder.notificationId,
     link: { tripId: reminder.tripId, stationId: reminder.stopStationId },
     ...(reminder.reason
@@ -46,7 +46,7 @@ async function scheduleNotification(reminder: Reminder): Promise<Reminder> {
       : {
           title: t('notification.title', facts),
           body: t('notification.body', facts),
-          inMs: dueMs(reminder) - serverNow(),
+          inMs: reminderDueMs(reminder) - serverNow(),
         }),
   });
   return reminder;
@@ -56,7 +56,7 @@ const restoredNoticeId = ({ notificationId }: Reminder): string => `${notificati
 
 async function announceRestored(reminder: Reminder): Promise<void> {
   const facts = notificationFacts(reminder);
-  await scheduler.schedule({
+  await arrivalScheduler.schedule({
     id: restoredNoticeId(reminder),
     link: { tripId: reminder.tripId, stationId: reminder.stopStationId },
     title: t('notification.restored', facts),
@@ -68,19 +68,19 @@ async function announceRestored(reminder: Reminder): Promise<void> {
 async function applyChange(
   reminder: Reminder,
   trip?: TripReply,
-  railway?: StationIndex,
+  stationIndex?: StationIndex,
 ): Promise<Reminder> {
-  const change = reminderChange(reminder, trip, serverNow(), railway);
-  const changed = changedReminder(reminder, change);
+  const change = reminderChange(reminder, trip, serverNow(), stationIndex);
+  const changed = applyReminderChange(reminder, change);
   if (change.kind === 'restore') await announceRestored(changed);
   if (['move', 'restore', 'withdraw'].includes(change.kind)) await scheduleNotification(changed);
   return changed;
 }
 
 /** Brings the reminders up to date with the clock, and with the latest reply on one train. */
-export function updateReminders(trip?: TripReply, railway?: StationIndex): Promise<void> {
+export function updateReminders(trip?: TripReply, stationIndex?: StationIndex): Promise<void> {
   return reminderStore.update((all) =>
-    Promise.all(all.map((reminder) => applyChange(reminder, trip, railway))),
+    Promise.all(all.map((reminder) => applyChange(reminder, trip, stationIndex))),
   );
 }
 
@@ -92,16 +92,16 @@ export async function reconcileReminders(): Promise<void> {
   await clockRestored;
   await updateReminders();
   await reminderStore.update(async (all) => {
-    const current = all.filter((reminder) => !isExpired(reminder, serverNow()));
-    const orphans = (await scheduler.pending()).filter((id) =>
+    const current = all.filter((reminder) => !isReminderExpired(reminder, serverNow()));
+    const orphans = (await arrivalScheduler.pending()).filter((id) =>
       current.every(
         (reminder) => ![reminder.notificationId, restoredNoticeId(reminder)].includes(id),
       ),
     );
-    await Promise.all(orphans.map(scheduler.cancel));
+    await Promise.all(orphans.map(arrivalScheduler.cancel));
     const scheduled = current.filter(({ state }) => state === 'Scheduled');
     // Reminders can be restored to a new phone that has not been asked for the permission yet.
-    if (scheduled.length > 0 && (await scheduler.permission({ ask: false })) === 'granted')
+    if (scheduled.length > 0 && (await arrivalScheduler.permission({ ask: false })) === 'granted')
       await Promise.all(scheduled.map(scheduleNotification));
     return current;
   });
@@ -121,7 +121,7 @@ export async function setReminder({
   stopName,
   leadMin,
 }: ReminderInput): Promise<'set' | 'denied' | 'blocked'> {
-  if ((await scheduler.permission({ ask: true })) !== 'granted') return 'denied';
+  if ((await arrivalScheduler.permission({ ask: true })) !== 'granted') return 'denied';
   // The system's question may have been open for a while.
   if (reminderBlocker(trip, stop, leadMin, serverNow())) return 'blocked';
   const { tripId, tripNumber } = trip;
@@ -152,7 +152,7 @@ export async function setReminder({
 
 export function cancelReminder({ id, notificationId }: Reminder): Promise<void> {
   return reminderStore.update(async (all) => {
-    await scheduler.cancel(notificationId);
+    await arrivalScheduler.cancel(notificationId);
     return all.map((reminder) =>
       reminder.id === id ? { ...reminder, state: 'Cancelled' } : reminder,
     );

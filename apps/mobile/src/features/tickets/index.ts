@@ -1,7 +1,7 @@
 export { TicketBackgroundTasks } from './TicketBackgroundTasks';
 export { ActiveTicketBar } from './components/ActiveTicketBar';
 export { syncTickets } from './hooks/useTicketSync';
-export { compareStatus } from './model/storedTicket';
+export { compareTicketStatus } from './model/storedTicket';
 export { backupTicketFormat } from './model/ticketFormats';
 export { ticketStore, useStoredTickets } from './storedTickets';
 export { ActiveTicketButton } from './components/ActiveTicketButton';

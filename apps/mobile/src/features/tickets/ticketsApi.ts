@@ -2,7 +2,7 @@ import { SERVER_TIME_HEADER } from '@rail/shared/schemas/envelope';
 import { ticketListReply, ticketReply, type TicketListReply } from '@rail/shared/schemas/tickets';
 import type { ZodType } from 'zod';
 import { requireAccountId } from '@/api/account';
-import { OFFICE_REQUEST, sendRequest } from '@/api/client';
+import { OFFICE_REQUEST_OPTIONS, sendRequest } from '@/api/client';
 import { RequestError } from '@/api/errors';
 import type { TicketStatusResult } from './storage/ticketStore';
 
@@ -13,7 +13,7 @@ async function fetchStatus(
   request: Parameters<typeof sendRequest>[0],
 ): Promise<TicketStatusResult> {
   const accountId = request.accountId ?? (await requireAccountId());
-  const { data, headers, status } = await sendRequest({ ...request, ...OFFICE_REQUEST, accountId });
+  const { data, headers, status } = await sendRequest({ ...request, ...OFFICE_REQUEST_OPTIONS, accountId });
   const reply = schema.safeParse(data?.data);
   if (!reply.success) throw new RequestError('unavailable', status);
   return { ...reply.data, accountId, readAt: Date.parse(headers[SERVER_TIME_HEADER]) };

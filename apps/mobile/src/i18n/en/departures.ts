@@ -122,7 +122,7 @@ export const departures = {
     walk: 'Walk {{count}} min to {{station}} first',
     walkAfter: 'Walk {{count}} min at the end',
     partByBus: 'Part by bus',
-    alternative: 'The next way on',
+    alternative: 'Next available connection',
     noAlternative: 'No other way there was found in the next 24 hours. Check with the operator.',
     problem: {
       TightChange:
@@ -220,7 +220,7 @@ export const departures = {
     fromLastKnown: 'From {{station}}, as last known',
     none: 'No recent trains',
     unknown: 'Recent trains are not known',
-    unknownText: 'With no live data, there is no word on what has left {{station}}.',
+    unknownText: 'With no live data, it is not known which trains have left {{station}}.',
     noneText: 'Nothing has left {{station}} in the last 60 minutes.',
   },
   alerts: {
@@ -234,7 +234,7 @@ export const departures = {
     until: 'Until {{time}}',
     current: 'In effect now',
     upcoming: 'Coming up',
-    scope: 'Whose alerts',
+    scope: 'Filter alerts',
     ownTrip: 'Your trip ({{total, number}})',
     ownStation: 'Your station ({{total, number}})',
     others: 'Other lines ({{total, number}})',

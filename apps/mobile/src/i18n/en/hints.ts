@@ -40,7 +40,7 @@ export const hints = {
   },
   alternative: {
     instead: 'Take the {{time}} instead',
-    maySkip: 'The {{time}} is not in doubt',
+    maySkip: 'The {{time}} is a safer choice',
     leaves: 'Leaves {{duration}} later',
     arrives: 'Reaches {{station}} {{duration}} later',
     noLater: 'No time lost',

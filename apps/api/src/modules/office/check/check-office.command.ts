@@ -1,31 +1,31 @@
 import { createInterface } from 'node:readline';
 import { setTimeout as wait } from 'node:timers/promises';
-import { codeField, emailField } from '@rail/shared/schemas/account';
-import { runProgram } from '../../../common/program';
+import { sixDigitCodeField, emailField } from '@rail/shared/schemas/account';
+import { runCliCommand } from '../../../common/program';
 import { readSettings } from '../../../common/settings/settings';
 import { OfficeCheck } from './office-check';
-import { ensure, OfficeProbe } from './office-probe';
+import { assertOfficeContract, OfficeProbe } from './office-probe';
 
 async function askForCode(): Promise<string> {
   console.log('The office has mailed two codes. Type the newer one:');
   const lines = createInterface({ input: process.stdin });
   const { value } = await lines[Symbol.asyncIterator]().next();
   lines.close();
-  const code = codeField.safeParse(value).data;
-  ensure(code, 'Not checked, since no valid code was typed.');
+  const code = sixDigitCodeField.safeParse(value).data;
+  assertOfficeContract(code, 'Not checked, since no valid code was typed.');
   return code;
 }
 
-runProgram(async () => {
+runCliCommand(async () => {
   const [receipt, address, ...rest] = process.argv.slice(2);
   const email = emailField.safeParse(address).data;
-  ensure(
+  assertOfficeContract(
     receipt && email && rest.length === 0,
     'Name a test receipt and its purchase address: check-office RECEIPT EMAIL',
   );
   // No railway, database or mail server is needed here.
   const settings = readSettings({ ...process.env, OPERATOR: 'gtfs', NODE_ENV: undefined });
-  ensure(
+  assertOfficeContract(
     settings.TICKET_OFFICE_URL,
     'Set TICKET_OFFICE_URL to the office, and TICKET_OFFICE_KEY to its key.',
   );
@@ -36,6 +36,6 @@ runProgram(async () => {
     console.log(failure ? `FAIL  ${name}: ${failure}` : `ok    ${name}`);
     if (failure) failed.push(name);
   }
-  ensure(failed.length === 0, `The office failed these checks: ${failed.join(', ')}.`);
+  assertOfficeContract(failed.length === 0, `The office failed these checks: ${failed.join(', ')}.`);
   console.log('The office passed every check.');
 });

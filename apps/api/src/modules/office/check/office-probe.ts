@@ -4,7 +4,7 @@ import type { OfficePath, OfficeReply, OfficeRequest, OfficeTicket } from '../of
 import { parseOfficeReply } from '../office-reply';
 
 /** Ends a check, with what the office did wrong. The message never quotes a barcode or an address. */
-export function ensure(condition: unknown, failure: string): asserts condition {
+export function assertOfficeContract(condition: unknown, failure: string): asserts condition {
   if (!condition) throw new Error(failure);
 }
 
@@ -21,7 +21,7 @@ export class OfficeProbe {
     });
     const { value, invalidFields } = parseOfficeReply(path, sent);
     for (const field of invalidFields) this.invalidFields.add(`${path} ${field}`);
-    ensure(
+    assertOfficeContract(
       value,
       `The reply to ${path} cannot be read. Invalid fields: ${invalidFields.join(', ')}.`,
     );
@@ -34,7 +34,7 @@ export class OfficeProbe {
       operatorTicketIds: [operatorTicketId],
     });
     const ticket = tickets.find((each) => each.operatorTicketId === operatorTicketId);
-    ensure(ticket, `/tickets/status left out ticket ${operatorTicketId}.`);
+    assertOfficeContract(ticket, `/tickets/status left out ticket ${operatorTicketId}.`);
     return { ticket, officeMs: Date.parse(asOf) };
   }
 
@@ -42,7 +42,7 @@ export class OfficeProbe {
     const deadline = new Date(deadlineMs).toISOString();
     const { tickets } = await this.request('/tickets/activate', { operatorTicketId, deadline });
     const ticket = tickets.find((each) => each.operatorTicketId === operatorTicketId);
-    ensure(ticket, `The reply to /tickets/activate left out ticket ${operatorTicketId}.`);
+    assertOfficeContract(ticket, `The reply to /tickets/activate left out ticket ${operatorTicketId}.`);
     return ticket;
   }
 
@@ -55,7 +55,7 @@ export class OfficeProbe {
       () => 200,
       (error: unknown) => (axios.isAxiosError(error) ? error.status : undefined),
     );
-    ensure(
+    assertOfficeContract(
       status === 401 || status === 403,
       `A call with ${key ? 'a wrong' : 'no'} key got ${status ?? 'no answer'}, not 401 or 403.`,
     );

@@ -1,4 +1,4 @@
-import { LIMITS } from './limits';
+import { GTFS_FEED_LIMITS } from './limits';
 
 const MAX_LISTED = 20;
 
@@ -19,8 +19,8 @@ export class BadRows {
   add({ message }: RowError, isLoss = true): void {
     const list = isLoss ? this.losses : this.others;
     if (list.length < MAX_LISTED) list.push(message);
-    if ((this.count += 1) > LIMITS.badRows) {
-      throw new Error(`The feed has over ${LIMITS.badRows} bad rows. ${message}`);
+    if ((this.count += 1) > GTFS_FEED_LIMITS.badRows) {
+      throw new Error(`The feed has over ${GTFS_FEED_LIMITS.badRows} bad rows. ${message}`);
     }
   }
 
@@ -30,9 +30,9 @@ export class BadRows {
   }
 
   /** Refuses an edition in which bad rows have spoiled more than a few of the trips or stops. */
-  checkLoss(what: string, spoiled: number, total: number): void {
-    if (spoiled <= Math.max(LIMITS.spoiledCount, total * LIMITS.spoiledShare)) return;
-    throw this.refusal(`Bad rows spoil ${spoiled} of ${total} ${what}.`);
+  checkLoss(what: string, invalidCount: number, total: number): void {
+    if (invalidCount <= Math.max(GTFS_FEED_LIMITS.invalidCount, total * GTFS_FEED_LIMITS.invalidShare)) return;
+    throw this.refusal(`Bad rows spoil ${invalidCount} of ${total} ${what}.`);
   }
 
   warnings(): string[] {

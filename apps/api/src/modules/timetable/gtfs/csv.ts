@@ -1,11 +1,11 @@
 import Papa from 'papaparse';
-import { LIMITS } from './limits';
+import { GTFS_FEED_LIMITS } from './limits';
 
 const PIECE_BYTES = 32_768;
 const QUOTED = String.raw`[^\S\n]*("[^"]*(?:""[^"]*)*")[^\S\n]*`;
 const FIELD = `(?:${QUOTED}|[^",\\n]*)`;
 /** A row whose quotes are all in place. */
-const SOUND_ROW = new RegExp(`(?:${FIELD},)*${FIELD}\\n`, 'y');
+const WELL_FORMED_ROW = new RegExp(`(?:${FIELD},)*${FIELD}\\n`, 'y');
 const PADDED_FIELD = new RegExp(`(?<=^|[,\\n])${QUOTED}`, 'g');
 
 /** `hasStrayQuote` marks a line that is not proper CSV, and was split at each of its commas. */
@@ -19,7 +19,7 @@ export async function readCsv(
 ): Promise<void> {
   let line = 1;
 
-  function parseSoundRows(rows: string): void {
+  function parseWellFormedRows(rows: string): void {
     if (!rows.includes('"')) return splitPlainRows(rows, (fields) => onRow(fields, line++));
     // Papa Parse reads a quote after a space as text, which shifts the columns.
     const unpadded = rows.replace(PADDED_FIELD, '$1');
@@ -34,14 +34,14 @@ export async function readCsv(
   /** Returns the end of the text, where more is needed to make a row of it. */
   function parse(text: string, isLast: boolean): string {
     for (let rest = text; ;) {
-      const end = endOfSoundRows(rest);
-      parseSoundRows(rest.slice(0, end));
+      const end = endOfWellFormedRows(rest);
+      parseWellFormedRows(rest.slice(0, end));
       rest = rest.slice(end);
-      if (!rest || (!isLast && rest.length <= LIMITS.rowCharacters)) return rest;
+      if (!rest || (!isLast && rest.length <= GTFS_FEED_LIMITS.rowCharacters)) return rest;
       const lineEnd = rest.indexOf('\n');
       if (lineEnd < 0) {
         throw new Error(
-          `${file} line ${line}: the row is over ${LIMITS.rowCharacters} characters.`,
+          `${file} line ${line}: the row is over ${GTFS_FEED_LIMITS.rowCharacters} characters.`,
         );
       }
       const fields = rest.slice(0, lineEnd).split(',');
@@ -77,13 +77,13 @@ function splitPlainRows(text: string, onRow: (fields: string[]) => void): void {
 }
 
 /** Where the first row that is unfinished, or has a stray quote, starts. */
-function endOfSoundRows(text: string): number {
-  for (let end = 0; ; end = SOUND_ROW.lastIndex) {
+function endOfWellFormedRows(text: string): number {
+  for (let end = 0; ; end = WELL_FORMED_ROW.lastIndex) {
     const quote = text.indexOf('"', end);
     if (quote < 0) return text.lastIndexOf('\n') + 1;
     const rowStart = text.lastIndexOf('\n', quote) + 1;
-    SOUND_ROW.lastIndex = rowStart;
-    if (!SOUND_ROW.test(text)) return rowStart;
+    WELL_FORMED_ROW.lastIndex = rowStart;
+    if (!WELL_FORMED_ROW.test(text)) return rowStart;
   }
 }
 

@@ -6,8 +6,8 @@ import { buffer } from 'node:stream/consumers';
 import { promisify } from 'node:util';
 import { crc32, createInflateRaw } from 'node:zlib';
 import { fromBuffer, type Entry, type Options, type ZipFile } from 'yauzl';
-import { isUrl, readSource } from '../../../common/read-source';
-import { LIMITS } from './limits';
+import { isUrl, readFileOrUrl } from '../../../common/read-source';
+import { GTFS_FEED_LIMITS } from './limits';
 
 /** A zip's number for the usual compression method. */
 const DEFLATE = 8;
@@ -28,12 +28,12 @@ export async function openFeed(
   headers?: Record<string, string>,
 ): Promise<FeedFiles> {
   const isFolder = !isUrl(source) && (await stat(source).catch(() => null))?.isDirectory();
-  const limits = { maxBytes: LIMITS.zipBytes, timeoutMs: LIMITS.downloadMs, headers };
-  let files = isFolder ? await listFolder(source) : await listZip(await readSource(source, limits));
+  const limits = { maxBytes: GTFS_FEED_LIMITS.zipBytes, timeoutMs: GTFS_FEED_LIMITS.downloadMs, headers };
+  let files = isFolder ? await listFolder(source) : await listZip(await readFileOrUrl(source, limits));
   const zips = files.filter(({ path }) => /\.zip$/i.test(path));
   if (zips.length > 0 && (innerZip || feedFolders(files).length === 0)) {
     const chosen = chooseZip(zips, innerZip);
-    checkSize(chosen, LIMITS.zipBytes);
+    checkSize(chosen, GTFS_FEED_LIMITS.zipBytes);
     files = await listZip(await buffer(chosen.open()));
   }
 
@@ -45,7 +45,7 @@ export async function openFeed(
   const feedFiles = files.filter(
     ({ path }) => posix.dirname(path) === folder && path.endsWith('.txt'),
   );
-  feedFiles.forEach((file) => checkSize(file, LIMITS.fileBytes));
+  feedFiles.forEach((file) => checkSize(file, GTFS_FEED_LIMITS.fileBytes));
   return new Map(feedFiles.map((file) => [posix.basename(file.path), file]));
 }
 
@@ -88,7 +88,7 @@ async function listZip(bytes: Buffer): Promise<FeedFile[]> {
   let zip: ZipFile;
   try {
     zip = await promisify<Buffer, Options, ZipFile>(fromBuffer)(bytes, { lazyEntries: true });
-    if (zip.entryCount > LIMITS.entries) throw new Error(`over ${LIMITS.entries} entries`);
+    if (zip.entryCount > GTFS_FEED_LIMITS.entries) throw new Error(`over ${GTFS_FEED_LIMITS.entries} entries`);
     await new Promise((resolve, reject) => {
       zip.on('entry', (entry: Entry) => entries.push(entry) && zip.readEntry());
       zip.on('end', resolve).on('error', reject).readEntry();
@@ -118,9 +118,9 @@ async function openZipEntry(zip: ZipFile, entry: Entry): Promise<AsyncIterable<B
 async function* readZipEntry(zip: ZipFile, entry: Entry): AsyncGenerator<Buffer> {
   const { fileName, compressedSize, uncompressedSize } = entry;
   if (
-    uncompressedSize > Math.max(LIMITS.ratioFromBytes, compressedSize * LIMITS.compressionRatio)
+    uncompressedSize > Math.max(GTFS_FEED_LIMITS.ratioFromBytes, compressedSize * GTFS_FEED_LIMITS.compressionRatio)
   ) {
-    throw new Error(`${fileName} unpacks to over ${LIMITS.compressionRatio} times its size.`);
+    throw new Error(`${fileName} unpacks to over ${GTFS_FEED_LIMITS.compressionRatio} times its size.`);
   }
   try {
     let [size, checksum] = [0, 0];

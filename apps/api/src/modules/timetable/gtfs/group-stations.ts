@@ -1,9 +1,9 @@
 import type { Line, Station } from '@rail/shared/schemas/stations';
 import { addToGroup, groupBy } from '../../../domain/group-by';
 import type { Dialect } from '../../../domain/timetable/dialect';
-import { isNearby, stationNameKey, withoutPlatform } from '../../../domain/timetable/same-station';
+import { areStopsNearby, stationNameKey, stripPlatformSuffix } from '../../../domain/timetable/same-station';
 import { isoInZone, timeZoneName } from '../../../domain/timetable/time-zone';
-import { LIMITS } from './limits';
+import { GTFS_FEED_LIMITS } from './limits';
 import type { FeedStop } from './read-stops';
 
 /** The stops that riders know as one station. */
@@ -33,9 +33,9 @@ export function groupStops(stops: FeedStop[], used: Set<FeedStop>, dialect: Dial
     // The lowest id names a group, so that the order of the file does not matter.
     for (const top of tops.sort((a, b) => rank(a) - rank(b) || byId.compare(a.id, b.id))) {
       const { id, name } = dialect.station(top);
-      const nearby = top.isStation ? undefined : inUse.find(({ main }) => isNearby(main, top));
+      const nearby = top.isStation ? undefined : inUse.find(({ main }) => areStopsNearby(main, top));
       const group = groups.get(id) ?? nearby ?? { id, name, main: top, stops: [] };
-      if (group === nearby && usedTops.has(top)) group.name = withoutPlatform(group.name);
+      if (group === nearby && usedTops.has(top)) group.name = stripPlatformSuffix(group.name);
       if (usedTops.has(top) && !usedTops.has(group.main)) group.main = top;
       if (group.main === top && usedTops.has(top)) inUse.push(group);
       groups.set(group.id, group);
@@ -91,7 +91,7 @@ export function servedStations(groupOfStop: StopGroup[], facts: StationFacts): S
       lon: main.lon,
       lineIds: lines.filter((line) => lineIds.has(line.id)).map((line) => line.id),
       ...(otherIds.length > 0 && { otherIds }),
-      ...(aliases.length > 0 && { aliases: aliases.slice(0, LIMITS.aliasesOfStation) }),
+      ...(aliases.length > 0 && { aliases: aliases.slice(0, GTFS_FEED_LIMITS.aliasesOfStation) }),
       ...(stepFree !== undefined && otherwise.length === 0 && { stepFree }),
       ...(spansZones && { timeZone: zoneOf(group), timeZoneName: timeZoneName(zoneOf(group)) }),
     };

@@ -1,9 +1,9 @@
 import { groupBy } from '../../../domain/group-by';
-import { BUS, DROP_OFF, NONE, PICK_UP } from '../../../domain/timetable/packed';
-import { LIMITS } from './limits';
-import { IN_SEAT, NOT_IN_SEAT, type FeedTransfer } from './read-transfers';
+import { TRIP_FLAG_BUS, ACCESS_DROP_OFF, NO_INDEX, ACCESS_PICK_UP } from '../../../domain/timetable/packed';
+import { GTFS_FEED_LIMITS } from './limits';
+import { TRANSFER_IN_SEAT, TRANSFER_NOT_IN_SEAT, type FeedTransfer } from './read-transfers';
 import type { FeedTrip } from './read-trips';
-import { concatStops, DAY_SECONDS, type Combiner, type TrainBuilder } from './trains';
+import { concatStops, DAY_SECONDS, type TrainCombiner, type TrainBuilder } from './trains';
 
 /** The longest wait between two trips that only their block and number link. */
 const MAX_BLOCK_WAIT_SECONDS = 3600;
@@ -24,21 +24,21 @@ export function joinThroughTrains(
     // A trip that seems to leave before the other arrives is the next service day's.
     const daysApart = Math.max(0, Math.ceil(-wait / DAY_SECONDS));
     const reverses = a.route === b.route && a.direction + b.direction === 1;
-    if (wait + daysApart * DAY_SECONDS > maxWait || reverses || (a.flags ^ b.flags) & BUS) return;
+    if (wait + daysApart * DAY_SECONDS > maxWait || reverses || (a.flags ^ b.flags) & TRIP_FLAG_BUS) return;
     builder.combine(a, b, daysApart, continueAs);
   }
 
-  const running = new Set(transfers.some(({ type }) => type >= IN_SEAT) ? trips : []);
+  const running = new Set(transfers.some(({ type }) => type >= TRANSFER_IN_SEAT) ? trips : []);
   const links = transfers
-    .filter(({ type }) => type >= IN_SEAT)
+    .filter(({ type }) => type >= TRANSFER_IN_SEAT)
     .map(({ from, to, type }) => ({ a: from.trip!, b: to.trip!, type }))
     .filter(({ a, b }) => running.has(a) && running.has(b))
     // Where a train divides, the portion that keeps the number is the one that goes on.
     .sort((x, y) => Number(y.a.number === y.b.number) - Number(x.a.number === x.b.number));
-  for (const { a, b, type } of links) if (type === IN_SEAT) link(a, b, MAX_IN_SEAT_WAIT_SECONDS);
+  for (const { a, b, type } of links) if (type === TRANSFER_IN_SEAT) link(a, b, MAX_IN_SEAT_WAIT_SECONDS);
 
   const forbidden = new Set(
-    links.filter(({ type }) => type === NOT_IN_SEAT).map(({ a, b }) => `${a.index} ${b.index}`),
+    links.filter(({ type }) => type === TRANSFER_NOT_IN_SEAT).map(({ a, b }) => `${a.index} ${b.index}`),
   );
   const inBlocks = trips.filter(({ blockId, number }) => blockId && number);
   const keyAt = ({ blockId, number }: FeedTrip, row: number): string =>
@@ -51,12 +51,12 @@ export function joinThroughTrains(
   }
 }
 
-const continueAs: Combiner = (first, second) => {
+const continueAs: TrainCombiner = (first, second) => {
   const [end, start] = [first.stops.at(-1)!, second.stops[0]!];
   const onward = second.stops.slice(1);
   const visited = new Set(first.stops.map(({ stationId }) => stationId));
   const turnsBack = onward.some(({ stationId }) => visited.has(stationId));
-  const isTooLong = onward.at(-1)!.departure > LIMITS.hours * 3600;
+  const isTooLong = onward.at(-1)!.departure > GTFS_FEED_LIMITS.hours * 3600;
   if (
     end.stationId !== start.stationId ||
     start.departure < end.arrival ||
@@ -69,8 +69,8 @@ const continueAs: Combiner = (first, second) => {
     ...start,
     seq: end.seq,
     arrival: end.arrival,
-    access: (end.access & DROP_OFF) | (start.access & PICK_UP),
-    details: start.details === NONE ? end.details : start.details,
+    access: (end.access & ACCESS_DROP_OFF) | (start.access & ACCESS_PICK_UP),
+    details: start.details === NO_INDEX ? end.details : start.details,
   };
   return [
     {

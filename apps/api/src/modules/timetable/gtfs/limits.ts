@@ -1,6 +1,6 @@
 const MB = 1_000_000;
 
-export const LIMITS = {
+export const GTFS_FEED_LIMITS = {
   downloadMs: 120_000,
   /** The download and all the reading after it. */
   readMs: 600_000,
@@ -25,8 +25,8 @@ export const LIMITS = {
   /** Rules of `transfers.txt`, once stations and repeated trips are expanded. */
   transferRules: 2_000_000,
   /** Bad rows may spoil this many trips or stops, or this share of them if that is more. */
-  spoiledCount: 8,
-  spoiledShare: 0.1,
+  invalidCount: 8,
+  invalidShare: 0.1,
   badRows: 500_000,
   /** A station's further aliases are left out. */
   aliasesOfStation: 20,

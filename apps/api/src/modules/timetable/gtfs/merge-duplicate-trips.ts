@@ -1,9 +1,9 @@
 import { addToGroup, groupBy } from '../../../domain/group-by';
-import { busiestDayTotal, intersection } from '../../../domain/timetable/day-set';
-import { BUS, PICK_UP } from '../../../domain/timetable/packed';
+import { busiestDayTotal, intersectDaySets } from '../../../domain/timetable/day-set';
+import { TRIP_FLAG_BUS, ACCESS_PICK_UP } from '../../../domain/timetable/packed';
 import { isSameStopTime } from '../../../domain/timetable/run-parts';
 import type { FeedTrip } from './read-trips';
-import { concatStops, type Combiner, type TrainBuilder, type TrainStop } from './trains';
+import { concatStops, type TrainCombiner, type TrainBuilder, type TrainStop } from './trains';
 
 /** Makes one train of trips that have the same number, and share stops at the same times. */
 export function mergeDuplicateTrips(builder: TrainBuilder, trips: FeedTrip[]): void {
@@ -12,7 +12,7 @@ export function mergeDuplicateTrips(builder: TrainBuilder, trips: FeedTrip[]): v
     const days = namesakes.map((trip) => trip.days!);
     if (busiestDayTotal(days, Array(days.length).fill(1)) < 2) continue;
     const pairs = findOverlaps(builder, namesakes);
-    for (const combiner of [absorb, extend, convergeWith]) {
+    for (const combiner of [mergeContainedTrip, extend, combineConvergingTrips]) {
       for (const [a, b] of pairs) builder.combine(a, b, 0, combiner);
     }
   }
@@ -22,7 +22,7 @@ export function mergeDuplicateTrips(builder: TrainBuilder, trips: FeedTrip[]): v
 function findOverlaps(builder: TrainBuilder, trips: FeedTrip[]): [FeedTrip, FeedTrip][] {
   const keysAt = ({ flags }: FeedTrip, row: number): string[] => {
     const { stationId, arrival, departure } = builder.stopAt(row);
-    return [...new Set([arrival, departure])].map((time) => `${flags & BUS} ${time} ${stationId}`);
+    return [...new Set([arrival, departure])].map((time) => `${flags & TRIP_FLAG_BUS} ${time} ${stationId}`);
   };
   const ending = new Map<string, FeedTrip[]>();
   for (const trip of trips) {
@@ -32,7 +32,7 @@ function findOverlaps(builder: TrainBuilder, trips: FeedTrip[]): [FeedTrip, Feed
     const rows = Array.from({ length: b.end - b.start - 1 }, (_, at) => b.start + 1 + at);
     const found = rows.flatMap((row) => keysAt(b, row)).flatMap((key) => ending.get(key) ?? []);
     return [...new Set(found)]
-      .filter((a) => a !== b && intersection(a.days!, b.days!).length > 0)
+      .filter((a) => a !== b && intersectDaySets(a.days!, b.days!).length > 0)
       .map((a): [FeedTrip, FeedTrip] => [a, b]);
   });
 }
@@ -57,7 +57,7 @@ function withAccessOf(stops: TrainStop[], others: TrainStop[], shared: number[])
 }
 
 /** The first is only a stretch of the second. */
-const absorb: Combiner = (first, second) => {
+const mergeContainedTrip: TrainCombiner = (first, second) => {
   const shared = sharedEnding(first.stops, second.stops);
   if (shared.length < first.stops.length) return [];
   const stops = withAccessOf(first.stops, second.stops, shared);
@@ -65,7 +65,7 @@ const absorb: Combiner = (first, second) => {
 };
 
 /** The first ends with the stretch that the second starts with. */
-const extend: Combiner = (first, second) => {
+const extend: TrainCombiner = (first, second) => {
   const shared = sharedEnding(first.stops, second.stops);
   if (shared.length < 2 || shared[0] !== 0) return [];
   const [start, ...onward] = withAccessOf(first.stops, second.stops, shared);
@@ -79,16 +79,16 @@ const extend: Combiner = (first, second) => {
  * They come from different stations and go on as one. Both stay, so that each origin has its direct
  * train, but only the second takes riders on along the shared stretch.
  */
-const convergeWith: Combiner = (first, second) => {
+const combineConvergingTrips: TrainCombiner = (first, second) => {
   const shared = sharedEnding(first.stops, second.stops);
   const from = first.stops.length - shared.length;
   const isDoubled = ({ access }: TrainStop, at: number): boolean =>
     at >= from &&
     at < first.stops.length - 1 &&
-    !!(access & second.stops[shared[at - from]!]!.access & PICK_UP);
+    !!(access & second.stops[shared[at - from]!]!.access & ACCESS_PICK_UP);
   if (!first.stops.some(isDoubled)) return [];
   const stops = first.stops.map((stop, at) =>
-    isDoubled(stop, at) ? { ...stop, access: stop.access & ~PICK_UP } : stop,
+    isDoubled(stop, at) ? { ...stop, access: stop.access & ~ACCESS_PICK_UP } : stop,
   );
   return [{ ...first, stops }, second];
 };

@@ -1,9 +1,9 @@
-import { withIndexes } from '../../../domain/timetable/build-indexes';
+import { withTimetableIndexes } from '../../../domain/timetable/build-indexes';
 import type { Dialect } from '../../../domain/timetable/dialect';
-import type { LoadReport, PackedTimetable } from '../../../domain/timetable/packed';
+import type { TimetableLoadReport, PackedTimetable } from '../../../domain/timetable/packed';
 import { groupStops, servedStations } from './group-stations';
 import { joinThroughTrains } from './join-through-trains';
-import { LIMITS } from './limits';
+import { GTFS_FEED_LIMITS } from './limits';
 import { mergeDuplicateTrips } from './merge-duplicate-trips';
 import { packTrips } from './pack-trips';
 import { StringPool } from './packing';
@@ -40,8 +40,8 @@ export async function packFeed(
   if (running.length === 0) {
     throw badRows.refusal('No rail trip in trips.txt has both a service date and two stop times.');
   }
-  const soundTrips = trips.listed.filter(({ id }) => !trips.spoiled.has(id));
-  badRows.checkLoss('trips', trips.spoiled.size, trips.spoiled.size + soundTrips.length);
+  const validTrips = trips.listed.filter(({ id }) => !trips.invalidIds.has(id));
+  badRows.checkLoss('trips', trips.invalidIds.size, trips.invalidIds.size + validTrips.length);
 
   const servedRoutes = [...routes.values()].filter((route) => route !== null);
   const usedRoutes = new Set(running.map(({ route }) => route));
@@ -64,7 +64,7 @@ export async function packFeed(
 
   const { wallClockTimes } = dialect;
   const { firstDate } = packedTrips;
-  return withIndexes({
+  return withTimetableIndexes({
     edition: tables.digest([routeTypes, wallClockTimes, [...dialect.aliases]]),
     ...agency,
     wallClockTimes,
@@ -82,7 +82,7 @@ export async function packFeed(
     texts: texts.finish(),
     ...shapes,
     shapeIdsByLine: shapesByUse(running.filter(({ shapeId }) => shapeBounds.has(shapeId))),
-    report: reportOf([...badRows.warnings(), ...leftOut], trips, soundTrips),
+    report: reportOf([...badRows.warnings(), ...leftOut], trips, validTrips),
   });
 }
 
@@ -101,12 +101,12 @@ function linesByStop(
   return lines;
 }
 
-function reportOf(warnings: string[], { listed }: FeedTrips, sound: FeedTrip[]): LoadReport {
+function reportOf(warnings: string[], { listed }: FeedTrips, sound: FeedTrip[]): TimetableLoadReport {
   const empty = sound.filter((trip) => !hasStopTimes(trip));
   const emptyWarning = `stop_times.txt has under two stops for ${empty.length} of ${listed.length} trips.`;
   // A few such trips are no sign of damage, unless they are most of a small railway's.
   const shareOf = ({ length }: FeedTrip[]): number =>
-    length > Math.min(LIMITS.spoiledCount, listed.length / 2) ? length / listed.length : 0;
+    length > Math.min(GTFS_FEED_LIMITS.invalidCount, listed.length / 2) ? length / listed.length : 0;
   return {
     warnings: empty.length > 0 ? [...warnings, emptyWarning] : warnings,
     shareWithoutStopTimes: shareOf(empty),

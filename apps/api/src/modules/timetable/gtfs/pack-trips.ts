@@ -1,12 +1,12 @@
 import { addToGroup } from '../../../domain/group-by';
-import { busiestDayTotal, dayRange, type DaySet } from '../../../domain/timetable/day-set';
+import { busiestDayTotal, daySetRange, type DaySet } from '../../../domain/timetable/day-set';
 import type { Dialect } from '../../../domain/timetable/dialect';
-import { NONE, STOP_TIME_COLUMNS, TRIP_COLUMNS } from '../../../domain/timetable/packed';
+import { NO_INDEX, STOP_TIME_COLUMNS, TRIP_COLUMNS } from '../../../domain/timetable/packed';
 import { PART_COLUMNS, type PackedTimetable } from '../../../domain/timetable/packed';
 import { shiftDate } from '../../../domain/timetable/time-zone';
 import type { StopGroup } from './group-stations';
-import { LIMITS } from './limits';
-import { NumberTable, type StringPool } from './packing';
+import { GTFS_FEED_LIMITS } from './limits';
+import { GrowableIntTable, type StringPool } from './packing';
 import type { FeedTrip } from './read-trips';
 import { DAY_SECONDS, type Train, type TrainBuilder } from './trains';
 
@@ -32,7 +32,7 @@ export function packTrips(
 ): PackedTrips & { rowsOfTrip(trip: FeedTrip): number[] } {
   const trains = builder.combinedTrains();
   const stopTimes = withStopsOf(trains, feed.stopTimes);
-  const [trips, parts] = [new NumberTable(TRIP_COLUMNS), new NumberTable(PART_COLUMNS)];
+  const [trips, parts] = [new GrowableIntTable(TRIP_COLUMNS), new GrowableIntTable(PART_COLUMNS)];
   const services = new Map<DaySet, number>();
   const headsigns = new Set(feedTrips.map(({ headsign }) => headsign));
   const destinations = new Map([...headsigns].map((it) => [it, it && dialect.destination(it)]));
@@ -57,7 +57,7 @@ export function packTrips(
       texts.indexOf(trip.id),
       texts.indexOf(trip.number),
       texts.indexOf(destinations.get(trip.headsign) || groupOfStop[stopTimes.stop[end - 1]!]!.name),
-      shapeBounds.has(trip.shapeId) ? texts.indexOf(trip.shapeId) : NONE,
+      shapeBounds.has(trip.shapeId) ? texts.indexOf(trip.shapeId) : NO_INDEX,
       start,
       end - start,
       shift,
@@ -143,12 +143,12 @@ function checkBusiestDay({
       `trips.txt and frequencies.txt make ${total} ${what} on one day. The limit is ${most}.`,
     );
   }
-  check('trains', LIMITS.trainsPerDay, () => 1);
-  check('stop times', LIMITS.stopTimesPerDay, (trip) => trips.stopTimeCount[trip]!);
+  check('trains', GTFS_FEED_LIMITS.trainsPerDay, () => 1);
+  check('stop times', GTFS_FEED_LIMITS.stopTimesPerDay, (trip) => trips.stopTimeCount[trip]!);
 }
 
 function dateRangeOf(services: DaySet[]): Pick<PackedTrips, 'firstDate' | 'lastDate'> {
-  const [first, last] = dayRange(services.flat());
+  const [first, last] = daySetRange(services.flat());
   if (first > last) throw new Error('No train runs on any date of the calendar files.');
   return { firstDate: shiftDate('1970-01-01', first), lastDate: shiftDate('1970-01-01', last) };
 }

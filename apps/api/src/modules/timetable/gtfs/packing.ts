@@ -1,7 +1,7 @@
-import { NONE, type Columns, type PackedTimetable } from '../../../domain/timetable/packed';
+import { NO_INDEX, type PackedColumns, type PackedTimetable } from '../../../domain/timetable/packed';
 
 /** A table of whole numbers that grows by the row, outside the JavaScript heap. */
-export class NumberTable<const Names extends readonly string[]> {
+export class GrowableIntTable<const Names extends readonly string[]> {
   length = 0;
   private columns: Int32Array[];
 
@@ -23,7 +23,7 @@ export class NumberTable<const Names extends readonly string[]> {
   }
 
   /** Gives up the columns, cut to size and, if asked, sorted by one column and then another. */
-  finish(...sortBy: [] | [Names[number], Names[number]]): Columns<Names> {
+  finish(...sortBy: [] | [Names[number], Names[number]]): PackedColumns<Names> {
     const [major, minor] = sortBy.map((name) => this.columns[this.names.indexOf(name)]!);
     const order = new Int32Array(this.length).map((_, row) => row);
     if (major && minor) {
@@ -32,7 +32,7 @@ export class NumberTable<const Names extends readonly string[]> {
       if (order.some((row) => row > 0 && compare(row - 1, row) > 0)) order.sort(compare);
     }
     const finished = this.names.map((name) => [name, pick(this.columns.shift()!, order)]);
-    return Object.fromEntries(finished) as Columns<Names>;
+    return Object.fromEntries(finished) as PackedColumns<Names>;
   }
 }
 
@@ -56,7 +56,7 @@ export class StringPool {
   private readonly indexes = new Map<string, number>();
 
   indexOf(text: string): number {
-    if (!text) return NONE;
+    if (!text) return NO_INDEX;
     if (!this.indexes.has(text)) this.indexes.set(text, this.indexes.size);
     return this.indexes.get(text)!;
   }

@@ -2,7 +2,7 @@ import type { Line } from '@rail/shared/schemas/stations';
 import { addToGroup, groupBy } from '../../../domain/group-by';
 import type { Dialect } from '../../../domain/timetable/dialect';
 import { isTimeZone } from '../../../domain/timetable/time-zone';
-import type { Mode } from '../../../domain/timetable/timetable';
+import type { ServiceMode } from '../../../domain/timetable/timetable';
 import { toTitleCase } from '../../../domain/timetable/title-case';
 import type { FeedTables } from './tables';
 
@@ -19,7 +19,7 @@ export interface FeedRoute {
   index: number;
   id: string;
   agencyId: string;
-  mode: Mode;
+  mode: ServiceMode;
   line: Line;
 }
 

@@ -1,5 +1,5 @@
 import type { PackedTimetable } from '../../../domain/timetable/packed';
-import { NumberTable, equalValueRanges } from './packing';
+import { GrowableIntTable, equalValueRanges } from './packing';
 import type { FeedTables } from './tables';
 
 /** Whole ten-millionths of a degree fit 32 bits. */
@@ -11,7 +11,7 @@ export async function readShapes(
   wanted: string[],
 ): Promise<Pick<PackedTimetable, 'shapePoints' | 'shapeBounds'>> {
   const indexes = new Map(wanted.map((id, index) => [id, index]));
-  const table = new NumberTable(['shape', 'seq', 'lat', 'lon']);
+  const table = new GrowableIntTable(['shape', 'seq', 'lat', 'lon']);
   const columns = ['shape_id', 'shape_pt_lat', 'shape_pt_lon', 'shape_pt_sequence'];
   await tables.readExtra('shapes.txt', columns, (row) => {
     const shape = indexes.get(row.required('shape_id'));

@@ -1,12 +1,12 @@
 import type { Dialect } from '../../../domain/timetable/dialect';
-import { BUS, DROP_OFF, NONE, PICK_UP, STOP_TIME_COLUMNS } from '../../../domain/timetable/packed';
-import type { Columns, PackedTimetable } from '../../../domain/timetable/packed';
+import { TRIP_FLAG_BUS, ACCESS_DROP_OFF, NO_INDEX, ACCESS_PICK_UP, STOP_TIME_COLUMNS } from '../../../domain/timetable/packed';
+import type { PackedColumns, PackedTimetable } from '../../../domain/timetable/packed';
 import { RowError } from './bad-rows';
-import { equalValueRanges, NumberTable, type StringPool } from './packing';
-import { DetailsPool, readNotes } from './read-notes';
+import { equalValueRanges, GrowableIntTable, type StringPool } from './packing';
+import { StopTimeDetailsPool, readFootnotes } from './read-notes';
 import type { FeedStop } from './read-stops';
 import type { FeedTrip, FeedTrips } from './read-trips';
-import type { Row } from './row';
+import type { GtfsRow } from './row';
 import type { FeedTables } from './tables';
 
 const FILE = 'stop_times.txt';
@@ -14,7 +14,7 @@ const COLUMNS = [...STOP_TIME_COLUMNS, 'trip', 'line'] as const;
 /** Of `pickup_type` and `drop_off_type`. Higher types mean that the rider has to ask. */
 const NOT_AVAILABLE = 1;
 
-type FeedStopTimes = Columns<typeof COLUMNS>;
+type FeedStopTimes = PackedColumns<typeof COLUMNS>;
 
 interface StopTimeLookups {
   dialect: Dialect;
@@ -31,13 +31,13 @@ export async function readStopTimes(
   tables: FeedTables,
   { dialect, trips, stops, texts }: StopTimeLookups,
 ): Promise<Pick<PackedTimetable, 'stopTimes' | 'details'> & { unknownStops: number }> {
-  const notes = await readNotes(tables, dialect);
-  const [table, details] = [new NumberTable(COLUMNS), new DetailsPool()];
+  const notes = await readFootnotes(tables, dialect);
+  const [table, details] = [new GrowableIntTable(COLUMNS), new StopTimeDetailsPool()];
   const unknownStops = new Set<string>();
 
-  const previous = { trip: NONE, seq: NONE, stop: NONE };
+  const previous = { trip: NO_INDEX, seq: NO_INDEX, stop: NO_INDEX };
 
-  function addStopTime(row: Row, trip: FeedTrip, stop: FeedStop): void {
+  function addStopTime(row: GtfsRow, trip: FeedTrip, stop: FeedStop): void {
     const seq = row.integer('stop_sequence', 2 ** 31 - 1);
     if (seq === previous.seq && stop.index === previous.stop && trip.index === previous.trip) {
       return row.ignore('stop_sequence', 'unique');
@@ -45,21 +45,21 @@ export async function readStopTimes(
     previous.trip = trip.index;
     previous.seq = seq;
     previous.stop = stop.index;
-    const arrival = row.time('arrival_time', NONE);
+    const arrival = row.time('arrival_time', NO_INDEX);
     const departure = row.time('departure_time', arrival);
     const headsign = row.name('stop_headsign');
     const pickUp = row.code('pickup_type', 3, 0);
     const dropOff = row.code('drop_off_type', 3, 0);
     const note = notes.get(row.text('note_id'));
-    if (note?.isBus) trip.flags |= BUS;
+    if (note?.isBus) trip.flags |= TRIP_FLAG_BUS;
     const isFlagStop = pickUp > NOT_AVAILABLE || dropOff > NOT_AVAILABLE;
     table.add(
       seq,
       stop.index,
-      arrival === NONE ? departure : arrival,
+      arrival === NO_INDEX ? departure : arrival,
       departure,
-      (pickUp === NOT_AVAILABLE ? 0 : PICK_UP) | (dropOff === NOT_AVAILABLE ? 0 : DROP_OFF),
-      headsign ? texts.indexOf(dialect.destination(headsign)) : NONE,
+      (pickUp === NOT_AVAILABLE ? 0 : ACCESS_PICK_UP) | (dropOff === NOT_AVAILABLE ? 0 : ACCESS_DROP_OFF),
+      headsign ? texts.indexOf(dialect.destination(headsign)) : NO_INDEX,
       details.indexOf(row.text('track') || stop.platform, note, isFlagStop),
       trip.index,
       row.line,
@@ -74,7 +74,7 @@ export async function readStopTimes(
     // An unknown trip or stop is one fault, however many rows name it.
     if (trip === undefined) {
       trips.byId.set(tripId, null);
-      trips.spoiled.add(tripId);
+      trips.invalidIds.add(tripId);
       throw row.invalid('trip_id', 'in trips.txt');
     }
     if (!trip) return;
@@ -87,7 +87,7 @@ export async function readStopTimes(
     try {
       addStopTime(row, trip, stop);
     } catch (error) {
-      trips.spoiled.add(tripId);
+      trips.invalidIds.add(tripId);
       throw error;
     }
   });
@@ -99,7 +99,7 @@ export async function readStopTimes(
     const error = completeTimes(columns, start, end, stopList);
     if (error) {
       tables.badRows.add(error);
-      trips.spoiled.add(owner.id);
+      trips.invalidIds.add(owner.id);
     } else {
       owner.start = start;
       owner.end = end;
@@ -122,7 +122,7 @@ function completeTimes(
     let problem: string | undefined;
     if (row > start && seq[row] === seq[row - 1]) {
       problem = `the trip has stop_sequence ${seq[row]} twice`;
-    } else if (arrival[row] === NONE) {
+    } else if (arrival[row] === NO_INDEX) {
       if (row > start && row < end - 1) continue;
       problem = 'the first and last stops of a trip need a time';
     } else if (departure[row]! < arrival[row]!) {

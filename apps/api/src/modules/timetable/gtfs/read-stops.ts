@@ -1,7 +1,7 @@
 import { addToGroup } from '../../../domain/group-by';
 import { isTimeZone } from '../../../domain/timetable/time-zone';
 import { RowError } from './bad-rows';
-import { LIMITS } from './limits';
+import { GTFS_FEED_LIMITS } from './limits';
 import type { FeedTables } from './tables';
 
 /** A stop or a station of `stops.txt`. */
@@ -84,6 +84,6 @@ async function readTranslatedNames(
     else addToGroup(byName, row.name('field_value'), translation);
   });
   for (const stop of stops.values()) {
-    stop.aliases.push(...(byName.get(stop.name)?.slice(0, LIMITS.aliasesOfStation) ?? []));
+    stop.aliases.push(...(byName.get(stop.name)?.slice(0, GTFS_FEED_LIMITS.aliasesOfStation) ?? []));
   }
 }

@@ -1,15 +1,15 @@
 import { groupBy } from '../../../domain/group-by';
-import { NONE, TRANSFER_COLUMNS, type PackedTimetable } from '../../../domain/timetable/packed';
-import { LIMITS } from './limits';
-import { NumberTable } from './packing';
+import { NO_INDEX, TRANSFER_COLUMNS, type PackedTimetable } from '../../../domain/timetable/packed';
+import { GTFS_FEED_LIMITS } from './limits';
+import { GrowableIntTable } from './packing';
 import type { FeedRoute } from './read-routes';
 import type { FeedStop } from './read-stops';
 import type { FeedTrip } from './read-trips';
 import type { FeedTables } from './tables';
 
 /** The values of `transfer_type` that link two trips of one vehicle. */
-export const IN_SEAT = 4;
-export const NOT_IN_SEAT = 5;
+export const TRANSFER_IN_SEAT = 4;
+export const TRANSFER_NOT_IN_SEAT = 5;
 
 interface TransferEnd {
   stop?: FeedStop;
@@ -37,19 +37,19 @@ export async function readTransfers(
 ): Promise<FeedTransfer[]> {
   const transfers: FeedTransfer[] = [];
   await tables.readExtra('transfers.txt', [], (row) => {
-    const type = row.integer('transfer_type', NOT_IN_SEAT, 0);
+    const type = row.integer('transfer_type', TRANSFER_NOT_IN_SEAT, 0);
     const find = <T>(column: string, known: Map<string, T>, file: string): T | undefined =>
       row.text(column) ? row.reference(column, known, file) : undefined;
     function readEnd(stopId: string, routeId: string, tripId: string): TransferEnd | null {
       const trip = find(tripId, trips, 'trips.txt');
       const route = trip ? undefined : find(routeId, routes, 'routes.txt');
       if (trip === null || route === null) return null;
-      if (!trip) row.required(type >= IN_SEAT ? tripId : stopId);
+      if (!trip) row.required(type >= TRANSFER_IN_SEAT ? tripId : stopId);
       return { stop: find(stopId, stops, 'stops.txt'), route, trip };
     }
     const from = readEnd('from_stop_id', 'from_route_id', 'from_trip_id');
     const to = readEnd('to_stop_id', 'to_route_id', 'to_trip_id');
-    const minSeconds = row.integer('min_transfer_time', LIMITS.hours * 3600, NONE);
+    const minSeconds = row.integer('min_transfer_time', GTFS_FEED_LIMITS.hours * 3600, NO_INDEX);
     if (from && to) transfers.push({ from, to, type, minSeconds });
   });
   return transfers;
@@ -74,11 +74,11 @@ export function packTransfers(
           .filter((it) => usedStops.has(it))
           .map((it) => it.index)
       : [stopTimes.stop[rowByDefault]!];
-  const tripsOf = ({ trip }: TransferEnd): number[] => (trip ? rowsOfTrip(trip) : [NONE]);
+  const tripsOf = ({ trip }: TransferEnd): number[] => (trip ? rowsOfTrip(trip) : [NO_INDEX]);
   const stationCount = ({ from, to }: FeedTransfer): number =>
     Number(!!from.stop?.isStation) + Number(!!to.stop?.isStation);
 
-  const table = new NumberTable(TRANSFER_COLUMNS);
+  const table = new GrowableIntTable(TRANSFER_COLUMNS);
   const written = new Set<string>();
   const hasStationRules = transfers.some(stationCount);
   let count = 0;
@@ -87,14 +87,14 @@ export function packTransfers(
     const choices = [
       stopsOf(from, (from.trip?.end ?? 0) - 1),
       stopsOf(to, to.trip?.start ?? 0),
-      [from.route?.index ?? NONE],
-      [to.route?.index ?? NONE],
+      [from.route?.index ?? NO_INDEX],
+      [to.route?.index ?? NO_INDEX],
       tripsOf(from),
       tripsOf(to),
     ];
     const combinations = choices.reduce((product, { length }) => product * length, 1);
-    if ((count += combinations) > LIMITS.transferRules) {
-      throw new Error(`transfers.txt makes over ${LIMITS.transferRules} rules.`);
+    if ((count += combinations) > GTFS_FEED_LIMITS.transferRules) {
+      throw new Error(`transfers.txt makes over ${GTFS_FEED_LIMITS.transferRules} rules.`);
     }
     for (let combination = 0; combination < combinations; combination += 1) {
       const selectors = pickCombination(choices, combination);

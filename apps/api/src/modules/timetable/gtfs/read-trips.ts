@@ -1,7 +1,7 @@
 import type { DaySet } from '../../../domain/timetable/day-set';
 import type { Dialect } from '../../../domain/timetable/dialect';
-import { BUS, NONE, OFF_PEAK, PEAK } from '../../../domain/timetable/packed';
-import { LIMITS } from './limits';
+import { TRIP_FLAG_BUS, NO_INDEX, TRIP_FLAG_OFF_PEAK, TRIP_FLAG_PEAK } from '../../../domain/timetable/packed';
+import { GTFS_FEED_LIMITS } from './limits';
 import type { FeedRoute } from './read-routes';
 import type { FeedServices } from './read-services';
 import type { FeedTables } from './tables';
@@ -31,11 +31,11 @@ export interface FeedTrips {
   /** The trips of the routes that are served, by their index. */
   listed: FeedTrip[];
   /** The ids of the trips that a bad row has cost a stop, or has left out. */
-  spoiled: Set<string>;
+  invalidIds: Set<string>;
 }
 
 /** By `peak_offpeak`, a column that the MTA's railways add. */
-const PEAK_FLAGS = [OFF_PEAK, PEAK];
+const PEAK_FLAGS = [TRIP_FLAG_OFF_PEAK, TRIP_FLAG_PEAK];
 
 export async function readTrips(
   tables: FeedTables,
@@ -43,7 +43,7 @@ export async function readTrips(
   routes: Map<string, FeedRoute | null>,
   services: FeedServices,
 ): Promise<FeedTrips> {
-  const trips: FeedTrips = { byId: new Map(), listed: [], spoiled: new Set() };
+  const trips: FeedTrips = { byId: new Map(), listed: [], invalidIds: new Set() };
   await tables.read('trips.txt', ['route_id', 'service_id', 'trip_id'], (row) => {
     const id = row.uniqueId('trip_id', trips.byId);
     let trip: FeedTrip | null = null;
@@ -60,19 +60,19 @@ export async function readTrips(
         days: services.datesOnly
           ? services.days.get(row.required('service_id'))
           : row.reference('service_id', services.days, 'a calendar file'),
-        direction: row.code('direction_id', 1, NONE),
+        direction: row.code('direction_id', 1, NO_INDEX),
         number,
         blockId,
         headsign: row.name('trip_headsign'),
         shapeId: row.text('shape_id'),
-        flags: (isBus ? BUS : 0) | (PEAK_FLAGS[row.code('peak_offpeak', 1, 2)] ?? 0),
+        flags: (isBus ? TRIP_FLAG_BUS : 0) | (PEAK_FLAGS[row.code('peak_offpeak', 1, 2)] ?? 0),
         starts: null,
         start: 0,
         end: 0,
       };
       trips.listed.push(trip);
     } catch (error) {
-      trips.spoiled.add(id);
+      trips.invalidIds.add(id);
       throw error;
     } finally {
       trips.byId.set(id, trip);
@@ -91,20 +91,20 @@ async function readFrequencies(tables: FeedTables, trips: FeedTrips): Promise<vo
     // Set first: such a trip's own times are only a pattern, even if this row is bad.
     const starts = (trip.starts ??= []);
     const [from, until] = [row.time('start_time'), row.time('end_time')];
-    const headway = row.integer('headway_secs', LIMITS.hours * 3600);
+    const headway = row.integer('headway_secs', GTFS_FEED_LIMITS.hours * 3600);
     if (headway === 0) throw row.invalid('headway_secs', 'above 0');
     if (until < from) throw row.error('end_time is before start_time');
     const count = Math.ceil((until - from) / headway);
     const overLimit = (limit: string): Error =>
       new Error(row.error(`the limit is ${limit}`).message);
-    if (starts.length + count > LIMITS.repeatsOfTrip) {
-      throw overLimit(`${LIMITS.repeatsOfTrip} trains from one trip, and headway_secs makes more`);
+    if (starts.length + count > GTFS_FEED_LIMITS.repeatsOfTrip) {
+      throw overLimit(`${GTFS_FEED_LIMITS.repeatsOfTrip} trains from one trip, and headway_secs makes more`);
     }
-    if ((repeats += count) > LIMITS.tableLines) throw overLimit(`${LIMITS.tableLines} trips`);
+    if ((repeats += count) > GTFS_FEED_LIMITS.tableLines) throw overLimit(`${GTFS_FEED_LIMITS.tableLines} trips`);
     for (let start = from; start < until; start += headway) starts.push(start);
   });
   for (const trip of trips.listed) {
-    if (trip.starts?.length === 0) trips.spoiled.add(trip.id);
+    if (trip.starts?.length === 0) trips.invalidIds.add(trip.id);
     trip.starts &&= [...new Set(trip.starts)];
   }
 }

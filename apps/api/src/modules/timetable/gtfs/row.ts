@@ -1,6 +1,6 @@
 import { DAY_MS } from '../../../domain/timetable/time-zone';
 import { RowError, type BadRows } from './bad-rows';
-import { LIMITS } from './limits';
+import { GTFS_FEED_LIMITS } from './limits';
 
 const ZERO = '0'.charCodeAt(0);
 const TIME = /^\d{1,3}:[0-5]\d:[0-5]\d$/;
@@ -21,7 +21,7 @@ function secondsOf(time: string): number {
 }
 
 /** The row of a table that is being read. A value that does not fit fails by file and line. */
-export class Row {
+export class GtfsRow {
   fields: string[] = [];
   line = 0;
 
@@ -107,8 +107,8 @@ export class Row {
     const text = this.text(column);
     if (!text && byDefault !== undefined) return byDefault;
     const seconds = TIME.test(text) ? secondsOf(text) : Infinity;
-    if (seconds <= LIMITS.hours * 3600) return seconds;
-    throw this.invalid(column, `a time like 08:05:00, up to hour ${LIMITS.hours}`);
+    if (seconds <= GTFS_FEED_LIMITS.hours * 3600) return seconds;
+    throw this.invalid(column, `a time like 08:05:00, up to hour ${GTFS_FEED_LIMITS.hours}`);
   }
 
   /** A date, in days from 1970. */

@@ -2,13 +2,13 @@ import { createHash } from 'node:crypto';
 import { BadRows, RowError } from './bad-rows';
 import { readCsv } from './csv';
 import type { FeedFiles } from './feed-files';
-import { LIMITS } from './limits';
-import { Row } from './row';
+import { GTFS_FEED_LIMITS } from './limits';
+import { GtfsRow } from './row';
 
 const LONG_TABLES = ['stop_times.txt', 'shapes.txt'];
 
 /** A handler that throws a `RowError` has its row reported and left out. */
-type RowHandler = (row: Row) => void;
+type RowHandler = (row: GtfsRow) => void;
 
 const isFilled = (field: string): boolean => field.trim() !== '';
 
@@ -45,15 +45,15 @@ export class FeedTables {
     onRow: RowHandler,
     isEssential = true,
   ): Promise<number> {
-    const maxLines = LONG_TABLES.includes(file) ? LIMITS.longTableLines : LIMITS.tableLines;
-    let row: Row | undefined;
+    const maxLines = LONG_TABLES.includes(file) ? GTFS_FEED_LIMITS.longTableLines : GTFS_FEED_LIMITS.tableLines;
+    let row: GtfsRow | undefined;
     let width = 0;
     let rows = 0;
     await readCsv(file, this.hashed(file), (fields, line, hasStrayQuote) => {
       if (line > maxLines) throw new RowError(file, line, `the limit is ${maxLines} lines`);
       if (!fields.some(isFilled)) return;
       if (!row) {
-        row = new Row(file, findColumns(file, line, fields, requiredColumns), this.badRows);
+        row = new GtfsRow(file, findColumns(file, line, fields, requiredColumns), this.badRows);
         width = fields.length;
         return;
       }

@@ -1,5 +1,5 @@
 import { addToGroup } from '../../../domain/group-by';
-import { difference, intersection, shiftDays } from '../../../domain/timetable/day-set';
+import { subtractDaySets, intersectDaySets, shiftDays } from '../../../domain/timetable/day-set';
 import type { DaySet } from '../../../domain/timetable/day-set';
 import type { PackedTimetable, STOP_TIME_COLUMNS } from '../../../domain/timetable/packed';
 import type { StopGroup } from './group-stations';
@@ -22,7 +22,7 @@ export interface Train {
 }
 
 /** The trains that replace two others on the days when both run, or none to leave them as they are. */
-export type Combiner = (first: Train, second: Train) => Omit<Train, 'days'>[];
+export type TrainCombiner = (first: Train, second: Train) => Omit<Train, 'days'>[];
 
 /** Combines trips into trains. Two trips can share only some of their days, and stay apart on the rest. */
 export class TrainBuilder {
@@ -50,19 +50,19 @@ export class TrainBuilder {
   }
 
   /** Offers `combiner` the trains that hold `a` on one date and `b` `daysApart` dates later. */
-  combine(a: FeedTrip, b: FeedTrip, daysApart: number, combiner: Combiner): void {
+  combine(a: FeedTrip, b: FeedTrip, daysApart: number, combiner: TrainCombiner): void {
     const offsetOf = (train: Train, trip: FeedTrip): number =>
       train.parts.find((part) => part.trip === trip)!.dayOffset;
     for (const first of this.trainsWith(a)) {
       for (const second of this.trainsWith(b)) {
         if (first === second || first.parts.length + second.parts.length > MAX_PARTS) continue;
         const offset = offsetOf(first, a) + daysApart - offsetOf(second, b);
-        const days = intersection(first.days, shiftDays(second.days, -offset));
+        const days = intersectDaySets(first.days, shiftDays(second.days, -offset));
         const results =
           days.length > 0 && offset >= 0 ? combiner(first, delayed(second, offset)) : [];
         if (results.length === 0) continue;
-        first.days = difference(first.days, days);
-        second.days = difference(second.days, shiftDays(days, offset));
+        first.days = subtractDaySets(first.days, days);
+        second.days = subtractDaySets(second.days, shiftDays(days, offset));
         for (const result of results) {
           const train = { ...result, days };
           this.combined.push(train);

@@ -1,7 +1,7 @@
 import { emailField } from '@rail/shared/schemas/account';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { errorText, rejectionCode } from '@/api/errors';
+import { errorText, serverErrorCodeOf } from '@/api/errors';
 import { requestSignInCode, signInWithCode } from '../accountApi';
 import { useEmailDraft } from '@/storage/emailDraft';
 
@@ -35,7 +35,7 @@ export function useSignIn(onSignedIn: () => void): SignInModel {
       verify.reset();
     },
     // The last mail is still good, so the rider goes on to enter its code.
-    onError: (error, email) => rejectionCode(error) === 'code_already_sent' && setSentTo(email),
+    onError: (error, email) => serverErrorCodeOf(error) === 'code_already_sent' && setSentTo(email),
   });
   const goTo = (email: string | null): void => {
     send.reset();

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useUnlocked } from '@/features/paywall';
+import { useIsFeatureUnlocked } from '@/features/paywall';
 import { ticketStore } from '@/features/tickets';
 import { requireAccountId } from '@/api/account';
 import { queryClient } from '@/api/queryClient';
@@ -40,7 +40,7 @@ export function useHasBackup(enabled: boolean): boolean | undefined {
 
 /** While the account's backup is on, updates it now and on each return to the app. */
 export function useBackupStatus(): BackupStatus {
-  const unlocked = useUnlocked('backup');
+  const unlocked = useIsFeatureUnlocked('backup');
   const signedIn = useSignedIn();
   const accountId = useAccountId();
   const on = useQuery({

@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '@/components/ui/Page';
-import { SignInRequired, useAccountKey } from '@/features/account';
-import { PaywallGate, openPaywall, useUnlocked } from '@/features/paywall';
+import { SignInRequired, useAccountRemountKey } from '@/features/account';
+import { PaywallGate, openPaywall, useIsFeatureUnlocked } from '@/features/paywall';
 import { BackupView } from '../components/BackupView';
 import { useBackup } from '../hooks/useBackup';
 
 export function BackupScreen(): ReactElement {
-  return <AccountBackup key={useAccountKey()} />;
+  return <AccountBackup key={useAccountRemountKey()} />;
 }
 
 function AccountBackup(): ReactElement {
   const { t } = useTranslation('backup');
   const backup = useBackup();
-  const unlocked = useUnlocked('backup');
+  const unlocked = useIsFeatureUnlocked('backup');
   const subscribe = (): void => openPaywall('backup');
   const page = (
     <Page key={backup.step.kind} title={t('title')}>

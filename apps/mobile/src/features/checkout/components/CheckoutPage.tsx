@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { Notice } from '@/components/ui/Notice';
 import { space } from '@/theme/scales';
-import { decideNavigation, type CheckoutAllowlist } from '../model/allowlist';
+import { decideCheckoutNavigation, type CheckoutAllowlist } from '../model/allowlist';
 
 export interface CheckoutPageProps {
   allowlist: CheckoutAllowlist;
@@ -33,14 +33,14 @@ export function CheckoutPage({ allowlist, onEnd }: CheckoutPageProps): ReactElem
         originWhitelist={['*']}
         onShouldStartLoadWithRequest={({ url, isTopFrame }) => {
           // Only iOS asks about inner HTTPS frames. Android loads them unasked, and gives no `isTopFrame`.
-          const decision = decideNavigation(url, allowlist, isTopFrame);
+          const decision = decideCheckoutNavigation(url, allowlist, isTopFrame);
           if (decision === 'return') onEnd();
           if (decision === 'refuse' && isTopFrame !== false) setRefused(true);
           return decision === 'load';
         }}
         // Android asks nothing before a form's POST, and loads anyway if the answer is slow.
         onNavigationStateChange={({ url }) => {
-          if (!url || decideNavigation(url, allowlist) === 'load') return;
+          if (!url || decideCheckoutNavigation(url, allowlist) === 'load') return;
           view.current?.stopLoading();
           onEnd();
         }}

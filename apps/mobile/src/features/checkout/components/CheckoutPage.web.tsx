@@ -4,7 +4,7 @@ import { Linking, ScrollView } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { fixedColors } from '@/theme/colors';
-import { decideNavigation } from '../model/allowlist';
+import { decideCheckoutNavigation } from '../model/allowlist';
 import type { CheckoutPageProps } from './CheckoutPage';
 
 /** The backend's content security policy lets only its own origin into a frame. */
@@ -27,7 +27,7 @@ export function CheckoutPage({ allowlist, onEnd }: CheckoutPageProps): ReactElem
       onLoad={({ currentTarget }) => {
         // A frame that has left this origin gives no document.
         const address = currentTarget.contentDocument?.URL;
-        if (!address || decideNavigation(address, allowlist) !== 'load') onEnd();
+        if (!address || decideCheckoutNavigation(address, allowlist) !== 'load') onEnd();
       }}
       style={frame}
     />

@@ -2,7 +2,7 @@ import type { CheckoutPrefill } from '@rail/shared/schemas/checkout';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isUnlocked, openPaywall } from '@/features/paywall';
+import { isFeatureUnlocked, openPaywall } from '@/features/paywall';
 import { errorText } from '@/api/errors';
 import type { CheckoutAllowlist } from '../model/allowlist';
 import {
@@ -66,7 +66,7 @@ export function useBuy(prefill: CheckoutPrefill): BuyModel {
         ? t('insecure')
         : errorText(error)
       : undefined,
-    open: () => (isUnlocked('buy') ? mutate(prefill) : openPaywall('buy')),
+    open: () => (isFeatureUnlocked('buy') ? mutate(prefill) : openPaywall('buy')),
     cancel: () => orderId && cancel.mutate(orderId),
     finalize: () => {
       forgetUnpaidOutcome();

@@ -1,4 +1,4 @@
-import { checkoutAllowlistOf, decideNavigation } from './allowlist';
+import { checkoutAllowlistOf, decideCheckoutNavigation } from './allowlist';
 
 const SERVER = 'https://api.example';
 const reply = {
@@ -21,7 +21,7 @@ test.each([
   ['tel:5550100', 'refuse'],
   ['', 'refuse'],
 ])('the checkout’s decision on "%s" is to %s', (address, decision) => {
-  expect(decideNavigation(address, checkoutAllowlistOf(reply, SERVER))).toBe(decision);
+  expect(decideCheckoutNavigation(address, checkoutAllowlistOf(reply, SERVER))).toBe(decision);
 });
 
 test('a checkout over plain HTTP opens only on the host of a backend that uses it too', () => {
@@ -37,5 +37,5 @@ test.each([
   ['http://bank.example/3ds', 'refuse'],
   ['bankapp://verify', 'refuse'],
 ])('a frame inside the checkout that asks for "%s" is told to %s', (address, decision) => {
-  expect(decideNavigation(address, checkoutAllowlistOf(reply, SERVER), false)).toBe(decision);
+  expect(decideCheckoutNavigation(address, checkoutAllowlistOf(reply, SERVER), false)).toBe(decision);
 });

@@ -35,7 +35,7 @@ export function checkoutAllowlistOf(
  * Limits the top frame to the allowlist. A frame inside it may be any HTTPS page, since each bank
  * serves 3-D Secure from its own origin.
  */
-export function decideNavigation(
+export function decideCheckoutNavigation(
   address: string,
   { end, origins }: CheckoutAllowlist,
   isTopFrame = true,

@@ -3,7 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '@/components/ui/Page';
-import { TicketingNotConnected, SignInRequired, useAccountKey } from '@/features/account';
+import { TicketingNotConnected, SignInRequired, useAccountRemountKey } from '@/features/account';
 import { PaywallGate } from '@/features/paywall';
 import { useSignedIn } from '@/storage/session';
 import { useTicketing } from '@/api/ticketing';
@@ -11,7 +11,7 @@ import { BuyView } from '../components/BuyView';
 import { useBuy } from '../hooks/useBuy';
 
 export function BuyScreen(): ReactElement {
-  return <AccountOrder key={useAccountKey()} />;
+  return <AccountOrder key={useAccountRemountKey()} />;
 }
 
 function AccountOrder(): ReactElement {

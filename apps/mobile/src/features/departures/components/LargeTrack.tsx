@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { inlineText } from '@/components/rail/ClockTime';
+import { nestedTextStyle } from '@/components/rail/ClockTime';
 import { Text } from '@/components/ui/Text';
 import { trackLabel } from '@/lib/labels';
 import { useThemeColors } from '@/theme/colors';
@@ -30,7 +30,7 @@ export function LargeTrack({
       </Text>
     );
   const small = (text: string): ReactElement => (
-    <Text preset={preset === 'display' ? 'captionStrong' : 'small'} color={ink} style={inlineText}>
+    <Text preset={preset === 'display' ? 'captionStrong' : 'small'} color={ink} style={nestedTextStyle}>
       {text}
     </Text>
   );

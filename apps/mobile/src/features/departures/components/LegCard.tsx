@@ -13,30 +13,30 @@ import { Text } from '@/components/ui/Text';
 import { joinWithCommas, trackLabel } from '@/lib/labels';
 import { openTrip } from '@/lib/navigation';
 import type { Staleness } from '@/lib/staleness';
-import { formatTime, formatTimeAt } from '@/lib/times';
+import { formatTime, formatTimeAtStation } from '@/lib/times';
 import { useLineColor } from '@/theme/contrast';
 import { radii, space } from '@/theme/scales';
 import { rowLabels } from '../model/rowLabels';
-import { ageRow } from '../model/rows';
-import { Facts, LineWithBadge } from './RowParts';
+import { toLastKnownRow } from '../model/rows';
+import { RowCaptions, LineWithBadge } from './RowParts';
 
 interface LegCardProps {
   leg: ConnectionLeg;
-  railway: StationIndex;
+  stationIndex: StationIndex;
   staleness: Staleness;
 }
 
 /** One train of a connection: where the rider gets on and off. A tap opens the train. */
-export function LegCard({ leg, railway, staleness }: LegCardProps): ReactElement {
+export function LegCard({ leg, stationIndex, staleness }: LegCardProps): ReactElement {
   const { t } = useTranslation('departures');
-  const row = ageRow(leg, staleness);
+  const row = toLastKnownRow(leg, staleness);
   const toId = leg.toStationId;
-  const { status, track, notes, warnings, arrival, spoken } = rowLabels({ row, railway, toId });
-  const line = railway.line(leg.lineId);
-  const from = railway.stationName(leg.fromStationId);
+  const { status, track, notes, warnings, arrival, spoken } = rowLabels({ row, stationIndex, toId });
+  const line = stationIndex.line(leg.lineId);
+  const from = stationIndex.stationName(leg.fromStationId);
   const arrivalOnceLeft =
     leg.status === 'Departed' &&
-    t('row.spokenArrives', { station: railway.stationName(toId), time: formatTime(leg.arrivesAt) });
+    t('row.spokenArrives', { station: stationIndex.stationName(toId), time: formatTime(leg.arrivesAt) });
   return (
     <PressableScale
       spokenLabel={joinWithCommas(t('connection.from', { station: from }), spoken, arrivalOnceLeft)}
@@ -57,7 +57,7 @@ export function LegCard({ leg, railway, staleness }: LegCardProps): ReactElement
               <Text>{from}</Text>
             </LineWithBadge>
             <LineWithBadge label={null}>
-              <Facts
+              <RowCaptions
                 struck={isLate(row) && formatTime(leg.scheduledAt)}
                 facts={[
                   t('connection.towards', { destination: leg.destination }),
@@ -69,9 +69,9 @@ export function LegCard({ leg, railway, staleness }: LegCardProps): ReactElement
             </LineWithBadge>
             <LineWithBadge label={trackLabel(leg.arrival)}>
               <Text preset="bodyStrong" tabular>
-                {formatTimeAt(leg.arrivesAt, railway.station(toId), leg.departsAt)}
+                {formatTimeAtStation(leg.arrivesAt, stationIndex.station(toId), leg.departsAt)}
               </Text>
-              <Text>{railway.stationName(toId)}</Text>
+              <Text>{stationIndex.stationName(toId)}</Text>
             </LineWithBadge>
           </View>
         </View>

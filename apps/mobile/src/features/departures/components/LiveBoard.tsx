@@ -12,7 +12,7 @@ import { ReadyTicketOffer } from '@/features/tickets';
 import { serverNow } from '@/storage/serverClock';
 import { chooseStation } from '@/storage/useMyStations';
 import { useLiveBoard } from '../hooks/useLiveBoard';
-import { comingRows, isSoon } from '../model/board';
+import { comingRows, departsSoon } from '../model/board';
 import { NextTrainCard } from './NextTrainCard';
 import { PossibleStops } from './PossibleStops';
 import type { SelectedStations } from './RequireStations';
@@ -20,13 +20,13 @@ import { TimetableEnded } from './TimetableEnded';
 import { TrainGroup } from './TrainGroup';
 
 function NoTrains({
-  railway,
+  stationIndex,
   from,
   to,
   directOnly,
 }: SelectedStations & { directOnly: boolean }): ReactElement {
   const { t } = useTranslation('departures');
-  const { timetableEnds } = railway.operator;
+  const { timetableEnds } = stationIndex.operator;
   if (Date.parse(timetableEnds) < serverNow()) return <TimetableEnded lastDay={timetableEnds} />;
   if (!to) {
     const text = t('board.noTrainsText', { from: from.name });
@@ -52,7 +52,7 @@ interface LiveBoardProps extends SelectedStations {
 /** The alerts, the next train and the rows, once the rider has chosen a station. */
 export function LiveBoard({ afterNextTrain, ...stations }: LiveBoardProps): ReactElement {
   const { t } = useTranslation('departures');
-  const { railway, from, to } = stations;
+  const { stationIndex, from, to } = stations;
   const { board, rows, alerts, mayAlsoStop, freshness, directOnly, error } = useLiveBoard(
     from.id,
     to?.id,
@@ -69,24 +69,24 @@ export function LiveBoard({ afterNextTrain, ...stations }: LiveBoardProps): Reac
   const { nowMs } = freshness;
   const coming = comingRows(board);
   const first = coming[0] ?? board.past[0];
-  const context = { railway, toId: to?.id, nowMs };
+  const context = { stationIndex, toId: to?.id, nowMs };
   const group = { ...context, alternatives: coming };
   return (
     <>
-      <AlertBanner alerts={alerts} railway={railway} />
+      <AlertBanner alerts={alerts} stationIndex={stationIndex} />
       {!afterNextTrain && <StaleDataNotice {...freshness} />}
       {board.next && <NextTrainCard {...context} row={board.next} board={board} />}
       {afterNextTrain && <StaleDataNotice {...freshness} />}
       {directOnly && <Notice icon="git-branch" text={t('board.directOnly')} />}
       {afterNextTrain}
       {to && <ReadyTicketOffer from={from} to={to} train={board.next} />}
-      <UpdatedStamp freshness={freshness} demo={railway.operator.demo} like={first?.scheduledAt} />
+      <UpdatedStamp freshness={freshness} demo={stationIndex.operator.demo} like={first?.scheduledAt} />
       {!first && <NoTrains {...stations} directOnly={directOnly} />}
-      {first && !freshness.outdated && !coming.some((row) => isSoon(row, nowMs)) && (
+      {first && !freshness.outdated && !coming.some((row) => departsSoon(row, nowMs)) && (
         <Notice icon="moon" text={t(directOnly ? 'board.quietDirect' : 'board.quiet')} />
       )}
       <TrainGroup {...group} rows={board.soon} />
-      <PossibleStops stops={mayAlsoStop} railway={railway} toId={to?.id} />
+      <PossibleStops stops={mayAlsoStop} stationIndex={stationIndex} toId={to?.id} />
       <TrainGroup
         {...group}
         title={t('board.later')}

@@ -10,7 +10,7 @@ import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { joinWithCommas, joinWithDots } from '@/lib/labels';
 import { expectedAt, minutesUntil } from '@/lib/staleness';
-import { countdownLabel, formatOtherDay, formatTime } from '@/lib/times';
+import { countdownLabel, formatDayUnlessToday, formatTime } from '@/lib/times';
 import { useThemeColors } from '@/theme/colors';
 import { useLineColor } from '@/theme/contrast';
 import { radii, space } from '@/theme/scales';
@@ -18,10 +18,10 @@ import { useIsNarrow } from '@/theme/typography';
 import type { Board } from '../model/board';
 import { nextTrainRemarks } from '../model/nextTrainRemarks';
 import { rowLabels, type RowContext } from '../model/rowLabels';
-import { LIVE } from '../model/rows';
-import { openRow } from '../store/openedConnection';
+import { LIVE_STALENESS } from '../model/rows';
+import { openBoardRow } from '../store/openedConnection';
 import { LargeTrack } from './LargeTrack';
-import { Facts, LineWithBadge } from './RowParts';
+import { RowCaptions, LineWithBadge } from './RowParts';
 
 interface NextTrainCardProps extends RowContext {
   board: Board;
@@ -32,10 +32,10 @@ interface NextTrainCardProps extends RowContext {
 export function NextTrainCard({ board, nowMs, ...context }: NextTrainCardProps): ReactElement {
   const { t } = useTranslation('departures');
   const { tones, accent } = useThemeColors();
-  const { row, railway, toId } = context;
-  const line = railway.line(row.lineId);
-  const staleness = row.staleness ?? LIVE;
-  const day = formatOtherDay(expectedAt(row), nowMs);
+  const { row, stationIndex, toId } = context;
+  const line = stationIndex.line(row.lineId);
+  const staleness = row.staleness ?? LIVE_STALENESS;
+  const day = formatDayUnlessToday(expectedAt(row), nowMs);
   const { status, notes, warnings, arrival, via, spoken } = rowLabels({ ...context, day });
   const countdown = countdownLabel(minutesUntil(expectedAt(row), staleness, nowMs));
   const title = t(staleness.outdated ? 'board.nextLastKnown' : 'board.next');
@@ -49,7 +49,7 @@ export function NextTrainCard({ board, nowMs, ...context }: NextTrainCardProps):
         spoken,
         ...remarks.map(({ text }) => text),
       )}
-      onPress={() => openRow(row, toId)}
+      onPress={() => openBoardRow(row, toId)}
     >
       <Card flush style={styles.card}>
         <SpaceBetween>
@@ -67,7 +67,7 @@ export function NextTrainCard({ board, nowMs, ...context }: NextTrainCardProps):
           <LargeTrack row={row} preset={size} />
         </SpaceBetween>
         <LineWithBadge label={status}>
-          <Facts struck={isLate(row) && formatTime(row.scheduledAt)} />
+          <RowCaptions struck={isLate(row) && formatTime(row.scheduledAt)} />
           <Text preset="subheading">{row.destination}</Text>
         </LineWithBadge>
         {arrival && (
@@ -80,7 +80,7 @@ export function NextTrainCard({ board, nowMs, ...context }: NextTrainCardProps):
         )}
         <LineWithBadge label={null}>
           <View style={[styles.dot, { backgroundColor: useLineColor(line?.color) }]} />
-          <Facts facts={[line?.name, trainName(row)]} notes={notes} />
+          <RowCaptions facts={[line?.name, trainName(row)]} notes={notes} />
         </LineWithBadge>
         {warnings.length > 0 && <BadgeRow labels={warnings} />}
         {remarks.map(({ text, tone }) => (

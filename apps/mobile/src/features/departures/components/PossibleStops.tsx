@@ -13,12 +13,12 @@ import { formatTime } from '@/lib/times';
 import { space } from '@/theme/scales';
 import type { RowContext } from '../model/rowLabels';
 
-type Context = Pick<RowContext, 'railway' | 'toId'>;
+type Context = Pick<RowContext, 'stationIndex' | 'toId'>;
 
-function PossibleStopRow({ stop, railway, toId }: Context & { stop: PossibleStop }): ReactElement {
+function PossibleStopRow({ stop, stationIndex, toId }: Context & { stop: PossibleStop }): ReactElement {
   const { t } = useTranslation('departures');
   const { boarding, destination } = stop;
-  const station = railway.stationName(stop.stationId);
+  const station = stationIndex.stationName(stop.stationId);
   const around = formatTime(stop.aroundAt);
   const badge = t('mayAlsoStop.badge');
   const train = boarding

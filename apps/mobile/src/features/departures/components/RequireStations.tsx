@@ -7,10 +7,10 @@ import { EmptyState, Spinner } from '@/components/ui/EmptyState';
 import { useMyStations } from '@/storage/useMyStations';
 import { openStationPicker } from '@/lib/navigation';
 import { useStations, type StationIndex } from '@/api/stations';
-import { resolveSelection } from '@/storage/stationSelection';
+import { resolveStationSelection } from '@/storage/stationSelection';
 
 export interface SelectedStations {
-  railway: StationIndex;
+  stationIndex: StationIndex;
   from: Station;
   to: Station | undefined;
 }
@@ -22,14 +22,14 @@ export function RequireStations({
   children: (route: SelectedStations) => ReactElement;
 }): ReactElement {
   const { t } = useTranslation('departures');
-  const { railway, error } = useStations();
+  const { stationIndex, error } = useStations();
   const myStations = useMyStations();
-  if (!railway) return <QueryFallback error={error} failed={t('failed')} loading={t('loading')} />;
+  if (!stationIndex) return <QueryFallback error={error} failed={t('failed')} loading={t('loading')} />;
   if (!myStations.loaded) return <Spinner label={t('loading')} />;
 
-  const selection = resolveSelection(myStations, railway);
+  const selection = resolveStationSelection(myStations, stationIndex);
   if (selection.kind === 'chosen')
-    return children({ railway, from: selection.from, to: selection.to });
+    return children({ stationIndex, from: selection.from, to: selection.to });
   const gone = selection.kind === 'gone' ? selection.end : undefined;
   return (
     <EmptyState

@@ -31,7 +31,7 @@ interface FactsProps {
 }
 
 /** Short captions for a `LineWithBadge`, which breaks between them before it breaks within one. */
-export function Facts({ struck, facts = [], notes = [] }: FactsProps): ReactElement {
+export function RowCaptions({ struck, facts = [], notes = [] }: FactsProps): ReactElement {
   return (
     <>
       {struck && (
@@ -46,7 +46,7 @@ export function Facts({ struck, facts = [], notes = [] }: FactsProps): ReactElem
       ))}
       {notes.map((note) =>
         note.tone === 'neutral' ? (
-          <Facts key={note.text} facts={[note.text]} />
+          <RowCaptions key={note.text} facts={[note.text]} />
         ) : (
           <Badge key={note.text} label={note} />
         ),
@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     maxWidth: '100%',
   },
-  // A badge that would leave the words less than this goes beneath them.
+  // A badge that would leave the text less room than this goes beneath it.
   beside: { flexBasis: 136 },
   spread: { columnGap: space.lg },
   struck: { textDecorationLine: 'line-through' },

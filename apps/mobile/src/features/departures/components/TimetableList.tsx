@@ -15,8 +15,8 @@ import { formatDate, formatTime } from '@/lib/times';
 import { space } from '@/theme/scales';
 import type { TimetableDay } from '../hooks/useTimetableDay';
 import { useTimetableSearch } from '../hooks/useTimetableSearch';
-import { PLANNED, rowKey } from '../model/rows';
-import { groupByHour, selectRows, type TimetableQuery } from '../model/timetable';
+import { TIMETABLE_STALENESS, rowKey } from '../model/rows';
+import { groupByHour, selectTimetableRows, type TimetableQuery } from '../model/timetable';
 import type { SelectedStations } from './RequireStations';
 import { TimetableEnded } from './TimetableEnded';
 import { TrainRow } from './TrainRow';
@@ -33,7 +33,7 @@ interface TimetableListProps extends SelectedStations {
 
 /** One day's rows, from a time or up to one. Today's earlier rows are a tap away. */
 export function TimetableList({
-  railway,
+  stationIndex,
   from,
   to,
   day,
@@ -49,11 +49,11 @@ export function TimetableList({
     query,
     now?.startsWith(day.date) ? now : undefined,
   );
-  const selection = selectRows(day, query, now, expandedFor === query, search);
+  const selection = selectTimetableRows(day, query, now, expandedFor === query, search);
   const { wallTime, earlierCount } = selection;
   // The plan may hold a cancelled train, so it does not stand in while the search is on its way.
   const rows = searching ? [] : selection.rows;
-  const { timetableEnds } = railway.operator;
+  const { timetableEnds } = stationIndex.operator;
   const deadline = { time: formatTime(wallTime), date: formatDate(wallTime) };
   const empty = day.rows.length === 0 ? 'none' : 'noneInTime';
   return (
@@ -73,7 +73,7 @@ export function TimetableList({
             <Text preset="caption" secondary>
               {t(search ? 'timetable.searchedNote' : 'timetable.note')}
             </Text>
-            {railway.operator.demo && <DemoLabel />}
+            {stationIndex.operator.demo && <DemoLabel />}
           </View>
           <View style={styles.query}>
             {to ? (
@@ -94,7 +94,7 @@ export function TimetableList({
               onChange={(time) => props.onQueryChange({ ...query, time })}
             />
           </View>
-          <AlertBanner alerts={day.alerts} railway={railway} />
+          <AlertBanner alerts={day.alerts} stationIndex={stationIndex} />
           {(props.refreshFailed || failed) && (
             <CachedDataNotice text={t('timetable.offlineCopy')} />
           )}
@@ -126,9 +126,9 @@ export function TimetableList({
     >
       {(row) =>
         search?.rows.includes(row) ? (
-          <TrainRow row={row} railway={railway} toId={to?.id} />
+          <TrainRow row={row} stationIndex={stationIndex} toId={to?.id} />
         ) : (
-          <TrainRow planned row={{ ...row, staleness: PLANNED }} railway={railway} toId={to?.id} />
+          <TrainRow planned row={{ ...row, staleness: TIMETABLE_STALENESS }} stationIndex={stationIndex} toId={to?.id} />
         )
       }
     </CardList>

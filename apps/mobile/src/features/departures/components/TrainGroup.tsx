@@ -1,17 +1,17 @@
 import { Fragment, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Divider, GroupTitle } from '@/components/ui/Card';
-import { formatOtherDay } from '@/lib/times';
+import { formatDayUnlessToday } from '@/lib/times';
 import { useMyTrainLegs } from '@/storage/myTrain';
 import { space } from '@/theme/scales';
-import { adviceFor, type RowContext } from '../model/rowLabels';
+import { alternativeTrainAdvice, type RowContext } from '../model/rowLabels';
 import { rowKey, type BoardRow } from '../model/rows';
 import { TrainRow } from './TrainRow';
 
 /** As many as a tall phone shows under the next train. The rest are drawn after the first frame. */
 const INITIAL_ROWS = 7;
 
-interface TrainGroupProps extends Pick<RowContext, 'railway' | 'toId'> {
+interface TrainGroupProps extends Pick<RowContext, 'stationIndex' | 'toId'> {
   title?: string;
   rows: BoardRow[];
   /** The rows from which one is named in place of a train that is cancelled or may skip. */
@@ -44,8 +44,8 @@ export function TrainGroup({
             <TrainRow
               {...context}
               row={row}
-              day={formatOtherDay(row.scheduledAt, nowMs)}
-              advice={adviceFor(row, alternatives)}
+              day={formatDayUnlessToday(row.scheduledAt, nowMs)}
+              advice={alternativeTrainAdvice(row, alternatives)}
               pinned={isPinned(row)}
             />
           </Fragment>

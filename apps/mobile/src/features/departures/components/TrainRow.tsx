@@ -10,36 +10,36 @@ import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { joinWithCommas } from '@/lib/labels';
-import { useRegion } from '@/lib/region';
+import { useRegionalFormats } from '@/lib/region';
 import { expectedAt } from '@/lib/staleness';
 import { formatTime } from '@/lib/times';
 import { useThemeColors } from '@/theme/colors';
 import { useLineColor } from '@/theme/contrast';
 import { radii, space } from '@/theme/scales';
 import { rowLabels, type RowContext } from '../model/rowLabels';
-import { openRow } from '../store/openedConnection';
-import { Facts, LineWithBadge } from './RowParts';
+import { openBoardRow } from '../store/openedConnection';
+import { RowCaptions, LineWithBadge } from './RowParts';
 
 function UnmemoizedTrainRow({
   pinned,
   ...context
 }: RowContext & { pinned?: boolean }): ReactElement {
   const { t } = useTranslation('departures');
-  const { row, railway, toId, day, advice } = context;
+  const { row, stationIndex, toId, day, advice } = context;
   const { status, track, notes, warnings, arrival, via, spoken } = rowLabels(context);
   const { tones, accent } = useThemeColors();
-  const line = railway.line(row.lineId);
+  const line = stationIndex.line(row.lineId);
   const late = isLate(row);
-  useRegion();
+  useRegionalFormats();
   return (
     <PressableScale
       spokenLabel={joinWithCommas(spoken, pinned && t('row.pinned'))}
-      onPress={() => openRow(row, toId)}
+      onPress={() => openBoardRow(row, toId)}
       style={styles.row}
     >
       <View style={styles.stripes}>
         {(row.connection?.legs ?? [row]).map(({ lineId }, index) => (
-          <Stripe key={index} color={railway.line(lineId)?.color} />
+          <Stripe key={index} color={stationIndex.line(lineId)?.color} />
         ))}
       </View>
       <View style={styles.body}>
@@ -54,7 +54,7 @@ function UnmemoizedTrainRow({
             <>
               <Icon name="arrow-forward" size={14} />
               <Text tabular>{arrival.time}</Text>
-              <Facts facts={[arrival.duration]} />
+              <RowCaptions facts={[arrival.duration]} />
             </>
           ) : (
             <Text preset="bodyStrong">{row.destination}</Text>
@@ -62,7 +62,7 @@ function UnmemoizedTrainRow({
           {pinned && <Icon name="bookmark" size={16} color={accent} />}
         </LineWithBadge>
         <LineWithBadge label={track}>
-          <Facts
+          <RowCaptions
             struck={late && formatTime(row.scheduledAt)}
             facts={arrival ? [day, via ?? row.destination] : [day, line?.name, trainName(row)]}
             notes={notes}

@@ -10,20 +10,20 @@ import { chooseTrip, useMyStations } from '@/storage/useMyStations';
 import { useThemeColors } from '@/theme/colors';
 import { radii, space } from '@/theme/scales';
 import { isSameTrip, recentTrips, usualDirection } from '../model/trips';
-import { resolveTrips, useSavedTrips } from '../store/savedTrips';
-import { useTripViews } from '../store/tripViews';
+import { tripsWithCurrentIds, useSavedTrips } from '../store/savedTrips';
+import { useViewedTrips } from '../store/tripViews';
 
 /** The other saved trips, then recent ones, each in its usual direction for the hour. */
-export function TripChips({ railway }: { railway: StationIndex }): ReactElement | null {
+export function TripChips({ stationIndex }: { stationIndex: StationIndex }): ReactElement | null {
   const { t } = useTranslation('departures');
   const { ink, fill } = useThemeColors().tones.accent;
-  const saved = useSavedTrips(railway);
-  const views = useTripViews((state) => state.views);
+  const saved = useSavedTrips(stationIndex);
+  const views = useViewedTrips((state) => state.views);
   const chosen = useMyStations();
-  const current = resolveTrips([{ fromId: chosen.fromId ?? '', toId: chosen.toId ?? '' }], railway);
+  const current = tripsWithCurrentIds([{ fromId: chosen.fromId ?? '', toId: chosen.toId ?? '' }], stationIndex);
   const trips = [
     ...saved.filter((trip) => !current.some((shown) => isSameTrip(trip, shown))),
-    ...recentTrips(resolveTrips(views, railway), [...current, ...saved]),
+    ...recentTrips(tripsWithCurrentIds(views, stationIndex), [...current, ...saved]),
   ];
   if (trips.length === 0) return null;
   return (
@@ -37,7 +37,7 @@ export function TripChips({ railway }: { railway: StationIndex }): ReactElement 
       {trips.map((trip) => {
         const kind = saved.includes(trip) ? 'saved' : 'recent';
         const { fromId, toId } = usualDirection(trip, views, serverNow());
-        const names = { from: railway.stationName(fromId), to: railway.stationName(toId) };
+        const names = { from: stationIndex.stationName(fromId), to: stationIndex.stationName(toId) };
         return (
           <PressableScale
             key={`${fromId} ${toId}`}

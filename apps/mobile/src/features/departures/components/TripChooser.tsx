@@ -8,7 +8,7 @@ import { StorageErrorNotice } from '@/components/ui/StorageErrorNotice';
 import { useMyStations } from '@/storage/useMyStations';
 import { useUsualDirection } from '../hooks/useUsualDirection';
 import { isSameTrip, type StationPair } from '../model/trips';
-import { usePlanDownloads } from '../store/savedPlans';
+import { useTripTimetableDownloads } from '../store/savedPlans';
 import {
   MAX_SAVED_TRIPS,
   savedTrips,
@@ -19,18 +19,18 @@ import {
 import { FromToBar } from './FromToBar';
 
 /** From and To, with the button that saves them as a trip. */
-export function TripChooser({ railway }: { railway: StationIndex }): ReactElement {
+export function TripChooser({ stationIndex }: { stationIndex: StationIndex }): ReactElement {
   const { t } = useTranslation(['departures', 'common']);
   const { fromId, toId } = useMyStations();
-  const trips = useSavedTrips(railway);
+  const trips = useSavedTrips(stationIndex);
   const readFailed = savedTrips.useReadFailed();
   const { mutate, error, reset } = useMutation({
-    mutationFn: (trip: StationPair) => toggleSavedTrip(trip, railway),
+    mutationFn: (trip: StationPair) => toggleSavedTrip(trip, stationIndex),
   });
   useUsualDirection();
-  usePlanDownloads(trips);
+  useTripTimetableDownloads(trips);
 
-  const [from, to] = [railway.station(fromId), railway.station(toId)];
+  const [from, to] = [stationIndex.station(fromId), stationIndex.station(toId)];
   const trip = from && to && { fromId: from.id, toId: to.id };
   const saved = trip && trips.some((other) => isSameTrip(other, trip));
   return (

@@ -1,4 +1,4 @@
-import { ageAlert } from '@rail/shared/rules/last-known';
+import { toLastKnownAlert } from '@rail/shared/rules/last-known';
 import type { ServiceAlert } from '@rail/shared/schemas/alerts';
 import type { PossibleStop } from '@rail/shared/schemas/departures';
 import { useDeferredValue, useEffect } from 'react';
@@ -7,10 +7,10 @@ import { connectionsResource } from '@/api/connections';
 import { useApiResource } from '@/api/resource';
 import { useDataFreshness, type DataFreshness } from '@/components/rail/useDataFreshness';
 import { groupBoard, type Board } from '../model/board';
-import { ageRow, connectionRow, extendRows, PLANNED, type BoardRow } from '../model/rows';
+import { toLastKnownRow, connectionRow, appendLaterBoardRows, TIMETABLE_STALENESS, type BoardRow } from '../model/rows';
 import { isBeyondSearch, searchOf } from '../model/search';
 import { preloadScreens } from '../preloadScreens';
-import { useSavedPlan } from '../store/savedPlans';
+import { useSavedTripTimetable } from '../store/savedPlans';
 
 /** The rest of a saved plan is in the Timetable. */
 const MAX_PLANNED_ROWS = 12;
@@ -23,7 +23,7 @@ export interface LiveBoardModel {
   alerts: ServiceAlert[];
   mayAlsoStop: PossibleStop[];
   freshness: DataFreshness;
-  /** There is a To, but no word on whether a change would be quicker. */
+  /** There is a To, but it is not known whether a change would be quicker. */
   directOnly: boolean;
   error: Error | null;
 }
@@ -37,7 +37,7 @@ export function useLiveBoard(fromId: string, toId: string | undefined): LiveBoar
   const { outdated, feed, refreshProblem } = searchFreshness;
   const needsPlan = refreshProblem !== null || (outdated && feed === 'Timetable');
   // Deferred, so that unpacking the plan does not hold up the first frame.
-  const plan = useSavedPlan(fromId, toId, useDeferredValue(needsPlan, false));
+  const plan = useSavedTripTimetable(fromId, toId, useDeferredValue(needsPlan, false));
   const { reply, error } = direct;
   const { nowMs } = freshness;
 
@@ -48,7 +48,7 @@ export function useLiveBoard(fromId: string, toId: string | undefined): LiveBoar
 
   const directRows = [reply?.departures ?? [], reply?.later ?? []]
     .flat()
-    .map((row) => ageRow(row, freshness));
+    .map((row) => toLastKnownRow(row, freshness));
   const lastSearch =
     search.reply && searchOf(search.reply, searchFreshness, 'leaveAt', search.receivedMs);
   const plannedRows = plan
@@ -57,8 +57,8 @@ export function useLiveBoard(fromId: string, toId: string | undefined): LiveBoar
     .map(connectionRow)
     .filter((row) => !lastSearch || isBeyondSearch(row, lastSearch))
     .slice(0, MAX_PLANNED_ROWS)
-    .map((row) => ageRow(row, PLANNED));
-  const rows = [lastSearch?.rows ?? [], plannedRows].reduce(extendRows, directRows);
+    .map((row) => toLastKnownRow(row, TIMETABLE_STALENESS));
+  const rows = [lastSearch?.rows ?? [], plannedRows].reduce(appendLaterBoardRows, directRows);
 
   // A direct train hours away must not stand as the answer while the search is on its way.
   const unsearched = toId !== undefined && !search.reply && plannedRows.length === 0;
@@ -67,7 +67,7 @@ export function useLiveBoard(fromId: string, toId: string | undefined): LiveBoar
   return {
     board: ready ? groupBoard(rows, nowMs, reply?.departures.at(-1)?.scheduledAt) : undefined,
     rows,
-    alerts: reply?.alerts.map((alert) => ageAlert(alert, freshness)) ?? [],
+    alerts: reply?.alerts.map((alert) => toLastKnownAlert(alert, freshness)) ?? [],
     mayAlsoStop: (reply?.mayAlsoStop ?? []).filter(
       ({ boarding, aroundAt }) =>
         !freshness.outdated || Date.parse(boarding?.departsAt ?? aroundAt) >= nowMs,

@@ -4,9 +4,9 @@ import { useDayTimetable } from '@/api/boards';
 import { dayConnectionsResource } from '@/api/connections';
 import { useApiResource } from '@/api/resource';
 import { serverNow } from '@/storage/serverClock';
-import { connectionRow, mergeRows, type BoardRow } from '../model/rows';
-import { stationNow } from '../model/timetable';
-import { useSavedPlan } from '../store/savedPlans';
+import { connectionRow, mergeBoardRows, type BoardRow } from '../model/rows';
+import { nowInStationZone } from '../model/timetable';
+import { useSavedTripTimetable } from '../store/savedPlans';
 
 export interface TimetableDay {
   date: string;
@@ -33,7 +33,7 @@ function useDay(
 ): DayState {
   const direct = useDayTimetable(fromId, { to: toId, date });
   const search = useApiResource(dayConnectionsResource(fromId, toId, date));
-  const savedDays = useSavedPlan(fromId, toId, search.fromCache);
+  const savedDays = useSavedTripTimetable(fromId, toId, search.fromCache);
   const error = direct.error ?? search.error;
 
   // Copies on the phone may be of different days, so only those of one date are put together.
@@ -41,7 +41,7 @@ function useDay(
   const shownDate = wantedDate ?? direct.reply?.date ?? plans[0]?.date;
   const trains = direct.reply?.date === shownDate ? direct.reply : undefined;
   const plan = plans.find((day) => day.date === shownDate);
-  const rows = mergeRows(
+  const rows = mergeBoardRows(
     [trains?.departures ?? [], trains?.afterMidnight ?? []].flat(),
     plan?.connections.map(connectionRow) ?? [],
   );
@@ -51,7 +51,7 @@ function useDay(
   return {
     day: ready ? { date: shownDate, rows, alerts: trains?.alerts ?? [], directOnly } : undefined,
     error,
-    now: stationNow(rows, serverNow()),
+    now: nowInStationZone(rows, serverNow()),
   };
 }
 

@@ -4,19 +4,19 @@ import { useIsForeground } from '@/lib/useIsForeground';
 import { serverNow } from '@/storage/serverClock';
 import { swapFromTo, useMyStations } from '@/storage/useMyStations';
 import { shouldReverse } from '../model/trips';
-import { recordView, useTripViews } from '../store/tripViews';
+import { recordViewedTrip, useViewedTrips } from '../store/tripViews';
 
 /** Records the direction on screen, and opens on the usual one when the rider comes back. */
 export function useUsualDirection(): void {
   const { fromId, toId } = useMyStations();
-  const loaded = useTripViews((state) => state.loaded);
+  const loaded = useViewedTrips((state) => state.loaded);
   const [focused, foreground] = [useIsFocused(), useIsForeground()];
   const watching = loaded && focused && foreground;
   useLayoutEffect(() => {
     if (!watching || !fromId || !toId) return;
     const trip = { fromId, toId };
-    if (shouldReverse(trip, useTripViews.getState().views, serverNow())) return swapFromTo();
-    recordView(trip);
-    return () => recordView(trip);
+    if (shouldReverse(trip, useViewedTrips.getState().views, serverNow())) return swapFromTo();
+    recordViewedTrip(trip);
+    return () => recordViewedTrip(trip);
   }, [watching, fromId, toId]);
 }

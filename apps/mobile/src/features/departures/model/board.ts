@@ -1,4 +1,4 @@
-import { isInDoubt } from '@rail/shared/rules/hints';
+import { isAtRisk } from '@rail/shared/rules/hints';
 import { isBoardable } from '@/components/rail/trainLabels';
 import { expectedAt } from '@/lib/staleness';
 import { minutesBetween } from '@/lib/times';
@@ -21,7 +21,7 @@ function expectedMs(row: BoardRow): number {
   return Date.parse(expectedAt(row));
 }
 
-export function isSoon(row: BoardRow, nowMs: number): boolean {
+export function departsSoon(row: BoardRow, nowMs: number): boolean {
   return Date.parse(row.scheduledAt) <= nowMs + SOON_MS;
 }
 
@@ -38,8 +38,8 @@ export function groupBoard(rows: BoardRow[], nowMs: number, serverSoonUntil?: st
   const listed = coming.filter((row) => row !== next);
   return {
     next,
-    soon: listed.filter((row) => isSoon(row, soonFromMs)),
-    later: listed.filter((row) => !isSoon(row, soonFromMs)),
+    soon: listed.filter((row) => departsSoon(row, soonFromMs)),
+    later: listed.filter((row) => !departsSoon(row, soonFromMs)),
     past: rows.filter(isPast),
   };
 }
@@ -49,15 +49,15 @@ export function comingRows({ next, soon, later }: Board): BoardRow[] {
 }
 
 /** The trains due before the next one that will not take the rider there. */
-export function unusableBefore({ next, soon }: Board): BoardRow[] {
+export function unboardableBeforeNext({ next, soon }: Board): BoardRow[] {
   return soon.filter((row) => next && !isBoardable(row) && expectedMs(row) <= expectedMs(next));
 }
 
 /** The row that reaches To first, when that is not the next train. */
-export function fasterThanNext({ next, soon, later }: Board): BoardRow | undefined {
+export function rowFasterThanNextTrain({ next, soon, later }: Board): BoardRow | undefined {
   if (!next?.arrivesAt) return undefined;
   const minutesSaved = (row: BoardRow): number => minutesBetween(row.arrivesAt!, next.arrivesAt!);
   return [...soon, ...later]
-    .filter((row) => row.arrivesAt && isBoardable(row) && !isInDoubt(row) && minutesSaved(row) > 0)
+    .filter((row) => row.arrivesAt && isBoardable(row) && !isAtRisk(row) && minutesSaved(row) > 0)
     .sort((a, b) => minutesSaved(b) - minutesSaved(a))[0];
 }

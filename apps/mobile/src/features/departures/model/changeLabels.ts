@@ -1,23 +1,23 @@
-import type { Change, Connection } from '@rail/shared/schemas/connections';
+import type { ConnectionChange, Connection } from '@rail/shared/schemas/connections';
 import i18next from 'i18next';
 import type { StationIndex } from '@/api/stations';
-import { plainLabel, trackLabel, type BadgeLabel } from '@/lib/labels';
+import { plainBadgeLabel, trackLabel, type BadgeLabel } from '@/lib/labels';
 import { durationLabel, minutesBetween } from '@/lib/times';
 
 const t = i18next.getFixedT(null, 'departures');
 
-export function marginLabel({ status, spareMin, plannedSpareMin }: Change): BadgeLabel {
-  if (status === 'Missed') return plainLabel(t('change.missed'), 'danger');
-  if (status === 'Tight') return plainLabel(t('change.tight'), 'warning');
+export function changeMarginLabel({ status, spareMin, plannedSpareMin }: ConnectionChange): BadgeLabel {
+  if (status === 'Missed') return plainBadgeLabel(t('change.missed'), 'danger');
+  if (status === 'Tight') return plainBadgeLabel(t('change.tight'), 'warning');
   const text = t('change.spare', { duration: durationLabel(spareMin).text });
-  return plainLabel(text, spareMin < plannedSpareMin ? 'warning' : 'accent');
+  return plainBadgeLabel(text, spareMin < plannedSpareMin ? 'warning' : 'accent');
 }
 
 /** The lines under a change's title. */
-export function changeDetails(
+export function changeDetailLines(
   { legs, changes }: Connection,
   index: number,
-  railway: StationIndex,
+  stationIndex: StationIndex,
 ): string[] {
   const { stationId, toStationId, timed, status, spareMin, plannedSpareMin, history } =
     changes[index]!;
@@ -25,7 +25,7 @@ export function changeDetails(
   const waitMin = minutesBetween(legs[index]!.arrivesAt, legs[index + 1]!.departsAt);
   const unknown = t('change.unknownTrack');
   return [
-    toStationId !== stationId && t('change.walk', { station: railway.stationName(toStationId) }),
+    toStationId !== stationId && t('change.walk', { station: stationIndex.stationName(toStationId) }),
     (arrival ?? departure) &&
       t('change.tracks', {
         arrival: arrival?.text ?? unknown,

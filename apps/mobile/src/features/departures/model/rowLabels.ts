@@ -1,10 +1,10 @@
-import { findAlternative, isInDoubt } from '@rail/shared/rules/hints';
+import { findAlternativeDeparture, isAtRisk } from '@rail/shared/rules/hints';
 import type { Connection } from '@rail/shared/schemas/connections';
 import i18next from 'i18next';
 import type { StationIndex } from '@/api/stations';
 import {
   arrivalSkippedLabel,
-  changedTime,
+  expectedTimeIfChanged,
   hintLabel,
   isBoardable,
   trainName,
@@ -12,7 +12,7 @@ import {
 import {
   joinWithCommas,
   lastKnownLabel,
-  plainLabel,
+  plainBadgeLabel,
   serviceNotes,
   statusLabel,
   trackLabel,
@@ -21,19 +21,19 @@ import {
 import { expectedAt } from '@/lib/staleness';
 import {
   durationLabel,
-  formatOtherDay,
+  formatDayUnlessToday,
   formatTime,
-  formatTimeAt,
+  formatTimeAtStation,
   minutesBetween,
 } from '@/lib/times';
-import { LIVE, type BoardRow } from './rows';
+import { LIVE_STALENESS, type BoardRow } from './rows';
 
 const t = i18next.getFixedT(null, 'departures');
 
 /** A row, and what is needed to put it into words. */
 export interface RowContext {
   row: BoardRow;
-  railway: StationIndex;
+  stationIndex: StationIndex;
   toId?: string;
   /** Its day, when that is not today. */
   day?: string;
@@ -59,46 +59,46 @@ interface RowLabels {
 
 export function viaText(
   { legs, changes, walkBeforeMin, walkAfterMin }: Connection,
-  railway: StationIndex,
+  stationIndex: StationIndex,
 ): string {
-  const stations = changes.map(({ stationId }) => railway.stationName(stationId)).join(', ');
+  const stations = changes.map(({ stationId }) => stationIndex.stationName(stationId)).join(', ');
   return joinWithCommas(
     walkBeforeMin > 0 &&
       t('connection.walk', {
         count: walkBeforeMin,
-        station: railway.stationName(legs[0]!.fromStationId),
+        station: stationIndex.stationName(legs[0]!.fromStationId),
       }),
     stations && t('connection.changeAt', { stations }),
     walkAfterMin > 0 && t('connection.walkAfter', { count: walkAfterMin }),
   );
 }
 
-function warningLabels({ row, railway, toId }: RowContext): BadgeLabel[] {
+function warningLabels({ row, stationIndex, toId }: RowContext): BadgeLabel[] {
   const skipsTo = row.status !== 'Cancelled' && row.arrivalSkipped;
   const laterBus = row.connection?.legs.slice(1).some(({ mode }) => mode === 'Bus');
   return [
-    skipsTo && toId ? arrivalSkippedLabel(railway.stationName(toId)) : null,
-    laterBus ? plainLabel(t('connection.partByBus'), 'warning') : null,
-    row.extra ? plainLabel(t('row.extra'), 'neutral') : null,
-    ...(isBoardable(row) ? row.hints : []).map((hint) => hintLabel(hint, railway)),
-    lastKnownLabel(row, row.staleness ?? LIVE),
+    skipsTo && toId ? arrivalSkippedLabel(stationIndex.stationName(toId)) : null,
+    laterBus ? plainBadgeLabel(t('connection.partByBus'), 'warning') : null,
+    row.extra ? plainBadgeLabel(t('row.extra'), 'neutral') : null,
+    ...(isBoardable(row) ? row.hints : []).map((hint) => hintLabel(hint, stationIndex)),
+    lastKnownLabel(row, row.staleness ?? LIVE_STALENESS),
   ].filter((label) => label !== null);
 }
 
 export function rowLabels(context: RowContext): RowLabels {
-  const { row, railway, toId, day, planned, advice } = context;
+  const { row, stationIndex, toId, day, planned, advice } = context;
   const [status, track] = planned
     ? [null, null]
     : [statusLabel(row, row.staleness), trackLabel(row)];
   const notes = isBoardable(row) ? serviceNotes(row) : [];
   const warnings = warningLabels(context);
-  const via = row.connection && viaText(row.connection, railway);
-  const expected = changedTime(row);
+  const via = row.connection && viaText(row.connection, stationIndex);
+  const expected = expectedTimeIfChanged(row);
   const arrival =
     toId && row.arrivesAt && isBoardable(row)
       ? {
-          station: railway.stationName(toId),
-          time: formatTimeAt(row.arrivesAt, railway.station(toId), row.scheduledAt),
+          station: stationIndex.stationName(toId),
+          time: formatTimeAtStation(row.arrivesAt, stationIndex.station(toId), row.scheduledAt),
           duration: durationLabel(minutesBetween(expectedAt(row), row.arrivesAt)),
         }
       : undefined;
@@ -118,7 +118,7 @@ export function rowLabels(context: RowContext): RowLabels {
       arrival && t('row.spokenArrives', { station: arrival.station, time: arrival.time }),
       arrival?.duration.spoken,
       ...notes.map(({ spoken }) => spoken),
-      railway.line(row.lineId)?.name,
+      stationIndex.line(row.lineId)?.name,
       trainName(row),
       advice,
     ),
@@ -126,12 +126,12 @@ export function rowLabels(context: RowContext): RowLabels {
 }
 
 /** For a train that is cancelled, skips or may skip: the next one that does not, and what it costs. */
-export function adviceFor(row: BoardRow, candidates: BoardRow[]): string | undefined {
-  const alternative = isInDoubt(row) && findAlternative(row, candidates);
+export function alternativeTrainAdvice(row: BoardRow, candidates: BoardRow[]): string | undefined {
+  const alternative = isAtRisk(row) && findAlternativeDeparture(row, candidates);
   if (!alternative) return undefined;
   const { departure, extraMinutes } = alternative;
   const leavesAt = expectedAt(departure);
-  const day = formatOtherDay(leavesAt, Date.parse(row.scheduledAt));
+  const day = formatDayUnlessToday(leavesAt, Date.parse(row.scheduledAt));
   const time = day ? `${formatTime(leavesAt)} (${day})` : formatTime(leavesAt);
   const cost =
     extraMinutes > 0

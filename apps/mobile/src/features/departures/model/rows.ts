@@ -1,4 +1,4 @@
-import { ageStop } from '@rail/shared/rules/last-known';
+import { toLastKnownStop } from '@rail/shared/rules/last-known';
 import type { Connection } from '@rail/shared/schemas/connections';
 import type { Departure } from '@rail/shared/schemas/departures';
 import { stopTimeKey } from '@/components/rail/trainLabels';
@@ -12,10 +12,10 @@ export interface BoardRow extends Departure {
   staleness?: Staleness;
 }
 
-export const LIVE: Staleness = { outdated: false, feed: 'Live', updatedAt: null };
+export const LIVE_STALENESS: Staleness = { outdated: false, feed: 'Live', updatedAt: null };
 
 /** For rows of a day's plan, which knows nothing of how the trains are running. */
-export const PLANNED: Staleness = { outdated: true, feed: 'Timetable', updatedAt: null };
+export const TIMETABLE_STALENESS: Staleness = { outdated: true, feed: 'Timetable', updatedAt: null };
 
 export function rowKey(row: BoardRow): string {
   return row.connection?.id ?? stopTimeKey(row);
@@ -35,10 +35,10 @@ export function connectionRow(connection: Connection): BoardRow {
 }
 
 /** What may still be said of a row, given the age of the reply that it came in. */
-export function ageRow(row: BoardRow, { outdated, feed, updatedAt }: Staleness): BoardRow {
+export function toLastKnownRow(row: BoardRow, { outdated, feed, updatedAt }: Staleness): BoardRow {
   if (!outdated && feed === 'Live') return row;
   const staleness = { outdated, feed, updatedAt };
-  return { ...ageStop(row, staleness), staleness };
+  return { ...toLastKnownStop(row, staleness), staleness };
 }
 
 function scheduledMs(row: BoardRow): number {
@@ -46,7 +46,7 @@ function scheduledMs(row: BoardRow): number {
 }
 
 /** The rows of both lists, each once, in timetable order. The first list's copy wins. */
-export function mergeRows(rows: BoardRow[], more: BoardRow[]): BoardRow[] {
+export function mergeBoardRows(rows: BoardRow[], more: BoardRow[]): BoardRow[] {
   const keys = new Set(rows.map(rowKey));
   const added = more.filter((row) => !keys.has(rowKey(row)) && keys.add(rowKey(row)));
   if (added.length === 0) return rows;
@@ -57,10 +57,10 @@ export function mergeRows(rows: BoardRow[], more: BoardRow[]): BoardRow[] {
  * Continues `rows` from a source that may be older. Direct trains go on only from where `rows` has
  * its last, so that none which has left comes back, and no row starts on a cancelled train.
  */
-export function extendRows(rows: BoardRow[], more: BoardRow[]): BoardRow[] {
+export function appendLaterBoardRows(rows: BoardRow[], more: BoardRow[]): BoardRow[] {
   const lastDirectMs = Math.max(...rows.filter((row) => !row.connection).map(scheduledMs));
   const cancelled = rows.filter(({ status }) => status === 'Cancelled').map(stopTimeKey);
-  return mergeRows(
+  return mergeBoardRows(
     rows,
     more.filter(
       (row) =>

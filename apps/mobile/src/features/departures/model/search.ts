@@ -1,6 +1,6 @@
 import type { ConnectionsReply } from '@rail/shared/schemas/connections';
 import { expectedAt, type Staleness } from '@/lib/staleness';
-import { ageRow, connectionRow, type BoardRow } from './rows';
+import { toLastKnownRow, connectionRow, type BoardRow } from './rows';
 
 const SEARCH_SPAN_MS = 24 * 3_600_000;
 
@@ -18,7 +18,7 @@ export function searchOf(
   mode: Search['mode'],
   atMs: number,
 ): Search {
-  const rows = connections.map((connection) => ageRow(connectionRow(connection), staleness));
+  const rows = connections.map((connection) => toLastKnownRow(connectionRow(connection), staleness));
   return { mode, atMs, rows, exhaustive };
 }
 

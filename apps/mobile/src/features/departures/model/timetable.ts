@@ -4,7 +4,7 @@ import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { expectedAt } from '@/lib/staleness';
 import { formatDate, formatTime } from '@/lib/times';
-import { mergeRows, type BoardRow } from './rows';
+import { mergeBoardRows, type BoardRow } from './rows';
 import { isBeyondSearch, type Search } from './search';
 
 /** A rider who asks for an earlier time than this on some day means that day's night. */
@@ -29,7 +29,7 @@ export function dateAfter(date: string, days: number): string {
 }
 
 /** The time now on the station's clock, going by the offset of the train nearest to it. */
-export function stationNow(rows: BoardRow[], nowMs: number): string | undefined {
+export function nowInStationZone(rows: BoardRow[], nowMs: number): string | undefined {
   const nearest = rows.find(({ scheduledAt }) => Date.parse(scheduledAt) >= nowMs) ?? rows.at(-1);
   return nearest && isoWithOffsetOf(nearest.scheduledAt, nowMs);
 }
@@ -82,10 +82,10 @@ function withSearch({ date, rows }: Day, search: Search, earliest: string): Boar
       scheduledAt.startsWith(date) || (scheduledAt > date && scheduledAt <= lastAt),
   );
   const planned = rows.filter((row) => row.scheduledAt < earliest || isBeyondSearch(row, search));
-  return mergeRows(found, planned);
+  return mergeBoardRows(found, planned);
 }
 
-export function selectRows(
+export function selectTimetableRows(
   day: Day,
   query: TimetableQuery,
   now: string | undefined,

@@ -5,8 +5,8 @@ export const stationPair = z.object({ fromId: z.string(), toId: z.string() });
 export type StationPair = z.infer<typeof stationPair>;
 
 /** The rider had this direction on screen at this time. */
-export const tripView = stationPair.extend({ atMs: z.number() });
-type TripView = z.infer<typeof tripView>;
+export const viewedTripSchema = stationPair.extend({ atMs: z.number() });
+type TripView = z.infer<typeof viewedTripSchema>;
 
 const HOUR_MS = 3_600_000;
 const MAX_VIEWS = 120;
@@ -14,7 +14,7 @@ const MAX_RECENT_TRIPS = 3;
 /** Views this close in time of day count towards the usual direction. */
 const SIMILAR_TIME_MIN = 150;
 
-export function reversed({ fromId, toId }: StationPair): StationPair {
+export function reverseStationPair({ fromId, toId }: StationPair): StationPair {
   return { fromId: toId, toId: fromId };
 }
 
@@ -23,11 +23,11 @@ function isSameDirection(a: StationPair, b: StationPair): boolean {
 }
 
 export function isSameTrip(a: StationPair, b: StationPair): boolean {
-  return isSameDirection(a, b) || isSameDirection(a, reversed(b));
+  return isSameDirection(a, b) || isSameDirection(a, reverseStationPair(b));
 }
 
 /** Newest first. Within an hour only a trip's last direction counts, so a swap corrects the record. */
-export function withView(views: readonly TripView[], view: TripView): TripView[] {
+export function withViewedTrip(views: readonly TripView[], view: TripView): TripView[] {
   const others = views.filter(
     (old) => !isSameTrip(old, view) || Math.abs(view.atMs - old.atMs) >= HOUR_MS,
   );
@@ -52,7 +52,7 @@ export function usualDirection(
   });
   const count = (direction: StationPair): number =>
     similar.filter((view) => isSameDirection(view, direction)).length;
-  return count(reversed(trip)) > count(trip) ? reversed(trip) : trip;
+  return count(reverseStationPair(trip)) > count(trip) ? reverseStationPair(trip) : trip;
 }
 
 /** Never for a trip that the rider has just chosen, or looked at within the hour. */

@@ -1,4 +1,4 @@
-import { ageAlert } from '@rail/shared/rules/last-known';
+import { toLastKnownAlert } from '@rail/shared/rules/last-known';
 import type { ServiceAlert } from '@rail/shared/schemas/alerts';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,7 @@ import { useStations, type StationIndex } from '@/api/stations';
 import { AlertText } from '@/components/rail/AlertText';
 import { CachedDataNotice, UpdatedStamp } from '@/components/rail/FreshnessLine';
 import { useDataFreshness } from '@/components/rail/useDataFreshness';
-import { useRefresh } from '@/components/rail/useRefresh';
+import { useRefreshControls } from '@/components/rail/useRefreshControls';
 import { Card, GroupTitle } from '@/components/ui/Card';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -18,28 +18,28 @@ import { useMyStations } from '@/storage/useMyStations';
 interface AlertGroupProps {
   title: string;
   alerts: ServiceAlert[];
-  railway: StationIndex;
+  stationIndex: StationIndex;
 }
 
-function AlertGroup({ title, alerts, railway }: AlertGroupProps): ReactElement | null {
+function AlertGroup({ title, alerts, stationIndex }: AlertGroupProps): ReactElement | null {
   if (alerts.length === 0) return null;
   return (
     <>
       <GroupTitle>{title}</GroupTitle>
       {alerts.map((alert) => (
         <Card key={alert.id}>
-          <AlertText alert={alert} railway={railway} />
+          <AlertText alert={alert} stationIndex={stationIndex} />
         </Card>
       ))}
     </>
   );
 }
 
-function Alerts({ railway }: { railway: StationIndex }): ReactElement {
+function Alerts({ stationIndex }: { stationIndex: StationIndex }): ReactElement {
   const { t } = useTranslation('departures');
   const { fromId, toId } = useMyStations();
-  const from = railway.station(fromId);
-  const to = from && railway.station(toId);
+  const from = stationIndex.station(fromId);
+  const to = from && stationIndex.station(toId);
   const fetched = useAlerts(from?.id, to?.id);
   const freshness = useDataFreshness(fetched);
   const [scope, setScope] = useState<'own' | 'other'>('own');
@@ -50,14 +50,14 @@ function Alerts({ railway }: { railway: StationIndex }): ReactElement {
     );
 
   const all = [...reply.alerts, ...(reply.upcoming ?? [])].map((alert) =>
-    ageAlert(alert, freshness),
+    toLastKnownAlert(alert, freshness),
   );
   const own = from && reply.ownIds?.flatMap((id) => all.filter((alert) => alert.id === id));
   const others = all.filter((alert) => !own?.includes(alert));
   const shown = own && scope === 'own' ? own : others;
-  // With no word from the operator, an empty list does not mean that there are no alerts.
+  // With no data from the operator, an empty list does not mean that there are no alerts.
   const known = !freshness.outdated && freshness.feed !== 'Timetable';
-  const empty = !railway.operator.live
+  const empty = !stationIndex.operator.live
     ? 'noFeed'
     : !known
       ? 'unknown'
@@ -80,17 +80,17 @@ function Alerts({ railway }: { railway: StationIndex }): ReactElement {
           onSelect={setScope}
         />
       )}
-      <UpdatedStamp freshness={freshness} demo={railway.operator.demo} />
+      <UpdatedStamp freshness={freshness} demo={stationIndex.operator.demo} />
       {freshness.refreshProblem && <CachedDataNotice text={t('alerts.lastKnown')} />}
       <AlertGroup
         title={t('alerts.current')}
         alerts={shown.filter((alert) => !alert.upcoming)}
-        railway={railway}
+        stationIndex={stationIndex}
       />
       <AlertGroup
         title={t('alerts.upcoming')}
         alerts={shown.filter((alert) => alert.upcoming)}
-        railway={railway}
+        stationIndex={stationIndex}
       />
       {shown.length === 0 && (
         <EmptyState
@@ -105,11 +105,11 @@ function Alerts({ railway }: { railway: StationIndex }): ReactElement {
 
 export function AlertsScreen(): ReactElement {
   const { t } = useTranslation('departures');
-  const { railway, error } = useStations();
+  const { stationIndex, error } = useStations();
   return (
-    <Page title={t('alerts.title')} {...useRefresh()}>
-      {railway ? (
-        <Alerts railway={railway} />
+    <Page title={t('alerts.title')} {...useRefreshControls()}>
+      {stationIndex ? (
+        <Alerts stationIndex={stationIndex} />
       ) : (
         <QueryFallback error={error} failed={t('alerts.failed')} loading={t('alerts.loading')} />
       )}

@@ -1,14 +1,14 @@
-import type { Connection, ConnectionCheckReply } from '@rail/shared/schemas/connections';
+import type { Connection, TrainConnectionCheckReply } from '@rail/shared/schemas/connections';
 import { useLocalSearchParams } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { connectionCheckResource } from '@/api/connections';
+import { trainConnectionCheckResource } from '@/api/connections';
 import { useApiResource } from '@/api/resource';
 import { useStations, type StationIndex } from '@/api/stations';
 import { FreshnessLine } from '@/components/rail/FreshnessLine';
 import { useDataFreshness, type DataFreshness } from '@/components/rail/useDataFreshness';
-import { useRefresh } from '@/components/rail/useRefresh';
+import { useRefreshControls } from '@/components/rail/useRefreshControls';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { QueryFallback } from '@/components/ui/QueryFallback';
@@ -17,42 +17,42 @@ import { PinButton } from '@/features/myTrain';
 import { joinWithDots } from '@/lib/labels';
 import {
   durationLabel,
-  formatOtherDay,
+  formatDayUnlessToday,
   formatTime,
-  formatTimeAt,
+  formatTimeAtStation,
   minutesBetween,
 } from '@/lib/times';
 import { useMyTrainLegs } from '@/storage/myTrain';
-import { ChangeStep } from '../components/ChangeStep';
+import { ConnectionChangeStep } from '../components/ConnectionChangeStep';
 import { LegCard } from '../components/LegCard';
 import { TrainGroup } from '../components/TrainGroup';
-import { ageRow, connectionRow } from '../model/rows';
+import { toLastKnownRow, connectionRow } from '../model/rows';
 import { useOpenedConnection } from '../store/openedConnection';
 
 interface Context {
-  railway: StationIndex;
+  stationIndex: StationIndex;
   freshness: DataFreshness;
 }
 
 function Summary({
   connection,
-  railway,
+  stationIndex,
   freshness,
 }: Context & { connection: Connection }): ReactElement {
   const { t } = useTranslation('departures');
   const { departsAt, arrivesAt, legs, changes } = connection;
-  const lastStation = railway.station(legs.at(-1)!.toStationId);
+  const lastStation = stationIndex.station(legs.at(-1)!.toStationId);
   return (
     <View accessible>
       <Text preset="title" tabular>
         {t('connection.times', {
           departs: formatTime(departsAt),
-          arrives: formatTimeAt(arrivesAt, lastStation, departsAt),
+          arrives: formatTimeAtStation(arrivesAt, lastStation, departsAt),
         })}
       </Text>
       <Text secondary>
         {joinWithDots(
-          formatOtherDay(departsAt, freshness.nowMs),
+          formatDayUnlessToday(departsAt, freshness.nowMs),
           durationLabel(minutesBetween(departsAt, arrivesAt)).text,
           t('connection.changes', { count: changes.length }),
         )}
@@ -64,9 +64,9 @@ function Summary({
 /** Stands in place of the summary, whose arrival no longer holds. */
 function Problem({
   reply,
-  railway,
+  stationIndex,
   freshness,
-}: Context & { reply: ConnectionCheckReply }): ReactElement {
+}: Context & { reply: TrainConnectionCheckReply }): ReactElement {
   const { t } = useTranslation('departures');
   const { kind, legIndex, stationId } = reply.problem!;
   const { alternative, connection } = reply;
@@ -74,7 +74,7 @@ function Problem({
   const facts = {
     time: formatTime(scheduledAt),
     destination,
-    station: railway.stationName(stationId),
+    station: stationIndex.stationName(stationId),
   };
   return (
     <>
@@ -86,8 +86,8 @@ function Problem({
       {alternative ? (
         <TrainGroup
           title={t('connection.alternative')}
-          rows={[ageRow({ ...connectionRow(alternative), connection: alternative }, freshness)]}
-          railway={railway}
+          rows={[toLastKnownRow({ ...connectionRow(alternative), connection: alternative }, freshness)]}
+          stationIndex={stationIndex}
           toId={alternative.legs.at(-1)!.toStationId}
           nowMs={freshness.nowMs}
         />
@@ -100,12 +100,12 @@ function Problem({
 
 function Legs({
   connection,
-  railway,
+  stationIndex,
   freshness,
 }: Context & { connection: Connection }): ReactElement {
   const { t } = useTranslation('departures');
   const { legs, walkBeforeMin, walkAfterMin } = connection;
-  const station = railway.stationName(legs[0]!.fromStationId);
+  const station = stationIndex.stationName(legs[0]!.fromStationId);
   return (
     <>
       {walkBeforeMin > 0 && (
@@ -113,8 +113,8 @@ function Legs({
       )}
       {legs.map((leg, index) => (
         <Fragment key={`${leg.tripId} ${leg.seq}`}>
-          {index > 0 && <ChangeStep connection={connection} index={index - 1} railway={railway} />}
-          <LegCard leg={leg} railway={railway} staleness={freshness} />
+          {index > 0 && <ConnectionChangeStep connection={connection} index={index - 1} stationIndex={stationIndex} />}
+          <LegCard leg={leg} stationIndex={stationIndex} staleness={freshness} />
         </Fragment>
       ))}
       {walkAfterMin > 0 && (
@@ -128,15 +128,15 @@ function Legs({
 export function ConnectionScreen(): ReactElement {
   const { t } = useTranslation('departures');
   const id = String(useLocalSearchParams().id ?? '');
-  const { railway, error: stationsError } = useStations();
-  const checked = useApiResource(connectionCheckResource(id));
+  const { stationIndex, error: stationsError } = useStations();
+  const checked = useApiResource(trainConnectionCheckResource(id));
   const opened = useOpenedConnection((last) => (last?.connection.id === id ? last : null));
   const reply =
     checked.reply ?? (opened ? { ...opened, problem: null, alternative: null } : undefined);
   const freshness = useDataFreshness({ ...checked, reply });
   const pinned = useMyTrainLegs().some(({ connectionId }) => connectionId === id);
-  const page = { title: t('connection.title'), ...useRefresh() };
-  if (!reply || !railway)
+  const page = { title: t('connection.title'), ...useRefreshControls() };
+  if (!reply || !stationIndex)
     return (
       <Page {...page}>
         <QueryFallback
@@ -149,7 +149,7 @@ export function ConnectionScreen(): ReactElement {
 
   const { connection } = reply;
   const possible = !reply.problem || reply.problem.kind === 'TightChange';
-  const context = { railway, freshness };
+  const context = { stationIndex, freshness };
   return (
     <Page key={id} {...page} footer={(pinned || possible) && <PinButton connection={connection} />}>
       {reply.problem ? (
@@ -159,7 +159,7 @@ export function ConnectionScreen(): ReactElement {
       )}
       <FreshnessLine
         freshness={freshness}
-        demo={railway.operator.demo}
+        demo={stationIndex.operator.demo}
         like={connection.departsAt}
       />
       <Legs {...context} connection={connection} />

@@ -5,34 +5,34 @@ import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Page } from '@/components/ui/Page';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PaywallGate } from '@/features/paywall';
-import { useDeparted } from '@/api/boards';
+import { useDepartedTrains } from '@/api/boards';
 import { RequireStations, type SelectedStations } from '../components/RequireStations';
 import { FreshnessLine } from '@/components/rail/FreshnessLine';
-import { ageRow } from '../model/rows';
+import { toLastKnownRow } from '../model/rows';
 import { TrainGroup } from '../components/TrainGroup';
-import { useRefresh } from '@/components/rail/useRefresh';
+import { useRefreshControls } from '@/components/rail/useRefreshControls';
 import { useDataFreshness } from '@/components/rail/useDataFreshness';
 
-function DepartedTrains({ railway, from }: SelectedStations): ReactElement {
+function DepartedTrains({ stationIndex, from }: SelectedStations): ReactElement {
   const { t } = useTranslation('departures');
-  const fetched = useDeparted(from.id);
+  const fetched = useDepartedTrains(from.id);
   const freshness = useDataFreshness(fetched);
   const { reply, error } = fetched;
   if (!reply) return <QueryFallback error={error} failed={t('failed')} loading={t('loading')} />;
-  const [station, trains] = [from.name, reply.departures.map((row) => ageRow(row, freshness))];
+  const [station, trains] = [from.name, reply.departures.map((row) => toLastKnownRow(row, freshness))];
   const lastKnown = freshness.outdated || isOutage(freshness);
   const empty = lastKnown ? 'unknown' : 'none';
   return (
     <>
       <FreshnessLine
         freshness={freshness}
-        demo={railway.operator.demo}
+        demo={stationIndex.operator.demo}
         like={trains[0]?.scheduledAt}
       />
       <TrainGroup
         title={t(lastKnown ? 'departed.fromLastKnown' : 'departed.from', { station })}
         rows={trains}
-        railway={railway}
+        stationIndex={stationIndex}
         nowMs={freshness.nowMs}
       />
       {trains.length === 0 && (
@@ -50,7 +50,7 @@ export function DepartedScreen(): ReactElement {
   const title = useTranslation('departures').t('departed.title');
   return (
     <PaywallGate feature="departed" title={title}>
-      <Page title={title} {...useRefresh()}>
+      <Page title={title} {...useRefreshControls()}>
         <RequireStations>{(route) => <DepartedTrains {...route} />}</RequireStations>
       </Page>
     </PaywallGate>

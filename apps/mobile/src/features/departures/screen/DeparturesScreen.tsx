@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useStations } from '@/api/stations';
 import { DemoLabel } from '@/components/rail/FreshnessLine';
-import { useRefresh } from '@/components/rail/useRefresh';
+import { useRefreshControls } from '@/components/rail/useRefreshControls';
 import { Page } from '@/components/ui/Page';
 import { MyTrainCard } from '@/features/myTrain';
 import { StationsStorageNotice } from '@/features/stations';
@@ -11,7 +11,7 @@ import { useMyStations } from '@/storage/useMyStations';
 import { useIsNarrow } from '@/theme/typography';
 import { LiveBoard } from '../components/LiveBoard';
 import { RequireStations } from '../components/RequireStations';
-import { Shortcuts } from '../components/Shortcuts';
+import { BoardShortcuts } from '../components/BoardShortcuts';
 import { TripChips } from '../components/TripChips';
 import { TripChooser } from '../components/TripChooser';
 
@@ -19,24 +19,24 @@ const SHORT_SCREEN_HEIGHT = 640;
 
 export function DeparturesScreen(): ReactElement {
   const { t } = useTranslation('departures');
-  const { railway } = useStations();
+  const { stationIndex } = useStations();
   const { fromId } = useMyStations();
-  const { actions, refreshControl } = useRefresh({ raised: false });
+  const { actions, refreshControl } = useRefreshControls({ raised: false });
   const short = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   const small = useIsNarrow() || short;
-  const chips = railway !== undefined && <TripChips railway={railway} />;
+  const chips = stationIndex !== undefined && <TripChips stationIndex={stationIndex} />;
   return (
     <Page
       dense
       title={t('title')}
-      actions={<Shortcuts>{actions}</Shortcuts>}
+      actions={<BoardShortcuts>{actions}</BoardShortcuts>}
       refreshControl={refreshControl}
     >
       <MyTrainCard />
-      {railway && <TripChooser railway={railway} />}
+      {stationIndex && <TripChooser stationIndex={stationIndex} />}
       {!small && chips}
       <StationsStorageNotice />
-      {railway?.operator.demo && !railway.station(fromId) && <DemoLabel />}
+      {stationIndex?.operator.demo && !stationIndex.station(fromId) && <DemoLabel />}
       <RequireStations>
         {(stations) => <LiveBoard {...stations} afterNextTrain={small && chips} />}
       </RequireStations>

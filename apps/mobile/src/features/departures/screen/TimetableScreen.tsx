@@ -14,7 +14,7 @@ function Timetable(stations: SelectedStations): ReactElement {
   const [query, setQuery] = useState<TimetableQuery>({ mode: 'leaveAt' });
   return (
     <>
-      {days && <DayPicker {...days} last={stations.railway.operator.timetableEnds} />}
+      {days && <DayPicker {...days} last={stations.stationIndex.operator.timetableEnds} />}
       {day ? (
         <TimetableList
           key={day.date}

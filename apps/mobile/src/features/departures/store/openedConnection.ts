@@ -12,7 +12,7 @@ export const useOpenedConnection = create<(Freshness & { connection: Connection 
 );
 
 /** Opens a direct train's detail, or a connection's legs. */
-export function openRow(row: BoardRow, toId: string | undefined): void {
+export function openBoardRow(row: BoardRow, toId: string | undefined): void {
   const { connection, staleness, scheduledAt } = row;
   if (!connection) return openTrip(row, toId);
   const freshness: Freshness = staleness ?? {

@@ -12,25 +12,25 @@ export const savedTrips = createPersistedList('saved-trips', stationPair);
 void savedTrips.load();
 
 /** The trips whose stations are still in the timetable, under the ids that those have today. */
-export function resolveTrips(trips: readonly StationPair[], railway: StationIndex): StationPair[] {
+export function tripsWithCurrentIds(trips: readonly StationPair[], stationIndex: StationIndex): StationPair[] {
   return trips.flatMap(({ fromId, toId }) => {
-    const [from, to] = [railway.station(fromId), railway.station(toId)];
+    const [from, to] = [stationIndex.station(fromId), stationIndex.station(toId)];
     return from && to && from !== to ? { fromId: from.id, toId: to.id } : [];
   });
 }
 
-export function useSavedTrips(railway: StationIndex): StationPair[] {
+export function useSavedTrips(stationIndex: StationIndex): StationPair[] {
   const stored = savedTrips.useEntries();
-  return useMemo(() => resolveTrips(stored, railway), [stored, railway]);
+  return useMemo(() => tripsWithCurrentIds(stored, stationIndex), [stored, stationIndex]);
 }
 
-export function toggleSavedTrip(trip: StationPair, railway: StationIndex): Promise<void> {
+export function toggleSavedTrip(trip: StationPair, stationIndex: StationIndex): Promise<void> {
   return savedTrips.update((stored) => {
     const others = stored.filter(
-      (entry) => !resolveTrips([entry], railway).some((saved) => isSameTrip(saved, trip)),
+      (entry) => !tripsWithCurrentIds([entry], stationIndex).some((saved) => isSameTrip(saved, trip)),
     );
     if (others.length < stored.length) return others;
-    if (resolveTrips(stored, railway).length >= MAX_SAVED_TRIPS) throw new TooManyTripsError();
+    if (tripsWithCurrentIds(stored, stationIndex).length >= MAX_SAVED_TRIPS) throw new TooManyTripsError();
     return [...stored, trip];
   });
 }

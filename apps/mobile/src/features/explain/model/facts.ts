@@ -1,12 +1,12 @@
-import { FACT_LIMITS, type TripFacts } from '@rail/shared/schemas/explain';
+import { TRIP_FACTS_LIMITS, type TripFacts } from '@rail/shared/schemas/explain';
 import type { TripReply } from '@rail/shared/schemas/trips';
 import { isStrongHint } from '@rail/shared/rules/hints';
 import { asArrival, isConfirmedDeparted } from '@rail/shared/rules/status';
 import { formatClockTime } from '@rail/shared/rules/wall-clock';
 import { nextStopOf } from '@/components/rail/trainProgress';
-import { useRegion } from '@/lib/region';
+import { useRegionalFormats } from '@/lib/region';
 
-function truncate(text: string, length: number = FACT_LIMITS.name): string {
+function truncate(text: string, length: number = TRIP_FACTS_LIMITS.name): string {
   return text.length > length ? `${text.slice(0, length - 1)}…` : text;
 }
 
@@ -31,9 +31,9 @@ export function explainFactsOf(
     delayMin,
     statusAt: statusStop && truncate(stationName(statusStop.stationId)),
     lastKnownAt: lastKnownAt && formatClockTime(lastKnownAt),
-    hour12: !useRegion.getState().uses24HourClock,
+    hour12: !useRegionalFormats.getState().uses24HourClock,
     feed: trip.feed,
-    stops: stops.slice(-FACT_LIMITS.stops).map((stop) => ({
+    stops: stops.slice(-TRIP_FACTS_LIMITS.stops).map((stop) => ({
       name: truncate(stationName(stop.stationId)),
       scheduled: formatClockTime(stop.scheduledAt),
       estimated: stop.estimatedAt && formatClockTime(stop.estimatedAt),
@@ -48,7 +48,7 @@ export function explainFactsOf(
     })),
     hints: trip.hints
       .filter(isStrongHint)
-      .slice(0, FACT_LIMITS.hints)
+      .slice(0, TRIP_FACTS_LIMITS.hints)
       .map(({ stationId, kind, evidenceCount, runs, reason }) => ({
         station: truncate(stationName(stationId)),
         kind,
@@ -57,7 +57,7 @@ export function explainFactsOf(
         reason,
       })),
     alerts: trip.alerts
-      .slice(0, FACT_LIMITS.alerts)
-      .map(({ text }) => truncate(text.split('\n')[0]!, FACT_LIMITS.alert)),
+      .slice(0, TRIP_FACTS_LIMITS.alerts)
+      .map(({ text }) => truncate(text.split('\n')[0]!, TRIP_FACTS_LIMITS.alert)),
   };
 }

@@ -4,7 +4,7 @@ import MapView, { Polyline, PROVIDER_GOOGLE, type LatLng, type Region } from 're
 import type { Coordinates } from '@/platform/location';
 import { useThemeColors } from '@/theme/colors';
 import { radii } from '@/theme/scales';
-import { fitCamera, boundsOf, riderIndicator, toScreen } from '../model/camera';
+import { fitCamera, boundsOf, riderIndicator, toScreenPoint } from '../model/camera';
 import { tappedTrains } from '../model/tappedTrains';
 import type { MapProps } from '../model/mapData';
 import { RiderMarker, RiderOverlay } from './Markers';
@@ -58,7 +58,7 @@ export function GoogleMap({
   const latestHandler = useRef<(tripId: string) => void>(null);
   useEffect(() => {
     latestHandler.current = (tripId): void => {
-      const placed = trains.map((train) => ({ ...train, ...toScreen(train, camera, viewport) }));
+      const placed = trains.map((train) => ({ ...train, ...toScreenPoint(train, camera, viewport) }));
       onPressTrains?.(tappedTrains(placed, tripId, TRAIN_BITMAP));
     };
   });

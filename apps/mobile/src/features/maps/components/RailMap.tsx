@@ -16,7 +16,7 @@ function MapLoadError({ viewport }: Pick<MapProps, 'viewport'>): ReactElement {
   );
 }
 
-export const platformMap = lazyModule('PlatformMap', () => import('./PlatformMap'));
+export const lazyPlatformMap = lazyModule('PlatformMap', () => import('./PlatformMap'));
 
 interface RailMapProps
   extends
@@ -45,7 +45,7 @@ export function RailMap({
     [width, height, insetTop, insetBottom],
   );
   const rider = useRiderPosition();
-  const { data, isError } = platformMap.useModule();
+  const { data, isError } = lazyPlatformMap.useModule();
   const PlatformMap = data?.default;
   return (
     <View

@@ -8,7 +8,7 @@ import { usePanZoom } from '../hooks/usePanZoom';
 import { withoutOverlappingBadges } from '../model/badges';
 import {
   fitCamera,
-  toScreen,
+  toScreenPoint,
   riderIndicator,
   panAndZoom,
   type Camera,
@@ -36,7 +36,7 @@ export function SvgMap({
   const fitted = useMemo(() => fitCamera(network.stations, viewport), [network, viewport]);
   const [moved, setMoved] = useState<Camera | null>(null);
   const camera = moved ?? fitted;
-  const placed = trains.map((train) => ({ ...train, ...toScreen(train, camera, viewport) }));
+  const placed = trains.map((train) => ({ ...train, ...toScreenPoint(train, camera, viewport) }));
 
   // A refresh in the middle of a drag must not replace the gesture's handlers.
   const start = useRef(fitted);

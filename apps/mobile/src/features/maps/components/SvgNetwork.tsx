@@ -3,12 +3,12 @@ import Svg, { G, Path, Polyline, Text } from 'react-native-svg';
 import { contrastRatio } from '@/theme/contrast';
 import { useThemeColors } from '@/theme/colors';
 import { FONT_FAMILIES } from '@/theme/fonts';
-import { toScreen, type Camera, type Viewport } from '../model/camera';
-import type { Network } from '../model/mapData';
-import { NAME_SIZE, layoutStationNames } from '../model/stationNames';
+import { toScreenPoint, type Camera, type Viewport } from '../model/camera';
+import type { MapNetwork } from '../model/mapData';
+import { STATION_NAME_FONT_SIZE, layoutStationNames } from '../model/stationNames';
 
 interface SvgNetworkProps {
-  network: Network;
+  network: MapNetwork;
   camera: Camera;
   viewport: Viewport;
 }
@@ -23,7 +23,7 @@ export const SvgNetwork = memo(function SvgNetwork({
   const background = tones.neutral.fill;
   const stations = network.stations.map((station) => ({
     ...station,
-    ...toScreen(station, camera, viewport),
+    ...toScreenPoint(station, camera, viewport),
   }));
   // A very short line with round ends is a dot, so one path draws every station.
   const dots = stations.map(({ x, y }) => `M${x.toFixed(1)} ${y.toFixed(1)}h0.01`).join('');
@@ -32,7 +32,7 @@ export const SvgNetwork = memo(function SvgNetwork({
       <G fill="none" strokeLinecap="round" strokeLinejoin="round">
         {network.lines.map(({ color = inkSoft, path }, index) => {
           const points = path
-            .map((place) => toScreen(place, camera, viewport))
+            .map((place) => toScreenPoint(place, camera, viewport))
             .map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`)
             .join(' ');
           // An operator's colour may be close to the background's, and must not be changed.
@@ -49,9 +49,9 @@ export const SvgNetwork = memo(function SvgNetwork({
         <Path d={dots} stroke={inkSoft} strokeWidth={8} />
         <Path d={dots} stroke={card} strokeWidth={5} />
       </G>
-      <G fill={inkSoft} fontFamily={FONT_FAMILIES.bold} fontSize={NAME_SIZE} textAnchor="middle">
+      <G fill={inkSoft} fontFamily={FONT_FAMILIES.bold} fontSize={STATION_NAME_FONT_SIZE} textAnchor="middle">
         {layoutStationNames(stations, viewport).map(({ id, name, x, y }) => (
-          <G key={id} transform={`translate(${x} ${y + NAME_SIZE / 3})`}>
+          <G key={id} transform={`translate(${x} ${y + STATION_NAME_FONT_SIZE / 3})`}>
             <Text stroke={background} strokeWidth={3} strokeLinejoin="round">
               {name}
             </Text>

@@ -4,11 +4,11 @@ import { useMemo } from 'react';
 import { useStations } from '@/api/stations';
 import { useApiResource } from '@/api/resource';
 import { useServerNow } from '@/storage/serverClock';
-import { mapTrain, toCoordinates, type MapTrain, type Network } from '../model/mapData';
+import { toMapTrain, toCoordinates, type MapTrain, type MapNetwork } from '../model/mapData';
 
 /** One train's route and position. Until its shape has come, the stops are joined directly. */
-export function useTripMapData(trip: TripReply): { network: Network; trains: MapTrain[] } {
-  const { railway } = useStations();
+export function useTripMapData(trip: TripReply): { network: MapNetwork; trains: MapTrain[] } {
+  const { stationIndex } = useStations();
   const { reply: shape } = useApiResource({
     schema: tripShapeReply,
     url: `/v1/trips/${encodeURIComponent(trip.tripId)}/shape`,
@@ -16,15 +16,15 @@ export function useTripMapData(trip: TripReply): { network: Network; trains: Map
   });
   const nowMs = useServerNow(15_000);
   const { stops, position, delayMin } = trip;
-  const color = railway?.line(trip.lineId)?.color;
+  const color = stationIndex?.line(trip.lineId)?.color;
 
   const network = useMemo(() => {
-    const stopStations = stops.flatMap(({ stationId }) => railway?.station(stationId) ?? []);
+    const stopStations = stops.flatMap(({ stationId }) => stationIndex?.station(stationId) ?? []);
     return {
       lines: [{ color, path: shape ? toCoordinates(shape.points) : stopStations }],
       stations: [...new Set([...stopStations.slice(-1), ...stopStations])],
     };
-  }, [stops, railway, shape, color]);
+  }, [stops, stationIndex, shape, color]);
 
-  return { network, trains: position ? [mapTrain({ ...position, delayMin }, color, nowMs)] : [] };
+  return { network, trains: position ? [toMapTrain({ ...position, delayMin }, color, nowMs)] : [] };
 }

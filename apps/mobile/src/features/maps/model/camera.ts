@@ -38,7 +38,7 @@ function centerOf({ top, width, height }: Viewport): Point {
   return { x: width / 2, y: top + height / 2 };
 }
 
-export function toScreen(place: Coordinates, camera: Camera, viewport: Viewport): Point {
+export function toScreenPoint(place: Coordinates, camera: Camera, viewport: Viewport): Point {
   const { x, y } = toMercator(place);
   const center = centerOf(viewport);
   return {
@@ -92,7 +92,7 @@ export function riderIndicator(
   camera: Camera,
   viewport: Viewport,
 ): RiderIndicator {
-  const point = toScreen(rider, camera, viewport);
+  const point = toScreenPoint(rider, camera, viewport);
   const center = centerOf(viewport);
   const [dx, dy] = [point.x - center.x, point.y - center.y];
   const overshoot = (inset: number): number =>

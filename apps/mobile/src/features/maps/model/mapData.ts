@@ -15,7 +15,7 @@ export interface MapTrain extends Coordinates {
 }
 
 /** The part of a map that does not move. It has at least one station. */
-export interface Network {
+export interface MapNetwork {
   lines: { color: string | undefined; path: Coordinates[] }[];
   /** Where names would overlap, the earlier station keeps its own. */
   stations: Station[];
@@ -23,7 +23,7 @@ export interface Network {
 
 /** What either kind of map is given. */
 export interface MapProps {
-  network: Network;
+  network: MapNetwork;
   trains: MapTrain[];
   rider: Coordinates | null;
   viewport: Viewport;
@@ -39,7 +39,7 @@ export function toCoordinates(points: readonly (readonly [number, number])[]): C
   return points.map(([lat, lon]) => ({ lat, lon }));
 }
 
-export function mapTrain(
+export function toMapTrain(
   { tripId, lat, lon, source, reportedAt, delayMin }: TrainPosition & { delayMin: number },
   color: string | undefined,
   nowMs: number,

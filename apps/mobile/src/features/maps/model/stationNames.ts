@@ -1,16 +1,16 @@
 import type { Viewport, Point } from './camera';
 
-export const NAME_SIZE = 11;
+export const STATION_NAME_FONT_SIZE = 11;
 
 /** A generous average for the typeface, since SVG text cannot be measured before it is drawn. */
-const LETTER_WIDTH = NAME_SIZE * 0.6;
+const LETTER_WIDTH = STATION_NAME_FONT_SIZE * 0.6;
 const GAP = 9;
 
 type NamedPoint = Point & { id: string; name: string };
 type Box = Point & { width: number };
 
 const overlap = (a: Box, b: Box): boolean =>
-  a.x < b.x + b.width + GAP && b.x < a.x + a.width + GAP && Math.abs(a.y - b.y) < NAME_SIZE + 4;
+  a.x < b.x + b.width + GAP && b.x < a.x + a.width + GAP && Math.abs(a.y - b.y) < STATION_NAME_FONT_SIZE + 4;
 
 /**
  * The middle of each station's name: to its right, to its left, or beneath it. A name that would
@@ -31,11 +31,11 @@ export function layoutStationNames(
     const { x, y, name } = station;
     const width = name.length * LETTER_WIDTH;
     const covers = (box: Box, other: Point): boolean =>
-      other.x > box.x && other.x < box.x + width && Math.abs(other.y - box.y) < NAME_SIZE - 1;
+      other.x > box.x && other.x < box.x + width && Math.abs(other.y - box.y) < STATION_NAME_FONT_SIZE - 1;
     const free = [
       { x: x + GAP, y, width },
       { x: x - GAP - width, y, width },
-      { x: x - width / 2, y: y + NAME_SIZE + 4, width },
+      { x: x - width / 2, y: y + STATION_NAME_FONT_SIZE + 4, width },
     ].find(
       (box) =>
         inViewport(box) &&

@@ -19,7 +19,7 @@ import { confirmBoarding } from '../myTrainActions';
 
 interface BoardingSheetProps {
   trip: TripReply;
-  railway: StationIndex;
+  stationIndex: StationIndex;
   /** The rider's stops, where they are known. */
   boardingSeq: number | undefined;
   alightingSeq: number | undefined;
@@ -29,7 +29,7 @@ interface BoardingSheetProps {
 /** Asks for the two ends of a ride, and pins it as one that counts in the Passport. */
 export function BoardingSheet({
   trip,
-  railway,
+  stationIndex,
   boardingSeq,
   alightingSeq,
   onClose,
@@ -57,7 +57,7 @@ export function BoardingSheet({
         <RowGroup>
           <Row
             icon="enter"
-            title={t('from', { station: railway.stationName(from.stationId) })}
+            title={t('from', { station: stationIndex.stationName(from.stationId) })}
             caption={t('change')}
             onPress={() => setFromSeq(undefined)}
           />
@@ -69,7 +69,7 @@ export function BoardingSheet({
             <Row
               key={stop.seq}
               icon={from && stop.seq === alightingSeq ? 'flag' : undefined}
-              title={railway.stationName(stop.stationId)}
+              title={stationIndex.stationName(stop.stationId)}
               caption={formatTime(from ? stop.arrivesAt : expectedAt(stop))}
               onPress={() => (from ? mutate(stop) : setFromSeq(stop.seq))}
             />

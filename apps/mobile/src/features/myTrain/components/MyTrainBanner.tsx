@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useMyTrainLegs } from '@/storage/myTrain';
 import { useThemeColors, type Tone } from '@/theme/colors';
 import { MAX_CONTENT_WIDTH, space } from '@/theme/scales';
-import { clearMessages, useAnnouncements } from '../announcements';
+import { clearBannerMessages, useBannerMessages } from '../announcements';
 import { openMyTrain } from '../openMyTrain';
 
 const TONES_BY_URGENCY: Tone[] = ['danger', 'warning', 'accent'];
@@ -18,14 +18,14 @@ export function MyTrainBanner(): ReactElement | null {
   const { t } = useTranslation('myTrain');
   const { tones } = useThemeColors();
   const { top } = useSafeAreaInsets();
-  const { messages } = useAnnouncements();
+  const { messages } = useBannerMessages();
   const legs = useMyTrainLegs();
   if (messages.length === 0) return null;
 
   const urgent = TONES_BY_URGENCY.find((tone) => messages.some((message) => message.tone === tone));
   const { ink, fill } = tones[urgent ?? 'neutral'];
   const open = (): void => {
-    clearMessages();
+    clearBannerMessages();
     openMyTrain(legs);
   };
   return (
@@ -50,7 +50,7 @@ export function MyTrainBanner(): ReactElement | null {
             </View>
           ))}
         </PressableScale>
-        <IconButton icon="close" label={t('news.dismiss')} onPress={clearMessages} />
+        <IconButton icon="close" label={t('news.dismiss')} onPress={clearBannerMessages} />
       </ScrollView>
     </View>
   );

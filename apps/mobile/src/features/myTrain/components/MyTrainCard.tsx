@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { connectionCheckResource } from '@/api/connections';
+import { trainConnectionCheckResource } from '@/api/connections';
 import { useApiResource } from '@/api/resource';
 import { useStations, type StationIndex } from '@/api/stations';
 import { useTrip } from '@/api/trips';
@@ -21,17 +21,17 @@ import { useThemeColors } from '@/theme/colors';
 import { space } from '@/theme/scales';
 import { problemMessage } from '../model/messages';
 import { myTrainSummary } from '../model/summary';
-import { unpin } from '../myTrainActions';
+import { unpinMyTrain } from '../myTrainActions';
 import { openMyTrain } from '../openMyTrain';
 import { PinButton } from './PinButton';
 
 interface PinnedCardProps {
   legs: readonly PinnedLeg[];
   lastLeg: PinnedLeg;
-  railway: StationIndex;
+  stationIndex: StationIndex;
 }
 
-function PinnedCard({ legs, lastLeg, railway }: PinnedCardProps): ReactElement {
+function PinnedCard({ legs, lastLeg, stationIndex }: PinnedCardProps): ReactElement {
   const { t } = useTranslation('myTrain');
   const { accent, tones } = useThemeColors();
   // A leg whose arrival nobody reported stays saved for a while, but the rider needs the next one.
@@ -39,10 +39,10 @@ function PinnedCard({ legs, lastLeg, railway }: PinnedCardProps): ReactElement {
   const resource = useTrip(leg.tripId);
   const freshness = useDataFreshness(resource);
   const { reply: check } = useApiResource({
-    ...connectionCheckResource(leg.connectionId ?? ''),
+    ...trainConnectionCheckResource(leg.connectionId ?? ''),
     enabled: leg.connectionId !== undefined,
   });
-  const { mutate, isError } = useMutation({ mutationFn: unpin });
+  const { mutate, isError } = useMutation({ mutationFn: unpinMyTrain });
 
   const { reply } = resource;
   const { headline, countdown, disrupted, labels, lines } = myTrainSummary({
@@ -51,9 +51,9 @@ function PinnedCard({ legs, lastLeg, railway }: PinnedCardProps): ReactElement {
     reply,
     check,
     freshness,
-    railway,
+    stationIndex,
   });
-  const problem = check && problemMessage(check, railway, freshness.nowMs);
+  const problem = check && problemMessage(check, stationIndex, freshness.nowMs);
   return (
     <Card flush style={[styles.card, { borderColor: accent }]}>
       <View>
@@ -111,12 +111,12 @@ function PinnedCard({ legs, lastLeg, railway }: PinnedCardProps): ReactElement {
 /** The pinned train's next stop, change and arrival. It draws nothing when no train is pinned. */
 export function MyTrainCard(): ReactElement | null {
   const { t } = useTranslation('myTrain');
-  const { railway } = useStations();
+  const { stationIndex } = useStations();
   const legs = useMyTrainLegs();
   const lastLeg = legs.at(-1);
   if (myTrainStore.useReadFailed())
     return <StorageErrorNotice store={myTrainStore} title={t('unread')} />;
-  return railway && lastLeg ? <PinnedCard legs={legs} lastLeg={lastLeg} railway={railway} /> : null;
+  return stationIndex && lastLeg ? <PinnedCard legs={legs} lastLeg={lastLeg} stationIndex={stationIndex} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useMyTrainLegs } from '@/storage/myTrain';
 import { connectionLegs } from '../model/leg';
-import { pin } from '../myTrainActions';
+import { pinMyTrain } from '../myTrainActions';
 
 interface PinButtonProps {
   connection: Connection;
@@ -18,7 +18,7 @@ interface PinButtonProps {
 export function PinButton({ connection, label }: PinButtonProps): ReactElement | null {
   const { t } = useTranslation('myTrain');
   const pinned = useMyTrainLegs().some(({ connectionId }) => connectionId === connection.id);
-  const { mutate, isError } = useMutation({ mutationFn: pin });
+  const { mutate, isError } = useMutation({ mutationFn: pinMyTrain });
   const legs = connectionLegs(connection);
   if (legs.length === 0 && !pinned) return null;
   return (

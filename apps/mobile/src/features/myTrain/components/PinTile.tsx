@@ -7,13 +7,13 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Tile } from '@/components/ui/Tiles';
 import { useMyTrainLegs } from '@/storage/myTrain';
 import { defaultLeg, type LegStops } from '../model/leg';
-import { pin } from '../myTrainActions';
+import { pinMyTrain } from '../myTrainActions';
 
 /** The detail's action that pins a train, or unpins it. */
 export function PinTile({ trip, ...stops }: LegStops & { trip: TripReply }): ReactElement | null {
   const { t } = useTranslation('myTrain');
   const pinned = useMyTrainLegs().some(({ tripId }) => tripId === trip.tripId);
-  const { mutate, isError, reset } = useMutation({ mutationFn: pin });
+  const { mutate, isError, reset } = useMutation({ mutationFn: pinMyTrain });
   const leg = pinned ? undefined : defaultLeg(trip, stops);
   if (!pinned && !leg) return null;
   return (

@@ -1,5 +1,5 @@
-import { LATE_FROM_MIN } from '@rail/shared/rules/status';
-import type { ConnectionCheckReply } from '@rail/shared/schemas/connections';
+import { LATE_THRESHOLD_MINUTES } from '@rail/shared/rules/status';
+import type { TrainConnectionCheckReply } from '@rail/shared/schemas/connections';
 import type { TripReply } from '@rail/shared/schemas/trips';
 import type { LegStatus } from '@/storage/myTrain';
 import { currentStop, legStatus, type LegStops } from './leg';
@@ -8,7 +8,7 @@ import { currentStop, legStatus, type LegStops } from './leg';
 const SAFE_SPARE_MIN = 2;
 
 /** The parts of a leg's status that differ enough from what the rider knows to be announced. */
-export function statusChanges(
+export function legStatusChanges(
   announced: LegStatus,
   trip: TripReply,
   stops: LegStops,
@@ -21,17 +21,17 @@ export function statusChanges(
   if (track !== null && track !== announced.track) changes.track = track;
 
   const growth = delayMin - announced.delayMin;
-  const becameLate = delayMin >= LATE_FROM_MIN && announced.delayMin < LATE_FROM_MIN;
+  const becameLate = delayMin >= LATE_THRESHOLD_MINUTES && announced.delayMin < LATE_THRESHOLD_MINUTES;
   // A delay that only vanished with its estimate has not been made up.
-  const madeUp = -growth >= LATE_FROM_MIN && stop.estimatedAt !== null;
-  if (becameLate || growth >= LATE_FROM_MIN || madeUp) changes.delayMin = delayMin;
+  const madeUp = -growth >= LATE_THRESHOLD_MINUTES && stop.estimatedAt !== null;
+  if (becameLate || growth >= LATE_THRESHOLD_MINUTES || madeUp) changes.delayMin = delayMin;
   return changes;
 }
 
 /** The tight and missed changes that the rider knows of, once they have been told of this reply. */
-export function knownProblems(
+export function announcedChangeProblems(
   announced: readonly string[],
-  { connection, problem }: ConnectionCheckReply,
+  { connection, problem }: TrainConnectionCheckReply,
 ): string[] {
   if (problem?.kind === 'TightChange' || problem?.kind === 'MissedChange')
     return [...new Set([...announced, `${problem.kind} ${problem.stationId}`])];

@@ -1,4 +1,4 @@
-import { findStop } from '@rail/shared/rules/find-stop';
+import { findSavedStopInTrip } from '@rail/shared/rules/find-stop';
 import { asArrival, isConfirmedDeparted } from '@rail/shared/rules/status';
 import type { Connection } from '@rail/shared/schemas/connections';
 import type { StopTimeReply } from '@rail/shared/schemas/departures';
@@ -13,7 +13,7 @@ const MINUTE = 60_000;
 const BOARDING_OPENS_MS = 30 * MINUTE;
 
 /** How long past its last known arrival a leg stays: one that seems over, and one that may not be. */
-const STAYS_MS = { over: 30 * MINUTE, unknown: 120 * MINUTE };
+const RETAIN_AFTER_ARRIVAL_MS = { over: 30 * MINUTE, unknown: 120 * MINUTE };
 
 export type NewLeg = Omit<PinnedLeg, 'id' | 'boarded'>;
 
@@ -23,10 +23,10 @@ export interface LegStops {
   to: TripStop | undefined;
 }
 
-export function legStops(leg: PinnedLeg, trip: TripReply, railway?: StationIndex): LegStops {
+export function legStops(leg: PinnedLeg, trip: TripReply, stationIndex?: StationIndex): LegStops {
   return {
-    from: findStop(trip, leg.fromStationId, leg.fromSeq, railway),
-    to: findStop(trip, leg.toStationId, leg.toSeq, railway),
+    from: findSavedStopInTrip(trip, leg.fromStationId, leg.fromSeq, stationIndex),
+    to: findSavedStopInTrip(trip, leg.toStationId, leg.toSeq, stationIndex),
   };
 }
 
@@ -135,15 +135,15 @@ export function advanceLeg(
   saved: PinnedLeg,
   trip: TripReply | 'notFound' | 'unreachable',
   nowMs: number,
-  railway?: StationIndex,
+  stationIndex?: StationIndex,
 ): LegProgress {
   const unlessPast = (leg: PinnedLeg, seemsOver: boolean): LegProgress => ({
     leg,
-    state: nowMs > leg.endMs + STAYS_MS[seemsOver ? 'over' : 'unknown'] ? 'expired' : 'running',
+    state: nowMs > leg.endMs + RETAIN_AFTER_ARRIVAL_MS[seemsOver ? 'over' : 'unknown'] ? 'expired' : 'running',
   });
   if (typeof trip === 'string') return unlessPast(saved, trip === 'notFound');
 
-  const { to } = legStops(saved, trip, railway);
+  const { to } = legStops(saved, trip, stationIndex);
   if (!to || to.status === 'Cancelled') return unlessPast(saved, true);
   const endMs = Date.parse(to.arrivesAt);
   // The timetable's time never replaces a later estimate.

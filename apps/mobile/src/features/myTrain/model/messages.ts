@@ -1,15 +1,15 @@
-import { LATE_FROM_MIN } from '@rail/shared/rules/status';
-import type { ConnectionCheckReply } from '@rail/shared/schemas/connections';
+import { LATE_THRESHOLD_MINUTES } from '@rail/shared/rules/status';
+import type { TrainConnectionCheckReply } from '@rail/shared/schemas/connections';
 import i18next from 'i18next';
 import type { StationIndex } from '@/api/stations';
 import { joinWithCommas } from '@/lib/labels';
-import { formatOtherDay, formatTime } from '@/lib/times';
+import { formatDayUnlessToday, formatTime } from '@/lib/times';
 import type { LegStatus, PinnedLeg } from '@/storage/myTrain';
 import type { Tone } from '@/theme/colors';
 
 const t = i18next.getFixedT(null, 'myTrain');
 
-export interface Message {
+export interface BannerMessage {
   /** A newer message on the same topic replaces the older one. */
   topic: string;
   tone: Tone;
@@ -25,9 +25,9 @@ export function statusMessages(
   { disruption, track, delayMin }: Partial<LegStatus>,
   delayStationId: string,
   { stationName }: StationIndex,
-): Message[] {
+): BannerMessage[] {
   const ends = { from: stationName(leg.fromStationId), to: stationName(leg.toStationId) };
-  const messages: Message[] = [];
+  const messages: BannerMessage[] = [];
   const add = (topic: keyof LegStatus, tone: Tone, title: string): void =>
     void messages.push({ topic: `${leg.id} ${topic}`, tone, title });
 
@@ -39,19 +39,19 @@ export function statusMessages(
     );
   if (track) add('track', 'accent', t('news.track', { ...ends, track }));
   if (delayMin !== undefined) {
-    const late = delayMin >= LATE_FROM_MIN;
+    const late = delayMin >= LATE_THRESHOLD_MINUTES;
     const facts = { count: delayMin, station: stationName(delayStationId) };
     add('delayMin', late ? 'warning' : 'accent', t(late ? 'news.late' : 'news.onTime', facts));
   }
   return messages;
 }
 
-/** What stands in a connection's way, and the next way on. */
+/** A connection's problem, and its alternative. */
 export function problemMessage(
-  { connection, problem, alternative }: ConnectionCheckReply,
+  { connection, problem, alternative }: TrainConnectionCheckReply,
   { stationName }: StationIndex,
   nowMs: number,
-): (Message & { text: string }) | undefined {
+): (BannerMessage & { text: string }) | undefined {
   if (!problem) return undefined;
   const nextLeg =
     alternative?.legs.find(({ tripId }, index) => tripId !== connection.legs[index]?.tripId) ??
@@ -64,7 +64,7 @@ export function problemMessage(
       alternative && nextLeg
         ? t('alternative.text', {
             time: joinWithCommas(
-              formatOtherDay(nextLeg.departsAt, nowMs),
+              formatDayUnlessToday(nextLeg.departsAt, nowMs),
               formatTime(nextLeg.departsAt),
             ),
             station: stationName(nextLeg.fromStationId),

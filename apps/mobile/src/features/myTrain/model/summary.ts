@@ -1,5 +1,5 @@
-import { ageTrip } from '@rail/shared/rules/last-known';
-import type { ConnectionCheckReply } from '@rail/shared/schemas/connections';
+import { toLastKnownTrip } from '@rail/shared/rules/last-known';
+import type { TrainConnectionCheckReply } from '@rail/shared/schemas/connections';
 import type { TripReply } from '@rail/shared/schemas/trips';
 import i18next from 'i18next';
 import type { StationIndex } from '@/api/stations';
@@ -13,7 +13,7 @@ import {
   type BadgeLabel,
 } from '@/lib/labels';
 import { expectedAt, minutesUntil } from '@/lib/staleness';
-import { countdownLabel, formatOtherDay, formatTime } from '@/lib/times';
+import { countdownLabel, formatDayUnlessToday, formatTime } from '@/lib/times';
 import type { PinnedLeg } from '@/storage/myTrain';
 import { currentStop, legStatus, legStops } from './leg';
 
@@ -24,9 +24,9 @@ interface SummaryInput {
   leg: PinnedLeg;
   lastLeg: PinnedLeg;
   reply: TripReply | undefined;
-  check: ConnectionCheckReply | undefined;
+  check: TrainConnectionCheckReply | undefined;
   freshness: DataFreshness;
-  railway: StationIndex;
+  stationIndex: StationIndex;
 }
 
 interface MyTrainSummary {
@@ -39,7 +39,7 @@ interface MyTrainSummary {
   lines: string[];
 }
 
-function changeLines({ leg, check, railway }: SummaryInput): string[] {
+function changeLines({ leg, check, stationIndex }: SummaryInput): string[] {
   if (!check) return [];
   const { legs, changes } = check.connection;
   const index = legs.findIndex(({ tripId }) => tripId === leg.tripId);
@@ -48,7 +48,7 @@ function changeLines({ leg, check, railway }: SummaryInput): string[] {
   return [
     joinWithDots(
       t('card.change', {
-        station: railway.stationName(change.stationId),
+        station: stationIndex.stationName(change.stationId),
         time: formatTime(onward.departsAt),
       }),
       trackLabel(onward)?.text,
@@ -60,30 +60,30 @@ function changeLines({ leg, check, railway }: SummaryInput): string[] {
 function arrivalLines(
   { toStationId, arrivesAt }: PinnedLeg,
   key: 'arrives' | 'arrivesLastKnown',
-  railway: StationIndex,
+  stationIndex: StationIndex,
 ): string[] {
   if (!arrivesAt) return [];
   return [
-    t(`card.${key}`, { station: railway.stationName(toStationId), time: formatTime(arrivesAt) }),
+    t(`card.${key}`, { station: stationIndex.stationName(toStationId), time: formatTime(arrivesAt) }),
   ];
 }
 
-/** The words of the "My train" card. */
+/** The text of the "My train" card. */
 export function myTrainSummary(input: SummaryInput): MyTrainSummary {
-  const { leg, lastLeg, reply, check, freshness, railway } = input;
+  const { leg, lastLeg, reply, check, freshness, stationIndex } = input;
   const ends = {
-    from: railway.stationName(leg.fromStationId),
-    to: railway.stationName(leg.toStationId),
+    from: stationIndex.stationName(leg.fromStationId),
+    to: stationIndex.stationName(leg.toStationId),
   };
-  const trip = reply && ageTrip(reply, freshness);
-  const stops = trip && legStops(leg, trip, railway);
+  const trip = reply && toLastKnownTrip(reply, freshness);
+  const stops = trip && legStops(leg, trip, stationIndex);
   const { disruption } = trip && stops ? legStatus(trip, stops) : leg.announced;
   if (disruption)
     return { headline: t(`news.${disruption}`, ends), disrupted: true, labels: [], lines: [] };
 
   const stop = stops && currentStop(stops);
   if (!trip || !stop) {
-    const lines = [t('card.noData'), ...arrivalLines(lastLeg, 'arrivesLastKnown', railway)];
+    const lines = [t('card.noData'), ...arrivalLines(lastLeg, 'arrivesLastKnown', stationIndex)];
     return { headline: t('route', ends), labels: [], lines };
   }
   if (stop.passed)
@@ -96,10 +96,10 @@ export function myTrainSummary(input: SummaryInput): MyTrainSummary {
   return {
     headline: waiting
       ? joinWithDots(
-          formatOtherDay(at, freshness.nowMs),
+          formatDayUnlessToday(at, freshness.nowMs),
           t('card.leaves', { station: ends.from, time: formatTime(at) }),
         )
-      : joinWithDots(trainProgressText(trip, freshness, railway), formatTime(at)),
+      : joinWithDots(trainProgressText(trip, freshness, stationIndex), formatTime(at)),
     countdown: waiting ? countdownLabel(minutesUntil(at, freshness, freshness.nowMs)) : null,
     labels: [
       statusLabel(stop, freshness),
@@ -109,7 +109,7 @@ export function myTrainSummary(input: SummaryInput): MyTrainSummary {
     lines: broken
       ? leg === lastLeg
         ? []
-        : arrivalLines(leg, 'arrives', railway)
-      : [...changeLines(input), ...arrivalLines(lastLeg, 'arrives', railway)],
+        : arrivalLines(leg, 'arrives', stationIndex)
+      : [...changeLines(input), ...arrivalLines(lastLeg, 'arrives', stationIndex)],
   };
 }

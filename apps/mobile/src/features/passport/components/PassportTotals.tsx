@@ -5,14 +5,14 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { BadgeRow, LineBadge } from '@/components/rail/Badges';
 import type { StationIndex } from '@/api/stations';
-import { visitedStationsAndLines, type Ride } from '../model/rides';
+import { visitedStationsAndLines, type PassportRide } from '../model/rides';
 
 export function PassportTotals({
   rides,
-  railway,
+  stationIndex,
 }: {
-  rides: Ride[];
-  railway: StationIndex;
+  rides: PassportRide[];
+  stationIndex: StationIndex;
 }): ReactElement {
   const { t } = useTranslation('passport');
   const { stationIds, lineIds } = visitedStationsAndLines(rides);
@@ -26,7 +26,7 @@ export function PassportTotals({
       </Text>
       <BadgeRow>
         {stationIds.map((id) => (
-          <Pill key={id} tone="accent" label={railway.stationName(id)} />
+          <Pill key={id} tone="accent" label={stationIndex.stationName(id)} />
         ))}
       </BadgeRow>
       {lineIds.length > 0 && (
@@ -36,7 +36,7 @@ export function PassportTotals({
           </Text>
           <BadgeRow>
             {lineIds.map((id) => (
-              <LineBadge key={id} line={railway.line(id)} />
+              <LineBadge key={id} line={stationIndex.line(id)} />
             ))}
           </BadgeRow>
         </>

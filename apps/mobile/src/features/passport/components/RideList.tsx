@@ -6,23 +6,23 @@ import { Row } from '@/components/ui/Row';
 import { joinWithCommas } from '@/lib/labels';
 import { formatDate } from '@/lib/times';
 import type { StationIndex } from '@/api/stations';
-import type { Ride } from '../model/rides';
+import type { PassportRide } from '../model/rides';
 import { deleteEntries } from '../passportStore';
 import { ExpandableRowGroup } from './ExpandableRowGroup';
 
 export function RideList({
   rides,
-  railway,
+  stationIndex,
 }: {
-  rides: Ride[];
-  railway: StationIndex;
+  rides: PassportRide[];
+  stationIndex: StationIndex;
 }): ReactElement {
   const { t } = useTranslation('passport');
-  const [deleting, setDeleting] = useState<Ride>();
-  const routeOf = (ride: Ride): string =>
+  const [deleting, setDeleting] = useState<PassportRide>();
+  const routeOf = (ride: PassportRide): string =>
     t('route', {
-      from: railway.stationName(ride.fromStationId),
-      to: railway.stationName(ride.toStationId),
+      from: stationIndex.stationName(ride.fromStationId),
+      to: stationIndex.stationName(ride.toStationId),
     });
   return (
     <>

@@ -16,13 +16,13 @@ function stopTracking(id: string): Promise<void> {
 }
 
 interface TrackedRidesProps {
-  railway: StationIndex;
+  stationIndex: StationIndex;
   /** Shows only the ride on this train. */
   tripId?: string;
 }
 
 /** The pinned legs that the rider has boarded. */
-export function TrackedRides({ railway, tripId }: TrackedRidesProps): ReactElement | null {
+export function TrackedRides({ stationIndex, tripId }: TrackedRidesProps): ReactElement | null {
   const { t } = useTranslation('passport');
   const { mutate, error } = useMutation({ mutationFn: stopTracking });
   const legs = useMyTrainLegs().filter(
@@ -35,7 +35,7 @@ export function TrackedRides({ railway, tripId }: TrackedRidesProps): ReactEleme
         <Row
           key={id}
           icon="train"
-          title={t('track.riding', { station: railway.stationName(toStationId) })}
+          title={t('track.riding', { station: stationIndex.stationName(toStationId) })}
           caption={
             error
               ? errorText(error)

@@ -15,19 +15,19 @@ import { deleteEntries, recordRides } from '../passportStore';
 
 interface UnconfirmedRideProps {
   ride: RecordedRide;
-  railway: StationIndex;
+  stationIndex: StationIndex;
 }
 
 /** Asks whether a ride counts, when the app could not see it arrive. */
-export function UnconfirmedRide({ ride, railway }: UnconfirmedRideProps): ReactElement {
+export function UnconfirmedRide({ ride, stationIndex }: UnconfirmedRideProps): ReactElement {
   const { t } = useTranslation('passport', { keyPrefix: 'unconfirmed' });
   const { mutate, error } = useMutation({
     mutationFn: (counts: boolean) =>
       counts ? recordRides([ride], 'completed') : deleteEntries([ride.id]),
   });
   const ends = {
-    from: railway.stationName(ride.fromStationId),
-    to: railway.stationName(ride.toStationId),
+    from: stationIndex.stationName(ride.fromStationId),
+    to: stationIndex.stationName(ride.toStationId),
   };
   return (
     <Card>

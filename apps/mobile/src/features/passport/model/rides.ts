@@ -5,25 +5,25 @@ import type { RecordedRide, PassportEntry } from './entry';
 const SAME_RIDE_MS = 30 * 60_000;
 
 /** One ride, and every entry that tells of it. */
-export interface Ride extends RecordedRide {
+export interface PassportRide extends RecordedRide {
   entryIds: string[];
 }
 
 /** A new timetable can give a station another id. */
-const currentId = (id: string, railway: StationIndex): string => railway.station(id)?.id ?? id;
+const currentId = (id: string, stationIndex: StationIndex): string => stationIndex.station(id)?.id ?? id;
 
 /** Whether a ticket's journey includes some of a tracked ride, in the same direction. */
 function isTicketFor(
-  ride: Ride,
+  ride: PassportRide,
   [fromId, toId]: readonly [string, string],
-  railway: StationIndex,
+  stationIndex: StationIndex,
 ): boolean {
-  const [from, to] = [railway.station(fromId), railway.station(toId)];
+  const [from, to] = [stationIndex.station(fromId), stationIndex.station(toId)];
   // A ticket between zones names no station, so only its time can tell.
   if (!from && !to) return true;
 
   const route = (ride.stationIds ?? [ride.fromStationId, ride.toStationId]).map((id) =>
-    currentId(id, railway),
+    currentId(id, stationIndex),
   );
   const [start, end] = [route.indexOf(fromId), route.lastIndexOf(toId)];
   const startsBefore = start >= 0 && start < route.lastIndexOf(ride.toStationId);
@@ -37,7 +37,7 @@ function isTicketFor(
   return startsBefore || endsAfter || (onRideLine && !ride.stationIds && start === end);
 }
 
-function isSameRide(ride: Ride, entry: RecordedRide, railway: StationIndex): boolean {
+function isSameRide(ride: PassportRide, entry: RecordedRide, stationIndex: StationIndex): boolean {
   const { tripId, fromStationId, toStationId, startMs } = entry;
   if (tripId !== null) return tripId === ride.tripId;
   if (ride.tripId === null) {
@@ -46,35 +46,35 @@ function isSameRide(ride: Ride, entry: RecordedRide, railway: StationIndex): boo
   }
   if (startMs < ride.startMs - SAME_RIDE_MS || startMs > ride.endMs) return false;
   return (
-    isTicketFor(ride, [fromStationId, toStationId], railway) ||
-    (entry.eitherDirection === true && isTicketFor(ride, [toStationId, fromStationId], railway))
+    isTicketFor(ride, [fromStationId, toStationId], stationIndex) ||
+    (entry.eitherDirection === true && isTicketFor(ride, [toStationId, fromStationId], stationIndex))
   );
 }
 
 /** The completed rides, newest first. Each counts once, however many tickets were activated for it. */
-export function ridesOf(entries: readonly PassportEntry[], railway: StationIndex): Ride[] {
-  const rides: Ride[] = [];
+export function completedRidesOf(entries: readonly PassportEntry[], stationIndex: StationIndex): PassportRide[] {
+  const rides: PassportRide[] = [];
   // Tracked rides go first, since they know their train and their tickets do not.
   const completed = entries
     .flatMap((entry) =>
       entry.state === 'completed'
         ? {
             ...entry,
-            fromStationId: currentId(entry.fromStationId, railway),
-            toStationId: currentId(entry.toStationId, railway),
+            fromStationId: currentId(entry.fromStationId, stationIndex),
+            toStationId: currentId(entry.toStationId, stationIndex),
           }
         : [],
     )
     .sort((a, b) => Number(a.tripId === null) - Number(b.tripId === null) || a.startMs - b.startMs);
   for (const entry of completed) {
-    const same = rides.find((ride) => isSameRide(ride, entry, railway));
+    const same = rides.find((ride) => isSameRide(ride, entry, stationIndex));
     if (same) same.entryIds.push(entry.id);
     else rides.push({ ...entry, entryIds: [entry.id] });
   }
   return rides.sort((a, b) => b.startMs - a.startMs);
 }
 
-export function visitedStationsAndLines(rides: readonly Ride[]): {
+export function visitedStationsAndLines(rides: readonly PassportRide[]): {
   stationIds: string[];
   lineIds: string[];
 } {
@@ -87,7 +87,7 @@ export function visitedStationsAndLines(rides: readonly Ride[]): {
 /** The rides to ask about. One whose train the rider boarded again needs no answer. */
 export function unconfirmedRides(
   entries: readonly PassportEntry[],
-  ridden: readonly Pick<Ride, 'tripId'>[],
+  ridden: readonly Pick<PassportRide, 'tripId'>[],
 ): RecordedRide[] {
   return entries.flatMap((entry) =>
     entry.state === 'unconfirmed' && ridden.every(({ tripId }) => tripId !== entry.tripId)

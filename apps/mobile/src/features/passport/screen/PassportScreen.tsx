@@ -5,38 +5,38 @@ import { Page } from '@/components/ui/Page';
 import { StorageErrorNotice } from '@/components/ui/StorageErrorNotice';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
-import { PaywallGate, useUnlocked } from '@/features/paywall';
+import { PaywallGate, useIsFeatureUnlocked } from '@/features/paywall';
 import { useStations } from '@/api/stations';
 import { useMyTrainLegs } from '@/storage/myTrain';
-import { Insights } from '../components/Insights';
+import { PassportInsights } from '../components/PassportInsights';
 import { RideList } from '../components/RideList';
 import { TrackedRides } from '../components/TrackedRides';
 import { UnconfirmedRide } from '../components/UnconfirmedRide';
 import { PassportTotals } from '../components/PassportTotals';
-import { ridesOf, unconfirmedRides } from '../model/rides';
+import { completedRidesOf, unconfirmedRides } from '../model/rides';
 import { passportStore, usePassportEntries } from '../passportStore';
 
 function Passport(): ReactElement {
   const { t } = useTranslation('passport');
-  const { railway, error } = useStations();
+  const { stationIndex, error } = useStations();
   const entries = usePassportEntries();
-  const rides = useMemo(() => (railway ? ridesOf(entries, railway) : []), [entries, railway]);
+  const rides = useMemo(() => (stationIndex ? completedRidesOf(entries, stationIndex) : []), [entries, stationIndex]);
   const ridden = [...rides, ...useMyTrainLegs().filter(({ boarded }) => boarded)];
   const unconfirmed = unconfirmedRides(entries, ridden);
   const readFailed = passportStore.useReadFailed();
-  const withInsights = useUnlocked('insights');
-  if (!railway) return <QueryFallback error={error} failed={t('failed')} loading={t('loading')} />;
+  const withInsights = useIsFeatureUnlocked('insights');
+  if (!stationIndex) return <QueryFallback error={error} failed={t('failed')} loading={t('loading')} />;
   return (
     <>
-      <TrackedRides railway={railway} />
+      <TrackedRides stationIndex={stationIndex} />
       {unconfirmed.map((ride) => (
-        <UnconfirmedRide key={ride.id} ride={ride} railway={railway} />
+        <UnconfirmedRide key={ride.id} ride={ride} stationIndex={stationIndex} />
       ))}
       {readFailed && <StorageErrorNotice store={passportStore} title={t('unread')} />}
       {rides.length > 0 && (
         <>
-          <PassportTotals rides={rides} railway={railway} />
-          <RideList rides={rides} railway={railway} />
+          <PassportTotals rides={rides} stationIndex={stationIndex} />
+          <RideList rides={rides} stationIndex={stationIndex} />
         </>
       )}
       {ridden.length + unconfirmed.length === 0 && !readFailed && (
@@ -45,7 +45,7 @@ function Passport(): ReactElement {
       <Text preset="caption" secondary centered>
         {t('private')}
       </Text>
-      {withInsights && <Insights railway={railway} />}
+      {withInsights && <PassportInsights stationIndex={stationIndex} />}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { usePaywall } from '../hooks/usePaywall';
-import { useUnlocked } from '../hooks/useUnlocked';
+import { useIsFeatureUnlocked } from '../hooks/useIsFeatureUnlocked';
 import type { LockedFeature } from '../model/lockedFeatures';
 import { PaywallView } from './PaywallView';
 
@@ -13,7 +13,7 @@ interface PaywallGateProps {
 
 /** Shows the paywall in place of a locked screen, whose children are then never mounted. */
 export function PaywallGate({ children, ...props }: PaywallGateProps): ReactNode {
-  return useUnlocked(props.feature) ? children : <InlinePaywall {...props} />;
+  return useIsFeatureUnlocked(props.feature) ? children : <InlinePaywall {...props} />;
 }
 
 function InlinePaywall(props: Omit<PaywallGateProps, 'children'>): ReactElement {

@@ -1,10 +1,10 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { entitlements, type Offer } from '@/platform/entitlements';
-import { useEntitlement } from './useUnlocked';
+import { entitlements, type SubscriptionOffer } from '@/platform/entitlements';
+import { useEntitlement } from './useIsFeatureUnlocked';
 
 export interface PaywallModel {
   /** Undefined while the store is being asked, and null when it gave none. */
-  offer: Offer | null | undefined;
+  offer: SubscriptionOffer | null | undefined;
   busy: 'subscribe' | 'restore' | undefined;
   problem: 'storeFailed' | 'nothingToRestore' | undefined;
   subscribe: () => void;

@@ -40,7 +40,7 @@ function MissingTrainsNotice({
 
 export function RadarView({ radar, listFirst, onOpen }: RadarViewProps): ReactElement {
   const { t } = useTranslation('maps');
-  const { railway, network, freshness, entries } = radar;
+  const { stationIndex, network, freshness, entries } = radar;
   const [selected, setSelected] = useState<'map' | 'list'>();
   const view = selected ?? (listFirst ? 'list' : 'map');
   const [tappedIds, setTappedIds] = useState<string[]>([]);
@@ -65,7 +65,7 @@ export function RadarView({ radar, listFirst, onOpen }: RadarViewProps): ReactEl
           <Text preset="bodyStrong">{t('radar.count', { count: entries.length })}</Text>
         )}
       </View>
-      <FreshnessLine freshness={freshness} demo={railway.operator.demo} />
+      <FreshnessLine freshness={freshness} demo={stationIndex.operator.demo} />
       <MissingTrainsNotice {...radar} />
       {view === 'list' ? (
         <TrainList radar={radar} onOpen={onOpen} />

@@ -26,7 +26,7 @@ export function TrainRow({
   const nextStop =
     train.nextStop &&
     t('radar.nextStop', {
-      station: radar.railway.stationName(train.nextStop.stationId),
+      station: radar.stationIndex.stationName(train.nextStop.stationId),
       time: formatTime(train.nextStop.at),
     });
   const heading = t('radar.to', { destination: train.destination });
@@ -52,7 +52,7 @@ export function TrainRow({
 export function TrainList({ radar, onOpen }: TrainListProps): ReactElement[] {
   const lineIds = [...new Set(radar.entries.map(({ lineId }) => lineId))].sort();
   return lineIds.map((lineId) => (
-    <RowGroup key={lineId} title={radar.railway.line(lineId)?.name}>
+    <RowGroup key={lineId} title={radar.stationIndex.line(lineId)?.name}>
       {radar.entries
         .filter((train) => train.lineId === lineId)
         .map((train) => (

@@ -3,15 +3,15 @@ import { shapesReply } from '@rail/shared/schemas/stations';
 import { trainsReply, type RadarTrain } from '@rail/shared/schemas/trips';
 import { useMemo } from 'react';
 import { useDataFreshness, type DataFreshness } from '@/components/rail/useDataFreshness';
-import { mapTrain, toCoordinates, type MapTrain, type Network } from '@/features/maps';
+import { toMapTrain, toCoordinates, type MapTrain, type MapNetwork } from '@/features/maps';
 import { useStations, type StationIndex } from '@/api/stations';
 import { useApiResource } from '@/api/resource';
 
 export type RadarEntry = RadarTrain & { marker: MapTrain };
 
 export interface RadarData {
-  railway: StationIndex;
-  network: Network;
+  stationIndex: StationIndex;
+  network: MapNetwork;
   freshness: DataFreshness;
   entries: RadarEntry[];
   /** The last reply is too old to say where any train is, so `entries` is empty. */
@@ -21,7 +21,7 @@ export interface RadarData {
 }
 
 export function useRadar(): { radar: RadarData | undefined; error: Error | null } {
-  const { railway, error } = useStations();
+  const { stationIndex, error } = useStations();
   const trains = useApiResource({ schema: trainsReply, url: '/v1/trains' });
   const { reply: shapesData } = useApiResource({
     schema: shapesReply,
@@ -32,23 +32,23 @@ export function useRadar(): { radar: RadarData | undefined; error: Error | null 
 
   const network = useMemo(
     () =>
-      railway && {
+      stationIndex && {
         lines: (shapesData?.shapes ?? []).map(({ lineId, points }) => ({
-          color: railway.line(lineId)?.color,
+          color: stationIndex.line(lineId)?.color,
           path: toCoordinates(points),
         })),
-        stations: [...railway.stations].sort((a, b) => b.lineIds.length - a.lineIds.length),
+        stations: [...stationIndex.stations].sort((a, b) => b.lineIds.length - a.lineIds.length),
       },
-    [railway, shapesData],
+    [stationIndex, shapesData],
   );
-  if (!railway || !network || !trains.reply)
+  if (!stationIndex || !network || !trains.reply)
     return { radar: undefined, error: trains.error ?? error };
 
   const outdated = freshness.nowMs - freshness.receivedMs > POSITION_MAX_AGE_MS;
   const entries = (outdated ? [] : trains.reply.trains).map((train) => ({
     ...train,
-    marker: mapTrain(train, railway.line(train.lineId)?.color, freshness.nowMs),
+    marker: toMapTrain(train, stationIndex.line(train.lineId)?.color, freshness.nowMs),
   }));
   const unlocatedCount = trains.reply.unlocatedCount ?? 0;
-  return { radar: { railway, network, freshness, entries, outdated, unlocatedCount }, error: null };
+  return { radar: { stationIndex, network, freshness, entries, outdated, unlocatedCount }, error: null };
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Page } from '@/components/ui/Page';
-import { useRefresh } from '@/components/rail/useRefresh';
+import { useRefreshControls } from '@/components/rail/useRefreshControls';
 import { openTrip } from '@/lib/navigation';
 import { PaywallGate } from '@/features/paywall';
 import { useScreenReader } from '@/platform/screenReader';
@@ -17,7 +17,7 @@ function Radar(): ReactElement {
   const listFirst = useScreenReader();
   return (
     // A pull to refresh would take the map's downward drags.
-    <Page title={t('radar.title')} actions={useRefresh().actions}>
+    <Page title={t('radar.title')} actions={useRefreshControls().actions}>
       {radar ? (
         <RadarView radar={radar} listFirst={listFirst} onOpen={open} />
       ) : (

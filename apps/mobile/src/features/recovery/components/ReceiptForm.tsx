@@ -8,8 +8,8 @@ import { Notice } from '@/components/ui/Notice';
 import { KEYPADS } from '@/components/ui/OneFieldForm';
 import { StepCard } from '@/components/ui/StepCard';
 import { Text } from '@/components/ui/Text';
-import { FIELD_NAMES, type ReceiptFormModel } from '../hooks/useReceiptForm';
-import type { FieldName } from '../model/paste';
+import { RECEIPT_FIELD_NAMES, type ReceiptFormModel } from '../hooks/useReceiptForm';
+import type { ReceiptFieldName } from '../model/paste';
 
 const KEYPAD_OF = { receiptNumber: KEYPADS.capitals, email: KEYPADS.email };
 
@@ -26,7 +26,7 @@ export function ReceiptForm({ form, signedIn }: ReceiptFormProps): ReactElement 
       {(paste?.kind === 'tooLong' || paste?.kind === 'nothingFound') && (
         <Notice tone="danger" icon="alert-circle" text={t(`paste.${paste.kind}`)} />
       )}
-      {FIELD_NAMES.map((name) => (
+      {RECEIPT_FIELD_NAMES.map((name) => (
         <ReceiptField key={name} name={name} form={form} />
       ))}
       <Button icon="search" label={t('form.submit')} onPress={form.submit} />
@@ -39,7 +39,7 @@ export function ReceiptForm({ form, signedIn }: ReceiptFormProps): ReactElement 
   );
 }
 
-function ReceiptField({ name, form }: { name: FieldName; form: ReceiptFormModel }): ReactElement {
+function ReceiptField({ name, form }: { name: ReceiptFieldName; form: ReceiptFormModel }): ReactElement {
   const { t } = useTranslation('recovery');
   const value = form.values[name];
   const matches = form.paste?.kind === 'receipt' ? form.paste.parsed[name] : undefined;

@@ -1,4 +1,4 @@
-import { codeField } from '@rail/shared/schemas/account';
+import { sixDigitCodeField } from '@rail/shared/schemas/account';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
@@ -52,7 +52,7 @@ export function RecoveryView(props: RecoveryViewProps): ReactElement {
             <CodeEntry
               label={t('confirm.label')}
               invalid={t('confirm.invalid')}
-              schema={codeField}
+              schema={sixDigitCodeField}
               submitLabel={t('confirm.submit')}
               verifying={lastRequest.action === 'confirm' && lastRequest.busy}
               codeError={

@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
-import { useUnlocked } from '@/features/paywall';
+import { useIsFeatureUnlocked } from '@/features/paywall';
 import { useAccountId } from '@/storage/session';
 import { importPurchases } from '../recoveryApi';
 
 /** Brings a subscriber's new tickets in at launch and on each return to the app. */
 export function useAutomaticImport(): void {
-  const unlocked = useUnlocked('autoImport');
+  const unlocked = useIsFeatureUnlocked('autoImport');
   const accountId = useAccountId();
   useQuery({
     queryKey: ['automatic-import', accountId],

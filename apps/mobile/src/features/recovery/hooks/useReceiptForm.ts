@@ -3,19 +3,19 @@ import { recoveryRequest } from '@rail/shared/schemas/recoveries';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useEmailDraft } from '@/storage/emailDraft';
-import { classifyPaste, type FieldName, type PasteResult } from '../model/paste';
+import { classifyPaste, type ReceiptFieldName, type PasteResult } from '../model/paste';
 
-export const FIELD_NAMES = ['receiptNumber', 'email'] as const;
+export const RECEIPT_FIELD_NAMES = ['receiptNumber', 'email'] as const;
 
-type Receipt = Record<FieldName, string>;
+type Receipt = Record<ReceiptFieldName, string>;
 
 export interface ReceiptFormModel {
   values: Receipt;
-  invalid: Record<FieldName, boolean>;
+  invalid: Record<ReceiptFieldName, boolean>;
   /** What became of the last paste that was more than a field's value. */
   paste: PasteResult | undefined;
-  changeText: (field: FieldName, text: string) => void;
-  choose: (field: FieldName, value: string) => void;
+  changeText: (field: ReceiptFieldName, text: string) => void;
+  choose: (field: ReceiptFieldName, value: string) => void;
   submit: () => void;
   /** Makes ready for another receipt of the same rider. */
   clearNumber: () => void;
@@ -31,16 +31,16 @@ export function useReceiptForm(
   });
   const [paste, setPaste] = useState<PasteResult>();
 
-  const choose = (field: FieldName, value: string): void => {
+  const choose = (field: ReceiptFieldName, value: string): void => {
     setValue(field, value, { shouldValidate: formState.isSubmitted });
     if (field === 'email') useEmailDraft.setState(value);
   };
-  const applyPaste = (field: FieldName, text: string): boolean => {
+  const applyPaste = (field: ReceiptFieldName, text: string): boolean => {
     const found = classifyPaste(field, text);
     if (found.kind === 'value') return false;
     setPaste(found);
     if (found.kind !== 'receipt') return true;
-    for (const name of FIELD_NAMES) {
+    for (const name of RECEIPT_FIELD_NAMES) {
       const { sure, candidates } = found.parsed[name];
       // What was typed stays, unless the receipt names something else.
       const typed = recoveryRequest.shape[name].safeParse(getValues(name)).data;
@@ -63,7 +63,7 @@ export function useReceiptForm(
     choose,
     submit: () => {
       // A label that was typed key by key is dropped here.
-      for (const name of FIELD_NAMES) applyPaste(name, getValues(name));
+      for (const name of RECEIPT_FIELD_NAMES) applyPaste(name, getValues(name));
       void handleSubmit(onSubmit)();
     },
     clearNumber: () => {

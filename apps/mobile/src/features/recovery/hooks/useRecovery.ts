@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { isUnlocked, openPaywall } from '@/features/paywall';
+import { isFeatureUnlocked, openPaywall } from '@/features/paywall';
 import { errorText } from '@/api/errors';
 import { useSession } from '@/storage/session';
 import type { RecoveryAttempt } from '../recoveryAttempt';
 import type { RecoveryStep } from '../model/steps';
-import { abandonAttempt, importPurchases, recoveryApi } from '../recoveryApi';
+import { abandonRecoveryAttempt, importPurchases, recoveryApi } from '../recoveryApi';
 
 type RecoveryAction = 'lookUp' | 'findPurchases' | 'resume' | 'confirm' | 'resend';
 
@@ -73,7 +73,7 @@ export function useRecovery(stored: RecoveryAttempt): RecoveryModel {
       onceSignedIn('lookUp', () => recoveryApi.start(receipt));
     },
     findPurchases: () =>
-      isUnlocked('purchaseRecovery')
+      isFeatureUnlocked('purchaseRecovery')
         ? onceSignedIn('findPurchases', importPurchases)
         : openPaywall('purchaseRecovery'),
     confirm: (id, code) =>
@@ -81,7 +81,7 @@ export function useRecovery(stored: RecoveryAttempt): RecoveryModel {
     resend: (id) => onceSignedIn('resend', () => recoveryApi.resend({ id, receiptNumber })),
     startOver: () => {
       reset();
-      if (step.kind === 'confirm') abandonAttempt();
+      if (step.kind === 'confirm') abandonRecoveryAttempt();
       setStep({ kind: 'form' });
     },
   };

@@ -1,7 +1,7 @@
 import { recoveryRequest } from '@rail/shared/schemas/recoveries';
 import { parseReceipt, type ParsedReceipt } from './receipt';
 
-export type FieldName = keyof ParsedReceipt;
+export type ReceiptFieldName = keyof ParsedReceipt;
 
 export type PasteResult =
   | { kind: 'value' }
@@ -13,7 +13,7 @@ export type PasteResult =
 const MAX_VALUE_LENGTH = 320;
 
 /** Tells a field's own value from a receipt, or part of one, that was put in the field. */
-export function classifyPaste(field: FieldName, text: string): PasteResult {
+export function classifyPaste(field: ReceiptFieldName, text: string): PasteResult {
   const parsed = parseReceipt(text);
   if (!parsed) return { kind: 'tooLong' };
   // "Receipt no 123456" would pass as a number once its spaces were dropped.

@@ -21,7 +21,7 @@ const HTML = `<style>td{color:#1A2B3C}</style><table><tr><td>Receipt&nbsp;No.</t
 test.each([
   ['a forwarded mail', FORWARDED],
   ['a mail whose line breaks a one-line field dropped', FORWARDED.replaceAll('\n', ' ')],
-  ['a mail from the operator’s desk', FORWARDED.replace('no-reply@', 'tickets@')],
+  ['a mail from the operator’s support address', FORWARDED.replace('no-reply@', 'tickets@')],
   ['Windows line ends', FORWARDED.replaceAll('\n', '\r\n')],
   ['the source of an HTML mail', HTML],
   [

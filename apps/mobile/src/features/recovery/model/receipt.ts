@@ -86,7 +86,7 @@ function addresses(text: string): Candidate[] {
     const before = text.slice(Math.max(0, index - 60), index);
     return [{ value, doubtful: SUPPORT_ADDRESS.test(value) || SENDER_OR_HELP.test(before) }];
   });
-  // Nearly every receipt names the operator's desk, which casts no doubt on the rider's address.
+  // Nearly every receipt names the operator's support address, which casts no doubt on the rider's address.
   const others = mentions.filter(({ value }) => !SUPPORT_ADDRESS.test(value));
   return rankCandidates(others).sure ? others : mentions;
 }

@@ -8,7 +8,7 @@ export type RecoveryStep =
   | { kind: 'failed'; reason: 'not_found' | 'too_many_tries' | 'forgotten' | 'no_purchases' };
 
 /** The step that a settled reply leads to. `added` of its tickets were new to this phone. */
-export function stepAfter(
+export function recoveryStepAfter(
   { id, state, error, tickets }: RecoveryReply,
   added: number,
 ): RecoveryStep {

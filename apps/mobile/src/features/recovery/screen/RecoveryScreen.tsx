@@ -3,23 +3,23 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Spinner } from '@/components/ui/EmptyState';
 import { Page } from '@/components/ui/Page';
-import { TicketingNotConnected, useAccountKey } from '@/features/account';
-import { useUnlocked } from '@/features/paywall';
+import { TicketingNotConnected, useAccountRemountKey } from '@/features/account';
+import { useIsFeatureUnlocked } from '@/features/paywall';
 import { useSignedIn } from '@/storage/session';
 import { useTicketing } from '@/api/ticketing';
 import { useRecoveryAttempt } from '../hooks/useRecoveryAttempt';
-import { NO_ATTEMPT, type RecoveryAttempt } from '../recoveryAttempt';
+import { NO_RECOVERY_ATTEMPT, type RecoveryAttempt } from '../recoveryAttempt';
 import { RecoveryView } from '../components/RecoveryView';
 import { useReceiptForm } from '../hooks/useReceiptForm';
 import { useRecovery } from '../hooks/useRecovery';
 
 export function RecoveryScreen(): ReactElement {
-  return <AccountRecovery key={useAccountKey()} />;
+  return <AccountRecovery key={useAccountRemountKey()} />;
 }
 
 function AccountRecovery(): ReactElement {
   const { t } = useTranslation('recovery');
-  const { data = NO_ATTEMPT, isFetching } = useRecoveryAttempt();
+  const { data = NO_RECOVERY_ATTEMPT, isFetching } = useRecoveryAttempt();
   // Taken once, so that signing in midway does not replace what the rider has typed.
   const [stored, setStored] = useState<RecoveryAttempt>();
   if (!stored && !isFetching) setStored(data);
@@ -50,7 +50,7 @@ function RecoverySteps({
         {...recovery}
         form={form}
         signedIn={useSignedIn()}
-        subscriber={useUnlocked('purchaseRecovery')}
+        subscriber={useIsFeatureUnlocked('purchaseRecovery')}
         startOver={() => {
           if (step.kind === 'imported') form.clearNumber();
           recovery.startOver();

@@ -21,7 +21,7 @@ import { LeadTimePicker } from './LeadTimePicker';
 
 interface RemindSheetProps {
   trip: TripReply;
-  railway: StationIndex;
+  stationIndex: StationIndex;
   /** The rider's destination, where it is known. */
   alightingSeq: number | undefined;
   onClose: () => void;
@@ -30,7 +30,7 @@ interface RemindSheetProps {
 /** Sets a reminder with one tap on a stop. A stop that cannot have one says why. */
 export function RemindSheet({
   trip,
-  railway,
+  stationIndex,
   alightingSeq,
   onClose,
 }: RemindSheetProps): ReactElement {
@@ -70,7 +70,7 @@ export function RemindSheet({
     stops
       .filter(({ bar: blocker }) => blocked === (blocker !== null))
       .map(({ stop, bar: blocker }) => {
-        const stopName = railway.stationName(stop.stationId);
+        const stopName = stationIndex.stationName(stop.stationId);
         const times = {
           arrival: formatTime(stop.arrivesAt),
           time: formatDueTime({ ...stop, leadMin }),

@@ -11,7 +11,7 @@ import { errorText } from '@/api/errors';
 import { openSystemSettings } from '@/platform/permission';
 import { trainName } from '@/components/rail/trainLabels';
 import { joinWithCommas } from '@/lib/labels';
-import { scheduler } from '@/platform/scheduler';
+import { arrivalScheduler } from '@/platform/scheduler';
 import { formatDueTime, type Reminder } from '../model/reminder';
 import { cancelReminder, reconcileReminders, reminderStore, useReminders } from '../reminderStore';
 
@@ -49,11 +49,11 @@ export function ReminderList({ tripId }: { tripId?: string }): ReactElement | nu
   const waiting = listed.some(({ state }) => state === 'Scheduled');
   const { data: permission, refetch } = useQuery({
     queryKey: ['notification-permission'],
-    queryFn: () => scheduler.permission({ ask: false }),
+    queryFn: () => arrivalScheduler.permission({ ask: false }),
     enabled: waiting,
   });
   const { mutate: askPermission } = useMutation({
-    mutationFn: () => scheduler.permission({ ask: true }).then(reconcileReminders),
+    mutationFn: () => arrivalScheduler.permission({ ask: true }).then(reconcileReminders),
     onSettled: () => refetch(),
   });
   if (reminderStore.useReadFailed())

@@ -1,7 +1,7 @@
-import { instant } from '@rail/shared/schemas/envelope';
+import { isoInstant } from '@rail/shared/schemas/envelope';
 import type { TripReply, TripStop } from '@rail/shared/schemas/trips';
-import { findStop } from '@rail/shared/rules/find-stop';
-import { isConfirmedDeparted, LATE_FROM_MIN } from '@rail/shared/rules/status';
+import { findSavedStopInTrip } from '@rail/shared/rules/find-stop';
+import { isConfirmedDeparted, LATE_THRESHOLD_MINUTES } from '@rail/shared/rules/status';
 import { isoWithOffsetOf } from '@rail/shared/rules/wall-clock';
 import { z } from 'zod';
 import type { StationIndex } from '@/api/stations';
@@ -13,7 +13,7 @@ const MINUTE = 60_000;
 const RESCHEDULE_THRESHOLD_MS = 2 * MINUTE;
 
 /** A reminder that has come is set again once its train has lost this much more. */
-const REPEAT_THRESHOLD_MS = LATE_FROM_MIN * MINUTE;
+const REPEAT_THRESHOLD_MS = LATE_THRESHOLD_MINUTES * MINUTE;
 
 /** A reminder leaves the list this long after its train was due. */
 const EXPIRES_AFTER_MS = 6 * 60 * MINUTE;
@@ -32,7 +32,7 @@ export const reminderSchema = z.object({
   notificationId: z.string(),
   state: z.enum(['Scheduled', 'Fired', 'Cancelled', 'Stale']),
   /** The arrival that the notification was last scheduled for. */
-  arrivesAt: instant,
+  arrivesAt: isoInstant,
   /** Why it is Stale. */
   reason: withdrawalReasonSchema.optional(),
   /** The train was reported past the stop, so nothing can bring the reminder back. */
@@ -42,22 +42,22 @@ export type Reminder = z.infer<typeof reminderSchema>;
 
 type Timing = Pick<Reminder, 'arrivesAt' | 'leadMin'>;
 
-export function dueMs({ arrivesAt, leadMin }: Timing): number {
+export function reminderDueMs({ arrivesAt, leadMin }: Timing): number {
   return Date.parse(arrivesAt) - leadMin * MINUTE;
 }
 
 export function formatDueTime(timing: Timing): string {
-  return formatTime(isoWithOffsetOf(timing.arrivesAt, dueMs(timing)));
+  return formatTime(isoWithOffsetOf(timing.arrivesAt, reminderDueMs(timing)));
 }
 
-export function isExpired({ arrivesAt }: Reminder, nowMs: number): boolean {
+export function isReminderExpired({ arrivesAt }: Reminder, nowMs: number): boolean {
   return nowMs > Date.parse(arrivesAt) + EXPIRES_AFTER_MS;
 }
 
 /** Whether news of its train could still change it. */
-export function isFollowed(reminder: Reminder, nowMs: number): boolean {
+export function canReminderStillChange(reminder: Reminder, nowMs: number): boolean {
   const { state, reason, finished } = reminder;
-  return state !== 'Cancelled' && reason !== 'passed' && !finished && !isExpired(reminder, nowMs);
+  return state !== 'Cancelled' && reason !== 'passed' && !finished && !isReminderExpired(reminder, nowMs);
 }
 
 function disruptionAt(trip: TripReply, stop: TripStop | undefined): WithdrawalReason | null {
@@ -80,7 +80,7 @@ export function reminderBlocker(
   const next = trip.stops.find(({ passed, skipped }) => !passed && !skipped)!;
   if (stop.seq <= next.seq) return 'next';
   if (!stop.setDown) return 'noSetDown';
-  return dueMs({ ...stop, leadMin }) <= nowMs ? 'tooLate' : null;
+  return reminderDueMs({ ...stop, leadMin }) <= nowMs ? 'tooLate' : null;
 }
 
 type ReminderChange =
@@ -93,14 +93,14 @@ export function reminderChange(
   reminder: Reminder,
   trip: TripReply | undefined,
   nowMs: number,
-  railway?: StationIndex,
+  stationIndex?: StationIndex,
 ): ReminderChange {
   const { state, leadMin } = reminder;
-  const pending = state === 'Scheduled' && nowMs < dueMs(reminder);
+  const pending = state === 'Scheduled' && nowMs < reminderDueMs(reminder);
   const unchanged: ReminderChange = { kind: state === 'Scheduled' && !pending ? 'fired' : 'keep' };
-  if (trip?.tripId !== reminder.tripId || !isFollowed(reminder, nowMs)) return unchanged;
+  if (trip?.tripId !== reminder.tripId || !canReminderStillChange(reminder, nowMs)) return unchanged;
 
-  const stop = findStop(trip, reminder.stopStationId, reminder.stopSeq, railway);
+  const stop = findSavedStopInTrip(trip, reminder.stopStationId, reminder.stopSeq, stationIndex);
   if (stop && isConfirmedDeparted(stop))
     return pending ? { kind: 'withdraw', reason: 'passed' } : { kind: 'finish' };
   const reason = disruptionAt(trip, stop);
@@ -117,11 +117,11 @@ export function reminderChange(
   const shiftMs = Date.parse(arrivesAt) - Date.parse(reminder.arrivesAt);
   const moves = pending
     ? Math.abs(shiftMs) >= RESCHEDULE_THRESHOLD_MS
-    : shiftMs >= REPEAT_THRESHOLD_MS && nowMs < dueMs({ arrivesAt, leadMin });
+    : shiftMs >= REPEAT_THRESHOLD_MS && nowMs < reminderDueMs({ arrivesAt, leadMin });
   return moves ? { kind: 'move', arrivesAt } : unchanged;
 }
 
-export function changedReminder(reminder: Reminder, change: ReminderChange): Reminder {
+export function applyReminderChange(reminder: Reminder, change: ReminderChange): Reminder {
   switch (change.kind) {
     case 'keep':
       return reminder;

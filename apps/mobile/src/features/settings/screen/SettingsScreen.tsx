@@ -23,7 +23,7 @@ export function SettingsScreen(): ReactElement {
   const entitlement = useEntitlement();
   const backup = useBackupStatus();
   const diagnostics = usePreferences((preferences) => preferences.diagnostics);
-  const operator = useStations().railway?.operator.name ?? t('about.theOperator');
+  const operator = useStations().stationIndex?.operator.name ?? t('about.theOperator');
   const lapsed = useSession((session) => session.lapsed);
   return (
     // A new page starts at the top, where the notice of an ended session and Sign in are.

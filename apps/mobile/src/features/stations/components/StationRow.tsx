@@ -11,7 +11,7 @@ import { radii, space } from '@/theme/scales';
 
 interface StationRowProps {
   station: Station;
-  railway: StationIndex;
+  stationIndex: StationIndex;
   starred: boolean;
   onChoose: (stationId: string) => void;
   onStar: (stationId: string) => void;
@@ -30,13 +30,13 @@ function LineName({ name, color }: Line): ReactElement {
 
 export const StationRow = memo(function StationRow({
   station: { id, name, lineIds },
-  railway,
+  stationIndex,
   starred,
   onChoose,
   onStar,
 }: StationRowProps): ReactElement {
   const { t } = useTranslation('stations');
-  const lines = lineIds.flatMap((lineId) => railway.line(lineId) ?? []);
+  const lines = lineIds.flatMap((lineId) => stationIndex.line(lineId) ?? []);
   return (
     <View style={styles.row}>
       <PressableScale

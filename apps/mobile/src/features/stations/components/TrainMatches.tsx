@@ -15,7 +15,7 @@ const TYPING_PAUSE_MS = 250;
 
 interface TrainMatchesProps {
   number: string;
-  railway: StationIndex;
+  stationIndex: StationIndex;
   /** No station matches, so waiting, failing and finding nothing are shown too. */
   isOnlyResult: boolean;
 }
@@ -23,7 +23,7 @@ interface TrainMatchesProps {
 /** The next run of the train whose number the rider typed. */
 export function TrainMatches({
   number,
-  railway,
+  stationIndex,
   isOnlyResult,
 }: TrainMatchesProps): ReactElement | null {
   const { t } = useTranslation('stations');
@@ -52,7 +52,7 @@ export function TrainMatches({
             title={t('trains.name', { number: tripNumber, destination })}
             caption={t('trains.start', {
               time: formatDateTime(scheduledAt, receivedMs),
-              station: railway.stationName(fromStationId),
+              station: stationIndex.stationName(fromStationId),
             })}
             onPress={() => openTrip({ tripId })}
           />

@@ -21,14 +21,14 @@ import { createStationSearch, trainNumberIn } from '../model/search';
 
 const MAX_SEARCH_LENGTH = 80;
 
-function StationPicker({ end, railway }: { end: TripEnd; railway: StationIndex }): ReactElement {
+function StationPicker({ end, stationIndex }: { end: TripEnd; stationIndex: StationIndex }): ReactElement {
   const { t } = useTranslation('stations');
   const { favorites, toId, loaded } = useMyStations();
   const [search, setSearch] = useState('');
-  const searchStations = useMemo(() => createStationSearch(railway.stations), [railway]);
+  const searchStations = useMemo(() => createStationSearch(stationIndex.stations), [stationIndex]);
   const found = useMemo(() => searchStations(search), [searchStations, search]);
   const trainNumber = trainNumberIn(search);
-  useEffect(() => updateStationIds((id) => railway.station(id)?.id ?? id), [railway, loaded]);
+  useEffect(() => updateStationIds((id) => stationIndex.station(id)?.id ?? id), [stationIndex, loaded]);
 
   const { listed, toggleFavorite } = useListedFavorites(search);
   const starred = listed.flatMap(({ stationId }) => found.find(({ id }) => id === stationId) ?? []);
@@ -75,7 +75,7 @@ function StationPicker({ end, railway }: { end: TripEnd; railway: StationIndex }
             {trainNumber && (
               <TrainMatches
                 number={trainNumber}
-                railway={railway}
+                stationIndex={stationIndex}
                 isOnlyResult={found.length === 0}
               />
             )}
@@ -88,7 +88,7 @@ function StationPicker({ end, railway }: { end: TripEnd; railway: StationIndex }
         {(station) => (
           <StationRow
             station={station}
-            railway={railway}
+            stationIndex={stationIndex}
             starred={favorites.some(({ stationId }) => stationId === station.id)}
             onChoose={choose}
             onStar={toggleFavorite}
@@ -102,11 +102,11 @@ function StationPicker({ end, railway }: { end: TripEnd; railway: StationIndex }
 export function StationsScreen(): ReactElement {
   const { t } = useTranslation('stations');
   const end = useLocalSearchParams().end === 'to' ? 'to' : 'from';
-  const { railway, error } = useStations();
+  const { stationIndex, error } = useStations();
   return (
     <Page fixed title={t(`title.${end}`)}>
-      {railway ? (
-        <StationPicker end={end} railway={railway} />
+      {stationIndex ? (
+        <StationPicker end={end} stationIndex={stationIndex} />
       ) : (
         <QueryFallback error={error} failed={t('failed')} loading={t('loading')} />
       )}

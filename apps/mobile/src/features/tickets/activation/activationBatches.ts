@@ -27,7 +27,7 @@ export interface ActivationBatch {
   steps: BatchStep[];
 }
 
-export const isWaiting = ({ sent, attempt }: BatchStep): boolean => !sent && !attempt;
+export const isBatchStepWaiting = ({ sent, attempt }: BatchStep): boolean => !sent && !attempt;
 
 /** The progress of confirmed batches. It outlives the screen that started one, but not the app. */
 export class ActivationBatches {
@@ -52,7 +52,7 @@ export class ActivationBatches {
 
   /** The tickets of a batch that have been neither sent nor stopped. */
   waitingIds(batchId: number): string[] {
-    return this.findTicketIds(isWaiting, batchId);
+    return this.findTicketIds(isBatchStepWaiting, batchId);
   }
 
   /** Changes a step, unless it has ended. */
@@ -64,7 +64,7 @@ export class ActivationBatches {
   }
 
   stop(ticketIds: string[]): void {
-    this.updateWhere((step) => isWaiting(step) && ticketIds.includes(step.ticketId), {
+    this.updateWhere((step) => isBatchStepWaiting(step) && ticketIds.includes(step.ticketId), {
       attempt: { kind: 'stopped' },
     });
   }

@@ -1,6 +1,6 @@
 import { ACTIVATION_DEADLINE_MS } from '@rail/shared/schemas/tickets';
 import { RequestError } from '@/api/errors';
-import { isOtherAccounts, type StoredTicket } from '../model/storedTicket';
+import { belongsToOtherAccount, type StoredTicket } from '../model/storedTicket';
 import { wasActivated } from '../model/ticketView';
 import type { TicketStore } from '../storage/ticketStore';
 import type { ticketsApi } from '../ticketsApi';
@@ -80,7 +80,7 @@ export class TicketActivator {
         (ticket) =>
           ticket.intentDeadline !== null &&
           !this.inFlight.has(ticket.id) &&
-          !isOtherAccounts(ticket, accountId),
+          !belongsToOtherAccount(ticket, accountId),
       );
     await Promise.all(pending.map(({ id }) => this.readStatus(id)));
   }

@@ -8,7 +8,7 @@ import { radii } from '@/theme/scales';
 import { RefetchTicketsButton } from '../components/RefetchTicketsButton';
 import type { StoredTicket } from '../model/storedTicket';
 import { BarcodeSvg } from './BarcodeSvg';
-import { cachedDrawing, prepareBarcode, type BarcodeResult } from './prepareBarcode';
+import { cachedBarcodeDrawing, prepareBarcode, type BarcodeResult } from './prepareBarcode';
 
 /** The white margin that a scanner needs on each side, in modules. */
 const QUIET_ZONE = 4;
@@ -24,7 +24,7 @@ export function Barcode({ ticket, maxWidth, maxHeight }: BarcodeProps): ReactEle
   const { t } = useTranslation(['tickets', 'common']);
   const [tries, setTries] = useState(0);
   const [last, setLast] = useState<{ id: string; result: BarcodeResult }>();
-  const cached = cachedDrawing(ticket);
+  const cached = cachedBarcodeDrawing(ticket);
   useEffect(() => {
     if (cached) return;
     let current = true;

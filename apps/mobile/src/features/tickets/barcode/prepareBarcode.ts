@@ -7,7 +7,7 @@ export type BarcodeResult = BarcodeDrawing | 'locked' | 'lost' | 'undrawable' | 
 const drawingCache = new WeakMap<StoredTicket, BarcodeDrawing>();
 
 /** The drawing made earlier for this very state of the ticket. It lives in memory only. */
-export const cachedDrawing = (ticket: StoredTicket): BarcodeDrawing | undefined =>
+export const cachedBarcodeDrawing = (ticket: StoredTicket): BarcodeDrawing | undefined =>
   drawingCache.get(ticket);
 
 /** Decrypts and draws a ticket's barcode, with no network. It never rejects. */

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { useTicketViews } from '../hooks/useTicketViews';
-import { findReplacement } from '../model/activationPlan';
+import { findReplacementTicket } from '../model/activationPlan';
 import type { StoredTicket } from '../model/storedTicket';
 import { openCheckout } from '../navigation';
 
@@ -18,7 +18,7 @@ export function ActivateAnotherButton({
   onChoose,
 }: ActivateAnotherButtonProps): ReactElement {
   const { t } = useTranslation('tickets');
-  const another = useTicketViews(({ views }) => findReplacement(ticket, views ?? []));
+  const another = useTicketViews(({ views }) => findReplacementTicket(ticket, views ?? []));
   return another ? (
     <Button label={t('activate.another')} onPress={() => onChoose([another.ticket.id])} />
   ) : (

@@ -16,7 +16,7 @@ import {
   type ActivationGroup,
 } from '../model/activationPlan';
 import type { TicketView } from '../model/ticketView';
-import { durationText, routeText, ticketTimeText } from '../model/ticketText';
+import { durationText, ticketRouteText, ticketTimeText } from '../model/ticketText';
 import { Perforation } from './Perforation';
 import { TicketHeading } from './TicketHeading';
 
@@ -53,7 +53,7 @@ export function ActivationPreview({ ready, all }: ActivationPreviewProps): React
           text={t(
             `activate.${alreadyActive.displayStatus === 'Active' ? 'alreadyActive' : 'maybeActive'}`,
             {
-              route: routeText(alreadyActive.ticket),
+              route: ticketRouteText(alreadyActive.ticket),
             },
           )}
         />

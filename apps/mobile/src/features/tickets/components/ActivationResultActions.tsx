@@ -6,12 +6,12 @@ import { Button } from '@/components/ui/Button';
 import { goBack } from '@/lib/navigation';
 import { space } from '@/theme/scales';
 import { ticketActivator } from '../activation/activatorInstance';
-import type { BatchView } from '../hooks/useActivationBatches';
+import type { ActivationBatchView } from '../hooks/useActivationBatches';
 import { canActivate } from '../model/ticketView';
 import { ActivateAnotherButton } from './ActivateAnotherButton';
 
 interface ActivationResultActionsProps {
-  batch: BatchView;
+  batch: ActivationBatchView;
   /** Returns to Confirm, for these tickets. */
   onChoose: (ids: string[]) => void;
 }

@@ -10,7 +10,7 @@ import { useThemeColors } from '@/theme/colors';
 import { radii, space } from '@/theme/scales';
 import { useIsNarrow } from '@/theme/typography';
 import { useActiveTicket } from '../hooks/useActiveTicket';
-import { appearanceOf } from '../model/ticketAppearance';
+import { ticketAppearanceOf } from '../model/ticketAppearance';
 import { Countdown } from './Countdown';
 
 const useBarHidden = create(() => false);
@@ -31,7 +31,7 @@ export function ActiveTicketBar(): ReactElement | null {
   if (!active || hidden) return null;
 
   const { view, label, icon, ink, fill } = active;
-  const shortLabel = view.otherAccount ? t('otherAccount.badge') : appearanceOf(view).label;
+  const shortLabel = view.otherAccount ? t('otherAccount.badge') : ticketAppearanceOf(view).label;
   return (
     <PressableScale
       accessibilityHint={narrow ? label : undefined}

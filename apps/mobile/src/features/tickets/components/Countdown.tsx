@@ -6,7 +6,7 @@ import { useServerNow } from '@/storage/serverClock';
 import type { TextPreset } from '@/theme/typography';
 import { space } from '@/theme/scales';
 import type { TicketView } from '../model/ticketView';
-import { countdownOf } from '../model/ticketText';
+import { ticketCountdownOf } from '../model/ticketText';
 
 interface CountdownProps {
   view: TicketView;
@@ -19,7 +19,7 @@ interface CountdownProps {
 /** The only part of a ticket that is drawn again each second. */
 export function Countdown({ view, preset, color, labelled }: CountdownProps): ReactElement {
   const { t } = useTranslation('tickets');
-  const { text, spoken } = countdownOf(view, useServerNow(1000));
+  const { text, spoken } = ticketCountdownOf(view, useServerNow(1000));
   return (
     <View style={styles.line}>
       <Text role="timer" aria-label={spoken} preset={preset} color={color} tabular>

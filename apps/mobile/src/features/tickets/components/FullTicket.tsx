@@ -10,8 +10,8 @@ import { useIsNarrow } from '@/theme/typography';
 import { space } from '@/theme/scales';
 import { Barcode } from '../barcode/Barcode';
 import { useTicketWidth } from '../hooks/useTicketWidth';
-import { filterOf, type TicketView } from '../model/ticketView';
-import { directionText, endText, productText, ticketTimeText } from '../model/ticketText';
+import { ticketFilterOf, type TicketView } from '../model/ticketView';
+import { directionText, ticketEndText, productText, ticketTimeText } from '../model/ticketText';
 import { Perforation } from './Perforation';
 import { TicketStatusHeader } from './TicketStatusHeader';
 
@@ -37,14 +37,14 @@ export function FullTicket({ view, revealed, onReveal }: FullTicketProps): React
     t('show.number', { id: ticket.operatorTicketId }),
     ticket.activatedAt &&
       t('show.activated', { time: ticketTimeText(ticket.activatedAt, serverNow()) }),
-    filterOf(view) === 'Ready' && endText(view, serverNow()),
+    ticketFilterOf(view) === 'Ready' && ticketEndText(view, serverNow()),
   ].filter((detail) => typeof detail === 'string');
 
   return (
     <Card flush>
       <TicketStatusHeader view={view} />
       <View style={styles.code}>
-        {filterOf(view) === 'Active' || revealed ? (
+        {ticketFilterOf(view) === 'Active' || revealed ? (
           <Barcode ticket={ticket} maxWidth={maxWidth} maxHeight={maxHeight} />
         ) : (
           <Button kind="plain" label={t('barcode.reveal')} onPress={onReveal} />

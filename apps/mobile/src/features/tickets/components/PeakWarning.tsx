@@ -13,7 +13,7 @@ import { useMyTrainLegs } from '@/storage/myTrain';
 import { serverNow } from '@/storage/serverClock';
 import { useMyStations } from '@/storage/useMyStations';
 import type { StoredTicket } from '../model/storedTicket';
-import { isTicketEnd } from '../model/ticketOffer';
+import { matchesTicketStation } from '../model/ticketOffer';
 
 function PeakNotice({ departsAt, station }: { departsAt: string; station: string }): ReactElement {
   const { t } = useTranslation('tickets');
@@ -48,7 +48,7 @@ function MyTrainWarning({ tripId, from }: { tripId: string; from: Station }): Re
  */
 export function PeakWarning({ ticket }: { ticket: StoredTicket }): ReactElement | null {
   const { departsAt, peak } = useLocalSearchParams<{ departsAt?: string; peak?: string }>();
-  const stations = useStations().railway;
+  const stations = useStations().stationIndex;
   const myFrom = stations?.station(useMyStations.getState().fromId);
   const [myTrain] = useMyTrainLegs();
   if (departsAt)
@@ -60,7 +60,7 @@ export function PeakWarning({ ticket }: { ticket: StoredTicket }): ReactElement 
   if (myTrain && boardsAt) return <MyTrainWarning tripId={myTrain.tripId} from={boardsAt} />;
 
   const [origin, destination] = (['origin', 'destination'] as const).map((end) =>
-    stations?.stations.find((station) => isTicketEnd(ticket, end, station)),
+    stations?.stations.find((station) => matchesTicketStation(ticket, end, station)),
   );
   if (!origin || !destination) return null;
   const reversed = myFrom === destination && ticket.eitherDirection !== false;

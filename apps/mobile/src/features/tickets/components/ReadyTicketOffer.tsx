@@ -14,11 +14,11 @@ import { expectedAt } from '@/lib/staleness';
 import { useThemeColors } from '@/theme/colors';
 import { radii, space } from '@/theme/scales';
 import { useTicketViews } from '../hooks/useTicketViews';
-import { findOffer, passSpansTrip, type PlannedTrip } from '../model/ticketOffer';
+import { findTicketToOffer, passSpansTrip, type PlannedTrip } from '../model/ticketOffer';
 import { isPass, type TicketView } from '../model/ticketView';
 import { ActivationNotices } from './ActivationNotices';
 
-interface UnlessCoveredProps {
+interface HideIfPassCoversTripProps {
   passes: TicketView[];
   trip: PlannedTrip;
   tripId: string;
@@ -26,13 +26,13 @@ interface UnlessCoveredProps {
 }
 
 /** Only the train's stops tell whether a pass between other stations covers the trip. */
-function UnlessCovered({
+function HideIfPassCoversTrip({
   passes,
   trip,
   tripId,
   children,
-}: UnlessCoveredProps): ReactElement | null {
-  const stations = useStations().railway;
+}: HideIfPassCoversTripProps): ReactElement | null {
+  const stations = useStations().stationIndex;
   const stops = useTrip(tripId).reply?.stops.flatMap(
     ({ stationId }) => stations?.station(stationId) ?? [],
   );
@@ -58,7 +58,7 @@ function OfferRow({ from, to, train }: ReadyTicketOfferProps): ReactElement | nu
     () => (to && departsMs ? { from, to, departsMs, peak } : null),
     [from, to, departsMs, peak],
   );
-  const offer = useMemo(() => trip && findOffer(views ?? [], trip), [views, trip]);
+  const offer = useMemo(() => trip && findTicketToOffer(views ?? [], trip), [views, trip]);
   if (!views || !train || !trip || !offer) return null;
 
   const { id, product, farePeriod } = offer.ticket;
@@ -84,9 +84,9 @@ function OfferRow({ from, to, train }: ReadyTicketOfferProps): ReactElement | nu
   );
   if (passes.length === 0) return row;
   return (
-    <UnlessCovered passes={passes} trip={trip} tripId={train.tripId}>
+    <HideIfPassCoversTrip passes={passes} trip={trip} tripId={train.tripId}>
       {row}
-    </UnlessCovered>
+    </HideIfPassCoversTrip>
   );
 }
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { useSession } from '@/storage/session';
-import { syncTickets, useSyncing } from '../hooks/useTicketSync';
+import { syncTickets, useIsSyncingTickets } from '../hooks/useTicketSync';
 
 /** Gets tickets from the server again, by way of sign-in if need be. */
 export function RefetchTicketsButton(): ReactElement {
@@ -13,7 +13,7 @@ export function RefetchTicketsButton(): ReactElement {
     <Button
       compact
       label={t('fetchAgain')}
-      busy={useSyncing()}
+      busy={useIsSyncingTickets()}
       onPress={signedOut ? () => router.push('/sign-in') : syncTickets}
     />
   );

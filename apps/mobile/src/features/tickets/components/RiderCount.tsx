@@ -5,10 +5,10 @@ import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/theme/scales';
-import type { RideChoice } from '../hooks/useActivation';
+import type { RideCountChoice } from '../hooks/useActivation';
 
 /** Asks how many riders a stack of rides is activated for. */
-export function RiderCount({ stack, count, setCount }: RideChoice): ReactElement {
+export function RiderCount({ stack, count, setCount }: RideCountChoice): ReactElement {
   const { t } = useTranslation('tickets');
   const { product, riders } = stack.views[0]!.ticket;
   const left = stack.views.length - count;

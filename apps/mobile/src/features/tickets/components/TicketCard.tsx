@@ -13,9 +13,9 @@ import { radii, space } from '@/theme/scales';
 import { Barcode } from '../barcode/Barcode';
 import { useTicketWidth } from '../hooks/useTicketWidth';
 import { openTicket } from '@/lib/navigation';
-import { appearanceOf } from '../model/ticketAppearance';
-import { filterOf, type TicketView } from '../model/ticketView';
-import { cardCaption, ticketNameText, notesOf } from '../model/ticketText';
+import { ticketAppearanceOf } from '../model/ticketAppearance';
+import { ticketFilterOf, type TicketView } from '../model/ticketView';
+import { cardCaption, ticketNameText, ticketNotesOf } from '../model/ticketText';
 import { TicketCardActions, type TicketCardActionsProps } from './TicketCardActions';
 import { Countdown } from './Countdown';
 import { TicketHeading } from './TicketHeading';
@@ -32,7 +32,7 @@ interface TicketCardProps extends TicketCardActionsProps {
 
 function CountdownHeader({ view }: { view: TicketView }): ReactElement {
   const { button, onButton } = useThemeColors();
-  const { icon, label } = appearanceOf(view);
+  const { icon, label } = ticketAppearanceOf(view);
   return (
     <View style={[styles.header, { backgroundColor: button[0] }]}>
       <Icon name={icon} size={20} color={onButton} />
@@ -55,9 +55,9 @@ export const TicketCard = memo(function TicketCard({
   const width = useTicketWidth() - 2 * space.lg;
   const { view, selected } = actionProps;
   const { ticket, displayStatus } = view;
-  const appearance = appearanceOf(view);
+  const appearance = ticketAppearanceOf(view);
   const countingDown = displayStatus === 'Active';
-  const ended = filterOf(view) === 'Expired';
+  const ended = ticketFilterOf(view) === 'Expired';
   const caption = cardCaption(view, serverNow());
   const sample = ticket.sample ? t('sample') : '';
   const showsBarcode =
@@ -91,7 +91,7 @@ export const TicketCard = memo(function TicketCard({
           )}
         </View>
       </PressableScale>
-      {(showsBarcode || notesOf(notesView, serverNow()).length > 0) && (
+      {(showsBarcode || ticketNotesOf(notesView, serverNow()).length > 0) && (
         <View style={styles.middle}>
           {showsBarcode && (
             <Pressable accessible={false} tabIndex={-1} onPress={() => openTicket(ticket.id)}>

@@ -10,7 +10,7 @@ import { useThemeColors } from '@/theme/colors';
 import { space } from '@/theme/scales';
 import { openActivation } from '@/lib/navigation';
 import { ticketActivator } from '../activation/activatorInstance';
-import { filterOf, type TicketView } from '../model/ticketView';
+import { ticketFilterOf, type TicketView } from '../model/ticketView';
 import { ticketNameText } from '../model/ticketText';
 import { walletStatusOf } from '../model/walletPass';
 import { openCheckout } from '../navigation';
@@ -95,7 +95,7 @@ export function TicketCardActions(props: TicketCardActionsProps): ReactElement {
           style={styles.whole}
         />
       );
-    if (filterOf(view) === 'Expired')
+    if (ticketFilterOf(view) === 'Expired')
       return (
         <Button
           compact

@@ -4,7 +4,7 @@ import { Text } from '@/components/ui/Text';
 import { joinWithDots } from '@/lib/labels';
 import { space } from '@/theme/scales';
 import type { StoredTicket } from '../model/storedTicket';
-import { directionText, productText, routeText } from '../model/ticketText';
+import { directionText, productText, ticketRouteText } from '../model/ticketText';
 
 interface TicketHeadingProps {
   ticket: StoredTicket;
@@ -25,7 +25,7 @@ export function TicketHeading({ ticket, badge, caption, faded }: TicketHeadingPr
         </Text>
       </View>
       <Text preset="subheading" secondary={faded}>
-        {routeText(ticket)}
+        {ticketRouteText(ticket)}
       </Text>
       {caption && (
         <Text preset="caption" secondary tabular>

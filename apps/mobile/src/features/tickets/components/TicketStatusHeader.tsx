@@ -8,9 +8,9 @@ import { serverNow } from '@/storage/serverClock';
 import { useIsNarrow } from '@/theme/typography';
 import { useThemeColors } from '@/theme/colors';
 import { radii, space } from '@/theme/scales';
-import { appearanceOf } from '../model/ticketAppearance';
-import { filterOf, type TicketView } from '../model/ticketView';
-import { endText, validFromText } from '../model/ticketText';
+import { ticketAppearanceOf } from '../model/ticketAppearance';
+import { ticketFilterOf, type TicketView } from '../model/ticketView';
+import { ticketEndText, validFromText } from '../model/ticketText';
 import { Countdown } from './Countdown';
 
 /** The top of an open ticket, to be read at arm's length. Only an Active ticket is solid teal. */
@@ -20,8 +20,8 @@ export function TicketStatusHeader({ view }: { view: TicketView }): ReactElement
   const narrow = useIsNarrow();
   const preset = narrow ? 'subheading' : 'display';
   const { displayStatus, warning } = view;
-  const { label, icon } = appearanceOf(view);
-  const ended = filterOf(view) === 'Expired';
+  const { label, icon } = ticketAppearanceOf(view);
+  const ended = ticketFilterOf(view) === 'Expired';
   const certainlyEnded = ended && warning !== 'endUnconfirmed';
   const countingDown = displayStatus === 'Active';
   const { ink, fill } = countingDown
@@ -50,7 +50,7 @@ export function TicketStatusHeader({ view }: { view: TicketView }): ReactElement
       )}
       {displayStatus === 'Ready' && caption(t('card.beforeBoarding'))}
       {displayStatus === 'Upcoming' && caption(validFromText(view.ticket, serverNow()))}
-      {(countingDown || ended) && caption(endText(view, serverNow()))}
+      {(countingDown || ended) && caption(ticketEndText(view, serverNow()))}
     </View>
   );
 }

@@ -20,7 +20,7 @@ interface TicketsHeaderProps {
 export function TicketsHeader({ list, children }: TicketsHeaderProps): ReactElement {
   const { t } = useTranslation('tickets');
   const { all, filter, setFilter } = list;
-  const stations = useStations().railway;
+  const stations = useStations().stationIndex;
 
   function buy(): void {
     const { fromId, toId } = useMyStations.getState();

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { errorText } from '@/api/errors';
-import type { ListNotice } from '../hooks/useTicketList';
+import type { TicketListNotice } from '../hooks/useTicketList';
 import { syncTickets } from '../hooks/useTicketSync';
 import { ticketStore } from '../storedTickets';
 import { RefetchTicketsButton } from './RefetchTicketsButton';
 import { OfflineNotice } from './OfflineNotice';
 
 /** One thing that the rider should know about the tickets as a whole. */
-export function TicketsNotice({ notice }: { notice: ListNotice }): ReactElement {
+export function TicketsNotice({ notice }: { notice: TicketListNotice }): ReactElement {
   const { t } = useTranslation(['tickets', 'common']);
   switch (notice.kind) {
     case 'offline':

@@ -11,7 +11,7 @@ import { useSession } from '@/storage/session';
 import { useTicketing } from '@/api/ticketing';
 import { space } from '@/theme/scales';
 import { useWalletPass } from '../hooks/useWalletPass';
-import { filterOf, type TicketView } from '../model/ticketView';
+import { ticketFilterOf, type TicketView } from '../model/ticketView';
 import { walletStatusOf } from '../model/walletPass';
 
 /** Apple documents the link. Other systems know only the file. */
@@ -88,7 +88,7 @@ export function WalletActions({ view, onLeave }: WalletActionsProps): ReactEleme
           />
         )}
       </View>
-      {!offline && filterOf(view) === 'Ready' && (
+      {!offline && ticketFilterOf(view) === 'Ready' && (
         <Text preset="caption" secondary centered>
           {t('wallet.noBarcodeYet')}
         </Text>

@@ -1,12 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
 import { ticketActivator } from '../activation/activatorInstance';
-import { ridesToSpend, stackTickets, type TicketStack } from '../model/ticketStacks';
+import { ridesToActivate, stackTickets, type TicketStack } from '../model/ticketStacks';
 import { canActivate, type TicketView } from '../model/ticketView';
-import { useActivationBatches, type BatchView } from './useActivationBatches';
+import { useActivationBatches, type ActivationBatchView } from './useActivationBatches';
 import { useTicketViews } from './useTicketViews';
 
 /** How many rides of a stack to activate. */
-export interface RideChoice {
+export interface RideCountChoice {
   stack: TicketStack;
   count: number;
   setCount: (count: number) => void;
@@ -18,10 +18,10 @@ type ActivationState =
       kind: 'asking';
       ready: TicketView[];
       all: TicketView[];
-      choices: RideChoice[];
+      choices: RideCountChoice[];
       confirm: () => void;
     }
-  | { kind: 'confirmed'; batch: BatchView };
+  | { kind: 'confirmed'; batch: ActivationBatchView };
 
 /** Nothing is sent before `confirm`, and then only the tickets that were on screen. */
 export function useActivation(ids: string[], startedBatchId?: number): ActivationState {
@@ -37,13 +37,13 @@ export function useActivation(ids: string[], startedBatchId?: number): Activatio
   if (!all) return { kind: 'opening' };
   if (batch) return { kind: 'confirmed', batch };
 
-  const choices = stackTickets(all).flatMap((stack): RideChoice[] => {
+  const choices = stackTickets(all).flatMap((stack): RideCountChoice[] => {
     const picked = stack.views.filter((view) => canActivate(view) && ids.includes(view.ticket.id));
     if (picked.length === 0) return [];
     const count = Math.min(counts[stack.key] ?? picked.length, stack.views.length);
     return [{ stack, count, setCount: (next) => setCounts({ ...counts, [stack.key]: next }) }];
   });
-  const ready = choices.flatMap(({ stack, count }) => ridesToSpend(stack, count, ids));
+  const ready = choices.flatMap(({ stack, count }) => ridesToActivate(stack, count, ids));
 
   function confirm(): void {
     if (tapped.current) return;

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components/ui/Icon';
 import { useThemeColors } from '@/theme/colors';
-import { appearanceOf } from '../model/ticketAppearance';
-import { filterOf, type TicketView } from '../model/ticketView';
+import { ticketAppearanceOf } from '../model/ticketAppearance';
+import { ticketFilterOf, type TicketView } from '../model/ticketView';
 import { useTicketViews } from './useTicketViews';
 
 interface ActiveTicket {
@@ -20,7 +20,7 @@ export function useActiveTicket(): ActiveTicket | null {
   const { t } = useTranslation('tickets');
   const { button, onButton, tones } = useThemeColors();
   const inUse =
-    useTicketViews(({ views }) => views)?.filter((each) => filterOf(each) === 'Active') ?? [];
+    useTicketViews(({ views }) => views)?.filter((each) => ticketFilterOf(each) === 'Active') ?? [];
   const own = inUse.filter(({ otherAccount }) => !otherAccount);
   const active = own.filter(({ displayStatus }) => displayStatus === 'Active');
   const view = active[0] ?? own[0] ?? inUse[0];
@@ -33,7 +33,7 @@ export function useActiveTicket(): ActiveTicket | null {
       icon: 'person-circle',
       ...tones.warning,
     };
-  if (active.length === 0) return { view, count: 0, ...appearanceOf(view), ...tones.warning };
+  if (active.length === 0) return { view, count: 0, ...ticketAppearanceOf(view), ...tones.warning };
   const colors = view.warning ? tones.warning : { ink: onButton, fill: button[0] };
   return {
     view,

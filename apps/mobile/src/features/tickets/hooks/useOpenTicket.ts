@@ -2,8 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import { keepScreenBright } from '@/platform/brightScreen';
 import { router, useFocusEffect, useIsFocused } from 'expo-router';
-import { filterOf, type TicketView } from '../model/ticketView';
-import { useTicketScreenState } from '@/storage/ticketScreenState';
+import { ticketFilterOf, type TicketView } from '../model/ticketView';
+import { useTicketScreenOpenStore } from '@/storage/ticketScreenOpenStore';
 import { useSignedIn } from '@/storage/session';
 import { ticketStore } from '../storedTickets';
 import { ticketsApi } from '../ticketsApi';
@@ -22,10 +22,10 @@ type OpenTicketState =
 
 function markTicketOpen(): () => void {
   const releaseScreen = keepScreenBright();
-  useTicketScreenState.setState({ open: true });
+  useTicketScreenOpenStore.setState({ open: true });
   return () => {
     releaseScreen();
-    useTicketScreenState.setState({ open: false });
+    useTicketScreenOpenStore.setState({ open: false });
   };
 }
 
@@ -53,7 +53,7 @@ export function useOpenTicket(id: string): OpenTicketState {
   const view = all?.find(({ ticket }) => ticket.id === id);
   useStatusCheck(view);
   const group = useMemo(
-    () => all?.filter((other) => view && filterOf(other) === filterOf(view)) ?? [],
+    () => all?.filter((other) => view && ticketFilterOf(other) === ticketFilterOf(view)) ?? [],
     [all, view],
   );
   const index = view ? group.indexOf(view) : 0;

@@ -7,7 +7,7 @@ import { ticketActivator } from '../activation/activatorInstance';
 import { stackTickets, type TicketStack } from '../model/ticketStacks';
 import {
   canActivate,
-  filterOf,
+  ticketFilterOf,
   TICKET_FILTERS,
   type TicketFilter,
   type TicketView,
@@ -16,7 +16,7 @@ import { useStoredTickets } from '../storedTickets';
 import { useTicketViews } from './useTicketViews';
 import { useTicketSync } from './useTicketSync';
 
-export type ListNotice =
+export type TicketListNotice =
   | { kind: 'offline' | 'notConnected' | 'signedOut' | 'unreadable' | 'startedOver' }
   | { kind: 'syncFailed'; error: unknown }
   | { kind: 'damaged' | 'expiring'; count: number };
@@ -32,7 +32,7 @@ export interface TicketList {
   toggle: (id: string) => void;
   clearSelection: () => void;
   offline: boolean;
-  notices: ListNotice[];
+  notices: TicketListNotice[];
 }
 
 function countExpiring(views: TicketView[]): number {
@@ -52,7 +52,7 @@ export function useTicketList(): TicketList {
   const [filter, setFilter] = useState<TicketFilter>('All');
   useEffect(() => setFilter(TICKET_FILTERS.find((name) => name === show) ?? 'All'), [show]);
   const stacks = useMemo(() => stackTickets(all ?? []), [all]);
-  const shown = stacks.filter(({ views }) => filter === 'All' || filterOf(views[0]!) === filter);
+  const shown = stacks.filter(({ views }) => filter === 'All' || ticketFilterOf(views[0]!) === filter);
 
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const toggle = useCallback(
@@ -72,9 +72,9 @@ export function useTicketList(): TicketList {
     [],
   );
 
-  const usable = all?.filter((view) => filterOf(view) !== 'Expired' && !view.otherAccount) ?? [];
+  const usable = all?.filter((view) => ticketFilterOf(view) !== 'Expired' && !view.otherAccount) ?? [];
   const expiring = countExpiring(usable);
-  const notices: ListNotice[] = [];
+  const notices: TicketListNotice[] = [];
   if (phase === 'unreadable') notices.push({ kind: 'unreadable' });
   if (startedOver) notices.push({ kind: 'startedOver' });
   if (damaged > 0) notices.push({ kind: 'damaged', count: damaged });

@@ -26,7 +26,7 @@ export function useTicketSync(): UseQueryResult<null> {
   return useQuery({ queryKey, queryFn: sync });
 }
 
-export function useSyncing(): boolean {
+export function useIsSyncingTickets(): boolean {
   return useIsFetching({ queryKey }) > 0;
 }
 

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import { clockRestored, saveServerTime, serverTime } from '@/storage/serverClock';
 import { useSession } from '@/storage/session';
 import { ticketActivator } from '../activation/activatorInstance';
-import { isOtherAccounts } from '../model/storedTicket';
+import { belongsToOtherAccount } from '../model/storedTicket';
 import { compareTicketViews, toTicketView, type TicketView } from '../model/ticketView';
 import { ticketStore } from '../storedTickets';
 
@@ -27,7 +27,7 @@ export function refreshTicketViews(): void {
     const previous = previousViews.get(ticket);
     const current = toTicketView(ticket, time, {
       waiting: confirmedIds.includes(ticket.id),
-      otherAccount: isOtherAccounts(ticket, accountId),
+      otherAccount: belongsToOtherAccount(ticket, accountId),
     });
     if (previous && COMPARED_FIELDS.every((field) => previous[field] === current[field]))
       return previous;

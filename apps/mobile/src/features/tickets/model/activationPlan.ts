@@ -1,7 +1,7 @@
 import type { TicketingReply } from '@rail/shared/schemas/tickets';
 import { isoWithOffsetOf } from '@rail/shared/rules/wall-clock';
 import type { StoredTicket } from './storedTicket';
-import { canActivate, filterOf, type TicketView } from './ticketView';
+import { canActivate, ticketFilterOf, type TicketView } from './ticketView';
 
 interface ActivationWindow {
   endsMs: number;
@@ -70,13 +70,13 @@ export function activationPlanOf(chosen: StoredTicket[], all: TicketView[]): Act
     riders: chosen.reduce((sum, { riders }) => sum + riders, 0),
     mixedRoutes: routes.size > 1,
     alreadyActive: all.find(
-      (view) => filterOf(view) === 'Active' && routes.has(routeKeyOf(view.ticket)),
+      (view) => ticketFilterOf(view) === 'Active' && routes.has(routeKeyOf(view.ticket)),
     ),
   };
 }
 
 /** A Ready ticket for the same trip, to activate in place of one that cannot be. */
-export function findReplacement(ticket: StoredTicket, all: TicketView[]): TicketView | undefined {
+export function findReplacementTicket(ticket: StoredTicket, all: TicketView[]): TicketView | undefined {
   const candidates = all.filter(
     (view) =>
       canActivate(view) &&

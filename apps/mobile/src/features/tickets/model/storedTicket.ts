@@ -24,7 +24,7 @@ const STATUS_ORDER = { Ready: 0, Active: 1, Expired: 2, Used: 3, Refunded: 4 } a
 const CLOCK_SKEW_MS = 1000;
 
 /** Positive when the first is further along a ticket's life than the second. */
-export function compareStatus(
+export function compareTicketStatus(
   one: Pick<TicketRecord, 'status'>,
   other: Pick<TicketRecord, 'status'>,
 ): number {
@@ -35,7 +35,7 @@ export function compareStatus(
  * True when the server does not list the ticket for the signed-in account, or has so far listed it
  * only for others. With nobody signed in, or no owner known yet, nothing is set apart.
  */
-export function isOtherAccounts(
+export function belongsToOtherAccount(
   { ownedBy }: Pick<TicketRecord, 'ownedBy'>,
   accountId: string | null,
 ): boolean {
@@ -44,7 +44,7 @@ export function isOtherAccounts(
 }
 
 /** Records whether the server lists the ticket for an account. */
-export function withOwnership(
+export function withTicketOwnership(
   record: TicketRecord,
   accountId: string,
   owned: boolean,
@@ -64,7 +64,7 @@ export function mergeServerTicket(
   { activationPending, noActivationSent, barcodePayload, ...issued }: TicketReply,
   { readAt = 0, fresh = false }: StatusUpdateContext,
 ): TicketRecord | null {
-  if (stored && !fresh && compareStatus(issued, stored) < 0) return null;
+  if (stored && !fresh && compareTicketStatus(issued, stored) < 0) return null;
   const record = {
     ...issued,
     source: stored?.source ?? issued.source,

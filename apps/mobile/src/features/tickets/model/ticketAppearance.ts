@@ -21,8 +21,8 @@ const APPEARANCES: Record<TicketDisplayStatus | 'Unconfirmed', Omit<TicketAppear
   Refunded: { tone: 'neutral', icon: 'return-down-back' },
 };
 
-/** A ticket's status as the rider is told it. */
-export function appearanceOf({ displayStatus, warning }: TicketView): TicketAppearance {
+/** A ticket's status as shown to the rider. */
+export function ticketAppearanceOf({ displayStatus, warning }: TicketView): TicketAppearance {
   const name = warning === 'endUnconfirmed' ? 'Unconfirmed' : displayStatus;
   return { ...APPEARANCES[name], label: i18next.t(`tickets:status.${name}`) };
 }

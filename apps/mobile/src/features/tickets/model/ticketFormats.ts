@@ -47,7 +47,7 @@ const recordV1 = ticketV1.extend({
 
 const recordV2 = recordV1.extend({
   ...addedInV2,
-  /** Why the last activation did not happen. A refusal carries the server's own words and code. */
+  /** Why the last activation did not happen. A refusal carries the server's message and code. */
   setback: z
     .discriminatedUnion('kind', [refusedV1.extend({ code: z.string().optional() }), lapsedV1])
     .nullable(),

@@ -1,6 +1,6 @@
 import type { Station } from '@rail/shared/schemas/stations';
 import type { StoredTicket } from './storedTicket';
-import { canActivate, filterOf, isPass, type TicketView } from './ticketView';
+import { canActivate, ticketFilterOf, isPass, type TicketView } from './ticketView';
 
 type StationRef = Pick<Station, 'id' | 'name'>;
 
@@ -20,7 +20,7 @@ function normalizeName(name: string): string {
     .toLowerCase();
 }
 
-export function isTicketEnd(
+export function matchesTicketStation(
   ticket: StoredTicket,
   end: 'origin' | 'destination',
   station: StationRef,
@@ -31,23 +31,23 @@ export function isTicketEnd(
 }
 
 function runsBetween(ticket: StoredTicket, from: StationRef, to: StationRef): boolean {
-  return isTicketEnd(ticket, 'origin', from) && isTicketEnd(ticket, 'destination', to);
+  return matchesTicketStation(ticket, 'origin', from) && matchesTicketStation(ticket, 'destination', to);
 }
 
 /**
  * The Ready ticket to spend on a trip, unless one for it is in use already. Where the office does
  * not say that a ticket is good in either direction, the doubt counts against spending one.
  */
-export function findOffer(
+export function findTicketToOffer(
   all: TicketView[],
   { from, to, departsMs, peak }: PlannedTrip,
 ): TicketView | undefined {
   const fits = (ticket: StoredTicket, ifUnsaid: boolean): boolean =>
     runsBetween(ticket, from, to) ||
     ((ticket.eitherDirection ?? ifUnsaid) && runsBetween(ticket, to, from));
-  const lasting = all.filter(({ endsMs, otherAccount }) => endsMs > departsMs && !otherAccount);
-  const inUse = lasting.filter(
-    (view) => filterOf(view) === 'Active' || view.displayStatus === 'Waiting',
+  const validAtDeparture = all.filter(({ endsMs, otherAccount }) => endsMs > departsMs && !otherAccount);
+  const inUse = validAtDeparture.filter(
+    (view) => ticketFilterOf(view) === 'Active' || view.displayStatus === 'Waiting',
   );
   const wrongFare = ({ farePeriod }: StoredTicket): boolean =>
     peak === true && farePeriod === 'OffPeak';
@@ -57,7 +57,7 @@ export function findOffer(
   // An off-peak ticket suits only a train that is known to be off-peak, where it saves a dearer one.
   const suits = ({ farePeriod }: StoredTicket): boolean =>
     (farePeriod === 'OffPeak') === (peak === false);
-  return lasting
+  return validAtDeparture
     .filter((view) => canActivate(view) && fits(view.ticket, false))
     .sort(
       (one, other) =>
@@ -80,8 +80,8 @@ export function passSpansTrip(
   ) as [number, number];
   if (boardAt < 0 || leaveAt < 0) return false;
   const spans = (first: 'origin' | 'destination', last: 'origin' | 'destination'): boolean =>
-    stops.slice(0, boardAt + 1).some((stop) => isTicketEnd(pass, first, stop)) &&
-    stops.slice(leaveAt).some((stop) => isTicketEnd(pass, last, stop));
+    stops.slice(0, boardAt + 1).some((stop) => matchesTicketStation(pass, first, stop)) &&
+    stops.slice(leaveAt).some((stop) => matchesTicketStation(pass, last, stop));
   return (
     spans('origin', 'destination') ||
     (pass.eitherDirection !== false && spans('destination', 'origin'))

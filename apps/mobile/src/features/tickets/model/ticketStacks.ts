@@ -47,7 +47,7 @@ export function stackTickets(all: TicketView[]): TicketStack[] {
 }
 
 /** The rides to activate. Among rides that expire together, those that the rider picked go first. */
-export function ridesToSpend(
+export function ridesToActivate(
   { views }: TicketStack,
   count: number,
   pickedIds: string[],

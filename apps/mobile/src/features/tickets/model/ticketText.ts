@@ -1,10 +1,10 @@
-import { daysAhead, isoWithOffsetOf } from '@rail/shared/rules/wall-clock';
+import { calendarDaysUntil, isoWithOffsetOf } from '@rail/shared/rules/wall-clock';
 import i18next from 'i18next';
 import { joinWithDots } from '@/lib/labels';
 import { formatDate, formatTime } from '@/lib/times';
 import type { Tone } from '@/theme/colors';
 import type { StoredTicket } from './storedTicket';
-import { filterOf, type TicketView } from './ticketView';
+import { ticketFilterOf, type TicketView } from './ticketView';
 
 const t = i18next.getFixedT(null, 'tickets');
 
@@ -14,7 +14,7 @@ const DAY_MS = 86_400_000;
 /** From here up, time is counted in days. */
 const SHOW_DAYS_FROM_MS = 2 * DAY_MS;
 
-export function routeText({ origin, destination }: StoredTicket): string {
+export function ticketRouteText({ origin, destination }: StoredTicket): string {
   return t('route', { origin, destination });
 }
 
@@ -34,7 +34,7 @@ export function directionText({ eitherDirection }: StoredTicket): string | undef
 }
 
 export function ticketNameText(ticket: StoredTicket): string {
-  return `${productText(ticket)}, ${routeText(ticket)}`;
+  return `${productText(ticket)}, ${ticketRouteText(ticket)}`;
 }
 
 /** `2 hours 45 minutes` or `30 days`, rounded down so that it never promises too much. */
@@ -51,7 +51,7 @@ export function durationText(ms: number): string {
 }
 
 /** An Active ticket's time left. */
-export function countdownOf(
+export function ticketCountdownOf(
   { endsMs }: TicketView,
   nowMs: number,
 ): { text: string; spoken: string } {
@@ -72,18 +72,18 @@ function ticketDateText(iso: string, nowMs: number): string {
 /** The time, after the date when that is not today's. */
 export function ticketTimeText(iso: string, nowMs: number): string {
   const time = formatTime(iso);
-  return daysAhead(iso, nowMs) === 0 ? time : `${ticketDateText(iso, nowMs)}, ${time}`;
+  return calendarDaysUntil(iso, nowMs) === 0 ? time : `${ticketDateText(iso, nowMs)}, ${time}`;
 }
 
 /** A time that always names its day, for where `23:07` alone would leave a doubt. */
 function dayAndTimeText(iso: string, nowMs: number): string {
   const time = ticketTimeText(iso, nowMs);
-  return daysAhead(iso, nowMs) === 0 ? t('today', { time }) : time;
+  return calendarDaysUntil(iso, nowMs) === 0 ? t('today', { time }) : time;
 }
 
 export function alreadyActivatedText({ activatedAt }: StoredTicket, nowMs: number): string {
   if (!activatedAt) return t('activate.already');
-  const key = daysAhead(activatedAt, nowMs) === 0 ? 'activate.alreadyAt' : 'activate.alreadyOn';
+  const key = calendarDaysUntil(activatedAt, nowMs) === 0 ? 'activate.alreadyAt' : 'activate.alreadyOn';
   return t(key, { time: ticketTimeText(activatedAt, nowMs) });
 }
 
@@ -94,7 +94,7 @@ export function validFromText({ validFrom = '' }: StoredTicket, nowMs: number): 
 }
 
 /** When the ticket ends, or how it ended. */
-export function endText({ ticket, displayStatus, endsAt }: TicketView, nowMs: number): string {
+export function ticketEndText({ ticket, displayStatus, endsAt }: TicketView, nowMs: number): string {
   if (displayStatus === 'Used' || displayStatus === 'Refunded') return t(`end.${displayStatus}`);
   if (displayStatus === 'Active') return t('end.until', { time: ticketTimeText(endsAt, nowMs) });
   const time = dayAndTimeText(endsAt, nowMs);
@@ -106,7 +106,7 @@ export function endText({ ticket, displayStatus, endsAt }: TicketView, nowMs: nu
 /** A card's line about time. The hour of a Ready ticket's expiry is in its note, once that is near. */
 export function cardCaption(view: TicketView, nowMs: number): string {
   const { ticket, displayStatus, endsAt } = view;
-  if (displayStatus !== 'Ready' && displayStatus !== 'Upcoming') return endText(view, nowMs);
+  if (displayStatus !== 'Ready' && displayStatus !== 'Upcoming') return ticketEndText(view, nowMs);
   return joinWithDots(
     displayStatus === 'Upcoming'
       ? validFromText(ticket, nowMs)
@@ -122,14 +122,14 @@ interface TicketNote {
 
 /** Why a ticket that has not ended may not have the status that it shows. */
 function statusDoubtOf(view: TicketView): 'otherAccount' | 'checking' | 'unconfirmed' | null {
-  if (filterOf(view) === 'Expired') return null;
+  if (ticketFilterOf(view) === 'Expired') return null;
   if (view.otherAccount) return 'otherAccount';
   if (view.displayStatus === 'Checking') return 'checking';
   return view.ticket.unconfirmed ? 'unconfirmed' : null;
 }
 
 /** What the rider should know of this ticket beyond its status. */
-export function notesOf(view: TicketView, nowMs: number): TicketNote[] {
+export function ticketNotesOf(view: TicketView, nowMs: number): TicketNote[] {
   const { ticket, displayStatus, warning, endsAt } = view;
   const notes: TicketNote[] = [];
   const doubt = statusDoubtOf(view);

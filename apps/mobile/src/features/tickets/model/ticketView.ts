@@ -82,7 +82,7 @@ const LISTING = {
   Refunded: { filter: 'Expired', rank: 5 },
 } as const;
 
-export function filterOf({ displayStatus }: TicketView): (typeof TICKET_FILTERS)[number] {
+export function ticketFilterOf({ displayStatus }: TicketView): (typeof TICKET_FILTERS)[number] {
   return LISTING[displayStatus].filter;
 }
 
@@ -91,7 +91,7 @@ export function filterOf({ displayStatus }: TicketView): (typeof TICKET_FILTERS)
  * Other accounts' tickets follow in the same order.
  */
 export function compareTicketViews(one: TicketView, other: TicketView): number {
-  const direction = filterOf(one) === 'Expired' ? -1 : 1;
+  const direction = ticketFilterOf(one) === 'Expired' ? -1 : 1;
   return (
     Number(one.otherAccount) - Number(other.otherAccount) ||
     LISTING[one.displayStatus].rank - LISTING[other.displayStatus].rank ||

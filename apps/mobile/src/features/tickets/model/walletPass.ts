@@ -1,8 +1,8 @@
-import { filterOf, type TicketView } from './ticketView';
+import { ticketFilterOf, type TicketView } from './ticketView';
 
 /** What a pass made now would show. A pass that shows anything else is out of date. */
 export function passStateOf(view: TicketView): string {
-  const status = filterOf(view) === 'Expired' ? view.displayStatus : view.ticket.status;
+  const status = ticketFilterOf(view) === 'Expired' ? view.displayStatus : view.ticket.status;
   return `${status} ${view.endsMs}`;
 }
 

@@ -1,7 +1,7 @@
 import { isoWithOffsetOf } from '@rail/shared/rules/wall-clock';
 import i18next from 'i18next';
-import { routeText, ticketTimeText } from '../model/ticketText';
-import { filterOf, isPass, type TicketView } from '../model/ticketView';
+import { ticketRouteText, ticketTimeText } from '../model/ticketText';
+import { ticketFilterOf, isPass, type TicketView } from '../model/ticketView';
 
 const t = i18next.getFixedT(null, 'tickets', 'expiry');
 
@@ -37,11 +37,11 @@ export function planExpiryNotices(all: TicketView[], nowMs: number): ExpiryNotic
   for (const view of all) {
     const { ticket, displayStatus, otherAccount, endsAt } = view;
     const activePass = displayStatus === 'Active' && isPass(ticket);
-    if (otherAccount || !(activePass || filterOf(view) === 'Ready')) continue;
+    if (otherAccount || !(activePass || ticketFilterOf(view) === 'Ready')) continue;
     const key = JSON.stringify([
       activePass,
       ticket.product,
-      routeText(ticket),
+      ticketRouteText(ticket),
       endsAt.slice(0, 10),
     ]);
     if (!groups.has(key)) groups.set(key, []);
@@ -55,7 +55,7 @@ export function planExpiryNotices(all: TicketView[], nowMs: number): ExpiryNotic
       title: displayStatus === 'Active' ? t('pass') : t('unused', { count: views.length }),
       body: t('body', {
         product: ticket.product,
-        route: routeText(ticket),
+        route: ticketRouteText(ticket),
         time: ticketTimeText(endsAt, atMs),
       }),
       link: { ticketId: ticket.id },

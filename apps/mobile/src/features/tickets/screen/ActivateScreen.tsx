@@ -12,7 +12,7 @@ import { serverNow } from '@/storage/serverClock';
 import { useSession } from '@/storage/session';
 import { space } from '@/theme/scales';
 import { ActivationPreview } from '../components/ActivationPreview';
-import { ActivationResults } from '../components/ActivationResults';
+import { ActivationResultList } from '../components/ActivationResultList';
 import { OfflineNotice } from '../components/OfflineNotice';
 import { ActivateAnotherButton } from '../components/ActivateAnotherButton';
 import { ActivationResultActions } from '../components/ActivationResultActions';
@@ -76,7 +76,7 @@ function ActivationFlow({ ids, batchId, onChoose }: ActivationFlowProps): ReactE
         title={title}
         footer={<ActivationResultActions batch={activation.batch} onChoose={onChoose} />}
       >
-        <ActivationResults batch={activation.batch} />
+        <ActivationResultList batch={activation.batch} />
       </Page>
     );
   }

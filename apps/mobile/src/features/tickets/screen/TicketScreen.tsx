@@ -17,7 +17,7 @@ import { TicketPager } from '../components/TicketPager';
 import { WalletActions } from '../components/WalletActions';
 import { useOpenTicket } from '../hooks/useOpenTicket';
 import { openActivation } from '@/lib/navigation';
-import { canActivate, filterOf } from '../model/ticketView';
+import { canActivate, ticketFilterOf } from '../model/ticketView';
 import { openCheckout } from '../navigation';
 
 /** A swipe across the ticket turns the page; only one from the screen's edge goes back. */
@@ -72,11 +72,11 @@ export function TicketScreen(): ReactElement {
     <Notice
       tone="warning"
       icon="warning"
-      text={t(filterOf(view) === 'Ready' ? 'show.notActivated' : 'show.hasEnded')}
+      text={t(ticketFilterOf(view) === 'Ready' ? 'show.notActivated' : 'show.hasEnded')}
     />
   );
   return (
-    <TicketShortcutContext value={filterOf(view) === 'Active' ? null : renderShortcut}>
+    <TicketShortcutContext value={ticketFilterOf(view) === 'Active' ? null : renderShortcut}>
       <Page
         title={
           count > 1 ? t('show.position', { position: String(position), count }) : t('show.title')
@@ -108,7 +108,7 @@ export function TicketScreen(): ReactElement {
         {pastFirstFrame && !view.otherAccount && (
           <>
             {/* A pass that was sent can be sent again once the ticket has ended, which voids it. */}
-            {(filterOf(view) !== 'Expired' || ticket.walletAdded) && (
+            {(ticketFilterOf(view) !== 'Expired' || ticket.walletAdded) && (
               <WalletActions key={ticket.id} view={view} />
             )}
             <Button

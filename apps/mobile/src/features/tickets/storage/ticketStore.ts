@@ -3,9 +3,9 @@ import type { IssuedTicket, TicketListReply, TicketReply } from '@rail/shared/sc
 import type { StoreApi } from 'zustand/vanilla';
 import {
   mergeServerTicket,
-  compareStatus,
-  isOtherAccounts,
-  withOwnership,
+  compareTicketStatus,
+  belongsToOtherAccount,
+  withTicketOwnership,
   type StatusUpdateContext,
   type TicketRecord,
 } from '../model/storedTicket';
@@ -75,7 +75,7 @@ export class TicketStore {
       const added = [];
       for (const ticket of tickets) {
         const stored = this.repository.record(ticket.operatorTicketId);
-        if (!stored || isOtherAccounts(stored, accountId)) added.push(ticket);
+        if (!stored || belongsToOtherAccount(stored, accountId)) added.push(ticket);
         await this.applyServerTicket(ticket, accountId, {});
         this.receivedAt.set(ticket.operatorTicketId, (this.changeCount += 1));
       }
@@ -92,7 +92,7 @@ export class TicketStore {
         const { operatorTicketId, barcodePayload } = ticket;
         const stored = this.repository.record(operatorTicketId);
         if (!stored) added.push(ticket);
-        if (!stored || compareStatus(ticket, stored) > 0) {
+        if (!stored || compareTicketStatus(ticket, stored) > 0) {
           const update = { ...ticket, activationPending: false };
           await this.applyChange(mergeServerTicket(stored, update, {})!, barcodePayload);
         } else if (ticket.status === stored.status) {
@@ -127,7 +127,7 @@ export class TicketStore {
     });
   }
 
-  /** Asks the server and takes its word, unless a ticket changed while the reply was on its way. */
+  /** Asks the server and applies its reply, unless a ticket changed while the reply was on its way. */
   async syncFromServer(
     fetchStatus: () => Promise<TicketStatusResult>,
   ): Promise<TicketStatusResult> {
@@ -173,7 +173,7 @@ export class TicketStore {
   ): Promise<void> {
     const stored = this.repository.record(ticket.operatorTicketId);
     const merged = mergeServerTicket(stored, ticket, context);
-    const record = withOwnership(merged ?? stored!, accountId, true);
+    const record = withTicketOwnership(merged ?? stored!, accountId, true);
     return this.applyChange(record, merged ? ticket.barcodePayload : undefined);
   }
 
@@ -185,7 +185,7 @@ export class TicketStore {
     const listed = new Set(tickets.map((ticket) => ticket.operatorTicketId));
     for (const { operatorTicketId: id } of this.state.getState().tickets)
       if (!listed.has(id) && (this.receivedAt.get(id) ?? 0) <= changeCountAtRequest)
-        await this.applyChange(withOwnership(this.repository.record(id)!, accountId, false));
+        await this.applyChange(withTicketOwnership(this.repository.record(id)!, accountId, false));
   }
 
   private async applyChange(record: TicketRecord, payload?: string): Promise<void> {

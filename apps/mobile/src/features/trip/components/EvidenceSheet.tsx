@@ -112,15 +112,15 @@ function Evidence({ hint, station }: { hint: StopChangeHint; station: string }):
 
 interface EvidenceSheetProps {
   hints: StopChangeHint[];
-  railway: StationIndex;
+  stationIndex: StationIndex;
   onClose: () => void;
 }
 
 /** The trains and runs behind one or more hints, so that the rider can judge them. */
-export function EvidenceSheet({ hints, railway, onClose }: EvidenceSheetProps): ReactElement {
+export function EvidenceSheet({ hints, stationIndex, onClose }: EvidenceSheetProps): ReactElement {
   const { t } = useTranslation('hints');
   const titles = hints.map(({ kind, stationId }) =>
-    t(`evidence.title.${kind}`, { station: railway.stationName(stationId) }),
+    t(`evidence.title.${kind}`, { station: stationIndex.stationName(stationId) }),
   );
   const several = hints.length > 1;
   return (
@@ -132,7 +132,7 @@ export function EvidenceSheet({ hints, railway, onClose }: EvidenceSheetProps): 
               {titles[index]}
             </Text>
           )}
-          <Evidence hint={hint} station={railway.stationName(hint.stationId)} />
+          <Evidence hint={hint} station={stationIndex.stationName(hint.stationId)} />
         </Fragment>
       ))}
     </Sheet>

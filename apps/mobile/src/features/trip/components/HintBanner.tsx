@@ -19,11 +19,11 @@ const hintKey = ({ kind, stationId }: StopChangeHint): string => `${kind} ${stat
 interface HintBannerProps {
   /** The one that matters most to the rider comes first. */
   hints: StopChangeHint[];
-  railway: StationIndex;
+  stationIndex: StationIndex;
 }
 
 /** Shows the strong hints at once, however far down the list their stops are. */
-export function HintBanner({ hints, railway }: HintBannerProps): ReactElement | null {
+export function HintBanner({ hints, stationIndex }: HintBannerProps): ReactElement | null {
   const { t } = useTranslation('hints');
   const { ink, fill } = useThemeColors().tones.hint;
   const [openKeys, setOpenKeys] = useState<string[]>([]);
@@ -42,11 +42,11 @@ export function HintBanner({ hints, railway }: HintBannerProps): ReactElement | 
         >
           <View style={styles.text}>
             <Text preset="captionStrong" color={ink}>
-              {hintLabel(first, railway).text}
+              {hintLabel(first, stationIndex).text}
             </Text>
             <Text preset="caption" color={ink}>
               {joinWithCommas(
-                hintReason(first, railway.stationName(first.stationId)),
+                hintReason(first, stationIndex.stationName(first.stationId)),
                 others.length > 0 && t('banner.others', { count: others.length }),
               )}
             </Text>
@@ -55,7 +55,7 @@ export function HintBanner({ hints, railway }: HintBannerProps): ReactElement | 
         </PressableScale>
       )}
       {opened.length > 0 && (
-        <EvidenceSheet hints={opened} railway={railway} onClose={() => setOpenKeys([])} />
+        <EvidenceSheet hints={opened} stationIndex={stationIndex} onClose={() => setOpenKeys([])} />
       )}
     </>
   );

@@ -8,12 +8,12 @@ import type { TripDetail } from '../model/tripDetail';
 
 interface ServiceFactsProps {
   detail: TripDetail;
-  railway: StationIndex;
+  stationIndex: StationIndex;
 }
 
-export function ServiceFacts({ detail, railway }: ServiceFactsProps): ReactElement | null {
+export function ServiceFacts({ detail, stationIndex }: ServiceFactsProps): ReactElement | null {
   const { t } = useTranslation('trip');
-  const facts = serviceFacts(detail, railway);
+  const facts = serviceFacts(detail, stationIndex);
   if (facts.length === 0) return null;
   return (
     <RowGroup title={t('about.title')}>

@@ -7,12 +7,12 @@ import { LargeTime } from '@/components/rail/LargeTime';
 import type { DataFreshness } from '@/components/rail/useDataFreshness';
 import { joinWithDots, joinWithCommas } from '@/lib/labels';
 import { minutesUntil } from '@/lib/staleness';
-import { countdownLabel, formatOtherDay, formatTime } from '@/lib/times';
+import { countdownLabel, formatDayUnlessToday, formatTime } from '@/lib/times';
 import { trainProgressText } from '@/components/rail/trainProgress';
 import { trainName } from '@/components/rail/trainLabels';
 import type { StationIndex } from '@/api/stations';
 import { space } from '@/theme/scales';
-import { doubtfulRideOf } from '../hooks/useAlternative';
+import { atRiskRideOf } from '../hooks/useAlternativeDeparture';
 import { statusSummary } from '../model/statusSummary';
 import type { TripDetail } from '../model/tripDetail';
 import { AlternativeTrain } from './AlternativeTrain';
@@ -20,25 +20,25 @@ import { HintBanner } from './HintBanner';
 
 interface StatusCardProps {
   detail: TripDetail;
-  railway: StationIndex;
+  stationIndex: StationIndex;
   freshness: DataFreshness;
 }
 
 /** The time, status and track at the one stop that matters most, and where the train is. */
-export function StatusCard({ detail, railway, freshness }: StatusCardProps): ReactElement {
+export function StatusCard({ detail, stationIndex, freshness }: StatusCardProps): ReactElement {
   const { trip, focus } = detail;
-  const line = railway.line(trip.lineId);
+  const line = stationIndex.line(trip.lineId);
   const { place, at, departure, countsDown, labels, arrival } = statusSummary(
     detail,
-    railway,
+    stationIndex,
     freshness,
   );
   const countdown = countsDown
     ? countdownLabel(minutesUntil(at, freshness, freshness.nowMs))
     : null;
-  const day = formatOtherDay(at, freshness.nowMs);
-  const progress = trainProgressText(trip, freshness, railway);
-  const ride = doubtfulRideOf(detail);
+  const day = formatDayUnlessToday(at, freshness.nowMs);
+  const progress = trainProgressText(trip, freshness, stationIndex);
+  const ride = atRiskRideOf(detail);
   const spoken = labels.map((label) => label.spoken);
   return (
     <Card style={styles.card}>
@@ -77,8 +77,8 @@ export function StatusCard({ detail, railway, freshness }: StatusCardProps): Rea
             .join('\n')}
         </Text>
       </View>
-      <HintBanner hints={detail.hints} railway={railway} />
-      {ride && <AlternativeTrain ride={ride} railway={railway} nowMs={freshness.nowMs} />}
+      <HintBanner hints={detail.hints} stationIndex={stationIndex} />
+      {ride && <AlternativeTrain ride={ride} stationIndex={stationIndex} nowMs={freshness.nowMs} />}
     </Card>
   );
 }

@@ -10,7 +10,7 @@ import type { StationIndex } from '@/api/stations';
 import { useLineColor } from '@/theme/contrast';
 import { useThemeColors } from '@/theme/colors';
 import { space } from '@/theme/scales';
-import { positionOf, type TripDetail } from '../model/tripDetail';
+import { timelineEntryStop, type TripDetail } from '../model/tripDetail';
 import { TimelineMarker } from './TimelineMarker';
 import { EvidenceSheet } from './EvidenceSheet';
 import { TimelineRow } from './TimelineRow';
@@ -21,10 +21,10 @@ const FOCUS_AFTER_MS = 600;
 /** Every stop in order. It opens one stop before the rider's, with earlier ones a tap away. */
 export const Timeline = memo(function Timeline({
   detail,
-  railway,
+  stationIndex,
 }: {
   detail: TripDetail;
-  railway: StationIndex;
+  stationIndex: StationIndex;
 }): ReactElement {
   const { t } = useTranslation('trip');
   const { outline } = useThemeColors();
@@ -48,7 +48,7 @@ export const Timeline = memo(function Timeline({
   }, [scrollIntoView]);
 
   const lineColor = useLineColor(
-    trip.status === 'Cancelled' ? undefined : railway.line(trip.lineId)?.color,
+    trip.status === 'Cancelled' ? undefined : stationIndex.line(trip.lineId)?.color,
   );
   const lastPassedIndex = entries.findLastIndex(
     (entry) => entry.kind === 'stop' && entry.stop.passed,
@@ -73,7 +73,7 @@ export const Timeline = memo(function Timeline({
       )}
       <View role="list" aria-label={t('stops')}>
         {entries.map((entry, index) => {
-          const { stationId, seq } = positionOf(entry);
+          const { stationId, seq } = timelineEntryStop(entry);
           const mark =
             entry.kind === 'possible' ? 'none' : entry.stop.skipped ? 'skipped' : entry.progress;
           return index < hiddenCount ? null : (
@@ -82,7 +82,7 @@ export const Timeline = memo(function Timeline({
               ref={index === initialIndex ? initialRow : undefined}
               entry={entry}
               detail={detail}
-              railway={railway}
+              stationIndex={stationIndex}
               marker={
                 <TimelineMarker
                   above={colorAbove(index)}
@@ -97,7 +97,7 @@ export const Timeline = memo(function Timeline({
         })}
       </View>
       {evidence && (
-        <EvidenceSheet hints={[evidence]} railway={railway} onClose={() => setOpened(undefined)} />
+        <EvidenceSheet hints={[evidence]} stationIndex={stationIndex} onClose={() => setOpened(undefined)} />
       )}
     </Card>
   );

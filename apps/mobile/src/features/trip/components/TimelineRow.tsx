@@ -11,12 +11,12 @@ import { useThemeColors } from '@/theme/colors';
 import { radii, space } from '@/theme/scales';
 import { timelineLabels } from '../model/timelineLabels';
 import type { StationIndex } from '@/api/stations';
-import { positionOf, type TripDetail, type TimelineEntry } from '../model/tripDetail';
+import { timelineEntryStop, type TripDetail, type TimelineEntry } from '../model/tripDetail';
 
 interface TimelineRowProps {
   entry: TimelineEntry;
   detail: TripDetail;
-  railway: StationIndex;
+  stationIndex: StationIndex;
   marker: ReactElement;
   onEvidence: (hint: StopChangeHint) => void;
   ref?: Ref<View>;
@@ -26,7 +26,7 @@ interface TimelineRowProps {
 export function TimelineRow({
   entry,
   detail,
-  railway,
+  stationIndex,
   marker,
   onEvidence,
   ref,
@@ -34,7 +34,7 @@ export function TimelineRow({
   const { t } = useTranslation('trip');
   const { tones } = useThemeColors();
   const narrow = useIsNarrow();
-  const { caption, labels, spoken } = timelineLabels(entry, detail, railway);
+  const { caption, labels, spoken } = timelineLabels(entry, detail, stationIndex);
   const { hint } = entry;
   const stop = entry.kind === 'stop' ? entry.stop : undefined;
   const isRiderStop = stop !== undefined && (stop === detail.boarding || stop === detail.alighting);
@@ -48,7 +48,7 @@ export function TimelineRow({
               preset={isRiderStop ? 'bodyStrong' : 'body'}
               secondary={!stop || stop.passed || stop.skipped}
             >
-              {railway.stationName(positionOf(entry).stationId)}
+              {stationIndex.stationName(timelineEntryStop(entry).stationId)}
             </Text>
             {caption !== '' && (
               <Text preset="caption" secondary>

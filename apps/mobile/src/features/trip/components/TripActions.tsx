@@ -4,7 +4,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { Tile, Tiles } from '@/components/ui/Tiles';
 import { ExplainSheet, explainFactsOf } from '@/features/explain';
 import { BoardingSheet, PinTile } from '@/features/myTrain';
-import { openPaywall, useUnlocked } from '@/features/paywall';
+import { openPaywall, useIsFeatureUnlocked } from '@/features/paywall';
 import { RemindSheet } from '@/features/reminders';
 import type { StationIndex } from '@/api/stations';
 import { useMyTrainLegs } from '@/storage/myTrain';
@@ -20,7 +20,7 @@ interface ActionTileProps {
 }
 
 function ActionTile({ action, onOpen, ...tileProps }: ActionTileProps): ReactElement {
-  const locked = !useUnlocked(action);
+  const locked = !useIsFeatureUnlocked(action);
   return (
     <Tile {...tileProps} locked={locked} onPress={() => (locked ? openPaywall : onOpen)(action)} />
   );
@@ -28,18 +28,18 @@ function ActionTile({ action, onOpen, ...tileProps }: ActionTileProps): ReactEle
 
 interface TripActionsProps {
   detail: TripDetail;
-  railway: StationIndex;
+  stationIndex: StationIndex;
 }
 
 /** What a rider can do with a train. All but the pin need the subscription. */
-export function TripActions({ detail, railway }: TripActionsProps): ReactElement {
+export function TripActions({ detail, stationIndex }: TripActionsProps): ReactElement {
   const { t } = useTranslation(['reminders', 'explain', 'myTrain']);
   const { trip, boarding, alighting, focus } = detail;
   const [open, setOpen] = useState<Action>();
   const aboard = useMyTrainLegs().some(({ tripId, boarded }) => boarded && tripId === trip.tripId);
   const sheetProps = {
     trip,
-    railway,
+    stationIndex,
     alightingSeq: alighting?.seq,
     onClose: () => setOpen(undefined),
   };
@@ -73,7 +73,7 @@ export function TripActions({ detail, railway }: TripActionsProps): ReactElement
       {open === 'passport' && <BoardingSheet {...sheetProps} boardingSeq={boarding?.seq} />}
       {open === 'explain' && (
         <ExplainSheet
-          facts={explainFactsOf(trip, railway.stationName, focus.seq, alighting?.seq)}
+          facts={explainFactsOf(trip, stationIndex.stationName, focus.seq, alighting?.seq)}
           onClose={sheetProps.onClose}
         />
       )}

@@ -6,12 +6,12 @@ import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { AlertBanner } from '@/components/rail/AlertBanner';
 import { StaleDataNotice, UpdatedStamp } from '@/components/rail/FreshnessLine';
-import { useRefresh } from '@/components/rail/useRefresh';
+import { useRefreshControls } from '@/components/rail/useRefreshControls';
 import type { DataFreshness } from '@/components/rail/useDataFreshness';
-import { tripMapLayout } from '@/features/maps';
+import { lazyTripMapLayout } from '@/features/maps';
 import { TrackedRides } from '@/features/passport';
 import { ReminderList } from '@/features/reminders';
-import { openPaywall, useUnlocked } from '@/features/paywall';
+import { openPaywall, useIsFeatureUnlocked } from '@/features/paywall';
 import type { StationIndex } from '@/api/stations';
 import type { TripDetail } from '../model/tripDetail';
 import { TripActions } from './TripActions';
@@ -22,16 +22,16 @@ import { TrackHistory } from './TrackHistory';
 
 interface TripDetailViewProps {
   detail: TripDetail;
-  railway: StationIndex;
+  stationIndex: StationIndex;
   freshness: DataFreshness;
 }
 
 /** A subscriber sees the parts over a map. Without a map, the same parts fill a plain page. */
-export function TripDetailView({ detail, railway, freshness }: TripDetailViewProps): ReactElement {
+export function TripDetailView({ detail, stationIndex, freshness }: TripDetailViewProps): ReactElement {
   const { t } = useTranslation('trip');
-  const mapUnlocked = useUnlocked('journeyMap');
-  const TripMapLayout = tripMapLayout.useModule(mapUnlocked).data?.default;
-  const refresh = useRefresh();
+  const mapUnlocked = useIsFeatureUnlocked('journeyMap');
+  const TripMapLayout = lazyTripMapLayout.useModule(mapUnlocked).data?.default;
+  const refresh = useRefreshControls();
   const { trip, boarding, focus } = detail;
   const title = t('title', { destination: trip.destination });
   // What follows the stops is out of view at first.
@@ -40,29 +40,29 @@ export function TripDetailView({ detail, railway, freshness }: TripDetailViewPro
 
   const summary = (
     <>
-      <StatusCard detail={detail} railway={railway} freshness={freshness} />
+      <StatusCard detail={detail} stationIndex={stationIndex} freshness={freshness} />
       <StaleDataNotice {...freshness} />
     </>
   );
   const toolbar = (
     <>
-      <AlertBanner alerts={trip.alerts} railway={railway} />
-      <TripActions detail={detail} railway={railway} />
+      <AlertBanner alerts={trip.alerts} stationIndex={stationIndex} />
+      <TripActions detail={detail} stationIndex={stationIndex} />
     </>
   );
   const details = (
     <>
-      <UpdatedStamp freshness={freshness} demo={railway.operator.demo} like={focus.scheduledAt} />
-      <TrackedRides railway={railway} tripId={trip.tripId} />
+      <UpdatedStamp freshness={freshness} demo={stationIndex.operator.demo} like={focus.scheduledAt} />
+      <TrackedRides stationIndex={stationIndex} tripId={trip.tripId} />
       <ReminderList tripId={trip.tripId} />
-      <Timeline detail={detail} railway={railway} />
+      <Timeline detail={detail} stationIndex={stationIndex} />
       {pastFirstFrame && (
         <>
-          <ServiceFacts detail={detail} railway={railway} />
+          <ServiceFacts detail={detail} stationIndex={stationIndex} />
           <TrackHistory
             trip={trip}
             stop={trackStop}
-            station={railway.stationName(trackStop.stationId)}
+            station={stationIndex.stationName(trackStop.stationId)}
           />
         </>
       )}

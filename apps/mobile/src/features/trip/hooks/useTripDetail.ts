@@ -8,7 +8,7 @@ import { useStations } from '@/api/stations';
 import { useMyTrainLegs } from '@/storage/myTrain';
 import { useMyStations } from '@/storage/useMyStations';
 import {
-  ownStationsOn,
+  riderStationsOnTrip,
   tripDetailOf,
   type TripDetail,
   type RiderStations,
@@ -21,12 +21,12 @@ interface TripDetailState extends ResourceState<TripReply> {
 
 /** The stations in the link, or else the pinned leg's, or else the rider's own From and To. */
 function useRiderStations(trip: TripReply | undefined, linked: RiderStations): RiderStations {
-  const { railway } = useStations();
+  const { stationIndex } = useStations();
   const { fromId, toId } = useMyStations();
   const leg = useMyTrainLegs().find(({ tripId }) => tripId === trip?.tripId);
   // A saved id can be one that its station had in an earlier timetable.
   const current = (id: string | null | undefined): string | undefined =>
-    railway?.station(id)?.id ?? id ?? undefined;
+    stationIndex?.station(id)?.id ?? id ?? undefined;
   if (!trip || linked.stationId || linked.toId)
     return {
       ...linked,
@@ -39,7 +39,7 @@ function useRiderStations(trip: TripReply | undefined, linked: RiderStations): R
       seq: leg.fromSeq,
       toId: current(leg.toStationId),
     };
-  return ownStationsOn(trip, { fromId: current(fromId), toId: current(toId) });
+  return riderStationsOnTrip(trip, { fromId: current(fromId), toId: current(toId) });
 }
 
 export function useTripDetail(tripId: string, linked: RiderStations): TripDetailState {

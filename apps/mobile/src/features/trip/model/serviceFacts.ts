@@ -13,20 +13,20 @@ interface ServiceFact {
   caption?: string;
 }
 
-function stationFact(stop: TripStop, railway: StationIndex): ServiceFact[] {
-  const stepFree = railway.station(stop.stationId)?.stepFree;
+function stationFact(stop: TripStop, stationIndex: StationIndex): ServiceFact[] {
+  const stepFree = stationIndex.station(stop.stationId)?.stepFree;
   const caption = joinWithDots(
     stop.plannedTrack && !stop.passed && t('plannedTrack', { track: stop.plannedTrack }),
     stop.flagStop && t('flagStop'),
     stepFree !== undefined && t(stepFree ? 'stepFree' : 'notStepFree'),
   );
-  return caption ? [{ icon: 'business', title: railway.stationName(stop.stationId), caption }] : [];
+  return caption ? [{ icon: 'business', title: stationIndex.stationName(stop.stationId), caption }] : [];
 }
 
 /** What the operator says of a train and of the rider's stops on it, in full. */
 export function serviceFacts(
   { trip, boarding, alighting, focus }: TripDetail,
-  railway: StationIndex,
+  stationIndex: StationIndex,
 ): ServiceFact[] {
   const { mode, peak, crowding, crowdingBySection = [], stops } = trip;
   const facts: ServiceFact[] = [];
@@ -42,9 +42,9 @@ export function serviceFacts(
     facts.push({
       icon: 'information',
       title: note,
-      caption: joinWithCommas(...noted.map(({ stationId }) => railway.stationName(stationId))),
+      caption: joinWithCommas(...noted.map(({ stationId }) => stationIndex.stationName(stationId))),
     });
   }
   const ownStops = stops.filter((stop) => [boarding, alighting, focus].includes(stop));
-  return [...facts, ...ownStops.flatMap((stop) => stationFact(stop, railway))];
+  return [...facts, ...ownStops.flatMap((stop) => stationFact(stop, stationIndex))];
 }

@@ -7,14 +7,14 @@ import { arrivalSkippedLabel } from '@/components/rail/trainLabels';
 import type { DataFreshness } from '@/components/rail/useDataFreshness';
 import {
   lastKnownLabel,
-  plainLabel,
+  plainBadgeLabel,
   serviceNotes,
   statusLabel,
   trackLabel,
   type BadgeLabel,
 } from '@/lib/labels';
 import { expectedAt } from '@/lib/staleness';
-import { formatTimeAt } from '@/lib/times';
+import { formatTimeAtStation } from '@/lib/times';
 import type { TripDetail } from './tripDetail';
 
 const t = i18next.getFixedT(null, 'trip');
@@ -37,7 +37,7 @@ interface StatusSummary extends Headline {
 
 function arrivedLabel(stop: TripStop): BadgeLabel {
   const unconfirmed = stop.basis === 'LastKnown' ? 'expectedArrived' : 'scheduledArrived';
-  return plainLabel(t(`card.${isConfirmedDeparted(stop) ? 'arrived' : unconfirmed}`), 'neutral');
+  return plainBadgeLabel(t(`card.${isConfirmedDeparted(stop) ? 'arrived' : unconfirmed}`), 'neutral');
 }
 
 /** The rider's next own station, when the train only may stop there. */
@@ -49,22 +49,22 @@ function possibleStopAhead({
   return boarding && !boarding.passed ? undefined : (possibleBoarding ?? possibleAlighting);
 }
 
-function headlineOf(detail: TripDetail, railway: StationIndex, freshness: DataFreshness): Headline {
+function headlineOf(detail: TripDetail, stationIndex: StationIndex, freshness: DataFreshness): Headline {
   const { focus, boarding, alighting } = detail;
   const possibleStop = possibleStopAhead(detail);
   if (possibleStop?.aroundAt) {
     return {
-      place: t('card.around', { station: railway.stationName(possibleStop.stationId) }),
+      place: t('card.around', { station: stationIndex.stationName(possibleStop.stationId) }),
       at: possibleStop.aroundAt,
       departure: false,
       countsDown: true,
-      labels: [plainLabel(t('hint.MayAdd'), 'hint')],
+      labels: [plainBadgeLabel(t('hint.MayAdd'), 'hint')],
     };
   }
   const arriving = focus === alighting || !focus.pickUp;
   const role = arriving ? 'to' : focus === boarding ? 'from' : 'at';
   return {
-    place: t(`card.${role}`, { station: railway.stationName(focus.stationId) }),
+    place: t(`card.${role}`, { station: stationIndex.stationName(focus.stationId) }),
     at: arriving ? focus.arrivesAt : expectedAt(focus),
     departure: !arriving,
     countsDown:
@@ -87,41 +87,41 @@ function headlineOf(detail: TripDetail, railway: StationIndex, freshness: DataFr
 
 function possibleArrival(
   detail: TripDetail,
-  railway: StationIndex,
+  stationIndex: StationIndex,
   headlineAt: string,
 ): string | undefined {
   const hint = detail.possibleAlighting;
   if (!hint?.aroundAt || hint === possibleStopAhead(detail)) return undefined;
   return t('card.mayArrive', {
-    station: railway.stationName(hint.stationId),
-    time: formatTimeAt(hint.aroundAt, railway.station(hint.stationId), headlineAt),
+    station: stationIndex.stationName(hint.stationId),
+    time: formatTimeAtStation(hint.aroundAt, stationIndex.station(hint.stationId), headlineAt),
   });
 }
 
 export function statusSummary(
   detail: TripDetail,
-  railway: StationIndex,
+  stationIndex: StationIndex,
   freshness: DataFreshness,
 ): StatusSummary {
   const { trip, focus, alighting, possibleBoarding } = detail;
-  const headline = headlineOf(detail, railway, freshness);
+  const headline = headlineOf(detail, stationIndex, freshness);
   const aboutDestination = focus === alighting && !possibleBoarding?.aroundAt;
   const onward = aboutDestination || focus.status === 'Cancelled' ? undefined : alighting;
-  const station = onward ? railway.stationName(onward.stationId) : '';
+  const station = onward ? stationIndex.stationName(onward.stationId) : '';
   return {
     ...headline,
     labels: [
       ...headline.labels,
       ...serviceNotes({ mode: trip.mode }),
-      trip.extra ? plainLabel(t('stop.added'), 'neutral') : null,
+      trip.extra ? plainBadgeLabel(t('stop.added'), 'neutral') : null,
       onward?.skipped ? arrivalSkippedLabel(station) : null,
     ].filter((label) => label !== null),
     arrival:
       onward && onward.status !== 'Cancelled'
         ? t('card.arrives', {
             station,
-            time: formatTimeAt(onward.arrivesAt, railway.station(onward.stationId), headline.at),
+            time: formatTimeAtStation(onward.arrivesAt, stationIndex.station(onward.stationId), headline.at),
           })
-        : possibleArrival(detail, railway, headline.at),
+        : possibleArrival(detail, stationIndex, headline.at),
   };
 }

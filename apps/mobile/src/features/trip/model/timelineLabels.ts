@@ -3,7 +3,7 @@ import type { TripStop } from '@rail/shared/schemas/trips';
 import i18next from 'i18next';
 import {
   joinWithDots,
-  plainLabel,
+  plainBadgeLabel,
   joinWithCommas,
   serviceNotes,
   statusLabel,
@@ -11,11 +11,11 @@ import {
   type BadgeLabel,
 } from '@/lib/labels';
 import { expectedAt } from '@/lib/staleness';
-import { changedTime } from '@/components/rail/trainLabels';
+import { expectedTimeIfChanged } from '@/components/rail/trainLabels';
 import type { StationIndex } from '@/api/stations';
 import { hintCaption } from '@/components/rail/hintText';
 import { formatTime } from '@/lib/times';
-import { positionOf, type TripDetail, type TimelineEntry } from './tripDetail';
+import { timelineEntryStop, type TripDetail, type TimelineEntry } from './tripDetail';
 
 const t = i18next.getFixedT(null, 'trip');
 
@@ -29,11 +29,11 @@ export interface TimelineLabels {
 export function timelineLabels(
   entry: TimelineEntry,
   detail: TripDetail,
-  railway: StationIndex,
+  stationIndex: StationIndex,
 ): TimelineLabels {
-  const station = railway.stationName(positionOf(entry).stationId);
+  const station = stationIndex.stationName(timelineEntryStop(entry).stationId);
   const hintNote = entry.hint && hintCaption(entry.hint, station);
-  const chip = entry.hint ? [plainLabel(t(`hint.${entry.hint.kind}`), 'hint')] : [];
+  const chip = entry.hint ? [plainBadgeLabel(t(`hint.${entry.hint.kind}`), 'hint')] : [];
   if (entry.kind === 'possible') {
     const notes = [t('stop.notOfficial'), hintNote];
     return {
@@ -49,7 +49,7 @@ export function timelineLabels(
   const arrival = formatTime(stop.arrivesAt);
   const ahead = !stop.passed && stop.status !== 'Cancelled';
   const zoneAt = ({ stationId }: TripStop): string | undefined =>
-    railway.station(stationId)?.timeZoneName;
+    stationIndex.station(stationId)?.timeZoneName;
   const zone = stops.some((other) => zoneAt(other) !== zoneAt(stop)) && zoneAt(stop);
   const notes = [
     progress === 'next' && stop !== stops[0] && t('stop.next'),
@@ -65,13 +65,13 @@ export function timelineLabels(
     !stop.official && t('stop.added'),
     !stop.passed && !stop.trackPredicted && trackLabel(stop)?.text,
     ...(ahead ? serviceNotes(stop).map(({ text }) => text) : []),
-    ahead && railway.station(stop.stationId)?.stepFree && t('about.stepFree'),
+    ahead && stationIndex.station(stop.stationId)?.stepFree && t('about.stepFree'),
     zone && t('stop.zone', { zone }),
   ];
   // A cancelled train says so once, in the card above.
   const labels =
     (stop.skipped || stop.endsHere) && status !== 'Cancelled' ? [statusLabel(stop)] : chip;
-  const moved = changedTime(stop);
+  const moved = expectedTimeIfChanged(stop);
   return {
     caption: joinWithDots(...notes, hintNote),
     labels,

@@ -1,4 +1,4 @@
-import { ageTrip } from '@rail/shared/rules/last-known';
+import { toLastKnownTrip } from '@rail/shared/rules/last-known';
 import type { ServiceAlert } from '@rail/shared/schemas/alerts';
 import type { StopChangeHint } from '@rail/shared/schemas/history';
 import type { TripReply, TripStop } from '@rail/shared/schemas/trips';
@@ -61,12 +61,12 @@ function timelineOf({ stops, hints }: TripReply, next: TripStop | undefined): Ti
   // A possible stop has the `seq` of the stop before it, and so sorts after that one.
   return [...official, ...possible].sort(
     (a, b) =>
-      positionOf(a).seq - positionOf(b).seq ||
+      timelineEntryStop(a).seq - timelineEntryStop(b).seq ||
       Number(a.kind === 'possible') - Number(b.kind === 'possible'),
   );
 }
 
-export function positionOf(entry: TimelineEntry): { stationId: string; seq: number } {
+export function timelineEntryStop(entry: TimelineEntry): { stationId: string; seq: number } {
   return entry.kind === 'stop' ? entry.stop : entry.hint;
 }
 
@@ -90,7 +90,7 @@ export function tripDetailOf(
   riderStations: RiderStations,
   staleness: Staleness,
 ): TripDetail | undefined {
-  const aged = ageTrip(reply, staleness);
+  const aged = toLastKnownTrip(reply, staleness);
   const { stops } = aged;
   const next = nextStopOf(aged);
   const boarding = findBoardingStop(stops, riderStations);
@@ -149,7 +149,7 @@ export function tripDetailOf(
  * For a train opened with no station, as from the radar: the rider's From and To, where the train
  * has still to reach them, in whichever order it does.
  */
-export function ownStationsOn(
+export function riderStationsOnTrip(
   { stops }: TripReply,
   { fromId, toId }: { fromId?: string; toId?: string },
 ): RiderStations {

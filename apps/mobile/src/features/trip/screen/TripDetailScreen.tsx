@@ -14,14 +14,14 @@ type Params = { tripId: string; stationId?: string; seq?: string; toId?: string 
 export function TripDetailScreen(): ReactElement {
   const { t } = useTranslation('trip');
   const { tripId, stationId, seq, toId } = useLocalSearchParams<Params>();
-  const { railway, error: stationsError } = useStations();
+  const { stationIndex, error: stationsError } = useStations();
   const { reply, detail, freshness, error } = useTripDetail(tripId, {
     stationId,
     seq: Number(seq),
     toId,
   });
-  if (detail && railway)
-    return <TripDetailView key={tripId} detail={detail} railway={railway} freshness={freshness} />;
+  if (detail && stationIndex)
+    return <TripDetailView key={tripId} detail={detail} stationIndex={stationIndex} freshness={freshness} />;
 
   const failure = error ?? stationsError;
   return (

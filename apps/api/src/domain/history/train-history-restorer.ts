@@ -1,14 +1,14 @@
 import { currentStationId, currentTrainKey } from '../timetable/former-ids';
 import type { Timetable } from '../timetable/timetable';
 import type { HistoryIndex, PackedTrain } from './history-index';
-import { joinRuns, type PackedRuns } from './packed-runs';
+import { mergePackedRuns, type PackedRuns } from './packed-runs';
 import type { RunRecord } from './run-record';
 
 /**
  * Puts stored trains into the index under today's ids. Since they were recorded, several stops may
  * have become one station, and several trips one through train.
  */
-export class TrainRestorer {
+export class TrainHistoryRestorer {
   private readonly restored = new Map<string, PackedRuns>();
 
   constructor(
@@ -21,7 +21,7 @@ export class TrainRestorer {
     const train = currentTrainKey(this.timetable, stored.train);
     const own = { ...stored.runs, stations: stored.runs.stations.map(stationOf) };
     const otherParts = this.restored.get(train);
-    const runs = otherParts ? joinRuns(otherParts, own) : own;
+    const runs = otherParts ? mergePackedRuns(otherParts, own) : own;
     this.restored.set(train, runs);
     this.index.restore({ ...stored, train, runs });
     for (const record of recent) {

@@ -10,14 +10,14 @@ import { Text } from '@/components/ui/Text';
 import { serverNow } from '@/storage/serverClock';
 import { space } from '@/theme/scales';
 import { useIsNarrow } from '@/theme/typography';
-import type { BatchView, StepView } from '../hooks/useActivationBatches';
-import { appearanceOf } from '../model/ticketAppearance';
-import { alreadyActivatedText, endText } from '../model/ticketText';
+import type { ActivationBatchView, ActivationStepView } from '../hooks/useActivationBatches';
+import { ticketAppearanceOf } from '../model/ticketAppearance';
+import { alreadyActivatedText, ticketEndText } from '../model/ticketText';
 import { TicketHeading } from './TicketHeading';
 import { TicketNotes } from './TicketNotes';
 import { WalletActions } from './WalletActions';
 
-interface StepResultProps extends StepView {
+interface StepResultProps extends ActivationStepView {
   isCurrent: boolean;
   /** The batch's summary is then about this ticket. */
   isOnly: boolean;
@@ -51,8 +51,8 @@ function StepResult({ view, attempt, isCurrent, isOnly }: StepResultProps): Reac
     <>
       <TicketHeading
         ticket={ticket}
-        badge={<Pill {...appearanceOf(view)} />}
-        caption={unstarted ? undefined : endText(view, serverNow())}
+        badge={<Pill {...ticketAppearanceOf(view)} />}
+        caption={unstarted ? undefined : ticketEndText(view, serverNow())}
       />
       {kind === 'alreadyActivated' && (
         <Notice
@@ -69,7 +69,7 @@ function StepResult({ view, attempt, isCurrent, isOnly }: StepResultProps): Reac
 }
 
 /** Each ticket's result. It follows the store, so one that is being checked changes in place. */
-export function ActivationResults({ batch }: { batch: BatchView }): ReactElement {
+export function ActivationResultList({ batch }: { batch: ActivationBatchView }): ReactElement {
   const narrow = useIsNarrow();
   const { steps, summary, current } = batch;
   return (

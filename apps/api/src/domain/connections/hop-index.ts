@@ -1,12 +1,12 @@
 import { LRUCache } from 'lru-cache';
-import { datesAround } from '../runs/day-index';
+import { serviceDatesAround } from '../runs/day-index';
 import { unreportedRun } from '../runs/progress';
 import type { Snapshot } from '../runs/run';
 import type { Timetable } from '../timetable/timetable';
 import { weakMemoize } from '../weak-memoize';
-import { buildHour, FORWARD, HOUR_SECONDS, type HourOfHops, type RunReader } from './hops';
+import { buildHourOfHops, SEARCH_FORWARD, HOUR_SECONDS, type HourOfHops, type DirectedRunReader } from './hops';
 import { scheduledRunsBetween } from './scheduled-runs';
-import { arrivalAt, departureAt, liveSearchRun, type SearchRun } from './search-run';
+import { arrivalSecondsAt, departureSecondsAt, liveSearchRun, type SearchRun } from './search-run';
 
 const CACHED_HOURS = 150;
 
@@ -14,7 +14,7 @@ const CACHED_HOURS = 150;
  * The trains of one snapshot, an hour at a time. An hour is built when a search first reaches it,
  * so a poll pays nothing, and a search on another date pays only for the hours that it reads.
  */
-export class Network {
+export class HopIndex {
   private readonly hours = new LRUCache<number, HourOfHops>({ max: CACHED_HOURS });
   /** The live runs, and those taken over from the last edition. */
   private readonly unpackedRuns: SearchRun[] = [];
@@ -33,11 +33,11 @@ export class Network {
     }
   }
 
-  hopsOf(reader: RunReader, hour: number): HourOfHops {
+  hopsOf(reader: DirectedRunReader, hour: number): HourOfHops {
     let hops = this.hours.get(hour);
     if (!hops) {
-      const start = (reader.direction === FORWARD ? hour : -hour - 1) * HOUR_SECONDS;
-      hops = buildHour(reader, hour, this.runsBetween(start, start + HOUR_SECONDS));
+      const start = (reader.direction === SEARCH_FORWARD ? hour : -hour - 1) * HOUR_SECONDS;
+      hops = buildHourOfHops(reader, hour, this.runsBetween(start, start + HOUR_SECONDS));
       this.hours.set(hour, hops);
     }
     return hops;
@@ -45,9 +45,9 @@ export class Network {
 
   private runsBetween(start: number, end: number): SearchRun[] {
     const runs = this.unpackedRuns.filter(
-      (run) => departureAt(run, 0) <= end && arrivalAt(run, run.stopCount - 1) >= start,
+      (run) => departureSecondsAt(run, 0) <= end && arrivalSecondsAt(run, run.stopCount - 1) >= start,
     );
-    for (const date of datesAround(this.timetable, start * 1000)) {
+    for (const date of serviceDatesAround(this.timetable, start * 1000)) {
       const replaced = this.replacedTrips.get(date);
       for (const run of scheduledRunsBetween(this.timetable, date, start, end)) {
         if (!replaced?.has(run.trip)) runs.push(run);
@@ -57,4 +57,4 @@ export class Network {
   }
 }
 
-export const networkOf = weakMemoize((snapshot: Snapshot) => new Network(snapshot));
+export const hopIndexOf = weakMemoize((snapshot: Snapshot) => new HopIndex(snapshot));

@@ -1,7 +1,7 @@
 const GMAIL_DOMAINS = ['gmail.com', 'googlemail.com'];
 
 /** The inbox that a lower-case address reaches: without its +tag, and at Gmail without its dots. */
-export function inboxOf(email: string): string {
+export function canonicalEmail(email: string): string {
   const at = email.lastIndexOf('@');
   const name = email.slice(0, at).replace(/(?<=.)\+.*/, '');
   const domain = email.slice(at + 1);

@@ -8,7 +8,7 @@ const newCodeKey = (accountId: string): string => accountSecretKey('new-backup-c
 const codeKey = (accountId: string): string => accountSecretKey('backup-code', accountId);
 
 /** The recovery codes in the keychain. Backup is on for an account exactly while it has a code here. */
-export const storedCodes = {
+export const storedRecoveryCodes = {
   read: (accountId: string): Promise<string | null> => keychain.read(codeKey(accountId)),
 
   /** Codes that may open the account's backup. None is shown until it has done so. */

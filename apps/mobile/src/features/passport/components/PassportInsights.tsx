@@ -86,12 +86,12 @@ function StationInsights({ id, name: station }: Pick<Station, 'id' | 'name'>): R
 }
 
 /** How trains have run at the rider's From, To and favorite stations. */
-export function Insights({ railway }: { railway: StationIndex }): ReactElement {
+export function PassportInsights({ stationIndex }: { stationIndex: StationIndex }): ReactElement {
   const { t } = useTranslation('passport', { keyPrefix: 'insights' });
   const { fromId, toId, favorites } = useMyStations();
   const [selectedId, setSelectedId] = useState<string>();
   const ids = new Set([fromId, toId, ...favorites.map(({ stationId }) => stationId)]);
-  const stations = [...ids].flatMap((id) => railway.station(id) ?? []);
+  const stations = [...ids].flatMap((id) => stationIndex.station(id) ?? []);
   const selected = stations.find(({ id }) => id === selectedId) ?? stations[0];
   return (
     <>

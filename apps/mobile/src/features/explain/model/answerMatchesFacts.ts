@@ -39,7 +39,7 @@ function tracksMatch(sentence: string, { stops }: TripFacts): boolean {
  * Whether a model's answer keeps to the facts. It errs towards no, since the backend's own
  * sentences then take its place.
  */
-export function matchesFacts(answer: string, facts: TripFacts): boolean {
+export function answerMatchesFacts(answer: string, facts: TripFacts): boolean {
   const { stops, hints, alerts, delayMin } = facts;
   const times = [
     ...stops.flatMap((stop) => [stop.scheduled, stop.estimated]),

@@ -7,30 +7,30 @@ import { IconTile } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/theme/scales';
 import { useIsNarrow } from '@/theme/typography';
-import { changeDetails, marginLabel } from '../model/changeLabels';
+import { changeDetailLines, changeMarginLabel } from '../model/changeLabels';
 import { LineWithBadge } from './RowParts';
 
 interface ChangeStepProps {
   connection: Connection;
   index: number;
-  railway: StationIndex;
+  stationIndex: StationIndex;
 }
 
 /** The change between two legs: its station, the minutes to spare and both tracks. */
-export function ChangeStep({ connection, index, railway }: ChangeStepProps): ReactElement {
+export function ConnectionChangeStep({ connection, index, stationIndex }: ChangeStepProps): ReactElement {
   const { t } = useTranslation('departures');
   const change = connection.changes[index]!;
-  const margin = marginLabel(change);
+  const margin = changeMarginLabel(change);
   return (
     <View accessible style={styles.step}>
       {!useIsNarrow() && <IconTile name="walk" size={32} tone={margin.tone} />}
       <View style={styles.words}>
         <LineWithBadge label={margin}>
           <Text preset="bodyStrong">
-            {t('connection.changeAt', { stations: railway.stationName(change.stationId) })}
+            {t('connection.changeAt', { stations: stationIndex.stationName(change.stationId) })}
           </Text>
         </LineWithBadge>
-        {changeDetails(connection, index, railway).map((detail) => (
+        {changeDetailLines(connection, index, stationIndex).map((detail) => (
           <Text key={detail} preset="caption" secondary>
             {detail}
           </Text>

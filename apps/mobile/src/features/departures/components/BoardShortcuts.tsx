@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { useUnlocked } from '@/features/paywall';
+import { useIsFeatureUnlocked } from '@/features/paywall';
 import { space } from '@/theme/scales';
 
 /** The ways to the station's other lists, and any further buttons, on the title's line. */
-export function Shortcuts({ children }: { children: ReactNode }): ReactElement {
+export function BoardShortcuts({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation(['departures', 'common']);
-  const locked = !useUnlocked('departed');
+  const locked = !useIsFeatureUnlocked('departed');
   const departed = t('departed.title');
   return (
     <Card flush style={styles.buttons}>

@@ -11,7 +11,7 @@ interface RefreshProps {
 }
 
 /** A page's refresh button and its pull to refresh. */
-export function useRefresh({ raised = true } = {}): RefreshProps {
+export function useRefreshControls({ raised = true } = {}): RefreshProps {
   const { t } = useTranslation('departures');
   const { accent } = useThemeColors();
   const [running, setRunning] = useState<'pull' | 'button' | null>(null);

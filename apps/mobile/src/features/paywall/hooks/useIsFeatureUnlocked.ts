@@ -15,11 +15,11 @@ function unlocks(entitlement: Entitlement | null, feature: LockedFeature): boole
   return entitlement?.pro === true && feature in LOCKED_FEATURE_ICONS;
 }
 
-export function isUnlocked(feature: LockedFeature): boolean {
+export function isFeatureUnlocked(feature: LockedFeature): boolean {
   return unlocks(useEntitlement.getState(), feature);
 }
 
-export function useUnlocked(feature: LockedFeature): boolean {
+export function useIsFeatureUnlocked(feature: LockedFeature): boolean {
   return useEntitlement((entitlement) => unlocks(entitlement, feature));
 }
 

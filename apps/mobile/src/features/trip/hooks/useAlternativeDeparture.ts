@@ -1,8 +1,8 @@
 import {
-  findAlternative,
-  isInDoubt,
+  findAlternativeDeparture,
+  isAtRisk,
   isStrongHint,
-  type Alternative,
+  type AlternativeDeparture,
   type DepartureFacts,
 } from '@rail/shared/rules/hints';
 import type { StopTimeReply } from '@rail/shared/schemas/departures';
@@ -12,15 +12,15 @@ import { comingRows, connectionRow, useLiveBoard, type BoardRow } from '@/featur
 import { expectedAt } from '@/lib/staleness';
 import type { TripDetail } from '../model/tripDetail';
 
-export type DoubtfulRide = StopTimeReply & DepartureFacts & { toId: string | undefined };
+export type AtRiskRide = StopTimeReply & DepartureFacts & { toId: string | undefined };
 
 /** The rider's part of a trip, when they have yet to board and it may not serve both stations. */
-export function doubtfulRideOf({
+export function atRiskRideOf({
   trip,
   boarding,
   alighting,
   possibleAlighting,
-}: TripDetail): DoubtfulRide | undefined {
+}: TripDetail): AtRiskRide | undefined {
   if (!boarding || boarding.status === 'Departed') return undefined;
   const ride = {
     ...boarding,
@@ -33,14 +33,14 @@ export function doubtfulRideOf({
       (hint) => isStrongHint(hint) && (hint.seq === boarding.seq || hint.seq === alighting?.seq),
     ),
   };
-  return isInDoubt(ride) ? ride : undefined;
+  return isAtRisk(ride) ? ride : undefined;
 }
 
 /** The next way in no doubt: the one that the board names or, beyond its end, one from a search. */
-export function useAlternative(ride: DoubtfulRide): Alternative<BoardRow> | undefined {
+export function useAlternativeDeparture(ride: AtRiskRide): AlternativeDeparture<BoardRow> | undefined {
   const { stationId, toId } = ride;
   const { board } = useLiveBoard(stationId, toId);
-  const onBoard = board && findAlternative(ride, comingRows(board));
+  const onBoard = board && findAlternativeDeparture(ride, comingRows(board));
   const search = connectionsResource(stationId, toId);
   const { reply } = useApiResource({
     ...search,
@@ -48,5 +48,5 @@ export function useAlternative(ride: DoubtfulRide): Alternative<BoardRow> | unde
     cache: undefined,
     enabled: search.enabled && board !== undefined && !onBoard,
   });
-  return onBoard ?? findAlternative(ride, reply?.connections.map(connectionRow) ?? []);
+  return onBoard ?? findAlternativeDeparture(ride, reply?.connections.map(connectionRow) ?? []);
 }
