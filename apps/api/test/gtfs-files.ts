@@ -32,19 +32,19 @@ function stopTimeRow(stopTime) {
  *     });
  */
 export function gtfsFiles({
-  trips = [{ trip_id: 'T1', trip_short_name: '101', calls: ['A 10:00', 'B 10:10', 'C 10:20'] }],
+  trips = [{ trip_id: 'T1', trip_short_name: '101', stopTimes: ['A 10:00', 'B 10:10', 'C 10:20'] }],
   stops = [],
   routes = [],
   timeZone = 'America/New_York',
   files = {},
 } = {}) {
-  const tripRows = trips.map(({ calls, ...trip }) => ({
+  const tripRows = trips.map(({ stopTimes, ...trip }) => ({
     route_id: 'R',
     service_id: 'daily',
     ...trip,
   }));
-  const stopTimes = trips.flatMap(({ trip_id, calls }) =>
-    calls.map((stopTime, at) => ({ trip_id, stop_sequence: at + 1, ...stopTimeRow(stopTime) })),
+  const stopTimes = trips.flatMap(({ trip_id, stopTimes }) =>
+    stopTimes.map((stopTime, at) => ({ trip_id, stop_sequence: at + 1, ...stopTimeRow(stopTime) })),
   );
   const rowsWithDefaults = (key, referencingRows, given, defaultsFor) =>
     [...new Set([...referencingRows, ...given].map((row) => row[key]))].map((id, at) => ({

@@ -14,9 +14,9 @@ import { serveOnLoopback } from './loopback';
 const HOUR = 3_600_000;
 const started = [];
 
-function edition(number, from = 20270101, to = 20271231, calls = ['A 10:00', 'B 10:10']) {
+function edition(number, from = 20270101, to = 20271231, stopTimes = ['A 10:00', 'B 10:10']) {
   const files = gtfsFiles({
-    trips: [{ trip_id: 'T', trip_short_name: number, calls }],
+    trips: [{ trip_id: 'T', trip_short_name: number, stopTimes }],
   });
   return {
     ...files,

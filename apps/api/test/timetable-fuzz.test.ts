@@ -11,12 +11,12 @@ const FEED = gtfsFiles({
       trip_id: 'T1',
       trip_short_name: '1',
       shape_id: 'S',
-      calls: ['A1 10:00', 'B', 'C 10:20 10:22'],
+      stopTimes: ['A1 10:00', 'B', 'C 10:20 10:22'],
     },
     {
       trip_id: 'T2',
       trip_short_name: '2',
-      calls: ['C 23:50', ['B 24:10', { pickup_type: 1 }], 'A1 24:20'],
+      stopTimes: ['C 23:50', ['B 24:10', { pickup_type: 1 }], 'A1 24:20'],
     },
   ],
   stops: [
@@ -78,8 +78,8 @@ test('Mangled tables give either a sound timetable or an error that names a file
       const { stations, runs } = contentOf(timetable);
       stationsReply.shape.stations.parse(stations);
       expect(new Set(runs.map(({ id }) => id)).size).toBe(runs.length);
-      for (const { calls, destination } of runs) {
-        const times = calls.flatMap(({ arrival, departure }) => [arrival, departure]);
+      for (const { stopTimes, destination } of runs) {
+        const times = stopTimes.flatMap(({ arrival, departure }) => [arrival, departure]);
         expect(times.filter(Number.isFinite).toSorted((a, b) => a - b)).toEqual(times);
         expect(destination).toBeTruthy();
       }

@@ -25,7 +25,7 @@ describeWithRealData('Real timetables', () => {
     ]);
     expect(metroNorth.runsOn('2026-06-20').find(({ number }) => number === '6371')).toMatchObject({
       id: '20260620-6371',
-      calls: expect.arrayContaining([
+      stopTimes: expect.arrayContaining([
         expect.objectContaining({ departure: Date.parse('2026-06-21T00:08-04:00') }),
       ]),
     });
@@ -78,7 +78,9 @@ describeWithRealData('NJ TRANSIT’s timetables', () => {
       const now = Date.parse(from);
       const departures = [-1, 0]
         .flatMap((days) => runsOn(shiftDate(localDate(now, timeZone), days)))
-        .flatMap(({ number, calls }) => calls.slice(0, -1).map((stopTime) => ({ number, ...stopTime })))
+        .flatMap(({ number, stopTimes }) =>
+          stopTimes.slice(0, -1).map((stopTime) => ({ number, ...stopTime })),
+        )
         .filter(({ departure }) => departure >= now && departure <= now + 90 * 60_000);
       const penn = departures
         .filter(({ stationId }) => stationId === 'new-york-penn')

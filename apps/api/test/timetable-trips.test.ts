@@ -9,7 +9,8 @@ const CALENDAR_HEADER =
   'service_id,monday,tuesday,wednesday,thursday,friday,saturday,sunday,start_date,end_date\n';
 
 const local = (ms) => isoInZone(ms, 'America/New_York');
-const clockTimes = (run) => run.calls.map((stopTime) => local(stopTime.departure).slice(11, 19));
+const clockTimes = (run) =>
+  run.stopTimes.map((stopTime) => local(stopTime.departure).slice(11, 19));
 const runsOf = async (feed) => (await timetableOf(feed)).runsOn(DAY);
 const daysRun = (timetable, days) => days.filter((day) => timetable.runsOn(day).length > 0);
 
@@ -17,14 +18,15 @@ describe('Days', () => {
   test('Field case 1: a train after midnight belongs to the day before, however many days that is', async () => {
     const timetable = await timetableOf({
       trips: [
-        { trip_id: 'late', service_id: 'mon', calls: ['A 25:30', 'B 58:00'] },
-        { trip_id: 'early', service_id: 'tue', calls: ['A 1:10', 'B 1:20'] },
+        { trip_id: 'late', service_id: 'mon', stopTimes: ['A 25:30', 'B 58:00'] },
+        { trip_id: 'early', service_id: 'tue', stopTimes: ['A 1:10', 'B 1:20'] },
       ],
       files: {
         'calendar.txt': `${CALENDAR_HEADER}mon,1,0,0,0,0,0,0,20270101,20270131\ntue,0,1,0,0,0,0,0,20270101,20270131`,
       },
     });
-    const leaving = (date) => timetable.runsOn(date).map((run) => local(run.calls[0].departure));
+    const leaving = (date) =>
+      timetable.runsOn(date).map((run) => local(run.stopTimes[0].departure));
     expect(leaving('2027-01-04')).toEqual(['2027-01-05T01:30:00-05:00']);
     expect(leaving('2027-01-05')).toEqual(['2027-01-05T01:10:00-05:00']);
     expect(timetable.lookBackDays).toBe(2);
@@ -32,9 +34,9 @@ describe('Days', () => {
 
   test('Field case 3: 08:00 is 8 am on both days when the clocks change', async () => {
     const timetable = await timetableOf({
-      trips: [{ trip_id: 'T', calls: ['A 08:00', 'B 09:00'] }],
+      trips: [{ trip_id: 'T', stopTimes: ['A 08:00', 'B 09:00'] }],
     });
-    const leaves = (date) => timetable.runsOn(date)[0].calls[0].departure;
+    const leaves = (date) => timetable.runsOn(date)[0].stopTimes[0].departure;
     expect(leaves('2026-03-08')).toBe(Date.parse('2026-03-08T12:00Z'));
     expect(leaves('2026-11-01')).toBe(Date.parse('2026-11-01T13:00Z'));
   });
@@ -64,18 +66,18 @@ describe('Days', () => {
 
 describe('Stops', () => {
   test('Stop times are sorted by sequence as a number, and a stop can come twice', async () => {
-    const calls = [
+    const stopTimes = [
       ['A 10:30', { stop_sequence: 100 }],
       ['A 10:00', { stop_sequence: 9 }],
       ['B 10:10', { stop_sequence: 10 }],
     ];
-    const [run] = await runsOf({ trips: [{ trip_id: 'T', calls }] });
-    expect(run.calls.map(({ stopId, seq }) => stopId + seq)).toEqual(['A9', 'B10', 'A100']);
+    const [run] = await runsOf({ trips: [{ trip_id: 'T', stopTimes }] });
+    expect(run.stopTimes.map(({ stopId, seq }) => stopId + seq)).toEqual(['A9', 'B10', 'A100']);
   });
 
   test('A stop with no time gets one in proportion to distance', async () => {
     const [run] = await runsOf({
-      trips: [{ trip_id: 'T', calls: ['A 09:50 10:00', 'B', 'C', 'D 10:40 10:45'] }],
+      trips: [{ trip_id: 'T', stopTimes: ['A 09:50 10:00', 'B', 'C', 'D 10:40 10:45'] }],
       stops: Object.entries({ A: 40, B: 40.1, C: 40.3, D: 40.4 }).map(([stop_id, stop_lat]) => ({
         stop_id,
         stop_lat,
@@ -87,7 +89,7 @@ describe('Stops', () => {
   test('Platforms group under their station, and entrances, staff stops and unserved stops are no stations', async () => {
     const staff = { pickup_type: 1, drop_off_type: 1 };
     const timetable = await timetableOf({
-      trips: [{ trip_id: 'T', calls: ['X1 10:00', ['Yard 10:05', staff], '007 10:10'] }],
+      trips: [{ trip_id: 'T', stopTimes: ['X1 10:00', ['Yard 10:05', staff], '007 10:10'] }],
       stops: [
         { stop_id: 'X1', parent_station: 'X', platform_code: '1' },
         { stop_id: 'X4', parent_station: 'X', platform_code: '4' },
@@ -105,14 +107,14 @@ describe('Stops', () => {
   });
 
   test('Only type 1 forbids getting on or off, and a stop’s headsign holds for that stop alone', async () => {
-    const calls = [
+    const stopTimes = [
       ['A 10:00', { drop_off_type: 1, stop_headsign: 'VIA THE COAST' }],
       ['B 10:10', { pickup_type: 2, drop_off_type: 3 }],
       ['C 10:20', { pickup_type: 1 }],
     ];
-    const [run] = await runsOf({ trips: [{ trip_id: 'T', calls }] });
+    const [run] = await runsOf({ trips: [{ trip_id: 'T', stopTimes }] });
     expect(run.destination).toBe('Station C');
-    expect(run.calls).toMatchObject([
+    expect(run.stopTimes).toMatchObject([
       { pickUp: true, setDown: false, headsign: 'Via the Coast' },
       { pickUp: true, setDown: true, headsign: null },
       { pickUp: false, setDown: true },
@@ -127,7 +129,7 @@ describe('Trips', () => {
       trips: Object.keys(types).map((id) => ({
         trip_id: id,
         route_id: id,
-        calls: ['A 10:00', `${id} 10:10`],
+        stopTimes: ['A 10:00', `${id} 10:10`],
       })),
       routes: Object.entries(types).map(([route_id, route_type]) => ({
         route_id,
@@ -148,7 +150,7 @@ describe('Trips', () => {
 
   test('Frequencies expand up to, and not including, their end', async () => {
     const runs = await runsOf({
-      trips: [{ trip_id: 'T', trip_short_name: 'S', calls: STOP_TIMES }],
+      trips: [{ trip_id: 'T', trip_short_name: 'S', stopTimes: STOP_TIMES }],
       files: {
         'frequencies.txt': 'trip_id,start_time,end_time,headway_secs\nT,06:00:00,07:00:00,1800',
       },
@@ -165,7 +167,7 @@ describe('Trips', () => {
       trips: ['rare', 'usual', 'usual', 'lost'].map((shape_id, trip_id) => ({
         trip_id,
         shape_id,
-        calls: STOP_TIMES,
+        stopTimes: STOP_TIMES,
       })),
       files: {
         'shapes.txt':
@@ -179,12 +181,12 @@ describe('Trips', () => {
 
   test('A run keeps its id in an edition that renumbers and reorders its trips', async () => {
     const trains = [
-      { trip_short_name: '101', calls: STOP_TIMES },
-      { trip_short_name: '7/B é', calls: STOP_TIMES },
-      { trip_short_name: 'twice', calls: STOP_TIMES },
-      { trip_short_name: 'twice', calls: ['B 10:15', 'C 10:30'] },
-      { calls: ['A 11:00', 'B 11:10'] },
-      { calls: ['A 12:00', 'B 12:10'] },
+      { trip_short_name: '101', stopTimes: STOP_TIMES },
+      { trip_short_name: '7/B é', stopTimes: STOP_TIMES },
+      { trip_short_name: 'twice', stopTimes: STOP_TIMES },
+      { trip_short_name: 'twice', stopTimes: ['B 10:15', 'C 10:30'] },
+      { stopTimes: ['A 11:00', 'B 11:10'] },
+      { stopTimes: ['A 12:00', 'B 12:10'] },
     ];
     const idsOf = async (list) =>
       (await runsOf({ trips: list.map((train, trip_id) => ({ trip_id, ...train })) })).map(
@@ -199,8 +201,8 @@ describe('Trips', () => {
   test('A night train listed both at 24:08 and at 00:08 runs once a night, under one name', async () => {
     const { runsOn } = await timetableOf({
       trips: [
-        { trip_id: 'T1', trip_short_name: '4393', calls: ['A 24:08', 'B 24:30'] },
-        { trip_id: 'T2', trip_short_name: '4393', calls: ['A 00:08', 'B 00:30'] },
+        { trip_id: 'T1', trip_short_name: '4393', stopTimes: ['A 24:08', 'B 24:30'] },
+        { trip_id: 'T2', trip_short_name: '4393', stopTimes: ['A 00:08', 'B 00:30'] },
       ],
     });
     const [firstDay, nextDay] = ['2020-01-01', '2020-01-02'].map(runsOn);
@@ -213,7 +215,7 @@ describe('Trips', () => {
 
   test('Trips with no number that are alike in every way still get ids of their own', async () => {
     const runs = await runsOf({
-      trips: [1, 2, 3].map((trip_id) => ({ trip_id, calls: STOP_TIMES })),
+      trips: [1, 2, 3].map((trip_id) => ({ trip_id, stopTimes: STOP_TIMES })),
     });
     expect(new Set(runs.map(({ id }) => id)).size).toBe(3);
   });

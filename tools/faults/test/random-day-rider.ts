@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
 import { explainFactsOf } from '@/features/explain/model/facts';
 import { advanceLeg, legStatus, legStops, tripLeg } from '@/features/myTrain/model/leg';
-import { applyReminderChange, reminderDueMs, reminderChange } from '@/features/reminders/model/reminder';
+import {
+  applyReminderChange,
+  reminderDueMs,
+  reminderChange,
+} from '@/features/reminders/model/reminder';
 import { tripDetailOf } from '@/features/trip/model/tripDetail';
 import { isConfirmedDeparted } from '../../../packages/shared/src/rules/status';
 import { tripFacts } from '../../../packages/shared/src/schemas/explain';

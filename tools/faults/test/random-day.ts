@@ -115,7 +115,7 @@ export async function createDayPlayer() {
   const trips = NUMBERS.map((number) => ({
     trip_id: number,
     trip_short_name: number,
-    calls: STATIONS.map((id, index) => `${id} ${TIMES[number][index]}`),
+    stopTimes: STATIONS.map((id, index) => `${id} ${TIMES[number][index]}`),
   }));
   const line = await createTestRailway({ trips });
   const path = join(makeTempDir(), 'feed.pb');

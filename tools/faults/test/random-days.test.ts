@@ -5,7 +5,9 @@ import { createDayPlayer, randomDay } from './random-day';
 import { assertDetailMatchesBoard, createRider } from './random-day-rider';
 
 // The phone's settings come from a native module.
-jest.mock('@/lib/region', () => ({ useRegionalFormats: { getState: () => ({ uses24HourClock: true }) } }));
+jest.mock('@/lib/region', () => ({
+  useRegionalFormats: { getState: () => ({ uses24HourClock: true }) },
+}));
 
 const DAYS = Number(process.env.RANDOM_DAYS ?? 100);
 

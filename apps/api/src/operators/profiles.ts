@@ -38,7 +38,12 @@ export const operatorProfiles: Record<Settings['OPERATOR'], OperatorProfile> = {
 /** Null for a deployment that serves only the timetable. */
 export function createLiveSource(deps: LiveSourceDeps): LiveSource | null {
   const { OPERATOR, GTFS_SOURCE, GTFS_RT_SOURCES, FEED_HEADERS: headers } = deps.settings;
-  const { feedUrls = [], realtime: dialect, alertAgencyId, liveSource } = operatorProfiles[OPERATOR];
+  const {
+    feedUrls = [],
+    realtime: dialect,
+    alertAgencyId,
+    liveSource,
+  } = operatorProfiles[OPERATOR];
   // The operator's own feeds go only with its own timetable.
   const feeds = GTFS_RT_SOURCES ?? (GTFS_SOURCE ? [] : feedUrls);
   return feeds.length > 0

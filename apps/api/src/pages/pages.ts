@@ -3,7 +3,9 @@ import escapeHtml from 'escape-html';
 import express, { Router } from 'express';
 import { DEFAULT_WEB_PAGES } from './page-content';
 
-const LINKS = Object.entries(DEFAULT_WEB_PAGES).map(([path, { title }]) => `<a href="${path}">${title}</a>`);
+const LINKS = Object.entries(DEFAULT_WEB_PAGES).map(
+  ([path, { title }]) => `<a href="${path}">${title}</a>`,
+);
 
 /** Serves the privacy, terms, support and account-deletion pages that the app stores ask for. */
 export function servePages(supportEmail: string | undefined): Router {

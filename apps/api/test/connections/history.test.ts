@@ -16,7 +16,7 @@ const first = (days, changes, options) => runs.finished(days, changes, options);
 const second = (days, changes, options) =>
   runs.finished(days, changes, { number: '102', ...options });
 const late = (days, minutes) =>
-  first(days, { B: { liveArrival: first(days).calls[1].arrival + minutes * 60_000 } });
+  first(days, { B: { liveArrival: first(days).stopTimes[1].arrival + minutes * 60_000 } });
 const onTime = (fromDays, count) =>
   Array.from({ length: count }, (_, at) => [first(fromDays + at), second(fromDays + at)]).flat();
 

@@ -6,7 +6,11 @@ import { TransferRules } from '../../src/domain/connections/transfer-rules';
 import { createTestRailway, ms } from '../live/test-railway';
 
 /** `trip(1, 'A 10:00', 'B 10:10')`, with stops as for `gtfsFiles`. */
-export const trip = (number, ...calls) => ({ trip_id: number, trip_short_name: number, calls });
+export const trip = (number, ...stopTimes) => ({
+  trip_id: number,
+  trip_short_name: number,
+  stopTimes,
+});
 
 export const transfer = (from_stop_id, to_stop_id, transfer_type, more = {}) => ({
   from_stop_id,

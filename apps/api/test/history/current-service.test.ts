@@ -19,7 +19,7 @@ const trips = (withDirections) =>
       trip_short_name: series + hour,
       route_id,
       direction_id: withDirections ? direction : '',
-      calls: [...stations].map((station, at) => `${station} ${hour}:${at}0`),
+      stopTimes: [...stations].map((station, at) => `${station} ${hour}:${at}0`),
     })),
   );
 

@@ -87,7 +87,7 @@ test.each([
 
 test('a hint goes when a new edition adopts the change', () => {
   const today = upcoming();
-  expect(hintsAfter('sssss', { ...today, calls: today.calls.toSpliced(1, 1) })).toEqual([]);
+  expect(hintsAfter('sssss', { ...today, stopTimes: today.stopTimes.toSpliced(1, 1) })).toEqual([]);
   expect(hintsAfter('aaaaa', adding(today, 'X', 2, { listed: true, passed: false }))).toEqual([]);
 });
 
@@ -152,5 +152,5 @@ test('a station lists the trains that may also stop, moved by today’s delay', 
   expect(listed([], '09:00', '10:30')).toMatchObject([{ runId: late.id, around: at('10:18') }]);
   expect(listed([], '10:19', '11:49')).toEqual([]);
   expect(listed([late], '10:19', '11:49')).toMatchObject([{ around: at('10:38') }]);
-  expect(timetable.runsOn(TODAY)[0].calls).toHaveLength(4);
+  expect(timetable.runsOn(TODAY)[0].stopTimes).toHaveLength(4);
 });

@@ -6,7 +6,11 @@ import {
   unpackRuns,
   upsertPackedRun,
 } from '../../src/domain/history/packed-runs';
-import { mergeRunRecords, recordedStopOutcome, toRunRecord } from '../../src/domain/history/run-record';
+import {
+  mergeRunRecords,
+  recordedStopOutcome,
+  toRunRecord,
+} from '../../src/domain/history/run-record';
 import { timetableOf } from '../gtfs-files';
 import { daysAgo, RAILWAY, runsOf, SKIPPED, UNSEEN } from './runs';
 
@@ -16,7 +20,8 @@ beforeAll(async () => {
 });
 
 const record = (run, seenAt) => toRunRecord(run, seenAt, timetable);
-const outcomes = ({ stops }) => stops.map((stop) => `${stop.stationId} ${recordedStopOutcome(stop)}`);
+const outcomes = ({ stops }) =>
+  stops.map((stop) => `${stop.stationId} ${recordedStopOutcome(stop)}`);
 
 test('partial views of a run add up to the whole, in any order and with any repeats', () => {
   const whole = record(adding(finished(0, { A: { track: '4' }, B: SKIPPED }), 'X', 2), 0);

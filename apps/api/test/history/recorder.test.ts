@@ -233,7 +233,7 @@ test('on its first day a backend hints from today’s feed, and still does after
   const trips = [6, 7, 8, 9, 10].map((hour) => ({
     trip_id: `H${hour}`,
     trip_short_name: String(hour),
-    calls: [`A ${hour}:00`, `B ${hour}:10`, `C ${hour}:50`],
+    stopTimes: [`A ${hour}:00`, `B ${hour}:10`, `C ${hour}:50`],
   }));
   const options = { railway: { trips }, startsAt: '09:30' };
   const first = await start(0, options);
@@ -284,8 +284,8 @@ describe('history follows a train', () => {
   test('that was recorded as two trips, and is now one through train', async () => {
     const parts = (more) => ({
       trips: [
-        { ...train, calls: train.calls.slice(0, 3), ...more },
-        { ...train, trip_id: 'T2', calls: train.calls.slice(2), ...more },
+        { ...train, stopTimes: train.stopTimes.slice(0, 3), ...more },
+        { ...train, trip_id: 'T2', stopTimes: train.stopTimes.slice(2), ...more },
       ],
     });
     const first = await start(3);

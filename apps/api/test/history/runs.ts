@@ -10,13 +10,22 @@ export const daysAgo = (days) => shiftDate(TODAY, -days);
 /** Train 101 runs through X, which 103 serves. Y is a staff stop of 101. */
 export const RAILWAY = {
   trips: [
-    { trip_id: 'T1', trip_short_name: '101', calls: ['A 10:00', 'B 10:10', 'C 10:30', 'D 10:40'] },
+    {
+      trip_id: 'T1',
+      trip_short_name: '101',
+      stopTimes: ['A 10:00', 'B 10:10', 'C 10:30', 'D 10:40'],
+    },
     {
       trip_id: 'T3',
       trip_short_name: '103',
-      calls: ['A 10:03', 'X 10:25', ['Y 10:30', { pickup_type: 1, drop_off_type: 1 }], 'D 10:38'],
+      stopTimes: [
+        'A 10:03',
+        'X 10:25',
+        ['Y 10:30', { pickup_type: 1, drop_off_type: 1 }],
+        'D 10:38',
+      ],
     },
-    { trip_id: 'T5', trip_short_name: '105', calls: ['A 11:00', 'W 11:30'] },
+    { trip_id: 'T5', trip_short_name: '105', stopTimes: ['A 11:00', 'W 11:30'] },
   ],
 };
 
@@ -28,29 +37,43 @@ export const UNSEEN = { passed: true, outcome: 'unknown' };
 export function runsOf(timetable) {
   const upcoming = (changes = {}, { number = '101', date = TODAY, ...rest } = {}) => {
     const run = unreportedRun(timetable.runsOn(date).find((it) => it.number === number));
-    const calls = run.calls.map((stopTime) => ({ ...stopTime, ...changes[stopTime.stationId] }));
-    return { ...run, calls, ...rest };
+    const stopTimes = run.stopTimes.map((stopTime) => ({
+      ...stopTime,
+      ...changes[stopTime.stationId],
+    }));
+    return { ...run, stopTimes, ...rest };
   };
 
   /** A run that served every stop on time, but for `changes` by station. */
   const finished = (days, changes = {}, options = {}) => {
     const run = upcoming({}, { date: daysAgo(days), ...options });
-    const calls = run.calls.map((stopTime) => ({
+    const stopTimes = run.stopTimes.map((stopTime) => ({
       ...stopTime,
       ...SERVED,
       liveArrival: stopTime.arrival,
       liveDeparture: stopTime.departure,
       ...changes[stopTime.stationId],
     }));
-    return { ...run, calls };
+    return { ...run, stopTimes };
   };
 
   /** The run with an unlisted stop put in at `index`, 8 minutes from its neighbour. */
   const adding = (run, stationId, index, changes = {}) => {
-    const time = run.calls[Math.max(0, index - 1)].departure + (index > 0 ? 480_000 : -480_000);
-    const plan = { ...run.calls[0], seq: index + 0.5, stationId, arrival: time, departure: time };
-    const stopTime = { ...unreportedStopTime(plan, false), ...SERVED, liveDeparture: time, ...changes };
-    return { ...run, calls: run.calls.toSpliced(index, 0, stopTime) };
+    const time = run.stopTimes[Math.max(0, index - 1)].departure + (index > 0 ? 480_000 : -480_000);
+    const plan = {
+      ...run.stopTimes[0],
+      seq: index + 0.5,
+      stationId,
+      arrival: time,
+      departure: time,
+    };
+    const stopTime = {
+      ...unreportedStopTime(plan, false),
+      ...SERVED,
+      liveDeparture: time,
+      ...changes,
+    };
+    return { ...run, stopTimes: run.stopTimes.toSpliced(index, 0, stopTime) };
   };
 
   const predictionsAfter = (past, live = []) => {

@@ -11,7 +11,7 @@ beforeAll(async () => {
 const pastOf = (tracks) =>
   [...tracks].map((track, at) => finished(at + 1, { A: { track: track === '-' ? null : track } }));
 const predicted = (tracks, { today = upcoming(), others = [] } = {}) =>
-  predictionsAfter(pastOf(tracks), [today, ...others]).predictTrack(today, today.calls[0]);
+  predictionsAfter(pastOf(tracks), [today, ...others]).predictTrack(today, today.stopTimes[0]);
 const FIFTEEN_OF_TWENTY = '3334'.repeat(5);
 
 test('Acceptance check 2: 15 of 20 runs on track 3 predict track 3', () => {
@@ -41,7 +41,7 @@ describe('with a planned track', () => {
     const days = parts.flatMap(([count, ...tracks]) => Array(count).fill(planned(...tracks)));
     const today = upcoming(planned(plannedToday));
     const past = days.map((changes, at) => finished(at + 1, changes));
-    return predictionsAfter(past).predictTrack(today, today.calls[0])?.track;
+    return predictionsAfter(past).predictTrack(today, today.stopTimes[0])?.track;
   };
 
   test('a prediction is withheld while the runs behind it followed another plan', () => {
@@ -73,7 +73,7 @@ describe('with a planned track', () => {
 test('today’s run does not count toward the ten', () => {
   const today = finished(0, { A: { track: '3' } });
   const predictions = predictionsAfter(pastOf('3'.repeat(9)), [today]);
-  expect(predictions.predictTrack(upcoming(), upcoming().calls[0])).toBeNull();
+  expect(predictions.predictTrack(upcoming(), upcoming().stopTimes[0])).toBeNull();
 });
 
 test('a track posted for another train at that time is not predicted', () => {
@@ -112,7 +112,7 @@ test('a train that uses many tracks shows its last 10 and the spread of 20, and 
 
 test('insights count only the runs that were seen to serve the station', () => {
   const late = (days, minutes, track) => {
-    const { departure } = upcoming({}, { date: daysAgo(days) }).calls[1];
+    const { departure } = upcoming({}, { date: daysAgo(days) }).stopTimes[1];
     return finished(days, { B: { liveDeparture: departure + minutes * 60_000, track } });
   };
   const past = [

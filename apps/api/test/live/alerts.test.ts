@@ -10,7 +10,7 @@ import {
 } from './test-railway';
 
 const TWO_LINES = {
-  trips: [...FOUR_STOPS.trips, { trip_id: 'T2', route_id: 'Q', calls: ['B 11:00', 'X 11:10'] }],
+  trips: [...FOUR_STOPS.trips, { trip_id: 'T2', route_id: 'Q', stopTimes: ['B 11:00', 'X 11:10'] }],
 };
 const ids = (alerts) => alerts.map(({ id }) => id);
 
@@ -108,9 +108,9 @@ describe('whom an alert concerns', () => {
   const NETWORK = {
     trips: [
       { ...FOUR_STOPS.trips[0], direction_id: 0 },
-      { trip_id: 'back', direction_id: 1, calls: ['D 10:00', 'C 10:10', 'B 10:20', 'A 10:30'] },
-      { trip_id: 'other', route_id: 'Q', calls: ['A 10:05', 'B 10:15', 'X 10:30'] },
-      { trip_id: 'branch', route_id: 'W', calls: ['D 10:40', 'Y 11:00'] },
+      { trip_id: 'back', direction_id: 1, stopTimes: ['D 10:00', 'C 10:10', 'B 10:20', 'A 10:30'] },
+      { trip_id: 'other', route_id: 'Q', stopTimes: ['A 10:05', 'B 10:15', 'X 10:30'] },
+      { trip_id: 'branch', route_id: 'W', stopTimes: ['D 10:40', 'Y 11:00'] },
     ],
     routes: [
       ...['R', 'Q', 'W'].map((route_id) => ({ route_id, agency_id: 'rail' })),
@@ -149,13 +149,13 @@ describe('whom an alert concerns', () => {
 
 test('an alert that names a train of a connection concerns the rider until that train has left', async () => {
   const trips = [
-    { trip_id: 'first', calls: ['W 09:55', 'A 10:00', 'B 10:10', 'C 10:20'] },
-    { trip_id: 'second', route_id: 'Q', calls: ['B 10:20', 'X 10:30', 'Y 10:40'] },
-    { trip_id: 'late', calls: ['A 09:30', 'B 09:40'] },
-    { trip_id: 'gone', calls: ['A 09:45', 'B 09:55', 'C 10:05'] },
-    { trip_id: 'back', route_id: 'Q', calls: ['X 10:20', 'B 10:30'] },
-    { trip_id: 'beyond', route_id: 'Q', calls: ['X 11:00', 'Y 11:10'] },
-    { trip_id: 'elsewhere', route_id: 'Z', calls: ['B 10:20', 'D 10:30'] },
+    { trip_id: 'first', stopTimes: ['W 09:55', 'A 10:00', 'B 10:10', 'C 10:20'] },
+    { trip_id: 'second', route_id: 'Q', stopTimes: ['B 10:20', 'X 10:30', 'Y 10:40'] },
+    { trip_id: 'late', stopTimes: ['A 09:30', 'B 09:40'] },
+    { trip_id: 'gone', stopTimes: ['A 09:45', 'B 09:55', 'C 10:05'] },
+    { trip_id: 'back', route_id: 'Q', stopTimes: ['X 10:20', 'B 10:30'] },
+    { trip_id: 'beyond', route_id: 'Q', stopTimes: ['X 11:00', 'Y 11:10'] },
+    { trip_id: 'elsewhere', route_id: 'Z', stopTimes: ['B 10:20', 'D 10:30'] },
   ];
   const line = await createTestRailway({ trips });
   line.poll('09:50', [

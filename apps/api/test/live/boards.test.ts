@@ -10,10 +10,10 @@ import {
   tripUpdate,
 } from './test-railway';
 
-const train = (number, calls, more = {}) => ({
+const train = (number, stopTimes, more = {}) => ({
   trip_id: `T${number}`,
   trip_short_name: `10${number}`,
-  calls,
+  stopTimes,
   ...more,
 });
 const times = (rows) => rows.map((row) => formatClockTime(row.scheduledAt));

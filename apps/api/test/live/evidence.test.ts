@@ -10,7 +10,9 @@ import {
   tripUpdate,
 } from './test-railway';
 
-const WITH_X = { trips: [...FOUR_STOPS.trips, { trip_id: 'T2', calls: ['X 20:00', 'D 20:10'] }] };
+const WITH_X = {
+  trips: [...FOUR_STOPS.trips, { trip_id: 'T2', stopTimes: ['X 20:00', 'D 20:10'] }],
+};
 
 describe('in a feed that drops passed stops', () => {
   test('SKIPPED is evidence once the train is beyond the stop, and a dropped stop was served', async () => {
@@ -114,7 +116,7 @@ describe('in a feed that drops passed stops', () => {
 });
 
 describe('in a feed that lists every stop', () => {
-  const calls = [
+  const stopTimes = [
     'A 10:00',
     'B 10:10',
     ['Y 10:12', { pickup_type: 1, drop_off_type: 1 }],
@@ -122,7 +124,10 @@ describe('in a feed that lists every stop', () => {
     'D 10:30',
   ];
   const start = () =>
-    createTestRailway({ trips: [{ trip_id: 'T1', trip_short_name: '101', calls }] }, mnrRealtimeDialect);
+    createTestRailway(
+      { trips: [{ trip_id: 'T1', trip_short_name: '101', stopTimes }] },
+      mnrRealtimeDialect,
+    );
   const listing = (stops, id = '101') => ({
     ...tripUpdate(stops, { tripId: '9', startTime: '10:00:00' }),
     id,

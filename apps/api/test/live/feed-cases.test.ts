@@ -18,13 +18,16 @@ import {
   tripUpdate,
 } from './test-railway';
 
-const oneTrain = (calls, more = {}) => ({
-  trips: [{ trip_id: 'T1', trip_short_name: '101', calls, ...more }],
+const oneTrain = (stopTimes, more = {}) => ({
+  trips: [{ trip_id: 'T1', trip_short_name: '101', stopTimes, ...more }],
 });
 const arrivalAt = (stopId, time) => ({ stopId, arrival: { time: seconds(time) } });
 const vehicle = (fields, trip = T1) => ({ id: 'vehicle', vehicle: { trip, ...fields } });
 const atLatitude = (latitude) => ({ position: { latitude, longitude: -74 } });
-const relation = (name, more) => ({ scheduleRelationship: TRIP_SCHEDULE_RELATIONSHIP[name], ...more });
+const relation = (name, more) => ({
+  scheduleRelationship: TRIP_SCHEDULE_RELATIONSHIP[name],
+  ...more,
+});
 const scheduledTimes = (rows) => rows.map((row) => formatClockTime(row.scheduledAt));
 
 describe('a held train, whose update has an old time of its own', () => {
@@ -120,7 +123,12 @@ test('where estimates end, a late train still arrives after it leaves, with no e
 });
 
 describe('a through train', () => {
-  const part = (trip_id, calls) => ({ trip_id, trip_short_name: '101', block_id: 'K', calls });
+  const part = (trip_id, stopTimes) => ({
+    trip_id,
+    trip_short_name: '101',
+    block_id: 'K',
+    stopTimes,
+  });
   const start = () =>
     createTestRailway({
       trips: [part('T1', ['A 10:00', 'B 10:10']), part('T2', ['B 10:10', 'C 10:20', 'D 10:30'])],
@@ -261,7 +269,7 @@ describe('a copy of another day’s trip', () => {
   const saturdayOnly = {
     trips: [
       { ...FOUR_STOPS.trips[0], service_id: 'saturday' },
-      { trip_id: 'T2', calls: ['A 20:00', 'D 20:30'] },
+      { trip_id: 'T2', stopTimes: ['A 20:00', 'D 20:30'] },
     ],
     files: {
       'calendar_dates.txt': [{ service_id: 'saturday', date: 20270109, exception_type: 1 }],
@@ -325,7 +333,7 @@ test.each([
     const line = await createTestRailway({
       trips: [
         ...oneTrain(['A 10:00', 'D 10:30']).trips,
-        { trip_id: 'T2', calls: ['B 20:00', 'D 20:30'] },
+        { trip_id: 'T2', stopTimes: ['B 20:00', 'D 20:30'] },
       ],
     });
     const entities = [

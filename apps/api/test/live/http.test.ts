@@ -9,7 +9,7 @@ let backend;
 
 beforeAll(async () => {
   const trips = [
-    { trip_id: 'T1', trip_short_name: '1/é', calls: ['A 10:00', 'B/é 10:10', 'C 10:20'] },
+    { trip_id: 'T1', trip_short_name: '1/é', stopTimes: ['A 10:00', 'B/é 10:10', 'C 10:20'] },
   ];
   const env = {
     GTFS_SOURCE: gtfsFolder(gtfsFiles({ trips })),

@@ -107,7 +107,9 @@ describe('twelve minutes into an outage', () => {
       expect(toLastKnownStop(line.rows('09:45', 'A', 'D')[0], freshness)).toEqual(
         line.rows('09:57', 'A', 'D')[0],
       );
-      expect(plain(toLastKnownTrip(line.trip('09:45'), freshness))).toEqual(plain(line.trip('09:57')));
+      expect(plain(toLastKnownTrip(line.trip('09:45'), freshness))).toEqual(
+        plain(line.trip('09:57')),
+      );
     },
   );
 });

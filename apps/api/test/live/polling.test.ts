@@ -139,7 +139,7 @@ test('a new edition reaches the board with the last feed update already applied'
   responses = {};
   const next = firstValueFrom(backend.app.get(LiveService).snapshots$.pipe(skip(1)));
   gtfsFolder(
-    gtfsFiles({ trips: [{ ...FOUR_STOPS.trips[0], calls: ['A 10:03', 'D 10:30'] }] }),
+    gtfsFiles({ trips: [{ ...FOUR_STOPS.trips[0], stopTimes: ['A 10:03', 'D 10:30'] }] }),
     folder,
   );
   await Promise.all([backend.app.get(TimetableService).check(), next]);
@@ -227,7 +227,7 @@ async function pollAt(time, planned) {
 }
 
 test('with one of two feeds down, only its trains age, also across a restart', async () => {
-  const trips = [...FOUR_STOPS.trips, { trip_id: 'T2', calls: ['A 10:05', 'X 10:20'] }];
+  const trips = [...FOUR_STOPS.trips, { trip_id: 'T2', stopTimes: ['A 10:05', 'X 10:20'] }];
   const env = { GTFS_SOURCE: gtfsFolder(gtfsFiles({ trips })), DATA_DIR: makeTempDir() };
   responses['/other'] = feedAt('09:30', [tripUpdate([delayAt(1, 1800)], { tripId: 'T2' })]);
   await startWith(env, '/trips', '/other');

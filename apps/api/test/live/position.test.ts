@@ -17,9 +17,9 @@ const CORNERS = [
   [40.1, -74],
   [40.2, -74],
 ];
-const calls = ['A 10:00', 'B 10:10', 'C 10:20'];
+const stopTimes = ['A 10:00', 'B 10:10', 'C 10:20'];
 const CURVED = {
-  trips: [{ trip_id: 'T1', trip_short_name: '101', shape_id: 'S', calls }],
+  trips: [{ trip_id: 'T1', trip_short_name: '101', shape_id: 'S', stopTimes }],
   files: {
     'shapes.txt': CORNERS.map(([shape_pt_lat, shape_pt_lon], shape_pt_sequence) => ({
       shape_id: 'S',
@@ -115,7 +115,7 @@ test('with no live source and no shape, a Scheduled train is placed on the strai
 });
 
 test('a map gets the corners of each line once', async () => {
-  const express = { trip_id: 'T2', shape_id: 'S', calls: ['A 11:00', 'C 11:15'] };
+  const express = { trip_id: 'T2', shape_id: 'S', stopTimes: ['A 11:00', 'C 11:15'] };
   const { timetable } = await createTestRailway({ ...CURVED, trips: [...CURVED.trips, express] });
   expect(networkShapes(timetable, '2027-01-05')).toEqual([{ lineId: 'R', points: CORNERS }]);
   expect(runPath(timetable, timetable.runsOn('2027-01-05')[1])).toEqual(CORNERS);

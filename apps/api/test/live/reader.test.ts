@@ -53,8 +53,8 @@ function expectValidReplies(line, time) {
   for (const station of ['A', 'B', 'C', 'D', 'X']) {
     const rows = boardReply.parse(line.board(time, station)).departures;
     const gone = departedReply.shape.departures.parse(line.departed(time, station));
-    const calls = [...rows, ...gone].map((row) => `${row.tripId} ${row.seq}`);
-    expect(new Set(calls).size).toBe(calls.length);
+    const stopTimes = [...rows, ...gone].map((row) => `${row.tripId} ${row.seq}`);
+    expect(new Set(stopTimes).size).toBe(stopTimes.length);
   }
   trainsReply.shape.trains.parse(line.trains(time));
   for (const run of line.at(time).liveIndex.runs) {
@@ -63,11 +63,13 @@ function expectValidReplies(line, time) {
     expect(stops.map((stop) => stop.seq)).toEqual(
       [...new Set(stops.map((stop) => stop.seq))].sort((a, b) => a - b),
     );
-    expect(run.calls.filter((stopTime) => stopTime.outcome !== 'unknown' && !stopTime.passed)).toEqual([]);
+    expect(
+      run.stopTimes.filter((stopTime) => stopTime.outcome !== 'unknown' && !stopTime.passed),
+    ).toEqual([]);
   }
 }
 
-const FEED = { trips: [...FOUR_STOPS.trips, { trip_id: 'T2', calls: ['X 10:00', 'D 10:10'] }] };
+const FEED = { trips: [...FOUR_STOPS.trips, { trip_id: 'T2', stopTimes: ['X 10:00', 'D 10:10'] }] };
 
 test('a feed with damaged bytes is refused or gives sound replies', async () => {
   const line = await createTestRailway(FEED);

@@ -91,10 +91,10 @@ describeWithRealData('Metro-North’s recording', () => {
         estimatedAt: expect.any(String),
       });
     }
-    const calls = [...backend.app.get(LiveService).snapshot.liveRuns.values()].flatMap(
-      (run) => run.calls,
+    const stopTimes = [...backend.app.get(LiveService).snapshot.liveRuns.values()].flatMap(
+      (run) => run.stopTimes,
     );
-    expect(calls.filter((stopTime) => stopTime.skipped || !stopTime.listed)).toEqual([]);
+    expect(stopTimes.filter((stopTime) => stopTime.skipped || !stopTime.listed)).toEqual([]);
   });
 
   test('Highbridge Yard is neither a station nor a stop of any train', async () => {
@@ -103,7 +103,7 @@ describeWithRealData('Metro-North’s recording', () => {
     await backend.http.get('/v1/stations/184/departures').expect(404);
     const { liveRuns } = backend.app.get(LiveService).snapshot;
     const passing = [...liveRuns.values()].find((run) =>
-      run.calls.some((c) => c.stationId === '184'),
+      run.stopTimes.some((c) => c.stationId === '184'),
     );
     expect((await tripOf(passing.number)).stops.map((stop) => stop.stationId)).not.toContain('184');
   });

@@ -17,7 +17,11 @@ export const seconds = (time) => ms(time) / 1000;
 export const T1 = { tripId: 'T1', startDate: '20270105' };
 export const FOUR_STOPS = {
   trips: [
-    { trip_id: 'T1', trip_short_name: '101', calls: ['A 10:00', 'B 10:10', 'C 10:20', 'D 10:30'] },
+    {
+      trip_id: 'T1',
+      trip_short_name: '101',
+      stopTimes: ['A 10:00', 'B 10:10', 'C 10:20', 'D 10:30'],
+    },
   ],
 };
 
@@ -74,7 +78,7 @@ export async function createTestRailway(feed = FOUR_STOPS, dialect = undefined) 
     outcomes: (id = '20270105-101') =>
       line.snapshot.liveRuns
         .get(id)
-        .calls.map((stopTime) => `${stopTime.stationId} ${stopTime.outcome}`)
+        .stopTimes.map((stopTime) => `${stopTime.stationId} ${stopTime.outcome}`)
         .join(', '),
   };
   return line;

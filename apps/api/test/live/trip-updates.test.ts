@@ -1,4 +1,7 @@
-import { STOP_SCHEDULE_RELATIONSHIP, TRIP_SCHEDULE_RELATIONSHIP } from '../../src/operators/gtfs/realtime-messages';
+import {
+  STOP_SCHEDULE_RELATIONSHIP,
+  TRIP_SCHEDULE_RELATIONSHIP,
+} from '../../src/operators/gtfs/realtime-messages';
 import { timetableOf } from '../gtfs-files';
 import {
   estimatedTimes,
@@ -14,9 +17,9 @@ import {
 } from './test-railway';
 
 test('a delay carries forward to the next update, never backward, and NO_DATA ends it', async () => {
-  const calls = Array.from({ length: 11 }, (_, at) => `S${at} ${10 + at}:00`);
+  const stopTimes = Array.from({ length: 11 }, (_, at) => `S${at} ${10 + at}:00`);
   const line = await createTestRailway({
-    trips: [{ trip_id: 'T1', trip_short_name: '101', calls }],
+    trips: [{ trip_id: 'T1', trip_short_name: '101', stopTimes }],
   });
   const noData = { stopSequence: 10, scheduleRelationship: STOP_SCHEDULE_RELATIONSHIP.noData };
   line.poll('09:00', [tripUpdate([delayAt(3, 300), delayAt(8, 60), noData])]);
@@ -64,7 +67,9 @@ test('Field case 11: an absent number stays unknown, and a sent 0 means on time'
 
 test('Field case 13: a cancelled train stays, marked, until its time, and is off the map', async () => {
   const line = await createTestRailway();
-  line.poll('10:05', [tripUpdate([], { scheduleRelationship: TRIP_SCHEDULE_RELATIONSHIP.canceled })]);
+  line.poll('10:05', [
+    tripUpdate([], { scheduleRelationship: TRIP_SCHEDULE_RELATIONSHIP.canceled }),
+  ]);
   expect(line.rows('10:05', 'B')).toMatchObject([
     { status: 'Cancelled', scheduledAt: '2027-01-05T10:10:00-05:00' },
   ]);
@@ -88,13 +93,17 @@ test('Field case 13: a cancellation can be undone, and a part of one is not show
 test('a late train that is then cancelled stays in sight of those who wait for it', async () => {
   const line = await createTestRailway();
   line.poll('10:14', [tripUpdate([delayAt(1, 1800)])]);
-  line.poll('10:15', [tripUpdate([], { scheduleRelationship: TRIP_SCHEDULE_RELATIONSHIP.canceled })]);
+  line.poll('10:15', [
+    tripUpdate([], { scheduleRelationship: TRIP_SCHEDULE_RELATIONSHIP.canceled }),
+  ]);
   expect(line.rows('10:20', 'A')).toMatchObject([{ status: 'Cancelled', estimatedAt: null }]);
 });
 
 test('a deleted train is hidden', async () => {
   const line = await createTestRailway();
-  line.poll('09:50', [tripUpdate([], { scheduleRelationship: TRIP_SCHEDULE_RELATIONSHIP.deleted })]);
+  line.poll('09:50', [
+    tripUpdate([], { scheduleRelationship: TRIP_SCHEDULE_RELATIONSHIP.deleted }),
+  ]);
   expect(line.rows('09:50', 'A')).toEqual([]);
   expect(line.at('09:50').findRun('20270105-101')).toBeUndefined();
 });
@@ -144,11 +153,13 @@ test('a duplicated trip is a shifted copy that leaves the original alone', async
 
 test('a replacement’s own list adds and drops stops', async () => {
   const line = await createTestRailway({
-    trips: [...FOUR_STOPS.trips, { trip_id: 'T2', calls: ['X 20:00', 'D 20:10'] }],
+    trips: [...FOUR_STOPS.trips, { trip_id: 'T2', stopTimes: ['X 20:00', 'D 20:10'] }],
   });
   const stops = [departureAt('A', '10:00'), departureAt('X', '10:12'), departureAt('D', '10:33')];
   const numbered = stops.map((stop, at) => ({ ...stop, stopSequence: at + 1 }));
-  line.poll('09:50', [tripUpdate(numbered, { scheduleRelationship: TRIP_SCHEDULE_RELATIONSHIP.replacement })]);
+  line.poll('09:50', [
+    tripUpdate(numbered, { scheduleRelationship: TRIP_SCHEDULE_RELATIONSHIP.replacement }),
+  ]);
   const seen = line
     .trip('09:50')
     .stops.map((stop) => [stop.stationId, stop.official, stop.skipped].join());
@@ -165,7 +176,7 @@ test('a replacement’s own list adds and drops stops', async () => {
 describe('platforms', () => {
   const platform = (stop_id, platform_code) => ({ stop_id, platform_code, parent_station: 'P' });
   const feed = {
-    trips: [{ trip_id: 'T1', trip_short_name: '101', calls: ['X 10:00', 'B 10:10'] }],
+    trips: [{ trip_id: 'T1', trip_short_name: '101', stopTimes: ['X 10:00', 'B 10:10'] }],
     stops: [{ stop_id: 'P', location_type: 1 }, platform('X', '1'), platform('X_4', '4')],
   };
 
@@ -204,9 +215,9 @@ describe('platforms', () => {
 });
 
 test('Field case 17: each visit of a loop keeps its own delay', async () => {
-  const calls = ['A 10:00', 'B 10:10', 'A 10:20', 'C 10:30'];
+  const stopTimes = ['A 10:00', 'B 10:10', 'A 10:20', 'C 10:30'];
   const line = await createTestRailway({
-    trips: [{ trip_id: 'T1', trip_short_name: '101', calls }],
+    trips: [{ trip_id: 'T1', trip_short_name: '101', stopTimes }],
   });
   line.poll('09:50', [tripUpdate([delayAt(1, 0), delayAt(3, 600)])]);
   expect(line.rows('09:50', 'A')).toMatchObject([
@@ -272,12 +283,12 @@ test('what is known of a run outlives a new edition with other ids and sequences
   line.poll('10:03', [
     tripUpdate([departureAt('A', '10:02', railroadStatus('Departed', '9')), delayAt(2, 120)]),
   ]);
-  const calls = FOUR_STOPS.trips[0].calls.map((stopTime, at) => [
+  const stopTimes = FOUR_STOPS.trips[0].stopTimes.map((stopTime, at) => [
     stopTime,
     { stop_sequence: 10 * (at + 1) },
   ]);
   line.timetable = await timetableOf({
-    trips: [{ trip_id: 'new', trip_short_name: '101', calls }],
+    trips: [{ trip_id: 'new', trip_short_name: '101', stopTimes }],
   });
   line.poll('10:04', [tripUpdate([delayAt(20, 120)], { ...T1, tripId: 'new' })]);
   expect(line.trip('10:04').stops.slice(0, 2)).toMatchObject([

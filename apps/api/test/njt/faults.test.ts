@@ -10,7 +10,7 @@ import { fakeRailData, formatRailDataTime, settingsFor } from './raildata-server
 const NAMES = ['New York Penn Station', 'Metropark', 'Trenton'];
 const TIMES = ['10:00', '10:30', '11:00'];
 const FEED = gtfsFiles({
-  trips: [{ trip_id: 1, block_id: '3801', calls: TIMES.map((time, at) => `${at} ${time}`) }],
+  trips: [{ trip_id: 1, block_id: '3801', stopTimes: TIMES.map((time, at) => `${at} ${time}`) }],
   stops: NAMES.map((stop_name, at) => ({ stop_id: `${at}`, stop_name })),
   routes: [{ route_id: 'R', route_short_name: 'NEC' }],
 });

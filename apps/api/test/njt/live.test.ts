@@ -13,8 +13,8 @@ const NAMES = {
 };
 const FEED = gtfsFiles({
   trips: [
-    { trip_id: 1, block_id: '0067', calls: ['NY 10:00', 'TS 10:10', 'MP 10:30', 'TR 11:00'] },
-    { trip_id: 2, block_id: '3801', calls: ['NY 20:00', 'ED 20:30'] },
+    { trip_id: 1, block_id: '0067', stopTimes: ['NY 10:00', 'TS 10:10', 'MP 10:30', 'TR 11:00'] },
+    { trip_id: 2, block_id: '3801', stopTimes: ['NY 20:00', 'ED 20:30'] },
   ],
   stops: Object.entries(NAMES).map(([stop_id, name]) => ({
     stop_id,

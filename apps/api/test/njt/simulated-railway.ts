@@ -7,8 +7,8 @@ const MINUTE = 60_000;
 
 export const isCancelled = ({ number }) => number % 53 === 0;
 /** One train in five runs late, by up to 27 minutes, and loses the time as it goes. */
-const delayOf = ({ number, calls }, index) =>
-  number % 5 === 0 ? ((number % 28) * MINUTE * (index + 1)) / calls.length : 0;
+const delayOf = ({ number, stopTimes }, index) =>
+  number % 5 === 0 ? ((number % 28) * MINUTE * (index + 1)) / stopTimes.length : 0;
 
 /** A `railData` whose trains follow a timetable around the clock's day. */
 export function simulatedRailway(timetable, stationList, clock) {
@@ -17,16 +17,17 @@ export function simulatedRailway(timetable, stationList, clock) {
     .flatMap((date) => timetable.runsOn(date))
     .map((run) => ({
       ...run,
-      calls: run.calls.map((stopTime, index) => ({
+      stopTimes: run.stopTimes.map((stopTime, index) => ({
         ...stopTime,
         run,
         leaves: stopTime.departure + delayOf(run, index),
       })),
     }));
-  for (const run of trains) [run.leaves, run.ends] = [run.calls[0].leaves, run.calls.at(-1).leaves];
+  for (const run of trains)
+    [run.leaves, run.ends] = [run.stopTimes[0].leaves, run.stopTimes.at(-1).leaves];
   const byNumber = groupBy(trains, ({ number }) => number);
   const departures = trains
-    .flatMap(({ calls }) => calls.slice(0, -1))
+    .flatMap(({ stopTimes }) => stopTimes.slice(0, -1))
     .sort((a, b) => a.leaves - b.leaves);
   const byStation = groupBy(departures, ({ stationId }) => stationId);
   const stationIds = new Map(
@@ -40,10 +41,10 @@ export function simulatedRailway(timetable, stationList, clock) {
   return fakeRailData({
     getStationList: () => stationList,
     getVehicleData: () =>
-      trains.filter(isMoving).map(({ number, calls }) => {
+      trains.filter(isMoving).map(({ number, stopTimes }) => {
         const now = clock.now();
 
-        const next = calls.find(({ leaves }) => leaves > now) ?? calls.at(-1);
+        const next = stopTimes.find(({ leaves }) => leaves > now) ?? stopTimes.at(-1);
         return {
           ID: number,
           LAST_MODIFIED: formatRailDataTime(now),
@@ -67,14 +68,17 @@ export function simulatedRailway(timetable, stationList, clock) {
     getTrainStopList({ train }) {
       const run = byNumber
         .get(train.replace(/^0+/, ''))
-        ?.find(({ calls }) => calls.at(-1).leaves > clock.now() - 60 * MINUTE);
+        ?.find(({ stopTimes }) => stopTimes.at(-1).leaves > clock.now() - 60 * MINUTE);
       if (!run) return UNKNOWN_TRAIN;
-      const STOPS = run.calls.map(({ stationId, departure, leaves }, index) => ({
+      const STOPS = run.stopTimes.map(({ stationId, departure, leaves }, index) => ({
         STATIONNAME: names.get(stationId),
         TIME: formatRailDataTime(index === 0 ? departure : leaves),
         DEP_TIME: formatRailDataTime(index === 0 ? leaves : departure),
         DEPARTED:
-          index > 0 && index < run.calls.length - 1 && leaves <= clock.now() && !isCancelled(run)
+          index > 0 &&
+          index < run.stopTimes.length - 1 &&
+          leaves <= clock.now() &&
+          !isCancelled(run)
             ? 'YES'
             : 'NO',
         STOP_STATUS: isCancelled(run) ? 'CANCELLED' : 'OnTime',

@@ -87,9 +87,9 @@ describeWithRealData('A simulated NJ TRANSIT weekday', () => {
     const runs = timetable
       .runsOn(DATE)
       .filter(
-        ({ calls }) =>
-          calls[0].departure > MIDNIGHT + fromHour * HOUR &&
-          calls.at(-1).arrival < MIDNIGHT + (toHour - 0.6) * HOUR,
+        ({ stopTimes }) =>
+          stopTimes[0].departure > MIDNIGHT + fromHour * HOUR &&
+          stopTimes.at(-1).arrival < MIDNIGHT + (toHour - 0.6) * HOUR,
       );
     const isRecorded = (run) => {
       const record = records.get(run.id);
@@ -102,7 +102,7 @@ describeWithRealData('A simulated NJ TRANSIT weekday', () => {
       .flatMap(({ id }) => records.get(id).stops.slice(0, -1));
     return {
       tokens: service.count('getToken'),
-      calls: service.calls.length - service.count('getToken'),
+      requests: service.calls.length - service.count('getToken'),
       runs: runs.length,
       unrecorded: runs.filter((run) => !isRecorded(run)).map(({ id }) => id),
       trackShare: departures.filter(({ track }) => track).length / departures.length,
@@ -119,13 +119,13 @@ describeWithRealData('A simulated NJ TRANSIT weekday', () => {
     expect(day.unrecorded).toEqual([]);
     expect(day.trackShare).toBeGreaterThan(0.99);
     expect(day.tokens).toBeLessThanOrEqual(4);
-    expect(day.calls).toBeLessThan(39_000);
+    expect(day.requests).toBeLessThan(39_000);
   }, 900_000);
 
   test('When calls run short, boards give way and runs are still recorded', async () => {
     const evening = await simulate(21, 24, 36_500);
     expect(evening.unrecorded).toEqual([]);
-    expect(36_500 + evening.calls).toBeLessThan(40_000);
+    expect(36_500 + evening.requests).toBeLessThan(40_000);
     expect(evening.trackShare).toBeLessThan(0.99);
   }, 300_000);
 });

@@ -65,10 +65,12 @@ test('On random railways, a look-up finds what a scan of the whole day does', as
       });
       const [runs, fresh] = [whole.runsOn(DAY), openTimetable(whole.packed)];
       for (const run of runs) expect(fresh.findRun(run.id)).toEqual(run);
-      const scanned = runs.flatMap(({ id, calls }) =>
-        calls
+      const scanned = runs.flatMap(({ id, stopTimes }) =>
+        stopTimes
           .filter(({ stationId, pickUp }) => stationId === 'A' && pickUp)
-          .filter(({ seq }) => calls.some((later) => later.seq > seq && later.stationId === 'B'))
+          .filter(({ seq }) =>
+            stopTimes.some((later) => later.seq > seq && later.stationId === 'B'),
+          )
           .map(({ departure }) => `${departure} ${id}`),
       );
       const found = fresh.day(DAY).departures('A', 'B');

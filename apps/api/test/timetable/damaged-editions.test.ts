@@ -43,7 +43,9 @@ describe('Feed case 18: bad rows', () => {
     const files = gtfsFiles({ trips: tripsOf(2) });
     const source = gtfsFolder({ ...files, [file]: files[file].replace(from, to) });
     const { runsOn, packed } = await loadTimetable({ source });
-    expect(runsOn(DAY).map(({ calls }) => calls.map((it) => it.stopId).join(''))).toEqual(trains);
+    expect(runsOn(DAY).map(({ stopTimes }) => stopTimes.map((it) => it.stopId).join(''))).toEqual(
+      trains,
+    );
     expect(packed.report.warnings[0]).toMatch(`${file} line`);
   });
 

@@ -80,7 +80,7 @@ test('Feed case 15: Metro-North’s notes mark a bus and an early departure, bes
     { mode: 'Rail', peak: true },
     { mode: 'Bus', peak: false },
   ]);
-  expect(runs[0].calls.map(({ details }) => details)).toEqual([
+  expect(runs[0].stopTimes.map(({ details }) => details)).toEqual([
     { plannedTrack: '24', flagStop: false, notes: [], mayLeaveEarly: false },
     { plannedTrack: null, flagStop: false, notes: ['May depart early'], mayLeaveEarly: true },
     { plannedTrack: null, flagStop: true, notes: ['Waits for the game'], mayLeaveEarly: false },
@@ -169,9 +169,12 @@ describe('Feed case 27: clock times in a timetable', () => {
     ['standard', '2026-03-08', '07T23:07-05 07T23:25-05 08T00:07-05 08T06:00-04'],
   ])('The %s dialect on %s', async (dialect, date, expected) => {
     const runs = (await load({ trips }, { dialect })).runsOn(date);
-    const starts = runs.map(({ calls }) => isoInZone(calls[0].departure, 'America/New_York'));
+    const starts = runs.map(({ stopTimes }) =>
+      isoInZone(stopTimes[0].departure, 'America/New_York'),
+    );
     expect(starts.map((iso) => iso.slice(8, 16) + iso.slice(19, 22)).join(' ')).toBe(expected);
-    for (const { calls } of runs) expect(calls[1].arrival - calls[0].departure).toBe(7_200_000);
+    for (const { stopTimes } of runs)
+      expect(stopTimes[1].arrival - stopTimes[0].departure).toBe(7_200_000);
   });
 });
 

@@ -29,7 +29,7 @@ describe('Feed case 5: a through train', () => {
     const [run, ...others] = timetable.runsOn(DAY);
     expect([run.id, run.destination, others]).toEqual(['20270105-101', 'Dogwood', []]);
     expect(stopsOf(run)).toEqual(ALL_STOPS);
-    expect(run.calls[1]).toMatchObject({
+    expect(run.stopTimes[1]).toMatchObject({
       arrival: Date.parse(`${DAY}T08:07-05:00`),
       pickUp: true,
       setDown: true,
@@ -49,7 +49,12 @@ describe('Feed case 5: a through train', () => {
     );
     const [run] = timetable.runsOn(DAY);
     expect(timetable.runsOn(DAY).map(stopsOf)).toEqual([ALL_STOPS]);
-    expect(run.calls.map(({ seq }) => trainLabelsAtStop(run, seq).lineId)).toEqual(['R0', 'R1', 'R2', 'R2']);
+    expect(run.stopTimes.map(({ seq }) => trainLabelsAtStop(run, seq).lineId)).toEqual([
+      'R0',
+      'R1',
+      'R2',
+      'R2',
+    ]);
     expect(timetable.day(DAY).runsWith('number', '102')).toEqual([run]);
     expect(timetable.findRun('20270105-102')).toBe(run);
     expect(currentTrainKey(timetable, '102')).toBe('100');
@@ -84,7 +89,7 @@ describe('Feed case 5: a through train', () => {
       ),
     );
     const [run] = timetable.runsOn(DAY);
-    expect(run.calls[2].arrival).toBe(Date.parse('2027-01-06T00:20-05:00'));
+    expect(run.stopTimes[2].arrival).toBe(Date.parse('2027-01-06T00:20-05:00'));
     expect(run.parts[1]).toMatchObject({ serviceDate: '2027-01-06', firstIndex: 1, lastIndex: 2 });
     expect(timetable.runsOn('2027-01-06')).toEqual([]);
     expect(timetable.findRun('20270106-2')).toBe(run);
@@ -114,7 +119,9 @@ describe('Feed case 5: a through train', () => {
         for (let weekday = 0; weekday < 7; weekday += 1) {
           const stretches = weeks.map((days, at) => (days[weekday] === '1' ? 'ABC'[at] : ' '));
           const runs = timetable.runsOn(shiftDate('2027-01-04', weekday));
-          const served = runs.map(({ calls }) => calls.slice(0, -1).map((it) => it.stationId));
+          const served = runs.map(({ stopTimes }) =>
+            stopTimes.slice(0, -1).map((it) => it.stationId),
+          );
           expect(served.map((ids) => ids.join('')).sort()).toEqual([
             ...(stretches.join('').match(/\w+/g) ?? []),
           ]);

@@ -8,10 +8,10 @@ import { startReadyBackend } from '../live/backend';
 export const DAY = '2027-01-05';
 export const ALL_STOPS = ['A 08:00', 'B 08:10', 'C 08:20', 'D 08:30'];
 
-export const trip = (trip_id, trip_short_name, calls = ALL_STOPS, more = {}) => ({
+export const trip = (trip_id, trip_short_name, stopTimes = ALL_STOPS, more = {}) => ({
   trip_id,
   trip_short_name,
-  calls,
+  stopTimes,
   ...more,
 });
 
@@ -27,7 +27,7 @@ export const load = (feed, options) =>
 
 export const clockTime = (ms) => isoInZone(ms, 'America/New_York').slice(11, 16);
 export const stopsOf = (run) =>
-  run.calls.map(({ stationId, departure }) => `${stationId} ${clockTime(departure)}`);
+  run.stopTimes.map(({ stationId, departure }) => `${stationId} ${clockTime(departure)}`);
 
 const backends = [];
 afterEach(() => Promise.all(backends.splice(0).map((backend) => backend.close())));

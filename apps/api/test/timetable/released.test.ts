@@ -22,7 +22,7 @@ test('An edition stored by 0.2.0 gives the same trains while its source is gone'
       expected.map(({ calls: stopTimes, ...run }) => ({
         ...run,
         number: run.number === run.feedTripId ? '' : run.number,
-        calls: stopTimes,
+        stopTimes,
       })),
     );
   }

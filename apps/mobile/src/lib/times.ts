@@ -25,7 +25,11 @@ export function formatTime(iso: string): string {
 }
 
 /** A time at `station`, with the zone's name when the time shown beside it is in another zone. */
-export function formatTimeAtStation(iso: string, station: Station | undefined, besideIso: string): string {
+export function formatTimeAtStation(
+  iso: string,
+  station: Station | undefined,
+  besideIso: string,
+): string {
   const zone = iso.slice(19) !== besideIso.slice(19) && station?.timeZoneName;
   return zone ? `${formatTime(iso)} ${zone}` : formatTime(iso);
 }
@@ -73,7 +77,9 @@ export function formatDayUnlessToday(iso: string, nowMs: number): string | undef
 
 /** The time, after the date when that is not today's. */
 export function formatDateTime(iso: string, nowMs: number): string {
-  return calendarDaysUntil(iso, nowMs) === 0 ? formatTime(iso) : `${formatDate(iso)}, ${formatTime(iso)}`;
+  return calendarDaysUntil(iso, nowMs) === 0
+    ? formatTime(iso)
+    : `${formatDate(iso)}, ${formatTime(iso)}`;
 }
 
 /** Further off, the time itself says more than a countdown. */

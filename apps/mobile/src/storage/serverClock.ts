@@ -62,7 +62,10 @@ AppState.addEventListener('change', (state) => {
  */
 export function recordServerTime(serverMs: number, { current }: { current: boolean }): boolean {
   const firstEver = restored && !synced;
-  syncState = (current || firstEver ? syncClockToServer : advanceClockToServer)(updateSyncState(), serverMs);
+  syncState = (current || firstEver ? syncClockToServer : advanceClockToServer)(
+    updateSyncState(),
+    serverMs,
+  );
   synced ||= current || firstEver;
   saveServerTime();
   return !current && serverNow() - serverMs > REPLY_LAG_MS;

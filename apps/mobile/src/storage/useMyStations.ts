@@ -70,7 +70,8 @@ function update(edit: (current: MyStations) => Partial<MyStations>): void {
 export function updateStationIds(currentId: (id: string) => string): void {
   const { fromId, toId, favorites } = useMyStations.getState();
   const ids = [fromId, toId, ...favorites.map(({ stationId }) => stationId)];
-  if (ids.some((id) => id && currentId(id) !== id)) update((old) => withCurrentStationIds(old, currentId));
+  if (ids.some((id) => id && currentId(id) !== id))
+    update((old) => withCurrentStationIds(old, currentId));
 }
 
 export function chooseStation(end: TripEnd, stationId: string | undefined): void {

@@ -40,7 +40,9 @@ const searched = (rows, rest) => ({ rows, mode: 'leaveAt', atMs: msAt(0), ...res
 
 const remarks = (rows) => {
   const board = groupBoard(rows, msAt(0));
-  return nextTrainRemarks({ row: board.next, stationIndex: sampleIndex, toId: 'B' }, board).map(({ text }) => text);
+  return nextTrainRemarks({ row: board.next, stationIndex: sampleIndex, toId: 'B' }, board).map(
+    ({ text }) => text,
+  );
 };
 
 test('a connection that leaves now leads the board, and a direct train hours away stays listed', () => {

@@ -96,9 +96,9 @@ test('the focus names the earlier trains that are of no use', () => {
 
 test('a long delay outlasts the feed, and a train that nobody saw leave is only scheduled to have left', () => {
   const old = { outdated: true, feed: 'Timetable' };
-  expect(statusLabel(toLastKnownRow(stopTime({ late: 12, announcement: 'Boarding' }), old)).text).toBe(
-    'Late 12 min',
-  );
+  expect(
+    statusLabel(toLastKnownRow(stopTime({ late: 12, announcement: 'Boarding' }), old)).text,
+  ).toBe('Late 12 min');
   expect(statusLabel(stopTime({ passed: true, late: null })).text).toBe('Scheduled to have left');
   expect(statusLabel(stopTime({ passed: true, late: 7 })).text).toBe('Departed 7 min late');
   expect(statusLabel(stopTime({ skipped: true })).text).toBe('Not stopping here');
@@ -157,7 +157,8 @@ test('offline for 11 minutes, a train 4 minutes late keeps the estimate at both 
 });
 
 test('a row has the operator’s notes in brief', () => {
-  const notes = (facts) => rowLabels({ row: train(facts), stationIndex: sampleIndex }).notes.map(({ text }) => text);
+  const notes = (facts) =>
+    rowLabels({ row: train(facts), stationIndex: sampleIndex }).notes.map(({ text }) => text);
   expect(
     notes({ mode: 'Bus', mayLeaveEarly: true, flagStop: true, peak: false, crowding: 'Heavy' }),
   ).toEqual(['Bus', 'May leave early', 'Flag stop', 'Off-peak', 'Heavy crowding']);

@@ -65,7 +65,10 @@ test('From and To are never the same station', () => {
 
 test('choosing the From station as To keeps From, or turns a whole trip round', () => {
   expect(withChosenStation({ fromId: 'A' }, 'to', 'A')).toEqual({ fromId: 'A' });
-  expect(withChosenStation({ fromId: 'A', toId: 'B' }, 'to', 'A')).toEqual({ fromId: 'B', toId: 'A' });
+  expect(withChosenStation({ fromId: 'A', toId: 'B' }, 'to', 'A')).toEqual({
+    fromId: 'B',
+    toId: 'A',
+  });
   expect(withChosenStation({ fromId: 'A' }, 'to', 'B')).toEqual({ fromId: 'A', toId: 'B' });
 });
 

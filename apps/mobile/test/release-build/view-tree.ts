@@ -12,11 +12,15 @@ export function createViewTree(toAppValue) {
   const all = () => roots.flatMap(flatten);
   const send = (node, event, payload) =>
     dispatch(node.handle, event, toAppValue({ target: node.tag, ...payload }));
-  const clone = (node, props, children) => ({
-    ...node,
-    props: { ...node.props, ...props },
-    children,
-  });
+  /** Like a native shadow node, it shows the app no fields. */
+  function createNode(fields) {
+    const node = toAppValue({});
+    for (const [name, value] of Object.entries(fields))
+      Object.defineProperty(node, name, { value });
+    return node;
+  }
+  const clone = ({ tag, name, handle, props }, changes, children) =>
+    createNode({ tag, name, handle, props: { ...props, ...changes }, children });
 
   /** Nothing is measured: each view is told once that it fills the screen. */
   function layOut() {
@@ -35,13 +39,8 @@ export function createViewTree(toAppValue) {
     unstable_DefaultEventPriority: 0,
     unstable_getCurrentEventPriority: () => 0,
     registerEventHandler: (handler) => (dispatch = handler),
-    createNode: (tag, name, _root, props, handle) => ({
-      tag,
-      name,
-      props: { ...props },
-      handle,
-      children: [],
-    }),
+    createNode: (tag, name, _root, props, handle) =>
+      createNode({ tag, name, props: { ...props }, handle, children: [] }),
     cloneNode: (node) => clone(node, {}, [...node.children]),
     cloneNodeWithNewProps: (node, props) => clone(node, props, [...node.children]),
     cloneNodeWithNewChildren: (node) => clone(node, {}, []),

@@ -110,9 +110,9 @@ describe('the ticket offered for Alder to Birch', () => {
       undefined,
     ],
   ])('%s', (_, tickets, id) => {
-    expect(findTicketToOffer(viewsOf(...tickets), { ...trip, peak: null })?.ticket.operatorTicketId).toBe(
-      id,
-    );
+    expect(
+      findTicketToOffer(viewsOf(...tickets), { ...trip, peak: null })?.ticket.operatorTicketId,
+    ).toBe(id);
   });
 
   test('is off-peak for a train known to be off-peak, or when there is no other', () => {

@@ -16,7 +16,12 @@ import { TicketStore } from '@/features/tickets/storage/ticketStore';
 import { cipher } from '@/platform/cipher';
 import { openDatabase } from '@/platform/database';
 import { keychain } from '@/platform/keychain';
-import { advanceClock, advanceClockToServer, estimateServerTime, syncClockToServer } from '@/lib/clockSync';
+import {
+  advanceClock,
+  advanceClockToServer,
+  estimateServerTime,
+  syncClockToServer,
+} from '@/lib/clockSync';
 import { ACTIVE, ticket } from './samples';
 
 const HOUR = 3_600_000;
@@ -77,7 +82,10 @@ describe('the clock', () => {
     });
     const displayedAt = (ms) =>
       toTicketView(stored(1, ACTIVE), estimateServerTime(syncClockToServer(late, ms)));
-    expect(displayedAt(EIGHT_AM + 3 * HOUR)).toMatchObject({ displayStatus: 'Expired', warning: null });
+    expect(displayedAt(EIGHT_AM + 3 * HOUR)).toMatchObject({
+      displayStatus: 'Expired',
+      warning: null,
+    });
     expect(displayedAt(EIGHT_AM + HOUR)).toMatchObject({ displayStatus: 'Active', warning: null });
   });
 
@@ -98,25 +106,33 @@ describe('the clock', () => {
 
   test('a slow reply does not turn the time back, but a corrected server does', () => {
     expect(estimateServerTime(syncClockToServer(synced, EIGHT_AM - 9000))).toEqual(at(EIGHT_AM));
-    expect(estimateServerTime(syncClockToServer(synced, EIGHT_AM - HOUR))).toEqual(at(EIGHT_AM - HOUR));
+    expect(estimateServerTime(syncClockToServer(synced, EIGHT_AM - HOUR))).toEqual(
+      at(EIGHT_AM - HOUR),
+    );
   });
 });
 
 test('a ticket ends at its expiry or the end of its window, whichever is first', () => {
   const cutShort = stored(1, { ...ACTIVE, expiresAt: '2027-01-06T09:00:00-05:00' });
   expect(toTicketView(cutShort, at(EIGHT_AM + HOUR - 1)).displayStatus).toBe('Active');
-  expect(ticketEndText(toTicketView(cutShort, at(EIGHT_AM + HOUR)), EIGHT_AM)).toBe('Ended today, 09:00');
+  expect(ticketEndText(toTicketView(cutShort, at(EIGHT_AM + HOUR)), EIGHT_AM)).toBe(
+    'Ended today, 09:00',
+  );
   const expiry = Date.parse(ticket(2).expiresAt);
   expect(toTicketView(stored(2), at(expiry - 73 * HOUR)).warning).toBeNull();
   expect(toTicketView(stored(2), at(expiry - 72 * HOUR)).warning).toBe('expiresSoon');
-  expect(ticketEndText(toTicketView(stored(2), at(expiry)), expiry)).toBe('Expired unused today, 08:00');
+  expect(ticketEndText(toTicketView(stored(2), at(expiry)), expiry)).toBe(
+    'Expired unused today, 08:00',
+  );
 });
 
 test('a date in another year gives its year', () => {
   const view = toTicketView(stored(1, { expiresAt: '2028-01-09T08:00:00-05:00' }), at(EIGHT_AM));
   expect(cardCaption(view, EIGHT_AM)).toMatch(/Expires Sun\s9\sJan\s2028$/);
   expect(ticketEndText(view, EIGHT_AM)).toBe('Expires Sun 9 Jan 2028, 08:00');
-  expect(ticketEndText(toTicketView(stored(1), at(EIGHT_AM)), EIGHT_AM)).toBe('Expires Fri 5 Feb, 08:00');
+  expect(ticketEndText(toTicketView(stored(1), at(EIGHT_AM)), EIGHT_AM)).toBe(
+    'Expires Fri 5 Feb, 08:00',
+  );
 });
 
 test('a countdown ticks in seconds, is spoken in words, and reads as days for a pass', () => {

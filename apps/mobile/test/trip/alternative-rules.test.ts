@@ -35,6 +35,8 @@ test('the board and the detail name the same connection in place of a cancelled 
     { wrapper: ({ children }) => createElement(QueryClientProvider, { client }, children) },
   );
   const [board, alternative] = result.current;
-  expect(alternativeTrainAdvice(cancelled, comingRows(board))).toBe('Take the 08:15 instead: 15 min later');
+  expect(alternativeTrainAdvice(cancelled, comingRows(board))).toBe(
+    'Take the 08:15 instead: 15 min later',
+  );
   expect(alternative).toMatchObject({ departure: { connection }, extraMinutes: 15 });
 });

@@ -28,7 +28,9 @@ test.each([
   'It uses tracks 5 and 6.',
   'It leaves Elm from track 5.',
   'It leaves 14th Street from track 3.',
-])('a model may not say: %s', (answer) => expect(answerMatchesFacts(answer, factsWith())).toBe(false));
+])('a model may not say: %s', (answer) =>
+  expect(answerMatchesFacts(answer, factsWith())).toBe(false),
+);
 
 test('a model must tell a hint, and must call it unconfirmed', () => {
   const hint = {

@@ -21,7 +21,9 @@ test('a fitted map shows every station, also when there is only one', () => {
   const nearby = fc.record({ lat: degrees(5).map((lat) => lat + 45), lon: degrees(5) });
   fc.assert(
     fc.property(fc.array(nearby, { minLength: 1 }), (places) =>
-      places.every((place) => inViewport(toScreenPoint(place, fitCamera(places, viewport), viewport))),
+      places.every((place) =>
+        inViewport(toScreenPoint(place, fitCamera(places, viewport), viewport)),
+      ),
     ),
     { seed: 10 },
   );
@@ -32,7 +34,9 @@ test('the rider’s marker stays in view from anywhere, and is a dot only where 
     fc.property(fc.record({ lat: degrees(89), lon: degrees(180) }), (rider) => {
       const point = riderIndicator(rider, camera, viewport);
       expect(inViewport(point)).toBe(true);
-      expect(point.kind).toBe(inViewport(toScreenPoint(rider, camera, viewport)) ? 'dot' : 'pointer');
+      expect(point.kind).toBe(
+        inViewport(toScreenPoint(rider, camera, viewport)) ? 'dot' : 'pointer',
+      );
     }),
     { seed: 10, examples: [[{ lat: 40.5, lon: -74.5 }]] },
   );

@@ -160,7 +160,9 @@ test('the card gives the departure, then the next stop, and says when it has onl
 test('a late arrival is announced and shown as late, though the train leaves there on time', () => {
   const reply = lateIntoWait();
   const pinned = tripLeg(sampleTrip(), ...sampleTrip().stops);
-  expect(legStatusChanges(pinned.announced, reply, legStops(pinned, reply))).toEqual({ delayMin: 8 });
+  expect(legStatusChanges(pinned.announced, reply, legStops(pinned, reply))).toEqual({
+    delayMin: 8,
+  });
   const { labels } = myTrainSummary({
     leg: pinned,
     lastLeg: pinned,

@@ -94,9 +94,9 @@ test('a ride counts once, however many tickets were activated for it', () => {
           ...minutes.map((minute, id) => ticket(`${id}`, minute)),
           ...(onBoard ? [tracked] : []),
         ];
-        expect(completedRidesOf(entries, sampleIndex).map(({ entryIds }) => entryIds.length)).toEqual([
-          entries.length,
-        ]);
+        expect(
+          completedRidesOf(entries, sampleIndex).map(({ entryIds }) => entryIds.length),
+        ).toEqual([entries.length]);
       },
     ),
     { seed: 3 },

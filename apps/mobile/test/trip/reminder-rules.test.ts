@@ -1,5 +1,9 @@
 import fc from 'fast-check';
-import { reminderBlocker, reminderDueMs, reminderChange } from '@/features/reminders/model/reminder';
+import {
+  reminderBlocker,
+  reminderDueMs,
+  reminderChange,
+} from '@/features/reminders/model/reminder';
 import { at, msAt } from '../departures/samples';
 import { cancelledTrip, sampleStations, sampleTrip } from './helpers';
 

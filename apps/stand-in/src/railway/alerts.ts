@@ -47,9 +47,9 @@ function plannedAlerts(now: number): FeedEntity[] {
 
 function disruptionAlerts(run: SimulatedRun, now: number): FeedEntity[] {
   const { planned, stops, cancelled } = run;
-  const { number, serviceDate, destination, routeId, calls } = planned;
+  const { number, serviceDate, destination, routeId, stopTimes } = planned;
   const next = stops.find(({ plan, departure }) => plan && departure > now);
-  if (!next || calls[0]!.departure > now + 45 * MINUTE) return [];
+  if (!next || stopTimes[0]!.departure > now + 45 * MINUTE) return [];
   const lateMin = Math.floor((next.departure - next.plan!.departure) / MINUTE);
   if (!cancelled && lateMin < NOTABLE_DELAY_MIN) return [];
   return [

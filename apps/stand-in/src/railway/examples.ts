@@ -39,7 +39,8 @@ export function findExampleRuns(runs: SimulatedRun[], now: number): ExampleRuns 
       ({ train: { route, stopChangeAt, routeStops }, planned }) =>
         route.id === routeId &&
         stopChangeAt === route.stations[INNER_STOP_INDEX]!.id &&
-        planned.calls[0]!.departure + (routeStops[index]!.minute - routeStops[0]!.minute) * MINUTE >
+        planned.stopTimes[0]!.departure +
+          (routeStops[index]!.minute - routeStops[0]!.minute) * MINUTE >
           now + MIN_LEAD_MS,
     );
     return run && exampleAt(run, run.train.route.stations[index]!.id);
@@ -85,12 +86,12 @@ export function findConnectionExample(
   for (let hours = 1; hours <= 6; hours += 1) {
     const runs = railway.runsInFeedAt(now + hours * 60 * MINUTE).filter((run) => !run.cancelled);
     for (const run of runs) {
-      if (!run.train.outbound || run.planned.calls[0]!.departure < now + 10 * MINUTE) continue;
+      if (!run.train.outbound || run.planned.stopTimes[0]!.departure < now + 10 * MINUTE) continue;
       const onward = runs.find(
         ({ train }) => train.number === TIMED_TRANSFERS.get(run.train.number),
       );
       const stop = run.stops.find(({ stationId }) => stationId === TRANSFER_STATION.id);
-      if (!onward || !stop || stop.skipped || stop.arrival > onward.planned.calls[0]!.departure)
+      if (!onward || !stop || stop.skipped || stop.arrival > onward.planned.stopTimes[0]!.departure)
         continue;
       return {
         ...exampleAt(run, stop.stationId),

@@ -76,7 +76,8 @@ export function tripDescriptorOf({ planned, extra, cancelled }: SimulatedRun): F
     tripId: planned.number,
     routeId: planned.routeId,
     startDate: planned.serviceDate.replaceAll('-', ''),
-    scheduleRelationship: TRIP_SCHEDULE_RELATIONSHIP[cancelled ? 'canceled' : extra ? 'new' : 'scheduled'],
+    scheduleRelationship:
+      TRIP_SCHEDULE_RELATIONSHIP[cancelled ? 'canceled' : extra ? 'new' : 'scheduled'],
   };
 }
 

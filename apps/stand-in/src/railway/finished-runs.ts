@@ -30,7 +30,11 @@ function toStopTime({
 }
 
 function toRun({ planned, cancelled, stops }: SimulatedRun): Run {
-  return { ...unreportedRun({ ...planned, calls: [] }), cancelled, calls: stops.map(toStopTime) };
+  return {
+    ...unreportedRun({ ...planned, stopTimes: [] }),
+    cancelled,
+    stopTimes: stops.map(toStopTime),
+  };
 }
 
 /** Finished runs as the backend would hold them, had it been watching the feed. */

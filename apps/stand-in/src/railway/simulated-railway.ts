@@ -34,9 +34,10 @@ export class SimulatedRailway {
   /** The runs in the live feed, earliest first. */
   runsInFeedAt(now: number): SimulatedRun[] {
     const near = this.runsAround(now).filter(
-      ({ id, calls }) =>
+      ({ id, stopTimes }) =>
         this.overrides.has(id) ||
-        (calls[0]!.departure < now + FEED_AHEAD_MS && calls[0]!.departure > now - DAY_MS / 4),
+        (stopTimes[0]!.departure < now + FEED_AHEAD_MS &&
+          stopTimes[0]!.departure > now - DAY_MS / 4),
     );
     const extras = near.flatMap((planned) => extraRunAfter(planned) ?? []);
     return [
@@ -99,7 +100,7 @@ export class SimulatedRailway {
     const run = this.requireRun(tripId, now);
     if (
       stationId !== undefined &&
-      !run.calls.some((stopTime) => stopTime.stationId === stationId)
+      !run.stopTimes.some((stopTime) => stopTime.stationId === stationId)
     ) {
       throw new HttpError(404, 'unknown_station', `Train ${run.number} does not stop there.`);
     }
@@ -110,7 +111,7 @@ export class SimulatedRailway {
   /** Skips a station and every later one, or takes that back. */
   skipOnward(tripId: string, now: number, stationId: string, skipped: boolean): void {
     const skips = (this.overridesFor(tripId, now, stationId).skips ??= {});
-    const ids = this.requireRun(tripId, now).calls.map((stopTime) => stopTime.stationId);
+    const ids = this.requireRun(tripId, now).stopTimes.map((stopTime) => stopTime.stationId);
     for (const id of ids.slice(ids.indexOf(stationId))) skips[id] = skipped;
   }
 

@@ -96,11 +96,11 @@ export function simulateRun(
       : null;
   const delayMs = delayOf(planned);
   const delayedFrom = Math.floor(random('onset') ** 2 * routeStops.length);
-  const startsAt = planned.calls[0]!.departure - routeStops[0]!.minute * MINUTE;
+  const startsAt = planned.stopTimes[0]!.departure - routeStops[0]!.minute * MINUTE;
 
   const stops = routeStops.flatMap(
     ({ station: { id: stationId }, minute }, index): SimulatedStop[] => {
-      const plan = planned.calls.find((stopTime) => stopTime.stationId === stationId) ?? null;
+      const plan = planned.stopTimes.find((stopTime) => stopTime.stationId === stationId) ?? null;
       if (!plan && stationId !== changedStationId) return [];
       const scheduledAt = startsAt + minute * MINUTE;
       let departure = scheduledAt + (index >= delayedFrom ? delayMs : 0);
@@ -135,14 +135,14 @@ const EXTRA_AFTER_MS = 38 * MINUTE;
 
 /** Now and then a relief train, which is in no timetable, follows a local. */
 export function extraRunAfter(planned: ScheduledRun): ScheduledRun | null {
-  const { number, serviceDate, calls } = planned;
+  const { number, serviceDate, stopTimes } = planned;
   const { route, outbound, weekdaysOnly } = TRAINS.get(number)!;
   const eligible = route.id === 'LAK' && outbound && !weekdaysOnly;
   if (!eligible || seededRandom('extra', number, serviceDate) >= 0.3) return null;
   return {
     ...planned,
     number: `X${number}`,
-    calls: calls.map((stopTime) => ({
+    stopTimes: stopTimes.map((stopTime) => ({
       ...stopTime,
       arrival: stopTime.arrival + EXTRA_AFTER_MS,
       departure: stopTime.departure + EXTRA_AFTER_MS,

@@ -14,7 +14,12 @@ const train = (leaves, arrives, more = {}) => ({
   ...more,
 });
 const MAY_SKIP = { hints: [{ stationId: 'birch', kind: 'MaySkip' }] };
-const AT_RISK_CASES = [{ status: 'Cancelled' }, { skipped: true }, { arrivalSkipped: true }, MAY_SKIP];
+const AT_RISK_CASES = [
+  { status: 'Cancelled' },
+  { skipped: true },
+  { arrivalSkipped: true },
+  MAY_SKIP,
+];
 
 test('a hint is strong from a confidence of 0.5', () => {
   expect([0.49, 0.5].map((confidence) => isStrongHint({ confidence }))).toEqual([false, true]);
@@ -28,13 +33,19 @@ test.each(AT_RISK_CASES)('a train with %j is in doubt, and is never the alternat
     train('08:20', '08:55'),
   ];
   expect(trains.map(isAtRisk)).toEqual([false, true, true, false]);
-  expect(findAlternativeDeparture(trains[1], trains)).toEqual({ departure: trains[3], extraMinutes: 25 });
+  expect(findAlternativeDeparture(trains[1], trains)).toEqual({
+    departure: trains[3],
+    extraMinutes: 25,
+  });
   expect(findAlternativeDeparture(trains[1], trains.slice(0, 3))).toBeUndefined();
 });
 
 test('an earlier train that runs late can be the next one, and a faster one costs nothing', () => {
   const late = train('07:50', '08:25', { estimatedAt: at('08:05') });
-  const found = findAlternativeDeparture(train('08:00', '08:30', MAY_SKIP), [train('08:10', '08:40'), late]);
+  const found = findAlternativeDeparture(train('08:00', '08:30', MAY_SKIP), [
+    train('08:10', '08:40'),
+    late,
+  ]);
   expect(found).toEqual({ departure: late, extraMinutes: 0 });
 });
 

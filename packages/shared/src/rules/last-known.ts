@@ -78,7 +78,10 @@ export function toLastKnownAlert(alert: ServiceAlert, freshness: Freshness): Ser
 }
 
 /** The time to print beside a status. A feed that merely lags is said once, for the whole screen. */
-export function lastKnownTimeToShow({ lastKnownAt }: Provenance, reply: Freshness): string | undefined {
+export function lastKnownTimeToShow(
+  { lastKnownAt }: Provenance,
+  reply: Freshness,
+): string | undefined {
   const merelyLags =
     reply.feed === 'Delayed' && Date.parse(lastKnownAt ?? '') === Date.parse(reply.updatedAt ?? '');
   return merelyLags ? undefined : lastKnownAt;

@@ -18,7 +18,10 @@ export function minutesLate(scheduledMs: number, estimatedMs: number | null): nu
 }
 
 /** The one place that decides what a train's status and delay are, for every screen. */
-export function computeTrainStatus(facts: TrainStatusInput): { status: TrainStatus; delayMin: number } {
+export function computeTrainStatus(facts: TrainStatusInput): {
+  status: TrainStatus;
+  delayMin: number;
+} {
   if (facts.cancelled) return { status: 'Cancelled', delayMin: 0 };
   const delayMin = minutesLate(facts.scheduledMs, facts.estimatedMs);
   if (facts.departed) return { status: 'Departed', delayMin };

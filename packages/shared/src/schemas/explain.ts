@@ -2,7 +2,13 @@ import { z } from 'zod';
 import { freshness, trainStatus } from './departures';
 import { hintKind, hintReason } from './history';
 
-export const TRIP_FACTS_LIMITS = { stops: 120, hints: 20, alerts: 5, name: 100, alert: 300 } as const;
+export const TRIP_FACTS_LIMITS = {
+  stops: 120,
+  hints: 20,
+  alerts: 5,
+  name: 100,
+  alert: 300,
+} as const;
 
 const name = z.string().max(TRIP_FACTS_LIMITS.name);
 const count = z.int().min(0).max(10_000);

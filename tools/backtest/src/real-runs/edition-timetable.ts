@@ -29,7 +29,7 @@ export function scheduledStopOf({ station, listed, served }: PairedStop): Schedu
 }
 
 export function scheduledRunOf({ date, train, line, stops }: PairedRun): ScheduledRun {
-  const calls = stops.filter(({ listed }) => listed).map(scheduledStopOf);
+  const stopTimes = stops.filter(({ listed }) => listed).map(scheduledStopOf);
   return {
     id: runId(date, train),
     serviceDate: date,
@@ -38,9 +38,9 @@ export function scheduledRunOf({ date, train, line, stops }: PairedRun): Schedul
     routeId: line,
     directionId: null,
     lineId: line,
-    destination: calls.at(-1)!.stationId,
+    destination: stopTimes.at(-1)!.stationId,
     shapeId: null,
-    calls,
+    stopTimes,
   };
 }
 

@@ -32,16 +32,16 @@ class RunInProgress {
 
   constructor(private readonly source: PairedRun) {
     this.run = unreportedRun(scheduledRunOf(source));
-    this.endsAt = Math.max(source.stops.at(-1)!.knownAt, this.run.calls.at(-1)!.departure);
+    this.endsAt = Math.max(source.stops.at(-1)!.knownAt, this.run.stopTimes.at(-1)!.departure);
   }
 
   advanceTo(now: number): void {
     const { source, passed } = this;
     while ((source.stops[passed.length]?.knownAt ?? Infinity) <= now) {
       const stop = source.stops[passed.length]!;
-      const ahead = this.run.calls.slice(passed.length + (stop.listed ? 1 : 0));
+      const ahead = this.run.stopTimes.slice(passed.length + (stop.listed ? 1 : 0));
       passed.push(passedStopOf(stop));
-      this.run = { ...this.run, calls: passed.concat(ahead) };
+      this.run = { ...this.run, stopTimes: passed.concat(ahead) };
     }
   }
 }

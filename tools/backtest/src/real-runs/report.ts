@@ -75,7 +75,11 @@ function reportTracks(records: RunRecord[]): void {
   const shown = predictionsOf(records, 'Track');
   const { stops } = byRule.total();
   console.table({
-    'Predictions shown': trackScoreRow({ stops, predicted: shown.length, right: countRight(shown) }),
+    'Predictions shown': trackScoreRow({
+      stops,
+      predicted: shown.length,
+      right: countRight(shown),
+    }),
     'The rule, with none withheld': trackScoreRow(byRule.total()),
     'The planned track': trackScoreRow({
       stops,

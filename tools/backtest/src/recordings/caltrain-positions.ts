@@ -27,10 +27,12 @@ export interface PositionErrors {
 }
 
 /** The baseline: where the timetable alone puts a train, on straight lines between stations. */
-function byTimetable(timetable: Timetable, { calls }: ScheduledRun, now: number): Point {
-  const next = calls.findIndex((stopTime) => stopTime.arrival > now);
+function byTimetable(timetable: Timetable, { stopTimes }: ScheduledRun, now: number): Point {
+  const next = stopTimes.findIndex((stopTime) => stopTime.arrival > now);
   const [from, to] =
-    next < 0 ? [calls.at(-1)!, calls.at(-1)!] : [calls[next - 1] ?? calls[0]!, calls[next]!];
+    next < 0
+      ? [stopTimes.at(-1)!, stopTimes.at(-1)!]
+      : [stopTimes[next - 1] ?? stopTimes[0]!, stopTimes[next]!];
   const share = (now - from.departure) / Math.max(1, to.arrival - from.departure);
   const ends = [from, to].map(({ stationId }) => stationsById(timetable).get(stationId)!);
   return pointAlongPath(ends, Math.min(1, Math.max(0, share)));
@@ -64,7 +66,7 @@ export async function scorePositions(
       const { run, stopId, at } = sample;
       const vehicle = {
         trip: { tripId: run.feedTripId, startDate: run.serviceDate.replaceAll('-', '') },
-        currentStopSequence: run.calls.find((stopTime) => stopTime.stopId === stopId)?.seq,
+        currentStopSequence: run.stopTimes.find((stopTime) => stopTime.stopId === stopId)?.seq,
       };
       const fix = known &&
         given === 'earlier fixes' && {

@@ -59,8 +59,8 @@ export class StopChangeBacktest {
     }));
     const actuals = new Map(newer.runsOn(ACTUAL_DATE).map((run) => [run.number, run]));
     const origin = serviceDayOrigin(OFFICIAL_DATE, official.timeZone);
-    const inHours = ({ calls }: ScheduledRun): boolean => {
-      const hour = (calls[0]!.departure - origin) / HOUR_MS;
+    const inHours = ({ stopTimes }: ScheduledRun): boolean => {
+      const hour = (stopTimes[0]!.departure - origin) / HOUR_MS;
       return hour >= hours.from && hour < hours.until;
     };
     const trains = official
@@ -86,7 +86,10 @@ export class StopChangeBacktest {
           const shift = Date.parse(OFFICIAL_DATE) - Date.parse(ACTUAL_DATE) + delay;
           return {
             plan,
-            stops: actual.calls.map((stopTime) => ({ ...stopTime, at: stopTime.departure + shift })),
+            stops: actual.stopTimes.map((stopTime) => ({
+              ...stopTime,
+              at: stopTime.departure + shift,
+            })),
           };
         });
       const times = simulatedRuns.flatMap(({ stops }) => [stops[0]!.at, stops.at(-1)!.at]);

@@ -56,12 +56,17 @@ export class Replay {
   private onPlayedDay(run: Run): Run {
     const serviceDate = shiftDate(run.serviceDate, this.daysPlayed);
     const shiftMs = this.daysPlayed * DAY_MS;
-    const calls = run.calls.map((stopTime) => ({
+    const stopTimes = run.stopTimes.map((stopTime) => ({
       ...stopTime,
       departure: stopTime.departure + shiftMs,
       liveArrival: stopTime.liveArrival && stopTime.liveArrival + shiftMs,
       liveDeparture: stopTime.liveDeparture && stopTime.liveDeparture + shiftMs,
     }));
-    return { ...run, serviceDate, id: runIdOfTrain(serviceDate, trainKey(run.id)), calls };
+    return {
+      ...run,
+      serviceDate,
+      id: runIdOfTrain(serviceDate, trainKey(run.id)),
+      stopTimes,
+    };
   }
 }

@@ -34,9 +34,9 @@ const seconds = (ms: number): number => Math.floor(ms / 1000);
 /** The official stops that a run skips, each at the time of the next stop that it makes. */
 function skipsOf({ plan, stops }: SimulatedRun): SimulatedRun['stops'] {
   const made = new Map(stops.map((stop) => [stop.stationId, stop.at]));
-  return plan.calls.flatMap(({ stopId, stationId }, index) => {
+  return plan.stopTimes.flatMap(({ stopId, stationId }, index) => {
     if (made.has(stationId)) return [];
-    const next = plan.calls.slice(index).find((stopTime) => made.has(stopTime.stationId));
+    const next = plan.stopTimes.slice(index).find((stopTime) => made.has(stopTime.stationId));
     return { stopId, stationId, at: next ? made.get(next.stationId)! - 1 : stops.at(-1)!.at + 1 };
   });
 }

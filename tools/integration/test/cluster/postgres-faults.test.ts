@@ -11,7 +11,7 @@ import { errorCodeOf, dataOf } from '@rail/stand-in/test/ticket-harness';
 
 const NOW = '2027-01-06T09:55:00-05:00';
 const TIMETABLE = gtfsFiles({
-  trips: [{ trip_id: 1, block_id: '3801', calls: ['NY 10:00', 'TR 11:00'] }],
+  trips: [{ trip_id: 1, block_id: '3801', stopTimes: ['NY 10:00', 'TR 11:00'] }],
   stops: [{ stop_id: 'NY', stop_name: 'NEW YORK PENN STATION' }],
   routes: [{ route_id: 'R', route_short_name: 'NEC' }],
 });
@@ -77,15 +77,15 @@ describeWithPostgres('NJ TRANSIT on several backends', () => {
     await first.app.get(Poller).pollNow();
     const second = await start();
     await retryUntilPasses(async () => expect(await track(second)).toBe('7'));
-    const calls = service.calls.length;
+    const requests = service.calls.length;
 
     await backends.shift().close();
     await expectHealth(second, { role: 'poller' });
     await second.app.get(Poller).pollNow();
-    expect([await track(second), service.calls.length]).toEqual(['7', calls]);
+    expect([await track(second), service.calls.length]).toEqual(['7', requests]);
     clock.advance(60_000);
     await second.app.get(Poller).pollNow();
-    expect(service.calls.length).toBeGreaterThan(calls);
+    expect(service.calls.length).toBeGreaterThan(requests);
     expect(service.count('getToken')).toBe(1);
   });
 

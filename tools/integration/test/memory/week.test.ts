@@ -19,7 +19,7 @@ const HALF_HOUR_MS = 1_800_000;
 const trips = Array.from({ length: 48 }, (_, train) => ({
   trip_id: `T${train}`,
   trip_short_name: train,
-  calls: STATIONS.map((id, at) => {
+  stopTimes: STATIONS.map((id, at) => {
     const minutes = train * 30 + at * 10;
     return `${id} ${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
   }),

@@ -3,7 +3,11 @@ import type { OnApplicationShutdown } from '@nestjs/common';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { HttpError } from '../http/http-error';
 import { errorFields, type Log, type LogFields } from '../log';
-import { DatabaseConnectionError, type DatabaseConnection, type DrizzleDatabase } from './connections';
+import {
+  DatabaseConnectionError,
+  type DatabaseConnection,
+  type DrizzleDatabase,
+} from './connections';
 
 const RETRY_MS = 5000;
 

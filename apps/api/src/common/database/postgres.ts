@@ -2,7 +2,13 @@ import { sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { Client, Pool, type ClientConfig } from 'pg';
-import { DatabaseConnectionError, MIGRATION_CONFIG, DRIZZLE_CASING, type DatabaseConnection, type DrizzleDatabase } from './connections';
+import {
+  DatabaseConnectionError,
+  MIGRATION_CONFIG,
+  DRIZZLE_CASING,
+  type DatabaseConnection,
+  type DrizzleDatabase,
+} from './connections';
 
 const LIMITS = { connectionTimeoutMillis: 3000, query_timeout: 5000 };
 const MIGRATION_TIMEOUT_MS = 60_000;
@@ -47,7 +53,10 @@ export async function openPostgresSession(
     const permanent = isPermanent(error);
     const what = permanent ? 'refused DATABASE_URL' : 'cannot be reached';
     const where = `PostgreSQL at ${client.host}:${client.port}`;
-    throw new DatabaseConnectionError(`${where} ${what}: ${error.message || error.code}.`, permanent);
+    throw new DatabaseConnectionError(
+      `${where} ${what}: ${error.message || error.code}.`,
+      permanent,
+    );
   });
   return { client, sql: drizzle(client, DRIZZLE_CASING) };
 }
@@ -82,7 +91,10 @@ export async function connectPostgres(connectionString: string): Promise<Databas
   } catch (error) {
     const { code, message } = Object((error as Error).cause);
     if (code !== NOT_PERMITTED) throw error;
-    throw new DatabaseConnectionError(`The user in DATABASE_URL may not make tables: ${message}.`, true);
+    throw new DatabaseConnectionError(
+      `The user in DATABASE_URL may not make tables: ${message}.`,
+      true,
+    );
   } finally {
     // Ending the session frees the lock.
     void client.end();

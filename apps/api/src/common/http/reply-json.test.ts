@@ -12,7 +12,9 @@ test('a reply reads as JSON.stringify would write it, with shared rows or withou
   });
   fc.assert(
     fc.property(reply, (data) => {
-      expect([stringifyReply(data), stringifyReply(data)]).toEqual(Array(2).fill(JSON.stringify({ data })));
+      expect([stringifyReply(data), stringifyReply(data)]).toEqual(
+        Array(2).fill(JSON.stringify({ data })),
+      );
     }),
     { seed: 1 },
   );

@@ -39,8 +39,8 @@ export function activePeriodOverlaps(period: ActivePeriod, from: number, until: 
   return start <= until && from < end;
 }
 
-function overlapsRun(period: ActivePeriod, { calls }: ScheduledRun): boolean {
-  return activePeriodOverlaps(period, calls[0]!.departure, calls.at(-1)!.arrival);
+function overlapsRun(period: ActivePeriod, { stopTimes }: ScheduledRun): boolean {
+  return activePeriodOverlaps(period, stopTimes[0]!.departure, stopTimes.at(-1)!.arrival);
 }
 
 /** A trip with no date means its run on each day of a stated period, or else the nearest. */
@@ -128,7 +128,9 @@ export function resolveAlerts(snapshot: Snapshot, reports: AlertReport[], now: n
     const unended = periods.filter((period) => activePeriodOverlaps(period, now, Infinity));
     const selectors = (scopes.length > 0 ? scopes : [{}])
       .filter((given) => !isOtherAgency(given))
-      .flatMap((given) => resolveSelector(snapshot, given, unended.slice(0, LOOK_AHEAD_DAYS + 1), now));
+      .flatMap((given) =>
+        resolveSelector(snapshot, given, unended.slice(0, LOOK_AHEAD_DAYS + 1), now),
+      );
     return selectors.length > 0 && unended.length > 0
       ? { ...report, selectors, periods: unended }
       : [];
@@ -136,13 +138,15 @@ export function resolveAlerts(snapshot: Snapshot, reports: AlertReport[], now: n
 }
 
 /** By run id. Only an alert that names a train cancels it: one for a whole line is too often loose. */
-export const alertClosuresByRun = weakMemoize((alerts: readonly Alert[]): Map<string, AlertClosure[]> => {
-  const closures = alerts
-    .filter((alert) => alert.noService)
-    .flatMap(({ selectors, seenAt, text }) =>
-      selectors.flatMap(({ run, stationId }) =>
-        run ? { run, stationId, seenAt, reason: text.split('\n', 1)[0]! } : [],
-      ),
-    );
-  return groupBy(closures, ({ run }) => run.id);
-});
+export const alertClosuresByRun = weakMemoize(
+  (alerts: readonly Alert[]): Map<string, AlertClosure[]> => {
+    const closures = alerts
+      .filter((alert) => alert.noService)
+      .flatMap(({ selectors, seenAt, text }) =>
+        selectors.flatMap(({ run, stationId }) =>
+          run ? { run, stationId, seenAt, reason: text.split('\n', 1)[0]! } : [],
+        ),
+      );
+    return groupBy(closures, ({ run }) => run.id);
+  },
+);

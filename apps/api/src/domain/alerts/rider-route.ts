@@ -26,12 +26,12 @@ interface Ride {
 function toSections(rides: Ride[]): RouteSection[] {
   const sections = new Map<string, RouteSection>();
   for (const { run, first, last } of rides) {
-    const stops = run.calls.slice(first, last + 1);
+    const stops = run.stopTimes.slice(first, last + 1);
     const path = stops.map(({ stationId }) => stationId);
     for (const { stationId, seq } of stops) {
       const { lineId, directionId } = trainLabelsAtStop(
         run,
-        Math.min(seq, run.calls[Math.max(first, last - 1)]!.seq),
+        Math.min(seq, run.stopTimes[Math.max(first, last - 1)]!.seq),
       );
       const key = `${directionId} ${lineId}`;
       if (!sections.has(key))
@@ -45,17 +45,17 @@ function toSections(rides: Ride[]): RouteSection[] {
 }
 
 export function routeSectionsOfRun(run: ScheduledRun): RouteSection[] {
-  return toSections([{ run, first: 0, last: run.calls.length - 1 }]);
+  return toSections([{ run, first: 0, last: run.stopTimes.length - 1 }]);
 }
 
 /** Whether a run, boarded at the stop at `index`, takes a rider further along a section of a route. */
 export function servesSection(route: RouteSection[], run: ScheduledRun, index: number): boolean {
-  const boarding = run.calls[index]!;
+  const boarding = run.stopTimes[index]!;
   const goesAlong = (path: string[]): boolean => {
     const start = path.indexOf(boarding.stationId);
     return (
       start >= 0 &&
-      run.calls
+      run.stopTimes
         .slice(index + 1)
         .some(({ stationId, setDown }) => setDown && path.includes(stationId, start + 1))
     );
@@ -72,11 +72,11 @@ function ridesBetween(ridesFrom: (stationId: string) => Ride[], from: string, to
   const seen = new Set([from]);
   /** For each number of trains, the rides to the stations that it first reaches. */
   const rounds: Ride[][] = [];
-  const endOf = ({ run, last }: Ride): string => run.calls[last]!.stationId;
+  const endOf = ({ run, last }: Ride): string => run.stopTimes[last]!.stationId;
   for (let starts = [from]; !seen.has(to) && rounds.length < MAX_TRAINS;) {
     const rides: Ride[] = [];
     for (const { run, first } of starts.flatMap(ridesFrom)) {
-      run.calls.forEach(({ stationId, setDown }, last) => {
+      run.stopTimes.forEach(({ stationId, setDown }, last) => {
         if (last > first && setDown && !seen.has(stationId)) rides.push({ run, first, last });
       });
     }
@@ -87,15 +87,17 @@ function ridesBetween(ridesFrom: (stationId: string) => Ride[], from: string, to
   let ends = new Set([to]);
   return rounds.reverse().flatMap((rides) => {
     const used = rides.filter((ride) => ends.has(endOf(ride)));
-    ends = new Set(used.map(({ run, first }) => run.calls[first]!.stationId));
+    ends = new Set(used.map(({ run, first }) => run.stopTimes[first]!.stationId));
     return used;
   });
 }
 
-const stoppingPattern = weakMemoize(({ lineId, directionId, calls }: ScheduledRun) =>
-  [lineId, directionId, ...calls.filter(isPassengerStop).map(({ stationId }) => stationId)].join(
-    '\n',
-  ),
+const stoppingPattern = weakMemoize(({ lineId, directionId, stopTimes }: ScheduledRun) =>
+  [
+    lineId,
+    directionId,
+    ...stopTimes.filter(isPassengerStop).map(({ stationId }) => stationId),
+  ].join('\n'),
 );
 
 interface Caches {

@@ -62,12 +62,12 @@ export class BoardContext {
     const { now } = this;
     if (stopTime.passed) return true;
     if (expectedDeparture(stopTime) >= now) return false;
-    const index = run.calls.indexOf(stopTime);
+    const index = run.stopTimes.indexOf(stopTime);
     return isStale(lastReportedAt(run) ?? 0, now)
-      ? run.calls
+      ? run.stopTimes
           .slice(0, index)
           .every((earlier) => earlier.passed || expectedDeparture(earlier) < now)
-      : index < countPassedStops(run.calls, now - DELAYED_AFTER_MS, now);
+      : index < countPassedStops(run.stopTimes, now - DELAYED_AFTER_MS, now);
   }
 
   currentRun(plan: ScheduledRun): Run {

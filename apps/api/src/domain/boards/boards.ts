@@ -85,12 +85,12 @@ function withCurrentRun(
 }
 
 function hasLeft(context: BoardContext, { run, index }: RunDeparture<Run>): boolean {
-  return context.hasLeft(run, run.calls[index]!);
+  return context.hasLeft(run, run.stopTimes[index]!);
 }
 
 /** A row that left the board in an outage is not listed as departed. A cancelled one is listed as such. */
 function isOver(context: BoardContext, runDeparture: RunDeparture<Run>): boolean {
-  const { passed, cancelled, skipped } = runDeparture.run.calls[runDeparture.index]!;
+  const { passed, cancelled, skipped } = runDeparture.run.stopTimes[runDeparture.index]!;
   return passed || ((cancelled || skipped) && hasLeft(context, runDeparture));
 }
 
@@ -130,7 +130,7 @@ export function buildRecentlyDeparted(context: BoardContext, from: Station): Dep
   const { now, timetable } = context;
   const since = now - DEPARTED_SPAN_MS;
   const leftAt = ({ run, index }: RunDeparture<Run>): number =>
-    expectedDeparture(run.calls[index]!);
+    expectedDeparture(run.stopTimes[index]!);
   const planned = scheduledDepartures(context, { from }, serviceDatesAround(timetable, since), [
     since,
     now,

@@ -30,7 +30,7 @@ export function buildPossibleStops(
   const { now, predictions } = context;
   const atFrom = predictions.mayAlsoStop(from.id, now, until).flatMap((found) => {
     const run = context.findRun(found.runId);
-    const goesOn = run?.calls.some(
+    const goesOn = run?.stopTimes.some(
       ({ seq, setDown, skipped, stationId }) =>
         seq > found.hint.seq && setDown && !skipped && (!to || stationId === to.id),
     );
@@ -40,7 +40,7 @@ export function buildPossibleStops(
 
   const atTo = predictions.mayAlsoStop(to.id, now, Infinity).flatMap((found) => {
     const run = context.findRun(found.runId);
-    const stopTime = run?.calls.findLast(
+    const stopTime = run?.stopTimes.findLast(
       ({ seq, pickUp, skipped, stationId }) =>
         seq <= found.hint.seq && pickUp && !skipped && stationId === from.id,
     );

@@ -11,7 +11,7 @@ import { buildArrivalFields, buildStopStatus, lastServedStop, withProvenance } f
 
 /** The operator's headsign, unless the train has been cut short. */
 export function destinationOf({ timetable }: BoardContext, run: Run, stopTime?: StopTime): string {
-  const cutShort = !stopTime?.skipped && run.calls.findLast((one) => one.setDown)?.skipped;
+  const cutShort = !stopTime?.skipped && run.stopTimes.findLast((one) => one.setDown)?.skipped;
   const end = cutShort
     ? stationsById(timetable).get(lastServedStop(run)?.stationId ?? '')
     : undefined;
@@ -28,7 +28,7 @@ export function buildDepartureRow(
   to?: string,
 ): Departure {
   const { run, index } = runDeparture;
-  const stopTime = run.calls[index]!;
+  const stopTime = run.stopTimes[index]!;
   const row = buildStopStatus(context, run, stopTime, 'departure') as Departure;
   const { number, lineId } = trainLabelsAtStop(run, stopTime.seq);
   row.tripNumber = number;

@@ -1,6 +1,16 @@
 import type { AlertsReply, ServiceAlert } from '@rail/shared/schemas/alerts';
-import { activePeriodOverlaps, type ActivePeriod, type Alert, type ResolvedSelector } from '../alerts/alerts';
-import { riderRouteSections, routeSectionsOfRun, servesSection, type RouteSection } from '../alerts/rider-route';
+import {
+  activePeriodOverlaps,
+  type ActivePeriod,
+  type Alert,
+  type ResolvedSelector,
+} from '../alerts/alerts';
+import {
+  riderRouteSections,
+  routeSectionsOfRun,
+  servesSection,
+  type RouteSection,
+} from '../alerts/rider-route';
 import { HOUR_MS, isStale } from '../runs/freshness';
 import { expectedArrival } from '../runs/progress';
 import type { Run } from '../runs/run';
@@ -66,7 +76,9 @@ function periodDuring(
     localDate(from, timetable.timeZone) !== localDate(now, timetable.timeZone);
   return alert.periods.find((period) => {
     const isAboutToday = period.end === undefined && (period.start ?? 0) <= now;
-    return activePeriodOverlaps(period, Math.max(from, now), until) && !(isAboutToday && isAnotherDay);
+    return (
+      activePeriodOverlaps(period, Math.max(from, now), until) && !(isAboutToday && isAnotherDay)
+    );
   });
 }
 
@@ -105,9 +117,11 @@ function alertsFor(context: BoardContext, travel: Travel): ServiceAlert[] {
   return found.sort((a, b) => a.rank - b.rank).map(({ alert }) => alert);
 }
 
-function isDirect({ calls }: ScheduledRun, { from, to }: BoardQuery): boolean {
-  const first = calls.findIndex(({ stationId, pickUp }) => stationId === from.id && pickUp);
-  return first >= 0 && calls.slice(first + 1).some(({ stationId }) => !to || stationId === to.id);
+function isDirect({ stopTimes }: ScheduledRun, { from, to }: BoardQuery): boolean {
+  const first = stopTimes.findIndex(({ stationId, pickUp }) => stationId === from.id && pickUp);
+  return (
+    first >= 0 && stopTimes.slice(first + 1).some(({ stationId }) => !to || stationId === to.id)
+  );
 }
 
 /**
@@ -122,9 +136,14 @@ export function alertsForRider(
 ): ServiceAlert[] {
   const { timetable, snapshot, now } = context;
   if (snapshot.alerts.length === 0) return [];
-  const route = riderRouteSections(timetable, localDate(from, timetable.timeZone), query.from, query.to);
+  const route = riderRouteSections(
+    timetable,
+    localDate(from, timetable.timeZone),
+    query.from,
+    query.to,
+  );
   const mayBeLeg = (run: Run): boolean =>
-    run.calls.some(
+    run.stopTimes.some(
       (stopTime, index) =>
         stopTime.departure <= until + LATER_LEG_MS &&
         servesSection(route, run, index) &&
@@ -137,11 +156,11 @@ export function alertsForRider(
 }
 
 export function alertsForRun(context: BoardContext, run: Run): ServiceAlert[] {
-  const last = run.calls.at(-1)!;
+  const last = run.stopTimes.at(-1)!;
   return alertsFor(context, {
     route: routeSectionsOfRun(run),
     mayTake: ({ id }) => id === run.id,
-    from: run.calls[0]!.departure,
+    from: run.stopTimes[0]!.departure,
     until: Math.max(expectedArrival(last), last.passed ? 0 : context.now),
   });
 }

@@ -9,13 +9,13 @@ import type { BoardContext } from './board-context';
 
 /** The last stop at which the train still sets riders down. */
 export function lastServedStop(run: Run): StopTime | undefined {
-  return run.calls.findLast((stopTime) => stopTime.setDown && !stopTime.skipped);
+  return run.stopTimes.findLast((stopTime) => stopTime.setDown && !stopTime.skipped);
 }
 
 /** The train was to go further, but every later stop is skipped. */
 export function terminatesEarlyAt(run: Run, stopTime: StopTime): boolean {
   if (stopTime.departedOnward) return false;
-  const planned = run.calls.findLast((one) => one.setDown);
+  const planned = run.stopTimes.findLast((one) => one.setDown);
   if (!planned?.skipped || stopTime.skipped || planned.seq < stopTime.seq) return false;
   return (lastServedStop(run)?.seq ?? -Infinity) <= stopTime.seq;
 }
@@ -27,7 +27,7 @@ export function buildArrivalFields(
 ): Pick<TripStop, 'arrivesAt' | 'scheduledArrivalAt'> {
   const { stationId, arrival } = stopTime;
   const expected = isServed(stopTime)
-    ? expectedTimes(run)[run.calls.indexOf(stopTime)]!.arrival
+    ? expectedTimes(run)[run.stopTimes.indexOf(stopTime)]!.arrival
     : arrival;
   const arrivesAt = context.toIso(expected, stationId);
   return expected === arrival
@@ -100,5 +100,7 @@ export function withProvenance<T extends StopTimeReply>(
     reply.lastKnownAt = context.toIso(Math.min(run.heardAt ?? Infinity, stopTime.liveDeparture));
   }
   const feed = context.feedStateOf(run);
-  return feed === 'Live' ? reply : toLastKnownStop(reply, { feed, updatedAt: context.toIso(confirmedAt!) });
+  return feed === 'Live'
+    ? reply
+    : toLastKnownStop(reply, { feed, updatedAt: context.toIso(confirmedAt!) });
 }

@@ -15,15 +15,22 @@ import { trainLabelsAtStop } from '../timetable/run-parts';
 import type { BoardContext } from './board-context';
 import { destinationOf } from './rows';
 import { alertsForRun } from './service-alerts';
-import { buildArrivalFields, buildStopStatus, terminatesEarlyAt, lastServedStop, withProvenance } from './stop-status';
+import {
+  buildArrivalFields,
+  buildStopStatus,
+  terminatesEarlyAt,
+  lastServedStop,
+  withProvenance,
+} from './stop-status';
 
 /** A stop's departure, or its arrival where nobody boards. */
 export function buildTripStop(context: BoardContext, run: Run, stopTime: StopTime): TripStop {
-  const pickUp = stopTime.pickUp && stopTime !== run.calls.at(-1) && !terminatesEarlyAt(run, stopTime);
+  const pickUp =
+    stopTime.pickUp && stopTime !== run.stopTimes.at(-1) && !terminatesEarlyAt(run, stopTime);
   const isOrigin =
     stopTime.pickUp &&
-    stopTime === run.calls.find((one) => one.pickUp && !one.skipped) &&
-    stopTime !== run.calls.at(-1);
+    stopTime === run.stopTimes.find((one) => one.pickUp && !one.skipped) &&
+    stopTime !== run.stopTimes.at(-1);
   const event = pickUp || isOrigin ? 'departure' : 'arrival';
   const stop: TripStop = Object.assign(
     buildStopStatus(context, run, stopTime, event),
@@ -41,8 +48,8 @@ export function buildTripStop(context: BoardContext, run: Run, stopTime: StopTim
 
 /** A train as a whole: as at its next stop, or at its last once it has finished. */
 function trainSummary(context: BoardContext, run: Run): Omit<RadarTrain, keyof TrainPosition> {
-  const served = run.calls.filter((stopTime) => isPassengerStop(stopTime) && !stopTime.skipped);
-  const next = served.find((stopTime) => !stopTime.passed) ?? served.at(-1) ?? run.calls[0]!;
+  const served = run.stopTimes.filter((stopTime) => isPassengerStop(stopTime) && !stopTime.skipped);
+  const next = served.find((stopTime) => !stopTime.passed) ?? served.at(-1) ?? run.stopTimes[0]!;
   const { number, lineId } = trainLabelsAtStop(run, next.seq);
   return {
     tripNumber: number,
@@ -78,7 +85,7 @@ function buildTripStops(context: BoardContext, run: Run): TripStop[] {
   const changes = (label: 'number' | 'lineId'): boolean =>
     new Set(run.parts?.map((part) => part[label])).size > 1;
   const [changesNumber, changesLine] = [changes('number'), changes('lineId')];
-  return run.calls.filter(isPassengerStop).map((stopTime) => {
+  return run.stopTimes.filter(isPassengerStop).map((stopTime) => {
     const stop = buildTripStop(context, run, stopTime);
     const { number, lineId } = trainLabelsAtStop(run, stopTime.seq);
     if (changesNumber) stop.tripNumber = number;
@@ -106,7 +113,7 @@ export function buildTrip(context: BoardContext, run: Run, hasLiveSource: boolea
 function isDueToBeRunning(context: BoardContext, run: Run): boolean {
   const last = lastServedStop(run);
   if (run.cancelled || !last) return false;
-  return context.hasLeft(run, run.calls[0]!) && !context.hasLeft(run, last);
+  return context.hasLeft(run, run.stopTimes[0]!) && !context.hasLeft(run, last);
 }
 
 export function buildActiveTrains(context: BoardContext, hasLiveSource: boolean): TrainsReply {
@@ -115,12 +122,13 @@ export function buildActiveTrains(context: BoardContext, hasLiveSource: boolean)
     timetable
       .day(date)
       .runs.filter(
-        ({ id, calls }) =>
-          calls[0]!.departure < now && now <= calls.at(-1)!.departure && !liveRuns.has(id),
+        ({ id, stopTimes }) =>
+          stopTimes[0]!.departure < now && now <= stopTimes.at(-1)!.departure && !liveRuns.has(id),
       ),
   );
   const live = context.liveIndex.runs.filter(
-    ({ calls }) => calls[0]!.departure - now <= SHOW_BEFORE_START_MS && !calls.at(-1)!.passed,
+    ({ stopTimes }) =>
+      stopTimes[0]!.departure - now <= SHOW_BEFORE_START_MS && !stopTimes.at(-1)!.passed,
   );
   const trains: RadarTrain[] = [];
   let unlocatedCount = 0;

@@ -1,5 +1,10 @@
 import { ACCESS_DROP_OFF, ACCESS_PICK_UP } from '../timetable/packed';
-import { stopAllowsAccess, arrivalSecondsAt, departureSecondsAt, type ItineraryRide } from './search-run';
+import {
+  stopAllowsAccess,
+  arrivalSecondsAt,
+  departureSecondsAt,
+  type ItineraryRide,
+} from './search-run';
 import type { TransferRules } from './transfer-rules';
 
 /**
@@ -16,16 +21,21 @@ export function withBestChangeStations(
   const rides = found.map(({ run, from, to }) => ({ run, from, to }));
   for (let at = 1; at < rides.length; at += 1) {
     const [first, second] = [rides[at - 1]!, rides[at]!];
-    const [arrivals, departures] = [first.run.unpack().calls, second.run.unpack().calls];
+    const [arrivals, departures] = [first.run.unpack().stopTimes, second.run.unpack().stopTimes];
     let mostSpareMs = -Infinity;
     for (let off = first.from + 1; off < arrivals.length; off += 1) {
       if (at === 1 && firstExits && !firstExits.includes(off)) continue;
       const station = rules.stationAt(first.run, off);
       for (let on = 0; on < second.to; on += 1) {
         if (rules.stationAt(second.run, on) !== station) continue;
-        if (!stopAllowsAccess(first.run, off, ACCESS_DROP_OFF) || !stopAllowsAccess(second.run, on, ACCESS_PICK_UP)) continue;
+        if (
+          !stopAllowsAccess(first.run, off, ACCESS_DROP_OFF) ||
+          !stopAllowsAccess(second.run, on, ACCESS_PICK_UP)
+        )
+          continue;
         const needed = rules.secondsToChange(first.run, off, second.run, on);
-        if (arrivalSecondsAt(first.run, off) + needed > departureSecondsAt(second.run, on)) continue;
+        if (arrivalSecondsAt(first.run, off) + needed > departureSecondsAt(second.run, on))
+          continue;
         const spareMs = departures[on]!.departure - arrivals[off]!.arrival - needed * 1000;
         if (spareMs > mostSpareMs) [mostSpareMs, first.to, second.from] = [spareMs, off, on];
       }

@@ -9,24 +9,35 @@ import type { Run } from '../runs/run';
 import { ACCESS_DROP_OFF, NO_INDEX } from '../timetable/packed';
 import { withBestChangeStations } from './change-stations';
 import type { ConnectionKey, StopKey } from './connection-id';
-import { buildConnection, hasRideLeftStop, currentRunOfRide, type StationPair } from './connection-reply';
+import {
+  buildConnection,
+  hasRideLeftStop,
+  currentRunOfRide,
+  type StationPair,
+} from './connection-reply';
 import { SEARCH_FORWARD } from './hops';
 import { hopIndexOf } from './hop-index';
 import { scanItineraries } from './scan';
-import { stopAllowsAccess, liveSearchRun, toSeconds, type Itinerary, type ItineraryRide } from './search-run';
+import {
+  stopAllowsAccess,
+  liveSearchRun,
+  toSeconds,
+  type Itinerary,
+  type ItineraryRide,
+} from './search-run';
 import { stopIndexOf } from './stop-index';
 import { FORBIDDEN_TRANSFER_SECONDS, type TransferRules } from './transfer-rules';
 
 /** The nearest `seq` wins, since a new timetable may renumber a run's stops. */
 function findStop(
   { timetable }: BoardContext,
-  { calls }: Run,
+  { stopTimes }: Run,
   { stationId, seq }: StopKey,
 ): number {
-  const [nearest] = calls
+  const [nearest] = stopTimes
     .filter((stopTime) => stopTime.stationId === timetable.station(stationId)?.id)
     .sort((a, b) => Math.abs(a.seq - seq) - Math.abs(b.seq - seq));
-  return nearest ? calls.indexOf(nearest) : NO_INDEX;
+  return nearest ? stopTimes.indexOf(nearest) : NO_INDEX;
 }
 
 function walkSeconds(
@@ -56,11 +67,12 @@ function findItinerary(
     const [from, to] = [findStop(context, current, fromKey), findStop(context, current, toKey)];
     if (from === NO_INDEX || to <= from) return undefined;
     const last = rides.at(-1);
-    if (last && rules.secondsToChange(last.run, last.to, run, from) === FORBIDDEN_TRANSFER_SECONDS) return undefined;
+    if (last && rules.secondsToChange(last.run, last.to, run, from) === FORBIDDEN_TRANSFER_SECONDS)
+      return undefined;
     rides.push({ run, from, to });
   }
   const stationAt = (ride: ItineraryRide, end: 'from' | 'to'): string =>
-    ride.run.unpack().calls[ride[end]]!.stationId;
+    ride.run.unpack().stopTimes[ride[end]]!.stationId;
   const walkBefore = walkSeconds(
     context,
     rules,
@@ -73,7 +85,9 @@ function findItinerary(
     stationAt(rides.at(-1)!, 'to'),
     stations.toStationId,
   );
-  return walkBefore === NO_INDEX || walkAfter === NO_INDEX ? undefined : { rides, walkBefore, walkAfter };
+  return walkBefore === NO_INDEX || walkAfter === NO_INDEX
+    ? undefined
+    : { rides, walkBefore, walkAfter };
 }
 
 function findProblem(
@@ -82,21 +96,21 @@ function findProblem(
   { changes }: Connection,
 ): ConnectionProblem | null {
   for (const [legIndex, ride] of rides.entries()) {
-    const { calls } = currentRunOfRide(context, ride);
+    const { stopTimes } = currentRunOfRide(context, ride);
     const problemAt = (index: number, kind: ConnectionProblem['kind']): ConnectionProblem => ({
       kind,
       legIndex,
-      stationId: calls[index]!.stationId,
+      stationId: stopTimes[index]!.stationId,
     });
     const unservedAt = (index: number): ConnectionProblem =>
-      problemAt(index, calls[index]!.cancelled ? 'Cancelled' : 'Skipped');
+      problemAt(index, stopTimes[index]!.cancelled ? 'Cancelled' : 'Skipped');
     const status = changes[legIndex - 1]?.status;
-    if (!isServed(calls[ride.from]!)) return unservedAt(ride.from);
+    if (!isServed(stopTimes[ride.from]!)) return unservedAt(ride.from);
     if (status === 'Missed') return problemAt(ride.from, 'MissedChange');
     // Once the next train has left, a rider who kept to a tight change is taken to be on it.
     if (status === 'Tight' && !hasRideLeftStop(context, ride, ride.from))
       return problemAt(ride.from, 'TightChange');
-    if (!isServed(calls[ride.to]!)) return unservedAt(ride.to);
+    if (!isServed(stopTimes[ride.to]!)) return unservedAt(ride.to);
   }
   return null;
 }
@@ -130,15 +144,18 @@ function findOnwardItinerary(
     .slice(0, kind === 'MissedChange' ? legIndex : legIndex + 1)
     .findLastIndex(
       (ride) =>
-        isServed(currentRunOfRide(context, ride).calls[ride.from]!) &&
+        isServed(currentRunOfRide(context, ride).stopTimes[ride.from]!) &&
         hasRideLeftStop(context, ride, ride.from) &&
         possibleExits(context, ride).length > 0,
     );
   const ride = rides[current];
   if (!ride) {
     const { run, from } = rides[0]!;
-    const plannedStart = toSeconds(run.unpack().calls[from]!.departure) - walkBefore;
-    const [found] = scanItineraries(network, rules, { ...query, time: Math.max(query.time, plannedStart) });
+    const plannedStart = toSeconds(run.unpack().stopTimes[from]!.departure) - walkBefore;
+    const [found] = scanItineraries(network, rules, {
+      ...query,
+      time: Math.max(query.time, plannedStart),
+    });
     return found && { ...found, rides: withBestChangeStations(rules, found.rides) };
   }
   const exits = possibleExits(context, ride);

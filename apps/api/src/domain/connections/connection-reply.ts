@@ -9,7 +9,13 @@ import type { Run } from '../runs/run';
 import { weakMemoize } from '../weak-memoize';
 import { changeSuccessHistory, pastVisitsToStation } from './change-history';
 import { encodeConnectionId } from './connection-id';
-import { arrivalSecondsAt, departureSecondsAt, toSeconds, type Itinerary, type ItineraryRide } from './search-run';
+import {
+  arrivalSecondsAt,
+  departureSecondsAt,
+  toSeconds,
+  type Itinerary,
+  type ItineraryRide,
+} from './search-run';
 import type { TransferRules } from './transfer-rules';
 
 export interface StationPair {
@@ -21,16 +27,20 @@ export const currentRunOfRide = (context: BoardContext, { run }: ItineraryRide):
   context.currentRun(run.unpack());
 
 /** Whether a ride's train has left the stop at `index`, as its board has it. */
-export function hasRideLeftStop(context: BoardContext, ride: ItineraryRide, index: number): boolean {
+export function hasRideLeftStop(
+  context: BoardContext,
+  ride: ItineraryRide,
+  index: number,
+): boolean {
   const run = currentRunOfRide(context, ride);
-  return context.hasLeft(run, run.calls[index]!);
+  return context.hasLeft(run, run.stopTimes[index]!);
 }
 
 const wholeMinutes = (seconds: number): number => Math.floor(seconds / 60);
 
 /** The times that the search went by. A stop that is not served has only its scheduled ones. */
-function timesOf(ride: ItineraryRide, { calls }: Run): { departure: number; arrival: number } {
-  const [on, off] = [calls[ride.from]!, calls[ride.to]!];
+function timesOf(ride: ItineraryRide, { stopTimes }: Run): { departure: number; arrival: number } {
+  const [on, off] = [stopTimes[ride.from]!, stopTimes[ride.to]!];
   return {
     departure: isServed(on) ? departureSecondsAt(ride.run, ride.from) : toSeconds(on.departure),
     arrival: isServed(off) ? arrivalSecondsAt(ride.run, ride.to) : toSeconds(off.arrival),
@@ -38,7 +48,7 @@ function timesOf(ride: ItineraryRide, { calls }: Run): { departure: number; arri
 }
 
 function buildLeg(context: BoardContext, ride: ItineraryRide, run: Run): ConnectionLeg {
-  const [on, off] = [run.calls[ride.from]!, run.calls[ride.to]!];
+  const [on, off] = [run.stopTimes[ride.from]!, run.stopTimes[ride.to]!];
   const { departure, arrival } = timesOf(ride, run);
   const status = withProvenance(context, run, off, buildStopStatus(context, run, off, 'arrival'));
   const { seq, scheduledAt, estimatedAt, delayMin, track, trackPredicted } = status;
@@ -70,7 +80,7 @@ const legCache = weakMemoize<Predictions, (run: Run) => Map<number, ConnectionLe
 function cachedLeg(context: BoardContext, ride: ItineraryRide): ConnectionLeg {
   const run = currentRunOfRide(context, ride);
   const legs = legCache(context.predictions)(run);
-  const stops = ride.from * run.calls.length + ride.to;
+  const stops = ride.from * run.stopTimes.length + ride.to;
   const key = stops * FEED_STATES.length + FEED_STATES.indexOf(context.feedStateOf(run));
   let leg = legs.get(key);
   if (!leg) legs.set(key, (leg = Object.freeze(buildLeg(context, ride, run))));
@@ -83,8 +93,11 @@ function buildChange(
   first: ItineraryRide,
   second: ItineraryRide,
 ): ConnectionChange {
-  const [firstRun, secondRun] = [currentRunOfRide(context, first), currentRunOfRide(context, second)];
-  const [off, on] = [firstRun.calls[first.to]!, secondRun.calls[second.from]!];
+  const [firstRun, secondRun] = [
+    currentRunOfRide(context, first),
+    currentRunOfRide(context, second),
+  ];
+  const [off, on] = [firstRun.stopTimes[first.to]!, secondRun.stopTimes[second.from]!];
   const needed = rules.secondsToChange(first.run, first.to, second.run, second.from);
   const wait = timesOf(second, secondRun).departure - timesOf(first, firstRun).arrival;
   return {

@@ -42,7 +42,9 @@ function findItineraries(
   rules: TransferRules,
   query: ItineraryScanQuery,
 ): Itinerary[] {
-  return scanItineraries(hopIndexOf(context.snapshot), rules, query).sort((a, b) => startOf(a) - startOf(b));
+  return scanItineraries(hopIndexOf(context.snapshot), rules, query).sort(
+    (a, b) => startOf(a) - startOf(b),
+  );
 }
 
 function describe(
@@ -63,8 +65,8 @@ function describe(
 function overdueSeconds(context: BoardContext, stationId: string): number {
   let overdue = 0;
   for (const { run, index } of context.liveIndex.departures(stationId)) {
-    const seconds = toSeconds(context.now) - toSeconds(expectedDeparture(run.calls[index]!));
-    if (seconds > overdue && seconds <= MAX_OVERDUE_SECONDS && !run.calls[index]!.passed)
+    const seconds = toSeconds(context.now) - toSeconds(expectedDeparture(run.stopTimes[index]!));
+    if (seconds > overdue && seconds <= MAX_OVERDUE_SECONDS && !run.stopTimes[index]!.passed)
       overdue = seconds;
   }
   return overdue;

@@ -4,7 +4,13 @@ import { unreportedRun } from '../runs/progress';
 import type { Snapshot } from '../runs/run';
 import type { Timetable } from '../timetable/timetable';
 import { weakMemoize } from '../weak-memoize';
-import { buildHourOfHops, SEARCH_FORWARD, HOUR_SECONDS, type HourOfHops, type DirectedRunReader } from './hops';
+import {
+  buildHourOfHops,
+  SEARCH_FORWARD,
+  HOUR_SECONDS,
+  type HourOfHops,
+  type DirectedRunReader,
+} from './hops';
 import { scheduledRunsBetween } from './scheduled-runs';
 import { arrivalSecondsAt, departureSecondsAt, liveSearchRun, type SearchRun } from './search-run';
 
@@ -45,7 +51,8 @@ export class HopIndex {
 
   private runsBetween(start: number, end: number): SearchRun[] {
     const runs = this.unpackedRuns.filter(
-      (run) => departureSecondsAt(run, 0) <= end && arrivalSecondsAt(run, run.stopCount - 1) >= start,
+      (run) =>
+        departureSecondsAt(run, 0) <= end && arrivalSecondsAt(run, run.stopCount - 1) >= start,
     );
     for (const date of serviceDatesAround(this.timetable, start * 1000)) {
       const replaced = this.replacedTrips.get(date);

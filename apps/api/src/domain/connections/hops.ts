@@ -1,5 +1,11 @@
 import { ACCESS_DROP_OFF, NO_INDEX, ACCESS_PICK_UP } from '../timetable/packed';
-import { stopAllowsAccess, arrivalSecondsAt, departureSecondsAt, stopIndexAt, type SearchRun } from './search-run';
+import {
+  stopAllowsAccess,
+  arrivalSecondsAt,
+  departureSecondsAt,
+  stopIndexAt,
+  type SearchRun,
+} from './search-run';
 
 export const HOUR_SECONDS = 3600;
 
@@ -49,30 +55,45 @@ export class DirectedRunReader {
   ) {}
 
   leavesAt(run: SearchRun, index: number): number {
-    return this.direction === SEARCH_FORWARD ? departureSecondsAt(run, index) : -arrivalSecondsAt(run, index);
+    return this.direction === SEARCH_FORWARD
+      ? departureSecondsAt(run, index)
+      : -arrivalSecondsAt(run, index);
   }
 
   reachesAt(run: SearchRun, index: number): number {
-    return this.direction === SEARCH_FORWARD ? arrivalSecondsAt(run, index) : -departureSecondsAt(run, index);
+    return this.direction === SEARCH_FORWARD
+      ? arrivalSecondsAt(run, index)
+      : -departureSecondsAt(run, index);
   }
 
   /** The station where the search can join the run, or `NONE`. */
   entryAt(run: SearchRun, index: number): number {
-    return this.stationAt(run, index, this.direction === SEARCH_FORWARD ? ACCESS_PICK_UP : ACCESS_DROP_OFF);
+    return this.stationAt(
+      run,
+      index,
+      this.direction === SEARCH_FORWARD ? ACCESS_PICK_UP : ACCESS_DROP_OFF,
+    );
   }
 
   exitAt(run: SearchRun, index: number): number {
-    return this.stationAt(run, index, this.direction === SEARCH_FORWARD ? ACCESS_DROP_OFF : ACCESS_PICK_UP);
+    return this.stationAt(
+      run,
+      index,
+      this.direction === SEARCH_FORWARD ? ACCESS_DROP_OFF : ACCESS_PICK_UP,
+    );
   }
 
   private stationAt(run: SearchRun, index: number, access: number): number {
-    return stopAllowsAccess(run, index, access) ? (this.stationOfStop[stopIndexAt(run, index)] ?? NO_INDEX) : NO_INDEX;
+    return stopAllowsAccess(run, index, access)
+      ? (this.stationOfStop[stopIndexAt(run, index)] ?? NO_INDEX)
+      : NO_INDEX;
   }
 }
 
 /** A hop that takes no time comes before the others of its second, since they may connect with it. */
 const sortKey = (hops: number[], at: number): number =>
-  2 * hops[at + HOP_FIELD.leaves]! + (hops[at + HOP_FIELD.reaches]! > hops[at + HOP_FIELD.leaves]! ? 1 : 0);
+  2 * hops[at + HOP_FIELD.leaves]! +
+  (hops[at + HOP_FIELD.reaches]! > hops[at + HOP_FIELD.leaves]! ? 1 : 0);
 
 const DIGIT_BITS = 7;
 
@@ -109,7 +130,11 @@ function sortHops(hops: number[]): Int32Array {
 }
 
 /** `hour` is counted from 1970, and is negative going backward. */
-export function buildHourOfHops(reader: DirectedRunReader, hour: number, runs: SearchRun[]): HourOfHops {
+export function buildHourOfHops(
+  reader: DirectedRunReader,
+  hour: number,
+  runs: SearchRun[],
+): HourOfHops {
   const { direction } = reader;
   const start = hour * HOUR_SECONDS;
   const hops: number[] = [];

@@ -156,7 +156,11 @@ class Scan {
         links[to]!.length > 1
       ) {
         const arrival = hourStart + hops[at + HOP_FIELD.reaches]!;
-        for (let n = 0, earlier = UNREACHED_START; n < LABELS_PER_ROW; earlier = aboard[row + n++]!) {
+        for (
+          let n = 0, earlier = UNREACHED_START;
+          n < LABELS_PER_ROW;
+          earlier = aboard[row + n++]!
+        ) {
           if (aboard[row + n]! <= earlier) continue;
           this.getOff(this.aboard.labels[row + n]!, index + this.reader.direction, to, arrival);
         }
@@ -273,7 +277,11 @@ class Scan {
 }
 
 /** The unbeaten itineraries in the order of arrival, or going backward, the latest departure first. */
-export function scanItineraries(network: HopIndex, rules: TransferRules, query: ItineraryScanQuery): Itinerary[] {
+export function scanItineraries(
+  network: HopIndex,
+  rules: TransferRules,
+  query: ItineraryScanQuery,
+): Itinerary[] {
   try {
     return new Scan(network, rules, query).run();
   } finally {

@@ -57,22 +57,24 @@ export function liveSearchRun(
   feedAt: number | null,
 ): SearchRun {
   const { stations, stops, routes, stationOfStop } = stopIndexOf(timetable);
-  const stopCount = run.calls.length;
+  const stopCount = run.stopTimes.length;
   const column = (): Int32Array => new Int32Array(stopCount);
   const stopTimes = { stop: column(), arrival: column(), departure: column(), access: column() };
-  const origin = toSeconds(run.calls[0]!.departure);
+  const origin = toSeconds(run.stopTimes[0]!.departure);
   const times = expectedTimes(run);
 
-  run.calls.forEach((stopTime, index) => {
+  run.stopTimes.forEach((stopTime, index) => {
     const { arrival, departure } = times[index]!;
     if (isServed(stopTime)) {
       const leftEarly = stopTime.passed && departure > (feedAt ?? Infinity);
       stopTimes.access[index] =
-        (stopTime.pickUp && !leftEarly ? ACCESS_PICK_UP : 0) | (stopTime.setDown ? ACCESS_DROP_OFF : 0);
+        (stopTime.pickUp && !leftEarly ? ACCESS_PICK_UP : 0) |
+        (stopTime.setDown ? ACCESS_DROP_OFF : 0);
     }
     // An added stop may be known only by its station.
     stopTimes.stop[index] =
-      stops.get(stopTime.stopId) ?? stationOfStop.indexOf(stations.get(stopTime.stationId) ?? NO_INDEX);
+      stops.get(stopTime.stopId) ??
+      stationOfStop.indexOf(stations.get(stopTime.stationId) ?? NO_INDEX);
     stopTimes.arrival[index] = toSeconds(arrival) - origin;
     stopTimes.departure[index] = toSeconds(departure) - origin;
   });

@@ -86,7 +86,9 @@ export class TransferRules {
   private secondsOf(row: number): number {
     if (this.rows.type[row] === NOT_POSSIBLE) return FORBIDDEN_TRANSFER_SECONDS;
     if (this.isTimedRow(row)) return 0;
-    return this.rows.minSeconds[row] === NO_INDEX ? this.defaultSeconds : this.rows.minSeconds[row]!;
+    return this.rows.minSeconds[row] === NO_INDEX
+      ? this.defaultSeconds
+      : this.rows.minSeconds[row]!;
   }
 
   /** GTFS's order: two trips, a trip and a route, one trip, two routes, one route, stops alone. */
@@ -143,9 +145,11 @@ export class TransferRules {
     const seconds = this.secondsOf(row);
     let link = links.find((one) => one.station === station);
     // Between two stations, a change that no row names is forbidden.
-    if (!link) links.push((link = { station, longestChange: FORBIDDEN_TRANSFER_SECONDS, walk: NO_INDEX }));
+    if (!link)
+      links.push((link = { station, longestChange: FORBIDDEN_TRANSFER_SECONDS, walk: NO_INDEX }));
     link.longestChange = Math.max(link.longestChange, seconds);
-    const isWalk = link !== links[0] && seconds !== FORBIDDEN_TRANSFER_SECONDS && this.specificityOf(row) === 0;
+    const isWalk =
+      link !== links[0] && seconds !== FORBIDDEN_TRANSFER_SECONDS && this.specificityOf(row) === 0;
     if (isWalk) link.walk = Math.max(link.walk, seconds);
   }
 }

@@ -34,11 +34,15 @@ function maySkip({ skipped, passed, arrived, announcement }: StopTime): boolean 
   return !skipped && !passed && !arrived && announcement === null;
 }
 
-export function findPossibleSkips(run: Run, history: HistoryIndex, isWanted: TimeFilter): PossibleStopChange[] {
+export function findPossibleSkips(
+  run: Run,
+  history: HistoryIndex,
+  isWanted: TimeFilter,
+): PossibleStopChange[] {
   if (run.cancelled || run.extra) return [];
   const kind: HintKind = 'MaySkip';
   const found: PossibleStopChange[] = [];
-  for (const stopTime of run.calls) {
+  for (const stopTime of run.stopTimes) {
     const { stationId, seq } = stopTime;
     if (!isWanted(stopTime.departure) || !isOfficial(stopTime) || !maySkip(stopTime)) continue;
     const [train, line] = [history.historyBefore(run), history.lineHistory(run.lineId)];
@@ -90,9 +94,9 @@ export function findPossibleExtraStops(
   const others = line.additionsFor(run).filter((it) => !own.some(matchesStationId(it.stationId)));
   if (own.length + others.length === 0) return [];
 
-  const official = run.calls.filter(isOfficial);
+  const official = run.stopTimes.filter(isOfficial);
   return [...own, ...others].flatMap(({ stationId, example }) => {
-    if (run.calls.some(matchesStationId(stationId))) return [];
+    if (run.stopTimes.some(matchesStationId(stationId))) return [];
     const gap = placeAddition(official, stationId, example);
     if (!gap || !isWanted(gap.scheduled) || gap.next?.passed || gap.next?.arrived) return [];
     const runs = train.outcomesAt(stationId, kind);

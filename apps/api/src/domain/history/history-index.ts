@@ -2,9 +2,20 @@ import type { Run } from '../runs/run';
 import { trainKey } from '../timetable/run-id';
 import type { Timetable } from '../timetable/timetable';
 import { LineHistory } from './line-history';
-import { emptyPackedRuns, RUNS_PER_TRAIN, unpackRuns, upsertPackedRun, type PackedRuns } from './packed-runs';
+import {
+  emptyPackedRuns,
+  RUNS_PER_TRAIN,
+  unpackRuns,
+  upsertPackedRun,
+  type PackedRuns,
+} from './packed-runs';
 import { toPastRun } from './past-run';
-import { areRunRecordsEquivalent, mergeRunRecords, toRunRecord, type RunRecord } from './run-record';
+import {
+  areRunRecordsEquivalent,
+  mergeRunRecords,
+  toRunRecord,
+  type RunRecord,
+} from './run-record';
 import { Scorecard } from './scorecard';
 import { lookBackSpanBefore, TrainHistory } from './train-history';
 
@@ -48,7 +59,8 @@ export class HistoryIndex {
 
   /** Merges a record in. Returns the result, or null when it added nothing. */
   merge(record: RunRecord): RunRecord | null {
-    const train = this.byTrain.get(record.train) ?? this.addTrain({ ...record, runs: emptyPackedRuns() });
+    const train =
+      this.byTrain.get(record.train) ?? this.addTrain({ ...record, runs: emptyPackedRuns() });
     const { records, histories } = train;
     const at = records.findLastIndex((it) => it.serviceDate > record.serviceDate) + 1;
     const known = records[at]?.serviceDate === record.serviceDate ? records[at] : undefined;

@@ -45,7 +45,7 @@ function isSameDirection({ directionId, stops }: RunRecord, run: Run): boolean |
   if (directionId !== null && run.directionId !== null) return directionId === run.directionId;
   let first = -1;
   for (const { stationId } of stops) {
-    const index = run.calls.findIndex(matchesStationId(stationId));
+    const index = run.stopTimes.findIndex(matchesStationId(stationId));
     if (first < 0) first = index;
     else if (index >= 0 && index !== first) return index > first;
   }
@@ -91,7 +91,7 @@ export class LineHistory {
   additionsFor(run: Run): { stationId: string; example: PastRun }[] {
     const found = [];
     for (const [stationId, entries] of this.findChanges().additions) {
-      if (run.calls.some(matchesStationId(stationId))) continue;
+      if (run.stopTimes.some(matchesStationId(stationId))) continue;
       const entry = entries.find(({ record }) => isSameDirection(record, run));
       if (entry) found.push({ stationId, example: pastRunOf(entry.record) });
     }
@@ -119,7 +119,11 @@ export class LineHistory {
   }
 
   /** The last trains that, like `run`, were due to cross `gap` without stopping at the station. */
-  trainsInGap(run: Run, stationId: string, { previous, next, scheduled }: UnlistedStopGap): RecentTrains {
+  trainsInGap(
+    run: Run,
+    stationId: string,
+    { previous, next, scheduled }: UnlistedStopGap,
+  ): RecentTrains {
     const others = [...this.entries.values()].filter(({ runId }) => runId !== run.id);
     const crossing = (gap: UnlistedStopGap): TrainOutcome[] =>
       others.flatMap(({ record }) => this.outcomeInGap(record, stationId, gap) ?? []);
@@ -133,7 +137,11 @@ export class LineHistory {
     };
   }
 
-  private outcomeInGap(record: RunRecord, stationId: string, gap: UnlistedStopGap): TrainOutcome | undefined {
+  private outcomeInGap(
+    record: RunRecord,
+    stationId: string,
+    gap: UnlistedStopGap,
+  ): TrainOutcome | undefined {
     const { previous, next } = gap;
     const listed = record.stops.filter((stop) => stop.listed);
     const from = previous ? listed.findIndex(matchesStationId(previous.stationId)) : -1;

@@ -14,7 +14,11 @@ export interface PackedRuns {
   values: Int16Array;
 }
 
-export const emptyPackedRuns = (): PackedRuns => ({ stations: [], tracks: [], values: new Int16Array() });
+export const emptyPackedRuns = (): PackedRuns => ({
+  stations: [],
+  tracks: [],
+  values: new Int16Array(),
+});
 
 /** Days since `FIRST_DAY`, whether it was cancelled, and how many stops follow. */
 const HEADER_SIZE = 3;

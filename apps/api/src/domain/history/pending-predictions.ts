@@ -47,8 +47,8 @@ export class PendingPredictions {
   note(shown: SnapshotPredictions, from: number, until: number): void {
     const since = Math.max(from, until - DAY_MS);
     for (const [run, prediction] of shown.dueBetween(since + LEAD_MS, until + LEAD_MS)) {
-      const { id, serviceDate, calls } = run;
-      const scheduledEnd = calls.at(-1)!.departure;
+      const { id, serviceDate, stopTimes } = run;
+      const scheduledEnd = stopTimes.at(-1)!.departure;
       const pending = this.byRun.get(id) ?? { id, serviceDate, scheduledEnd, predictions: [] };
       const isSame = ({ kind, stationId }: Prediction): boolean =>
         kind === prediction.kind && stationId === prediction.stationId;

@@ -50,7 +50,7 @@ export const plannedTrackOf = (stopTime: StopTime): string | undefined =>
 
 export function toRunRecord(run: Run, seenAt: number, timetable: Timetable): RunRecord {
   const stations = stationsById(timetable);
-  const stops = run.calls
+  const stops = run.stopTimes
     .filter((stopTime) => isPassengerStop(stopTime) && stations.has(stopTime.stationId))
     .map((stopTime): RecordedStop => {
       const served = stopTime.outcome === 'served';
@@ -116,7 +116,10 @@ export function mergeRunRecords(a: RunRecord, b: RunRecord): RunRecord {
     if (at >= 0) {
       stops[at] = mergeStops(stop, stops[at]!);
       next = at + 1;
-    } else if (recordedStopOutcome(stop) !== 'unknown' && !stops.some(matchesStationId(stop.stationId))) {
+    } else if (
+      recordedStopOutcome(stop) !== 'unknown' &&
+      !stops.some(matchesStationId(stop.stationId))
+    ) {
       stops.splice(next, 0, stop);
       next += 1;
     }

@@ -72,7 +72,10 @@ export class Scorecard {
   /** The same, with older outcomes counting for less. */
   recentScoreOf(kind: HintKind, pattern: string): PredictionScore {
     const { recentRight, total } = this.byKey.get(rowKey(kind, pattern)) ?? NO_OUTCOMES;
-    return { right: recentRight, total: (1 - SCORE_DECAY_FACTOR ** total) / (1 - SCORE_DECAY_FACTOR) };
+    return {
+      right: recentRight,
+      total: (1 - SCORE_DECAY_FACTOR ** total) / (1 - SCORE_DECAY_FACTOR),
+    };
   }
 
   toReply(): ScorecardReply {

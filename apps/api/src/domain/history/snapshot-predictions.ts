@@ -8,8 +8,19 @@ import type { Run, Snapshot, StopTime } from '../runs/run';
 import { isoInZone, localDate, shiftDate } from '../timetable/time-zone';
 import type { ScheduledRun } from '../timetable/timetable';
 import { weakMemoize } from '../weak-memoize';
-import { hintConfidenceOf, countSupportingRuns, evidencePatternKey, hintReasonOf, type TrainOutcome } from './evidence';
-import { findPossibleExtraStops, findPossibleStopChanges, findPossibleSkips, type PossibleStopChange } from './hints';
+import {
+  hintConfidenceOf,
+  countSupportingRuns,
+  evidencePatternKey,
+  hintReasonOf,
+  type TrainOutcome,
+} from './evidence';
+import {
+  findPossibleExtraStops,
+  findPossibleStopChanges,
+  findPossibleSkips,
+  type PossibleStopChange,
+} from './hints';
 import type { HistoryIndex } from './history-index';
 import { buildStationInsights } from './insights';
 import type { PossibleExtraStop, Predictions } from './predictions';
@@ -51,8 +62,8 @@ const isUpcomingStop = (run: Run, stopTime: StopTime): boolean =>
 
 /** The first and last departure of each run, so that a scan need not open the runs. */
 const timeSpansOf = weakMemoize((runs: readonly ScheduledRun[]) => ({
-  starts: Float64Array.from(runs, ({ calls }) => calls[0]!.departure),
-  ends: Float64Array.from(runs, ({ calls }) => calls.at(-1)!.departure),
+  starts: Float64Array.from(runs, ({ stopTimes }) => stopTimes[0]!.departure),
+  ends: Float64Array.from(runs, ({ stopTimes }) => stopTimes.at(-1)!.departure),
 }));
 
 /** Reads the history for one snapshot. Whatever takes a scan is computed once. */
@@ -60,7 +71,9 @@ export class SnapshotPredictions implements Predictions {
   private postedTracks?: Map<string, PostedTrack[]>;
   private additions?: { hour: number; byStation: Map<string, PossibleExtraStop[]> };
   private readonly insights = new Map<string, InsightsReply>();
-  private readonly changesOf = weakMemoize((run: Run) => findPossibleStopChanges(run, this.history));
+  private readonly changesOf = weakMemoize((run: Run) =>
+    findPossibleStopChanges(run, this.history),
+  );
 
   constructor(
     readonly snapshot: Snapshot,
@@ -76,10 +89,12 @@ export class SnapshotPredictions implements Predictions {
     const visits = this.historyOf(run).stopsAt(stopTime.stationId);
     const prediction = predictTrackFrom(visits, plannedTrackOf(stopTime));
     if (!prediction) return null;
-    const needed = trackOccupancyOf(stopTime, stopTime.seq === run.calls[0]?.seq);
+    const needed = trackOccupancyOf(stopTime, stopTime.seq === run.stopTimes[0]?.seq);
     const taken = this.postedTracksAt(stopTime.stationId).some(
       (other) =>
-        other.track === prediction.track && other.runId !== run.id && occupanciesOverlap(needed, other),
+        other.track === prediction.track &&
+        other.runId !== run.id &&
+        occupanciesOverlap(needed, other),
     );
     return taken ? null : prediction;
   }
@@ -101,8 +116,11 @@ export class SnapshotPredictions implements Predictions {
 
   tracksOf(run: Run): ReturnType<Predictions['tracksOf']> {
     const history = this.historyOf(run);
-    const byStation = [...new Set(run.calls.map(({ stationId }) => stationId))]
-      .map((stationId) => ({ stationId, visits: recentVisitsWithTrack(history.stopsAt(stationId)) }))
+    const byStation = [...new Set(run.stopTimes.map(({ stationId }) => stationId))]
+      .map((stationId) => ({
+        stationId,
+        visits: recentVisitsWithTrack(history.stopsAt(stationId)),
+      }))
       .filter(({ visits }) => visits.length > 0);
     return {
       trackHistory: byStation
@@ -134,10 +152,11 @@ export class SnapshotPredictions implements Predictions {
     const now = this.snapshot.feedAt ?? from;
     const isDue = (scheduled: number): boolean => scheduled >= from && scheduled < until;
     for (const plan of this.scheduledBetween(from, until)) {
-      if (!plan.calls.some(({ departure }) => isDue(departure))) continue;
+      if (!plan.stopTimes.some(({ departure }) => isDue(departure))) continue;
       const run = this.runOf(plan, now);
-      for (const skip of findPossibleSkips(run, this.history, isDue)) yield [run, this.toPrediction(skip)];
-      for (const stopTime of run.calls) {
+      for (const skip of findPossibleSkips(run, this.history, isDue))
+        yield [run, this.toPrediction(skip)];
+      for (const stopTime of run.stopTimes) {
         const track = isDue(stopTime.departure) && this.predictTrack(run, stopTime);
         if (track) yield [run, { kind: 'Track', stationId: stopTime.stationId, ...track }];
       }
@@ -155,7 +174,11 @@ export class SnapshotPredictions implements Predictions {
 
   private toPrediction({ stationId, evidence: { kind }, pattern }: PossibleStopChange): Prediction {
     const key = evidencePatternKey(pattern);
-    const confidence = hintConfidenceOf(kind, pattern, this.history.scorecard.recentScoreOf(kind, key));
+    const confidence = hintConfidenceOf(
+      kind,
+      pattern,
+      this.history.scorecard.recentScoreOf(kind, key),
+    );
     return { kind, stationId, pattern: key, confidence };
   }
 
@@ -228,12 +251,12 @@ export class SnapshotPredictions implements Predictions {
     if (!this.postedTracks) {
       this.postedTracks = new Map();
       for (const run of this.snapshot.liveRuns.values()) {
-        for (const stopTime of run.calls) {
+        for (const stopTime of run.stopTimes) {
           if (stopTime.track === null || !isUpcomingStop(run, stopTime)) continue;
           getOrCreate(this.postedTracks, stopTime.stationId, () => []).push({
             runId: run.id,
             track: stopTime.track,
-            ...trackOccupancyOf(stopTime, stopTime === run.calls[0]),
+            ...trackOccupancyOf(stopTime, stopTime === run.stopTimes[0]),
           });
         }
       }

@@ -1,6 +1,12 @@
 import type { HintKind, StopChangeHint, StopOutcome } from '@rail/shared/schemas/history';
 import { hasEnoughSupportingRuns, EVIDENCE_RUN_COUNT } from './evidence';
-import { toPackedDayNumber, unpackRuns, unpackStopsAt, type DateSpan, type PackedRuns } from './packed-runs';
+import {
+  toPackedDayNumber,
+  unpackRuns,
+  unpackStopsAt,
+  type DateSpan,
+  type PackedRuns,
+} from './packed-runs';
 import type { PastRun, PastStop } from './past-run';
 import { matchesStationId } from './run-record';
 
@@ -13,7 +19,11 @@ export function lookBackSpanBefore(date: string): DateSpan {
 }
 
 /** A run whose own timetable differed from today's at the station is no evidence about today. */
-export function pastOutcomeAtStation({ stops }: PastRun, stationId: string, kind: HintKind): StopOutcome {
+export function pastOutcomeAtStation(
+  { stops }: PastRun,
+  stationId: string,
+  kind: HintKind,
+): StopOutcome {
   const visits = stops.filter(matchesStationId(stationId));
   if (kind === 'MayAdd' && visits.length === 0) {
     // Only a run that was reported throughout is known not to have stopped.
@@ -49,7 +59,10 @@ export class TrainHistory {
 
   /** What its last five runs did at a station, newest first. */
   outcomesAt(stationId: string, kind: HintKind, runs = this.lastRuns()): StopChangeHint['runs'] {
-    return runs.map((run) => ({ date: run.serviceDate, outcome: pastOutcomeAtStation(run, stationId, kind) }));
+    return runs.map((run) => ({
+      date: run.serviceDate,
+      outcome: pastOutcomeAtStation(run, stationId, kind),
+    }));
   }
 
   /** Newest first, cancelled ones included. */

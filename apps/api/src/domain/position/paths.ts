@@ -51,9 +51,9 @@ export function pathBetweenStations(
 export function passengerStopTimes<R extends ScheduledRun>(
   timetable: Timetable,
   run: R,
-): R['calls'][number][] {
+): R['stopTimes'][number][] {
   const stations = stationsById(timetable);
-  return run.calls.filter(
+  return run.stopTimes.filter(
     (stopTime) => isPassengerStop(stopTime) && stations.has(stopTime.stationId),
   );
 }

@@ -34,9 +34,9 @@ function freshGpsPosition(
 /** Where a train is. `run` must be as of `now`. Finished, cancelled and stale runs have none. */
 export function runPositionAt(timetable: Timetable, run: Run, now: number): RunPosition | null {
   if (run.cancelled) return null;
-  const calls = passengerStopTimes(timetable, run).filter((stopTime) => !stopTime.skipped);
-  const index = calls.findIndex((stopTime) => !stopTime.passed);
-  const [last, next] = [calls[index - 1], calls[index]];
+  const stopTimes = passengerStopTimes(timetable, run).filter((stopTime) => !stopTime.skipped);
+  const index = stopTimes.findIndex((stopTime) => !stopTime.passed);
+  const [last, next] = [stopTimes[index - 1], stopTimes[index]];
   if (!next || (!last && expectedDeparture(next) - now > SHOW_BEFORE_START_MS)) return null;
 
   const reported = freshGpsPosition(timetable, run, now);

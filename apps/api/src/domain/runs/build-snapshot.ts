@@ -42,7 +42,7 @@ function findScheduledRun(
     // Older feeds add a train under the id of a trip like it, with a start of its own.
     const start = reportedStartTime(timetable, report.key, planned.serviceDate);
     const isAddedTrain =
-      report.mayBeExtra && start !== undefined && start !== planned.calls[0]!.departure;
+      report.mayBeExtra && start !== undefined && start !== planned.stopTimes[0]!.departure;
     if (!isAddedTrain) return { plan: planned, extra: false };
   }
   const plan = scheduleOfExtraRun(snapshot, report);
@@ -83,9 +83,13 @@ function* groupReportsByRun(
 }
 
 /** A run that the feed has dropped keeps what is known of it, once it is under way. */
-function inputForUnreportedRun(timetable: Timetable, run: Run, at: number): LiveRunInput | undefined {
+function inputForUnreportedRun(
+  timetable: Timetable,
+  run: Run,
+  at: number,
+): LiveRunInput | undefined {
   const plan = run.extra
-    ? { ...run, calls: run.calls.filter((stopTime) => stopTime.listed) }
+    ? { ...run, stopTimes: run.stopTimes.filter((stopTime) => stopTime.listed) }
     : timetable.day(run.serviceDate).runsWith('id', run.id)[0];
   return plan && isUnderWay(run, at) ? { plan, extra: run.extra, reports: [] } : undefined;
 }
@@ -131,7 +135,7 @@ export function* buildSnapshotTask(
   for (const [id, input] of inputs) {
     yield;
     const run = buildLiveRun(timetable, input, previous.liveRuns.get(id), asOf);
-    const isExpired = run && now - expectedDeparture(run.calls.at(-1)!) > RETAIN_AFTER_END_MS;
+    const isExpired = run && now - expectedDeparture(run.stopTimes.at(-1)!) > RETAIN_AFTER_END_MS;
     if (run && !isExpired) liveRuns.set(id, run);
     if (input.reports.length === 0) continue;
     tally[!run ? 'rejected' : isExpired ? 'outdated' : run.extra ? 'added' : 'matched'] += 1;

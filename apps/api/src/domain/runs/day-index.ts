@@ -18,7 +18,7 @@ export class RunIndex<R extends ScheduledRun> extends DepartureIndex<R> {
     if (!this.runsByStation) {
       this.runsByStation = new Map();
       for (const run of this.runs) {
-        for (const { stationId } of run.calls) addToGroup(this.runsByStation, stationId, run);
+        for (const { stationId } of run.stopTimes) addToGroup(this.runsByStation, stationId, run);
       }
     }
     return new Set(this.runsByStation.get(from));

@@ -9,13 +9,13 @@ export const isServed = (stopTime: StopTime): boolean => !stopTime.cancelled && 
  * The times to plan by at each of a run's stops: the estimate, or else the timetable's. They never
  * go backward. A stop that is not served takes the departure from the stop before it.
  */
-export const expectedTimes = weakMemoize(({ calls }: Run): Times[] => {
-  let previous = calls.find(isServed) ?? calls[0]!;
+export const expectedTimes = weakMemoize(({ stopTimes }: Run): Times[] => {
+  let previous = stopTimes.find(isServed) ?? stopTimes[0]!;
   let departure = Math.min(
     previous.liveArrival ?? previous.arrival,
     previous.liveDeparture ?? Infinity,
   );
-  return calls.map((stopTime) => {
+  return stopTimes.map((stopTime) => {
     if (!isServed(stopTime)) return { arrival: departure, departure };
     // Where estimates end, a late train cannot be back on time before it has got there.
     const runningMs = Math.max(0, stopTime.arrival - previous.departure);

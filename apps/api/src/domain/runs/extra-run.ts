@@ -43,13 +43,13 @@ function duplicatedRun(
   const original = timetable.runOfTrip(feedTripId, date);
   const start = reportedStartTime(timetable, report.key, date);
   if (!original || start === undefined) return undefined;
-  const shift = start - original.calls[0]!.departure;
-  const calls = original.calls.map((stopTime) => ({
+  const shift = start - original.stopTimes[0]!.departure;
+  const stopTimes = original.stopTimes.map((stopTime) => ({
     ...stopTime,
     arrival: stopTime.arrival + shift,
     departure: stopTime.departure + shift,
   }));
-  return { ...original, calls, tripIndex: undefined, parts: undefined };
+  return { ...original, stopTimes, tripIndex: undefined, parts: undefined };
 }
 
 /** The plan of a train that the operator added. Unless it is a copy, its reports give its stops. */
@@ -68,7 +68,8 @@ export function scheduleOfExtraRun(
   }
   // A cancellation or a position names an added train without saying that it is one.
   const earlier = snapshot.liveRuns.get(id);
-  if (earlier) return { ...earlier, calls: earlier.calls.filter((stopTime) => stopTime.listed) };
+  if (earlier)
+    return { ...earlier, stopTimes: earlier.stopTimes.filter((stopTime) => stopTime.listed) };
   // The older form of a copy: ADDED, with the id of a trip and no times of its own.
   const isCopy = report.mayBeExtra && key.feedTripId !== undefined && key.near === undefined;
   const copy = isCopy && duplicatedRun(timetable, key.feedTripId!, report, serviceDate);
@@ -83,6 +84,6 @@ export function scheduleOfExtraRun(
     destination: report.destination ?? '',
     mode: key.routeId === undefined ? 'Rail' : timetable.modeOfRoute(key.routeId),
     shapeId: null,
-    calls: [],
+    stopTimes: [],
   };
 }

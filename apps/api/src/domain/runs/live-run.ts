@@ -83,12 +83,12 @@ function currentReports(reports: TrainReport[], feedAt: number): TrainReport[] {
 }
 
 /** Until a run is due to start, a feed that drops it takes back what it said. Later it does not. */
-export function isUnderWay({ calls }: Run, at: number): boolean {
-  return calls[0]!.passed || calls[0]!.departure <= at;
+export function isUnderWay({ stopTimes }: Run, at: number): boolean {
+  return stopTimes[0]!.passed || stopTimes[0]!.departure <= at;
 }
 
-function hasChangesAhead({ calls }: Run): boolean {
-  return calls.some(
+function hasChangesAhead({ stopTimes }: Run): boolean {
+  return stopTimes.some(
     ({ passed, listed, skipped, liveDeparture, track }) =>
       !passed && (!listed || skipped || liveDeparture !== null || track !== null),
   );
@@ -132,7 +132,7 @@ export function buildLiveRun(
   const { plan, extra, closures = [] } = input;
   const reports = reportsOfWholeRun(timetable, plan, currentReports(input.reports, feedAt));
   const updates = reports.filter((report) => !report.positionOnly);
-  const stops = alignStops(timetable, plan.calls, before?.calls ?? [], reports);
+  const stops = alignStops(timetable, plan.stopTimes, before?.stopTimes ?? [], reports);
   skipClosedStops(stops, closures);
 
   const dropped = updates.length === 0 && before && isUnderWay(before, feedAt) ? before : undefined;
@@ -147,7 +147,7 @@ export function buildLiveRun(
   const measuredAt = newest(leading.map((report) => report.at));
   // An estimate that is older than its feed gets a minute's grace, in which it can be put back.
   const at = carriedAt === undefined ? feedAt : Math.max(measuredAt!, carriedAt - DELAYED_AFTER_MS);
-  const calls = cancelled
+  const stopTimes = cancelled
     ? cancelledStopTimes(stops, at)
     : buildLiveStopTimes(timetable, stops, {
         at,
@@ -158,7 +158,7 @@ export function buildLiveRun(
         listsEveryStop: listsEveryStop(reports, stops),
         keepsLastKnown,
       });
-  if (calls.length < 2) return undefined;
+  if (stopTimes.length < 2) return undefined;
 
   const confirmedAt =
     cancellation?.seenAt ??
@@ -166,8 +166,8 @@ export function buildLiveRun(
   // A spread with further fields is several times slower, and this is done for each train in a poll.
   return Object.assign({}, plan, {
     destination:
-      plan.destination || stationsById(timetable).get(calls.at(-1)!.stationId)?.name || '',
-    calls,
+      plan.destination || stationsById(timetable).get(stopTimes.at(-1)!.stationId)?.name || '',
+    stopTimes,
     cancelled,
     hidden: staysCancelled ? dropped.hidden : state === 'deleted',
     heardAt: newest(reports.map((report) => report.at)) ?? before?.heardAt ?? null,

@@ -1,7 +1,12 @@
 import type { Timetable } from '../timetable/timetable';
 import { reportedTime, type AlignedStop } from './align-stops';
 import { MINUTE_MS } from './freshness';
-import { countPassedStops, expectedDeparture, isPassengerStop, unreportedStopTime } from './progress';
+import {
+  countPassedStops,
+  expectedDeparture,
+  isPassengerStop,
+  unreportedStopTime,
+} from './progress';
 import type { StopTime } from './run';
 import type { VehicleProgress } from './vehicle-progress';
 

@@ -25,8 +25,8 @@ export function isInMatchWindow(timetable: Timetable, key: TrainKey, now: number
   return at > now - daysBack * DAY_MS && at < now + LOOK_AHEAD_DAYS * DAY_MS;
 }
 
-export function timeGapToRun({ calls }: ScheduledRun, at: number): number {
-  return Math.max(0, calls[0]!.departure - at, at - calls.at(-1)!.arrival);
+export function timeGapToRun({ stopTimes }: ScheduledRun, at: number): number {
+  return Math.max(0, stopTimes[0]!.departure - at, at - stopTimes.at(-1)!.arrival);
 }
 
 function candidatesOn(timetable: Timetable, key: TrainKey, date: string): ScheduledRun[] {
@@ -45,13 +45,14 @@ function candidatesOn(timetable: Timetable, key: TrainKey, date: string): Schedu
   const alike = day
     .runsWith('routeId', key.routeId ?? '')
     .filter((run) => (key.directionId ?? run.directionId) === run.directionId)
-    .filter((run) => run.calls[0]!.departure === start);
+    .filter((run) => run.stopTimes[0]!.departure === start);
   return alike.length === 1 ? alike : [];
 }
 
 function nearestRun(timetable: Timetable, key: TrainKey, at: number): ScheduledRun | undefined {
   const near = key.near ?? at;
-  const dates = key.serviceDate === undefined ? serviceDatesAround(timetable, near) : [key.serviceDate];
+  const dates =
+    key.serviceDate === undefined ? serviceDatesAround(timetable, near) : [key.serviceDate];
   const byNumber = key.feedTripId === undefined && key.serviceDate === undefined;
   let best: ScheduledRun | undefined;
   let bestDistance = byNumber ? SAME_RUN_WITHIN_MS : Infinity;
@@ -60,7 +61,9 @@ function nearestRun(timetable: Timetable, key: TrainKey, at: number): ScheduledR
     // A trip that repeats by frequency is told apart by its start.
     const start = candidates.length > 1 ? reportedStartTime(timetable, key, date) : undefined;
     for (const run of candidates) {
-      const offStart = Math.abs(run.calls[0]!.departure - (start ?? run.calls[0]!.departure));
+      const offStart = Math.abs(
+        run.stopTimes[0]!.departure - (start ?? run.stopTimes[0]!.departure),
+      );
       const distance = timeGapToRun(run, near) + 2 * offStart;
       if (distance < bestDistance) [best, bestDistance] = [run, distance];
     }

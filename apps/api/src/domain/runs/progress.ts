@@ -35,7 +35,7 @@ export function unreportedStopTime(plan: ScheduledStopTime, listed = true): Stop
 export function unreportedRun(plan: ScheduledRun): Run {
   // A spread with further fields is many times slower.
   return Object.assign({}, plan, {
-    calls: plan.calls.map((stopTime) => unreportedStopTime(stopTime)),
+    stopTimes: plan.stopTimes.map((stopTime) => unreportedStopTime(stopTime)),
     cancelled: false,
     hidden: false,
     heardAt: null,
@@ -67,10 +67,14 @@ export function lastReportedAt({ heardAt, confirmedAt }: Run): number | null {
  * Estimates are compared with `liveNow` and the timetable with `now`. A stop that is only
  * overdue by the timetable cannot be passed before a late stop that precedes it.
  */
-export function countPassedStops(calls: readonly StopTime[], liveNow: number, now: number): number {
-  let count = calls.findLastIndex((stopTime) => stopTime.passed) + 1;
-  for (let index = count; index < calls.length; index += 1) {
-    const { held, liveDeparture, departure } = calls[index]!;
+export function countPassedStops(
+  stopTimes: readonly StopTime[],
+  liveNow: number,
+  now: number,
+): number {
+  let count = stopTimes.findLastIndex((stopTime) => stopTime.passed) + 1;
+  for (let index = count; index < stopTimes.length; index += 1) {
+    const { held, liveDeparture, departure } = stopTimes[index]!;
     if (held || (liveDeparture !== null && liveDeparture >= liveNow)) break;
     if (liveDeparture !== null || (index === count && departure < now)) count = index + 1;
   }
@@ -79,7 +83,11 @@ export function countPassedStops(calls: readonly StopTime[], liveNow: number, no
 
 const progressCache = weakMemoize((source: ScheduledRun | Run) => {
   const base = 'heardAt' in source ? source : unreportedRun(source);
-  return { base, run: base, passed: base.calls.findLastIndex((stopTime) => stopTime.passed) + 1 };
+  return {
+    base,
+    run: base,
+    passed: base.stopTimes.findLastIndex((stopTime) => stopTime.passed) + 1,
+  };
 });
 
 /**
@@ -90,12 +98,12 @@ const progressCache = weakMemoize((source: ScheduledRun | Run) => {
 export function runAsOf(source: ScheduledRun | Run, now: number): Run {
   if ('heardAt' in source && source.heardAt !== null) return source;
   const cached = progressCache(source);
-  const passed = countPassedStops(cached.base.calls, now, now);
+  const passed = countPassedStops(cached.base.stopTimes, now, now);
   if (passed !== cached.passed) {
-    const calls = cached.base.calls.map((stopTime, index) =>
+    const stopTimes = cached.base.stopTimes.map((stopTime, index) =>
       index < passed && !stopTime.passed ? { ...stopTime, passed: true, presumed: true } : stopTime,
     );
-    Object.assign(cached, { passed, run: { ...cached.base, calls } });
+    Object.assign(cached, { passed, run: { ...cached.base, stopTimes } });
   }
   return cached.run;
 }

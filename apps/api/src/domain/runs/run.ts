@@ -39,8 +39,8 @@ export interface StopTime extends ScheduledStopTime {
 export type TrainCrowding = Pick<TripReply, 'crowding' | 'crowdingBySection'>;
 
 /** One train on one service date. Every operator profile yields this shape. */
-export interface Run extends Omit<ScheduledRun, 'calls'> {
-  calls: readonly StopTime[];
+export interface Run extends Omit<ScheduledRun, 'stopTimes'> {
+  stopTimes: readonly StopTime[];
   cancelled: boolean;
   /** Cancelled, and the operator asks that riders do not see it. */
   hidden: boolean;

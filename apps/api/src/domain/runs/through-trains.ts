@@ -9,8 +9,8 @@ interface PlacedStop {
   plan: ScheduledStopTime | undefined;
 }
 
-function stopsOf({ calls }: ScheduledRun, part: RunPart): ScheduledStopTime[] {
-  return calls.slice(part.firstIndex, part.lastIndex + 1);
+function stopsOf({ stopTimes }: ScheduledRun, part: RunPart): ScheduledStopTime[] {
+  return stopTimes.slice(part.firstIndex, part.lastIndex + 1);
 }
 
 /** Undefined for a report that speaks of the whole train, such as by a number that its parts share. */
@@ -37,16 +37,16 @@ function delayOf({ stop, plan }: PlacedStop): number | undefined {
 
 /** Where two parts meet, the first knows the arrival and the second the departure. */
 function atJunction(
-  { calls }: ScheduledRun,
+  { stopTimes }: ScheduledRun,
   part: RunPart,
   { stop, plan }: PlacedStop,
 ): StopReport {
   const { arrival, departure, progress, ...rest } = stop;
-  if (part.firstIndex > 0 && plan === calls[part.firstIndex]) {
+  if (part.firstIndex > 0 && plan === stopTimes[part.firstIndex]) {
     const leaves = departure ?? arrival;
     return { ...rest, ...(leaves && { departure: leaves }), ...(progress && { progress }) };
   }
-  if (plan !== calls[part.lastIndex] || plan === calls.at(-1)) return stop;
+  if (plan !== stopTimes[part.lastIndex] || plan === stopTimes.at(-1)) return stop;
   const isLate = departure?.time === undefined && (departure?.delayMs ?? 0) > 0;
   return {
     ...rest,

@@ -6,10 +6,10 @@ import type { Snapshot } from './run';
 /** Whether a train is due to be running, or one that the feed has reported starts within the hour. */
 export function areTrainsDue({ timetable, liveRuns }: Snapshot, now: number): boolean {
   const isReportedTrainDue = [...liveRuns.values()].some(
-    ({ calls }) =>
-      calls[0]!.departure < now + HOUR_MS &&
-      now < expectedArrival(calls.at(-1)!) &&
-      !calls.at(-1)!.passed,
+    ({ stopTimes }) =>
+      stopTimes[0]!.departure < now + HOUR_MS &&
+      now < expectedArrival(stopTimes.at(-1)!) &&
+      !stopTimes.at(-1)!.passed,
   );
   return (
     isReportedTrainDue ||
@@ -17,8 +17,8 @@ export function areTrainsDue({ timetable, liveRuns }: Snapshot, now: number): bo
       timetable
         .runsOn(date)
         .some(
-          ({ id, calls }) =>
-            calls[0]!.departure <= now && now < calls.at(-1)!.arrival && !liveRuns.has(id),
+          ({ id, stopTimes }) =>
+            stopTimes[0]!.departure <= now && now < stopTimes.at(-1)!.arrival && !liveRuns.has(id),
         ),
     )
   );

@@ -43,7 +43,12 @@ function nextStopByGps(
   const here = firstAhead(stops.filter((stop) => isAtStation(timetable, stop, fix)));
   if (here) return here;
   const legs = stops.slice(1).flatMap((end, index) => {
-    const path = pathBetweenStations(timetable, run, stops[index]!.plan.stationId, end.plan.stationId);
+    const path = pathBetweenStations(
+      timetable,
+      run,
+      stops[index]!.plan.stationId,
+      end.plan.stationId,
+    );
     // With no shape the path is a straight line, from which the real track can stray far.
     const slack = path.length === 2 ? metresBetween(path[0]!, path[1]!) / 4 : 0;
     const metres = metresFromPath(path, fix);

@@ -1,4 +1,10 @@
-import { NO_INDEX, ACCESS_PICK_UP, tripStartSeconds, type PackedIndex, type PackedTimetable } from './packed';
+import {
+  NO_INDEX,
+  ACCESS_PICK_UP,
+  tripStartSeconds,
+  type PackedIndex,
+  type PackedTimetable,
+} from './packed';
 
 type AddEntry = (key: number, value: number) => void;
 
@@ -20,7 +26,9 @@ function buildIndex(keyCount: number, listEntries: (add: AddEntry) => void): Pac
 export function withTimetableIndexes(packed: Omit<PackedTimetable, 'indexes'>): PackedTimetable {
   const { stations, trips, stopTimes, services, parts, texts } = packed;
   const stationIndexes = new Map(stations.map(({ id }, index) => [id, index]));
-  const stationOfStop = packed.stops.map(({ stationId }) => stationIndexes.get(stationId) ?? NO_INDEX);
+  const stationOfStop = packed.stops.map(
+    ({ stationId }) => stationIndexes.get(stationId) ?? NO_INDEX,
+  );
   const running = trips.service
     .map((service, trip) => (services[service]!.length > 0 ? trip : NO_INDEX))
     .filter((trip) => trip !== NO_INDEX);

@@ -17,8 +17,8 @@ export function inTimetableOrder(a: RunDeparture, b: RunDeparture): number {
 export function findArrivalStopTime<R extends ScheduledRun>(
   { run, index }: RunDeparture<R>,
   stationId: string,
-): R['calls'][number] | undefined {
-  return run.calls.find(
+): R['stopTimes'][number] | undefined {
+  return run.stopTimes.find(
     (stopTime, at) => at > index && stopTime.stationId === stationId && stopTime.setDown,
   );
 }
@@ -31,11 +31,11 @@ export function departuresOf<R extends ScheduledRun>(
 ): RunDeparture<R>[] {
   const found: RunDeparture<R>[] = [];
   for (const run of runs) {
-    const end = run.calls.findLastIndex(
+    const end = run.stopTimes.findLastIndex(
       ({ setDown, stationId }) => setDown && (to === undefined || stationId === to),
     );
     for (let index = 0; index < end; index += 1) {
-      const { stationId, pickUp, departure } = run.calls[index]!;
+      const { stationId, pickUp, departure } = run.stopTimes[index]!;
       if (stationId === from && pickUp) found.push({ run, index, departure });
     }
   }

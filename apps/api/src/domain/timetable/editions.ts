@@ -17,7 +17,11 @@ function coversTime({ firstDate, lastDate, timeZone }: DateRange, ms: number): b
 }
 
 /** True when a swap would empty the boards, as with an edition published ahead of its first day. */
-export function isTooEarlyForEdition(candidate: DateRange, current: DateRange, now: number): boolean {
+export function isTooEarlyForEdition(
+  candidate: DateRange,
+  current: DateRange,
+  now: number,
+): boolean {
   const lastNight = now - NIGHT_MS;
   return coversTime(candidate, now)
     ? coversTime(current, now) && !coversTime(candidate, lastNight)
@@ -38,13 +42,20 @@ export function overnightRunsToInherit(
     const line = candidate.lines.find(
       ({ id, otherIds }) => id === run.lineId || otherIds?.includes(run.lineId),
     );
-    const calls = run.calls.map((stopTime) => ({
+    const stopTimes = run.stopTimes.map((stopTime) => ({
       ...stopTime,
       stationId: currentStationId(candidate, stopTime.stationId),
     }));
     const parts = run.parts?.map((part) => ({ ...part, shapeId: null }));
     return line
-      ? { ...run, lineId: line.id, calls, parts, shapeId: null, tripIndex: undefined }
+      ? {
+          ...run,
+          lineId: line.id,
+          stopTimes,
+          parts,
+          shapeId: null,
+          tripIndex: undefined,
+        }
       : [];
   });
 }
@@ -53,7 +64,11 @@ export function overnightRunsToInherit(
  * Why an edition looks cut off, while the one in use can go on instead; otherwise null. A railway
  * that cuts its service lists fewer trips. A damaged file lists them all, and lacks their rows.
  */
-export function truncatedEditionReason(candidate: Timetable, current: Timetable, now: number): string | null {
+export function truncatedEditionReason(
+  candidate: Timetable,
+  current: Timetable,
+  now: number,
+): string | null {
   if (daysUntilEditionEnds(current, now) < 0) return null;
   const [next, last] = [candidate.packed.report, current.packed.report];
   const reason = (share: number, lack: string): string =>

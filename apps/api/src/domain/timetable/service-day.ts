@@ -6,7 +6,13 @@ import type { PackedTimetable } from './packed';
 import { runId, splitTrainKey, trainKey } from './run-id';
 import { DAY_MS, serviceDayOrigin, shiftDate, wallClockToInstant } from './time-zone';
 import type { ScheduledRun } from './timetable';
-import { tripEndpointsOf, tripsFromStation, tripsWithTrainNumber, tripsStartingAt, tripAndJoinedParts } from './trip-lookups';
+import {
+  tripEndpointsOf,
+  tripsFromStation,
+  tripsWithTrainNumber,
+  tripsStartingAt,
+  tripAndJoinedParts,
+} from './trip-lookups';
 import { unpackRun } from './unpack-run';
 
 type RunField = 'id' | 'feedTripId' | 'number' | 'routeId';
@@ -109,7 +115,8 @@ export class ServiceDay extends DepartureIndex<ScheduledRun> {
     const id = runId(this.date, ...(number ? [number] : []), ...endpoints);
     const alike = tripsStartingAt(packed, tripStartSeconds(packed, trip)).filter(
       (other) =>
-        sharesNumber(other) && tripEndpointsOf(packed, other).every((it, at) => it === endpoints[at]),
+        sharesNumber(other) &&
+        tripEndpointsOf(packed, other).every((it, at) => it === endpoints[at]),
     );
     return alike.length === 0 ? id : `${id}.${1 + alike.filter((other) => other < trip).length}`;
   }
@@ -160,7 +167,8 @@ export class ServiceDay extends DepartureIndex<ScheduledRun> {
 
   private tripsWith(field: RunField, value: string): Iterable<number> {
     const { packed } = this;
-    if (field === 'number') return tripsWithTrainNumber(packed, value).filter((trip) => this.has(trip));
+    if (field === 'number')
+      return tripsWithTrainNumber(packed, value).filter((trip) => this.has(trip));
     if (field === 'id') {
       const key = splitTrainKey(trainKey(value));
       const likely =
@@ -214,8 +222,8 @@ export class ServiceDay extends DepartureIndex<ScheduledRun> {
       before.departureOf(other) === departure &&
       stationIdAt(packed, firstStopTime[other]!) === stationId;
     const isSameRun = (run: ScheduledRun): boolean =>
-      run.calls[0]!.departure === departure &&
-      run.calls[0]!.stationId === stationId &&
+      run.stopTimes[0]!.departure === departure &&
+      run.stopTimes[0]!.stationId === stationId &&
       (run.number || run.feedTripId) === unpackText(packed, names[trip]!);
     return (
       before.inherited.some(isSameRun) ||

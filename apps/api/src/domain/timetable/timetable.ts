@@ -63,7 +63,7 @@ export interface ScheduledRun {
   lineId: string;
   destination: string;
   shapeId: string | null;
-  calls: readonly ScheduledStopTime[];
+  stopTimes: readonly ScheduledStopTime[];
   /** `Rail` where it is absent. */
   mode?: ServiceMode;
   /** Null or absent where the operator does not say. */

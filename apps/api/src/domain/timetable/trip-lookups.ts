@@ -19,7 +19,10 @@ export const trainNumbers = weakMemoize((packed: PackedTimetable) => {
 });
 
 export function tripsFromStation(packed: PackedTimetable, stationId: string): Int32Array {
-  return valuesForKey(packed.indexes.tripsByStation, stationIndexes(packed).get(stationId) ?? NO_INDEX);
+  return valuesForKey(
+    packed.indexes.tripsByStation,
+    stationIndexes(packed).get(stationId) ?? NO_INDEX,
+  );
 }
 
 /** The trips with this number, and the joined trips with a part that has it. */
@@ -44,11 +47,18 @@ export function tripAndJoinedParts({ indexes, parts }: PackedTimetable, trip: nu
 export function tripEndpointsOf(packed: PackedTimetable, trip: number): string[] {
   const first = packed.trips.firstStopTime[trip]!;
   const last = first + packed.trips.stopTimeCount[trip]! - 1;
-  return [stationIdAt(packed, first), `${tripStartSeconds(packed, trip)}`, stationIdAt(packed, last)];
+  return [
+    stationIdAt(packed, first),
+    `${tripStartSeconds(packed, trip)}`,
+    stationIdAt(packed, last),
+  ];
 }
 
 /** `NONE` where there is none. It compares bytes, since decoding every id would take far longer. */
-export function findTripIndexByGtfsId({ trips, texts }: PackedTimetable, feedTripId: string): number {
+export function findTripIndexByGtfsId(
+  { trips, texts }: PackedTimetable,
+  feedTripId: string,
+): number {
   const wanted = new TextEncoder().encode(feedTripId);
   const { bytes, bounds } = texts;
   return trips.feedId.findIndex((text) => {

@@ -1,4 +1,11 @@
-import { TRIP_FLAG_BUS, ACCESS_DROP_OFF, NO_INDEX, TRIP_FLAG_OFF_PEAK, TRIP_FLAG_PEAK, ACCESS_PICK_UP } from './packed';
+import {
+  TRIP_FLAG_BUS,
+  ACCESS_DROP_OFF,
+  NO_INDEX,
+  TRIP_FLAG_OFF_PEAK,
+  TRIP_FLAG_PEAK,
+  ACCESS_PICK_UP,
+} from './packed';
 import { unpackText, valuesForKey, type PackedTimetable } from './packed';
 import { isSameStopTime } from './run-parts';
 import { DAY_MS, shiftDate } from './time-zone';
@@ -31,7 +38,7 @@ export function unpackRun(
     lineId,
     destination: unpackText(packed, packed.trips.destination[trip]!)!,
     shapeId,
-    calls: stopTimes,
+    stopTimes,
     mode: flags & TRIP_FLAG_BUS ? 'Bus' : 'Rail',
     peak: flags & (TRIP_FLAG_PEAK | TRIP_FLAG_OFF_PEAK) ? !!(flags & TRIP_FLAG_PEAK) : null,
     parts: parts.length > 0 ? parts : undefined,

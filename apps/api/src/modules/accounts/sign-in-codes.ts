@@ -109,7 +109,8 @@ export class SignInCodes {
     if (!long && (sent.tries > TRIES_PER_CODE || !(await this.tryConsume([wrongCodeQuota(email)]))))
       throw tooManyTries();
     const hashOf = (digits: string): string => this.vault.hash(['code', email, digits]);
-    if (hashOf(code) !== (long ? hashOf(this.longCodeOf(sent)) : sent.codeHash)) throw wrongCodeError();
+    if (hashOf(code) !== (long ? hashOf(this.longCodeOf(sent)) : sent.codeHash))
+      throw wrongCodeError();
     return sent;
   }
 

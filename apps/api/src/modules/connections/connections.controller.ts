@@ -22,7 +22,12 @@ import type { Timetable } from '../../domain/timetable/timetable';
 import { weakMemoize } from '../../domain/weak-memoize';
 import { parseDate } from '../departures/board-query';
 import { LiveService } from '../live/live.service';
-import { parseConnectionId, parseConnectionsQuery, parseStationPair, type ConnectionsParams } from './parameters';
+import {
+  parseConnectionId,
+  parseConnectionsQuery,
+  parseStationPair,
+  type ConnectionsParams,
+} from './parameters';
 
 @Controller()
 export class ConnectionsController {

@@ -32,7 +32,10 @@ function parseTime(name: string, text: string | undefined, timeZone: string): nu
   return utc ? wallClock : wallClockToInstant(wallClock, timeZone);
 }
 
-export function parseStationPair(context: BoardContext, { from, to }: ConnectionsParams): StationPair {
+export function parseStationPair(
+  context: BoardContext,
+  { from, to }: ConnectionsParams,
+): StationPair {
   if (from === undefined) throw invalid('from: Give the id of the station to leave from.');
   if (to === undefined) throw invalid('to: Give the id of the station to go to.');
   const fromStationId = requireStation(context, from, '"from" station').id;
@@ -41,7 +44,10 @@ export function parseStationPair(context: BoardContext, { from, to }: Connection
   return { fromStationId, toStationId };
 }
 
-export function parseConnectionsQuery(context: BoardContext, params: ConnectionsParams): ConnectionsQuery {
+export function parseConnectionsQuery(
+  context: BoardContext,
+  params: ConnectionsParams,
+): ConnectionsQuery {
   const stations = parseStationPair(context, params);
   if (params.departAt && params.arriveBy) throw invalid('Give departAt or arriveBy, not both.');
   const { timetable } = context;

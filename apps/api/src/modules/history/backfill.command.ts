@@ -17,7 +17,10 @@ runCliCommand(async () => {
     throw new Error('Name one folder of saved GTFS-Realtime files: backfill DIR');
   }
   const settings = readSettings(process.env);
-  const feeds = await SavedFeeds.open(resolve(folder), operatorProfiles[settings.OPERATOR].realtime);
+  const feeds = await SavedFeeds.open(
+    resolve(folder),
+    operatorProfiles[settings.OPERATOR].realtime,
+  );
   for (const reason of feeds.skipReasons) console.error(reason);
   if (feeds.files.length === 0) throw new Error(`${folder} holds no GTFS-Realtime trip updates.`);
   const timetable = await loadTimetable(timetableSourceOf(settings));

@@ -117,7 +117,9 @@ export class HistoryRepository {
     const page = { railway, after: '', size: Number.MAX_SAFE_INTEGER };
     for (const name of await this.database.run((db) => listStoredTrainKeys(db, page))) {
       const wanted = [{ name, after: '-infinity' }];
-      yield* (await this.database.run((db) => readRecordedRuns(db, railway, wanted, runsEach))).values();
+      yield* (
+        await this.database.run((db) => readRecordedRuns(db, railway, wanted, runsEach))
+      ).values();
     }
   }
 
@@ -139,7 +141,10 @@ export class HistoryRepository {
     });
   }
 
-  private async readAndPack(page: TrainPageQuery, recentFrom: string): ReturnType<typeof readStoredTrains> {
+  private async readAndPack(
+    page: TrainPageQuery,
+    recentFrom: string,
+  ): ReturnType<typeof readStoredTrains> {
     let read: Awaited<ReturnType<typeof readStoredTrains>> | undefined;
     await this.asOnlyWriter(async (tx) => {
       read = await readStoredTrains(tx, page, recentFrom);

@@ -29,7 +29,10 @@ export interface TrainPageQuery {
 }
 
 /** `select distinct` would read every run. This takes one step in the primary key for each train. */
-export async function listStoredTrainKeys(db: DrizzleDatabase, { railway, after, size }: TrainPageQuery): Promise<string[]> {
+export async function listStoredTrainKeys(
+  db: DrizzleDatabase,
+  { railway, after, size }: TrainPageQuery,
+): Promise<string[]> {
   const firstAfter = (train: unknown): unknown =>
     sql`(select train from ${recordedRuns} where railway = ${railway} and train > ${train} order by train limit 1)`;
   const rows = await db.select({ train: sql<string>`name` }).from(sql`(
@@ -100,7 +103,9 @@ export async function readStoredTrains(
   const trains = names.map((train): StoredTrain => {
     const [row, records] = [packed.get(train), unpacked.get(train) ?? []];
     const older = records.filter(({ serviceDate }) => serviceDate < recentFrom);
-    const runs = older.map(toPastRun).reduce(upsertPackedRun, row ? fromRow(row) : emptyPackedRuns());
+    const runs = older
+      .map(toPastRun)
+      .reduce(upsertPackedRun, row ? fromRow(row) : emptyPackedRuns());
     const { number, lineId } = older[0] ?? row ?? records[0]!;
     if (older[0]) {
       const { stations, tracks, values } = runs;

@@ -17,7 +17,9 @@ export type OfficeTicket = z.infer<typeof officeTicket>;
 
 const officeTicketList = z.object({
   tickets: z.array(officeTicket),
-  asOf: isoInstant.describe('The office’s clock. The tickets show every activation begun before it.'),
+  asOf: isoInstant.describe(
+    'The office’s clock. The tickets show every activation begun before it.',
+  ),
 });
 export type OfficeTicketList = z.infer<typeof officeTicketList>;
 

@@ -31,17 +31,17 @@ export function searchTrains(
   now: number,
 ): FoundTrain[] {
   const numbers = numbersByNormalForm(timetable).get(normalizeNumber(typed)) ?? [];
-  const endOf = ({ id, calls }: ScheduledRun): number =>
-    liveRuns.get(id)?.calls.at(-1)!.liveArrival ?? calls.at(-1)!.arrival;
+  const endOf = ({ id, stopTimes }: ScheduledRun): number =>
+    liveRuns.get(id)?.stopTimes.at(-1)!.liveArrival ?? stopTimes.at(-1)!.arrival;
   const today = localDate(now, timetable.timeZone);
   for (let days = -timetable.lookBackDays; days <= LOOK_AHEAD_DAYS; days += 1) {
     const day = timetable.day(shiftDate(today, days));
     const found = numbers
       .flatMap((number) => day.runsWith('number', number).map((run) => ({ number, run })))
       .filter(({ run }) => endOf(run) + FOUND_AFTER_END_MS > now)
-      .sort((a, b) => a.run.calls[0]!.departure - b.run.calls[0]!.departure)
+      .sort((a, b) => a.run.stopTimes[0]!.departure - b.run.stopTimes[0]!.departure)
       .flatMap(({ number, run }) => {
-        const start = run.calls.find(({ pickUp }) => pickUp);
+        const start = run.stopTimes.find(({ pickUp }) => pickUp);
         if (!start || liveRuns.get(run.id)?.hidden) return [];
         return {
           tripId: run.id,

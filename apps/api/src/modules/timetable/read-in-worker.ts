@@ -16,7 +16,9 @@ export async function readTimetableInWorker(
     workerData: from,
     resourceLimits: { maxOldGenerationSizeMb: WORKER_HEAP_MB },
   });
-  const tooSlow = new Error(`Reading the timetable took over ${GTFS_FEED_LIMITS.readMs / 60_000} minutes.`);
+  const tooSlow = new Error(
+    `Reading the timetable took over ${GTFS_FEED_LIMITS.readMs / 60_000} minutes.`,
+  );
   const deadline = setTimeout(() => worker.emit('error', tooSlow), GTFS_FEED_LIMITS.readMs);
   try {
     const [edition] = await once(worker, 'message', { signal });

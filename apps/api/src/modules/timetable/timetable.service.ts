@@ -217,7 +217,8 @@ export class TimetableService implements OnModuleDestroy {
   }
 
   private warnIfExpiring(): void {
-    if (!this.current || daysUntilEditionEnds(this.current, this.clock.now()) > WARNING_DAYS) return;
+    if (!this.current || daysUntilEditionEnds(this.current, this.clock.now()) > WARNING_DAYS)
+      return;
     const { edition, lastDate } = this.current;
     this.log.write('warn', 'timetable_running_out', {
       edition,
@@ -231,6 +232,8 @@ export class TimetableService implements OnModuleDestroy {
       this.retryMs = Math.min(delayMs * 2, SLOWEST_RETRY_MS);
       return delayMs;
     }
-    return this.problem || daysUntilEditionEnds(this.current, this.clock.now()) <= 1 ? HOUR_MS : DAY_MS;
+    return this.problem || daysUntilEditionEnds(this.current, this.clock.now()) <= 1
+      ? HOUR_MS
+      : DAY_MS;
   }
 }

@@ -17,12 +17,12 @@ export interface EditionFormat1 extends Pick<PackedTimetable, UnchangedField> {
   trips: Omit<PackedTimetable['trips'], 'firstStopTime' | 'stopTimeCount' | 'flags'> &
     Record<'firstCall' | 'callCount', Int32Array>;
   calls: Omit<PackedTimetable['stopTimes'], 'details'>;
-  inherited?: (Omit<ScheduledRun, 'calls'> & { calls: ScheduledStopTime[] })[];
+  inherited?: (Omit<ScheduledRun, 'stopTimes'> & { calls: ScheduledStopTime[] })[];
 }
 
 /** The same trains in the current format. Transfers and notes come with the next read of the source. */
 export function upgradeEdition(old: EditionFormat1): PackedTimetable {
-  const { calls, trips, routes, services, inherited, ...unchanged } = old;
+  const { calls: stopTimes, trips, routes, services, inherited, ...unchanged } = old;
   const { firstCall, callCount, ...tripColumns } = trips;
   return withTimetableIndexes({
     ...unchanged,
@@ -37,7 +37,7 @@ export function upgradeEdition(old: EditionFormat1): PackedTimetable {
       stopTimeCount: callCount,
       flags: new Int32Array(firstCall.length),
     },
-    stopTimes: { ...calls, details: new Int32Array(calls.seq.length).fill(NO_INDEX) },
+    stopTimes: { ...stopTimes, details: new Int32Array(stopTimes.seq.length).fill(NO_INDEX) },
     parts: new GrowableIntTable(PART_COLUMNS).finish(),
     transfers: new GrowableIntTable(TRANSFER_COLUMNS).finish(),
     report: { warnings: [], shareWithoutStopTimes: 0, shareWithoutDates: 0 },
@@ -45,7 +45,7 @@ export function upgradeEdition(old: EditionFormat1): PackedTimetable {
       ...run,
       // Format 1 gave a train with no number its trip id. Such a run's key has three parts.
       number: splitTrainKey(trainKey(run.id)).length === 3 ? '' : run.number,
-      calls: stopTimes,
+      stopTimes,
     })),
   });
 }

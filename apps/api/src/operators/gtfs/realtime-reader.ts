@@ -29,7 +29,10 @@ export interface ParsedFeed extends FeedUpdate {
 }
 
 /** Cuts a feed into undecoded entities, so that a bad one costs only itself. */
-export function splitFeedEntities(bytes: Uint8Array): { header: FeedHeader; entities: Uint8Array[] } {
+export function splitFeedEntities(bytes: Uint8Array): {
+  header: FeedHeader;
+  entities: Uint8Array[];
+} {
   const reader = Reader.create(bytes);
   const entities: Uint8Array[] = [];
   let header: FeedHeader | undefined;
@@ -89,7 +92,10 @@ export function* parseFeedTask(
       const { trip, tripProperties } = entity.tripUpdate ?? {};
       const relation = trip?.scheduleRelationship;
       if (relation === TRIP_SCHEDULE_RELATIONSHIP.added) deprecated.set(reports[0]!, trip!.tripId);
-      if (relation === TRIP_SCHEDULE_RELATIONSHIP.new || relation === TRIP_SCHEDULE_RELATIONSHIP.duplicated) {
+      if (
+        relation === TRIP_SCHEDULE_RELATIONSHIP.new ||
+        relation === TRIP_SCHEDULE_RELATIONSHIP.duplicated
+      ) {
         supersededIds.add(trip!.tripId).add(tripProperties?.tripId);
       }
       feed.hasTripUpdates ||= entity.tripUpdate !== undefined;
@@ -112,7 +118,11 @@ export function* parseFeedTask(
 }
 
 /** The same with no break, for commands. */
-export function parseFeed(bytes: Uint8Array, now: number, dialect = standardRealtimeDialect): ParsedFeed {
+export function parseFeed(
+  bytes: Uint8Array,
+  now: number,
+  dialect = standardRealtimeDialect,
+): ParsedFeed {
   return runToCompletion(parseFeedTask(bytes, now, dialect));
 }
 

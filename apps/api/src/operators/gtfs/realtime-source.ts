@@ -119,7 +119,9 @@ export class GtfsRealtimeSource implements LiveSource {
       if (memory.problem === EMPTY && !wasEmpty)
         this.log.write('warn', 'feed_empty', { source: redactSourceUrl(source) });
     } catch (cause) {
-      throw new Error(`${redactSourceUrl(source)} was refused. ${(cause as Error).message}`, { cause });
+      throw new Error(`${redactSourceUrl(source)} was refused. ${(cause as Error).message}`, {
+        cause,
+      });
     }
   }
 

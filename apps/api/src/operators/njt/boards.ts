@@ -45,7 +45,11 @@ export function isNjtPassengerTrain(number: string): boolean {
   return !/^[ASX]\d/i.test(number);
 }
 
-function readRow({ code, stationId }: StationBoardRef, row: RailDataBoardRow, at: number): BoardEntry[] {
+function readRow(
+  { code, stationId }: StationBoardRef,
+  row: RailDataBoardRow,
+  at: number,
+): BoardEntry[] {
   const planned = parseTrainTime(row.SCHED_DEP_DATE, at);
   if (!planned || !isNjtPassengerTrain(row.TRAIN_ID)) return [];
   // A train that has not started reads -60, which is no estimate.

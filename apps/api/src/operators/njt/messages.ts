@@ -19,7 +19,11 @@ function lineIds(timetable: Timetable, name: string): string[] {
 }
 
 /** Messages have no end time, and often no id. */
-export function alertsFromMessages(timetable: Timetable, messages: RailDataMessage[], seenAt: number): AlertReport[] {
+export function alertsFromMessages(
+  timetable: Timetable,
+  messages: RailDataMessage[],
+  seenAt: number,
+): AlertReport[] {
   return messages.flatMap((message) => {
     const text = htmlToPlainText(message.MSG_TEXT);
     if (!text) return [];

@@ -33,27 +33,29 @@ const CATCH_UP_MS = 30 * MINUTE_MS;
 const LATENESS_MS = 15 * MINUTE_MS;
 const SPARE_REQUESTS = 500;
 
-export function runEndTime({ calls }: Run): number {
-  return calls.at(-1)!.liveArrival ?? calls.at(-1)!.arrival;
+export function runEndTime({ stopTimes }: Run): number {
+  return stopTimes.at(-1)!.liveArrival ?? stopTimes.at(-1)!.arrival;
 }
 
 /** The runs that are about to start, are under way or have just ended. */
 export function activeRuns({ timetable, liveRuns }: Snapshot, now: number): Run[] {
   const withoutLiveData = serviceDatesAround(timetable, now)
     .flatMap((date) => timetable.runsOn(date))
-    .filter(({ id, calls }) => !liveRuns.has(id) && now < calls.at(-1)!.arrival + CATCH_UP_MS);
+    .filter(
+      ({ id, stopTimes }) => !liveRuns.has(id) && now < stopTimes.at(-1)!.arrival + CATCH_UP_MS,
+    );
   return [
     ...[...liveRuns.values()].filter((run) => now < runEndTime(run) + CATCH_UP_MS),
     ...withoutLiveData
-      .filter(({ calls }) => calls[0]!.departure < now + LEAD_MS)
+      .filter(({ stopTimes }) => stopTimes[0]!.departure < now + LEAD_MS)
       .map(unreportedRun),
-  ].filter(({ calls }) => calls[0]!.departure < now + LEAD_MS);
+  ].filter(({ stopTimes }) => stopTimes[0]!.departure < now + LEAD_MS);
 }
 
 /** The stations that a train is about to leave, each with how often its board is read. */
 export function boardPollIntervals(runs: Run[], now: number): Map<string, number> {
   const intervals = new Map<string, number>();
-  for (const stopTime of runs.flatMap(({ calls }) => calls.slice(0, -1))) {
+  for (const stopTime of runs.flatMap(({ stopTimes }) => stopTimes.slice(0, -1))) {
     const wait = expectedDeparture(stopTime) - now;
     if (stopTime.passed || wait > LEAD_MS || (wait < -MINUTE_MS && !stopTime.held)) continue;
     const { stationId } = stopTime;
@@ -70,11 +72,16 @@ export function boardPollIntervals(runs: Run[], now: number): Map<string, number
 
 /** The requests that recording every run will take until midnight. Boards get only what is left. */
 export function requestsToReserve(timetable: Timetable, now: number): number {
-  const midnight = wallClockToInstant(Date.parse(shiftDate(localDate(now, EASTERN_TIME_ZONE), 1)), EASTERN_TIME_ZONE);
+  const midnight = wallClockToInstant(
+    Date.parse(shiftDate(localDate(now, EASTERN_TIME_ZONE), 1)),
+    EASTERN_TIME_ZONE,
+  );
   let lists = 0;
-  for (const { calls } of serviceDatesAround(timetable, now).flatMap((date) => timetable.runsOn(date))) {
-    const from = Math.max(now, calls[0]!.departure - LEAD_MS);
-    const until = Math.min(midnight, calls.at(-1)!.arrival + LATENESS_MS);
+  for (const { stopTimes } of serviceDatesAround(timetable, now).flatMap((date) =>
+    timetable.runsOn(date),
+  )) {
+    const from = Math.max(now, stopTimes[0]!.departure - LEAD_MS);
+    const until = Math.min(midnight, stopTimes.at(-1)!.arrival + LATENESS_MS);
     lists += Math.max(0, Math.ceil((until - from) / POLL_INTERVAL_MS.stopList));
   }
   return (

@@ -73,7 +73,9 @@ export class RailDataQuota {
             .values({ account, usage: EMPTY_USAGE })
             .onConflictDoUpdate({ target: raildataAccounts.account, set: { account } })
             .returning();
-          const changed = from(mergeUsage(resetUsageIfNewDay(stored!.usage, this.clock.now()), this.today));
+          const changed = from(
+            mergeUsage(resetUsageIfNewDay(stored!.usage, this.clock.now()), this.today),
+          );
           await locked
             .update(raildataAccounts)
             .set({ usage: changed.after })
@@ -95,7 +97,10 @@ export class RailDataQuota {
   private allowUnstored(change: UsageChange): UsageChange {
     const { before, after } = change;
     this.unstoredRequests += after.calls - before.calls;
-    if (this.shared && (after.tokens > before.tokens || this.unstoredRequests > QUOTA_MARGIN_REQUESTS)) {
+    if (
+      this.shared &&
+      (after.tokens > before.tokens || this.unstoredRequests > QUOTA_MARGIN_REQUESTS)
+    ) {
       throw new Error(
         'RailData is not asked until the database, which counts its limits, is back.',
       );

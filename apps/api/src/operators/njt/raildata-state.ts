@@ -12,7 +12,9 @@ import type { VehicleReport } from './vehicles';
 const DRIFT_MS = 2 * MINUTE_MS;
 
 function hasSkips(timetable: Timetable, number: string, list: TrainStopList): boolean {
-  const planned = list.complete ? (matchRun(timetable, { number }, list.near)?.calls ?? []) : [];
+  const planned = list.complete
+    ? (matchRun(timetable, { number }, list.near)?.stopTimes ?? [])
+    : [];
   const listedIds = new Set(list.stops.map(({ stationId }) => stationId));
   return (
     list.stops.some(({ state }) => state) ||

@@ -2,7 +2,13 @@ import type { Clock } from '../../common/clock';
 import { postForm } from '../../common/read-source';
 import { localDate } from '../../domain/timetable/time-zone';
 import type { RailDataQuota } from './raildata-quota';
-import { errorReply, RAILDATA_REPLY_SCHEMAS, tokenReply, type RailDataMethod, type RailDataReply } from './replies';
+import {
+  errorReply,
+  RAILDATA_REPLY_SCHEMAS,
+  tokenReply,
+  type RailDataMethod,
+  type RailDataReply,
+} from './replies';
 import { EASTERN_TIME_ZONE } from './times';
 import { canRequestToken, TOKENS_PER_DAY } from './usage';
 

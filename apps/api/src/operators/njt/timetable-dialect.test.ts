@@ -9,9 +9,9 @@ test('The API’s file leaves out light rail, although it has the route type of 
         route_id: 9,
         block_id: '0067',
         trip_headsign: 'PENN STATION NEW YORK',
-        calls: ['a 10:00', 'b 10:10'],
+        stopTimes: ['a 10:00', 'b 10:10'],
       },
-      { trip_id: 2, route_id: 4, block_id: '1', calls: ['c 10:00', 'a 10:10'] },
+      { trip_id: 2, route_id: 4, block_id: '1', stopTimes: ['c 10:00', 'a 10:10'] },
     ],
     routes: [
       { route_id: 9, route_short_name: 'NEC', route_type: 113 },

@@ -35,7 +35,7 @@ export function reportFromStopList(
       ...rest,
       ...(list.tracked && (index >= next || progress === 'departed') && { progress }),
       // A stop that the timetable lacks has no other time to go by.
-      ...((list.tracked || !scheduledRun?.calls.some(isHere)) && { arrival, departure }),
+      ...((list.tracked || !scheduledRun?.stopTimes.some(isHere)) && { arrival, departure }),
       ...(now - at < ANNOUNCEMENT_TTL_MS && !boardIsNewer && { announcement }),
     };
   });
@@ -90,7 +90,7 @@ export function reportFromBoardEntry(
 export function reportFromVehicle(timetable: Timetable, vehicleReport: VehicleReport): TrainReport {
   const { number, at, delayMs, fix, nextStationId } = vehicleReport;
   const key = { number, near: at };
-  const calls = matchRun(timetable, key, at)?.calls;
-  const nextSeq = calls?.find(({ stationId }) => stationId === nextStationId)?.seq;
+  const stopTimes = matchRun(timetable, key, at)?.stopTimes;
+  const nextSeq = stopTimes?.find(({ stationId }) => stationId === nextStationId)?.seq;
   return { key, at, stops: [], delayMs, nextSeq, fix };
 }

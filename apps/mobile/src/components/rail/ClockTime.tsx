@@ -19,7 +19,11 @@ export function ClockTime({ at, preset, color, struck }: ClockTimeProps): ReactE
     <Text preset={preset} tabular {...ink} style={struck && styles.struck}>
       {digits}
       {period && (
-        <Text preset={preset === 'display' ? 'bodyStrong' : 'small'} {...ink} style={nestedTextStyle}>
+        <Text
+          preset={preset === 'display' ? 'bodyStrong' : 'small'}
+          {...ink}
+          style={nestedTextStyle}
+        >
           {` ${period}`}
         </Text>
       )}

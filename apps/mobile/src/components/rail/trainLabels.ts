@@ -21,7 +21,10 @@ export function hintLabel(
   { kind, stationId }: Departure['hints'][number],
   stationIndex: StationIndex,
 ): BadgeLabel {
-  return plainBadgeLabel(t(`row.${kind}`, { station: stationIndex.stationName(stationId) }), 'hint');
+  return plainBadgeLabel(
+    t(`row.${kind}`, { station: stationIndex.stationName(stationId) }),
+    'hint',
+  );
 }
 
 /** Some feeds give their trains no numbers. */

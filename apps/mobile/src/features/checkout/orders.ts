@@ -43,7 +43,13 @@ export async function openCheckout(prefill: CheckoutPrefill): Promise<Checkout> 
   });
   try {
     const data = { ...prefill, orderId };
-    const config = { ...OFFICE_REQUEST_OPTIONS, accountId, method: 'POST', url: '/v1/checkout', data };
+    const config = {
+      ...OFFICE_REQUEST_OPTIONS,
+      accountId,
+      method: 'POST',
+      url: '/v1/checkout',
+      data,
+    };
     const allowlist = checkoutAllowlistOf(await request(checkoutReply, config), SERVER_URL);
     if (!allowlist) throw new InsecureCheckoutError();
     return { orderId, allowlist };

@@ -28,7 +28,9 @@ function replaceLegs(
     await recordRides(dropped, 'unconfirmed');
     clearBannerMessages();
     if (dropped.length > 0)
-      showBannerMessages([{ topic: 'ride', tone: 'neutral', title: i18next.t('myTrain:news.rideKept') }]);
+      showBannerMessages([
+        { topic: 'ride', tone: 'neutral', title: i18next.t('myTrain:news.rideKept') },
+      ]);
     return legs;
   });
 }

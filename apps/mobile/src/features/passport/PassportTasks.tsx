@@ -12,7 +12,8 @@ function TicketRideRecorder(): null {
   const { stationIndex } = useStations();
   const readFailed = passportStore.useReadFailed();
   useEffect(() => {
-    if (stationIndex && !readFailed) syncTicketRides(tickets, stationIndex.stations).catch(ignoreError);
+    if (stationIndex && !readFailed)
+      syncTicketRides(tickets, stationIndex.stations).catch(ignoreError);
   }, [tickets, stationIndex, readFailed]);
   return null;
 }

@@ -20,7 +20,10 @@ export async function readRecoveryAttempt(accountId: string): Promise<RecoveryAt
   return text === null ? null : storedAttempt.parse(JSON.parse(text));
 }
 
-export function writeRecoveryAttempt(accountId: string, attempt: RecoveryAttempt | null): Promise<void> {
+export function writeRecoveryAttempt(
+  accountId: string,
+  attempt: RecoveryAttempt | null,
+): Promise<void> {
   const key = accountSecretKey('recovery-attempt', accountId);
   return attempt ? keychain.write(key, JSON.stringify(attempt)) : keychain.remove(key);
 }

@@ -23,7 +23,9 @@ function ReminderPoller({ tripId }: { tripId: string }): null {
 /** Follows the trains that have a reminder. A lapsed subscription does not end this. */
 export function ReminderTasks(): ReactElement {
   const inForeground = useIsForeground();
-  const followed = useReminders().filter((reminder) => canReminderStillChange(reminder, serverNow()));
+  const followed = useReminders().filter((reminder) =>
+    canReminderStillChange(reminder, serverNow()),
+  );
   useEffect(
     () => arrivalScheduler.onOpened(({ tripId, stationId }) => openTrip({ tripId }, stationId)),
     [],

@@ -13,7 +13,11 @@ async function fetchStatus(
   request: Parameters<typeof sendRequest>[0],
 ): Promise<TicketStatusResult> {
   const accountId = request.accountId ?? (await requireAccountId());
-  const { data, headers, status } = await sendRequest({ ...request, ...OFFICE_REQUEST_OPTIONS, accountId });
+  const { data, headers, status } = await sendRequest({
+    ...request,
+    ...OFFICE_REQUEST_OPTIONS,
+    accountId,
+  });
   const reply = schema.safeParse(data?.data);
   if (!reply.success) throw new RequestError('unavailable', status);
   return { ...reply.data, accountId, readAt: Date.parse(headers[SERVER_TIME_HEADER]) };

@@ -36,6 +36,9 @@ runCliCommand(async () => {
     console.log(failure ? `FAIL  ${name}: ${failure}` : `ok    ${name}`);
     if (failure) failed.push(name);
   }
-  assertOfficeContract(failed.length === 0, `The office failed these checks: ${failed.join(', ')}.`);
+  assertOfficeContract(
+    failed.length === 0,
+    `The office failed these checks: ${failed.join(', ')}.`,
+  );
   console.log('The office passed every check.');
 });

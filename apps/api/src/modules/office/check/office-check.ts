@@ -147,7 +147,10 @@ export class OfficeCheck {
     const own = await this.office.request('/tickets/purchased', { email: this.input.email });
     this.ensureListsReceipt('/tickets/purchased', own.tickets);
     const other = await this.office.request('/tickets/purchased', { email: unusedEmail() });
-    assertOfficeContract(other.tickets.length === 0, 'An address that bought nothing was given tickets.');
+    assertOfficeContract(
+      other.tickets.length === 0,
+      'An address that bought nothing was given tickets.',
+    );
   }
 
   private async checkDeadlines(): Promise<void> {
@@ -227,13 +230,19 @@ export class OfficeCheck {
     const opening = { ...order, email: this.input.email, origin: 'No such station' };
     const first = await this.office.request('/orders/open', opening);
     const second = await this.office.request('/orders/open', opening);
-    assertOfficeContract(isDeepStrictEqual(first, second), 'Opening the same order twice gave two checkouts.');
+    assertOfficeContract(
+      isDeepStrictEqual(first, second),
+      'Opening the same order twice gave two checkouts.',
+    );
     await ensureUnpaid('A new order');
   }
 
   private async checkFields(): Promise<void> {
     const invalid = [...this.office.invalidFields];
-    assertOfficeContract(invalid.length === 0, `These fields break the contract: ${invalid.join(', ')}.`);
+    assertOfficeContract(
+      invalid.length === 0,
+      `These fields break the contract: ${invalid.join(', ')}.`,
+    );
   }
 
   private ensureListsReceipt(path: string, tickets: OfficeTicket[]): void {
@@ -260,7 +269,10 @@ export class OfficeCheck {
   }
 
   private requireReceiptIds(): string[] {
-    assertOfficeContract(this.receiptIds.length > 0, 'Not checked, since the receipt gave no tickets.');
+    assertOfficeContract(
+      this.receiptIds.length > 0,
+      'Not checked, since the receipt gave no tickets.',
+    );
     return this.receiptIds;
   }
 

@@ -42,7 +42,10 @@ export class OfficeProbe {
     const deadline = new Date(deadlineMs).toISOString();
     const { tickets } = await this.request('/tickets/activate', { operatorTicketId, deadline });
     const ticket = tickets.find((each) => each.operatorTicketId === operatorTicketId);
-    assertOfficeContract(ticket, `The reply to /tickets/activate left out ticket ${operatorTicketId}.`);
+    assertOfficeContract(
+      ticket,
+      `The reply to /tickets/activate left out ticket ${operatorTicketId}.`,
+    );
     return ticket;
   }
 

@@ -31,7 +31,10 @@ export class BadRows {
 
   /** Refuses an edition in which bad rows have spoiled more than a few of the trips or stops. */
   checkLoss(what: string, invalidCount: number, total: number): void {
-    if (invalidCount <= Math.max(GTFS_FEED_LIMITS.invalidCount, total * GTFS_FEED_LIMITS.invalidShare)) return;
+    if (
+      invalidCount <= Math.max(GTFS_FEED_LIMITS.invalidCount, total * GTFS_FEED_LIMITS.invalidShare)
+    )
+      return;
     throw this.refusal(`Bad rows spoil ${invalidCount} of ${total} ${what}.`);
   }
 

@@ -28,8 +28,14 @@ export async function openFeed(
   headers?: Record<string, string>,
 ): Promise<FeedFiles> {
   const isFolder = !isUrl(source) && (await stat(source).catch(() => null))?.isDirectory();
-  const limits = { maxBytes: GTFS_FEED_LIMITS.zipBytes, timeoutMs: GTFS_FEED_LIMITS.downloadMs, headers };
-  let files = isFolder ? await listFolder(source) : await listZip(await readFileOrUrl(source, limits));
+  const limits = {
+    maxBytes: GTFS_FEED_LIMITS.zipBytes,
+    timeoutMs: GTFS_FEED_LIMITS.downloadMs,
+    headers,
+  };
+  let files = isFolder
+    ? await listFolder(source)
+    : await listZip(await readFileOrUrl(source, limits));
   const zips = files.filter(({ path }) => /\.zip$/i.test(path));
   if (zips.length > 0 && (innerZip || feedFolders(files).length === 0)) {
     const chosen = chooseZip(zips, innerZip);
@@ -88,7 +94,8 @@ async function listZip(bytes: Buffer): Promise<FeedFile[]> {
   let zip: ZipFile;
   try {
     zip = await promisify<Buffer, Options, ZipFile>(fromBuffer)(bytes, { lazyEntries: true });
-    if (zip.entryCount > GTFS_FEED_LIMITS.entries) throw new Error(`over ${GTFS_FEED_LIMITS.entries} entries`);
+    if (zip.entryCount > GTFS_FEED_LIMITS.entries)
+      throw new Error(`over ${GTFS_FEED_LIMITS.entries} entries`);
     await new Promise((resolve, reject) => {
       zip.on('entry', (entry: Entry) => entries.push(entry) && zip.readEntry());
       zip.on('end', resolve).on('error', reject).readEntry();
@@ -118,9 +125,12 @@ async function openZipEntry(zip: ZipFile, entry: Entry): Promise<AsyncIterable<B
 async function* readZipEntry(zip: ZipFile, entry: Entry): AsyncGenerator<Buffer> {
   const { fileName, compressedSize, uncompressedSize } = entry;
   if (
-    uncompressedSize > Math.max(GTFS_FEED_LIMITS.ratioFromBytes, compressedSize * GTFS_FEED_LIMITS.compressionRatio)
+    uncompressedSize >
+    Math.max(GTFS_FEED_LIMITS.ratioFromBytes, compressedSize * GTFS_FEED_LIMITS.compressionRatio)
   ) {
-    throw new Error(`${fileName} unpacks to over ${GTFS_FEED_LIMITS.compressionRatio} times its size.`);
+    throw new Error(
+      `${fileName} unpacks to over ${GTFS_FEED_LIMITS.compressionRatio} times its size.`,
+    );
   }
   try {
     let [size, checksum] = [0, 0];

@@ -1,7 +1,11 @@
 import type { Line, Station } from '@rail/shared/schemas/stations';
 import { addToGroup, groupBy } from '../../../domain/group-by';
 import type { Dialect } from '../../../domain/timetable/dialect';
-import { areStopsNearby, stationNameKey, stripPlatformSuffix } from '../../../domain/timetable/same-station';
+import {
+  areStopsNearby,
+  stationNameKey,
+  stripPlatformSuffix,
+} from '../../../domain/timetable/same-station';
 import { isoInZone, timeZoneName } from '../../../domain/timetable/time-zone';
 import { GTFS_FEED_LIMITS } from './limits';
 import type { FeedStop } from './read-stops';
@@ -33,7 +37,9 @@ export function groupStops(stops: FeedStop[], used: Set<FeedStop>, dialect: Dial
     // The lowest id names a group, so that the order of the file does not matter.
     for (const top of tops.sort((a, b) => rank(a) - rank(b) || byId.compare(a.id, b.id))) {
       const { id, name } = dialect.station(top);
-      const nearby = top.isStation ? undefined : inUse.find(({ main }) => areStopsNearby(main, top));
+      const nearby = top.isStation
+        ? undefined
+        : inUse.find(({ main }) => areStopsNearby(main, top));
       const group = groups.get(id) ?? nearby ?? { id, name, main: top, stops: [] };
       if (group === nearby && usedTops.has(top)) group.name = stripPlatformSuffix(group.name);
       if (usedTops.has(top) && !usedTops.has(group.main)) group.main = top;

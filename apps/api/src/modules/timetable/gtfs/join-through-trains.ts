@@ -1,5 +1,10 @@
 import { groupBy } from '../../../domain/group-by';
-import { TRIP_FLAG_BUS, ACCESS_DROP_OFF, NO_INDEX, ACCESS_PICK_UP } from '../../../domain/timetable/packed';
+import {
+  TRIP_FLAG_BUS,
+  ACCESS_DROP_OFF,
+  NO_INDEX,
+  ACCESS_PICK_UP,
+} from '../../../domain/timetable/packed';
 import { GTFS_FEED_LIMITS } from './limits';
 import { TRANSFER_IN_SEAT, TRANSFER_NOT_IN_SEAT, type FeedTransfer } from './read-transfers';
 import type { FeedTrip } from './read-trips';
@@ -24,7 +29,8 @@ export function joinThroughTrains(
     // A trip that seems to leave before the other arrives is the next service day's.
     const daysApart = Math.max(0, Math.ceil(-wait / DAY_SECONDS));
     const reverses = a.route === b.route && a.direction + b.direction === 1;
-    if (wait + daysApart * DAY_SECONDS > maxWait || reverses || (a.flags ^ b.flags) & TRIP_FLAG_BUS) return;
+    if (wait + daysApart * DAY_SECONDS > maxWait || reverses || (a.flags ^ b.flags) & TRIP_FLAG_BUS)
+      return;
     builder.combine(a, b, daysApart, continueAs);
   }
 
@@ -35,10 +41,13 @@ export function joinThroughTrains(
     .filter(({ a, b }) => running.has(a) && running.has(b))
     // Where a train divides, the portion that keeps the number is the one that goes on.
     .sort((x, y) => Number(y.a.number === y.b.number) - Number(x.a.number === x.b.number));
-  for (const { a, b, type } of links) if (type === TRANSFER_IN_SEAT) link(a, b, MAX_IN_SEAT_WAIT_SECONDS);
+  for (const { a, b, type } of links)
+    if (type === TRANSFER_IN_SEAT) link(a, b, MAX_IN_SEAT_WAIT_SECONDS);
 
   const forbidden = new Set(
-    links.filter(({ type }) => type === TRANSFER_NOT_IN_SEAT).map(({ a, b }) => `${a.index} ${b.index}`),
+    links
+      .filter(({ type }) => type === TRANSFER_NOT_IN_SEAT)
+      .map(({ a, b }) => `${a.index} ${b.index}`),
   );
   const inBlocks = trips.filter(({ blockId, number }) => blockId && number);
   const keyAt = ({ blockId, number }: FeedTrip, row: number): string =>

@@ -22,7 +22,9 @@ export function mergeDuplicateTrips(builder: TrainBuilder, trips: FeedTrip[]): v
 function findOverlaps(builder: TrainBuilder, trips: FeedTrip[]): [FeedTrip, FeedTrip][] {
   const keysAt = ({ flags }: FeedTrip, row: number): string[] => {
     const { stationId, arrival, departure } = builder.stopAt(row);
-    return [...new Set([arrival, departure])].map((time) => `${flags & TRIP_FLAG_BUS} ${time} ${stationId}`);
+    return [...new Set([arrival, departure])].map(
+      (time) => `${flags & TRIP_FLAG_BUS} ${time} ${stationId}`,
+    );
   };
   const ending = new Map<string, FeedTrip[]>();
   for (const trip of trips) {

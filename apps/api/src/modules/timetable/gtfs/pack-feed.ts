@@ -101,12 +101,18 @@ function linesByStop(
   return lines;
 }
 
-function reportOf(warnings: string[], { listed }: FeedTrips, sound: FeedTrip[]): TimetableLoadReport {
+function reportOf(
+  warnings: string[],
+  { listed }: FeedTrips,
+  sound: FeedTrip[],
+): TimetableLoadReport {
   const empty = sound.filter((trip) => !hasStopTimes(trip));
   const emptyWarning = `stop_times.txt has under two stops for ${empty.length} of ${listed.length} trips.`;
   // A few such trips are no sign of damage, unless they are most of a small railway's.
   const shareOf = ({ length }: FeedTrip[]): number =>
-    length > Math.min(GTFS_FEED_LIMITS.invalidCount, listed.length / 2) ? length / listed.length : 0;
+    length > Math.min(GTFS_FEED_LIMITS.invalidCount, listed.length / 2)
+      ? length / listed.length
+      : 0;
   return {
     warnings: empty.length > 0 ? [...warnings, emptyWarning] : warnings,
     shareWithoutStopTimes: shareOf(empty),

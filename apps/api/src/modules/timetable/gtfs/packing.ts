@@ -1,4 +1,8 @@
-import { NO_INDEX, type PackedColumns, type PackedTimetable } from '../../../domain/timetable/packed';
+import {
+  NO_INDEX,
+  type PackedColumns,
+  type PackedTimetable,
+} from '../../../domain/timetable/packed';
 
 /** A table of whole numbers that grows by the row, outside the JavaScript heap. */
 export class GrowableIntTable<const Names extends readonly string[]> {

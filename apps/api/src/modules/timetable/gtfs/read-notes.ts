@@ -23,7 +23,11 @@ export class StopTimeDetailsPool {
   /** By note and track: the index for an ordinary stop, and the one for a flag stop. */
   private readonly indexes = new Map<FootnoteMeaning | undefined, Map<string | null, number[]>>();
 
-  indexOf(plannedTrack: string | null, note: FootnoteMeaning | undefined, flagStop: boolean): number {
+  indexOf(
+    plannedTrack: string | null,
+    note: FootnoteMeaning | undefined,
+    flagStop: boolean,
+  ): number {
     if (!plannedTrack && !note && !flagStop) return NO_INDEX;
     const byTrack = this.indexes.get(note) ?? this.indexes.set(note, new Map()).get(note)!;
     const pair = byTrack.get(plannedTrack) ?? byTrack.set(plannedTrack, []).get(plannedTrack)!;

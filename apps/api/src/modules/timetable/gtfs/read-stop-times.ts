@@ -1,5 +1,11 @@
 import type { Dialect } from '../../../domain/timetable/dialect';
-import { TRIP_FLAG_BUS, ACCESS_DROP_OFF, NO_INDEX, ACCESS_PICK_UP, STOP_TIME_COLUMNS } from '../../../domain/timetable/packed';
+import {
+  TRIP_FLAG_BUS,
+  ACCESS_DROP_OFF,
+  NO_INDEX,
+  ACCESS_PICK_UP,
+  STOP_TIME_COLUMNS,
+} from '../../../domain/timetable/packed';
 import type { PackedColumns, PackedTimetable } from '../../../domain/timetable/packed';
 import { RowError } from './bad-rows';
 import { equalValueRanges, GrowableIntTable, type StringPool } from './packing';
@@ -58,7 +64,8 @@ export async function readStopTimes(
       stop.index,
       arrival === NO_INDEX ? departure : arrival,
       departure,
-      (pickUp === NOT_AVAILABLE ? 0 : ACCESS_PICK_UP) | (dropOff === NOT_AVAILABLE ? 0 : ACCESS_DROP_OFF),
+      (pickUp === NOT_AVAILABLE ? 0 : ACCESS_PICK_UP) |
+        (dropOff === NOT_AVAILABLE ? 0 : ACCESS_DROP_OFF),
       headsign ? texts.indexOf(dialect.destination(headsign)) : NO_INDEX,
       details.indexOf(row.text('track') || stop.platform, note, isFlagStop),
       trip.index,

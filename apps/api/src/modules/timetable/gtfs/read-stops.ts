@@ -84,6 +84,8 @@ async function readTranslatedNames(
     else addToGroup(byName, row.name('field_value'), translation);
   });
   for (const stop of stops.values()) {
-    stop.aliases.push(...(byName.get(stop.name)?.slice(0, GTFS_FEED_LIMITS.aliasesOfStation) ?? []));
+    stop.aliases.push(
+      ...(byName.get(stop.name)?.slice(0, GTFS_FEED_LIMITS.aliasesOfStation) ?? []),
+    );
   }
 }

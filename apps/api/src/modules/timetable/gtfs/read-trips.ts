@@ -1,6 +1,11 @@
 import type { DaySet } from '../../../domain/timetable/day-set';
 import type { Dialect } from '../../../domain/timetable/dialect';
-import { TRIP_FLAG_BUS, NO_INDEX, TRIP_FLAG_OFF_PEAK, TRIP_FLAG_PEAK } from '../../../domain/timetable/packed';
+import {
+  TRIP_FLAG_BUS,
+  NO_INDEX,
+  TRIP_FLAG_OFF_PEAK,
+  TRIP_FLAG_PEAK,
+} from '../../../domain/timetable/packed';
 import { GTFS_FEED_LIMITS } from './limits';
 import type { FeedRoute } from './read-routes';
 import type { FeedServices } from './read-services';
@@ -98,9 +103,12 @@ async function readFrequencies(tables: FeedTables, trips: FeedTrips): Promise<vo
     const overLimit = (limit: string): Error =>
       new Error(row.error(`the limit is ${limit}`).message);
     if (starts.length + count > GTFS_FEED_LIMITS.repeatsOfTrip) {
-      throw overLimit(`${GTFS_FEED_LIMITS.repeatsOfTrip} trains from one trip, and headway_secs makes more`);
+      throw overLimit(
+        `${GTFS_FEED_LIMITS.repeatsOfTrip} trains from one trip, and headway_secs makes more`,
+      );
     }
-    if ((repeats += count) > GTFS_FEED_LIMITS.tableLines) throw overLimit(`${GTFS_FEED_LIMITS.tableLines} trips`);
+    if ((repeats += count) > GTFS_FEED_LIMITS.tableLines)
+      throw overLimit(`${GTFS_FEED_LIMITS.tableLines} trips`);
     for (let start = from; start < until; start += headway) starts.push(start);
   });
   for (const trip of trips.listed) {

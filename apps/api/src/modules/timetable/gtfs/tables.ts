@@ -45,7 +45,9 @@ export class FeedTables {
     onRow: RowHandler,
     isEssential = true,
   ): Promise<number> {
-    const maxLines = LONG_TABLES.includes(file) ? GTFS_FEED_LIMITS.longTableLines : GTFS_FEED_LIMITS.tableLines;
+    const maxLines = LONG_TABLES.includes(file)
+      ? GTFS_FEED_LIMITS.longTableLines
+      : GTFS_FEED_LIMITS.tableLines;
     let row: GtfsRow | undefined;
     let width = 0;
     let rows = 0;

@@ -37,5 +37,7 @@ test.each([
   ['http://bank.example/3ds', 'refuse'],
   ['bankapp://verify', 'refuse'],
 ])('a frame inside the checkout that asks for "%s" is told to %s', (address, decision) => {
-  expect(decideCheckoutNavigation(address, checkoutAllowlistOf(reply, SERVER), false)).toBe(decision);
+  expect(decideCheckoutNavigation(address, checkoutAllowlistOf(reply, SERVER), false)).toBe(
+    decision,
+  );
 });

@@ -17,7 +17,11 @@ interface ChangeStepProps {
 }
 
 /** The change between two legs: its station, the minutes to spare and both tracks. */
-export function ConnectionChangeStep({ connection, index, stationIndex }: ChangeStepProps): ReactElement {
+export function ConnectionChangeStep({
+  connection,
+  index,
+  stationIndex,
+}: ChangeStepProps): ReactElement {
   const { t } = useTranslation('departures');
   const change = connection.changes[index]!;
   const margin = changeMarginLabel(change);

@@ -30,7 +30,11 @@ export function LargeTrack({
       </Text>
     );
   const small = (text: string): ReactElement => (
-    <Text preset={preset === 'display' ? 'captionStrong' : 'small'} color={ink} style={nestedTextStyle}>
+    <Text
+      preset={preset === 'display' ? 'captionStrong' : 'small'}
+      color={ink}
+      style={nestedTextStyle}
+    >
       {text}
     </Text>
   );

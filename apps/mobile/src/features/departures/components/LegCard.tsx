@@ -31,12 +31,19 @@ export function LegCard({ leg, stationIndex, staleness }: LegCardProps): ReactEl
   const { t } = useTranslation('departures');
   const row = toLastKnownRow(leg, staleness);
   const toId = leg.toStationId;
-  const { status, track, notes, warnings, arrival, spoken } = rowLabels({ row, stationIndex, toId });
+  const { status, track, notes, warnings, arrival, spoken } = rowLabels({
+    row,
+    stationIndex,
+    toId,
+  });
   const line = stationIndex.line(leg.lineId);
   const from = stationIndex.stationName(leg.fromStationId);
   const arrivalOnceLeft =
     leg.status === 'Departed' &&
-    t('row.spokenArrives', { station: stationIndex.stationName(toId), time: formatTime(leg.arrivesAt) });
+    t('row.spokenArrives', {
+      station: stationIndex.stationName(toId),
+      time: formatTime(leg.arrivesAt),
+    });
   return (
     <PressableScale
       spokenLabel={joinWithCommas(t('connection.from', { station: from }), spoken, arrivalOnceLeft)}

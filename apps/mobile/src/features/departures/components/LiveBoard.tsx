@@ -80,7 +80,11 @@ export function LiveBoard({ afterNextTrain, ...stations }: LiveBoardProps): Reac
       {directOnly && <Notice icon="git-branch" text={t('board.directOnly')} />}
       {afterNextTrain}
       {to && <ReadyTicketOffer from={from} to={to} train={board.next} />}
-      <UpdatedStamp freshness={freshness} demo={stationIndex.operator.demo} like={first?.scheduledAt} />
+      <UpdatedStamp
+        freshness={freshness}
+        demo={stationIndex.operator.demo}
+        like={first?.scheduledAt}
+      />
       {!first && <NoTrains {...stations} directOnly={directOnly} />}
       {first && !freshness.outdated && !coming.some((row) => departsSoon(row, nowMs)) && (
         <Notice icon="moon" text={t(directOnly ? 'board.quietDirect' : 'board.quiet')} />

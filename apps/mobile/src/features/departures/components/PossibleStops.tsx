@@ -15,7 +15,11 @@ import type { RowContext } from '../model/rowLabels';
 
 type Context = Pick<RowContext, 'stationIndex' | 'toId'>;
 
-function PossibleStopRow({ stop, stationIndex, toId }: Context & { stop: PossibleStop }): ReactElement {
+function PossibleStopRow({
+  stop,
+  stationIndex,
+  toId,
+}: Context & { stop: PossibleStop }): ReactElement {
   const { t } = useTranslation('departures');
   const { boarding, destination } = stop;
   const station = stationIndex.stationName(stop.stationId);

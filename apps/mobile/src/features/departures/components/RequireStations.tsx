@@ -24,7 +24,8 @@ export function RequireStations({
   const { t } = useTranslation('departures');
   const { stationIndex, error } = useStations();
   const myStations = useMyStations();
-  if (!stationIndex) return <QueryFallback error={error} failed={t('failed')} loading={t('loading')} />;
+  if (!stationIndex)
+    return <QueryFallback error={error} failed={t('failed')} loading={t('loading')} />;
   if (!myStations.loaded) return <Spinner label={t('loading')} />;
 
   const selection = resolveStationSelection(myStations, stationIndex);

@@ -128,7 +128,12 @@ export function TimetableList({
         search?.rows.includes(row) ? (
           <TrainRow row={row} stationIndex={stationIndex} toId={to?.id} />
         ) : (
-          <TrainRow planned row={{ ...row, staleness: TIMETABLE_STALENESS }} stationIndex={stationIndex} toId={to?.id} />
+          <TrainRow
+            planned
+            row={{ ...row, staleness: TIMETABLE_STALENESS }}
+            stationIndex={stationIndex}
+            toId={to?.id}
+          />
         )
       }
     </CardList>

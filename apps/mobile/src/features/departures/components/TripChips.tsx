@@ -20,7 +20,10 @@ export function TripChips({ stationIndex }: { stationIndex: StationIndex }): Rea
   const saved = useSavedTrips(stationIndex);
   const views = useViewedTrips((state) => state.views);
   const chosen = useMyStations();
-  const current = tripsWithCurrentIds([{ fromId: chosen.fromId ?? '', toId: chosen.toId ?? '' }], stationIndex);
+  const current = tripsWithCurrentIds(
+    [{ fromId: chosen.fromId ?? '', toId: chosen.toId ?? '' }],
+    stationIndex,
+  );
   const trips = [
     ...saved.filter((trip) => !current.some((shown) => isSameTrip(trip, shown))),
     ...recentTrips(tripsWithCurrentIds(views, stationIndex), [...current, ...saved]),
@@ -37,7 +40,10 @@ export function TripChips({ stationIndex }: { stationIndex: StationIndex }): Rea
       {trips.map((trip) => {
         const kind = saved.includes(trip) ? 'saved' : 'recent';
         const { fromId, toId } = usualDirection(trip, views, serverNow());
-        const names = { from: stationIndex.stationName(fromId), to: stationIndex.stationName(toId) };
+        const names = {
+          from: stationIndex.stationName(fromId),
+          to: stationIndex.stationName(toId),
+        };
         return (
           <PressableScale
             key={`${fromId} ${toId}`}

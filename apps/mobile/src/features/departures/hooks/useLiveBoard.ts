@@ -7,7 +7,13 @@ import { connectionsResource } from '@/api/connections';
 import { useApiResource } from '@/api/resource';
 import { useDataFreshness, type DataFreshness } from '@/components/rail/useDataFreshness';
 import { groupBoard, type Board } from '../model/board';
-import { toLastKnownRow, connectionRow, appendLaterBoardRows, TIMETABLE_STALENESS, type BoardRow } from '../model/rows';
+import {
+  toLastKnownRow,
+  connectionRow,
+  appendLaterBoardRows,
+  TIMETABLE_STALENESS,
+  type BoardRow,
+} from '../model/rows';
 import { isBeyondSearch, searchOf } from '../model/search';
 import { preloadScreens } from '../preloadScreens';
 import { useSavedTripTimetable } from '../store/savedPlans';

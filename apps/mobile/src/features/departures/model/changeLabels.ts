@@ -6,7 +6,11 @@ import { durationLabel, minutesBetween } from '@/lib/times';
 
 const t = i18next.getFixedT(null, 'departures');
 
-export function changeMarginLabel({ status, spareMin, plannedSpareMin }: ConnectionChange): BadgeLabel {
+export function changeMarginLabel({
+  status,
+  spareMin,
+  plannedSpareMin,
+}: ConnectionChange): BadgeLabel {
   if (status === 'Missed') return plainBadgeLabel(t('change.missed'), 'danger');
   if (status === 'Tight') return plainBadgeLabel(t('change.tight'), 'warning');
   const text = t('change.spare', { duration: durationLabel(spareMin).text });
@@ -25,7 +29,8 @@ export function changeDetailLines(
   const waitMin = minutesBetween(legs[index]!.arrivesAt, legs[index + 1]!.departsAt);
   const unknown = t('change.unknownTrack');
   return [
-    toStationId !== stationId && t('change.walk', { station: stationIndex.stationName(toStationId) }),
+    toStationId !== stationId &&
+      t('change.walk', { station: stationIndex.stationName(toStationId) }),
     (arrival ?? departure) &&
       t('change.tracks', {
         arrival: arrival?.text ?? unknown,

@@ -11,8 +11,13 @@ import { alternativeTrainAdvice, type RowContext } from './rowLabels';
 const t = i18next.getFixedT(null, 'departures');
 
 /** What the next train's card says of its hints, and of the trains before and after it. */
-export function nextTrainRemarks({ row, stationIndex, toId }: RowContext, board: Board): BadgeLabel[] {
-  const reasons = row.hints.map((hint) => hintReason(hint, stationIndex.stationName(hint.stationId)));
+export function nextTrainRemarks(
+  { row, stationIndex, toId }: RowContext,
+  board: Board,
+): BadgeLabel[] {
+  const reasons = row.hints.map((hint) =>
+    hintReason(hint, stationIndex.stationName(hint.stationId)),
+  );
   const faster = rowFasterThanNextTrain(board);
   const suggestion = faster
     ? t(faster.connection ? 'board.fasterWithChange' : 'board.faster', {
@@ -23,7 +28,9 @@ export function nextTrainRemarks({ row, stationIndex, toId }: RowContext, board:
   const noSaferTrain = isAtRisk(row) && !suggestion ? t('advice.none') : '';
   const unusable = unboardableBeforeNext(board).map((other) => {
     const skipsTo = other.status !== 'Cancelled' && toId;
-    const reason = skipsTo ? arrivalSkippedLabel(stationIndex.stationName(toId)) : statusLabel(other);
+    const reason = skipsTo
+      ? arrivalSkippedLabel(stationIndex.stationName(toId))
+      : statusLabel(other);
     const time = formatTime(other.scheduledAt);
     return t('board.unusable', { time, destination: other.destination, reason: reason.text });
   });

@@ -15,7 +15,11 @@ export interface BoardRow extends Departure {
 export const LIVE_STALENESS: Staleness = { outdated: false, feed: 'Live', updatedAt: null };
 
 /** For rows of a day's plan, which knows nothing of how the trains are running. */
-export const TIMETABLE_STALENESS: Staleness = { outdated: true, feed: 'Timetable', updatedAt: null };
+export const TIMETABLE_STALENESS: Staleness = {
+  outdated: true,
+  feed: 'Timetable',
+  updatedAt: null,
+};
 
 export function rowKey(row: BoardRow): string {
   return row.connection?.id ?? stopTimeKey(row);

@@ -18,7 +18,9 @@ export function searchOf(
   mode: Search['mode'],
   atMs: number,
 ): Search {
-  const rows = connections.map((connection) => toLastKnownRow(connectionRow(connection), staleness));
+  const rows = connections.map((connection) =>
+    toLastKnownRow(connectionRow(connection), staleness),
+  );
   return { mode, atMs, rows, exhaustive };
 }
 

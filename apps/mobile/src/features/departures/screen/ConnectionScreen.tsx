@@ -86,7 +86,9 @@ function Problem({
       {alternative ? (
         <TrainGroup
           title={t('connection.alternative')}
-          rows={[toLastKnownRow({ ...connectionRow(alternative), connection: alternative }, freshness)]}
+          rows={[
+            toLastKnownRow({ ...connectionRow(alternative), connection: alternative }, freshness),
+          ]}
           stationIndex={stationIndex}
           toId={alternative.legs.at(-1)!.toStationId}
           nowMs={freshness.nowMs}
@@ -113,7 +115,13 @@ function Legs({
       )}
       {legs.map((leg, index) => (
         <Fragment key={`${leg.tripId} ${leg.seq}`}>
-          {index > 0 && <ConnectionChangeStep connection={connection} index={index - 1} stationIndex={stationIndex} />}
+          {index > 0 && (
+            <ConnectionChangeStep
+              connection={connection}
+              index={index - 1}
+              stationIndex={stationIndex}
+            />
+          )}
           <LegCard leg={leg} stationIndex={stationIndex} staleness={freshness} />
         </Fragment>
       ))}

@@ -19,7 +19,10 @@ function DepartedTrains({ stationIndex, from }: SelectedStations): ReactElement 
   const freshness = useDataFreshness(fetched);
   const { reply, error } = fetched;
   if (!reply) return <QueryFallback error={error} failed={t('failed')} loading={t('loading')} />;
-  const [station, trains] = [from.name, reply.departures.map((row) => toLastKnownRow(row, freshness))];
+  const [station, trains] = [
+    from.name,
+    reply.departures.map((row) => toLastKnownRow(row, freshness)),
+  ];
   const lastKnown = freshness.outdated || isOutage(freshness);
   const empty = lastKnown ? 'unknown' : 'none';
   return (

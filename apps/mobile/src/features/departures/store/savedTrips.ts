@@ -12,7 +12,10 @@ export const savedTrips = createPersistedList('saved-trips', stationPair);
 void savedTrips.load();
 
 /** The trips whose stations are still in the timetable, under the ids that those have today. */
-export function tripsWithCurrentIds(trips: readonly StationPair[], stationIndex: StationIndex): StationPair[] {
+export function tripsWithCurrentIds(
+  trips: readonly StationPair[],
+  stationIndex: StationIndex,
+): StationPair[] {
   return trips.flatMap(({ fromId, toId }) => {
     const [from, to] = [stationIndex.station(fromId), stationIndex.station(toId)];
     return from && to && from !== to ? { fromId: from.id, toId: to.id } : [];
@@ -27,10 +30,12 @@ export function useSavedTrips(stationIndex: StationIndex): StationPair[] {
 export function toggleSavedTrip(trip: StationPair, stationIndex: StationIndex): Promise<void> {
   return savedTrips.update((stored) => {
     const others = stored.filter(
-      (entry) => !tripsWithCurrentIds([entry], stationIndex).some((saved) => isSameTrip(saved, trip)),
+      (entry) =>
+        !tripsWithCurrentIds([entry], stationIndex).some((saved) => isSameTrip(saved, trip)),
     );
     if (others.length < stored.length) return others;
-    if (tripsWithCurrentIds(stored, stationIndex).length >= MAX_SAVED_TRIPS) throw new TooManyTripsError();
+    if (tripsWithCurrentIds(stored, stationIndex).length >= MAX_SAVED_TRIPS)
+      throw new TooManyTripsError();
     return [...stored, trip];
   });
 }

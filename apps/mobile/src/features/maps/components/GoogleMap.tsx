@@ -58,7 +58,10 @@ export function GoogleMap({
   const latestHandler = useRef<(tripId: string) => void>(null);
   useEffect(() => {
     latestHandler.current = (tripId): void => {
-      const placed = trains.map((train) => ({ ...train, ...toScreenPoint(train, camera, viewport) }));
+      const placed = trains.map((train) => ({
+        ...train,
+        ...toScreenPoint(train, camera, viewport),
+      }));
       onPressTrains?.(tappedTrains(placed, tripId, TRAIN_BITMAP));
     };
   });

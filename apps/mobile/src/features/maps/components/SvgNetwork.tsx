@@ -49,7 +49,12 @@ export const SvgNetwork = memo(function SvgNetwork({
         <Path d={dots} stroke={inkSoft} strokeWidth={8} />
         <Path d={dots} stroke={card} strokeWidth={5} />
       </G>
-      <G fill={inkSoft} fontFamily={FONT_FAMILIES.bold} fontSize={STATION_NAME_FONT_SIZE} textAnchor="middle">
+      <G
+        fill={inkSoft}
+        fontFamily={FONT_FAMILIES.bold}
+        fontSize={STATION_NAME_FONT_SIZE}
+        textAnchor="middle"
+      >
         {layoutStationNames(stations, viewport).map(({ id, name, x, y }) => (
           <G key={id} transform={`translate(${x} ${y + STATION_NAME_FONT_SIZE / 3})`}>
             <Text stroke={background} strokeWidth={3} strokeLinejoin="round">

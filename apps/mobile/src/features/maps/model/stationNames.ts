@@ -10,7 +10,9 @@ type NamedPoint = Point & { id: string; name: string };
 type Box = Point & { width: number };
 
 const overlap = (a: Box, b: Box): boolean =>
-  a.x < b.x + b.width + GAP && b.x < a.x + a.width + GAP && Math.abs(a.y - b.y) < STATION_NAME_FONT_SIZE + 4;
+  a.x < b.x + b.width + GAP &&
+  b.x < a.x + a.width + GAP &&
+  Math.abs(a.y - b.y) < STATION_NAME_FONT_SIZE + 4;
 
 /**
  * The middle of each station's name: to its right, to its left, or beneath it. A name that would
@@ -31,7 +33,9 @@ export function layoutStationNames(
     const { x, y, name } = station;
     const width = name.length * LETTER_WIDTH;
     const covers = (box: Box, other: Point): boolean =>
-      other.x > box.x && other.x < box.x + width && Math.abs(other.y - box.y) < STATION_NAME_FONT_SIZE - 1;
+      other.x > box.x &&
+      other.x < box.x + width &&
+      Math.abs(other.y - box.y) < STATION_NAME_FONT_SIZE - 1;
     const free = [
       { x: x + GAP, y, width },
       { x: x - GAP - width, y, width },

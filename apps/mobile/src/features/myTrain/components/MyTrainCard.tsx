@@ -116,7 +116,9 @@ export function MyTrainCard(): ReactElement | null {
   const lastLeg = legs.at(-1);
   if (myTrainStore.useReadFailed())
     return <StorageErrorNotice store={myTrainStore} title={t('unread')} />;
-  return stationIndex && lastLeg ? <PinnedCard legs={legs} lastLeg={lastLeg} stationIndex={stationIndex} /> : null;
+  return stationIndex && lastLeg ? (
+    <PinnedCard legs={legs} lastLeg={lastLeg} stationIndex={stationIndex} />
+  ) : null;
 }
 
 const styles = StyleSheet.create({

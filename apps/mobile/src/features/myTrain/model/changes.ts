@@ -21,7 +21,8 @@ export function legStatusChanges(
   if (track !== null && track !== announced.track) changes.track = track;
 
   const growth = delayMin - announced.delayMin;
-  const becameLate = delayMin >= LATE_THRESHOLD_MINUTES && announced.delayMin < LATE_THRESHOLD_MINUTES;
+  const becameLate =
+    delayMin >= LATE_THRESHOLD_MINUTES && announced.delayMin < LATE_THRESHOLD_MINUTES;
   // A delay that only vanished with its estimate has not been made up.
   const madeUp = -growth >= LATE_THRESHOLD_MINUTES && stop.estimatedAt !== null;
   if (becameLate || growth >= LATE_THRESHOLD_MINUTES || madeUp) changes.delayMin = delayMin;

@@ -139,7 +139,10 @@ export function advanceLeg(
 ): LegProgress {
   const unlessPast = (leg: PinnedLeg, seemsOver: boolean): LegProgress => ({
     leg,
-    state: nowMs > leg.endMs + RETAIN_AFTER_ARRIVAL_MS[seemsOver ? 'over' : 'unknown'] ? 'expired' : 'running',
+    state:
+      nowMs > leg.endMs + RETAIN_AFTER_ARRIVAL_MS[seemsOver ? 'over' : 'unknown']
+        ? 'expired'
+        : 'running',
   });
   if (typeof trip === 'string') return unlessPast(saved, trip === 'notFound');
 

@@ -64,7 +64,10 @@ function arrivalLines(
 ): string[] {
   if (!arrivesAt) return [];
   return [
-    t(`card.${key}`, { station: stationIndex.stationName(toStationId), time: formatTime(arrivesAt) }),
+    t(`card.${key}`, {
+      station: stationIndex.stationName(toStationId),
+      time: formatTime(arrivesAt),
+    }),
   ];
 }
 

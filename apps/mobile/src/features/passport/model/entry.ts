@@ -50,7 +50,10 @@ type Activation = Pick<
 >;
 
 /** The ride that a ticket stands for. Its line is known only when just one serves both ends. */
-export function rideFromTicket(ticket: Activation, stations: readonly Station[]): RecordedRide | null {
+export function rideFromTicket(
+  ticket: Activation,
+  stations: readonly Station[],
+): RecordedRide | null {
   const { id, origin, destination, activatedAt, status, eitherDirection } = ticket;
   if (activatedAt === null || status === 'Refunded') return null;
   const find = (stationId: string | undefined, printed: string): Station | undefined =>

@@ -10,7 +10,8 @@ export interface PassportRide extends RecordedRide {
 }
 
 /** A new timetable can give a station another id. */
-const currentId = (id: string, stationIndex: StationIndex): string => stationIndex.station(id)?.id ?? id;
+const currentId = (id: string, stationIndex: StationIndex): string =>
+  stationIndex.station(id)?.id ?? id;
 
 /** Whether a ticket's journey includes some of a tracked ride, in the same direction. */
 function isTicketFor(
@@ -47,12 +48,16 @@ function isSameRide(ride: PassportRide, entry: RecordedRide, stationIndex: Stati
   if (startMs < ride.startMs - SAME_RIDE_MS || startMs > ride.endMs) return false;
   return (
     isTicketFor(ride, [fromStationId, toStationId], stationIndex) ||
-    (entry.eitherDirection === true && isTicketFor(ride, [toStationId, fromStationId], stationIndex))
+    (entry.eitherDirection === true &&
+      isTicketFor(ride, [toStationId, fromStationId], stationIndex))
   );
 }
 
 /** The completed rides, newest first. Each counts once, however many tickets were activated for it. */
-export function completedRidesOf(entries: readonly PassportEntry[], stationIndex: StationIndex): PassportRide[] {
+export function completedRidesOf(
+  entries: readonly PassportEntry[],
+  stationIndex: StationIndex,
+): PassportRide[] {
   const rides: PassportRide[] = [];
   // Tracked rides go first, since they know their train and their tickets do not.
   const completed = entries

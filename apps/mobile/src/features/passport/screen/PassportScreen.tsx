@@ -20,12 +20,16 @@ function Passport(): ReactElement {
   const { t } = useTranslation('passport');
   const { stationIndex, error } = useStations();
   const entries = usePassportEntries();
-  const rides = useMemo(() => (stationIndex ? completedRidesOf(entries, stationIndex) : []), [entries, stationIndex]);
+  const rides = useMemo(
+    () => (stationIndex ? completedRidesOf(entries, stationIndex) : []),
+    [entries, stationIndex],
+  );
   const ridden = [...rides, ...useMyTrainLegs().filter(({ boarded }) => boarded)];
   const unconfirmed = unconfirmedRides(entries, ridden);
   const readFailed = passportStore.useReadFailed();
   const withInsights = useIsFeatureUnlocked('insights');
-  if (!stationIndex) return <QueryFallback error={error} failed={t('failed')} loading={t('loading')} />;
+  if (!stationIndex)
+    return <QueryFallback error={error} failed={t('failed')} loading={t('loading')} />;
   return (
     <>
       <TrackedRides stationIndex={stationIndex} />

@@ -50,5 +50,8 @@ export function useRadar(): { radar: RadarData | undefined; error: Error | null 
     marker: toMapTrain(train, stationIndex.line(train.lineId)?.color, freshness.nowMs),
   }));
   const unlocatedCount = trains.reply.unlocatedCount ?? 0;
-  return { radar: { stationIndex, network, freshness, entries, outdated, unlocatedCount }, error: null };
+  return {
+    radar: { stationIndex, network, freshness, entries, outdated, unlocatedCount },
+    error: null,
+  };
 }

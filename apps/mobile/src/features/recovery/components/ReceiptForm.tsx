@@ -39,7 +39,13 @@ export function ReceiptForm({ form, signedIn }: ReceiptFormProps): ReactElement 
   );
 }
 
-function ReceiptField({ name, form }: { name: ReceiptFieldName; form: ReceiptFormModel }): ReactElement {
+function ReceiptField({
+  name,
+  form,
+}: {
+  name: ReceiptFieldName;
+  form: ReceiptFormModel;
+}): ReactElement {
   const { t } = useTranslation('recovery');
   const value = form.values[name];
   const matches = form.paste?.kind === 'receipt' ? form.paste.parsed[name] : undefined;

@@ -57,7 +57,9 @@ export function isReminderExpired({ arrivesAt }: Reminder, nowMs: number): boole
 /** Whether news of its train could still change it. */
 export function canReminderStillChange(reminder: Reminder, nowMs: number): boolean {
   const { state, reason, finished } = reminder;
-  return state !== 'Cancelled' && reason !== 'passed' && !finished && !isReminderExpired(reminder, nowMs);
+  return (
+    state !== 'Cancelled' && reason !== 'passed' && !finished && !isReminderExpired(reminder, nowMs)
+  );
 }
 
 function disruptionAt(trip: TripReply, stop: TripStop | undefined): WithdrawalReason | null {
@@ -98,7 +100,8 @@ export function reminderChange(
   const { state, leadMin } = reminder;
   const pending = state === 'Scheduled' && nowMs < reminderDueMs(reminder);
   const unchanged: ReminderChange = { kind: state === 'Scheduled' && !pending ? 'fired' : 'keep' };
-  if (trip?.tripId !== reminder.tripId || !canReminderStillChange(reminder, nowMs)) return unchanged;
+  if (trip?.tripId !== reminder.tripId || !canReminderStillChange(reminder, nowMs))
+    return unchanged;
 
   const stop = findSavedStopInTrip(trip, reminder.stopStationId, reminder.stopSeq, stationIndex);
   if (stop && isConfirmedDeparted(stop))

@@ -21,14 +21,23 @@ import { createStationSearch, trainNumberIn } from '../model/search';
 
 const MAX_SEARCH_LENGTH = 80;
 
-function StationPicker({ end, stationIndex }: { end: TripEnd; stationIndex: StationIndex }): ReactElement {
+function StationPicker({
+  end,
+  stationIndex,
+}: {
+  end: TripEnd;
+  stationIndex: StationIndex;
+}): ReactElement {
   const { t } = useTranslation('stations');
   const { favorites, toId, loaded } = useMyStations();
   const [search, setSearch] = useState('');
   const searchStations = useMemo(() => createStationSearch(stationIndex.stations), [stationIndex]);
   const found = useMemo(() => searchStations(search), [searchStations, search]);
   const trainNumber = trainNumberIn(search);
-  useEffect(() => updateStationIds((id) => stationIndex.station(id)?.id ?? id), [stationIndex, loaded]);
+  useEffect(
+    () => updateStationIds((id) => stationIndex.station(id)?.id ?? id),
+    [stationIndex, loaded],
+  );
 
   const { listed, toggleFavorite } = useListedFavorites(search);
   const starred = listed.flatMap(({ stationId }) => found.find(({ id }) => id === stationId) ?? []);

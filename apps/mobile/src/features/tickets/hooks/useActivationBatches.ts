@@ -1,6 +1,10 @@
 import { useStore } from 'zustand';
 import { serverNow } from '@/storage/serverClock';
-import { isBatchStepWaiting, type ActivationBatch, type BatchStep } from '../activation/activationBatches';
+import {
+  isBatchStepWaiting,
+  type ActivationBatch,
+  type BatchStep,
+} from '../activation/activationBatches';
 import { ticketActivator } from '../activation/activatorInstance';
 import { activationSummaryOf } from '../model/activationSummary';
 import type { TicketAppearance } from '../model/ticketAppearance';

@@ -52,7 +52,9 @@ export function useTicketList(): TicketList {
   const [filter, setFilter] = useState<TicketFilter>('All');
   useEffect(() => setFilter(TICKET_FILTERS.find((name) => name === show) ?? 'All'), [show]);
   const stacks = useMemo(() => stackTickets(all ?? []), [all]);
-  const shown = stacks.filter(({ views }) => filter === 'All' || ticketFilterOf(views[0]!) === filter);
+  const shown = stacks.filter(
+    ({ views }) => filter === 'All' || ticketFilterOf(views[0]!) === filter,
+  );
 
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const toggle = useCallback(
@@ -72,7 +74,8 @@ export function useTicketList(): TicketList {
     [],
   );
 
-  const usable = all?.filter((view) => ticketFilterOf(view) !== 'Expired' && !view.otherAccount) ?? [];
+  const usable =
+    all?.filter((view) => ticketFilterOf(view) !== 'Expired' && !view.otherAccount) ?? [];
   const expiring = countExpiring(usable);
   const notices: TicketListNotice[] = [];
   if (phase === 'unreadable') notices.push({ kind: 'unreadable' });

@@ -76,7 +76,10 @@ export function activationPlanOf(chosen: StoredTicket[], all: TicketView[]): Act
 }
 
 /** A Ready ticket for the same trip, to activate in place of one that cannot be. */
-export function findReplacementTicket(ticket: StoredTicket, all: TicketView[]): TicketView | undefined {
+export function findReplacementTicket(
+  ticket: StoredTicket,
+  all: TicketView[],
+): TicketView | undefined {
   const candidates = all.filter(
     (view) =>
       canActivate(view) &&

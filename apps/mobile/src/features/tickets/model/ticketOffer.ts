@@ -31,7 +31,9 @@ export function matchesTicketStation(
 }
 
 function runsBetween(ticket: StoredTicket, from: StationRef, to: StationRef): boolean {
-  return matchesTicketStation(ticket, 'origin', from) && matchesTicketStation(ticket, 'destination', to);
+  return (
+    matchesTicketStation(ticket, 'origin', from) && matchesTicketStation(ticket, 'destination', to)
+  );
 }
 
 /**
@@ -45,7 +47,9 @@ export function findTicketToOffer(
   const fits = (ticket: StoredTicket, ifUnsaid: boolean): boolean =>
     runsBetween(ticket, from, to) ||
     ((ticket.eitherDirection ?? ifUnsaid) && runsBetween(ticket, to, from));
-  const validAtDeparture = all.filter(({ endsMs, otherAccount }) => endsMs > departsMs && !otherAccount);
+  const validAtDeparture = all.filter(
+    ({ endsMs, otherAccount }) => endsMs > departsMs && !otherAccount,
+  );
   const inUse = validAtDeparture.filter(
     (view) => ticketFilterOf(view) === 'Active' || view.displayStatus === 'Waiting',
   );

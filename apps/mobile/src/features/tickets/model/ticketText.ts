@@ -83,7 +83,8 @@ function dayAndTimeText(iso: string, nowMs: number): string {
 
 export function alreadyActivatedText({ activatedAt }: StoredTicket, nowMs: number): string {
   if (!activatedAt) return t('activate.already');
-  const key = calendarDaysUntil(activatedAt, nowMs) === 0 ? 'activate.alreadyAt' : 'activate.alreadyOn';
+  const key =
+    calendarDaysUntil(activatedAt, nowMs) === 0 ? 'activate.alreadyAt' : 'activate.alreadyOn';
   return t(key, { time: ticketTimeText(activatedAt, nowMs) });
 }
 
@@ -94,7 +95,10 @@ export function validFromText({ validFrom = '' }: StoredTicket, nowMs: number): 
 }
 
 /** When the ticket ends, or how it ended. */
-export function ticketEndText({ ticket, displayStatus, endsAt }: TicketView, nowMs: number): string {
+export function ticketEndText(
+  { ticket, displayStatus, endsAt }: TicketView,
+  nowMs: number,
+): string {
   if (displayStatus === 'Used' || displayStatus === 'Refunded') return t(`end.${displayStatus}`);
   if (displayStatus === 'Active') return t('end.until', { time: ticketTimeText(endsAt, nowMs) });
   const time = dayAndTimeText(endsAt, nowMs);

@@ -97,7 +97,11 @@ export const Timeline = memo(function Timeline({
         })}
       </View>
       {evidence && (
-        <EvidenceSheet hints={[evidence]} stationIndex={stationIndex} onClose={() => setOpened(undefined)} />
+        <EvidenceSheet
+          hints={[evidence]}
+          stationIndex={stationIndex}
+          onClose={() => setOpened(undefined)}
+        />
       )}
     </Card>
   );

@@ -27,7 +27,11 @@ interface TripDetailViewProps {
 }
 
 /** A subscriber sees the parts over a map. Without a map, the same parts fill a plain page. */
-export function TripDetailView({ detail, stationIndex, freshness }: TripDetailViewProps): ReactElement {
+export function TripDetailView({
+  detail,
+  stationIndex,
+  freshness,
+}: TripDetailViewProps): ReactElement {
   const { t } = useTranslation('trip');
   const mapUnlocked = useIsFeatureUnlocked('journeyMap');
   const TripMapLayout = lazyTripMapLayout.useModule(mapUnlocked).data?.default;
@@ -52,7 +56,11 @@ export function TripDetailView({ detail, stationIndex, freshness }: TripDetailVi
   );
   const details = (
     <>
-      <UpdatedStamp freshness={freshness} demo={stationIndex.operator.demo} like={focus.scheduledAt} />
+      <UpdatedStamp
+        freshness={freshness}
+        demo={stationIndex.operator.demo}
+        like={focus.scheduledAt}
+      />
       <TrackedRides stationIndex={stationIndex} tripId={trip.tripId} />
       <ReminderList tripId={trip.tripId} />
       <Timeline detail={detail} stationIndex={stationIndex} />

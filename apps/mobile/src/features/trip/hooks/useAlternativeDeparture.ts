@@ -37,7 +37,9 @@ export function atRiskRideOf({
 }
 
 /** The next way in no doubt: the one that the board names or, beyond its end, one from a search. */
-export function useAlternativeDeparture(ride: AtRiskRide): AlternativeDeparture<BoardRow> | undefined {
+export function useAlternativeDeparture(
+  ride: AtRiskRide,
+): AlternativeDeparture<BoardRow> | undefined {
   const { stationId, toId } = ride;
   const { board } = useLiveBoard(stationId, toId);
   const onBoard = board && findAlternativeDeparture(ride, comingRows(board));

@@ -20,7 +20,9 @@ function stationFact(stop: TripStop, stationIndex: StationIndex): ServiceFact[] 
     stop.flagStop && t('flagStop'),
     stepFree !== undefined && t(stepFree ? 'stepFree' : 'notStepFree'),
   );
-  return caption ? [{ icon: 'business', title: stationIndex.stationName(stop.stationId), caption }] : [];
+  return caption
+    ? [{ icon: 'business', title: stationIndex.stationName(stop.stationId), caption }]
+    : [];
 }
 
 /** What the operator says of a train and of the rider's stops on it, in full. */

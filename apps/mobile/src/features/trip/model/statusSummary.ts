@@ -37,7 +37,10 @@ interface StatusSummary extends Headline {
 
 function arrivedLabel(stop: TripStop): BadgeLabel {
   const unconfirmed = stop.basis === 'LastKnown' ? 'expectedArrived' : 'scheduledArrived';
-  return plainBadgeLabel(t(`card.${isConfirmedDeparted(stop) ? 'arrived' : unconfirmed}`), 'neutral');
+  return plainBadgeLabel(
+    t(`card.${isConfirmedDeparted(stop) ? 'arrived' : unconfirmed}`),
+    'neutral',
+  );
 }
 
 /** The rider's next own station, when the train only may stop there. */
@@ -49,7 +52,11 @@ function possibleStopAhead({
   return boarding && !boarding.passed ? undefined : (possibleBoarding ?? possibleAlighting);
 }
 
-function headlineOf(detail: TripDetail, stationIndex: StationIndex, freshness: DataFreshness): Headline {
+function headlineOf(
+  detail: TripDetail,
+  stationIndex: StationIndex,
+  freshness: DataFreshness,
+): Headline {
   const { focus, boarding, alighting } = detail;
   const possibleStop = possibleStopAhead(detail);
   if (possibleStop?.aroundAt) {
@@ -120,7 +127,11 @@ export function statusSummary(
       onward && onward.status !== 'Cancelled'
         ? t('card.arrives', {
             station,
-            time: formatTimeAtStation(onward.arrivesAt, stationIndex.station(onward.stationId), headline.at),
+            time: formatTimeAtStation(
+              onward.arrivesAt,
+              stationIndex.station(onward.stationId),
+              headline.at,
+            ),
           })
         : possibleArrival(detail, stationIndex, headline.at),
   };

@@ -21,7 +21,14 @@ export function TripDetailScreen(): ReactElement {
     toId,
   });
   if (detail && stationIndex)
-    return <TripDetailView key={tripId} detail={detail} stationIndex={stationIndex} freshness={freshness} />;
+    return (
+      <TripDetailView
+        key={tripId}
+        detail={detail}
+        stationIndex={stationIndex}
+        freshness={freshness}
+      />
+    );
 
   const failure = error ?? stationsError;
   return (
