@@ -60,8 +60,8 @@ function asyncStorage() {
 
 /** React Native's and the community's native modules, by name. Worklets are accepted, and never run. */
 export function turboModules(phone) {
-  const constants = (values) => ({ ...values, getConstants: () => values });
-  const size = phone.toAppValue({ ...SCREEN, scale: 1, fontScale: 1 });
+  const constants = (values) => ({ ...values, getConstants: () => phone.toAppValue(values) });
+  const size = { ...SCREEN, scale: 1, fontScale: 1 };
   const install = (name, members) => ({
     installTurboModule: () =>
       (phone.global[name] = standInModule(members, () => phone.toAppValue({}))),
