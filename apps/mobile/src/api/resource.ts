@@ -1,7 +1,7 @@
 import { queryOptions, useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import type { ZodType } from 'zod';
 import { request } from './client';
-import { useIsFocused } from 'expo-router';
+import { useScreenInView } from '@/lib/screenInView';
 import type { CacheBucket } from './cacheBucket';
 import { RequestError } from './errors';
 import { queryClient } from './queryClient';
@@ -57,7 +57,7 @@ export function useApiResource<Reply>(resource: ApiResource<Reply>): ResourceSta
   const { cache, enabled = true } = resource;
   const { data, dataUpdatedAt, error, errorUpdateCount } = useQuery({
     ...resourceQuery(resource),
-    enabled: useIsFocused() && enabled,
+    enabled: useScreenInView() && enabled,
   });
   const needsCache = enabled && cache !== undefined && data === undefined;
   // The copy has a key of its own, so that nothing else can take it for a fresh reply.

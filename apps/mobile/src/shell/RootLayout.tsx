@@ -8,6 +8,7 @@ import { watchConnectivity } from '@/platform/connectivity';
 import { queryClient, refetchOnResume } from '@/api/queryClient';
 import { TicketShortcutContext, type TicketShortcutProps } from '@/components/ui/TicketShortcut';
 import { ActiveTicketButton } from '@/features/tickets';
+import { inViewScreenLayout } from '@/lib/screenInView';
 import { useThemeColors } from '@/theme/colors';
 import { useAppFonts } from '@/theme/fonts';
 import { BackgroundTasks } from './BackgroundTasks';

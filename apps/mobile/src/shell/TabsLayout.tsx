@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TabBarHeightContext } from '@/components/ui/Page';
 import { ActiveTicketBar } from '@/features/tickets';
+import { inViewScreenLayout } from '@/lib/screenInView';
 import { MAX_CONTENT_WIDTH, space } from '@/theme/scales';
 import { TabBar, TAB_ICONS } from './TabBar';
 

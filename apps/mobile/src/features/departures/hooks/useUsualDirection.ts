@@ -1,4 +1,4 @@
-import { useIsFocused } from 'expo-router';
+import { useScreenInView } from '@/lib/screenInView';
 import { useLayoutEffect } from 'react';
 import { useIsForeground } from '@/lib/useIsForeground';
 import { serverNow } from '@/storage/serverClock';
@@ -10,7 +10,7 @@ import { recordViewedTrip, useViewedTrips } from '../store/tripViews';
 export function useUsualDirection(): void {
   const { fromId, toId } = useMyStations();
   const loaded = useViewedTrips((state) => state.loaded);
-  const [focused, foreground] = [useIsFocused(), useIsForeground()];
+  const [focused, foreground] = [useScreenInView(), useIsForeground()];
   const watching = loaded && focused && foreground;
   useLayoutEffect(() => {
     if (!watching || !fromId || !toId) return;

@@ -1,4 +1,4 @@
-import { useIsFocused } from 'expo-router';
+import { useScreenInView } from '@/lib/screenInView';
 import { useEffect, useState } from 'react';
 import { useIsForeground } from '@/lib/useIsForeground';
 import { deviceLocation, type Coordinates } from '@/platform/location';
@@ -7,7 +7,7 @@ import { ensureLocationPermission } from '../ensureLocationPermission';
 /** Where the rider is, for as long as this map is in view. This state is its only copy. */
 export function useRiderPosition(): Coordinates | null {
   const [position, setPosition] = useState<Coordinates | null>(null);
-  const inView = [useIsFocused(), useIsForeground()].every(Boolean);
+  const inView = [useScreenInView(), useIsForeground()].every(Boolean);
 
   useEffect(() => {
     if (!inView) return;
