@@ -104,7 +104,7 @@ test('a pass to the end of the line covers a shorter trip, and Confirm warns for
 
   changeReplies((reply) => reply.stops && (reply.peak = true));
   require('@/lib/navigation').openTrip({ tripId, stationId: from.id }, to.id);
-  await app.tap(/^Pin /);
+  await app.tap('Pin');
   await screen.findByRole('button', { name: /^Unpin/ });
   require('@/lib/navigation').openActivation([ride.id]);
   await screen.findByText(

@@ -8,7 +8,8 @@ import { launchServer, spawnServer, retryUntilPasses } from '@rail/stand-in/test
 import { describeWithPostgres, startPostgres } from '../postgres';
 import { errorCodeOf, dataOf } from '@rail/stand-in/test/ticket-harness';
 
-const PUBLIC_READS = /^get \/v1\/(stations|trips|trains|alerts|shapes|connections|scorecard)/;
+const PUBLIC_READS =
+  /^get \/v1\/(stations|trips|trains|train-search|alerts|shapes|connections|scorecard)/;
 const SIGN_INS_A_MINUTE = 20;
 
 describeWithPostgres('two production processes on one PostgreSQL', () => {
@@ -94,6 +95,8 @@ describeWithPostgres('two production processes on one PostgreSQL', () => {
     const [ticket] = (await dataOf(rider.get('tickets/import'))).tickets;
     const { path: passLink } = await dataOf(rider.post(`tickets/${ticket.id}/pass-link`));
     const [{ tripId }] = (await dataOf(http.get('/v1/stations/A/timetable'))).departures;
+    const [connection] = (await dataOf(http.get('/v1/connections?from=A&to=C'))).connections;
+    const query = { from: 'A', to: 'C', id: connection.id, number: '101' };
     const { paths } = (await http.get('/v1/openapi.json')).body;
     const endsSession = (route) => /sign-out|account/.test(route);
     const routes = Object.entries(paths)
@@ -105,7 +108,7 @@ describeWithPostgres('two production processes on one PostgreSQL', () => {
       const id = route.includes('stations') ? 'A' : route.includes('trips') ? tripId : ticket.id;
       const [method, path] = route.replace(/{\w+}/, id).split(' ');
       for (const token of ['none', rider.token]) {
-        const { headers } = await http[method](path).auth(token, { type: 'bearer' });
+        const { headers } = await http[method](path).query(query).auth(token, { type: 'bearer' });
         const caching = PUBLIC_READS.test(route) ? /^public, .*s-maxage=\d/ : /^no-store$/;
         expect([route, headers['cache-control']]).toEqual([route, expect.stringMatching(caching)]);
         expect(headers['set-cookie']).toBeUndefined();

@@ -6,7 +6,8 @@ import { retryUntilPasses } from '@rail/stand-in/test/launch';
 import { manualResponseServer, launchWithHeapLimit } from './heap-limit';
 
 /** `WEEK_POLL_SECONDS=15` gives every poll of a real week, which takes ten minutes or more. */
-const POLL_SECONDS = Number(process.env.WEEK_POLL_SECONDS ?? 600);
+// The probe knows the pause between polls by its length, so no other timer may be as long.
+const POLL_SECONDS = Number(process.env.WEEK_POLL_SECONDS ?? 540);
 const POLLS_A_DAY = 86_400 / POLL_SECONDS;
 const CLOCK_START = '2027-01-05T00:00:00-05:00';
 /** Compiled code takes about 1.5 MB of it, and history, which stops at 40 runs a train, 0.6 MB. */
@@ -68,7 +69,7 @@ afterAll(() => server?.stop());
 /** Every request is a new rider's, at an address that has no cached reply. */
 async function get(path) {
   riders += 1;
-  const headers = { 'x-forwarded-for': `2001:db8::${riders}` };
+  const headers = { 'x-forwarded-for': `2001:db8:${riders.toString(16)}::1` };
   return (await (await fetch(`${server.url}${path}?n=${riders}`, { headers })).json()).data;
 }
 
