@@ -31,6 +31,7 @@ export function RootLayout(): ReactElement | null {
       <TicketShortcutContext value={renderTicketShortcut}>
         <MyTrainBanner />
         <Stack
+          screenLayout={inViewScreenLayout}
           screenOptions={{ headerShown: false, contentStyle: { backgroundColor: canvas[0] } }}
         />
       </TicketShortcutContext>

@@ -20,6 +20,7 @@ export function TabsLayout(): ReactElement | null {
   return (
     <TabBarHeightContext value={barHeight}>
       <Tabs
+        screenLayout={inViewScreenLayout}
         screenOptions={{ headerShown: false }}
         tabBar={({ state, navigation, insets }) => (
           <View

@@ -1,4 +1,3 @@
-import { runInContext } from 'node:vm';
 import { standInModule } from './stand-in-module';
 import { SCREEN } from './view-tree';
 
