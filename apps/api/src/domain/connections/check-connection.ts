@@ -17,7 +17,7 @@ import {
 } from './connection-reply';
 import { SEARCH_FORWARD } from './hops';
 import { hopIndexOf } from './hop-index';
-import { scanItineraries } from './scan';
+import { searchItineraries } from './search';
 import {
   stopAllowsAccess,
   liveSearchRun,
@@ -152,14 +152,14 @@ function findOnwardItinerary(
   if (!ride) {
     const { run, from } = rides[0]!;
     const plannedStart = toSeconds(run.unpack().stopTimes[from]!.departure) - walkBefore;
-    const [found] = scanItineraries(network, rules, {
+    const [found] = searchItineraries(network, rules, {
       ...query,
       time: Math.max(query.time, plannedStart),
     });
     return found && { ...found, rides: withBestChangeStations(rules, found.rides) };
   }
   const exits = possibleExits(context, ride);
-  const [found] = scanItineraries(network, rules, {
+  const [found] = searchItineraries(network, rules, {
     ...query,
     ridesUnderWay: exits.map((to) => ({ ...ride, to })),
   });

@@ -6,7 +6,7 @@ import type {
 import { BoardContext } from '../boards/board-context';
 import { NO_PREDICTIONS } from '../boards/boards';
 import { emptySnapshot } from '../runs/build-snapshot';
-import { feedState } from '../runs/freshness';
+import { nextFeedStateChange } from '../runs/freshness';
 import { expectedDeparture } from '../runs/progress';
 import { endOfNight } from '../timetable/night';
 import { localDate, wallClockToInstant } from '../timetable/time-zone';
@@ -15,7 +15,7 @@ import { withBestChangeStations } from './change-stations';
 import { buildConnection, hasRideLeftStop, type StationPair } from './connection-reply';
 import { SEARCH_BACKWARD, SEARCH_FORWARD, HOUR_SECONDS } from './hops';
 import { hopIndexOf } from './hop-index';
-import { MAX_JOURNEY_SECONDS, scanItineraries, type ItineraryScanQuery } from './scan';
+import { MAX_JOURNEY_SECONDS, searchItineraries, type ItineraryQuery } from './search';
 import { departureSecondsAt, toSeconds, type Itinerary } from './search-run';
 import type { TransferRules } from './transfer-rules';
 
@@ -40,9 +40,9 @@ const startOf = ({ rides, walkBefore }: Itinerary): number =>
 function findItineraries(
   context: BoardContext,
   rules: TransferRules,
-  query: ItineraryScanQuery,
+  query: ItineraryQuery,
 ): Itinerary[] {
-  return scanItineraries(hopIndexOf(context.snapshot), rules, query).sort(
+  return searchItineraries(hopIndexOf(context.snapshot), rules, query).sort(
     (a, b) => startOf(a) - startOf(b),
   );
 }
@@ -79,13 +79,15 @@ export function buildConnections(
 ): ConnectionsReply {
   const { now } = context;
   const time = arriveBy ?? departAt ?? now;
-  const query: ItineraryScanQuery = {
+  const leavesNow = (arriveBy ?? departAt) === undefined;
+  const query: ItineraryQuery = {
     fromStationId,
     toStationId,
     direction: arriveBy === undefined ? SEARCH_FORWARD : SEARCH_BACKWARD,
     time: toSeconds(time),
     count: LISTED_CONNECTIONS,
-    overdue: (arriveBy ?? departAt) === undefined ? overdueSeconds(context, fromStationId) : 0,
+    leavesNow,
+    overdue: leavesNow ? overdueSeconds(context, fromStationId) : 0,
   };
   const found = findItineraries(context, rules, query);
   // Only a question about the past is answered with trains that have left.
@@ -102,11 +104,10 @@ export function buildConnections(
 /** Without new data, a list changes only when its first train leaves, or its live data ages. */
 export function nextChangeOf(
   { now, snapshot }: BoardContext,
-  { connections, feed }: ConnectionsReply,
+  { connections }: ConnectionsReply,
 ): number {
   const firstLeaves = connections[0] ? Date.parse(connections[0].departsAt) : Infinity;
-  const until = Math.min(firstLeaves, now + MAX_UNCHANGED_MS);
-  return feedState(snapshot.feedAt, until) === feed ? until : now;
+  return Math.min(firstLeaves, now + MAX_UNCHANGED_MS, nextFeedStateChange(snapshot.feedAt, now));
 }
 
 const timetableOnly = weakMemoize(emptySnapshot);

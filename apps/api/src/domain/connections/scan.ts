@@ -1,291 +1,242 @@
 import { NO_INDEX } from '../timetable/packed';
+import type { HopIndex } from './hop-index';
 import {
-  SEARCH_BACKWARD,
-  SEARCH_FORWARD,
+  DirectedRunReader,
   HOP_FIELD,
   HOP_FIELD_COUNT,
   HOUR_SECONDS,
   runIndexesInHourBefore,
-  DirectedRunReader,
+  SEARCH_FORWARD,
+  type HourOfHops,
+  type SearchDirection,
 } from './hops';
-import type { SearchDirection, HourOfHops } from './hops';
 import {
-  SearchLabelTable,
+  hasLaterStart,
   LABELS_PER_ROW,
+  LabelStore,
+  LabelTable,
   MAX_CHANGES,
-  ParetoResults,
-  hasLaterLabelStart,
-  UNREACHED_START,
-  type SearchLabel,
+  type Label,
 } from './labels';
-import type { HopIndex } from './hop-index';
-import type { Itinerary, ItineraryRide, SearchRun } from './search-run';
+import type { ItineraryRide, SearchRun } from './search-run';
 import { stopIndexOf } from './stop-index';
-import type { TransferLinksByStation, TransferRules } from './transfer-rules';
-
-export const MAX_JOURNEY_SECONDS = 24 * HOUR_SECONDS;
-
-/** Times are seconds. Going backward, "start", "later" and "before" are all mirrored. */
-export interface ItineraryScanQuery {
-  fromStationId: string;
-  toStationId: string;
-  direction: SearchDirection;
-  /** When to leave at or to arrive by, counted from 1970. */
-  time: number;
-  /** How many results are wanted. */
-  count?: number;
-  /** How long after `time` a result may start, and may end. */
-  startWithin?: number;
-  endWithin?: number;
-  /** How long before `time` a result may start. Such a result is not counted. */
-  overdue?: number;
-  /** For a rider who is on a train, and not at the first station: the rides that they can finish. */
-  ridesUnderWay?: ItineraryRide[];
-}
-
-/** Scans never overlap, so they all use the same tables, which are costly to allocate. */
-const TABLES = { ready: new SearchLabelTable(), aboard: new SearchLabelTable() };
-
-function boardingLabel(
-  start: number,
-  changes: number,
-  run: SearchRun,
-  index: number,
-  previous: SearchLabel | null,
-): SearchLabel {
-  return { start, changes, run, index, time: 0, readyAt: 0, previous, next: null };
-}
+import type { StationLink, TransferLinksByStation, TransferRules } from './transfer-rules';
 
 /**
- * A profile variant of the Connection Scan Algorithm. It reads every hop in the order of time,
- * and keeps for each run and station the latest start that reaches it with each number of changes.
- * Results therefore come in the order of arrival, and the scan stops as soon as it has enough.
+ * A profile variant of the Connection Scan Algorithm, from one place to every station. It reads
+ * hops in the order of time, and keeps for each run and station the latest start that reaches it
+ * with each number of changes. It reads only as far as it is asked to, and can go on later.
+ *
+ * Times are seconds from `firstTime`. Going backward, "start", "later" and "get off" are mirrored.
  */
-class Scan {
+export class ProfileScan {
+  readonly labels = new LabelStore();
+  /** Every hop that leaves before this has been read. */
+  scannedUntil = 0;
   private readonly reader: DirectedRunReader;
-  private readonly results: ParetoResults;
-  /** By station: riders who can get on any train from now on. */
-  private readonly ready = TABLES.ready;
-  /** By station: riders who are still to arrive, or for whom it depends on the train. */
-  private readonly waiting: (SearchLabel | null)[];
-  /** By run: riders who are on it. */
-  private readonly aboard = TABLES.aboard;
-  /** By station: the walk from where the scan starts, and to where it ends, or `NONE`. */
-  private readonly walksFromStart: Int32Array;
-  private readonly walksToEnd: Int32Array;
   private readonly links: TransferLinksByStation;
-  /** The query's time in the scan's direction. Labels count from it. */
-  private readonly zero: number;
-  private readonly firstStart: number;
-  private readonly lastTime: number;
+  private readonly runs: SearchRun[] = [];
+  /** By run: riders who are on it. */
+  private readonly aboard = new LabelTable(256);
+  /** By station: riders who can get on any train from now on. */
+  private readonly ready: LabelTable;
+  /** By station, as lists: riders who are still to arrive, or for whom it depends on the train. */
+  private readonly waiting: Int32Array;
+  /** By station, as lists: every rider who gets off there. */
+  private readonly arrivals: Int32Array;
+  /** By station: the walk to it from where the scan starts, or `NO_INDEX`. */
+  private readonly firstWalks: Int32Array;
+  /** The hour being read, with its runs' positions in `runs` and the first hop still to read. */
+  private hour?: { number: number; content: HourOfHops; runs: number[]; next: number };
 
+  /** `firstTime` is counted from 1970, and is negative going backward. */
   constructor(
     private readonly network: HopIndex,
     private readonly rules: TransferRules,
-    query: ItineraryScanQuery,
+    direction: SearchDirection,
+    readonly firstTime: number,
+    origins: readonly StationLink[],
   ) {
-    const { direction, ridesUnderWay } = query;
     const { stations, stationOfStop } = stopIndexOf(network.timetable);
-    const from = stations.get(query.fromStationId)!;
-    const to = stations.get(query.toStationId)!;
     this.reader = new DirectedRunReader(direction, stationOfStop);
-    this.results = new ParetoResults(query.count ?? Infinity, query.startWithin ?? Infinity);
-    this.waiting = new Array(stations.size).fill(null);
-    this.ready.addRows(stations.size);
     this.links = rules.links(direction);
-    this.zero = direction * query.time;
-    this.firstStart = 0 - (query.overdue ?? 0);
-    this.lastTime = query.endWithin ?? MAX_JOURNEY_SECONDS;
+    this.ready = new LabelTable(stations.size).growTo(stations.size);
+    this.waiting = new Int32Array(stations.size).fill(NO_INDEX);
+    this.arrivals = this.waiting.slice();
+    this.firstWalks = this.waiting.slice();
+    for (const { station, walk } of origins) this.firstWalks[station] = walk;
+  }
 
-    const walksBefore = this.walksAround(from, SEARCH_FORWARD);
-    const walksAfter = this.walksAround(to, SEARCH_BACKWARD);
-    // Nobody walks all the way, and takes a train as well.
-    walksBefore[to] = walksAfter[from] = NO_INDEX;
-    if (ridesUnderWay) walksBefore.fill(NO_INDEX);
-    this.walksFromStart = direction === SEARCH_FORWARD ? walksBefore : walksAfter;
-    this.walksToEnd = direction === SEARCH_FORWARD ? walksAfter : walksBefore;
-    for (const ride of ridesUnderWay ?? []) {
-      this.getOffAt(boardingLabel(0, 0, ride.run, ride.from, null), ride.to);
+  /** About how much memory it holds. */
+  get byteLength(): number {
+    const { labels, aboard, ready } = this;
+    return labels.byteLength + 3 * (aboard.starts.byteLength + ready.starts.byteLength);
+  }
+
+  /** Starts a rider on a train, and not at a station. */
+  addRideUnderWay({ run, from, to }: ItineraryRide): void {
+    this.getOffAt(this.labels.add(0, 0, this.runs.push(run) - 1, from, NO_INDEX), to);
+  }
+
+  scanUntil(until: number): void {
+    while (this.scannedUntil < until) {
+      const number = Math.floor((this.firstTime + this.scannedUntil) / HOUR_SECONDS);
+      if (this.hour?.number !== number) this.enterHour(number);
+      const hourStart = (number * HOUR_SECONDS - this.firstTime) | 0;
+      this.scannedUntil = Math.min(until, hourStart + HOUR_SECONDS) | 0;
+      this.scanHour(hourStart);
     }
   }
 
-  run(): Itinerary[] {
-    const lastHour = Math.floor((this.zero + this.lastTime) / HOUR_SECONDS);
-    const firstHour = Math.floor((this.zero + this.firstStart) / HOUR_SECONDS);
-    let previous: HourOfHops | undefined;
-    let rows: number[] = [];
-    for (let hour = firstHour; hour <= lastHour; hour += 1) {
-      const current = this.network.hopsOf(this.reader, hour);
-      rows = runIndexesInHourBefore(current, previous).map((position) =>
-        position === NO_INDEX ? this.aboard.addRows(1) : rows[position]!,
-      );
-      // As a small integer, which the engine stores in a label without boxing it.
-      if (this.scanHour(current, rows, (hour * HOUR_SECONDS - this.zero) | 0)) break;
-      previous = current;
-    }
-    this.results.advanceTo(Infinity);
-    return this.results.listed.map((label) => this.toItinerary(label));
+  /** The ways to a station so far, in the order found. A direct train counts from when it leaves. */
+  arrivalsAt(station: number): Label[] {
+    const found: Label[] = [];
+    let label = this.arrivals[station]!;
+    for (; label !== NO_INDEX; label = this.labels.nextArrival(label)) found.push(label);
+    return found.reverse();
   }
 
-  /** `rows` gives each run's row in `aboard`. True once there are enough results. */
-  private scanHour({ runs, hops }: HourOfHops, rows: number[], hourStart: number): boolean {
-    const { results, waiting, walksFromStart, walksToEnd, links } = this;
-    const [aboard, ready] = [this.aboard.starts, this.ready.starts];
-    for (let at = 0; at < hops.length; at += HOP_FIELD_COUNT) {
+  /** The rides that lead to an arrival, in the rider's order, and the walk at the scan's start. */
+  ridesTo(arrival: Label): { rides: ItineraryRide[]; firstWalk: number } {
+    const { labels, reader } = this;
+    const rides: ItineraryRide[] = [];
+    let firstWalk = 0;
+    for (let off = arrival; off !== NO_INDEX; off = labels.previous(labels.previous(off))) {
+      const run = this.runs[labels.run(off)]!;
+      const [entry, exit] = [labels.index(labels.previous(off)), labels.index(off)];
+      if (reader.direction === SEARCH_FORWARD) rides.unshift({ run, from: entry, to: exit });
+      else rides.push({ run, from: exit, to: entry });
+      firstWalk = Math.max(0, this.firstWalks[reader.entryAt(run, entry)] ?? 0);
+    }
+    return { rides, firstWalk };
+  }
+
+  private enterHour(number: number): void {
+    const before = this.hour;
+    const content = this.network.hopsOf(this.reader, number);
+    const runs = runIndexesInHourBefore(content, before?.content).map((position, at) =>
+      position === NO_INDEX ? this.runs.push(content.runs[at]!) - 1 : before!.runs[position]!,
+    );
+    this.aboard.growTo(this.runs.length);
+    this.hour = { number, content, runs, next: 0 };
+  }
+
+  private scanHour(hourStart: number): void {
+    const { waiting, firstWalks, links, scannedUntil } = this;
+    const { content, runs, next } = this.hour!;
+    const { hops } = content;
+    const aboard = this.aboard.starts;
+    const ready = this.ready.starts;
+    let at = next;
+    for (; at < hops.length; at += HOP_FIELD_COUNT) {
       const time = hourStart + hops[at + HOP_FIELD.leaves]!;
-      if (time < this.firstStart) continue;
-      if (time > results.nextTime && results.advanceTo(time)) return true;
+      if (time < 0) continue;
+      if (time >= scannedUntil) break;
       const run = runs[hops[at + HOP_FIELD.run]!]!;
-      const row = rows[hops[at + HOP_FIELD.run]!]!;
       const index = hops[at + HOP_FIELD.index]!;
+      const ofRun = run * LABELS_PER_ROW;
 
       const from = hops[at + HOP_FIELD.from]!;
       if (from !== NO_INDEX) {
-        if (walksFromStart[from] !== NO_INDEX)
-          this.boardFirstTrain(row, run, index, time - walksFromStart[from]!);
-        if (waiting[from] !== null) this.boardWaiting(from, row, run, index, time);
-        if (hasLaterLabelStart(ready, from * LABELS_PER_ROW, aboard, row + 1))
-          this.boardReady(from, row, run, index);
+        if (firstWalks[from] !== NO_INDEX)
+          this.boardFirstTrain(run, index, time - firstWalks[from]!);
+        if (waiting[from] !== NO_INDEX) this.boardWaiting(from, run, index, time);
+        if (hasLaterStart(ready, from * LABELS_PER_ROW, aboard, ofRun + 1))
+          this.boardReady(from, run, index);
       }
 
       const to = hops[at + HOP_FIELD.to]!;
       if (to === NO_INDEX) continue;
-      if (
-        hasLaterLabelStart(aboard, row, ready, to * LABELS_PER_ROW) ||
-        walksToEnd[to] !== NO_INDEX ||
-        links[to]!.length > 1
-      ) {
-        const arrival = hourStart + hops[at + HOP_FIELD.reaches]!;
-        for (
-          let n = 0, earlier = UNREACHED_START;
-          n < LABELS_PER_ROW;
-          earlier = aboard[row + n++]!
-        ) {
-          if (aboard[row + n]! <= earlier) continue;
-          this.getOff(this.aboard.labels[row + n]!, index + this.reader.direction, to, arrival);
-        }
-      }
+      if (hasLaterStart(aboard, ofRun + 1, ready, to * LABELS_PER_ROW + 1) || links[to]!.length > 1)
+        this.getOffAfterChange(run, index, to, hourStart + hops[at + HOP_FIELD.reaches]!);
     }
-    return results.advanceTo(hourStart + HOUR_SECONDS);
+    this.hour!.next = at;
   }
 
-  private boardFirstTrain(row: number, run: SearchRun, index: number, start: number): void {
-    if (start < this.firstStart) return;
-    const label = boardingLabel(start, 0, run, index, null);
-    this.aboard.add(row, label);
-    // A direct train is made known at once, so that the scan does not stop before it arrives.
-    const { direction } = this.reader;
-    for (let exit = index + direction; exit >= 0 && exit < run.stopCount; exit += direction) {
-      const station = this.reader.exitAt(run, exit);
-      if (station !== NO_INDEX && this.walksToEnd[station] !== NO_INDEX) this.getOffAt(label, exit);
-    }
+  /** Its arrivals are added at once, so that no search stops before a slow direct train arrives. */
+  private boardFirstTrain(run: number, index: number, start: number): void {
+    if (start < 0) return;
+    const label = this.board(start, 0, run, index, NO_INDEX);
+    const [{ direction }, { stopCount }] = [this.reader, this.runs[run]!];
+    for (let exit = index + direction; exit >= 0 && exit < stopCount; exit += direction)
+      this.getOffAt(label, exit);
   }
 
   /** Also moves the riders who have now waited long enough for any train to `ready`. */
-  private boardWaiting(
-    station: number,
-    row: number,
-    run: SearchRun,
-    index: number,
-    time: number,
-  ): void {
-    let lastKept: SearchLabel | null = null;
-    for (let label = this.waiting[station] ?? null; label !== null; label = label.next) {
-      const { start, changes } = label;
-      if (label.readyAt <= time) this.ready.add(station * LABELS_PER_ROW, label);
-      if (label.readyAt <= time || this.results.isBeaten(start, changes + 1)) {
-        if (lastKept) lastKept.next = label.next;
-        else this.waiting[station] = label.next;
+  private boardWaiting(station: number, run: number, index: number, time: number): void {
+    const { labels } = this;
+    let lastKept = NO_INDEX;
+    for (let one = this.waiting[station]!; one !== NO_INDEX; one = labels.nextWaiting(one)) {
+      const start = labels.start(one);
+      const changes = labels.changes(one);
+      if (labels.readyAt(one) <= time) {
+        this.ready.add(station, one, start, changes);
+        if (lastKept === NO_INDEX) this.waiting[station] = labels.nextWaiting(one);
+        else labels.setNextWaiting(lastKept, labels.nextWaiting(one));
         continue;
       }
-      lastKept = label;
-      const isBetter = start > this.aboard.starts[row + changes + 1]! && label.time <= time;
-      if (isBetter && label.time + this.secondsToChange(label, run, index) <= time) {
-        this.aboard.add(row, boardingLabel(start, changes + 1, run, index, label));
-      }
+      lastKept = one;
+      const waited = time - labels.time(one);
+      const isBetter =
+        waited >= 0 && changes < MAX_CHANGES && start > this.aboard.startAt(run, changes + 1);
+      if (isBetter && waited >= this.secondsToChange(one, run, index))
+        this.board(start, changes + 1, run, index, one);
     }
   }
 
-  private boardReady(station: number, row: number, run: SearchRun, index: number): void {
+  private boardReady(station: number, run: number, index: number): void {
     for (let changes = 0; changes < MAX_CHANGES; changes += 1) {
-      const start = this.ready.starts[station * LABELS_PER_ROW + changes]!;
-      if (start <= this.aboard.starts[row + changes + 1]!) continue;
-      const label = this.ready.labels[station * LABELS_PER_ROW + changes]!;
-      this.aboard.add(row, boardingLabel(start, changes + 1, run, index, label));
+      const start = this.ready.startAt(station, changes);
+      if (start > this.aboard.startAt(run, changes + 1))
+        this.board(start, changes + 1, run, index, this.ready.labelAt(station, changes));
     }
   }
 
-  private secondsToChange(label: SearchLabel, run: SearchRun, index: number): number {
+  private board(start: number, changes: number, run: number, index: number, from: Label): Label {
+    const label = this.labels.add(start, changes, run, index, from);
+    this.aboard.add(run, label, start, changes);
+    return label;
+  }
+
+  private secondsToChange(label: Label, run: number, index: number): number {
+    const { labels, runs, rules } = this;
     return this.reader.direction === SEARCH_FORWARD
-      ? this.rules.secondsToChange(label.run, label.index, run, index)
-      : this.rules.secondsToChange(run, index, label.run, label.index);
+      ? rules.secondsToChange(runs[labels.run(label)]!, labels.index(label), runs[run]!, index)
+      : rules.secondsToChange(runs[run]!, index, runs[labels.run(label)]!, labels.index(label));
   }
 
-  private getOffAt(label: SearchLabel, index: number): void {
-    const station = this.reader.exitAt(label.run, index);
-    const time = this.reader.reachesAt(label.run, index) - this.zero;
-    if (station !== NO_INDEX) this.getOff(label, index, station, time);
-  }
-
-  private getOff(previous: SearchLabel, index: number, station: number, time: number): void {
-    const { start, changes, run } = previous;
-    const walk = this.walksToEnd[station]!;
-    if (walk !== NO_INDEX && time + walk <= Math.min(this.lastTime, start + MAX_JOURNEY_SECONDS)) {
-      this.results.add({
-        start,
-        changes,
-        run,
-        index,
-        time: time + walk,
-        readyAt: 0,
-        previous,
-        next: null,
-      });
+  /** `index` is that of the stop before `station`. */
+  private getOffAfterChange(run: number, index: number, station: number, time: number): void {
+    for (let changes = 1; changes <= MAX_CHANGES; changes += 1) {
+      if (this.aboard.startAt(run, changes) > this.aboard.startAt(run, changes - 1))
+        this.getOff(
+          this.aboard.labelAt(run, changes),
+          index + this.reader.direction,
+          station,
+          time,
+        );
     }
-    if (changes === MAX_CHANGES || this.results.isBeaten(start, changes + 1)) return;
+  }
+
+  private getOffAt(boarded: Label, index: number): void {
+    const run = this.runs[this.labels.run(boarded)]!;
+    const station = this.reader.exitAt(run, index);
+    const time = (this.reader.reachesAt(run, index) - this.firstTime) | 0;
+    if (station !== NO_INDEX) this.getOff(boarded, index, station, time);
+  }
+
+  private getOff(boarded: Label, index: number, station: number, time: number): void {
+    const { labels } = this;
     for (const link of this.links[station]!) {
-      if (start <= this.ready.starts[link.station * LABELS_PER_ROW + changes]!) continue;
-      const readyAt = time + link.longestChange;
-      const next = this.waiting[link.station] ?? null;
-      this.waiting[link.station] = { start, changes, run, index, time, readyAt, previous, next };
+      if (labels.start(boarded) <= this.ready.startAt(link.station, labels.changes(boarded)))
+        continue;
+      const label = labels.addExit(boarded, index, time);
+      labels.setReadyAt(label, time + link.longestChange);
+      labels.setNextWaiting(label, this.waiting[link.station]!);
+      this.waiting[link.station] = label;
+      if (link.station !== station) continue;
+      labels.setNextArrival(label, this.arrivals[station]!);
+      this.arrivals[station] = label;
     }
-  }
-
-  private walksAround(station: number, direction: SearchDirection): Int32Array {
-    const walks = new Int32Array(this.waiting.length).fill(NO_INDEX);
-    for (const link of this.rules.links(direction)[station]!) walks[link.station] = link.walk;
-    return walks;
-  }
-
-  private toItinerary(result: SearchLabel): Itinerary {
-    const isForward = this.reader.direction === SEARCH_FORWARD;
-    const rides: ItineraryRide[] = [];
-    let on = result;
-    for (let off: SearchLabel | null = result; off; off = on.previous) {
-      on = off.previous!;
-      if (isForward) rides.unshift({ run: on.run, from: on.index, to: off.index });
-      else rides.push({ run: on.run, from: off.index, to: on.index });
-    }
-    const firstWalk = this.walksFromStart[this.reader.entryAt(on.run, on.index)] ?? NO_INDEX;
-    const walks = [
-      Math.max(0, firstWalk),
-      this.walksToEnd[this.reader.exitAt(result.run, result.index)]!,
-    ];
-    if (!isForward) walks.reverse();
-    return { rides, walkBefore: walks[0]!, walkAfter: walks[1]! };
-  }
-}
-
-/** The unbeaten itineraries in the order of arrival, or going backward, the latest departure first. */
-export function scanItineraries(
-  network: HopIndex,
-  rules: TransferRules,
-  query: ItineraryScanQuery,
-): Itinerary[] {
-  try {
-    return new Scan(network, rules, query).run();
-  } finally {
-    TABLES.ready.clear();
-    TABLES.aboard.clear();
   }
 }

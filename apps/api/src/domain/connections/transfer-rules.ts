@@ -13,7 +13,7 @@ const NOT_POSSIBLE = 3;
 const IN_SEAT = 4;
 
 /** Leads from a station to one where a rider can change to: itself, or another by a walk. */
-interface StationLink {
+export interface StationLink {
   station: number;
   /** After this many seconds, every change over the link can be made, whatever the two trains. */
   longestChange: number;
