@@ -192,3 +192,30 @@ test('on random railways, the search gives what an exhaustive one does, in both 
   await fc.assert(property, { seed: 13, numRuns: RAILWAYS, unbiased: true, endOnFailure: true });
   expect(seen).toEqual(new Set([0, 1, 2, 3, 'timed', 'walk']));
 }, 600_000);
+
+test('riders who leave now share a scan, and each gets what a search of their own gives', async () => {
+  const asks = fc.array(fc.tuple(fc.nat(), fc.nat(), between(22 * 60, 24 * 60)), { minLength: 30 });
+  let listedCount = 0;
+  const property = fc.asyncProperty(description, asks, async (described, asked) => {
+    // A live train may be overdue, which only leaving now lists.
+    const trains = described.trains.map((train) => ({ ...train, state: 'planned' }));
+    const runs = trains.map((train, at) => runOf(train, at, 0));
+    const network = await load({ ...described, trains }, transfersOf(described.rules, runs));
+    const ids = network.timetable.stations.map(({ id }) => id);
+    for (const [first, second, minute] of asked) {
+      const from = ids[first % 2];
+      const to = ids.filter((id) => id !== from)[second % (ids.length - 1)];
+      const now = toIso(minute);
+      const shared = network.search(from, to, { now });
+      expect(shared).toEqual(network.search(from, to, { now, departAt: now }));
+      listedCount += shared.length;
+    }
+  });
+  await fc.assert(property, {
+    seed: 13,
+    numRuns: RAILWAYS / 3,
+    unbiased: true,
+    endOnFailure: true,
+  });
+  expect(listedCount).toBeGreaterThan(RAILWAYS);
+}, 600_000);

@@ -26,3 +26,18 @@ test('A client with too many waiting is refused, and a failure costs only its ow
   ]);
   await expect(queue.run('a', () => 2)).resolves.toBe(2);
 });
+
+test('On a thread that is never idle, a task waits many times as long as the last took', async () => {
+  const queue = new LowPriorityQueue();
+  let isBusy = true;
+  const stayBusy = () => isBusy && setImmediate(stayBusy);
+  stayBusy();
+  const startedAt = await queue.run('a', () => {
+    const at = performance.now();
+    while (performance.now() < at + 20);
+    return at;
+  });
+  const nextStartedAt = await queue.run('a', () => performance.now());
+  isBusy = false;
+  expect(nextStartedAt - startedAt).toBeGreaterThan(10 * 20);
+});

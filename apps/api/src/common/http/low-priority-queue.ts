@@ -1,17 +1,23 @@
+import { performance } from 'node:perf_hooks';
 import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import { Mutex } from 'async-mutex';
 import { HttpError } from './http-error';
 
 export const MAX_WAITING_PER_CLIENT = 500;
+/** A thread that is never idle still gives the tasks one part in this many of its time. */
+const MAX_PAUSE_FACTOR = 20;
+
+const idleMs = (): number => performance.eventLoopUtilization().idle;
 
 /**
- * Runs costly synchronous work without holding up other requests. Tasks run one at a time, each is
- * followed by a pause as long as it took, and clients take turns.
+ * Runs costly synchronous work without holding up other requests. Tasks run one at a time, clients
+ * take turns, and after each task the thread must be idle for as long as it took.
  */
 export class LowPriorityQueue {
   private readonly running = new Mutex();
   private readonly clients = new Map<string, { turn: Mutex; waiting: number }>();
-  private pauseUntil = 0;
+  /** The pause ends at this total of idle time, or else at this moment. */
+  private pauseEnd = { idleMs: 0, at: 0 };
 
   async run<Result>(clientKey: string, task: () => Result): Promise<Result> {
     const client = this.clients.get(clientKey) ?? { turn: new Mutex(), waiting: 0 };
@@ -30,15 +36,18 @@ export class LowPriorityQueue {
   }
 
   private async runAfterPause<Result>(task: () => Result): Promise<Result> {
-    const pauseMs = this.pauseUntil - performance.now();
-    if (pauseMs >= 1) await sleep(pauseMs);
+    while (this.pauseLeftMs() >= 1) await sleep(this.pauseLeftMs());
     await nextTurn();
     const startedAt = performance.now();
     try {
       return task();
     } finally {
-      const endedAt = performance.now();
-      this.pauseUntil = endedAt + (endedAt - startedAt);
+      const tookMs = performance.now() - startedAt;
+      this.pauseEnd = { idleMs: idleMs() + tookMs, at: startedAt + MAX_PAUSE_FACTOR * tookMs };
     }
+  }
+
+  private pauseLeftMs(): number {
+    return Math.min(this.pauseEnd.idleMs - idleMs(), this.pauseEnd.at - performance.now());
   }
 }

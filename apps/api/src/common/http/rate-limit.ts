@@ -21,7 +21,7 @@ export function clientIpKey(request: IncomingMessage, trustedHops: number): stri
 export class RateLimiter {
   private readonly store = new MemoryStore();
   /** The store has no bound of its own, so the least recently seen callers are dropped from it. */
-  private readonly clients = new LRUCache<string, true>({
+  private readonly clients = new LRUCache<string, string>({
     max: MAX_CLIENTS,
     dispose: (_, client, reason): void => void (reason === 'evict' && this.store.resetKey(client)),
   });
@@ -32,9 +32,9 @@ export class RateLimiter {
 
   /** Counts one request, and gives the seconds to wait: 0 when it is allowed. */
   async consume(client: string): Promise<number> {
+    let key = this.clients.get(client);
     // A part of a header would keep the whole header in memory; the copy does not.
-    const key = Buffer.from(client).toString();
-    this.clients.set(key, true);
+    if (key === undefined) this.clients.set((key = Buffer.from(client).toString()), key);
     const { totalHits, resetTime } = await this.store.increment(key);
     if (totalHits <= this.perMinute) return 0;
     return Math.max(1, Math.ceil((resetTime!.getTime() - Date.now()) / 1000));

@@ -45,3 +45,12 @@ test('A long reply reads the same uncompressed', () => {
   const data = { name: 'Tanner’s Cross'.repeat(1000) };
   expect(new ReplyCache().replyTo('/', 0, () => data).json).toBe(JSON.stringify({ data }));
 });
+
+test('No rush serves a reply from before the last two changes of the data', () => {
+  const cache = new ReplyCache();
+  const ask = (track) => BOARDS.map((url) => cache.replyTo(url, 10_000, () => ({ track })).json);
+  ask('old');
+  cache.expire();
+  cache.expire();
+  expect(ask('new').filter((json) => json.includes('old'))).toEqual([]);
+});

@@ -46,59 +46,52 @@ export function unchangedUntil<Reply extends object>(ms: number, reply: Reply): 
 
 interface Entry {
   reply: EncodedReply;
-  /** A second in which it was current, and the last in which it is, given the same data. */
+  /** The first and the last second in which it is current, given the same data. */
   second: number;
   lastSecond: number;
-  generation: number;
 }
 
-const isRecent = (entry: Entry, second: number): boolean =>
-  second >= entry.second && second < entry.second + MAX_AGE_SECONDS;
+const emptyEntries = (): LRUCache<string, Entry> =>
+  new LRUCache({
+    maxSize: MAX_CHARS,
+    sizeCalculation: ({ reply }, url) =>
+      reply.gzip.length + (reply.shortText?.length ?? 0) + url.length + ENTRY_OVERHEAD,
+  });
 
 /**
  * Replies by address. One is worked out again each second, and encoded again only if it changed.
  * In a rush all fall due at once, so there a recent one may wait its turn.
  */
 export class ReplyCache {
-  private readonly entries = new LRUCache<string, Entry>({
-    maxSize: MAX_CHARS,
-    sizeCalculation: ({ reply }, url) =>
-      reply.gzip.length + (reply.shortText?.length ?? 0) + url.length + ENTRY_OVERHEAD,
-  });
-  private generation = 0;
+  private entries = emptyEntries();
+  /** The replies from before the data last changed, and a second in which that data was current. */
+  private expired = { entries: emptyEntries(), second: 0 };
   private lastRequestSecond = 0;
   /** When the renewals so far would end, had each taken `RENEWAL_MS`. */
   private renewedBy = 0;
 
-  /** Call it when the data behind the replies has changed. Only recent replies stay. */
+  /** Call it when the data behind the replies has changed. */
   expire(): void {
-    const second = this.lastRequestSecond;
-    for (const [url, entry] of [...this.entries]) {
-      if (this.isCurrent(entry, second)) entry.second = second;
-      if (!isRecent(entry, second)) this.entries.delete(url);
-    }
-    this.generation += 1;
+    this.expired = { entries: this.entries, second: this.lastRequestSecond };
+    this.entries = emptyEntries();
   }
 
   replyTo(url: string, now: number, compute: () => ReplyData): EncodedReply {
     const second = (this.lastRequestSecond = Math.floor(now / 1000));
     const entry = this.entries.get(url);
-    const { generation } = this;
-    const sameData = entry?.generation === generation;
-    if (entry && this.isCurrent(entry, second)) return entry.reply;
-    if (entry && isRecent(entry, second) && !this.reserveRenewal()) return entry.reply;
+    if (entry && second >= entry.second && second <= entry.lastSecond) return entry.reply;
+    const last = entry ?? this.expired.entries.get(url);
+    if (last && second >= last.second) {
+      const lastCurrent = Math.min(last.lastSecond, entry ? Infinity : this.expired.second);
+      if (second < lastCurrent + MAX_AGE_SECONDS && !this.reserveRenewal()) return last.reply;
+    }
     const data = compute();
     const lastSecond = Math.max(second, Math.floor((data[UNCHANGED_UNTIL] ?? 0) / 1000) - 1);
     const json = stringifyReply(data);
-    const reply = sameData && json === entry.reply.shortText ? entry.reply : new EncodedReply(json);
-    this.entries.set(url, { reply, second, lastSecond, generation });
+    const reply = json === entry?.reply.shortText ? entry.reply : new EncodedReply(json);
+    this.expired.entries.delete(url);
+    this.entries.set(url, { reply, second, lastSecond });
     return reply;
-  }
-
-  private isCurrent(entry: Entry, second: number): boolean {
-    return (
-      entry.generation === this.generation && second >= entry.second && second <= entry.lastSecond
-    );
   }
 
   private reserveRenewal(): boolean {

@@ -1,35 +1,35 @@
-const jsonCache = new WeakMap<object, string>();
+import { sharedJsonOf } from '../../domain/shared-json';
 
-function isShared(item: unknown): item is object {
-  return typeof item === 'object' && item !== null && Object.isFrozen(item);
-}
-
-const isSharedList = (value: unknown): boolean => Array.isArray(value) && isShared(value[0]);
+const isSharedList = (value: unknown): boolean => Array.isArray(value) && !!sharedJsonOf(value[0]);
 
 /** Such as a connection, whose legs are shared. */
 const hasSharedList = (item: unknown): item is object =>
   item?.constructor === Object && Object.values(item).some(isSharedList);
 
-function itemJson(item: unknown): string {
-  if (!isShared(item)) return hasSharedList(item) ? objectJson(item) : JSON.stringify(item);
-  let json = jsonCache.get(item);
-  if (json === undefined) jsonCache.set(item, (json = JSON.stringify(item)));
-  return json;
+function listJson(items: unknown[]): string {
+  if (!isSharedList(items) && !hasSharedList(items[0])) return JSON.stringify(items);
+  let json = '';
+  for (const item of items) {
+    if (json) json += ',';
+    json += sharedJsonOf(item) ?? (hasSharedList(item) ? objectJson(item) : JSON.stringify(item));
+  }
+  return `[${json}]`;
 }
 
 function objectJson(object: object): string {
-  const fields: string[] = [];
-  for (const [name, value] of Object.entries(object)) {
+  let json = '';
+  for (const name in object) {
+    const value: unknown = object[name as keyof object];
     if (value === undefined) continue;
-    const shared = Array.isArray(value) && (isShared(value[0]) || hasSharedList(value[0]));
-    fields.push(`"${name}":${shared ? `[${value.map(itemJson).join()}]` : JSON.stringify(value)}`);
+    if (json) json += ',';
+    json += `"${name}":${Array.isArray(value) ? listJson(value) : JSON.stringify(value)}`;
   }
-  return `{${fields.join()}}`;
+  return `{${json}}`;
 }
 
 /**
- * `JSON.stringify({ data })`. Writing it costs more than working a board out, so a frozen item of
- * one of its lists, which is how replies share a row, is written only once.
+ * `JSON.stringify({ data })`. Writing it costs more than working a board out, so an item of one of
+ * its lists that is marked `withSharedJson` is not written again.
  */
 export function stringifyReply(data: object): string {
   return `{"data":${objectJson(data)}}`;

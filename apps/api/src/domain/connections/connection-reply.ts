@@ -6,6 +6,7 @@ import { buildStopStatus, withProvenance } from '../boards/stop-status';
 import { isServed } from '../runs/expected-times';
 import type { Predictions } from '../history/predictions';
 import type { Run } from '../runs/run';
+import { withSharedJson } from '../shared-json';
 import { weakMemoize } from '../weak-memoize';
 import { changeSuccessHistory, pastVisitsToStation } from './change-history';
 import { encodeConnectionId } from './connection-id';
@@ -77,26 +78,26 @@ const legCache = weakMemoize<Predictions, (run: Run) => Map<number, ConnectionLe
 );
 
 /** Replies share a leg as they do a board's row: until its run, the predictions or its age change. */
-function cachedLeg(context: BoardContext, ride: ItineraryRide): ConnectionLeg {
-  const run = currentRunOfRide(context, ride);
+function cachedLeg(context: BoardContext, ride: ItineraryRide, run: Run): ConnectionLeg {
   const legs = legCache(context.predictions)(run);
   const stops = ride.from * run.stopTimes.length + ride.to;
   const key = stops * FEED_STATES.length + FEED_STATES.indexOf(context.feedStateOf(run));
   let leg = legs.get(key);
-  if (!leg) legs.set(key, (leg = Object.freeze(buildLeg(context, ride, run))));
+  if (!leg) legs.set(key, (leg = withSharedJson(buildLeg(context, ride, run))));
   return leg;
+}
+
+interface CurrentRide {
+  ride: ItineraryRide;
+  run: Run;
 }
 
 function buildChange(
   context: BoardContext,
   rules: TransferRules,
-  first: ItineraryRide,
-  second: ItineraryRide,
+  { ride: first, run: firstRun }: CurrentRide,
+  { ride: second, run: secondRun }: CurrentRide,
 ): ConnectionChange {
-  const [firstRun, secondRun] = [
-    currentRunOfRide(context, first),
-    currentRunOfRide(context, second),
-  ];
   const [off, on] = [firstRun.stopTimes[first.to]!, secondRun.stopTimes[second.from]!];
   const needed = rules.secondsToChange(first.run, first.to, second.run, second.from);
   const wait = timesOf(second, secondRun).departure - timesOf(first, firstRun).arrival;
@@ -126,7 +127,8 @@ export function buildConnection(
   { fromStationId, toStationId }: StationPair,
   { rides, walkBefore, walkAfter }: Itinerary,
 ): Connection {
-  const legs = rides.map((ride) => cachedLeg(context, ride));
+  const current = rides.map((ride) => ({ ride, run: currentRunOfRide(context, ride) }));
+  const legs = current.map(({ ride, run }) => cachedLeg(context, ride, run));
   const timeAt = (stationId: string, trainTime: string, walk: number): string =>
     walk === 0 ? trainTime : context.toIso(Date.parse(trainTime) + walk * 1000, stationId);
   return {
@@ -136,6 +138,6 @@ export function buildConnection(
     walkBeforeMin: Math.ceil(walkBefore / 60),
     walkAfterMin: Math.ceil(walkAfter / 60),
     legs,
-    changes: rides.slice(1).map((ride, at) => buildChange(context, rules, rides[at]!, ride)),
+    changes: current.slice(1).map((next, at) => buildChange(context, rules, current[at]!, next)),
   };
 }

@@ -32,6 +32,7 @@ export class ServiceDay extends DepartureIndex<ScheduledRun> {
   private readonly origin: number;
   private readonly serviceStates: Uint8Array;
   private readonly unpacked = new Map<number, ScheduledRun>();
+  private readonly tripsByStation = new Map<string, number[]>();
   private readonly found: Partial<Record<RunField, Map<string, ScheduledRun[]>>> = {};
   private readonly groups: Partial<Record<RunField, Map<string, number[]>>> = {};
   private allTrips?: number[];
@@ -146,12 +147,12 @@ export class ServiceDay extends DepartureIndex<ScheduledRun> {
   }
 
   private tripsBetween(from: string, to?: string): number[] {
-    const trips: number[] = [];
-    for (const trip of tripsFromStation(this.packed, from)) {
-      if (this.has(trip) && (to === undefined || this.goesBetween(trip, from, to)))
-        trips.push(trip);
+    let trips = this.tripsByStation.get(from);
+    if (!trips) {
+      this.tripsByStation.set(from, (trips = []));
+      for (const trip of tripsFromStation(this.packed, from)) if (this.has(trip)) trips.push(trip);
     }
-    return trips;
+    return to === undefined ? trips : trips.filter((trip) => this.goesBetween(trip, from, to));
   }
 
   private goesBetween(trip: number, from: string, to: string): boolean {
