@@ -16,7 +16,7 @@ export interface InfraOptions {
   demo?: boolean;
 }
 
-/** The injection token for `Surroundings.demo`. */
+/** The injection token for `InfraOptions.demo`. */
 export const DEMO_MODE = Symbol('demo');
 
 @Module({})

@@ -35,7 +35,7 @@ export function buildArrivalFields(
     : { arrivesAt, scheduledArrivalAt: context.toIso(arrival, stationId) };
 }
 
-/** One train's arrival or departure at one station, as last reported. `withBasis` finishes it. */
+/** One train's arrival or departure at one station, as last reported. `withProvenance` finishes it. */
 export function buildStopStatus(
   context: BoardContext,
   run: Run,

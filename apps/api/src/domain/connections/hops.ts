@@ -22,7 +22,7 @@ export const HOP_FIELD = {
   /** Seconds from the start of the hour. */
   leaves: 0,
   reaches: 1,
-  /** Stations, or `NONE` where riders cannot get on, or off. */
+  /** Stations, or `NO_INDEX` where riders cannot get on, or off. */
   from: 2,
   to: 3,
   /** A position in the hour's `runs`. */
@@ -32,14 +32,14 @@ export const HOP_FIELD = {
 } as const;
 export const HOP_FIELD_COUNT = 6;
 
-/** The hops that leave within one hour, in order, `HOP_SIZE` numbers each. */
+/** The hops that leave within one hour, in order, `HOP_FIELD_COUNT` numbers each. */
 export interface HourOfHops {
   runs: SearchRun[];
   hops: Int32Array;
   positionsBefore?: number[];
 }
 
-/** Each run's position in the hour before, or `NONE` if it is new. */
+/** Each run's position in the hour before, or `NO_INDEX` if it is new. */
 export function runIndexesInHourBefore(hour: HourOfHops, before?: HourOfHops): number[] {
   if (!before) return hour.runs.map(() => NO_INDEX);
   if (hour.positionsBefore) return hour.positionsBefore;
@@ -66,7 +66,7 @@ export class DirectedRunReader {
       : -departureSecondsAt(run, index);
   }
 
-  /** The station where the search can join the run, or `NONE`. */
+  /** The station where the search can join the run, or `NO_INDEX`. */
   entryAt(run: SearchRun, index: number): number {
     return this.stationAt(
       run,

@@ -8,7 +8,7 @@ import { stopIndexOf } from './stop-index';
 export interface SearchRun {
   /** Differs between any two runs that one search can meet. */
   key: number;
-  /** Positions in the packed timetable, or `NONE`. */
+  /** Positions in the packed timetable, or `NO_INDEX`. */
   trip: number;
   route: number;
   stopTimes: Record<'stop' | 'arrival' | 'departure' | 'access', Int32Array>;
@@ -45,7 +45,7 @@ export const arrivalSecondsAt = (run: SearchRun, index: number): number =>
 export const departureSecondsAt = (run: SearchRun, index: number): number =>
   run.origin + run.stopTimes.departure[run.firstRow + index]!;
 
-/** `access` is `PICK_UP` or `DROP_OFF`. */
+/** `access` is `ACCESS_PICK_UP` or `ACCESS_DROP_OFF`. */
 export const stopAllowsAccess = (run: SearchRun, index: number, access: number): boolean =>
   (run.stopTimes.access[run.firstRow + index]! & access) !== 0;
 

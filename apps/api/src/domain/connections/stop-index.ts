@@ -7,7 +7,7 @@ export interface StopIndex {
   stations: Map<string, number>;
   stops: Map<string, number>;
   routes: Map<string, number>;
-  /** By stop. `NONE` where riders never get on or off. */
+  /** By stop. `NO_INDEX` where riders never get on or off. */
   stationOfStop: Int32Array;
 }
 

@@ -17,7 +17,7 @@ export interface StationLink {
   station: number;
   /** After this many seconds, every change over the link can be made, whatever the two trains. */
   longestChange: number;
-  /** The walk in seconds for a rider who starts or ends there, or `NONE` if only some trains are joined. */
+  /** The walk in seconds for a rider who starts or ends there, or `NO_INDEX` if only some trains are joined. */
   walk: number;
 }
 
@@ -62,7 +62,7 @@ export class TransferRules {
     return this.stationOfStop[stopIndexAt(run, index)] ?? NO_INDEX;
   }
 
-  /** The least time from one run's arrival at a stop to another's departure, or `FORBIDDEN`. */
+  /** The least time from one run's arrival at a stop to another's departure, or `FORBIDDEN_TRANSFER_SECONDS`. */
   secondsToChange(from: SearchRun, fromIndex: number, to: SearchRun, toIndex: number): number {
     const fromStop = stopIndexAt(from, fromIndex);
     const toStop = stopIndexAt(to, toIndex);

@@ -105,7 +105,7 @@ export function upsertPackedRun(packed: PackedRuns, run: PastRun): PackedRuns {
   return Object.assign(packed, { values });
 }
 
-/** Service dates from `since` up to, but not including, `before`, as given by `dayOf`. */
+/** Service dates from `since` up to, but not including, `before`, as given by `toPackedDayNumber`. */
 export interface DateSpan {
   since: number;
   before: number;

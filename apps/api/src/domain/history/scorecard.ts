@@ -19,7 +19,7 @@ export interface ScoreRow extends PredictionScore {
   pattern: string;
   strongRight: number;
   strongTotal: number;
-  /** `right`, with each outcome multiplied by `DECAY` for every one that came after it. */
+  /** `right`, with each outcome multiplied by `SCORE_DECAY_FACTOR` for every one that came after it. */
   recentRight: number;
 }
 

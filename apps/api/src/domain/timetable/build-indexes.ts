@@ -8,7 +8,7 @@ import {
 
 type AddEntry = (key: number, value: number) => void;
 
-/** `listEntries` is called twice: once to count, and once to fill. A key of `NONE` is left out. */
+/** `listEntries` is called twice: once to count, and once to fill. A key of `NO_INDEX` is left out. */
 function buildIndex(keyCount: number, listEntries: (add: AddEntry) => void): PackedIndex {
   const bounds = new Int32Array(keyCount + 1);
   listEntries((key) => {

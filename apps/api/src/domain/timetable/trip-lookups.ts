@@ -54,7 +54,7 @@ export function tripEndpointsOf(packed: PackedTimetable, trip: number): string[]
   ];
 }
 
-/** `NONE` where there is none. It compares bytes, since decoding every id would take far longer. */
+/** `NO_INDEX` where there is none. It compares bytes, since decoding every id would take far longer. */
 export function findTripIndexByGtfsId(
   { trips, texts }: PackedTimetable,
   feedTripId: string,

@@ -34,7 +34,7 @@ export function CardList<Item>({
     <FlatList
       {...list}
       data={entries}
-      initialNumToRender={16}
+      initialNumToRender={12}
       keyExtractor={(entry) => ('title' in entry ? `title ${entry.title}` : keyOf(entry.item))}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom: useBottomPadding() }]}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { ChipGroup } from '@/components/ui/ChipGroup';
@@ -7,6 +7,8 @@ import { formatDate } from '@/lib/times';
 import { dateAfter } from '../model/timetable';
 
 const MAX_DAYS = 90;
+/** These fill the strip, so the others can wait until the trains are drawn. */
+const FIRST_DAYS = 8;
 
 interface DayPickerProps {
   today: string;
@@ -19,7 +21,7 @@ interface DayPickerProps {
 export function DayPicker({ today, last, ...choice }: DayPickerProps): ReactElement {
   const { t } = useTranslation('departures');
   const names = [t('day.today'), t('day.tomorrow')];
-  const options = Array.from({ length: MAX_DAYS }, (_, ahead) => {
+  const options = Array.from({ length: useDeferredValue(MAX_DAYS, FIRST_DAYS) }, (_, ahead) => {
     const value = dateAfter(today, ahead);
     return { value, label: names[ahead] ?? formatDate(value) };
   }).filter(({ value }) => value === today || value <= last);

@@ -3,7 +3,7 @@ import Svg, { G, Path, Polyline, Text } from 'react-native-svg';
 import { contrastRatio } from '@/theme/contrast';
 import { useThemeColors } from '@/theme/colors';
 import { FONT_FAMILIES } from '@/theme/fonts';
-import { toScreenPoint, type Camera, type Viewport } from '../model/camera';
+import { toScreenPoint, type Camera, type Point, type Viewport } from '../model/camera';
 import type { MapNetwork } from '../model/mapData';
 import { STATION_NAME_FONT_SIZE, layoutStationNames } from '../model/stationNames';
 
@@ -11,6 +11,18 @@ interface SvgNetworkProps {
   network: MapNetwork;
   camera: Camera;
   viewport: Viewport;
+}
+
+const LINE_WIDTH = 4;
+
+/** A bend within half of a line's width cannot be seen. */
+function withoutClosePoints(points: Point[]): Point[] {
+  let last: Point | undefined;
+  return points.filter((point, at) => {
+    const isClose = last && Math.hypot(point.x - last.x, point.y - last.y) < LINE_WIDTH / 2;
+    if (!isClose) last = point;
+    return !isClose || at === points.length - 1;
+  });
 }
 
 /** The lines, the stations and as many of their names as fit. */
@@ -31,16 +43,15 @@ export const SvgNetwork = memo(function SvgNetwork({
     <Svg width="100%" height="100%">
       <G fill="none" strokeLinecap="round" strokeLinejoin="round">
         {network.lines.map(({ color = inkSoft, path }, index) => {
-          const points = path
-            .map((place) => toScreenPoint(place, camera, viewport))
+          const points = withoutClosePoints(path.map((at) => toScreenPoint(at, camera, viewport)))
             .map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`)
             .join(' ');
           // An operator's colour may be close to the background's, and must not be changed.
           const faint = contrastRatio(color, background) < 1.5;
           return (
             <Fragment key={index}>
-              {faint && <Polyline points={points} stroke={outline} strokeWidth={6} />}
-              <Polyline points={points} stroke={color} strokeWidth={4} />
+              {faint && <Polyline points={points} stroke={outline} strokeWidth={LINE_WIDTH + 2} />}
+              <Polyline points={points} stroke={color} strokeWidth={LINE_WIDTH} />
             </Fragment>
           );
         })}
