@@ -3,7 +3,7 @@ import { expect } from './fixtures';
 import { subscribe } from './account-helpers';
 import { button, getData, tab } from './page-helpers';
 
-/** Visits every screen and sheet about trains on the stand-in, and calls `look` with each one's name. */
+/** Visits every screen and sheet about trains on the stand-in, and calls `onScreen` with each one's name. */
 export async function visitTrainScreens(page, server, onScreen) {
   const { maySkip, mayAdd } = await getData(server, '/stand-in/examples');
   const tap = (name) => button(page, name).first().click();

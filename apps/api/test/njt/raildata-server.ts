@@ -48,7 +48,7 @@ export function fakeRailData(methods = {}) {
   return service;
 }
 
-/** Serves a `railData` on loopback, and gives the settings that reach it. */
+/** Serves a RailData service on loopback, and gives the settings that reach it. */
 export async function settingsFor(service) {
   const url = await serveOnLoopback(async (request, response) => {
     const headers = { 'content-type': request.headers['content-type'] };

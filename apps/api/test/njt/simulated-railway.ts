@@ -10,7 +10,7 @@ export const isCancelled = ({ number }) => number % 53 === 0;
 const delayOf = ({ number, stopTimes }, index) =>
   number % 5 === 0 ? ((number % 28) * MINUTE * (index + 1)) / stopTimes.length : 0;
 
-/** A `railData` whose trains follow a timetable around the clock's day. */
+/** A RailData service whose trains follow a timetable around the clock's day. */
 export function simulatedRailway(timetable, stationList, clock) {
   const names = new Map(timetable.stations.map(({ id, name }) => [id, name]));
   const trains = serviceDatesAround(timetable, clock.now())

@@ -18,7 +18,7 @@ export interface PersistedList<Entry> {
   ): Promise<void>;
 }
 
-/** Nothing is read until the first `open` or `change`. */
+/** Nothing is read until the first `load` or change. */
 export function createPersistedList<Entry>(
   name: string,
   schema: ZodType<Entry>,

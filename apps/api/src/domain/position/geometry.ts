@@ -81,7 +81,7 @@ export function metresFromPath(path: readonly Point[], point: Point): number {
   return nearest;
 }
 
-/** The part of a shape that leads from one place to another, if both lie within `reach` of it. */
+/** The part of a shape that leads from one place to another, if both lie near it. */
 export function sliceShape(
   shape: Float32Array,
   from: Point,

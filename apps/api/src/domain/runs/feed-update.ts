@@ -108,7 +108,7 @@ export interface AlertSelector {
 
 export interface AlertReport {
   id: string;
-  /** Plain text (see `plainText`). The first line is the headline. */
+  /** Plain text (see `htmlToPlainText`). The first line is the headline. */
   text: string;
   /** The operator's wording for screen readers. */
   spokenText?: string;

@@ -6,7 +6,7 @@ import { HttpError } from '../../common/http/http-error';
 import { Vault } from '../vault/vault';
 import { quotaAllowances } from './quotas.tables';
 
-/** `subject` may do `what` at most `most` times in `minutes`, counted from the first time. */
+/** `subject` may do what `label` names `max` times in `minutes`, counted from the first time. */
 export interface Quota {
   label: string;
   subject: string;

@@ -5,7 +5,7 @@ import { toTitleCase } from '../../domain/timetable/title-case';
  * The name is what all three share, so a station's id is made from it.
  */
 
-/** Stations whose names differ by more than spelling, as patterns over `plainWords`. */
+/** Stations whose names differ by more than spelling, as patterns for `normalizeName`'s result. */
 const CANONICAL_NAMES: [pattern: RegExp, name: string][] = [
   [/\bsecaucus\b/, 'Secaucus Junction'],
   [/^(penn )?new york( penn)?$/, 'New York Penn Station'],
