@@ -1,3 +1,5 @@
+import { loadTimetable } from '../../src/modules/timetable/load-timetable';
+import { gtfsFiles, gtfsFolder } from '../gtfs-files';
 import {
   alertEntity as alert,
   delayAt,
@@ -144,6 +146,43 @@ describe('whom an alert concerns', () => {
     expect(ids(line.board('09:50', from, to).alerts)).toEqual(expected);
     expect(line.alerts('09:50', from, to).ownIds).toEqual(expected);
     expect(line.alerts('09:50').alerts).toHaveLength(6);
+  });
+
+  test('at a shared station, not those of another agency in the timetable', async () => {
+    const line = await createTestRailway(NETWORK);
+    line.poll(
+      '09:50',
+      ['rail', 'buses', 'unknown'].map((agencyId) =>
+        alert(agencyId, { informedEntity: [{ agencyId, stopId: 'A' }] }),
+      ),
+    );
+    expect(ids(line.board('09:50', 'A').alerts)).toEqual(['rail', 'unknown']);
+  });
+
+  test('a route type names the lines of that type', async () => {
+    const line = await createTestRailway(NETWORK);
+    const routes = Object.entries({ R: 109, Q: 1, W: 714 }).map(([route_id, route_type]) => ({
+      route_id,
+      route_type,
+    }));
+    line.timetable = await loadTimetable({
+      source: gtfsFolder(gtfsFiles({ trips: NETWORK.trips, routes })),
+      routeTypes: [1, 109, 714],
+    });
+    line.poll(
+      '09:50',
+      [0, 1, 2, 3, 102, 109, 401, 714].map((routeType) =>
+        alert(`${routeType}`, { informedEntity: [{ routeType }] }),
+      ),
+    );
+    expect(line.alerts('09:50').alerts.map(({ id, lineIds }) => `${id} ${lineIds}`)).toEqual([
+      '1 Q',
+      '2 R',
+      '109 R',
+      '401 Q',
+      '714 W',
+    ]);
+    expect(ids(line.board('09:50', 'A', 'X').alerts)).toEqual(['1', '401']);
   });
 });
 

@@ -6,7 +6,7 @@ import { isInMatchWindow, matchRun } from '../runs/match-run';
 import type { Snapshot } from '../runs/run';
 import { resolveStationId, stationsById } from '../runs/stations';
 import { shiftDate } from '../timetable/time-zone';
-import type { ScheduledRun } from '../timetable/timetable';
+import type { ScheduledRun, Timetable } from '../timetable/timetable';
 import { weakMemoize } from '../weak-memoize';
 
 const LATEST_PLAUSIBLE_TIME = Date.UTC(2200, 0);
@@ -74,6 +74,23 @@ function runsNamed(
   );
 }
 
+/** The basic route type of each hundred of extended ones: railways, metros and trams. */
+const BASIC_ROUTE_TYPES: Record<number, number> = { 1: 2, 4: 1, 9: 0 };
+
+/** A selector for each line of a route type, or one for the whole railway if all are of it. */
+function linesOfRouteType({ packed, lines }: Timetable, routeType: number): ResolvedSelector[] {
+  const basic = (type: number): number | undefined => BASIC_ROUTE_TYPES[Math.floor(type / 100)];
+  const lineIds = new Set(
+    packed.routes
+      .filter(
+        ({ type }) => type === routeType || basic(type) === routeType || type === basic(routeType),
+      )
+      .map(({ lineId }) => lineId),
+  );
+  const named = lines.filter(({ id }) => lineIds.has(id));
+  return named.length === lines.length ? [{}] : named.map(({ id }) => ({ lineId: id }));
+}
+
 /** None for a selector that names something outside this railway, such as a bus route. */
 function resolveSelector(
   snapshot: Snapshot,
@@ -82,7 +99,7 @@ function resolveSelector(
   now: number,
 ): ResolvedSelector[] {
   const { timetable } = snapshot;
-  const { routeId, stopId, train, directionId } = given;
+  const { routeId, routeType, stopId, train, directionId } = given;
   const lineId = routeId === undefined ? given.lineId : timetable.lineOfRoute(routeId);
   const stationId = resolveStationId(timetable, given);
   const namesStation = (stopId ?? stationId) !== undefined;
@@ -90,6 +107,13 @@ function resolveSelector(
   if (train) {
     const runs = runsNamed(snapshot, train, periods, now);
     return runs.map((run) => ({ lineId: lineId ?? run.lineId, stationId, run }));
+  }
+  if (routeId === undefined && routeType !== undefined) {
+    return linesOfRouteType(timetable, routeType).map((line) => ({
+      ...line,
+      stationId,
+      directionId,
+    }));
   }
   return routeId !== undefined && lineId === undefined ? [] : [{ lineId, stationId, directionId }];
 }
@@ -118,8 +142,11 @@ function withOpenBounds({ start = 0, end = Infinity }: ActivePeriod): ActivePeri
 
 export function resolveAlerts(snapshot: Snapshot, reports: AlertReport[], now: number): Alert[] {
   const agencyIds = ownAgencyIds(snapshot, reports);
-  const isOtherAgency = ({ agencyId, routeId, stopId, train }: AlertSelector): boolean =>
-    agencyId !== undefined && !(routeId ?? stopId ?? train) && agencyIds?.has(agencyId) === false;
+  const isOtherAgency = ({ agencyId, routeId, stopId, train }: AlertSelector): boolean => {
+    if (!agencyId || routeId || train || agencyIds?.has(agencyId) !== false) return false;
+    // Beside a station, an id that the timetable lacks is likely to be the railway's own.
+    return !stopId || snapshot.timetable.packed.otherAgencyIds.includes(agencyId);
+  };
   const uniqueReports = new Map(reports.map((report) => [report.id, report]));
   return [...uniqueReports.values()].flatMap(({ scopes, ...report }) => {
     const periods = (report.periods.length > 0 ? report.periods : [{}])

@@ -99,6 +99,7 @@ export interface TrainReport {
 export interface AlertSelector {
   agencyId?: string;
   routeId?: string;
+  routeType?: number;
   lineId?: string;
   stopId?: string;
   stationId?: string;

@@ -79,6 +79,8 @@ export interface PackedTimetable {
   edition: string;
   agencyName: string;
   agencyIds: string[];
+  /** The agencies of `agency.txt` that have no served route. */
+  otherAgencyIds: string[];
   timeZone: string;
   /** As in `Dialect`. */
   wallClockTimes: boolean;
@@ -88,7 +90,7 @@ export interface PackedTimetable {
   stations: Station[];
   lines: Line[];
   stops: { id: string; stationId: string; platform: string | null }[];
-  routes: { id: string; lineId: string; mode: ServiceMode }[];
+  routes: { id: string; lineId: string; type: number; mode: ServiceMode }[];
   /** A trip that runs only as a part of a joined one has an empty set. */
   services: DaySet[];
   /** Text `n` is the UTF-8 from `bounds[n]` to `bounds[n + 1]`. */

@@ -10,8 +10,8 @@ import type { PackedTimetable } from '../../domain/timetable/packed';
 import type { TimetableSource } from './load-timetable';
 import { upgradeEdition, type EditionFormat1 } from './upgrade-edition';
 
-/** Raise this with any change to `PackedTimetable`, and convert the older format on reading. */
-export const EDITION_FORMAT = 2;
+/** Raise this with any change to `PackedTimetable`, and convert a released format on reading. */
+export const EDITION_FORMAT = 3;
 
 /** What `EditionStore` writes, and what one backend hands to another. */
 export async function serializeEdition(packed: PackedTimetable): Promise<Uint8Array> {

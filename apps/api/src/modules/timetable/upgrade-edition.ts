@@ -27,8 +27,9 @@ export function upgradeEdition(old: EditionFormat1): PackedTimetable {
   return withTimetableIndexes({
     ...unchanged,
     agencyIds: [],
+    otherAgencyIds: [],
     wallClockTimes: false,
-    routes: routes.map((route) => ({ ...route, mode: 'Rail' })),
+    routes: routes.map((route) => ({ ...route, type: 2, mode: 'Rail' })),
     services: services.map(daySetOf),
     details: [],
     trips: {

@@ -20,16 +20,8 @@ function joinHeadlineAndBody(headline: string, body: string): string {
   return body === headline ? headline : [headline, body].filter(Boolean).join('\n');
 }
 
-function isRailType(routeType = 2): boolean {
-  return routeType === 2 || routeType === 714 || (routeType >= 100 && routeType < 200);
-}
-
-/** None for an alert about other modes. It throws for one with no id or no text. */
-export function toAlertReports(
-  id: string | undefined,
-  alert: FeedAlert,
-  now: number,
-): AlertReport[] {
+/** It throws for an alert with no id or no text. */
+export function toAlertReport(id: string | undefined, alert: FeedAlert, now: number): AlertReport {
   const { activePeriod = [], informedEntity = [] } = alert;
   const noService = alert.effect === ALERT_EFFECT.noService;
   const body = pickTranslation(alert.descriptionText);
@@ -37,36 +29,32 @@ export function toAlertReports(
   if (!trimmedText(id) || !(headline || body)) throw new Error('The alert is empty.');
   const scopes = informedEntity
     .slice(0, MAX_SELECTORS)
-    // Whether a named route or trip is served is for the timetable to say.
-    .filter(({ routeType, routeId, trip }) => routeId || trip || isRailType(routeType))
-    .map(({ agencyId, routeId, stopId, directionId, trip = {} }): AlertSelector => {
+    .map(({ agencyId, routeId, routeType, stopId, directionId, trip = {} }): AlertSelector => {
       const namesTrain = trip.tripId || trip.startTime;
       return {
         agencyId: trimmedText(agencyId),
         routeId: trimmedText(routeId ?? trip.routeId),
+        routeType,
         stopId: trimmedText(stopId),
         directionId: directionId ?? trip.directionId,
         train: namesTrain ? trainKeyOf(trip) : undefined,
       };
     });
-  if (scopes.length === 0 && informedEntity.length > 0) return [];
   const written = joinHeadlineAndBody(headline, body);
   const spoken = joinHeadlineAndBody(
     pickTranslation(alert.ttsHeaderText) || headline,
     pickTranslation(alert.ttsDescriptionText) || body,
   );
-  return [
-    {
-      id: trimmedText(id)!,
-      text: written,
-      spokenText: spoken === written ? undefined : spoken,
-      periods: activePeriod.map(({ start, end }) => ({
-        start: secondsToMs(start),
-        end: secondsToMs(end),
-      })),
-      scopes,
-      noService: noService || undefined,
-      seenAt: now,
-    },
-  ];
+  return {
+    id: trimmedText(id)!,
+    text: written,
+    spokenText: spoken === written ? undefined : spoken,
+    periods: activePeriod.map(({ start, end }) => ({
+      start: secondsToMs(start),
+      end: secondsToMs(end),
+    })),
+    scopes,
+    noService: noService || undefined,
+    seenAt: now,
+  };
 }

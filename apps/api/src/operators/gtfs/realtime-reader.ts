@@ -2,7 +2,7 @@ import { Reader } from 'protobufjs';
 import { runToCompletion, type SlicedTask } from '../../domain/sliced-task';
 import { EARLIEST_PLAUSIBLE_TIME, isFromTheFuture } from '../../domain/runs/freshness';
 import type { FeedUpdate, TrainReport } from '../../domain/runs/feed-update';
-import { toAlertReports } from './realtime-alerts';
+import { toAlertReport } from './realtime-alerts';
 import {
   decodeRealtimeMessage,
   TRIP_SCHEDULE_RELATIONSHIP,
@@ -99,7 +99,7 @@ export function* parseFeedTask(
         supersededIds.add(trip!.tripId).add(tripProperties?.tripId);
       }
       feed.hasTripUpdates ||= entity.tripUpdate !== undefined;
-      if (entity.alert) feed.alerts.push(...toAlertReports(entity.id, entity.alert, now));
+      if (entity.alert) feed.alerts.push(toAlertReport(entity.id, entity.alert, now));
     } catch {
       feed.rejected += 1;
     }

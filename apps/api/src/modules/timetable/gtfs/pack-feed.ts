@@ -75,7 +75,7 @@ export async function packFeed(
       stationId: groupOfStop[index]!.id,
       platform,
     })),
-    routes: servedRoutes.map(({ id, line, mode }) => ({ id, lineId: line.id, mode })),
+    routes: servedRoutes.map(({ id, line, type, mode }) => ({ id, lineId: line.id, type, mode })),
     ...packedTrips,
     details,
     transfers: packTransfers(transfers, { stopTimes, usedStops, rowsOfTrip }),

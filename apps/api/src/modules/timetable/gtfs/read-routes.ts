@@ -1,6 +1,7 @@
 import type { Line } from '@rail/shared/schemas/stations';
 import { addToGroup, groupBy } from '../../../domain/group-by';
 import type { Dialect } from '../../../domain/timetable/dialect';
+import type { PackedTimetable } from '../../../domain/timetable/packed';
 import { isTimeZone } from '../../../domain/timetable/time-zone';
 import type { ServiceMode } from '../../../domain/timetable/timetable';
 import { toTitleCase } from '../../../domain/timetable/title-case';
@@ -19,6 +20,7 @@ export interface FeedRoute {
   index: number;
   id: string;
   agencyId: string;
+  type: number;
   mode: ServiceMode;
   line: Line;
 }
@@ -49,7 +51,7 @@ export async function readRoutes(
     }
     const line = { id: lineId, name, shortName: shortName || name, color: `#${color}` };
     const mode = isBusType(type) ? 'Bus' : 'Rail';
-    routes.set(id, { index: served++, id, agencyId: row.text('agency_id'), mode, line });
+    routes.set(id, { index: served++, id, agencyId: row.text('agency_id'), type, mode, line });
   });
 
   const leftOut = [...namesLeftOut].slice(0, 20).map(([type, names]) => {
@@ -85,7 +87,7 @@ export function groupLines(routes: FeedRoute[], used: Set<FeedRoute>): Line[] {
 export async function readAgency(
   tables: FeedTables,
   routes: FeedRoute[],
-): Promise<{ agencyName: string; timeZone: string; agencyIds: string[] }> {
+): Promise<Pick<PackedTimetable, 'agencyName' | 'timeZone' | 'agencyIds' | 'otherAgencyIds'>> {
   const agencies: { id: string; agencyName: string; timeZone: string }[] = [];
   await tables.read('agency.txt', ['agency_name', 'agency_timezone'], (row) => {
     const timeZone = row.required('agency_timezone');
@@ -96,6 +98,7 @@ export async function readAgency(
   });
   const { id, ...agency } =
     agencies.findLast((it) => it.id === routes[0]!.agencyId) ?? agencies[0]!;
-  const agencyIds = [...new Set(routes.map(({ agencyId }) => agencyId || id))].filter(Boolean);
-  return { ...agency, agencyIds };
+  const agencyIds = new Set(routes.map(({ agencyId }) => agencyId || id));
+  const otherAgencyIds = agencies.map((it) => it.id).filter((it) => !agencyIds.has(it));
+  return { ...agency, agencyIds: [...agencyIds].filter(Boolean), otherAgencyIds };
 }
