@@ -12,6 +12,7 @@ import { FakeClock, makeTempDir, startBackend } from '../harness';
 import { serveOnLoopback } from '../loopback';
 import { startReadyBackend } from './backend';
 import {
+  alertEntity,
   cancellation,
   isoAt,
   FOUR_STOPS,
@@ -298,6 +299,17 @@ test('an empty feed is an outage while trains are due, and sound when none is', 
   ]);
   await emptyAt('14:00');
   expect(await get('/v1/stations/A/departures')).toMatchObject({ feed: 'Live', alerts: [] });
+});
+
+test('two feeds can give one id to different alerts, and an alert in both is shown once', async () => {
+  const numbered = (text) => ({ ...alertEntity(text), id: '1' });
+  responses = {
+    '/north': feedAt('09:30', [numbered('Flood'), ALERT]),
+    '/south': feedAt('09:30', [numbered('Snow'), ALERT]),
+  };
+  await start('/north', '/south');
+  const { alerts } = await get('/v1/alerts');
+  expect(alerts.map(({ text }) => text)).toEqual(['Flood', 'Works', 'Snow']);
 });
 
 test('FEED_HEADERS go to the operator, for the timetable too, and to no other host or log', async () => {

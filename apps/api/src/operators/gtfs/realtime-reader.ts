@@ -1,7 +1,7 @@
 import { Reader } from 'protobufjs';
 import { runToCompletion, type SlicedTask } from '../../domain/sliced-task';
 import { EARLIEST_PLAUSIBLE_TIME, isFromTheFuture } from '../../domain/runs/freshness';
-import type { FeedUpdate, TrainReport } from '../../domain/runs/feed-update';
+import type { AlertReport, FeedUpdate, TrainReport } from '../../domain/runs/feed-update';
 import { toAlertReport } from './realtime-alerts';
 import {
   decodeRealtimeMessage,
@@ -126,6 +126,21 @@ export function parseFeed(
   return runToCompletion(parseFeedTask(bytes, now, dialect));
 }
 
+/** An entity's id is unique only within its feed, so another feed's alert under it gets a new one. */
+function mergeAlerts(feeds: ParsedFeed[]): AlertReport[] {
+  const contentOf = ({ text, scopes }: AlertReport): string => JSON.stringify([text, scopes]);
+  const earlier = new Map<string, AlertReport>();
+  return feeds.flatMap((feed, index) => {
+    const alerts = feed.alerts.map((alert) => {
+      const other = earlier.get(alert.id);
+      const isTaken = other && contentOf(other) !== contentOf(alert);
+      return isTaken ? { ...alert, id: `${alert.id}~${index}` } : alert;
+    });
+    for (const alert of alerts) earlier.set(alert.id, alert);
+    return alerts;
+  });
+}
+
 /** Several feeds as one update, which is as new as its newest trip updates. Each report keeps its own age. */
 export function mergeFeeds(feeds: ParsedFeed[]): FeedUpdate {
   const timesOf = (some: ParsedFeed[]): number[] => some.flatMap(({ at }) => at ?? []);
@@ -137,7 +152,7 @@ export function mergeFeeds(feeds: ParsedFeed[]): FeedUpdate {
   return {
     at: updates.length > 0 ? Math.max(...updates) : newestOther,
     trains: ordered.flatMap((feed) => feed.trains),
-    alerts: feeds.flatMap((feed) => feed.alerts),
+    alerts: mergeAlerts(feeds),
     rejected: feeds.reduce((sum, feed) => sum + feed.rejected, 0),
   };
 }
