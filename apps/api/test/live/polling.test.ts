@@ -301,6 +301,16 @@ test('an empty feed is an outage while trains are due, and sound when none is', 
   expect(await get('/v1/stations/A/departures')).toMatchObject({ feed: 'Live', alerts: [] });
 });
 
+test('a feed that keeps its buses and loses its trains is an outage too', async () => {
+  const bus = tripUpdate([delayAt(1, 0)], { tripId: 'B1', routeId: 'bus' });
+  responses = { '/trips': feedAt('09:30', [bus, cancellation({ routeId: 'misspelt' })]) };
+  await start('/trips');
+  expect(await boardSummary()).toBe('Live Cancelled 0');
+  await pollAt('09:45', { '/trips': feedAt('09:45', [bus]) });
+  expect(await boardSummary()).toBe('Timetable Cancelled 0');
+  expect((await get('/health')).feeds[0].problem).toContain('no trains');
+});
+
 test('two feeds can give one id to different alerts, and an alert in both is shown once', async () => {
   const numbered = (text) => ({ ...alertEntity(text), id: '1' });
   responses = {

@@ -2,7 +2,7 @@ import type { ScheduledRun, Timetable } from '../timetable/timetable';
 import { DAY_MS, localDate, serviceDayOrigin, shiftDate } from '../timetable/time-zone';
 import { serviceDatesAround, LOOK_AHEAD_DAYS } from './day-index';
 import { HOUR_MS } from './freshness';
-import type { TrainKey } from './feed-update';
+import type { TrainKey, TrainReport } from './feed-update';
 
 /** Further than this from its run, a train number names another day's train. */
 const SAME_RUN_WITHIN_MS = 6 * HOUR_MS;
@@ -101,4 +101,10 @@ export function matchRun(
   const isNearer = (run: ScheduledRun): boolean =>
     !stated || timeGapToRun(run, key.near ?? at) < timeGapToRun(stated, key.near ?? at);
   return fits && isNearer(overnight) ? overnight : stated;
+}
+
+/** True for a report of another service that shares the feed, such as a bus. */
+export function isOnUnservedRoute(timetable: Timetable, { key, at }: TrainReport): boolean {
+  if (key.routeId === undefined || timetable.lineOfRoute(key.routeId) !== undefined) return false;
+  return !isInMatchWindow(timetable, key, at) || !matchRun(timetable, key, at);
 }

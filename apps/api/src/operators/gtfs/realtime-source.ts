@@ -5,6 +5,7 @@ import { readFileOrUrl, redactSourceUrl } from '../../common/read-source';
 import { runInSlices } from '../../common/run-in-slices';
 import type { AlertReport, FeedUpdate } from '../../domain/runs/feed-update';
 import { DELAYED_AFTER_MS, isFromTheFuture } from '../../domain/runs/freshness';
+import { isOnUnservedRoute } from '../../domain/runs/match-run';
 import { areTrainsDue } from '../../domain/runs/trains-due';
 import type { FeedHealth, LiveSource, PollContext } from '../live-source';
 import { MAX_FEED_BYTES, mergeFeeds, parseFeedTask, type ParsedFeed } from './realtime-reader';
@@ -136,18 +137,17 @@ export class GtfsRealtimeSource implements LiveSource {
       memory.problem = 'It is older than the one before.';
       return;
     }
+    const hasTrains = trains.some((report) => !isOnUnservedRoute(snapshot.timetable, report));
     const { holds } = memory;
     holds.tripUpdates ||= hasTripUpdates;
-    holds.trains ||= trains.length > 0;
+    holds.trains ||= hasTrains;
     holds.alerts ||= alerts.length > 0;
     memory.publishedAt = publishedAt;
 
-    const lacksTrains = trains.length === 0 && areTrainsDue(snapshot, now);
+    const lacksTrains = !hasTrains && areTrainsDue(snapshot, now);
     // A frozen feed keeps the time at which it was first seen, even if it is undated or dated ahead.
     const isFrozen =
-      trains.length > 0 &&
-      memory.trains &&
-      Buffer.compare(memory.trains.bytes, download.bytes) === 0;
+      hasTrains && memory.trains && Buffer.compare(memory.trains.bytes, download.bytes) === 0;
     const isTrainFeed = holds.trains || !holds.alerts;
     if (isTrainFeed && !lacksTrains && !isFrozen)
       memory.trains = { ...download, at: at ?? Math.min(publishedAt, now) };
@@ -155,7 +155,7 @@ export class GtfsRealtimeSource implements LiveSource {
     if (memory.problem && alerts.length === 0) return;
     memory.alerts = download;
     // A feed of alerts alone is often dated only when one of them changes.
-    memory.alertsAt = trains.length > 0 ? memory.trains!.at : now;
+    memory.alertsAt = hasTrains ? memory.trains!.at : now;
   }
 
   private async merge({ snapshot }: PollContext): Promise<FeedUpdate> {
