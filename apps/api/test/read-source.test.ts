@@ -54,3 +54,18 @@ test('A failure names the source without its key', async () => {
     new Error(`${url}/missing could not be read: it answered HTTP 404.`),
   );
 });
+
+test('A URL’s user and password go to its own host, and to no other', async () => {
+  const seen = [];
+  const elsewhere = await serveOnLoopback((request, response) => {
+    seen.push(request.headers.authorization);
+    response.end('hello');
+  });
+  const operator = await serveOnLoopback((request, response) => {
+    seen.push(request.headers.authorization);
+    response.writeHead(302, { location: elsewhere }).end();
+  });
+  const source = operator.replace('//', '//rail:p%40ss@');
+  expect(String(await readFileOrUrl(source, LIMITS))).toBe('hello');
+  expect(seen).toEqual([`Basic ${btoa('rail:p@ss')}`, undefined]);
+});

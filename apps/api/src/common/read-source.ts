@@ -1,5 +1,6 @@
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
+import { unescape } from 'node:querystring';
 
 export interface DownloadOptions {
   maxBytes: number;
@@ -52,16 +53,26 @@ export function postForm(
 
 class ReadError extends Error {}
 
+/** `fetch` refuses a URL that has a user, so the user and password move to a header. */
+function moveUserToHeaders(url: URL, headers: Headers): void {
+  if (!url.username && !url.password) return;
+  const user = Buffer.from(unescape(`${url.username}:${url.password}`));
+  headers.set('authorization', `Basic ${user.toString('base64')}`);
+  url.username = url.password = '';
+}
+
 /** Follows redirects itself, since `fetch` would take a key in a header along to another host. */
 async function fetchWithHeaders(
   source: string,
-  headers: DownloadOptions['headers'],
+  given: DownloadOptions['headers'],
   signal: AbortSignal,
 ): Promise<Response> {
-  const { origin, host } = new URL(source);
+  const [first, headers] = [new URL(source), new Headers(given)];
+  moveUserToHeaders(first, headers);
+  const { origin, host } = first;
   const isOwnHost = (url: string): boolean =>
     [origin, `https://${host}`].includes(new URL(url).origin);
-  let url = source;
+  let url = first.href;
   for (let count = 0; count <= MAX_REDIRECTS; count += 1) {
     const response = await fetch(url, {
       signal,
