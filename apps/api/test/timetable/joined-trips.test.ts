@@ -77,6 +77,19 @@ describe('Feed case 5: a through train', () => {
     expect((await load(feedOf(trips, transfers))).runsOn(DAY)).toHaveLength(2);
   });
 
+  test.each([
+    ['goes straight on', 'D', 1],
+    ['turns back to a station that it ran through', 'B', 2],
+  ])('At an in-seat transfer its direction changes, and it %s', async (_, last, count) => {
+    const trips = [
+      trip('T1', '101', ['A 08:00', 'C 08:20'], { direction_id: 0 }),
+      trip('T2', '102', ['C 08:25', `${last} 08:35`], { direction_id: 1 }),
+    ];
+    const stops = [...'ABCD'].map((stop_id, at) => ({ stop_id, stop_lat: 40 + at / 10 }));
+    const timetable = await load({ ...feedOf(trips, [link('T1', 'T2')]), stops });
+    expect(timetable.runsOn(DAY)).toHaveLength(count);
+  });
+
   test('It runs on into the next service day’s trip', async () => {
     const timetable = await load(
       feedOf(

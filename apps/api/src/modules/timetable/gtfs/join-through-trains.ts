@@ -1,4 +1,5 @@
 import { groupBy } from '../../../domain/group-by';
+import { metresBetween } from '../../../domain/position/geometry';
 import {
   TRIP_FLAG_BUS,
   ACCESS_DROP_OFF,
@@ -24,11 +25,21 @@ export function joinThroughTrains(
   trips: FeedTrip[],
   transfers: FeedTransfer[],
 ): void {
-  function link(a: FeedTrip, b: FeedTrip, maxWait: number): void {
+  /** The stops on either side of the junction are further from each other than from it. */
+  function goesStraightOn(a: FeedTrip, b: FeedTrip): boolean {
+    const [before, after] = [builder.placeAt(a.end - 2), builder.placeAt(b.start + 1)];
+    const legs = [before, after].map((place) => metresBetween(place, builder.placeAt(b.start)));
+    return metresBetween(before, after) > Math.max(...legs);
+  }
+
+  function link(a: FeedTrip, b: FeedTrip, by: 'transfer' | 'block'): void {
+    const maxWait = by === 'transfer' ? MAX_IN_SEAT_WAIT_SECONDS : MAX_BLOCK_WAIT_SECONDS;
     const wait = builder.stopAt(b.start).departure - builder.stopAt(a.end - 1).arrival;
     // A trip that seems to leave before the other arrives is the next service day's.
     const daysApart = Math.max(0, Math.ceil(-wait / DAY_SECONDS));
-    const reverses = a.route === b.route && a.direction + b.direction === 1;
+    const changesDirection = a.route === b.route && a.direction + b.direction === 1;
+    // Inbound also becomes outbound where riders stay aboard through a city's centre.
+    const reverses = changesDirection && !(by === 'transfer' && goesStraightOn(a, b));
     if (wait + daysApart * DAY_SECONDS > maxWait || reverses || (a.flags ^ b.flags) & TRIP_FLAG_BUS)
       return;
     builder.combine(a, b, daysApart, continueAs);
@@ -41,8 +52,7 @@ export function joinThroughTrains(
     .filter(({ a, b }) => running.has(a) && running.has(b))
     // Where a train divides, the portion that keeps the number is the one that goes on.
     .sort((x, y) => Number(y.a.number === y.b.number) - Number(x.a.number === x.b.number));
-  for (const { a, b, type } of links)
-    if (type === TRANSFER_IN_SEAT) link(a, b, MAX_IN_SEAT_WAIT_SECONDS);
+  for (const { a, b, type } of links) if (type === TRANSFER_IN_SEAT) link(a, b, 'transfer');
 
   const forbidden = new Set(
     links
@@ -55,7 +65,7 @@ export function joinThroughTrains(
   const byStart = groupBy(inBlocks, (trip) => keyAt(trip, trip.start));
   for (const a of inBlocks) {
     for (const b of byStart.get(keyAt(a, a.end - 1)) ?? []) {
-      if (!forbidden.has(`${a.index} ${b.index}`)) link(a, b, MAX_BLOCK_WAIT_SECONDS);
+      if (!forbidden.has(`${a.index} ${b.index}`)) link(a, b, 'block');
     }
   }
 }

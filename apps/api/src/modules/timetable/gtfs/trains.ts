@@ -1,4 +1,5 @@
 import { addToGroup } from '../../../domain/group-by';
+import type { Point } from '../../../domain/position/geometry';
 import { subtractDaySets, intersectDaySets, shiftDays } from '../../../domain/timetable/day-set';
 import type { DaySet } from '../../../domain/timetable/day-set';
 import type { PackedTimetable, STOP_TIME_COLUMNS } from '../../../domain/timetable/packed';
@@ -47,6 +48,10 @@ export class TrainBuilder {
       details: details[row]!,
       stationId: this.groupOfStop[stop[row]!]!.id,
     };
+  }
+
+  placeAt(row: number): Point {
+    return this.groupOfStop[this.stopTimes.stop[row]!]!.main;
   }
 
   /** Offers `combiner` the trains that hold `a` on one date and `b` `daysApart` dates later. */
