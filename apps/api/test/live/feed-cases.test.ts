@@ -144,6 +144,11 @@ describe('a through train', () => {
       [null, null, '10:30', '10:40'],
     ],
     [
+      'the second part, by its route and start',
+      [tripUpdate([delayAt(2, 600)], { tripId: undefined, routeId: 'R', startTime: '10:10:00' })],
+      [null, null, '10:30', '10:40'],
+    ],
+    [
       'the second part as a whole',
       [tripUpdate([], second, { delay: 600 })],
       [null, '10:20', '10:30', '10:40'],
@@ -188,6 +193,8 @@ describe('a through train', () => {
     );
     expect(statusesAfter([cancellation()])).toEqual(['Cancelled', 'Scheduled', 'Scheduled']);
     expect(statusesAfter([cancellation(second)])).toEqual(['Scheduled', 'Cancelled', 'Cancelled']);
+    const byStart = cancellation({ tripId: undefined, routeId: 'R', startTime: '10:00:00' });
+    expect(statusesAfter([byStart])).toEqual(['Cancelled', 'Scheduled', 'Scheduled']);
     statusesAfter([cancellation(), cancellation(second)]);
     expect(line.trip('09:55').status).toBe('Cancelled');
   });

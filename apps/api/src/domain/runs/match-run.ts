@@ -1,4 +1,4 @@
-import type { ScheduledRun, Timetable } from '../timetable/timetable';
+import type { RunPart, ScheduledRun, Timetable } from '../timetable/timetable';
 import { DAY_MS, localDate, serviceDayOrigin, shiftDate } from '../timetable/time-zone';
 import { serviceDatesAround, LOOK_AHEAD_DAYS } from './day-index';
 import { HOUR_MS } from './freshness';
@@ -29,6 +29,31 @@ export function timeGapToRun({ stopTimes }: ScheduledRun, at: number): number {
   return Math.max(0, stopTimes[0]!.departure - at, at - stopTimes.at(-1)!.arrival);
 }
 
+function hasDirection({ directionId }: ScheduledRun | RunPart, key: TrainKey): boolean {
+  return (key.directionId ?? directionId) === directionId;
+}
+
+function partsNamedBy(timetable: Timetable, run: ScheduledRun, key: TrainKey): RunPart[] {
+  return (run.parts ?? []).filter((part) => {
+    if (key.feedTripId !== undefined) return part.feedTripId === key.feedTripId;
+    if (key.number !== undefined) return part.number === key.number;
+    const start = reportedStartTime(timetable, key, part.serviceDate);
+    const gap = run.stopTimes[part.firstIndex]!.departure - (start ?? NaN);
+    // A feed that goes by the calendar writes 24:30 as 00:30.
+    return part.routeId === key.routeId && hasDirection(part, key) && (gap === 0 || gap === DAY_MS);
+  });
+}
+
+/** Undefined for a key that speaks of the whole train, such as by a number that its parts share. */
+export function matchPart(
+  timetable: Timetable,
+  run: ScheduledRun,
+  key: TrainKey,
+): RunPart | undefined {
+  const named = partsNamedBy(timetable, run, key);
+  return named.length === 1 ? named[0] : undefined;
+}
+
 function candidatesOn(timetable: Timetable, key: TrainKey, date: string): ScheduledRun[] {
   const day = timetable.day(date);
   if (key.feedTripId !== undefined) {
@@ -44,8 +69,11 @@ function candidatesOn(timetable: Timetable, key: TrainKey, date: string): Schedu
   const start = reportedStartTime(timetable, key, date);
   const alike = day
     .runsWith('routeId', key.routeId ?? '')
-    .filter((run) => (key.directionId ?? run.directionId) === run.directionId)
-    .filter((run) => run.stopTimes[0]!.departure === start);
+    .filter((run) =>
+      run.parts
+        ? partsNamedBy(timetable, run, key).length > 0
+        : hasDirection(run, key) && run.stopTimes[0]!.departure === start,
+    );
   return alike.length === 1 ? alike : [];
 }
 

@@ -1,6 +1,7 @@
 import type { RunPart, ScheduledRun, ScheduledStopTime, Timetable } from '../timetable/timetable';
 import { reportedTime } from './align-stops';
 import type { StopReport, TrainReport } from './feed-update';
+import { matchPart } from './match-run';
 import { resolveStationId } from './stations';
 
 /** A stop report, and the stop of the run that it names. */
@@ -11,14 +12,6 @@ interface PlacedStop {
 
 function stopsOf({ stopTimes }: ScheduledRun, part: RunPart): ScheduledStopTime[] {
   return stopTimes.slice(part.firstIndex, part.lastIndex + 1);
-}
-
-/** Undefined for a report that speaks of the whole train, such as by a number that its parts share. */
-function partOf({ parts = [] }: ScheduledRun, { key }: TrainReport): RunPart | undefined {
-  const named = parts.filter(({ feedTripId, number }) =>
-    key.feedTripId === undefined ? number === key.number : feedTripId === key.feedTripId,
-  );
-  return named.length === 1 ? named[0] : undefined;
 }
 
 /** The same train published twice, as against two trips that meet at one stop. */
@@ -69,7 +62,7 @@ export function reportsOfWholeRun(
 ): TrainReport[] {
   if (!run.parts) return reports;
   const byPart = reports
-    .map((report) => ({ report, part: partOf(run, report) }))
+    .map((report) => ({ report, part: matchPart(timetable, run, report.key) }))
     .sort((a, b) => (a.part?.firstIndex ?? 0) - (b.part?.firstIndex ?? 0));
   const stillServed = new Set(
     run.parts
