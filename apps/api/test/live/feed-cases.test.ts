@@ -5,6 +5,7 @@ import {
   VEHICLE_STATUS,
 } from '../../src/operators/gtfs/realtime-messages';
 import {
+  alertEntity,
   cancellation,
   createTestRailway,
   delayAt,
@@ -198,6 +199,44 @@ describe('a through train', () => {
     statusesAfter([cancellation(), cancellation(second)]);
     expect(line.trip('09:55').status).toBe('Cancelled');
   });
+
+  test.each([
+    [['T1'], ['No crew', 'Scheduled', 'Scheduled']],
+    [['T2'], ['Scheduled', 'No crew', 'No crew']],
+    [
+      ['T1', 'T2'],
+      ['No crew', 'No crew', 'No crew'],
+    ],
+  ])('loses only what an alert cancels: %s', async (tripIds, expected) => {
+    const line = await start();
+    const informedEntity = tripIds.map((tripId) => ({ trip: { ...T1, tripId } }));
+    line.poll('09:55', [alertEntity('No crew', { effect: 1, informedEntity })]);
+    const rows = ['A', 'B', 'C'].map((id) => line.rows('09:55', id)[0]);
+    expect(rows.map(({ status, reason }) => (status === 'Cancelled' ? reason : status))).toEqual(
+      expected,
+    );
+  });
+});
+
+test.each([
+  ['one id is cancelled', [cancellation({ tripId: 'short' })], ['Cancelled', 'Cancelled']],
+  [
+    'the longer is cancelled, and the shorter runs',
+    [cancellation(), tripUpdate([delayAt(1, 0)], { tripId: 'short' })],
+    ['Cancelled', 'OnTime'],
+  ],
+  [
+    'the shorter is deleted, and the longer runs',
+    [tripUpdate([], relation('deleted', { tripId: 'short' })), tripUpdate([delayAt(1, 0)])],
+    ['OnTime', 'OnTime'],
+  ],
+])('a train published twice: %s', async (_, entities, statuses) => {
+  const [long] = FOUR_STOPS.trips;
+  const line = await createTestRailway({
+    trips: [long, { ...long, trip_id: 'short', stopTimes: long.stopTimes.slice(1) }],
+  });
+  line.poll('09:55', entities);
+  expect(['A', 'B'].map((id) => line.rows('09:55', id)[0]?.status)).toEqual(statuses);
 });
 
 describe('a train after midnight, dated by the calendar', () => {

@@ -2,11 +2,12 @@ import { groupBy } from '../group-by';
 import { serviceDatesAround, LOOK_AHEAD_DAYS } from '../runs/day-index';
 import type { AlertReport, AlertSelector, TrainKey } from '../runs/feed-update';
 import { EARLIEST_PLAUSIBLE_TIME } from '../runs/freshness';
-import { isInMatchWindow, matchRun } from '../runs/match-run';
+import { isInMatchWindow, matchPart, matchRun } from '../runs/match-run';
 import type { Snapshot } from '../runs/run';
 import { resolveStationId, stationsById } from '../runs/stations';
+import { stopsLostWith } from '../runs/through-trains';
 import { shiftDate } from '../timetable/time-zone';
-import type { ScheduledRun, Timetable } from '../timetable/timetable';
+import type { RunPart, ScheduledRun, Timetable } from '../timetable/timetable';
 import { weakMemoize } from '../weak-memoize';
 
 const LATEST_PLAUSIBLE_TIME = Date.UTC(2200, 0);
@@ -19,6 +20,8 @@ export interface ResolvedSelector {
   stationId?: string;
   directionId?: number;
   run?: ScheduledRun;
+  /** The one of the run's trips that is named, where it has several. */
+  part?: RunPart;
 }
 
 /** An alert in the timetable's terms. It has at least one period, and they are in order. */
@@ -106,7 +109,12 @@ function resolveSelector(
   if (namesStation && !stationsById(timetable).has(stationId ?? '')) return [];
   if (train) {
     const runs = runsNamed(snapshot, train, periods, now);
-    return runs.map((run) => ({ lineId: lineId ?? run.lineId, stationId, run }));
+    return runs.map((run) => ({
+      lineId: lineId ?? run.lineId,
+      stationId,
+      run,
+      part: matchPart(timetable, run, train),
+    }));
   }
   if (routeId === undefined && routeType !== undefined) {
     return linesOfRouteType(timetable, routeType).map((line) => ({
@@ -167,13 +175,32 @@ export function resolveAlerts(snapshot: Snapshot, reports: AlertReport[], now: n
 /** By run id. Only an alert that names a train cancels it: one for a whole line is too often loose. */
 export const alertClosuresByRun = weakMemoize(
   (alerts: readonly Alert[]): Map<string, AlertClosure[]> => {
-    const closures = alerts
+    const named = alerts
       .filter((alert) => alert.noService)
       .flatMap(({ selectors, seenAt, text }) =>
-        selectors.flatMap(({ run, stationId }) =>
-          run ? { run, stationId, seenAt, reason: text.split('\n', 1)[0]! } : [],
+        selectors.flatMap(({ run, part, stationId }) =>
+          run
+            ? {
+                run,
+                part: stationId ? undefined : part,
+                stationId,
+                seenAt,
+                reason: text.split('\n', 1)[0]!,
+              }
+            : [],
         ),
       );
+    const namedByRun = groupBy(named, ({ run }) => run);
+    const closures = named.flatMap(({ part, ...closure }) => {
+      const { run } = closure;
+      const lost =
+        part &&
+        stopsLostWith(
+          run,
+          namedByRun.get(run)!.flatMap((one) => one.part ?? []),
+        );
+      return lost?.map(({ stationId }) => ({ ...closure, stationId })) ?? closure;
+    });
     return groupBy(closures, ({ run }) => run.id);
   },
 );

@@ -79,7 +79,8 @@ export function buildStopStatus(
   if (endsHere) reply.endsHere = true;
   if (cancelled) {
     const closures = alertClosuresByRun(context.snapshot.alerts).get(run.id);
-    reply.reason = closures?.find((one) => (one.stationId ?? stationId) === stationId)?.reason;
+    const closedId = endsHere ? run.stopTimes.at(-1)!.stationId : stationId;
+    reply.reason = closures?.find((one) => (one.stationId ?? closedId) === closedId)?.reason;
   }
   return reply;
 }

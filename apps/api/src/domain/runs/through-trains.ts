@@ -15,11 +15,28 @@ function stopsOf({ stopTimes }: ScheduledRun, part: RunPart): ScheduledStopTime[
 }
 
 /** The same train published twice, as against two trips that meet at one stop. */
-function hasDuplicatePart({ parts = [] }: ScheduledRun, part: RunPart): boolean {
+function hasDuplicateAmong(parts: readonly RunPart[], part: RunPart): boolean {
   return parts.some(
     (other) =>
       other !== part && other.firstIndex < part.lastIndex && part.firstIndex < other.lastIndex,
   );
+}
+
+/**
+ * The stops that a run loses with its `cancelled` parts, or undefined when it loses them all. A train
+ * published twice is cancelled under either id, unless the other is among those reported `running`.
+ */
+export function stopsLostWith(
+  run: ScheduledRun,
+  cancelled: RunPart[],
+  running: RunPart[] = [],
+): ScheduledStopTime[] | undefined {
+  const remaining = (run.parts ?? []).filter((part) => !cancelled.includes(part));
+  const standsForAll = (part: RunPart): boolean =>
+    hasDuplicateAmong(remaining, part) && !hasDuplicateAmong(running, part);
+  if (remaining.length === 0 || cancelled.some(standsForAll)) return undefined;
+  const served = new Set(remaining.flatMap((part) => stopsOf(run, part)));
+  return run.stopTimes.filter((stopTime) => !served.has(stopTime));
 }
 
 function delayOf({ stop, plan }: PlacedStop): number | undefined {
@@ -60,23 +77,26 @@ export function reportsOfWholeRun(
   run: ScheduledRun,
   reports: TrainReport[],
 ): TrainReport[] {
-  if (!run.parts) return reports;
+  const { parts } = run;
+  if (!parts) return reports;
   const byPart = reports
     .map((report) => ({ report, part: matchPart(timetable, run, report.key) }))
     .sort((a, b) => (a.part?.firstIndex ?? 0) - (b.part?.firstIndex ?? 0));
-  const stillServed = new Set(
-    run.parts
-      .filter((one) => !byPart.some(({ part, report }) => part === one && report.state))
-      .flatMap((part) => stopsOf(run, part)),
+  const partsWith = (test: (report: TrainReport) => unknown): RunPart[] =>
+    byPart.flatMap(({ part, report }) => (part && test(report) ? part : []));
+  const lost = stopsLostWith(
+    run,
+    partsWith(({ state }) => state),
+    partsWith(({ state, positionOnly }) => !state && !positionOnly),
   );
   /** The delay at the end of each part so far, by the index of its last stop. */
   const delays = new Map<number, number>();
 
   return byPart.flatMap(({ report, part }): TrainReport[] => {
-    if (!part || (report.state && hasDuplicatePart(run, part))) return [report];
+    if (!part || (report.state && !lost)) return [report];
     const { state, listsEveryStop, delayMs, nextSeq, ...rest } = report;
     const own = stopsOf(run, part);
-    if (state) return [{ ...rest, stops: own.filter((one) => !stillServed.has(one)).map(skipOf) }];
+    if (state) return [{ ...rest, stops: lost!.map(skipOf) }];
 
     const placed = report.stops.map((given): PlacedStop => {
       const stop = { ...given, seq: part.seqs.get(given.seq ?? NaN) };
@@ -92,7 +112,7 @@ export function reportsOfWholeRun(
     const skips =
       listsEveryStop && placed.length > 0 ? own.filter((one) => one.pickUp && isMissing(one)) : [];
     const start = own[0]!;
-    const startsLater = part.firstIndex > 0 && !hasDuplicatePart(run, part);
+    const startsLater = part.firstIndex > 0 && !hasDuplicateAmong(parts, part);
     if (delayMs !== undefined && startsLater && isMissing(start)) {
       placed.unshift({ stop: { seq: start.seq, departure: { delayMs } }, plan: start });
     }
