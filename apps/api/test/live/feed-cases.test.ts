@@ -263,6 +263,12 @@ describe('a train after midnight, dated by the calendar', () => {
   );
 });
 
+test('a train that the timetable has at 00:30 can be dated by the evening before', async () => {
+  const line = await createTestRailway(oneTrain(['A 00:30', 'B 00:40']));
+  line.poll('00:20', [tripUpdate([departureAt('A', '00:40')], { startDate: '20270104' })]);
+  expect(line.rows('00:20', 'A')).toMatchObject([{ tripId: '20270105-101', delayMin: 10 }]);
+});
+
 describe('planned times in the feed', () => {
   const planned = (stopId, time) => ({
     stopId,

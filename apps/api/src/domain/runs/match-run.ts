@@ -6,6 +6,8 @@ import type { TrainKey, TrainReport } from './feed-update';
 
 /** Further than this from its run, a train number names another day's train. */
 const SAME_RUN_WITHIN_MS = 6 * HOUR_MS;
+/** A train that starts this early in its service day can be given the date of the day before. */
+const NIGHT_MS = 4 * HOUR_MS;
 
 /** The planned first departure that a key states. */
 export function reportedStartTime(
@@ -99,9 +101,25 @@ function nearestRun(timetable: Timetable, key: TrainKey, at: number): ScheduledR
   return best;
 }
 
+/** The run that starts in the first hours of `serviceDate`, if the key's own time is near it. */
+function nightRunOn(
+  timetable: Timetable,
+  key: TrainKey,
+  serviceDate: string,
+): ScheduledRun | undefined {
+  const { near } = key;
+  if (near === undefined) return undefined;
+  const run = nearestRun(timetable, { ...key, serviceDate }, near);
+  const nightEnd = serviceDayOrigin(serviceDate, timetable.timeZone) + NIGHT_MS;
+  const fits =
+    run && run.stopTimes[0]!.departure < nightEnd && timeGapToRun(run, near) < SAME_RUN_WITHIN_MS;
+  return fits ? run : undefined;
+}
+
 /**
  * The timetable's run that a live report speaks of. Some feeds date a train that runs after midnight
- * by the calendar, not by its service date. The report's own times show when that has happened.
+ * by the calendar where the timetable has the day before, or the reverse. The report's own times
+ * show when that has happened.
  */
 export function matchRun(
   timetable: Timetable,
@@ -128,7 +146,9 @@ export function matchRun(
   // A start of 00:30 can also be a service date's 24:30, so by itself it only picks the nearer run.
   const isNearer = (run: ScheduledRun): boolean =>
     !stated || timeGapToRun(run, key.near ?? at) < timeGapToRun(stated, key.near ?? at);
-  return fits && isNearer(overnight) ? overnight : stated;
+  return fits && isNearer(overnight)
+    ? overnight
+    : (nightRunOn(timetable, key, shiftDate(serviceDate, 1)) ?? stated);
 }
 
 /** True for a report of another service that shares the feed, such as a bus. */
