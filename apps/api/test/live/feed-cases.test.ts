@@ -353,6 +353,21 @@ describe('a copy of another day’s trip', () => {
   });
 });
 
+test('trains added under one trip’s id are told from it, and from each other, by their start', async () => {
+  const line = await createTestRailway();
+  const added = (startTime) => tripUpdate([], relation('added', { startTime }));
+  const position = vehicle(atLatitude(40), { ...T1, startTime: '10:30:00' });
+  line.poll('09:58', [added('10:30:00'), added('11:00:00'), position]);
+  expect(scheduledTimes(line.rows('09:58', 'A'))).toEqual(['10:00', '10:30', '11:00']);
+  expect(line.trip('09:58').position).toBeNull();
+  line.poll('09:59', [cancellation({ startTime: '10:30:00' }), added('11:00:00')]);
+  expect(line.rows('09:59', 'A').map(({ status }) => status)).toEqual([
+    'Scheduled',
+    'Cancelled',
+    'Scheduled',
+  ]);
+});
+
 const late = departureAt('B', '10:20');
 test.each([
   ['a date that does not exist', tripUpdate([late], { startDate: '20270231' })],

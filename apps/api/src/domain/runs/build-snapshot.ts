@@ -1,7 +1,7 @@
 import { alertClosuresByRun, resolveAlerts } from '../alerts/alerts';
 import { runToCompletion, type SlicedTask } from '../sliced-task';
 import type { Timetable } from '../timetable/timetable';
-import { scheduleOfExtraRun } from './extra-run';
+import { extraRunId, scheduleOfExtraRun } from './extra-run';
 import { HOUR_MS, isFromTheFuture } from './freshness';
 import { buildLiveRun, isUnderWay, type LiveRunInput } from './live-run';
 import { isInMatchWindow, matchRun, reportedStartTime } from './match-run';
@@ -34,6 +34,7 @@ export function emptySnapshot(timetable: Timetable): Snapshot {
 function findScheduledRun(
   snapshot: Snapshot,
   report: TrainReport,
+  isKnown: (runId: string) => boolean,
 ): Omit<LiveRunInput, 'reports'> | undefined {
   const { timetable } = snapshot;
   const planned =
@@ -42,7 +43,9 @@ function findScheduledRun(
     // Older feeds add a train under the id of a trip like it, with a start of its own.
     const start = reportedStartTime(timetable, report.key, planned.serviceDate);
     const isAddedTrain =
-      report.mayBeExtra && start !== undefined && start !== planned.stopTimes[0]!.departure;
+      start !== undefined &&
+      start !== planned.stopTimes[0]!.departure &&
+      (report.mayBeExtra || isKnown(extraRunId(timetable, planned.serviceDate, report)));
     if (!isAddedTrain) return { plan: planned, extra: false };
   }
   const plan = scheduleOfExtraRun(snapshot, report);
@@ -57,8 +60,9 @@ function* groupReportsByRun(
   tally: PollCounts,
 ): SlicedTask<Map<string, LiveRunInput>> {
   const inputs = new Map<string, LiveRunInput>();
+  const isKnown = (id: string): boolean => inputs.has(id) || snapshot.liveRuns.has(id);
   const addReport = (report: TrainReport): boolean => {
-    const found = findScheduledRun(snapshot, report);
+    const found = findScheduledRun(snapshot, report, isKnown);
     if (!found) return false;
     const input = inputs.get(found.plan.id) ?? { ...found, reports: [] };
     inputs.set(found.plan.id, input);

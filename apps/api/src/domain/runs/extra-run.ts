@@ -9,9 +9,14 @@ import { resolveStationId, stationsById } from './stations';
 
 const SAME_EXTRA_WITHIN_MS = 6 * HOUR_MS;
 
-function extraRunId(date: string, { key }: TrainReport): string {
+export function extraRunId(timetable: Timetable, date: string, { key }: TrainReport): string {
   const name = key.feedTripId ?? key.number ?? `${key.routeId} ${key.startSeconds}`;
-  return runId(date, 'extra', name);
+  // One of the timetable's trips can be added several times in a day.
+  const start =
+    key.startSeconds !== undefined && timetable.runOfTrip(name, date)
+      ? [`${key.startSeconds}`]
+      : [];
+  return runId(date, 'extra', name, ...start);
 }
 
 /** A train with no stated date keeps the one that it had before midnight. */
@@ -19,7 +24,9 @@ function serviceDateOf(snapshot: Snapshot, report: TrainReport): string {
   const { serviceDate, near = report.at } = report.key;
   if (serviceDate !== undefined) return serviceDate;
   const today = localDate(near, snapshot.timetable.timeZone);
-  const earlier = snapshot.liveRuns.get(extraRunId(shiftDate(today, -1), report));
+  const earlier = snapshot.liveRuns.get(
+    extraRunId(snapshot.timetable, shiftDate(today, -1), report),
+  );
   const isStillRunning = earlier && timeGapToRun(earlier, near) < SAME_EXTRA_WITHIN_MS;
   return isStillRunning ? earlier.serviceDate : today;
 }
@@ -60,7 +67,7 @@ export function scheduleOfExtraRun(
   const { timetable } = snapshot;
   const { key, copyOf } = report;
   const serviceDate = serviceDateOf(snapshot, report);
-  const id = extraRunId(serviceDate, report);
+  const id = extraRunId(timetable, serviceDate, report);
   const identity = { id, serviceDate, number: key.number ?? '', feedTripId: key.feedTripId ?? '' };
   if (copyOf !== undefined) {
     const copy = duplicatedRun(timetable, copyOf, report, serviceDate);
