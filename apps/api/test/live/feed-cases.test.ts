@@ -305,6 +305,20 @@ describe('planned times in the feed', () => {
     expect(line.rows('09:30', 'A')).toMatchObject([{ status: 'Late', delayMin: 7 }]);
   });
 
+  test.each([
+    [undefined, 'Station E'],
+    ['Elm via Dogwood', 'Elm via Dogwood'],
+  ])('extend a replacement, whose headsign is %s', async (tripHeadsign, destination) => {
+    const line = await createTestRailway({
+      trips: [...FOUR_STOPS.trips, { trip_id: 'T2', stopTimes: ['D 20:00', 'E 20:10'] }],
+    });
+    const stops = [planned('A', '10:00'), planned('D', '10:30'), planned('E', '10:40')];
+    line.poll('09:30', [
+      tripUpdate(stops, relation('replacement'), { tripProperties: { tripHeadsign } }),
+    ]);
+    expect(line.rows('09:30', 'D')).toMatchObject([{ destination }]);
+  });
+
   test('stay the plan of a train that is then cancelled', async () => {
     const line = await createTestRailway();
     const stops = [planned('A', '09:45'), planned('B', '09:55'), planned('D', '10:15')];

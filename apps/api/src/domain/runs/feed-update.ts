@@ -74,6 +74,7 @@ export interface TrainReport {
   copyOf?: string;
   /** For an added train. */
   lineId?: string;
+  /** For an added train, or one with its own schedule. */
   destination?: string;
   /** In the order of travel. */
   stops: StopReport[];

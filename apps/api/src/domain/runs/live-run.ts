@@ -163,10 +163,14 @@ export function buildLiveRun(
   const confirmedAt =
     cancellation?.seenAt ??
     (keepsLastKnown && dropped.heardAt !== null ? undefined : (carriedAt ?? closures[0]?.seenAt));
+  const last = stopTimes.at(-1)!;
+  const isExtended = !last.listed && plan.stopTimes.length > 0;
+  const headsign =
+    reports.findLast((report) => report.hasOwnSchedule)?.destination ??
+    (isExtended ? '' : plan.destination);
   // A spread with further fields is several times slower, and this is done for each train in a poll.
   return Object.assign({}, plan, {
-    destination:
-      plan.destination || stationsById(timetable).get(stopTimes.at(-1)!.stationId)?.name || '',
+    destination: headsign || stationsById(timetable).get(last.stationId)?.name || '',
     stopTimes,
     cancelled,
     hidden: staysCancelled ? dropped.hidden : state === 'deleted',
