@@ -382,6 +382,15 @@ test('trains added under one trip’s id are told from it, and from each other, 
   ]);
 });
 
+test('a platform of another station is not posted as the track', async () => {
+  const stops = [{ stop_id: 'C', platform_code: '7' }];
+  const line = await createTestRailway({ ...FOUR_STOPS, stops });
+  line.poll('09:55', [
+    tripUpdate([departureAt('B', '10:20', { stopTimeProperties: { assignedStopId: 'C' } })]),
+  ]);
+  expect(line.rows('09:55', 'B')).toMatchObject([{ delayMin: 10, track: null }]);
+});
+
 const late = departureAt('B', '10:20');
 test.each([
   ['a date that does not exist', tripUpdate([late], { startDate: '20270231' })],
@@ -396,6 +405,11 @@ test.each([
     tripUpdate([{ stopId: 'A', departure: { time: 5 } }, late], { startDate: undefined }),
   ],
   ['an arrival', tripUpdate([{ ...late, arrival: { time: -1 } }])],
+  [
+    'a time half a day early',
+    tripUpdate([{ stopId: 'B', departure: { time: seconds('10:20') - 43_200, delay: 600 } }]),
+  ],
+  ['a delay of minus ten hours', tripUpdate([delayAt(1, 600), delayAt(2, -36_000)])],
   ['a sequence', tripUpdate([{ ...late, stopSequence: 77 }])],
   ['a stop id', tripUpdate([{ ...late, stopSequence: 2, stopId: '?' }])],
 ])('one bad field costs only itself: %s', async (_, entity) => {

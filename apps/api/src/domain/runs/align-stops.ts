@@ -16,13 +16,27 @@ export interface AlignedStop {
 
 /** A time further than this from its plan is a fault in the feed. */
 const MAX_PLAUSIBLE_DELAY_MS = 20 * HOUR_MS;
+/** So is an estimate this far before its plan, which would send the train off before it has come. */
+const MAX_PLAUSIBLE_EARLY_MS = 3 * HOUR_MS;
+
+const isPlausibleDelay = (delayMs: number, maxEarlyMs: number): boolean =>
+  -maxEarlyMs < delayMs && delayMs < MAX_PLAUSIBLE_DELAY_MS;
 
 /** The moment that a report means. A time beats a delay. */
-export function reportedTime(report: TimeReport | undefined, planned: number): number | undefined {
+export function reportedTime(
+  report: TimeReport | undefined,
+  planned: number,
+  maxEarlyMs = MAX_PLAUSIBLE_EARLY_MS,
+): number | undefined {
   if (!report) return undefined;
   const { time, delayMs = Infinity } = report;
-  if (time !== undefined && Math.abs(time - planned) < MAX_PLAUSIBLE_DELAY_MS) return time;
-  return Math.abs(delayMs) < MAX_PLAUSIBLE_DELAY_MS ? planned + delayMs : undefined;
+  if (time !== undefined && isPlausibleDelay(time - planned, maxEarlyMs)) return time;
+  return isPlausibleDelay(delayMs, maxEarlyMs) ? planned + delayMs : undefined;
+}
+
+/** The same for a new plan, which can lie as far before `near` as after it. */
+function reportedPlan(report: TimeReport, near: number): number | undefined {
+  return reportedTime(report, near, MAX_PLAUSIBLE_DELAY_MS);
 }
 
 /** The stop's estimate, or else its planned time. */
@@ -73,8 +87,8 @@ function findAlignedStop(
 
 /** The plan with the feed's own planned times, where it gives any. */
 function retimed(plan: ScheduledStopTime, stop: StopReport): ScheduledStopTime {
-  const arrival = reportedTime({ time: stop.arrival?.planned }, plan.arrival);
-  const departure = reportedTime({ time: stop.departure?.planned }, plan.departure) ?? arrival;
+  const arrival = reportedPlan({ time: stop.arrival?.planned }, plan.arrival);
+  const departure = reportedPlan({ time: stop.departure?.planned }, plan.departure) ?? arrival;
   if (departure === undefined) return plan;
   return { ...plan, arrival: Math.min(arrival ?? departure, departure), departure };
 }
@@ -88,8 +102,8 @@ function addedStopTime(
   const time = stopReportTimeOf(stop)!;
   const event = stop.departure?.time ? stop.departure : (stop.arrival ?? stop.departure);
   const { planned, delayMs = delay } = event!;
-  const departure = reportedTime({ time: planned, delayMs: -delayMs }, time) ?? time;
-  const dwell = time - (reportedTime({ time: stop.arrival?.time }, time) ?? time);
+  const departure = reportedPlan({ time: planned, delayMs: -delayMs }, time) ?? time;
+  const dwell = time - (reportedPlan({ time: stop.arrival?.time }, time) ?? time);
   const arrival = departure - Math.max(0, dwell);
   const { stopId = stationId } = stop;
   return {

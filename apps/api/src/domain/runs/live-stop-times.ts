@@ -35,11 +35,10 @@ const LAST_STOP_HOLD_MS = 5 * MINUTE_MS;
 /** A train that still stands this long after its estimate is at least that late. */
 const OVERDUE_MS = 5 * MINUTE_MS;
 
-function postedTrack(timetable: Timetable, { report }: AlignedStop): string | null {
+function postedTrack(timetable: Timetable, { plan, report }: AlignedStop): string | null {
   const stopId = report?.assignedStopId ?? report?.stopId;
-  return (
-    report?.track ?? (stopId === undefined ? null : (timetable.stop(stopId)?.platform ?? null))
-  );
+  const stop = stopId === undefined ? undefined : timetable.stop(stopId);
+  return report?.track ?? (stop?.stationId === plan.stationId ? stop.platform : null);
 }
 
 /** A late train makes up time in a timetabled wait, and an early one waits for its riders. */
