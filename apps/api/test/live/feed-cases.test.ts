@@ -109,6 +109,22 @@ test.each([
   });
 });
 
+test.each([
+  [0, '10:20'],
+  [180, '10:23'],
+  [900, '10:28'],
+])(
+  'a delay carried into a timetabled wait gives way to the next estimate: %d s',
+  async (delay, time) => {
+    const line = await createTestRailway(oneTrain(['A 10:00', 'B 10:10 10:20', 'C 10:30']));
+    line.poll('10:05', [tripUpdate([delayAt(1, 480), { stopSequence: 3, arrival: { delay } }])]);
+    expect(line.trip('10:05').stops[1]).toMatchObject({
+      arrivesAt: isoAt('10:18'),
+      estimatedAt: isoAt(time),
+    });
+  },
+);
+
 test('where estimates end, a late train still arrives after it leaves, with no estimate claimed', async () => {
   const line = await createTestRailway();
   const noData = { stopId: 'C', scheduleRelationship: STOP_SCHEDULE_RELATIONSHIP.noData };

@@ -44,9 +44,10 @@ export function stopReportTimeOf({ arrival, departure }: StopReport): number | u
   return departure?.time ?? arrival?.time ?? departure?.planned ?? arrival?.planned;
 }
 
-function delayAt({ plan, report }: AlignedStop): number | undefined {
-  const time = reportedTime(report?.departure ?? report?.arrival, plan.departure);
-  return time === undefined ? undefined : time - plan.departure;
+export function delayAt({ plan, report }: AlignedStop): number | undefined {
+  const event = report?.departure ? 'departure' : 'arrival';
+  const time = reportedTime(report?.[event], plan[event]);
+  return time === undefined ? undefined : time - plan[event];
 }
 
 /** Carries what was known over to the plan, which a new edition may have changed. */

@@ -1,5 +1,5 @@
 import type { Timetable } from '../timetable/timetable';
-import { reportedTime, type AlignedStop } from './align-stops';
+import { delayAt, reportedTime, type AlignedStop } from './align-stops';
 import { MINUTE_MS } from './freshness';
 import {
   countPassedStops,
@@ -46,6 +46,15 @@ function departureAfter(arrival: number, { plan }: AlignedStop, isLast: boolean)
   return plan.pickUp && !isLast ? Math.max(arrival, plan.departure) : arrival;
 }
 
+/** A carried delay shrinks in a timetabled wait, as far as the next estimate shows that it does. */
+function delayAfterWait(stops: AlignedStop[], index: number, delay: number): number {
+  const { arrival, departure } = stops[index]!.plan;
+  if (arrival === departure) return delay;
+  const next = stops.find(({ report }, at) => at > index && report && !report.state);
+  const nextDelay = (next && delayAt(next)) ?? delay;
+  return Math.min(delay, Math.max(0, nextDelay, delay - (departure - arrival)));
+}
+
 /** What is said of each stop, with each delay carried forward to the next. */
 function applyStopReports(
   timetable: Timetable,
@@ -62,13 +71,14 @@ function applyStopReports(
       reportedTime(timed?.departure, plan.departure) ??
       (arrival && departureAfter(arrival, aligned, index === stops.length - 1));
     if (report?.state === 'noData') carriedDelay = undefined;
-    const delay = departure === undefined ? carriedDelay : departure - plan.departure;
-    // An added stop has no real plan, so it has no delay to pass on.
-    if (listed) carriedDelay = delay;
+    let delay = departure === undefined ? carriedDelay : departure - plan.departure;
     if (delay !== undefined) {
       stopTime.liveArrival = arrival ?? plan.arrival + delay;
+      if (departure === undefined) delay = delayAfterWait(stops, index, delay);
       stopTime.liveDeparture = plan.departure + delay;
     }
+    // An added stop has no real plan, so it has no delay to pass on.
+    if (listed) carriedDelay = delay;
     stopTime.pickUp = report?.pickUp ?? plan.pickUp;
     stopTime.setDown = report?.setDown ?? plan.setDown;
     stopTime.reported = timed !== undefined;
