@@ -12,10 +12,8 @@ const SAME_EXTRA_WITHIN_MS = 6 * HOUR_MS;
 export function extraRunId(timetable: Timetable, date: string, { key }: TrainReport): string {
   const name = key.feedTripId ?? key.number ?? `${key.routeId} ${key.startSeconds}`;
   // One of the timetable's trips can be added several times in a day.
-  const start =
-    key.startSeconds !== undefined && timetable.runOfTrip(name, date)
-      ? [`${key.startSeconds}`]
-      : [];
+  const isScheduled = timetable.day(date).runsWith('feedTripId', name).length > 0;
+  const start = isScheduled && key.startSeconds !== undefined ? [`${key.startSeconds}`] : [];
   return runId(date, 'extra', name, ...start);
 }
 
