@@ -187,6 +187,13 @@ describe('Feed case 20: one train published twice', () => {
     for (const from of 'AXB') expect(timetable.day(DAY).departures(from, 'D')).toHaveLength(1);
   });
 
+  test('It is one train when only one of its trips gives seconds', async () => {
+    const exact = ['A 08:00', 'B 08:10:30', 'C 08:20', 'D 08:30:30'];
+    const timetable = await load(feedOf([trip('T1', '101', exact), trip('T2', '101', SECOND)]));
+    expect(timetable.runsOn(DAY).map(stopsOf)).toEqual([ALL_STOPS]);
+    expect(timetable.runsOn(DAY)[0].parts[1]).toMatchObject({ firstIndex: 1, lastIndex: 3 });
+  });
+
   test('Trains with other numbers, or at other times, stay apart', async () => {
     const trips = [trip('T1', '101'), trip('T2', '103'), trip('T3', '101', ['C 08:22', 'D 08:30'])];
     expect(rowCounts(await load({ trips }))).toEqual([2, 2, 3, 0]);

@@ -14,7 +14,14 @@ interface TimedStop {
   departure: number;
 }
 
-/** True when two trips are at one station at one time. Where one of them ends, only a time agrees. */
-export function isSameStopTime(a: TimedStop, b: TimedStop): boolean {
-  return a.stationId === b.stationId && a.arrival <= b.departure && b.arrival <= a.departure;
+/**
+ * True when two trips are at one station in one minute, since only one of them may give seconds.
+ * Where one of them ends, only a time agrees. `minute` is a minute in the unit of their times.
+ */
+export function isSameStopTime(a: TimedStop, b: TimedStop, minute: number): boolean {
+  return (
+    a.stationId === b.stationId &&
+    Math.floor(Math.max(a.arrival, b.arrival) / minute) <=
+      Math.min(a.departure, b.departure) / minute
+  );
 }

@@ -11,6 +11,8 @@ import { isSameStopTime } from './run-parts';
 import { DAY_MS, shiftDate } from './time-zone';
 import type { RunPart, ScheduledRun, ScheduledStopTime } from './timetable';
 
+const MINUTE_MS = 60_000;
+
 /** Makes one row of `packed.trips` into a run whose times count from `origin`. */
 export function unpackRun(
   packed: PackedTimetable,
@@ -96,7 +98,9 @@ function locatePart(
   const seqs = new Map<number, number>();
   let [firstIndex, lastIndex] = [NO_INDEX, NO_INDEX];
   for (const stopTime of own) {
-    const index = all.findIndex((other, at) => at > lastIndex && isSameStopTime(stopTime, other));
+    const index = all.findIndex(
+      (other, at) => at > lastIndex && isSameStopTime(stopTime, other, MINUTE_MS),
+    );
     if (index === NO_INDEX) continue;
     seqs.set(stopTime.seq, all[index]!.seq);
     if (firstIndex === NO_INDEX) firstIndex = index;

@@ -5,6 +5,8 @@ import { isSameStopTime } from '../../../domain/timetable/run-parts';
 import type { FeedTrip } from './read-trips';
 import { concatStops, type TrainCombiner, type TrainBuilder, type TrainStop } from './trains';
 
+const MINUTE_SECONDS = 60;
+
 /** Makes one train of trips that have the same number, and share stops at the same times. */
 export function mergeDuplicateTrips(builder: TrainBuilder, trips: FeedTrip[]): void {
   for (const [number, namesakes] of groupBy(trips, (trip) => trip.number)) {
@@ -23,7 +25,7 @@ function findOverlaps(builder: TrainBuilder, trips: FeedTrip[]): [FeedTrip, Feed
   const keysAt = ({ flags }: FeedTrip, row: number): string[] => {
     const { stationId, arrival, departure } = builder.stopAt(row);
     return [...new Set([arrival, departure])].map(
-      (time) => `${flags & TRIP_FLAG_BUS} ${time} ${stationId}`,
+      (time) => `${flags & TRIP_FLAG_BUS} ${Math.floor(time / MINUTE_SECONDS)} ${stationId}`,
     );
   };
   const ending = new Map<string, FeedTrip[]>();
@@ -44,7 +46,9 @@ function sharedEnding(stops: TrainStop[], others: TrainStop[]): number[] {
   const indexes: number[] = [];
   for (const stop of stops.toReversed()) {
     const before = indexes[0] ?? others.length;
-    const index = others.findLastIndex((other, at) => at < before && isSameStopTime(stop, other));
+    const index = others.findLastIndex(
+      (other, at) => at < before && isSameStopTime(stop, other, MINUTE_SECONDS),
+    );
     if (index < 0) break;
     indexes.unshift(index);
   }
@@ -72,7 +76,10 @@ const extend: TrainCombiner = (first, second) => {
   if (shared.length < 2 || shared[0] !== 0) return [];
   const [start, ...onward] = withAccessOf(first.stops, second.stops, shared);
   const { seq, arrival } = first.stops.at(-shared.length)!;
-  const head = [...first.stops.slice(0, -shared.length), { ...start!, seq, arrival }];
+  const head = [
+    ...first.stops.slice(0, -shared.length),
+    { ...start!, seq, arrival: Math.min(arrival, start!.departure) },
+  ];
   const parts = [...first.parts, ...second.parts];
   return [{ parts, stops: concatStops(head, onward), lastTrip: second.lastTrip }];
 };
