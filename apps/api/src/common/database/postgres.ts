@@ -21,12 +21,11 @@ const NOT_PERMITTED = '42501';
 /** Node's codes for a certificate or key that TLS refuses. */
 const TLS_REFUSAL = /CERT|^UNABLE_TO_|^INVALID_(CA|PURPOSE)$|^ERR_(TLS|OSSL)_/;
 
+/** The driver gives these no code: a server with no TLS, and a password that the URL lacks. */
+const DRIVER_REFUSAL = /does not support SSL|client password must be/;
+
 function isPermanent({ code = '', message }: NodeJS.ErrnoException): boolean {
-  return (
-    WRONG_SETTINGS.includes(code) ||
-    TLS_REFUSAL.test(code) ||
-    message.includes('does not support SSL')
-  );
+  return WRONG_SETTINGS.includes(code) || TLS_REFUSAL.test(code) || DRIVER_REFUSAL.test(message);
 }
 
 /** The driver reads the URL's certificate files here. */
