@@ -17,6 +17,8 @@ export type ActivePeriod = AlertReport['periods'][number];
 /** Every field that is present must match. */
 export interface ResolvedSelector {
   lineId?: string;
+  /** Any of these: the lines of a route type. */
+  lineIds?: string[];
   stationId?: string;
   directionId?: number;
   run?: ScheduledRun;
@@ -80,18 +82,27 @@ function runsNamed(
 /** The basic route type of each hundred of extended ones: railways, metros and trams. */
 const BASIC_ROUTE_TYPES: Record<number, number> = { 1: 2, 4: 1, 9: 0 };
 
-/** A selector for each line of a route type, or one for the whole railway if all are of it. */
-function linesOfRouteType({ packed, lines }: Timetable, routeType: number): ResolvedSelector[] {
-  const basic = (type: number): number | undefined => BASIC_ROUTE_TYPES[Math.floor(type / 100)];
-  const lineIds = new Set(
-    packed.routes
-      .filter(
-        ({ type }) => type === routeType || basic(type) === routeType || type === basic(routeType),
-      )
-      .map(({ lineId }) => lineId),
-  );
-  const named = lines.filter(({ id }) => lineIds.has(id));
-  return named.length === lines.length ? [{}] : named.map(({ id }) => ({ lineId: id }));
+const basicRouteType = (type: number): number | undefined =>
+  BASIC_ROUTE_TYPES[Math.floor(type / 100)];
+
+const routeTypeCache = weakMemoize<Timetable, Map<number, string[]>>(() => new Map());
+
+function lineIdsOfRouteType(timetable: Timetable, routeType: number): string[] {
+  const cache = routeTypeCache(timetable);
+  if (!cache.has(routeType)) {
+    const routes = timetable.packed.routes.filter(
+      ({ type }) =>
+        type === routeType ||
+        basicRouteType(type) === routeType ||
+        type === basicRouteType(routeType),
+    );
+    const ids = new Set(routes.map(({ lineId }) => lineId));
+    cache.set(
+      routeType,
+      timetable.lines.map(({ id }) => id).filter((id) => ids.has(id)),
+    );
+  }
+  return cache.get(routeType)!;
 }
 
 /** None for a selector that names something outside this railway, such as a bus route. */
@@ -117,11 +128,9 @@ function resolveSelector(
     }));
   }
   if (routeId === undefined && routeType !== undefined) {
-    return linesOfRouteType(timetable, routeType).map((line) => ({
-      ...line,
-      stationId,
-      directionId,
-    }));
+    const lineIds = lineIdsOfRouteType(timetable, routeType);
+    if (lineIds.length === 0) return [];
+    if (lineIds.length < timetable.lines.length) return [{ lineIds, stationId, directionId }];
   }
   return routeId !== undefined && lineId === undefined ? [] : [{ lineId, stationId, directionId }];
 }
@@ -190,15 +199,11 @@ export const alertClosuresByRun = weakMemoize(
             : [],
         ),
       );
-    const namedByRun = groupBy(named, ({ run }) => run);
+    const cancelled = new Set(named.map(({ part }) => part));
     const closures = named.flatMap(({ part, ...closure }) => {
       const { run } = closure;
-      const lost =
-        part &&
-        stopsLostWith(
-          run,
-          namedByRun.get(run)!.flatMap((one) => one.part ?? []),
-        );
+      const parts = run.parts?.filter((one) => cancelled.has(one));
+      const lost = part && stopsLostWith(run, parts!);
       return lost?.map(({ stationId }) => ({ ...closure, stationId })) ?? closure;
     });
     return groupBy(closures, ({ run }) => run.id);

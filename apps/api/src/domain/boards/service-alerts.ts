@@ -40,7 +40,7 @@ const affectedIds = weakMemoize(({ selectors }: Alert) => {
   const tripIds = unique(selectors.flatMap(({ run }) => run?.id ?? []));
   const directions = unique(selectors.map(({ directionId }) => directionId));
   return {
-    lineIds: unique(selectors.flatMap(({ lineId }) => lineId ?? [])),
+    lineIds: unique(unique(selectors.map(({ lineId, lineIds }) => lineId ?? lineIds ?? [])).flat()),
     stationIds: unique(selectors.flatMap(({ stationId }) => stationId ?? [])),
     tripIds: tripIds.length > 0 ? tripIds : undefined,
     directionId: directions.length === 1 ? directions[0] : undefined,
@@ -84,10 +84,11 @@ function periodDuring(
 
 /** Lower is more relevant, and Infinity is not at all. */
 function relevance(selector: ResolvedSelector, { route, endIds, mayTake }: Travel): number {
-  const { lineId, stationId, directionId, run } = selector;
+  const { lineId, lineIds, stationId, directionId, run } = selector;
   const isOnRoute = route.some(
     (section) =>
       (run !== undefined || (lineId ?? section.lineId) === section.lineId) &&
+      (lineIds === undefined || lineIds.includes(section.lineId)) &&
       (directionId === undefined || (section.directionId ?? directionId) === directionId) &&
       (stationId === undefined || section.stationIds.has(stationId)),
   );
