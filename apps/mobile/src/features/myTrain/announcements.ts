@@ -5,10 +5,22 @@ import type { BannerMessage } from './model/messages';
 /** What the banner shows, until the rider dismisses it. */
 export const useBannerMessages = create(() => ({ messages: [] as BannerMessage[] }));
 
-export function removeBannerMessages(matches: (message: BannerMessage) => boolean): void {
+/** Rewords the matching messages that still show, in silence, and removes those that no longer hold. */
+export function refreshBannerMessages(
+  matches: (message: BannerMessage) => boolean,
+  current: BannerMessage[],
+): void {
   const { messages } = useBannerMessages.getState();
-  if (messages.some(matches))
-    useBannerMessages.setState({ messages: messages.filter((message) => !matches(message)) });
+  if (!messages.some(matches)) return;
+  useBannerMessages.setState({
+    messages: messages.flatMap((message) =>
+      matches(message) ? current.filter(({ topic }) => topic === message.topic) : message,
+    ),
+  });
+}
+
+export function removeBannerMessages(matches: (message: BannerMessage) => boolean): void {
+  refreshBannerMessages(matches, []);
 }
 
 export function clearBannerMessages(): void {

@@ -5,8 +5,18 @@ import type { StationIndex } from '@/api/stations';
 import { recordRides } from '@/features/passport';
 import { myTrainStore, type PinnedLeg } from '@/storage/myTrain';
 import { clockRestored, serverNow } from '@/storage/serverClock';
-import { clearBannerMessages, removeBannerMessages, showBannerMessages } from './announcements';
-import { announcedChangeProblems, legStatusChanges } from './model/changes';
+import {
+  clearBannerMessages,
+  refreshBannerMessages,
+  removeBannerMessages,
+  showBannerMessages,
+} from './announcements';
+import {
+  announcedChangeProblems,
+  currentLegFacts,
+  isChangeProblem,
+  legStatusChanges,
+} from './model/changes';
 import { advanceLeg, currentStop, legStops, type NewLeg } from './model/leg';
 import { CONNECTION_TOPIC, problemMessage, statusMessages } from './model/messages';
 
@@ -77,13 +87,17 @@ export async function updatePinnedLeg(
     const stops = legStops(leg, trip, stationIndex);
     const changes = legStatusChanges(leg.announced, trip, stops);
     const delayStationId = currentStop(stops)?.stationId ?? leg.toStationId;
+    refreshBannerMessages(
+      ({ topic }) => topic.startsWith(id),
+      statusMessages(leg, currentLegFacts(trip, stops), delayStationId, stationIndex),
+    );
     showBannerMessages(statusMessages(leg, changes, delayStationId, stationIndex));
     const updated = { ...leg, announced: { ...leg.announced, ...changes } };
     return legs.map((other) => (other === saved ? updated : other));
   });
 }
 
-/** Announces a change that has become tight or missed. A leg announces its own cancellation. */
+/** Announces a change that has become tight or missed. */
 export function updatePinnedConnection(
   id: string,
   check: TrainConnectionCheckReply,
@@ -94,8 +108,9 @@ export function updatePinnedConnection(
     const before = legs[0].announcedProblems ?? [];
     const announcedProblems = announcedChangeProblems(before, check);
     const message = problemMessage(check, stationIndex, serverNow());
-    if (!message) removeBannerMessages(({ topic }) => topic === CONNECTION_TOPIC);
-    else if (announcedProblems.length > before.length) showBannerMessages([message]);
+    const messages = message && check.problem && isChangeProblem(check.problem) ? [message] : [];
+    refreshBannerMessages(({ topic }) => topic === CONNECTION_TOPIC, messages);
+    if (announcedProblems.length > before.length) showBannerMessages(messages);
     return legs.map((leg) => ({ ...leg, announcedProblems }));
   });
 }
