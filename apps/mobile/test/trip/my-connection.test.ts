@@ -49,3 +49,21 @@ test('a banner that is left open agrees with the train, through a cancellation a
   await control('cancellations', { tripId, cancelled: false });
   await expectNews(missed, 'Your train runs from Larkhaven Union to Wrenfield after all');
 });
+
+test('after a missed change, the train that left is not followed as the rider’s', async () => {
+  const { tripId, onwardTripId } = standIn.examples.connection;
+  const { connection, control, screen, tap } = await pinConnection();
+  await control('delays', { tripId: onwardTripId, minutes: 0 });
+  await control('delays', { tripId, minutes: 7 });
+  const { now } = await standIn.read('/stand-in/examples');
+  const untilOnwardMs = Date.parse(connection.legs[1].scheduledAt) - Date.parse(now);
+  await control('clock', { minutes: Math.ceil(untilOnwardMs / 60_000) + 5 });
+  await control('delays', { tripId: onwardTripId, minutes: 20 });
+
+  await screen.findByRole('button', {
+    name: /^My train, You have probably missed the \S+ from Wrenfield$/,
+  });
+  expect(screen.queryByText(/^Your train is .* late at Vesper Lake/)).toBeNull();
+  await tap('Pin this instead');
+  await screen.findByRole('button', { name: /^My train, Leaves Wrenfield .*Arrives Vesper Lake/ });
+});

@@ -1,3 +1,4 @@
+import type { TrainConnectionCheckReply } from '@rail/shared/schemas/connections';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { trainConnectionCheckResource } from '@/api/connections';
@@ -11,7 +12,11 @@ import { updatePinnedConnection, updatePinnedLeg } from './myTrainActions';
 /** A write that fails is made again at the next refresh. */
 const ignoreError = (): void => {};
 
-function LegPoller({ id, tripId }: Pick<PinnedLeg, 'id' | 'tripId'>): null {
+interface LegPollerProps extends Pick<PinnedLeg, 'id' | 'tripId'> {
+  check?: TrainConnectionCheckReply;
+}
+
+function LegPoller({ id, tripId, check }: LegPollerProps): null {
   const { stationIndex } = useStations();
   const { data, error, dataUpdatedAt, errorUpdatedAt, isFetchedAfterMount } = useQuery(
     tripQuery(tripId),
@@ -21,31 +26,39 @@ function LegPoller({ id, tripId }: Pick<PinnedLeg, 'id' | 'tripId'>): null {
     if (!stationIndex || !isFetchedAfterMount) return;
     const notFound = error instanceof RequestError && error.status === 404;
     const trip = notFound ? 'notFound' : error ? 'unreachable' : data;
-    if (trip) updatePinnedLeg(id, trip, stationIndex).catch(ignoreError);
-  }, [id, data, error, dataUpdatedAt, errorUpdatedAt, isFetchedAfterMount, stationIndex]);
+    if (trip) updatePinnedLeg(id, trip, stationIndex, check).catch(ignoreError);
+  }, [id, data, error, dataUpdatedAt, errorUpdatedAt, isFetchedAfterMount, stationIndex, check]);
   return null;
 }
 
-function ConnectionPoller({ id }: { id: string }): null {
+function ConnectionPoller({
+  id,
+  legs,
+}: {
+  id: string;
+  legs: readonly PinnedLeg[];
+}): ReactElement[] {
   const { stationIndex } = useStations();
   const { data, isFetchedAfterMount } = useQuery(resourceQuery(trainConnectionCheckResource(id)));
   useEffect(() => {
     if (stationIndex && data && isFetchedAfterMount)
       updatePinnedConnection(id, data, stationIndex).catch(ignoreError);
   }, [id, data, isFetchedAfterMount, stationIndex]);
-  return null;
+  // Until the connection has been checked, it is not known which of its trains the rider can be on.
+  if (!isFetchedAfterMount) return [];
+  return legs.map((leg) => <LegPoller key={leg.id} id={leg.id} tripId={leg.tripId} check={data} />);
 }
 
 /** Follows the pinned train whichever screen is open, with or without a subscription. */
 export function MyTrainTasks(): ReactElement {
   const legs = useMyTrainLegs();
   const connectionId = legs[0]?.connectionId;
+  if (connectionId) return <ConnectionPoller key={connectionId} id={connectionId} legs={legs} />;
   return (
     <>
       {legs.map(({ id, tripId }) => (
         <LegPoller key={id} id={id} tripId={tripId} />
       ))}
-      {connectionId && <ConnectionPoller key={connectionId} id={connectionId} />}
     </>
   );
 }

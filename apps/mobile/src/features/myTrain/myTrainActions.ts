@@ -17,7 +17,7 @@ import {
   isChangeProblem,
   legStatusChanges,
 } from './model/changes';
-import { advanceLeg, currentStop, legStops, type NewLeg } from './model/leg';
+import { advanceLeg, currentStop, isLegMissed, legStops, type NewLeg } from './model/leg';
 import { CONNECTION_TOPIC, problemMessage, statusMessages } from './model/messages';
 
 /**
@@ -69,6 +69,7 @@ export async function updatePinnedLeg(
   id: string,
   trip: Parameters<typeof advanceLeg>[1],
   stationIndex: StationIndex,
+  check?: TrainConnectionCheckReply,
 ): Promise<void> {
   await clockRestored;
   await myTrainStore.update(async (legs) => {
@@ -85,11 +86,13 @@ export async function updatePinnedLeg(
     if (typeof trip === 'string') return legs;
 
     const stops = legStops(leg, trip, stationIndex);
-    const changes = legStatusChanges(leg.announced, trip, stops);
+    const missed = isLegMissed(leg, stops, check);
+    const facts = missed ? {} : currentLegFacts(trip, stops);
+    const changes = missed ? {} : legStatusChanges(leg.announced, trip, stops);
     const delayStationId = currentStop(stops)?.stationId ?? leg.toStationId;
     refreshBannerMessages(
       ({ topic }) => topic.startsWith(id),
-      statusMessages(leg, currentLegFacts(trip, stops), delayStationId, stationIndex),
+      statusMessages(leg, facts, delayStationId, stationIndex),
     );
     showBannerMessages(statusMessages(leg, changes, delayStationId, stationIndex));
     const updated = { ...leg, announced: { ...leg.announced, ...changes } };

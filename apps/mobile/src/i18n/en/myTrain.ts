@@ -13,6 +13,7 @@ export const myTrain = {
     change: 'Change at {{station}} to the {{time}}',
     spare: '{{count}} min to spare',
     presumedArrived: 'Due at {{to}} by now',
+    missed: 'You have probably missed the {{time}} from {{from}}',
     noData: 'No current information',
   },
   problem: {

@@ -1,6 +1,6 @@
 import { findSavedStopInTrip } from '@rail/shared/rules/find-stop';
 import { asArrival, isConfirmedDeparted } from '@rail/shared/rules/status';
-import type { Connection } from '@rail/shared/schemas/connections';
+import type { Connection, TrainConnectionCheckReply } from '@rail/shared/schemas/connections';
 import type { StopTimeReply } from '@rail/shared/schemas/departures';
 import type { TripReply, TripStop } from '@rail/shared/schemas/trips';
 import type { StationIndex } from '@/api/stations';
@@ -51,6 +51,18 @@ export function legStatus(trip: TripReply, stops: LegStops): LegStatus {
     track: stops.from && !stops.from.passed ? postedTrack(stops.from) : null,
     delayMin: currentStop(stops)?.delayMin ?? 0,
   };
+}
+
+/** Whether the leg's train has left a station that the broken connection did not reach in time. */
+export function isLegMissed(
+  leg: PinnedLeg,
+  { from }: LegStops,
+  check: TrainConnectionCheckReply | undefined,
+): boolean {
+  if (leg.boarded || !from?.passed || !check?.problem) return false;
+  const { kind, legIndex } = check.problem;
+  const index = check.connection.legs.findIndex(({ tripId }) => tripId === leg.tripId);
+  return kind === 'MissedChange' ? index >= legIndex : kind !== 'TightChange' && index > legIndex;
 }
 
 function legTimes(

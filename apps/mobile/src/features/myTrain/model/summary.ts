@@ -15,7 +15,7 @@ import {
 import { expectedAt, minutesUntil } from '@/lib/staleness';
 import { countdownLabel, formatDayUnlessToday, formatTime } from '@/lib/times';
 import type { PinnedLeg } from '@/storage/myTrain';
-import { currentStop, legStatus, legStops } from './leg';
+import { currentStop, isLegMissed, legStatus, legStops } from './leg';
 
 const t = i18next.getFixedT(null, 'myTrain');
 
@@ -80,6 +80,10 @@ export function myTrainSummary(input: SummaryInput): MyTrainSummary {
   };
   const trip = reply && toLastKnownTrip(reply, freshness);
   const stops = trip && legStops(leg, trip, stationIndex);
+  if (stops?.from && isLegMissed(leg, stops, check)) {
+    const headline = t('card.missed', { ...ends, time: formatTime(expectedAt(stops.from)) });
+    return { headline, disrupted: true, labels: [], lines: [] };
+  }
   const { disruption } = trip && stops ? legStatus(trip, stops) : leg.announced;
   if (disruption)
     return { headline: t(`news.${disruption}`, ends), disrupted: true, labels: [], lines: [] };
