@@ -172,3 +172,40 @@ test('a late arrival is announced and shown as late, though the train leaves the
   });
   expect(labels.map(({ text }) => text)).toEqual(['Late 8 min']);
 });
+
+const cardOf = (reply, freshness, check) =>
+  myTrainSummary({
+    leg,
+    lastLeg: leg,
+    reply,
+    check,
+    stationIndex: sampleStations(),
+    freshness: { ...LIVE, nowMs: msAt(5), ...freshness },
+  });
+
+test('the card warns of leaving early, and of strong hints at the rider’s own stops', () => {
+  const hints = [
+    { kind: 'MaySkip', stationId: 'B', seq: 2, confidence: 0.2 },
+    { kind: 'MaySkip', stationId: 'C', seq: 3, confidence: 0.9 },
+    { kind: 'MaySkip', stationId: 'D', seq: 4, confidence: 0.9 },
+  ];
+  const changes = { B: { mayLeaveEarly: true }, D: { mayLeaveEarly: true, flagStop: true } };
+  const warnings = (passed) =>
+    cardOf(sampleTrip({ passed, hints, changes })).warnings.map(({ text }) => text);
+  expect(warnings(1)).toEqual(['May leave early', 'May skip Damson – Unconfirmed']);
+  expect(warnings(2)).toEqual(['Flag stop', 'May skip Damson – Unconfirmed']);
+});
+
+test('offline, a departure whose time has passed is not said to be still to come', () => {
+  const offline = { outdated: true, feed: 'Timetable', updatedAt: at(5), nowMs: msAt(20) };
+  expect(cardOf(sampleTrip(), offline).headline).toBe('Expected to have left Birch 08:10');
+});
+
+test('a train is missed once it has left beyond a break, but not after a tight change', () => {
+  const connection = { legs: [{ tripId: 'earlier' }, { tripId: 'run' }], changes: [] };
+  const headline = (passed, kind, legIndex) =>
+    cardOf(sampleTrip({ passed }), {}, { connection, problem: { kind, legIndex } }).headline;
+  expect(headline(2, 'Cancelled', 0)).toBe('You have probably missed the 08:10 from Birch');
+  expect(headline(1, 'Cancelled', 0)).toBe('Leaves Birch 08:10');
+  expect(headline(2, 'TightChange', 1)).toBe('Next stop: Cedar · 08:20');
+});

@@ -12,6 +12,7 @@ export const myTrain = {
     arrivesLastKnown: 'Arrives {{station}} {{time}}, as last known',
     change: 'Change at {{station}} to the {{time}}',
     spare: '{{count}} min to spare',
+    presumedLeft: 'Expected to have left {{station}} {{time}}',
     presumedArrived: 'Due at {{to}} by now',
     missed: 'You have probably missed the {{time}} from {{from}}',
     noData: 'No current information',

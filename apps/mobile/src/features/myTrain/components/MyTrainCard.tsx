@@ -45,7 +45,14 @@ function PinnedCard({ legs, lastLeg, stationIndex }: PinnedCardProps): ReactElem
   const { mutate, isError } = useMutation({ mutationFn: unpinMyTrain });
 
   const { reply } = resource;
-  const { headline, countdown, disrupted, labels, lines } = myTrainSummary({
+  const {
+    headline,
+    countdown,
+    disrupted,
+    labels,
+    warnings = [],
+    lines,
+  } = myTrainSummary({
     leg,
     lastLeg,
     reply,
@@ -64,6 +71,7 @@ function PinnedCard({ legs, lastLeg, stationIndex }: PinnedCardProps): ReactElem
             countdown?.spoken,
             ...labels.map(({ spoken }) => spoken),
             ...lines,
+            ...warnings.map(({ spoken }) => spoken),
           )}
           onPress={() => openMyTrain(legs.slice(legs.indexOf(leg)))}
           style={styles.summary}
@@ -82,6 +90,7 @@ function PinnedCard({ legs, lastLeg, stationIndex }: PinnedCardProps): ReactElem
               {line}
             </Text>
           ))}
+          {warnings.length > 0 && <BadgeRow labels={warnings} style={styles.warnings} />}
         </PressableScale>
         <IconButton icon="close" label={t('unpin')} onPress={() => mutate()} style={styles.unpin} />
       </View>
@@ -127,5 +136,6 @@ const styles = StyleSheet.create({
   header: { justifyContent: 'space-between', paddingRight: space.xxl },
   summary: { paddingHorizontal: space.lg, paddingVertical: 10 },
   badges: { flexShrink: 1 },
+  warnings: { paddingTop: space.xs },
   notice: { paddingHorizontal: space.sm, paddingBottom: space.sm },
 });

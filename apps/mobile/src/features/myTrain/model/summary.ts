@@ -1,13 +1,16 @@
+import { isStrongHint } from '@rail/shared/rules/hints';
 import { toLastKnownTrip } from '@rail/shared/rules/last-known';
 import type { TrainConnectionCheckReply } from '@rail/shared/schemas/connections';
 import type { TripReply } from '@rail/shared/schemas/trips';
 import i18next from 'i18next';
 import type { StationIndex } from '@/api/stations';
+import { hintLabel } from '@/components/rail/trainLabels';
 import { nextStopOf, trainProgressText } from '@/components/rail/trainProgress';
 import type { DataFreshness } from '@/components/rail/useDataFreshness';
 import {
   joinWithDots,
   lastKnownLabel,
+  serviceNotes,
   statusLabel,
   trackLabel,
   type BadgeLabel,
@@ -15,7 +18,7 @@ import {
 import { expectedAt, minutesUntil } from '@/lib/staleness';
 import { countdownLabel, formatDayUnlessToday, formatTime } from '@/lib/times';
 import type { PinnedLeg } from '@/storage/myTrain';
-import { currentStop, isLegMissed, legStatus, legStops } from './leg';
+import { currentStop, isLegMissed, legStatus, legStops, type LegStops } from './leg';
 
 const t = i18next.getFixedT(null, 'myTrain');
 
@@ -35,6 +38,8 @@ interface MyTrainSummary {
   /** The train does not take the rider where they are going. */
   disrupted?: boolean;
   labels: BadgeLabel[];
+  /** What could make the rider miss the train, or their stop. */
+  warnings?: BadgeLabel[];
   /** The next change, and the arrival. */
   lines: string[];
 }
@@ -71,6 +76,32 @@ function arrivalLines(
   ];
 }
 
+function warningLabels(
+  { leg, check, stationIndex }: SummaryInput,
+  trip: TripReply,
+  { from, to }: LegStops,
+): BadgeLabel[] {
+  const ahead = [from, to].filter((stop) => stop?.passed === false);
+  const ownHints = trip.hints.filter(
+    (hint) =>
+      hint.kind === 'MaySkip' && isStrongHint(hint) && ahead.some((stop) => stop?.seq === hint.seq),
+  );
+  const legs = check?.connection.legs ?? [];
+  const onwardHints = legs
+    .slice(legs.findIndex(({ tripId }) => tripId === leg.tripId) + 1)
+    .flatMap(({ hints }) => hints);
+  const labels = [
+    ...serviceNotes({
+      mode: trip.mode,
+      mayLeaveEarly: ahead.includes(from) && from?.mayLeaveEarly,
+      flagStop: ahead[0]?.flagStop,
+    }),
+    ...[...ownHints, ...onwardHints].map((hint) => hintLabel(hint, stationIndex)),
+  ];
+  // Both trains of a change may have a hint at its station.
+  return [...new Map(labels.map((label) => [label.text, label])).values()];
+}
+
 /** The text of the "My train" card. */
 export function myTrainSummary(input: SummaryInput): MyTrainSummary {
   const { leg, lastLeg, reply, check, freshness, stationIndex } = input;
@@ -98,13 +129,15 @@ export function myTrainSummary(input: SummaryInput): MyTrainSummary {
 
   const waiting = stop === stops.from;
   const at = waiting ? expectedAt(stop) : (nextStopOf(trip) ?? stop).arrivesAt;
+  const departure =
+    freshness.outdated && Date.parse(at) < freshness.nowMs ? 'presumedLeft' : 'leaves';
   // Past a change that cannot be made, the planned arrival is no longer true.
   const broken = check?.problem && check.problem.kind !== 'TightChange';
   return {
     headline: waiting
       ? joinWithDots(
           formatDayUnlessToday(at, freshness.nowMs),
-          t('card.leaves', { station: ends.from, time: formatTime(at) }),
+          t(`card.${departure}`, { station: ends.from, time: formatTime(at) }),
         )
       : joinWithDots(trainProgressText(trip, freshness, stationIndex), formatTime(at)),
     countdown: waiting ? countdownLabel(minutesUntil(at, freshness, freshness.nowMs)) : null,
@@ -113,6 +146,7 @@ export function myTrainSummary(input: SummaryInput): MyTrainSummary {
       waiting ? trackLabel(stop) : null,
       lastKnownLabel(stop, freshness),
     ].filter((label) => label !== null),
+    warnings: warningLabels(input, trip, stops),
     lines: broken
       ? leg === lastLeg
         ? []
