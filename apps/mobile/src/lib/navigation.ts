@@ -22,6 +22,12 @@ export function openStationPicker(end: 'from' | 'to'): void {
   router.push({ pathname: '/stations', params: { end } });
 }
 
+/** Closes any page that covers the tabs, and shows the Passport. */
+export function openPassport(): void {
+  if (router.canDismiss()) router.dismissTo('/passport');
+  else router.navigate('/passport');
+}
+
 // `navigate`, so that a double tap opens one screen.
 
 export function openConnection(id: string): void {

@@ -45,9 +45,7 @@ test('when another train takes its place, the rider is asked whether the first r
   await board();
   const { screen, tap } = await openTripDetail(standIn, standIn.examples.maySkip);
   await tap('Pin');
-  await screen.findByText(/^Your unfinished ride is in your Passport/);
-  await tap('Back');
-  await tap('Passport', 'tab');
+  await tap(/^Your unfinished ride is in your Passport/);
   await screen.findByText(
     new RegExp(`^Did you ride from .* to ${standIn.examples.enRoute.stationName}`),
   );

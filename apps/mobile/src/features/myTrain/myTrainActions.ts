@@ -18,7 +18,7 @@ import {
   legStatusChanges,
 } from './model/changes';
 import { advanceLeg, currentStop, isLegMissed, legStops, type NewLeg } from './model/leg';
-import { CONNECTION_TOPIC, problemMessage, statusMessages } from './model/messages';
+import { CONNECTION_TOPIC, problemMessage, RIDE_TOPIC, statusMessages } from './model/messages';
 
 /**
  * A leg on a train that is already pinned keeps its ride. A boarded leg that is dropped goes to the
@@ -39,7 +39,7 @@ function replaceLegs(
     clearBannerMessages();
     if (dropped.length > 0)
       showBannerMessages([
-        { topic: 'ride', tone: 'neutral', title: i18next.t('myTrain:news.rideKept') },
+        { topic: RIDE_TOPIC, tone: 'neutral', title: i18next.t('myTrain:news.rideKept') },
       ]);
     return legs;
   });

@@ -5,10 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/Button';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
+import { openPassport } from '@/lib/navigation';
 import { useMyTrainLegs } from '@/storage/myTrain';
 import { useThemeColors, type Tone } from '@/theme/colors';
 import { MAX_CONTENT_WIDTH, space } from '@/theme/scales';
 import { clearBannerMessages, useBannerMessages } from '../announcements';
+import { RIDE_TOPIC } from '../model/messages';
 import { openMyTrain } from '../openMyTrain';
 
 const TONES_BY_URGENCY: Tone[] = ['danger', 'warning', 'accent'];
@@ -26,7 +28,8 @@ export function MyTrainBanner(): ReactElement | null {
   const { ink, fill } = tones[urgent ?? 'neutral'];
   const open = (): void => {
     clearBannerMessages();
-    openMyTrain(legs);
+    if (messages.every(({ topic }) => topic === RIDE_TOPIC)) openPassport();
+    else openMyTrain(legs);
   };
   return (
     <View

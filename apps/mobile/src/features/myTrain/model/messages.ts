@@ -18,6 +18,7 @@ export interface BannerMessage {
 }
 
 export const CONNECTION_TOPIC = 'connection';
+export const RIDE_TOPIC = 'ride';
 
 /** `delayStationId` is the station at which the delay applies. */
 export function statusMessages(
