@@ -1,5 +1,5 @@
 import { withStandIn } from '../departures/standIn';
-import { openApp } from '../phone';
+import { openApp, setOnline } from '../phone';
 
 const standIn = withStandIn();
 
@@ -45,6 +45,15 @@ test('a strong hint on the rider’s To names the next train in no doubt, and wh
   await tap(new RegExp(`^The ${nextTime} is a safer choice`));
   await screen.findByLabelText(new RegExp(`Train ${next.tripNumber}$`));
   expect(screen.queryByText(/is a safer choice/)).toBeNull();
+});
+
+test('the evidence sheet says when it is no longer refreshed', async () => {
+  const { screen, tap, waitFor } = await openHintedTrain();
+  await tap(new RegExp(`^May skip ${standIn.examples.maySkip.stationName}`));
+  setOnline(false);
+  await screen.findByText(/^This is as last known/);
+  setOnline(true);
+  await waitFor(() => expect(screen.queryByText(/^This is as last known/)).toBeNull());
 });
 
 test('the evidence sheet lists both kinds of evidence and the score, until the skip is announced', async () => {

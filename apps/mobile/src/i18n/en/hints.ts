@@ -23,6 +23,7 @@ export const hints = {
   evidence: {
     title: { MaySkip: 'May skip {{station}}', MayAdd: 'May also stop at {{station}}' },
     several: 'Possible stop changes',
+    outdated: 'This is as last known. Later trains may have changed the chance.',
     chance: 'About {{percent, number}}% likely',
     score: 'Hints like this were right {{right, number}} of {{total, number}} times here.',
     noScore: 'This is a first estimate. Too few hints like this have been checked here yet.',

@@ -112,12 +112,18 @@ function Evidence({ hint, station }: { hint: StopChangeHint; station: string }):
 
 interface EvidenceSheetProps {
   hints: StopChangeHint[];
+  outdated: boolean;
   stationIndex: StationIndex;
   onClose: () => void;
 }
 
 /** The trains and runs behind one or more hints, so that the rider can judge them. */
-export function EvidenceSheet({ hints, stationIndex, onClose }: EvidenceSheetProps): ReactElement {
+export function EvidenceSheet({
+  hints,
+  outdated,
+  stationIndex,
+  onClose,
+}: EvidenceSheetProps): ReactElement {
   const { t } = useTranslation('hints');
   const titles = hints.map(({ kind, stationId }) =>
     t(`evidence.title.${kind}`, { station: stationIndex.stationName(stationId) }),
@@ -125,6 +131,7 @@ export function EvidenceSheet({ hints, stationIndex, onClose }: EvidenceSheetPro
   const several = hints.length > 1;
   return (
     <Sheet title={several ? t('evidence.several') : titles[0]!} onClose={onClose}>
+      {outdated && <Notice tone="warning" icon="time" text={t('evidence.outdated')} />}
       {hints.map((hint, index) => (
         <Fragment key={titles[index]}>
           {several && (

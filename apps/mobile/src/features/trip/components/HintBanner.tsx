@@ -19,11 +19,16 @@ const hintKey = ({ kind, stationId }: StopChangeHint): string => `${kind} ${stat
 interface HintBannerProps {
   /** The one that matters most to the rider comes first. */
   hints: StopChangeHint[];
+  outdated: boolean;
   stationIndex: StationIndex;
 }
 
 /** Shows the strong hints at once, however far down the list their stops are. */
-export function HintBanner({ hints, stationIndex }: HintBannerProps): ReactElement | null {
+export function HintBanner({
+  hints,
+  outdated,
+  stationIndex,
+}: HintBannerProps): ReactElement | null {
   const { t } = useTranslation('hints');
   const { ink, fill } = useThemeColors().tones.hint;
   const [openKeys, setOpenKeys] = useState<string[]>([]);
@@ -55,7 +60,12 @@ export function HintBanner({ hints, stationIndex }: HintBannerProps): ReactEleme
         </PressableScale>
       )}
       {opened.length > 0 && (
-        <EvidenceSheet hints={opened} stationIndex={stationIndex} onClose={() => setOpenKeys([])} />
+        <EvidenceSheet
+          hints={opened}
+          outdated={outdated}
+          stationIndex={stationIndex}
+          onClose={() => setOpenKeys([])}
+        />
       )}
     </>
   );

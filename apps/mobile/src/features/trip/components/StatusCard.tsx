@@ -77,7 +77,11 @@ export function StatusCard({ detail, stationIndex, freshness }: StatusCardProps)
             .join('\n')}
         </Text>
       </View>
-      <HintBanner hints={detail.hints} stationIndex={stationIndex} />
+      <HintBanner
+        hints={detail.hints}
+        outdated={detail.hintsOutdated}
+        stationIndex={stationIndex}
+      />
       {ride && <AlternativeTrain ride={ride} stationIndex={stationIndex} nowMs={freshness.nowMs} />}
     </Card>
   );

@@ -99,6 +99,7 @@ export const Timeline = memo(function Timeline({
       {evidence && (
         <EvidenceSheet
           hints={[evidence]}
+          outdated={detail.hintsOutdated}
           stationIndex={stationIndex}
           onClose={() => setOpened(undefined)}
         />

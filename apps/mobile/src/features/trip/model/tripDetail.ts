@@ -1,3 +1,4 @@
+import { isOutage } from '@rail/shared/rules/freshness';
 import { toLastKnownTrip } from '@rail/shared/rules/last-known';
 import type { ServiceAlert } from '@rail/shared/schemas/alerts';
 import type { StopChangeHint } from '@rail/shared/schemas/history';
@@ -32,6 +33,8 @@ export interface TripDetail {
   focus: TripStop;
   /** Those about the rider's own stations come first. */
   hints: StopChangeHint[];
+  /** The hints' evidence may lack the latest trains: the reply is old, or the feed is down. */
+  hintsOutdated: boolean;
   entries: TimelineEntry[];
   /** The entry at which the timeline opens. */
   initialIndex: number;
@@ -140,6 +143,7 @@ export function tripDetailOf(
     possibleAlighting,
     focus,
     hints,
+    hintsOutdated: staleness.outdated || isOutage(staleness),
     entries,
     initialIndex,
   };
