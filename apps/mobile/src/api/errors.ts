@@ -30,3 +30,7 @@ export function errorText(error: unknown): string {
 export function serverErrorCodeOf(error: unknown): string | undefined {
   return error instanceof RequestError && error.kind === 'refused' ? error.reason?.code : undefined;
 }
+
+export function isNotFound(error: unknown): boolean {
+  return error instanceof RequestError && error.status === 404;
+}

@@ -2,7 +2,7 @@ import type { TrainConnectionCheckReply } from '@rail/shared/schemas/connections
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { trainConnectionCheckResource } from '@/api/connections';
-import { RequestError } from '@/api/errors';
+import { isNotFound } from '@/api/errors';
 import { resourceQuery } from '@/api/resource';
 import { useStations } from '@/api/stations';
 import { tripQuery } from '@/api/trips';
@@ -24,8 +24,7 @@ function LegPoller({ id, tripId, check }: LegPollerProps): null {
   useEffect(() => {
     // A reply from before the pin could be older than what the rider saw when pinning.
     if (!stationIndex || !isFetchedAfterMount) return;
-    const notFound = error instanceof RequestError && error.status === 404;
-    const trip = notFound ? 'notFound' : error ? 'unreachable' : data;
+    const trip = isNotFound(error) ? 'notFound' : error ? 'unreachable' : data;
     if (trip) updatePinnedLeg(id, trip, stationIndex, check).catch(ignoreError);
   }, [id, data, error, dataUpdatedAt, errorUpdatedAt, isFetchedAfterMount, stationIndex, check]);
   return null;

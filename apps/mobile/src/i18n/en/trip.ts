@@ -2,7 +2,12 @@ export const trip = {
   title: 'To {{destination}}',
   untitled: 'Train',
   loading: 'Loading the train',
-  failed: 'No train to show',
+  failed: 'This train could not be loaded',
+  missing: {
+    title: 'No train to show',
+    text: 'This train is not in the current timetable.',
+    action: 'See departures',
+  },
   card: {
     from: 'From {{station}}',
     to: 'Arrival at {{station}}',

@@ -1,9 +1,11 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoadError } from '@/components/ui/QueryFallback';
 import { Page } from '@/components/ui/Page';
-import { Spinner } from '@/components/ui/EmptyState';
+import { EmptyState, Spinner } from '@/components/ui/EmptyState';
+import { Button } from '@/components/ui/Button';
+import { isNotFound } from '@/api/errors';
 import { useStations } from '@/api/stations';
 import { refetchActiveResources } from '@/api/resource';
 import { TripDetailView } from '../components/TripDetailView';
@@ -33,7 +35,11 @@ export function TripDetailScreen(): ReactElement {
   const failure = error ?? stationsError;
   return (
     <Page title={t('untitled')}>
-      {failure || (reply && !detail) ? (
+      {isNotFound(error) || (reply && !detail) ? (
+        <EmptyState icon="train" title={t('missing.title')} text={t('missing.text')}>
+          <Button kind="tinted" label={t('missing.action')} onPress={() => router.dismissTo('/')} />
+        </EmptyState>
+      ) : failure ? (
         <LoadError title={t('failed')} error={failure} onRetry={refetchActiveResources} />
       ) : (
         <Spinner label={t('loading')} />
