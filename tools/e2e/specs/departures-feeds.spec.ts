@@ -44,6 +44,12 @@ test('Grand Central’s board shows the Metro-North recording, and opens a train
   await expect(stops.nth(1)).toContainText('Harlem-125 St');
   await expect(stops.filter({ hasText: 'Highbridge Yard' })).toHaveCount(0);
   await auditScreen(page, 'grand-central-trip');
+
+  // New Canaan has connections all Sunday, and no direct train until Monday.
+  await page.getByRole('button', { name: 'Back' }).click();
+  await chooseStation(page, 'To', 'New Canaan');
+  const direct = page.getByRole('heading', { name: 'Direct trains after that' }).locator('..');
+  await expect(direct.getByRole('button').first()).toHaveAccessibleName(/^Mon 22 Jun, 07:04/);
 });
 
 test.describe('on a phone in the US, in the dark', () => {

@@ -155,6 +155,7 @@ export const departures = {
     next: 'Next train',
     nextLastKnown: 'Next train, as last known',
     later: 'Later',
+    laterDirect: 'Direct trains after that',
     past: 'Expected to have left',
     quiet: 'No trains in the next 90 minutes.',
     quietDirect: 'No direct train in the next 90 minutes.',

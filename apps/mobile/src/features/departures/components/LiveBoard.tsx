@@ -53,10 +53,8 @@ interface LiveBoardProps extends SelectedStations {
 export function LiveBoard({ afterNextTrain, ...stations }: LiveBoardProps): ReactElement {
   const { t } = useTranslation('departures');
   const { stationIndex, from, to } = stations;
-  const { board, rows, alerts, mayAlsoStop, freshness, directOnly, error } = useLiveBoard(
-    from.id,
-    to?.id,
-  );
+  const { board, rows, alerts, mayAlsoStop, freshness, directOnly, laterDirect, error } =
+    useLiveBoard(from.id, to?.id);
   useTrackAnnouncements(rows);
   if (!board)
     return (
@@ -94,9 +92,10 @@ export function LiveBoard({ afterNextTrain, ...stations }: LiveBoardProps): Reac
       <TrainGroup
         {...group}
         title={t('board.later')}
-        rows={board.later}
+        rows={board.later.filter((row) => !laterDirect.includes(row))}
         below={board.soon.length > 0}
       />
+      <TrainGroup {...group} title={t('board.laterDirect')} rows={laterDirect} below />
       {to && first && (
         <Button
           compact

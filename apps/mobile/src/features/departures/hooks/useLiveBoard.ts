@@ -14,7 +14,7 @@ import {
   TIMETABLE_STALENESS,
   type BoardRow,
 } from '../model/rows';
-import { isBeyondSearch, searchOf } from '../model/search';
+import { directRowsBeyondSearch, isBeyondSearch, searchOf } from '../model/search';
 import { preloadScreens } from '../preloadScreens';
 import { useSavedTripTimetable } from '../store/savedPlans';
 
@@ -31,6 +31,8 @@ export interface LiveBoardModel {
   freshness: DataFreshness;
   /** There is a To, but it is not known whether a change would be quicker. */
   directOnly: boolean;
+  /** Those of the board's later rows that lie beyond the connections found. */
+  laterDirect: BoardRow[];
   error: Error | null;
 }
 
@@ -70,8 +72,9 @@ export function useLiveBoard(fromId: string, toId: string | undefined): LiveBoar
   const unsearched = toId !== undefined && !search.reply && plannedRows.length === 0;
   const searching = unsearched && !search.error && !freshness.outdated;
   const ready = hasReply ? !searching : rows.length > 0;
+  const board = ready ? groupBoard(rows, nowMs, reply?.departures.at(-1)?.scheduledAt) : undefined;
   return {
-    board: ready ? groupBoard(rows, nowMs, reply?.departures.at(-1)?.scheduledAt) : undefined,
+    board,
     rows,
     alerts: reply?.alerts.map((alert) => toLastKnownAlert(alert, freshness)) ?? [],
     mayAlsoStop: (reply?.mayAlsoStop ?? []).filter(
@@ -80,6 +83,7 @@ export function useLiveBoard(fromId: string, toId: string | undefined): LiveBoar
     ),
     freshness,
     directOnly: unsearched,
+    laterDirect: board && lastSearch ? directRowsBeyondSearch(board.later, lastSearch) : [],
     error,
   };
 }

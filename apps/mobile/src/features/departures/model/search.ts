@@ -29,6 +29,17 @@ const leavesMs = (row: BoardRow): number =>
 const arrivesMs = (row: BoardRow): number => Date.parse(row.arrivesAt!);
 
 /**
+ * The direct trains that are listed beyond the search, on a route that also has connections.
+ * There may be connections between them that the list does not have.
+ */
+export function directRowsBeyondSearch(rows: BoardRow[], search: Search): BoardRow[] {
+  if (!search.rows.some(({ connection }) => connection)) return [];
+  return rows
+    .slice(rows.findLastIndex(({ connection }) => connection) + 1)
+    .filter((row) => isBeyondSearch(row, search));
+}
+
+/**
  * Whether the search stopped short of a planned row. One that it covered and did not list is
  * cancelled, broken by a delay or beaten, and must not be offered.
  */
