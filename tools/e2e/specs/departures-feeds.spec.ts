@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { encodeFeed } from '@rail/api/operators/gtfs/realtime-messages';
 import { launchServer, WEB_DIR } from '@rail/stand-in/test/launch';
 import { test as plainTest } from '@playwright/test';
+import { subscribe } from '../account-helpers';
 import { chooseStation, openBoard, departureRow } from '../board-helpers';
 import { expect, auditScreen } from '../fixtures';
 
@@ -77,6 +78,12 @@ test.describe('on a phone in the US, in the dark', () => {
     await expect(page.getByRole('heading', { name: 'Later' })).toBeVisible();
     await expect(page.getByText(/^Updated/)).toHaveCount(0);
     await auditScreen(page, 'westfield-offline');
+
+    // With no live feed, the radar does not say that the timetable's trains are running.
+    await context.setOffline(false);
+    await page.goto(`${url}/radar`);
+    await subscribe(page);
+    await expect(page.getByText(/^\d+ trains scheduled$/)).toBeVisible();
   });
 
   test('Grand Central to Waterbury has its own and tomorrow’s alerts, and Stamford’s timetable runs into the night', async ({

@@ -27,6 +27,8 @@ export const maps = {
     failed: 'Trains could not be loaded',
     count_one: '{{count}} train running',
     count_other: '{{count}} trains running',
+    scheduledCount_one: '{{count}} train scheduled',
+    scheduledCount_other: '{{count}} trains scheduled',
     to: 'To {{destination}}',
     nextStop: 'Next: {{station}} {{time}}',
     unlocated_one: '{{count}} train is due to be running, but its position is unknown.',

@@ -62,7 +62,11 @@ export function RadarView({ radar, listFirst, onOpen }: RadarViewProps): ReactEl
           onSelect={setSelected}
         />
         {entries.length > 0 && (
-          <Text preset="bodyStrong">{t('radar.count', { count: entries.length })}</Text>
+          <Text preset="bodyStrong">
+            {t(freshness.feed === 'Timetable' ? 'radar.scheduledCount' : 'radar.count', {
+              count: entries.length,
+            })}
+          </Text>
         )}
       </View>
       <FreshnessLine freshness={freshness} demo={stationIndex.operator.demo} />
