@@ -1,4 +1,5 @@
 import { cachedReplyFreshness } from '@rail/shared/rules/freshness';
+import { lastKnownTimeToShow } from '@rail/shared/rules/last-known';
 import type { Freshness, StopTimeReply } from '@rail/shared/schemas/departures';
 
 /** A refresh every 30 s that takes its full timeout still comes sooner than this. */
@@ -26,6 +27,21 @@ export function stalenessOf(reply: Freshness, fetchInfo: FetchInfo, nowMs: numbe
 /** The estimate, or the timetable's time where there is none. */
 export function expectedAt(stopTime: StopTimeReply): string {
   return stopTime.estimatedAt ?? stopTime.scheduledAt;
+}
+
+/** The stop's time `at` has gone by, and no current report says that the train is still to come. */
+export function isPresumedPast(
+  stop: StopTimeReply,
+  at: string,
+  staleness: Staleness,
+  nowMs: number,
+): boolean {
+  if (Date.parse(at) >= nowMs) return false;
+  return (
+    staleness.outdated ||
+    stop.basis === 'Timetable' ||
+    Boolean(lastKnownTimeToShow(stop, staleness))
+  );
 }
 
 /** Whole minutes to `at`, or null when no countdown can be vouched for. */

@@ -8,6 +8,8 @@ import {
   tripLeg,
 } from '@/features/myTrain/model/leg';
 import { myTrainSummary } from '@/features/myTrain/model/summary';
+import { statusSummary } from '@/features/trip/model/statusSummary';
+import { tripDetailOf } from '@/features/trip/model/tripDetail';
 import { at, LIVE, msAt } from '../departures/samples';
 import { cancelledTrip, lateIntoWait, sampleStations, sampleTrip, SKIPPED } from './helpers';
 
@@ -208,4 +210,33 @@ test('a train is missed once it has left beyond a break, but not after a tight c
   expect(headline(2, 'Cancelled', 0)).toBe('You have probably missed the 08:10 from Birch');
   expect(headline(1, 'Cancelled', 0)).toBe('Leaves Birch 08:10');
   expect(headline(2, 'TightChange', 1)).toBe('Next stop: Cedar · 08:20');
+});
+
+test.each([
+  ['the feed is down', { outdated: false, feed: 'Timetable', updatedAt: at(1) }],
+  ['a live feed has dropped the train', LIVE],
+])('when %s, the card and the detail agree that a last estimate has gone by', (_, staleness) => {
+  const lastKnown = { basis: 'LastKnown', lastKnownAt: at(1) };
+  const reply = sampleTrip({ late: 10, changes: { B: lastKnown, C: lastKnown, D: lastKnown } });
+  const freshness = { ...staleness, nowMs: msAt(25) };
+  expect(cardOf(reply, freshness)).toMatchObject({
+    headline: 'Expected to have left Birch 08:20',
+    countdown: null,
+  });
+  const detail = tripDetailOf(reply, { stationId: 'B', toId: 'D' }, staleness);
+  const { countsDown, labels } = statusSummary(detail, sampleStations(), freshness);
+  expect(countsDown).toBe(false);
+  expect(labels.map(({ text }) => text)).toEqual([
+    'Late 10 min',
+    'Last known 08:01',
+    'Expected to have left',
+  ]);
+  expect(cardOf(reply, { ...staleness, nowMs: msAt(45) }).headline).toBe('Due at Damson by now');
+});
+
+test('a train that a live feed still reports is to come, although its time has passed', () => {
+  expect(cardOf(sampleTrip(), { nowMs: msAt(11) })).toMatchObject({
+    headline: 'Leaves Birch 08:10',
+    countdown: { text: 'Now' },
+  });
 });

@@ -16,6 +16,7 @@ export const trip = {
     at: 'At {{station}}',
     around: 'Reaches {{station}} at about',
     arrived: 'Arrived',
+    expectedLeft: 'Expected to have left',
     expectedArrived: 'Expected to have arrived',
     scheduledArrived: 'Scheduled to have arrived',
   },

@@ -15,7 +15,7 @@ import {
   trackLabel,
   type BadgeLabel,
 } from '@/lib/labels';
-import { expectedAt, minutesUntil } from '@/lib/staleness';
+import { expectedAt, isPresumedPast, minutesUntil } from '@/lib/staleness';
 import { countdownLabel, formatDayUnlessToday, formatTime } from '@/lib/times';
 import type { PinnedLeg } from '@/storage/myTrain';
 import { currentStop, isLegMissed, legStatus, legStops, type LegStops } from './leg';
@@ -124,23 +124,33 @@ export function myTrainSummary(input: SummaryInput): MyTrainSummary {
     const lines = [t('card.noData'), ...arrivalLines(lastLeg, 'arrivesLastKnown', stationIndex)];
     return { headline: t('route', ends), labels: [], lines };
   }
-  if (stop.passed)
-    return { headline: t('card.presumedArrived', ends), labels: [], lines: changeLines(input) };
+  const { to } = stops;
+  if (stop.passed || (to && isPresumedPast(to, to.arrivesAt, freshness, freshness.nowMs)))
+    return {
+      headline: t('card.presumedArrived', ends),
+      labels: [lastKnownLabel(stop, freshness) ?? []].flat(),
+      lines: changeLines(input),
+    };
 
   const waiting = stop === stops.from;
   const at = waiting ? expectedAt(stop) : (nextStopOf(trip) ?? stop).arrivesAt;
-  const departure =
-    freshness.outdated && Date.parse(at) < freshness.nowMs ? 'presumedLeft' : 'leaves';
+  const presumedLeft = isPresumedPast(stop, at, freshness, freshness.nowMs);
   // Past a change that cannot be made, the planned arrival is no longer true.
   const broken = check?.problem && check.problem.kind !== 'TightChange';
   return {
     headline: waiting
       ? joinWithDots(
           formatDayUnlessToday(at, freshness.nowMs),
-          t(`card.${departure}`, { station: ends.from, time: formatTime(at) }),
+          t(presumedLeft ? 'card.presumedLeft' : 'card.leaves', {
+            station: ends.from,
+            time: formatTime(at),
+          }),
         )
       : joinWithDots(trainProgressText(trip, freshness, stationIndex), formatTime(at)),
-    countdown: waiting ? countdownLabel(minutesUntil(at, freshness, freshness.nowMs)) : null,
+    countdown:
+      waiting && !presumedLeft
+        ? countdownLabel(minutesUntil(at, freshness, freshness.nowMs))
+        : null,
     labels: [
       statusLabel(stop, freshness),
       waiting ? trackLabel(stop) : null,

@@ -13,7 +13,7 @@ import {
   trackLabel,
   type BadgeLabel,
 } from '@/lib/labels';
-import { expectedAt } from '@/lib/staleness';
+import { expectedAt, isPresumedPast } from '@/lib/staleness';
 import { formatTimeAtStation } from '@/lib/times';
 import type { TripDetail } from './tripDetail';
 
@@ -70,18 +70,23 @@ function headlineOf(
   }
   const arriving = focus === alighting || !focus.pickUp;
   const role = arriving ? 'to' : focus === boarding ? 'from' : 'at';
+  const at = arriving ? focus.arrivesAt : expectedAt(focus);
+  const awaited = focus.status !== 'Cancelled' && !focus.passed;
+  const presumedPast = awaited && isPresumedPast(focus, at, freshness, freshness.nowMs);
   return {
     place: t(`card.${role}`, { station: stationIndex.stationName(focus.stationId) }),
-    at: arriving ? focus.arrivesAt : expectedAt(focus),
+    at,
     departure: !arriving,
-    countsDown:
-      focus.status !== 'Cancelled' && !focus.passed && !(focus === boarding && focus.endsHere),
+    countsDown: awaited && !presumedPast && !(focus === boarding && focus.endsHere),
     labels: [
       arriving && focus.status === 'Departed'
         ? arrivedLabel(focus)
         : statusLabel(focus === alighting ? asArrival(focus) : focus, freshness),
       trackLabel(focus),
       lastKnownLabel(focus, freshness),
+      presumedPast
+        ? plainBadgeLabel(t(arriving ? 'card.expectedArrived' : 'card.expectedLeft'), 'neutral')
+        : null,
       ...(focus.passed
         ? []
         : serviceNotes({
