@@ -102,7 +102,7 @@ test.describe('on a phone in the US, in the dark', () => {
     await expect(nextTrain(page)).toContainText(/Tomorrow.*Change at Bridgeport/);
     await auditScreen(page, 'waterbury');
     await page.getByRole('button', { name: /^2 service alerts/ }).click();
-    await expect(page.getByRole('article')).toHaveText([/New Rochelle/, /Sunday schedule/]);
+    await expect(page.getByRole('article')).toHaveText([/Sunday schedule/, /New Rochelle/]);
     await page.getByRole('button', { name: 'Close', exact: true }).click();
     await page.getByRole('button', { name: 'Alerts', exact: true }).click();
     await expect(page.getByRole('article')).toHaveText([

@@ -163,6 +163,10 @@ describeWithRealData('Metro-North’s recording', () => {
     expect(headlines('2026-07-21T12:00Z', 'Grand Central', 'Waterbury')).toEqual([
       'Buses replace trains',
     ]);
+    expect(headlines('2026-07-03T03:28Z', 'Grand Central', 'Waterbury')).toEqual([
+      'The Hudson, Harlem, ',
+      'The elevator leading',
+    ]);
     expect(headlines('2026-07-07T12:00Z', 'Woodlawn', 'Grand Central')).toEqual([]);
     expect(headlines('2026-07-07T12:00Z', 'Grand Central', 'Woodlawn')).toEqual([
       'Temporary platforms ',

@@ -94,7 +94,7 @@ function relevance(selector: ResolvedSelector, { route, endIds, mayTake }: Trave
   );
   if (!isOnRoute || (run && !mayTake(run))) return Infinity;
   // A station that the rider only passes through matters least.
-  return stationId === undefined || !endIds || endIds.includes(stationId) ? 0 : 1;
+  return stationId === undefined || !endIds || endIds.includes(stationId) ? 0 : 2;
 }
 
 /** The one rule for whom an alert concerns. Among equals, the operator's order is kept. */
@@ -113,7 +113,7 @@ function alertsFor(context: BoardContext, travel: Travel): ServiceAlert[] {
       (namesTrain ? periodDuring(context, alert, context.now, Infinity) : undefined);
     if (!period) continue;
     const isLaterOn = (period.start ?? 0) > Math.max(context.now, travel.from);
-    found.push({ alert: toServiceAlert(context, alert, period), rank: rank + (isLaterOn ? 2 : 0) });
+    found.push({ alert: toServiceAlert(context, alert, period), rank: rank + (isLaterOn ? 1 : 0) });
   }
   return found.sort((a, b) => a.rank - b.rank).map(({ alert }) => alert);
 }
