@@ -112,6 +112,36 @@ test('a pass to the end of the line covers a shorter trip, and Confirm warns for
   );
 });
 
+test('on a trip with a change, a peak second train is warned of, and a longer pass ends the offer', async () => {
+  storeFromTo('foundry-junction', 'vesper-lake');
+  const account = await signIn(standIn);
+  const destination = 'Vesper Lake';
+  await seedTickets(standIn, account, {
+    origin: 'Foundry Junction',
+    destination,
+    farePeriod: 'OffPeak',
+  });
+  const app = openApp(standIn.url, '/');
+  const { screen, tap } = app;
+  changeReplies(({ connections = [] }) => {
+    for (const { legs } of connections) legs.forEach((leg, index) => (leg.peak = index > 0));
+  });
+  await tap(/^Activate ticket/);
+  await screen.findByText(/^The \d\d:\d\d from Wrenfield is a peak train$/);
+  await tap('Back');
+
+  await seedTickets(standIn, account, {
+    origin: 'Larkhaven Union',
+    destination,
+    product: 'monthly',
+    active: 1,
+  });
+  await require('@/features/tickets').syncTickets();
+  await screen.findByRole('button', { name: /^Show active ticket/ });
+  await waitForIdle(app);
+  expect(screen.queryByText(/^Activate ticket/)).toBeNull();
+});
+
 test.each(['Buy', 'Buy again'])('%s carries the stations into the checkout', async (button) => {
   const route = await chooseTrip();
   const homeward = { origin: route.destination, destination: route.origin };

@@ -47,13 +47,19 @@ function MyTrainWarning({ tripId, from }: { tripId: string; from: Station }): Re
  * that it was offered for, the rider's pinned train, or else the next between its stations.
  */
 export function PeakWarning({ ticket }: { ticket: StoredTicket }): ReactElement | null {
-  const { departsAt, peak } = useLocalSearchParams<{ departsAt?: string; peak?: string }>();
+  const { departsAt, peakFromId } = useLocalSearchParams<{
+    departsAt?: string;
+    peakFromId?: string;
+  }>();
   const stations = useStations().stationIndex;
   const myFrom = stations?.station(useMyStations.getState().fromId);
   const [myTrain] = useMyTrainLegs();
   if (departsAt)
-    return peak ? (
-      <PeakNotice departsAt={departsAt} station={myFrom?.name ?? ticket.origin} />
+    return peakFromId ? (
+      <PeakNotice
+        departsAt={departsAt}
+        station={stations?.station(peakFromId)?.name ?? ticket.origin}
+      />
     ) : null;
 
   const boardsAt = stations?.station(myTrain?.fromStationId);

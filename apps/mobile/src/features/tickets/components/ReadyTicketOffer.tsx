@@ -1,3 +1,4 @@
+import type { Connection } from '@rail/shared/schemas/connections';
 import type { Departure } from '@rail/shared/schemas/departures';
 import type { Station } from '@rail/shared/schemas/stations';
 import { router } from 'expo-router';
@@ -14,38 +15,44 @@ import { expectedAt } from '@/lib/staleness';
 import { useThemeColors } from '@/theme/colors';
 import { radii, space } from '@/theme/scales';
 import { useTicketViews } from '../hooks/useTicketViews';
-import { findTicketToOffer, passSpansTrip, type PlannedTrip } from '../model/ticketOffer';
+import {
+  findTicketToOffer,
+  isPeakTrip,
+  passSpansTrip,
+  type PlannedTrip,
+} from '../model/ticketOffer';
 import { isPass, type TicketView } from '../model/ticketView';
 import { ActivationNotices } from './ActivationNotices';
 
 interface HideIfPassCoversTripProps {
   passes: TicketView[];
   trip: PlannedTrip;
-  tripId: string;
+  trains: Departure[];
   children: ReactElement;
 }
 
-/** Only the train's stops tell whether a pass between other stations covers the trip. */
+/** Only the stops of its first and last train tell whether a pass between other stations covers a trip. */
 function HideIfPassCoversTrip({
   passes,
   trip,
-  tripId,
+  trains,
   children,
 }: HideIfPassCoversTripProps): ReactElement | null {
   const stations = useStations().stationIndex;
-  const stops = useTrip(tripId).reply?.stops.flatMap(
+  const first = useTrip(trains[0]!.tripId).reply;
+  const last = useTrip(trains.at(-1)!.tripId).reply;
+  if (!first || !last) return null;
+  const stops = [...first.stops, ...(trains.length > 1 ? last.stops : [])].flatMap(
     ({ stationId }) => stations?.station(stationId) ?? [],
   );
-  return stops && !passes.some(({ ticket }) => passSpansTrip(ticket, trip, stops))
-    ? children
-    : null;
+  return passes.some(({ ticket }) => passSpansTrip(ticket, trip, stops)) ? null : children;
 }
 
 interface ReadyTicketOfferProps {
   from: Station;
   to: Station | undefined;
-  /** The next train that the rider can board. */
-  train: Departure | undefined;
+  /** The next train that the rider can board, with the whole trip if it has a change. */
+  train: (Departure & { connection?: Connection }) | undefined;
 }
 
 function OfferRow({ from, to, train }: ReadyTicketOfferProps): ReactElement | null {
@@ -53,7 +60,8 @@ function OfferRow({ from, to, train }: ReadyTicketOfferProps): ReactElement | nu
   const { ink, fill } = useThemeColors().tones.accent;
   const views = useTicketViews((state) => state.views);
   const departsMs = train && Date.parse(expectedAt(train));
-  const peak = train?.peak ?? null;
+  const trains: Departure[] = train ? (train.connection?.legs ?? [train]) : [];
+  const peak = isPeakTrip(trains);
   const trip = useMemo(
     () => (to && departsMs ? { from, to, departsMs, peak } : null),
     [from, to, departsMs, peak],
@@ -62,7 +70,12 @@ function OfferRow({ from, to, train }: ReadyTicketOfferProps): ReactElement | nu
   if (!views || !train || !trip || !offer) return null;
 
   const { id, product, farePeriod } = offer.ticket;
-  const params = { ids: id, departsAt: train.scheduledAt, ...(peak && { peak: 'true' }) };
+  const peakTrain = trains.find((each) => each.peak);
+  const params = {
+    ids: id,
+    departsAt: (peakTrain ?? train).scheduledAt,
+    ...(peakTrain && { peakFromId: peakTrain.stationId }),
+  };
   const row = (
     <PressableScale
       onPress={() => router.navigate({ pathname: '/activate', params })}
@@ -84,7 +97,7 @@ function OfferRow({ from, to, train }: ReadyTicketOfferProps): ReactElement | nu
   );
   if (passes.length === 0) return row;
   return (
-    <HideIfPassCoversTrip passes={passes} trip={trip} tripId={train.tripId}>
+    <HideIfPassCoversTrip passes={passes} trip={trip} trains={trains}>
       {row}
     </HideIfPassCoversTrip>
   );

@@ -1,3 +1,4 @@
+import type { Departure } from '@rail/shared/schemas/departures';
 import type { Station } from '@rail/shared/schemas/stations';
 import type { StoredTicket } from './storedTicket';
 import { canActivate, ticketFilterOf, isPass, type TicketView } from './ticketView';
@@ -10,6 +11,12 @@ export interface PlannedTrip {
   departsMs: number;
   /** Null when the operator does not say whether the train is peak. */
   peak: boolean | null;
+}
+
+/** A trip is peak if any of its trains is, and off-peak only if all are known to be. */
+export function isPeakTrip(trains: Pick<Departure, 'peak'>[]): PlannedTrip['peak'] {
+  if (trains.some(({ peak }) => peak)) return true;
+  return trains.every(({ peak }) => peak === false) ? false : null;
 }
 
 /** An office and a timetable may differ in case, accents and punctuation. */
@@ -72,7 +79,7 @@ export function findTicketToOffer(
     )[0];
 }
 
-/** Whether the trip lies between the pass's two stations, along the stops of the trip's train. */
+/** Whether the trip lies between the pass's two stations, along the stops of the trip's trains. */
 export function passSpansTrip(
   pass: StoredTicket,
   { from, to, peak }: PlannedTrip,
