@@ -94,6 +94,18 @@ test('a refunded ticket opens at once from the bar, and turns Refunded while it 
   expect(screen.queryByRole('timer')).toBeNull();
 });
 
+test('the card that shows a barcode turns Refunded while the rider stays on Tickets', async () => {
+  const { tickets, ...app } = await storeTickets({ active: 1 });
+  await app.screen.findByRole('img', BARCODE);
+  await waitForIdle(app);
+  await standIn.control('tickets', {
+    operatorTicketId: tickets[0].operatorTicketId,
+    event: 'refund',
+  });
+  await app.screen.findByRole('button', cardsWithStatus('Refunded'));
+  expect(app.screen.queryByRole('img', BARCODE)).toBeNull();
+});
+
 test('another account’s Active ticket is marked in the bar, and says that it cannot be checked', async () => {
   await storeTickets({ tickets: 1, active: 1 });
   await signIn(standIn);

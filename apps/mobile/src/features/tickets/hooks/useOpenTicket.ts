@@ -1,12 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import { keepScreenBright } from '@/platform/brightScreen';
-import { router, useFocusEffect, useIsFocused } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import { ticketFilterOf, type TicketView } from '../model/ticketView';
 import { useTicketScreenOpenStore } from '@/storage/ticketScreenOpenStore';
-import { useSignedIn } from '@/storage/session';
-import { ticketStore } from '../storedTickets';
-import { ticketsApi } from '../ticketsApi';
+import { useStatusCheck } from './useStatusCheck';
 import { useTicketViews } from './useTicketViews';
 
 type OpenTicketState =
@@ -27,22 +24,6 @@ function markTicketOpen(): () => void {
     releaseScreen();
     useTicketScreenOpenStore.setState({ open: false });
   };
-}
-
-const STATUS_CHECK_MS = 10_000;
-
-/** Reads the ticket's status for as long as it is in view, so that a refund or a use shows. */
-function useStatusCheck(view: TicketView | undefined): void {
-  const { id = '', status } = view?.ticket ?? {};
-  const [focused, signedIn] = [useIsFocused(), useSignedIn()];
-  useQuery({
-    queryKey: ['ticket-check', id],
-    queryFn: () => ticketStore.syncFromServer(() => ticketsApi.readOne(id)).then(() => null),
-    enabled:
-      focused && signedIn && !view?.otherAccount && (status === 'Active' || status === 'Ready'),
-    refetchInterval: STATUS_CHECK_MS,
-    notifyOnChangeProps: [],
-  });
 }
 
 /** The ticket in view stays in view when its status changes; only its neighbours change. */

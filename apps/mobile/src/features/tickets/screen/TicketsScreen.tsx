@@ -17,6 +17,7 @@ import { TicketHeading } from '../components/TicketHeading';
 import { TicketsHeader } from '../components/TicketsHeader';
 import { TicketsNotice } from '../components/TicketsNotice';
 import { WalletActions } from '../components/WalletActions';
+import { useStatusCheck } from '../hooks/useStatusCheck';
 import { useTicketList } from '../hooks/useTicketList';
 import { syncTickets } from '../hooks/useTicketSync';
 import { ExpiryNoticeSettings } from '../notices/ExpiryNoticeSettings';
@@ -35,6 +36,9 @@ export function TicketsScreen({ notices }: { notices?: ReactNode }): ReactElemen
   const walletView = all?.find(({ ticket }) => ticket.id === walletId);
   const [refreshing, setRefreshing] = useState(false);
   useFocusEffect(hideActiveTicketBar);
+  const topView = shown[0]?.views[0];
+  const viewWithBarcode = topView?.displayStatus === 'Active' ? topView : undefined;
+  useStatusCheck(viewWithBarcode);
 
   function refresh(): void {
     setRefreshing(true);
@@ -42,7 +46,7 @@ export function TicketsScreen({ notices }: { notices?: ReactNode }): ReactElemen
   }
 
   // Under an Active card, so that no notice can push its barcode behind the tab bar.
-  const noticesFollowCard = shown[0]?.views[0]?.displayStatus === 'Active';
+  const noticesFollowCard = viewWithBarcode !== undefined;
   const allNotices = (
     <>
       {notices}
