@@ -74,6 +74,17 @@ test('a Ready ticket’s barcode is behind a button, and is shown only with a wa
   screen.getByText('Not activated. This barcode is not valid for travel.');
 });
 
+test('a clock set past a Ready ticket’s expiry does not remove its barcode’s warning', async () => {
+  const { tickets } = await storeTickets({ tickets: 2, active: 1 });
+  setOnline(false);
+  movePhoneClock(40 * DAY_MS);
+  const { screen, tap } = openApp(standIn.url, `/ticket/${tickets[1].id}`);
+  await screen.findByText('Time unconfirmed');
+  await tap('Show the barcode anyway');
+  await screen.findByRole('img', BARCODE);
+  screen.getByText('Not activated. This barcode is not valid for travel.');
+});
+
 test('a refunded ticket opens at once from the bar, and turns Refunded while it is shown', async () => {
   const [{ operatorTicketId }] = await standIn.riderWith({ active: 1 });
   const app = openApp(standIn.url, '/');
@@ -146,6 +157,7 @@ test('a 401 waits until the open ticket is closed, and leaves the tickets stored
   const { screen, tap, waitFor } = openApp(standIn.url, `/ticket/${tickets[0].id}`);
   await waitFor(() => expect(secureStore().entries.has('session-token')).toBe(false));
   await screen.findByRole('button', { name: 'Sign in to add to Wallet' });
+  screen.getByText('Its status is not checked while you are signed out.');
   await screen.findByRole('img', BARCODE);
   await tap('Back');
   await screen.findByRole('tab', { name: 'Settings', selected: true });
@@ -202,6 +214,7 @@ test('Field case 28: a day either way on the phone’s clock loses no ticket and
   await tap(/^Expired, time unconfirmed:/);
   await tap('Show the barcode anyway');
   await screen.findByRole('img', BARCODE);
+  screen.getByText('Ended by this phone’s clock.');
   setOnline(true);
   await screen.findByRole('timer');
 });

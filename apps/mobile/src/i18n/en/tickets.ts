@@ -62,6 +62,7 @@ export const tickets = {
       'No answer came, so it is not yet known whether this ticket was activated. The app keeps checking. Wait for the result before you use another ticket.',
     otherAccount:
       'Its status cannot be checked from this account, so it may have been used or refunded.',
+    signedOut: 'Its status is not checked while you are signed out.',
     unconfirmed:
       'Status unconfirmed. The operator gave no status for this ticket, and it cannot be activated until it does. Try again later, or ask the operator.',
     refused: 'Not activated. {{message}}',
@@ -148,6 +149,7 @@ export const tickets = {
     notValid: 'Not valid for travel',
     timeUnconfirmed: 'Time unconfirmed',
     notActivated: 'Not activated. This barcode is not valid for travel.',
+    mayHaveEnded: 'Ended by this phone’s clock.',
     hasEnded: 'This barcode is no longer valid for travel.',
     missing: 'This ticket is not on this phone',
     all: 'See all tickets',

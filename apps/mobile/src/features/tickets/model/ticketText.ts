@@ -119,6 +119,12 @@ export function cardCaption(view: TicketView, nowMs: number): string {
   );
 }
 
+/** The warning that goes with the barcode of a ticket that is not Active. */
+export function revealedBarcodeText({ ticket, warning }: TicketView): string {
+  if (ticket.status === 'Ready' && ticket.intentDeadline === null) return t('show.notActivated');
+  return t(warning === 'endUnconfirmed' ? 'show.mayHaveEnded' : 'show.hasEnded');
+}
+
 interface TicketNote {
   tone: Tone;
   text: string;

@@ -8,6 +8,7 @@ import { Page } from '@/components/ui/Page';
 import { EmptyState, Spinner } from '@/components/ui/EmptyState';
 import { TicketShortcutContext } from '@/components/ui/TicketShortcut';
 import { useConnectivity } from '@/platform/connectivity';
+import { useSession } from '@/storage/session';
 import { OfflineNotice } from '../components/OfflineNotice';
 import { OtherAccountActions } from '../components/OtherAccountActions';
 import { SwipePager } from '../components/SwipePager';
@@ -17,6 +18,7 @@ import { TicketPager } from '../components/TicketPager';
 import { WalletActions } from '../components/WalletActions';
 import { useOpenTicket } from '../hooks/useOpenTicket';
 import { openActivation } from '@/lib/navigation';
+import { revealedBarcodeText } from '../model/ticketText';
 import { canActivate, ticketFilterOf } from '../model/ticketView';
 import { openCheckout } from '../navigation';
 
@@ -27,6 +29,7 @@ export function TicketScreen(): ReactElement {
   const { t } = useTranslation('tickets');
   const openTicket = useOpenTicket(useLocalSearchParams<{ id: string }>().id);
   const offline = useConnectivity((state) => state.offline);
+  const signedOut = useSession(({ token }) => token === null);
   const renderShortcut = use(TicketShortcutContext);
   const [revealedKey, setRevealedKey] = useState<string>();
   // The first frame is the barcode's; what lies under it can follow.
@@ -68,12 +71,8 @@ export function TicketScreen(): ReactElement {
       activate
     );
   // In the footer, so that the barcode cannot be scrolled into view without it.
-  const invalidNotice = revealed && view.warning !== 'endUnconfirmed' && (
-    <Notice
-      tone="warning"
-      icon="warning"
-      text={t(ticketFilterOf(view) === 'Ready' ? 'show.notActivated' : 'show.hasEnded')}
-    />
+  const invalidNotice = revealed && (
+    <Notice tone="warning" icon="warning" text={revealedBarcodeText(view)} />
   );
   return (
     <TicketShortcutContext value={ticketFilterOf(view) === 'Active' ? null : renderShortcut}>
@@ -104,6 +103,9 @@ export function TicketScreen(): ReactElement {
           />
         </SwipePager>
         {!ready && <TicketNotes view={view} />}
+        {signedOut && ticketFilterOf(view) !== 'Expired' && (
+          <Notice icon="person-circle" text={t('note.signedOut')} />
+        )}
         {view.otherAccount && <OtherAccountActions tickets={[ticket]} />}
         {pastFirstFrame && !view.otherAccount && (
           <>
