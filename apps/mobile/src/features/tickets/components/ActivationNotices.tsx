@@ -6,16 +6,18 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { space } from '@/theme/scales';
 import { ticketActivator } from '../activation/activatorInstance';
-import { useActivationBatches } from '../hooks/useActivationBatches';
+import { useActivationBatches, type ActivationBatchView } from '../hooks/useActivationBatches';
+
+function needsNotice({ current, steps }: ActivationBatchView): boolean {
+  if (steps.some(({ view }) => view.otherAccount)) return false;
+  // Once a ticket of the batch has run out, its results no longer describe anything.
+  return current >= 0 || !steps.some(({ view, sent }) => sent && view.displayStatus === 'Expired');
+}
 
 /** The progress and results of batches whose screen the rider left before they ended. */
 export function ActivationNotices(): ReactElement[] {
   const { t } = useTranslation('tickets');
-  // Once a ticket of the batch has run out, its results no longer describe anything.
-  const batches = useActivationBatches().filter(
-    ({ current, steps }) =>
-      current >= 0 || !steps.some(({ view, sent }) => sent && view.displayStatus === 'Expired'),
-  );
+  const batches = useActivationBatches().filter(needsNotice);
   if (!useIsFocused()) return [];
   return batches.map(({ id, summary, current, waitingIds }) => (
     <Notice key={id} tone={summary.tone} icon={summary.icon} text={summary.label}>

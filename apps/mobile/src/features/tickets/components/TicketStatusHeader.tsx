@@ -9,7 +9,7 @@ import { useIsNarrow } from '@/theme/typography';
 import { useThemeColors } from '@/theme/colors';
 import { radii, space } from '@/theme/scales';
 import { ticketAppearanceOf } from '../model/ticketAppearance';
-import { ticketFilterOf, type TicketView } from '../model/ticketView';
+import { canActivate, ticketFilterOf, type TicketView } from '../model/ticketView';
 import { ticketEndText, validFromText } from '../model/ticketText';
 import { Countdown } from './Countdown';
 
@@ -48,9 +48,10 @@ export function TicketStatusHeader({ view }: { view: TicketView }): ReactElement
           {t(`show.headline.${displayStatus}`)}
         </Text>
       )}
-      {displayStatus === 'Ready' && caption(t('card.beforeBoarding'))}
+      {canActivate(view) && caption(t('card.beforeBoarding'))}
       {displayStatus === 'Upcoming' && caption(validFromText(view.ticket, serverNow()))}
       {(countingDown || ended) && caption(ticketEndText(view, serverNow()))}
+      {view.otherAccount && caption(t('bar.otherAccount'))}
     </View>
   );
 }

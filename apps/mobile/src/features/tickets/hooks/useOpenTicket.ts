@@ -11,7 +11,7 @@ type OpenTicketState =
   | {
       kind: 'shown';
       view: TicketView;
-      /** Counted from 1, among the tickets under the same filter. */
+      /** Counted from 1, among the tickets under the same filter. Other accounts' are counted apart. */
       position: number;
       count: number;
       onPage: (step: number) => void;
@@ -34,7 +34,12 @@ export function useOpenTicket(id: string): OpenTicketState {
   const view = all?.find(({ ticket }) => ticket.id === id);
   useStatusCheck(view);
   const group = useMemo(
-    () => all?.filter((other) => view && ticketFilterOf(other) === ticketFilterOf(view)) ?? [],
+    () =>
+      all?.filter(
+        (other) =>
+          other.otherAccount === view?.otherAccount &&
+          ticketFilterOf(other) === ticketFilterOf(view),
+      ) ?? [],
     [all, view],
   );
   const index = view ? group.indexOf(view) : 0;

@@ -22,7 +22,7 @@ type OperatorZone = Pick<TicketingReply, 'localTime' | 'clockChanges'> | undefin
 interface ActivationPlan {
   riders: number;
   mixedRoutes: boolean;
-  /** A ticket for one of the same routes that is Active, or may be. */
+  /** The account's ticket for one of the same routes that is Active, or may be. */
   alreadyActive: TicketView | undefined;
 }
 
@@ -70,7 +70,10 @@ export function activationPlanOf(chosen: StoredTicket[], all: TicketView[]): Act
     riders: chosen.reduce((sum, { riders }) => sum + riders, 0),
     mixedRoutes: routes.size > 1,
     alreadyActive: all.find(
-      (view) => ticketFilterOf(view) === 'Active' && routes.has(routeKeyOf(view.ticket)),
+      (view) =>
+        ticketFilterOf(view) === 'Active' &&
+        !view.otherAccount &&
+        routes.has(routeKeyOf(view.ticket)),
     ),
   };
 }

@@ -16,6 +16,7 @@ import { ActivationResultList } from '../components/ActivationResultList';
 import { OfflineNotice } from '../components/OfflineNotice';
 import { ActivateAnotherButton } from '../components/ActivateAnotherButton';
 import { ActivationResultActions } from '../components/ActivationResultActions';
+import { OtherAccountActions } from '../components/OtherAccountActions';
 import { PeakWarning } from '../components/PeakWarning';
 import { RiderCount } from '../components/RiderCount';
 import { useActivation } from '../hooks/useActivation';
@@ -83,6 +84,15 @@ function ActivationFlow({ ids, batchId, onChoose }: ActivationFlowProps): ReactE
 
   const { ready, all, choices, confirm } = activation;
   if (ready.length === 0) {
+    const notOwned = all.filter((view) => view.otherAccount && ids.includes(view.ticket.id));
+    if (notOwned.length > 0) {
+      return (
+        <Page title={title}>
+          <EmptyState icon="person-outline" title={t('otherAccount.group')} />
+          <OtherAccountActions tickets={notOwned.map(({ ticket }) => ticket)} />
+        </Page>
+      );
+    }
     const activated = all.find(
       ({ ticket }) => ids.includes(ticket.id) && wasActivated(ticket),
     )?.ticket;

@@ -75,7 +75,9 @@ export function TicketScreen(): ReactElement {
     <Notice tone="warning" icon="warning" text={revealedBarcodeText(view)} />
   );
   return (
-    <TicketShortcutContext value={ticketFilterOf(view) === 'Active' ? null : renderShortcut}>
+    <TicketShortcutContext
+      value={ticketFilterOf(view) === 'Active' && !view.otherAccount ? null : renderShortcut}
+    >
       <Page
         title={
           count > 1 ? t('show.position', { position: String(position), count }) : t('show.title')
