@@ -1,6 +1,6 @@
 import { uniqueEmail } from '@rail/stand-in/test/accounts';
 import { seedTickets } from '@rail/stand-in/test/seed-tickets';
-import { changeAccount, enterSignInCode } from '../account/helpers';
+import { changeAccount, enterSignInCode, ticketsOnPhone } from '../account/helpers';
 import { secureStore } from '../hardware';
 import { openApp } from '../phone';
 import { signIn } from '../rider';
@@ -61,4 +61,17 @@ test('a rider who signs in to activate with the wrong address is led to the righ
   await enterSignInCode(app, standIn, owner.email);
   await app.screen.findByRole('button', { name: 'Confirm activation' });
   expect(await standIn.activations([ticket])).toEqual([0]);
+});
+
+test('another account’s ten-trip is one card apart from the rider’s own, and is removed at once', async () => {
+  await storeTickets({ product: 'ten-trip' });
+  const own = await standIn.riderWith({ product: 'ten-trip' });
+  const { screen, tap, waitFor } = openApp(standIn.url, '/tickets');
+  await waitFor(() => expect(screen.getAllByText('10 of 10 left')).toHaveLength(2));
+  await tap('Remove from this phone');
+  await screen.findByText('Remove 10 tickets?');
+  await tap('Remove');
+  await waitFor(() => expect(screen.queryByText('Not in this account')).toBeNull());
+  const idsOf = (tickets) => tickets.map(({ id }) => id).sort();
+  expect(idsOf(await ticketsOnPhone())).toEqual(idsOf(own));
 });

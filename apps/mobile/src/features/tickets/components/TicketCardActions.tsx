@@ -19,6 +19,8 @@ import { Perforation } from './Perforation';
 
 export interface TicketCardActionsProps {
   view: TicketView;
+  /** For a stack, all of its rides. */
+  rides?: TicketView[];
   selected: boolean;
   /** Some ticket is selected, so the one Activate on screen is the selection's. */
   selecting: boolean;
@@ -75,14 +77,14 @@ function UsableTicketActions(props: TicketCardActionsProps): ReactElement {
 /** The foot of a card: what can be done with the ticket. */
 export function TicketCardActions(props: TicketCardActionsProps): ReactElement {
   const { t } = useTranslation('tickets');
-  const { view } = props;
+  const { view, rides = [view] } = props;
   const { ticket } = view;
 
   function renderActions(): ReactElement {
     if (view.otherAccount)
       return (
         <View style={styles.whole}>
-          <OtherAccountActions tickets={[ticket]} />
+          <OtherAccountActions tickets={rides.map((ride) => ride.ticket)} />
         </View>
       );
     if (view.displayStatus === 'Waiting')

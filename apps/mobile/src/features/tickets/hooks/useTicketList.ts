@@ -7,6 +7,7 @@ import { ticketActivator } from '../activation/activatorInstance';
 import { stackTickets, type TicketStack } from '../model/ticketStacks';
 import {
   canActivate,
+  isUnused,
   ticketFilterOf,
   TICKET_FILTERS,
   type TicketFilter,
@@ -51,7 +52,7 @@ export function useTicketList(): TicketList {
   const { show } = useLocalSearchParams<{ show?: string }>();
   const [filter, setFilter] = useState<TicketFilter>('All');
   useEffect(() => setFilter(TICKET_FILTERS.find((name) => name === show) ?? 'All'), [show]);
-  const stacks = useMemo(() => stackTickets(all ?? []), [all]);
+  const stacks = useMemo(() => stackTickets(all ?? [], isUnused), [all]);
   const shown = stacks.filter(
     ({ views }) => filter === 'All' || ticketFilterOf(views[0]!) === filter,
   );

@@ -16,6 +16,13 @@ function rideKeyOf({ ticket }: TicketView): string {
   return JSON.stringify([route, eitherDirection, product, riders, farePeriod, sample]);
 }
 
+/** Rides that cannot be activated may belong to different accounts, so each bundle stays apart. */
+function stackKeyOf(view: TicketView): string {
+  if (canActivate(view)) return rideKeyOf(view);
+  const { bundle, validFrom } = view.ticket;
+  return JSON.stringify([rideKeyOf(view), bundle?.id, validFrom, view.otherAccount]);
+}
+
 /** The first to expire goes first. One that was refused goes last, or it would block the others. */
 function compareForSpending(one: TicketView, other: TicketView): number {
   const refused = ({ ticket }: TicketView): number => Number(ticket.setback?.kind === 'refused');
@@ -23,26 +30,30 @@ function compareForSpending(one: TicketView, other: TicketView): number {
 }
 
 /** The return half of a round trip with fixed directions is another stack's, and is not counted. */
-function totalRides(key: string, rides: TicketView[], all: TicketView[]): number {
+function totalRides(rides: TicketView[], all: TicketView[]): number {
+  const key = rideKeyOf(rides[0]!);
   const sizes = new Map(rides.map(({ ticket }) => [ticket.bundle?.id, ticket.bundle!.size]));
   const unlike = all.filter((view) => sizes.has(view.ticket.bundle?.id) && rideKeyOf(view) !== key);
   const sold = [...sizes.values()].reduce((sum, size) => sum + size);
   return Math.max(rides.length, sold - unlike.length);
 }
 
-/** Groups all the phone's tickets into cards, keeping their order. */
-export function stackTickets(all: TicketView[]): TicketStack[] {
+/** Groups all the phone's tickets, keeping their order. Only rides that pass `canStack` share a stack. */
+export function stackTickets(
+  all: TicketView[],
+  canStack: (view: TicketView) => boolean = canActivate,
+): TicketStack[] {
   const stacks = new Map<string, TicketStack>();
   for (const view of all) {
-    const bundled = view.ticket.bundle !== undefined && canActivate(view);
-    const key = bundled ? rideKeyOf(view) : view.ticket.id;
+    const bundled = view.ticket.bundle !== undefined && canStack(view);
+    const key = bundled ? stackKeyOf(view) : view.ticket.id;
     if (!stacks.has(key)) stacks.set(key, { key, views: [], total: bundled ? 0 : null });
     stacks.get(key)!.views.push(view);
   }
   return Array.from(stacks.values(), ({ key, views, total }) => ({
     key,
     views: views.sort(compareForSpending),
-    total: total === null ? null : totalRides(key, views, all),
+    total: total === null ? null : totalRides(views, all),
   }));
 }
 

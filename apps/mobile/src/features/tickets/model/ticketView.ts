@@ -60,6 +60,11 @@ export function canActivate({ displayStatus, otherAccount }: TicketView): boolea
   return displayStatus === 'Ready' && !otherAccount;
 }
 
+/** It can be activated now or later, by this account or another. */
+export function isUnused({ displayStatus }: TicketView): boolean {
+  return displayStatus === 'Ready' || displayStatus === 'Upcoming';
+}
+
 /** Its window has started, and may be over. A refund or a use says more than that. */
 export function wasActivated({ status, activatedAt }: StoredTicket): boolean {
   return status === 'Active' || (status === 'Expired' && activatedAt !== null);

@@ -108,6 +108,7 @@ export function TicketsScreen({ notices }: { notices?: ReactNode }): ReactElemen
               <TicketCard
                 view={view}
                 notesView={views.find(({ ticket }) => ticket.setback) ?? view}
+                rides={total ? views : undefined}
                 ridesLeft={total ? t('card.ridesLeft', { count: views.length, total }) : undefined}
                 isFirst={index === 0}
                 selected={selected.includes(view.ticket.id)}
