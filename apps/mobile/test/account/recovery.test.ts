@@ -125,3 +125,14 @@ test('a subscriber’s purchases arrive with no receipt, each once, and a free r
   await screen.findByText('1 ticket imported');
   expect(await ticketsOnPhone()).toHaveLength(4);
 });
+
+test('imported tickets list a ten-trip as one row, and next month’s pass as not valid yet', async () => {
+  const { email } = await signIn(server);
+  await sellTickets(server, email, { product: 'ten-trip' });
+  await sellTickets(server, email, { product: 'monthly', month: 'next' });
+  const app = openApp(server.url, '/recover');
+  await subscribe();
+  await app.tap(/^Find past purchases/);
+  await app.screen.findByText('Ten-trip · 10 tickets · Ready');
+  app.screen.getByText('Monthly pass · Not valid yet');
+});

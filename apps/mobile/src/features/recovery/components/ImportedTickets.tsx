@@ -4,6 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { joinWithDots } from '@/lib/labels';
+import { serverNow } from '@/storage/serverClock';
+import { groupImportedTickets } from '../model/importedGroups';
 
 const MAX_LISTED = 10;
 
@@ -17,6 +20,8 @@ interface ImportedTicketsProps {
 export function ImportedTickets({ tickets, added, children }: ImportedTicketsProps): ReactElement {
   const { t } = useTranslation(['recovery', 'tickets']);
   const alreadyStored = tickets.length - added;
+  const groups = groupImportedTickets(tickets, serverNow());
+  const unlisted = groups.slice(MAX_LISTED).reduce((sum, { count }) => sum + count, 0);
   return (
     <>
       <EmptyState
@@ -31,18 +36,20 @@ export function ImportedTickets({ tickets, added, children }: ImportedTicketsPro
         {children}
       </EmptyState>
       <RowGroup>
-        {tickets.slice(0, MAX_LISTED).map(({ id, origin, destination, product, status }) => (
+        {groups.slice(0, MAX_LISTED).map(({ id, origin, destination, product, status, count }) => (
           <Row
             key={id}
             icon="ticket"
             tone={status === 'Ready' || status === 'Active' ? 'accent' : 'neutral'}
             title={t('tickets:route', { origin, destination })}
-            caption={`${product} · ${t(`tickets:status.${status}`)}`}
+            caption={joinWithDots(
+              product,
+              count > 1 && t('tickets:count', { count }),
+              t(`tickets:status.${status}`),
+            )}
           />
         ))}
-        {tickets.length > MAX_LISTED && (
-          <Row title={t('imported.more', { count: tickets.length - MAX_LISTED })} />
-        )}
+        {unlisted > 0 && <Row title={t('imported.more', { count: unlisted })} />}
       </RowGroup>
     </>
   );
