@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { createAccount, latestCode } from '@rail/stand-in/test/accounts';
+import { createAccount, latestCode, latestLongCode } from '@rail/stand-in/test/accounts';
 import { expect, test } from '../fixtures';
 
 test('Settings opens the privacy page, which leads to the others', async ({ page }) => {
@@ -30,4 +30,21 @@ test('a rider without the app deletes their account on the web', async ({ page, 
   await page.getByRole('button', { name: 'Delete my account' }).click();
   await expect(page.getByRole('status')).toHaveText('Your account has been deleted.');
   await tickets().expect(401);
+});
+
+test('an account can be deleted on the web after too many codes were asked for', async ({
+  page,
+  server,
+}) => {
+  const { email } = await createAccount(server);
+  for (let sent = 0; sent < 5; sent += 1)
+    await server.http.post('/v1/sign-in/code').send({ email });
+  await page.goto('/delete-account');
+  await page.getByLabel('E-mail address').fill(email);
+  await page.getByRole('button', { name: 'Send me a code' }).click();
+  await expect(page.getByRole('status')).toHaveText(/Enter the long code/);
+  await expect(page.getByRole('status')).toBeInViewport({ ratio: 0.9 });
+  await page.getByLabel('Code from the e-mail').fill(await latestLongCode(server, email));
+  await page.getByRole('button', { name: 'Delete my account' }).click();
+  await expect(page.getByRole('status')).toHaveText('Your account has been deleted.');
 });

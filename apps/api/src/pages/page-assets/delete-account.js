@@ -10,7 +10,7 @@ async function send(method, path, body, headers) {
   })
     .then((response) => response.json())
     .catch(() => ({ error: { message: 'The server could not be reached. Try again.' } }));
-  if (reply.error) throw new Error(reply.error.message);
+  if (reply.error) throw new Error(reply.error.message, { cause: reply.error.code });
   return reply.data;
 }
 
@@ -19,12 +19,17 @@ function onSubmit(form, action) {
     event.preventDefault();
     event.submitter.disabled = true;
     result.textContent = await action().catch(({ message }) => message);
+    result.scrollIntoView({ block: 'nearest' });
     event.submitter.disabled = false;
   });
 }
 
 onSubmit(requestForm, async () => {
-  await send('POST', '/v1/sign-in/code', { email: requestForm.email.value });
+  await send('POST', '/v1/sign-in/code', { email: requestForm.email.value }).catch((error) => {
+    // The last mail is still good, so the rider goes on to enter its code.
+    if (error.cause === 'code_already_sent') confirmForm.hidden = false;
+    throw error;
+  });
   confirmForm.hidden = false;
   return 'A code is on its way.';
 });
