@@ -1,8 +1,8 @@
-import { runCliCommand } from './common/program';
+import { runMain } from './common/program';
 import { readSettings } from './common/settings/settings';
 import { serve } from './serve';
 
-runCliCommand(async () => {
+runMain(async () => {
   await serve(readSettings(process.env));
   process.exit(0);
 });

@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { runCliCommand } from '@rail/api/common/program';
+import { runMain } from '@rail/api/common/program';
 import { EDITIONS, pairWithEdition } from './real-runs/edition';
 import { replayRuns } from './real-runs/replay-runs';
 import { hintsAsCsv, reportRuns } from './real-runs/report';
@@ -25,7 +25,7 @@ async function testRuns({ runs, edition, out }: Record<string, string | undefine
   if (out) await writeFile(out, hintsAsCsv(records));
 }
 
-runCliCommand(async () => {
+runMain(async () => {
   const text = { type: 'string' } as const;
   const { values, positionals } = parseArgs({
     options: { runs: text, edition: text, out: text },

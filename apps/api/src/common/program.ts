@@ -12,7 +12,7 @@ function describeError({ syscall, code = '', address, port = 0, message }: Syste
 }
 
 /** Runs a command. A failure ends it with the message alone, which names the cause. */
-export function runCliCommand(program: () => Promise<void>): void {
+export function runMain(program: () => Promise<void>): void {
   program().catch((error: Error) => {
     console.error(describeError(error));
     process.exit(1);

@@ -109,7 +109,7 @@ const createScheduler = <Link extends Record<string, string>>({
 
 const TICKET_NOTICE_ID = /^ticket-/;
 
-export const arrivalScheduler = createScheduler<TrainLink>({
+export const arrivalNotifications = createScheduler<TrainLink>({
   channelId: 'arrivals',
   name: () => i18next.t('reminders:channel'),
   interruptionLevel: 'timeSensitive',
@@ -117,7 +117,7 @@ export const arrivalScheduler = createScheduler<TrainLink>({
 });
 
 /** For notices about expiring tickets. Their ids must begin with `ticket-`. */
-export const ticketScheduler = createScheduler<{ ticketId: string }>({
+export const ticketExpiryNotifications = createScheduler<{ ticketId: string }>({
   channelId: 'tickets',
   name: () => i18next.t('tickets:expiry.title'),
   interruptionLevel: 'active',

@@ -37,5 +37,5 @@ function createScheduler<Link>(): NotificationScheduler<Link> {
   };
 }
 
-export const arrivalScheduler: NotificationScheduler = createScheduler();
-export const ticketScheduler = createScheduler<{ ticketId: string }>();
+export const arrivalNotifications: NotificationScheduler = createScheduler();
+export const ticketExpiryNotifications = createScheduler<{ ticketId: string }>();

@@ -78,7 +78,7 @@ export function chooseStation(end: TripEnd, stationId: string | undefined): void
   update((current) => withChosenStation(current, end, stationId));
 }
 
-export function chooseTrip(fromId: string, toId: string): void {
+export function chooseStationPair(fromId: string, toId: string): void {
   update(() => ({ fromId, toId }));
 }
 

@@ -1,17 +1,17 @@
 import fc from 'fast-check';
 import {
-  recentTrips,
+  recentStationPairs,
   reverseStationPair,
   shouldReverse,
   usualDirection,
-  withViewedTrip,
-} from '@/features/departures/model/trips';
+  withStationPairView,
+} from '@/features/departures/model/stationPairs';
 
 const TO_WORK = { fromId: 'home', toId: 'work' };
 const TO_HOME = reverseStationPair(TO_WORK);
 const on = (day, hour, minute = 0) => new Date(2027, 0, day, hour, minute).getTime();
 const viewsOf = (...looks) =>
-  looks.reduce((views, [trip, atMs]) => withViewedTrip(views, { ...trip, atMs }), []);
+  looks.reduce((views, [trip, atMs]) => withStationPairView(views, { ...trip, atMs }), []);
 
 test('a commuter gets each direction at its own time of day, however their times vary', () => {
   const minutes = fc.integer({ min: -60, max: 60 });
@@ -53,8 +53,7 @@ test('a direction that the rider swaps away from is not learned', () => {
 
 test('recent trips list both directions once, newest first, apart from those shown already', () => {
   const [beach, airport] = ['beach', 'airport'].map((toId) => ({ fromId: 'home', toId }));
-  expect(recentTrips([beach, TO_HOME, airport, TO_WORK], [reverseStationPair(airport)])).toEqual([
-    beach,
-    TO_HOME,
-  ]);
+  expect(
+    recentStationPairs([beach, TO_HOME, airport, TO_WORK], [reverseStationPair(airport)]),
+  ).toEqual([beach, TO_HOME]);
 });

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { withoutOverlappingBadges } from '@/features/maps/model/badges';
+import { hideOverlappingDelayBadges } from '@/features/maps/model/badges';
 import { fitCamera, toScreenPoint, riderIndicator, panAndZoom } from '@/features/maps/model/camera';
 import { toMapTrain } from '@/features/maps/model/mapData';
 import { layoutStationNames } from '@/features/maps/model/stationNames';
@@ -83,7 +83,7 @@ test('of badges that would cover each other, only the longest delay shows', () =
     { x: 135, y: 110, lateMin: null },
     { x: 200, y: 110, lateMin: 6 },
   ];
-  expect(withoutOverlappingBadges(trains).map(({ lateMin }) => lateMin)).toEqual([
+  expect(hideOverlappingDelayBadges(trains).map(({ lateMin }) => lateMin)).toEqual([
     null,
     13,
     null,

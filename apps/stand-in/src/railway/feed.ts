@@ -3,7 +3,7 @@ import {
   TRIP_SCHEDULE_RELATIONSHIP,
   type FeedEntity,
   type FeedStopUpdate,
-  type FeedTrip,
+  type TripDescriptor,
   type FeedVehicle,
 } from '@rail/api/operators/gtfs/realtime-messages';
 import { seededRandom } from './seeded-random';
@@ -71,7 +71,7 @@ function gpsPositionOf({ train, stops }: SimulatedRun, now: number): FeedVehicle
   return { latitude, longitude };
 }
 
-export function tripDescriptorOf({ planned, extra, cancelled }: SimulatedRun): FeedTrip {
+export function tripDescriptorOf({ planned, extra, cancelled }: SimulatedRun): TripDescriptor {
   return {
     tripId: planned.number,
     routeId: planned.routeId,

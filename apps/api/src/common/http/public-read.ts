@@ -5,7 +5,7 @@ import { ApiReply } from './api-reply';
 
 export const PUBLIC_READ = Symbol('public read');
 
-export interface PublicReadRoute {
+export interface PublicReadMetadata {
   /** The whole path, such as `/v1/stations/:id/departures`. */
   path: string;
   query: string[];
@@ -25,7 +25,7 @@ export function PublicRead(
 ): MethodDecorator {
   return applyDecorators(
     Get(path),
-    SetMetadata(PUBLIC_READ, { path, query } satisfies PublicReadRoute),
+    SetMetadata(PUBLIC_READ, { path, query } satisfies PublicReadMetadata),
     ApiReply(summary, reply),
     ...[...path.matchAll(/:(\w+)/g)].map(([, name]) => ApiParam({ name: name!, type: String })),
     ...query.map((name) => ApiQuery({ name, type: String, required: false })),

@@ -7,18 +7,18 @@ import {
   ROUTE_ARGS_METADATA,
 } from '@nestjs/common/constants';
 import { ApplicationConfig, DiscoveryService, MetadataScanner } from '@nestjs/core';
-import { PUBLIC_READ, type PublicReadRoute } from './public-read';
+import { PUBLIC_READ, type PublicReadMetadata } from './public-read';
 import { HttpError } from './http-error';
 
 type Parameters = Record<string, string>;
 
-export interface ReadRoute extends PublicReadRoute {
+export interface ReadRoute extends PublicReadMetadata {
   pattern: RegExp;
   handler: (parameters: Parameters) => object;
 }
 
 /** The path is matched as Express would: in any case, with or without a host or a last slash. */
-export function readRoute(route: PublicReadRoute, handler: ReadRoute['handler']): ReadRoute {
+export function readRoute(route: PublicReadMetadata, handler: ReadRoute['handler']): ReadRoute {
   const source = route.path.replace(/:(\w+)/g, '(?<$1>[^/?#]+)');
   return {
     ...route,
@@ -56,7 +56,10 @@ export function findReadRoutes(app: INestApplication): ReadRoute[] {
     .getControllers()
     .flatMap(({ instance }) =>
       new MetadataScanner().getAllMethodNames(Object.getPrototypeOf(instance)).flatMap((name) => {
-        const route: PublicReadRoute | undefined = Reflect.getMetadata(PUBLIC_READ, instance[name]);
+        const route: PublicReadMetadata | undefined = Reflect.getMetadata(
+          PUBLIC_READ,
+          instance[name],
+        );
         if (!route) return [];
         const features = nestFeaturesOf(instance, name, app.get(ApplicationConfig));
         if (features.length === 0) return readRoute(route, instance[name].bind(instance));

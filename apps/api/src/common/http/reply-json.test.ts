@@ -1,10 +1,10 @@
-import { withSharedJson } from '../../domain/shared-json';
+import { withCachedJson } from '../../domain/cached-json';
 import fc from 'fast-check';
 import { stringifyReply } from './reply-json';
 
 test('a reply reads as JSON.stringify would write it, with shared rows or without', () => {
   const row = fc.dictionary(fc.string(), fc.jsonValue({ maxDepth: 1 }));
-  const rows = fc.array(fc.oneof(row, row.map(withSharedJson), fc.jsonValue({ maxDepth: 0 })));
+  const rows = fc.array(fc.oneof(row, row.map(withCachedJson), fc.jsonValue({ maxDepth: 0 })));
   const reply = fc.record({
     rows,
     later: rows,

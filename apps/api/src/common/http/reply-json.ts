@@ -1,6 +1,6 @@
-import { sharedJsonOf } from '../../domain/shared-json';
+import { cachedJsonOf } from '../../domain/cached-json';
 
-const isSharedList = (value: unknown): boolean => Array.isArray(value) && !!sharedJsonOf(value[0]);
+const isSharedList = (value: unknown): boolean => Array.isArray(value) && !!cachedJsonOf(value[0]);
 
 /** Such as a connection, whose legs are shared. */
 const hasSharedList = (item: unknown): item is object =>
@@ -11,7 +11,7 @@ function listJson(items: unknown[]): string {
   let json = '';
   for (const item of items) {
     if (json) json += ',';
-    json += sharedJsonOf(item) ?? (hasSharedList(item) ? objectJson(item) : JSON.stringify(item));
+    json += cachedJsonOf(item) ?? (hasSharedList(item) ? objectJson(item) : JSON.stringify(item));
   }
   return `[${json}]`;
 }
@@ -29,7 +29,7 @@ function objectJson(object: object): string {
 
 /**
  * `JSON.stringify({ data })`. Writing it costs more than working a board out, so an item of one of
- * its lists that is marked `withSharedJson` is not written again.
+ * its lists that is marked `withCachedJson` is not written again.
  */
 export function stringifyReply(data: object): string {
   return `{"data":${objectJson(data)}}`;

@@ -18,7 +18,7 @@ const headerLines = z
     Object.fromEntries(lines.map((line) => HEADER_LINE.exec(line)!.slice(1))),
   );
 
-export const operatorSettings = z.object({
+export const operatorSettingsSchema = z.object({
   OPERATOR: z.enum(['gtfs', 'mnr', 'njt'], 'required; one of gtfs, mnr, njt'),
   GTFS_SOURCE: z.string().optional(),
   /** The zip to use when the timetable is a zip of several zips. */

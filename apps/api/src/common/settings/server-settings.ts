@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const serverSettings = z.object({
+export const serverSettingsSchema = z.object({
   NODE_ENV: z.string().default('development'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   HOST: z.string().default('127.0.0.1'),

@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import { operatorSettings } from './operator-settings';
-import { serverSettings } from './server-settings';
-import { ticketSettings, ticketSettingsMissing } from './ticket-settings';
+import { operatorSettingsSchema } from './operator-settings';
+import { serverSettingsSchema } from './server-settings';
+import { ticketSettingsSchema, ticketSettingsMissing } from './ticket-settings';
 
 const allSettings = z.object({
-  ...serverSettings.shape,
-  ...operatorSettings.shape,
-  ...ticketSettings.shape,
+  ...serverSettingsSchema.shape,
+  ...operatorSettingsSchema.shape,
+  ...ticketSettingsSchema.shape,
 });
 
 export type Settings = z.infer<typeof allSettings>;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const ticketSettings = z.object({
+export const ticketSettingsSchema = z.object({
   /** Every key for hashing and encrypting riders' data is derived from it. */
   TICKET_SECRET: z.string().min(32).optional(),
   TICKET_OFFICE_URL: z.url({ protocol: /^https?$/ }).optional(),
@@ -30,7 +30,7 @@ export const ticketSettings = z.object({
     .default('railticketdepartures'),
 });
 
-type TicketSettings = z.infer<typeof ticketSettings>;
+type TicketSettings = z.infer<typeof ticketSettingsSchema>;
 
 /** The names of the ticket settings that a production server must have and lacks. */
 export function ticketSettingsMissing(

@@ -1,7 +1,7 @@
 import { isStrongHint } from '@rail/shared/rules/hints';
 import type { Departure, Freshness } from '@rail/shared/schemas/departures';
 import type { Predictions } from '../history/predictions';
-import { withSharedJson } from '../shared-json';
+import { withCachedJson } from '../cached-json';
 import { weakMemoize } from '../weak-memoize';
 import { findArrivalStopTime, type RunDeparture } from '../timetable/departure-index';
 import type { StopTime, Run } from '../runs/run';
@@ -81,7 +81,7 @@ export function cachedDepartureRow(
   let rows = cached.withoutTo;
   if (to !== undefined)
     rows = (cached.byTo ??= new Map()).get(to) ?? cached.byTo.set(to, []).get(to)!;
-  return (rows[runDeparture.index] ??= withSharedJson(
+  return (rows[runDeparture.index] ??= withCachedJson(
     buildDepartureRow(context, runDeparture, to),
   ));
 }

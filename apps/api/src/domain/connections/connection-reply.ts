@@ -6,7 +6,7 @@ import { buildStopStatus, withProvenance } from '../boards/stop-status';
 import { isServed } from '../runs/expected-times';
 import type { Predictions } from '../history/predictions';
 import type { Run } from '../runs/run';
-import { withSharedJson } from '../shared-json';
+import { withCachedJson } from '../cached-json';
 import { weakMemoize } from '../weak-memoize';
 import { changeSuccessHistory, pastVisitsToStation } from './change-history';
 import { encodeConnectionId } from './connection-id';
@@ -83,7 +83,7 @@ function cachedLeg(context: BoardContext, ride: ItineraryRide, run: Run): Connec
   const stops = ride.from * run.stopTimes.length + ride.to;
   const key = stops * FEED_STATES.length + FEED_STATES.indexOf(context.feedStateOf(run));
   let leg = legs.get(key);
-  if (!leg) legs.set(key, (leg = withSharedJson(buildLeg(context, ride, run))));
+  if (!leg) legs.set(key, (leg = withCachedJson(buildLeg(context, ride, run))));
   return leg;
 }
 

@@ -15,7 +15,7 @@ import { withBestChangeStations } from './change-stations';
 import { buildConnection, hasRideLeftStop, type StationPair } from './connection-reply';
 import { SEARCH_BACKWARD, SEARCH_FORWARD, HOUR_SECONDS } from './hops';
 import { hopIndexOf } from './hop-index';
-import { MAX_JOURNEY_SECONDS, searchItineraries, type ItineraryQuery } from './search';
+import { MAX_CONNECTION_SECONDS, searchItineraries, type ItineraryQuery } from './search';
 import { departureSecondsAt, toSeconds, type Itinerary } from './search-run';
 import type { TransferRules } from './transfer-rules';
 
@@ -102,7 +102,7 @@ export function buildConnections(
 }
 
 /** Without new data, a list changes only when its first train leaves, or its live data ages. */
-export function nextChangeOf(
+export function connectionsValidUntil(
   { now, snapshot }: BoardContext,
   { connections }: ConnectionsReply,
 ): number {
@@ -128,7 +128,7 @@ export function buildDayConnections(
     direction: SEARCH_FORWARD,
     time: toSeconds(wallClockToInstant(Date.parse(date), timeZone)),
     startWithin: LONGEST_DAY_SECONDS,
-    endWithin: LONGEST_DAY_SECONDS + MAX_JOURNEY_SECONDS,
+    endWithin: LONGEST_DAY_SECONDS + MAX_CONNECTION_SECONDS,
   });
   const startsMs = found.map((itinerary) => startOf(itinerary) * 1000);
   const end = endOfNight(startsMs, date, timeZone);

@@ -9,7 +9,7 @@ import type { Itinerary, ItineraryRide } from './search-run';
 import { stopIndexOf } from './stop-index';
 import type { StationLink, TransferRules } from './transfer-rules';
 
-export const MAX_JOURNEY_SECONDS = 24 * HOUR_SECONDS;
+export const MAX_CONNECTION_SECONDS = 24 * HOUR_SECONDS;
 /** A search looks at its results this often at first, and less often as it goes on. */
 const FIRST_STEP_SECONDS = 20 * 60;
 const MAX_SHARED_SCAN_BYTES = 64_000_000;
@@ -52,7 +52,7 @@ const sharedScans = weakMemoize<HopIndex, (rules: TransferRules) => LRUCache<str
 
 /** What a scan has found so far that the query allows, with times counted from the query's. */
 function arrivalsFor(query: ItineraryQuery, scan: ProfileScan, ends: StationLink[]): Arrival[] {
-  const { direction, overdue = 0, endWithin = MAX_JOURNEY_SECONDS } = query;
+  const { direction, overdue = 0, endWithin = MAX_CONNECTION_SECONDS } = query;
   const { labels } = scan;
   const zero = (direction * query.time - scan.firstTime) | 0;
   const arrivals: Arrival[] = [];
@@ -60,7 +60,7 @@ function arrivalsFor(query: ItineraryQuery, scan: ProfileScan, ends: StationLink
     for (const label of scan.arrivalsAt(station)) {
       const start = labels.start(label) - zero;
       const time = labels.time(label) + lastWalk - zero;
-      if (start >= -overdue && time <= Math.min(endWithin, start + MAX_JOURNEY_SECONDS))
+      if (start >= -overdue && time <= Math.min(endWithin, start + MAX_CONNECTION_SECONDS))
         arrivals.push({ start, time, changes: labels.changes(label), label, lastWalk });
     }
   }
@@ -74,7 +74,7 @@ function scanUntilFinal(
   origins: StationLink[],
   ends: StationLink[],
 ): Arrival[] {
-  const { count = Infinity, startWithin = Infinity, endWithin = MAX_JOURNEY_SECONDS } = query;
+  const { count = Infinity, startWithin = Infinity, endWithin = MAX_CONNECTION_SECONDS } = query;
   const zero = query.direction * query.time - scan.firstTime;
   const longestWalk = Math.max(0, ...origins.map(({ walk }) => walk));
   scan.scanUntil(zero + (query.startWithin ?? FIRST_STEP_SECONDS));

@@ -1,6 +1,6 @@
 import { LATE_THRESHOLD_MINUTES } from '@rail/shared/rules/status';
 import type { InsightsReply } from '@rail/shared/schemas/history';
-import { trainKeyOf } from '../timetable/run-id';
+import { joinTrainKey } from '../timetable/run-id';
 import { isoInZone } from '../timetable/time-zone';
 import type { Timetable } from '../timetable/timetable';
 import type { PackedTrain } from './history-index';
@@ -31,7 +31,7 @@ export function median(values: number[]): number {
 
 /** 0.2.0 recorded the feed's trip id for a train with no number. A real one starts the key. */
 function publicNumber({ train, number }: PackedTrain): string {
-  return `${train}-`.startsWith(`${trainKeyOf([number])}-`) ? number : '';
+  return `${train}-`.startsWith(`${joinTrainKey([number])}-`) ? number : '';
 }
 
 /** Typical lateness by train, and track use, over each train's last 20 runs at a station. */

@@ -1,7 +1,7 @@
 import { weakMemoize } from '../weak-memoize';
 import { daySetRange } from './day-set';
 import { tripStartSeconds, unpackText, type PackedTimetable } from './packed';
-import { splitTrainKey, trainKey, trainKeyOf } from './run-id';
+import { splitTrainKey, trainKey, joinTrainKey } from './run-id';
 import { ServiceDay } from './service-day';
 import { shiftDate } from './time-zone';
 import type { ScheduledRun, Timetable } from './timetable';
@@ -27,13 +27,13 @@ function withCurrentStations(timetable: Timetable, key: string): string {
   for (const at of [parts.length - 3, parts.length - 1]) {
     parts[at] = currentStationId(timetable, parts[at]!);
   }
-  return [trainKeyOf(parts), ...suffix].join('.');
+  return [joinTrainKey(parts), ...suffix].join('.');
 }
 
 /** The key that a trip has when its number does not name it alone. */
 function longKeyOf(packed: PackedTimetable, trip: number): string {
   const number = unpackText(packed, packed.trips.number[trip]!);
-  return trainKeyOf([...(number ? [number] : []), ...tripEndpointsOf(packed, trip)]);
+  return joinTrainKey([...(number ? [number] : []), ...tripEndpointsOf(packed, trip)]);
 }
 
 /** The one run that had this key on a date, or that has a part which had it. */
@@ -75,7 +75,7 @@ const joinedKeys = weakMemoize((packed: PackedTimetable) => {
       if (number || !runsAlone) keys.set(longKeyOf(packed, part), key);
       const usesNumber = (trip: number): boolean => trips.number[trip] === trips.number[part];
       if (number && !tripsWithTrainNumber(packed, number).some(usesNumber)) {
-        keys.set(trainKeyOf([number]), key);
+        keys.set(joinTrainKey([number]), key);
       }
     }
   }

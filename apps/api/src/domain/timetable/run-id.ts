@@ -10,7 +10,7 @@ export function escapeIdPart(text: string): string {
 
 /** A run's id: its service date, then the parts that tell it from the day's other trains. */
 export function runId(serviceDate: string, ...parts: string[]): string {
-  return runIdOfTrain(serviceDate, trainKeyOf(parts));
+  return runIdOfTrain(serviceDate, joinTrainKey(parts));
 }
 
 /** The id of a train's run on a date, given its `trainKey`. */
@@ -23,11 +23,11 @@ export function trainKey(id: string): string {
   return id.slice('YYYYMMDD-'.length);
 }
 
-export function trainKeyOf(parts: string[]): string {
+export function joinTrainKey(parts: string[]): string {
   return parts.map(escapeIdPart).join('-');
 }
 
-/** The reverse of `trainKeyOf`. */
+/** The reverse of `joinTrainKey`. */
 export function splitTrainKey(key: string): string[] {
   const character = (code: string): string =>
     String.fromCodePoint(Math.min(parseInt(code, 36), 0x10ffff));

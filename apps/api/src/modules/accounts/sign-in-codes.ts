@@ -4,7 +4,7 @@ import { Clock } from '../../common/clock';
 import { HttpError } from '../../common/http/http-error';
 import { canonicalEmail } from '../mail/canonical-email';
 import { CODE_LIFETIME_MINUTES, randomCode, TRIES_PER_CODE } from '../mail/mailed-code';
-import { Mailer, type Mail } from '../mail/mailer';
+import { Mailer, type MailContent } from '../mail/mailer';
 import { QuotaService, type Quota } from '../quotas/quota.service';
 import { Vault } from '../vault/vault';
 import { AccountsRepository, type CodeRow } from './accounts.repository';
@@ -12,7 +12,7 @@ import { AccountsRepository, type CodeRow } from './accounts.repository';
 /** The sweeper leaves a row for an hour after the short code's end, which covers this. */
 const LONG_CODE_MINUTES = 60;
 
-const signInMail = (code: string, longCode: string): Mail => ({
+const signInMail = (code: string, longCode: string): MailContent => ({
   subject: 'Your Rail Ticket Departures sign-in code',
   text: `Your sign-in code is ${code}.
 

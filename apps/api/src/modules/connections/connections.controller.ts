@@ -15,12 +15,12 @@ import { checkConnection } from '../../domain/connections/check-connection';
 import {
   buildConnections,
   buildDayConnections,
-  nextChangeOf,
+  connectionsValidUntil,
 } from '../../domain/connections/connections';
 import { TransferRules } from '../../domain/connections/transfer-rules';
 import type { Timetable } from '../../domain/timetable/timetable';
 import { weakMemoize } from '../../domain/weak-memoize';
-import { parseDate } from '../departures/board-query';
+import { validateDateParam } from '../departures/board-query';
 import { LiveService } from '../live/live.service';
 import {
   parseConnectionId,
@@ -51,7 +51,7 @@ export class ConnectionsController {
     const context = this.live.boardContext();
     const query = parseConnectionsQuery(context, params);
     const reply = buildConnections(context, this.rulesOf(context.timetable), query);
-    return unchangedUntil(nextChangeOf(context, reply), reply);
+    return unchangedUntil(connectionsValidUntil(context, reply), reply);
   }
 
   @PublicRead('/v1/connections/day', 'One day’s planned connections', dayConnectionsReply, [
@@ -66,7 +66,7 @@ export class ConnectionsController {
       context,
       rules,
       parseStationPair(context, params),
-      parseDate(params.date),
+      validateDateParam(params.date),
     );
   }
 

@@ -17,7 +17,7 @@ export function toBoardQuery(
   return { from, to: to === undefined ? undefined : requireStation(context, to, '"to" station') };
 }
 
-export function parseDate(date?: string): string | undefined {
+export function validateDateParam(date?: string): string | undefined {
   if (date !== undefined && !(date.startsWith('20') && calendarDate.safeParse(date).success)) {
     throw new HttpError(400, 'invalid_request', 'date: Give a day of this century as YYYY-MM-DD.');
   }

@@ -5,7 +5,7 @@ import { PublicRead } from '../../common/http/public-read';
 import { buildBoard, buildRecentlyDeparted } from '../../domain/boards/boards';
 import { buildDayTimetable } from '../../domain/boards/day-timetable';
 import { LiveService } from '../live/live.service';
-import { parseDate, requireStation, toBoardQuery } from './board-query';
+import { validateDateParam, requireStation, toBoardQuery } from './board-query';
 
 interface BoardParams {
   id: string;
@@ -34,7 +34,7 @@ export class DeparturesController {
     'to',
   ])
   timetable(params: BoardParams): DayTimetableReply {
-    const date = parseDate(params.date);
+    const date = validateDateParam(params.date);
     const context = this.live.boardContext();
     return buildDayTimetable(context, toBoardQuery(context, params), date);
   }

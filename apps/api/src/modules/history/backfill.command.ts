@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
 import { Log } from '../../common/log';
-import { runCliCommand } from '../../common/program';
+import { runMain } from '../../common/program';
 import { readSettings } from '../../common/settings/settings';
 import { operatorProfiles } from '../../operators/profiles';
 import { loadTimetable } from '../timetable/load-timetable';
@@ -11,7 +11,7 @@ import { SavedFeeds } from './saved-feeds';
 
 const POLLS_PER_SAVE = 100;
 
-runCliCommand(async () => {
+runMain(async () => {
   const [folder, ...rest] = process.argv.slice(2);
   if (!folder || rest.length > 0) {
     throw new Error('Name one folder of saved GTFS-Realtime files: backfill DIR');

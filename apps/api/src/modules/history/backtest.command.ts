@@ -1,4 +1,4 @@
-import { runCliCommand } from '../../common/program';
+import { runMain } from '../../common/program';
 import { readSettings } from '../../common/settings/settings';
 import { TrackScores } from '../../domain/history/track-score';
 import { stationsById } from '../../domain/runs/stations';
@@ -9,7 +9,7 @@ import { withHistoryRepository } from './open-history';
 import { railwayHistoryKey } from './recorder';
 import { scorecardTable, trackScoreTable } from './score-tables';
 
-runCliCommand(async () => {
+runMain(async () => {
   const settings = readSettings(process.env);
   const timetable = await loadTimetable(timetableSourceOf(settings));
   const railway = railwayHistoryKey(settings, timetable);

@@ -11,7 +11,7 @@ const LOOPBACK_HOST = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
 /** They replace any that the URL gives, so no password or code leaves the machine in clear. */
 const TLS_REQUIRED = { requireTLS: 'true', ignoreTLS: 'false', opportunisticTLS: 'false' };
 
-export interface Mail {
+export interface MailContent {
   subject: string;
   text: string;
 }
@@ -41,7 +41,7 @@ export class Mailer {
     private readonly log: Log,
   ) {}
 
-  async send(address: string, mail: Mail): Promise<void> {
+  async send(address: string, mail: MailContent): Promise<void> {
     const { SMTP_URL, SMTP_TIMEOUT_MS, MAIL_FROM = 'no-reply@localhost' } = this.settings;
     if (!SMTP_URL) throw unavailable('This server is not set up to send codes by mail.');
     const deadline = AbortSignal.timeout(SMTP_TIMEOUT_MS);

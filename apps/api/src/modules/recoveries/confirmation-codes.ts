@@ -2,11 +2,11 @@ import { Injectable } from '@nestjs/common';
 import type { RecoveryReply } from '@rail/shared/schemas/recoveries';
 import { Clock } from '../../common/clock';
 import { CODE_LIFETIME_MINUTES, randomCode, TRIES_PER_CODE } from '../mail/mailed-code';
-import { Mailer, type Mail } from '../mail/mailer';
+import { Mailer, type MailContent } from '../mail/mailer';
 import { Vault } from '../vault/vault';
 import { RecoveriesRepository, type RecoveryRow, type StoredCode } from './recoveries.repository';
 
-const confirmationMail = (code: string): Mail => ({
+const confirmationMail = (code: string): MailContent => ({
   subject: 'Confirm the recovery of your tickets',
   text: `Your confirmation code is ${code}.
 

@@ -85,7 +85,7 @@ export interface FeedHeader {
   timestamp?: number;
 }
 
-export interface FeedTrip {
+export interface TripDescriptor {
   tripId?: string;
   startTime?: string;
   startDate?: string;
@@ -111,18 +111,18 @@ export interface FeedStopUpdate {
 }
 
 export interface FeedTripUpdate {
-  trip?: FeedTrip;
+  trip?: TripDescriptor;
   stopTimeUpdate?: FeedStopUpdate[];
   timestamp?: number;
   delay?: number;
-  tripProperties?: Pick<FeedTrip, 'tripId' | 'startDate' | 'startTime'> & {
+  tripProperties?: Pick<TripDescriptor, 'tripId' | 'startDate' | 'startTime'> & {
     tripHeadsign?: string;
     tripShortName?: string;
   };
 }
 
 export interface FeedVehicle {
-  trip?: FeedTrip;
+  trip?: TripDescriptor;
   position?: { latitude?: number; longitude?: number };
   currentStopSequence?: number;
   currentStatus?: number;
@@ -140,7 +140,7 @@ export interface FeedAlert {
     agencyId?: string;
     routeId?: string;
     routeType?: number;
-    trip?: FeedTrip;
+    trip?: TripDescriptor;
     stopId?: string;
     directionId?: number;
   }[];

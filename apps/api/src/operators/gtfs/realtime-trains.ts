@@ -9,7 +9,7 @@ import {
   type FeedEntity,
   type FeedStopEvent,
   type FeedStopUpdate,
-  type FeedTrip,
+  type TripDescriptor,
   type FeedTripUpdate,
   type FeedVehicle,
 } from './realtime-messages';
@@ -58,7 +58,7 @@ function measuredAt(timestamp: number | undefined, publishedAt: number): number 
   return at < EARLIEST_PLAUSIBLE_TIME ? publishedAt : Math.min(at, publishedAt);
 }
 
-export function trainKeyOf(trip: FeedTrip): TrainKey {
+export function trainKeyOf(trip: TripDescriptor): TrainKey {
   const start = /^(\d{1,3}):(\d\d):(\d\d)$/.exec(trip.startTime?.trim() ?? '');
   return {
     feedTripId: trimmedText(trip.tripId),

@@ -3,7 +3,7 @@ import { htmlToPlainText } from '../../domain/alerts/plain-text';
 import type { AlertReport } from '../../domain/runs/feed-update';
 import type { Timetable } from '../../domain/timetable/timetable';
 import { lineIdForCode, lineCodesForName } from './lines';
-import type { RailDataMessage } from './replies';
+import type { NjtStationMessage } from './replies';
 import { stationFromName } from './stations';
 import { parseMessageTime } from './times';
 
@@ -21,7 +21,7 @@ function lineIds(timetable: Timetable, name: string): string[] {
 /** Messages have no end time, and often no id. */
 export function alertsFromMessages(
   timetable: Timetable,
-  messages: RailDataMessage[],
+  messages: NjtStationMessage[],
   seenAt: number,
 ): AlertReport[] {
   return messages.flatMap((message) => {

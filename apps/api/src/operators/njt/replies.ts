@@ -81,7 +81,7 @@ const message = z.object({
   MSG_STATION_SCOPE: text,
   MSG_LINE_SCOPE: text,
 });
-export type RailDataMessage = z.infer<typeof message>;
+export type NjtStationMessage = z.infer<typeof message>;
 
 /** The fields that are read from each data method's reply. */
 export const RAILDATA_REPLY_SCHEMAS = {

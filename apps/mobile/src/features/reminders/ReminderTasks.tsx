@@ -4,7 +4,7 @@ import { openTrip } from '@/lib/navigation';
 import { useStations } from '@/api/stations';
 import { serverNow } from '@/storage/serverClock';
 import { useIsForeground } from '@/lib/useIsForeground';
-import { arrivalScheduler } from '@/platform/scheduler';
+import { arrivalNotifications } from '@/platform/scheduler';
 import { tripQuery } from '@/api/trips';
 import { canReminderStillChange } from './model/reminder';
 import { reconcileReminders, updateReminders, useReminders } from './reminderStore';
@@ -27,7 +27,7 @@ export function ReminderTasks(): ReactElement {
     canReminderStillChange(reminder, serverNow()),
   );
   useEffect(
-    () => arrivalScheduler.onOpened(({ tripId, stationId }) => openTrip({ tripId }, stationId)),
+    () => arrivalNotifications.onOpened(({ tripId, stationId }) => openTrip({ tripId }, stationId)),
     [],
   );
   useEffect(() => {

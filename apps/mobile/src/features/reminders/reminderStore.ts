@@ -5,7 +5,7 @@ import type { StationIndex } from '@/api/stations';
 import { trainName } from '@/components/rail/trainLabels';
 import { formatTime } from '@/lib/times';
 import { createPersistedList } from '@/storage/persistedList';
-import { arrivalScheduler } from '@/platform/scheduler';
+import { arrivalNotifications } from '@/platform/scheduler';
 import { clockRestored, serverNow } from '@/storage/serverClock';
 import {
   applyReminderChange,
@@ -34,7 +34,7 @@ function notificationFacts(reminder: Reminder): Record<'stop' | 'train' | 'time'
 /** A reminder keeps one notification id for life, so scheduling it again can never add a second. */
 async function scheduleNotification(reminder: Reminder): Promise<Reminder> {
   const facts = notificationFacts(reminder);
-  await arrivalScheduler.schedule({
+  await arrivalNotifications.schedule({
     id: reminder.notificationId,
     link: { tripId: reminder.tripId, stationId: reminder.stopStationId },
     ...(reminder.reason
@@ -56,7 +56,7 @@ const restoredNoticeId = ({ notificationId }: Reminder): string => `${notificati
 
 async function announceRestored(reminder: Reminder): Promise<void> {
   const facts = notificationFacts(reminder);
-  await arrivalScheduler.schedule({
+  await arrivalNotifications.schedule({
     id: restoredNoticeId(reminder),
     link: { tripId: reminder.tripId, stationId: reminder.stopStationId },
     title: t('notification.restored', facts),
@@ -93,15 +93,18 @@ export async function reconcileReminders(): Promise<void> {
   await updateReminders();
   await reminderStore.update(async (all) => {
     const current = all.filter((reminder) => !isReminderExpired(reminder, serverNow()));
-    const orphans = (await arrivalScheduler.pending()).filter((id) =>
+    const orphans = (await arrivalNotifications.pending()).filter((id) =>
       current.every(
         (reminder) => ![reminder.notificationId, restoredNoticeId(reminder)].includes(id),
       ),
     );
-    await Promise.all(orphans.map(arrivalScheduler.cancel));
+    await Promise.all(orphans.map(arrivalNotifications.cancel));
     const scheduled = current.filter(({ state }) => state === 'Scheduled');
     // Reminders can be restored to a new phone that has not been asked for the permission yet.
-    if (scheduled.length > 0 && (await arrivalScheduler.permission({ ask: false })) === 'granted')
+    if (
+      scheduled.length > 0 &&
+      (await arrivalNotifications.permission({ ask: false })) === 'granted'
+    )
       await Promise.all(scheduled.map(scheduleNotification));
     return current;
   });
@@ -121,7 +124,7 @@ export async function setReminder({
   stopName,
   leadMin,
 }: ReminderInput): Promise<'set' | 'denied' | 'blocked'> {
-  if ((await arrivalScheduler.permission({ ask: true })) !== 'granted') return 'denied';
+  if ((await arrivalNotifications.permission({ ask: true })) !== 'granted') return 'denied';
   // The system's question may have been open for a while.
   if (reminderBlocker(trip, stop, leadMin, serverNow())) return 'blocked';
   const { tripId, tripNumber } = trip;
@@ -152,7 +155,7 @@ export async function setReminder({
 
 export function cancelReminder({ id, notificationId }: Reminder): Promise<void> {
   return reminderStore.update(async (all) => {
-    await arrivalScheduler.cancel(notificationId);
+    await arrivalNotifications.cancel(notificationId);
     return all.map((reminder) =>
       reminder.id === id ? { ...reminder, state: 'Cancelled' } : reminder,
     );

@@ -2,6 +2,6 @@ import { checkoutPrefill, type CheckoutPrefill } from '@rail/shared/schemas/chec
 import { router } from 'expo-router';
 
 /** Opens Buy with the stations and product of a ticket, or of the rider's trip. */
-export function openCheckout(prefill: CheckoutPrefill): void {
+export function openBuyScreen(prefill: CheckoutPrefill): void {
   router.navigate({ pathname: '/buy', params: checkoutPrefill.safeParse(prefill).data });
 }

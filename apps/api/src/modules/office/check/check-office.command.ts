@@ -1,7 +1,7 @@
 import { createInterface } from 'node:readline';
 import { setTimeout as wait } from 'node:timers/promises';
 import { sixDigitCodeField, emailField } from '@rail/shared/schemas/account';
-import { runCliCommand } from '../../../common/program';
+import { runMain } from '../../../common/program';
 import { readSettings } from '../../../common/settings/settings';
 import { OfficeCheck } from './office-check';
 import { assertOfficeContract, OfficeProbe } from './office-probe';
@@ -16,7 +16,7 @@ async function askForCode(): Promise<string> {
   return code;
 }
 
-runCliCommand(async () => {
+runMain(async () => {
   const [receipt, address, ...rest] = process.argv.slice(2);
   const email = emailField.safeParse(address).data;
   assertOfficeContract(

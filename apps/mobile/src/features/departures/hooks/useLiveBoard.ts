@@ -16,7 +16,7 @@ import {
 } from '../model/rows';
 import { directRowsBeyondSearch, isBeyondSearch, searchOf } from '../model/search';
 import { preloadScreens } from '../preloadScreens';
-import { useSavedTripTimetable } from '../store/savedPlans';
+import { useOfflineTimetable } from '../store/offlineTimetables';
 
 /** The rest of a saved plan is in the Timetable. */
 const MAX_PLANNED_ROWS = 12;
@@ -45,7 +45,7 @@ export function useLiveBoard(fromId: string, toId: string | undefined): LiveBoar
   const { outdated, feed, refreshProblem } = searchFreshness;
   const needsPlan = refreshProblem !== null || (outdated && feed === 'Timetable');
   // Deferred, so that unpacking the plan does not hold up the first frame.
-  const plan = useSavedTripTimetable(fromId, toId, useDeferredValue(needsPlan, false));
+  const plan = useOfflineTimetable(fromId, toId, useDeferredValue(needsPlan, false));
   const { reply, error } = direct;
   const { nowMs } = freshness;
 

@@ -6,7 +6,7 @@ import { useApiResource } from '@/api/resource';
 import { serverNow } from '@/storage/serverClock';
 import { connectionRow, mergeBoardRows, type BoardRow } from '../model/rows';
 import { nowInStationZone } from '../model/timetable';
-import { useSavedTripTimetable } from '../store/savedPlans';
+import { useOfflineTimetable } from '../store/offlineTimetables';
 
 export interface TimetableDay {
   date: string;
@@ -33,7 +33,7 @@ function useDay(
 ): DayState {
   const direct = useDayTimetable(fromId, { to: toId, date });
   const search = useApiResource(dayConnectionsResource(fromId, toId, date));
-  const savedDays = useSavedTripTimetable(fromId, toId, search.fromCache);
+  const savedDays = useOfflineTimetable(fromId, toId, search.fromCache);
   const error = direct.error ?? search.error;
 
   // Copies on the phone may be of different days, so only those of one date are put together.

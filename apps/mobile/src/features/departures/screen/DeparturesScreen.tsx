@@ -9,11 +9,11 @@ import { MyTrainCard } from '@/features/myTrain';
 import { StationsStorageNotice } from '@/features/stations';
 import { useMyStations } from '@/storage/useMyStations';
 import { useIsNarrow } from '@/theme/typography';
-import { LiveBoard } from '../components/LiveBoard';
+import { LiveBoardView } from '../components/LiveBoardView';
 import { RequireStations } from '../components/RequireStations';
 import { BoardShortcuts } from '../components/BoardShortcuts';
-import { TripChips } from '../components/TripChips';
-import { TripChooser } from '../components/TripChooser';
+import { StationPairChips } from '../components/StationPairChips';
+import { StationPairChooser } from '../components/StationPairChooser';
 
 const SHORT_SCREEN_HEIGHT = 640;
 
@@ -24,7 +24,7 @@ export function DeparturesScreen(): ReactElement {
   const { actions, refreshControl } = useRefreshControls({ raised: false });
   const short = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   const small = useIsNarrow() || short;
-  const chips = stationIndex !== undefined && <TripChips stationIndex={stationIndex} />;
+  const chips = stationIndex !== undefined && <StationPairChips stationIndex={stationIndex} />;
   return (
     <Page
       dense
@@ -33,12 +33,12 @@ export function DeparturesScreen(): ReactElement {
       refreshControl={refreshControl}
     >
       <MyTrainCard />
-      {stationIndex && <TripChooser stationIndex={stationIndex} />}
+      {stationIndex && <StationPairChooser stationIndex={stationIndex} />}
       {!small && chips}
       <StationsStorageNotice />
       {stationIndex?.operator.demo && !stationIndex.station(fromId) && <DemoLabel />}
       <RequireStations>
-        {(stations) => <LiveBoard {...stations} afterNextTrain={small && chips} />}
+        {(stations) => <LiveBoardView {...stations} afterNextTrain={small && chips} />}
       </RequireStations>
     </Page>
   );

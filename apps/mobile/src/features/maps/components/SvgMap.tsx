@@ -5,7 +5,7 @@ import { IconButton } from '@/components/ui/Button';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { space, MIN_TOUCH_SIZE } from '@/theme/scales';
 import { usePanZoom } from '../hooks/usePanZoom';
-import { withoutOverlappingBadges } from '../model/badges';
+import { hideOverlappingDelayBadges } from '../model/badges';
 import {
   fitCamera,
   toScreenPoint,
@@ -51,7 +51,7 @@ export function SvgMap({
     <>
       <View aria-hidden testID="drawn-map" style={styles.drawing} {...usePanZoom(panZoom)}>
         <SvgNetwork network={network} camera={camera} viewport={viewport} />
-        {withoutOverlappingBadges(placed).map(({ x, y, ...train }) => (
+        {hideOverlappingDelayBadges(placed).map(({ x, y, ...train }) => (
           <PressableScale
             key={train.tripId}
             testID={`train-${train.tripId}`}

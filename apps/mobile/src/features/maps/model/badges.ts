@@ -6,7 +6,7 @@ const BADGE_CLEARANCE = { x: 56, y: 40 };
 type PlacedTrain = Point & { lateMin: number | null };
 
 /** Half covered, "+13 min" reads as "3 min". So in a crowd only the latest train keeps its badge. */
-export function withoutOverlappingBadges<Train extends PlacedTrain>(
+export function hideOverlappingDelayBadges<Train extends PlacedTrain>(
   trains: readonly Train[],
 ): Train[] {
   const badged: Train[] = [];

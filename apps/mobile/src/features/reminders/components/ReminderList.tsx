@@ -11,7 +11,7 @@ import { errorText } from '@/api/errors';
 import { openSystemSettings } from '@/platform/permission';
 import { trainName } from '@/components/rail/trainLabels';
 import { joinWithCommas } from '@/lib/labels';
-import { arrivalScheduler } from '@/platform/scheduler';
+import { arrivalNotifications } from '@/platform/scheduler';
 import { formatDueTime, type Reminder } from '../model/reminder';
 import { cancelReminder, reconcileReminders, reminderStore, useReminders } from '../reminderStore';
 
@@ -49,11 +49,11 @@ export function ReminderList({ tripId }: { tripId?: string }): ReactElement | nu
   const waiting = listed.some(({ state }) => state === 'Scheduled');
   const { data: permission, refetch } = useQuery({
     queryKey: ['notification-permission'],
-    queryFn: () => arrivalScheduler.permission({ ask: false }),
+    queryFn: () => arrivalNotifications.permission({ ask: false }),
     enabled: waiting,
   });
   const { mutate: askPermission } = useMutation({
-    mutationFn: () => arrivalScheduler.permission({ ask: true }).then(reconcileReminders),
+    mutationFn: () => arrivalNotifications.permission({ ask: true }).then(reconcileReminders),
     onSettled: () => refetch(),
   });
   if (reminderStore.useReadFailed())

@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { useTicketViews } from '../hooks/useTicketViews';
 import { findReplacementTicket } from '../model/activationPlan';
 import type { StoredTicket } from '../model/storedTicket';
-import { openCheckout } from '../navigation';
+import { openBuyScreen } from '../navigation';
 
 interface ActivateAnotherButtonProps {
   /** The ticket that turned out to be activated already. */
@@ -22,6 +22,6 @@ export function ActivateAnotherButton({
   return another ? (
     <Button label={t('activate.another')} onPress={() => onChoose([another.ticket.id])} />
   ) : (
-    <Button label={t('buyAgain')} onPress={() => openCheckout(ticket)} />
+    <Button label={t('buyAgain')} onPress={() => openBuyScreen(ticket)} />
   );
 }

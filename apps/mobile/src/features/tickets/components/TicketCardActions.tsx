@@ -13,7 +13,7 @@ import { ticketActivator } from '../activation/activatorInstance';
 import { ticketFilterOf, type TicketView } from '../model/ticketView';
 import { ticketNameText } from '../model/ticketText';
 import { walletStatusOf } from '../model/walletPass';
-import { openCheckout } from '../navigation';
+import { openBuyScreen } from '../navigation';
 import { OtherAccountActions } from './OtherAccountActions';
 import { Perforation } from './Perforation';
 
@@ -104,7 +104,7 @@ export function TicketCardActions(props: TicketCardActionsProps): ReactElement {
           kind="plain"
           icon="card-outline"
           label={t('buyAgain')}
-          onPress={() => openCheckout(ticket)}
+          onPress={() => openBuyScreen(ticket)}
           style={styles.whole}
         />
       );

@@ -9,7 +9,7 @@ import { useMyStations } from '@/storage/useMyStations';
 import { space } from '@/theme/scales';
 import type { TicketList } from '../hooks/useTicketList';
 import { TICKET_FILTERS } from '../model/ticketView';
-import { openCheckout } from '../navigation';
+import { openBuyScreen } from '../navigation';
 
 interface TicketsHeaderProps {
   list: TicketList;
@@ -25,7 +25,7 @@ export function TicketsHeader({ list, children }: TicketsHeaderProps): ReactElem
   function buy(): void {
     const { fromId, toId } = useMyStations.getState();
     const [from, to] = [stations?.station(fromId), stations?.station(toId)];
-    openCheckout({
+    openBuyScreen({
       origin: from?.name,
       originId: from?.id,
       destination: to?.name,

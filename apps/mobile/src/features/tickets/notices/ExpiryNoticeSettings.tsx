@@ -5,7 +5,7 @@ import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { openSystemSettings } from '@/platform/permission';
-import { ticketScheduler } from '@/platform/scheduler';
+import { ticketExpiryNotifications } from '@/platform/scheduler';
 import { syncExpiryNotices, useExpiryNoticeSetting } from './useExpiryNotices';
 
 /** The switch for notices about expiring tickets. It stays off without the system's permission. */
@@ -14,7 +14,7 @@ export function ExpiryNoticeSettings(): ReactElement {
   const { on } = useExpiryNoticeSetting();
   const { data: permission, refetch } = useQuery({
     queryKey: ['ticket-notice-permission'],
-    queryFn: () => ticketScheduler.permission({ ask: false }),
+    queryFn: () => ticketExpiryNotifications.permission({ ask: false }),
     enabled: on,
   });
   const {
@@ -23,7 +23,8 @@ export function ExpiryNoticeSettings(): ReactElement {
     isPending,
   } = useMutation({
     async mutationFn(turnOn: boolean) {
-      const granted = turnOn && (await ticketScheduler.permission({ ask: true })) === 'granted';
+      const granted =
+        turnOn && (await ticketExpiryNotifications.permission({ ask: true })) === 'granted';
       await refetch();
       useExpiryNoticeSetting.setState({ on: granted });
       await syncExpiryNotices();

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { openTicket } from '@/lib/navigation';
-import { ticketScheduler } from '@/platform/scheduler';
+import { ticketExpiryNotifications } from '@/platform/scheduler';
 import { zustandStorage } from '@/storage/persistence';
 import { serverNow } from '@/storage/serverClock';
 import { useTicketViews } from '../hooks/useTicketViews';
@@ -27,10 +27,10 @@ export async function syncExpiryNotices(): Promise<void> {
       const views = useExpiryNoticeSetting.getState().on ? useTicketViews.getState().views : [];
       if (!views) return;
       const notices = planExpiryNotices(views, serverNow());
-      for (const id of await ticketScheduler.pending())
-        if (!notices.some((notice) => notice.id === id)) await ticketScheduler.cancel(id);
+      for (const id of await ticketExpiryNotifications.pending())
+        if (!notices.some((notice) => notice.id === id)) await ticketExpiryNotifications.cancel(id);
       for (const { atMs, ...notice } of notices)
-        await ticketScheduler.schedule({ ...notice, inMs: atMs - serverNow() });
+        await ticketExpiryNotifications.schedule({ ...notice, inMs: atMs - serverNow() });
     })
     .catch(Boolean);
 }
@@ -43,7 +43,7 @@ export function useExpiryNotices(): void {
     void syncExpiryNotices();
     const subscriptions = [
       useTicketViews.subscribe(() => void syncExpiryNotices()),
-      ticketScheduler.onOpened(({ ticketId }) => openTicket(ticketId)),
+      ticketExpiryNotifications.onOpened(({ ticketId }) => openTicket(ticketId)),
     ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }, [on]);

@@ -20,7 +20,7 @@ import { useOpenTicket } from '../hooks/useOpenTicket';
 import { openActivation } from '@/lib/navigation';
 import { revealedBarcodeText } from '../model/ticketText';
 import { canActivate, ticketFilterOf } from '../model/ticketView';
-import { openCheckout } from '../navigation';
+import { openBuyScreen } from '../navigation';
 
 /** A swipe across the ticket turns the page; only one from the screen's edge goes back. */
 const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
@@ -120,7 +120,7 @@ export function TicketScreen(): ReactElement {
               kind="plain"
               icon="card-outline"
               label={t('buyAgain')}
-              onPress={() => openCheckout(ticket)}
+              onPress={() => openBuyScreen(ticket)}
             />
           </>
         )}

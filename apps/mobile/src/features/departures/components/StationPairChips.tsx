@@ -6,27 +6,31 @@ import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { serverNow } from '@/storage/serverClock';
-import { chooseTrip, useMyStations } from '@/storage/useMyStations';
+import { chooseStationPair, useMyStations } from '@/storage/useMyStations';
 import { useThemeColors } from '@/theme/colors';
 import { radii, space } from '@/theme/scales';
-import { isSameTrip, recentTrips, usualDirection } from '../model/trips';
-import { tripsWithCurrentIds, useSavedTrips } from '../store/savedTrips';
-import { useViewedTrips } from '../store/tripViews';
+import { isSameStationPair, recentStationPairs, usualDirection } from '../model/stationPairs';
+import { stationPairsWithCurrentIds, useSavedStationPairs } from '../store/savedStationPairs';
+import { useStationPairViews } from '../store/stationPairViews';
 
 /** The other saved trips, then recent ones, each in its usual direction for the hour. */
-export function TripChips({ stationIndex }: { stationIndex: StationIndex }): ReactElement | null {
+export function StationPairChips({
+  stationIndex,
+}: {
+  stationIndex: StationIndex;
+}): ReactElement | null {
   const { t } = useTranslation('departures');
   const { ink, fill } = useThemeColors().tones.accent;
-  const saved = useSavedTrips(stationIndex);
-  const views = useViewedTrips((state) => state.views);
+  const saved = useSavedStationPairs(stationIndex);
+  const views = useStationPairViews((state) => state.views);
   const chosen = useMyStations();
-  const current = tripsWithCurrentIds(
+  const current = stationPairsWithCurrentIds(
     [{ fromId: chosen.fromId ?? '', toId: chosen.toId ?? '' }],
     stationIndex,
   );
   const trips = [
-    ...saved.filter((trip) => !current.some((shown) => isSameTrip(trip, shown))),
-    ...recentTrips(tripsWithCurrentIds(views, stationIndex), [...current, ...saved]),
+    ...saved.filter((trip) => !current.some((shown) => isSameStationPair(trip, shown))),
+    ...recentStationPairs(stationPairsWithCurrentIds(views, stationIndex), [...current, ...saved]),
   ];
   if (trips.length === 0) return null;
   return (
@@ -48,7 +52,7 @@ export function TripChips({ stationIndex }: { stationIndex: StationIndex }): Rea
           <PressableScale
             key={`${fromId} ${toId}`}
             spokenLabel={t(`trips.${kind}`, names)}
-            onPress={() => chooseTrip(fromId, toId)}
+            onPress={() => chooseStationPair(fromId, toId)}
           >
             <View style={[styles.chip, { backgroundColor: fill }]}>
               <Icon name={kind === 'saved' ? 'star' : 'time-outline'} size={14} color={ink} />

@@ -7,32 +7,32 @@ import { Notice } from '@/components/ui/Notice';
 import { StorageErrorNotice } from '@/components/ui/StorageErrorNotice';
 import { useMyStations } from '@/storage/useMyStations';
 import { useUsualDirection } from '../hooks/useUsualDirection';
-import { isSameTrip, type StationPair } from '../model/trips';
-import { useTripTimetableDownloads } from '../store/savedPlans';
+import { isSameStationPair, type StationPair } from '../model/stationPairs';
+import { useOfflineTimetableDownloads } from '../store/offlineTimetables';
 import {
-  MAX_SAVED_TRIPS,
-  savedTrips,
-  toggleSavedTrip,
-  TooManyTripsError,
-  useSavedTrips,
-} from '../store/savedTrips';
+  MAX_SAVED_STATION_PAIRS,
+  savedStationPairs,
+  toggleSavedStationPair,
+  TooManyStationPairsError,
+  useSavedStationPairs,
+} from '../store/savedStationPairs';
 import { FromToBar } from './FromToBar';
 
 /** From and To, with the button that saves them as a trip. */
-export function TripChooser({ stationIndex }: { stationIndex: StationIndex }): ReactElement {
+export function StationPairChooser({ stationIndex }: { stationIndex: StationIndex }): ReactElement {
   const { t } = useTranslation(['departures', 'common']);
   const { fromId, toId } = useMyStations();
-  const trips = useSavedTrips(stationIndex);
-  const readFailed = savedTrips.useReadFailed();
+  const trips = useSavedStationPairs(stationIndex);
+  const readFailed = savedStationPairs.useReadFailed();
   const { mutate, error, reset } = useMutation({
-    mutationFn: (trip: StationPair) => toggleSavedTrip(trip, stationIndex),
+    mutationFn: (trip: StationPair) => toggleSavedStationPair(trip, stationIndex),
   });
   useUsualDirection();
-  useTripTimetableDownloads(trips);
+  useOfflineTimetableDownloads(trips);
 
   const [from, to] = [stationIndex.station(fromId), stationIndex.station(toId)];
   const trip = from && to && { fromId: from.id, toId: to.id };
-  const saved = trip && trips.some((other) => isSameTrip(other, trip));
+  const saved = trip && trips.some((other) => isSameStationPair(other, trip));
   return (
     <>
       <FromToBar from={from?.name} to={to?.name}>
@@ -44,14 +44,14 @@ export function TripChooser({ stationIndex }: { stationIndex: StationIndex }): R
           />
         )}
       </FromToBar>
-      {readFailed && <StorageErrorNotice store={savedTrips} title={t('trips.readFailed')} />}
+      {readFailed && <StorageErrorNotice store={savedStationPairs} title={t('trips.readFailed')} />}
       {error && !readFailed && (
         <Notice
           tone="danger"
           icon="alert-circle"
           text={
-            error instanceof TooManyTripsError
-              ? t('trips.tooMany', { limit: MAX_SAVED_TRIPS })
+            error instanceof TooManyStationPairsError
+              ? t('trips.tooMany', { limit: MAX_SAVED_STATION_PAIRS })
               : t('trips.saveFailed')
           }
         >

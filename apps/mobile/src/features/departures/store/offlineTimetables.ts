@@ -7,7 +7,7 @@ import { offlineCache } from '@/api/offlineCache';
 import { queryClient } from '@/api/queryClient';
 import { serverNow } from '@/storage/serverClock';
 import { dateAfter } from '../model/timetable';
-import { reverseStationPair, type StationPair } from '../model/trips';
+import { reverseStationPair, type StationPair } from '../model/stationPairs';
 
 const CHECK_MS = 5 * 60_000;
 const NO_PLAN: DayConnectionsReply[] = [];
@@ -36,7 +36,7 @@ async function downloadPlan({ fromId, toId }: StationPair): Promise<null> {
 }
 
 /** Keeps each saved trip's plan on the phone, both ways. */
-export function useTripTimetableDownloads(trips: StationPair[]): void {
+export function useOfflineTimetableDownloads(trips: StationPair[]): void {
   useQueries({
     queries: [...trips, ...trips.map(reverseStationPair)].map((trip) => ({
       queryKey: ['plan-download', trip],
@@ -47,7 +47,7 @@ export function useTripTimetableDownloads(trips: StationPair[]): void {
 }
 
 /** The days stored for a saved trip. They are read from the disk only once they are `needed`. */
-export function useSavedTripTimetable(
+export function useOfflineTimetable(
   fromId: string,
   toId: string | undefined,
   needed: boolean,

@@ -44,13 +44,13 @@ function NoTrains({
   );
 }
 
-interface LiveBoardProps extends SelectedStations {
+interface LiveBoardViewProps extends SelectedStations {
   /** What would push the next train off a small screen, and so comes after it there. */
   afterNextTrain: ReactElement | false;
 }
 
 /** The alerts, the next train and the rows, once the rider has chosen a station. */
-export function LiveBoard({ afterNextTrain, ...stations }: LiveBoardProps): ReactElement {
+export function LiveBoardView({ afterNextTrain, ...stations }: LiveBoardViewProps): ReactElement {
   const { t } = useTranslation('departures');
   const { stationIndex, from, to } = stations;
   const { board, rows, alerts, mayAlsoStop, freshness, directOnly, laterDirect, error } =

@@ -3,24 +3,28 @@ import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { zustandStorage } from '@/storage/persistence';
 import { serverNow } from '@/storage/serverClock';
-import { viewedTripSchema, withViewedTrip, type StationPair } from '../model/trips';
+import {
+  stationPairViewSchema,
+  withStationPairView,
+  type StationPair,
+} from '../model/stationPairs';
 
-const storedViews = z.object({ views: z.array(viewedTripSchema) });
+const storedViews = z.object({ views: z.array(stationPairViewSchema) });
 
 /** Which trips the rider looked at, and when. It never leaves the phone. */
-export const useViewedTrips = create<z.infer<typeof storedViews> & { loaded: boolean }>()(
+export const useStationPairViews = create<z.infer<typeof storedViews> & { loaded: boolean }>()(
   persist(() => ({ ...storedViews.parse({ views: [] }), loaded: false as boolean }), {
     name: 'trip-views',
     version: 1,
     storage: zustandStorage(),
     partialize: ({ views }) => ({ views }),
     merge: (stored, empty) => ({ ...empty, ...storedViews.safeParse(stored).data }),
-    onRehydrateStorage: () => (): void => void useViewedTrips.setState({ loaded: true }),
+    onRehydrateStorage: () => (): void => void useStationPairViews.setState({ loaded: true }),
   }),
 );
 
-export function recordViewedTrip(trip: StationPair): void {
-  useViewedTrips.setState(({ views }) => ({
-    views: withViewedTrip(views, { ...trip, atMs: serverNow() }),
+export function recordStationPairView(trip: StationPair): void {
+  useStationPairViews.setState(({ views }) => ({
+    views: withStationPairView(views, { ...trip, atMs: serverNow() }),
   }));
 }

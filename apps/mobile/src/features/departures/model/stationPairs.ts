@@ -5,8 +5,8 @@ export const stationPair = z.object({ fromId: z.string(), toId: z.string() });
 export type StationPair = z.infer<typeof stationPair>;
 
 /** The rider had this direction on screen at this time. */
-export const viewedTripSchema = stationPair.extend({ atMs: z.number() });
-type TripView = z.infer<typeof viewedTripSchema>;
+export const stationPairViewSchema = stationPair.extend({ atMs: z.number() });
+type StationPairView = z.infer<typeof stationPairViewSchema>;
 
 const HOUR_MS = 3_600_000;
 const MAX_VIEWS = 120;
@@ -22,14 +22,17 @@ function isSameDirection(a: StationPair, b: StationPair): boolean {
   return a.fromId === b.fromId && a.toId === b.toId;
 }
 
-export function isSameTrip(a: StationPair, b: StationPair): boolean {
+export function isSameStationPair(a: StationPair, b: StationPair): boolean {
   return isSameDirection(a, b) || isSameDirection(a, reverseStationPair(b));
 }
 
 /** Newest first. Within an hour only a trip's last direction counts, so a swap corrects the record. */
-export function withViewedTrip(views: readonly TripView[], view: TripView): TripView[] {
+export function withStationPairView(
+  views: readonly StationPairView[],
+  view: StationPairView,
+): StationPairView[] {
   const others = views.filter(
-    (old) => !isSameTrip(old, view) || Math.abs(view.atMs - old.atMs) >= HOUR_MS,
+    (old) => !isSameStationPair(old, view) || Math.abs(view.atMs - old.atMs) >= HOUR_MS,
   );
   return [view, ...others].slice(0, MAX_VIEWS);
 }
@@ -43,7 +46,7 @@ function minuteOfDay(ms: number): number {
 /** The direction most often viewed around this time of day. With no majority, the one given. */
 export function usualDirection(
   trip: StationPair,
-  views: readonly TripView[],
+  views: readonly StationPairView[],
   nowMs: number,
 ): StationPair {
   const similar = views.filter(({ atMs }) => {
@@ -58,7 +61,7 @@ export function usualDirection(
 /** Never for a trip that the rider has just chosen, or looked at within the hour. */
 export function shouldReverse(
   trip: StationPair,
-  views: readonly TripView[],
+  views: readonly StationPairView[],
   nowMs: number,
 ): boolean {
   const [last] = views;
@@ -67,12 +70,12 @@ export function shouldReverse(
 }
 
 /** The trips last viewed, each once, apart from those in `except`. */
-export function recentTrips(
+export function recentStationPairs(
   views: readonly StationPair[],
   except: readonly StationPair[],
 ): StationPair[] {
   return views
-    .filter((view, index) => views.findIndex((other) => isSameTrip(other, view)) === index)
-    .filter((view) => !except.some((trip) => isSameTrip(trip, view)))
+    .filter((view, index) => views.findIndex((other) => isSameStationPair(other, view)) === index)
+    .filter((view) => !except.some((trip) => isSameStationPair(trip, view)))
     .slice(0, MAX_RECENT_TRIPS);
 }
