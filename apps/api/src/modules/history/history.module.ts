@@ -2,11 +2,11 @@ import { Module } from '@nestjs/common';
 import { PublicReadModule } from '../../common/http/public-read.module';
 import { HistoryRepository } from './history.repository';
 import { HistoryService } from './history.service';
-import { HistoryController } from './history.controller';
+import { InsightsController } from './insights.controller';
 
 @Module({
   imports: [PublicReadModule],
-  controllers: [HistoryController],
+  controllers: [InsightsController],
   providers: [HistoryRepository, HistoryService],
   exports: [HistoryService],
 })

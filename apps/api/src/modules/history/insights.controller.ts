@@ -9,7 +9,7 @@ import { PublicRead } from '../../common/http/public-read';
 import { HistoryService } from './history.service';
 
 @Controller()
-export class HistoryController {
+export class InsightsController {
   constructor(private readonly history: HistoryService) {}
 
   @PublicRead(
