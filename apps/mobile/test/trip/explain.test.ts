@@ -55,6 +55,7 @@ test('the on-device model answers offline, and an answer that strays from the fa
   await tap('Explain');
   await screen.findByText(answer);
   expect(screen.getByText('On device')).toBeTruthy();
+  expect(screen.getByText(/^This is what was last known/)).toBeTruthy();
   expect(explainRequests()).toEqual([]);
 
   await tap('Close');

@@ -4,6 +4,7 @@ export const explain = {
   working: 'Putting it into words',
   offline: 'Explanation unavailable offline',
   failed: 'Explanation unavailable',
+  lastKnown: 'This is what was last known. It may have changed since.',
   source: { device: 'On device', cloud: 'Cloud' },
   note: {
     device: 'Built only from the facts on this screen. Nothing left this phone.',

@@ -20,7 +20,10 @@ export function ExplainSheet({ facts, onClose }: ExplainSheetProps): ReactElemen
   const { t } = useTranslation('explain');
   const { offline } = useConnectivity();
   const [initialFacts] = useState(facts);
-  const { mutate, data, error } = useMutation({ mutationFn: explainer.explain, gcTime: 0 });
+  const { mutate, data, error, variables } = useMutation({
+    mutationFn: explainer.explain,
+    gcTime: 0,
+  });
   useEffect(() => mutate(initialFacts), [mutate, initialFacts]);
   return (
     <Sheet title={t('title')} onClose={onClose}>
@@ -36,6 +39,9 @@ export function ExplainSheet({ facts, onClose }: ExplainSheetProps): ReactElemen
             icon={data.source === 'device' ? 'phone-portrait' : 'cloud'}
             label={t(`source.${data.source}`)}
           />
+          {data.source === 'device' && variables.lastKnownAt && (
+            <Text preset="bodyStrong">{t('lastKnown')}</Text>
+          )}
           {data.text.split(/\n+/).map((paragraph, index) => (
             <Text key={index}>{paragraph}</Text>
           ))}

@@ -52,7 +52,6 @@ export function answerMatchesFacts(answer: string, facts: TripFacts): boolean {
   return (
     answer.trim() !== '' &&
     (facts.status === 'OnTime' || !/\bon time\b/i.test(answer)) &&
-    (!facts.lastKnownAt || /last known/i.test(answer)) &&
     !TIME_IN_WORDS.test(answer) &&
     timesIn(answer).every((time) => times.includes(time)) &&
     minutesIn(answer).every((count) => [delayMin, ...alerts.flatMap(minutesIn)].includes(count)) &&
