@@ -6,6 +6,12 @@ export function withStandIn() {
   const standIn = {
     read: async (path) => (await standIn.server.http.get(path).expect(200)).body.data,
     control: (name, body) => standIn.server.http.post(`/stand-in/${name}`).send(body).expect(200),
+    /** Leaves the server's time on the phone. By the machine's, what a test stores is long past. */
+    async storeClock() {
+      const { headers } = await standIn.server.http.get('/ready');
+      const offsetMs = Date.parse(headers['x-server-time']) - Date.now();
+      storage().set('server-clock', JSON.stringify({ offsetMs, atLeast: 0 }));
+    },
   };
   beforeAll(async () => {
     standIn.server = await launchServer({ CLOCK_START: '2027-01-06T13:00:00Z' });

@@ -18,10 +18,7 @@ async function openPassport() {
 test('the stored passport and reminders of version 1 open, past an entry that is damaged', async () => {
   const stored = JSON.parse(readFileSync(join(__dirname, 'journeys-v1.json'), 'utf8'));
   for (const [key, entries] of Object.entries(stored)) storage().set(key, JSON.stringify(entries));
-  // A phone that set a reminder knows the server's time. By this machine's, the reminder is long past.
-  const { headers } = await standIn.server.http.get('/ready');
-  const offsetMs = Date.parse(headers['x-server-time']) - Date.now();
-  storage().set('server-clock', JSON.stringify({ offsetMs, atLeast: 0 }));
+  await standIn.storeClock();
   const { screen, tap } = await openPassport();
   await screen.findByText('1 completed ride');
   expect(screen.getByText('Larkhaven Union to Canal Street')).toBeTruthy();

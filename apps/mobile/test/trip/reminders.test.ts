@@ -151,6 +151,7 @@ test('on a new phone, restored reminders that are over stay silent, and a coming
   const [coming] = saved();
   const old = (id, arrivesAt) => ({ ...coming, id, notificationId: id, tripId: id, arrivesAt });
   newPhone();
+  await standIn.storeClock();
   storage().set(
     'reminders',
     JSON.stringify([

@@ -19,6 +19,7 @@ async function board(train = standIn.examples.enRoute) {
 
 test('the ride that 0.2.0 was tracking becomes My train, and is still boarded', async () => {
   storage().set('passport', released.passport);
+  await standIn.storeClock();
   const { id, tripId } = stored('passport').find(({ state }) => state === 'riding');
   const { screen, tap } = openApp(standIn.url, '/passport');
   await tap('Subscribe');
